@@ -1,0 +1,69 @@
+import type { AddressInfo } from 'node:net';
+
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { Logger } from 'pino';
+
+import { createServer } from '../src/create-server.js';
+import { Database } from '../src/database/database.js';
+import { SmtpMailer } from '../src/integrations/mail/smtp-mailer.js';
+import { DiskPhotoStorage } from '../src/integrations/photo-storage/disk-photo-storage.js';
+import { FakePaymentGateway } from '../test/support/fake-payment-gateway.js';
+import { AdjustableClock } from './adjustable-clock.js';
+import { DevModule, type StandIns } from './dev.module.js';
+import { FakePushSender } from './fake-push-sender.js';
+import { SmtpInbox } from './smtp-inbox.js';
+
+interface LocalServerOptions extends Partial<Omit<StandIns, 'inbox'>> {
+  databaseUrl: string;
+  photoDirectory: string;
+  logger: Logger;
+  /** Defaults to a free port on loopback. */
+  address?: { host: string; port: number };
+}
+
+export interface LocalServer extends StandIns {
+  app: NestExpressApplication;
+  database: Database;
+  url: string;
+  close: () => Promise<void>;
+}
+
+/** Starts the real application with stand-ins for the outside services. Its worker is not started. */
+export async function startLocalServer(options: LocalServerOptions): Promise<LocalServer> {
+  const { address = { host: '127.0.0.1', port: 0 }, clock = new AdjustableClock() } = options;
+  const standIns = {
+    clock,
+    inbox: new SmtpInbox(),
+    pushSender: options.pushSender ?? new FakePushSender(),
+    paymentGateway: options.paymentGateway ?? new FakePaymentGateway(clock),
+  };
+  const config = {
+    publicUrl: '',
+    hmacSecret: 'development-only-secret',
+    paymentTokenUrl: '/dev/gateway/tokens',
+    corsOrigins: [/^http:\/\/(localhost|[\d.]+):\d+$/],
+    trustedProxyCount: 0,
+  };
+  const database = new Database(options.databaseUrl);
+  const app = await createServer({
+    ...standIns,
+    config,
+    database,
+    logger: options.logger,
+    mailer: new SmtpMailer(await standIns.inbox.listen(), 'Hayon <hello@hayon.test>'),
+    photoStorage: new DiskPhotoStorage(options.photoDirectory),
+    extraModules: [DevModule.register(standIns)],
+  });
+  const httpServer = await app.listen(address.port, address.host);
+  config.publicUrl = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  return {
+    ...standIns,
+    app,
+    database,
+    url: config.publicUrl,
+    close: async () => {
+      await app.close();
+      await standIns.inbox.close();
+    },
+  };
+}

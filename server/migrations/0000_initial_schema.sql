@@ -1,0 +1,317 @@
+CREATE TYPE "public"."handover_action" AS ENUM('pickup', 'delivery');--> statement-breakpoint
+CREATE TYPE "public"."handover_outcome" AS ENUM('accepted', 'wrong_code', 'after_cancellation');--> statement-breakpoint
+CREATE TYPE "public"."ledger_account" AS ENUM('card', 'escrow', 'refunds_due', 'platform', 'wallet', 'payouts_due', 'bank');--> statement-breakpoint
+CREATE TYPE "public"."ledger_entry_kind" AS ENUM('payment', 'fees', 'earning', 'cancellation_share', 'cover_claim', 'refund_requested', 'refund_paid', 'payout_requested', 'payout_paid', 'payout_returned');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TYPE "public"."notification_group" AS ENUM('alerts', 'offers', 'deliveries', 'messages', 'payouts', 'support');--> statement-breakpoint
+CREATE TYPE "public"."offer_status" AS ENUM('pending', 'accepted', 'declined', 'withdrawn', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."actor_role" AS ENUM('sender', 'driver', 'agent', 'system');--> statement-breakpoint
+CREATE TYPE "public"."parcel_status" AS ENUM('draft', 'published', 'booked', 'picked_up', 'delivered', 'completed', 'paid_out', 'cancelled', 'disputed');--> statement-breakpoint
+CREATE TYPE "public"."size_class" AS ENUM('S', 'M', 'L', 'XL');--> statement-breakpoint
+CREATE TYPE "public"."payment_operation_kind" AS ENUM('authorize', 'capture', 'refund', 'payout');--> statement-breakpoint
+CREATE TYPE "public"."payment_operation_status" AS ENUM('pending', 'approved', 'declined', 'refused');--> statement-breakpoint
+CREATE TYPE "public"."payment_status" AS ENUM('pending', 'authorized', 'captured', 'refunded', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."payout_status" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."photo_purpose" AS ENUM('avatar', 'parcel', 'chat', 'handover', 'claim');--> statement-breakpoint
+CREATE TYPE "public"."account_type" AS ENUM('individual', 'professional');--> statement-breakpoint
+CREATE TYPE "public"."locale" AS ENUM('en', 'fr');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"last_used_at" timestamp with time zone NOT NULL,
+	"socket_id" uuid,
+	"connected_until" timestamp with time zone,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hmac" text PRIMARY KEY NOT NULL,
+	"code_hmac" text NOT NULL,
+	"guess_count" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "drafts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "drafts_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sender_id" uuid NOT NULL,
+	"content" jsonb NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "code_locks" (
+	"parcel_id" uuid NOT NULL,
+	"action" "handover_action" NOT NULL,
+	"wrong_entry_count" integer NOT NULL,
+	"locked_until" timestamp with time zone,
+	CONSTRAINT "code_locks_parcel_id_action_pk" PRIMARY KEY("parcel_id","action")
+);
+--> statement-breakpoint
+CREATE TABLE "handover_entries" (
+	"parcel_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"action" "handover_action" NOT NULL,
+	"outcome" "handover_outcome" NOT NULL,
+	"photo_id" uuid,
+	"device_time" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "handover_entries_parcel_id_client_id_pk" PRIMARY KEY("parcel_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"sequence" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" "ledger_entry_kind" NOT NULL,
+	"source_account" "ledger_account" NOT NULL,
+	"target_account" "ledger_account" NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"parcel_id" uuid,
+	"payment_id" uuid,
+	"user_id" uuid,
+	"payout_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_positive_amount" CHECK ("ledger_entries"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	"session_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "muted_notification_groups" (
+	"user_id" uuid NOT NULL,
+	"group" "notification_group" NOT NULL,
+	CONSTRAINT "muted_notification_groups_user_id_group_pk" PRIMARY KEY("user_id","group")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"group" "notification_group" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"url" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "offers_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"parcel_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"price_cents" integer NOT NULL,
+	"pickup_date" date NOT NULL,
+	"status" "offer_status" NOT NULL,
+	"payment_deadline_at" timestamp with time zone,
+	"card_decline_count" integer DEFAULT 0 NOT NULL,
+	"declined_for_offer_id" uuid,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "parcel_events" (
+	"sequence" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "parcel_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"parcel_id" uuid NOT NULL,
+	"previous_status" "parcel_status" NOT NULL,
+	"status" "parcel_status" NOT NULL,
+	"actor_role" "actor_role" NOT NULL,
+	"actor_id" uuid,
+	"reason" text,
+	"photo_id" uuid,
+	"device_time" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "parcels" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "parcels_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sender_id" uuid NOT NULL,
+	"status" "parcel_status" NOT NULL,
+	"title" text NOT NULL,
+	"description" text,
+	"photo_ids" uuid[] NOT NULL,
+	"size_class" "size_class" NOT NULL,
+	"length_cm" integer NOT NULL,
+	"width_cm" integer NOT NULL,
+	"height_cm" integer NOT NULL,
+	"weight_kg" double precision NOT NULL,
+	"fragile" boolean NOT NULL,
+	"pickup" jsonb NOT NULL,
+	"drop" jsonb NOT NULL,
+	"pickup_x_km" double precision NOT NULL,
+	"pickup_y_km" double precision NOT NULL,
+	"drop_x_km" double precision NOT NULL,
+	"drop_y_km" double precision NOT NULL,
+	"distance_km" double precision NOT NULL,
+	"window_start" date NOT NULL,
+	"window_end" date NOT NULL,
+	"urgent" boolean NOT NULL,
+	"suggested_price_cents" integer NOT NULL,
+	"cover_level_cents" integer NOT NULL,
+	"is_sender_suspended" boolean DEFAULT false NOT NULL,
+	"driver_id" uuid,
+	"agreed_price_cents" integer,
+	"pickup_date" date,
+	"pickup_code" char(4) NOT NULL,
+	"delivery_code" char(4) NOT NULL,
+	"completion_deadline_at" timestamp with time zone,
+	"is_completion_reminder_sent" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "parcels_sequence_unique" UNIQUE("sequence"),
+	CONSTRAINT "parcels_window_order" CHECK ("parcels"."window_start" <= "parcels"."window_end"),
+	CONSTRAINT "parcels_distinct_parties" CHECK ("parcels"."driver_id" <> "parcels"."sender_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_operations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payment_operations_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" "payment_operation_kind" NOT NULL,
+	"payment_id" uuid,
+	"payout_id" uuid,
+	"amount_cents" integer NOT NULL,
+	"subject_ref" text NOT NULL,
+	"status" "payment_operation_status" DEFAULT 'pending' NOT NULL,
+	"provider_ref" text,
+	"failure_reason" text,
+	"action_url" text,
+	"retry_count" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"settled_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"parcel_id" uuid NOT NULL,
+	"offer_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"fee_cents" integer NOT NULL,
+	"cover_fee_cents" integer NOT NULL,
+	"provider_ref" text,
+	"status" "payment_status" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payouts_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"provider_ref" text,
+	"status" "payout_status" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"purpose" "photo_purpose" NOT NULL,
+	"reader_id" uuid,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reviews_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"parcel_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"text" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reviews_star_range" CHECK ("reviews"."stars" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "suspended_emails" (
+	"email_hmac" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "user_blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "user_blocks_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	CONSTRAINT "user_blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "users_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"email" text,
+	"display_name" text,
+	"phone" text,
+	"photo_id" uuid,
+	"account_type" "account_type" DEFAULT 'individual' NOT NULL,
+	"company_id" text,
+	"vehicle" jsonb,
+	"locale" "locale" NOT NULL,
+	"is_agent" boolean DEFAULT false NOT NULL,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"delivery_count" integer DEFAULT 0 NOT NULL,
+	"shipment_count" integer DEFAULT 0 NOT NULL,
+	"co2_saved_kg" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"suspended_at" timestamp with time zone,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "users_sequence_unique" UNIQUE("sequence"),
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drafts" ADD CONSTRAINT "drafts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "code_locks" ADD CONSTRAINT "code_locks_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handover_entries" ADD CONSTRAINT "handover_entries_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_notification_groups" ADD CONSTRAINT "muted_notification_groups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parcel_events" ADD CONSTRAINT "parcel_events_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parcel_events" ADD CONSTRAINT "parcel_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parcels" ADD CONSTRAINT "parcels_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parcels" ADD CONSTRAINT "parcels_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_operations" ADD CONSTRAINT "payment_operations_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_operations" ADD CONSTRAINT "payment_operations_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_reader_id_users_id_fk" FOREIGN KEY ("reader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "drafts_sender_id_sequence_index" ON "drafts" USING btree ("sender_id","sequence");--> statement-breakpoint
+CREATE INDEX "ledger_entries_parcel_id_index" ON "ledger_entries" USING btree ("parcel_id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_user_id_sequence_index" ON "ledger_entries" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "offers_parcel_id_sequence_index" ON "offers" USING btree ("parcel_id","sequence");--> statement-breakpoint
+CREATE INDEX "offers_driver_id_sequence_index" ON "offers" USING btree ("driver_id","sequence");--> statement-breakpoint
+CREATE INDEX "offers_payment_deadline_at_index" ON "offers" USING btree ("payment_deadline_at") WHERE "offers"."payment_deadline_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_one_accepted_per_parcel" ON "offers" USING btree ("parcel_id") WHERE "offers"."status" = 'accepted';--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_one_pending_per_driver" ON "offers" USING btree ("parcel_id","driver_id") WHERE "offers"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "parcel_events_parcel_id_index" ON "parcel_events" USING btree ("parcel_id");--> statement-breakpoint
+CREATE INDEX "parcels_sender_id_sequence_index" ON "parcels" USING btree ("sender_id","sequence");--> statement-breakpoint
+CREATE INDEX "parcels_driver_id_sequence_index" ON "parcels" USING btree ("driver_id","sequence");--> statement-breakpoint
+CREATE INDEX "parcels_status_sequence_index" ON "parcels" USING btree ("status","sequence");--> statement-breakpoint
+CREATE INDEX "payment_operations_payment_id_index" ON "payment_operations" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "payment_operations_payout_id_index" ON "payment_operations" USING btree ("payout_id");--> statement-breakpoint
+CREATE INDEX "payment_operations_status_retry_at_index" ON "payment_operations" USING btree ("status","retry_at") WHERE "payment_operations"."status" <> 'approved';--> statement-breakpoint
+CREATE INDEX "payments_parcel_id_index" ON "payments" USING btree ("parcel_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_active_per_parcel" ON "payments" USING btree ("parcel_id") WHERE "payments"."status" <> 'failed';--> statement-breakpoint
+CREATE INDEX "payouts_user_id_sequence_index" ON "payouts" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "reviews_target_id_sequence_index" ON "reviews" USING btree ("target_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_one_per_side" ON "reviews" USING btree ("parcel_id","author_id");

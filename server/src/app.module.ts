@@ -1,0 +1,9 @@
+import { Module } from '@nestjs/common';
+
+import { AuthModule } from './modules/auth/auth.module.js';
+import { HealthModule } from './modules/health/health.module.js';
+import { NotificationsModule } from './modules/notifications/notifications.module.js';
+
+/** Lists the top modules; each imports the ones below it. */
+@Module({ imports: [AuthModule, HealthModule, NotificationsModule] })
+export class AppModule {}

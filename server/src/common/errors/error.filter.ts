@@ -1,0 +1,46 @@
+import { type ArgumentsHost, Catch, type ExceptionFilter, Logger } from '@nestjs/common';
+import type { Response } from 'express';
+import { z } from 'zod';
+
+import { ApiError } from './api-error.js';
+import { describeError } from './describe-error.js';
+
+const logger = new Logger('ErrorFilter');
+
+/** What Express, its body parsers and Nest's router throw for a bad request. */
+const clientErrorSchema = z.object({
+  status: z.int().min(400).max(499),
+  limit: z.number().optional(),
+});
+
+/** Maps anything thrown to the API's error shape, and logs it when it is unexpected. */
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  const clientError = clientErrorSchema.safeParse(error).data;
+  if (!clientError) {
+    logger.error(describeError(error));
+    return new ApiError('internal_error', 'The request failed unexpectedly.');
+  }
+  switch (clientError.status) {
+    case 404:
+      return new ApiError('not_found', 'No route matches this method and path.');
+    case 413:
+      return new ApiError('payload_too_large', `The body exceeds ${clientError.limit} bytes.`);
+    default:
+      return new ApiError('malformed_request', 'The URL or the body cannot be parsed.');
+  }
+}
+
+@Catch()
+export class ErrorFilter implements ExceptionFilter {
+  catch(error: unknown, host: ArgumentsHost): void {
+    const { status, body } = toApiError(error);
+    const response = host.switchToHttp().getResponse<Response>();
+    if (body.retryAfterSeconds !== undefined) {
+      response.setHeader('Retry-After', body.retryAfterSeconds);
+    }
+    response.status(status).setHeader('Cache-Control', 'no-store').type('json').json(body);
+  }
+}

@@ -1,0 +1,19 @@
+type Listener<Event> = (event: Event) => Promise<void>;
+
+/**
+ * Lets a higher module react to a lower one. Listeners run in order inside the emitter's
+ * transaction, so their writes commit or roll back with the event.
+ */
+export class Listeners<Event> {
+  private readonly listeners: Listener<Event>[] = [];
+
+  addListener(listener: Listener<Event>): void {
+    this.listeners.push(listener);
+  }
+
+  async emitEvent(event: Event): Promise<void> {
+    for (const listener of this.listeners) {
+      await listener(event);
+    }
+  }
+}

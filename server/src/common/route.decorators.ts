@@ -1,0 +1,64 @@
+import {
+  applyDecorators,
+  createParamDecorator,
+  type ExecutionContext,
+  HttpCode,
+  Param,
+  SerializeOptions,
+  SetMetadata,
+} from '@nestjs/common';
+import { ApiResponse, ApiSecurity } from '@nestjs/swagger';
+import type { Request } from 'express';
+import type { z } from 'zod';
+
+import type { UserRow } from '../database/schema/users.js';
+import { errorBodySchema } from './errors/api-error.js';
+import { idSchema } from './field-schemas.js';
+
+export interface Session {
+  id: string;
+  user: UserRow;
+}
+
+export type AuthenticatedRequest = Request & { session: Session };
+
+export const ROUTE_AUDIENCE = 'routeAudience';
+export type RouteAudience = 'anyone' | 'agent';
+
+/** Opens a route to callers without a session. Every other route requires one. */
+export function Public(): ClassDecorator & MethodDecorator {
+  return applyDecorators(SetMetadata(ROUTE_AUDIENCE, 'anyone'), ApiSecurity({}));
+}
+
+export function AgentOnly(): ClassDecorator & MethodDecorator {
+  return SetMetadata(ROUTE_AUDIENCE, 'agent');
+}
+
+const ApiErrorResponse = (): MethodDecorator =>
+  ApiResponse({ status: 'default', standardSchema: errorBodySchema });
+
+/** Documents the response as `schema` and removes each field that `schema` does not list. */
+export function Returns(schema: z.ZodType): MethodDecorator {
+  return applyDecorators(
+    HttpCode(200),
+    SerializeOptions({ schema }),
+    ApiResponse({ status: 200, standardSchema: schema }),
+    ApiErrorResponse(),
+  );
+}
+
+export function ReturnsNothing(): MethodDecorator {
+  return applyDecorators(HttpCode(204), ApiResponse({ status: 204 }), ApiErrorResponse());
+}
+
+export function IdParam(name: string): ParameterDecorator {
+  return Param(name, { schema: idSchema });
+}
+
+function getSession(context: ExecutionContext): Session {
+  return context.switchToHttp().getRequest<AuthenticatedRequest>().session;
+}
+
+export const CurrentSession = createParamDecorator((_, context) => getSession(context));
+
+export const CurrentUser = createParamDecorator((_, context) => getSession(context).user);

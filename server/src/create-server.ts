@@ -1,0 +1,49 @@
+import {
+  type DynamicModule,
+  StandardSchemaSerializerInterceptor,
+  StandardSchemaValidationPipe,
+} from '@nestjs/common';
+import { NestFactory, Reflector } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { WsAdapter } from '@nestjs/platform-ws';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+import type { z } from 'zod';
+
+import { AppModule } from './app.module.js';
+import { ErrorFilter } from './common/errors/error.filter.js';
+import { convertZodIssues } from './common/errors/validation-error.js';
+import { createNestLogger, createRequestLogger } from './common/logging.js';
+import { DependenciesModule, type ServerDependencies } from './dependencies.module.js';
+
+const MAX_JSON_BODY_BYTES = 100_000;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+interface ServerOptions extends ServerDependencies {
+  logger: Logger;
+  /** Modules that only the calling entry point serves. */
+  extraModules?: DynamicModule[];
+}
+
+/** Builds the application. The caller makes it listen and starts its `JobRunner`. */
+export async function createServer(options: ServerOptions): Promise<NestExpressApplication> {
+  const { config, logger, extraModules = [] } = options;
+  const app = await NestFactory.create<NestExpressApplication>(
+    { module: AppModule, imports: [DependenciesModule.register(options), ...extraModules] },
+    { logger: createNestLogger(logger), bodyParser: false, abortOnError: false },
+  );
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(logger), helmet());
+  app.enableCors({ origin: config.corsOrigins, maxAge: PREFLIGHT_MAX_AGE_SECONDS });
+  app.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });
+  app.useWebSocketAdapter(new WsAdapter(app));
+  app.useGlobalFilters(new ErrorFilter());
+  app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
+  app.useGlobalPipes(
+    new StandardSchemaValidationPipe({
+      exceptionFactory: (issues) => convertZodIssues(issues as z.core.$ZodIssue[]),
+    }),
+  );
+  return app;
+}

@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgEnum, pgTable, uuid } from 'drizzle-orm/pg-core';
+
+import { createInstantColumn, createSequenceColumn } from './columns.js';
+import { createParcelIdColumn } from './parcels.js';
+import { payments } from './payments.js';
+import { payouts } from './payouts.js';
+import { createUserIdColumn } from './users.js';
+
+export const ledgerAccountEnum = pgEnum('ledger_account', [
+  'card',
+  'escrow',
+  'refunds_due',
+  'platform',
+  'wallet',
+  'payouts_due',
+  'bank',
+]);
+export const ledgerEntryKindEnum = pgEnum('ledger_entry_kind', [
+  'payment',
+  'fees',
+  'earning',
+  'cancellation_share',
+  'cover_claim',
+  'refund_requested',
+  'refund_paid',
+  'payout_requested',
+  'payout_paid',
+  'payout_returned',
+]);
+
+/** One movement of money between two accounts. A trigger refuses updates and deletions. */
+export const ledgerEntries = pgTable(
+  'ledger_entries',
+  {
+    sequence: createSequenceColumn().primaryKey(),
+    kind: ledgerEntryKindEnum().notNull(),
+    sourceAccount: ledgerAccountEnum().notNull(),
+    targetAccount: ledgerAccountEnum().notNull(),
+    amountCents: integer().notNull(),
+    parcelId: createParcelIdColumn(),
+    paymentId: uuid().references(() => payments.id),
+    /** The owner of the wallet or of the payout. */
+    userId: createUserIdColumn(),
+    payoutId: uuid().references(() => payouts.id),
+    createdAt: createInstantColumn().notNull(),
+  },
+  (table) => [
+    index().on(table.parcelId),
+    index().on(table.userId, table.sequence),
+    check('ledger_entries_positive_amount', sql`${table.amountCents} > 0`),
+  ],
+);
+export type LedgerEntryRow = typeof ledgerEntries.$inferSelect;
+export type LedgerEntryKind = LedgerEntryRow['kind'];
+export type LedgerAccount = LedgerEntryRow['sourceAccount'];

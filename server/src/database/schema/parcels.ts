@@ -1,0 +1,125 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  char,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
+import { createUserIdColumn } from './users.js';
+
+export const parcelStatusEnum = pgEnum('parcel_status', [
+  'draft',
+  'published',
+  'booked',
+  'picked_up',
+  'delivered',
+  'completed',
+  'paid_out',
+  'cancelled',
+  'disputed',
+]);
+export const sizeClassEnum = pgEnum('size_class', ['S', 'M', 'L', 'XL']);
+export const actorRoleEnum = pgEnum('actor_role', ['sender', 'driver', 'agent', 'system']);
+
+/** One end of a delivery, copied from the gazetteer so that a later import cannot change it. */
+export interface Stop {
+  placeId: string;
+  townName: string;
+  postcode: string | null;
+  addressLine: string;
+  latitude: number;
+  longitude: number;
+  isApproximate: boolean;
+  floor: number;
+  hasLift: boolean;
+  hasCarryingHelp: boolean;
+  contactName: string | null;
+  contactPhone: string | null;
+  instructions: string | null;
+}
+
+export const parcels = pgTable(
+  'parcels',
+  {
+    id: createIdColumn(),
+    sequence: createSequenceColumn().unique(),
+    senderId: createUserIdColumn().notNull(),
+    status: parcelStatusEnum().notNull(),
+    title: text().notNull(),
+    description: text(),
+    photoIds: uuid().array().notNull(),
+    sizeClass: sizeClassEnum().notNull(),
+    lengthCm: integer().notNull(),
+    widthCm: integer().notNull(),
+    heightCm: integer().notNull(),
+    weightKg: doublePrecision().notNull(),
+    fragile: boolean().notNull(),
+    pickup: jsonb().$type<Stop>().notNull(),
+    drop: jsonb().$type<Stop>().notNull(),
+    /** The rounded, public coordinates of each end, in Lambert-93 kilometres. */
+    pickupXKm: doublePrecision('pickup_x_km').notNull(),
+    pickupYKm: doublePrecision('pickup_y_km').notNull(),
+    dropXKm: doublePrecision('drop_x_km').notNull(),
+    dropYKm: doublePrecision('drop_y_km').notNull(),
+    distanceKm: doublePrecision().notNull(),
+    windowStart: date().notNull(),
+    windowEnd: date().notNull(),
+    urgent: boolean().notNull(),
+    suggestedPriceCents: integer().notNull(),
+    coverLevelCents: integer().notNull(),
+    /** Copies the sender's suspension, so that the search index needs no join. */
+    isSenderSuspended: boolean().notNull().default(false),
+    driverId: createUserIdColumn(),
+    agreedPriceCents: integer(),
+    pickupDate: date(),
+    pickupCode: char({ length: 4 }).notNull(),
+    deliveryCode: char({ length: 4 }).notNull(),
+    /** Set at delivery: when the parcel completes unless its sender acts first. */
+    completionDeadlineAt: createInstantColumn(),
+    isCompletionReminderSent: boolean().notNull().default(false),
+    createdAt: createInstantColumn().notNull(),
+  },
+  (table) => [
+    index().on(table.senderId, table.sequence),
+    index().on(table.driverId, table.sequence),
+    index().on(table.status, table.sequence),
+    check('parcels_window_order', sql`${table.windowStart} <= ${table.windowEnd}`),
+    check('parcels_distinct_parties', sql`${table.driverId} <> ${table.senderId}`),
+  ],
+);
+export type ParcelRow = typeof parcels.$inferSelect;
+export type ParcelStatus = ParcelRow['status'];
+export type SizeClass = ParcelRow['sizeClass'];
+
+export const createParcelIdColumn = () => uuid().references(() => parcels.id);
+
+/** One row for each status change. */
+export const parcelEvents = pgTable(
+  'parcel_events',
+  {
+    sequence: createSequenceColumn().primaryKey(),
+    parcelId: createParcelIdColumn().notNull(),
+    previousStatus: parcelStatusEnum().notNull(),
+    status: parcelStatusEnum().notNull(),
+    actorRole: actorRoleEnum().notNull(),
+    actorId: createUserIdColumn(),
+    reason: text(),
+    photoId: uuid(),
+    /** The time on the driver's phone. Evidence only: deadlines use `createdAt`. */
+    deviceTime: createInstantColumn(),
+    createdAt: createInstantColumn().notNull(),
+  },
+  (table) => [index().on(table.parcelId)],
+);
+export type ParcelEventRow = typeof parcelEvents.$inferSelect;
+export type ActorRole = ParcelEventRow['actorRole'];

@@ -1,0 +1,66 @@
+import {
+  boolean,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { LOCALES } from '../../common/locale.js';
+import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
+
+export const accountTypeEnum = pgEnum('account_type', ['individual', 'professional']);
+export const localeEnum = pgEnum('locale', LOCALES);
+
+export const VEHICLE_TYPES = ['car', 'estate', 'small_van', 'large_van'] as const;
+
+export interface Vehicle {
+  type: (typeof VEHICLE_TYPES)[number];
+  maxLengthCm: number;
+  maxVolumeM3: number;
+  maxLoadKg: number;
+}
+
+/** Personal fields are null before Profile setup and after deletion. */
+export const users = pgTable('users', {
+  id: createIdColumn(),
+  sequence: createSequenceColumn().unique(),
+  email: text().unique(),
+  displayName: text(),
+  phone: text(),
+  photoId: uuid(),
+  accountType: accountTypeEnum().notNull().default('individual'),
+  companyId: text(),
+  vehicle: jsonb().$type<Vehicle>(),
+  locale: localeEnum().notNull(),
+  isAgent: boolean().notNull().default(false),
+  ratingSum: integer().notNull().default(0),
+  ratingCount: integer().notNull().default(0),
+  deliveryCount: integer().notNull().default(0),
+  shipmentCount: integer().notNull().default(0),
+  co2SavedKg: integer().notNull().default(0),
+  createdAt: createInstantColumn().notNull(),
+  suspendedAt: createInstantColumn(),
+  deletedAt: createInstantColumn(),
+});
+export type UserRow = typeof users.$inferSelect;
+
+export const createUserIdColumn = () => uuid().references(() => users.id);
+
+export const userBlocks = pgTable(
+  'user_blocks',
+  {
+    blockerId: createUserIdColumn().notNull(),
+    blockedId: createUserIdColumn().notNull(),
+    sequence: createSequenceColumn(),
+  },
+  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] })],
+);
+
+/** Keeps a suspension in force when its account is deleted and the e-mail signs up again. */
+export const suspendedEmails = pgTable('suspended_emails', {
+  emailHmac: text().primaryKey(),
+});

@@ -1,0 +1,55 @@
+import { pino } from 'pino';
+
+import { runCommand } from './commands/run-command.js';
+import { SystemClock } from './common/clock.js';
+import { parseEnvironment, serverEnvironmentSchema } from './config/environment.js';
+import { createServer } from './create-server.js';
+import { Database } from './database/database.js';
+import { SmtpMailer } from './integrations/mail/smtp-mailer.js';
+import { HttpPaymentGateway } from './integrations/payment/http-payment-gateway.js';
+import { DiskPhotoStorage } from './integrations/photo-storage/disk-photo-storage.js';
+import { DISABLED_PUSH_SENDER } from './integrations/push/push-sender.js';
+import { RelayPushSender } from './integrations/push/relay-push-sender.js';
+import { JobRunner } from './modules/jobs/job-runner.js';
+import { DeviceTokensRepository } from './modules/notifications/device-tokens.repository.js';
+
+await runCommand(async () => {
+  const environment = parseEnvironment(serverEnvironmentSchema, process.env);
+  const logger = pino({ level: environment.LOG_LEVEL });
+  const database = new Database(environment.DATABASE_URL);
+  const paymentGateway = new HttpPaymentGateway(
+    environment.PAYMENT_GATEWAY_URL,
+    environment.PAYMENT_GATEWAY_SECRET,
+  );
+  const relayUrl = environment.PUSH_RELAY_URL;
+  if (!relayUrl) {
+    logger.warn('PUSH_RELAY_URL is not set, so pushes are off. Banners and e-mails still work.');
+  }
+
+  const app = await createServer({
+    config: {
+      publicUrl: environment.PUBLIC_URL,
+      hmacSecret: environment.HMAC_SECRET,
+      paymentTokenUrl: paymentGateway.tokenUrl,
+      corsOrigins: environment.CORS_ORIGINS,
+      trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+    },
+    logger,
+    database,
+    paymentGateway,
+    clock: new SystemClock(),
+    mailer: new SmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    photoStorage: new DiskPhotoStorage(environment.PHOTO_DIRECTORY),
+    pushSender: relayUrl
+      ? new RelayPushSender(
+          relayUrl,
+          environment.IOS_BUNDLE_ID,
+          new DeviceTokensRepository(database),
+        )
+      : DISABLED_PUSH_SENDER,
+  });
+  app.enableShutdownHooks();
+  await app.listen(environment.PORT);
+  await app.get(JobRunner).startWorker();
+  logger.info({ url: await app.getUrl() }, 'Listening');
+});

@@ -1,0 +1,35 @@
+import { Injectable, Logger } from '@nestjs/common';
+
+import { Clock } from '../../common/clock.js';
+import { describeError } from '../../common/errors/describe-error.js';
+
+interface Deadline {
+  name: string;
+  findOverdueIds: (now: Date) => Promise<string[]>;
+  /** Must lock its row and check again: a user or another process may have acted meanwhile. */
+  processOverdue: (id: string) => Promise<unknown>;
+}
+
+/** Deadlines are timestamps on rows, so none is lost while no server is running. */
+@Injectable()
+export class DeadlinesService {
+  private readonly logger = new Logger(DeadlinesService.name);
+  private readonly deadlines: Deadline[] = [];
+
+  constructor(private readonly clock: Clock) {}
+
+  registerDeadline(deadline: Deadline): void {
+    this.deadlines.push(deadline);
+  }
+
+  async processDeadlines(): Promise<void> {
+    for (const deadline of this.deadlines) {
+      for (const id of await deadline.findOverdueIds(this.clock.now())) {
+        // One failing row must not hold back the rows after it.
+        await deadline.processOverdue(id).catch((error: unknown) => {
+          this.logger.error(`Deadline ${deadline.name} failed for ${id}: ${describeError(error)}`);
+        });
+      }
+    }
+  }
+}

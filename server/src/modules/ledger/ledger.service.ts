@@ -1,0 +1,65 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+
+import { Clock } from '../../common/clock.js';
+import { Database, getOnlyRow } from '../../database/database.js';
+import {
+  type LedgerAccount,
+  ledgerEntries,
+  type LedgerEntryKind,
+} from '../../database/schema/ledger.js';
+
+const ACCOUNTS_BY_KIND: Record<LedgerEntryKind, [source: LedgerAccount, target: LedgerAccount]> = {
+  payment: ['card', 'escrow'],
+  fees: ['escrow', 'platform'],
+  earning: ['escrow', 'wallet'],
+  cancellation_share: ['escrow', 'wallet'],
+  cover_claim: ['platform', 'wallet'],
+  refund_requested: ['escrow', 'refunds_due'],
+  refund_paid: ['refunds_due', 'card'],
+  payout_requested: ['wallet', 'payouts_due'],
+  payout_paid: ['payouts_due', 'bank'],
+  payout_returned: ['payouts_due', 'wallet'],
+};
+
+type Movement = Omit<
+  typeof ledgerEntries.$inferInsert,
+  'sourceAccount' | 'targetAccount' | 'createdAt'
+>;
+
+@Injectable()
+export class LedgerService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Appends `movement`, unless its amount is zero. */
+  async recordMovement(movement: Movement): Promise<void> {
+    if (movement.amountCents === 0) {
+      return;
+    }
+    const [sourceAccount, targetAccount] = ACCOUNTS_BY_KIND[movement.kind];
+    await this.database.executor
+      .insert(ledgerEntries)
+      .values({ ...movement, sourceAccount, targetAccount, createdAt: this.clock.now() });
+  }
+
+  getWalletBalance(userId: string): Promise<number> {
+    return this.sumAccount('wallet', eq(ledgerEntries.userId, userId));
+  }
+
+  getEscrowBalance(parcelId: string): Promise<number> {
+    return this.sumAccount('escrow', eq(ledgerEntries.parcelId, parcelId));
+  }
+
+  private async sumAccount(account: LedgerAccount, ownerCondition: SQL): Promise<number> {
+    const { sourceAccount, targetAccount, amountCents } = ledgerEntries;
+    const signedAmount = sql`case when ${targetAccount} = ${account} then ${amountCents} else -${amountCents} end`;
+    const rows = await this.database.executor
+      .select({ balanceCents: sql`coalesce(sum(${signedAmount}), 0)`.mapWith(Number) })
+      .from(ledgerEntries)
+      .where(and(ownerCondition, or(eq(sourceAccount, account), eq(targetAccount, account))));
+    return getOnlyRow(rows).balanceCents;
+  }
+}

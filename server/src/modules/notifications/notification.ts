@@ -1,0 +1,21 @@
+import type { Locale } from '../../common/locale.js';
+import type { NotificationGroup } from '../../database/schema/notifications.js';
+
+/** The app's deep links, without the scheme. */
+export type AppPath =
+  | `parcels/${string}`
+  | `shipments/${string}`
+  | `route-sheets/${string}`
+  | `conversations/${string}`
+  | `tickets/${string}`
+  | 'wallet';
+
+/** Each module builds its own in a `*.notifications.ts` file. */
+export interface Notification {
+  userId: string;
+  group: NotificationGroup;
+  path: AppPath;
+  texts: Record<Locale, { title: string; body: string }>;
+  /** E-mails record bookings and money, so muting a group does not stop them. */
+  isEmailed?: boolean;
+}

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+
+import { Injectable } from '@nestjs/common';
+
+import { Clock } from '../../common/clock.js';
+import type { NotificationRow } from '../../database/schema/notifications.js';
+import { Mailer } from '../../integrations/mail/mailer.js';
+import { renderMail } from '../../integrations/mail/render-mail.js';
+import { PushSender } from '../../integrations/push/push-sender.js';
+import { type JobQueue, JobsService } from '../jobs/jobs.service.js';
+import { PresenceRepository } from '../realtime/presence.repository.js';
+import { RealtimeService, type SocketEvent } from '../realtime/realtime.service.js';
+import type { Notification } from './notification.js';
+import { NotificationsRepository } from './notifications.repository.js';
+import { bannerSchema } from './notifications.schemas.js';
+
+/** The first attempt and two retries; after that the push is dropped. */
+const MAX_PUSH_ATTEMPTS = 3;
+
+interface NotificationReference {
+  notificationId: string;
+}
+
+interface RenderedNotification extends NotificationRow {
+  isMuted: boolean;
+  isEmailed: boolean;
+}
+
+@Injectable()
+export class NotificationsService {
+  private readonly banners: SocketEvent<NotificationReference>;
+  private readonly pushes: JobQueue<NotificationReference>;
+  private readonly mails: JobQueue<NotificationReference>;
+
+  constructor(
+    private readonly repository: NotificationsRepository,
+    private readonly presence: PresenceRepository,
+    private readonly pushSender: PushSender,
+    private readonly mailer: Mailer,
+    private readonly clock: Clock,
+    realtime: RealtimeService,
+    jobs: JobsService,
+  ) {
+    this.banners = realtime.createEvent('notification.new', (reference) =>
+      this.loadBanner(reference),
+    );
+    this.pushes = jobs.createQueue({
+      name: 'send_push',
+      handleJob: (reference) => this.sendPush(reference),
+      maxAttempts: MAX_PUSH_ATTEMPTS,
+    });
+    this.mails = jobs.createQueue({
+      name: 'send_mail',
+      handleJob: (reference) => this.sendMail(reference),
+    });
+  }
+
+  /** Sends each notification as a banner, a push and perhaps an e-mail, after the caller commits. */
+  async sendNotifications(notifications: Notification[]): Promise<void> {
+    const rows = notifications.length > 0 ? await this.renderNotifications(notifications) : [];
+    if (rows.length === 0) {
+      return;
+    }
+    const toReference = (row: NotificationRow): NotificationReference => ({
+      notificationId: row.id,
+    });
+    const unmutedRows = rows.filter((row) => !row.isMuted);
+    await this.repository.insertNotifications(rows);
+    await this.banners.publishTo(
+      unmutedRows.map((row) => ({ userId: row.userId, reference: toReference(row) })),
+    );
+    await this.pushes.enqueueJobs(unmutedRows.map(toReference));
+    await this.mails.enqueueJobs(rows.filter((row) => row.isEmailed).map(toReference));
+  }
+
+  private async renderNotifications(
+    notifications: Notification[],
+  ): Promise<RenderedNotification[]> {
+    const recipients = await this.repository.findRecipients(
+      notifications.map(({ userId }) => userId),
+    );
+    const recipientsById = new Map(recipients.map((recipient) => [recipient.id, recipient]));
+    return notifications.flatMap(({ userId, group, path, texts, isEmailed = false }) => {
+      const recipient = recipientsById.get(userId);
+      if (!recipient) {
+        return [];
+      }
+      return {
+        id: randomUUID(),
+        userId,
+        group,
+        ...texts[recipient.locale],
+        url: `hayon://${path}`,
+        createdAt: this.clock.now(),
+        isMuted: recipient.mutedGroups.includes(group),
+        isEmailed,
+      };
+    });
+  }
+
+  private async loadBanner({ notificationId }: NotificationReference): Promise<object | undefined> {
+    const row = await this.repository.findNotification(notificationId);
+    return row && bannerSchema.parse(row.notification);
+  }
+
+  private async sendPush({ notificationId }: NotificationReference): Promise<void> {
+    const row = await this.repository.findNotification(notificationId);
+    if (!row) {
+      return;
+    }
+    const { userId, group, title, body, url } = row.notification;
+    const isAlreadyOnScreen = group === 'messages' && (await this.presence.isUserConnected(userId));
+    if (!isAlreadyOnScreen) {
+      await this.pushSender.send(userId, title, body, { url });
+    }
+  }
+
+  private async sendMail({ notificationId }: NotificationReference): Promise<void> {
+    const row = await this.repository.findNotification(notificationId);
+    if (row?.email) {
+      const { title, body } = row.notification;
+      await this.mailer.sendMail(
+        renderMail({ to: row.email, locale: row.locale, subject: title, heading: title, body }),
+      );
+    }
+  }
+}

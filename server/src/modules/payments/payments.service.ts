@@ -1,0 +1,157 @@
+import assert from 'node:assert';
+
+import { Injectable } from '@nestjs/common';
+
+import { Clock } from '../../common/clock.js';
+import type { PaymentOperationRow, PaymentRow } from '../../database/schema/payments.js';
+import { LedgerService } from '../ledger/ledger.service.js';
+import { OperationsService } from './operations.service.js';
+import { type NewPayment, type PaymentAttempt, PaymentsRepository } from './payments.repository.js';
+
+type PaymentRequest = Omit<NewPayment, 'status' | 'createdAt'>;
+
+/** How a parcel's escrow is divided. What the driver and the refund leave is the platform's. */
+interface EscrowDivision {
+  refundCents: number;
+  driverCredit?: { kind: 'earning' | 'cancellation_share'; userId: string; amountCents: number };
+}
+
+/** A card payment from authorization to refund. Callers that write hold the parcel's row lock. */
+@Injectable()
+export class PaymentsService {
+  constructor(
+    private readonly repository: PaymentsRepository,
+    private readonly operations: OperationsService,
+    private readonly ledger: LedgerService,
+    private readonly clock: Clock,
+  ) {
+    operations.settlementListeners.addListener((operation) => this.applySettlement(operation));
+  }
+
+  getPayment(paymentId: string): Promise<PaymentRow> {
+    return this.repository.getPayment(paymentId);
+  }
+
+  /** Lists the attempts to pay for `parcelId`, newest first. */
+  listAttempts(parcelId: string): Promise<PaymentAttempt[]> {
+    return this.repository.listAttempts(parcelId);
+  }
+
+  /** Records a pending payment and returns its authorization, for the caller to execute. */
+  async startPayment(request: PaymentRequest, cardToken: string): Promise<PaymentOperationRow> {
+    const payment = await this.repository.insertPayment({
+      ...request,
+      status: 'pending',
+      createdAt: this.clock.now(),
+    });
+    return this.operations.recordOperation({
+      kind: 'authorize',
+      paymentId: payment.id,
+      amountCents: payment.amountCents,
+      subjectRef: cardToken,
+    });
+  }
+
+  async failPayment(paymentId: string): Promise<void> {
+    await this.repository.updatePayment(paymentId, { status: 'failed' });
+  }
+
+  /** Captures at once, because a card authorization lapses in about 7 days. */
+  async acceptAuthorization(paymentId: string, providerRef: string): Promise<void> {
+    const payment = await this.repository.updatePayment(paymentId, {
+      status: 'authorized',
+      providerRef,
+    });
+    await this.fundEscrow(payment);
+    await this.scheduleOperation('capture', payment, payment.amountCents);
+  }
+
+  /** Releases an authorization that was approved too late to book its parcel. */
+  async voidAuthorization(paymentId: string, providerRef: string): Promise<void> {
+    const payment = await this.repository.updatePayment(paymentId, {
+      status: 'failed',
+      providerRef,
+    });
+    await this.fundEscrow(payment);
+    await this.requestRefund(payment, payment.amountCents);
+  }
+
+  /** Empties the escrow of a booked parcel that has reached its end. */
+  async settleEscrow(
+    parcelId: string,
+    { refundCents, driverCredit }: EscrowDivision,
+  ): Promise<void> {
+    const payment = await this.repository.getActivePayment(parcelId);
+    const escrowCents = await this.ledger.getEscrowBalance(parcelId);
+    const feesCents = escrowCents - refundCents - (driverCredit?.amountCents ?? 0);
+    assert(
+      feesCents >= 0,
+      `The division exceeds the ${escrowCents} cents in escrow for parcel ${parcelId}.`,
+    );
+
+    const references = { parcelId, paymentId: payment.id };
+    await this.ledger.recordMovement({ ...references, kind: 'fees', amountCents: feesCents });
+    if (driverCredit) {
+      await this.ledger.recordMovement({ ...references, ...driverCredit });
+    }
+    if (refundCents > 0) {
+      await this.requestRefund(payment, refundCents);
+    }
+  }
+
+  private fundEscrow({ id, parcelId, amountCents }: PaymentRow): Promise<void> {
+    return this.ledger.recordMovement({ kind: 'payment', paymentId: id, parcelId, amountCents });
+  }
+
+  private async requestRefund(payment: PaymentRow, amountCents: number): Promise<void> {
+    const { id: paymentId, parcelId } = payment;
+    await this.ledger.recordMovement({
+      kind: 'refund_requested',
+      paymentId,
+      parcelId,
+      amountCents,
+    });
+    await this.scheduleOperation('refund', payment, amountCents);
+  }
+
+  private scheduleOperation(
+    kind: 'capture' | 'refund',
+    { id, providerRef }: PaymentRow,
+    amountCents: number,
+  ): Promise<void> {
+    assert(providerRef, `Payment ${id} has no authorization to ${kind}.`);
+    return this.operations.scheduleOperation({
+      kind,
+      paymentId: id,
+      amountCents,
+      subjectRef: providerRef,
+    });
+  }
+
+  private async applySettlement({
+    kind,
+    status,
+    paymentId,
+    amountCents,
+  }: PaymentOperationRow): Promise<void> {
+    if (status !== 'approved' || !paymentId) {
+      return;
+    }
+    if (kind === 'capture') {
+      await this.repository.updatePayment(paymentId, { status: 'captured' });
+    }
+    if (kind === 'refund') {
+      const payment = await this.repository.getPayment(paymentId);
+      await this.ledger.recordMovement({
+        kind: 'refund_paid',
+        paymentId,
+        parcelId: payment.parcelId,
+        amountCents,
+      });
+      // A partly refunded payment stays captured, and a voided one stays failed.
+      if (amountCents === payment.amountCents && payment.status !== 'failed') {
+        await this.repository.updatePayment(paymentId, { status: 'refunded' });
+      }
+    }
+  }
+}

@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+
+import { AuthModule } from '../auth/auth.module.js';
+import { PresenceRepository } from './presence.repository.js';
+import { RealtimeGateway } from './realtime.gateway.js';
+import { RealtimeService } from './realtime.service.js';
+import { SocketRegistry } from './socket-registry.js';
+
+@Module({
+  imports: [AuthModule],
+  providers: [RealtimeGateway, RealtimeService, SocketRegistry, PresenceRepository],
+  exports: [RealtimeService, SocketRegistry, PresenceRepository],
+})
+export class RealtimeModule {}

@@ -1,0 +1,71 @@
+import { Body, Controller, Get, Put } from '@nestjs/common';
+
+import type { Page } from '../../common/pagination.js';
+import { CurrentUser, IdParam, Returns } from '../../common/route.decorators.js';
+import type { UserRow, Vehicle } from '../../database/schema/users.js';
+import { BlocksRepository } from './blocks.repository.js';
+import { UsersRepository } from './users.repository.js';
+import {
+  type Account,
+  accountSchema,
+  type LocaleForm,
+  localeFormSchema,
+  type ProfileForm,
+  profileFormSchema,
+  type PublicProfile,
+  publicProfileSchema,
+  vehiclePageSchema,
+} from './users.schemas.js';
+import { UsersService } from './users.service.js';
+import { toAccount, toPublicUser } from './users.views.js';
+import { DEFAULT_VEHICLES } from './vehicles.js';
+
+@Controller()
+export class UsersController {
+  constructor(
+    private readonly users: UsersService,
+    private readonly repository: UsersRepository,
+    private readonly blocks: BlocksRepository,
+  ) {}
+
+  @Get('me')
+  @Returns(accountSchema)
+  getAccount(@CurrentUser() user: UserRow): Account {
+    return toAccount(user);
+  }
+
+  @Put('me/profile')
+  @Returns(accountSchema)
+  async updateProfile(
+    @CurrentUser() user: UserRow,
+    @Body({ schema: profileFormSchema }) form: ProfileForm,
+  ): Promise<Account> {
+    return toAccount(await this.users.updateProfile(user.id, form));
+  }
+
+  @Put('me/locale')
+  @Returns(accountSchema)
+  async updateLocale(
+    @CurrentUser() user: UserRow,
+    @Body({ schema: localeFormSchema }) form: LocaleForm,
+  ): Promise<Account> {
+    return toAccount(await this.repository.updateUser(user.id, form));
+  }
+
+  @Get('users/:userId')
+  @Returns(publicProfileSchema)
+  async getPublicProfile(
+    @CurrentUser() viewer: UserRow,
+    @IdParam('userId') userId: string,
+  ): Promise<PublicProfile> {
+    const user = await this.repository.getUser(userId);
+    const blockerIds = await this.blocks.listBlockerIds(viewer.id, userId);
+    return { ...toPublicUser(user), isBlocked: blockerIds.includes(viewer.id) };
+  }
+
+  @Get('vehicle-defaults')
+  @Returns(vehiclePageSchema)
+  listDefaultVehicles(): Page<Vehicle> {
+    return { items: DEFAULT_VEHICLES, nextCursor: null };
+  }
+}

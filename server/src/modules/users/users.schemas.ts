@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { idSchema, phoneSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
+import { localeSchema } from '../../common/locale.js';
+import { createPageSchema } from '../../common/pagination.js';
+import { accountTypeEnum, VEHICLE_TYPES } from '../../database/schema/users.js';
+
+const accountTypeSchema = z.enum(accountTypeEnum.enumValues).meta({ id: 'AccountType' });
+export const vehicleTypeSchema = z.enum(VEHICLE_TYPES).meta({ id: 'VehicleType' });
+
+const vehicleSchema = z
+  .object({
+    type: vehicleTypeSchema,
+    maxLengthCm: z.int().min(30).max(600),
+    maxVolumeM3: z.number().min(0.1).max(30),
+    maxLoadKg: z.int().min(10).max(3500),
+  })
+  .meta({ id: 'Vehicle' });
+
+export const vehiclePageSchema = createPageSchema(vehicleSchema).meta({ id: 'VehiclePage' });
+
+export const profileFormSchema = z
+  .object({
+    displayName: textSchema.min(2).max(40),
+    accountType: accountTypeSchema,
+    companyId: textSchema.max(30).nullable().default(null),
+    phone: phoneSchema,
+    photoId: idSchema.nullable().default(null),
+    vehicle: vehicleSchema.nullable().default(null),
+  })
+  .meta({ id: 'ProfileForm' });
+export type ProfileForm = z.output<typeof profileFormSchema>;
+
+export const localeFormSchema = z.object({ locale: localeSchema }).meta({ id: 'LocaleForm' });
+export type LocaleForm = z.output<typeof localeFormSchema>;
+
+/** What any signed-in user may see of another. */
+export const publicUserSchema = z
+  .object({
+    id: z.string(),
+    displayName: z.string().nullable().describe('Null before Profile setup and after deletion.'),
+    photoId: z.string().nullable(),
+    accountType: accountTypeSchema,
+    vehicleType: vehicleTypeSchema.nullable(),
+    ratingAvg: z.number().nullable(),
+    ratingCount: z.int(),
+    deliveryCount: z.int(),
+    shipmentCount: z.int(),
+    co2SavedKg: z.int(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'PublicUser' });
+export type PublicUser = z.input<typeof publicUserSchema>;
+
+export const publicUserPageSchema = createPageSchema(publicUserSchema).meta({
+  id: 'PublicUserPage',
+});
+
+export const publicProfileSchema = publicUserSchema
+  .extend({ isBlocked: z.boolean().describe('Whether the caller has blocked this user.') })
+  .meta({ id: 'PublicProfile' });
+export type PublicProfile = z.input<typeof publicProfileSchema>;
+
+/** What users see of themselves. */
+export const accountSchema = publicUserSchema
+  .extend({
+    email: z.string().nullable(),
+    phone: z.string().nullable(),
+    companyId: z.string().nullable(),
+    vehicle: vehicleSchema.nullable(),
+    locale: localeSchema,
+    isAgent: z.boolean(),
+    isSuspended: z.boolean(),
+    isProfileComplete: z.boolean(),
+  })
+  .meta({ id: 'Account' });
+export type Account = z.input<typeof accountSchema>;

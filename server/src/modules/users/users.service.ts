@@ -1,0 +1,71 @@
+import { Injectable } from '@nestjs/common';
+
+import { Clock } from '../../common/clock.js';
+import { ApiError } from '../../common/errors/api-error.js';
+import type { Locale } from '../../common/locale.js';
+import { computeHmac } from '../../common/secrets.js';
+import { ServerConfig } from '../../config/server-config.js';
+import { Database } from '../../database/database.js';
+import type { UserRow } from '../../database/schema/users.js';
+import { PhotosService } from '../photos/photos.service.js';
+import { UsersRepository } from './users.repository.js';
+import type { ProfileForm } from './users.schemas.js';
+import { isProfileComplete } from './users.views.js';
+
+@Injectable()
+export class UsersService {
+  constructor(
+    private readonly repository: UsersRepository,
+    private readonly photos: PhotosService,
+    private readonly database: Database,
+    private readonly config: ServerConfig,
+    private readonly clock: Clock,
+  ) {}
+
+  async findOrCreateUser(email: string, locale: Locale): Promise<UserRow> {
+    const now = this.clock.now();
+    const isSuspended = await this.repository.isEmailSuspended(
+      computeHmac(this.config.hmacSecret, email),
+    );
+    return this.repository.upsertUser({
+      email,
+      locale,
+      createdAt: now,
+      suspendedAt: isSuspended ? now : null,
+    });
+  }
+
+  updateProfile(userId: string, form: ProfileForm): Promise<UserRow> {
+    return this.database.runInTransaction(async () => {
+      await this.lockExistingUser(userId);
+      await this.photos.attachPhotos(form.photoId ? [form.photoId] : [], {
+        ownerId: userId,
+        purpose: 'avatar',
+      });
+      const companyId =
+        form.accountType === 'professional' && form.companyId ? form.companyId : null;
+      return this.repository.updateUser(userId, { ...form, companyId });
+    });
+  }
+
+  /** Locks the user's row, so that the caller's writes cannot outlive a concurrent deletion. */
+  async lockExistingUser(userId: string): Promise<UserRow> {
+    const user = await this.repository.lockUser(userId);
+    if (user.deletedAt) {
+      throw new ApiError('unauthenticated', `User ${userId} has been deleted.`);
+    }
+    return user;
+  }
+
+  /** Locks a user who is about to post, offer or start a chat, and checks that they may. */
+  async lockActiveUser(userId: string): Promise<UserRow> {
+    const user = await this.lockExistingUser(userId);
+    if (user.suspendedAt) {
+      throw new ApiError('account_suspended', `User ${userId} is suspended.`);
+    }
+    if (!isProfileComplete(user)) {
+      throw new ApiError('profile_incomplete', `User ${userId} has no displayName or phone.`);
+    }
+    return user;
+  }
+}

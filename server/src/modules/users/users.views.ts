@@ -1,0 +1,37 @@
+import type { UserRow } from '../../database/schema/users.js';
+import type { Account, PublicUser } from './users.schemas.js';
+
+export function toPublicUser(user: UserRow): PublicUser {
+  return {
+    id: user.id,
+    displayName: user.displayName,
+    photoId: user.photoId,
+    accountType: user.accountType,
+    vehicleType: user.vehicle?.type ?? null,
+    ratingAvg:
+      user.ratingCount === 0 ? null : Math.round((user.ratingSum / user.ratingCount) * 10) / 10,
+    ratingCount: user.ratingCount,
+    deliveryCount: user.deliveryCount,
+    shipmentCount: user.shipmentCount,
+    co2SavedKg: user.co2SavedKg,
+    createdAt: user.createdAt,
+  };
+}
+
+export function isProfileComplete(user: UserRow): boolean {
+  return user.displayName !== null && user.phone !== null;
+}
+
+export function toAccount(user: UserRow): Account {
+  return {
+    ...toPublicUser(user),
+    email: user.email,
+    phone: user.phone,
+    companyId: user.companyId,
+    vehicle: user.vehicle,
+    locale: user.locale,
+    isAgent: user.isAgent,
+    isSuspended: user.suspendedAt !== null,
+    isProfileComplete: isProfileComplete(user),
+  };
+}

@@ -1,0 +1,9 @@
+import type { Vehicle } from '../../database/schema/users.js';
+
+/** The limits that the profile form proposes for each type, smallest first. */
+export const DEFAULT_VEHICLES: Vehicle[] = [
+  { type: 'car', maxLengthCm: 150, maxVolumeM3: 0.8, maxLoadKg: 200 },
+  { type: 'estate', maxLengthCm: 190, maxVolumeM3: 1.5, maxLoadKg: 350 },
+  { type: 'small_van', maxLengthCm: 200, maxVolumeM3: 2.5, maxLoadKg: 500 },
+  { type: 'large_van', maxLengthCm: 300, maxVolumeM3: 10, maxLoadKg: 1000 },
+];

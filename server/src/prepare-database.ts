@@ -1,0 +1,12 @@
+import { applyMigrations } from './database/apply-migrations.js';
+import { Database } from './database/database.js';
+
+/** Makes the database at `databaseUrl` ready for this release. A second run changes nothing. */
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  const database = new Database(databaseUrl);
+  try {
+    await applyMigrations(database);
+  } finally {
+    await database.close();
+  }
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import sharp from 'sharp';
+import supertest from 'supertest';
+
+import type { PhotoPurpose } from '../../src/database/schema/photos.js';
+import type { UserRow } from '../../src/database/schema/users.js';
+import { SessionsService } from '../../src/modules/auth/sessions.service.js';
+import { UsersRepository } from '../../src/modules/users/users.repository.js';
+import { server } from './test-server.js';
+
+/** An HTTP client, anonymous unless it is given a token. */
+export function createClient(token?: string, serverUrl = server.url) {
+  const createMethod =
+    (method: 'get' | 'post' | 'put' | 'patch' | 'delete') => (path: string, body?: object) => {
+      const request = supertest(serverUrl)[method](path).send(body);
+      return token ? request.auth(token, { type: 'bearer' }) : request;
+    };
+  return {
+    get: createMethod('get'),
+    post: createMethod('post'),
+    put: createMethod('put'),
+    patch: createMethod('patch'),
+    delete: createMethod('delete'),
+  };
+}
+
+export type TestUser = Awaited<ReturnType<typeof createUser>>;
+
+/** Creates a signed-in user with a complete profile. */
+export async function createUser(columns: Partial<Omit<UserRow, 'email'>> = {}) {
+  const email = `${randomUUID()}@example.com`;
+  const { token, user } = await server.app.get(SessionsService).startSession(email, 'en');
+  await server.app
+    .get(UsersRepository)
+    .updateUser(user.id, { displayName: 'Alex P.', phone: '+33639980000', ...columns });
+  return { id: user.id, email, token, ...createClient(token) };
+}
+
+export function createImage(width = 8, height = 6) {
+  return sharp({ create: { width, height, channels: 3, background: 'teal' } }).jpeg();
+}
+
+export async function uploadPhoto(user: TestUser, purpose: PhotoPurpose): Promise<string> {
+  const image = await createImage().toBuffer();
+  const response = await user
+    .post(`/photos?purpose=${purpose}`)
+    .type('image/jpeg')
+    .send(image)
+    .expect(200);
+  return response.body.id;
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // Far from Paris, so that a date computed in the process's own time zone fails a test.
+    env: { TZ: 'America/Los_Angeles' },
+    projects: [
+      { extends: true, test: { name: 'rules', include: ['src/**/*.test.ts'], isolate: false } },
+      {
+        extends: true,
+        test: {
+          name: 'api',
+          include: ['test/**/*.test.ts'],
+          globalSetup: 'test/support/create-template-database.ts',
+          // Each file has its own server and database, so files can share loaded modules.
+          isolate: false,
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
+        },
+      },
+    ],
+  },
+});
