@@ -210,6 +210,28 @@ CREATE TABLE "photos" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "gazetteer_versions" (
+	"version" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "place_words" (
+	"word" text PRIMARY KEY NOT NULL,
+	"place_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" text PRIMARY KEY NOT NULL,
+	"commune_code" text NOT NULL,
+	"street_name" text,
+	"town_name" text NOT NULL,
+	"postcodes" text[] NOT NULL,
+	"population" integer NOT NULL,
+	"latitude" double precision NOT NULL,
+	"longitude" double precision NOT NULL,
+	"is_approximate" boolean NOT NULL,
+	"words" "tsvector" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -313,5 +335,10 @@ CREATE INDEX "payments_parcel_id_index" ON "payments" USING btree ("parcel_id");
 CREATE UNIQUE INDEX "payments_one_active_per_parcel" ON "payments" USING btree ("parcel_id") WHERE "payments"."status" <> 'failed';--> statement-breakpoint
 CREATE INDEX "payouts_user_id_sequence_index" ON "payouts" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "place_words_prefix_index" ON "place_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "places_commune_code_index" ON "places" USING btree ("commune_code");--> statement-breakpoint
+CREATE INDEX "places_town_words_index" ON "places" USING gin ("words") WITH (fastupdate=false) WHERE "places"."street_name" is null;--> statement-breakpoint
+CREATE INDEX "places_street_words_index" ON "places" USING gin ("words") WITH (fastupdate=false) WHERE "places"."street_name" is not null;--> statement-breakpoint
+CREATE INDEX "places_large_town_street_words_index" ON "places" USING gin ("words") WITH (fastupdate=false) WHERE "places"."street_name" is not null and "places"."population" >= 20000;--> statement-breakpoint
 CREATE INDEX "reviews_target_id_sequence_index" ON "reviews" USING btree ("target_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_one_per_side" ON "reviews" USING btree ("parcel_id","author_id");

@@ -1,0 +1,87 @@
+import { createReadStream } from 'node:fs';
+import { PassThrough, pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+
+import { parse } from 'csv-parse';
+
+/** The fields of a Base Adresse Nationale row that the gazetteer uses. */
+export interface AddressRow {
+  inseeCode: string;
+  streetName: string;
+  postcode: string | null;
+  position: { latitude: number; longitude: number } | null;
+}
+
+const REQUIRED_COLUMNS = ['nom_voie', 'code_postal', 'code_insee', 'lon', 'lat'] as const;
+
+type Column = (typeof REQUIRED_COLUMNS)[number];
+type CsvRecord = Record<Column, string>;
+
+/** Streams a Base Adresse Nationale CSV file, which is gzipped if `filePath` ends in `.gz`. */
+export async function* readAddressFile(filePath: string): AsyncGenerator<AddressRow> {
+  const parser = parse<AddressRow, CsvRecord>({
+    bom: true,
+    delimiter: ';',
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_quotes: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+    columns: parseHeader,
+    on_record: (record, { lines }) => parseRecord(record, lines),
+  });
+  const decompressor = filePath.toLowerCase().endsWith('.gz') ? createGunzip() : new PassThrough();
+  // A failure in any stage destroys the parser, so it is thrown by the iteration below.
+  pipeline(createReadStream(filePath), decompressor, parser, () => undefined);
+
+  try {
+    yield* parser as AsyncIterable<AddressRow>;
+  } catch (error) {
+    throw new Error(`${filePath}: ${(error as Error).message}`, { cause: error });
+  }
+  if (parser.info.records === 0) {
+    throw new Error(`${filePath}: no data rows; expected the columns ${REQUIRED_COLUMNS.join(', ')}`);
+  }
+}
+
+function parseHeader(header: string[]): Column[] {
+  const columns = header.map((column) => column.trim().toLowerCase());
+  const missingColumns = REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
+  if (missingColumns.length > 0) {
+    throw new Error(
+      `missing column ${missingColumns.join(', ')}; line 1 must be the Base Adresse Nationale header, separated by ";"`,
+    );
+  }
+  return columns as Column[];
+}
+
+function parseRecord(record: CsvRecord, lineNumber: number): AddressRow {
+  const createError = (column: Column, expected: string) =>
+    new Error(`line ${lineNumber}: ${column} is ${JSON.stringify(record[column])}, expected ${expected}`);
+
+  const parseCode = (column: Column) => {
+    const code = record[column].trim().toUpperCase();
+    if (code === '') {return null;}
+    if (!/^(\d{1,2}|2A|2B)\d{3}$/.test(code)) {throw createError(column, 'a code of 5 characters');}
+    // A spreadsheet drops the leading zero of departments 01 to 09.
+    return code.padStart(5, '0');
+  };
+
+  const parseDegrees = (column: Column, limit: number) => {
+    const text = record[column].trim();
+    if (text === '') {return null;}
+    const degrees = Number(text.replace(',', '.'));
+    if (Number.isNaN(degrees) || Math.abs(degrees) > limit) {throw createError(column, `degrees from -${limit} to ${limit}`);}
+    return degrees;
+  };
+
+  const streetName = record.nom_voie.normalize('NFC').replace(/\s+/g, ' ').trim();
+  if (/[\uFFFD\p{Control}]/u.test(streetName)) {throw createError('nom_voie', 'UTF-8 text');}
+  const latitude = parseDegrees('lat', 90);
+  const longitude = parseDegrees('lon', 180);
+  return {
+    inseeCode: parseCode('code_insee') ?? '',
+    streetName: streetName.charAt(0).toUpperCase() + streetName.slice(1),
+    postcode: parseCode('code_postal'),
+    position: latitude === null || longitude === null ? null : { latitude, longitude },
+  };
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { textSchema } from '../../common/field-schemas.js';
+import { createPageSchema } from '../../common/pagination.js';
+
+export const placeQuerySchema = z.object({
+  q: textSchema.max(200).describe('A town, a postcode, a street or a whole address.'),
+  townsOnly: z.preprocess(parseBoolean, z.boolean()).optional(),
+});
+export type PlaceQuery = z.output<typeof placeQuerySchema>;
+
+const placeSchema = z
+  .object({
+    id: z.string().describe('Stable across imports. For a town, its INSEE code.'),
+    label: z.string(),
+    houseNumber: z.string().nullable().describe('The number typed in the query, kept for a town too.'),
+    streetName: z.string().nullable().describe('Null for a town.'),
+    townName: z.string(),
+    postcodes: z.array(z.string()).describe("A town's main postcode comes first."),
+    latitude: z.number(),
+    longitude: z.number(),
+    isApproximate: z.boolean(),
+  })
+  .meta({ id: 'Place' });
+export type Place = z.input<typeof placeSchema>;
+
+export const placePageSchema = createPageSchema(placeSchema).meta({ id: 'PlacePage' });
+
+/** Unlike `z.stringbool`, this keeps the parameter a boolean in the OpenAPI document. */
+function parseBoolean(value: unknown): unknown {
+  return z.stringbool().safeParse(value).data ?? value;
+}

@@ -1,0 +1,75 @@
+import { Injectable } from '@nestjs/common';
+
+import { parseAddress } from './address-parser.js';
+import { formatPlaceLabel } from './place-label.js';
+import { rankPlaces } from './place-ranking.js';
+import { type PlaceRow, PlacesRepository } from './places.repository.js';
+import type { Place, PlaceQuery } from './places.schemas.js';
+import { buildQueryTerms, isSelectiveTerm, listCandidateSpellings, type QueryTerm } from './query-terms.js';
+
+const MAX_RESULT_COUNT = 8;
+/** How many of the best-matching towns have their streets searched. */
+const SEARCHED_TOWN_COUNT = 10;
+/** A street name shared by more places is suggested in large towns only, until a town is typed. */
+const COMMON_NAME_PLACE_COUNT = 2000;
+
+@Injectable()
+export class PlacesService {
+  constructor(private readonly repository: PlacesRepository) {}
+
+  async findPlace(id: string): Promise<Place | undefined> {
+    const place = await this.repository.findPlace(id);
+    return place && toPlace(place, null);
+  }
+
+  async searchPlaces({ q, townsOnly }: PlaceQuery): Promise<Place[]> {
+    const { houseNumber, words } = parseAddress(q);
+    const lastWord = words.at(-1);
+    if (lastWord === undefined) {return [];}
+
+    const placeCounts = await this.repository.countPlacesByWord(listCandidateSpellings(words), lastWord);
+    const terms = buildQueryTerms(words, new Set(placeCounts.keys()));
+    const towns = await this.findTowns(terms);
+    const streets = townsOnly ? [] : await this.findStreets(terms, towns, placeCounts);
+
+    return rankPlaces([...towns, ...streets], terms)
+      .slice(0, MAX_RESULT_COUNT)
+      .map((place) => toPlace(place, houseNumber));
+  }
+
+  private async findTowns(terms: QueryTerm[]): Promise<PlaceRow[]> {
+    const results = await Promise.all([
+      this.repository.findTownsByLastTerm(terms),
+      this.repository.findTownsByExactWords(terms),
+    ]);
+    return rankPlaces(mergeResults(results), terms);
+  }
+
+  private async findStreets(terms: QueryTerm[], towns: PlaceRow[], placeCounts: Map<string, number>): Promise<PlaceRow[]> {
+    const communeCodes = [...new Set(towns.map((town) => town.communeCode))].slice(0, SEARCHED_TOWN_COUNT);
+    const isCommonName = terms.filter(isSelectiveTerm).every((term) => (placeCounts.get(term.word) ?? 0) > COMMON_NAME_PLACE_COUNT);
+    const results = await Promise.all([
+      this.repository.findStreetsInCommunes(terms, communeCodes),
+      this.repository.findStreetsByName(terms, { largeTownsOnly: isCommonName }),
+    ]);
+    return mergeResults(results);
+  }
+}
+
+function mergeResults(results: PlaceRow[][]): PlaceRow[] {
+  return [...new Map(results.flat().map((place) => [place.id, place])).values()];
+}
+
+function toPlace(place: PlaceRow, houseNumber: string | null): Place {
+  return {
+    id: place.id,
+    label: formatPlaceLabel(place, houseNumber),
+    houseNumber,
+    streetName: place.streetName,
+    townName: place.townName,
+    postcodes: place.postcodes,
+    latitude: place.latitude,
+    longitude: place.longitude,
+    isApproximate: place.isApproximate,
+  };
+}

@@ -1,0 +1,99 @@
+import { expandAbbreviation, isGenericWord, isNumber, isStreetType } from './place-words.js';
+
+/** One word of a query, with the gazetteer words that it may stand for. */
+export interface QueryTerm {
+  /** The typed word, expanded if it is an abbreviation. */
+  word: string;
+  /** The typed word when it is the last one, which the user may not have finished. */
+  prefix: string | null;
+  corrections: string[];
+}
+
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
+const MIN_CORRECTED_LENGTH = 3;
+const MAX_CORRECTED_LENGTH = 30;
+const PARTICLES = ['d', 'de', 'du', 'l', 'la', 'le'];
+/** Spellings of one sound, which a name written by ear confuses: "bordo", "ponyatowsky". */
+const HOMOPHONE_GROUPS = [
+  ['o', 'au', 'eau', 'aux', 'eaux', 'ault'],
+  ['e', 'ai', 'ay', 'ei'],
+  ['c', 'k', 'qu'],
+  ['f', 'ph'],
+  ['i', 'y'],
+  ['v', 'w'],
+];
+
+/** Lists the spellings that `buildQueryTerms` needs looked up in the dictionary. */
+export function listCandidateSpellings(words: string[]): string[] {
+  const spellings = words.flatMap((word, index) => [
+    expandAbbreviation(word),
+    ...listVariants(word, words[index - 1]),
+    ...listSplits(word).flat(),
+  ]);
+  return [...new Set(spellings)];
+}
+
+/** `knownWords` holds the candidate spellings that occur in the gazetteer. */
+export function buildQueryTerms(words: string[], knownWords: ReadonlySet<string>): QueryTerm[] {
+  const isKnown = (spelling: string) => knownWords.has(spelling);
+
+  const correctedWords = words.flatMap((word, index) => {
+    const corrections = listVariants(word, words[index - 1]).filter(isKnown);
+    const splits = isKnown(expandAbbreviation(word)) ? [] : listSplits(word).filter((parts) => parts.every(isKnown));
+    // Many misspellings also split into two known words, so a correction usually takes priority.
+    const split = splits.find((parts) => parts.some(isStreetType)) ?? (corrections.length === 0 ? splits[0] : undefined);
+    return split?.map((part) => ({ word: part, corrections: [] })) ?? [{ word, corrections }];
+  });
+
+  return correctedWords.map(({ word, corrections }, index) => ({
+    word: expandAbbreviation(word),
+    prefix: index === correctedWords.length - 1 ? word : null,
+    corrections,
+  }));
+}
+
+/** Whether `term` is specific enough to select candidates from an index. */
+export function isSelectiveTerm({ word }: QueryTerm): boolean {
+  return word.length >= MIN_CORRECTED_LENGTH && !isGenericWord(word);
+}
+
+function listVariants(word: string, previousWord = ''): string[] {
+  // A number has no misspelling, but a district may be typed as "Lyon 02".
+  if (/\d/.test(word)) {return /^0\d$/.test(word) ? [word.slice(1)] : [];}
+  if (isGenericWord(expandAbbreviation(word)) || word.length > MAX_CORRECTED_LENGTH) {return [];}
+  if (word.length < MIN_CORRECTED_LENGTH) {return listSingleEdits(word).filter(isGenericWord);}
+
+  // Names are spelled both ways: La Fayette and Lafayette, Du Guesclin and Duguesclin.
+  const withoutParticle = PARTICLES.filter((particle) => word.startsWith(particle))
+    .map((particle) => word.slice(particle.length))
+    .filter((remainder) => remainder.length >= MIN_CORRECTED_LENGTH);
+  const variants = new Set([...listSingleEdits(word), ...listHomophones(word), ...withoutParticle, previousWord + word]);
+  variants.delete(word);
+  return [...variants];
+}
+
+/** Lists the strings one insertion, deletion, substitution or transposition away from `word`. */
+function listSingleEdits(word: string): string[] {
+  const edits: string[] = [];
+  for (let index = 0; index <= word.length; index += 1) {
+    const head = word.slice(0, index);
+    const tail = word.slice(index);
+    edits.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const letter of ALPHABET) {
+      edits.push(head + letter + tail, head + letter + tail.slice(1));
+    }
+  }
+  return edits;
+}
+
+function listHomophones(word: string): string[] {
+  return HOMOPHONE_GROUPS.flatMap((group) =>
+    group.flatMap((spelling) => group.flatMap((replacement) => [word.replaceAll(spelling, replacement), word.endsWith(spelling) ? word.slice(0, -spelling.length) + replacement : word])),
+  );
+}
+
+/** Lists the ways to read `word` as two words typed without their space. */
+function listSplits(word: string): string[][] {
+  if (isNumber(word) || word.length > MAX_CORRECTED_LENGTH) {return [];}
+  return Array.from({ length: word.length - 1 }, (_, index) => [word.slice(0, index + 1), word.slice(index + 1)]);
+}
