@@ -67,7 +67,7 @@ function listSegmentations(terms: QueryTerm[]): Segmentation[] {
 function scorePlace(place: PlaceRow, communePostcodes: string[], segmentations: Segmentation[]): number {
   const streetWords = place.streetName === null ? null : getNameWords(place.streetName);
   const townWords = getNameWords(place.townName);
-  const isPostcodeTerm = ({ word }: QueryTerm) =>
+  const isPostcodeTerm = ({ word }: QueryTerm): boolean =>
     /^\d{2,5}$/.test(word) && !townWords.includes(String(Number(word)));
 
   const scores = segmentations.map(({ streetTerms, townTerms, likelihood }) => {
@@ -88,7 +88,7 @@ function scorePlace(place: PlaceRow, communePostcodes: string[], segmentations: 
 }
 
 function scorePostcode(digits: string, place: PlaceRow, communePostcodes: string[]): number {
-  const hasPrefix = (prefix: string) => place.postcodes.some((postcode) => postcode.startsWith(prefix));
+  const hasPrefix = (prefix: string): boolean => place.postcodes.some((postcode) => postcode.startsWith(prefix));
   if (place.postcodes.includes(digits) && !hasDistricts(place)) {return POSTCODE_SCORES.exact;}
   if (hasPrefix(digits) || communePostcodes.includes(digits)) {return POSTCODE_SCORES.partial;}
   return hasPrefix(digits.slice(0, 2)) ? POSTCODE_SCORES.sameDepartment : POSTCODE_SCORES.unmatched;

@@ -35,7 +35,7 @@ export function listCandidateSpellings(words: string[]): string[] {
 
 /** `knownWords` holds the candidate spellings that occur in the gazetteer. */
 export function buildQueryTerms(words: string[], knownWords: ReadonlySet<string>): QueryTerm[] {
-  const isKnown = (spelling: string) => knownWords.has(spelling);
+  const isKnown = (spelling: string): boolean => knownWords.has(spelling);
 
   const correctedWords = words.flatMap((word, index) => {
     const corrections = listVariants(word, words[index - 1]).filter(isKnown);

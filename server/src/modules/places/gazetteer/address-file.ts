@@ -55,10 +55,10 @@ function parseHeader(header: string[]): Column[] {
 }
 
 function parseRecord(record: CsvRecord, lineNumber: number): AddressRow {
-  const createError = (column: Column, expected: string) =>
+  const createError = (column: Column, expected: string): Error =>
     new Error(`line ${lineNumber}: ${column} is ${JSON.stringify(record[column])}, expected ${expected}`);
 
-  const parseCode = (column: Column) => {
+  const parseCode = (column: Column): string | null => {
     const code = record[column].trim().toUpperCase();
     if (code === '') {return null;}
     if (!/^(\d{1,2}|2A|2B)\d{3}$/.test(code)) {throw createError(column, 'a code of 5 characters');}
@@ -66,7 +66,7 @@ function parseRecord(record: CsvRecord, lineNumber: number): AddressRow {
     return code.padStart(5, '0');
   };
 
-  const parseDegrees = (column: Column, limit: number) => {
+  const parseDegrees = (column: Column, limit: number): number | null => {
     const text = record[column].trim();
     if (text === '') {return null;}
     const degrees = Number(text.replace(',', '.'));

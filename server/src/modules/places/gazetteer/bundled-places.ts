@@ -4,7 +4,7 @@ import { type EtalabCommune, readCommunes, readIntercommunalities, readLocalitie
 import starterStreets from './starter-streets.json' with { type: 'json' };
 import { LocalityIndex, locateCommunes, type TownPosition } from './town-positions.js';
 
-export type BundledPlace = PlaceRow & { words: string[] };
+export type BundledPlace = Omit<PlaceRow, 'words'> & { words: string[] };
 
 /** Builds every commune, district and former commune of metropolitan France, and the starter streets. */
 export async function buildBundledPlaces(): Promise<BundledPlace[]> {
@@ -56,7 +56,7 @@ function buildCommune(entry: EtalabCommune, position: TownPosition): BundledPlac
 
 /** A town's main postcode is the one with the most trailing zeros: 13100, not 13080, for Aix. */
 function sortMainPostcodeFirst(postcodes: string[]): string[] {
-  const countSignificantDigits = (postcode: string) => postcode.replace(/00+$/, '').length;
+  const countSignificantDigits = (postcode: string): number => postcode.replace(/00+$/, '').length;
   return postcodes.toSorted((first, second) => countSignificantDigits(first) - countSignificantDigits(second));
 }
 

@@ -64,7 +64,7 @@ export class GazetteerService {
     const batch = new StreetBatch();
     let rowCount = 0;
     let skippedRowCount = 0;
-    const flushBatch = async () => {
+    const flushBatch = async (): Promise<void> => {
       await this.repository.stageStreets(batch.drainTotals());
       onProgress?.({ filePath, rowCount, skippedRowCount });
     };

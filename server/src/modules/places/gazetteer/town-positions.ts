@@ -47,8 +47,8 @@ export function locateCommunes(communes: EtalabCommune[], intercommunalities: st
   const byDepartment = groupByKeys(communes, (commune) => [commune.departement]);
   const intercommunalitiesByMember = groupByKeys(intercommunalities, (memberCodes) => memberCodes);
 
-  const listCodes = (group: EtalabCommune[] = []) => group.map((commune) => commune.code);
-  const estimatePosition = (codes: string[] = []) => averagePositions(codes.flatMap((code) => exactPositions.get(code) ?? []));
+  const listCodes = (group: EtalabCommune[] = []): string[] => group.map((commune) => commune.code);
+  const estimatePosition = (codes: string[] = []): TownPosition | undefined => averagePositions(codes.flatMap((code) => exactPositions.get(code) ?? []));
 
   const positions = new Map<string, TownPosition>();
   for (const { code, codesPostaux = [], departement } of communes) {
@@ -74,7 +74,7 @@ function toPosition(locality: GeoNamesLocality | undefined): TownPosition | unde
 
 function averagePositions(positions: TownPosition[]): TownPosition | undefined {
   if (positions.length === 0) {return undefined;}
-  const averageAxis = (axis: 'latitude' | 'longitude') =>
+  const averageAxis = (axis: 'latitude' | 'longitude'): number =>
     Number((positions.reduce((total, position) => total + position[axis], 0) / positions.length).toFixed(5));
   return { latitude: averageAxis('latitude'), longitude: averageAxis('longitude'), isApproximate: true };
 }

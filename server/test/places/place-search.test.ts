@@ -1,0 +1,152 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { useTestServer } from '../support/test-server.js';
+import { createUser, type TestUser } from '../support/users.js';
+
+useTestServer();
+
+let user: TestUser;
+
+beforeAll(async () => {
+  user = await createUser();
+});
+
+async function searchPlaces(q: string, options: object = {}) {
+  return (await user.get('/places').query({ q, ...options }).expect(200)).body.items;
+}
+
+async function getFirstLabel(q: string) {
+  return (await searchPlaces(q))[0].label;
+}
+
+describe('town search', () => {
+  it.each([
+    ['macon', 'Mâcon (71000)'],
+    ['MÂCON', 'Mâcon (71000)'],
+    ['71000', 'Mâcon (71000)'],
+    ['st etienne', 'Saint-Étienne (42000)'],
+    ['maisons alfort', 'Maisons-Alfort (94700)'],
+    ['L’Haÿ-les-Roses', "L'Haÿ-les-Roses (94240)"],
+    ['oeting', 'Œting (57600)'],
+    ['Eu', 'Eu (76260)'],
+    ['chalon s/ saone', 'Chalon-sur-Saône (71100)'],
+    ['Lyon 2', 'Lyon 2e (69002)'],
+    ['paris 17eme', 'Paris 17e (75017)'],
+    ['paris 1', 'Paris 1er (75001)'],
+    ['75017', 'Paris 17e (75017)'],
+  ])('lists first for "%s" the town %s', async (query, expectedLabel) => {
+    expect(await getFirstLabel(query)).toBe(expectedLabel);
+  });
+
+  it('completes an unfinished name', async () => {
+    expect(await getFirstLabel('auxer')).toBe('Auxerre (89000)');
+  });
+
+  it.each(['bordaux', 'bordeauxx', 'brodeaux', 'bordeaus', 'bordo'])('corrects the misspelling "%s"', async (query) => {
+    expect(await getFirstLabel(query)).toBe('Bordeaux (33000)');
+  });
+
+  it.each([
+    ['La Rochelle', ['La Rochelle (17000)', 'La Rochelle (70120)']],
+    ['Saint-Denis', ['Saint-Denis (93200)', 'Saint-Denis (11310)']],
+  ])('lists the namesakes of %s largest first, each with its postcode', async (query, expectedLabels) => {
+    const [first, second] = await searchPlaces(query);
+
+    expect([first.label, second.label]).toEqual(expectedLabels);
+  });
+
+  it.each(['La Rochelle 70120', 'La Rochelle (70)'])('selects the namesake that "%s" designates', async (query) => {
+    expect(await getFirstLabel(query)).toBe('La Rochelle (70120)');
+  });
+
+  it('finds a former commune by the name that it had before a merger', async () => {
+    expect(await getFirstLabel('annecy le vieux')).toMatch(/^Annecy-le-Vieux /);
+  });
+
+  it('lists no district for the name of its city alone', async () => {
+    expect(await searchPlaces('paris')).not.toContainEqual(expect.objectContaining({ id: '75115' }));
+  });
+
+  it('returns a town with its INSEE code and real position', async () => {
+    const [place] = await searchPlaces('macon');
+
+    expect(place).toEqual({
+      id: '71270', label: 'Mâcon (71000)', houseNumber: null, streetName: null, townName: 'Mâcon', postcodes: ['71000'],
+      latitude: expect.closeTo(46.31), longitude: expect.closeTo(4.83), isApproximate: false,
+    });
+  });
+
+  it('marks the position of a village that GeoNames lacks as approximate', async () => {
+    const [place] = await searchPlaces('La Rochelle 70120');
+
+    expect(place.isApproximate).toBe(true);
+  });
+
+  it('lists no street when townsOnly is true', async () => {
+    const places = await searchPlaces('rue Carnot Mâcon', { townsOnly: true });
+
+    expect(new Set(places.map((place: { streetName: string | null }) => place.streetName))).toEqual(new Set([null]));
+  });
+});
+
+describe('address search', () => {
+  it.each([
+    ['bd vauban auxerre', 'Boulevard Vauban'],
+    ['av berthelot', 'Avenue Berthelot'],
+    ['pl bellecour', 'Place Bellecour'],
+    ['crs mirabeau aix', 'Cours Mirabeau'],
+  ])('reads the street type in "%s"', async (query, expectedStreetName) => {
+    const [place] = await searchPlaces(query);
+
+    expect(place.streetName).toBe(expectedStreetName);
+  });
+
+  it.each([
+    '14 rue Carnot Mâcon',
+    '14 rue Carnot 71000',
+    '14 rue carnot mac',
+    '14 rue Carnto Mâcon',
+    '14 rue CarnotMâcon',
+    'Mâcon, 14 rue Carnot',
+    'Camille Roux, 14 rue Carnot, 71000 Mâcon, France',
+  ])('finds the street and keeps the house number of "%s"', async (query) => {
+    expect(await getFirstLabel(query)).toBe('14 Rue Carnot, Mâcon (71000)');
+  });
+
+  it('finds a name whose particle is typed without its space', async () => {
+    expect(await getFirstLabel('rue lafayette paris')).toBe('Rue La Fayette, Paris (75)');
+  });
+
+  it('offers the town, with the house number, when the street is unknown', async () => {
+    const [place] = await searchPlaces('15 avenue de Tours Amboise');
+
+    expect(place).toMatchObject({ townName: 'Amboise', streetName: null, houseNumber: '15' });
+  });
+
+  it('prefers the typed town to the same street in another town', async () => {
+    expect(await getFirstLabel('3 rue de Rivoli Amboise')).toBe('Amboise (37400)');
+  });
+
+  it('positions a starter street at its town, marked as approximate', async () => {
+    const [{ latitude, longitude }] = await searchPlaces('Mâcon');
+    const [street] = await searchPlaces('rue Carnot Mâcon');
+
+    expect(street).toMatchObject({ streetName: 'Rue Carnot', latitude, longitude, isApproximate: true });
+  });
+});
+
+describe('unusual queries', () => {
+  it.each(['', '   ', '%', "'; --", '🛋️', '\0', ':* & !', 'zzzzqqqq'])('finds nothing for %j', async (query) => {
+    expect(await searchPlaces(query)).toEqual([]);
+  });
+
+  it.each(['<b>Mâcon', '=1+1 Mâcon', 'Mâ\0con', "Mâcon'; --", 'Mâcon 🛋️', 'de la Mâcon'])('treats %j as text', async (query) => {
+    expect(await searchPlaces(query)).toContainEqual(expect.objectContaining({ id: '71270' }));
+  });
+
+  it('refuses a query of more than 200 characters', async () => {
+    const { body } = await user.get('/places').query({ q: 'a'.repeat(201) }).expect(400);
+
+    expect(body.fieldErrors).toEqual([{ field: 'q', code: 'too_long', limit: 200 }]);
+  });
+});
