@@ -2,12 +2,18 @@ import path from 'node:path';
 
 import { databaseEnvironmentSchema, parseEnvironment } from '../config/environment.js';
 import { Database } from '../database/database.js';
-import { type FileProgress, GazetteerService } from '../modules/places/gazetteer/gazetteer.service.js';
+import {
+  type FileProgress,
+  GazetteerService,
+} from '../modules/places/gazetteer/gazetteer.service.js';
 import { prepareDatabase } from '../prepare-database.js';
 import { runCommand } from './run-command.js';
 
 function printProgress({ filePath, rowCount, skippedRowCount }: FileProgress): void {
-  const skippedNote = skippedRowCount > 0 ? `, ${skippedRowCount} skipped (empty nom_voie, or code_insee not in metropolitan France)` : '';
+  const skippedNote =
+    skippedRowCount > 0
+      ? `, ${skippedRowCount} skipped (empty nom_voie, or code_insee not in metropolitan France)`
+      : '';
   console.log(`${path.basename(filePath)}: ${rowCount} rows read${skippedNote}`);
 }
 
@@ -20,8 +26,13 @@ await runCommand(async () => {
   await prepareDatabase(DATABASE_URL);
   const database = new Database(DATABASE_URL);
   try {
-    const result = await new GazetteerService(database).importAddressFiles(filePaths, printProgress);
-    console.log(`${result.changedStreetCount} streets added or changed, ${result.correctedTownCount} town positions corrected.`);
+    const result = await new GazetteerService(database).importAddressFiles(
+      filePaths,
+      printProgress,
+    );
+    console.log(
+      `${result.changedStreetCount} streets added or changed, ${result.correctedTownCount} town positions corrected.`,
+    );
   } finally {
     await database.close();
   }

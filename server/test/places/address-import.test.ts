@@ -44,19 +44,33 @@ async function searchLabels(q: string) {
 
 describe('address import', () => {
   it('positions a street at the mean of its addresses', async () => {
-    await importFile(buildCsv('1;rue des Tilleuls;37400;37003;0.98;47.40', '9;rue des Tilleuls;37400;37003;1.00;47.42'));
+    await importFile(
+      buildCsv(
+        '1;rue des Tilleuls;37400;37003;0.98;47.40',
+        '9;rue des Tilleuls;37400;37003;1.00;47.42',
+      ),
+    );
 
-    expect(await findPlace('37003-rue-des-tilleuls')).toMatchObject({ latitude: 47.41, longitude: 0.99, isApproximate: false });
+    expect(await findPlace('37003-rue-des-tilleuls')).toMatchObject({
+      latitude: 47.41,
+      longitude: 0.99,
+      isApproximate: false,
+    });
   });
 
   it('makes a street searchable, with a typo too', async () => {
     await importFile(buildCsv('1;allée des Hortensias;37400;37003;0.98;47.40'));
 
-    expect(await searchLabels('allee des hortenzias')).toContain('Allée des Hortensias, Amboise (37400)');
+    expect(await searchLabels('allee des hortenzias')).toContain(
+      'Allée des Hortensias, Amboise (37400)',
+    );
   });
 
   it('reads a gzipped file', async () => {
-    const result = await importFile(gzipSync(buildCsv('1;Rue des Ormes;37400;37003;0.98;47.40')), 'addresses.csv.gz');
+    const result = await importFile(
+      gzipSync(buildCsv('1;Rue des Ormes;37400;37003;0.98;47.40')),
+      'addresses.csv.gz',
+    );
 
     expect(result.changedStreetCount).toBe(1);
   });
@@ -64,14 +78,21 @@ describe('address import', () => {
   it('reads a file that a French spreadsheet saved', async () => {
     await importFile(`\uFEFF${HEADER}\r\n1;"Rue des Pins";5000;5061;6,08;44,56\r\n;;;;;\r\n`);
 
-    expect(await findPlace('05061-rue-des-pins')).toMatchObject({ postcodes: ['05000'], latitude: 44.56 });
+    expect(await findPlace('05061-rue-des-pins')).toMatchObject({
+      postcodes: ['05000'],
+      latitude: 44.56,
+    });
   });
 
   it("gives a street with no postcode or position its town's", async () => {
     await importFile(buildCsv('1;Rue des Saules;;37003;;'));
 
     const { postcodes, latitude } = (await findPlace('37003'))!;
-    expect(await findPlace('37003-rue-des-saules')).toMatchObject({ postcodes, latitude, isApproximate: true });
+    expect(await findPlace('37003-rue-des-saules')).toMatchObject({
+      postcodes,
+      latitude,
+      isApproximate: true,
+    });
   });
 
   it('assigns the code of a former commune to the commune that it merged into', async () => {
@@ -83,7 +104,10 @@ describe('address import', () => {
   it('corrects the position of a starter street under the same id', async () => {
     await importFile(buildCsv('1;Rue Carnot;71000;71270;4.83;46.30'));
 
-    expect(await findPlace('71270-rue-carnot')).toMatchObject({ latitude: 46.3, isApproximate: false });
+    expect(await findPlace('71270-rue-carnot')).toMatchObject({
+      latitude: 46.3,
+      isApproximate: false,
+    });
   });
 
   it("replaces a city's starter street with its district's in the results", async () => {
@@ -108,14 +132,22 @@ describe('address import', () => {
   });
 
   it('changes nothing on a second run', async () => {
-    const content = buildCsv('1;Rue des Érables;37400;37003;0.98;47.40', '1;Rue des Aulnes;;37003;;');
+    const content = buildCsv(
+      '1;Rue des Érables;37400;37003;0.98;47.40',
+      '1;Rue des Aulnes;;37003;;',
+    );
     await importFile(content);
 
     expect(await importFile(content)).toEqual({ changedStreetCount: 0, correctedTownCount: 0 });
   });
 
   it('reports how many rows it read and skipped', async () => {
-    const filePath = await createFile(buildCsv('1;Rue des Cèdres;37400;37003;0.98;47.40', '1;Rue des Palmiers;97400;97411;55.45;-20.88'));
+    const filePath = await createFile(
+      buildCsv(
+        '1;Rue des Cèdres;37400;37003;0.98;47.40',
+        '1;Rue des Palmiers;97400;97411;55.45;-20.88',
+      ),
+    );
     const onProgress = vi.fn();
 
     await createGazetteer().importAddressFiles([filePath], onProgress);
@@ -126,11 +158,15 @@ describe('address import', () => {
 
 describe('address import of a wrong file', () => {
   it('names the missing column', async () => {
-    await expect(importFile('code_postal;code_insee;lon;lat\n37400;37003;0.98;47.40')).rejects.toThrow('missing column nom_voie');
+    await expect(
+      importFile('code_postal;code_insee;lon;lat\n37400;37003;0.98;47.40'),
+    ).rejects.toThrow('missing column nom_voie');
   });
 
   it('names the line and value of an invalid coordinate', async () => {
-    await expect(importFile(buildCsv('1;Rue des Lilas;37400;37003;0.98;6703000'))).rejects.toThrow('line 2: lat is "6703000"');
+    await expect(importFile(buildCsv('1;Rue des Lilas;37400;37003;0.98;6703000'))).rejects.toThrow(
+      'line 2: lat is "6703000"',
+    );
   });
 
   it('refuses text that is not UTF-8', async () => {
@@ -150,7 +186,10 @@ describe('address import of a wrong file', () => {
   });
 
   it('imports nothing from the valid files that came before it', async () => {
-    const filePaths = [await createFile(buildCsv('1;Rue des Buis;37400;37003;0.98;47.40')), await createFile('name;price')];
+    const filePaths = [
+      await createFile(buildCsv('1;Rue des Buis;37400;37003;0.98;47.40')),
+      await createFile('name;price'),
+    ];
 
     await expect(createGazetteer().importAddressFiles(filePaths)).rejects.toThrow();
 

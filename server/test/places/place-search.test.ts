@@ -12,7 +12,12 @@ beforeAll(async () => {
 });
 
 async function searchPlaces(q: string, options: object = {}) {
-  return (await user.get('/places').query({ q, ...options }).expect(200)).body.items;
+  return (
+    await user
+      .get('/places')
+      .query({ q, ...options })
+      .expect(200)
+  ).body.items;
 }
 
 async function getFirstLabel(q: string) {
@@ -42,37 +47,55 @@ describe('town search', () => {
     expect(await getFirstLabel('auxer')).toBe('Auxerre (89000)');
   });
 
-  it.each(['bordaux', 'bordeauxx', 'brodeaux', 'bordeaus', 'bordo'])('corrects the misspelling "%s"', async (query) => {
-    expect(await getFirstLabel(query)).toBe('Bordeaux (33000)');
-  });
+  it.each(['bordaux', 'bordeauxx', 'brodeaux', 'bordeaus', 'bordo'])(
+    'corrects the misspelling "%s"',
+    async (query) => {
+      expect(await getFirstLabel(query)).toBe('Bordeaux (33000)');
+    },
+  );
 
   it.each([
     ['La Rochelle', ['La Rochelle (17000)', 'La Rochelle (70120)']],
     ['Saint-Denis', ['Saint-Denis (93200)', 'Saint-Denis (11310)']],
-  ])('lists the namesakes of %s largest first, each with its postcode', async (query, expectedLabels) => {
-    const [first, second] = await searchPlaces(query);
+  ])(
+    'lists the namesakes of %s largest first, each with its postcode',
+    async (query, expectedLabels) => {
+      const [first, second] = await searchPlaces(query);
 
-    expect([first.label, second.label]).toEqual(expectedLabels);
-  });
+      expect([first.label, second.label]).toEqual(expectedLabels);
+    },
+  );
 
-  it.each(['La Rochelle 70120', 'La Rochelle (70)'])('selects the namesake that "%s" designates', async (query) => {
-    expect(await getFirstLabel(query)).toBe('La Rochelle (70120)');
-  });
+  it.each(['La Rochelle 70120', 'La Rochelle (70)'])(
+    'selects the namesake that "%s" designates',
+    async (query) => {
+      expect(await getFirstLabel(query)).toBe('La Rochelle (70120)');
+    },
+  );
 
   it('finds a former commune by the name that it had before a merger', async () => {
     expect(await getFirstLabel('annecy le vieux')).toMatch(/^Annecy-le-Vieux /);
   });
 
   it('lists no district for the name of its city alone', async () => {
-    expect(await searchPlaces('paris')).not.toContainEqual(expect.objectContaining({ id: '75115' }));
+    expect(await searchPlaces('paris')).not.toContainEqual(
+      expect.objectContaining({ id: '75115' }),
+    );
   });
 
   it('returns a town with its INSEE code and real position', async () => {
     const [place] = await searchPlaces('macon');
 
     expect(place).toEqual({
-      id: '71270', label: 'Mâcon (71000)', houseNumber: null, streetName: null, townName: 'Mâcon', postcodes: ['71000'],
-      latitude: expect.closeTo(46.31), longitude: expect.closeTo(4.83), isApproximate: false,
+      id: '71270',
+      label: 'Mâcon (71000)',
+      houseNumber: null,
+      streetName: null,
+      townName: 'Mâcon',
+      postcodes: ['71000'],
+      latitude: expect.closeTo(46.31),
+      longitude: expect.closeTo(4.83),
+      isApproximate: false,
     });
   });
 
@@ -85,7 +108,9 @@ describe('town search', () => {
   it('lists no street when townsOnly is true', async () => {
     const places = await searchPlaces('rue Carnot Mâcon', { townsOnly: true });
 
-    expect(new Set(places.map((place: { streetName: string | null }) => place.streetName))).toEqual(new Set([null]));
+    expect(new Set(places.map((place: { streetName: string | null }) => place.streetName))).toEqual(
+      new Set([null]),
+    );
   });
 });
 
@@ -131,21 +156,35 @@ describe('address search', () => {
     const [{ latitude, longitude }] = await searchPlaces('Mâcon');
     const [street] = await searchPlaces('rue Carnot Mâcon');
 
-    expect(street).toMatchObject({ streetName: 'Rue Carnot', latitude, longitude, isApproximate: true });
+    expect(street).toMatchObject({
+      streetName: 'Rue Carnot',
+      latitude,
+      longitude,
+      isApproximate: true,
+    });
   });
 });
 
 describe('unusual queries', () => {
-  it.each(['', '   ', '%', "'; --", '🛋️', '\0', ':* & !', 'zzzzqqqq'])('finds nothing for %j', async (query) => {
-    expect(await searchPlaces(query)).toEqual([]);
-  });
+  it.each(['', '   ', '%', "'; --", '🛋️', '\0', ':* & !', 'zzzzqqqq'])(
+    'finds nothing for %j',
+    async (query) => {
+      expect(await searchPlaces(query)).toEqual([]);
+    },
+  );
 
-  it.each(['<b>Mâcon', '=1+1 Mâcon', 'Mâ\0con', "Mâcon'; --", 'Mâcon 🛋️', 'de la Mâcon'])('treats %j as text', async (query) => {
-    expect(await searchPlaces(query)).toContainEqual(expect.objectContaining({ id: '71270' }));
-  });
+  it.each(['<b>Mâcon', '=1+1 Mâcon', 'Mâ\0con', "Mâcon'; --", 'Mâcon 🛋️', 'de la Mâcon'])(
+    'treats %j as text',
+    async (query) => {
+      expect(await searchPlaces(query)).toContainEqual(expect.objectContaining({ id: '71270' }));
+    },
+  );
 
   it('refuses a query of more than 200 characters', async () => {
-    const { body } = await user.get('/places').query({ q: 'a'.repeat(201) }).expect(400);
+    const { body } = await user
+      .get('/places')
+      .query({ q: 'a'.repeat(201) })
+      .expect(400);
 
     expect(body.fieldErrors).toEqual([{ field: 'q', code: 'too_long', limit: 200 }]);
   });

@@ -1,5 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { boolean, customType, doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  customType,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+} from 'drizzle-orm/pg-core';
 
 export const LARGE_TOWN_MIN_POPULATION = 20_000;
 
@@ -26,11 +34,19 @@ export const places = pgTable(
   },
   (table) => [
     index('places_commune_code_index').on(table.communeCode),
-    index('places_town_words_index').using('gin', table.words).where(sql`${table.streetName} is null`).with({ fastupdate: false }),
-    index('places_street_words_index').using('gin', table.words).where(sql`${table.streetName} is not null`).with({ fastupdate: false }),
+    index('places_town_words_index')
+      .using('gin', table.words)
+      .where(sql`${table.streetName} is null`)
+      .with({ fastupdate: false }),
+    index('places_street_words_index')
+      .using('gin', table.words)
+      .where(sql`${table.streetName} is not null`)
+      .with({ fastupdate: false }),
     index('places_large_town_street_words_index')
       .using('gin', table.words)
-      .where(sql`${table.streetName} is not null and ${table.population} >= ${sql.raw(String(LARGE_TOWN_MIN_POPULATION))}`)
+      .where(
+        sql`${table.streetName} is not null and ${table.population} >= ${sql.raw(String(LARGE_TOWN_MIN_POPULATION))}`,
+      )
       .with({ fastupdate: false }),
   ],
 );

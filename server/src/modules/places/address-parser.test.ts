@@ -16,17 +16,25 @@ describe('parseAddress', () => {
     expect(parseAddress(query).houseNumber).toBe(expectedNumber);
   });
 
-  it.each(['rue du 8 Mai 1945', '71000 Mâcon', '2ème Avenue', 'Lyon 2'])('finds no house number in "%s"', (query) => {
-    expect(parseAddress(query).houseNumber).toBeNull();
-  });
+  it.each(['rue du 8 Mai 1945', '71000 Mâcon', '2ème Avenue', 'Lyon 2'])(
+    'finds no house number in "%s"',
+    (query) => {
+      expect(parseAddress(query).houseNumber).toBeNull();
+    },
+  );
 
   it('keeps only the street, postcode and town of a postal address', () => {
-    const { words } = parseAddress('Mme Roux\nBât. B\n14 rue Carnot, 3e étage\n71000 Mâcon Cedex 2\nFrance');
+    const { words } = parseAddress(
+      'Mme Roux\nBât. B\n14 rue Carnot, 3e étage\n71000 Mâcon Cedex 2\nFrance',
+    );
 
     expect(words).toEqual(['rue', 'carnot', '71000', 'macon']);
   });
 
-  it.each(['Roissy-en-France', 'rue Anatole France'])('keeps "France" at the end of "%s"', (query) => {
-    expect(parseAddress(query).words.at(-1)).toBe('france');
-  });
+  it.each(['Roissy-en-France', 'rue Anatole France'])(
+    'keeps "France" at the end of "%s"',
+    (query) => {
+      expect(parseAddress(query).words.at(-1)).toBe('france');
+    },
+  );
 });

@@ -10,7 +10,8 @@ const MAX_WORD_COUNT = 16;
 
 /** Parts of a postal address that the gazetteer does not contain. */
 const IGNORED_PATTERNS = [
-  /\b(?:appartement|appt|apt|bp|cs|etage|tsa)\.? ?\d+\b/g,
+  /\b(?:appartement|appt|apt|etage)\.? ?\d{1,4}\b/g,
+  /\b(?:bp|cs|tsa) ?\d+\b/g,
   /\b(?:batiment|bat|escalier|esc)\.? (?:[a-z]?\d+|[a-z])(?=[ ,]|$)/g,
   /\b\d+ ?(?:er|e|eme) etage\b/g,
   /\bcedex(?: \d{1,2}\b)?/g,
@@ -25,15 +26,22 @@ const POSTCODE_PATTERN = /\b\d{5}\b/;
 
 /** Separates the house number from the words that name the street and the town. */
 export function parseAddress(query: string): ParsedAddress {
-  const text = removeIgnoredParts(normalizeText(query).replace(/\s+/g, ' ').replace(/\bs\//g, 'sur '));
+  const text = removeIgnoredParts(
+    normalizeText(query).replace(/\s+/g, ' ').replace(/\bs\//g, 'sur '),
+  );
   const match = [...text.matchAll(HOUSE_NUMBER_PATTERN)].find(isHouseNumber);
-  if (!match) {return { houseNumber: null, words: splitWords(text).slice(-MAX_WORD_COUNT) };}
+  if (!match) {
+    return { houseNumber: null, words: splitWords(text).slice(-MAX_WORD_COUNT) };
+  }
 
   const textBefore = text.slice(0, match.index);
   const textAfter = text.slice(match.index + match[0].length);
   // In a complete postal address, the lines above the street name a person or a building.
   const placeText = POSTCODE_PATTERN.test(textAfter) ? textAfter : `${textBefore} ${textAfter}`;
-  return { houseNumber: formatHouseNumber(match), words: splitWords(placeText).slice(-MAX_WORD_COUNT) };
+  return {
+    houseNumber: formatHouseNumber(match),
+    words: splitWords(placeText).slice(-MAX_WORD_COUNT),
+  };
 }
 
 function removeIgnoredParts(text: string): string {

@@ -12,7 +12,11 @@ export function hasDistricts({ id }: PlaceRow): boolean {
 /** Districts are listed only by number or postcode: the 20 of Paris would displace every other result. */
 export function isUnrequestedDistrict(place: PlaceRow, terms: QueryTerm[]): boolean {
   const { id, communeCode, streetName, townName, postcodes } = place;
-  const isDistrict = streetName === null && id !== communeCode && CITIES_WITH_DISTRICTS.has(communeCode);
+  const isDistrict =
+    streetName === null && id !== communeCode && CITIES_WITH_DISTRICTS.has(communeCode);
   const districtNumber = Number(getNameWords(townName).at(-1));
-  return isDistrict && !terms.some(({ word }) => Number(word) === districtNumber || postcodes.includes(word));
+  return (
+    isDistrict &&
+    !terms.some(({ word }) => Number(word) === districtNumber || postcodes.includes(word))
+  );
 }

@@ -16,7 +16,9 @@ export function scoreName(terms: QueryTerm[], nameWords: string[]): number {
   for (const term of terms) {
     const wordScores = untypedWords.map((word) => scoreWord(term, word));
     const bestScore = Math.max(TERM_SCORES.unmatched, ...wordScores);
-    if (bestScore > 0) {untypedWords.splice(wordScores.indexOf(bestScore), 1);}
+    if (bestScore > 0) {
+      untypedWords.splice(wordScores.indexOf(bestScore), 1);
+    }
     score += bestScore * getWeight(term.word);
   }
   // Numbers are commonly left out: "Paris" for Paris 17e, "8 Mai" for 8 Mai 1945.
@@ -29,7 +31,9 @@ export function sumTermWeights(terms: QueryTerm[]): number {
 }
 
 function scoreWord(term: QueryTerm, word: string): number {
-  if (word === term.word) {return TERM_SCORES.exact;}
+  if (word === term.word) {
+    return TERM_SCORES.exact;
+  }
   if (term.prefix !== null && word.startsWith(term.prefix) && !isNumber(word)) {
     return TERM_SCORES.prefix + (PREFIX_COVERAGE_BONUS * term.prefix.length) / word.length;
   }
@@ -37,7 +41,9 @@ function scoreWord(term: QueryTerm, word: string): number {
 }
 
 function getWeight(word: string): number {
-  if (isStopWord(word)) {return WORD_WEIGHTS.stopWord;}
+  if (isStopWord(word)) {
+    return WORD_WEIGHTS.stopWord;
+  }
   const isShortNumber = isNumber(word) && word.length <= 3;
   return isGenericWord(word) || isShortNumber ? WORD_WEIGHTS.generic : WORD_WEIGHTS.specific;
 }

@@ -4,7 +4,9 @@ import type { PlaceRow } from './places.repository.js';
 /** Formats `Mâcon (71000)` or `12 Rue Carnot, Mâcon (71000)`. */
 export function formatPlaceLabel(place: PlaceRow, houseNumber: string | null): string {
   const townLabel = `${place.townName} (${getAreaCode(place)})`;
-  if (place.streetName === null) {return townLabel;}
+  if (place.streetName === null) {
+    return townLabel;
+  }
   const streetLine = houseNumber === null ? place.streetName : `${houseNumber} ${place.streetName}`;
   return `${streetLine}, ${townLabel}`;
 }

@@ -17,8 +17,8 @@ const POSTCODE_SCORES = {
   partial: 0.85,
   /** A CEDEX code or a neighbour's postcode. */
   sameDepartment: 0.3,
-  unmatched: -0.5,
 };
+const WRONG_DEPARTMENT_PENALTY = 0.5;
 /** Terms may name a street that the gazetteer lacks. Its town then gets this share of their weight. */
 const UNKNOWN_STREET_SCORE = 0.6;
 /** A bare "valenciennes" means the town rather than Rue de Valenciennes in Paris. */
@@ -36,20 +36,33 @@ export function rankPlaces(candidates: PlaceRow[], terms: QueryTerm[]): PlaceRow
   const scoredPlaces = candidates
     .filter((place) => !isUnrequestedDistrict(place, terms))
     .flatMap((place) => {
-      const textScore = scorePlace(place, postcodesById.get(place.communeCode) ?? [], segmentations);
+      const textScore = scorePlace(
+        place,
+        postcodesById.get(place.communeCode) ?? [],
+        segmentations,
+      );
       const populationScore = populationFactor * Math.log10(place.population + 1);
       return textScore > 0 ? { place, textScore, score: textScore + populationScore } : [];
     })
-    .sort((first, second) => second.score - first.score || first.place.id.localeCompare(second.place.id));
+    .sort(
+      (first, second) =>
+        second.score - first.score || first.place.id.localeCompare(second.place.id),
+    );
 
   const minTextScore = (scoredPlaces[0]?.textScore ?? 0) * MIN_SHARE_OF_BEST_SCORE;
-  return scoredPlaces.filter(({ textScore }) => textScore >= minTextScore).map(({ place }) => place);
+  return scoredPlaces
+    .filter(({ textScore }) => textScore >= minTextScore)
+    .map(({ place }) => place);
 }
 
 function listSegmentations(terms: QueryTerm[]): Segmentation[] {
   const hasStreetType = terms.some((term) => isStreetType(term.word));
-  const segmentations = [
-    { streetTerms: terms, townTerms: [], likelihood: hasStreetType ? 1 : BARE_STREET_NAME_LIKELIHOOD },
+  const segmentations: Segmentation[] = [
+    {
+      streetTerms: terms,
+      townTerms: [],
+      likelihood: hasStreetType ? 1 : BARE_STREET_NAME_LIKELIHOOD,
+    },
     { streetTerms: [], townTerms: terms, likelihood: 1 },
   ];
   for (let index = 1; index < terms.length; index += 1) {
@@ -64,7 +77,11 @@ function listSegmentations(terms: QueryTerm[]): Segmentation[] {
 }
 
 /** The town's match scales the whole score: the right street in the wrong town is worth nothing. */
-function scorePlace(place: PlaceRow, communePostcodes: string[], segmentations: Segmentation[]): number {
+function scorePlace(
+  place: PlaceRow,
+  communePostcodes: string[],
+  segmentations: Segmentation[],
+): number {
   const streetWords = place.streetName === null ? null : getNameWords(place.streetName);
   const townWords = getNameWords(place.townName);
   const isPostcodeTerm = ({ word }: QueryTerm): boolean =>
@@ -74,12 +91,21 @@ function scorePlace(place: PlaceRow, communePostcodes: string[], segmentations: 
     const streetScore = streetWords
       ? scoreName(streetTerms, streetWords)
       : UNKNOWN_STREET_SCORE * sumTermWeights(streetTerms);
-    if (streetWords && streetScore <= 0) {return 0;}
-    if (townTerms.length === 0) {return streetWords ? streetScore * likelihood : 0;}
+    if (streetWords && streetScore <= 0) {
+      return 0;
+    }
+    if (townTerms.length === 0) {
+      return streetWords ? streetScore * likelihood : 0;
+    }
 
-    let townScore = scoreName(townTerms.filter((term) => !isPostcodeTerm(term)), townWords);
+    let townScore = scoreName(
+      townTerms.filter((term) => !isPostcodeTerm(term)),
+      townWords,
+    );
     for (const term of townTerms.filter(isPostcodeTerm)) {
-      townScore += scorePostcode(term.word, place, communePostcodes) * sumTermWeights([term]);
+      const postcodeScore = scorePostcode(term.word, place, communePostcodes);
+      townScore +=
+        postcodeScore > 0 ? postcodeScore * sumTermWeights([term]) : -WRONG_DEPARTMENT_PENALTY;
     }
     const townWeight = sumTermWeights(townTerms);
     return (streetScore + townWeight) * (townScore / townWeight) * likelihood;
@@ -88,8 +114,13 @@ function scorePlace(place: PlaceRow, communePostcodes: string[], segmentations: 
 }
 
 function scorePostcode(digits: string, place: PlaceRow, communePostcodes: string[]): number {
-  const hasPrefix = (prefix: string): boolean => place.postcodes.some((postcode) => postcode.startsWith(prefix));
-  if (place.postcodes.includes(digits) && !hasDistricts(place)) {return POSTCODE_SCORES.exact;}
-  if (hasPrefix(digits) || communePostcodes.includes(digits)) {return POSTCODE_SCORES.partial;}
-  return hasPrefix(digits.slice(0, 2)) ? POSTCODE_SCORES.sameDepartment : POSTCODE_SCORES.unmatched;
+  const hasPrefix = (prefix: string): boolean =>
+    place.postcodes.some((postcode) => postcode.startsWith(prefix));
+  if (place.postcodes.includes(digits) && !hasDistricts(place)) {
+    return POSTCODE_SCORES.exact;
+  }
+  if (hasPrefix(digits) || communePostcodes.includes(digits)) {
+    return POSTCODE_SCORES.partial;
+  }
+  return hasPrefix(digits.slice(0, 2)) ? POSTCODE_SCORES.sameDepartment : 0;
 }

@@ -1,20 +1,52 @@
 const ABBREVIATIONS = new Map(
   Object.entries({
-    all: 'allee', av: 'avenue', ave: 'avenue', bd: 'boulevard', bld: 'boulevard', blvd: 'boulevard', bvd: 'boulevard',
-    ch: 'chemin', che: 'chemin', chem: 'chemin', crs: 'cours', dr: 'docteur', fbg: 'faubourg', fg: 'faubourg', gal: 'general', gd: 'grand', gde: 'grande',
-    imp: 'impasse', lot: 'lotissement', mal: 'marechal', pl: 'place', pdt: 'president', r: 'rue', res: 'residence', rte: 'route', sq: 'square', st: 'saint', ste: 'sainte',
+    all: 'allee',
+    av: 'avenue',
+    ave: 'avenue',
+    bd: 'boulevard',
+    bld: 'boulevard',
+    blvd: 'boulevard',
+    bvd: 'boulevard',
+    ch: 'chemin',
+    che: 'chemin',
+    chem: 'chemin',
+    crs: 'cours',
+    dr: 'docteur',
+    fbg: 'faubourg',
+    fg: 'faubourg',
+    gal: 'general',
+    gd: 'grand',
+    gde: 'grande',
+    imp: 'impasse',
+    lot: 'lotissement',
+    mal: 'marechal',
+    pl: 'place',
+    pdt: 'president',
+    r: 'rue',
+    res: 'residence',
+    rte: 'route',
+    sq: 'square',
+    st: 'saint',
+    ste: 'sainte',
   }),
 );
 
 const STREET_TYPES = new Set(
-  'allee avenue boulevard chemin cours impasse lotissement montee passage place quai residence route rue ruelle square traverse voie'.split(' '),
+  'allee avenue boulevard chemin cours impasse lotissement montee passage place quai residence route rue ruelle square traverse voie'.split(
+    ' ',
+  ),
 );
 
 const STOP_WORDS = new Set('a au aux d de des du en et l la le les sous sur'.split(' '));
 
 /** Lowercases `text` and removes its accents and ligatures. */
 export function normalizeText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{Mark}/gu, '').toLowerCase().replaceAll('œ', 'oe').replaceAll('æ', 'ae');
+  return text
+    .normalize('NFKD')
+    .replace(/\p{Mark}/gu, '')
+    .toLowerCase()
+    .replaceAll('œ', 'oe')
+    .replaceAll('æ', 'ae');
 }
 
 /** Splits `text` into words of `[a-z0-9]`. An ordinal becomes its number: `17ème` gives `17`. */

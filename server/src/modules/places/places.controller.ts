@@ -2,7 +2,12 @@ import { Controller, Get, Query } from '@nestjs/common';
 
 import type { Page } from '../../common/pagination.js';
 import { Returns } from '../../common/route.decorators.js';
-import { type Place, placePageSchema, type PlaceQuery, placeQuerySchema } from './places.schemas.js';
+import {
+  type Place,
+  placePageSchema,
+  type PlaceQuery,
+  placeQuerySchema,
+} from './places.schemas.js';
 import { PlacesService } from './places.service.js';
 
 @Controller('places')

@@ -47,7 +47,9 @@ export class PlacesRepository {
       from unnest(${sql.param(queries)}::tsquery[]) with ordinality as term (query, index)
       where not ${places.words} @@ query
     )`;
-    return this.database.executor.select().from(places)
+    return this.database.executor
+      .select()
+      .from(places)
       .where(and(isTown, matchAny(terms.slice(-1).map(formatTolerantQuery))))
       .orderBy(lastUnmatchedIndex, desc(places.population))
       .limit(CANDIDATE_LIMIT);
@@ -57,7 +59,9 @@ export class PlacesRepository {
   async findTownsByExactWords(terms: QueryTerm[]): Promise<PlaceRow[]> {
     const words = [...new Set(terms.map((term) => term.word))];
     const untypedWordCount = sql`length(${places.words}) - cardinality(${places.postcodes}) - ${countMatches(words)}`;
-    return this.database.executor.select().from(places)
+    return this.database.executor
+      .select()
+      .from(places)
       .where(and(isTown, matchAny(words.filter((word) => !isGenericWord(word)))))
       .orderBy(untypedWordCount, desc(places.population))
       .limit(CANDIDATE_LIMIT);
@@ -66,22 +70,39 @@ export class PlacesRepository {
   /** Finds the streets of the given communes that match any selective term. */
   async findStreetsInCommunes(terms: QueryTerm[], communeCodes: string[]): Promise<PlaceRow[]> {
     const queries = terms.filter(isSelectiveTerm).map(formatTolerantQuery);
-    return this.findStreets(terms, and(inArray(places.communeCode, communeCodes), matchAny(queries)));
+    return this.findStreets(
+      terms,
+      and(inArray(places.communeCode, communeCodes), matchAny(queries)),
+    );
   }
 
   /** Finds the streets that match every selective term, for a query that names no town. */
-  async findStreetsByName(terms: QueryTerm[], { largeTownsOnly }: { largeTownsOnly: boolean }): Promise<PlaceRow[]> {
+  async findStreetsByName(
+    terms: QueryTerm[],
+    { largeTownsOnly }: { largeTownsOnly: boolean },
+  ): Promise<PlaceRow[]> {
     const queries = terms.filter(isSelectiveTerm).map(formatTolerantQuery);
-    const townFilter = largeTownsOnly ? gte(places.population, LARGE_TOWN_MIN_POPULATION) : undefined;
+    const townFilter = largeTownsOnly
+      ? gte(places.population, LARGE_TOWN_MIN_POPULATION)
+      : undefined;
     return this.findStreets(terms, and(townFilter, matchAll(queries)));
   }
 
   private async findStreets(terms: QueryTerm[], condition: SQL | undefined): Promise<PlaceRow[]> {
     // A word matches both queries as typed, and only the tolerant one after a correction.
-    const queries = terms.filter((term) => !isStopWord(term.word)).flatMap((term) => [formatTypedQuery(term), formatTolerantQuery(term)]);
-    return this.database.executor.select().from(places)
+    const queries = terms
+      .filter((term) => !isStopWord(term.word))
+      .flatMap((term) => [formatTypedQuery(term), formatTolerantQuery(term)]);
+    return this.database.executor
+      .select()
+      .from(places)
       .where(and(isStreet, condition))
-      .orderBy(desc(countMatches(queries)), desc(places.population), sql`length(${places.words})`, places.id)
+      .orderBy(
+        desc(countMatches(queries)),
+        desc(places.population),
+        sql`length(${places.words})`,
+        places.id,
+      )
       .limit(CANDIDATE_LIMIT);
   }
 }
@@ -92,7 +113,9 @@ function formatTypedQuery({ word, prefix }: QueryTerm): string {
 }
 
 function formatTolerantQuery(term: QueryTerm): string {
-  return [formatTypedQuery(term), ...term.corrections.filter((word) => !isGenericWord(word))].join(' | ');
+  return [formatTypedQuery(term), ...term.corrections.filter((word) => !isGenericWord(word))].join(
+    ' | ',
+  );
 }
 
 function matchQuery(query: string): SQL {

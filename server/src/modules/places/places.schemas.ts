@@ -13,7 +13,10 @@ const placeSchema = z
   .object({
     id: z.string().describe('Stable across imports. For a town, its INSEE code.'),
     label: z.string(),
-    houseNumber: z.string().nullable().describe('The number typed in the query, kept for a town too.'),
+    houseNumber: z
+      .string()
+      .nullable()
+      .describe('The number typed in the query, kept for a town too.'),
     streetName: z.string().nullable().describe('Null for a town.'),
     townName: z.string(),
     postcodes: z.array(z.string()).describe("A town's main postcode comes first."),

@@ -5,7 +5,12 @@ import { formatPlaceLabel } from './place-label.js';
 import { rankPlaces } from './place-ranking.js';
 import { type PlaceRow, PlacesRepository } from './places.repository.js';
 import type { Place, PlaceQuery } from './places.schemas.js';
-import { buildQueryTerms, isSelectiveTerm, listCandidateSpellings, type QueryTerm } from './query-terms.js';
+import {
+  buildQueryTerms,
+  isSelectiveTerm,
+  listCandidateSpellings,
+  type QueryTerm,
+} from './query-terms.js';
 
 const MAX_RESULT_COUNT = 8;
 /** How many of the best-matching towns have their streets searched. */
@@ -25,9 +30,14 @@ export class PlacesService {
   async searchPlaces({ q, townsOnly }: PlaceQuery): Promise<Place[]> {
     const { houseNumber, words } = parseAddress(q);
     const lastWord = words.at(-1);
-    if (lastWord === undefined) {return [];}
+    if (lastWord === undefined) {
+      return [];
+    }
 
-    const placeCounts = await this.repository.countPlacesByWord(listCandidateSpellings(words), lastWord);
+    const placeCounts = await this.repository.countPlacesByWord(
+      listCandidateSpellings(words),
+      lastWord,
+    );
     const terms = buildQueryTerms(words, new Set(placeCounts.keys()));
     const towns = await this.findTowns(terms);
     const streets = townsOnly ? [] : await this.findStreets(terms, towns, placeCounts);
@@ -45,9 +55,18 @@ export class PlacesService {
     return rankPlaces(mergeResults(results), terms);
   }
 
-  private async findStreets(terms: QueryTerm[], towns: PlaceRow[], placeCounts: Map<string, number>): Promise<PlaceRow[]> {
-    const communeCodes = [...new Set(towns.map((town) => town.communeCode))].slice(0, SEARCHED_TOWN_COUNT);
-    const isCommonName = terms.filter(isSelectiveTerm).every((term) => (placeCounts.get(term.word) ?? 0) > COMMON_NAME_PLACE_COUNT);
+  private async findStreets(
+    terms: QueryTerm[],
+    towns: PlaceRow[],
+    placeCounts: Map<string, number>,
+  ): Promise<PlaceRow[]> {
+    const communeCodes = [...new Set(towns.map((town) => town.communeCode))].slice(
+      0,
+      SEARCHED_TOWN_COUNT,
+    );
+    const isCommonName = terms
+      .filter(isSelectiveTerm)
+      .every((term) => (placeCounts.get(term.word) ?? 0) > COMMON_NAME_PLACE_COUNT);
     const results = await Promise.all([
       this.repository.findStreetsInCommunes(terms, communeCodes),
       this.repository.findStreetsByName(terms, { largeTownsOnly: isCommonName }),

@@ -39,9 +39,13 @@ export function buildQueryTerms(words: string[], knownWords: ReadonlySet<string>
 
   const correctedWords = words.flatMap((word, index) => {
     const corrections = listVariants(word, words[index - 1]).filter(isKnown);
-    const splits = isKnown(expandAbbreviation(word)) ? [] : listSplits(word).filter((parts) => parts.every(isKnown));
+    const splits = isKnown(expandAbbreviation(word))
+      ? []
+      : listSplits(word).filter((parts) => parts.every(isKnown));
     // Many misspellings also split into two known words, so a correction usually takes priority.
-    const split = splits.find((parts) => parts.some(isStreetType)) ?? (corrections.length === 0 ? splits[0] : undefined);
+    const split =
+      splits.find((parts) => parts.some(isStreetType)) ??
+      (corrections.length === 0 ? splits[0] : undefined);
     return split?.map((part) => ({ word: part, corrections: [] })) ?? [{ word, corrections }];
   });
 
@@ -59,15 +63,26 @@ export function isSelectiveTerm({ word }: QueryTerm): boolean {
 
 function listVariants(word: string, previousWord = ''): string[] {
   // A number has no misspelling, but a district may be typed as "Lyon 02".
-  if (/\d/.test(word)) {return /^0\d$/.test(word) ? [word.slice(1)] : [];}
-  if (isGenericWord(expandAbbreviation(word)) || word.length > MAX_CORRECTED_LENGTH) {return [];}
-  if (word.length < MIN_CORRECTED_LENGTH) {return listSingleEdits(word).filter(isGenericWord);}
+  if (/\d/.test(word)) {
+    return /^0\d$/.test(word) ? [word.slice(1)] : [];
+  }
+  if (isGenericWord(expandAbbreviation(word)) || word.length > MAX_CORRECTED_LENGTH) {
+    return [];
+  }
+  if (word.length < MIN_CORRECTED_LENGTH) {
+    return listSingleEdits(word).filter(isGenericWord);
+  }
 
   // Names are spelled both ways: La Fayette and Lafayette, Du Guesclin and Duguesclin.
   const withoutParticle = PARTICLES.filter((particle) => word.startsWith(particle))
     .map((particle) => word.slice(particle.length))
     .filter((remainder) => remainder.length >= MIN_CORRECTED_LENGTH);
-  const variants = new Set([...listSingleEdits(word), ...listHomophones(word), ...withoutParticle, previousWord + word]);
+  const variants = new Set([
+    ...listSingleEdits(word),
+    ...listHomophones(word),
+    ...withoutParticle,
+    previousWord + word,
+  ]);
   variants.delete(word);
   return [...variants];
 }
@@ -88,12 +103,22 @@ function listSingleEdits(word: string): string[] {
 
 function listHomophones(word: string): string[] {
   return HOMOPHONE_GROUPS.flatMap((group) =>
-    group.flatMap((spelling) => group.flatMap((replacement) => [word.replaceAll(spelling, replacement), word.endsWith(spelling) ? word.slice(0, -spelling.length) + replacement : word])),
+    group.flatMap((spelling) =>
+      group.flatMap((replacement) => [
+        word.replaceAll(spelling, replacement),
+        word.endsWith(spelling) ? word.slice(0, -spelling.length) + replacement : word,
+      ]),
+    ),
   );
 }
 
 /** Lists the ways to read `word` as two words typed without their space. */
 function listSplits(word: string): string[][] {
-  if (isNumber(word) || word.length > MAX_CORRECTED_LENGTH) {return [];}
-  return Array.from({ length: word.length - 1 }, (_, index) => [word.slice(0, index + 1), word.slice(index + 1)]);
+  if (isNumber(word) || word.length > MAX_CORRECTED_LENGTH) {
+    return [];
+  }
+  return Array.from({ length: word.length - 1 }, (_, index) => [
+    word.slice(0, index + 1),
+    word.slice(index + 1),
+  ]);
 }

@@ -39,7 +39,9 @@ export async function* readAddressFile(filePath: string): AsyncGenerator<Address
     throw new Error(`${filePath}: ${(error as Error).message}`, { cause: error });
   }
   if (parser.info.records === 0) {
-    throw new Error(`${filePath}: no data rows; expected the columns ${REQUIRED_COLUMNS.join(', ')}`);
+    throw new Error(
+      `${filePath}: no data rows; expected the columns ${REQUIRED_COLUMNS.join(', ')}`,
+    );
   }
 }
 
@@ -56,26 +58,38 @@ function parseHeader(header: string[]): Column[] {
 
 function parseRecord(record: CsvRecord, lineNumber: number): AddressRow {
   const createError = (column: Column, expected: string): Error =>
-    new Error(`line ${lineNumber}: ${column} is ${JSON.stringify(record[column])}, expected ${expected}`);
+    new Error(
+      `line ${lineNumber}: ${column} is ${JSON.stringify(record[column])}, expected ${expected}`,
+    );
 
   const parseCode = (column: Column): string | null => {
     const code = record[column].trim().toUpperCase();
-    if (code === '') {return null;}
-    if (!/^(\d{1,2}|2A|2B)\d{3}$/.test(code)) {throw createError(column, 'a code of 5 characters');}
+    if (code === '') {
+      return null;
+    }
+    if (!/^(\d{1,2}|2A|2B)\d{3}$/.test(code)) {
+      throw createError(column, 'a code of 5 characters');
+    }
     // A spreadsheet drops the leading zero of departments 01 to 09.
     return code.padStart(5, '0');
   };
 
   const parseDegrees = (column: Column, limit: number): number | null => {
     const text = record[column].trim();
-    if (text === '') {return null;}
+    if (text === '') {
+      return null;
+    }
     const degrees = Number(text.replace(',', '.'));
-    if (Number.isNaN(degrees) || Math.abs(degrees) > limit) {throw createError(column, `degrees from -${limit} to ${limit}`);}
+    if (Number.isNaN(degrees) || Math.abs(degrees) > limit) {
+      throw createError(column, `degrees from -${limit} to ${limit}`);
+    }
     return degrees;
   };
 
   const streetName = record.nom_voie.normalize('NFC').replace(/\s+/g, ' ').trim();
-  if (/[\uFFFD\p{Control}]/u.test(streetName)) {throw createError('nom_voie', 'UTF-8 text');}
+  if (/[\uFFFD\p{Control}]/u.test(streetName)) {
+    throw createError('nom_voie', 'UTF-8 text');
+  }
   const latitude = parseDegrees('lat', 90);
   const longitude = parseDegrees('lon', 180);
   return {

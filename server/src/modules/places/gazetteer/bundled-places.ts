@@ -1,6 +1,11 @@
 import { getNameWords } from '../place-words.js';
 import type { PlaceRow } from '../places.repository.js';
-import { type EtalabCommune, readCommunes, readIntercommunalities, readLocalities } from './bundled-sources.js';
+import {
+  type EtalabCommune,
+  readCommunes,
+  readIntercommunalities,
+  readLocalities,
+} from './bundled-sources.js';
 import starterStreets from './starter-streets.json' with { type: 'json' };
 import { LocalityIndex, locateCommunes, type TownPosition } from './town-positions.js';
 
@@ -16,19 +21,25 @@ export async function buildBundledPlaces(): Promise<BundledPlace[]> {
   const communes = new Map<string, BundledPlace>();
   for (const entry of currentEntries) {
     const position = positions.get(entry.code);
-    if (!position) {throw new Error(`Commune ${entry.code} has no position in the bundled data`);}
+    if (!position) {
+      throw new Error(`Commune ${entry.code} has no position in the bundled data`);
+    }
     communes.set(entry.code, buildCommune(entry, position));
   }
 
   const subdivisions = entries.flatMap((entry) => {
     const commune = communes.get(entry.commune ?? entry.chefLieu ?? '');
-    if (!commune || commune.townName === entry.nom) {return [];}
+    if (!commune || commune.townName === entry.nom) {
+      return [];
+    }
     return buildSubdivision(entry, commune, localities.findByName(entry));
   });
 
   const streets = starterStreets.flatMap(({ inseeCode, streetNames }) => {
     const commune = communes.get(inseeCode);
-    if (!commune) {throw new Error(`starter-streets.json has the unknown inseeCode ${inseeCode}`);}
+    if (!commune) {
+      throw new Error(`starter-streets.json has the unknown inseeCode ${inseeCode}`);
+    }
     return streetNames.map((streetName) => buildStarterStreet(streetName, commune));
   });
 
@@ -57,11 +68,17 @@ function buildCommune(entry: EtalabCommune, position: TownPosition): BundledPlac
 /** A town's main postcode is the one with the most trailing zeros: 13100, not 13080, for Aix. */
 function sortMainPostcodeFirst(postcodes: string[]): string[] {
   const countSignificantDigits = (postcode: string): number => postcode.replace(/00+$/, '').length;
-  return postcodes.toSorted((first, second) => countSignificantDigits(first) - countSignificantDigits(second));
+  return postcodes.toSorted(
+    (first, second) => countSignificantDigits(first) - countSignificantDigits(second),
+  );
 }
 
 /** Builds a district, or a former commune, whose name stays in addresses long after a merger. */
-function buildSubdivision(entry: EtalabCommune, commune: BundledPlace, position: TownPosition | undefined): BundledPlace {
+function buildSubdivision(
+  entry: EtalabCommune,
+  commune: BundledPlace,
+  position: TownPosition | undefined,
+): BundledPlace {
   const townName = entry.nom.replace(/ Arrondissement$/, '');
   const postcodes = entry.codesPostaux ?? commune.postcodes;
   return {
@@ -78,5 +95,11 @@ function buildSubdivision(entry: EtalabCommune, commune: BundledPlace, position:
 
 function buildStarterStreet(streetName: string, commune: BundledPlace): BundledPlace {
   const words = getNameWords(streetName);
-  return { ...commune, id: buildStreetId(commune.id, words), streetName, isApproximate: true, words };
+  return {
+    ...commune,
+    id: buildStreetId(commune.id, words),
+    streetName,
+    isApproximate: true,
+    words,
+  };
 }

@@ -32,7 +32,9 @@ export class GazetteerService {
   /** Loads the bundled towns and starter streets, unless this version of them is already loaded. */
   async loadBundledGazetteer(): Promise<void> {
     const version = await computeBundledVersion();
-    if ((await this.repository.findLoadedVersion()) === version) {return;}
+    if ((await this.repository.findLoadedVersion()) === version) {
+      return;
+    }
 
     const bundledPlaces = await buildBundledPlaces();
     await this.database.runInTransaction(async () => {
@@ -44,7 +46,10 @@ export class GazetteerService {
   }
 
   /** Imports Base Adresse Nationale files in one transaction: an error in any of them changes nothing. */
-  async importAddressFiles(filePaths: string[], onProgress?: ProgressListener): Promise<ImportResult> {
+  async importAddressFiles(
+    filePaths: string[],
+    onProgress?: ProgressListener,
+  ): Promise<ImportResult> {
     const townIds = await mapInseeCodesToTownIds();
     return this.database.runInTransaction(async () => {
       await this.repository.lockGazetteer();
@@ -60,7 +65,11 @@ export class GazetteerService {
     });
   }
 
-  private async stageFile(filePath: string, townIds: Map<string, string>, onProgress?: ProgressListener): Promise<void> {
+  private async stageFile(
+    filePath: string,
+    townIds: Map<string, string>,
+    onProgress?: ProgressListener,
+  ): Promise<void> {
     const batch = new StreetBatch();
     let rowCount = 0;
     let skippedRowCount = 0;
@@ -73,8 +82,12 @@ export class GazetteerService {
       const townId = townIds.get(address.inseeCode);
       const isAdded = townId !== undefined && batch.addAddress(townId, address);
       rowCount += 1;
-      if (!isAdded) {skippedRowCount += 1;}
-      if (batch.size >= STREET_BATCH_SIZE) {await flushBatch();}
+      if (!isAdded) {
+        skippedRowCount += 1;
+      }
+      if (batch.size >= STREET_BATCH_SIZE) {
+        await flushBatch();
+      }
     }
     await flushBatch();
   }
@@ -83,7 +96,9 @@ export class GazetteerService {
 /** A file may predate a merger, so the code of a former commune maps to the current one. */
 async function mapInseeCodesToTownIds(): Promise<Map<string, string>> {
   const towns = (await readCommunes()).filter((entry) => entry.chefLieu === undefined);
-  const formerCodes = towns.flatMap(({ code, anciensCodes = [] }) => anciensCodes.map((formerCode) => [formerCode, code] as const));
+  const formerCodes = towns.flatMap(({ code, anciensCodes = [] }) =>
+    anciensCodes.map((formerCode) => [formerCode, code] as const),
+  );
   const currentCodes = towns.map(({ code }) => [code, code] as const);
   return new Map([...formerCodes, ...currentCodes]);
 }

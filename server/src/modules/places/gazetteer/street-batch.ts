@@ -25,11 +25,20 @@ export class StreetBatch {
   /** Returns false for an address whose street has no searchable name. */
   addAddress(townId: string, { streetName, postcode, position }: AddressRow): boolean {
     const words = getNameWords(streetName);
-    if (words.length === 0) {return false;}
+    if (words.length === 0) {
+      return false;
+    }
 
     const key = [townId, postcode, streetName].join(';');
     const totals = this.totalsByKey.get(key) ?? {
-      id: buildStreetId(townId, words), townId, streetName, postcode, words, latitudeSum: 0, longitudeSum: 0, positionCount: 0,
+      id: buildStreetId(townId, words),
+      townId,
+      streetName,
+      postcode,
+      words,
+      latitudeSum: 0,
+      longitudeSum: 0,
+      positionCount: 0,
     };
     if (position) {
       totals.latitudeSum += position.latitude;

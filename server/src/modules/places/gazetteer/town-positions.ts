@@ -13,9 +13,13 @@ export class LocalityIndex {
   private readonly byNameKey: Map<string, GeoNamesLocality[]>;
 
   constructor(localities: GeoNamesLocality[]) {
-    const largestFirst = localities.toSorted((first, second) => second.population - first.population);
+    const largestFirst = localities.toSorted(
+      (first, second) => second.population - first.population,
+    );
     this.byInseeCode = groupByKeys(largestFirst, (locality) => [locality.inseeCode]);
-    this.byNameKey = groupByKeys(largestFirst, (locality) => [buildNameKey(locality.departmentCode, locality.name)]);
+    this.byNameKey = groupByKeys(largestFirst, (locality) => [
+      buildNameKey(locality.departmentCode, locality.name),
+    ]);
   }
 
   /** A commune can contain several localities: its namesake is preferred, then the largest. */
@@ -39,16 +43,24 @@ export class LocalityIndex {
  * Returns the position of each commune by INSEE code. One that GeoNames lacks is positioned at the
  * mean of the communes that share its postcode, else its intercommunality, else its department.
  */
-export function locateCommunes(communes: EtalabCommune[], intercommunalities: string[][], localities: LocalityIndex): Map<string, TownPosition> {
+export function locateCommunes(
+  communes: EtalabCommune[],
+  intercommunalities: string[][],
+  localities: LocalityIndex,
+): Map<string, TownPosition> {
   const exactPositions = new Map(
-    communes.map((commune) => [commune.code, localities.findByCode(commune) ?? localities.findByName(commune)]),
+    communes.map((commune) => [
+      commune.code,
+      localities.findByCode(commune) ?? localities.findByName(commune),
+    ]),
   );
   const byPostcode = groupByKeys(communes, (commune) => commune.codesPostaux ?? []);
   const byDepartment = groupByKeys(communes, (commune) => [commune.departement]);
   const intercommunalitiesByMember = groupByKeys(intercommunalities, (memberCodes) => memberCodes);
 
   const listCodes = (group: EtalabCommune[] = []): string[] => group.map((commune) => commune.code);
-  const estimatePosition = (codes: string[] = []): TownPosition | undefined => averagePositions(codes.flatMap((code) => exactPositions.get(code) ?? []));
+  const estimatePosition = (codes: string[] = []): TownPosition | undefined =>
+    averagePositions(codes.flatMap((code) => exactPositions.get(code) ?? []));
 
   const positions = new Map<string, TownPosition>();
   for (const { code, codesPostaux = [], departement } of communes) {
@@ -57,7 +69,9 @@ export function locateCommunes(communes: EtalabCommune[], intercommunalities: st
       estimatePosition(codesPostaux.flatMap((postcode) => listCodes(byPostcode.get(postcode)))) ??
       estimatePosition(intercommunalitiesByMember.get(code)?.flat()) ??
       estimatePosition(listCodes(byDepartment.get(departement)));
-    if (position) {positions.set(code, position);}
+    if (position) {
+      positions.set(code, position);
+    }
   }
   return positions;
 }
@@ -69,14 +83,26 @@ function buildNameKey(departmentCode: string, name: string): string {
 }
 
 function toPosition(locality: GeoNamesLocality | undefined): TownPosition | undefined {
-  return locality && { latitude: locality.latitude, longitude: locality.longitude, isApproximate: false };
+  return (
+    locality && { latitude: locality.latitude, longitude: locality.longitude, isApproximate: false }
+  );
 }
 
 function averagePositions(positions: TownPosition[]): TownPosition | undefined {
-  if (positions.length === 0) {return undefined;}
+  if (positions.length === 0) {
+    return undefined;
+  }
   const averageAxis = (axis: 'latitude' | 'longitude'): number =>
-    Number((positions.reduce((total, position) => total + position[axis], 0) / positions.length).toFixed(5));
-  return { latitude: averageAxis('latitude'), longitude: averageAxis('longitude'), isApproximate: true };
+    Number(
+      (positions.reduce((total, position) => total + position[axis], 0) / positions.length).toFixed(
+        5,
+      ),
+    );
+  return {
+    latitude: averageAxis('latitude'),
+    longitude: averageAxis('longitude'),
+    isApproximate: true,
+  };
 }
 
 function groupByKeys<Item>(items: Item[], getKeys: (item: Item) => string[]): Map<string, Item[]> {
