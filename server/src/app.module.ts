@@ -1,10 +1,58 @@
 import { Module } from '@nestjs/common';
 
+import { AccountDeletionModule } from './modules/account-deletion/account-deletion.module.js';
+import { AlertsModule } from './modules/alerts/alerts.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
+import { BackOfficeModule } from './modules/back-office/back-office.module.js';
+import { CancellationModule } from './modules/cancellation/cancellation.module.js';
+import { ChatModule } from './modules/chat/chat.module.js';
+import { CheckoutModule } from './modules/checkout/checkout.module.js';
+import { CompletionModule } from './modules/completion/completion.module.js';
+import { DisputesModule } from './modules/disputes/disputes.module.js';
+import { DraftsModule } from './modules/drafts/drafts.module.js';
+import { EstimatesModule } from './modules/estimates/estimates.module.js';
+import { HandoverModule } from './modules/handover/handover.module.js';
 import { HealthModule } from './modules/health/health.module.js';
 import { NotificationsModule } from './modules/notifications/notifications.module.js';
+import { OffersModule } from './modules/offers/offers.module.js';
+import { ParcelsModule } from './modules/parcels/parcels.module.js';
+import { PhotosModule } from './modules/photos/photos.module.js';
 import { PlacesModule } from './modules/places/places.module.js';
+import { ReviewsModule } from './modules/reviews/reviews.module.js';
+import { SearchModule } from './modules/search/search.module.js';
+import { TicketsModule } from './modules/tickets/tickets.module.js';
+import { TrackingModule } from './modules/tracking/tracking.module.js';
+import { TripsModule } from './modules/trips/trips.module.js';
+import { UsersModule } from './modules/users/users.module.js';
+import { WalletModule } from './modules/wallet/wallet.module.js';
 
-/** Lists the top modules; each imports the ones below it. */
-@Module({ imports: [AuthModule, HealthModule, NotificationsModule, PlacesModule] })
+@Module({
+  imports: [
+    AccountDeletionModule,
+    AlertsModule,
+    AuthModule,
+    BackOfficeModule,
+    CancellationModule,
+    ChatModule,
+    CheckoutModule,
+    CompletionModule,
+    DisputesModule,
+    DraftsModule,
+    EstimatesModule,
+    HandoverModule,
+    HealthModule,
+    NotificationsModule,
+    OffersModule,
+    ParcelsModule,
+    PhotosModule,
+    PlacesModule,
+    ReviewsModule,
+    SearchModule,
+    TicketsModule,
+    TrackingModule,
+    TripsModule,
+    UsersModule,
+    WalletModule,
+  ],
+})
 export class AppModule {}

@@ -1,0 +1,36 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { pino } from 'pino';
+
+import { runCommand } from '../src/commands/run-command.js';
+import { JobRunner } from '../src/modules/jobs/job-runner.js';
+import { prepareDatabase } from '../src/prepare-database.js';
+import { createMissingDatabase, dropDatabase, getLocalDatabaseUrl } from './local-database.js';
+import { startLocalServer } from './start-local-server.js';
+
+// The server of the acceptance and end-to-end tests. Its data is deleted when it is stopped.
+await runCommand(async () => {
+  const { values } = parseArgs({ options: { port: { type: 'string', default: '0' } } });
+  const databaseUrl = getLocalDatabaseUrl(`hayon_test_app_${process.pid}`);
+  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'hayon-photos-'));
+  await createMissingDatabase(databaseUrl);
+  await prepareDatabase(databaseUrl);
+  const server = await startLocalServer({
+    databaseUrl,
+    photoDirectory,
+    logger: pino({ level: 'warn' }, process.stderr),
+    address: { host: '127.0.0.1', port: Number(values.port) },
+  });
+  await server.app.get(JobRunner).startWorker();
+
+  async function stopServer(): Promise<void> {
+    await server.close();
+    await dropDatabase(databaseUrl);
+    await rm(photoDirectory, { recursive: true });
+  }
+  process.once('SIGTERM', () => void stopServer());
+  console.log(`Listening on ${server.url}`);
+});

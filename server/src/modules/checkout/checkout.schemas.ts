@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { calendarDateSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
+import { parcelSummarySchema, quoteSchema } from '../parcels/parcels.schemas.js';
+import { publicUserSchema } from '../users/users.schemas.js';
+
+export const checkoutSchema = z
+  .object({
+    parcel: parcelSummarySchema,
+    driver: publicUserSchema,
+    pickupDate: calendarDateSchema,
+    quote: quoteSchema,
+    paymentDeadlineAt: timestampSchema,
+    freeCancellationEndsAt: timestampSchema,
+    paymentTokenUrl: z.string(),
+    isPaymentPending: z.boolean().describe('An earlier attempt has no outcome yet.'),
+  })
+  .meta({ id: 'Checkout' });
+export type Checkout = z.input<typeof checkoutSchema>;
+
+export const paymentFormSchema = z
+  .object({
+    cardToken: textSchema
+      .min(1)
+      .max(200)
+      .optional()
+      .describe('Omit it to ask for the outcome of the latest attempt.'),
+  })
+  .meta({ id: 'PaymentForm' });
+export type PaymentForm = z.output<typeof paymentFormSchema>;
+
+export const paymentResultSchema = z
+  .object({
+    status: z.enum(['authorized', 'declined', 'failed']),
+    reason: z.enum(['action_required', 'outcome_unknown', 'refused', 'voided']).optional(),
+    actionUrl: z.string().optional(),
+  })
+  .meta({ id: 'PaymentResult' });
+export type PaymentResult = z.input<typeof paymentResultSchema>;

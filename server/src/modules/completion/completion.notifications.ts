@@ -1,0 +1,55 @@
+import { formatEuros } from '../../common/locale.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import type { Notification } from '../notifications/notification.js';
+import type { BookedParcel } from '../parcels/parcel-access.js';
+import { addressDriver, addressSender } from '../parcels/parcels.notifications.js';
+import { CO2_SAVED_PER_DELIVERY_KG } from '../parcels/rules/transitions.js';
+
+export function createCompletionNotifications(parcel: BookedParcel): Notification[] {
+  const { title, agreedPriceCents } = parcel;
+  return [
+    {
+      ...addressDriver(parcel),
+      texts: {
+        en: {
+          title: `You earned ${formatEuros(agreedPriceCents, 'en')}`,
+          body: `“${title}” is complete and the money is in your wallet.`,
+        },
+        fr: {
+          title: `Vous avez gagné ${formatEuros(agreedPriceCents, 'fr')}`,
+          body: `Livraison de « ${title} » terminée : l’argent est dans votre porte-monnaie.`,
+        },
+      },
+    },
+    {
+      ...addressSender(parcel),
+      texts: {
+        en: {
+          title: 'Delivery complete',
+          body: `“${title}” saved ${CO2_SAVED_PER_DELIVERY_KG} kg of CO₂. How was your driver?`,
+        },
+        fr: {
+          title: 'Livraison terminée',
+          body: `« ${title} » a évité ${CO2_SAVED_PER_DELIVERY_KG} kg de CO₂. Un avis sur votre conducteur ?`,
+        },
+      },
+    },
+  ];
+}
+
+export function createReminderNotification(parcel: ParcelRow): Notification {
+  return {
+    ...addressSender(parcel),
+    isEmailed: true,
+    texts: {
+      en: {
+        title: 'Did it arrive safely?',
+        body: `You have a few hours left to report a problem with “${parcel.title}”. Then the driver is paid.`,
+      },
+      fr: {
+        title: 'Tout est bien arrivé ?',
+        body: `Il vous reste quelques heures pour signaler un problème avec « ${parcel.title} ». Le conducteur sera ensuite payé.`,
+      },
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type { HandoverAction } from '../../database/schema/handovers.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import type { Notification } from '../notifications/notification.js';
+import { addressSender } from '../parcels/parcels.notifications.js';
+import { CONFIRMATION_HOURS } from '../parcels/rules/transitions.js';
+
+export function createHandoverNotification(
+  parcel: ParcelRow,
+  action: HandoverAction,
+): Notification {
+  const { title, drop } = parcel;
+  const textsByAction = {
+    pickup: {
+      en: { title: 'Picked up', body: `“${title}” is on its way to ${drop.townName}.` },
+      fr: {
+        title: 'Colis récupéré',
+        body: `« ${title} » est en route. Destination : ${drop.townName}.`,
+      },
+    },
+    delivery: {
+      en: {
+        title: 'Delivered',
+        body: `“${title}” has arrived. Confirm it or report a problem within ${CONFIRMATION_HOURS} hours.`,
+      },
+      fr: {
+        title: 'Colis livré',
+        body: `« ${title} » est arrivé. Confirmez ou signalez un problème sous ${CONFIRMATION_HOURS} heures.`,
+      },
+    },
+  };
+  return {
+    ...addressSender(parcel),
+    isEmailed: action === 'delivery',
+    texts: textsByAction[action],
+  };
+}

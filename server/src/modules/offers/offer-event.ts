@@ -1,0 +1,26 @@
+import type { OfferRow } from '../../database/schema/offers.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+
+/** Each thing that can happen to an offer, and the status that it leaves. */
+export const STATUS_BY_OFFER_EVENT = {
+  created: 'pending',
+  accepted: 'accepted',
+  declined: 'declined',
+  other_accepted: 'declined',
+  withdrawn: 'withdrawn',
+  window_ended: 'expired',
+  parcel_edited: 'expired',
+  parcel_cancelled: 'expired',
+  payment_overdue: 'expired',
+} as const satisfies Record<string, OfferRow['status']>;
+
+export type OfferEventType = keyof typeof STATUS_BY_OFFER_EVENT;
+
+export interface OfferWithParcel {
+  offer: OfferRow;
+  parcel: ParcelRow;
+}
+
+export interface OfferEvent extends OfferWithParcel {
+  type: OfferEventType;
+}

@@ -1,0 +1,75 @@
+import { Injectable } from '@nestjs/common';
+
+import { toCalendarDate } from '../../common/calendar.js';
+import { Clock } from '../../common/clock.js';
+import { Database } from '../../database/database.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import { DeadlinesService } from '../jobs/deadlines.service.js';
+import { ParcelStatusService } from '../parcels/parcel-status.service.js';
+import { PostingService } from '../parcels/posting.service.js';
+import { OfferEventsService } from './offer-events.service.js';
+import { OffersRepository } from './offers.repository.js';
+
+/** Ends the offers that time or a change to their parcel has made obsolete. */
+@Injectable()
+export class OfferExpiryService {
+  constructor(
+    private readonly repository: OffersRepository,
+    private readonly events: OfferEventsService,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    deadlines: DeadlinesService,
+    posting: PostingService,
+    parcelStatus: ParcelStatusService,
+  ) {
+    deadlines.registerDeadline({
+      name: 'expire_unpaid_offer',
+      findOverdueIds: (now) => repository.findUnpaidOfferIds(now),
+      processOverdue: (offerId) => this.expireUnpaidOffer(offerId),
+    });
+    deadlines.registerDeadline({
+      name: 'expire_offer_past_window',
+      findOverdueIds: (now) => repository.findOfferIdsPastWindow(toCalendarDate(now)),
+      processOverdue: (offerId) => this.expireOfferPastWindow(offerId),
+    });
+    posting.termsChangeListeners.addListener((parcel) =>
+      this.expireOpenOffers(parcel, 'parcel_edited'),
+    );
+    parcelStatus.transitionListeners.addListener(async ({ parcel, event }) => {
+      if (event.previousStatus === 'published' && event.status === 'cancelled') {
+        await this.expireOpenOffers(parcel, 'parcel_cancelled');
+      }
+    });
+  }
+
+  private expireUnpaidOffer(offerId: string): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      const { offer, parcel } = await this.events.lockOffer(offerId);
+      if (offer.paymentDeadlineAt && offer.paymentDeadlineAt <= this.clock.now()) {
+        await this.events.applyEvent({ type: 'payment_overdue', offer, parcel });
+      }
+    });
+  }
+
+  private expireOfferPastWindow(offerId: string): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      const { offer, parcel } = await this.events.lockOffer(offerId);
+      if (offer.status === 'pending' && parcel.windowEnd < toCalendarDate(this.clock.now())) {
+        await this.events.applyEvent({ type: 'window_ended', offer, parcel });
+      }
+    });
+  }
+
+  private async expireOpenOffers(
+    parcel: ParcelRow,
+    type: 'parcel_edited' | 'parcel_cancelled',
+  ): Promise<void> {
+    const acceptedOffer = await this.repository.findAcceptedOffer(parcel.id);
+    const openOffers = acceptedOffer
+      ? [acceptedOffer]
+      : await this.repository.listPendingOffers(parcel.id);
+    for (const offer of openOffers) {
+      await this.events.applyEvent({ type, offer, parcel });
+    }
+  }
+}

@@ -1,0 +1,68 @@
+import { Injectable } from '@nestjs/common';
+
+import { Clock } from '../../common/clock.js';
+import { ApiError } from '../../common/errors/api-error.js';
+import { Listeners } from '../../common/listeners.js';
+import { Database } from '../../database/database.js';
+import type {
+  ActorRole,
+  ParcelEventRow,
+  ParcelRow,
+  ParcelStatus,
+} from '../../database/schema/parcels.js';
+import { RealtimeService } from '../realtime/realtime.service.js';
+import { type ParcelColumns, ParcelsRepository } from './parcels.repository.js';
+import { canTransition } from './rules/transitions.js';
+
+/** Who changes a status, and the evidence that goes into the parcel's history. */
+export interface TransitionCause {
+  actorRole: ActorRole;
+  actorId?: string;
+  reason?: string;
+  photoId?: string;
+  deviceTime?: Date;
+}
+
+interface Transition extends TransitionCause {
+  status: ParcelStatus;
+  /** Other columns that change with the status. */
+  changes?: Partial<ParcelColumns>;
+}
+
+@Injectable()
+export class ParcelStatusService {
+  readonly transitionListeners = new Listeners<{ parcel: ParcelRow; event: ParcelEventRow }>();
+
+  constructor(
+    private readonly repository: ParcelsRepository,
+    private readonly realtime: RealtimeService,
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** The only function that changes a parcel's status. */
+  transitionParcel(parcelId: string, { changes, ...transition }: Transition): Promise<ParcelRow> {
+    const { status, actorRole } = transition;
+    return this.database.runInTransaction(async () => {
+      const { status: previousStatus } = await this.repository.lockParcel(parcelId);
+      if (!canTransition(previousStatus, status, actorRole)) {
+        throw new ApiError(
+          'action_not_allowed',
+          `Role ${actorRole} cannot move parcel ${parcelId} from ${previousStatus} to ${status}.`,
+        );
+      }
+      const parcel = await this.repository.updateParcel(parcelId, { ...changes, status });
+      const event = await this.repository.insertEvent({
+        ...transition,
+        parcelId,
+        previousStatus,
+        createdAt: this.clock.now(),
+      });
+      await this.transitionListeners.emitEvent({ parcel, event });
+
+      const partyIds = [parcel.senderId, parcel.driverId].filter((userId) => userId !== null);
+      await this.realtime.publishChange({ resource: 'parcel', id: parcelId }, partyIds);
+      return parcel;
+    });
+  }
+}

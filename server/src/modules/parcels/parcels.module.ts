@@ -1,0 +1,20 @@
+import { Module } from '@nestjs/common';
+
+import { PhotosModule } from '../photos/photos.module.js';
+import { PlacesModule } from '../places/places.module.js';
+import { RealtimeModule } from '../realtime/realtime.module.js';
+import { UsersModule } from '../users/users.module.js';
+import { ParcelStatusService } from './parcel-status.service.js';
+import { ParcelsController } from './parcels.controller.js';
+import { ParcelsRepository } from './parcels.repository.js';
+import { PostingService } from './posting.service.js';
+import { ShipmentsController } from './shipments.controller.js';
+import { ShipmentsService } from './shipments.service.js';
+
+@Module({
+  imports: [PhotosModule, PlacesModule, RealtimeModule, UsersModule],
+  controllers: [ParcelsController, ShipmentsController],
+  providers: [ParcelsRepository, ParcelStatusService, PostingService, ShipmentsService],
+  exports: [ParcelsRepository, ParcelStatusService, PostingService],
+})
+export class ParcelsModule {}

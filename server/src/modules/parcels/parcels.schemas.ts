@@ -1,0 +1,104 @@
+import { z } from 'zod';
+
+import { calendarDateSchema, timestampSchema } from '../../common/field-schemas.js';
+import { pageQuerySchema } from '../../common/pagination.js';
+import { actorRoleEnum, parcelStatusEnum, sizeClassEnum } from '../../database/schema/parcels.js';
+import { publicUserSchema } from '../users/users.schemas.js';
+import { PARCEL_ACTIONS, VIEWER_ROLES } from './rules/allowed-actions.js';
+
+export const parcelStatusSchema = z.enum(parcelStatusEnum.enumValues).meta({ id: 'ParcelStatus' });
+export const sizeClassSchema = z.enum(sizeClassEnum.enumValues).meta({ id: 'SizeClass' });
+export const allowedActionsSchema = z.array(z.enum(PARCEL_ACTIONS).meta({ id: 'ParcelAction' }));
+
+export const stageQuerySchema = pageQuerySchema.extend({
+  stage: z.enum(['active', 'finished']).default('active'),
+});
+export type StageQuery = z.output<typeof stageQuerySchema>;
+
+export const quoteSchema = z
+  .object({
+    priceCents: z.int(),
+    serviceFeeCents: z.int(),
+    coverFeeCents: z.int(),
+    coverLevelCents: z.int(),
+    totalCents: z.int(),
+  })
+  .meta({ id: 'Quote' });
+
+/** What a parcel card shows, to anyone. */
+export const parcelSummarySchema = z
+  .object({
+    id: z.string(),
+    status: parcelStatusSchema,
+    title: z.string(),
+    photoId: z.string().nullable(),
+    sizeClass: sizeClassSchema,
+    weightKg: z.number(),
+    fragile: z.boolean(),
+    urgent: z.boolean(),
+    pickupTown: z.string(),
+    dropTown: z.string(),
+    distanceKm: z.number(),
+    windowStart: calendarDateSchema,
+    windowEnd: calendarDateSchema,
+    suggestedPriceCents: z.int(),
+  })
+  .meta({ id: 'ParcelSummary' });
+export type ParcelSummary = z.input<typeof parcelSummarySchema>;
+
+const publicStopSchema = z
+  .object({
+    townName: z.string(),
+    floor: z.int(),
+    hasLift: z.boolean(),
+    hasCarryingHelp: z.boolean(),
+  })
+  .meta({ id: 'PublicStop' });
+
+/** Only for the sender, the booked driver and agents. */
+export const privateStopSchema = publicStopSchema
+  .extend({
+    placeId: z.string(),
+    postcode: z.string().nullable(),
+    addressLine: z.string(),
+    latitude: z.number(),
+    longitude: z.number(),
+    isApproximate: z.boolean(),
+    contactName: z.string().nullable(),
+    contactPhone: z.string().nullable(),
+    instructions: z.string().nullable(),
+  })
+  .meta({ id: 'PrivateStop' });
+
+/** The public fields that every single-parcel response starts from. */
+export const parcelListingSchema = parcelSummarySchema.extend({
+  description: z.string().nullable(),
+  photoIds: z.array(z.string()),
+  lengthCm: z.int(),
+  widthCm: z.int(),
+  heightCm: z.int(),
+  co2SavedKg: z.int(),
+});
+export type ParcelListing = z.input<typeof parcelListingSchema>;
+
+export const parcelDetailSchema = parcelListingSchema
+  .extend({
+    pickup: publicStopSchema,
+    drop: publicStopSchema,
+    sender: publicUserSchema,
+    viewerRole: z.enum(VIEWER_ROLES).meta({ id: 'ViewerRole' }),
+    fitsVehicle: z.boolean().nullable().describe('Null when the viewer has no vehicle.'),
+    allowedActions: allowedActionsSchema,
+  })
+  .meta({ id: 'ParcelDetail' });
+export type ParcelDetail = z.input<typeof parcelDetailSchema>;
+
+export const parcelEventSchema = z
+  .object({
+    status: parcelStatusSchema,
+    actorRole: z.enum(actorRoleEnum.enumValues).meta({ id: 'ActorRole' }),
+    reason: z.string().nullable(),
+    photoId: z.string().nullable(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'ParcelEvent' });

@@ -1,0 +1,58 @@
+import type { CalendarDate } from '../../common/calendar.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import type { UserRow } from '../../database/schema/users.js';
+import { toPublicUser } from '../users/users.views.js';
+import type { ViewedParcel } from './parcels.repository.js';
+import type { ParcelDetail, ParcelListing, ParcelSummary } from './parcels.schemas.js';
+import { getViewerRole, listAllowedActions } from './rules/allowed-actions.js';
+import { canCarryItem } from './rules/item-size.js';
+import { CO2_SAVED_PER_DELIVERY_KG } from './rules/transitions.js';
+
+export function toParcelSummary(parcel: ParcelRow): ParcelSummary {
+  return {
+    id: parcel.id,
+    status: parcel.status,
+    title: parcel.title,
+    photoId: parcel.photoIds[0] ?? null,
+    sizeClass: parcel.sizeClass,
+    weightKg: parcel.weightKg,
+    fragile: parcel.fragile,
+    urgent: parcel.urgent,
+    pickupTown: parcel.pickup.townName,
+    dropTown: parcel.drop.townName,
+    distanceKm: Math.round(parcel.distanceKm),
+    windowStart: parcel.windowStart,
+    windowEnd: parcel.windowEnd,
+    suggestedPriceCents: parcel.suggestedPriceCents,
+  };
+}
+
+export function toParcelListing(parcel: ParcelRow): ParcelListing {
+  return {
+    ...toParcelSummary(parcel),
+    description: parcel.description,
+    photoIds: parcel.photoIds,
+    lengthCm: parcel.lengthCm,
+    widthCm: parcel.widthCm,
+    heightCm: parcel.heightCm,
+    co2SavedKg: CO2_SAVED_PER_DELIVERY_KG,
+  };
+}
+
+export function toParcelDetail(
+  viewedParcel: ViewedParcel,
+  viewer: UserRow,
+  today: CalendarDate,
+): ParcelDetail {
+  const { parcel, sender } = viewedParcel;
+  return {
+    ...toParcelListing(parcel),
+    // The response schema keeps only the public fields of each stop.
+    pickup: parcel.pickup,
+    drop: parcel.drop,
+    sender: toPublicUser(sender),
+    viewerRole: getViewerRole(parcel, viewer.id),
+    fitsVehicle: viewer.vehicle && canCarryItem(viewer.vehicle, parcel),
+    allowedActions: listAllowedActions(viewedParcel, today),
+  };
+}

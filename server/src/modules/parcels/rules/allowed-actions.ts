@@ -1,0 +1,75 @@
+import type { CalendarDate } from '../../../common/calendar.js';
+import type { ParcelRow, ParcelStatus } from '../../../database/schema/parcels.js';
+import { canTransition, COMPLETED_STATUSES } from './transitions.js';
+import { isOpenForOffers } from './window.js';
+
+export const PARCEL_ACTIONS = [
+  'offer',
+  'withdraw_offer',
+  'message',
+  'edit',
+  'choose_new_dates',
+  'pay',
+  'share_tracking',
+  'pick_up',
+  'deliver',
+  'confirm',
+  'report_problem',
+  'cancel',
+  'review',
+  'post_again',
+] as const;
+export type ParcelAction = (typeof PARCEL_ACTIONS)[number];
+
+export const VIEWER_ROLES = ['sender', 'driver', 'visitor'] as const;
+export type ViewerRole = (typeof VIEWER_ROLES)[number];
+
+export interface ActionContext {
+  parcel: Pick<ParcelRow, 'status' | 'senderId' | 'driverId' | 'windowEnd' | 'isSenderSuspended'>;
+  viewerId: string;
+  hasAcceptedOffer: boolean;
+  /** The viewer's own offer is pending or accepted. */
+  hasOwnOffer: boolean;
+  hasOwnReview: boolean;
+}
+
+export function getViewerRole(
+  parcel: Pick<ParcelRow, 'senderId' | 'driverId'>,
+  userId: string,
+): ViewerRole {
+  if (userId === parcel.senderId) {
+    return 'sender';
+  }
+  return userId === parcel.driverId ? 'driver' : 'visitor';
+}
+
+/** Lists what the viewer can do now. The app shows exactly these actions. */
+export function listAllowedActions(context: ActionContext, today: CalendarDate): ParcelAction[] {
+  const { parcel, hasAcceptedOffer, hasOwnOffer, hasOwnReview } = context;
+  const { status } = parcel;
+  const role = getViewerRole(parcel, context.viewerId);
+  const isSender = role === 'sender';
+  const isVisitor = role === 'visitor';
+  const isOpen = isOpenForOffers(parcel, today);
+  const isEditable = isSender && status === 'published' && !hasAcceptedOffer;
+  const canMoveTo = (nextStatus: ParcelStatus): boolean =>
+    !isVisitor && canTransition(status, nextStatus, role);
+
+  const isAllowed: Record<ParcelAction, boolean> = {
+    offer: isVisitor && isOpen && !hasAcceptedOffer && !hasOwnOffer,
+    withdraw_offer: status === 'published' && hasOwnOffer,
+    message: isVisitor ? isOpen : parcel.driverId !== null,
+    edit: isEditable && isOpen,
+    choose_new_dates: isEditable && parcel.windowEnd < today,
+    pay: canMoveTo('booked') && hasAcceptedOffer,
+    share_tracking: isSender && (status === 'booked' || status === 'picked_up'),
+    pick_up: canMoveTo('picked_up'),
+    deliver: canMoveTo('delivered'),
+    confirm: canMoveTo('completed'),
+    report_problem: canMoveTo('disputed'),
+    cancel: canMoveTo('cancelled'),
+    review: !isVisitor && COMPLETED_STATUSES.includes(status) && !hasOwnReview,
+    post_again: isSender && status === 'cancelled',
+  };
+  return PARCEL_ACTIONS.filter((action) => isAllowed[action]);
+}

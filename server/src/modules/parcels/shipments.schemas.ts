@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { calendarDateSchema, timestampSchema } from '../../common/field-schemas.js';
+import { createPageSchema } from '../../common/pagination.js';
+import { publicUserSchema } from '../users/users.schemas.js';
+import {
+  allowedActionsSchema,
+  parcelEventSchema,
+  parcelListingSchema,
+  parcelSummarySchema,
+  privateStopSchema,
+  quoteSchema,
+} from './parcels.schemas.js';
+
+const shipmentSummarySchema = parcelSummarySchema
+  .extend({
+    pendingOfferCount: z.int(),
+    agreedPriceCents: z.int().nullable(),
+    pickupDate: calendarDateSchema.nullable(),
+    completionDeadlineAt: timestampSchema.nullable(),
+    allowedActions: allowedActionsSchema,
+  })
+  .meta({ id: 'ShipmentSummary' });
+export type ShipmentSummary = z.input<typeof shipmentSummarySchema>;
+
+export const shipmentPageSchema = createPageSchema(shipmentSummarySchema).meta({
+  id: 'ShipmentPage',
+});
+
+const bookingSchema = z
+  .object({
+    driver: publicUserSchema,
+    driverPhone: z.string().nullable().describe('Null once the parcel is finished.'),
+    quote: quoteSchema,
+    pickupCode: z.string(),
+    deliveryCode: z.string(),
+  })
+  .meta({ id: 'Booking' });
+
+/** A parcel as its sender sees it: the only response that holds the delivery code. */
+export const shipmentSchema = parcelListingSchema
+  .extend({
+    ...shipmentSummarySchema.shape,
+    pickup: privateStopSchema,
+    drop: privateStopSchema,
+    coverLevelCents: z.int(),
+    booking: bookingSchema.nullable(),
+    events: z.array(parcelEventSchema),
+  })
+  .meta({ id: 'Shipment' });
+export type Shipment = z.input<typeof shipmentSchema>;
