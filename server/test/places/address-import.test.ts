@@ -172,7 +172,7 @@ describe('address import of a wrong file', () => {
   it('refuses text that is not UTF-8', async () => {
     const content = Buffer.from(buildCsv('1;Rue des Mélèzes;37400;37003;0.98;47.40'), 'latin1');
 
-    await expect(importFile(content)).rejects.toThrow('expected UTF-8 text');
+    await expect(importFile(content)).rejects.toThrow('utf-8');
   });
 
   it('refuses an empty file', async () => {

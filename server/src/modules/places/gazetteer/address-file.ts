@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
-import { PassThrough, pipeline } from 'node:stream';
+import { Duplex, PassThrough, pipeline } from 'node:stream';
+import { TextDecoderStream } from 'node:stream/web';
 import { createGunzip } from 'node:zlib';
 
 import { parse } from 'csv-parse';
@@ -30,8 +31,9 @@ export async function* readAddressFile(filePath: string): AsyncGenerator<Address
     on_record: (record, { lines }) => parseRecord(record, lines),
   });
   const decompressor = filePath.toLowerCase().endsWith('.gz') ? createGunzip() : new PassThrough();
+  const decoder = Duplex.fromWeb(new TextDecoderStream('utf-8', { fatal: true }));
   // A failure in any stage destroys the parser, so it is thrown by the iteration below.
-  pipeline(createReadStream(filePath), decompressor, parser, () => undefined);
+  pipeline(createReadStream(filePath), decompressor, decoder, parser, () => undefined);
 
   try {
     yield* parser as AsyncIterable<AddressRow>;
@@ -86,10 +88,7 @@ function parseRecord(record: CsvRecord, lineNumber: number): AddressRow {
     return degrees;
   };
 
-  const streetName = record.nom_voie.normalize('NFC').replace(/\s+/g, ' ').trim();
-  if (/[\uFFFD\p{Control}]/u.test(streetName)) {
-    throw createError('nom_voie', 'UTF-8 text');
-  }
+  const streetName = record.nom_voie.normalize('NFC').replace(/[\s\p{Control}]+/gu, ' ').trim();
   const latitude = parseDegrees('lat', 90);
   const longitude = parseDegrees('lon', 180);
   return {
