@@ -60,15 +60,15 @@ export class PlacesService {
     towns: PlaceRow[],
     placeCounts: Map<string, number>,
   ): Promise<PlaceRow[]> {
-    const communeCodes = [...new Set(towns.map((town) => town.communeCode))].slice(
-      0,
-      SEARCHED_TOWN_COUNT,
-    );
-    const isCommonName = terms
-      .filter(isSelectiveTerm)
-      .every((term) => (placeCounts.get(term.word) ?? 0) > COMMON_NAME_PLACE_COUNT);
+    const isCommonWord = (word: string): boolean => (placeCounts.get(word) ?? 0) > COMMON_NAME_PLACE_COUNT;
+    const isCommonName = terms.filter(isSelectiveTerm).every((term) => isCommonWord(term.word));
+    // Alone, "mar" or "impa" starts the names of too many streets for any to be worth suggesting.
+    if (isCommonName && terms.length === 1) {
+      return [];
+    }
+    const communeCodes = [...new Set(towns.map((town) => town.communeCode))];
     const results = await Promise.all([
-      this.repository.findStreetsInCommunes(terms, communeCodes),
+      this.repository.findStreetsInCommunes(terms, communeCodes.slice(0, SEARCHED_TOWN_COUNT)),
       this.repository.findStreetsByName(terms, { largeTownsOnly: isCommonName }),
     ]);
     return mergeResults(results);
