@@ -1,6 +1,6 @@
 import { hasDistricts, isUnrequestedDistrict } from './districts.js';
 import { scoreName, sumTermWeights } from './name-score.js';
-import { getNameWords, isStreetType } from './place-words.js';
+import { getNameWords, isNumber, isStreetType } from './place-words.js';
 import type { PlaceRow } from './places.repository.js';
 import type { QueryTerm } from './query-terms.js';
 
@@ -73,7 +73,8 @@ function listSegmentations(terms: QueryTerm[]): Segmentation[] {
       { streetTerms: tail, townTerms: head, likelihood: TOWN_FIRST_LIKELIHOOD },
     );
   }
-  return segmentations;
+  // Numbers alone are a postcode, a department or a district, never a street.
+  return segmentations.filter(({ streetTerms }) => streetTerms.length === 0 || streetTerms.some((term) => !isNumber(term.word)));
 }
 
 /** The town's match scales the whole score: the right street in the wrong town is worth nothing. */
