@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type Column, sql } from 'drizzle-orm';
 import {
   boolean,
   char,
@@ -14,6 +14,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { selectCellId } from '../grid.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 import { createUserIdColumn } from './users.js';
 
@@ -47,6 +48,10 @@ export interface Stop {
   contactPhone: string | null;
   instructions: string | null;
 }
+
+/** The parcels that a search can list. A query must state this to use `parcels_search_index`. */
+export const isListedParcel = (table: { status: Column; isSenderSuspended: Column }) =>
+  sql`${table.status} = 'published' and not ${table.isSenderSuspended}`;
 
 export const parcels = pgTable(
   'parcels',
@@ -93,6 +98,22 @@ export const parcels = pgTable(
     index().on(table.senderId, table.sequence),
     index().on(table.driverId, table.sequence),
     index().on(table.status, table.sequence),
+    // The first three columns narrow a search; the others let it filter and sort without the table.
+    index('parcels_search_index')
+      .on(
+        selectCellId(table.pickupXKm, table.pickupYKm),
+        table.dropYKm,
+        table.dropXKm,
+        table.pickupYKm,
+        table.pickupXKm,
+        table.sequence,
+        table.senderId,
+        table.windowStart,
+        table.windowEnd,
+        table.sizeClass,
+        table.suggestedPriceCents,
+      )
+      .where(isListedParcel(table)),
     check('parcels_window_order', sql`${table.windowStart} <= ${table.windowEnd}`),
     check('parcels_distinct_parties', sql`${table.driverId} <> ${table.senderId}`),
   ],

@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { SearchController } from './search.controller.js';
+import { SearchRepository } from './search.repository.js';
+import { SearchService } from './search.service.js';
+
+@Module({
+  controllers: [SearchController],
+  providers: [SearchRepository, SearchService],
+  exports: [SearchService],
+})
 export class SearchModule {}

@@ -1,0 +1,89 @@
+import { type Column, type SQL, sql } from 'drizzle-orm';
+
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import type { Corridor } from './corridor.js';
+
+/*
+ * The one matching rule. A route search passes a corridor's values and the columns of `parcels`;
+ * alert matching passes the columns of `alerts` and a parcel's values. PostgreSQL computes the
+ * parts that hold only values once per query, so each formula keeps those parts together.
+ */
+
+export type ParcelEnds = Pick<ParcelRow, 'pickupXKm' | 'pickupYKm' | 'dropXKm' | 'dropYKm'>;
+
+type Operand = number | Column;
+type Operands<Values> = Record<keyof Values, Operand>;
+
+interface Vector {
+  x: SQL;
+  y: SQL;
+}
+
+/** Both ends lie in the corridor, and the drop-off is further along the route than the pickup. */
+export function isAlongCorridor(corridor: Operands<Corridor>, parcel: Operands<ParcelEnds>): SQL {
+  const { origin, destination, pickup, drop } = toStops(corridor, parcel);
+  const direction = toVector(corridor.directionX, corridor.directionY);
+  const maxDistance = toFloat(corridor.effectiveCorridorKm);
+
+  const projectAlong = ({ x, y }: Vector): SQL =>
+    sql`(${x} * ${direction.x} + ${y} * ${direction.y})`;
+  const projectAcross = ({ x, y }: Vector): SQL =>
+    sql`(${x} * ${direction.y} - ${y} * ${direction.x})`;
+  const isNearLine = (point: Vector): SQL =>
+    sql`abs(${projectAcross(point)} - ${projectAcross(origin)}) <= ${maxDistance}`;
+  const isNearEnd = (point: Vector, end: Vector): SQL =>
+    sql`${selectDistanceKm(point, end)} <= ${maxDistance}`;
+
+  // A point beyond an end of the segment projects onto that end, and its distance is measured from it.
+  return sql`(
+    ${isNearLine(drop)} and ${isNearLine(pickup)}
+    and least(${projectAlong(drop)}, ${projectAlong(destination)})
+      > greatest(${projectAlong(pickup)}, ${projectAlong(origin)})
+    and (${projectAlong(pickup)} >= ${projectAlong(origin)} or ${isNearEnd(pickup, origin)})
+    and (${projectAlong(drop)} <= ${projectAlong(destination)} or ${isNearEnd(drop, destination)})
+  )`;
+}
+
+/** `weekdays` holds ISO numbers, and is empty for every day. */
+export function startsOnWeekday(weekdays: number[] | Column, windowStart: string | Column): SQL {
+  const weekdayArray = Array.isArray(weekdays) ? sql`${sql.param(weekdays)}::integer[]` : weekdays;
+  return sql`(cardinality(${weekdayArray}) = 0 or date_part('isodow', ${windowStart}::date)::integer = any(${weekdayArray}))`;
+}
+
+/** Origin → pickup → drop-off → destination, less origin → destination, in straight lines. */
+export function selectDetourKm(corridor: Corridor, parcel: Operands<ParcelEnds>): SQL<number> {
+  const { origin, destination, pickup, drop } = toStops(corridor, parcel);
+  const legs = [
+    selectDistanceKm(origin, pickup),
+    selectDistanceKm(pickup, drop),
+    selectDistanceKm(drop, destination),
+  ];
+  return sql`${sql.join(legs, sql` + `)} - ${selectDistanceKm(origin, destination)}`;
+}
+
+/** Multiplies rather than squares, because `^` calls the much slower `pow`. */
+export function selectDistanceKm(start: Vector, end: Vector): SQL<number> {
+  const deltaX = sql`(${end.x} - ${start.x})`;
+  const deltaY = sql`(${end.y} - ${start.y})`;
+  return sql`sqrt(${deltaX} * ${deltaX} + ${deltaY} * ${deltaY})`;
+}
+
+export function toVector(x: Operand, y: Operand): Vector {
+  return { x: toFloat(x), y: toFloat(y) };
+}
+
+function toStops(
+  corridor: Operands<Corridor>,
+  parcel: Operands<ParcelEnds>,
+): Record<'origin' | 'pickup' | 'drop' | 'destination', Vector> {
+  return {
+    origin: toVector(corridor.originXKm, corridor.originYKm),
+    pickup: toVector(parcel.pickupXKm, parcel.pickupYKm),
+    drop: toVector(parcel.dropXKm, parcel.dropYKm),
+    destination: toVector(corridor.destinationXKm, corridor.destinationYKm),
+  };
+}
+
+function toFloat(operand: Operand): SQL {
+  return sql`${operand}::float8`;
+}

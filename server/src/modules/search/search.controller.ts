@@ -1,0 +1,37 @@
+import { Controller, Get, Query } from '@nestjs/common';
+
+import { CurrentUser, Returns } from '../../common/route.decorators.js';
+import type { UserRow } from '../../database/schema/users.js';
+import {
+  type NearbyQuery,
+  nearbyQuerySchema,
+  type RouteQuery,
+  routeQuerySchema,
+  type SearchResults,
+  searchResultsSchema,
+} from './search.schemas.js';
+import { SearchService } from './search.service.js';
+import { toSearchResults } from './search.views.js';
+
+@Controller('search')
+export class SearchController {
+  constructor(private readonly search: SearchService) {}
+
+  @Get('route')
+  @Returns(searchResultsSchema)
+  async searchParcelsAlongRoute(
+    @CurrentUser() user: UserRow,
+    @Query({ schema: routeQuerySchema }) query: RouteQuery,
+  ): Promise<SearchResults> {
+    return toSearchResults(await this.search.findParcelsAlongRoute(user.id, query));
+  }
+
+  @Get('nearby')
+  @Returns(searchResultsSchema)
+  async searchParcelsNearby(
+    @CurrentUser() user: UserRow,
+    @Query({ schema: nearbyQuerySchema }) query: NearbyQuery,
+  ): Promise<SearchResults> {
+    return toSearchResults(await this.search.findParcelsNearby(user.id, query));
+  }
+}

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '../../common/field-schemas.js';
+import { createPageSchema } from '../../common/pagination.js';
+import { parcelSummarySchema, sizeClassSchema } from '../parcels/parcels.schemas.js';
+
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
+export const corridorKmSchema = z.int().min(1).max(50);
+export const weekdaySchema = z.int().min(1).max(7).describe('ISO weekday: 1 is Monday.');
+
+export const coordinatesSchema = z
+  .object({ latitude: latitudeSchema, longitude: longitudeSchema })
+  .meta({ id: 'Coordinates' });
+
+const searchSortSchema = z.enum(['detour', 'price']).meta({
+  id: 'SearchSort',
+  description: 'Shortest detour (nearest pickup in a radius search) or highest price first.',
+});
+export type SearchSort = z.output<typeof searchSortSchema>;
+
+const filtersSchema = z.object({
+  sizeClasses: z.preprocess(toArray, z.array(sizeClassSchema).max(4)).optional(),
+  date: calendarDateSchema.optional(),
+  sort: searchSortSchema.default('detour'),
+});
+
+export const routeQuerySchema = filtersSchema.extend({
+  originLatitude: z.preprocess(toNumber, latitudeSchema),
+  originLongitude: z.preprocess(toNumber, longitudeSchema),
+  destinationLatitude: z.preprocess(toNumber, latitudeSchema),
+  destinationLongitude: z.preprocess(toNumber, longitudeSchema),
+  corridorKm: z.preprocess(toNumber, corridorKmSchema),
+  weekdays: z
+    .preprocess((value) => toArray(value).map(toNumber), z.array(weekdaySchema).max(7))
+    .optional(),
+});
+export type RouteQuery = z.output<typeof routeQuerySchema>;
+
+export const nearbyQuerySchema = filtersSchema.extend({
+  latitude: z.preprocess(toNumber, latitudeSchema),
+  longitude: z.preprocess(toNumber, longitudeSchema),
+  radiusKm: z.preprocess(toNumber, z.number().min(1).max(1000)),
+});
+export type NearbyQuery = z.output<typeof nearbyQuerySchema>;
+
+const searchResultSchema = parcelSummarySchema
+  .extend({
+    pickupPosition: coordinatesSchema,
+    dropPosition: coordinatesSchema,
+    detourKm: z.number().nullable().describe('Null in a radius search.'),
+    pickupDistanceKm: z.number().nullable().describe('Null in a route search.'),
+  })
+  .meta({ id: 'SearchResult' });
+export type SearchResult = z.input<typeof searchResultSchema>;
+
+export const searchResultsSchema = createPageSchema(searchResultSchema)
+  .extend({
+    isTruncated: z.boolean().describe('More parcels match than the 200 returned.'),
+    effectiveCorridorKm: z.number().nullable().describe('corridorKm plus the allowance for bends.'),
+  })
+  .meta({ id: 'SearchResults' });
+export type SearchResults = z.input<typeof searchResultsSchema>;
+
+/** A query parameter that occurs once is parsed as a string rather than an array. */
+function toArray(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [value];
+}
+
+/** Unlike `z.coerce`, this does not read an empty parameter as 0. */
+function toNumber(value: unknown): unknown {
+  return typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
+}
