@@ -15,6 +15,41 @@ CREATE TYPE "public"."payout_status" AS ENUM('pending', 'paid', 'failed');--> st
 CREATE TYPE "public"."photo_purpose" AS ENUM('avatar', 'parcel', 'chat', 'handover', 'claim');--> statement-breakpoint
 CREATE TYPE "public"."account_type" AS ENUM('individual', 'professional');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('en', 'fr');--> statement-breakpoint
+CREATE TABLE "alert_matches" (
+	"parcel_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "alert_matches_parcel_id_user_id_pk" PRIMARY KEY("parcel_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alert_push_counts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"day" date NOT NULL,
+	"push_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "alerts_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"active" boolean NOT NULL,
+	"corridor_km" integer NOT NULL,
+	"origin_x_km" double precision NOT NULL,
+	"origin_y_km" double precision NOT NULL,
+	"destination_x_km" double precision NOT NULL,
+	"destination_y_km" double precision NOT NULL,
+	"direction_x" double precision NOT NULL,
+	"direction_y" double precision NOT NULL,
+	"effective_corridor_km" double precision NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"origin" jsonb NOT NULL,
+	"destination" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_alert_matchings" (
+	"parcel_id" uuid PRIMARY KEY NOT NULL,
+	"deadline_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -285,6 +320,9 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "alert_push_counts" ADD CONSTRAINT "alert_push_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_alert_matchings" ADD CONSTRAINT "pending_alert_matchings_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drafts" ADD CONSTRAINT "drafts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "code_locks" ADD CONSTRAINT "code_locks_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -314,6 +352,7 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_user_id_sequence_index" ON "alerts" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "drafts_sender_id_sequence_index" ON "drafts" USING btree ("sender_id","sequence");--> statement-breakpoint
 CREATE INDEX "ledger_entries_parcel_id_index" ON "ledger_entries" USING btree ("parcel_id");--> statement-breakpoint
@@ -328,6 +367,7 @@ CREATE INDEX "parcel_events_parcel_id_index" ON "parcel_events" USING btree ("pa
 CREATE INDEX "parcels_sender_id_sequence_index" ON "parcels" USING btree ("sender_id","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_driver_id_sequence_index" ON "parcels" USING btree ("driver_id","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_status_sequence_index" ON "parcels" USING btree ("status","sequence");--> statement-breakpoint
+CREATE INDEX "parcels_search_index" ON "parcels" USING btree (((floor("pickup_y_km" / 10) * 1000 + floor("pickup_x_km" / 10))::integer),"drop_y_km","drop_x_km","pickup_y_km","pickup_x_km","sequence","sender_id","window_start","window_end","size_class","suggested_price_cents") WHERE "parcels"."status" = 'published' and not "parcels"."is_sender_suspended";--> statement-breakpoint
 CREATE INDEX "payment_operations_payment_id_index" ON "payment_operations" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "payment_operations_payout_id_index" ON "payment_operations" USING btree ("payout_id");--> statement-breakpoint
 CREATE INDEX "payment_operations_status_retry_at_index" ON "payment_operations" USING btree ("status","retry_at") WHERE "payment_operations"."status" <> 'approved';--> statement-breakpoint

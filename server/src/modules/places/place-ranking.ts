@@ -74,7 +74,10 @@ function listSegmentations(terms: QueryTerm[]): Segmentation[] {
     );
   }
   // Numbers alone are a postcode, a department or a district, never a street.
-  return segmentations.filter(({ streetTerms }) => streetTerms.length === 0 || streetTerms.some((term) => !isNumber(term.word)));
+  return segmentations.filter(
+    ({ streetTerms }) =>
+      streetTerms.length === 0 || streetTerms.some((term) => !isNumber(term.word)),
+  );
 }
 
 /** The town's match scales the whole score: the right street in the wrong town is worth nothing. */

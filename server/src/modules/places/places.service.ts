@@ -60,7 +60,8 @@ export class PlacesService {
     towns: PlaceRow[],
     placeCounts: Map<string, number>,
   ): Promise<PlaceRow[]> {
-    const isCommonWord = (word: string): boolean => (placeCounts.get(word) ?? 0) > COMMON_NAME_PLACE_COUNT;
+    const isCommonWord = (word: string): boolean =>
+      (placeCounts.get(word) ?? 0) > COMMON_NAME_PLACE_COUNT;
     const isCommonName = terms.filter(isSelectiveTerm).every((term) => isCommonWord(term.word));
     // Alone, "mar" or "impa" starts the names of too many streets for any to be worth suggesting.
     if (isCommonName && terms.length === 1) {

@@ -88,7 +88,10 @@ function parseRecord(record: CsvRecord, lineNumber: number): AddressRow {
     return degrees;
   };
 
-  const streetName = record.nom_voie.normalize('NFC').replace(/[\s\p{Control}]+/gu, ' ').trim();
+  const streetName = record.nom_voie
+    .normalize('NFC')
+    .replace(/[\s\p{Control}]+/gu, ' ')
+    .trim();
   const latitude = parseDegrees('lat', 90);
   const longitude = parseDegrees('lon', 180);
   return {

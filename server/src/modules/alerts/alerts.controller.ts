@@ -1,0 +1,50 @@
+import { Body, Controller, Delete, Get, Post, Put } from '@nestjs/common';
+
+import type { Page } from '../../common/pagination.js';
+import { CurrentUser, IdParam, Returns, ReturnsNothing } from '../../common/route.decorators.js';
+import type { UserRow } from '../../database/schema/users.js';
+import {
+  type Alert,
+  type AlertForm,
+  alertFormSchema,
+  alertPageSchema,
+  alertSchema,
+} from './alerts.schemas.js';
+import { AlertsService } from './alerts.service.js';
+
+@Controller('alerts')
+export class AlertsController {
+  constructor(private readonly alerts: AlertsService) {}
+
+  /** The limit on a user's alerts keeps the list to one page. */
+  @Get()
+  @Returns(alertPageSchema)
+  async listAlerts(@CurrentUser() user: UserRow): Promise<Page<Alert>> {
+    return { items: await this.alerts.listAlerts(user.id), nextCursor: null };
+  }
+
+  @Post()
+  @Returns(alertSchema)
+  createAlert(
+    @CurrentUser() user: UserRow,
+    @Body({ schema: alertFormSchema }) form: AlertForm,
+  ): Promise<Alert> {
+    return this.alerts.createAlert(user.id, form);
+  }
+
+  @Put(':alertId')
+  @Returns(alertSchema)
+  updateAlert(
+    @CurrentUser() user: UserRow,
+    @IdParam('alertId') alertId: string,
+    @Body({ schema: alertFormSchema }) form: AlertForm,
+  ): Promise<Alert> {
+    return this.alerts.updateAlert(user.id, alertId, form);
+  }
+
+  @Delete(':alertId')
+  @ReturnsNothing()
+  deleteAlert(@CurrentUser() user: UserRow, @IdParam('alertId') alertId: string): Promise<void> {
+    return this.alerts.deleteAlert(user.id, alertId);
+  }
+}

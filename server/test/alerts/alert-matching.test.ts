@@ -1,0 +1,192 @@
+import { sql } from 'drizzle-orm';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { projectCoordinates } from '../../src/common/coordinates.js';
+import { AlertMatchingService } from '../../src/modules/alerts/alert-matching.service.js';
+import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
+import { createPublishedParcel } from '../support/parcels.js';
+import {
+  buildStop,
+  clearParcelsAndAlerts,
+  createAlert,
+  getTown,
+  publishParcelBetween,
+} from '../support/routes.js';
+import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
+import { createUser, type TestUser } from '../support/users.js';
+
+useTestServer();
+beforeEach(clearParcelsAndAlerts);
+
+const FRIDAY = { date: '2027-03-12', weekday: 5 };
+
+/** Runs the pending jobs, then returns the pushes that `driver` has received. */
+async function deliverPushes(driver: TestUser) {
+  await runJobs();
+  return server.pushSender.listPushes(driver.id);
+}
+
+function publishParcels(parcelCount: number) {
+  return Promise.all(Array.from({ length: parcelCount }, () => createPublishedParcel()));
+}
+
+describe('an alert from Lyon to Paris', () => {
+  it('pushes a parcel from Mâcon to Auxerre, with a link to its detail', async () => {
+    const { driver } = await createAlert({ corridorKm: 20 });
+
+    const { parcelId } = await publishParcelBetween('macon', 'auxerre');
+
+    expect(await deliverPushes(driver)).toMatchObject([
+      {
+        title: 'New parcel on your route',
+        body: 'Two-seat sofa · Mâcon → Auxerre · 60\u00A0€',
+        data: { url: `hayon://parcels/${parcelId}` },
+      },
+    ]);
+  });
+
+  it('ignores a parcel from Paris to Lyon', async () => {
+    const { driver } = await createAlert();
+
+    await publishParcelBetween('paris', 'lyon');
+
+    expect(await deliverPushes(driver)).toEqual([]);
+  });
+
+  it.each([
+    [[FRIDAY.weekday], 1],
+    [[FRIDAY.weekday + 1], 0],
+  ])(
+    'on weekdays %j sends %i push for a window that starts on a Friday',
+    async (weekdays, expectedCount) => {
+      const { driver } = await createAlert({ weekdays });
+
+      await createPublishedParcel({ form: { windowStart: FRIDAY.date } });
+
+      expect(await deliverPushes(driver)).toHaveLength(expectedCount);
+    },
+  );
+
+  it('sends nothing while paused', async () => {
+    const { driver } = await createAlert({ active: false });
+
+    await createPublishedParcel();
+
+    expect(await deliverPushes(driver)).toEqual([]);
+  });
+
+  it("ignores its owner's parcel", async () => {
+    const { driver } = await createAlert();
+
+    await createPublishedParcel({ sender: driver });
+
+    expect(await deliverPushes(driver)).toEqual([]);
+  });
+
+  it('ignores the parcel of a sender whom its owner has blocked', async () => {
+    const { driver } = await createAlert();
+    const sender = await createUser();
+    await driver.put(`/me/blocked-users/${sender.id}`);
+
+    await createPublishedParcel({ sender });
+
+    expect(await deliverPushes(driver)).toEqual([]);
+  });
+
+  it('ignores a parcel that is cancelled before the job runs', async () => {
+    const { driver } = await createAlert();
+    const { parcelId } = await createPublishedParcel();
+
+    await server.app
+      .get(ParcelStatusService)
+      .transitionParcel(parcelId, { status: 'cancelled', actorRole: 'sender' });
+
+    expect(await deliverPushes(driver)).toEqual([]);
+  });
+
+  it('sends one push when a second alert matches too', async () => {
+    const { driver } = await createAlert({ corridorKm: 20 });
+    await createAlert({ corridorKm: 30 }, driver);
+
+    await createPublishedParcel();
+
+    expect(await deliverPushes(driver)).toHaveLength(1);
+  });
+
+  it('pushes a parcel that an edit moves into the corridor', async () => {
+    const { driver } = await createAlert();
+    const { sender, parcelId, form } = await publishParcelBetween('dijon', 'paris');
+    await runJobs();
+
+    await sender.put(`/parcels/${parcelId}`, { ...form, pickup: buildStop('macon') }).expect(200);
+
+    expect(await deliverPushes(driver)).toHaveLength(1);
+  });
+
+  it('does not push a parcel again after an edit', async () => {
+    const { driver } = await createAlert();
+    const { sender, parcelId, form } = await createPublishedParcel();
+    await runJobs();
+
+    await sender.put(`/parcels/${parcelId}`, { ...form, title: 'Blue sofa' }).expect(200);
+
+    expect(await deliverPushes(driver)).toHaveLength(1);
+  });
+
+  it('still pushes a parcel whose matching job is lost', async () => {
+    const { driver } = await createAlert();
+    await createPublishedParcel();
+    await server.database.executor.execute(
+      sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
+    );
+
+    await advanceClock({ minutes: 1 });
+
+    expect(await deliverPushes(driver)).toHaveLength(1);
+  });
+});
+
+describe('the daily limit of alert pushes', () => {
+  it('sends 10 pushes when 12 parcels are matched concurrently', async () => {
+    const { driver } = await createAlert();
+    await publishParcels(12);
+
+    await Promise.all([runJobs(), runJobs(), runJobs(), runJobs()]);
+
+    expect(await deliverPushes(driver)).toHaveLength(10);
+  });
+
+  it.each([
+    ['2027-03-08T23:59:00+01:00', 10],
+    ['2027-03-09T00:00:00+01:00', 11],
+  ])(
+    'restarts at midnight in Paris: an 11th parcel at %s makes %i pushes',
+    async (instant, expectedCount) => {
+      const { driver } = await createAlert();
+      await publishParcels(10);
+      await runJobs();
+
+      server.clock.setTime(new Date(instant));
+      await createPublishedParcel();
+
+      expect(await deliverPushes(driver)).toHaveLength(expectedCount);
+    },
+  );
+});
+
+describe('countAlertedDrivers', () => {
+  it('counts each matching driver once, without the excluded user', async () => {
+    const { driver: sender } = await createAlert();
+    const { driver } = await createAlert({ corridorKm: 20 });
+    await createAlert({ corridorKm: 30 }, driver);
+
+    const driverCount = await server.app.get(AlertMatchingService).countAlertedDrivers({
+      pickup: projectCoordinates(await getTown('macon')),
+      drop: projectCoordinates(await getTown('sens')),
+      windowStart: FRIDAY.date,
+      excludedUserId: sender.id,
+    });
+
+    expect(driverCount).toBe(1);
+  });
+});

@@ -1,0 +1,120 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildAlertForm,
+  createAlert,
+  getTown,
+  listItemIds,
+  publishParcelBetween,
+} from '../support/routes.js';
+import { useTestServer } from '../support/test-server.js';
+import { createUser, type TestUser } from '../support/users.js';
+
+useTestServer();
+
+async function listAlerts(driver: TestUser) {
+  return (await driver.get('/alerts').expect(200)).body;
+}
+
+describe('alerts', () => {
+  it("lists only the caller's alerts, newest first", async () => {
+    await createAlert();
+    const { driver, alert: first } = await createAlert({ corridorKm: 10 });
+    const { alert: second } = await createAlert({ corridorKm: 20 }, driver);
+
+    expect(listItemIds(await listAlerts(driver))).toEqual([second.id, first.id]);
+  });
+
+  it('states the corridor with its allowance for bends', async () => {
+    const { alert } = await createAlert({ corridorKm: 20 });
+
+    expect(alert.effectiveCorridorKm).toBe(30);
+  });
+
+  it('counts the open parcels that match each alert', async () => {
+    await publishParcelBetween('macon', 'auxerre');
+    const { driver } = await createAlert({ corridorKm: 5 });
+    await createAlert({ corridorKm: 20 }, driver);
+
+    expect((await listAlerts(driver)).items).toMatchObject([{ matchCount: 1 }, { matchCount: 0 }]);
+  });
+
+  it('saves an edit', async () => {
+    const { driver, alert } = await createAlert();
+
+    await driver.put(`/alerts/${alert.id}`, { ...alert, corridorKm: 10, weekdays: [5] });
+
+    expect((await listAlerts(driver)).items).toMatchObject([
+      { corridorKm: 10, effectiveCorridorKm: 15, weekdays: [5] },
+    ]);
+  });
+
+  it('deletes an alert', async () => {
+    const { driver, alert } = await createAlert();
+
+    await driver.delete(`/alerts/${alert.id}`);
+
+    expect((await listAlerts(driver)).items).toEqual([]);
+  });
+
+  it.each(['put', 'delete'] as const)(
+    "answers 404 to %s on another user's alert",
+    async (method) => {
+      const { alert } = await createAlert();
+      const stranger = await createUser();
+
+      expect((await stranger[method](`/alerts/${alert.id}`, alert)).status).toBe(404);
+    },
+  );
+
+  it('returns the existing alert when the same trip is saved again', async () => {
+    const { driver, alert: first } = await createAlert({ weekdays: [1, 5] });
+
+    const { alert: second } = await createAlert({ weekdays: [5, 1] }, driver);
+
+    expect(second.id).toBe(first.id);
+  });
+
+  it('resumes a paused alert when its trip is saved again', async () => {
+    const { driver } = await createAlert({ active: false });
+
+    await createAlert({ active: true }, driver);
+
+    expect((await listAlerts(driver)).items).toMatchObject([{ active: true }]);
+  });
+
+  it('refuses one of 21 alerts that are saved at once', async () => {
+    const driver = await createUser();
+    const form = await buildAlertForm();
+
+    const responses = await Promise.all(
+      Array.from({ length: 21 }, (_, index) =>
+        driver.post('/alerts', { ...form, corridorKm: index + 1 }),
+      ),
+    );
+
+    expect(responses.flatMap(({ body }) => body.code ?? [])).toEqual(['alert_limit_reached']);
+  });
+
+  it.each([{ corridorKm: 0 }, { corridorKm: 51 }, { weekdays: [0] }, { weekdays: [8] }])(
+    'refuses %j',
+    async (changes) => {
+      const driver = await createUser();
+
+      const { body } = await driver.post('/alerts', await buildAlertForm(changes));
+
+      expect(body.code).toBe('validation_failed');
+    },
+  );
+
+  it('refuses a route that ends where it starts', async () => {
+    const driver = await createUser();
+
+    const { body } = await driver.post(
+      '/alerts',
+      await buildAlertForm({ destination: await getTown('lyon') }),
+    );
+
+    expect(body.code).toBe('route_too_short');
+  });
+});

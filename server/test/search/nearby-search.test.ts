@@ -1,0 +1,63 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import {
+  clearParcelsAndAlerts,
+  getTown,
+  listItemIds,
+  publishParcelBetween,
+} from '../support/routes.js';
+import { useTestServer } from '../support/test-server.js';
+import { createUser } from '../support/users.js';
+
+useTestServer();
+beforeEach(clearParcelsAndAlerts);
+
+async function searchAroundLyon(query: object) {
+  const { latitude, longitude } = await getTown('lyon');
+  const driver = await createUser();
+  return (
+    await driver
+      .get('/search/nearby')
+      .query({ latitude, longitude, ...query })
+      .expect(200)
+  ).body;
+}
+
+describe('radius search', () => {
+  it.each([
+    [62, 0],
+    [63, 1],
+  ])('within %i km of Lyon finds %i parcel in Mâcon', async (radiusKm, expectedCount) => {
+    await publishParcelBetween('macon', 'bordeaux');
+
+    expect((await searchAroundLyon({ radiusKm })).items).toHaveLength(expectedCount);
+  });
+
+  it('reports the distance to the pickup in place of a detour', async () => {
+    await publishParcelBetween('macon', 'bordeaux');
+
+    const { items } = await searchAroundLyon({ radiusKm: 100 });
+
+    expect(items).toMatchObject([{ pickupDistanceKm: 62.4, detourKm: null }]);
+  });
+
+  it('sorts the whole country by nearest pickup', async () => {
+    const nearest = await publishParcelBetween('macon', 'paris');
+    const farthest = await publishParcelBetween('bordeaux', 'paris');
+    const middle = await publishParcelBetween('dijon', 'paris');
+
+    const results = await searchAroundLyon({ radiusKm: 1000 });
+
+    expect(listItemIds(results)).toEqual([nearest.parcelId, middle.parcelId, farthest.parcelId]);
+  });
+
+  it.each([
+    [37.33, -122.03],
+    [-90, 0],
+    [90, 180],
+  ])('finds nothing around latitude %d, longitude %d', async (latitude, longitude) => {
+    await publishParcelBetween('macon', 'paris');
+
+    expect((await searchAroundLyon({ latitude, longitude, radiusKm: 1000 })).items).toEqual([]);
+  });
+});

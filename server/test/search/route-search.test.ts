@@ -1,0 +1,161 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.js';
+import { createBookedParcel, createPublishedParcel } from '../support/parcels.js';
+import {
+  buildAlertForm,
+  clearParcelsAndAlerts,
+  getTown,
+  insertParcelCopies,
+  listItemIds,
+  publishParcelBetween,
+  toRouteQuery,
+} from '../support/routes.js';
+import { server, useTestServer } from '../support/test-server.js';
+import { createUser, type TestUser } from '../support/users.js';
+
+useTestServer();
+beforeEach(clearParcelsAndAlerts);
+
+/** Searches from Lyon to Paris with a 20 km corridor, unless `changes` says otherwise. */
+async function searchRoute(changes: object = {}, viewer?: TestUser) {
+  const driver = viewer ?? (await createUser());
+  const query = { ...toRouteQuery(await buildAlertForm()), ...changes };
+  return (await driver.get('/search/route').query(query)).body;
+}
+
+async function searchIds(changes?: object, viewer?: TestUser) {
+  return listItemIds(await searchRoute(changes, viewer));
+}
+
+describe('route search', () => {
+  it('finds Mâcon to Auxerre on the way from Lyon to Paris', async () => {
+    const { parcelId } = await publishParcelBetween('macon', 'auxerre');
+
+    expect(await searchIds()).toEqual([parcelId]);
+  });
+
+  it.each([
+    ['travels in the opposite direction', 'auxerre', 'macon'],
+    ['is picked up outside the corridor', 'dijon', 'paris'],
+    ['is dropped off outside the corridor', 'lyon', 'dijon'],
+  ] as const)('leaves out a parcel that %s', async (_reason, pickup, drop) => {
+    await publishParcelBetween(pickup, drop);
+
+    expect(await searchIds()).toEqual([]);
+  });
+
+  it('reports the corridor with its allowance for bends', async () => {
+    expect((await searchRoute()).effectiveCorridorKm).toBe(30);
+  });
+
+  it('returns positions rounded to 0.01°', async () => {
+    await publishParcelBetween('macon', 'auxerre');
+
+    const [{ pickupPosition, dropPosition }] = (await searchRoute()).items;
+
+    expect([pickupPosition, dropPosition]).toEqual([
+      { latitude: 46.31, longitude: 4.83 },
+      { latitude: 47.8, longitude: 3.57 },
+    ]);
+  });
+
+  it('refuses a route under 1 km', async () => {
+    const { latitude, longitude } = await getTown('lyon');
+
+    const error = await searchRoute({
+      destinationLatitude: latitude + 0.005,
+      destinationLongitude: longitude,
+    });
+
+    expect(error.code).toBe('route_too_short');
+  });
+
+  it('refuses an empty coordinate', async () => {
+    expect((await searchRoute({ originLatitude: '' })).code).toBe('validation_failed');
+  });
+
+  it.each([
+    [200, false],
+    [201, true],
+  ])('returns 200 of %i parcels with isTruncated %s', async (parcelCount, isTruncated) => {
+    const { parcelId } = await createPublishedParcel();
+    await insertParcelCopies(parcelId, Array(parcelCount - 1).fill({}));
+
+    const results = await searchRoute();
+
+    expect([results.items.length, results.isTruncated]).toEqual([200, isTruncated]);
+  });
+});
+
+describe('route search visibility', () => {
+  it("leaves out the viewer's own parcel", async () => {
+    const { sender } = await createPublishedParcel();
+
+    expect(await searchIds({}, sender)).toEqual([]);
+  });
+
+  it('leaves out a booked parcel', async () => {
+    await createBookedParcel();
+
+    expect(await searchIds()).toEqual([]);
+  });
+
+  it('leaves out the parcel of a suspended sender', async () => {
+    const { parcelId } = await createPublishedParcel();
+    await server.app.get(ParcelsRepository).updateParcel(parcelId, { isSenderSuspended: true });
+
+    expect(await searchIds()).toEqual([]);
+  });
+
+  it('leaves out the parcel of a sender whom the viewer has blocked', async () => {
+    const { sender } = await createPublishedParcel();
+    const driver = await createUser();
+    await driver.put(`/me/blocked-users/${sender.id}`);
+
+    expect(await searchIds({}, driver)).toEqual([]);
+  });
+
+  it.each([
+    ['2027-03-15T23:59:00+01:00', 1],
+    ['2027-03-16T00:00:00+01:00', 0],
+  ])('at %s lists %i parcel whose window ends on 15 March', async (instant, expectedCount) => {
+    await createPublishedParcel({ form: { windowEnd: '2027-03-15' } });
+    server.clock.setTime(new Date(instant));
+
+    expect(await searchIds()).toHaveLength(expectedCount);
+  });
+});
+
+describe('route search filters and sorts', () => {
+  it('sorts by shortest detour', async () => {
+    const direct = await publishParcelBetween('lyon', 'paris');
+    const indirect = await publishParcelBetween('macon', 'auxerre');
+
+    expect(await searchIds()).toEqual([direct.parcelId, indirect.parcelId]);
+  });
+
+  it('sorts by highest price', async () => {
+    const expensive = await publishParcelBetween('macon', 'auxerre', { suggestedPriceCents: 9000 });
+    const cheap = await publishParcelBetween('lyon', 'paris', { suggestedPriceCents: 2000 });
+
+    expect(await searchIds({ sort: 'price' })).toEqual([expensive.parcelId, cheap.parcelId]);
+  });
+
+  it.each([[['XL']], [['S', 'XL']]])('keeps the size classes %j', async (sizeClasses) => {
+    await createPublishedParcel({ form: { lengthCm: 120 } });
+    const { parcelId } = await createPublishedParcel({ form: { lengthCm: 220 } });
+
+    expect(await searchIds({ sizeClasses })).toEqual([parcelId]);
+  });
+
+  it('keeps the parcels whose window includes the date', async () => {
+    await createPublishedParcel({ form: { windowStart: '2027-03-10', windowEnd: '2027-03-11' } });
+    await createPublishedParcel({ form: { windowStart: '2027-03-13', windowEnd: '2027-03-14' } });
+    const { parcelId } = await createPublishedParcel({
+      form: { windowStart: '2027-03-12', windowEnd: '2027-03-12' },
+    });
+
+    expect(await searchIds({ date: '2027-03-12' })).toEqual([parcelId]);
+  });
+});
