@@ -1,0 +1,80 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.hayon';
+const BRAND_BLUE = '#1E40AF';
+const CAMERA_PERMISSION = 'Hayon uses the camera to photograph items and handovers.';
+
+const config: ExpoConfig = {
+  name: 'Hayon',
+  slug: 'hayon',
+  scheme: 'hayon',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_BLUE,
+  icon: './assets/icon.png',
+  locales: { fr: './assets/locales/fr.json' },
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BLUE },
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  experiments: { reactCompiler: true },
+  extra: {
+    hasMapsKey: {
+      ios: Boolean(process.env.GOOGLE_MAPS_IOS_KEY),
+      android: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY),
+    },
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: BRAND_BLUE },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BLUE }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Hayon uses the photos that you choose to show your items.',
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Hayon uses your location to show parcels near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+      },
+    ],
+  ],
+};
+
+export default config;

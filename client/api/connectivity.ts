@@ -1,0 +1,63 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { client } from '@api/client.gen';
+import { getHealth } from '@api/sdk.gen';
+import type { DeviceServices } from '@/platform/device-services';
+import { isNetworkError } from './errors';
+
+const PROBE_INTERVAL_MS = 5000;
+
+/** Asks the server directly, and sets the app online or offline from the answer. */
+export async function probeServer(): Promise<void> {
+  const isReachable = await getHealth({ timeout: PROBE_INTERVAL_MS }).then(
+    () => true,
+    (error) => !isNetworkError(error),
+  );
+  onlineManager.setOnline(isReachable);
+}
+
+/**
+ * Keeps TanStack Query's `onlineManager` and `focusManager` current, and returns a function that
+ * stops. The phone's own report is only a hint, since it can stay false while the API answers.
+ */
+export function watchConnectivity(
+  addReachabilityListener: DeviceServices['addReachabilityListener'],
+): () => void {
+  function probeIfOffline(): void {
+    if (!onlineManager.isOnline() && focusManager.isFocused()) {
+      void probeServer();
+    }
+  }
+
+  const probeTimer = setInterval(probeIfOffline, PROBE_INTERVAL_MS);
+  const removeReachabilityListener = addReachabilityListener((isReachable) => {
+    if (isReachable === false) {
+      onlineManager.setOnline(false);
+    }
+    probeIfOffline();
+  });
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state !== 'background');
+    probeIfOffline();
+  });
+  const interceptorId = client.instance.interceptors.response.use(
+    (response) => {
+      onlineManager.setOnline(true);
+      return response;
+    },
+    (error) => {
+      if (isNetworkError(error)) {
+        onlineManager.setOnline(false);
+      }
+      throw error;
+    },
+  );
+
+  return () => {
+    clearInterval(probeTimer);
+    removeReachabilityListener();
+    appStateSubscription.remove();
+    client.instance.interceptors.response.eject(interceptorId);
+  };
+}

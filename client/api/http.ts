@@ -1,0 +1,30 @@
+import { client } from '@api/client.gen';
+import { getErrorBody } from './errors';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+export function configureApi(apiUrl: string): void {
+  client.setConfig({ baseURL: apiUrl.replace(/\/$/, ''), timeout: REQUEST_TIMEOUT_MS });
+}
+
+export function setSessionToken(token: string | undefined): void {
+  client.setConfig({ auth: token });
+}
+
+/** Resolves a path against the API's URL. An absolute URL is returned unchanged. */
+export function resolveApiUrl(pathOrUrl: string): string {
+  return pathOrUrl.startsWith('/') ? `${client.getConfig().baseURL}${pathOrUrl}` : pathOrUrl;
+}
+
+/** Calls `listener` when the API rejects `token`. Returns a function that stops listening. */
+export function addTokenRejectionListener(token: string, listener: () => void): () => void {
+  const { response } = client.instance.interceptors;
+  const interceptorId = response.use(undefined, (error) => {
+    const isCurrentToken = error.config?.headers.Authorization === `Bearer ${token}`;
+    if (isCurrentToken && getErrorBody(error)?.code === 'unauthenticated') {
+      listener();
+    }
+    throw error;
+  });
+  return () => response.eject(interceptorId);
+}

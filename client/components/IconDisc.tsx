@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { RADII, SIZES } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+
+interface IconDiscProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconDisc({ icon, tone, size = SIZES.touchTarget }: IconDiscProps): ReactNode {
+  const { tones, role } = useTheme();
+  return (
+    <View
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: tones[tone ?? role].tint },
+      ]}
+    >
+      <Icon name={icon} size={Math.round(size * 0.46)} color={tone ?? role} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: RADII.pill, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTheme } from '@/hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  icon: IconName;
+  /** Defaults to the current role's colour. An `error` is announced to screen readers. */
+  tone?: Tone;
+  /** Bold, on the same line as `message`. */
+  title?: string;
+  message?: string;
+  /** Makes the whole notice a button. */
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ icon, tone, title, message, action }: NoticeProps): ReactNode {
+  const { tones, role } = useTheme();
+  const color = tone ?? role;
+  useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
+
+  const content = (
+    <Row gap="md" style={[styles.notice, { backgroundColor: tones[color].tint }]}>
+      <Icon name={icon} size={18} color={color} />
+      <Column grow>
+        <AppText variant="small" color={color}>
+          {title ? (
+            <AppText variant="label" color={color}>
+              {title}
+            </AppText>
+          ) : null}
+          {title && message ? ` ${message}` : message}
+        </AppText>
+        {action && (
+          <AppText variant="label" color={color} style={styles.action}>
+            {action.label}
+          </AppText>
+        )}
+      </Column>
+    </Row>
+  );
+  return action ? <Touchable onPress={() => action.onPress()}>{content}</Touchable> : content;
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: RADII.button, padding: SPACING.md },
+  action: { textDecorationLine: 'underline' },
+});

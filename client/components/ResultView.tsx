@@ -1,0 +1,52 @@
+import * as Haptics from 'expo-haptics';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Column } from './Stack';
+
+export const HAPTICS_BY_TONE = {
+  success: Haptics.NotificationFeedbackType.Success,
+  warning: Haptics.NotificationFeedbackType.Warning,
+  error: Haptics.NotificationFeedbackType.Error,
+};
+
+interface ResultViewProps extends PropsWithChildren {
+  tone: keyof typeof HAPTICS_BY_TONE;
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** The outcome of a task, centred in a `ScreenBody`. `children` add details, such as amounts. */
+export function ResultView({ tone, icon, title, message, children }: ResultViewProps): ReactNode {
+  useAnnouncement(title);
+  useEffect(() => void Haptics.notificationAsync(HAPTICS_BY_TONE[tone]), [tone]);
+  return (
+    <Column gap="xxl" justify="center" style={styles.container}>
+      <Animated.View entering={ZoomIn} style={styles.icon}>
+        <IconDisc icon={icon} tone={tone} size={96} />
+      </Animated.View>
+      <Column gap="sm" style={styles.texts}>
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        <AppText color="muted" align="center">
+          {message}
+        </AppText>
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingVertical: SPACING.lg },
+  icon: { alignSelf: 'center' },
+  texts: { paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+
+interface HeaderProps {
+  title: string;
+  /** An `IconButton`, or a compact `Button`. */
+  action?: ReactNode;
+}
+
+interface ScreenHeaderProps extends HeaderProps {
+  /** Shows a cross in place of the back arrow, for a task that slid up from the bottom. */
+  isClosable?: boolean;
+  onBack?: () => void;
+}
+
+export function ScreenHeader({ title, action, isClosable, onBack }: ScreenHeaderProps): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row style={styles.screenHeader}>
+      <Row style={styles.side}>
+        <IconButton
+          icon={isClosable ? 'x' : 'chevron-left'}
+          label={t(isClosable ? 'common.close' : 'common.back')}
+          onPress={onBack ?? navigation.goBack}
+        />
+      </Row>
+      <AppText
+        role="heading"
+        variant="subheading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
+        {title}
+      </AppText>
+      <Row justify="flex-end" style={styles.side}>
+        {action}
+      </Row>
+    </Row>
+  );
+}
+
+/** The large title of a tab. */
+export function TabHeader({ title, action }: HeaderProps): ReactNode {
+  return (
+    <Row wrap gap="sm" justify="space-between" style={styles.tabHeader}>
+      <AppText role="heading" variant="pageTitle">
+        {title}
+      </AppText>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  screenHeader: { minHeight: SIZES.header, paddingHorizontal: SPACING.sm },
+  side: { flexGrow: 1, flexBasis: SIZES.touchTarget },
+  tabHeader: {
+    minHeight: SIZES.touchTarget + 2 * SPACING.sm,
+    alignContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+});

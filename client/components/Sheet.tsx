@@ -1,0 +1,133 @@
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FIXED_COLORS } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { AppText } from './AppText';
+import { Overlay } from './Overlay';
+import { Column } from './Stack';
+
+const DISMISS_DRAG_DISTANCE = 80;
+
+interface SheetProps extends PropsWithChildren {
+  title?: string;
+  subtitle?: string;
+  /** Buttons that stay visible while the content scrolls. */
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet(props: SheetProps): ReactNode {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Overlay onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </Overlay>
+  );
+}
+
+function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps): ReactNode {
+  const t = useTranslation();
+  const { card, inputBorder } = useTheme();
+  const insets = useSafeAreaInsets();
+  const dragDistance = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) =>
+      translationY > DISMISS_DRAG_DISTANCE ? onClose() : dragDistance.set(withSpring(0)),
+    );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top + SPACING.xxl }]}
+    >
+      <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        entering={SlideInDown}
+        exiting={SlideOutDown}
+        style={styles.shrinkable}
+      >
+        <Animated.View
+          style={[
+            styles.panel,
+            { backgroundColor: card, paddingBottom: insets.bottom + SPACING.md },
+            dragStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={[styles.handle, { backgroundColor: inputBorder }]} />
+              {title ? (
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+              ) : null}
+              {subtitle ? (
+                <AppText variant="small" color="muted">
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          ) : null}
+        </Animated.View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { flex: 1, backgroundColor: FIXED_COLORS.scrim },
+  shrinkable: { flexShrink: 1 },
+  panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  handle: {
+    width: 40,
+    height: 4,
+    borderRadius: RADII.pill,
+    alignSelf: 'center',
+    marginBottom: SPACING.md,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+});

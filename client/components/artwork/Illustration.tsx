@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import { useTheme } from '@/hooks/useTheme';
+
+type Shape = [fill: 'paper' | 'tint' | 'none', path: string];
+
+/** Each subject is drawn around (110, 76), on the shared disc and route. */
+const SUBJECTS = {
+  parcels: [
+    ['paper', 'M78 68l32-15 32 15v36l-32 16-32-16z'],
+    ['tint', 'M78 68l32-15 32 15-32 15z'],
+    ['paper', 'M78 68L66 83l32 15 12-15zM142 68l12 15-32 15-12-15z'],
+    ['none', 'M110 53v67M110 28v10M90 34l5 8M130 34l-5 8'],
+  ],
+  deliveries: [
+    ['paper', 'M72 52h52q6 0 10 5l13 17 8 3q4 2 4 7v12q0 4-4 4H68q-4 0-4-4V60q0-8 8-8z'],
+    ['tint', 'M112 60h13l11 15h-24zM74 60h29v15H74z'],
+    [
+      'paper',
+      'M76 101a10 10 0 1 0 20 0 10 10 0 1 0-20 0M127 101a10 10 0 1 0 20 0 10 10 0 1 0-20 0',
+    ],
+    ['none', 'M113 84h7M84 40h30M94 31h12'],
+  ],
+  alerts: [
+    ['tint', 'M100 104a10 12 0 0 0 20 0z'],
+    ['paper', 'M110 42c-15 0-25 11-25 26 0 22-9 28-9 36h68c0-8-9-14-9-36 0-15-10-26-25-26z'],
+    ['none', 'M110 34v8M72 58q2-13 11-20M148 58q-2-13-11-20M96 68q0-10 8-14'],
+  ],
+  messages: [
+    ['tint', 'M108 72h36q8 0 8 8v20q0 8-8 8v12l-14-12h-22q-8 0-8-8V80q0-8 8-8z'],
+    ['paper', 'M78 40h46q10 0 10 10v28q0 10-10 10H96l-16 14V88h-2q-10 0-10-10V50q0-10 10-10z'],
+    ['none', 'M83 57h36M83 71h22'],
+  ],
+  wallet: [
+    ['tint', 'M80 58l46-20 9 20z'],
+    ['paper', 'M80 56h58q8 0 8 8v40q0 8-8 8H80q-8 0-8-8V64q0-8 8-8z'],
+    ['tint', 'M151 74h-22a10 10 0 0 0 0 20h22z'],
+    ['none', 'M130 84h2'],
+  ],
+  support: [
+    ['paper', 'M72 76a38 38 0 1 0 76 0 38 38 0 1 0-76 0'],
+    ['tint', 'M93 76a17 17 0 1 0 34 0 17 17 0 1 0-34 0'],
+    ['none', 'M83 49l15 15M137 49l-15 15M83 103l15-15M137 103l-15-15'],
+  ],
+  reviews: [
+    ['paper', 'M110 40l12 24 26 4-19 18 5 26-24-12-24 12 5-26-19-18 26-4z'],
+    ['none', 'M82 40l6 8M138 40l-6 8M110 114v10'],
+  ],
+  search: [
+    ['paper', 'M75 68a29 29 0 1 0 58 0 29 29 0 1 0-58 0'],
+    ['paper', 'M127 86l21 21a5 5 0 0 1-7 7l-21-21'],
+    ['none', 'M87 66q2-13 15-15'],
+  ],
+  offline: [
+    ['paper', 'M86 100a19 19 0 0 1-2-38 27 27 0 0 1 52 4 17 17 0 0 1-2 34z'],
+    ['none', 'M78 38l66 78'],
+  ],
+  error: [
+    ['paper', 'M104 38h12l20 70H84z'],
+    ['tint', 'M97 62h26l6 21H91z'],
+    ['paper', 'M74 108h72v8H74z'],
+  ],
+} satisfies Record<string, Shape[]>;
+
+export type IllustrationName = keyof typeof SUBJECTS;
+
+export function Illustration({ name }: { name: IllustrationName }): ReactNode {
+  const { accent, card, tones, role } = useTheme();
+  const pin = tones[role === 'driver' ? 'sender' : 'driver'];
+  const fills = { paper: card, tint: accent.tint, none: 'none' };
+  return (
+    <View aria-hidden>
+      <Svg width={220} height={150} viewBox="0 0 220 150">
+        <Circle cx={110} cy={76} r={66} fill={accent.tint} />
+        <G
+          fill="none"
+          stroke={accent.text}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          <Path d="M18 122c20 15 32 2 44-8M164 86c17-2 29-13 33-29" strokeDasharray="1 7" />
+          <Circle cx={13} cy={117} r={5} fill={card} />
+          <Path
+            d="M198 20c-8 0-13 5-13 12 0 9 13 19 13 19s13-10 13-19c0-7-5-12-13-12z"
+            fill={pin.tint}
+            stroke={pin.text}
+          />
+          <Circle cx={198} cy={32} r={4} stroke={pin.text} />
+          {SUBJECTS[name].map(([fill, path]) => (
+            <Path key={path} d={path} fill={fills[fill]} />
+          ))}
+        </G>
+      </Svg>
+    </View>
+  );
+}

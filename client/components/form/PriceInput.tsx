@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { TEXT_VARIANTS } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { parseCents } from '@/lib/parse-number';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Stack';
+import { FieldMessage } from './Field';
+
+const STEP_CENTS = 500;
+
+interface PriceInputProps {
+  label: string;
+  /** Euros, as typed. */
+  value: string;
+  onChange: (text: string) => void;
+  /** In cents. */
+  limits: { minimum: number; maximum: number };
+  hint?: string;
+  error?: string;
+}
+
+/** A large amount that can be typed, or stepped to the next multiple of 5 €. */
+export function PriceInput({
+  label,
+  value,
+  onChange,
+  limits,
+  hint,
+  error,
+}: PriceInputProps): ReactNode {
+  const t = useTranslation();
+  const { accent } = useTheme();
+  const stepCount = (parseCents(value).value ?? 0) / STEP_CENTS;
+
+  function setStepCount(nextStepCount: number): void {
+    onChange(
+      String(Math.min(Math.max(nextStepCount * STEP_CENTS, limits.minimum), limits.maximum) / 100),
+    );
+  }
+
+  return (
+    <Column gap="xs">
+      <Row gap="sm" justify="space-between" style={styles.row}>
+        <IconButton
+          icon="minus"
+          variant="tinted"
+          label={t('common.price.decrease')}
+          onPress={() => setStepCount(Math.ceil(stepCount) - 1)}
+        />
+        <Row gap="xs" style={styles.shrinkable}>
+          {/* An input does not size itself to its text, so an invisible copy does. */}
+          <View style={styles.shrinkable}>
+            <AppText variant="amount" numberOfLines={1} aria-hidden style={styles.sizer}>
+              {value || '0'}
+            </AppText>
+            <TextInput
+              aria-label={label}
+              value={value}
+              onChangeText={onChange}
+              inputMode="decimal"
+              returnKeyType="done"
+              selectTextOnFocus
+              allowFontScaling={false}
+              style={[StyleSheet.absoluteFill, styles.input, { color: accent.text }]}
+            />
+          </View>
+          <AppText variant="amount" color="accent">
+            €
+          </AppText>
+        </Row>
+        <IconButton
+          icon="plus"
+          variant="tinted"
+          label={t('common.price.increase')}
+          onPress={() => setStepCount(Math.floor(stepCount) + 1)}
+        />
+      </Row>
+      <FieldMessage error={error} hint={hint} align="center" />
+    </Column>
+  );
+}
+
+const { fontSize, fontFamily, letterSpacing } = TEXT_VARIANTS.amount;
+
+const styles = StyleSheet.create({
+  row: { width: '100%', maxWidth: 310, alignSelf: 'center' },
+  shrinkable: { flexShrink: 1 },
+  sizer: { opacity: 0, minWidth: 44, paddingHorizontal: SPACING.xs },
+  input: { fontSize, fontFamily, letterSpacing, width: '100%', padding: 0, textAlign: 'center' },
+});

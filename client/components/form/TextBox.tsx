@@ -1,0 +1,69 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { SIZES, SPACING } from '@/constants/layout';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { useInputBoxStyle } from './Field';
+
+export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  unit?: string;
+}
+
+/** A bare input. Forms use `TextField`, which adds the label and the error. */
+export function TextBox({
+  icon,
+  unit,
+  hasError = false,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextBoxProps & { hasError?: boolean }): ReactNode {
+  const { text, muted, accent } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={useInputBoxStyle({ isFocused, hasError })}>
+      {icon && <Icon name={icon} size={18} color="muted" />}
+      <TextInput
+        placeholderTextColor={muted}
+        cursorColor={accent.text}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline, { color: text }]}
+      />
+      {unit ? (
+        <AppText variant="small" color="muted">
+          {unit}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    padding: 0,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+    fontFamily: FONT_FAMILIES.regular,
+  },
+  multiline: {
+    minHeight: 96,
+    maxHeight: 200,
+    paddingVertical: SPACING.md,
+    textAlignVertical: 'top',
+  },
+});

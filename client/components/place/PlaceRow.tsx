@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import type { Place } from '@api/types.gen';
+import { AppText } from '../AppText';
+import type { IconName } from '../Icon';
+import { IconDisc } from '../IconDisc';
+import { Column, Row } from '../Stack';
+import { Touchable } from '../Touchable';
+
+interface PlaceRowProps {
+  place: Place;
+  icon: IconName;
+  onPress: () => void;
+}
+
+export function PlaceRow({ place, icon, onPress }: PlaceRowProps): ReactNode {
+  const { label, houseNumber, streetName, townName, postcodes } = place;
+  const postcodeRange = postcodes.length > 1 ? `${postcodes[0]}–${postcodes.at(-1)}` : postcodes[0];
+  return (
+    <Touchable aria-label={label} onPress={onPress}>
+      <Row gap="md">
+        <IconDisc icon={icon} />
+        <Column grow>
+          <AppText weight="medium">
+            {streetName ? `${houseNumber ?? ''} ${streetName}`.trim() : townName}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {[streetName && townName, postcodeRange].filter(Boolean).join(' · ')}
+          </AppText>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TrackingLinksSheet(_props: { parcelId: string; onClose: () => void }): ReactNode {
+  return null;
+}

@@ -1,0 +1,20 @@
+import type { ParcelStatus } from '@api/types.gen';
+import type { BadgeProps } from '@/components/Badge';
+import type { Tone } from '@/constants/colors';
+import type { Translate } from '@/i18n/translate';
+
+const TONES_BY_STATUS: Record<ParcelStatus, Tone> = {
+  draft: 'neutral',
+  published: 'sender',
+  booked: 'driver',
+  picked_up: 'underWay',
+  delivered: 'success',
+  completed: 'success',
+  paid_out: 'success',
+  cancelled: 'neutral',
+  disputed: 'warning',
+};
+
+export function getStatusBadge(status: ParcelStatus, t: Translate): BadgeProps {
+  return { label: t(`common.statuses.${status}`), tone: TONES_BY_STATUS[status] };
+}

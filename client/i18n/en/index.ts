@@ -1,0 +1,46 @@
+import { account } from './account';
+import { alerts } from './alerts';
+import { cancellation } from './cancellation';
+import { chat } from './chat';
+import { checkout } from './checkout';
+import { common } from './common';
+import { deliveries } from './deliveries';
+import { errors, fieldErrors } from './errors';
+import { handover } from './handover';
+import { notifications } from './notifications';
+import { parcelDetail } from './parcelDetail';
+import { posting } from './posting';
+import { reviews } from './reviews';
+import { search } from './search';
+import { shipment } from './shipment';
+import { shipments } from './shipments';
+import { signIn } from './signIn';
+import { support } from './support';
+import { tracking } from './tracking';
+import { trips } from './trips';
+import { wallet } from './wallet';
+
+export const en = {
+  account,
+  alerts,
+  cancellation,
+  chat,
+  checkout,
+  common,
+  deliveries,
+  errors,
+  fieldErrors,
+  handover,
+  notifications,
+  parcelDetail,
+  posting,
+  reviews,
+  search,
+  shipment,
+  shipments,
+  signIn,
+  support,
+  tracking,
+  trips,
+  wallet,
+};

@@ -1,0 +1,17 @@
+export const signIn = {
+  headline: 'Someone is already driving there.',
+  pitch: 'Send a sofa, a bike or a box in their spare room. Or earn on the trips you make anyway.',
+  email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
+  requestCode: 'Get my code',
+  explanation: "We'll e-mail you a six-digit code.\nNo password to remember.",
+  haveCode: 'I already have a code',
+  codeTitle: 'Check your e-mail',
+  codeSentTo: 'Enter the six-digit code that we sent to %{email}.',
+  code: 'Sign-in code',
+  submit: 'Sign in',
+  resend: 'Send a new code',
+  resendIn: 'New code in %{countdown}',
+  resent: 'A new code is on its way',
+  spamHint: 'Nothing yet? Have a look in your spam folder.',
+};

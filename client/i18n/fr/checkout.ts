@@ -1,0 +1,3 @@
+import type { checkout as english } from '../en/checkout';
+
+export const checkout: typeof english = {};

@@ -1,0 +1,3 @@
+import type { handover as english } from '../en/handover';
+
+export const handover: typeof english = {};

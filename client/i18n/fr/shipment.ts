@@ -1,0 +1,3 @@
+import type { shipment as english } from '../en/shipment';
+
+export const shipment: typeof english = {};

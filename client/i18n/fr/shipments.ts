@@ -1,0 +1,3 @@
+import type { shipments as english } from '../en/shipments';
+
+export const shipments: typeof english = {};

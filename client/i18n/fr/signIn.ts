@@ -1,0 +1,20 @@
+import type { signIn as english } from '../en/signIn';
+
+export const signIn: typeof english = {
+  headline: 'Quelqu’un fait déjà le trajet.',
+  pitch:
+    'Glissez un canapé, un vélo ou un carton dans son coffre. Ou rentabilisez vos propres trajets.',
+  email: 'E-mail',
+  emailPlaceholder: 'vous@example.com',
+  requestCode: 'Recevoir mon code',
+  explanation: 'Un code à six chiffres, par e-mail.\nAucun mot de passe à retenir.',
+  haveCode: 'J’ai déjà un code',
+  codeTitle: 'Consultez vos e-mails',
+  codeSentTo: 'Saisissez le code à six chiffres envoyé à %{email}.',
+  code: 'Code de connexion',
+  submit: 'Se connecter',
+  resend: 'Renvoyer un code',
+  resendIn: 'Nouveau code dans %{countdown}',
+  resent: 'Un nouveau code arrive',
+  spamHint: 'Toujours rien ? Regardez dans vos courriers indésirables.',
+};

@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from './App';
+import { createNativeServices } from './platform/native/create-native-services';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built.');
+}
+const deviceServices = createNativeServices(apiUrl);
+
+registerRootComponent(() => createElement(App, { apiUrl, deviceServices }));

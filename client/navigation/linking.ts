@@ -1,0 +1,21 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { StackRoutes } from './routes';
+
+export const URL_PREFIX = 'hayon://';
+
+/** The paths are those that the server puts in pushes and banners. */
+export const LINKING = {
+  prefixes: [URL_PREFIX],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      ParcelDetail: 'parcels/:parcelId',
+      Shipment: 'shipments/:parcelId',
+      RouteSheet: 'route-sheets/:parcelId',
+      Chat: 'conversations/:conversationId',
+      Ticket: 'tickets/:ticketId',
+      Wallet: 'wallet',
+    },
+  },
+} satisfies LinkingOptions<StackRoutes>;

@@ -1,0 +1,66 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { HandoverAction } from '@api/types.gen';
+
+export interface NamedPosition {
+  label: string;
+  latitude: number;
+  longitude: number;
+}
+
+export type ParcelsView = 'find' | 'shipments' | 'deliveries';
+
+export type TabRoutes = {
+  Map: undefined;
+  Parcels: { view: ParcelsView } | undefined;
+  Alerts: undefined;
+  Messages: undefined;
+  Account: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  SignInCode: { email: string };
+  ProfileSetup: undefined;
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  PhotoViewer: { photoId: string; photoIds: string[] };
+
+  PostParcel: { source: 'draft' | 'edit' | 'new_dates'; id: string } | undefined;
+  Shipment: { parcelId: string };
+  Checkout: { parcelId: string };
+  Receipt: { parcelId: string };
+  ReportProblem: { parcelId: string };
+
+  AlertForm: { alertId: string } | undefined;
+  ParcelDetail: { parcelId: string; detourKm?: number };
+  RouteSheet: { parcelId: string };
+  CodeEntry: { parcelId: string; action: HandoverAction };
+  FillTrip: { origin: NamedPosition; destination: NamedPosition };
+
+  Cancellation: { parcelId: string };
+  Review: { parcelId: string };
+  Chat: { conversationId: string };
+  Support: undefined;
+  NewTicket: { parcelId?: string } | undefined;
+  Ticket: { ticketId: string };
+
+  Wallet: undefined;
+  PayoutAccount: undefined;
+  EditProfile: undefined;
+  Vehicle: undefined;
+  PublicProfile: { userId: string };
+  NotificationSettings: undefined;
+  Preferences: undefined;
+  BlockedUsers: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,51 @@
+import type { ComponentType } from 'react';
+
+import type { CalendarDate } from '@api/types.gen';
+import { createRequiredContext } from '@/contexts/create-required-context';
+import type { MapViewProps } from './map-view';
+import type { PushService } from './push-service';
+
+type RemoveListener = () => void;
+
+/** Shown for as long as it is mounted. */
+export interface DatePickerProps {
+  title: string;
+  initialDate: CalendarDate;
+  minimumDate?: CalendarDate;
+  maximumDate?: CalendarDate;
+  onSelect: (date: CalendarDate) => void;
+  onDismiss: () => void;
+}
+
+export interface SecureStorage {
+  readSecret: (key: string) => Promise<string | null>;
+  writeSecret: (key: string, secret: string) => Promise<void>;
+  deleteSecret: (key: string) => Promise<void>;
+}
+
+/** Files that outlive a restart. Store the name: the URI changes when iOS updates the app. */
+export interface FileStorage {
+  saveFile: (fileName: string, sourceUri: string) => Promise<void>;
+  getFileUri: (fileName: string) => string;
+  deleteFile: (fileName: string) => Promise<void>;
+  /** Also empties the cache of downloaded photos. */
+  deleteAllFiles: () => Promise<void>;
+}
+
+/** What only a phone can do. Each entry point hands an implementation to `App`. */
+export interface DeviceServices {
+  MapView: ComponentType<MapViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  secureStorage: SecureStorage;
+  fileStorage: FileStorage;
+  push: PushService;
+  /** `null` means that the phone does not know yet. */
+  addReachabilityListener: (listener: (isReachable: boolean | null) => void) => RemoveListener;
+  /** While it is registered, `listener` takes over Android's back button. */
+  addBackListener: (listener: () => void) => RemoveListener;
+  /** Makes the keyboard, the pickers and the system bars follow the user's choice. */
+  setSystemAppearance: (appearance: 'light' | 'dark' | 'system') => void;
+}
+
+export const [DeviceServicesContext, useDeviceServices] =
+  createRequiredContext<DeviceServices>('DeviceServices');

@@ -1,0 +1,40 @@
+import NetInfo from '@react-native-community/netinfo';
+import * as SecureStore from 'expo-secure-store';
+import { Appearance, BackHandler } from 'react-native';
+
+import type { DeviceServices } from '../device-services';
+import { nativeFileStorage } from './native-file-storage';
+import { nativePushService } from './native-push-service';
+import { NativeDatePicker } from './NativeDatePicker';
+import { NativeMapView } from './NativeMapView';
+
+export function createNativeServices(apiUrl: string): DeviceServices {
+  // By default NetInfo polls a Google server.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl.replace(/\/$/, '')}/health`,
+    reachabilityTest: async (response) => response.ok,
+  });
+
+  return {
+    MapView: NativeMapView,
+    DatePicker: NativeDatePicker,
+    fileStorage: nativeFileStorage,
+    push: nativePushService,
+    secureStorage: {
+      readSecret: SecureStore.getItemAsync,
+      writeSecret: SecureStore.setItemAsync,
+      deleteSecret: SecureStore.deleteItemAsync,
+    },
+    addReachabilityListener: (listener) =>
+      NetInfo.addEventListener((state) => listener(state.isInternetReachable)),
+    addBackListener: (listener) => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        listener();
+        return true;
+      });
+      return () => subscription.remove();
+    },
+    setSystemAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  };
+}

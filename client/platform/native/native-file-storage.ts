@@ -1,0 +1,28 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import type { FileStorage } from '../device-services';
+
+/** In the document directory, because the system may empty the cache directory at any time. */
+function getDirectory(): Directory {
+  return new Directory(Paths.document, 'queued-photos');
+}
+
+export const nativeFileStorage: FileStorage = {
+  saveFile: async (fileName, sourceUri) => {
+    getDirectory().create({ idempotent: true });
+    await new File(sourceUri).copy(new File(getDirectory(), fileName));
+  },
+  getFileUri: (fileName) => new File(getDirectory(), fileName).uri,
+  deleteFile: async (fileName) => deleteIfPresent(new File(getDirectory(), fileName)),
+  deleteAllFiles: async () => {
+    deleteIfPresent(getDirectory());
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+};
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
+  }
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function PreferencesScreen(): ReactNode {
+  return null;
+}

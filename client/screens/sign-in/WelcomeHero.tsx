@@ -1,0 +1,54 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { LogoMark, WelcomeScene } from '@/components/artwork/brand-artwork';
+import { Column, Row } from '@/components/Stack';
+import { GRADIENTS } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export function WelcomeHero(): ReactNode {
+  const t = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      colors={GRADIENTS.driver}
+      start={[0.2, 0]}
+      end={[0.8, 1]}
+      style={[styles.hero, { paddingTop: insets.top + SPACING.xxl }]}
+    >
+      <Column gap="md" style={styles.texts}>
+        <Row gap="sm" style={styles.brand}>
+          <LogoMark size={36} />
+          <AppText variant="title" color="onSolid">
+            {t('common.appName')}
+          </AppText>
+        </Row>
+        <AppText role="heading" variant="hero" color="onSolid">
+          {t('signIn.headline')}
+        </AppText>
+        <AppText color="onSolid">{t('signIn.pitch')}</AppText>
+      </Column>
+      <View aria-hidden style={styles.scene}>
+        <View style={StyleSheet.absoluteFill}>
+          <WelcomeScene />
+        </View>
+      </View>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    borderBottomLeftRadius: 32,
+    borderBottomRightRadius: 32,
+    overflow: 'hidden',
+  },
+  texts: { paddingHorizontal: SPACING.xxl },
+  brand: { marginBottom: SPACING.md },
+  scene: { flexGrow: 1, minHeight: 110 },
+});

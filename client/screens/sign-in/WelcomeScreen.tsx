@@ -1,0 +1,94 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { requestSignInCode } from '@api/sdk.gen';
+import { describeError, getErrorBody } from '@/api/errors';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { Notice } from '@/components/Notice';
+import { Column } from '@/components/Stack';
+import { SPACING } from '@/constants/layout';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import { useSessionContext } from '@/contexts/SessionContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { ScreenProps } from '@/navigation/routes';
+import { WelcomeHero } from './WelcomeHero';
+
+/** Keeps the error and the button, both under the field, above the keyboard. */
+const KEYBOARD_CLEARANCE = 140;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+  const t = useTranslation();
+  const { card, page, isDark } = useTheme();
+  const { locale } = usePreferences();
+  const { state } = useSessionContext();
+  const bottomInset = useBottomInset();
+  const isFocused = useIsFocused();
+  const form = useForm({ defaultValues: { email: '' } });
+
+  const openCodeScreen = (): void =>
+    navigation.navigate('SignInCode', { email: form.getValues('email').trim() });
+  const codeRequest = useApiMutation({
+    mutationFn: (email: string) => requestSignInCode({ body: { email, locale } }),
+    onSuccess: openCodeScreen,
+    onError: (error) => {
+      const message = getErrorBody(error)?.fieldErrors
+        ? t('fieldErrors.invalid_email')
+        : describeError(error, t);
+      form.setError('email', { message });
+    },
+  });
+  const submitEmail = form.handleSubmit(({ email }) => codeRequest.mutate(email));
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      bounces={false}
+      style={{ backgroundColor: isDark ? page : card }}
+      contentContainerStyle={styles.content}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <WelcomeHero />
+      <Column gap="lg" style={[styles.form, { paddingBottom: bottomInset + SPACING.lg }]}>
+        {state.status === 'signedOut' && state.hasExpired && (
+          <Notice tone="warning" icon="log-out" message={t('errors.unauthenticated')} />
+        )}
+        <TextField
+          control={form.control}
+          name="email"
+          label={t('signIn.email')}
+          placeholder={t('signIn.emailPlaceholder')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={() => submitEmail()}
+        />
+        <Button
+          label={t('signIn.requestCode')}
+          isBusy={codeRequest.isPending}
+          onPress={submitEmail}
+        />
+        {getErrorBody(codeRequest.error)?.code === 'rate_limited' ? (
+          <Button variant="text" isCompact label={t('signIn.haveCode')} onPress={openCodeScreen} />
+        ) : (
+          <AppText variant="small" color="muted" align="center">
+            {t('signIn.explanation')}
+          </AppText>
+        )}
+      </Column>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 }, form: { padding: SPACING.xxl } });

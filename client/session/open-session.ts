@@ -1,0 +1,79 @@
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+
+import { getAccountQueryKey } from '@api/@tanstack/react-query.gen';
+import { resolveApiUrl, setSessionToken } from '@/api/http';
+import { createQueryClient, describeQueryKey } from '@/api/query-client';
+import { SessionSocket } from '@/api/socket';
+import { createHandoverQueue, type QueuedHandover } from '@/offline/handover-queue';
+import { createMessageQueue, type QueuedMessage } from '@/offline/message-queue';
+import type { PersistedQueue } from '@/offline/persisted-queue';
+import { QueryPersister } from '@/offline/query-persister';
+import type { FileStorage } from '@/platform/device-services';
+
+/** Controllers whose answers do not depend on the user's own parcels, offers or money. */
+const TAGS_UNAFFECTED_BY_EVENTS = ['Places', 'Search', 'Estimates'];
+
+/** Everything that lives from sign-in to sign-out. */
+export interface Session {
+  token: string;
+  queryClient: QueryClient;
+  socket: SessionSocket;
+  /** Two queues, so that a stalled chat photo never delays a code. */
+  messageQueue: PersistedQueue<QueuedMessage>;
+  handoverQueue: PersistedQueue<QueuedHandover>;
+  close: () => void;
+}
+
+/** Restores the cache and the queues from storage, then connects. It needs no network. */
+export async function openSession(token: string, fileStorage: FileStorage): Promise<Session> {
+  setSessionToken(token);
+  const queryClient = createQueryClient();
+  const persister = new QueryPersister(queryClient);
+  const socket = new SessionSocket({
+    url: resolveApiUrl('/socket').replace(/^http/, 'ws'),
+    token,
+    // Only a 401 signs the user out, so ask the API for one.
+    onTokenRejected: () => void queryClient.invalidateQueries({ queryKey: getAccountQueryKey() }),
+  });
+  const messageQueue = createMessageQueue({ queryClient, socket, fileStorage });
+  const handoverQueue = createHandoverQueue({ queryClient, socket, fileStorage });
+  await persister.restoreQueries();
+  await Promise.all([messageQueue.start(), handoverQueue.start()]);
+
+  /** In the background the socket closes, so that the server sends pushes instead. */
+  function updateConnection(): void {
+    if (onlineManager.isOnline() && focusManager.isFocused()) {
+      socket.connect();
+      handoverQueue.sendNow();
+    } else {
+      socket.disconnect();
+    }
+  }
+
+  function refreshUserData(): void {
+    void queryClient.invalidateQueries({
+      predicate: ({ queryKey }) =>
+        !describeQueryKey(queryKey).tags.some((tag) => TAGS_UNAFFECTED_BY_EVENTS.includes(tag)),
+    });
+  }
+
+  const stopFunctions = [
+    persister.startPersisting(),
+    onlineManager.subscribe(updateConnection),
+    focusManager.subscribe(updateConnection),
+    socket.addListener('resource.changed', refreshUserData),
+    socket.addListener('session.ready', refreshUserData),
+    socket.addListener('session.ready', () => messageQueue.sendNow()),
+  ];
+  updateConnection();
+
+  function close(): void {
+    stopFunctions.forEach((stop) => stop());
+    messageQueue.stop();
+    handoverQueue.stop();
+    socket.disconnect();
+    setSessionToken(undefined);
+  }
+
+  return { token, queryClient, socket, messageQueue, handoverQueue, close };
+}

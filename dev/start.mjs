@@ -1,0 +1,30 @@
+import { readFileSync } from 'node:fs';
+
+import concurrently from 'concurrently';
+
+const { PORT = '3000', WEB_PORT = '8081', ADMIN_PORT = '5173' } = process.env;
+const testLogins = JSON.parse(readFileSync(new URL('test-logins.json', import.meta.url), 'utf8'));
+
+console.log(`
+Hayon
+  App preview   http://localhost:${WEB_PORT}
+  Back office   http://localhost:${ADMIN_PORT}/admin/
+  API           http://localhost:${PORT}
+
+Test logins (each sign-in code is printed below)
+${testLogins.map(({ email, role }) => `  ${role.padEnd(14)}${email}`).join('\n')}
+`);
+
+const { result } = concurrently(
+  [
+    { name: 'server', command: 'npm run start:dev --prefix server' },
+    {
+      name: 'app',
+      command: `expo start dev --dev-client --port ${WEB_PORT}`,
+      env: { EXPO_PUBLIC_API_PORT: PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+    { name: 'admin', command: `vite admin --port ${ADMIN_PORT} --clearScreen false` },
+  ],
+  { killOthersOn: ['failure'], prefixColors: ['green', 'blue', 'magenta'] },
+);
+result.catch(() => (process.exitCode = 1));

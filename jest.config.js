@@ -1,0 +1,47 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'supercluster',
+  'kdbush',
+  'react-error-boundary',
+  'make-plural',
+];
+
+process.env.TZ = 'Europe/Paris';
+// Leaves Node's fetch in place; Expo's own needs native code.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+function createProject(displayName, platform, settings) {
+  return {
+    displayName,
+    preset: `jest-expo/${platform}`,
+    roots: ['client', 'dev', 'tests'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/client/$1',
+      '^@api/(.*)$': '<rootDir>/api-client/$1',
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/mock-native-modules.tsx'],
+    ...settings,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', 'ios', { testMatch: ['<rootDir>/client/**/*.test.{ts,tsx}'] }),
+    createProject('android', 'android', {
+      testMatch: ['<rootDir>/client/{components,platform}/**/*.test.{ts,tsx}'],
+    }),
+    createProject('acceptance', 'ios', {
+      testMatch: ['<rootDir>/tests/{acceptance,app}/**/*.test.{ts,tsx}'],
+      globalSetup: '<rootDir>/tests/support/start-server.ts',
+      globalTeardown: '<rootDir>/tests/support/stop-server.ts',
+    }),
+  ],
+};

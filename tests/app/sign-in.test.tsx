@@ -1,0 +1,72 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { endSession } from '@api/sdk.gen';
+import { createEmail, createUser, readSignInCode } from '../support/api';
+import { openTab, pressControl, typeText } from '../support/interactions';
+import { launchApp } from '../support/test-phone';
+
+async function requestCode(email: string) {
+  await typeText('E-mail', email);
+  await pressControl('Get my code');
+}
+
+async function receiveCode(email: string) {
+  await requestCode(email);
+  await screen.findByText('Check your e-mail');
+  return readSignInCode(email);
+}
+
+it('opens Home for a returning user who pastes the e-mailed code', async () => {
+  const { email } = await createUser();
+  launchApp();
+  const code = await receiveCode(email);
+  await typeText('Sign-in code', `${code.slice(0, 3)} ${code.slice(3)}`);
+  expect(await screen.findByLabelText('Parcels')).toBeOnTheScreen();
+});
+
+it('explains an invalid e-mail under the field', async () => {
+  launchApp();
+  await requestCode('camille@');
+  expect(await screen.findByText(/Enter an e-mail address/)).toBeOnTheScreen();
+});
+
+it('counts the remaining tries after a wrong code', async () => {
+  launchApp();
+  const code = await receiveCode(createEmail());
+  await typeText('Sign-in code', code === '000000' ? '000001' : '000000');
+  expect(await screen.findByText("That code wasn't right. 4 tries left.")).toBeOnTheScreen();
+});
+
+it('gives the wait time for a repeated request', async () => {
+  launchApp();
+  await receiveCode(createEmail());
+  await pressControl('Back');
+  await pressControl('Get my code');
+  expect(
+    await screen.findByText(/Too many tries. Please wait \d+ (seconds|minute)/),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the typed e-mail when offline', async () => {
+  launchApp().setAirplaneMode(true);
+  await requestCode('camille@example.com');
+  await screen.findByText("You're offline");
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('camille@example.com');
+});
+
+it('stays signed in when it restarts with no network', async () => {
+  const phone = launchApp(await createUser());
+  await openTab('Parcels');
+  phone.setAirplaneMode(true);
+  phone.restartApp();
+  expect(await screen.findByLabelText('Parcels')).toBeOnTheScreen();
+});
+
+it('returns to sign-in when the server ends the session', async () => {
+  const user = await createUser();
+  const phone = launchApp(user);
+  await openTab('Parcels');
+  await endSession({ client: user.client });
+  await screen.findByText(/Your session has ended/);
+  await waitFor(() => expect(phone.secrets.size).toBe(0));
+});

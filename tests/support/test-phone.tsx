@@ -1,0 +1,98 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { render, screen } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { TextInput } from 'react-native';
+
+import { App } from '@/App';
+import type { DeviceServices } from '@/platform/device-services';
+import { FakePushService } from '../../dev/stand-ins/fake-push-service';
+import { API_URL } from './api';
+import { phoneNetwork } from './phone-network';
+import { TestMapView } from './TestMapView';
+
+beforeEach(async () => {
+  // The app renders when the real server answers, as on a phone, and not inside act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  phoneNetwork.isConnected = true;
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
+
+/** A phone that runs the whole app against the real server. Its storage outlives a restart. */
+export class TestPhone {
+  readonly push = new FakePushService('granted');
+  readonly files = new Map<string, string>();
+  readonly secrets = new Map<string, string>();
+  private reachabilityListener?: (isReachable: boolean | null) => void;
+  private backListeners: (() => void)[] = [];
+
+  /** `user` is already signed in when given. */
+  constructor(user?: { token: string }) {
+    if (user) {
+      this.secrets.set('session-token', user.token);
+    }
+  }
+
+  launchApp(overlay?: ReactNode) {
+    render(
+      <App apiUrl={API_URL} deviceServices={this.createServices()}>
+        {overlay}
+      </App>,
+    );
+    return this;
+  }
+
+  restartApp() {
+    screen.unmount();
+    this.launchApp();
+  }
+
+  setAirplaneMode(isOn: boolean) {
+    phoneNetwork.isConnected = !isOn;
+    phoneNetwork.sockets.forEach((socket) => socket.terminate());
+    this.reportReachability(!isOn);
+  }
+
+  /** Reports what NetInfo would, without changing the connection. */
+  reportReachability(isReachable: boolean | null) {
+    this.reachabilityListener?.(isReachable);
+  }
+
+  pressBackButton() {
+    this.backListeners.at(-1)?.();
+  }
+
+  private createServices(): DeviceServices {
+    return {
+      MapView: TestMapView,
+      DatePicker: ({ onSelect }) => <TextInput aria-label="Date picker" onChangeText={onSelect} />,
+      push: this.push,
+      secureStorage: {
+        readSecret: async (key) => this.secrets.get(key) ?? null,
+        writeSecret: async (key, secret) => void this.secrets.set(key, secret),
+        deleteSecret: async (key) => void this.secrets.delete(key),
+      },
+      fileStorage: {
+        saveFile: async (fileName, sourceUri) => void this.files.set(fileName, sourceUri),
+        getFileUri: (fileName) => this.files.get(fileName) ?? '',
+        deleteFile: async (fileName) => void this.files.delete(fileName),
+        deleteAllFiles: async () => this.files.clear(),
+      },
+      addReachabilityListener: (listener) => {
+        this.reachabilityListener = listener;
+        return () => (this.reachabilityListener = undefined);
+      },
+      addBackListener: (listener) => {
+        this.backListeners.push(listener);
+        return () =>
+          void (this.backListeners = this.backListeners.filter((other) => other !== listener));
+      },
+      setSystemAppearance: jest.fn(),
+    };
+  }
+}
+
+export function launchApp(user?: { token: string }) {
+  return new TestPhone(user).launchApp();
+}
