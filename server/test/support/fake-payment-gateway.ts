@@ -48,6 +48,12 @@ export class FakePaymentGateway implements PaymentGateway {
     this.faults = [];
   }
 
+  /** Returns the authorization that `idempotencyKey` created, even if its answer was lost. */
+  findAuthorization(idempotencyKey: string): AuthorizationRecord | undefined {
+    const outcome = this.outcomesByKey.get(idempotencyKey);
+    return outcome?.status === 'approved' ? this.authorizations.get(outcome.providerRef) : undefined;
+  }
+
   /** Records the cardholder's answer on the 3-D Secure page. */
   answerChallenge(challengeId: string, isApproved: boolean): void {
     const challenge = this.challenges.get(challengeId);
@@ -157,7 +163,7 @@ export class FakePaymentGateway implements PaymentGateway {
     assumedStatus: AuthorizationRecord['status'],
   ): AuthorizationRecord {
     const authorization = this.authorizations.get(reference) ?? {
-      amountCents: Number.parseInt(reference),
+      amountCents: Number.parseInt(reference) || 0,
       status: assumedStatus,
       refundedCents: 0,
     };

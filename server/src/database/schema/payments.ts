@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 import { offers } from './offers.js';
@@ -68,6 +68,8 @@ export const paymentOperations = pgTable(
     failureReason: text(),
     /** The bank's 3-D Secure page, while the authorization waits for the cardholder. */
     actionUrl: text(),
+    /** A refused operation needs an agent until it is retried or has become unnecessary. */
+    isResolved: boolean().notNull().default(false),
     retryCount: integer().notNull().default(0),
     retryAt: createInstantColumn().notNull(),
     createdAt: createInstantColumn().notNull(),

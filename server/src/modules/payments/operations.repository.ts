@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte, not, type SQL } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
 import { type PaymentOperationRow, paymentOperations } from '../../database/schema/payments.js';
@@ -55,5 +55,22 @@ export class OperationsRepository {
       .where(and(isPending, lte(paymentOperations.retryAt, now)))
       .orderBy(paymentOperations.sequence);
     return rows.map((row) => row.id);
+  }
+
+  /** Returns false unless the operation was refused and unresolved, so one caller resolves it. */
+  async resolveOperation(operationId: string): Promise<boolean> {
+    return (await this.resolveRefusedOperations(eq(paymentOperations.id, operationId))) === 1;
+  }
+
+  async resolvePayoutOperations(payoutIds: string[]): Promise<void> {
+    await this.resolveRefusedOperations(inArray(paymentOperations.payoutId, payoutIds));
+  }
+
+  private async resolveRefusedOperations(condition: SQL): Promise<number | null> {
+    const { rowCount } = await this.database.executor
+      .update(paymentOperations)
+      .set({ isResolved: true })
+      .where(and(condition, eq(paymentOperations.status, 'refused'), not(paymentOperations.isResolved)));
+    return rowCount;
   }
 }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { addSeconds } from 'date-fns';
 
 import { Clock } from '../../common/clock.js';
+import { ApiError } from '../../common/errors/api-error.js';
 import { Listeners } from '../../common/listeners.js';
 import { Database } from '../../database/database.js';
 import type { PaymentOperationRow } from '../../database/schema/payments.js';
@@ -77,6 +78,40 @@ export class OperationsService {
     return this.repository.getOperation(operationId);
   }
 
+  /** Lists the operations of `paymentId`, oldest first. */
+  listPaymentOperations(paymentId: string): Promise<PaymentOperationRow[]> {
+    return this.repository.listPaymentOperations(paymentId);
+  }
+
+  /** Repeats a refused capture or refund as a new operation: the old key would be refused again. */
+  retryRefusedOperation(operationId: string): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      if (!(await this.repository.resolveOperation(operationId))) {
+        throw new ApiError('action_not_allowed', `Operation ${operationId} is not an unresolved refusal.`);
+      }
+      const { kind, paymentId, amountCents, subjectRef } = await this.repository.getOperation(operationId);
+      if (kind !== 'capture' && kind !== 'refund') {
+        throw new ApiError('action_not_allowed', `Operation ${operationId} has kind ${kind}, not capture or refund.`);
+      }
+      await this.scheduleOperation({ kind, paymentId, amountCents, subjectRef });
+    });
+  }
+
+  /** Resolves the refused capture of a fully refunded payment, so that no agent charges the card. */
+  async resolveObsoleteCapture(paymentId: string): Promise<void> {
+    const operations = await this.repository.listPaymentOperations(paymentId);
+    const capture = operations.findLast(({ kind }) => kind === 'capture');
+    const refund = operations.findLast(({ kind }) => kind === 'refund');
+    if (capture && capture.amountCents === refund?.amountCents) {
+      await this.repository.resolveOperation(capture.id);
+    }
+  }
+
+  /** Resolves the refused operations of `payoutIds`, which a later payout replaces. */
+  resolvePayoutOperations(payoutIds: string[]): Promise<void> {
+    return this.repository.resolvePayoutOperations(payoutIds);
+  }
+
   /**
    * A refund must not overtake its capture. After a refused capture a refund voids the whole
    * authorization, so a partial one waits until the capture has been retried successfully.
@@ -129,10 +164,24 @@ export class OperationsService {
       providerRef: outcome.status === 'approved' ? outcome.providerRef : null,
       failureReason: outcome.status === 'approved' ? null : outcome.reason,
       actionUrl: null,
+      // The sender retries a refused authorization, with no agent.
+      isResolved: operation.kind === 'authorize' && outcome.status === 'refused',
       settledAt: this.clock.now(),
     });
     if (settledOperation) {
+      await this.resumeWaitingRefund(settledOperation);
       await this.settlementListeners.emitEvent(settledOperation);
+    }
+  }
+
+  private async resumeWaitingRefund({ kind, paymentId }: PaymentOperationRow): Promise<void> {
+    if (kind !== 'capture' || !paymentId) {
+      return;
+    }
+    const operations = await this.repository.listPaymentOperations(paymentId);
+    const refund = operations.findLast((operation) => operation.kind === 'refund');
+    if (refund?.status === 'pending') {
+      await this.executions.enqueueJobs([{ operationId: refund.id }]);
     }
   }
 

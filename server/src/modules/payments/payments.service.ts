@@ -32,6 +32,11 @@ export class PaymentsService {
     return this.repository.getPayment(paymentId);
   }
 
+  /** Returns the payment that booked `parcelId`. */
+  getActivePayment(parcelId: string): Promise<PaymentRow> {
+    return this.repository.getActivePayment(parcelId);
+  }
+
   /** Lists the attempts to pay for `parcelId`, newest first. */
   listAttempts(parcelId: string): Promise<PaymentAttempt[]> {
     return this.repository.listAttempts(parcelId);
@@ -112,6 +117,7 @@ export class PaymentsService {
       amountCents,
     });
     await this.scheduleOperation('refund', payment, amountCents);
+    await this.operations.resolveObsoleteCapture(paymentId);
   }
 
   private scheduleOperation(

@@ -1,0 +1,34 @@
+import { LedgerService } from '../../src/modules/ledger/ledger.service.js';
+import { OperationsService } from '../../src/modules/payments/operations.service.js';
+import { PaymentsService } from '../../src/modules/payments/payments.service.js';
+import { server } from './test-server.js';
+import type { TestUser } from './users.js';
+
+/** Cancels on the terms that the preview shows. The refund is sent when jobs next run. */
+export async function cancelParcel(user: TestUser, parcelId: string) {
+  const { body } = await user.get(`/parcels/${parcelId}/cancellation`).expect(200);
+  const form = { expectedRefundCents: body.refundCents, reason: 'My plans changed' };
+  await user.post(`/parcels/${parcelId}/cancel`, form).expect(204);
+}
+
+/** The gateway's own record of each authorization for `parcelId`, oldest first. */
+export async function listGatewayAuthorizations(parcelId: string) {
+  const attempts = await server.app.get(PaymentsService).listAttempts(parcelId);
+  return attempts
+    .toReversed()
+    .flatMap(({ authorization }) => server.paymentGateway.findAuthorization(authorization.id) ?? []);
+}
+
+export async function getLatestOperation(parcelId: string, kind: 'capture' | 'refund') {
+  const payment = await server.app.get(PaymentsService).getActivePayment(parcelId);
+  const operations = await server.app.get(OperationsService).listPaymentOperations(payment.id);
+  const operation = operations.findLast((candidate) => candidate.kind === kind);
+  if (!operation) {
+    throw new Error(`Parcel ${parcelId} has no ${kind} operation.`);
+  }
+  return operation;
+}
+
+export function getWalletBalance(user: TestUser) {
+  return server.app.get(LedgerService).getWalletBalance(user.id);
+}
