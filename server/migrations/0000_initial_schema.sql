@@ -209,6 +209,7 @@ CREATE TABLE "payment_operations" (
 	"provider_ref" text,
 	"failure_reason" text,
 	"action_url" text,
+	"is_resolved" boolean DEFAULT false NOT NULL,
 	"retry_count" integer DEFAULT 0 NOT NULL,
 	"retry_at" timestamp with time zone NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,

@@ -51,7 +51,9 @@ export class FakePaymentGateway implements PaymentGateway {
   /** Returns the authorization that `idempotencyKey` created, even if its answer was lost. */
   findAuthorization(idempotencyKey: string): AuthorizationRecord | undefined {
     const outcome = this.outcomesByKey.get(idempotencyKey);
-    return outcome?.status === 'approved' ? this.authorizations.get(outcome.providerRef) : undefined;
+    return outcome?.status === 'approved'
+      ? this.authorizations.get(outcome.providerRef)
+      : undefined;
   }
 
   /** Records the cardholder's answer on the 3-D Secure page. */

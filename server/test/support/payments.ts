@@ -16,7 +16,9 @@ export async function listGatewayAuthorizations(parcelId: string) {
   const attempts = await server.app.get(PaymentsService).listAttempts(parcelId);
   return attempts
     .toReversed()
-    .flatMap(({ authorization }) => server.paymentGateway.findAuthorization(authorization.id) ?? []);
+    .flatMap(
+      ({ authorization }) => server.paymentGateway.findAuthorization(authorization.id) ?? [],
+    );
 }
 
 export async function getLatestOperation(parcelId: string, kind: 'capture' | 'refund') {

@@ -1,4 +1,15 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { NotificationsModule } from '../notifications/notifications.module.js';
+import { ParcelsModule } from '../parcels/parcels.module.js';
+import { PaymentsModule } from '../payments/payments.module.js';
+import { CancellationController } from './cancellation.controller.js';
+import { CancellationService } from './cancellation.service.js';
+
+@Module({
+  imports: [NotificationsModule, ParcelsModule, PaymentsModule],
+  controllers: [CancellationController],
+  providers: [CancellationService],
+  exports: [CancellationService],
+})
 export class CancellationModule {}

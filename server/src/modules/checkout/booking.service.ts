@@ -9,7 +9,7 @@ import { ReservationsService } from '../offers/reservations.service.js';
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { OperationsService } from '../payments/operations.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
-import { createBookingNotifications } from './checkout.notifications.js';
+import { createBookingNotifications, createVoidNotification } from './checkout.notifications.js';
 
 /** Acts on each authorization's final outcome: an approval either books the parcel or is voided. */
 @Injectable()
@@ -50,6 +50,9 @@ export class BookingService {
       await this.bookParcel(parcel, offer, payment.amountCents);
     } else {
       await this.payments.voidAuthorization(paymentId, providerRef);
+      await this.notifications.sendNotifications([
+        createVoidNotification(parcel, payment.amountCents),
+      ]);
     }
   }
 

@@ -9,14 +9,20 @@ import {
   paymentFormSchema,
   type PaymentResult,
   paymentResultSchema,
+  type Receipt,
+  receiptSchema,
 } from './checkout.schemas.js';
 import { CheckoutService } from './checkout.service.js';
+import { ReceiptsService } from './receipts.service.js';
 
-@Controller('parcels/:parcelId/checkout')
+@Controller('parcels/:parcelId')
 export class CheckoutController {
-  constructor(private readonly checkout: CheckoutService) {}
+  constructor(
+    private readonly checkout: CheckoutService,
+    private readonly receipts: ReceiptsService,
+  ) {}
 
-  @Get()
+  @Get('checkout')
   @Returns(checkoutSchema)
   getCheckout(
     @CurrentUser() user: UserRow,
@@ -25,7 +31,7 @@ export class CheckoutController {
     return this.checkout.getCheckout(user.id, parcelId);
   }
 
-  @Post()
+  @Post('checkout')
   @Returns(paymentResultSchema)
   payForParcel(
     @CurrentUser() user: UserRow,
@@ -33,5 +39,14 @@ export class CheckoutController {
     @Body({ schema: paymentFormSchema }) form: PaymentForm,
   ): Promise<PaymentResult> {
     return this.checkout.payForParcel(user.id, parcelId, form.cardToken);
+  }
+
+  @Get('receipt')
+  @Returns(receiptSchema)
+  getReceipt(
+    @CurrentUser() user: UserRow,
+    @IdParam('parcelId') parcelId: string,
+  ): Promise<Receipt> {
+    return this.receipts.getReceipt(user.id, parcelId);
   }
 }

@@ -8,10 +8,11 @@ import { UsersModule } from '../users/users.module.js';
 import { BookingService } from './booking.service.js';
 import { CheckoutController } from './checkout.controller.js';
 import { CheckoutService } from './checkout.service.js';
+import { ReceiptsService } from './receipts.service.js';
 
 @Module({
   imports: [NotificationsModule, OffersModule, ParcelsModule, PaymentsModule, UsersModule],
   controllers: [CheckoutController],
-  providers: [CheckoutService, BookingService],
+  providers: [CheckoutService, BookingService, ReceiptsService],
 })
 export class CheckoutModule {}

@@ -41,3 +41,21 @@ export function createBookingNotifications(
     },
   ];
 }
+
+/** The sender's bank may show the authorization, which would otherwise look like a stray charge. */
+export function createVoidNotification(parcel: ParcelRow, amountCents: number): Notification {
+  return {
+    ...addressSender(parcel),
+    isEmailed: true,
+    texts: {
+      en: {
+        title: 'A payment was released',
+        body: `Your bank approved ${formatEuros(amountCents, 'en')} for “${parcel.title}” too late to be used. That payment won't be charged.`,
+      },
+      fr: {
+        title: 'Un paiement a été annulé',
+        body: `Votre banque a validé trop tard un paiement de ${formatEuros(amountCents, 'fr')} pour « ${parcel.title} ». Il ne sera pas débité.`,
+      },
+    },
+  };
+}

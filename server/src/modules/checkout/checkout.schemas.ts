@@ -37,3 +37,26 @@ export const paymentResultSchema = z
   })
   .meta({ id: 'PaymentResult' });
 export type PaymentResult = z.input<typeof paymentResultSchema>;
+
+const receiptEntrySchema = z
+  .object({
+    id: z.string(),
+    kind: z.enum(['charge', 'refund']),
+    amountCents: z.int(),
+    isSettled: z.boolean().describe('False until the gateway has approved the operation.'),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'ReceiptEntry' });
+export type ReceiptEntry = z.input<typeof receiptEntrySchema>;
+
+export const receiptSchema = z
+  .object({
+    paymentId: z.string(),
+    parcel: parcelSummarySchema,
+    driver: publicUserSchema,
+    quote: quoteSchema,
+    entries: z.array(receiptEntrySchema),
+    netPaidCents: z.int().describe('The charges less the refunds, settled or not.'),
+  })
+  .meta({ id: 'Receipt' });
+export type Receipt = z.input<typeof receiptSchema>;

@@ -70,7 +70,9 @@ export class OperationsRepository {
     const { rowCount } = await this.database.executor
       .update(paymentOperations)
       .set({ isResolved: true })
-      .where(and(condition, eq(paymentOperations.status, 'refused'), not(paymentOperations.isResolved)));
+      .where(
+        and(condition, eq(paymentOperations.status, 'refused'), not(paymentOperations.isResolved)),
+      );
     return rowCount;
   }
 }

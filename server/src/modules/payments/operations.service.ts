@@ -87,11 +87,18 @@ export class OperationsService {
   retryRefusedOperation(operationId: string): Promise<void> {
     return this.database.runInTransaction(async () => {
       if (!(await this.repository.resolveOperation(operationId))) {
-        throw new ApiError('action_not_allowed', `Operation ${operationId} is not an unresolved refusal.`);
+        throw new ApiError(
+          'action_not_allowed',
+          `Operation ${operationId} is not an unresolved refusal.`,
+        );
       }
-      const { kind, paymentId, amountCents, subjectRef } = await this.repository.getOperation(operationId);
+      const { kind, paymentId, amountCents, subjectRef } =
+        await this.repository.getOperation(operationId);
       if (kind !== 'capture' && kind !== 'refund') {
-        throw new ApiError('action_not_allowed', `Operation ${operationId} has kind ${kind}, not capture or refund.`);
+        throw new ApiError(
+          'action_not_allowed',
+          `Operation ${operationId} has kind ${kind}, not capture or refund.`,
+        );
       }
       await this.scheduleOperation({ kind, paymentId, amountCents, subjectRef });
     });

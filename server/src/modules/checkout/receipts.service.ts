@@ -1,0 +1,73 @@
+import { Injectable } from '@nestjs/common';
+
+import type { PaymentOperationRow } from '../../database/schema/payments.js';
+import { assertBooking, assertRole } from '../parcels/parcel-access.js';
+import { ParcelsRepository } from '../parcels/parcels.repository.js';
+import { toParcelSummary } from '../parcels/parcels.views.js';
+import { OperationsService } from '../payments/operations.service.js';
+import { PaymentsService } from '../payments/payments.service.js';
+import { UsersRepository } from '../users/users.repository.js';
+import { toPublicUser } from '../users/users.views.js';
+import type { Receipt, ReceiptEntry } from './checkout.schemas.js';
+
+@Injectable()
+export class ReceiptsService {
+  constructor(
+    private readonly parcels: ParcelsRepository,
+    private readonly users: UsersRepository,
+    private readonly payments: PaymentsService,
+    private readonly operations: OperationsService,
+  ) {}
+
+  async getReceipt(senderId: string, parcelId: string): Promise<Receipt> {
+    const parcel = await this.parcels.getParcel(parcelId);
+    assertRole(parcel, senderId, 'sender');
+    assertBooking(parcel);
+    const payment = await this.payments.getActivePayment(parcelId);
+    const entries = await this.listEntries(parcelId);
+    return {
+      paymentId: payment.id,
+      parcel: toParcelSummary(parcel),
+      driver: toPublicUser(await this.users.getUser(parcel.driverId)),
+      // The stored amounts, so that a change of fees never rewrites an old receipt.
+      quote: {
+        priceCents: parcel.agreedPriceCents,
+        serviceFeeCents: payment.feeCents,
+        coverFeeCents: payment.coverFeeCents,
+        coverLevelCents: parcel.coverLevelCents,
+        totalCents: payment.amountCents,
+      },
+      entries,
+      netPaidCents: entries.reduce(
+        (sum, { kind, amountCents }) => sum + (kind === 'charge' ? amountCents : -amountCents),
+        0,
+      ),
+    };
+  }
+
+  /** Includes voided authorizations, because the sender's bank may have shown them. */
+  private async listEntries(parcelId: string): Promise<ReceiptEntry[]> {
+    const entries: ReceiptEntry[] = [];
+    const attempts = await this.payments.listAttempts(parcelId);
+    for (const { payment, authorization } of attempts.toReversed()) {
+      if (authorization.status !== 'approved') {
+        continue;
+      }
+      entries.push(toReceiptEntry('charge', authorization));
+      // A payment is refunded once; each earlier refund is a refused attempt at the same one.
+      const operations = await this.operations.listPaymentOperations(payment.id);
+      const refund = operations.findLast(({ kind }) => kind === 'refund');
+      if (refund) {
+        entries.push(toReceiptEntry('refund', refund));
+      }
+    }
+    return entries;
+  }
+}
+
+function toReceiptEntry(
+  kind: ReceiptEntry['kind'],
+  { id, status, amountCents, createdAt }: PaymentOperationRow,
+): ReceiptEntry {
+  return { id, kind, amountCents, isSettled: status === 'approved', createdAt };
+}
