@@ -1,0 +1,27 @@
+import { Injectable } from '@nestjs/common';
+
+import { Clock } from '../../common/clock.js';
+import { type Page, toPage } from '../../common/pagination.js';
+import { AuditRepository, type NewAuditEntry } from './audit.repository.js';
+import type { AuditEntry, AuditQuery } from './audit.schemas.js';
+
+/** `agentId` and `reason` may be null, but a caller cannot forget them. */
+type AgentAction = Omit<NewAuditEntry, 'id' | 'createdAt'> &
+  Required<Pick<NewAuditEntry, 'agentId' | 'reason'>>;
+
+@Injectable()
+export class AuditService {
+  constructor(
+    private readonly repository: AuditRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Call this in the action's transaction, so that neither is stored without the other. */
+  recordAction(action: AgentAction): Promise<void> {
+    return this.repository.insertEntry({ ...action, createdAt: this.clock.now() });
+  }
+
+  async listEntries(query: AuditQuery): Promise<Page<AuditEntry>> {
+    return toPage(await this.repository.listEntries(query), query, (entry) => entry);
+  }
+}
