@@ -1,3 +1,7 @@
+CREATE TYPE "public"."audit_action" AS ENUM('assign_ticket', 'answer_ticket', 'close_ticket', 'open_dispute', 'settle_dispute', 'cancel_parcel', 'complete_handover', 'unlock_code', 'retry_operation', 'suspend_user', 'reinstate_user', 'grant_agent', 'revoke_agent');--> statement-breakpoint
+CREATE TYPE "public"."dispute_reason" AS ENUM('damaged', 'incomplete', 'not_delivered', 'not_collected', 'lost', 'other');--> statement-breakpoint
+CREATE TYPE "public"."dispute_status" AS ENUM('open', 'settled');--> statement-breakpoint
+CREATE TYPE "public"."settlement_outcome" AS ENUM('pay', 'split', 'refund');--> statement-breakpoint
 CREATE TYPE "public"."handover_action" AS ENUM('pickup', 'delivery');--> statement-breakpoint
 CREATE TYPE "public"."handover_outcome" AS ENUM('accepted', 'wrong_code', 'after_cancellation');--> statement-breakpoint
 CREATE TYPE "public"."ledger_account" AS ENUM('card', 'escrow', 'refunds_due', 'platform', 'wallet', 'payouts_due', 'bank');--> statement-breakpoint
@@ -13,6 +17,10 @@ CREATE TYPE "public"."payment_operation_status" AS ENUM('pending', 'approved', '
 CREATE TYPE "public"."payment_status" AS ENUM('pending', 'authorized', 'captured', 'refunded', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."payout_status" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."photo_purpose" AS ENUM('avatar', 'parcel', 'chat', 'handover', 'claim');--> statement-breakpoint
+CREATE TYPE "public"."ticket_kind" AS ENUM('question', 'driver_help', 'listing_report', 'user_report', 'code_after_cancellation', 'dispute');--> statement-breakpoint
+CREATE TYPE "public"."ticket_reason" AS ENUM('nobody_there', 'item_not_as_described', 'no_code', 'prohibited_item', 'scam', 'outside_payment', 'abuse', 'other');--> statement-breakpoint
+CREATE TYPE "public"."ticket_status" AS ENUM('open', 'answered', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."ticket_topic" AS ENUM('payment', 'damage', 'account', 'other');--> statement-breakpoint
 CREATE TYPE "public"."account_type" AS ENUM('individual', 'professional');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('en', 'fr');--> statement-breakpoint
 CREATE TABLE "alert_matches" (
@@ -50,6 +58,20 @@ CREATE TABLE "pending_alert_matchings" (
 	"deadline_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"agent_id" uuid,
+	"action" "audit_action" NOT NULL,
+	"reason" text,
+	"user_id" uuid,
+	"parcel_id" uuid,
+	"ticket_id" uuid,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "audit_entries_sequence_unique" UNIQUE("sequence")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -65,6 +87,30 @@ CREATE TABLE "sign_in_codes" (
 	"code_hmac" text NOT NULL,
 	"guess_count" integer NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dispute_settlements" (
+	"parcel_id" uuid PRIMARY KEY NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"outcome" "settlement_outcome" NOT NULL,
+	"reason" text NOT NULL,
+	"refund_cents" integer NOT NULL,
+	"cover_claim_cents" integer NOT NULL,
+	"driver_cents" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "disputes" (
+	"parcel_id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "disputes_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"status" "dispute_status" NOT NULL,
+	"opener_role" "actor_role" NOT NULL,
+	"reason" "dispute_reason" NOT NULL,
+	"description" text NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"claim_cents" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "disputes_sequence_unique" UNIQUE("sequence")
 );
 --> statement-breakpoint
 CREATE TABLE "drafts" (
@@ -286,6 +332,36 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_star_range" CHECK ("reviews"."stars" between 1 and 5)
 );
 --> statement-breakpoint
+CREATE TABLE "ticket_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ticket_messages_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"ticket_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"is_from_agent" boolean NOT NULL,
+	"client_id" uuid,
+	"body" text NOT NULL,
+	"photo_id" uuid,
+	"sent_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "tickets_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"activity_sequence" bigint GENERATED BY DEFAULT AS IDENTITY (sequence name "tickets_activity_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"parcel_id" uuid,
+	"reported_user_id" uuid,
+	"kind" "ticket_kind" NOT NULL,
+	"topic" "ticket_topic" NOT NULL,
+	"reason" "ticket_reason",
+	"status" "ticket_status" NOT NULL,
+	"assignee_id" uuid,
+	"status_changed_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tickets_sequence_unique" UNIQUE("sequence")
+);
+--> statement-breakpoint
 CREATE TABLE "suspended_emails" (
 	"email_hmac" text PRIMARY KEY NOT NULL
 );
@@ -324,7 +400,14 @@ CREATE TABLE "users" (
 ALTER TABLE "alert_push_counts" ADD CONSTRAINT "alert_push_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_alert_matchings" ADD CONSTRAINT "pending_alert_matchings_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispute_settlements" ADD CONSTRAINT "dispute_settlements_parcel_id_disputes_parcel_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."disputes"("parcel_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispute_settlements" ADD CONSTRAINT "dispute_settlements_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drafts" ADD CONSTRAINT "drafts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "code_locks" ADD CONSTRAINT "code_locks_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handover_entries" ADD CONSTRAINT "handover_entries_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -351,10 +434,22 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_reader_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_user_id_sequence_index" ON "alerts" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "audit_entries_action_sequence_index" ON "audit_entries" USING btree ("action","sequence");--> statement-breakpoint
+CREATE INDEX "audit_entries_agent_id_sequence_index" ON "audit_entries" USING btree ("agent_id","sequence");--> statement-breakpoint
+CREATE INDEX "audit_entries_user_id_sequence_index" ON "audit_entries" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "audit_entries_parcel_id_sequence_index" ON "audit_entries" USING btree ("parcel_id","sequence");--> statement-breakpoint
+CREATE INDEX "audit_entries_ticket_id_sequence_index" ON "audit_entries" USING btree ("ticket_id","sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "disputes_open_index" ON "disputes" USING btree ("sequence") WHERE "disputes"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "drafts_sender_id_sequence_index" ON "drafts" USING btree ("sender_id","sequence");--> statement-breakpoint
 CREATE INDEX "ledger_entries_parcel_id_index" ON "ledger_entries" USING btree ("parcel_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_id_sequence_index" ON "ledger_entries" USING btree ("user_id","sequence");--> statement-breakpoint
@@ -382,4 +477,12 @@ CREATE INDEX "places_town_words_index" ON "places" USING gin ("words") WITH (fas
 CREATE INDEX "places_street_words_index" ON "places" USING gin ("words") WITH (fastupdate=false) WHERE "places"."street_name" is not null;--> statement-breakpoint
 CREATE INDEX "places_large_town_street_words_index" ON "places" USING gin ("words") WITH (fastupdate=false) WHERE "places"."street_name" is not null and "places"."population" >= 20000;--> statement-breakpoint
 CREATE INDEX "reviews_target_id_sequence_index" ON "reviews" USING btree ("target_id","sequence");--> statement-breakpoint
-CREATE UNIQUE INDEX "reviews_one_per_side" ON "reviews" USING btree ("parcel_id","author_id");
+CREATE UNIQUE INDEX "reviews_one_per_side" ON "reviews" USING btree ("parcel_id","author_id");--> statement-breakpoint
+CREATE INDEX "ticket_messages_ticket_id_sequence_index" ON "ticket_messages" USING btree ("ticket_id","sequence");--> statement-breakpoint
+CREATE INDEX "ticket_messages_words_index" ON "ticket_messages" USING gin (to_tsvector('simple', "body"));--> statement-breakpoint
+CREATE UNIQUE INDEX "ticket_messages_one_per_client_id" ON "ticket_messages" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE INDEX "tickets_user_id_activity_sequence_index" ON "tickets" USING btree ("user_id","activity_sequence");--> statement-breakpoint
+CREATE INDEX "tickets_status_sequence_index" ON "tickets" USING btree ("status","sequence");--> statement-breakpoint
+CREATE INDEX "tickets_assignee_id_sequence_index" ON "tickets" USING btree ("assignee_id","sequence");--> statement-breakpoint
+CREATE INDEX "tickets_parcel_id_index" ON "tickets" USING btree ("parcel_id");--> statement-breakpoint
+CREATE INDEX "tickets_reported_user_id_index" ON "tickets" USING btree ("reported_user_id");

@@ -1,0 +1,38 @@
+import { toParcelSummary } from '../parcels/parcels.views.js';
+import type { AgentTicketSummary } from './agent-tickets.schemas.js';
+import type { JoinedTicket } from './tickets.repository.js';
+import type { Ticket, TicketSummary } from './tickets.schemas.js';
+
+function toTicketSummary(row: JoinedTicket): TicketSummary {
+  const { ticket, parcel } = row;
+  return {
+    id: ticket.id,
+    number: ticket.sequence,
+    kind: ticket.kind,
+    topic: ticket.topic,
+    reason: ticket.reason,
+    status: ticket.status,
+    parcel: parcel && toParcelSummary(parcel),
+    body: row.firstMessageBody,
+    lastMessageBody: row.lastMessageBody,
+    lastMessageAt: row.lastMessageAt,
+    createdAt: ticket.createdAt,
+  };
+}
+
+export function toTicket(row: JoinedTicket): Ticket {
+  return {
+    ...toTicketSummary(row),
+    hasAgentReply: row.hasAgentReply,
+    unreadCount: row.unreadCount,
+  };
+}
+
+export function toAgentTicketSummary(row: JoinedTicket): AgentTicketSummary {
+  return {
+    ...toTicketSummary(row),
+    user: row.user,
+    assignee: row.assignee,
+    statusChangedAt: row.ticket.statusChangedAt,
+  };
+}
