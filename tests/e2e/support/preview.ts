@@ -67,7 +67,7 @@ export class Preview {
   async captureScreen(name: string, { isLoading = false } = {}) {
     const path = `screenshots/${baseTest.info().project.name}/${name}.png`;
     const takeScreenshot = () =>
-      this.page.screenshot({ path, animations: 'disabled', style: '#dev-tools { display: none }' });
+      this.page.screenshot({ path, animations: 'disabled', style: '#dev-tools, .__expo_fast_refresh { display: none !important }' });
     if (isLoading) {
       await takeScreenshot();
       return;
