@@ -24,7 +24,7 @@ export class Preview {
       localStorage.setItem('session-token', token);
     }, user?.token ?? '');
     await this.page.goto(`/${path}`);
-    await this.page.getByRole('button').first().waitFor({ timeout: APP_LOAD_TIMEOUT_MS });
+    await this.page.getByRole('button').or(this.page.getByRole('tab')).first().waitFor({ timeout: APP_LOAD_TIMEOUT_MS });
   }
 
   /** Screens behind the current one stay in the page, so only visible text counts. */
