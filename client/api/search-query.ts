@@ -1,0 +1,51 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import {
+  searchParcelsAlongRouteQueryKey,
+  searchParcelsNearbyQueryKey,
+} from '@api/@tanstack/react-query.gen';
+import { searchParcelsAlongRoute, searchParcelsNearby } from '@api/sdk.gen';
+import type { SearchResults } from '@api/types.gen';
+import { canSortByDistance, type Search } from '@/domain/search';
+
+/** Contains mainland France and Corsica. */
+const COUNTRY_CIRCLE = { center: { latitude: 46.5, longitude: 3 }, radiusKm: 1000 };
+
+interface SearchQueryOptions {
+  queryKey: QueryKey;
+  queryFn: (context: { signal: AbortSignal }) => Promise<SearchResults>;
+}
+
+/** Chooses the route or the radius operation, which return the same shape. */
+export function createSearchQueryOptions(search: Search): SearchQueryOptions {
+  const { area } = search;
+  const filters = {
+    sizeClasses: search.sizeClasses.length > 0 ? search.sizeClasses : undefined,
+    date: search.date ?? undefined,
+    sort: canSortByDistance(area) ? search.sort : 'price',
+  };
+
+  if (area.kind === 'route') {
+    const { origin, destination, corridorKm, weekdays } = area.route;
+    const query = {
+      ...filters,
+      originLatitude: origin.latitude,
+      originLongitude: origin.longitude,
+      destinationLatitude: destination.latitude,
+      destinationLongitude: destination.longitude,
+      corridorKm,
+      weekdays: weekdays.length > 0 ? weekdays : undefined,
+    };
+    return {
+      queryKey: searchParcelsAlongRouteQueryKey({ query }),
+      queryFn: async ({ signal }) => (await searchParcelsAlongRoute({ query, signal })).data,
+    };
+  }
+
+  const { center, radiusKm } = area.kind === 'country' ? COUNTRY_CIRCLE : area;
+  const query = { ...filters, latitude: center.latitude, longitude: center.longitude, radiusKm };
+  return {
+    queryKey: searchParcelsNearbyQueryKey({ query }),
+    queryFn: async ({ signal }) => (await searchParcelsNearby({ query, signal })).data,
+  };
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+
+import { listAlertsOptions } from '@api/@tanstack/react-query.gen';
+import { useSearch } from '@/contexts/SearchContext';
+import { hasSameEnds } from '@/domain/search';
+import { useCreateAlert } from '../alerts/useCreateAlert';
+
+interface SearchAlert {
+  /** True when an active alert already has the searched route's origin and destination. */
+  isSaved: boolean;
+  isSaving: boolean;
+  /** Saves a route at once. An alert needs a route, so any other search opens the form. */
+  saveAlert: () => void;
+  openAlerts: () => void;
+}
+
+export function useSearchAlert(): SearchAlert {
+  const navigation = useNavigation();
+  const { area } = useSearch().search;
+  const route = area.kind === 'route' ? area.route : undefined;
+  const alerts =
+    useQuery({ ...listAlertsOptions(), enabled: route !== undefined }).data?.items ?? [];
+  const creation = useCreateAlert();
+
+  return {
+    isSaved:
+      route !== undefined && alerts.some((alert) => alert.active && hasSameEnds(alert, route)),
+    isSaving: creation.isPending,
+    saveAlert: () => (route ? creation.mutate(route) : navigation.navigate('AlertForm')),
+    openAlerts: () => navigation.navigate('Home', { screen: 'Alerts' }),
+  };
+}
