@@ -1,4 +1,5 @@
 CREATE TYPE "public"."audit_action" AS ENUM('assign_ticket', 'answer_ticket', 'close_ticket', 'open_dispute', 'settle_dispute', 'cancel_parcel', 'complete_handover', 'unlock_code', 'retry_operation', 'suspend_user', 'reinstate_user', 'grant_agent', 'revoke_agent');--> statement-breakpoint
+CREATE TYPE "public"."conversation_event" AS ENUM('offer_pending', 'offer_accepted', 'offer_declined', 'offer_withdrawn', 'offer_expired', 'booked', 'picked_up', 'delivered', 'completed', 'cancelled', 'disputed');--> statement-breakpoint
 CREATE TYPE "public"."dispute_reason" AS ENUM('damaged', 'incomplete', 'not_delivered', 'not_collected', 'lost', 'other');--> statement-breakpoint
 CREATE TYPE "public"."dispute_status" AS ENUM('open', 'settled');--> statement-breakpoint
 CREATE TYPE "public"."settlement_outcome" AS ENUM('pay', 'split', 'refund');--> statement-breakpoint
@@ -87,6 +88,29 @@ CREATE TABLE "sign_in_codes" (
 	"code_hmac" text NOT NULL,
 	"guess_count" integer NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"parcel_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"last_message_sequence" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"conversation_id" uuid NOT NULL,
+	"author_id" uuid,
+	"recipient_id" uuid,
+	"client_id" uuid,
+	"body" text DEFAULT '' NOT NULL,
+	"photo_id" uuid,
+	"event" "conversation_event",
+	"price_cents" integer,
+	"sent_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "dispute_settlements" (
@@ -405,6 +429,12 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_user_id_users_id_fk" F
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dispute_settlements" ADD CONSTRAINT "dispute_settlements_parcel_id_disputes_parcel_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."disputes"("parcel_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dispute_settlements" ADD CONSTRAINT "dispute_settlements_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -449,6 +479,13 @@ CREATE INDEX "audit_entries_user_id_sequence_index" ON "audit_entries" USING btr
 CREATE INDEX "audit_entries_parcel_id_sequence_index" ON "audit_entries" USING btree ("parcel_id","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_ticket_id_sequence_index" ON "audit_entries" USING btree ("ticket_id","sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_one_per_parcel_and_driver" ON "conversations" USING btree ("parcel_id","driver_id");--> statement-breakpoint
+CREATE INDEX "conversations_sender_id_index" ON "conversations" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "conversations_driver_id_index" ON "conversations" USING btree ("driver_id");--> statement-breakpoint
+CREATE INDEX "messages_conversation_id_sequence_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_one_per_author_and_client_id" ON "messages" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("recipient_id","conversation_id") WHERE "messages"."recipient_id" is not null and "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_photo_id_index" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "disputes_open_index" ON "disputes" USING btree ("sequence") WHERE "disputes"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "drafts_sender_id_sequence_index" ON "drafts" USING btree ("sender_id","sequence");--> statement-breakpoint
 CREATE INDEX "ledger_entries_parcel_id_index" ON "ledger_entries" USING btree ("parcel_id");--> statement-breakpoint

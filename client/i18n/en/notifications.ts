@@ -1,7 +1,8 @@
 export const notifications = {
   title: 'Notifications',
   intro: 'Choose what Hayon tells you about.',
-  mailNote: 'Bookings, deliveries, cancellations and decisions on a problem are always e-mailed too.',
+  mailNote:
+    'Bookings, deliveries, cancellations and decisions on a problem are always e-mailed too.',
   permission: {
     request: 'Allow notifications',
     denied: 'Notifications are off.',

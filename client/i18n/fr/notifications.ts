@@ -3,7 +3,8 @@ import type { notifications as english } from '../en/notifications';
 export const notifications: typeof english = {
   title: 'Notifications',
   intro: 'Choisissez les notifications que vous souhaitez recevoir.',
-  mailNote: 'Les réservations, livraisons, annulations et décisions sur un litige vous sont toujours confirmées par e-mail.',
+  mailNote:
+    'Les réservations, livraisons, annulations et décisions sur un litige vous sont toujours confirmées par e-mail.',
   permission: {
     request: 'Autoriser les notifications',
     denied: 'Les notifications sont désactivées.',

@@ -6,10 +6,24 @@ import { z } from 'zod';
 
 import { AppModule } from '../app.module.js';
 import { DependenciesModule, type ServerDependencies } from '../dependencies.module.js';
+import {
+  messageFormSchema,
+  messageRefusalSchema,
+  readPositionSchema,
+  readReceiptSchema,
+} from '../modules/chat/chat.schemas.js';
 import { bannerSchema } from '../modules/notifications/notifications.schemas.js';
 import { resourceChangeSchema, sessionStartSchema } from '../modules/realtime/realtime.schemas.js';
 
-const SOCKET_SCHEMAS = [sessionStartSchema, resourceChangeSchema, bannerSchema];
+const SOCKET_SCHEMAS = [
+  sessionStartSchema,
+  resourceChangeSchema,
+  bannerSchema,
+  messageFormSchema,
+  messageRefusalSchema,
+  readPositionSchema,
+  readReceiptSchema,
+];
 
 /** No route refers to the socket payloads, so they are converted separately. */
 function createSocketComponents(): object {

@@ -1,4 +1,37 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { NotificationsModule } from '../notifications/notifications.module.js';
+import { OffersModule } from '../offers/offers.module.js';
+import { ParcelsModule } from '../parcels/parcels.module.js';
+import { PhotosModule } from '../photos/photos.module.js';
+import { RealtimeModule } from '../realtime/realtime.module.js';
+import { UsersModule } from '../users/users.module.js';
+import { ChatGateway } from './chat.gateway.js';
+import { ConversationEventsService } from './conversation-events.service.js';
+import { ConversationsController } from './conversations.controller.js';
+import { ConversationsRepository } from './conversations.repository.js';
+import { ConversationsService } from './conversations.service.js';
+import { MessagesRepository } from './messages.repository.js';
+import { MessagesService } from './messages.service.js';
+
+@Module({
+  imports: [
+    NotificationsModule,
+    OffersModule,
+    ParcelsModule,
+    PhotosModule,
+    RealtimeModule,
+    UsersModule,
+  ],
+  controllers: [ConversationsController],
+  providers: [
+    ChatGateway,
+    ConversationEventsService,
+    ConversationsRepository,
+    ConversationsService,
+    MessagesRepository,
+    MessagesService,
+  ],
+  exports: [ConversationsService],
+})
 export class ChatModule {}

@@ -8,7 +8,6 @@ import { Mailer } from '../../integrations/mail/mailer.js';
 import { renderMail } from '../../integrations/mail/render-mail.js';
 import { PushSender } from '../../integrations/push/push-sender.js';
 import { type JobQueue, JobsService } from '../jobs/jobs.service.js';
-import { PresenceRepository } from '../realtime/presence.repository.js';
 import { RealtimeService, type SocketEvent } from '../realtime/realtime.service.js';
 import type { Notification } from './notification.js';
 import { NotificationsRepository } from './notifications.repository.js';
@@ -34,7 +33,6 @@ export class NotificationsService {
 
   constructor(
     private readonly repository: NotificationsRepository,
-    private readonly presence: PresenceRepository,
     private readonly pushSender: PushSender,
     private readonly mailer: Mailer,
     private readonly clock: Clock,
@@ -105,12 +103,8 @@ export class NotificationsService {
 
   private async sendPush({ notificationId }: NotificationReference): Promise<void> {
     const row = await this.repository.findNotification(notificationId);
-    if (!row) {
-      return;
-    }
-    const { userId, group, title, body, url } = row.notification;
-    const isAlreadyOnScreen = group === 'messages' && (await this.presence.isUserConnected(userId));
-    if (!isAlreadyOnScreen) {
+    if (row) {
+      const { userId, title, body, url } = row.notification;
       await this.pushSender.send(userId, title, body, { url });
     }
   }

@@ -1,11 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, type Column, eq, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
 import { sessions } from '../../database/schema/auth.js';
 
 /** Outlasts one heartbeat, and ends by itself when the socket's process dies. */
 const connectedUntil = sql`now() + interval '45 seconds'`;
+
+export function hasOpenSocket(userIdColumn: Column): SQL<boolean> {
+  return sql`exists (
+    select from ${sessions}
+    where ${sessions.userId} = ${userIdColumn} and ${sessions.connectedUntil} > now())`;
+}
 
 /** Records which sessions have an open socket, on any process. */
 @Injectable()
@@ -36,10 +42,5 @@ export class PresenceRepository {
       .update(sessions)
       .set({ socketId: null, connectedUntil: null })
       .where(and(eq(sessions.id, sessionId), eq(sessions.socketId, socketId)));
-  }
-
-  async isUserConnected(userId: string): Promise<boolean> {
-    const isConnected = and(eq(sessions.userId, userId), gt(sessions.connectedUntil, sql`now()`));
-    return (await this.database.executor.$count(sessions, isConnected)) > 0;
   }
 }

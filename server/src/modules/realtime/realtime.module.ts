@@ -9,6 +9,6 @@ import { SocketRegistry } from './socket-registry.js';
 @Module({
   imports: [AuthModule],
   providers: [RealtimeGateway, RealtimeService, SocketRegistry, PresenceRepository],
-  exports: [RealtimeService, SocketRegistry, PresenceRepository],
+  exports: [RealtimeService, SocketRegistry],
 })
 export class RealtimeModule {}

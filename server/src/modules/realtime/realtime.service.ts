@@ -17,6 +17,8 @@ interface Delivery<Reference> {
   reference: Reference;
 }
 
+type EventDelivery = Delivery<never> & { event: string };
+
 /** Builds the frame's payload for `userId`, or returns `undefined` to send nothing. */
 type PayloadLoader<Reference> = (
   reference: Reference,
@@ -32,6 +34,7 @@ export interface SocketEvent<Reference> {
 export class RealtimeService implements OnModuleInit, OnModuleDestroy {
   private readonly logger = new Logger(RealtimeService.name);
   private readonly payloadLoaders = new Map<string, PayloadLoader<never>>();
+  private readonly lastDeliveriesByUserId = new Map<string, Promise<void>>();
   private readonly resourceChanged = this.createEvent(
     'resource.changed',
     (change: ResourceChange) => Promise.resolve(change),
@@ -45,7 +48,8 @@ export class RealtimeService implements OnModuleInit, OnModuleDestroy {
     this.listener = new ChannelListener({
       databaseUrl: database.url,
       handlersByChannel: {
-        [SOCKET_EVENT_CHANNEL]: (payload) => void this.deliverEvent(payload),
+        [SOCKET_EVENT_CHANNEL]: (payload) =>
+          this.enqueueDelivery(JSON.parse(payload) as EventDelivery),
         [SESSION_ENDED_CHANNEL]: (sessionId) =>
           registry.closeSessionSocket(sessionId, CLOSE_CODES.unauthenticated),
       },
@@ -68,6 +72,9 @@ export class RealtimeService implements OnModuleInit, OnModuleDestroy {
     this.payloadLoaders.set(event, loadPayload);
     return {
       publishTo: async (deliveries) => {
+        if (deliveries.length === 0) {
+          return;
+        }
         const payloads = deliveries.map((delivery) => JSON.stringify({ event, ...delivery }));
         await this.database.executor.execute(
           sql`select pg_notify(${SOCKET_EVENT_CHANNEL}, unnest(${sql.param(payloads)}::text[]))`,
@@ -81,8 +88,20 @@ export class RealtimeService implements OnModuleInit, OnModuleDestroy {
     return this.resourceChanged.publishTo(userIds.map((userId) => ({ userId, reference: change })));
   }
 
-  private async deliverEvent(payload: string): Promise<void> {
-    const { event, userId, reference } = JSON.parse(payload) as Delivery<never> & { event: string };
+  /** Delivers a user's events one at a time, so that their frames keep the order of the commits. */
+  private enqueueDelivery(delivery: EventDelivery): void {
+    const { userId } = delivery;
+    const previousDelivery = this.lastDeliveriesByUserId.get(userId) ?? Promise.resolve();
+    const nextDelivery: Promise<void> = previousDelivery.then(async () => {
+      await this.deliverEvent(delivery);
+      if (this.lastDeliveriesByUserId.get(userId) === nextDelivery) {
+        this.lastDeliveriesByUserId.delete(userId);
+      }
+    });
+    this.lastDeliveriesByUserId.set(userId, nextDelivery);
+  }
+
+  private async deliverEvent({ event, userId, reference }: EventDelivery): Promise<void> {
     const sockets = this.registry.listUserSockets(userId);
     if (sockets.length === 0) {
       return;

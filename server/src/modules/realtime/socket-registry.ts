@@ -25,6 +25,7 @@ export class SocketRegistry implements OnModuleInit, OnModuleDestroy {
   private readonly logger = new Logger(SocketRegistry.name);
   private readonly connections = new Map<WebSocket, Connection>();
   private readonly socketsByUserId = new Map<string, WebSocket[]>();
+  private readonly startedSockets = new WeakSet<WebSocket>();
   private heartbeatTimer?: NodeJS.Timeout;
 
   constructor(private readonly presence: PresenceRepository) {}
@@ -42,11 +43,12 @@ export class SocketRegistry implements OnModuleInit, OnModuleDestroy {
   }
 
   async addSocket(socket: WebSocket, session: Session): Promise<void> {
-    const socketId = randomUUID();
-    await this.presence.startPresence(session.id, socketId);
-    if (this.hasSocket(socket)) {
+    if (this.startedSockets.has(socket)) {
       throw new ApiError('action_not_allowed', 'This socket has already sent session.start.');
     }
+    this.startedSockets.add(socket);
+    const socketId = randomUUID();
+    await this.presence.startPresence(session.id, socketId);
     if (socket.readyState !== socket.OPEN) {
       return this.presence.endPresence(session.id, socketId);
     }

@@ -1,0 +1,82 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
+import { createParcelIdColumn } from './parcels.js';
+import { photos } from './photos.js';
+import { createUserIdColumn } from './users.js';
+
+export const conversationEventEnum = pgEnum('conversation_event', [
+  'offer_pending',
+  'offer_accepted',
+  'offer_declined',
+  'offer_withdrawn',
+  'offer_expired',
+  'booked',
+  'picked_up',
+  'delivered',
+  'completed',
+  'cancelled',
+  'disputed',
+]);
+
+export const conversations = pgTable(
+  'conversations',
+  {
+    id: createIdColumn(),
+    parcelId: createParcelIdColumn().notNull(),
+    senderId: createUserIdColumn().notNull(),
+    driverId: createUserIdColumn().notNull(),
+    /** Null until the first message. The list sorts and pages by it. */
+    lastMessageSequence: bigint({ mode: 'number' }),
+  },
+  (table) => [
+    uniqueIndex('conversations_one_per_parcel_and_driver').on(table.parcelId, table.driverId),
+    index().on(table.senderId),
+    index().on(table.driverId),
+  ],
+);
+export type ConversationRow = typeof conversations.$inferSelect;
+
+/** What a user wrote or, when `event` is set, an offer or status change, which has no author. */
+export const messages = pgTable(
+  'messages',
+  {
+    id: createIdColumn(),
+    sequence: createSequenceColumn(),
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id),
+    authorId: createUserIdColumn(),
+    /** Repeats the conversation's other party, so that one index counts a user's unread messages. */
+    recipientId: uuid(),
+    clientId: uuid(),
+    body: text().notNull().default(''),
+    photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
+    event: conversationEventEnum(),
+    priceCents: integer(),
+    sentAt: createInstantColumn().notNull(),
+    readAt: createInstantColumn(),
+  },
+  (table) => [
+    index().on(table.conversationId, table.sequence),
+    uniqueIndex('messages_one_per_author_and_client_id').on(table.authorId, table.clientId),
+    index('messages_unread_index')
+      .on(table.recipientId, table.conversationId)
+      .where(sql`${table.recipientId} is not null and ${table.readAt} is null`),
+    index()
+      .on(table.photoId)
+      .where(sql`${table.photoId} is not null`),
+  ],
+);
+export type MessageRow = typeof messages.$inferSelect;
+export type ConversationEvent = NonNullable<MessageRow['event']>;

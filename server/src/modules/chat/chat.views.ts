@@ -1,0 +1,20 @@
+import { toParcelSummary } from '../parcels/parcels.views.js';
+import { toPublicUser } from '../users/users.views.js';
+import type { Conversation } from './chat.schemas.js';
+import { findChatRestriction } from './chat-restriction.js';
+import type { ViewedConversation } from './conversations.repository.js';
+
+export function toConversation(viewedConversation: ViewedConversation): Conversation {
+  const { conversation, parcel, counterpart } = viewedConversation;
+  return {
+    id: conversation.id,
+    parcel: toParcelSummary(parcel),
+    viewerRole: counterpart.id === conversation.driverId ? 'sender' : 'driver',
+    counterpart: toPublicUser(counterpart),
+    agreedPriceCents: parcel.driverId === conversation.driverId ? parcel.agreedPriceCents : null,
+    lastMessage: viewedConversation.lastMessage,
+    unreadCount: viewedConversation.unreadCount,
+    restriction: findChatRestriction(viewedConversation),
+    isCounterpartBlocked: viewedConversation.isCounterpartBlocked,
+  };
+}
