@@ -1,0 +1,87 @@
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+
+import type { Page } from '../../common/pagination.js';
+import {
+  AgentOnly,
+  CurrentUser,
+  IdParam,
+  Returns,
+  ReturnsNothing,
+} from '../../common/route.decorators.js';
+import type { UserRow } from '../../database/schema/users.js';
+import {
+  type AgentDispute,
+  type AgentDisputeForm,
+  agentDisputeFormSchema,
+  agentDisputePageSchema,
+  type AgentDisputeQuery,
+  agentDisputeQuerySchema,
+  agentDisputeSchema,
+  type AgentDisputeSummary,
+  type SettlementForm,
+  settlementFormSchema,
+  type SettlementPreview,
+  settlementPreviewSchema,
+  type SettlementQuery,
+  settlementQuerySchema,
+} from './agent-disputes.schemas.js';
+import { AgentDisputesService } from './agent-disputes.service.js';
+import { type Settlement, settlementSchema } from './disputes.schemas.js';
+import { DisputesService } from './disputes.service.js';
+import { SettlementsService } from './settlements.service.js';
+
+@AgentOnly()
+@Controller('agent/disputes')
+export class AgentDisputesController {
+  constructor(
+    private readonly agentDisputes: AgentDisputesService,
+    private readonly disputes: DisputesService,
+    private readonly settlements: SettlementsService,
+  ) {}
+
+  @Get()
+  @Returns(agentDisputePageSchema)
+  listAgentDisputes(
+    @Query({ schema: agentDisputeQuerySchema }) query: AgentDisputeQuery,
+  ): Promise<Page<AgentDisputeSummary>> {
+    return this.agentDisputes.listDisputes(query);
+  }
+
+  @Get(':parcelId')
+  @Returns(agentDisputeSchema)
+  getAgentDispute(
+    @CurrentUser() agent: UserRow,
+    @IdParam('parcelId') parcelId: string,
+  ): Promise<AgentDispute> {
+    return this.agentDisputes.getDispute(agent.id, parcelId);
+  }
+
+  @Post(':parcelId')
+  @ReturnsNothing()
+  openDispute(
+    @CurrentUser() agent: UserRow,
+    @IdParam('parcelId') parcelId: string,
+    @Body({ schema: agentDisputeFormSchema }) form: AgentDisputeForm,
+  ): Promise<void> {
+    return this.disputes.openAsAgent(agent.id, parcelId, form);
+  }
+
+  @Get(':parcelId/settlement-preview')
+  @Returns(settlementPreviewSchema)
+  previewSettlement(
+    @IdParam('parcelId') parcelId: string,
+    @Query({ schema: settlementQuerySchema }) query: SettlementQuery,
+  ): Promise<SettlementPreview> {
+    return this.settlements.previewSettlement(parcelId, query);
+  }
+
+  @Post(':parcelId/settlement')
+  @Returns(settlementSchema)
+  settleDispute(
+    @CurrentUser() agent: UserRow,
+    @IdParam('parcelId') parcelId: string,
+    @Body({ schema: settlementFormSchema }) form: SettlementForm,
+  ): Promise<Settlement> {
+    return this.settlements.settleDispute(agent.id, parcelId, form);
+  }
+}

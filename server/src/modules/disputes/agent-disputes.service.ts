@@ -1,0 +1,61 @@
+import { Injectable } from '@nestjs/common';
+
+import { type Page, toPage } from '../../common/pagination.js';
+import type { DisputeRow } from '../../database/schema/disputes.js';
+import type { UserRow } from '../../database/schema/users.js';
+import { toParcelListing, toParcelSummary } from '../parcels/parcels.views.js';
+import { getViewerRole } from '../parcels/rules/allowed-actions.js';
+import { UsersRepository } from '../users/users.repository.js';
+import { toAccount } from '../users/users.views.js';
+import type {
+  AgentDispute,
+  AgentDisputeQuery,
+  AgentDisputeSummary,
+  DisputeParty,
+} from './agent-disputes.schemas.js';
+import { DisputesRepository } from './disputes.repository.js';
+import { ParcelRecordsService } from './parcel-records.service.js';
+
+/** Disputes as agents see them. */
+@Injectable()
+export class AgentDisputesService {
+  constructor(
+    private readonly repository: DisputesRepository,
+    private readonly records: ParcelRecordsService,
+    private readonly users: UsersRepository,
+  ) {}
+
+  async listDisputes(query: AgentDisputeQuery): Promise<Page<AgentDisputeSummary>> {
+    const rows = await this.repository.listDisputes(query);
+    return toPage(rows, query, ({ dispute, settlement, parcel, sender, driver }) => ({
+      ...dispute,
+      settlement,
+      parcel: toParcelSummary(parcel),
+      sender,
+      driver,
+    }));
+  }
+
+  async getDispute(agentId: string, parcelId: string): Promise<AgentDispute> {
+    const { dispute, settlement, parcel, sender, driver } =
+      await this.repository.getDispute(parcelId);
+    return {
+      ...dispute,
+      ...(await this.records.getRecord(parcel)),
+      settlement,
+      parcel: toParcelListing(parcel),
+      sender: await this.getParty(dispute, sender),
+      driver: await this.getParty(dispute, driver),
+      settledBy: settlement && (await this.users.getUser(settlement.agentId)),
+      isCallerParty: getViewerRole(parcel, agentId) !== 'visitor',
+    };
+  }
+
+  private async getParty(dispute: DisputeRow, user: UserRow): Promise<DisputeParty> {
+    return {
+      ...toAccount(user),
+      earlierDisputeCount: await this.repository.countEarlierDisputes(user.id, dispute),
+      ticketId: await this.repository.getTicketId(dispute.parcelId, user.id),
+    };
+  }
+}

@@ -1,0 +1,74 @@
+import { formatEuros, type Locale } from '../../common/locale.js';
+import type { DisputeSettlementRow } from '../../database/schema/disputes.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import type { TicketRow } from '../../database/schema/tickets.js';
+import type { Notification } from '../notifications/notification.js';
+import { addressTicketUser } from '../tickets/tickets.notifications.js';
+
+type Sentence = Record<Locale, string>;
+
+export function createOpeningNotification({ title }: ParcelRow, ticket: TicketRow): Notification {
+  return {
+    ...addressTicketUser(ticket),
+    isEmailed: true,
+    texts: {
+      en: {
+        title: 'A problem was reported',
+        body: `We’re looking into “${title}” and holding its payment until we decide. Tell us what happened.`,
+      },
+      fr: {
+        title: 'Un problème a été signalé',
+        body: `Nous examinons la livraison de « ${title} » et retenons le paiement jusqu’à notre décision. Dites-nous ce qui s’est passé.`,
+      },
+    },
+  };
+}
+
+export function createDecisionNotification(
+  { title, senderId }: ParcelRow,
+  ticket: TicketRow,
+  settlement: DisputeSettlementRow,
+): Notification {
+  const sentences =
+    ticket.userId === senderId
+      ? describeSenderAmounts(settlement)
+      : [describeDriverAmount(settlement)];
+  const formatBody = (locale: Locale): string =>
+    `${sentences.map((sentence) => sentence[locale]).join(' ')}\n\n${settlement.reason}`;
+  return {
+    ...addressTicketUser(ticket),
+    isEmailed: true,
+    texts: {
+      en: { title: `Our decision on “${title}”`, body: formatBody('en') },
+      fr: { title: `Notre décision pour « ${title} »`, body: formatBody('fr') },
+    },
+  };
+}
+
+function describeSenderAmounts({ refundCents, coverClaimCents }: DisputeSettlementRow): Sentence[] {
+  const refundSentence =
+    refundCents > 0
+      ? {
+          en: `${formatEuros(refundCents, 'en')} goes back to your card.`,
+          fr: `Nous remboursons ${formatEuros(refundCents, 'fr')} sur votre carte.`,
+        }
+      : { en: 'The driver is paid in full.', fr: 'Le conducteur est payé en totalité.' };
+  const coverSentence = {
+    en: `Your cover pays ${formatEuros(coverClaimCents, 'en')} into your wallet.`,
+    fr: `Votre garantie verse ${formatEuros(coverClaimCents, 'fr')} dans votre porte-monnaie.`,
+  };
+  return coverClaimCents > 0 ? [refundSentence, coverSentence] : [refundSentence];
+}
+
+function describeDriverAmount({ driverCents }: DisputeSettlementRow): Sentence {
+  if (driverCents === 0) {
+    return {
+      en: 'The delivery is cancelled and the sender is refunded.',
+      fr: 'La livraison est annulée et l’expéditeur est remboursé.',
+    };
+  }
+  return {
+    en: `${formatEuros(driverCents, 'en')} goes into your wallet.`,
+    fr: `Nous versons ${formatEuros(driverCents, 'fr')} dans votre porte-monnaie.`,
+  };
+}

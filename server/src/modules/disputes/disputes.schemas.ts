@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { centsSchema, idSchema, timestampSchema } from '../../common/field-schemas.js';
+import {
+  disputeReasonEnum,
+  disputeStatusEnum,
+  settlementOutcomeEnum,
+} from '../../database/schema/disputes.js';
+import {
+  parcelDetailSchema,
+  parcelEventSchema,
+  parcelSummarySchema,
+} from '../parcels/parcels.schemas.js';
+import { messageBodySchema } from '../tickets/tickets.schemas.js';
+
+export const disputeReasonSchema = z
+  .enum(disputeReasonEnum.enumValues)
+  .meta({ id: 'DisputeReason' });
+export const disputeStatusSchema = z
+  .enum(disputeStatusEnum.enumValues)
+  .meta({ id: 'DisputeStatus' });
+export const settlementOutcomeSchema = z
+  .enum(settlementOutcomeEnum.enumValues)
+  .meta({ id: 'SettlementOutcome' });
+
+export const disputeOptionsSchema = z
+  .object({
+    parcel: parcelSummarySchema,
+    reasons: z.array(disputeReasonSchema).describe('Empty when no problem can be reported now.'),
+    maxClaimCents: z.int(),
+  })
+  .meta({ id: 'DisputeOptions' });
+export type DisputeOptions = z.input<typeof disputeOptionsSchema>;
+
+export const problemFormSchema = z
+  .object({
+    reason: disputeReasonSchema,
+    description: messageBodySchema.min(1),
+    photoIds: z
+      .array(idSchema)
+      .max(5)
+      .overwrite((photoIds) => [...new Set(photoIds)])
+      .default([]),
+    claimCents: centsSchema.default(0),
+  })
+  .meta({ id: 'ProblemForm' });
+export type ProblemForm = z.output<typeof problemFormSchema>;
+
+export const settlementAmountsSchema = z.object({
+  refundCents: z.int().describe("To the sender's card."),
+  coverClaimCents: z.int().describe("To the sender's wallet."),
+  driverCents: z.int().describe("To the driver's wallet."),
+});
+
+export const settlementSchema = settlementAmountsSchema
+  .extend({ outcome: settlementOutcomeSchema, reason: z.string(), createdAt: timestampSchema })
+  .meta({ id: 'Settlement' });
+export type Settlement = z.input<typeof settlementSchema>;
+
+/** The fields that the parties and the agents all see. */
+export const disputeSummarySchema = z.object({
+  parcelId: z.string(),
+  status: disputeStatusSchema,
+  openerRole: parcelEventSchema.shape.actorRole,
+  reason: disputeReasonSchema,
+  description: z.string(),
+  claimCents: z.int().describe('What the sender asks of the cover; 0 for no claim.'),
+  settlement: settlementSchema.nullable(),
+  createdAt: timestampSchema,
+});
+
+export const disputeSchema = disputeSummarySchema
+  .extend({
+    photoIds: z.array(z.string()),
+    viewerRole: parcelDetailSchema.shape.viewerRole,
+    ticketId: z.string().describe("The caller's own thread with support."),
+  })
+  .meta({ id: 'Dispute' });
+export type Dispute = z.input<typeof disputeSchema>;

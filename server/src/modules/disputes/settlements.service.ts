@@ -1,0 +1,124 @@
+import { Injectable } from '@nestjs/common';
+
+import { Clock } from '../../common/clock.js';
+import { ApiError } from '../../common/errors/api-error.js';
+import { Database } from '../../database/database.js';
+import type { DisputeSettlementRow } from '../../database/schema/disputes.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import { AuditService } from '../audit/audit.service.js';
+import { CancellationService } from '../cancellation/cancellation.service.js';
+import { CompletionService } from '../completion/completion.service.js';
+import { LedgerService } from '../ledger/ledger.service.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
+import { assertBooking } from '../parcels/parcel-access.js';
+import { ParcelsRepository } from '../parcels/parcels.repository.js';
+import { computeQuote } from '../parcels/rules/pricing.js';
+import { TicketThreadsService } from '../tickets/ticket-threads.service.js';
+import { TicketsRepository } from '../tickets/tickets.repository.js';
+import { assertAgentIsNotParty } from './agent-access.js';
+import type { SettlementForm, SettlementPreview } from './agent-disputes.schemas.js';
+import {
+  computeSettlement,
+  type SettlementAmounts,
+  type SettlementTerms,
+} from './dispute-rules.js';
+import { createDecisionNotification } from './disputes.notifications.js';
+import { DisputesRepository } from './disputes.repository.js';
+import type { Settlement } from './disputes.schemas.js';
+
+/** A request that matches the stored settlement on these columns is a resend of it. */
+const DECISION_COLUMNS = [
+  'agentId',
+  'outcome',
+  'reason',
+  'refundCents',
+  'coverClaimCents',
+] as const;
+
+@Injectable()
+export class SettlementsService {
+  constructor(
+    private readonly repository: DisputesRepository,
+    private readonly parcels: ParcelsRepository,
+    private readonly completion: CompletionService,
+    private readonly cancellation: CancellationService,
+    private readonly ledger: LedgerService,
+    private readonly tickets: TicketsRepository,
+    private readonly threads: TicketThreadsService,
+    private readonly notifications: NotificationsService,
+    private readonly audit: AuditService,
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async previewSettlement(parcelId: string, terms: SettlementTerms): Promise<SettlementPreview> {
+    const { parcel } = await this.repository.getDispute(parcelId);
+    const amounts = computeAmounts(parcel, terms);
+    return { ...amounts, senderCents: amounts.refundCents + amounts.coverClaimCents };
+  }
+
+  settleDispute(agentId: string, parcelId: string, form: SettlementForm): Promise<Settlement> {
+    const { outcome, reason } = form;
+    return this.database.runInTransaction(async () => {
+      const parcel = await this.parcels.lockParcel(parcelId);
+      assertAgentIsNotParty(parcel, agentId);
+      const { settlement: storedSettlement } = await this.repository.getDispute(parcelId);
+      const amounts = computeAmounts(parcel, form);
+      const createdAt = this.clock.now();
+      const settlement = { ...amounts, parcelId, agentId, outcome, reason, createdAt };
+
+      if (storedSettlement) {
+        if (DECISION_COLUMNS.every((column) => storedSettlement[column] === settlement[column])) {
+          return storedSettlement;
+        }
+        throw new ApiError(
+          'dispute_already_settled',
+          `The dispute of parcel ${parcelId} was settled with outcome ${storedSettlement.outcome}.`,
+        );
+      }
+      await this.repository.insertSettlement(settlement);
+      await this.moveMoney(parcel, settlement);
+      await this.sendDecision(parcel, settlement);
+      await this.audit.recordAction({
+        agentId,
+        action: 'settle_dispute',
+        reason,
+        parcelId,
+        details: { outcome, ...amounts },
+      });
+      return settlement;
+    });
+  }
+
+  private async moveMoney(parcel: ParcelRow, settlement: DisputeSettlementRow): Promise<void> {
+    const { agentId, outcome, reason, refundCents, coverClaimCents } = settlement;
+    const cause = { actorRole: 'agent', actorId: agentId, reason } as const;
+    if (outcome === 'refund') {
+      await this.cancellation.cancelWithFullRefund(parcel.id, cause);
+    } else {
+      await this.completion.completeParcel(parcel.id, cause, refundCents);
+    }
+    // A claim can exceed what the card paid, so it goes to the wallet.
+    await this.ledger.recordMovement({
+      kind: 'cover_claim',
+      parcelId: parcel.id,
+      userId: parcel.senderId,
+      amountCents: coverClaimCents,
+    });
+  }
+
+  private async sendDecision(parcel: ParcelRow, settlement: DisputeSettlementRow): Promise<void> {
+    for (const ticket of await this.tickets.lockDisputeTickets(parcel.id)) {
+      await this.threads.addMessage(ticket, settlement.agentId, { body: settlement.reason });
+      await this.threads.setStatus(ticket.id, 'closed');
+      await this.notifications.sendNotifications([
+        createDecisionNotification(parcel, ticket, settlement),
+      ]);
+    }
+  }
+}
+
+function computeAmounts(parcel: ParcelRow, terms: SettlementTerms): SettlementAmounts {
+  assertBooking(parcel);
+  return computeSettlement(computeQuote(parcel.agreedPriceCents, parcel.coverLevelCents), terms);
+}
