@@ -4,8 +4,8 @@ import { CurrentUser, IdParam, Returns } from '../../common/route.decorators.js'
 import type { UserRow } from '../../database/schema/users.js';
 import {
   type Dispute,
-  type DisputeOptions,
-  disputeOptionsSchema,
+  type DisputeTerms,
+  disputeTermsSchema,
   disputeSchema,
   type ProblemForm,
   problemFormSchema,
@@ -16,13 +16,13 @@ import { DisputesService } from './disputes.service.js';
 export class DisputesController {
   constructor(private readonly disputes: DisputesService) {}
 
-  @Get('dispute-options')
-  @Returns(disputeOptionsSchema)
-  getDisputeOptions(
+  @Get('dispute-terms')
+  @Returns(disputeTermsSchema)
+  getDisputeTerms(
     @CurrentUser() user: UserRow,
     @IdParam('parcelId') parcelId: string,
-  ): Promise<DisputeOptions> {
-    return this.disputes.getOptions(user.id, parcelId);
+  ): Promise<DisputeTerms> {
+    return this.disputes.getTerms(user.id, parcelId);
   }
 
   @Post('dispute')

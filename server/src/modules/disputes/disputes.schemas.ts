@@ -23,14 +23,14 @@ export const settlementOutcomeSchema = z
   .enum(settlementOutcomeEnum.enumValues)
   .meta({ id: 'SettlementOutcome' });
 
-export const disputeOptionsSchema = z
+export const disputeTermsSchema = z
   .object({
     parcel: parcelSummarySchema,
     reasons: z.array(disputeReasonSchema).describe('Empty when no problem can be reported now.'),
     maxClaimCents: z.int(),
   })
-  .meta({ id: 'DisputeOptions' });
-export type DisputeOptions = z.input<typeof disputeOptionsSchema>;
+  .meta({ id: 'DisputeTerms' });
+export type DisputeTerms = z.input<typeof disputeTermsSchema>;
 
 export const problemFormSchema = z
   .object({

@@ -19,7 +19,7 @@ import type { AgentDisputeForm } from './agent-disputes.schemas.js';
 import { assertAtMost, listDisputeReasons } from './dispute-rules.js';
 import { createOpeningNotification } from './disputes.notifications.js';
 import { DisputesRepository } from './disputes.repository.js';
-import type { Dispute, DisputeOptions, ProblemForm } from './disputes.schemas.js';
+import type { Dispute, DisputeTerms, ProblemForm } from './disputes.schemas.js';
 
 /** Opens disputes, and shows them to their parties. */
 @Injectable()
@@ -36,7 +36,7 @@ export class DisputesService {
     private readonly clock: Clock,
   ) {}
 
-  async getOptions(senderId: string, parcelId: string): Promise<DisputeOptions> {
+  async getTerms(senderId: string, parcelId: string): Promise<DisputeTerms> {
     const parcel = await this.parcels.getParcel(parcelId);
     assertRole(parcel, senderId, 'sender');
     return {
