@@ -1,9 +1,12 @@
 import { Injectable } from '@nestjs/common';
 
+import { toCalendarDate } from '../../common/calendar.js';
+import { Clock } from '../../common/clock.js';
 import { Listeners } from '../../common/listeners.js';
 import type { OfferRow } from '../../database/schema/offers.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
+import { isOpenForOffers } from '../parcels/rules/window.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { type OfferEvent, type OfferWithParcel, STATUS_BY_OFFER_EVENT } from './offer-event.js';
 import { createOfferNotifications, createReopeningNotification } from './offers.notifications.js';
@@ -19,6 +22,7 @@ export class OfferEventsService {
     private readonly parcels: ParcelsRepository,
     private readonly notifications: NotificationsService,
     private readonly realtime: RealtimeService,
+private readonly clock: Clock,
   ) {}
 
   /** Locks the offer's parcel, then reads the offer again: it may have changed during the wait. */
@@ -39,7 +43,7 @@ export class OfferEventsService {
     });
     await this.publishEvent({ type, offer: changedOffer, parcel });
 
-    const isParcelReopened = offer.status === 'accepted' && parcel.status === 'published';
+    const isParcelReopened = offer.status === 'accepted' && isOpenForOffers(parcel, toCalendarDate(this.clock.now()));
     if (isParcelReopened) {
       const driverIds = (await this.repository.listOffersDeclinedFor(offer)).map(
         ({ driverId }) => driverId,

@@ -13,6 +13,7 @@ import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import type { StageQuery } from '../parcels/parcels.schemas.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { computeQuote } from '../parcels/rules/pricing.js';
+import { COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
 import { isOpenForOffers } from '../parcels/rules/window.js';
 import { BlocksRepository } from '../users/blocks.repository.js';
 import { UsersService } from '../users/users.service.js';
@@ -59,7 +60,8 @@ export class OffersService {
       assertRole(parcel, senderId, 'sender');
       assertOfferStatus(offer, ['pending']);
       this.assertOpen(parcel);
-      return this.reservations.reserveOffer({ offer, parcel });
+await this.assertNotBlocked(offer.driverId, parcel);
+return this.reservations.reserveOffer({ offer, parcel });
     });
   }
 
@@ -100,11 +102,11 @@ export class OffersService {
 
   async listDeliveries(driverId: string, query: StageQuery): Promise<Page<Delivery>> {
     const rows = await this.repository.listDriverOffers(driverId, query);
-    return toPage(rows, query, ({ offer, parcel }) => ({
-      offer,
-      parcel: toParcelSummary(parcel),
-      isBooked: offer.status === 'accepted' && parcel.driverId === driverId,
-    }));
+    return toPage(rows, query, ({ offer, parcel, hasOwnReview }) => {
+const isBooked = offer.status === 'accepted' && parcel.driverId === driverId;
+return {
+offer, parcel: toParcelSummary(parcel), isBooked, canReview: isBooked && COMPLETED_STATUSES.includes(parcel.status) && !hasOwnReview };
+});
   }
 
   private async assertCanOffer(driverId: string, parcel: ParcelRow): Promise<void> {
@@ -112,12 +114,7 @@ export class OffersService {
       throw new ApiError('own_parcel', `User ${driverId} is the sender of parcel ${parcel.id}.`);
     }
     this.assertOpen(parcel);
-    if ((await this.blocks.listBlockerIds(driverId, parcel.senderId)).length > 0) {
-      throw new ApiError(
-        'user_blocked',
-        `A block separates the caller from the sender of parcel ${parcel.id}.`,
-      );
-    }
+    await this.assertNotBlocked(driverId, parcel);
     if (await this.repository.findAcceptedOffer(parcel.id)) {
       throw new ApiError('parcel_reserved', `Parcel ${parcel.id} has an accepted offer.`);
     }
@@ -129,7 +126,11 @@ export class OffersService {
     }
   }
 
-  private assertOpen(parcel: ParcelRow): void {
+  private async assertNotBlocked(driverId: string, parcel: ParcelRow): Promise<void> {
+if ((await this.blocks.listBlockerIds(driverId, parcel.senderId)).length > 0) { throw new ApiError( 'user_blocked', `A block separates user ${driverId} from the sender of parcel ${parcel.id}.`, ); }
+}
+
+private assertOpen(parcel: ParcelRow): void {
     if (!isOpenForOffers(parcel, toCalendarDate(this.clock.now()))) {
       throw new ApiError('parcel_unavailable', `Parcel ${parcel.id} is not open for offers.`);
     }

@@ -1,0 +1,193 @@
+import { describe, expect, it } from 'vitest';
+
+import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
+import { UsersRepository } from '../../src/modules/users/users.repository.js';
+import { createBookedParcel, createOfferedParcel, createReservedParcel, type ParcelOptions, sendOffer } from '../support/parcels.js';
+import { advanceClock, advanceClockTo, server, useTestServer } from '../support/test-server.js';
+import { createUser } from '../support/users.js';
+import { getOfferStatus, listPushTitles } from './offer-state.js';
+
+useTestServer();
+
+async function createParcelWithTwoOffers(options?: ParcelOptions) {
+  const first = await createOfferedParcel(options);
+  const driver = await createUser();
+  const offerId: string = (await sendOffer(driver, first).expect(200)).body.id;
+  return { sender: first.sender, first, second: { ...first, driver, offerId } };
+}
+
+describe('accepting', () => {
+  it('declines the other pending offers', async () => {
+    const { sender, first, second } = await createParcelWithTwoOffers();
+
+    await sender.post(`/offers/${first.offerId}/accept`);
+
+    expect([await getOfferStatus(first), await getOfferStatus(second)]).toEqual(['accepted', 'declined']);
+  });
+
+  it('succeeds for one of two simultaneous requests', async () => {
+    const { sender, first, second } = await createParcelWithTwoOffers();
+
+    const responses = await Promise.all([first, second].map(({ offerId }) => sender.post(`/offers/${offerId}/accept`)));
+
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+  });
+
+  it('is refused once the pickup date has passed', async () => {
+    const { sender, offerId } = await createOfferedParcel();
+    await advanceClockTo('2027-03-13T00:00:00+01:00');
+
+    expect((await sender.post(`/offers/${offerId}/accept`)).body.code).toBe('offer_date_passed');
+  });
+
+  it('is refused once the driver is suspended', async () => {
+    const { sender, driver, offerId } = await createOfferedParcel();
+    await server.app.get(UsersRepository).updateUser(driver.id, { suspendedAt: server.clock.now() });
+
+    expect((await sender.post(`/offers/${offerId}/accept`)).body.code).toBe('offer_unavailable');
+  });
+
+  it('is refused once the driver has blocked the sender', async () => {
+    const { sender, driver, offerId } = await createOfferedParcel();
+    await driver.put(`/me/blocked-users/${sender.id}`).expect(204);
+
+    expect((await sender.post(`/offers/${offerId}/accept`)).body.code).toBe('user_blocked');
+  });
+});
+
+describe('declining', () => {
+  it('tells the driver', async () => {
+    const { sender, driver, offerId } = await createOfferedParcel();
+
+    await sender.post(`/offers/${offerId}/decline`);
+
+    expect(await listPushTitles(driver)).toEqual(['Offer declined']);
+  });
+
+  it('is refused once the sender has paid', async () => {
+    const { sender, offerId } = await createBookedParcel();
+
+    expect((await sender.post(`/offers/${offerId}/decline`)).body.code).toBe('offer_unavailable');
+  });
+});
+
+it.each(['accept', 'decline'])('lets only the sender %s an offer', async (answer) => {
+  const { driver, offerId } = await createOfferedParcel();
+
+  expect((await driver.post(`/offers/${offerId}/${answer}`)).body.code).toBe('forbidden');
+});
+
+it('shows the sender the total that each offer would cost', async () => {
+  const { sender, parcelId } = await createOfferedParcel();
+
+  expect((await sender.get(`/parcels/${parcelId}/offers`)).body.items).toMatchObject([{ quote: { totalCents: 8600 } }]);
+});
+
+it("hides a parcel's offers from drivers", async () => {
+  const { driver, parcelId } = await createOfferedParcel();
+
+  expect((await driver.get(`/parcels/${parcelId}/offers`)).body.code).toBe('forbidden');
+});
+
+describe('expiry', () => {
+  it.each([
+    ['2027-03-15T23:59:00+01:00', 'pending'],
+    ['2027-03-16T00:00:00+01:00', 'expired'],
+  ])('at %s leaves an offer for 12–15 March %s', async (instant, expectedStatus) => {
+    const parcel = await createOfferedParcel();
+
+    await advanceClockTo(instant);
+
+    expect(await getOfferStatus(parcel)).toBe(expectedStatus);
+  });
+
+  it.each([
+    [29, 'accepted'],
+    [30, 'expired'],
+  ])('after %i minutes leaves an unpaid offer %s', async (minutes, expectedStatus) => {
+    const parcel = await createReservedParcel();
+
+    await advanceClock({ minutes });
+
+    expect(await getOfferStatus(parcel)).toBe(expectedStatus);
+  });
+
+  it('spares an offer that is paid for', async () => {
+    const parcel = await createBookedParcel();
+
+    await advanceClock({ hours: 1 });
+
+    expect(await getOfferStatus(parcel)).toBe('accepted');
+  });
+
+  it.each([
+    [{ weightKg: 60 }, 'expired'],
+    [{ windowEnd: '2027-03-20' }, 'expired'],
+    [{ suggestedPriceCents: 7000 }, 'pending'],
+  ])('after the edit %o leaves an offer %s', async (changes, expectedStatus) => {
+    const parcel = await createOfferedParcel();
+
+    await parcel.sender.put(`/parcels/${parcel.parcelId}`, { ...parcel.form, ...changes }).expect(200);
+
+    expect(await getOfferStatus(parcel)).toBe(expectedStatus);
+  });
+
+  it('after an edit tells the driver why', async () => {
+    const { sender, driver, parcelId, form } = await createOfferedParcel();
+
+    await sender.put(`/parcels/${parcelId}`, { ...form, weightKg: 60 });
+
+    expect(await listPushTitles(driver)).toEqual(['A parcel has changed']);
+  });
+
+  it.each([
+    ['a pending', createOfferedParcel],
+    ['an unpaid', createReservedParcel],
+  ])('ends %s offer when the parcel is cancelled', async (_, createParcel) => {
+    const parcel = await createParcel();
+
+    await server.app.get(ParcelStatusService).transitionParcel(parcel.parcelId, { status: 'cancelled', actorRole: 'sender' });
+
+    expect(await getOfferStatus(parcel)).toBe('expired');
+  });
+});
+
+describe('a driver who was declined for another offer', () => {
+  async function acceptFirstOffer(options?: ParcelOptions) {
+    const offers = await createParcelWithTwoOffers(options);
+    await offers.sender.post(`/offers/${offers.first.offerId}/accept`).expect(200);
+    return offers;
+  }
+
+  it('is told when that offer goes unpaid', async () => {
+    const { second } = await acceptFirstOffer();
+
+    await advanceClock({ minutes: 30 });
+
+    expect(await listPushTitles(second.driver)).toContain('Available again');
+  });
+
+  it('is told when that offer is withdrawn', async () => {
+    const { first, second } = await acceptFirstOffer();
+
+    await first.driver.post(`/offers/${first.offerId}/withdraw`);
+
+    expect(await listPushTitles(second.driver)).toContain('Available again');
+  });
+
+  it('can offer again once the parcel has reopened', async () => {
+    const { second } = await acceptFirstOffer();
+    await advanceClock({ minutes: 30 });
+
+    expect((await sendOffer(second.driver, second)).body.status).toBe('pending');
+  });
+
+  it('is not invited back when the window ended during the reservation', async () => {
+    await advanceClockTo('2027-03-08T23:45:00+01:00');
+    const { second } = await acceptFirstOffer({ form: { windowStart: '2027-03-08', windowEnd: '2027-03-08' } });
+
+    await advanceClock({ minutes: 30 });
+
+    expect(await listPushTitles(second.driver)).toEqual(['Offer declined']);
+  });
+});
