@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
 import { UsersRepository } from '../../src/modules/users/users.repository.js';
-import { createBookedParcel, createOfferedParcel, createReservedParcel, type ParcelOptions, sendOffer } from '../support/parcels.js';
+import {
+  createBookedParcel,
+  createOfferedParcel,
+  createReservedParcel,
+  type ParcelOptions,
+  sendOffer,
+} from '../support/parcels.js';
 import { advanceClock, advanceClockTo, server, useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 import { getOfferStatus, listPushTitles } from './offer-state.js';
@@ -22,13 +28,18 @@ describe('accepting', () => {
 
     await sender.post(`/offers/${first.offerId}/accept`);
 
-    expect([await getOfferStatus(first), await getOfferStatus(second)]).toEqual(['accepted', 'declined']);
+    expect([await getOfferStatus(first), await getOfferStatus(second)]).toEqual([
+      'accepted',
+      'declined',
+    ]);
   });
 
   it('succeeds for one of two simultaneous requests', async () => {
     const { sender, first, second } = await createParcelWithTwoOffers();
 
-    const responses = await Promise.all([first, second].map(({ offerId }) => sender.post(`/offers/${offerId}/accept`)));
+    const responses = await Promise.all(
+      [first, second].map(({ offerId }) => sender.post(`/offers/${offerId}/accept`)),
+    );
 
     expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
   });
@@ -42,7 +53,9 @@ describe('accepting', () => {
 
   it('is refused once the driver is suspended', async () => {
     const { sender, driver, offerId } = await createOfferedParcel();
-    await server.app.get(UsersRepository).updateUser(driver.id, { suspendedAt: server.clock.now() });
+    await server.app
+      .get(UsersRepository)
+      .updateUser(driver.id, { suspendedAt: server.clock.now() });
 
     expect((await sender.post(`/offers/${offerId}/accept`)).body.code).toBe('offer_unavailable');
   });
@@ -80,7 +93,9 @@ it.each(['accept', 'decline'])('lets only the sender %s an offer', async (answer
 it('shows the sender the total that each offer would cost', async () => {
   const { sender, parcelId } = await createOfferedParcel();
 
-  expect((await sender.get(`/parcels/${parcelId}/offers`)).body.items).toMatchObject([{ quote: { totalCents: 8600 } }]);
+  expect((await sender.get(`/parcels/${parcelId}/offers`)).body.items).toMatchObject([
+    { quote: { totalCents: 8600 } },
+  ]);
 });
 
 it("hides a parcel's offers from drivers", async () => {
@@ -127,7 +142,9 @@ describe('expiry', () => {
   ])('after the edit %o leaves an offer %s', async (changes, expectedStatus) => {
     const parcel = await createOfferedParcel();
 
-    await parcel.sender.put(`/parcels/${parcel.parcelId}`, { ...parcel.form, ...changes }).expect(200);
+    await parcel.sender
+      .put(`/parcels/${parcel.parcelId}`, { ...parcel.form, ...changes })
+      .expect(200);
 
     expect(await getOfferStatus(parcel)).toBe(expectedStatus);
   });
@@ -146,7 +163,9 @@ describe('expiry', () => {
   ])('ends %s offer when the parcel is cancelled', async (_, createParcel) => {
     const parcel = await createParcel();
 
-    await server.app.get(ParcelStatusService).transitionParcel(parcel.parcelId, { status: 'cancelled', actorRole: 'sender' });
+    await server.app
+      .get(ParcelStatusService)
+      .transitionParcel(parcel.parcelId, { status: 'cancelled', actorRole: 'sender' });
 
     expect(await getOfferStatus(parcel)).toBe('expired');
   });
@@ -184,7 +203,9 @@ describe('a driver who was declined for another offer', () => {
 
   it('is not invited back when the window ended during the reservation', async () => {
     await advanceClockTo('2027-03-08T23:45:00+01:00');
-    const { second } = await acceptFirstOffer({ form: { windowStart: '2027-03-08', windowEnd: '2027-03-08' } });
+    const { second } = await acceptFirstOffer({
+      form: { windowStart: '2027-03-08', windowEnd: '2027-03-08' },
+    });
 
     await advanceClock({ minutes: 30 });
 

@@ -16,7 +16,9 @@ import { getOfferStatus, listPushTitles } from './offer-state.js';
 useTestServer();
 
 it.each([500, 200_000])('takes an offer of %i cents', async (priceCents) => {
-  const { body } = await sendOffer(await createUser(), await createPublishedParcel(), { priceCents });
+  const { body } = await sendOffer(await createUser(), await createPublishedParcel(), {
+    priceCents,
+  });
 
   expect(body).toMatchObject({ status: 'pending', priceCents });
 });
@@ -25,16 +27,23 @@ it.each([
   [499, 'too_small'],
   [200_001, 'too_large'],
 ])('refuses an offer of %i cents', async (priceCents, code) => {
-  const { body } = await sendOffer(await createUser(), await createPublishedParcel(), { priceCents });
+  const { body } = await sendOffer(await createUser(), await createPublishedParcel(), {
+    priceCents,
+  });
 
   expect(body.fieldErrors).toMatchObject([{ field: 'priceCents', code }]);
 });
 
-it.each(['2027-03-11', '2027-03-16'])('refuses a pickup on %s for 12–15 March', async (pickupDate) => {
-  const { body } = await sendOffer(await createUser(), await createPublishedParcel(), { pickupDate });
+it.each(['2027-03-11', '2027-03-16'])(
+  'refuses a pickup on %s for 12–15 March',
+  async (pickupDate) => {
+    const { body } = await sendOffer(await createUser(), await createPublishedParcel(), {
+      pickupDate,
+    });
 
-  expect(body.fieldErrors).toEqual([{ field: 'pickupDate', code: 'date_outside_window' }]);
-});
+    expect(body.fieldErrors).toEqual([{ field: 'pickupDate', code: 'date_outside_window' }]);
+  },
+);
 
 it('refuses a day of the window that has passed', async () => {
   const parcel = await createPublishedParcel();
@@ -62,7 +71,10 @@ it('keeps one of two simultaneous offers from a driver', async () => {
 
   const responses = await Promise.all([sendOffer(driver, parcel), sendOffer(driver, parcel)]);
 
-  expect(responses.map(({ body }) => body.code ?? body.status).sort()).toEqual(['offer_already_pending', 'pending']);
+  expect(responses.map(({ body }) => body.code ?? body.status).sort()).toEqual([
+    'offer_already_pending',
+    'pending',
+  ]);
 });
 
 it.each([
@@ -85,12 +97,16 @@ it.each([
 it('refuses an offer from a suspended driver', async () => {
   const driver = await createUser({ suspendedAt: server.clock.now() });
 
-  expect((await sendOffer(driver, await createPublishedParcel())).body.code).toBe('account_suspended');
+  expect((await sendOffer(driver, await createPublishedParcel())).body.code).toBe(
+    'account_suspended',
+  );
 });
 
 it("refuses an offer on a suspended sender's parcel", async () => {
   const parcel = await createPublishedParcel();
-  await server.app.get(ParcelsRepository).updateParcel(parcel.parcelId, { isSenderSuspended: true });
+  await server.app
+    .get(ParcelsRepository)
+    .updateParcel(parcel.parcelId, { isSenderSuspended: true });
 
   expect((await sendOffer(await createUser(), parcel)).body.code).toBe('parcel_unavailable');
 });
@@ -136,5 +152,7 @@ it("lists a driver's open offers and bookings as active, newest first", async ()
 it('lists a completed delivery as finished and open to a review', async () => {
   const { driver } = await createCompletedParcel();
 
-  expect((await driver.get('/deliveries?stage=finished')).body.items).toMatchObject([{ canReview: true }]);
+  expect((await driver.get('/deliveries?stage=finished')).body.items).toMatchObject([
+    { canReview: true },
+  ]);
 });

@@ -4,7 +4,12 @@ import { describe, expect, it } from 'vitest';
 import { measureDistanceKm } from '../../src/common/coordinates.js';
 import { canCarryItem, computeVolumeM3 } from '../../src/modules/parcels/rules/item-size.js';
 import { orderStops, type TripParcel, type TripStop } from '../../src/modules/trips/itinerary.js';
-import { listParcels, type Plan, planTrip, type Trip } from '../../src/modules/trips/trip-planner.js';
+import {
+  listParcels,
+  type Plan,
+  planTrip,
+  type Trip,
+} from '../../src/modules/trips/trip-planner.js';
 import { createTripCaseArbitrary } from '../support/trip-cases.js';
 
 const ROUNDING_TOLERANCE = 1e-9;
@@ -54,13 +59,17 @@ describe('every plan', () => {
 
   it("stays within the vehicle's volume on every leg", () => {
     checkEveryPlan(({ stops }, { vehicle }) => {
-      expect(getPeakLoad(stops, computeVolumeM3)).toBeLessThan(vehicle.maxVolumeM3 + ROUNDING_TOLERANCE);
+      expect(getPeakLoad(stops, computeVolumeM3)).toBeLessThan(
+        vehicle.maxVolumeM3 + ROUNDING_TOLERANCE,
+      );
     });
   });
 
   it("stays within the vehicle's load on every leg", () => {
     checkEveryPlan(({ stops }, { vehicle }) => {
-      expect(getPeakLoad(stops, (parcel) => parcel.weightKg)).toBeLessThanOrEqual(vehicle.maxLoadKg);
+      expect(getPeakLoad(stops, (parcel) => parcel.weightKg)).toBeLessThanOrEqual(
+        vehicle.maxLoadKg,
+      );
     });
   });
 
@@ -71,7 +80,9 @@ describe('every plan', () => {
         (sum, end, index) => sum + measureDistanceKm(starts[index]!, end),
         0,
       );
-      expect(lengthKm - measureDistanceKm(origin, destination)).toBeLessThan(maxDetourKm + ROUNDING_TOLERANCE);
+      expect(lengthKm - measureDistanceKm(origin, destination)).toBeLessThan(
+        maxDetourKm + ROUNDING_TOLERANCE,
+      );
     });
   });
 });

@@ -8,7 +8,13 @@ import {
   createPublishedParcel,
   createReservedParcel,
 } from '../support/parcels.js';
-import { buildStop, clearParcelsAndAlerts, getTown, insertParcelCopies, publishParcelBetween } from '../support/routes.js';
+import {
+  buildStop,
+  clearParcelsAndAlerts,
+  getTown,
+  insertParcelCopies,
+  publishParcelBetween,
+} from '../support/routes.js';
 import { advanceClockTo, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
@@ -39,7 +45,12 @@ describe('a plan from Lyon to Paris', () => {
     await publishParcelBetween('macon', 'auxerre');
     await publishParcelBetween('lyon', 'sens');
 
-    expect(describeStops(await requestPlan())).toEqual(['pickup Lyon', 'pickup Mâcon', 'delivery Auxerre', 'delivery Sens']);
+    expect(describeStops(await requestPlan())).toEqual([
+      'pickup Lyon',
+      'pickup Mâcon',
+      'delivery Auxerre',
+      'delivery Sens',
+    ]);
   });
 
   it('sums the earnings, and takes the peak load from the fullest leg', async () => {
@@ -47,7 +58,11 @@ describe('a plan from Lyon to Paris', () => {
     await publishParcelBetween('sens', 'paris', { weightKg: 10 });
     await publishParcelBetween('lyon', 'paris', { weightKg: 5 });
 
-    expect(await requestPlan()).toMatchObject({ earningsCents: 18_000, peakVolumeM3: 1.44, peakWeightKg: 43 });
+    expect(await requestPlan()).toMatchObject({
+      earningsCents: 18_000,
+      peakVolumeM3: 1.44,
+      peakWeightKg: 43,
+    });
   });
 
   it('reveals no address', async () => {
@@ -60,7 +75,9 @@ describe('a plan from Lyon to Paris', () => {
   });
 
   it('gives the room of a removed parcel to another', async () => {
-    const removed = await createPublishedParcel({ form: { weightKg: 300, suggestedPriceCents: 9000 } });
+    const removed = await createPublishedParcel({
+      form: { weightKg: 300, suggestedPriceCents: 9000 },
+    });
     await createPublishedParcel({ form: { weightKg: 300, suggestedPriceCents: 4000 } });
 
     expect((await requestPlan({ excludedParcelIds: [removed.parcelId] })).earningsCents).toBe(4000);
@@ -68,7 +85,10 @@ describe('a plan from Lyon to Paris', () => {
 
   it('finds a well-paid parcel behind 200 nearer ones', async () => {
     const nearParcel = await publishParcelBetween('lyon', 'paris');
-    await insertParcelCopies(nearParcel.parcelId, Array.from({ length: 200 }, () => ({})));
+    await insertParcelCopies(
+      nearParcel.parcelId,
+      Array.from({ length: 200 }, () => ({})),
+    );
     await publishParcelBetween('macon', 'auxerre', { suggestedPriceCents: 50_000 });
 
     expect(describeStops(await requestPlan())).toContain('pickup Mâcon');
@@ -105,13 +125,19 @@ describe('a plan from Lyon to Paris', () => {
   });
 
   it('refuses a date in the past', async () => {
-    expect((await requestPlan({ date: '2027-03-07' })).fieldErrors).toEqual([{ field: 'date', code: 'date_in_past' }]);
+    expect((await requestPlan({ date: '2027-03-07' })).fieldErrors).toEqual([
+      { field: 'date', code: 'date_in_past' },
+    ]);
   });
 });
 
 describe("sending a trip's offers", () => {
   async function sendOffers(parcels: { parcelId: string }[]) {
-    const offers = parcels.map(({ parcelId }) => ({ parcelId, priceCents: 6000, pickupDate: PICKUP_DATE }));
+    const offers = parcels.map(({ parcelId }) => ({
+      parcelId,
+      priceCents: 6000,
+      pickupDate: PICKUP_DATE,
+    }));
     return (await driver.post('/trips/offers', { offers })).body;
   }
 
@@ -129,13 +155,17 @@ describe("sending a trip's offers", () => {
 
     await sendOffers([open, await createReservedParcel()]);
 
-    expect((await driver.get('/deliveries')).body.items).toMatchObject([{ offer: { parcelId: open.parcelId, status: 'pending' } }]);
+    expect((await driver.get('/deliveries')).body.items).toMatchObject([
+      { offer: { parcelId: open.parcelId, status: 'pending' } },
+    ]);
   });
 
   it('refuses more than five', async () => {
     const parcel = await createPublishedParcel();
 
-    expect((await sendOffers(Array(6).fill(parcel))).fieldErrors).toEqual([{ field: 'offers', code: 'too_large', limit: 5 }]);
+    expect((await sendOffers(Array(6).fill(parcel))).fieldErrors).toEqual([
+      { field: 'offers', code: 'too_large', limit: 5 },
+    ]);
   });
 });
 
@@ -146,9 +176,14 @@ describe('delivery days', () => {
 
   it("merge a day's parcels into one ordered list of stops", async () => {
     await createBookedParcel({ driver });
-    await createBookedParcel({ driver, form: { pickup: buildStop('lyon'), drop: buildStop('paris') } });
+    await createBookedParcel({
+      driver,
+      form: { pickup: buildStop('lyon'), drop: buildStop('paris') },
+    });
 
-    expect((await listDays()).map(describeStops)).toEqual([['pickup Lyon', 'pickup Mâcon', 'delivery Auxerre', 'delivery Paris']]);
+    expect((await listDays()).map(describeStops)).toEqual([
+      ['pickup Lyon', 'pickup Mâcon', 'delivery Auxerre', 'delivery Paris'],
+    ]);
   });
 
   it('come earliest first', async () => {

@@ -26,6 +26,17 @@ export class HandoverRepository {
     await this.database.executor.insert(handoverEntries).values(entry);
   }
 
+  countLateEntries(parcelId: string, action: HandoverAction): Promise<number> {
+    return this.database.executor.$count(
+      handoverEntries,
+      and(
+        eq(handoverEntries.parcelId, parcelId),
+        eq(handoverEntries.action, action),
+        eq(handoverEntries.outcome, 'after_cancellation'),
+      ),
+    );
+  }
+
   async getCodeLock(parcelId: string, action: HandoverAction): Promise<CodeLockRow> {
     const [lock] = await this.database.executor
       .select()

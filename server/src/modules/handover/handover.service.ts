@@ -36,25 +36,26 @@ export class HandoverService {
   ) {}
 
   async submitHandover(driverId: string, parcelId: string, form: HandoverForm): Promise<void> {
-    const { outcome, action } = await this.database.runInTransaction(async () => {
+    const { outcome, lock } = await this.database.runInTransaction(async () => {
       const parcel = await this.parcels.lockParcel(parcelId);
       assertRole(parcel, driverId, 'driver');
       assertBooking(parcel);
-      return (
-        (await this.repository.findEntry(parcelId, form.clientId)) ?? this.checkEntry(parcel, form)
-      );
+      const entry =
+        (await this.repository.findEntry(parcelId, form.clientId)) ??
+        (await this.checkEntry(parcel, form));
+      return {
+        outcome: entry.outcome,
+        lock: await this.repository.getCodeLock(parcelId, entry.action),
+      };
     });
     // Thrown after the commit, so that the refusal does not roll back the wrong-entry count.
     if (outcome === 'wrong_code') {
-      throw createWrongCodeError(
-        await this.repository.getCodeLock(parcelId, action),
-        this.clock.now(),
-      );
+      throw createWrongCodeError(lock, this.clock.now());
     }
     if (outcome === 'after_cancellation') {
       throw new ApiError(
         'handover_after_cancellation',
-        `Parcel ${parcelId} was cancelled before the ${action} code arrived.`,
+        `Parcel ${parcelId} was cancelled before the ${lock.action} code arrived.`,
       );
     }
   }
@@ -122,7 +123,10 @@ export class HandoverService {
         await this.repository.saveCodeLock(countWrongEntry(lock, now));
         break;
       case 'after_cancellation':
-        await this.lateEntryListeners.emitEvent({ parcel, entry });
+        // The driver knows the pickup code, and could otherwise report it without end.
+        if ((await this.repository.countLateEntries(parcel.id, action)) === 1) {
+          await this.lateEntryListeners.emitEvent({ parcel, entry });
+        }
         break;
     }
     return entry;

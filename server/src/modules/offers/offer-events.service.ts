@@ -22,7 +22,7 @@ export class OfferEventsService {
     private readonly parcels: ParcelsRepository,
     private readonly notifications: NotificationsService,
     private readonly realtime: RealtimeService,
-private readonly clock: Clock,
+    private readonly clock: Clock,
   ) {}
 
   /** Locks the offer's parcel, then reads the offer again: it may have changed during the wait. */
@@ -43,7 +43,8 @@ private readonly clock: Clock,
     });
     await this.publishEvent({ type, offer: changedOffer, parcel });
 
-    const isParcelReopened = offer.status === 'accepted' && isOpenForOffers(parcel, toCalendarDate(this.clock.now()));
+    const isParcelReopened =
+      offer.status === 'accepted' && isOpenForOffers(parcel, toCalendarDate(this.clock.now()));
     if (isParcelReopened) {
       const driverIds = (await this.repository.listOffersDeclinedFor(offer)).map(
         ({ driverId }) => driverId,

@@ -83,7 +83,8 @@ export class OffersRepository {
     const isActive = sql`(${inArray(offers.status, ['pending', 'accepted'])} and ${notInArray(parcels.status, FINISHED_STATUSES)})`;
     const hasOwnReview = sql<boolean>`exists (
       select from ${reviews} where ${reviews.parcelId} = ${parcels.id} and ${reviews.authorId} = ${driverId})`;
-return this.database.executor .select({ sequence: offers.sequence, offer: offers, parcel: parcels, hasOwnReview })
+    return this.database.executor
+      .select({ sequence: offers.sequence, offer: offers, parcel: parcels, hasOwnReview })
       .from(offers)
       .innerJoin(parcels, eq(parcels.id, offers.parcelId))
       .where(

@@ -39,7 +39,12 @@ export type OwnOffer = z.input<typeof ownOfferSchema>;
 
 /** A driver's offer, and the booking that it becomes. */
 const deliverySchema = z
-  .object({ offer: offerSchema, parcel: parcelSummarySchema, isBooked: z.boolean(), canReview: z.boolean() })
+  .object({
+    offer: offerSchema,
+    parcel: parcelSummarySchema,
+    isBooked: z.boolean(),
+    canReview: z.boolean(),
+  })
   .meta({ id: 'Delivery' });
 export type Delivery = z.input<typeof deliverySchema>;
 export const deliveryPageSchema = createPageSchema(deliverySchema).meta({ id: 'DeliveryPage' });

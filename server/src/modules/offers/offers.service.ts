@@ -60,8 +60,8 @@ export class OffersService {
       assertRole(parcel, senderId, 'sender');
       assertOfferStatus(offer, ['pending']);
       this.assertOpen(parcel);
-await this.assertNotBlocked(offer.driverId, parcel);
-return this.reservations.reserveOffer({ offer, parcel });
+      await this.assertNotBlocked(offer.driverId, parcel);
+      return this.reservations.reserveOffer({ offer, parcel });
     });
   }
 
@@ -103,10 +103,14 @@ return this.reservations.reserveOffer({ offer, parcel });
   async listDeliveries(driverId: string, query: StageQuery): Promise<Page<Delivery>> {
     const rows = await this.repository.listDriverOffers(driverId, query);
     return toPage(rows, query, ({ offer, parcel, hasOwnReview }) => {
-const isBooked = offer.status === 'accepted' && parcel.driverId === driverId;
-return {
-offer, parcel: toParcelSummary(parcel), isBooked, canReview: isBooked && COMPLETED_STATUSES.includes(parcel.status) && !hasOwnReview };
-});
+      const isBooked = offer.status === 'accepted' && parcel.driverId === driverId;
+      return {
+        offer,
+        parcel: toParcelSummary(parcel),
+        isBooked,
+        canReview: isBooked && COMPLETED_STATUSES.includes(parcel.status) && !hasOwnReview,
+      };
+    });
   }
 
   private async assertCanOffer(driverId: string, parcel: ParcelRow): Promise<void> {
@@ -127,10 +131,15 @@ offer, parcel: toParcelSummary(parcel), isBooked, canReview: isBooked && COMPLET
   }
 
   private async assertNotBlocked(driverId: string, parcel: ParcelRow): Promise<void> {
-if ((await this.blocks.listBlockerIds(driverId, parcel.senderId)).length > 0) { throw new ApiError( 'user_blocked', `A block separates user ${driverId} from the sender of parcel ${parcel.id}.`, ); }
-}
+    if ((await this.blocks.listBlockerIds(driverId, parcel.senderId)).length > 0) {
+      throw new ApiError(
+        'user_blocked',
+        `A block separates user ${driverId} from the sender of parcel ${parcel.id}.`,
+      );
+    }
+  }
 
-private assertOpen(parcel: ParcelRow): void {
+  private assertOpen(parcel: ParcelRow): void {
     if (!isOpenForOffers(parcel, toCalendarDate(this.clock.now()))) {
       throw new ApiError('parcel_unavailable', `Parcel ${parcel.id} is not open for offers.`);
     }

@@ -104,8 +104,10 @@ function fillPlan<Parcel extends TripParcel>(
   let best: { score: number; stops: TripStop<Parcel>[] } | undefined;
   for (const pair of candidates) {
     const { parcel } = pair[0];
-// Candidates come by descending price and no score exceeds its price, so no later one can win.
-if (best && parcel.suggestedPriceCents <= best.score) { break; }
+    // Candidates come by descending price and no score exceeds its price, so no later one can win.
+    if (best && parcel.suggestedPriceCents <= best.score) {
+      break;
+    }
     const insertion =
       !plannedParcels.includes(parcel) && findCheapestInsertion(plan.legs, pair, capacity);
     if (insertion && plan.detourKm + insertion.addedKm <= trip.maxDetourKm) {
@@ -118,7 +120,10 @@ if (best && parcel.suggestedPriceCents <= best.score) { break; }
   return best ? fillPlan(trip, createPlan(trip, best.stops), candidates, computeScore) : plan;
 }
 
-function createPlan<Parcel extends TripParcel>(trip: Trip, stops: TripStop<Parcel>[]): Plan<Parcel> {
+function createPlan<Parcel extends TripParcel>(
+  trip: Trip,
+  stops: TripStop<Parcel>[],
+): Plan<Parcel> {
   const legs = listLegs(stops, trip);
   return {
     stops,

@@ -13,7 +13,13 @@ import { projectSearchPosition } from '../search/corridor.js';
 import { SearchService } from '../search/search.service.js';
 import { planTrip, type Trip } from './trip-planner.js';
 import { TripsRepository } from './trips.repository.js';
-import type { DeliveryDay, OfferOutcome, TripForm, TripOffersForm, TripPlan } from './trips.schemas.js';
+import type {
+  DeliveryDay,
+  OfferOutcome,
+  TripForm,
+  TripOffersForm,
+  TripPlan,
+} from './trips.schemas.js';
 import { toDeliveryDay, toTripPlan } from './trips.views.js';
 
 @Injectable()
@@ -87,7 +93,9 @@ export class TripsService {
     const parcelsById = new Map(
       [...nearest.matches, ...bestPaid].map(({ parcel }) => [parcel.id, parcel]),
     );
-    const unofferableIds = await this.repository.listUnofferableIds(driverId, [...parcelsById.keys()]);
+    const unofferableIds = await this.repository.listUnofferableIds(driverId, [
+      ...parcelsById.keys(),
+    ]);
     const skippedIds = new Set([...excludedParcelIds, ...unofferableIds]);
     return [...parcelsById.values()].filter((parcel) => !skippedIds.has(parcel.id));
   }
