@@ -54,7 +54,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: `node dist-dev/dev/temporary-main.js --port ${PORT}`,
+      command: `node dist-dev/dev/temporary-main.js --seed --port ${PORT}`,
       cwd: 'server',
       wait: { stdout: /Listening on/ },
       gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },

@@ -16,13 +16,23 @@
       #root {
         display: flex;
       }
-      /* A phone draws no focus outline, and its switches keep a white thumb. */
+      /* A phone draws no focus outline, and its switches are larger than react-native-web's. */
       input,
       textarea {
         outline: none;
       }
       div:has(+ input[role='switch']) {
         background-color: white !important;
+        box-shadow: none !important;
+        scale: 1.2;
+      }
+      div:has(> input[role='switch']) {
+        margin: 5px;
+      }
+      div:has(+ div + input[role='switch']) {
+        inset: -5px !important;
+        height: 30px !important;
+        border-radius: 15px !important;
       }
     </style>
   </head>

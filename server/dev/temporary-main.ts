@@ -9,11 +9,14 @@ import { runCommand } from '../src/commands/run-command.js';
 import { JobRunner } from '../src/modules/jobs/job-runner.js';
 import { prepareDatabase } from '../src/prepare-database.js';
 import { createMissingDatabase, dropDatabase, getLocalDatabaseUrl } from './local-database.js';
+import { seedEmptyDatabase } from './seed/seed-database.js';
 import { startLocalServer } from './start-local-server.js';
 
 // The server of the acceptance and end-to-end tests. Its data is deleted when it is stopped.
 await runCommand(async () => {
-  const { values } = parseArgs({ options: { port: { type: 'string', default: '0' } } });
+  const { values } = parseArgs({
+    options: { port: { type: 'string', default: '0' }, seed: { type: 'boolean' } },
+  });
   const databaseUrl = getLocalDatabaseUrl(`hayon_test_app_${process.pid}`);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'hayon-photos-'));
   await createMissingDatabase(databaseUrl);
@@ -24,6 +27,9 @@ await runCommand(async () => {
     logger: pino({ level: 'warn' }, process.stderr),
     address: { host: '127.0.0.1', port: Number(values.port) },
   });
+  if (values.seed) {
+    await seedEmptyDatabase(server);
+  }
   await server.app.get(JobRunner).startWorker();
 
   async function stopServer(): Promise<void> {

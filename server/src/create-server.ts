@@ -37,7 +37,8 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   app.use(createRequestLogger(logger), helmet());
   app.enableCors({ origin: config.corsOrigins, maxAge: PREFLIGHT_MAX_AGE_SECONDS });
   app.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });
-  app.useWebSocketAdapter(new WsAdapter(app));
+  // One frame of a socket at a time: messages keep their order, and no client can take the pool.
+  app.useWebSocketAdapter(new WsAdapter(app, { maxConcurrentMessages: 1 }));
   app.useGlobalFilters(new ErrorFilter());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
   app.useGlobalPipes(

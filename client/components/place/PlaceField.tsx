@@ -8,7 +8,7 @@ import { PlaceSearch } from './PlaceSearch';
 
 interface PlaceFieldProps extends FieldProps {
   valueText: string | undefined;
-  onSelect: (place: Place) => void;
+  onSelect: (place: Place, typedText: string) => void;
   townsOnly?: boolean;
 }
 

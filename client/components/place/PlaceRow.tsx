@@ -15,7 +15,6 @@ interface PlaceRowProps {
 
 export function PlaceRow({ place, icon, onPress }: PlaceRowProps): ReactNode {
   const { label, houseNumber, streetName, townName, postcodes } = place;
-  const postcodeRange = postcodes.length > 1 ? `${postcodes[0]}–${postcodes.at(-1)}` : postcodes[0];
   return (
     <Touchable aria-label={label} onPress={onPress}>
       <Row gap="md">
@@ -25,7 +24,7 @@ export function PlaceRow({ place, icon, onPress }: PlaceRowProps): ReactNode {
             {streetName ? `${houseNumber ?? ''} ${streetName}`.trim() : townName}
           </AppText>
           <AppText variant="small" color="muted">
-            {[streetName && townName, postcodeRange].filter(Boolean).join(' · ')}
+            {[streetName && townName, postcodes[0]].filter(Boolean).join(' · ')}
           </AppText>
         </Column>
       </Row>

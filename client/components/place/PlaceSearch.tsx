@@ -22,7 +22,7 @@ const MAX_QUERY_LENGTH = 200;
 interface PlaceSearchProps {
   title: string;
   townsOnly?: boolean;
-  onSelect: (place: Place) => void;
+  onSelect: (place: Place, typedText: string) => void;
   /** Also called after a selection. */
   onClose: () => void;
 }
@@ -60,7 +60,7 @@ function PlaceSearchBody({ townsOnly, onSelect, onClose }: PlaceSearchProps): Re
 
   function selectPlace(place: Place): void {
     addRecentPlace(place);
-    onSelect(place);
+    onSelect(place, typedText.trim());
     onClose();
   }
 

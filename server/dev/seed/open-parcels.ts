@@ -1,0 +1,52 @@
+import { measureDistanceKm, projectCoordinates } from '../../src/common/coordinates.js';
+import type { ParcelRow } from '../../src/database/schema/parcels.js';
+import type { UserRow } from '../../src/database/schema/users.js';
+import { ITEMS_BY_TITLE, type ItemTitle } from './items.js';
+import { pickCyclically, type Seeder } from './seeder.js';
+
+// prettier-ignore
+const ROUTES = [
+  ['Mâcon', 'Paris'], ['Lyon', 'Fontainebleau'], ['Villefranche-sur-Saône', 'Paris'], ['Mâcon', 'Melun'],
+  ['Lyon', 'Paris'], ['Autun', 'Créteil'], ['Auxerre', 'Versailles'], ['Villeurbanne', 'Auxerre'],
+  ['Cluny', 'Nemours'], ['Lyon', 'Charolles'], ['Avallon', 'Montreuil'], ['Joigny', 'Paris'],
+  ['Paris', 'Lyon'], ['Melun', 'Mâcon'], ['Versailles', 'Auxerre'], ['Paris', 'Villeurbanne'],
+  ['Lyon', 'Grenoble'], ['Lyon', 'Marseille'], ['Vienne', 'Avignon'], ['Valence', 'Aix-en-Provence'],
+  ['Saint-Étienne', 'Lyon'], ['Annecy', 'Lyon'], ['Chambéry', 'Dijon'], ['Grenoble', 'Montpellier'],
+  ['Paris', 'Lille'], ['Paris', 'Nantes'], ['Boulogne-Billancourt', 'Bordeaux'], ['Nanterre', 'Rouen'],
+  ['Paris', 'Strasbourg'], ['Chartres', 'Rennes'], ['Orléans', 'Tours'], ['Reims', 'Paris'],
+  ['Lille', 'Paris'], ['Roubaix', 'Reims'], ['Amiens', 'Caen'], ['Dunkerque', 'Arras'],
+  ['Rouen', 'Le Mans'], ['Le Havre', 'Paris'], ['Caen', 'Rennes'], ['Saint-Malo', 'Nantes'],
+  ['Rennes', 'Paris'], ['Brest', 'Rennes'], ['Lorient', 'Angers'], ['Vannes', 'Nantes'],
+  ['Nantes', 'Bordeaux'], ['Nantes', 'Paris'], ['Angers', 'Tours'], ['La Rochelle', 'Poitiers'],
+  ['Tours', 'Paris'], ['Poitiers', 'Bordeaux'], ['Limoges', 'Toulouse'], ['Bourges', 'Clermont-Ferrand'],
+  ['Bordeaux', 'Toulouse'], ['Bordeaux', 'Bayonne'], ['Mérignac', 'Paris'], ['Pau', 'Toulouse'],
+  ['Toulouse', 'Montpellier'], ['Toulouse', 'Bordeaux'], ['Albi', 'Lyon'], ['Perpignan', 'Nîmes'],
+  ['Montpellier', 'Lyon'], ['Nîmes', 'Nice'], ['Avignon', 'Lyon'], ['Marseille', 'Nice'],
+  ['Marseille', 'Paris'], ['Toulon', 'Grenoble'], ['Nice', 'Marseille'], ['Ajaccio', 'Bastia'],
+  ['Clermont-Ferrand', 'Lyon'], ['Dijon', 'Paris'], ['Besançon', 'Lyon'], ['Mulhouse', 'Dijon'],
+  ['Strasbourg', 'Paris'], ['Colmar', 'Nancy'], ['Metz', 'Strasbourg'], ['Nancy', 'Lyon'],
+  ['Troyes', 'Orléans'], ['Brive-la-Gaillarde', 'Bordeaux'],
+] as const;
+
+/** Publishes parcels all over France, a dozen of them along Lyon → Paris. */
+export function seedOpenParcels(seeder: Seeder, senders: UserRow[]): Promise<ParcelRow[]> {
+  const titles = Object.keys(ITEMS_BY_TITLE) as ItemTitle[];
+  return Promise.all(
+    ROUTES.map(async (towns, index) => {
+      const title = pickCyclically(titles, index);
+      const distanceKm = measureDistanceKm(
+        projectCoordinates(await seeder.findTown(towns[0])),
+        projectCoordinates(await seeder.findTown(towns[1])),
+      );
+      const urgent = index % 13 === 1;
+      const firstDay = 1 + (index % 4);
+      return seeder.publishParcel(pickCyclically(senders, index), {
+        title,
+        towns,
+        urgent,
+        euros: Math.round(12 + distanceKm * 0.07 + ITEMS_BY_TITLE[title].weightKg * 0.8),
+        dayOffsets: urgent ? [1, 2] : [firstDay, firstDay + 5 + (index % 9)],
+      });
+    }),
+  );
+}
