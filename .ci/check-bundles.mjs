@@ -24,7 +24,9 @@ for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`);
 
   if (!sources.includes('/client/App.tsx')) {
-    throw new Error(`The ${platform} source map lacks /client/App.tsx, so its paths cannot be checked.`);
+    throw new Error(
+      `The ${platform} source map lacks /client/App.tsx, so its paths cannot be checked.`,
+    );
   }
   const leakedSources = sources.filter((source) => NON_PRODUCTION_SOURCE.test(source));
   if (leakedSources.length > 0) {

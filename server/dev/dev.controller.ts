@@ -3,12 +3,10 @@ import { z } from 'zod';
 
 import { Public } from '../src/common/route.decorators.js';
 import type { Mail } from '../src/integrations/mail/mailer.js';
-import {
-  type CodeRequest,
-  codeRequestSchema,
-  type SignInResult,
-} from '../src/modules/auth/auth.schemas.js';
+import { codeRequestSchema, type SignInResult } from '../src/modules/auth/auth.schemas.js';
 import { SessionsService } from '../src/modules/auth/sessions.service.js';
+import { UsersRepository } from '../src/modules/users/users.repository.js';
+import { toAccount } from '../src/modules/users/users.views.js';
 import { AdjustableClock } from './adjustable-clock.js';
 import { DueWorkService } from './due-work.service.js';
 import { FakePushSender, type RecordedPush } from './fake-push-sender.js';
@@ -16,6 +14,9 @@ import { SmtpInbox } from './smtp-inbox.js';
 
 const clockSettingSchema = z.object({ now: z.coerce.date() });
 type ClockSetting = z.output<typeof clockSettingSchema>;
+
+const testLoginSchema = codeRequestSchema.extend({ isAgent: z.boolean().optional() });
+type TestLogin = z.output<typeof testLoginSchema>;
 
 @Public()
 @Controller('dev')
@@ -26,6 +27,7 @@ export class DevController {
     private readonly clock: AdjustableClock,
     private readonly dueWork: DueWorkService,
     private readonly sessions: SessionsService,
+    private readonly users: UsersRepository,
   ) {}
 
   @Get('mail')
@@ -51,9 +53,13 @@ export class DevController {
   /** Serves the one-tap test logins. */
   @Post('sessions')
   @HttpCode(200)
-  startSession(
-    @Body({ schema: codeRequestSchema }) { email, locale }: CodeRequest,
+  async startSession(
+    @Body({ schema: testLoginSchema }) { email, locale, isAgent }: TestLogin,
   ): Promise<SignInResult> {
-    return this.sessions.startSession(email, locale);
+    const { token, user } = await this.sessions.startSession(email, locale);
+    return {
+      token,
+      user: isAgent ? toAccount(await this.users.updateUser(user.id, { isAgent })) : user,
+    };
   }
 }

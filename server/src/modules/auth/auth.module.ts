@@ -19,6 +19,6 @@ import { SignInService } from './sign-in.service.js';
     SessionsRepository,
     { provide: APP_GUARD, useClass: AuthGuard },
   ],
-  exports: [SessionsService],
+  exports: [SessionsService, UsersModule],
 })
 export class AuthModule {}
