@@ -1,4 +1,17 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { ParcelsModule } from '../parcels/parcels.module.js';
+import { PhotosModule } from '../photos/photos.module.js';
+import { PlacesModule } from '../places/places.module.js';
+import { UsersModule } from '../users/users.module.js';
+import { DraftsController } from './drafts.controller.js';
+import { DraftsRepository } from './drafts.repository.js';
+import { DraftsService } from './drafts.service.js';
+import { ParcelCopiesService } from './parcel-copies.service.js';
+
+@Module({
+  imports: [ParcelsModule, PhotosModule, PlacesModule, UsersModule],
+  controllers: [DraftsController],
+  providers: [DraftsRepository, DraftsService, ParcelCopiesService],
+})
 export class DraftsModule {}

@@ -10,11 +10,14 @@ import { COVER_LEVELS_CENTS, MAX_PRICE_CENTS, MIN_PRICE_CENTS } from './rules/pr
 import { MAX_URGENT_WINDOW_DAYS } from './rules/window.js';
 
 export const priceCentsSchema = z.int().min(MIN_PRICE_CENTS).max(MAX_PRICE_CENTS);
-const dimensionCmSchema = z.int().min(1).max(300);
+export const dimensionCmSchema = z.int().min(1).max(300);
+export const weightKgSchema = z.number().min(0.1).max(500);
+export const placeIdSchema = textSchema.min(1).max(200);
+export const photoIdsSchema = z.array(idSchema).max(5);
 
 export const stopFormSchema = z
   .object({
-    placeId: textSchema.min(1).max(200),
+    placeId: placeIdSchema,
     addressLine: textSchema.min(2).max(120),
     floor: z.int().min(0).max(50).default(0),
     hasLift: z.boolean().default(false),
@@ -30,11 +33,11 @@ export const parcelFormSchema = z
   .object({
     title: textSchema.min(3).max(80),
     description: textSchema.max(1000).nullable().default(null),
-    photoIds: z.array(idSchema).max(5).default([]),
+    photoIds: photoIdsSchema.default([]),
     lengthCm: dimensionCmSchema,
     widthCm: dimensionCmSchema,
     heightCm: dimensionCmSchema,
-    weightKg: z.number().min(0.1).max(500),
+    weightKg: weightKgSchema,
     fragile: z.boolean().default(false),
     pickup: stopFormSchema,
     drop: stopFormSchema,

@@ -1,0 +1,170 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, it } from 'vitest';
+
+import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
+import { buildParcelForm, createPublishedParcel } from '../support/parcels.js';
+import { server, useTestServer } from '../support/test-server.js';
+import { createUser, type TestUser, uploadPhoto } from '../support/users.js';
+
+useTestServer();
+
+const EMPTY_STOP = {
+  placeId: '',
+  placeLabel: '',
+  townName: '',
+  addressLine: '',
+  floor: '',
+  hasLift: false,
+  hasCarryingHelp: false,
+  contactName: '',
+  contactPhone: '',
+  instructions: '',
+};
+
+const PARTIAL_CONTENT = {
+  step: 'addresses',
+  title: 'Washing machine',
+  description: '',
+  photoIds: [],
+  lengthCm: '60',
+  widthCm: '',
+  heightCm: '',
+  weightKg: '70,',
+  fragile: false,
+  pickup: { ...EMPTY_STOP, placeId: '89387', placeLabel: 'Sens (89100)', contactPhone: '06 39' },
+  drop: EMPTY_STOP,
+  windowStart: null,
+  windowEnd: null,
+  urgent: false,
+  suggestedPrice: '',
+  coverLevelCents: 15_000,
+};
+
+async function createDraft(existingSender?: TestUser) {
+  const sender = existingSender ?? (await createUser());
+  const draftId = randomUUID();
+  const path = `/drafts/${draftId}`;
+  await sender.put(path, PARTIAL_CONTENT).expect(200);
+  return { sender, draftId, path };
+}
+
+async function listDraftIds(sender: TestUser) {
+  const { body } = await sender.get('/drafts').expect(200);
+  return body.items.map((draft: { id: string }) => draft.id);
+}
+
+describe('a draft', () => {
+  it('keeps a partial form as typed, with its place labels and its step', async () => {
+    const { sender, path } = await createDraft();
+    expect((await sender.get(path)).body.content).toEqual(PARTIAL_CONTENT);
+  });
+
+  it('is replaced when it is saved again', async () => {
+    const { sender, path } = await createDraft();
+    await sender.put(path, { ...PARTIAL_CONTENT, title: 'Dryer' }).expect(200);
+    expect((await sender.get('/drafts')).body.items).toMatchObject([
+      { content: { title: 'Dryer' } },
+    ]);
+  });
+
+  it('is listed before older ones', async () => {
+    const { sender, draftId: olderId } = await createDraft();
+    const { draftId: newerId } = await createDraft(sender);
+    expect(await listDraftIds(sender)).toEqual([newerId, olderId]);
+  });
+
+  it('can be deleted', async () => {
+    const { sender, path } = await createDraft();
+    await sender.delete(path).expect(204);
+    expect(await listDraftIds(sender)).toEqual([]);
+  });
+
+  it('is removed when a parcel is published with its id', async () => {
+    const { sender, draftId } = await createDraft();
+    await sender.post('/parcels', buildParcelForm({ id: draftId })).expect(200);
+    expect(await listDraftIds(sender)).toEqual([]);
+  });
+
+  it('stays when publishing is refused', async () => {
+    const { sender, draftId } = await createDraft();
+    const form = buildParcelForm({ id: draftId, windowStart: '2027-03-01' });
+    await sender.post('/parcels', form).expect(400);
+    expect(await listDraftIds(sender)).toEqual([draftId]);
+  });
+
+  it('cannot be saved once it is published', async () => {
+    const { sender, parcelId } = await createPublishedParcel();
+    const { body } = await sender.put(`/drafts/${parcelId}`, PARTIAL_CONTENT);
+    expect(body.code).toBe('action_not_allowed');
+  });
+
+  it("refuses another user's photo", async () => {
+    const { sender, path } = await createDraft();
+    const photoIds = [await uploadPhoto(await createUser(), 'parcel')];
+    const { body } = await sender.put(path, { ...PARTIAL_CONTENT, photoIds });
+    expect(body.code).toBe('photo_not_found');
+  });
+});
+
+describe("another user's draft", () => {
+  it('cannot be read', async () => {
+    const { path } = await createDraft();
+    const otherUser = await createUser();
+    expect((await otherUser.get(path)).status).toBe(404);
+  });
+
+  it('cannot be overwritten', async () => {
+    const { sender, path } = await createDraft();
+    const otherUser = await createUser();
+    await otherUser.put(path, { ...PARTIAL_CONTENT, title: 'Dryer' }).expect(404);
+    expect((await sender.get(path)).body.content.title).toBe('Washing machine');
+  });
+
+  it('cannot be deleted', async () => {
+    const { sender, draftId, path } = await createDraft();
+    const otherUser = await createUser();
+    await otherUser.delete(path);
+    expect(await listDraftIds(sender)).toEqual([draftId]);
+  });
+});
+
+describe('posting again', () => {
+  async function createCancelledParcel() {
+    const parcel = await createPublishedParcel();
+    await server.app
+      .get(ParcelStatusService)
+      .transitionParcel(parcel.parcelId, { status: 'cancelled', actorRole: 'sender' });
+    return parcel;
+  }
+
+  it('copies a cancelled parcel to a draft that opens on its dates', async () => {
+    const { sender, parcelId, form } = await createCancelledParcel();
+    const { body: copy } = await sender.post(`/parcels/${parcelId}/copy`).expect(200);
+    expect((await sender.get(`/drafts/${copy.id}`)).body.content).toMatchObject({
+      step: 'dates',
+      title: 'Two-seat sofa',
+      pickup: { placeLabel: 'Mâcon (71000)', addressLine: '14 rue Carnot' },
+      windowStart: form.windowStart,
+      suggestedPrice: '60',
+    });
+  });
+
+  it('leaves out dates that have passed', async () => {
+    const { sender, parcelId } = await createCancelledParcel();
+    server.clock.setTime(new Date('2027-03-13T09:00:00+01:00'));
+    const { body } = await sender.post(`/parcels/${parcelId}/copy`);
+    expect(body.content).toMatchObject({ windowStart: null, windowEnd: null });
+  });
+
+  it('is refused for a parcel that is not cancelled', async () => {
+    const { sender, parcelId } = await createPublishedParcel();
+    expect((await sender.post(`/parcels/${parcelId}/copy`)).body.code).toBe('action_not_allowed');
+  });
+
+  it("is refused for another user's parcel", async () => {
+    const { parcelId } = await createCancelledParcel();
+    const otherUser = await createUser();
+    expect((await otherUser.post(`/parcels/${parcelId}/copy`)).body.code).toBe('forbidden');
+  });
+});
