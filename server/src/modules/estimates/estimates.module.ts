@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { AlertsModule } from '../alerts/alerts.module.js';
+import { PlacesModule } from '../places/places.module.js';
+import { EstimatesController } from './estimates.controller.js';
+import { EstimatesService } from './estimates.service.js';
+
+@Module({
+  imports: [AlertsModule, PlacesModule],
+  controllers: [EstimatesController],
+  providers: [EstimatesService],
+})
 export class EstimatesModule {}

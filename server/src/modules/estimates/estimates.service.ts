@@ -1,0 +1,60 @@
+import { Injectable } from '@nestjs/common';
+
+import {
+  measureDistanceKm,
+  type PlanePoint,
+  projectCoordinates,
+  roundCoordinates,
+} from '../../common/coordinates.js';
+import { createValidationError } from '../../common/errors/validation-error.js';
+import { AlertMatchingService } from '../alerts/alert-matching.service.js';
+import { canCarryItem, deriveSizeClass } from '../parcels/rules/item-size.js';
+import { computeQuote, COVER_LEVELS_CENTS, type Quote } from '../parcels/rules/pricing.js';
+import { PlacesService } from '../places/places.service.js';
+import { DEFAULT_VEHICLES } from '../users/vehicles.js';
+import type { PriceEstimate, PriceQuery, SizeEstimate, SizeQuery } from './estimates.schemas.js';
+import { computePriceRange } from './price-range.js';
+
+/** Previews for a parcel form that is still being filled in. */
+@Injectable()
+export class EstimatesService {
+  constructor(
+    private readonly places: PlacesService,
+    private readonly alertMatching: AlertMatchingService,
+  ) {}
+
+  estimateSize({ weightKg = 0, ...dimensions }: SizeQuery): SizeEstimate {
+    const item = { ...dimensions, weightKg };
+    const smallestVehicle = DEFAULT_VEHICLES.find((vehicle) => canCarryItem(vehicle, item));
+    return { sizeClass: deriveSizeClass(item), smallestVehicleType: smallestVehicle?.type ?? null };
+  }
+
+  async estimatePrice(senderId: string, query: PriceQuery): Promise<PriceEstimate> {
+    const pickup = await this.locatePlace('pickupPlaceId', query.pickupPlaceId);
+    const drop = await this.locatePlace('dropPlaceId', query.dropPlaceId);
+    const distanceKm = Math.round(measureDistanceKm(pickup, drop));
+    const urgent = query.urgency === 'urgent';
+    return {
+      distanceKm,
+      ...computePriceRange({ distanceKm, sizeClass: deriveSizeClass(query), urgent }),
+      alertedDriverCount: await this.alertMatching.countAlertedDrivers({
+        pickup,
+        drop,
+        windowStart: query.windowStart,
+        excludedUserId: senderId,
+      }),
+    };
+  }
+
+  listCoverQuotes(priceCents: number): Quote[] {
+    return COVER_LEVELS_CENTS.map((coverLevelCents) => computeQuote(priceCents, coverLevelCents));
+  }
+
+  private async locatePlace(fieldName: string, placeId: string): Promise<PlanePoint> {
+    const place = await this.places.findPlace(placeId);
+    if (!place) {
+      throw createValidationError([{ field: fieldName, code: 'unknown_place' }]);
+    }
+    return projectCoordinates(roundCoordinates(place));
+  }
+}

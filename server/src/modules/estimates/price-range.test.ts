@@ -1,0 +1,37 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { sizeClassEnum } from '../../database/schema/parcels.js';
+import { MIN_PRICE_CENTS } from '../parcels/rules/pricing.js';
+import { computePriceRange } from './price-range.js';
+
+it.each([
+  { sizeClass: 'S', distanceKm: 5, urgent: false, expectedCents: 1000 },
+  { sizeClass: 'M', distanceKm: 392, urgent: false, expectedCents: 5000 },
+  { sizeClass: 'L', distanceKm: 191, urgent: false, expectedCents: 6000 },
+  { sizeClass: 'L', distanceKm: 191, urgent: true, expectedCents: 7500 },
+  { sizeClass: 'XL', distanceKm: 660, urgent: false, expectedCents: 14_000 },
+] as const)(
+  'prices size $sizeClass over $distanceKm km (urgent: $urgent) at $expectedCents cents',
+  ({ expectedCents, ...factors }) => {
+    expect(computePriceRange(factors).typicalPriceCents).toBe(expectedCents);
+  },
+);
+
+it('always gives a range of valid prices around the typical price', () => {
+  const anyFactors = fc.record({
+    distanceKm: fc.integer({ min: 0, max: 1400 }),
+    sizeClass: fc.constantFrom(...sizeClassEnum.enumValues),
+    urgent: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(anyFactors, (factors) => {
+      const { lowPriceCents, typicalPriceCents, highPriceCents } = computePriceRange(factors);
+      expect(lowPriceCents).toBeGreaterThanOrEqual(MIN_PRICE_CENTS);
+      expect(typicalPriceCents).toBeGreaterThanOrEqual(lowPriceCents);
+      expect(highPriceCents).toBeGreaterThanOrEqual(typicalPriceCents);
+      expect(highPriceCents).toBeGreaterThan(lowPriceCents);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});

@@ -1,0 +1,40 @@
+import type { SizeClass } from '../../database/schema/parcels.js';
+
+const BASE_PRICE_CENTS = 1200;
+const CENTS_PER_SQUARE_ROOT_KM = 200;
+const SIZE_FACTORS: Record<SizeClass, number> = { S: 0.6, M: 1, L: 1.5, XL: 2.2 };
+const URGENT_FACTOR = 1.25;
+const LOW_FACTOR = 0.85;
+const HIGH_FACTOR = 1.25;
+const ROUNDING_STEP_CENTS = 500;
+
+interface PriceFactors {
+  distanceKm: number;
+  sizeClass: SizeClass;
+  urgent: boolean;
+}
+
+interface PriceRange {
+  lowPriceCents: number;
+  typicalPriceCents: number;
+  highPriceCents: number;
+}
+
+/** The driver makes the trip anyway, so the price follows the square root of the distance. */
+export function computePriceRange({ distanceKm, sizeClass, urgent }: PriceFactors): PriceRange {
+  const distancePriceCents = BASE_PRICE_CENTS + CENTS_PER_SQUARE_ROOT_KM * Math.sqrt(distanceKm);
+  const priceCents = distancePriceCents * SIZE_FACTORS[sizeClass] * (urgent ? URGENT_FACTOR : 1);
+  const lowPriceCents = roundPrice(priceCents * LOW_FACTOR);
+  return {
+    lowPriceCents,
+    typicalPriceCents: roundPrice(priceCents),
+    highPriceCents: Math.max(
+      roundPrice(priceCents * HIGH_FACTOR),
+      lowPriceCents + ROUNDING_STEP_CENTS,
+    ),
+  };
+}
+
+function roundPrice(cents: number): number {
+  return Math.round(cents / ROUNDING_STEP_CENTS) * ROUNDING_STEP_CENTS;
+}
