@@ -22,6 +22,7 @@ CREATE TYPE "public"."ticket_kind" AS ENUM('question', 'driver_help', 'listing_r
 CREATE TYPE "public"."ticket_reason" AS ENUM('nobody_there', 'item_not_as_described', 'no_code', 'prohibited_item', 'scam', 'outside_payment', 'abuse', 'other');--> statement-breakpoint
 CREATE TYPE "public"."ticket_status" AS ENUM('open', 'answered', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."ticket_topic" AS ENUM('payment', 'damage', 'account', 'other');--> statement-breakpoint
+CREATE TYPE "public"."stop_name" AS ENUM('pickup', 'drop');--> statement-breakpoint
 CREATE TYPE "public"."account_type" AS ENUM('individual', 'professional');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('en', 'fr');--> statement-breakpoint
 CREATE TABLE "alert_matches" (
@@ -386,6 +387,16 @@ CREATE TABLE "tickets" (
 	CONSTRAINT "tickets_sequence_unique" UNIQUE("sequence")
 );
 --> statement-breakpoint
+CREATE TABLE "tracking_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"parcel_id" uuid NOT NULL,
+	"stop_name" "stop_name" NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tracking_links_tokenHash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "tracking_links_parcelId_stopName_unique" UNIQUE("parcel_id","stop_name")
+);
+--> statement-breakpoint
 CREATE TABLE "suspended_emails" (
 	"email_hmac" text PRIMARY KEY NOT NULL
 );
@@ -470,6 +481,7 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracking_links" ADD CONSTRAINT "tracking_links_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_user_id_sequence_index" ON "alerts" USING btree ("user_id","sequence");--> statement-breakpoint

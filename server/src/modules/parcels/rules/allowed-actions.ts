@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../../common/calendar.js';
 import type { ParcelRow, ParcelStatus } from '../../../database/schema/parcels.js';
-import { canTransition, COMPLETED_STATUSES } from './transitions.js';
+import { canTransition, COMPLETED_STATUSES, TRACKABLE_STATUSES } from './transitions.js';
 import { isOpenForOffers } from './window.js';
 
 export const PARCEL_ACTIONS = [
@@ -62,7 +62,7 @@ export function listAllowedActions(context: ActionContext, today: CalendarDate):
     edit: isEditable && isOpen,
     choose_new_dates: isEditable && parcel.windowEnd < today,
     pay: canMoveTo('booked') && hasAcceptedOffer,
-    share_tracking: isSender && (status === 'booked' || status === 'picked_up'),
+    share_tracking: isSender && TRACKABLE_STATUSES.includes(status),
     pick_up: canMoveTo('picked_up'),
     deliver: canMoveTo('delivered'),
     confirm: canMoveTo('completed'),

@@ -11,6 +11,8 @@ export const IN_PROGRESS_STATUSES: ParcelStatus[] = [
   'delivered',
   'disputed',
 ];
+/** Tracking links work from the booking until the delivery. */
+export const TRACKABLE_STATUSES: ParcelStatus[] = ['booked', 'picked_up'];
 export const COMPLETED_STATUSES: ParcelStatus[] = ['completed', 'paid_out'];
 export const FINISHED_STATUSES: ParcelStatus[] = [...COMPLETED_STATUSES, 'cancelled'];
 

@@ -1,0 +1,82 @@
+import { getDayStart, MARKET_TIME_ZONE } from '../../../common/calendar.js';
+import type { Locale } from '../../../common/locale.js';
+import type { TrackedDelivery } from '../tracking-links.service.js';
+import { renderDeliveryTemplate, renderEndedTemplate } from './templates.js';
+import { PAGE_TEXTS } from './texts.js';
+
+const LANGUAGE_TAGS: Record<Locale, string> = { en: 'en-GB', fr: 'fr-FR' };
+const DAY_FORMAT = { weekday: 'long', day: 'numeric', month: 'long' } as const;
+const DAY_AND_TIME_FORMAT = { ...DAY_FORMAT, hour: '2-digit', minute: '2-digit' } as const;
+
+interface ProgressStep {
+  title: string;
+  detail?: string;
+  isDone?: boolean;
+  isCurrent?: boolean;
+}
+
+/** The template receives only these fields: no address, phone number, price or other code. */
+export function renderDeliveryPage(
+  delivery: TrackedDelivery,
+  photoUrl: string,
+  locale: Locale,
+): string {
+  const { stopName, parcel, driver, pickedUpAt } = delivery;
+  const texts = PAGE_TEXTS[locale];
+  const code = findPendingCode(delivery);
+  const dimensions = `${parcel.lengthCm} × ${parcel.widthCm} × ${parcel.heightCm}\u00A0cm`;
+  return renderDeliveryTemplate({
+    locale,
+    texts,
+    heading: texts.headings[stopName][pickedUpAt ? 'pickedUp' : 'booked'],
+    code: code && { ...texts.codes[stopName], digits: [...code] },
+    item: {
+      title: parcel.title,
+      measurements: `${dimensions} · ${parcel.weightKg.toLocaleString(locale)}\u00A0kg`,
+      photoUrl: parcel.photoIds.length > 0 ? photoUrl : undefined,
+    },
+    driver: {
+      name: driver.displayName,
+      vehicle: driver.vehicleType && texts.vehicles[driver.vehicleType],
+    },
+    steps: listProgressSteps(delivery, locale),
+  });
+}
+
+export function renderEndedPage(locale: Locale): string {
+  return renderEndedTemplate({ locale, texts: PAGE_TEXTS[locale] });
+}
+
+/** Returns the code of the link's own stop, until that handover has happened. */
+function findPendingCode({ stopName, parcel, pickedUpAt }: TrackedDelivery): string | undefined {
+  if (stopName === 'drop') {
+    return parcel.deliveryCode;
+  }
+  return pickedUpAt ? undefined : parcel.pickupCode;
+}
+
+function listProgressSteps(
+  { parcel, pickedUpAt }: TrackedDelivery,
+  locale: Locale,
+): ProgressStep[] {
+  const texts = PAGE_TEXTS[locale];
+  const formatDate = (date: Date, format: Intl.DateTimeFormatOptions): string =>
+    date.toLocaleString(LANGUAGE_TAGS[locale], { ...format, timeZone: MARKET_TIME_ZONE });
+  const isPickedUp = pickedUpAt !== undefined;
+  return [
+    { title: texts.booked, isDone: true },
+    {
+      title: `${texts.pickup} · ${parcel.pickup.townName}`,
+      detail: isPickedUp
+        ? `${texts.collectedOn} ${formatDate(pickedUpAt, DAY_AND_TIME_FORMAT)}`
+        : `${texts.plannedFor} ${formatDate(getDayStart(parcel.pickupDate), DAY_FORMAT)}`,
+      isDone: isPickedUp,
+      isCurrent: !isPickedUp,
+    },
+    {
+      title: `${texts.delivery} · ${parcel.drop.townName}`,
+      detail: `${texts.expectedBy} ${formatDate(getDayStart(parcel.windowEnd), DAY_FORMAT)}`,
+      isCurrent: isPickedUp,
+    },
+  ];
+}

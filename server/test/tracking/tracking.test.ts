@@ -1,0 +1,158 @@
+import { describe, expect, it } from 'vitest';
+
+import { type StopName, trackingLinks } from '../../src/database/schema/tracking.js';
+import {
+  createBookedParcel,
+  createPickedUpParcel,
+  createPublishedParcel,
+  submitHandover,
+  type TestBooking,
+} from '../support/parcels.js';
+import { server, useTestServer } from '../support/test-server.js';
+import { createClient, createUser, uploadPhoto } from '../support/users.js';
+
+useTestServer();
+
+/** Returns the path of the link's page. */
+async function createLink({ sender, parcelId }: TestBooking, stopName: StopName = 'drop') {
+  const { body } = await sender.put(`/parcels/${parcelId}/tracking-links/${stopName}`).expect(200);
+  return new URL(body.url).pathname;
+}
+
+function revokeLink({ sender, parcelId }: TestBooking, stopName: StopName = 'drop') {
+  return sender.delete(`/parcels/${parcelId}/tracking-links/${stopName}`).expect(204);
+}
+
+/** Returns the page as a visitor with no account reads it: without styles and tags. */
+async function readPageText(path: string, acceptedLanguages = 'en-GB') {
+  const { text } = await createClient().get(path).set('Accept-Language', acceptedLanguages);
+  return text.replace(/<style>.*<\/style>|<[^>]*>/gs, '');
+}
+
+async function createParcelWithPhoto() {
+  const sender = await createUser();
+  return createBookedParcel({ sender, form: { photoIds: [await uploadPhoto(sender, 'parcel')] } });
+}
+
+describe('a tracking link', () => {
+  it('stays the same when it is shared again', async () => {
+    const parcel = await createBookedParcel();
+    const [firstPath, secondPath] = await Promise.all([createLink(parcel), createLink(parcel)]);
+    expect(secondPath).toBe(firstPath);
+  });
+
+  it('is listed until it is revoked', async () => {
+    const parcel = await createBookedParcel();
+    const pickupPath = await createLink(parcel, 'pickup');
+    await createLink(parcel, 'drop');
+    await revokeLink(parcel, 'drop');
+    const { body } = await parcel.sender.get(`/parcels/${parcel.parcelId}/tracking-links`);
+    expect(body.items).toEqual([{ stopName: 'pickup', url: server.url + pickupPath }]);
+  });
+
+  it('stays revoked after a new one is created', async () => {
+    const parcel = await createBookedParcel();
+    const revokedPath = await createLink(parcel);
+    await revokeLink(parcel);
+    await createLink(parcel);
+    expect(await readPageText(revokedPath)).toContain('This link has ended');
+  });
+
+  it('ends with the delivery', async () => {
+    const parcel = await createPickedUpParcel();
+    const path = await createLink(parcel);
+    await submitHandover(parcel, 'delivery');
+    expect((await createClient().get(path)).status).toBe(410);
+  });
+
+  it('cannot be created before booking', async () => {
+    const { sender, parcelId } = await createPublishedParcel();
+    const { body } = await sender.put(`/parcels/${parcelId}/tracking-links/drop`);
+    expect(body.code).toBe('action_not_allowed');
+  });
+
+  it.each([
+    ['get', 'tracking-links'],
+    ['put', 'tracking-links/drop'],
+    ['delete', 'tracking-links/drop'],
+  ] as const)('is refused to the driver on %s %s', async (method, path) => {
+    const { driver, parcelId } = await createBookedParcel();
+    expect((await driver[method](`/parcels/${parcelId}/${path}`)).body.code).toBe('forbidden');
+  });
+
+  it('is not stored in the database', async () => {
+    const token = (await createLink(await createBookedParcel())).replace('/track/', '');
+    const rows = await server.database.executor.select().from(trackingLinks);
+    expect(JSON.stringify(rows)).not.toContain(token);
+  });
+});
+
+describe('the tracking page', () => {
+  it("shows the item, the driver's name and vehicle, and the date", async () => {
+    const vehicle = { type: 'estate', maxLengthCm: 190, maxVolumeM3: 1.5, maxLoadKg: 350 } as const;
+    const driver = await createUser({ displayName: 'Karim B.', vehicle });
+    const text = await readPageText(await createLink(await createBookedParcel({ driver })));
+    expect(text).toMatch(/Two-seat sofa.*Karim B\..*Estate car.*Planned for Friday,? 12 March/s);
+  });
+
+  it.each([
+    ['pickup', 'pickup', 'delivery'],
+    ['drop', 'delivery', 'pickup'],
+  ] as const)('shows the %s contact only the %s code', async (stopName, ownCode, otherCode) => {
+    const parcel = await createBookedParcel();
+    const text = await readPageText(await createLink(parcel, stopName));
+    expect(text).toContain(parcel.codes[ownCode]);
+    expect(text).not.toContain(parcel.codes[otherCode]);
+  });
+
+  it('shows the time of the pickup in Paris', async () => {
+    const text = await readPageText(await createLink(await createPickedUpParcel()));
+    expect(text).toMatch(/Collected on Monday,? 8 March.*09:00/);
+  });
+
+  it('stops showing the pickup code after the pickup', async () => {
+    const parcel = await createPickedUpParcel();
+    const text = await readPageText(await createLink(parcel, 'pickup'));
+    expect(text).toContain('Collected. Thank you!');
+    expect(text).not.toContain(parcel.codes.pickup);
+  });
+
+  it('shows no address, phone number or price', async () => {
+    const text = await readPageText(await createLink(await createBookedParcel()));
+    expect(text).not.toMatch(/rue Carnot|rue de Paris|\+33|€/);
+  });
+
+  it.each([
+    ['fr-FR,fr;q=0.9,en;q=0.8', '', 'Code de livraison'],
+    ['de-DE', '', 'Delivery code'],
+    ['fr-FR', '?lang=en', 'Delivery code'],
+  ])('reads, for languages "%s" and query "%s", "%s"', async (languages, query, expectedText) => {
+    const path = await createLink(await createBookedParcel());
+    expect(await readPageText(path + query, languages)).toContain(expectedText);
+  });
+
+  it('forbids caching, indexing and referrers', async () => {
+    const { headers } = await createClient().get(await createLink(await createBookedParcel()));
+    expect(headers).toMatchObject({
+      'cache-control': 'no-store',
+      'referrer-policy': 'no-referrer',
+      'x-robots-tag': 'noindex, nofollow',
+    });
+  });
+
+  it('treats an unknown token as an ended link', async () => {
+    expect(await readPageText('/track/unknown%00token')).toContain('This link has ended');
+  });
+
+  it("serves the item's photo without a session", async () => {
+    const path = await createLink(await createParcelWithPhoto());
+    expect((await createClient().get(`${path}/photo`)).type).toBe('image/jpeg');
+  });
+
+  it('stops serving the photo once the link is revoked', async () => {
+    const parcel = await createParcelWithPhoto();
+    const path = await createLink(parcel);
+    await revokeLink(parcel);
+    expect((await createClient().get(`${path}/photo`)).status).toBe(404);
+  });
+});
