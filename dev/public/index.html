@@ -34,6 +34,8 @@
         height: 30px !important;
         border-radius: 15px !important;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea { field-sizing: content; }
     </style>
   </head>
   <body>
