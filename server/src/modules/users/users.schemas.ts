@@ -21,15 +21,18 @@ export const vehiclePageSchema = createPageSchema(vehicleSchema).meta({ id: 'Veh
 
 export const profileFormSchema = z
   .object({
-    displayName: textSchema.min(2).max(40),
+    displayName: textSchema.overwrite((name) => name.replace(/\s+/g, ' ')).min(2).max(40),
     accountType: accountTypeSchema,
     companyId: textSchema.max(30).nullable().default(null),
     phone: phoneSchema,
     photoId: idSchema.nullable().default(null),
-    vehicle: vehicleSchema.nullable().default(null),
+    vehicle: vehicleSchema.nullable().optional().describe('Omit it to keep the current vehicle.'),
   })
   .meta({ id: 'ProfileForm' });
 export type ProfileForm = z.output<typeof profileFormSchema>;
+
+export const vehicleFormSchema = z.object({ vehicle: vehicleSchema.nullable() }).meta({ id: 'VehicleForm' });
+export type VehicleForm = z.output<typeof vehicleFormSchema>;
 
 export const localeFormSchema = z.object({ locale: localeSchema }).meta({ id: 'LocaleForm' });
 export type LocaleForm = z.output<typeof localeFormSchema>;

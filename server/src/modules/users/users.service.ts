@@ -9,7 +9,7 @@ import { Database } from '../../database/database.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { UsersRepository } from './users.repository.js';
-import type { ProfileForm } from './users.schemas.js';
+import type { ProfileForm, VehicleForm } from './users.schemas.js';
 import { isProfileComplete } from './users.views.js';
 
 @Injectable()
@@ -37,7 +37,10 @@ export class UsersService {
 
   updateProfile(userId: string, form: ProfileForm): Promise<UserRow> {
     return this.database.runInTransaction(async () => {
-      await this.lockExistingUser(userId);
+      const { photoId: previousPhotoId } = await this.lockExistingUser(userId);
+      if (previousPhotoId && previousPhotoId !== form.photoId) {
+        await this.photos.deletePhotos([previousPhotoId]);
+      }
       await this.photos.attachPhotos(form.photoId ? [form.photoId] : [], {
         ownerId: userId,
         purpose: 'avatar',
@@ -45,6 +48,13 @@ export class UsersService {
       const companyId =
         form.accountType === 'professional' && form.companyId ? form.companyId : null;
       return this.repository.updateUser(userId, { ...form, companyId });
+    });
+  }
+
+  updateVehicle(userId: string, form: VehicleForm): Promise<UserRow> {
+    return this.database.runInTransaction(async () => {
+      await this.lockExistingUser(userId);
+      return this.repository.updateUser(userId, form);
     });
   }
 

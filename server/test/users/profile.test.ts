@@ -1,0 +1,132 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildParcelForm } from '../support/parcels.js';
+import { useTestServer } from '../support/test-server.js';
+import { createUser, type TestUser, uploadPhoto } from '../support/users.js';
+
+useTestServer();
+
+const SMALL_VAN = { type: 'small_van', maxLengthCm: 220, maxVolumeM3: 3.2, maxLoadKg: 600 };
+
+function updateProfile(user: Pick<TestUser, 'put'>, changes: object = {}) {
+  return user.put('/me/profile', { displayName: 'Camille R.', accountType: 'individual', phone: '06 39 98 12 34', ...changes });
+}
+
+describe('phone', () => {
+  it.each([
+    ['06.39.98.12.34', '+33639981234'],
+    ['+33 (0)6 39 98 12 34', '+33639981234'],
+    ['+32 470 12 34 56', '+32470123456'],
+  ])('stores %s as %s', async (phone, expectedPhone) => {
+    expect((await updateProfile(await createUser(), { phone })).body.phone).toBe(expectedPhone);
+  });
+
+  it.each(['', '06 39', 'call me'])('refuses "%s"', async (phone) => {
+    const { body } = await updateProfile(await createUser(), { phone });
+
+    expect(body.fieldErrors).toEqual([{ field: 'phone', code: 'invalid_phone' }]);
+  });
+});
+
+describe('display name', () => {
+  it.each([
+    ["<b>'; -- % =1+1 🚚", "<b>'; -- % =1+1 🚚"],
+    ['Cam\0ille', 'Camille'],
+    [' Camille\n\nR. ', 'Camille R.'],
+  ])('stores %j as %j', async (displayName, expectedName) => {
+    const { body } = await updateProfile(await createUser(), { displayName });
+
+    expect(body.displayName).toBe(expectedName);
+  });
+
+  it('refuses a blank name', async () => {
+    const { body } = await updateProfile(await createUser(), { displayName: '   ' });
+
+    expect(body.fieldErrors).toEqual([{ field: 'displayName', code: 'too_short', limit: 2 }]);
+  });
+});
+
+describe('company ID', () => {
+  it.each([
+    ['professional', '123 456 789', '123 456 789'],
+    ['professional', '', null],
+    ['individual', '123 456 789', null],
+  ])('of type %s stores "%s" as %s', async (accountType, companyId, expectedId) => {
+    const { body } = await updateProfile(await createUser(), { accountType, companyId });
+
+    expect(body.companyId).toBe(expectedId);
+  });
+});
+
+describe('photo', () => {
+  it("refuses another user's upload", async () => {
+    const photoId = await uploadPhoto(await createUser(), 'avatar');
+
+    expect((await updateProfile(await createUser(), { photoId })).body.code).toBe('photo_not_found');
+  });
+
+  it('is deleted when the user removes it', async () => {
+    const user = await createUser();
+    const photoId = await uploadPhoto(user, 'avatar');
+    await updateProfile(user, { photoId }).expect(200);
+
+    await updateProfile(user, { photoId: null }).expect(200);
+
+    expect((await user.get(`/photos/${photoId}`)).status).toBe(404);
+  });
+
+  it('is kept when another field changes', async () => {
+    const user = await createUser();
+    const photoId = await uploadPhoto(user, 'avatar');
+    await updateProfile(user, { photoId }).expect(200);
+
+    await updateProfile(user, { photoId, displayName: 'Camille' }).expect(200);
+
+    expect((await user.get(`/photos/${photoId}`)).status).toBe(200);
+  });
+});
+
+describe('vehicle', () => {
+  it('stores edited limits', async () => {
+    const user = await createUser();
+
+    expect((await user.put('/me/vehicle', { vehicle: SMALL_VAN })).body.vehicle).toEqual(SMALL_VAN);
+  });
+
+  it('is kept by a profile update that omits it', async () => {
+    const user = await createUser();
+    await updateProfile(user, { vehicle: SMALL_VAN });
+
+    expect((await updateProfile(user)).body.vehicle).toEqual(SMALL_VAN);
+  });
+
+  it('can be removed', async () => {
+    const user = await createUser();
+    await updateProfile(user, { vehicle: SMALL_VAN });
+
+    expect((await user.put('/me/vehicle', { vehicle: null })).body.vehicle).toBeNull();
+  });
+
+  it('refuses a load above the limit', async () => {
+    const { body } = await updateProfile(await createUser(), { vehicle: { ...SMALL_VAN, maxLoadKg: 3501 } });
+
+    expect(body.fieldErrors).toEqual([{ field: 'vehicle.maxLoadKg', code: 'too_large', limit: 3500 }]);
+  });
+});
+
+describe('access', () => {
+  it.each([
+    ['profile_incomplete', { displayName: null, phone: null }],
+    ['account_suspended', { suspendedAt: new Date(0) }],
+  ])('refuses posting with %s', async (expectedCode, columns) => {
+    const user = await createUser(columns);
+
+    expect((await user.post('/parcels', buildParcelForm())).body.code).toBe(expectedCode);
+  });
+
+  it.each(['email', 'phone', 'companyId'])('keeps %s out of the public profile', async (field) => {
+    const [user, visitor] = [await createUser(), await createUser()];
+
+    expect((await visitor.get(`/users/${user.id}`).expect(200)).body).not.toHaveProperty(field);
+  });
+});
