@@ -18,3 +18,5 @@ export const payouts = pgTable(
   },
   (table) => [index().on(table.userId, table.sequence)],
 );
+
+export type PayoutRow = typeof payouts.$inferSelect;

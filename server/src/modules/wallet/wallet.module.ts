@@ -1,4 +1,25 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { JobsModule } from '../jobs/jobs.module.js';
+import { LedgerModule } from '../ledger/ledger.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
+import { ParcelsModule } from '../parcels/parcels.module.js';
+import { PaymentsModule } from '../payments/payments.module.js';
+import { RealtimeModule } from '../realtime/realtime.module.js';
+import { UsersModule } from '../users/users.module.js';
+import { PayoutAccountsRepository } from './payout-accounts.repository.js';
+import { PayoutAccountsService } from './payout-accounts.service.js';
+import { PayoutSettlementService } from './payout-settlement.service.js';
+import { PayoutsRepository } from './payouts.repository.js';
+import { PayoutsService } from './payouts.service.js';
+import { WalletController } from './wallet.controller.js';
+import { WalletRepository } from './wallet.repository.js';
+import { WalletService } from './wallet.service.js';
+
+@Module({
+  imports: [JobsModule, LedgerModule, NotificationsModule, ParcelsModule, PaymentsModule, RealtimeModule, UsersModule],
+  controllers: [WalletController],
+  providers: [WalletService, WalletRepository, PayoutsService, PayoutsRepository, PayoutSettlementService, PayoutAccountsService, PayoutAccountsRepository],
+  exports: [WalletService, PayoutsService, PayoutAccountsRepository],
+})
 export class WalletModule {}

@@ -1,0 +1,97 @@
+import { Injectable } from '@nestjs/common';
+
+import { Clock } from '../../common/clock.js';
+import { ApiError } from '../../common/errors/api-error.js';
+import { Database } from '../../database/database.js';
+import type { PayoutRow } from '../../database/schema/payouts.js';
+import type { PayoutAccountRow } from '../../database/schema/wallets.js';
+import { DeadlinesService } from '../jobs/deadlines.service.js';
+import { LedgerService } from '../ledger/ledger.service.js';
+import { OperationsService } from '../payments/operations.service.js';
+import { RealtimeService } from '../realtime/realtime.service.js';
+import { UsersRepository } from '../users/users.repository.js';
+import { PayoutAccountsRepository } from './payout-accounts.repository.js';
+import { planPayout, sumCredits, type UnpaidCredit } from './payout-plan.js';
+import { PayoutsRepository } from './payouts.repository.js';
+
+/** Starts payouts. Each operation locks the user's row, so one wallet's payouts run in turn. */
+@Injectable()
+export class PayoutsService {
+  constructor(
+    private readonly repository: PayoutsRepository,
+    private readonly accounts: PayoutAccountsRepository,
+    private readonly users: UsersRepository,
+    private readonly ledger: LedgerService,
+    private readonly operations: OperationsService,
+    private readonly realtime: RealtimeService,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    deadlines: DeadlinesService,
+  ) {
+    deadlines.registerDeadline({
+      name: 'pay_out_due_credits',
+      findOverdueIds: (now) => repository.findUserIdsWithDueCredits(now),
+      processOverdue: (userId) => this.payOutDueCredits(userId),
+    });
+  }
+
+  payOutDueCredits(userId: string): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      const { account, credits } = await this.lockWallet(userId);
+      const { dueCredits } = planPayout(credits, account, this.clock.now());
+      if (account && dueCredits.length > 0) {
+        await this.startPayout(account, dueCredits);
+      }
+    });
+  }
+
+  /** Pays out all that is not withheld, without the usual delay. */
+  transferBalance(userId: string): Promise<PayoutRow> {
+    return this.database.runInTransaction(async () => {
+      const { account, credits } = await this.lockWallet(userId);
+      if (!account) {
+        throw new ApiError('payout_account_missing', `User ${userId} has no payout account.`);
+      }
+      const { transferableCredits } = planPayout(credits, account, this.clock.now());
+      if (transferableCredits.length === 0) {
+        throw new ApiError('nothing_to_pay_out', `User ${userId} has no transferable credit.`);
+      }
+      await this.accounts.setIsRefused(account, false);
+      return this.startPayout(account, transferableCredits);
+    });
+  }
+
+  /** A later payout has taken over the credits of a failed one, so only the latest can be retried. */
+  retryFailedPayout(payoutId: string): Promise<PayoutRow> {
+    return this.database.runInTransaction(async () => {
+      const { userId } = await this.repository.getPayout(payoutId);
+      await this.users.lockUser(userId);
+      const latestPayout = await this.repository.getLatestPayout(userId);
+      if (latestPayout.id !== payoutId || latestPayout.status !== 'failed') {
+        throw new ApiError('action_not_allowed', `Payout ${payoutId} has not failed, or a later payout has replaced it.`);
+      }
+      return this.transferBalance(userId);
+    });
+  }
+
+  private async lockWallet(userId: string): Promise<{ account?: PayoutAccountRow; credits: UnpaidCredit[] }> {
+    await this.users.lockUser(userId);
+    return {
+      account: await this.accounts.findAccount(userId),
+      credits: await this.repository.listUnpaidCredits(userId),
+    };
+  }
+
+  private async startPayout({ userId, accountToken }: PayoutAccountRow, credits: UnpaidCredit[]): Promise<PayoutRow> {
+    const amountCents = sumCredits(credits);
+    const payout = await this.repository.insertPayout(
+      { userId, amountCents, status: 'pending', createdAt: this.clock.now() },
+      credits,
+    );
+    const movement = { payoutId: payout.id, amountCents };
+    await this.ledger.recordMovement({ ...movement, kind: 'payout_requested', userId });
+    await this.operations.scheduleOperation({ ...movement, kind: 'payout', subjectRef: accountToken });
+    await this.realtime.publishChange({ resource: 'wallet', id: userId }, [userId]);
+    return payout;
+  }
+}

@@ -1,0 +1,42 @@
+import { Body, Controller, Get, Post, Put, Query } from '@nestjs/common';
+
+import { type Page, type PageQuery, pageQuerySchema } from '../../common/pagination.js';
+import { CurrentUser, Returns, ReturnsNothing } from '../../common/route.decorators.js';
+import type { UserRow } from '../../database/schema/users.js';
+import { PayoutAccountsService } from './payout-accounts.service.js';
+import { PayoutsService } from './payouts.service.js';
+import { type Payout, type PayoutAccountForm, payoutAccountFormSchema, payoutSchema, type Wallet, type WalletEntry, walletEntryPageSchema, walletSchema } from './wallet.schemas.js';
+import { WalletService } from './wallet.service.js';
+
+@Controller('wallet')
+export class WalletController {
+  constructor(
+    private readonly wallet: WalletService,
+    private readonly payouts: PayoutsService,
+    private readonly accounts: PayoutAccountsService,
+  ) {}
+
+  @Get()
+  @Returns(walletSchema)
+  getWallet(@CurrentUser() user: UserRow): Promise<Wallet> {
+    return this.wallet.getWallet(user);
+  }
+
+  @Get('entries')
+  @Returns(walletEntryPageSchema)
+  listWalletEntries(@CurrentUser() user: UserRow, @Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<WalletEntry>> {
+    return this.wallet.listEntries(user.id, query);
+  }
+
+  @Put('payout-account')
+  @ReturnsNothing()
+  setPayoutAccount(@CurrentUser() user: UserRow, @Body({ schema: payoutAccountFormSchema }) form: PayoutAccountForm): Promise<void> {
+    return this.accounts.setAccount(user.id, form);
+  }
+
+  @Post('payouts')
+  @Returns(payoutSchema)
+  createPayout(@CurrentUser() user: UserRow): Promise<Payout> {
+    return this.payouts.transferBalance(user.id);
+  }
+}

@@ -1,0 +1,53 @@
+import { Injectable } from '@nestjs/common';
+
+import { Clock } from '../../common/clock.js';
+import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
+import { ServerConfig } from '../../config/server-config.js';
+import type { UserRow } from '../../database/schema/users.js';
+import { LedgerService } from '../ledger/ledger.service.js';
+import { toParcelSummary } from '../parcels/parcels.views.js';
+import { PayoutAccountsRepository } from './payout-accounts.repository.js';
+import { planPayout, sumCredits } from './payout-plan.js';
+import { PayoutsRepository } from './payouts.repository.js';
+import { WalletRepository } from './wallet.repository.js';
+import type { Wallet, WalletEntry } from './wallet.schemas.js';
+
+@Injectable()
+export class WalletService {
+  constructor(
+    private readonly repository: WalletRepository,
+    private readonly payouts: PayoutsRepository,
+    private readonly accounts: PayoutAccountsRepository,
+    private readonly ledger: LedgerService,
+    private readonly config: ServerConfig,
+    private readonly clock: Clock,
+  ) {}
+
+  async getWallet(user: UserRow): Promise<Wallet> {
+    const account = await this.accounts.findAccount(user.id);
+    const credits = await this.payouts.listUnpaidCredits(user.id);
+    const plan = planPayout(credits, account, this.clock.now());
+    return {
+      balanceCents: await this.ledger.getWalletBalance(user.id),
+      transferableCents: sumCredits(plan.transferableCredits),
+      withholdingReason: plan.withholdingReason,
+      nextPayoutAt: plan.nextPayoutAt,
+      pendingPayoutCents: await this.repository.sumPendingPayouts(user.id),
+      ...(await this.repository.sumUpcomingEarnings(user.id)),
+      totalEarnedCents: await this.repository.sumEarnings(user.id),
+      deliveryCount: user.deliveryCount,
+      co2SavedKg: user.co2SavedKg,
+      payoutAccount: account ? { last4: account.last4, usableFrom: account.usableFrom } : null,
+      paymentTokenUrl: this.config.paymentTokenUrl,
+    };
+  }
+
+  async listEntries(userId: string, query: PageQuery): Promise<Page<WalletEntry>> {
+    const rows = await this.repository.listEntries(userId, query);
+    return toPage(rows, query, ({ sequence, parcel, ...entry }) => ({
+      ...entry,
+      id: String(sequence),
+      parcel: parcel && toParcelSummary(parcel),
+    }));
+  }
+}
