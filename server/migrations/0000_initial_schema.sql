@@ -432,6 +432,19 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "payout_accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"account_token" text NOT NULL,
+	"last4" text NOT NULL,
+	"usable_from" timestamp with time zone NOT NULL,
+	"is_refused" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payout_credits" (
+	"ledger_sequence" bigint PRIMARY KEY NOT NULL,
+	"payout_id" uuid NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "alert_push_counts" ADD CONSTRAINT "alert_push_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_alert_matchings" ADD CONSTRAINT "pending_alert_matchings_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -484,6 +497,9 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_assignee_id_users_id_fk" FOREIGN K
 ALTER TABLE "tracking_links" ADD CONSTRAINT "tracking_links_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_credits" ADD CONSTRAINT "payout_credits_ledger_sequence_ledger_entries_sequence_fk" FOREIGN KEY ("ledger_sequence") REFERENCES "public"."ledger_entries"("sequence") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_credits" ADD CONSTRAINT "payout_credits_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_user_id_sequence_index" ON "alerts" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_action_sequence_index" ON "audit_entries" USING btree ("action","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_agent_id_sequence_index" ON "audit_entries" USING btree ("agent_id","sequence");--> statement-breakpoint
@@ -534,4 +550,5 @@ CREATE INDEX "tickets_user_id_activity_sequence_index" ON "tickets" USING btree 
 CREATE INDEX "tickets_status_sequence_index" ON "tickets" USING btree ("status","sequence");--> statement-breakpoint
 CREATE INDEX "tickets_assignee_id_sequence_index" ON "tickets" USING btree ("assignee_id","sequence");--> statement-breakpoint
 CREATE INDEX "tickets_parcel_id_index" ON "tickets" USING btree ("parcel_id");--> statement-breakpoint
-CREATE INDEX "tickets_reported_user_id_index" ON "tickets" USING btree ("reported_user_id");
+CREATE INDEX "tickets_reported_user_id_index" ON "tickets" USING btree ("reported_user_id");--> statement-breakpoint
+CREATE INDEX "payout_credits_payout_id_index" ON "payout_credits" USING btree ("payout_id");

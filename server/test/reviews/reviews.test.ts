@@ -94,5 +94,9 @@ it('tells the author whom they have reviewed', async () => {
   const { sender, driver, parcelId } = await createCompletedParcel();
   await sendReview(sender, parcelId, { stars: 3 });
 
-  expect((await sender.get(`/parcels/${parcelId}/review`)).body).toMatchObject({ target: { id: driver.id }, targetRole: 'driver', givenStars: 3 });
+  expect((await sender.get(`/parcels/${parcelId}/review`)).body).toMatchObject({
+    target: { id: driver.id },
+    targetRole: 'driver',
+    givenStars: 3,
+  });
 });

@@ -5,7 +5,9 @@ import { server } from './test-server.js';
 import type { TestUser } from './users.js';
 
 export function setPayoutAccount(user: TestUser, behavior?: TokenBehavior) {
-  return user.put('/wallet/payout-account', { accountToken: createGatewayToken(behavior), last4: '0189' }).expect(204);
+  return user
+    .put('/wallet/payout-account', { accountToken: createGatewayToken(behavior), last4: '0189' })
+    .expect(204);
 }
 
 export async function getWallet(user: TestUser) {
@@ -30,5 +32,7 @@ export async function createPayableParcel(accountBehavior?: TokenBehavior) {
 
 /** The amounts that the gateway's own records show as paid to `accountToken`. */
 export function listGatewayPayouts(accountToken: string) {
-  return server.paymentGateway.payouts.filter((payout) => payout.accountToken === accountToken).map((payout) => payout.amountCents);
+  return server.paymentGateway.payouts
+    .filter((payout) => payout.accountToken === accountToken)
+    .map((payout) => payout.amountCents);
 }

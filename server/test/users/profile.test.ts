@@ -9,7 +9,12 @@ useTestServer();
 const SMALL_VAN = { type: 'small_van', maxLengthCm: 220, maxVolumeM3: 3.2, maxLoadKg: 600 };
 
 function updateProfile(user: Pick<TestUser, 'put'>, changes: object = {}) {
-  return user.put('/me/profile', { displayName: 'Camille R.', accountType: 'individual', phone: '06 39 98 12 34', ...changes });
+  return user.put('/me/profile', {
+    displayName: 'Camille R.',
+    accountType: 'individual',
+    phone: '06 39 98 12 34',
+    ...changes,
+  });
 }
 
 describe('phone', () => {
@@ -62,7 +67,9 @@ describe('photo', () => {
   it("refuses another user's upload", async () => {
     const photoId = await uploadPhoto(await createUser(), 'avatar');
 
-    expect((await updateProfile(await createUser(), { photoId })).body.code).toBe('photo_not_found');
+    expect((await updateProfile(await createUser(), { photoId })).body.code).toBe(
+      'photo_not_found',
+    );
   });
 
   it('is deleted when the user removes it', async () => {
@@ -108,9 +115,13 @@ describe('vehicle', () => {
   });
 
   it('refuses a load above the limit', async () => {
-    const { body } = await updateProfile(await createUser(), { vehicle: { ...SMALL_VAN, maxLoadKg: 3501 } });
+    const { body } = await updateProfile(await createUser(), {
+      vehicle: { ...SMALL_VAN, maxLoadKg: 3501 },
+    });
 
-    expect(body.fieldErrors).toEqual([{ field: 'vehicle.maxLoadKg', code: 'too_large', limit: 3500 }]);
+    expect(body.fieldErrors).toEqual([
+      { field: 'vehicle.maxLoadKg', code: 'too_large', limit: 3500 },
+    ]);
   });
 });
 

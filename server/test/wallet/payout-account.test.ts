@@ -4,7 +4,13 @@ import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import { createCompletedParcel } from '../support/parcels.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
-import { createPayableParcel, getWallet, listGatewayPayouts, listPayouts, setPayoutAccount } from '../support/wallets.js';
+import {
+  createPayableParcel,
+  getWallet,
+  listGatewayPayouts,
+  listPayouts,
+  setPayoutAccount,
+} from '../support/wallets.js';
 
 useTestServer();
 
@@ -14,7 +20,10 @@ describe('no payout account', () => {
 
     await advanceClock({ hours: 100 });
 
-    expect(await getWallet(driver)).toMatchObject({ balanceCents: 6000, withholdingReason: 'no_payout_account' });
+    expect(await getWallet(driver)).toMatchObject({
+      balanceCents: 6000,
+      withholdingReason: 'no_payout_account',
+    });
   });
 
   it('refuses Transfer now', async () => {
@@ -46,7 +55,10 @@ describe('first payout account', () => {
   it('refuses a whole IBAN as last4', async () => {
     const user = await createUser();
 
-    const { body } = await user.put('/wallet/payout-account', { accountToken: createGatewayToken(), last4: 'FR7630006000011234567890189' });
+    const { body } = await user.put('/wallet/payout-account', {
+      accountToken: createGatewayToken(),
+      last4: 'FR7630006000011234567890189',
+    });
 
     expect(body.fieldErrors).toEqual([{ field: 'last4', code: 'invalid' }]);
   });
@@ -59,7 +71,10 @@ describe('replacement payout account', () => {
 
     await advanceClock({ hours: 47, minutes: 59 });
 
-    expect(await getWallet(driver)).toMatchObject({ balanceCents: 6000, withholdingReason: 'account_changed' });
+    expect(await getWallet(driver)).toMatchObject({
+      balanceCents: 6000,
+      withholdingReason: 'account_changed',
+    });
   });
 
   it('refuses Transfer now during the hold', async () => {

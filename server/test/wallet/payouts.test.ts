@@ -4,9 +4,21 @@ import { DueWorkService } from '../../dev/due-work.service.js';
 import { LedgerService } from '../../src/modules/ledger/ledger.service.js';
 import type { GatewayFault } from '../support/fake-payment-gateway.js';
 import { createCompletedParcel, getShipment } from '../support/parcels.js';
-import { advanceClock, runJobs, server, startSecondServer, useTestServer } from '../support/test-server.js';
+import {
+  advanceClock,
+  runJobs,
+  server,
+  startSecondServer,
+  useTestServer,
+} from '../support/test-server.js';
 import { createUser } from '../support/users.js';
-import { createPayableParcel, getWallet, listGatewayPayouts, listPayouts, setPayoutAccount } from '../support/wallets.js';
+import {
+  createPayableParcel,
+  getWallet,
+  listGatewayPayouts,
+  listPayouts,
+  setPayoutAccount,
+} from '../support/wallets.js';
 
 useTestServer();
 
@@ -53,7 +65,9 @@ describe('automatic payout', () => {
     const parcel = await createCompletedParcel();
     const { sender, parcelId } = parcel;
     await setPayoutAccount(sender);
-    await server.app.get(LedgerService).recordMovement({ kind: 'cover_claim', userId: sender.id, parcelId, amountCents: 40_000 });
+    await server.app
+      .get(LedgerService)
+      .recordMovement({ kind: 'cover_claim', userId: sender.id, parcelId, amountCents: 40_000 });
 
     await advanceClock({ hours: 24 });
 
@@ -66,7 +80,10 @@ describe('automatic payout', () => {
     const secondServer = await startSecondServer();
     onTestFinished(secondServer.close);
 
-    await Promise.all([advanceClock({ hours: 24 }), secondServer.app.get(DueWorkService).processDueWork()]);
+    await Promise.all([
+      advanceClock({ hours: 24 }),
+      secondServer.app.get(DueWorkService).processDueWork(),
+    ]);
 
     expect(listGatewayPayouts(accountToken)).toEqual([6000]);
   });
@@ -86,7 +103,9 @@ describe('Transfer now', () => {
   it('has one winner among parallel requests', async () => {
     const { driver } = await createPayableParcel();
 
-    const responses = await Promise.all(Array.from({ length: 5 }, () => driver.post('/wallet/payouts')));
+    const responses = await Promise.all(
+      Array.from({ length: 5 }, () => driver.post('/wallet/payouts')),
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409, 409]);
   });
@@ -114,19 +133,24 @@ describe('gateway timeout', () => {
     expect(await getWallet(driver)).toMatchObject({ balanceCents: 0, pendingPayoutCents: 6000 });
   });
 
-  it.each(['timeout_before_effect', 'timeout_after_effect'] as const)('pays once after a %s', async (fault) => {
-    const { driver, accountToken } = await createTimedOutPayout(fault);
+  it.each(['timeout_before_effect', 'timeout_after_effect'] as const)(
+    'pays once after a %s',
+    async (fault) => {
+      const { driver, accountToken } = await createTimedOutPayout(fault);
 
-    await advanceClock({ hours: 24 });
+      await advanceClock({ hours: 24 });
 
-    expect(listGatewayPayouts(accountToken)).toEqual([6000]);
-    expect(await listPayouts(driver)).toEqual([{ amountCents: 6000, status: 'paid' }]);
-  });
+      expect(listGatewayPayouts(accountToken)).toEqual([6000]);
+      expect(await listPayouts(driver)).toEqual([{ amountCents: 6000, status: 'paid' }]);
+    },
+  );
 });
 
 describe('uncaptured payment', () => {
   async function createUncapturedEarning() {
-    const capture = vi.spyOn(server.paymentGateway, 'capture').mockResolvedValue({ status: 'unknown' });
+    const capture = vi
+      .spyOn(server.paymentGateway, 'capture')
+      .mockResolvedValue({ status: 'unknown' });
     const parcel = await createPayableParcel();
     await advanceClock({ hours: 24 });
     return { ...parcel, capture };
@@ -135,7 +159,11 @@ describe('uncaptured payment', () => {
   it('withholds its credit', async () => {
     const { driver } = await createUncapturedEarning();
 
-    expect(await getWallet(driver)).toMatchObject({ balanceCents: 6000, transferableCents: 0, withholdingReason: 'payment_not_captured' });
+    expect(await getWallet(driver)).toMatchObject({
+      balanceCents: 6000,
+      transferableCents: 0,
+      withholdingReason: 'payment_not_captured',
+    });
   });
 
   it('releases its credit once captured', async () => {

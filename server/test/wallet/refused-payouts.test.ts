@@ -1,9 +1,17 @@
+import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 
+import { paymentOperations } from '../../src/database/schema/payments.js';
 import { PayoutsService } from '../../src/modules/wallet/payouts.service.js';
 import { createCompletedParcel, getShipment } from '../support/parcels.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
-import { createPayableParcel, getWallet, listGatewayPayouts, listPayouts, setPayoutAccount } from '../support/wallets.js';
+import {
+  createPayableParcel,
+  getWallet,
+  listGatewayPayouts,
+  listPayouts,
+  setPayoutAccount,
+} from '../support/wallets.js';
 
 useTestServer();
 
@@ -27,7 +35,10 @@ function retryPayout(payoutId: string) {
 it('returns the amount to the balance', async () => {
   const { driver } = await createRefusedPayout();
 
-  expect(await getWallet(driver)).toMatchObject({ balanceCents: 6000, withholdingReason: 'payout_refused' });
+  expect(await getWallet(driver)).toMatchObject({
+    balanceCents: 6000,
+    withholdingReason: 'payout_refused',
+  });
 });
 
 it('leaves the parcel completed', async () => {
@@ -99,5 +110,19 @@ it('refuses a second retry of the same payout', async () => {
   const { payoutId } = await createRefusedPayout();
   await retryPayout(payoutId);
 
-  await expect(retryPayout(payoutId)).rejects.toMatchObject({ body: { code: 'action_not_allowed' } });
+  await expect(retryPayout(payoutId)).rejects.toMatchObject({
+    body: { code: 'action_not_allowed' },
+  });
+});
+
+it('needs no agent once a later payout replaces it', async () => {
+  const { driver, payoutId } = await createRefusedPayout();
+
+  await driver.post('/wallet/payouts').expect(200);
+
+  const operations = await server.database.executor
+    .select()
+    .from(paymentOperations)
+    .where(eq(paymentOperations.payoutId, payoutId));
+  expect(operations).toMatchObject([{ status: 'refused', isResolved: true }]);
 });

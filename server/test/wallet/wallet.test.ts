@@ -1,6 +1,10 @@
 import { expect, it } from 'vitest';
 
-import { createBookedParcel, createCompletedParcel, createDeliveredParcel } from '../support/parcels.js';
+import {
+  createBookedParcel,
+  createCompletedParcel,
+  createDeliveredParcel,
+} from '../support/parcels.js';
 import { runJobs, useTestServer } from '../support/test-server.js';
 import { createPayableParcel, getWallet } from '../support/wallets.js';
 
@@ -9,14 +13,23 @@ useTestServer();
 it('shows the balance and the totals of a completed delivery', async () => {
   const { driver } = await createCompletedParcel();
 
-  expect(await getWallet(driver)).toMatchObject({ balanceCents: 6000, totalEarnedCents: 6000, deliveryCount: 1, co2SavedKg: 25 });
+  expect(await getWallet(driver)).toMatchObject({
+    balanceCents: 6000,
+    totalEarnedCents: 6000,
+    deliveryCount: 1,
+    co2SavedKg: 25,
+  });
 });
 
 it('counts booked and delivered parcels as money to come', async () => {
   const { driver } = await createBookedParcel();
   await createDeliveredParcel({ driver, form: { suggestedPriceCents: 2800 } });
 
-  expect(await getWallet(driver)).toMatchObject({ balanceCents: 0, upcomingCents: 8800, upcomingDeliveryCount: 2 });
+  expect(await getWallet(driver)).toMatchObject({
+    balanceCents: 0,
+    upcomingCents: 8800,
+    upcomingDeliveryCount: 2,
+  });
 });
 
 it('announces the time of the automatic payout', async () => {

@@ -21,19 +21,29 @@ export class ReviewsRepository {
 
   /** Returns false when the author has already reviewed the parcel. */
   async insertReview(review: typeof reviews.$inferInsert): Promise<boolean> {
-    const { rowCount } = await this.database.executor.insert(reviews).values(review).onConflictDoNothing();
+    const { rowCount } = await this.database.executor
+      .insert(reviews)
+      .values(review)
+      .onConflictDoNothing();
     return rowCount === 1;
   }
 
   async findGivenStars(parcelId: string, authorId: string): Promise<number | null> {
-    const [review] = await this.database.executor.select({ stars: reviews.stars }).from(reviews)
+    const [review] = await this.database.executor
+      .select({ stars: reviews.stars })
+      .from(reviews)
       .where(and(eq(reviews.parcelId, parcelId), eq(reviews.authorId, authorId)));
     return review?.stars ?? null;
   }
 
   listReceivedReviews(targetId: string, query: PageQuery): Promise<ReceivedReview[]> {
     return this.database.executor
-      .select({ sequence: reviews.sequence, review: reviews, author: users, senderId: parcels.senderId })
+      .select({
+        sequence: reviews.sequence,
+        review: reviews,
+        author: users,
+        senderId: parcels.senderId,
+      })
       .from(reviews)
       .innerJoin(users, eq(users.id, reviews.authorId))
       .innerJoin(parcels, eq(parcels.id, reviews.parcelId))
@@ -43,7 +53,10 @@ export class ReviewsRepository {
   }
 
   countReviewsByStars(targetId: string): Promise<RatingDistribution['buckets']> {
-    return this.database.executor.select({ stars: reviews.stars, reviewCount: count() }).from(reviews)
-      .where(eq(reviews.targetId, targetId)).groupBy(reviews.stars);
+    return this.database.executor
+      .select({ stars: reviews.stars, reviewCount: count() })
+      .from(reviews)
+      .where(eq(reviews.targetId, targetId))
+      .groupBy(reviews.stars);
   }
 }

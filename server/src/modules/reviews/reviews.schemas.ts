@@ -29,7 +29,9 @@ export const reviewPageSchema = createPageSchema(reviewSchema).meta({ id: 'Revie
 
 export const ratingDistributionSchema = z
   .object({
-    buckets: z.array(z.object({ stars: z.int(), reviewCount: z.int() })).describe('From 5 stars to 1.'),
+    buckets: z
+      .array(z.object({ stars: z.int(), reviewCount: z.int() }))
+      .describe('From 5 stars to 1.'),
   })
   .meta({ id: 'RatingDistribution' });
 export type RatingDistribution = z.input<typeof ratingDistributionSchema>;

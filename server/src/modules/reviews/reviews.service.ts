@@ -48,7 +48,10 @@ export class ReviewsService {
 
       const review = { parcelId, authorId, targetId, stars, text: text || null };
       if (!(await this.repository.insertReview({ ...review, createdAt: this.clock.now() }))) {
-        throw new ApiError('action_not_allowed', `User ${authorId} has already reviewed parcel ${parcelId}.`);
+        throw new ApiError(
+          'action_not_allowed',
+          `User ${authorId} has already reviewed parcel ${parcelId}.`,
+        );
       }
       await this.users.updateUser(targetId, {
         ratingSum: target.ratingSum + stars,
@@ -70,7 +73,9 @@ export class ReviewsService {
   async getRatingDistribution(targetId: string): Promise<RatingDistribution> {
     const rows = await this.repository.countReviewsByStars(targetId);
     return {
-      buckets: [5, 4, 3, 2, 1].map((stars) => rows.find((row) => row.stars === stars) ?? { stars, reviewCount: 0 }),
+      buckets: [5, 4, 3, 2, 1].map(
+        (stars) => rows.find((row) => row.stars === stars) ?? { stars, reviewCount: 0 },
+      ),
     };
   }
 }

@@ -5,7 +5,19 @@ import { CurrentUser, IdParam, Returns } from '../../common/route.decorators.js'
 import type { UserRow, Vehicle } from '../../database/schema/users.js';
 import { BlocksRepository } from './blocks.repository.js';
 import { UsersRepository } from './users.repository.js';
-import { type Account, accountSchema, type LocaleForm, localeFormSchema, type ProfileForm, profileFormSchema, type PublicProfile, publicProfileSchema, type VehicleForm, vehicleFormSchema, vehiclePageSchema } from './users.schemas.js';
+import {
+  type Account,
+  accountSchema,
+  type LocaleForm,
+  localeFormSchema,
+  type ProfileForm,
+  profileFormSchema,
+  type PublicProfile,
+  publicProfileSchema,
+  type VehicleForm,
+  vehicleFormSchema,
+  vehiclePageSchema,
+} from './users.schemas.js';
 import { UsersService } from './users.service.js';
 import { toAccount, toPublicUser } from './users.views.js';
 import { DEFAULT_VEHICLES } from './vehicles.js';
@@ -35,7 +47,10 @@ export class UsersController {
 
   @Put('me/vehicle')
   @Returns(accountSchema)
-  async updateVehicle(@CurrentUser() user: UserRow, @Body({ schema: vehicleFormSchema }) form: VehicleForm): Promise<Account> {
+  async updateVehicle(
+    @CurrentUser() user: UserRow,
+    @Body({ schema: vehicleFormSchema }) form: VehicleForm,
+  ): Promise<Account> {
     return toAccount(await this.users.updateVehicle(user.id, form));
   }
 

@@ -21,7 +21,10 @@ export const vehiclePageSchema = createPageSchema(vehicleSchema).meta({ id: 'Veh
 
 export const profileFormSchema = z
   .object({
-    displayName: textSchema.overwrite((name) => name.replace(/\s+/g, ' ')).min(2).max(40),
+    displayName: textSchema
+      .overwrite((name) => name.replace(/\s+/g, ' '))
+      .min(2)
+      .max(40),
     accountType: accountTypeSchema,
     companyId: textSchema.max(30).nullable().default(null),
     phone: phoneSchema,
@@ -31,7 +34,9 @@ export const profileFormSchema = z
   .meta({ id: 'ProfileForm' });
 export type ProfileForm = z.output<typeof profileFormSchema>;
 
-export const vehicleFormSchema = z.object({ vehicle: vehicleSchema.nullable() }).meta({ id: 'VehicleForm' });
+export const vehicleFormSchema = z
+  .object({ vehicle: vehicleSchema.nullable() })
+  .meta({ id: 'VehicleForm' });
 export type VehicleForm = z.output<typeof vehicleFormSchema>;
 
 export const localeFormSchema = z.object({ locale: localeSchema }).meta({ id: 'LocaleForm' });

@@ -9,7 +9,10 @@ import { UsersService } from '../users/users.service.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
 import { ACCOUNT_CHANGE_HOLD_HOURS } from './payout-plan.js';
 import { PayoutsService } from './payouts.service.js';
-import { createAccountAddedNotification, createAccountChangedNotification } from './wallet.notifications.js';
+import {
+  createAccountAddedNotification,
+  createAccountChangedNotification,
+} from './wallet.notifications.js';
 import type { PayoutAccountForm } from './wallet.schemas.js';
 
 @Injectable()
@@ -33,11 +36,16 @@ export class PayoutAccountsService {
         return;
       }
 
-      const usableFrom = addHours(this.clock.now(), previousAccount ? ACCOUNT_CHANGE_HOLD_HOURS : 0);
+      const usableFrom = addHours(
+        this.clock.now(),
+        previousAccount ? ACCOUNT_CHANGE_HOLD_HOURS : 0,
+      );
       const account = { ...form, userId, usableFrom, isRefused: false };
       await this.repository.upsertAccount(account);
       await this.notifications.sendNotifications([
-        previousAccount ? createAccountChangedNotification(account) : createAccountAddedNotification(account),
+        previousAccount
+          ? createAccountChangedNotification(account)
+          : createAccountAddedNotification(account),
       ]);
       await this.realtime.publishChange({ resource: 'wallet', id: userId }, [userId]);
       await this.payouts.payOutDueCredits(userId);

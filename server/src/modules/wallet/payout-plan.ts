@@ -46,7 +46,11 @@ export function planPayout(
 
   const fundedCredits = credits.filter((credit) => credit.isFunded);
   if (account.isRefused) {
-    return { ...NO_PAYOUT, transferableCredits: fundedCredits, withholdingReason: 'payout_refused' };
+    return {
+      ...NO_PAYOUT,
+      transferableCredits: fundedCredits,
+      withholdingReason: 'payout_refused',
+    };
   }
 
   const nextPayoutAt =

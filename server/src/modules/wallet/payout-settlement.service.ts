@@ -10,7 +10,10 @@ import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
 import { PayoutsRepository } from './payouts.repository.js';
-import { createPayoutPaidNotification, createPayoutRefusedNotification } from './wallet.notifications.js';
+import {
+  createPayoutPaidNotification,
+  createPayoutRefusedNotification,
+} from './wallet.notifications.js';
 
 /** Acts on the gateway's final answer to each payout. */
 @Injectable()
@@ -48,7 +51,10 @@ export class PayoutSettlementService {
     const { id: payoutId, userId, amountCents } = payout;
     await this.ledger.recordMovement({ kind: 'payout_paid', payoutId, userId, amountCents });
     for (const parcelId of await this.repository.listEarningParcelIds(payoutId)) {
-      await this.parcelStatus.transitionParcel(parcelId, { status: 'paid_out', actorRole: 'system' });
+      await this.parcelStatus.transitionParcel(parcelId, {
+        status: 'paid_out',
+        actorRole: 'system',
+      });
     }
     await this.notifications.sendNotifications([createPayoutPaidNotification(payout)]);
   }

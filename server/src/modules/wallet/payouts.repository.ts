@@ -57,12 +57,17 @@ export class PayoutsRepository {
   async insertPayout(columns: PayoutColumns, credits: UnpaidCredit[]): Promise<PayoutRow> {
     const { executor } = this.database;
     const payout = getOnlyRow(await executor.insert(payouts).values(columns).returning());
-    await executor.insert(payoutCredits).values(credits.map(({ ledgerSequence }) => ({ ledgerSequence, payoutId: payout.id })));
+    await executor
+      .insert(payoutCredits)
+      .values(credits.map(({ ledgerSequence }) => ({ ledgerSequence, payoutId: payout.id })));
     return payout;
   }
 
   async getPayout(payoutId: string): Promise<PayoutRow> {
-    const [payout] = await this.database.executor.select().from(payouts).where(eq(payouts.id, payoutId));
+    const [payout] = await this.database.executor
+      .select()
+      .from(payouts)
+      .where(eq(payouts.id, payoutId));
     if (!payout) {
       throw createNotFoundError('Payout', payoutId);
     }
@@ -71,12 +76,31 @@ export class PayoutsRepository {
 
   async getLatestPayout(userId: string): Promise<PayoutRow> {
     return getOnlyRow(
-      await this.database.executor.select().from(payouts).where(eq(payouts.userId, userId)).orderBy(desc(payouts.sequence)).limit(1),
+      await this.database.executor
+        .select()
+        .from(payouts)
+        .where(eq(payouts.userId, userId))
+        .orderBy(desc(payouts.sequence))
+        .limit(1),
     );
   }
 
+  async listFailedIds(userId: string): Promise<string[]> {
+    const rows = await this.database.executor
+      .select({ id: payouts.id })
+      .from(payouts)
+      .where(and(eq(payouts.userId, userId), eq(payouts.status, 'failed')));
+    return rows.map((row) => row.id);
+  }
+
   async updatePayout(payoutId: string, changes: Partial<PayoutColumns>): Promise<PayoutRow> {
-    return getOnlyRow(await this.database.executor.update(payouts).set(changes).where(eq(payouts.id, payoutId)).returning());
+    return getOnlyRow(
+      await this.database.executor
+        .update(payouts)
+        .set(changes)
+        .where(eq(payouts.id, payoutId))
+        .returning(),
+    );
   }
 
   /** Lists the parcels whose earning `payoutId` includes, in the order in which to lock them. */

@@ -68,13 +68,18 @@ export class PayoutsService {
       await this.users.lockUser(userId);
       const latestPayout = await this.repository.getLatestPayout(userId);
       if (latestPayout.id !== payoutId || latestPayout.status !== 'failed') {
-        throw new ApiError('action_not_allowed', `Payout ${payoutId} has not failed, or a later payout has replaced it.`);
+        throw new ApiError(
+          'action_not_allowed',
+          `Payout ${payoutId} has not failed, or a later payout has replaced it.`,
+        );
       }
       return this.transferBalance(userId);
     });
   }
 
-  private async lockWallet(userId: string): Promise<{ account?: PayoutAccountRow; credits: UnpaidCredit[] }> {
+  private async lockWallet(
+    userId: string,
+  ): Promise<{ account?: PayoutAccountRow; credits: UnpaidCredit[] }> {
     await this.users.lockUser(userId);
     return {
       account: await this.accounts.findAccount(userId),
@@ -82,7 +87,10 @@ export class PayoutsService {
     };
   }
 
-  private async startPayout({ userId, accountToken }: PayoutAccountRow, credits: UnpaidCredit[]): Promise<PayoutRow> {
+  private async startPayout(
+    { userId, accountToken }: PayoutAccountRow,
+    credits: UnpaidCredit[],
+  ): Promise<PayoutRow> {
     const amountCents = sumCredits(credits);
     const payout = await this.repository.insertPayout(
       { userId, amountCents, status: 'pending', createdAt: this.clock.now() },
@@ -90,7 +98,12 @@ export class PayoutsService {
     );
     const movement = { payoutId: payout.id, amountCents };
     await this.ledger.recordMovement({ ...movement, kind: 'payout_requested', userId });
-    await this.operations.scheduleOperation({ ...movement, kind: 'payout', subjectRef: accountToken });
+    await this.operations.scheduleOperation({
+      ...movement,
+      kind: 'payout',
+      subjectRef: accountToken,
+    });
+    await this.operations.resolvePayoutOperations(await this.repository.listFailedIds(userId));
     await this.realtime.publishChange({ resource: 'wallet', id: userId }, [userId]);
     return payout;
   }

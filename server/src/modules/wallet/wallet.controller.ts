@@ -5,7 +5,16 @@ import { CurrentUser, Returns, ReturnsNothing } from '../../common/route.decorat
 import type { UserRow } from '../../database/schema/users.js';
 import { PayoutAccountsService } from './payout-accounts.service.js';
 import { PayoutsService } from './payouts.service.js';
-import { type Payout, type PayoutAccountForm, payoutAccountFormSchema, payoutSchema, type Wallet, type WalletEntry, walletEntryPageSchema, walletSchema } from './wallet.schemas.js';
+import {
+  type Payout,
+  type PayoutAccountForm,
+  payoutAccountFormSchema,
+  payoutSchema,
+  type Wallet,
+  type WalletEntry,
+  walletEntryPageSchema,
+  walletSchema,
+} from './wallet.schemas.js';
 import { WalletService } from './wallet.service.js';
 
 @Controller('wallet')
@@ -24,13 +33,19 @@ export class WalletController {
 
   @Get('entries')
   @Returns(walletEntryPageSchema)
-  listWalletEntries(@CurrentUser() user: UserRow, @Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<WalletEntry>> {
+  listWalletEntries(
+    @CurrentUser() user: UserRow,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<WalletEntry>> {
     return this.wallet.listEntries(user.id, query);
   }
 
   @Put('payout-account')
   @ReturnsNothing()
-  setPayoutAccount(@CurrentUser() user: UserRow, @Body({ schema: payoutAccountFormSchema }) form: PayoutAccountForm): Promise<void> {
+  setPayoutAccount(
+    @CurrentUser() user: UserRow,
+    @Body({ schema: payoutAccountFormSchema }) form: PayoutAccountForm,
+  ): Promise<void> {
     return this.accounts.setAccount(user.id, form);
   }
 

@@ -17,9 +17,25 @@ import { WalletRepository } from './wallet.repository.js';
 import { WalletService } from './wallet.service.js';
 
 @Module({
-  imports: [JobsModule, LedgerModule, NotificationsModule, ParcelsModule, PaymentsModule, RealtimeModule, UsersModule],
+  imports: [
+    JobsModule,
+    LedgerModule,
+    NotificationsModule,
+    ParcelsModule,
+    PaymentsModule,
+    RealtimeModule,
+    UsersModule,
+  ],
   controllers: [WalletController],
-  providers: [WalletService, WalletRepository, PayoutsService, PayoutsRepository, PayoutSettlementService, PayoutAccountsService, PayoutAccountsRepository],
+  providers: [
+    WalletService,
+    WalletRepository,
+    PayoutsService,
+    PayoutsRepository,
+    PayoutSettlementService,
+    PayoutAccountsService,
+    PayoutAccountsRepository,
+  ],
   exports: [WalletService, PayoutsService, PayoutAccountsRepository],
 })
 export class WalletModule {}

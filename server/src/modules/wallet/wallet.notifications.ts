@@ -59,7 +59,10 @@ export function createAccountAddedNotification({ userId, last4 }: PayoutAccountR
   };
 }
 
-export function createAccountChangedNotification({ userId, last4 }: PayoutAccountRow): Notification {
+export function createAccountChangedNotification({
+  userId,
+  last4,
+}: PayoutAccountRow): Notification {
   return {
     ...WALLET_DESTINATION,
     userId,

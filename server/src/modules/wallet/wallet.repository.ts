@@ -35,7 +35,13 @@ export class WalletRepository {
       .from(ledgerEntries)
       .leftJoin(parcels, eq(parcels.id, ledgerEntries.parcelId))
       .leftJoin(payouts, eq(payouts.id, ledgerEntries.payoutId))
-      .where(and(eq(ledgerEntries.userId, userId), inArray(ledgerEntries.kind, WALLET_ENTRY_KINDS), isBeforeCursor(ledgerEntries.sequence, query)))
+      .where(
+        and(
+          eq(ledgerEntries.userId, userId),
+          inArray(ledgerEntries.kind, WALLET_ENTRY_KINDS),
+          isBeforeCursor(ledgerEntries.sequence, query),
+        ),
+      )
       .orderBy(desc(ledgerEntries.sequence))
       .limit(query.limit + 1);
   }
@@ -45,7 +51,12 @@ export class WalletRepository {
     const rows = await this.database.executor
       .select({ totalCents: sumCents(ledgerEntries.amountCents) })
       .from(ledgerEntries)
-      .where(and(eq(ledgerEntries.userId, userId), inArray(ledgerEntries.kind, ['earning', 'cancellation_share'])));
+      .where(
+        and(
+          eq(ledgerEntries.userId, userId),
+          inArray(ledgerEntries.kind, ['earning', 'cancellation_share']),
+        ),
+      );
     return getOnlyRow(rows).totalCents;
   }
 
@@ -57,10 +68,15 @@ export class WalletRepository {
     return getOnlyRow(rows).totalCents;
   }
 
-  async sumUpcomingEarnings(driverId: string): Promise<Pick<Wallet, 'upcomingCents' | 'upcomingDeliveryCount'>> {
+  async sumUpcomingEarnings(
+    driverId: string,
+  ): Promise<Pick<Wallet, 'upcomingCents' | 'upcomingDeliveryCount'>> {
     return getOnlyRow(
       await this.database.executor
-        .select({ upcomingCents: sumCents(parcels.agreedPriceCents), upcomingDeliveryCount: count() })
+        .select({
+          upcomingCents: sumCents(parcels.agreedPriceCents),
+          upcomingDeliveryCount: count(),
+        })
         .from(parcels)
         .where(and(eq(parcels.driverId, driverId), inArray(parcels.status, IN_PROGRESS_STATUSES))),
     );

@@ -56,4 +56,6 @@ const walletEntrySchema = z
   .meta({ id: 'WalletEntry' });
 export type WalletEntry = z.input<typeof walletEntrySchema>;
 
-export const walletEntryPageSchema = createPageSchema(walletEntrySchema).meta({ id: 'WalletEntryPage' });
+export const walletEntryPageSchema = createPageSchema(walletEntrySchema).meta({
+  id: 'WalletEntryPage',
+});
