@@ -1,37 +1,8 @@
 import { Body, Controller, Get, Header, HttpCode, Post, Query } from '@nestjs/common';
-import { z } from 'zod';
 
 import { IdParam, Public } from '../src/common/route.decorators.js';
-import {
-  createGatewayToken,
-  FakePaymentGateway,
-  type TokenBehavior,
-} from '../test/support/fake-payment-gateway.js';
-
-/** Any other card number or IBAN is approved. */
-const BEHAVIOR_BY_NUMBER: Record<string, TokenBehavior> = {
-  '4000000000000002': 'decline',
-  '4000000000000119': 'refuse',
-  '4000000000000259': 'timeout',
-  '4000000000003220': 'challenge',
-  FR1420041010050500013M02606: 'refuse',
-};
-
-const tokenRequestSchema = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('card'),
-    number: z.string().regex(/^\d{12,19}$/),
-    expiryMonth: z.int().min(1).max(12),
-    expiryYear: z.int().min(2000),
-    securityCode: z.string().regex(/^\d{3,4}$/),
-    returnUrl: z.string().optional(),
-  }),
-  z.object({
-    type: z.literal('bank_account'),
-    iban: z.string().regex(/^[A-Z]{2}[A-Z\d]{13,32}$/),
-    holderName: z.string().min(1),
-  }),
-]);
+import { FakePaymentGateway } from '../test/support/fake-payment-gateway.js';
+import { issueToken, type TokenRequest, tokenRequestSchema, type TokenResponse } from '../test/support/fake-token-endpoint.js';
 
 /** What a payment provider would host: the token endpoint and the bank's 3-D Secure page. */
 @Public()
@@ -41,12 +12,8 @@ export class FakeGatewayController {
 
   @Post('tokens')
   @HttpCode(200)
-  createToken(@Body({ schema: tokenRequestSchema }) request: z.output<typeof tokenRequestSchema>): {
-    token: string;
-    last4: string;
-  } {
-    const number = request.type === 'card' ? request.number : request.iban;
-    return { token: createGatewayToken(BEHAVIOR_BY_NUMBER[number]), last4: number.slice(-4) };
+  createToken(@Body({ schema: tokenRequestSchema }) request: TokenRequest): TokenResponse {
+    return issueToken(request);
   }
 
   @Get('challenges/:challengeId')

@@ -1,0 +1,142 @@
+import { describe, expect, it } from 'vitest';
+
+import { CancellationService } from '../../src/modules/cancellation/cancellation.service.js';
+import {
+  createBookedParcel,
+  createOfferedParcel,
+  createPickedUpParcel,
+  createPublishedParcel,
+  getShipment,
+} from '../support/parcels.js';
+import { cancelParcel, getWalletBalance, listGatewayAuthorizations } from '../support/payments.js';
+import { advanceClock, advanceClockTo, runJobs, server, useTestServer } from '../support/test-server.js';
+import type { TestUser } from '../support/users.js';
+
+useTestServer();
+
+/** The default parcel's window, and its agreed pickup, start on 12 March. */
+const TEN_HOURS_BEFORE_WINDOW = '2027-03-11T14:00:00+01:00';
+const END_OF_PICKUP_DATE = '2027-03-13T00:00:00+01:00';
+const FULL_REFUND_FORM = { expectedRefundCents: 8600, reason: 'My plans changed' };
+
+async function getRefundedCents(parcelId: string) {
+  await runJobs();
+  return (await listGatewayAuthorizations(parcelId))[0]?.refundedCents;
+}
+
+async function getPreview(user: TestUser, parcelId: string) {
+  return (await user.get(`/parcels/${parcelId}/cancellation`).expect(200)).body;
+}
+
+describe('a published parcel', () => {
+  it('has nothing to refund', async () => {
+    const { sender, parcelId } = await createPublishedParcel();
+    expect(await getPreview(sender, parcelId)).toMatchObject({ policy: 'unbooked', refundCents: 0 });
+  });
+
+  it('records who cancelled it and why', async () => {
+    const parcel = await createPublishedParcel();
+    await cancelParcel(parcel.sender, parcel.parcelId);
+    expect((await getShipment(parcel)).events.at(-1)).toMatchObject({
+      status: 'cancelled',
+      actorRole: 'sender',
+      reason: 'My plans changed',
+    });
+  });
+
+  it('tells its sender when an agent cancels it', async () => {
+    const { sender, parcelId } = await createPublishedParcel();
+    await server.app.get(CancellationService).cancelWithFullRefund(parcelId, { actorRole: 'agent' });
+    await runJobs();
+    expect(server.inbox.listMails(sender.email)[0]?.subject).toBe('Cancelled by Hayon support');
+  });
+
+  it('cannot be cancelled by a driver who only offered', async () => {
+    const { driver, parcelId } = await createOfferedParcel();
+    const { body } = await driver.post(`/parcels/${parcelId}/cancel`, FULL_REFUND_FORM);
+    expect(body.code).toBe('forbidden');
+  });
+});
+
+describe('a booked parcel', () => {
+  it.each([
+    ['sender', 'over 24 h ahead', 8600, 0, '2027-03-10T23:59:00+01:00'],
+    ['sender', '10 h ahead', 6880, 1720, TEN_HOURS_BEFORE_WINDOW],
+    ['sender', 'after a no-show', 8600, 0, END_OF_PICKUP_DATE],
+    ['driver', '10 h ahead', 8600, 0, TEN_HOURS_BEFORE_WINDOW],
+  ] as const)(
+    'cancelled by the %s %s refunds %i cents and credits the driver %i',
+    async (role, _timing, expectedRefundCents, expectedShareCents, now) => {
+      const parcel = await createBookedParcel();
+      await advanceClockTo(now);
+      await cancelParcel(parcel[role], parcel.parcelId);
+      expect(await getRefundedCents(parcel.parcelId)).toBe(expectedRefundCents);
+      expect(await getWalletBalance(parcel.driver)).toBe(expectedShareCents);
+    },
+  );
+
+  it('is refunded in full when an agent cancels it late', async () => {
+    const { parcelId } = await createBookedParcel();
+    await advanceClockTo(TEN_HOURS_BEFORE_WINDOW);
+    await server.app.get(CancellationService).cancelWithFullRefund(parcelId, { actorRole: 'agent' });
+    expect(await getRefundedCents(parcelId)).toBe(8600);
+  });
+
+  it.each([
+    ['sender', '68.80'],
+    ['driver', '17.20'],
+  ] as const)('e-mails the %s the %s € of a late cancellation', async (role, expectedAmount) => {
+    const parcel = await createBookedParcel();
+    await advanceClockTo(TEN_HOURS_BEFORE_WINDOW);
+    await cancelParcel(parcel.sender, parcel.parcelId);
+    await runJobs();
+    expect(server.inbox.listMails(parcel[role].email)[0]?.text).toContain(expectedAmount);
+  });
+
+  it.each([
+    ['2027-03-27T22:59:59+01:00', 8600],
+    ['2027-03-27T23:00:00+01:00', 6880],
+  ])('starting the day after the clocks change refunds, at %s, %i cents', async (now, expectedRefundCents) => {
+    const { sender, parcelId } = await createBookedParcel({
+      form: { windowStart: '2027-03-29', windowEnd: '2027-03-30' },
+    });
+    await advanceClockTo(now);
+    expect((await getPreview(sender, parcelId)).refundCents).toBe(expectedRefundCents);
+  });
+
+  it('stays booked when the refund has changed since the preview', async () => {
+    const parcel = await createBookedParcel();
+    await advanceClockTo(TEN_HOURS_BEFORE_WINDOW);
+    const response = await parcel.sender.post(`/parcels/${parcel.parcelId}/cancel`, FULL_REFUND_FORM).expect(409);
+    expect(response.body.code).toBe('refund_changed');
+    expect((await getShipment(parcel)).status).toBe('booked');
+  });
+
+  it('refuses a second cancellation', async () => {
+    const { sender, driver, parcelId } = await createBookedParcel();
+    await cancelParcel(sender, parcelId);
+    const { body } = await driver.post(`/parcels/${parcelId}/cancel`, FULL_REFUND_FORM);
+    expect(body.code).toBe('action_not_allowed');
+  });
+
+  it('needs a reason', async () => {
+    const { sender, parcelId } = await createBookedParcel();
+    const { body } = await sender.post(`/parcels/${parcelId}/cancel`, { ...FULL_REFUND_FORM, reason: ' ' });
+    expect(body.fieldErrors).toMatchObject([{ field: 'reason' }]);
+  });
+
+  it.each(['timeout_before_effect', 'timeout_after_effect'] as const)('is refunded once despite a %s', async (fault) => {
+    const { sender, parcelId } = await createBookedParcel();
+    server.paymentGateway.injectFault('refund', fault);
+    await cancelParcel(sender, parcelId);
+    await runJobs();
+    await advanceClock({ minutes: 1 });
+    expect(await getRefundedCents(parcelId)).toBe(8600);
+  });
+});
+
+it.each(['sender', 'driver'] as const)('refuses the %s once the parcel is picked up', async (role) => {
+  const parcel = await createPickedUpParcel();
+  const { body } = await parcel[role].post(`/parcels/${parcel.parcelId}/cancel`, FULL_REFUND_FORM);
+  expect(body.code).toBe('action_not_allowed');
+});
