@@ -2,7 +2,12 @@ import { Body, Controller, Get, Header, HttpCode, Post, Query } from '@nestjs/co
 
 import { IdParam, Public } from '../src/common/route.decorators.js';
 import { FakePaymentGateway } from '../test/support/fake-payment-gateway.js';
-import { issueToken, type TokenRequest, tokenRequestSchema, type TokenResponse } from '../test/support/fake-token-endpoint.js';
+import {
+  issueToken,
+  type TokenRequest,
+  tokenRequestSchema,
+  type TokenResponse,
+} from '../test/support/fake-token-endpoint.js';
 
 /** What a payment provider would host: the token endpoint and the bank's 3-D Secure page. */
 @Public()

@@ -6,7 +6,7 @@ CREATE TYPE "public"."settlement_outcome" AS ENUM('pay', 'split', 'refund');--> 
 CREATE TYPE "public"."handover_action" AS ENUM('pickup', 'delivery');--> statement-breakpoint
 CREATE TYPE "public"."handover_outcome" AS ENUM('accepted', 'wrong_code', 'after_cancellation');--> statement-breakpoint
 CREATE TYPE "public"."ledger_account" AS ENUM('card', 'escrow', 'refunds_due', 'platform', 'wallet', 'payouts_due', 'bank');--> statement-breakpoint
-CREATE TYPE "public"."ledger_entry_kind" AS ENUM('payment', 'fees', 'earning', 'cancellation_share', 'cover_claim', 'refund_requested', 'refund_paid', 'payout_requested', 'payout_paid', 'payout_returned');--> statement-breakpoint
+CREATE TYPE "public"."ledger_entry_kind" AS ENUM('payment', 'fees', 'earning', 'cancellation_share', 'cover_claim', 'refund_requested', 'refund_paid', 'payout_requested', 'payout_paid', 'payout_returned', 'forfeit');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."notification_group" AS ENUM('alerts', 'offers', 'deliveries', 'messages', 'payouts', 'support');--> statement-breakpoint
 CREATE TYPE "public"."offer_status" AS ENUM('pending', 'accepted', 'declined', 'withdrawn', 'expired');--> statement-breakpoint

@@ -9,7 +9,13 @@ import {
   getShipment,
 } from '../support/parcels.js';
 import { cancelParcel, getWalletBalance, listGatewayAuthorizations } from '../support/payments.js';
-import { advanceClock, advanceClockTo, runJobs, server, useTestServer } from '../support/test-server.js';
+import {
+  advanceClock,
+  advanceClockTo,
+  runJobs,
+  server,
+  useTestServer,
+} from '../support/test-server.js';
 import type { TestUser } from '../support/users.js';
 
 useTestServer();
@@ -31,7 +37,10 @@ async function getPreview(user: TestUser, parcelId: string) {
 describe('a published parcel', () => {
   it('has nothing to refund', async () => {
     const { sender, parcelId } = await createPublishedParcel();
-    expect(await getPreview(sender, parcelId)).toMatchObject({ policy: 'unbooked', refundCents: 0 });
+    expect(await getPreview(sender, parcelId)).toMatchObject({
+      policy: 'unbooked',
+      refundCents: 0,
+    });
   });
 
   it('records who cancelled it and why', async () => {
@@ -46,7 +55,9 @@ describe('a published parcel', () => {
 
   it('tells its sender when an agent cancels it', async () => {
     const { sender, parcelId } = await createPublishedParcel();
-    await server.app.get(CancellationService).cancelWithFullRefund(parcelId, { actorRole: 'agent' });
+    await server.app
+      .get(CancellationService)
+      .cancelWithFullRefund(parcelId, { actorRole: 'agent' });
     await runJobs();
     expect(server.inbox.listMails(sender.email)[0]?.subject).toBe('Cancelled by Hayon support');
   });
@@ -78,7 +89,9 @@ describe('a booked parcel', () => {
   it('is refunded in full when an agent cancels it late', async () => {
     const { parcelId } = await createBookedParcel();
     await advanceClockTo(TEN_HOURS_BEFORE_WINDOW);
-    await server.app.get(CancellationService).cancelWithFullRefund(parcelId, { actorRole: 'agent' });
+    await server.app
+      .get(CancellationService)
+      .cancelWithFullRefund(parcelId, { actorRole: 'agent' });
     expect(await getRefundedCents(parcelId)).toBe(8600);
   });
 
@@ -96,18 +109,23 @@ describe('a booked parcel', () => {
   it.each([
     ['2027-03-27T22:59:59+01:00', 8600],
     ['2027-03-27T23:00:00+01:00', 6880],
-  ])('starting the day after the clocks change refunds, at %s, %i cents', async (now, expectedRefundCents) => {
-    const { sender, parcelId } = await createBookedParcel({
-      form: { windowStart: '2027-03-29', windowEnd: '2027-03-30' },
-    });
-    await advanceClockTo(now);
-    expect((await getPreview(sender, parcelId)).refundCents).toBe(expectedRefundCents);
-  });
+  ])(
+    'starting the day after the clocks change refunds, at %s, %i cents',
+    async (now, expectedRefundCents) => {
+      const { sender, parcelId } = await createBookedParcel({
+        form: { windowStart: '2027-03-29', windowEnd: '2027-03-30' },
+      });
+      await advanceClockTo(now);
+      expect((await getPreview(sender, parcelId)).refundCents).toBe(expectedRefundCents);
+    },
+  );
 
   it('stays booked when the refund has changed since the preview', async () => {
     const parcel = await createBookedParcel();
     await advanceClockTo(TEN_HOURS_BEFORE_WINDOW);
-    const response = await parcel.sender.post(`/parcels/${parcel.parcelId}/cancel`, FULL_REFUND_FORM).expect(409);
+    const response = await parcel.sender
+      .post(`/parcels/${parcel.parcelId}/cancel`, FULL_REFUND_FORM)
+      .expect(409);
     expect(response.body.code).toBe('refund_changed');
     expect((await getShipment(parcel)).status).toBe('booked');
   });
@@ -121,22 +139,34 @@ describe('a booked parcel', () => {
 
   it('needs a reason', async () => {
     const { sender, parcelId } = await createBookedParcel();
-    const { body } = await sender.post(`/parcels/${parcelId}/cancel`, { ...FULL_REFUND_FORM, reason: ' ' });
+    const { body } = await sender.post(`/parcels/${parcelId}/cancel`, {
+      ...FULL_REFUND_FORM,
+      reason: ' ',
+    });
     expect(body.fieldErrors).toMatchObject([{ field: 'reason' }]);
   });
 
-  it.each(['timeout_before_effect', 'timeout_after_effect'] as const)('is refunded once despite a %s', async (fault) => {
-    const { sender, parcelId } = await createBookedParcel();
-    server.paymentGateway.injectFault('refund', fault);
-    await cancelParcel(sender, parcelId);
-    await runJobs();
-    await advanceClock({ minutes: 1 });
-    expect(await getRefundedCents(parcelId)).toBe(8600);
-  });
+  it.each(['timeout_before_effect', 'timeout_after_effect'] as const)(
+    'is refunded once despite a %s',
+    async (fault) => {
+      const { sender, parcelId } = await createBookedParcel();
+      server.paymentGateway.injectFault('refund', fault);
+      await cancelParcel(sender, parcelId);
+      await runJobs();
+      await advanceClock({ minutes: 1 });
+      expect(await getRefundedCents(parcelId)).toBe(8600);
+    },
+  );
 });
 
-it.each(['sender', 'driver'] as const)('refuses the %s once the parcel is picked up', async (role) => {
-  const parcel = await createPickedUpParcel();
-  const { body } = await parcel[role].post(`/parcels/${parcel.parcelId}/cancel`, FULL_REFUND_FORM);
-  expect(body.code).toBe('action_not_allowed');
-});
+it.each(['sender', 'driver'] as const)(
+  'refuses the %s once the parcel is picked up',
+  async (role) => {
+    const parcel = await createPickedUpParcel();
+    const { body } = await parcel[role].post(
+      `/parcels/${parcel.parcelId}/cancel`,
+      FULL_REFUND_FORM,
+    );
+    expect(body.code).toBe('action_not_allowed');
+  },
+);

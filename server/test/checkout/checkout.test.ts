@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
-import { createBookedParcel, createReservedParcel, getShipment, payForParcel } from '../support/parcels.js';
+import {
+  createBookedParcel,
+  createReservedParcel,
+  getShipment,
+  payForParcel,
+} from '../support/parcels.js';
 import { cancelParcel, listGatewayAuthorizations } from '../support/payments.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
 
@@ -60,7 +65,9 @@ describe('an approved card', () => {
 
   it('is charged the total', async () => {
     const { parcelId } = await createBookedParcel();
-    expect(await listGatewayAuthorizations(parcelId)).toMatchObject([{ status: 'captured', amountCents: 8600 }]);
+    expect(await listGatewayAuthorizations(parcelId)).toMatchObject([
+      { status: 'captured', amountCents: 8600 },
+    ]);
   });
 
   it('is charged once for two taps at the same time', async () => {
@@ -95,14 +102,17 @@ describe('a declined card', () => {
     [1, 30],
     [5, 30],
     [6, 20],
-  ])('after %i declines 10 minutes apart, leaves %i minutes', async (declineCount, expectedMinutes) => {
-    const parcel = await createReservedParcel();
-    for (let index = 0; index < declineCount; index += 1) {
-      await advanceClock({ minutes: 10 });
-      await payForParcel(parcel, 'decline');
-    }
-    expect(await getReservedMinutes(parcel)).toBe(expectedMinutes);
-  });
+  ])(
+    'after %i declines 10 minutes apart, leaves %i minutes',
+    async (declineCount, expectedMinutes) => {
+      const parcel = await createReservedParcel();
+      for (let index = 0; index < declineCount; index += 1) {
+        await advanceClock({ minutes: 10 });
+        await payForParcel(parcel, 'decline');
+      }
+      expect(await getReservedMinutes(parcel)).toBe(expectedMinutes);
+    },
+  );
 
   it('does not restart the 30 minutes when its request is resent', async () => {
     const parcel = await createReservedParcel();
@@ -173,7 +183,8 @@ describe('3-D Secure', () => {
   async function startChallenge(parcel: ReservedParcel) {
     const { body } = await payForParcel(parcel, 'challenge');
     expect(body).toMatchObject({ status: 'failed', reason: 'action_required' });
-    return (isApproved: boolean) => server.paymentGateway.answerChallenge(body.actionUrl.split('/').at(-1), isApproved);
+    return (isApproved: boolean) =>
+      server.paymentGateway.answerChallenge(body.actionUrl.split('/').at(-1), isApproved);
   }
 
   it.each([

@@ -60,7 +60,10 @@ it('lists a retried refund once', async () => {
   const parcel = await createRefusedRefund();
   const refund = await getLatestOperation(parcel.parcelId, 'refund');
   await server.app.get(OperationsService).retryRefusedOperation(refund.id);
-  expect((await getReceipt(parcel)).entries).toMatchObject([CHARGE, { kind: 'refund', isSettled: true }]);
+  expect((await getReceipt(parcel)).entries).toMatchObject([
+    CHARGE,
+    { kind: 'refund', isSettled: true },
+  ]);
 });
 
 it('is hidden from the driver', async () => {

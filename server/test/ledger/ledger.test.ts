@@ -52,5 +52,7 @@ it.each(['update ledger_entries set amount_cents = 1', 'delete from ledger_entri
 
 it('refuses a negative amount', async () => {
   const recording = server.app.get(LedgerService).recordMovement({ kind: 'fees', amountCents: -1 });
-  await expect(recording).rejects.toMatchObject({ cause: { constraint: 'ledger_entries_positive_amount' } });
+  await expect(recording).rejects.toMatchObject({
+    cause: { constraint: 'ledger_entries_positive_amount' },
+  });
 });

@@ -104,7 +104,9 @@ describe.each<[string, PaymentGateway]>([
     const request = buildRequest({ accountToken: createGatewayToken() });
     await gateway.payout(request);
     await gateway.payout(request);
-    const payouts = fakeGateway.payouts.filter(({ accountToken }) => accountToken === request.accountToken);
+    const payouts = fakeGateway.payouts.filter(
+      ({ accountToken }) => accountToken === request.accountToken,
+    );
     expect(payouts).toEqual([request]);
   });
 
@@ -116,8 +118,15 @@ describe.each<[string, PaymentGateway]>([
 
 describe('HttpPaymentGateway', () => {
   it('authorizes a token from its tokenUrl', async () => {
-    const card = { number: '4242424242424242', expiryMonth: 8, expiryYear: 2040, securityCode: '123' };
-    const { body } = await supertest(httpGateway.tokenUrl).post('').send({ type: 'card', ...card });
+    const card = {
+      number: '4242424242424242',
+      expiryMonth: 8,
+      expiryYear: 2040,
+      securityCode: '123',
+    };
+    const { body } = await supertest(httpGateway.tokenUrl)
+      .post('')
+      .send({ type: 'card', ...card });
     const outcome = await httpGateway.authorize(buildRequest({ cardToken: body.token }));
     expect(outcome.status).toBe('approved');
   });
@@ -132,7 +141,9 @@ describe('HttpPaymentGateway', () => {
     ['a body that is not JSON', 200, '<html>'],
     ['an approval without providerRef', 200, '{"status":"approved"}'],
   ])('reports unknown for %s', async (_description, statusCode, body) => {
-    const faultyServer = await startLoopbackServer((_, response) => response.writeHead(statusCode).end(body));
+    const faultyServer = await startLoopbackServer((_, response) =>
+      response.writeHead(statusCode).end(body),
+    );
     onTestFinished(faultyServer.close);
     const gateway = new HttpPaymentGateway(faultyServer.url, secret);
     expect(await gateway.authorize(buildCardRequest())).toEqual({ status: 'unknown' });

@@ -4,7 +4,11 @@ import { CancellationService } from '../../src/modules/cancellation/cancellation
 import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
 import { OperationsService } from '../../src/modules/payments/operations.service.js';
 import { createBookedParcel, createPickedUpParcel, getShipment } from '../support/parcels.js';
-import { cancelParcel, getLatestOperation, listGatewayAuthorizations } from '../support/payments.js';
+import {
+  cancelParcel,
+  getLatestOperation,
+  listGatewayAuthorizations,
+} from '../support/payments.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
 
 useTestServer();
@@ -69,8 +73,12 @@ describe('a capture refused after pickup', () => {
 
   it('cannot be retried once an agent has refunded the parcel', async () => {
     const { parcelId, capture } = await createRefusedPickup();
-    await server.app.get(ParcelStatusService).transitionParcel(parcelId, { status: 'disputed', actorRole: 'agent' });
-    await server.app.get(CancellationService).cancelWithFullRefund(parcelId, { actorRole: 'agent' });
+    await server.app
+      .get(ParcelStatusService)
+      .transitionParcel(parcelId, { status: 'disputed', actorRole: 'agent' });
+    await server.app
+      .get(CancellationService)
+      .cancelWithFullRefund(parcelId, { actorRole: 'agent' });
     await runJobs();
     await expect(retryOperation(capture)).rejects.toMatchObject(NOT_ALLOWED);
   });
@@ -82,7 +90,10 @@ describe('a capture refused after a cancellation', () => {
     const { sender, parcelId } = await createBookedParcel();
     await cancelParcel(sender, parcelId);
     await advanceClock({ minutes: 1 });
-    expect(await getLatestOperation(parcelId, 'capture')).toMatchObject({ status: 'refused', isResolved: true });
+    expect(await getLatestOperation(parcelId, 'capture')).toMatchObject({
+      status: 'refused',
+      isResolved: true,
+    });
   });
 
   it('delays a partial refund until the capture is retried', async () => {
@@ -91,7 +102,9 @@ describe('a capture refused after a cancellation', () => {
     await cancelParcel(sender, parcelId);
     await advanceClock({ minutes: 1 });
     await retryOperation(await getLatestOperation(parcelId, 'capture'));
-    expect(await listGatewayAuthorizations(parcelId)).toMatchObject([{ status: 'captured', refundedCents: 6880 }]);
+    expect(await listGatewayAuthorizations(parcelId)).toMatchObject([
+      { status: 'captured', refundedCents: 6880 },
+    ]);
   });
 });
 

@@ -27,6 +27,7 @@ export const ledgerEntryKindEnum = pgEnum('ledger_entry_kind', [
   'payout_requested',
   'payout_paid',
   'payout_returned',
+  'forfeit',
 ]);
 
 /** One movement of money between two accounts. A trigger refuses updates and deletions. */

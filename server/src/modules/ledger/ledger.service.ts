@@ -20,6 +20,7 @@ const ACCOUNTS_BY_KIND: Record<LedgerEntryKind, [source: LedgerAccount, target: 
   payout_requested: ['wallet', 'payouts_due'],
   payout_paid: ['payouts_due', 'bank'],
   payout_returned: ['payouts_due', 'wallet'],
+  forfeit: ['wallet', 'platform'],
 };
 
 type Movement = Omit<
