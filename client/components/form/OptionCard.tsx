@@ -12,6 +12,7 @@ interface OptionCardProps {
   label: string;
   description?: string;
   icon?: IconName;
+  artwork?: ReactNode;
   isSelected: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -22,6 +23,7 @@ export function OptionCard({
   label,
   description,
   icon,
+  artwork,
   isSelected,
   onPress,
   style,
@@ -43,6 +45,7 @@ export function OptionCard({
       style={[styles.card, surfaceStyle, style]}
     >
       {icon && <Icon name={icon} color={isSelected ? 'accent' : 'muted'} />}
+      {artwork}
       <Column style={styles.texts}>
         <AppText variant="subheading" color={isSelected ? 'accent' : 'text'}>
           {label}
