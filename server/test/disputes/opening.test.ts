@@ -1,0 +1,139 @@
+import { describe, expect, it } from 'vitest';
+
+import { createDisputedParcel, getDispute, reportProblem } from '../support/disputes.js';
+import {
+  createBookedParcel,
+  createCompletedParcel,
+  createDeliveredParcel,
+  createPickedUpParcel,
+  getShipment,
+} from '../support/parcels.js';
+import { getWalletBalance } from '../support/payments.js';
+import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
+import { createAgent } from '../support/tickets.js';
+import { createUser, type TestUser, uploadPhoto } from '../support/users.js';
+
+useTestServer();
+
+describe("a sender's report", () => {
+  it('makes the parcel disputed', async () => {
+    expect((await getShipment(await createDisputedParcel())).status).toBe('disputed');
+  });
+
+  it('keeps the money from the driver past the 48 hours', async () => {
+    const { driver } = await createDisputedParcel();
+    await advanceClock({ hours: 49 });
+    expect(await getWalletBalance(driver)).toBe(0);
+  });
+
+  it.each(['sender', 'driver'] as const)('opens a thread with the %s', async (role) => {
+    const parcel = await createDisputedParcel();
+    const { ticketId } = await getDispute(parcel[role], parcel.parcelId);
+    expect((await parcel[role].get('/tickets')).body.items).toMatchObject([
+      { id: ticketId, kind: 'dispute', hasAgentReply: false },
+    ]);
+  });
+
+  it('is shown to the driver', async () => {
+    const { driver, parcelId } = await createDisputedParcel();
+    expect(await getDispute(driver, parcelId)).toMatchObject({
+      status: 'open',
+      reason: 'damaged',
+      description: 'The left armrest is torn.',
+      settlement: null,
+    });
+  });
+
+  it('is pushed to the driver', async () => {
+    const { driver } = await createDisputedParcel();
+    await runJobs();
+    const titles = server.pushSender.listPushes(driver.id).map((push) => push.title);
+    expect(titles).toContain('A problem was reported');
+  });
+
+  it('is hidden from other users', async () => {
+    const { parcelId } = await createDisputedParcel();
+    expect((await (await createUser()).get(`/parcels/${parcelId}/dispute`)).status).toBe(404);
+  });
+
+  it('shares its photos with the driver alone', async () => {
+    const parcel = await createDeliveredParcel();
+    const photoId = await uploadPhoto(parcel.sender, 'claim');
+    await reportProblem(parcel, { photoIds: [photoId] });
+    expect((await parcel.driver.get(`/photos/${photoId}`)).status).toBe(200);
+    expect((await (await createUser()).get(`/photos/${photoId}`)).status).toBe(404);
+  });
+
+  it('cannot claim more than the cover', async () => {
+    const response = await reportProblem(await createDeliveredParcel(), { claimCents: 100_001 });
+    expect(response.body.fieldErrors).toEqual([
+      { field: 'claimCents', code: 'too_large', limit: 100_000 },
+    ]);
+  });
+
+  it('is accepted while the parcel is under way', async () => {
+    const response = await reportProblem(await createPickedUpParcel(), { reason: 'lost' });
+    expect(response.body.status).toBe('open');
+  });
+
+  it('changes nothing when its reason does not fit the status', async () => {
+    const parcel = await createDeliveredParcel();
+    await reportProblem(parcel, { reason: 'not_collected' }).expect(400);
+    expect((await getShipment(parcel)).status).toBe('delivered');
+  });
+
+  it.each([
+    ['booked', createBookedParcel],
+    ['completed', createCompletedParcel],
+    ['already disputed', createDisputedParcel],
+  ])('is refused for a parcel that is %s', async (_, createParcel) => {
+    expect((await reportProblem(await createParcel())).body.code).toBe('action_not_allowed');
+  });
+
+  it('is refused from the driver', async () => {
+    const { driver, parcelId } = await createDeliveredParcel();
+    expect((await reportProblem({ sender: driver, parcelId })).body.code).toBe('forbidden');
+  });
+
+  it('and a simultaneous confirmation do not both succeed', async () => {
+    const parcel = await createDeliveredParcel();
+    const responses = await Promise.all([
+      reportProblem(parcel),
+      parcel.sender.post(`/parcels/${parcel.parcelId}/confirm`),
+    ]);
+    expect(responses.filter((response) => response.ok)).toHaveLength(1);
+  });
+
+  it('has its reasons and its largest claim stated beforehand', async () => {
+    const { sender, parcelId } = await createDeliveredParcel();
+    expect((await sender.get(`/parcels/${parcelId}/dispute-terms`)).body).toMatchObject({
+      reasons: ['damaged', 'incomplete', 'not_delivered', 'other'],
+      maxClaimCents: 100_000,
+    });
+  });
+});
+
+describe('a dispute that an agent opens', () => {
+  function openDispute(agent: TestUser, parcelId: string) {
+    return agent.post(`/agent/disputes/${parcelId}`, { reason: 'No news for a week.' });
+  }
+
+  it.each(['sender', 'driver'] as const)('gives the %s its reason as a message', async (role) => {
+    const parcel = await createPickedUpParcel();
+    await openDispute(await createAgent(), parcel.parcelId);
+    expect((await parcel[role].get('/tickets')).body.items).toMatchObject([
+      { lastMessageBody: 'No news for a week.', unreadCount: 1, parcel: { status: 'disputed' } },
+    ]);
+  });
+
+  it('is refused before pickup', async () => {
+    const { parcelId } = await createBookedParcel();
+    expect((await openDispute(await createAgent(), parcelId)).body.code).toBe('action_not_allowed');
+  });
+
+  it('is refused from an agent who is a party', async () => {
+    const agent = await createAgent();
+    const { parcelId } = await createPickedUpParcel({ driver: agent });
+    expect((await openDispute(agent, parcelId)).body.code).toBe('agent_is_party');
+  });
+});
