@@ -36,7 +36,10 @@ describe('a report', () => {
     const { sender, parcelId } = await createPublishedParcel();
     const ticket = await sendReport(await createUser(), `/parcels/${parcelId}`);
     const response = await (await createAgent()).get(`/agent/tickets/${ticket.id}`);
-    expect(response.body).toMatchObject({ kind: 'listing_report', reportedUser: { id: sender.id } });
+    expect(response.body).toMatchObject({
+      kind: 'listing_report',
+      reportedUser: { id: sender.id },
+    });
   });
 
   it('is hidden from the reported user', async () => {

@@ -1,6 +1,6 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 
-import type { Page } from '../../common/pagination.js';
+import { type Page, type PageQuery, pageQuerySchema } from '../../common/pagination.js';
 import {
   AgentOnly,
   CurrentUser,
@@ -9,6 +9,7 @@ import {
   ReturnsNothing,
 } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
+import { type Message, messagePageSchema } from '../chat/chat.schemas.js';
 import {
   type AgentDispute,
   type AgentDisputeForm,
@@ -64,6 +65,15 @@ export class AgentDisputesController {
     @Body({ schema: agentDisputeFormSchema }) form: AgentDisputeForm,
   ): Promise<void> {
     return this.disputes.openAsAgent(agent.id, parcelId, form);
+  }
+
+  @Get(':parcelId/chat-messages')
+  @Returns(messagePageSchema)
+  listDisputeChatMessages(
+    @IdParam('parcelId') parcelId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Message>> {
+    return this.agentDisputes.listChatMessages(parcelId, query);
   }
 
   @Get(':parcelId/settlement-preview')

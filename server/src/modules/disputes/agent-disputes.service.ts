@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
 
-import { type Page, toPage } from '../../common/pagination.js';
+import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
 import type { DisputeRow } from '../../database/schema/disputes.js';
 import type { UserRow } from '../../database/schema/users.js';
+import type { Message } from '../chat/chat.schemas.js';
+import { ConversationsService } from '../chat/conversations.service.js';
 import { toParcelListing, toParcelSummary } from '../parcels/parcels.views.js';
 import { getViewerRole } from '../parcels/rules/allowed-actions.js';
 import { UsersRepository } from '../users/users.repository.js';
@@ -22,6 +24,7 @@ export class AgentDisputesService {
   constructor(
     private readonly repository: DisputesRepository,
     private readonly records: ParcelRecordsService,
+    private readonly conversations: ConversationsService,
     private readonly users: UsersRepository,
   ) {}
 
@@ -49,6 +52,11 @@ export class AgentDisputesService {
       settledBy: settlement && (await this.users.getUser(settlement.agentId)),
       isCallerParty: getViewerRole(parcel, agentId) !== 'visitor',
     };
+  }
+
+  async listChatMessages(parcelId: string, query: PageQuery): Promise<Page<Message>> {
+    const { driver } = await this.repository.getDispute(parcelId);
+    return this.conversations.listMessagesForAgent(parcelId, driver.id, query);
   }
 
   private async getParty(dispute: DisputeRow, user: UserRow): Promise<DisputeParty> {

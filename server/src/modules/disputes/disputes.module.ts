@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 
 import { AuditModule } from '../audit/audit.module.js';
 import { CancellationModule } from '../cancellation/cancellation.module.js';
+import { ChatModule } from '../chat/chat.module.js';
 import { CompletionModule } from '../completion/completion.module.js';
 import { LedgerModule } from '../ledger/ledger.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
@@ -22,6 +23,7 @@ import { SettlementsService } from './settlements.service.js';
   imports: [
     AuditModule,
     CancellationModule,
+    ChatModule,
     CompletionModule,
     LedgerModule,
     NotificationsModule,

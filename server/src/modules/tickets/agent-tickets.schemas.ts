@@ -4,7 +4,6 @@ import { idSchema, timestampSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { queueQuerySchema } from '../../database/list-conditions.js';
 import { userReferenceSchema } from '../audit/audit.schemas.js';
-import { parcelDetailSchema } from '../parcels/parcels.schemas.js';
 import { accountSchema } from '../users/users.schemas.js';
 import {
   clientIdSchema,
@@ -47,9 +46,6 @@ export const agentTicketPageSchema = createPageSchema(agentTicketSummarySchema).
 export const agentTicketSchema = agentTicketSummarySchema
   .extend({
     user: accountSchema,
-    userRole: parcelDetailSchema.shape.viewerRole
-      .nullable()
-      .describe("The user's role in the parcel. Null without a parcel."),
     reportedUser: accountSchema.nullable(),
     isCallerParty: z.boolean().describe('If true, the calling agent cannot act on this ticket.'),
   })

@@ -6,7 +6,6 @@ import { Database } from '../../database/database.js';
 import type { TicketRow } from '../../database/schema/tickets.js';
 import { AuditService } from '../audit/audit.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
-import { getViewerRole } from '../parcels/rules/allowed-actions.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toAccount } from '../users/users.views.js';
 import type {
@@ -43,7 +42,6 @@ export class AgentTicketsService {
     return {
       ...toAgentTicketSummary(row),
       user: toAccount(row.user),
-      userRole: row.parcel && getViewerRole(row.parcel, row.user.id),
       reportedUser: reportedUserId ? toAccount(await this.users.getUser(reportedUserId)) : null,
       isCallerParty: isParty(row, agentId),
     };

@@ -8,7 +8,7 @@ import {
   ticketStatusEnum,
   ticketTopicEnum,
 } from '../../database/schema/tickets.js';
-import { parcelSummarySchema } from '../parcels/parcels.schemas.js';
+import { parcelDetailSchema, parcelSummarySchema } from '../parcels/parcels.schemas.js';
 
 export const ticketTopicSchema = z.enum(ticketTopicEnum.enumValues).meta({ id: 'TicketTopic' });
 export const ticketStatusSchema = z.enum(ticketStatusEnum.enumValues).meta({ id: 'TicketStatus' });
@@ -72,6 +72,9 @@ export const ticketSummarySchema = z.object({
   reason: ticketReasonSchema.nullable(),
   status: ticketStatusSchema,
   parcel: parcelSummarySchema.nullable(),
+  userRole: parcelDetailSchema.shape.viewerRole
+    .nullable()
+    .describe("The user's role in the parcel. Null without a parcel."),
   body: z.string().nullable().describe('The first message. Null while the thread is empty.'),
   lastMessageBody: z.string().nullable().describe('Empty for a photo sent alone.'),
   lastMessageAt: timestampSchema,

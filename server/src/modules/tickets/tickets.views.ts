@@ -1,4 +1,5 @@
 import { toParcelSummary } from '../parcels/parcels.views.js';
+import { getViewerRole } from '../parcels/rules/allowed-actions.js';
 import type { AgentTicketSummary } from './agent-tickets.schemas.js';
 import type { JoinedTicket } from './tickets.repository.js';
 import type { Ticket, TicketSummary } from './tickets.schemas.js';
@@ -13,6 +14,7 @@ function toTicketSummary(row: JoinedTicket): TicketSummary {
     reason: ticket.reason,
     status: ticket.status,
     parcel: parcel && toParcelSummary(parcel),
+    userRole: parcel && getViewerRole(parcel, ticket.userId),
     body: row.firstMessageBody,
     lastMessageBody: row.lastMessageBody,
     lastMessageAt: row.lastMessageAt,
