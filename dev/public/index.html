@@ -35,7 +35,9 @@
         border-radius: 15px !important;
       }
       /* A phone's multiline input grows with its text. */
-      textarea { field-sizing: content; }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -11,7 +11,9 @@ import { type DeviceServices, DeviceServicesContext } from '@/platform/device-se
 export function renderComponent(component: ReactNode, services: Partial<DeviceServices> = {}) {
   return renderAsync(
     <GestureHandlerRootView>
-      <DeviceServicesContext value={{ addBackListener: () => jest.fn(), ...services } as DeviceServices}>
+      <DeviceServicesContext
+        value={{ addBackListener: () => jest.fn(), ...services } as DeviceServices}
+      >
         <PreferencesProvider>
           <NavigationContainer>
             <OverlayHost>{component}</OverlayHost>

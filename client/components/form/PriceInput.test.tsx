@@ -10,7 +10,14 @@ it.each([
   ['Raise the price', '', '5'],
 ])('"%s" steps "%s" to %s', async (buttonName, value, expected) => {
   const onChange = jest.fn();
-  await renderComponent(<PriceInput label="Price" value={value} onChange={onChange} limits={{ minimum: 500, maximum: 200_000 }} />);
+  await renderComponent(
+    <PriceInput
+      label="Price"
+      value={value}
+      onChange={onChange}
+      limits={{ minimum: 500, maximum: 200_000 }}
+    />,
+  );
   await pressControl(buttonName);
   expect(onChange).toHaveBeenCalledWith(expected);
 });

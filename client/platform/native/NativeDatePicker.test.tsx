@@ -14,13 +14,26 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 async function openPicker() {
   const onSelect = jest.fn();
-  await renderComponent(<NativeDatePicker title="First day" initialDate="2027-07-10" minimumDate="2027-07-08" onSelect={onSelect} onDismiss={jest.fn()} />);
-  const nativePicker = (Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open) as jest.Mock;
+  await renderComponent(
+    <NativeDatePicker
+      title="First day"
+      initialDate="2027-07-10"
+      minimumDate="2027-07-08"
+      onSelect={onSelect}
+      onDismiss={jest.fn()}
+    />,
+  );
+  const nativePicker = (
+    Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open
+  ) as jest.Mock;
   return { onSelect, nativeProps: nativePicker.mock.lastCall[0] };
 }
 
 it('starts on the initial day in local time', async () => {
-  expect((await openPicker()).nativeProps).toMatchObject({ value: new Date(2027, 6, 10), minimumDate: new Date(2027, 6, 8) });
+  expect((await openPicker()).nativeProps).toMatchObject({
+    value: new Date(2027, 6, 10),
+    minimumDate: new Date(2027, 6, 8),
+  });
 });
 
 it('reports 14 July when it is picked at 00:30 in Paris', async () => {

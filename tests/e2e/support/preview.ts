@@ -24,7 +24,11 @@ export class Preview {
       localStorage.setItem('session-token', token);
     }, user?.token ?? '');
     await this.page.goto(`/${path}`);
-    await this.page.getByRole('button').or(this.page.getByRole('tab')).first().waitFor({ timeout: APP_LOAD_TIMEOUT_MS });
+    await this.page
+      .getByRole('button')
+      .or(this.page.getByRole('tab'))
+      .first()
+      .waitFor({ timeout: APP_LOAD_TIMEOUT_MS });
   }
 
   /** Screens behind the current one stay in the page, so only visible text counts. */
@@ -67,7 +71,11 @@ export class Preview {
   async captureScreen(name: string, { isLoading = false } = {}) {
     const path = `screenshots/${baseTest.info().project.name}/${name}.png`;
     const takeScreenshot = () =>
-      this.page.screenshot({ path, animations: 'disabled', style: '#dev-tools, .__expo_fast_refresh { display: none !important }' });
+      this.page.screenshot({
+        path,
+        animations: 'disabled',
+        style: '#dev-tools, .__expo_fast_refresh { display: none !important }',
+      });
     if (isLoading) {
       await takeScreenshot();
       return;
