@@ -3,6 +3,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { uploadPhoto } from '@api/sdk.gen';
 import type { PhotoPurpose } from '@api/types.gen';
+import { SocketRefusalError } from '@/api/errors';
 
 const MAX_SIDE_PIXELS = 1600;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -37,7 +38,11 @@ export async function pickGalleryPhotos(maxCount: number): Promise<string[]> {
 
 /** Uploads the file at `uri` and returns its photo id. */
 export async function uploadPhotoFile(uri: string, purpose: PhotoPurpose): Promise<string> {
-  const bytes = await (await fetch(uri)).arrayBuffer();
+  const file = await fetch(uri).catch(() => {
+    // As a refusal, a missing file cannot block a queue for ever.
+    throw new SocketRefusalError({ code: 'photo_unreadable', message: 'Cannot read the file.' });
+  });
+  const bytes = await file.arrayBuffer();
   // The generated type asks for a Blob, which React Native cannot build from bytes.
   const body = bytes as unknown as Blob;
   return (await uploadPhoto({ query: { purpose }, body, timeout: UPLOAD_TIMEOUT_MS })).data.id;
