@@ -1,5 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-export function DriverHelpSheet(_props: { parcelId: string; onClose: () => void }): ReactNode {
-  return null;
+import { HelpReasonSchema } from '@api/schemas.gen';
+import { requestDriverHelp } from '@api/sdk.gen';
+import type { HelpRequestForm } from '@api/types.gen';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+import { ReasonSheet } from './ReasonSheet';
+
+interface DriverHelpSheetProps {
+  parcelId: string;
+  onClose: () => void;
+}
+
+export function DriverHelpSheet({ parcelId, onClose }: DriverHelpSheetProps): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const helpRequest = useApiMutation({
+    mutationFn: (body: HelpRequestForm) => requestDriverHelp({ path: { parcelId }, body }),
+    onSuccess: ({ data: ticket }) => {
+      onClose();
+      navigation.navigate('Ticket', { ticketId: ticket.id });
+    },
+  });
+  return (
+    <ReasonSheet
+      title={t('support.driverHelp.title')}
+      subtitle={t('support.driverHelp.subtitle')}
+      reasons={HelpReasonSchema.enum}
+      getAdvice={(reason) => t(`support.driverHelp.advice.${reason}`)}
+      submitLabel={t('support.driverHelp.send')}
+      isBusy={helpRequest.isPending}
+      onSubmit={helpRequest.mutate}
+      onClose={onClose}
+    />
+  );
 }

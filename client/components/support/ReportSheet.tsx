@@ -1,8 +1,45 @@
 import type { ReactNode } from 'react';
 
-export function ReportSheet(_props: {
+import { ReportReasonSchema } from '@api/schemas.gen';
+import { reportListing, reportUser } from '@api/sdk.gen';
+import type { ReportForm } from '@api/types.gen';
+import { useToast } from '@/contexts/ToastContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+import { ReasonSheet } from './ReasonSheet';
+
+const USER_REASONS = ReportReasonSchema.enum.filter((reason) => reason !== 'prohibited_item');
+
+interface ReportSheetProps {
   subject: { parcelId: string } | { userId: string };
   onClose: () => void;
-}): ReactNode {
-  return null;
+}
+
+export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
+  const t = useTranslation();
+  const showToast = useToast();
+  const isListing = 'parcelId' in subject;
+  const report = useApiMutation({
+    mutationFn: (body: ReportForm) =>
+      isListing ? reportListing({ path: subject, body }) : reportUser({ path: subject, body }),
+    onSuccess: () => {
+      showToast({
+        tone: 'success',
+        title: t('support.report.sentTitle'),
+        message: t('support.report.sent'),
+      });
+      onClose();
+    },
+  });
+  return (
+    <ReasonSheet
+      title={t(isListing ? 'support.report.listingTitle' : 'support.report.userTitle')}
+      subtitle={t('support.report.subtitle')}
+      reasons={isListing ? ReportReasonSchema.enum : USER_REASONS}
+      submitLabel={t('support.report.send')}
+      isBusy={report.isPending}
+      onSubmit={report.mutate}
+      onClose={onClose}
+    />
+  );
 }

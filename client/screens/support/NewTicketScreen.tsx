@@ -1,5 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { z } from 'zod';
 
-export function NewTicketScreen(): ReactNode {
-  return null;
+import { TicketFormSchema, TicketTopicSchema } from '@api/schemas.gen';
+import { createTicket } from '@api/sdk.gen';
+import type { TicketForm } from '@api/types.gen';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import type { ScreenProps } from '@/navigation/routes';
+import { DisputeShortcut } from './DisputeShortcut';
+import { OptionsField } from './OptionsField';
+import { ParcelField } from './ParcelField';
+import { TOPIC_ICONS } from './ticket-icons';
+import { useClientId } from './useClientId';
+
+export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>): ReactNode {
+  const t = useTranslation();
+  const { createTextField } = useFieldSchemas();
+  const form = useForm({
+    defaultValues: { parcelId: route.params?.parcelId ?? null, body: '' },
+    resolver: zodResolver(
+      z.object({
+        topic: z.enum(TicketTopicSchema.enum, t('support.chooseOne')),
+        parcelId: z.string().nullable(),
+        body: createTextField(TicketFormSchema.properties.body),
+      }),
+    ),
+  });
+  const { control } = form;
+  const topic = useWatch({ control, name: 'topic' });
+  const { value: parcelId, onChange: setParcelId } = useController({ control, name: 'parcelId' }).field;
+  const markSaved = useUnsavedChangesGuard(useFormState({ control }).dirtyFields.body === true);
+
+  const { getClientId } = useClientId();
+  const creation = useApiMutation({
+    mutationFn: (values: TicketForm) =>
+      createTicket({ body: { ...values, clientId: getClientId(values) } }),
+    onSuccess: ({ data: ticket }) => {
+      markSaved();
+      navigation.replace('Ticket', { ticketId: ticket.id });
+    },
+    onError: useFormErrorHandler(form),
+  });
+
+  return (
+    <Screen isForm header={<ScreenHeader title={t('support.newTicket.title')} />}>
+      <ScreenBody
+        gap="xl"
+        footer={
+          <Button
+            label={t('support.newTicket.send')}
+            isBusy={creation.isPending}
+            onPress={form.handleSubmit((values) => creation.mutate(values))}
+          />
+        }
+      >
+        <OptionsField
+          isGrid
+          control={control}
+          name="topic"
+          label={t('support.newTicket.topic')}
+          options={TicketTopicSchema.enum.map((value) => ({
+            value,
+            label: t(`support.topics.${value}`),
+            icon: TOPIC_ICONS[value],
+          }))}
+        />
+        <ParcelField parcelId={parcelId} onChange={setParcelId} />
+        {topic === 'damage' && parcelId ? <DisputeShortcut parcelId={parcelId} /> : null}
+        <TextField
+          multiline
+          control={control}
+          name="body"
+          label={t('support.newTicket.body')}
+          placeholder={t('support.newTicket.bodyPlaceholder')}
+          hint={t('support.newTicket.bodyHint')}
+        />
+      </ScreenBody>
+    </Screen>
+  );
 }

@@ -1,5 +1,63 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-export function SupportScreen(): ReactNode {
-  return null;
+import { listTicketsInfiniteOptions } from '@api/@tanstack/react-query.gen';
+import { CURSOR_PAGING } from '@/api/query-client';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { GradientCard } from '@/components/GradientCard';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Column } from '@/components/Stack';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { ScreenProps } from '@/navigation/routes';
+import { TicketCard } from './TicketCard';
+
+export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode {
+  const t = useTranslation();
+  const query = useInfiniteQuery({ ...listTicketsInfiniteOptions(), ...CURSOR_PAGING });
+  const tickets = query.data?.pages.flatMap((page) => page.items);
+  const openNewTicket = (): void => navigation.navigate('NewTicket');
+
+  const listHeader = (
+    <Column gap="xl">
+      <GradientCard>
+        <Column gap="xs">
+          <AppText variant="title" color="onSolid">
+            {t('support.intro.title')}
+          </AppText>
+          <AppText variant="small" color="onSolid">
+            {t('support.intro.message')}
+          </AppText>
+        </Column>
+        <Button variant="surface" icon="edit-3" label={t('support.contact')} onPress={openNewTicket} />
+      </GradientCard>
+      <AppText role="heading" variant="label" color="muted">
+        {t('support.yourRequests')}
+      </AppText>
+    </Column>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('support.title')} />}>
+      <PagedList
+        query={query}
+        items={tickets}
+        getItemKey={(ticket) => ticket.id}
+        renderItem={(ticket) => <TicketCard ticket={ticket} />}
+        header={tickets?.length ? listHeader : undefined}
+        emptyState={
+          <EmptyState
+            illustration="support"
+            title={t('support.intro.title')}
+            message={t('support.intro.message')}
+          >
+            <Button icon="edit-3" label={t('support.contact')} onPress={openNewTicket} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
 }

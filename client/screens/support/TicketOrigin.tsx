@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import type { Dispute, Ticket } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconDisc } from '@/components/IconDisc';
+import { Notice } from '@/components/Notice';
+import { Column, Row } from '@/components/Stack';
+import { TICKET_REASON_ICONS } from '@/components/support/ReasonSheet';
+import { ReportedProblem } from '@/components/support/ReportedProblem';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+
+interface TicketOriginProps {
+  ticket: Ticket;
+  dispute: Dispute | undefined;
+}
+
+/** What opened the ticket, unless it was a question, which its first message shows. */
+export function TicketOrigin({ ticket, dispute }: TicketOriginProps): ReactNode {
+  const t = useTranslation();
+  const { formatDateTime } = useFormatters();
+  if (dispute) {
+    return (
+      <Card>
+        <ReportedProblem dispute={dispute} hasDescription={dispute.description !== ticket.body} />
+      </Card>
+    );
+  }
+  if (ticket.kind === 'code_after_cancellation') {
+    return <Notice tone="warning" icon="alert-triangle" message={t('support.thread.lateCode')} />;
+  }
+  if (!ticket.reason) {
+    return null;
+  }
+  return (
+    <Card padding="md">
+      <Row gap="md">
+        <IconDisc tone="warning" icon={TICKET_REASON_ICONS[ticket.reason]} />
+        <Column grow>
+          <AppText variant="subheading">{t(`support.reasons.${ticket.reason}`)}</AppText>
+          <AppText variant="small" color="muted">
+            {formatDateTime(ticket.createdAt)}
+          </AppText>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
