@@ -4,7 +4,10 @@ import type { Translate } from '@/i18n/translate';
 
 const TONES_BY_STATUS = { open: 'warning', answered: 'success', closed: 'neutral' } as const;
 
-export function getTicketTitle({ kind, topic }: Pick<Ticket, 'kind' | 'topic'>, t: Translate): string {
+export function getTicketTitle(
+  { kind, topic }: Pick<Ticket, 'kind' | 'topic'>,
+  t: Translate,
+): string {
   return t(kind === 'question' ? `support.questionTitles.${topic}` : `support.kindTitles.${kind}`);
 }
 

@@ -1,6 +1,13 @@
 import * as api from '@api/sdk.gen';
 import type { TicketForm } from '@api/types.gen';
-import { createDeliveredParcel, createUser, devApi, type ParcelOptions, type TestUser, uploadPhoto } from './api';
+import {
+  createDeliveredParcel,
+  createUser,
+  devApi,
+  type ParcelOptions,
+  type TestUser,
+  uploadPhoto,
+} from './api';
 
 export const DECISION_REASON = 'The armrest is intact at pickup and torn at delivery.';
 

@@ -16,7 +16,11 @@ import { ReportedProblem } from './ReportedProblem';
 export function DisputeCard({ parcelId }: { parcelId: string }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const { data: dispute, isFetching, refetch } = useQuery(getDisputeOptions({ path: { parcelId } }));
+  const {
+    data: dispute,
+    isFetching,
+    refetch,
+  } = useQuery(getDisputeOptions({ path: { parcelId } }));
 
   if (!dispute) {
     return isFetching ? (

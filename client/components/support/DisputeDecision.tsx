@@ -29,7 +29,11 @@ interface DisputeDecisionProps extends PropsWithChildren {
 }
 
 /** The outcome and its amounts, as one party sees them. `children` go between the two. */
-export function DisputeDecision({ settlement, viewerRole, children }: DisputeDecisionProps): ReactNode {
+export function DisputeDecision({
+  settlement,
+  viewerRole,
+  children,
+}: DisputeDecisionProps): ReactNode {
   const t = useTranslation();
   const { formatDate } = useFormatters();
   const role = viewerRole === 'sender' ? 'sender' : 'driver';

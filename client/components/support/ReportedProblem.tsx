@@ -16,7 +16,10 @@ interface ReportedProblemProps {
   hasDescription?: boolean;
 }
 
-export function ReportedProblem({ dispute, hasDescription = true }: ReportedProblemProps): ReactNode {
+export function ReportedProblem({
+  dispute,
+  hasDescription = true,
+}: ReportedProblemProps): ReactNode {
   const t = useTranslation();
   const { formatDate } = useFormatters();
   const { reason, description, photoIds, claimCents, viewerRole, createdAt } = dispute;
@@ -48,7 +51,9 @@ function getOpenerTextKey({ openerRole, viewerRole }: Dispute): TextKey {
   if (openerRole === 'agent') {
     return 'support.dispute.reportedByAgent';
   }
-  return viewerRole === 'sender' ? 'support.dispute.reportedByYou' : 'support.dispute.reportedBySender';
+  return viewerRole === 'sender'
+    ? 'support.dispute.reportedByYou'
+    : 'support.dispute.reportedBySender';
 }
 
 const styles = StyleSheet.create({ photo: { width: 72, height: 72 } });

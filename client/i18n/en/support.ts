@@ -40,6 +40,7 @@ export const support = {
   newTicket: {
     title: 'New request',
     topic: "What's it about?",
+    topicMissing: "Choose what it's about.",
     parcel: 'Parcel',
     chooseParcel: 'Choose a parcel',
     chosenParcel: 'Your parcel',
@@ -48,8 +49,7 @@ export const support = {
     body: 'Your message',
     bodyPlaceholder: 'Tell us what happened and what you need.',
     bodyHint: 'Never share a card number or a code.',
-    damageHint:
-      "To hold the driver's payment and claim on your cover, report it on the shipment.",
+    damageHint: "To hold the driver's payment and claim on your cover, report it on the shipment.",
     send: 'Send request',
   },
   thread: {
@@ -86,6 +86,7 @@ export const support = {
   problem: {
     title: 'Report a problem',
     reason: 'What went wrong?',
+    reasonMissing: 'Choose what went wrong.',
     description: 'What happened',
     descriptionPlaceholder: 'Say what you found, and when.',
     descriptionHint: 'The driver can read this and see your photos.',
@@ -122,7 +123,11 @@ export const support = {
     decidedOn: 'Our decision · %{date}',
     outcomes: {
       sender: { pay: 'The driver is paid', split: 'Partly refunded', refund: 'Fully refunded' },
-      driver: { pay: "You're paid in full", split: "You're paid in part", refund: 'The sender is refunded' },
+      driver: {
+        pay: "You're paid in full",
+        split: "You're paid in part",
+        refund: 'The sender is refunded',
+      },
     },
     refund: 'Refund to your card',
     coverClaim: 'Cover, to your wallet',

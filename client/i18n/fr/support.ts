@@ -42,6 +42,7 @@ export const support: typeof english = {
   newTicket: {
     title: 'Nouvelle demande',
     topic: 'De quoi s’agit-il ?',
+    topicMissing: 'Choisissez un sujet.',
     parcel: 'Colis',
     chooseParcel: 'Choisir un colis',
     chosenParcel: 'Votre colis',
@@ -90,6 +91,7 @@ export const support: typeof english = {
   problem: {
     title: 'Signaler un problème',
     reason: 'Quel est le problème ?',
+    reasonMissing: 'Choisissez le problème rencontré.',
     description: 'Ce qui s’est passé',
     descriptionPlaceholder: 'Indiquez ce que vous avez constaté, et quand.',
     descriptionHint: 'Le conducteur verra ce texte et vos photos.',

@@ -11,6 +11,7 @@ import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
@@ -25,6 +26,7 @@ import { useClientId } from './useClientId';
 
 export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>): ReactNode {
   const t = useTranslation();
+  const showToast = useToast();
   const { createTextField } = useFieldSchemas();
   const form = useForm({
     defaultValues: { parcelId: route.params?.parcelId ?? null, body: '' },
@@ -38,7 +40,10 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
   });
   const { control } = form;
   const topic = useWatch({ control, name: 'topic' });
-  const { value: parcelId, onChange: setParcelId } = useController({ control, name: 'parcelId' }).field;
+  const { value: parcelId, onChange: setParcelId } = useController({
+    control,
+    name: 'parcelId',
+  }).field;
   const markSaved = useUnsavedChangesGuard(useFormState({ control }).dirtyFields.body === true);
 
   const { getClientId } = useClientId();
@@ -51,6 +56,11 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
     },
     onError: useFormErrorHandler(form),
   });
+  const submitTicket = form.handleSubmit(
+    (values) => creation.mutate(values),
+    (errors) =>
+      errors.topic && showToast({ tone: 'warning', title: t('support.newTicket.topicMissing') }),
+  );
 
   return (
     <Screen isForm header={<ScreenHeader title={t('support.newTicket.title')} />}>
@@ -60,7 +70,7 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
           <Button
             label={t('support.newTicket.send')}
             isBusy={creation.isPending}
-            onPress={form.handleSubmit((values) => creation.mutate(values))}
+            onPress={submitTicket}
           />
         }
       >

@@ -36,13 +36,21 @@ export function ParcelField({ parcelId, onChange }: ParcelFieldProps): ReactNode
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <ParcelSheet parcelId={parcelId} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
+        <ParcelSheet
+          parcelId={parcelId}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );
 }
 
-function ParcelSheet({ parcelId, onChange, onClose }: ParcelFieldProps & { onClose: () => void }): ReactNode {
+function ParcelSheet({
+  parcelId,
+  onChange,
+  onClose,
+}: ParcelFieldProps & { onClose: () => void }): ReactNode {
   const t = useTranslation();
   const { parcels, missingQuery } = useOwnParcels();
 
@@ -61,12 +69,21 @@ function ParcelSheet({ parcelId, onChange, onClose }: ParcelFieldProps & { onClo
       title={t('support.newTicket.chooseParcel')}
       onClose={onClose}
       footer={
-        <Button variant="subtle" label={t('support.newTicket.noParcel')} onPress={() => chooseParcel(null)} />
+        <Button
+          variant="subtle"
+          label={t('support.newTicket.noParcel')}
+          onPress={() => chooseParcel(null)}
+        />
       }
     >
       {parcels.length === 0 && emptyState}
       {parcels.map((parcel) => (
-        <Card key={parcel.id} padding="md" isHighlighted={parcel.id === parcelId} onPress={() => chooseParcel(parcel.id)}>
+        <Card
+          key={parcel.id}
+          padding="md"
+          isHighlighted={parcel.id === parcelId}
+          onPress={() => chooseParcel(parcel.id)}
+        >
           <ParcelLine parcel={parcel}>
             {parcel.id === parcelId && <Icon name="check" color="accent" />}
           </ParcelLine>

@@ -14,7 +14,10 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { ReportProblemForm } from './ReportProblemForm';
 
-export function ReportProblemScreen({ navigation, route }: ScreenProps<'ReportProblem'>): ReactNode {
+export function ReportProblemScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReportProblem'>): ReactNode {
   const t = useTranslation();
   const { parcelId } = route.params;
   const query = useQuery({ ...getDisputeTermsOptions({ path: { parcelId } }), gcTime: 0 });

@@ -1,8 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { listTicketsInfiniteOptions } from '@api/@tanstack/react-query.gen';
-import { CURSOR_PAGING } from '@/api/query-client';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -11,14 +9,14 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { TicketCard } from './TicketCard';
 
 export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode {
   const t = useTranslation();
-  const query = useInfiniteQuery({ ...listTicketsInfiniteOptions(), ...CURSOR_PAGING });
-  const tickets = query.data?.pages.flatMap((page) => page.items);
+  const { query, items: tickets } = usePagedQuery(listTicketsInfiniteOptions());
   const openNewTicket = (): void => navigation.navigate('NewTicket');
 
   const listHeader = (
@@ -32,7 +30,12 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode
             {t('support.intro.message')}
           </AppText>
         </Column>
-        <Button variant="surface" icon="edit-3" label={t('support.contact')} onPress={openNewTicket} />
+        <Button
+          variant="surface"
+          icon="edit-3"
+          label={t('support.contact')}
+          onPress={openNewTicket}
+        />
       </GradientCard>
       <AppText role="heading" variant="label" color="muted">
         {t('support.yourRequests')}

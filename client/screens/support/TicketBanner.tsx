@@ -9,7 +9,11 @@ import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/layout';
 import { TicketLine } from './TicketLine';
 
-const PARCEL_SCREENS = { sender: 'Shipment', driver: 'RouteSheet', visitor: 'ParcelDetail' } as const;
+const PARCEL_SCREENS = {
+  sender: 'Shipment',
+  driver: 'RouteSheet',
+  visitor: 'ParcelDetail',
+} as const;
 
 /** The ticket's subject, pinned above its thread. It opens the parcel when there is one. */
 export function TicketBanner({ ticket }: { ticket: Ticket }): ReactNode {

@@ -33,7 +33,11 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
       </AppText>
       <Row wrap gap="sm" justify="space-between">
         {isUnread ? (
-          <Badge tone="driver" icon="mail" label={t('support.newReplies', { count: unreadCount })} />
+          <Badge
+            tone="driver"
+            icon="mail"
+            label={t('support.newReplies', { count: unreadCount })}
+          />
         ) : (
           <Badge {...getTicketBadge(ticket, t)} />
         )}

@@ -1,11 +1,14 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getTicketOptions, listTicketMessagesInfiniteOptions } from '@api/@tanstack/react-query.gen';
-import { CURSOR_PAGING } from '@/api/query-client';
+import {
+  getTicketOptions,
+  listTicketMessagesInfiniteOptions,
+} from '@api/@tanstack/react-query.gen';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { TicketBanner } from './TicketBanner';
@@ -15,11 +18,9 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactNode {
   const t = useTranslation();
   const path = { ticketId: route.params.ticketId };
   const ticketQuery = useQuery(getTicketOptions({ path }));
-  const messagesQuery = useInfiniteQuery({
-    ...listTicketMessagesInfiniteOptions({ path }),
-    ...CURSOR_PAGING,
-    initialPageParam: { path },
-  });
+  const { query: messagesQuery, items: messages = [] } = usePagedQuery(
+    listTicketMessagesInfiniteOptions({ path }),
+  );
 
   function loadOlderMessages(): void {
     if (messagesQuery.hasNextPage && !messagesQuery.isFetchingNextPage) {
@@ -40,11 +41,11 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactNode {
       <QueryView query={ticketQuery}>
         {(ticket) => (
           <QueryView query={messagesQuery}>
-            {({ pages }) => (
+            {() => (
               <TicketThread
                 key={ticket.id}
                 ticket={ticket}
-                messages={pages.flatMap((page) => page.items)}
+                messages={messages}
                 onLoadOlder={loadOlderMessages}
               />
             )}

@@ -22,10 +22,18 @@ export function TicketStatusNotice({ ticket }: { ticket: Ticket }): ReactNode {
   }
   if (ticket.kind === 'dispute' && ticket.body === null) {
     return (
-      <Notice icon="edit-3" title={t('support.thread.yourSideTitle')} message={t('support.thread.yourSide')} />
+      <Notice
+        icon="edit-3"
+        title={t('support.thread.yourSideTitle')}
+        message={t('support.thread.yourSide')}
+      />
     );
   }
   return (
-    <Notice icon="clock" title={t('support.thread.waitingTitle')} message={t('support.thread.waiting')} />
+    <Notice
+      icon="clock"
+      title={t('support.thread.waitingTitle')}
+      message={t('support.thread.waiting')}
+    />
   );
 }

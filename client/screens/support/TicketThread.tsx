@@ -37,6 +37,10 @@ export function TicketThread({ ticket, messages, onLoadOlder }: TicketThreadProp
     ...getDisputeOptions({ path: { parcelId: disputedParcelId ?? '' } }),
     enabled: disputedParcelId !== undefined,
   });
+  // A settlement posts its reason as a message; its amounts are shown under that message.
+  const decisionMessage = messages.find(
+    ({ isFromAgent, body }) => isFromAgent && body === dispute?.settlement?.reason,
+  );
 
   const { getClientId, resetClientId } = useClientId();
   const reply = useApiMutation({
@@ -63,8 +67,7 @@ export function TicketThread({ ticket, messages, onLoadOlder }: TicketThreadProp
           photoId={photoId}
           sentAt={sentAt}
         />
-        {/* A settlement posts its reason as a message, which its amounts follow. */}
-        {isFromAgent && dispute?.settlement?.reason === body && (
+        {message === decisionMessage && dispute?.settlement && (
           <Card>
             <DisputeDecision settlement={dispute.settlement} viewerRole={dispute.viewerRole} />
           </Card>

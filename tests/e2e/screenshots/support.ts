@@ -1,0 +1,156 @@
+import { expect } from '@playwright/test';
+
+import { closeTicket } from '@api/sdk.gen';
+import {
+  createBookedParcel,
+  createDeliveredParcel,
+  createPublishedParcel,
+  createUser,
+} from '../../support/api';
+import {
+  answerTicket,
+  createAgent,
+  createDisputedParcel,
+  createTicket,
+  DECISION_REASON,
+  settleWithSplit,
+} from '../../support/support-api';
+import { test } from '../support/preview';
+
+const QUESTION = 'Hello, I moved the sofa for my company. Can I get a receipt in its name?';
+const ANSWER =
+  'Hello Camille, of course. Add your company ID to your profile and I will send it today.';
+
+test('a ticket from question to answer @main', async ({ app }) => {
+  const { sender, parcelId } = await createBookedParcel();
+  const agent = await createAgent();
+  const oldTicket = await createTicket(sender, { topic: 'account', body: 'I have a new number.' });
+  await closeTicket({
+    client: agent.client,
+    path: { ticketId: oldTicket.id },
+    body: { reason: 'Changed by the user.' },
+  });
+  await createTicket(sender, { topic: 'other', body: 'Can a driver carry a piano?' });
+  const ticket = await createTicket(sender, { parcelId, body: QUESTION });
+  await answerTicket(agent, ticket.id, ANSWER);
+
+  await app.openApp(sender);
+  await app.pressControl('common.tabs.Account');
+  await app.getText(app.t('support.title')).click();
+  await expect(app.getText(ANSWER)).toBeVisible();
+  await app.captureScreen('support-list');
+
+  await app.getText(ANSWER).click();
+  await expect(app.getText(QUESTION)).toBeVisible();
+  await app.captureScreen('support-thread');
+
+  await closeTicket({
+    client: agent.client,
+    path: { ticketId: ticket.id },
+    body: { reason: 'Receipt sent.' },
+  });
+  await expect(app.getText(app.t('support.thread.closedTitle'))).toBeVisible();
+  await app.captureScreen('support-thread-closed');
+});
+
+test('new ticket @main', async ({ app }) => {
+  const { sender } = await createDeliveredParcel();
+  await app.openApp(sender);
+  await app.pressControl('common.tabs.Account');
+  await app.getText(app.t('support.title')).click();
+  await expect(app.getText(app.t('support.intro.title'))).toBeVisible();
+  await app.captureScreen('support-empty');
+
+  await app.pressControl('support.contact');
+  await app.pressControl('support.topics.damage');
+  await app.getText(app.t('support.newTicket.chooseParcel')).click();
+  await expect(app.page.getByRole('dialog').getByText('Two-seat sofa')).toBeVisible();
+  await app.captureScreen('support-new-ticket-parcel');
+
+  await app.page.getByRole('dialog').getByText('Two-seat sofa').click();
+  await app.typeText('support.newTicket.body', 'Is a small scratch on one leg covered?');
+  await app.captureScreen('support-new-ticket');
+
+  await app.pressControl('support.newTicket.send');
+  await expect(app.getText(app.t('support.thread.waitingTitle'))).toBeVisible();
+  await app.captureScreen('support-thread-waiting');
+});
+
+test('report a problem @main', async ({ app }) => {
+  const { sender, parcelId } = await createDeliveredParcel();
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await app.pressControl('support.problem.title');
+  await app.pressControl('support.dispute.reasons.damaged');
+  await app.captureScreen('problem-form');
+
+  await app.typeText('support.problem.description', 'The left armrest has a 10 cm tear.');
+  await app.page.getByRole('button', { name: app.t('common.photos.add') }).click();
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.getText(app.t('common.photos.choose')).click();
+  await (await fileChooser).setFiles('tests/support/sofa.jpg');
+  await expect(app.page.getByLabel(app.t('common.photos.remove'))).toBeVisible();
+  await expect(app.page.getByLabel(app.t('common.photos.uploading'))).toBeHidden();
+  await app.typeText('support.problem.claim', '1500');
+  await app.pressControl('support.problem.send');
+  await app.getText(/1.000\s€/).scrollIntoViewIfNeeded();
+  await app.captureScreen('problem-claim-too-high');
+
+  await app.typeText('support.problem.claim', '300');
+  await app.pressControl('support.problem.send');
+  await expect(app.getText(app.t('support.problem.confirmTitle'))).toBeVisible();
+  await app.captureScreen('problem-confirmation');
+
+  await app.pressControl('support.problem.confirm');
+  await expect(app.getText(app.t('support.dispute.openTitle'))).toBeVisible();
+  await expect(app.getText(app.t('support.problem.sentTitle'))).toBeHidden();
+  await app.captureScreen('problem-open-sender');
+
+  await settleWithSplit(parcelId);
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await expect(app.getText(DECISION_REASON)).toBeVisible();
+  await app.captureScreen('problem-settled-sender');
+});
+
+test("the driver's side of a dispute", async ({ app }) => {
+  const { driver, parcelId } = await createDisputedParcel();
+  await app.openApp(driver, `route-sheets/${parcelId}`);
+  await expect(app.getText(app.t('support.dispute.openTitle'))).toBeVisible();
+  await app.captureScreen('problem-open-driver');
+
+  await app.pressControl('support.dispute.openThread');
+  await expect(app.getText(app.t('support.thread.yourSideTitle'))).toBeVisible();
+  await app.captureScreen('problem-thread-driver');
+
+  await settleWithSplit(parcelId);
+  await expect(app.getText(app.t('support.thread.closedTitle'))).toBeVisible();
+  await app.captureScreen('problem-thread-settled');
+});
+
+test("a driver's help request", async ({ app }) => {
+  const { driver, parcelId } = await createBookedParcel();
+  await app.openApp(driver, `route-sheets/${parcelId}`);
+  await app.pressControl('common.moreActions');
+  await app.page.getByRole('dialog').getByText(/help/i).click();
+  await expect(app.getText(app.t('support.driverHelp.subtitle'))).toBeVisible();
+  await app.captureScreen('support-driver-help');
+
+  await app.pressControl('support.reasons.nobody_there');
+  await app.captureScreen('support-driver-help-details');
+
+  await app.pressControl('support.driverHelp.send');
+  await expect(app.getText(app.t('support.thread.waitingTitle'))).toBeVisible();
+  await app.captureScreen('support-driver-help-sent');
+});
+
+test('report a listing', async ({ app }) => {
+  const { parcelId } = await createPublishedParcel();
+  await app.openApp(await createUser(), `parcels/${parcelId}`);
+  await app.pressControl('common.moreActions');
+  await app.page
+    .getByRole('dialog')
+    .getByText(/report/i)
+    .first()
+    .click();
+  await expect(app.getText(app.t('support.report.subtitle'))).toBeVisible();
+  await app.captureScreen('support-report-listing');
+});
