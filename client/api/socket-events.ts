@@ -1,7 +1,9 @@
-import type { Banner, ResourceChange } from '@api/types.gen';
+import type { Banner, Message, MessageForm, MessageRefusal, ReadPosition, ReadReceipt, ResourceChange } from '@api/types.gen';
 
 export interface ClientEvents {
   'session.ping': object;
+  'message.send': MessageForm;
+  'message.read': ReadPosition;
 }
 
 export interface ServerEvents {
@@ -10,4 +12,8 @@ export interface ServerEvents {
   'session.closed': object;
   'resource.changed': ResourceChange;
   'notification.new': Banner;
+  'message.ack': Message;
+  'message.refused': MessageRefusal;
+  'message.new': Message;
+  'message.read': ReadReceipt;
 }

@@ -3,7 +3,6 @@ import type { ClientEvents, ServerEvents } from './socket-events';
 
 const PING_INTERVAL_MS = 15_000;
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
-const REPLACED_CLOSE_CODE = 4409;
 
 interface SocketOptions {
   url: string;
@@ -102,7 +101,7 @@ export class SessionSocket {
     this.disconnect();
     if (closeCode === UNAUTHENTICATED_CLOSE_CODE) {
       this.options.onTokenRejected();
-    } else if (closeCode !== REPLACED_CLOSE_CODE) {
+    } else {
       this.reconnectTimer = setTimeout(() => this.connect(), computeBackoffMs(this.failureCount));
       this.failureCount += 1;
     }

@@ -1,10 +1,73 @@
+import { isAxiosError } from 'axios';
+
+import type { Message, MessageForm, Timestamp } from '@api/types.gen';
+import { SocketRefusalError } from '@/api/errors';
+import type { SessionSocket } from '@/api/socket';
+import { uploadPhotoFile } from '@/lib/photos';
+import { cacheMessage } from './chat-cache';
 import { PersistedQueue } from './persisted-queue';
 import type { QueueDependencies } from './queue-dependencies';
 
-export type QueuedMessage = never;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 20_000;
 
-export function createMessageQueue(
-  _dependencies: QueueDependencies,
-): PersistedQueue<QueuedMessage> {
-  return new PersistedQueue<QueuedMessage>({ name: 'messages', sendItem: async () => undefined });
+export interface QueuedMessage {
+  form: MessageForm;
+  /** The photo in `FileStorage`. Its upload sets `form.photoId`. */
+  photoFileName?: string;
+  queuedAt: Timestamp;
+}
+
+export function createMessageQueue({ queryClient, socket, fileStorage }: QueueDependencies): PersistedQueue<QueuedMessage> {
+  return new PersistedQueue<QueuedMessage>({
+    name: 'messages',
+    sendItem: async (message, saveMessage) => {
+      let { form } = message;
+      if (message.photoFileName && !form.photoId) {
+        const photoId = await uploadQueuedPhoto(fileStorage.getFileUri(message.photoFileName));
+        form = { ...form, photoId };
+        await saveMessage({ ...message, form });
+      }
+      cacheMessage(queryClient, await sendMessageFrame(socket, form));
+    },
+    releaseItem: async ({ photoFileName }) => {
+      if (photoFileName) {
+        await fileStorage.deleteFile(photoFileName);
+      }
+    },
+  });
+}
+
+/** An unreadable file counts as a refusal: retrying it would hold back every later message. */
+async function uploadQueuedPhoto(uri: string): Promise<string> {
+  try {
+    return await uploadPhotoFile(uri, 'chat');
+  } catch (error) {
+    throw isAxiosError(error) ? error : new SocketRefusalError({ code: 'photo_unreadable', message: `Cannot read ${uri}.` });
+  }
+}
+
+/** Resolves with the stored message. Rejects on a refusal, a closed socket or a timeout. */
+function sendMessageFrame(socket: SessionSocket, form: MessageForm): Promise<Message> {
+  const cleanupFunctions: (() => void)[] = [];
+  return new Promise<Message>((resolve, reject) => {
+    const rejectUnanswered = (): void => reject(new Error(`Message ${form.clientId} was not acknowledged.`));
+    const timer = setTimeout(rejectUnanswered, ACKNOWLEDGEMENT_TIMEOUT_MS);
+    cleanupFunctions.push(
+      () => clearTimeout(timer),
+      socket.addListener('session.closed', rejectUnanswered),
+      socket.addListener('message.ack', (message) => {
+        if (message.clientId === form.clientId) {
+          resolve(message);
+        }
+      }),
+      socket.addListener('message.refused', ({ clientId, error }) => {
+        if (clientId === form.clientId) {
+          reject(new SocketRefusalError(error));
+        }
+      }),
+    );
+    if (!socket.sendFrame('message.send', form)) {
+      rejectUnanswered();
+    }
+  }).finally(() => cleanupFunctions.forEach((cleanUp) => cleanUp()));
 }

@@ -57,8 +57,9 @@ export class QueryPersister {
     });
   }
 
+  /** Deletes an entry that is unreadable or too old: neither may keep the app from starting. */
   private async restoreQuery(key: string): Promise<void> {
-    const stored = await readUserValue<StoredQuery>(key);
+    const stored = await readUserValue<StoredQuery>(key).catch(() => undefined);
     if (!stored || Date.now() - stored.updatedAt > MAX_AGE_MS) {
       return deleteUserValues([key]);
     }
@@ -78,7 +79,8 @@ export class QueryPersister {
     const { length } = JSON.stringify(stored);
     if (length <= MAX_ENTRY_LENGTH) {
       this.storedLengths.set(query, length);
-      void writeUserValue(KEY_PREFIX + query.queryHash, stored);
+      // With a full disk, the data is still there for as long as the app runs.
+      writeUserValue(KEY_PREFIX + query.queryHash, stored).catch(() => undefined);
       this.evictOverLimit();
     }
   }

@@ -8,6 +8,7 @@ import { createHandoverQueue, type QueuedHandover } from '@/offline/handover-que
 import { createMessageQueue, type QueuedMessage } from '@/offline/message-queue';
 import type { PersistedQueue } from '@/offline/persisted-queue';
 import { QueryPersister } from '@/offline/query-persister';
+import { refreshQueries } from '@/offline/refresh-queries';
 import type { FileStorage } from '@/platform/device-services';
 
 /** Controllers whose answers do not depend on the user's own parcels, offers or money. */
@@ -51,7 +52,7 @@ export async function openSession(token: string, fileStorage: FileStorage): Prom
   }
 
   function refreshUserData(): void {
-    void queryClient.invalidateQueries({
+    void refreshQueries(queryClient, {
       predicate: ({ queryKey }) =>
         !describeQueryKey(queryKey).tags.some((tag) => TAGS_UNAFFECTED_BY_EVENTS.includes(tag)),
     });

@@ -41,7 +41,7 @@ export class SessionStore {
   };
 
   async restoreSession(): Promise<void> {
-    const token = await this.device.secureStorage.readSecret(TOKEN_KEY);
+    const token = await this.readToken(TOKEN_KEY);
     if (token) {
       this.activateSession(await openSession(token, this.device.fileStorage));
     } else {
@@ -75,7 +75,7 @@ export class SessionStore {
   }
 
   async revokeSignedOutToken(): Promise<void> {
-    const token = await this.device.secureStorage.readSecret(SIGNED_OUT_TOKEN_KEY);
+    const token = await this.readToken(SIGNED_OUT_TOKEN_KEY);
     if (!token) {
       return;
     }
@@ -94,6 +94,11 @@ export class SessionStore {
     if (this.state.status === 'signedIn') {
       this.state.session.close();
     }
+  }
+
+  /** A keystore that cannot be read leads to sign-in, and not to a splash screen that never ends. */
+  private readToken(key: string): Promise<string | null> {
+    return this.device.secureStorage.readSecret(key).catch(() => null);
   }
 
   private activateSession(session: Session): void {

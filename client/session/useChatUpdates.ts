@@ -1,1 +1,85 @@
-export function useChatUpdates(): void {}
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+
+import {
+  getConversationOptions,
+  getNotificationSettingsOptions,
+  listConversationsInfiniteQueryKey,
+} from '@api/@tanstack/react-query.gen';
+import type { Conversation, Message } from '@api/types.gen';
+import { useAccount } from '@/hooks/useAccount';
+import { useTranslation } from '@/hooks/useTranslation';
+import { URL_PREFIX } from '@/navigation/linking';
+import { cacheMessage, cacheReadReceipt, prefetchNewMessages } from '@/offline/chat-cache';
+import { refreshQueries } from '@/offline/refresh-queries';
+import { useConversations } from '@/screens/chat/useThreads';
+import { useBanner } from './useBanner';
+import { useSocketEvent } from './useSocketEvent';
+
+/** A message and its read receipt then cost one request for the list, and not two. */
+const LIST_REFRESH_DELAY_MS = 300;
+const MAX_LIST_REFRESH_DELAY_MS = 2000;
+const OFFLINE_CONVERSATION_COUNT = 15;
+
+/** Keeps conversations current, and the latest ones readable offline without having been opened. */
+export function useChatUpdates(): void {
+  useCacheUpdates();
+  useMessagePrefetch();
+  useMessageBanners();
+}
+
+function useCacheUpdates(): void {
+  const queryClient = useQueryClient();
+  const refreshList = useDebouncedCallback(
+    () => refreshQueries(queryClient, { queryKey: listConversationsInfiniteQueryKey() }),
+    LIST_REFRESH_DELAY_MS,
+    { maxWait: MAX_LIST_REFRESH_DELAY_MS },
+  );
+  useSocketEvent('message.new', (message) => {
+    cacheMessage(queryClient, message);
+    void refreshList();
+  });
+  useSocketEvent('message.read', (receipt) => {
+    cacheReadReceipt(queryClient, receipt);
+    void refreshList();
+  });
+}
+
+function useMessagePrefetch(): void {
+  const queryClient = useQueryClient();
+  const latestConversations = useConversations().data?.pages[0]?.items;
+  useEffect(() => {
+    latestConversations
+      ?.slice(0, OFFLINE_CONVERSATION_COUNT)
+      .forEach((conversation) => prefetchNewMessages(queryClient, conversation));
+  }, [latestConversations, queryClient]);
+}
+
+function useMessageBanners(): void {
+  const t = useTranslation();
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  const showBanner = useBanner();
+  const { data: settings } = useQuery(getNotificationSettingsOptions());
+
+  function showMessageBanner(message: Message, { id, counterpart, parcel }: Conversation): void {
+    showBanner({
+      group: 'messages',
+      title: `${counterpart.displayName ?? t('common.user.deleted')} · ${parcel.title}`,
+      body: message.body || t('chat.photo'),
+      url: `${URL_PREFIX}conversations/${id}`,
+    });
+  }
+
+  useSocketEvent('message.new', (message) => {
+    const isFromCounterpart = !message.event && message.authorId !== account.id;
+    if (isFromCounterpart && !settings?.mutedGroups.includes('messages')) {
+      queryClient
+        .ensureQueryData(getConversationOptions({ path: { conversationId: message.conversationId } }))
+        .then((conversation) => showMessageBanner(message, conversation))
+        // The unread count still shows the message.
+        .catch(() => undefined);
+    }
+  });
+}

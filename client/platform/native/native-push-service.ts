@@ -44,5 +44,8 @@ export const nativePushService: PushService = {
     const subscription = Notifications.addNotificationResponseReceivedListener(listener);
     return () => subscription.remove();
   },
-  dismissNotifications: Notifications.dismissAllNotificationsAsync,
+  dismissNotifications: async () => {
+    Notifications.clearLastNotificationResponse();
+    await Notifications.dismissAllNotificationsAsync();
+  },
 };

@@ -1,5 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { Conversation, Ticket, Timestamp } from '@api/types.gen';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
+import { usePushPermission } from '@/components/notifications/usePushPermission';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { TabHeader } from '@/components/ScreenHeader';
+import { useTranslation } from '@/hooks/useTranslation';
+import { ConversationCard } from './ConversationCard';
+import { SupportThreadCard } from './SupportThreadCard';
+import { useAnsweredTickets, useConversations } from './useThreads';
+
+type Thread = Conversation | Ticket;
+
+function isConversation(thread: Thread): thread is Conversation {
+  return 'counterpart' in thread;
+}
+
+function getLastMessageTime(thread: Thread): Timestamp {
+  return isConversation(thread) ? (thread.lastMessage?.sentAt ?? '') : thread.lastMessageAt;
+}
+
 export function MessagesScreen(): ReactNode {
-  return null;
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const { permission } = usePushPermission();
+  const conversationsQuery = useConversations();
+  const tickets = useAnsweredTickets();
+  const threads =
+    conversationsQuery.data &&
+    [...conversationsQuery.data.pages.flatMap((page) => page.items), ...tickets].sort((first, second) =>
+      getLastMessageTime(second).localeCompare(getLastMessageTime(first)),
+    );
+  const shouldAskPermission = permission === 'undetermined' && Boolean(threads?.length);
+
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Messages')} />} offlineHint={t('common.offline.cached')}>
+      <PagedList
+        query={conversationsQuery}
+        items={threads}
+        getItemKey={(thread) => thread.id}
+        getItemType={(thread) => (isConversation(thread) ? 'conversation' : 'ticket')}
+        renderItem={(thread) =>
+          isConversation(thread) ? <ConversationCard conversation={thread} /> : <SupportThreadCard ticket={thread} />
+        }
+        header={shouldAskPermission && <PushPermissionNotice reason="messages" />}
+        emptyState={
+          <EmptyState illustration="messages" title={t('chat.empty.title')} message={t('chat.empty.message')}>
+            <Button
+              label={t('chat.empty.action')}
+              icon="search"
+              onPress={() => navigation.navigate('Home', { screen: 'Parcels', params: { view: 'find' } })}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
 }

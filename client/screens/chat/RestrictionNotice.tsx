@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { unblockUser } from '@api/sdk.gen';
+import type { ChatRestriction, Conversation } from '@api/types.gen';
+import { Notice } from '@/components/Notice';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+
+interface RestrictionNoticeProps {
+  conversation: Conversation;
+  restriction: ChatRestriction;
+}
+
+/** Replaces the composer: why the viewer cannot write, and what they can do about it. */
+export function RestrictionNotice({ conversation, restriction }: RestrictionNoticeProps): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const unblocking = useApiMutation({
+    mutationFn: () => unblockUser({ path: { userId: conversation.counterpart.id } }),
+  });
+
+  if (restriction === 'user_blocked' && conversation.isCounterpartBlocked) {
+    const action = { label: t('chat.menu.unblock'), onPress: unblocking.mutate };
+    return <Notice icon="slash" tone="neutral" message={t('chat.block.done')} action={action} />;
+  }
+  if (restriction === 'account_suspended') {
+    const action = { label: t('chat.support'), onPress: () => navigation.navigate('Support') };
+    return <Notice icon="alert-triangle" tone="warning" message={t('errors.account_suspended')} action={action} />;
+  }
+  return <Notice icon="user-x" tone="neutral" message={t(`errors.${restriction}`)} />;
+}

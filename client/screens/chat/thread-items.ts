@@ -1,0 +1,75 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { ConversationEvent, Message, Timestamp } from '@api/types.gen';
+import type { MessageStatus } from '@/components/chat/MessageBubble';
+import type { QueuedMessage } from '@/offline/message-queue';
+import type { QueueItem } from '@/offline/persisted-queue';
+
+const GROUP_GAP_MINUTES = 5;
+
+export interface EventItem {
+  kind: 'event';
+  id: string;
+  sentAt: Timestamp;
+  event: ConversationEvent;
+  priceCents: number;
+}
+
+export interface BubbleItem {
+  kind: 'bubble';
+  id: string;
+  sentAt: Timestamp;
+  isOwn: boolean;
+  body: string;
+  photoId?: string | null;
+  /** Only the viewer's own messages have one. */
+  status?: MessageStatus;
+  queueItem?: QueueItem<QueuedMessage>;
+  /** The next message is alike and follows closely, and shows the time and status for both. */
+  isContinued?: boolean;
+}
+
+export type ThreadItem = EventItem | BubbleItem;
+
+/** Merges stored `messages` (newest first) and `queueItems` (oldest first), newest first. */
+export function buildThreadItems(
+  messages: Message[],
+  queueItems: QueueItem<QueuedMessage>[],
+  counterpartId: string,
+): ThreadItem[] {
+  const storedItems = messages.map((message) => toStoredItem(message, counterpartId));
+  // After a lost acknowledgement, a message is both stored and still queued.
+  const unsentItems = queueItems.filter(({ id }) => !storedItems.some((item) => item.id === id)).map(toUnsentItem);
+  const items = [...unsentItems.reverse(), ...storedItems];
+  return items.map((item, index) =>
+    item.kind === 'bubble' ? { ...item, isContinued: isContinuedBy(item, items[index - 1]) } : item,
+  );
+}
+
+function toStoredItem(message: Message, counterpartId: string): ThreadItem {
+  const { id, sentAt, event, body, photoId } = message;
+  if (event) {
+    return { kind: 'event', id, sentAt, event, priceCents: message.priceCents ?? 0 };
+  }
+  if (message.authorId === counterpartId) {
+    return { kind: 'bubble', id, sentAt, isOwn: false, body, photoId };
+  }
+  const status = message.readAt ? 'read' : 'sent';
+  return { kind: 'bubble', id: message.clientId ?? id, sentAt, isOwn: true, body, photoId, status };
+}
+
+function toUnsentItem(queueItem: QueueItem<QueuedMessage>): BubbleItem {
+  const { id, payload, refusal } = queueItem;
+  const status = refusal ? 'failed' : 'pending';
+  return { kind: 'bubble', id, sentAt: payload.queuedAt, isOwn: true, body: payload.form.body, status, queueItem };
+}
+
+function isContinuedBy(item: BubbleItem, nextItem: ThreadItem | undefined): boolean {
+  return (
+    nextItem?.kind === 'bubble' &&
+    nextItem.status === item.status &&
+    item.status !== 'failed' &&
+    differenceInMinutes(parseISO(nextItem.sentAt), parseISO(item.sentAt)) < GROUP_GAP_MINUTES
+  );
+}
