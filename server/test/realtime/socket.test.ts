@@ -50,6 +50,19 @@ it('delivers an event to a socket on another server', async () => {
   });
 });
 
+it('refuses a second session.start on one socket', async () => {
+  const user = await createUser();
+  const connection = await connectUser(user);
+  connection.sendFrame('session.start', { token: user.token });
+  expect((await connection.waitForPayload('error')).code).toBe('action_not_allowed');
+});
+
+it('closes a socket that sends a frame over 16 kB', async () => {
+  const connection = await openSocket();
+  connection.sendFrame('session.ping', { padding: 'a'.repeat(16_000) });
+  expect(await connection.closeCode).toBe(1009);
+});
+
 it('drops the events of a transaction that rolls back', async () => {
   const user = await createUser();
   const connection = await connectUser(user);

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { PushData, PushSender } from './push-sender.js';
 
 const RELAY_TIMEOUT_MS = 10_000;
+/** Apple and Google refuse a payload over 4 kB. */
+const MAX_BODY_CHARACTERS = 300;
 
 interface Device {
   token: string;
@@ -27,20 +29,21 @@ export class RelayPushSender implements PushSender {
     if (devices.length === 0) {
       return;
     }
+    const message = shortenBody(body);
     // expo-notifications reads custom data from `body`: an object from APNs, JSON text from FCM.
     const contentByPlatform = {
       ios: {
         platform: 1,
         topic: this.iosBundleId,
         title,
-        message: body,
+        message,
         sound: 'default',
         data: { body: data },
       },
       android: {
         platform: 2,
-        priority: 'high',
-        data: { title, message: body, channelId: 'default', body: JSON.stringify(data) },
+        android: { priority: 'high' },
+        data: { title, message, channelId: 'default', body: JSON.stringify(data) },
       },
     };
     const notifications = devices.map(({ token, platform }, index) => ({
@@ -67,4 +70,9 @@ export class RelayPushSender implements PushSender {
       throw new Error(`The push relay failed for all ${devices.length} devices of user ${userId}.`);
     }
   }
+}
+
+function shortenBody(body: string): string {
+  const characters = [...body];
+  return characters.length > MAX_BODY_CHARACTERS ? `${characters.slice(0, MAX_BODY_CHARACTERS).join('')}…` : body;
 }

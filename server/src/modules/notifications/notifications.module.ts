@@ -6,11 +6,12 @@ import { DeviceTokensRepository } from './device-tokens.repository.js';
 import { NotificationsController } from './notifications.controller.js';
 import { NotificationsRepository } from './notifications.repository.js';
 import { NotificationsService } from './notifications.service.js';
+import { PushesService } from './pushes.service.js';
 
 @Module({
   imports: [JobsModule, RealtimeModule],
   controllers: [NotificationsController],
-  providers: [NotificationsService, NotificationsRepository, DeviceTokensRepository],
+  providers: [NotificationsService, NotificationsRepository, DeviceTokensRepository, PushesService],
   exports: [NotificationsService],
 })
 export class NotificationsModule {}

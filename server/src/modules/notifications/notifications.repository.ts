@@ -36,7 +36,7 @@ export class NotificationsRepository {
       })
       .from(users)
       .leftJoin(mutedNotificationGroups, eq(userId, users.id))
-      .where(and(inArray(users.id, userIds), isNull(users.deletedAt)))
+      .where(and(sql`${users.id} = any(${sql.param(userIds)})`, isNull(users.deletedAt)))
       .groupBy(users.id);
   }
 
@@ -55,8 +55,17 @@ export class NotificationsRepository {
     });
   }
 
+  /** `rows` travel as one parameter: a statement has at most 65,535, and alerts can need more. */
   async insertNotifications(rows: NotificationRow[]): Promise<void> {
-    await this.database.executor.insert(notifications).values(rows);
+    await this.database.executor.execute(sql`
+      insert into ${notifications} (id, user_id, "group", title, body, url, created_at)
+      select * from json_to_recordset(${JSON.stringify(rows)}) as (
+        id uuid, "userId" uuid, "group" notification_group, title text, body text, url text,
+        "createdAt" timestamptz)`);
+  }
+
+  listNotifications(notificationIds: string[]): Promise<NotificationRow[]> {
+    return this.database.executor.select().from(notifications).where(inArray(notifications.id, notificationIds));
   }
 
   async findNotification(notificationId: string): Promise<AddressedNotification | undefined> {

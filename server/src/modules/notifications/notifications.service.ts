@@ -6,15 +6,12 @@ import { Clock } from '../../common/clock.js';
 import type { NotificationRow } from '../../database/schema/notifications.js';
 import { Mailer } from '../../integrations/mail/mailer.js';
 import { renderMail } from '../../integrations/mail/render-mail.js';
-import { PushSender } from '../../integrations/push/push-sender.js';
 import { type JobQueue, JobsService } from '../jobs/jobs.service.js';
 import { RealtimeService, type SocketEvent } from '../realtime/realtime.service.js';
 import type { Notification } from './notification.js';
 import { NotificationsRepository } from './notifications.repository.js';
 import { bannerSchema } from './notifications.schemas.js';
-
-/** The first attempt and two retries; after that the push is dropped. */
-const MAX_PUSH_ATTEMPTS = 3;
+import { PushesService } from './pushes.service.js';
 
 interface NotificationReference {
   notificationId: string;
@@ -28,12 +25,11 @@ interface RenderedNotification extends NotificationRow {
 @Injectable()
 export class NotificationsService {
   private readonly banners: SocketEvent<NotificationReference>;
-  private readonly pushes: JobQueue<NotificationReference>;
   private readonly mails: JobQueue<NotificationReference>;
 
   constructor(
     private readonly repository: NotificationsRepository,
-    private readonly pushSender: PushSender,
+    private readonly pushes: PushesService,
     private readonly mailer: Mailer,
     private readonly clock: Clock,
     realtime: RealtimeService,
@@ -42,11 +38,6 @@ export class NotificationsService {
     this.banners = realtime.createEvent('notification.new', (reference) =>
       this.loadBanner(reference),
     );
-    this.pushes = jobs.createQueue({
-      name: 'send_push',
-      handleJob: (reference) => this.sendPush(reference),
-      maxAttempts: MAX_PUSH_ATTEMPTS,
-    });
     this.mails = jobs.createQueue({
       name: 'send_mail',
       handleJob: (reference) => this.sendMail(reference),
@@ -67,7 +58,7 @@ export class NotificationsService {
     await this.banners.publishTo(
       unmutedRows.map((row) => ({ userId: row.userId, reference: toReference(row) })),
     );
-    await this.pushes.enqueueJobs(unmutedRows.map(toReference));
+    await this.pushes.enqueuePushes(unmutedRows.map((row) => row.id));
     await this.mails.enqueueJobs(rows.filter((row) => row.isEmailed).map(toReference));
   }
 
@@ -99,14 +90,6 @@ export class NotificationsService {
   private async loadBanner({ notificationId }: NotificationReference): Promise<object | undefined> {
     const row = await this.repository.findNotification(notificationId);
     return row && bannerSchema.parse(row.notification);
-  }
-
-  private async sendPush({ notificationId }: NotificationReference): Promise<void> {
-    const row = await this.repository.findNotification(notificationId);
-    if (row) {
-      const { userId, title, body, url } = row.notification;
-      await this.pushSender.send(userId, title, body, { url });
-    }
   }
 
   private async sendMail({ notificationId }: NotificationReference): Promise<void> {

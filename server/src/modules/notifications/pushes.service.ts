@@ -1,0 +1,67 @@
+import { Injectable, Logger } from '@nestjs/common';
+
+import { describeError } from '../../common/errors/describe-error.js';
+import type { NotificationRow } from '../../database/schema/notifications.js';
+import { PushSender } from '../../integrations/push/push-sender.js';
+import { type JobQueue, JobsService } from '../jobs/jobs.service.js';
+import { NotificationsRepository } from './notifications.repository.js';
+
+/** One parcel can match thousands of alerts, and a job for each push would take seconds. */
+const BATCH_SIZE = 100;
+/** After these, the push is dropped. */
+const MAX_RETRY_COUNT = 2;
+
+@Injectable()
+export class PushesService {
+  private readonly logger = new Logger(PushesService.name);
+  private readonly batches: JobQueue<{ notificationIds: string[] }>;
+  private readonly retries: JobQueue<{ notificationId: string }>;
+
+  constructor(
+    private readonly repository: NotificationsRepository,
+    private readonly pushSender: PushSender,
+    jobs: JobsService,
+  ) {
+    this.batches = jobs.createQueue({
+      name: 'send_pushes',
+      handleJob: ({ notificationIds }) => this.sendBatch(notificationIds),
+    });
+    this.retries = jobs.createQueue({
+      name: 'retry_push',
+      handleJob: ({ notificationId }) => this.retryPush(notificationId),
+      maxAttempts: MAX_RETRY_COUNT,
+    });
+  }
+
+  enqueuePushes(notificationIds: string[]): Promise<void> {
+    const batches = [];
+    for (let index = 0; index < notificationIds.length; index += BATCH_SIZE) {
+      batches.push({ notificationIds: notificationIds.slice(index, index + BATCH_SIZE) });
+    }
+    return this.batches.enqueueJobs(batches);
+  }
+
+  /** Sends the pushes concurrently, so that a slow or failing one delays no other. */
+  private async sendBatch(notificationIds: string[]): Promise<void> {
+    const notifications = await this.repository.listNotifications(notificationIds);
+    await Promise.all(
+      notifications.map((notification) =>
+        this.sendPush(notification).catch((error: unknown) => {
+          this.logger.warn(`Push ${notification.id} failed: ${describeError(error)}`);
+          return this.retries.enqueueJobs([{ notificationId: notification.id }]);
+        }),
+      ),
+    );
+  }
+
+  private async retryPush(notificationId: string): Promise<void> {
+    const [notification] = await this.repository.listNotifications([notificationId]);
+    if (notification) {
+      await this.sendPush(notification);
+    }
+  }
+
+  private sendPush({ userId, title, body, url }: NotificationRow): Promise<void> {
+    return this.pushSender.send(userId, title, body, { url });
+  }
+}

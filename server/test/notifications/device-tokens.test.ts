@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, it } from 'vitest';
+
+import { DeviceTokensRepository } from '../../src/modules/notifications/device-tokens.repository.js';
+import { server, useTestServer } from '../support/test-server.js';
+import { createUser, type TestUser } from '../support/users.js';
+
+useTestServer();
+
+async function registerToken(user: TestUser, token: string = randomUUID()) {
+  await user.put('/me/device-token', { token, platform: 'ios' }).expect(204);
+  return token;
+}
+
+async function listTokens(user: TestUser) {
+  const rows = await server.app.get(DeviceTokensRepository).listUserTokens(user.id);
+  return rows.map(({ token }) => token);
+}
+
+it("replaces a session's token with its newer one", async () => {
+  const user = await createUser();
+  await registerToken(user);
+  const newerToken = await registerToken(user);
+  expect(await listTokens(user)).toEqual([newerToken]);
+});
+
+it('removes the token at sign-out', async () => {
+  const user = await createUser();
+  await registerToken(user);
+  await user.delete('/auth/session').expect(204);
+  expect(await listTokens(user)).toEqual([]);
+});
+
+it("takes a phone's token from its previous user when another registers it", async () => {
+  const previousUser = await createUser();
+  await registerToken(await createUser(), await registerToken(previousUser));
+  expect(await listTokens(previousUser)).toEqual([]);
+});
