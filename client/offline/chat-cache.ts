@@ -1,18 +1,18 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import {
-  listConversationsInfiniteOptions,
+  listConversationsInfiniteQueryKey,
   listMessagesInfiniteOptions,
   listMessagesInfiniteQueryKey,
 } from '@api/@tanstack/react-query.gen';
-import type { Conversation, Message, MessagePage, ReadReceipt } from '@api/types.gen';
+import type { Conversation, ConversationPage, Message, MessagePage, ReadReceipt } from '@api/types.gen';
 import { CURSOR_PAGING } from '@/api/query-client';
 import { refreshQueries } from './refresh-queries';
 
 type MessagePages = InfiniteData<MessagePage>;
 
 export function listCachedConversations(queryClient: QueryClient): Conversation[] {
-  const pages = queryClient.getQueryData(listConversationsInfiniteOptions().queryKey)?.pages ?? [];
+  const pages = queryClient.getQueryData<InfiniteData<ConversationPage>>(listConversationsInfiniteQueryKey())?.pages ?? [];
   return pages.flatMap((page) => page.items);
 }
 
@@ -43,12 +43,12 @@ export function prefetchNewMessages(queryClient: QueryClient, { id, lastMessage 
   }
 }
 
-function prefetchMessages(queryClient: QueryClient, conversationId: string, staleTime: number): Promise<void> {
-  return queryClient.prefetchInfiniteQuery({
-    ...listMessagesInfiniteOptions({ path: { conversationId } }),
-    ...CURSOR_PAGING,
-    staleTime,
-  });
+/** A failure needs no handling: the Chat screen fetches again when it opens. */
+async function prefetchMessages(queryClient: QueryClient, conversationId: string, staleTime: number): Promise<void> {
+  const path = { conversationId };
+  await queryClient
+    .infiniteQuery({ ...listMessagesInfiniteOptions({ path }), ...CURSOR_PAGING, initialPageParam: { path }, staleTime })
+    .catch(() => undefined);
 }
 
 function updateMessagePages(

@@ -1,5 +1,3 @@
-import { isAxiosError } from 'axios';
-
 import type { Message, MessageForm, Timestamp } from '@api/types.gen';
 import { SocketRefusalError } from '@/api/errors';
 import type { SessionSocket } from '@/api/socket';
@@ -23,7 +21,7 @@ export function createMessageQueue({ queryClient, socket, fileStorage }: QueueDe
     sendItem: async (message, saveMessage) => {
       let { form } = message;
       if (message.photoFileName && !form.photoId) {
-        const photoId = await uploadQueuedPhoto(fileStorage.getFileUri(message.photoFileName));
+        const photoId = await uploadPhotoFile(fileStorage.getFileUri(message.photoFileName), 'chat');
         form = { ...form, photoId };
         await saveMessage({ ...message, form });
       }
@@ -35,15 +33,6 @@ export function createMessageQueue({ queryClient, socket, fileStorage }: QueueDe
       }
     },
   });
-}
-
-/** An unreadable file counts as a refusal: retrying it would hold back every later message. */
-async function uploadQueuedPhoto(uri: string): Promise<string> {
-  try {
-    return await uploadPhotoFile(uri, 'chat');
-  } catch (error) {
-    throw isAxiosError(error) ? error : new SocketRefusalError({ code: 'photo_unreadable', message: `Cannot read ${uri}.` });
-  }
 }
 
 /** Resolves with the stored message. Rejects on a refusal, a closed socket or a timeout. */

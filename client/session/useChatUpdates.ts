@@ -5,15 +5,16 @@ import { useDebouncedCallback } from 'use-debounce';
 import {
   getConversationOptions,
   getNotificationSettingsOptions,
+  listConversationsInfiniteOptions,
   listConversationsInfiniteQueryKey,
 } from '@api/@tanstack/react-query.gen';
 import type { Conversation, Message } from '@api/types.gen';
 import { useAccount } from '@/hooks/useAccount';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { URL_PREFIX } from '@/navigation/linking';
 import { cacheMessage, cacheReadReceipt, prefetchNewMessages } from '@/offline/chat-cache';
 import { refreshQueries } from '@/offline/refresh-queries';
-import { useConversations } from '@/screens/chat/useThreads';
 import { useBanner } from './useBanner';
 import { useSocketEvent } from './useSocketEvent';
 
@@ -48,7 +49,8 @@ function useCacheUpdates(): void {
 
 function useMessagePrefetch(): void {
   const queryClient = useQueryClient();
-  const latestConversations = useConversations().data?.pages[0]?.items;
+  const { query } = usePagedQuery(listConversationsInfiniteOptions());
+  const latestConversations = query.data?.pages[0]?.items;
   useEffect(() => {
     latestConversations
       ?.slice(0, OFFLINE_CONVERSATION_COUNT)
@@ -75,8 +77,9 @@ function useMessageBanners(): void {
   useSocketEvent('message.new', (message) => {
     const isFromCounterpart = !message.event && message.authorId !== account.id;
     if (isFromCounterpart && !settings?.mutedGroups.includes('messages')) {
+      const path = { conversationId: message.conversationId };
       queryClient
-        .ensureQueryData(getConversationOptions({ path: { conversationId: message.conversationId } }))
+        .query({ ...getConversationOptions({ path }), staleTime: Infinity })
         .then((conversation) => showMessageBanner(message, conversation))
         // The unread count still shows the message.
         .catch(() => undefined);

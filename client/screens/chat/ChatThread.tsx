@@ -1,11 +1,9 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactNode, useRef } from 'react';
 import { type FlatList, StyleSheet } from 'react-native';
 
 import { listMessagesInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import { MessageFormSchema } from '@api/schemas.gen';
 import type { Conversation } from '@api/types.gen';
-import { CURSOR_PAGING } from '@/api/query-client';
 import { type ComposedMessage, MessageComposer } from '@/components/chat/MessageComposer';
 import { MessageList } from '@/components/chat/MessageList';
 import { ThreadBody } from '@/components/chat/ThreadBody';
@@ -16,6 +14,7 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { Spinner } from '@/components/Spinner';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ChatMessage } from './ChatMessage';
 import { EventBadge } from './EventBadge';
@@ -30,8 +29,7 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
   const t = useTranslation();
   const { id: conversationId, counterpart, restriction } = conversation;
   const listRef = useRef<FlatList<ThreadItem>>(null);
-  const query = useInfiniteQuery({ ...listMessagesInfiniteOptions({ path: { conversationId } }), ...CURSOR_PAGING });
-  const messages = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const { query, items: messages = [] } = usePagedQuery(listMessagesInfiniteOptions({ path: { conversationId } }));
   const queuedMessages = useQueuedMessages(conversationId);
   const items = buildThreadItems(messages, queuedMessages, counterpart.id);
   const sendMessage = useSendMessage(conversationId);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { listConversationsInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import type { Conversation, Ticket, Timestamp } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,10 +10,11 @@ import { usePushPermission } from '@/components/notifications/usePushPermission'
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ConversationCard } from './ConversationCard';
 import { SupportThreadCard } from './SupportThreadCard';
-import { useAnsweredTickets, useConversations } from './useThreads';
+import { useAnsweredTickets } from './useAnsweredTickets';
 
 type Thread = Conversation | Ticket;
 
@@ -28,11 +30,11 @@ export function MessagesScreen(): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const { permission } = usePushPermission();
-  const conversationsQuery = useConversations();
+  const { query, items: conversations } = usePagedQuery(listConversationsInfiniteOptions());
   const tickets = useAnsweredTickets();
   const threads =
-    conversationsQuery.data &&
-    [...conversationsQuery.data.pages.flatMap((page) => page.items), ...tickets].sort((first, second) =>
+    conversations &&
+    [...conversations, ...tickets].sort((first, second) =>
       getLastMessageTime(second).localeCompare(getLastMessageTime(first)),
     );
   const shouldAskPermission = permission === 'undetermined' && Boolean(threads?.length);
@@ -40,7 +42,7 @@ export function MessagesScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title={t('common.tabs.Messages')} />} offlineHint={t('common.offline.cached')}>
       <PagedList
-        query={conversationsQuery}
+        query={query}
         items={threads}
         getItemKey={(thread) => thread.id}
         getItemType={(thread) => (isConversation(thread) ? 'conversation' : 'ticket')}
