@@ -1,4 +1,12 @@
-import type { Banner, Message, MessageForm, MessageRefusal, ReadPosition, ReadReceipt, ResourceChange } from '@api/types.gen';
+import type {
+  Banner,
+  Message,
+  MessageForm,
+  MessageRefusal,
+  ReadPosition,
+  ReadReceipt,
+  ResourceChange,
+} from '@api/types.gen';
 
 export interface ClientEvents {
   'session.ping': object;

@@ -11,14 +11,20 @@ interface QuickReplyContext {
   isBookedDriver: boolean;
 }
 
-export function listQuickReplies({ role, status, isBookedDriver }: QuickReplyContext): QuickReply[] {
+export function listQuickReplies({
+  role,
+  status,
+  isBookedDriver,
+}: QuickReplyContext): QuickReply[] {
   const isDriver = role === 'driver';
   if (status !== 'published' && !isBookedDriver) {
     return [];
   }
   switch (status) {
     case 'published':
-      return isDriver ? ['stillAvailable', 'flexibleDates', 'loadingHelp'] : ['whichDay', 'willItFit'];
+      return isDriver
+        ? ['stillAvailable', 'flexibleDates', 'loadingHelp']
+        : ['whichDay', 'willItFit'];
     case 'booked':
       return isDriver ? ['onMyWay', 'runningLate', 'arrived'] : ['ready', 'arrivalTime', 'thanks'];
     case 'picked_up':

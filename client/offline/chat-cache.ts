@@ -5,14 +5,22 @@ import {
   listMessagesInfiniteOptions,
   listMessagesInfiniteQueryKey,
 } from '@api/@tanstack/react-query.gen';
-import type { Conversation, ConversationPage, Message, MessagePage, ReadReceipt } from '@api/types.gen';
+import type {
+  Conversation,
+  ConversationPage,
+  Message,
+  MessagePage,
+  ReadReceipt,
+} from '@api/types.gen';
 import { CURSOR_PAGING } from '@/api/query-client';
 import { refreshQueries } from './refresh-queries';
 
 type MessagePages = InfiniteData<MessagePage>;
 
 export function listCachedConversations(queryClient: QueryClient): Conversation[] {
-  const pages = queryClient.getQueryData<InfiniteData<ConversationPage>>(listConversationsInfiniteQueryKey())?.pages ?? [];
+  const pages =
+    queryClient.getQueryData<InfiniteData<ConversationPage>>(listConversationsInfiniteQueryKey())
+      ?.pages ?? [];
   return pages.flatMap((page) => page.items);
 }
 
@@ -28,26 +36,42 @@ export function cacheMessage(queryClient: QueryClient, message: Message): void {
 export function cacheReadReceipt(queryClient: QueryClient, receipt: ReadReceipt): void {
   const { conversationId, readerId, sequence, readAt } = receipt;
   const isNewlyRead = (message: Message): boolean =>
-    !message.event && !message.readAt && message.authorId !== readerId && message.sequence <= sequence;
+    !message.event &&
+    !message.readAt &&
+    message.authorId !== readerId &&
+    message.sequence <= sequence;
   updateMessagePages(queryClient, conversationId, (items) =>
     items.map((message) => (isNewlyRead(message) ? { ...message, readAt } : message)),
   );
 }
 
 /** Loads a conversation's messages unless the cache already has its last one. */
-export function prefetchNewMessages(queryClient: QueryClient, { id, lastMessage }: Conversation): void {
+export function prefetchNewMessages(
+  queryClient: QueryClient,
+  { id, lastMessage }: Conversation,
+): void {
   const queryKey = listMessagesInfiniteQueryKey({ path: { conversationId: id } });
-  const cachedSequence = queryClient.getQueryData<MessagePages>(queryKey)?.pages[0]?.items[0]?.sequence ?? 0;
+  const cachedSequence =
+    queryClient.getQueryData<MessagePages>(queryKey)?.pages[0]?.items[0]?.sequence ?? 0;
   if (lastMessage && lastMessage.sequence > cachedSequence) {
     void prefetchMessages(queryClient, id, 0);
   }
 }
 
 /** A failure needs no handling: the Chat screen fetches again when it opens. */
-async function prefetchMessages(queryClient: QueryClient, conversationId: string, staleTime: number): Promise<void> {
+async function prefetchMessages(
+  queryClient: QueryClient,
+  conversationId: string,
+  staleTime: number,
+): Promise<void> {
   const path = { conversationId };
   await queryClient
-    .infiniteQuery({ ...listMessagesInfiniteOptions({ path }), ...CURSOR_PAGING, initialPageParam: { path }, staleTime })
+    .infiniteQuery({
+      ...listMessagesInfiniteOptions({ path }),
+      ...CURSOR_PAGING,
+      initialPageParam: { path },
+      staleTime,
+    })
     .catch(() => undefined);
 }
 
@@ -60,10 +84,19 @@ function updateMessagePages(
   const previousState = queryClient.getQueryState(queryKey);
   queryClient.setQueryData<MessagePages>(
     queryKey,
-    (data) => data && { ...data, pages: data.pages.map((page, index) => ({ ...page, items: computeItems(page.items, index) })) },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, index) => ({
+          ...page,
+          items: computeItems(page.items, index),
+        })),
+      },
   );
   // Invalidated pages may lack earlier messages, and a fetch under way would undo this update.
   if (previousState?.isInvalidated || previousState?.fetchStatus === 'fetching') {
-    void refreshQueries(queryClient, { queryKey }).then(() => prefetchMessages(queryClient, conversationId, Infinity));
+    void refreshQueries(queryClient, { queryKey }).then(() =>
+      prefetchMessages(queryClient, conversationId, Infinity),
+    );
   }
 }

@@ -15,13 +15,20 @@ export interface QueuedMessage {
   queuedAt: Timestamp;
 }
 
-export function createMessageQueue({ queryClient, socket, fileStorage }: QueueDependencies): PersistedQueue<QueuedMessage> {
+export function createMessageQueue({
+  queryClient,
+  socket,
+  fileStorage,
+}: QueueDependencies): PersistedQueue<QueuedMessage> {
   return new PersistedQueue<QueuedMessage>({
     name: 'messages',
     sendItem: async (message, saveMessage) => {
       let { form } = message;
       if (message.photoFileName && !form.photoId) {
-        const photoId = await uploadPhotoFile(fileStorage.getFileUri(message.photoFileName), 'chat');
+        const photoId = await uploadPhotoFile(
+          fileStorage.getFileUri(message.photoFileName),
+          'chat',
+        );
         form = { ...form, photoId };
         await saveMessage({ ...message, form });
       }
@@ -39,7 +46,8 @@ export function createMessageQueue({ queryClient, socket, fileStorage }: QueueDe
 function sendMessageFrame(socket: SessionSocket, form: MessageForm): Promise<Message> {
   const cleanupFunctions: (() => void)[] = [];
   return new Promise<Message>((resolve, reject) => {
-    const rejectUnanswered = (): void => reject(new Error(`Message ${form.clientId} was not acknowledged.`));
+    const rejectUnanswered = (): void =>
+      reject(new Error(`Message ${form.clientId} was not acknowledged.`));
     const timer = setTimeout(rejectUnanswered, ACKNOWLEDGEMENT_TIMEOUT_MS);
     cleanupFunctions.push(
       () => clearTimeout(timer),

@@ -1,4 +1,8 @@
-import { getStateFromPath, NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  NavigationContainerRefContext,
+  StackActions,
+} from '@react-navigation/native';
 import { use } from 'react';
 
 import { LINKING, URL_PREFIX } from '@/navigation/linking';

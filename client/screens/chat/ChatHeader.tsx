@@ -39,7 +39,11 @@ export function ChatHeader({ conversation }: { conversation: Conversation }): Re
   }
 
   const actions: MenuAction[] = [
-    { icon: 'user', label: t('chat.menu.profile'), onPress: () => navigation.navigate('PublicProfile', { userId }) },
+    {
+      icon: 'user',
+      label: t('chat.menu.profile'),
+      onPress: () => navigation.navigate('PublicProfile', { userId }),
+    },
     { icon: 'flag', label: t('chat.menu.report'), onPress: () => setIsReporting(true) },
     conversation.isCounterpartBlocked
       ? { icon: 'user-check', label: t('chat.menu.unblock'), onPress: unblocking.mutate }
@@ -48,7 +52,10 @@ export function ChatHeader({ conversation }: { conversation: Conversation }): Re
 
   return (
     <>
-      <ScreenHeader title={name} action={conversation.restriction !== 'user_deleted' && <ActionMenu actions={actions} />} />
+      <ScreenHeader
+        title={name}
+        action={conversation.restriction !== 'user_deleted' && <ActionMenu actions={actions} />}
+      />
       <ParcelBanner conversation={conversation} />
       {isReporting && <ReportSheet subject={{ userId }} onClose={() => setIsReporting(false)} />}
     </>

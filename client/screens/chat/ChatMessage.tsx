@@ -27,12 +27,20 @@ export function ChatMessage({ item }: { item: BubbleItem }): ReactNode {
         sentAt={isContinued || queueItem ? undefined : item.sentAt}
         status={isContinued ? undefined : item.status}
       />
-      {queueItem?.refusal && <RefusalDetails message={queueItem.payload} refusal={queueItem.refusal} />}
+      {queueItem?.refusal && (
+        <RefusalDetails message={queueItem.payload} refusal={queueItem.refusal} />
+      )}
     </Column>
   );
 }
 
-function RefusalDetails({ message, refusal }: { message: QueuedMessage; refusal: ErrorBody }): ReactNode {
+function RefusalDetails({
+  message,
+  refusal,
+}: {
+  message: QueuedMessage;
+  refusal: ErrorBody;
+}): ReactNode {
   const t = useTranslation();
   const { messageQueue } = useSession();
   const { clientId } = message.form;
@@ -41,7 +49,10 @@ function RefusalDetails({ message, refusal }: { message: QueuedMessage; refusal:
 
   /** Uploads the photo again, since the server removes uploads that stay unattached. */
   function retryMessage(): Promise<void> {
-    return messageQueue.retryItem(clientId, { ...message, form: { ...message.form, photoId: undefined } });
+    return messageQueue.retryItem(clientId, {
+      ...message,
+      form: { ...message.form, photoId: undefined },
+    });
   }
 
   return (
@@ -50,7 +61,13 @@ function RefusalDetails({ message, refusal }: { message: QueuedMessage; refusal:
         {reason}
       </AppText>
       <Row wrap justify="flex-end">
-        <Button label={t('common.delete')} variant="text" tone="error" isCompact onPress={() => messageQueue.removeItem(clientId)} />
+        <Button
+          label={t('common.delete')}
+          variant="text"
+          tone="error"
+          isCompact
+          onPress={() => messageQueue.removeItem(clientId)}
+        />
         <Button label={t('common.retry')} variant="text" isCompact onPress={retryMessage} />
       </Row>
     </Column>

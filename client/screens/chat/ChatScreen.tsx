@@ -27,10 +27,18 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
     <RoleContext value={query.data?.viewerRole ?? 'driver'}>
       <Screen
         isForm
-        header={query.data ? <ChatHeader conversation={query.data} /> : <ScreenHeader title={t('common.tabs.Messages')} />}
+        header={
+          query.data ? (
+            <ChatHeader conversation={query.data} />
+          ) : (
+            <ScreenHeader title={t('common.tabs.Messages')} />
+          )
+        }
         offlineHint={t('chat.offlineHint')}
       >
-        <QueryView query={query}>{(conversation) => <ChatThread key={conversation.id} conversation={conversation} />}</QueryView>
+        <QueryView query={query}>
+          {(conversation) => <ChatThread key={conversation.id} conversation={conversation} />}
+        </QueryView>
       </Screen>
     </RoleContext>
   );

@@ -29,7 +29,9 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
   const t = useTranslation();
   const { id: conversationId, counterpart, restriction } = conversation;
   const listRef = useRef<FlatList<ThreadItem>>(null);
-  const { query, items: messages = [] } = usePagedQuery(listMessagesInfiniteOptions({ path: { conversationId } }));
+  const { query, items: messages = [] } = usePagedQuery(
+    listMessagesInfiniteOptions({ path: { conversationId } }),
+  );
   const queuedMessages = useQueuedMessages(conversationId);
   const items = buildThreadItems(messages, queuedMessages, counterpart.id);
   const sendMessage = useSendMessage(conversationId);
@@ -50,7 +52,11 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
   const footer = restriction ? (
     <RestrictionNotice conversation={conversation} restriction={restriction} />
   ) : (
-    <MessageComposer threadId={conversationId} maxLength={MessageFormSchema.properties.body.maxLength} onSend={handleSend} />
+    <MessageComposer
+      threadId={conversationId}
+      maxLength={MessageFormSchema.properties.body.maxLength}
+      onSend={handleSend}
+    />
   );
   const emptyState = (
     <EmptyState
@@ -68,12 +74,16 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
         <MessageList
           ref={listRef}
           messages={items}
-          renderMessage={(item) => (item.kind === 'event' ? <EventBadge item={item} /> : <ChatMessage item={item} />)}
+          renderMessage={(item) =>
+            item.kind === 'event' ? <EventBadge item={item} /> : <ChatMessage item={item} />
+          }
           onLoadOlder={loadOlderMessages}
           header={
             <Column style={styles.header}>
               {query.isFetchingNextPage && <Spinner />}
-              {!query.hasNextPage && <Notice icon="shield" tone="neutral" message={t('chat.safetyNote')} />}
+              {!query.hasNextPage && (
+                <Notice icon="shield" tone="neutral" message={t('chat.safetyNote')} />
+              )}
             </Column>
           }
         />

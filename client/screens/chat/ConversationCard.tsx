@@ -30,7 +30,11 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
           <View style={styles.image}>
             <ParcelThumbnail photoId={parcel.photoId} size={54} />
             <View style={[styles.avatar, { backgroundColor: card }]}>
-              <Avatar user={counterpart} tone={viewerRole === 'sender' ? 'driver' : 'sender'} size={28} />
+              <Avatar
+                user={counterpart}
+                tone={viewerRole === 'sender' ? 'driver' : 'sender'}
+                size={28}
+              />
             </View>
           </View>
         }
@@ -44,7 +48,11 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
   );
 }
 
-function useMessagePreview({ id, lastMessage, counterpart }: Conversation): MessagePreview | undefined {
+function useMessagePreview({
+  id,
+  lastMessage,
+  counterpart,
+}: Conversation): MessagePreview | undefined {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
   const queuedMessages = useQueuedMessages(id);

@@ -40,22 +40,35 @@ export function MessagesScreen(): ReactNode {
   const shouldAskPermission = permission === 'undetermined' && Boolean(threads?.length);
 
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Messages')} />} offlineHint={t('common.offline.cached')}>
+    <Screen
+      header={<TabHeader title={t('common.tabs.Messages')} />}
+      offlineHint={t('common.offline.cached')}
+    >
       <PagedList
         query={query}
         items={threads}
         getItemKey={(thread) => thread.id}
         getItemType={(thread) => (isConversation(thread) ? 'conversation' : 'ticket')}
         renderItem={(thread) =>
-          isConversation(thread) ? <ConversationCard conversation={thread} /> : <SupportThreadCard ticket={thread} />
+          isConversation(thread) ? (
+            <ConversationCard conversation={thread} />
+          ) : (
+            <SupportThreadCard ticket={thread} />
+          )
         }
         header={shouldAskPermission && <PushPermissionNotice reason="messages" />}
         emptyState={
-          <EmptyState illustration="messages" title={t('chat.empty.title')} message={t('chat.empty.message')}>
+          <EmptyState
+            illustration="messages"
+            title={t('chat.empty.title')}
+            message={t('chat.empty.message')}
+          >
             <Button
               label={t('chat.empty.action')}
               icon="search"
-              onPress={() => navigation.navigate('Home', { screen: 'Parcels', params: { view: 'find' } })}
+              onPress={() =>
+                navigation.navigate('Home', { screen: 'Parcels', params: { view: 'find' } })
+              }
             />
           </EmptyState>
         }

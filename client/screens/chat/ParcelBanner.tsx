@@ -25,12 +25,18 @@ export function ParcelBanner({ conversation }: { conversation: Conversation }): 
   const { parcel, viewerRole, agreedPriceCents } = conversation;
   const isBookedDriver = agreedPriceCents !== null;
   const hasOtherDriver = !isBookedDriver && !['published', 'cancelled'].includes(parcel.status);
-  const badge = hasOtherDriver ? { label: t('chat.parcelTaken') } : getStatusBadge(parcel.status, t);
+  const badge = hasOtherDriver
+    ? { label: t('chat.parcelTaken') }
+    : getStatusBadge(parcel.status, t);
   const driverScreen = isBookedDriver ? 'RouteSheet' : 'ParcelDetail';
 
   return (
     <Touchable
-      onPress={() => navigation.navigate(viewerRole === 'sender' ? 'Shipment' : driverScreen, { parcelId: parcel.id })}
+      onPress={() =>
+        navigation.navigate(viewerRole === 'sender' ? 'Shipment' : driverScreen, {
+          parcelId: parcel.id,
+        })
+      }
       style={[styles.banner, { borderColor: border }]}
     >
       <ParcelThumbnail photoId={parcel.photoId} size={SIZES.touchTarget} />

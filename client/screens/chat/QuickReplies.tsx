@@ -35,4 +35,6 @@ export function QuickReplies({ conversation, onSend }: QuickRepliesProps): React
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+});

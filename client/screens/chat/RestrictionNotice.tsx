@@ -13,7 +13,10 @@ interface RestrictionNoticeProps {
 }
 
 /** Replaces the composer: why the viewer cannot write, and what they can do about it. */
-export function RestrictionNotice({ conversation, restriction }: RestrictionNoticeProps): ReactNode {
+export function RestrictionNotice({
+  conversation,
+  restriction,
+}: RestrictionNoticeProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const unblocking = useApiMutation({
@@ -26,7 +29,14 @@ export function RestrictionNotice({ conversation, restriction }: RestrictionNoti
   }
   if (restriction === 'account_suspended') {
     const action = { label: t('chat.support'), onPress: () => navigation.navigate('Support') };
-    return <Notice icon="alert-triangle" tone="warning" message={t('errors.account_suspended')} action={action} />;
+    return (
+      <Notice
+        icon="alert-triangle"
+        tone="warning"
+        message={t('errors.account_suspended')}
+        action={action}
+      />
+    );
   }
   return <Notice icon="user-x" tone="neutral" message={t(`errors.${restriction}`)} />;
 }

@@ -29,7 +29,14 @@ interface ThreadCardProps {
   onPress: () => void;
 }
 
-export function ThreadCard({ image, name, subject, preview, unreadCount, onPress }: ThreadCardProps): ReactNode {
+export function ThreadCard({
+  image,
+  name,
+  subject,
+  preview,
+  unreadCount,
+  onPress,
+}: ThreadCardProps): ReactNode {
   const t = useTranslation();
   const { formatTime, formatDate } = useFormatters();
   const { accent } = useTheme();
@@ -54,12 +61,24 @@ export function ThreadCard({ image, name, subject, preview, unreadCount, onPress
           </AppText>
           <Row gap="xs">
             {status && <Icon size={14} {...MESSAGE_STATUS_ICONS[status]} />}
-            <AppText variant="small" weight={weight} color={isUnread ? 'text' : 'muted'} numberOfLines={1} grow>
+            <AppText
+              variant="small"
+              weight={weight}
+              color={isUnread ? 'text' : 'muted'}
+              numberOfLines={1}
+              grow
+            >
               {text}
             </AppText>
             {isUnread && (
               <View style={[styles.unreadCount, { backgroundColor: accent.solid }]}>
-                <AppText variant="caption" weight="semibold" color="onSolid" align="center" aria-label={t('common.unreadCount', { count: unreadCount })}>
+                <AppText
+                  variant="caption"
+                  weight="semibold"
+                  color="onSolid"
+                  align="center"
+                  aria-label={t('common.unreadCount', { count: unreadCount })}
+                >
                   {unreadCount}
                 </AppText>
               </View>

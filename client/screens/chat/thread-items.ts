@@ -40,7 +40,9 @@ export function buildThreadItems(
 ): ThreadItem[] {
   const storedItems = messages.map((message) => toStoredItem(message, counterpartId));
   // After a lost acknowledgement, a message is both stored and still queued.
-  const unsentItems = queueItems.filter(({ id }) => !storedItems.some((item) => item.id === id)).map(toUnsentItem);
+  const unsentItems = queueItems
+    .filter(({ id }) => !storedItems.some((item) => item.id === id))
+    .map(toUnsentItem);
   const items = [...unsentItems.reverse(), ...storedItems];
   return items.map((item, index) =>
     item.kind === 'bubble' ? { ...item, isContinued: isContinuedBy(item, items[index - 1]) } : item,
@@ -62,7 +64,15 @@ function toStoredItem(message: Message, counterpartId: string): ThreadItem {
 function toUnsentItem(queueItem: QueueItem<QueuedMessage>): BubbleItem {
   const { id, payload, refusal } = queueItem;
   const status = refusal ? 'failed' : 'pending';
-  return { kind: 'bubble', id, sentAt: payload.queuedAt, isOwn: true, body: payload.form.body, status, queueItem };
+  return {
+    kind: 'bubble',
+    id,
+    sentAt: payload.queuedAt,
+    isOwn: true,
+    body: payload.form.body,
+    status,
+    queueItem,
+  };
 }
 
 function isContinuedBy(item: BubbleItem, nextItem: ThreadItem | undefined): boolean {

@@ -5,5 +5,7 @@ import { useQueueItems } from '@/offline/useQueueItems';
 
 export function useQueuedMessages(conversationId: string): QueueItem<QueuedMessage>[] {
   const { messageQueue } = useSession();
-  return useQueueItems(messageQueue).filter(({ payload }) => payload.form.conversationId === conversationId);
+  return useQueueItems(messageQueue).filter(
+    ({ payload }) => payload.form.conversationId === conversationId,
+  );
 }

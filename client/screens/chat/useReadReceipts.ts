@@ -5,16 +5,22 @@ import type { Conversation, Message } from '@api/types.gen';
 import { useSession } from '@/contexts/SessionContext';
 
 /** Marks `messages` (newest first) as read for as long as the screen is in front. */
-export function useReadReceipts({ id: conversationId, counterpart }: Conversation, messages: Message[]): void {
+export function useReadReceipts(
+  { id: conversationId, counterpart }: Conversation,
+  messages: Message[],
+): void {
   const { socket } = useSession();
   const isFocused = useIsFocused();
-  const sequence = messages.find(({ authorId, readAt }) => authorId === counterpart.id && !readAt)?.sequence;
+  const sequence = messages.find(
+    ({ authorId, readAt }) => authorId === counterpart.id && !readAt,
+  )?.sequence;
 
   useEffect(() => {
     if (!isFocused || sequence === undefined) {
       return;
     }
-    const sendReadPosition = (): boolean => socket.sendFrame('message.read', { conversationId, sequence });
+    const sendReadPosition = (): boolean =>
+      socket.sendFrame('message.read', { conversationId, sequence });
     sendReadPosition();
     return socket.addListener('session.ready', sendReadPosition);
   }, [conversationId, isFocused, sequence, socket]);

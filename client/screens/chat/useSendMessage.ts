@@ -7,7 +7,9 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useDeviceServices } from '@/platform/device-services';
 
 /** The returned function resolves once the message is stored on the phone, online or not. */
-export function useSendMessage(conversationId: string): (message: ComposedMessage) => Promise<void> {
+export function useSendMessage(
+  conversationId: string,
+): (message: ComposedMessage) => Promise<void> {
   const t = useTranslation();
   const showToast = useToast();
   const { messageQueue } = useSession();

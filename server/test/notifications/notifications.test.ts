@@ -9,10 +9,21 @@ import { createUser, type TestUser } from '../support/users.js';
 useTestServer();
 
 async function notifyUsers(users: TestUser[], changes: Partial<Notification> = {}) {
-  const texts = { en: { title: 'Booked', body: 'Your sofa' }, fr: { title: 'Réservé', body: 'Votre canapé' } };
+  const texts = {
+    en: { title: 'Booked', body: 'Your sofa' },
+    fr: { title: 'Réservé', body: 'Votre canapé' },
+  };
   await server.app
     .get(NotificationsService)
-    .sendNotifications(users.map(({ id }) => ({ userId: id, group: 'deliveries', path: 'wallet', texts, ...changes })));
+    .sendNotifications(
+      users.map(({ id }) => ({
+        userId: id,
+        group: 'deliveries',
+        path: 'wallet',
+        texts,
+        ...changes,
+      })),
+    );
   await runJobs();
 }
 
@@ -38,7 +49,10 @@ describe('a notification', () => {
     const user = await createUser();
     const connection = await connectUser(user);
     await notifyUsers([user]);
-    expect(await connection.waitForPayload('notification.new')).toMatchObject({ title: 'Booked', url: 'hayon://wallet' });
+    expect(await connection.waitForPayload('notification.new')).toMatchObject({
+      title: 'Booked',
+      url: 'hayon://wallet',
+    });
   });
 
   it.each([

@@ -17,7 +17,9 @@ beforeEach(async () => {
 afterEach(() => relay.close());
 
 function sendPush(devices: (typeof IOS_DEVICE | typeof ANDROID_DEVICE)[], body = '60 € sent') {
-  const sender = new RelayPushSender(relayUrl, 'app.hayon', { listUserTokens: () => Promise.resolve(devices) });
+  const sender = new RelayPushSender(relayUrl, 'app.hayon', {
+    listUserTokens: () => Promise.resolve(devices),
+  });
   return sender.send('user', 'Payout', body, { url: 'hayon://wallet' });
 }
 
@@ -43,7 +45,12 @@ it('sends Android a high-priority data message with no topic, and the link as JS
       platform: 2,
       tokens: ['android-token'],
       android: { priority: 'high' },
-      data: { title: 'Payout', message: '60 € sent', channelId: 'default', body: '{"url":"hayon://wallet"}' },
+      data: {
+        title: 'Payout',
+        message: '60 € sent',
+        channelId: 'default',
+        body: '{"url":"hayon://wallet"}',
+      },
     },
   ]);
 });

@@ -17,7 +17,9 @@ export class RelayServer {
   /** Tokens that Apple or Google would refuse. */
   readonly refusedTokens = new Set<string>();
   responseStatus = 200;
-  private readonly server = createServer((request, response) => void this.answerRequest(request, response));
+  private readonly server = createServer(
+    (request, response) => void this.answerRequest(request, response),
+  );
 
   /** Listens on a free port and returns the value for `PUSH_RELAY_URL`. */
   async listen(): Promise<string> {

@@ -74,5 +74,7 @@ export class RelayPushSender implements PushSender {
 
 function shortenBody(body: string): string {
   const characters = [...body];
-  return characters.length > MAX_BODY_CHARACTERS ? `${characters.slice(0, MAX_BODY_CHARACTERS).join('')}…` : body;
+  return characters.length > MAX_BODY_CHARACTERS
+    ? `${characters.slice(0, MAX_BODY_CHARACTERS).join('')}…`
+    : body;
 }

@@ -65,7 +65,10 @@ export class NotificationsRepository {
   }
 
   listNotifications(notificationIds: string[]): Promise<NotificationRow[]> {
-    return this.database.executor.select().from(notifications).where(inArray(notifications.id, notificationIds));
+    return this.database.executor
+      .select()
+      .from(notifications)
+      .where(inArray(notifications.id, notificationIds));
   }
 
   async findNotification(notificationId: string): Promise<AddressedNotification | undefined> {
