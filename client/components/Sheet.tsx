@@ -50,9 +50,12 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) =>
-      translationY > DISMISS_DRAG_DISTANCE ? onClose() : dragDistance.set(withSpring(0)),
-    );
+    .onEnd(({ translationY }) => {
+      dragDistance.set(withSpring(0));
+      if (translationY > DISMISS_DRAG_DISTANCE) {
+        onClose();
+      }
+    });
 
   return (
     <KeyboardAvoidingView
