@@ -1,5 +1,72 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-export function PostParcelScreen(): ReactNode {
-  return null;
+import {
+  getDraftOptions,
+  getParcelContentOptions,
+  getShipmentOptions,
+} from '@api/@tanstack/react-query.gen';
+import { QueryFallback, type QueryStatus } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { ScreenProps } from '@/navigation/routes';
+import { createDefaultWindow } from './date-window';
+import { EditParcelFlow } from './EditParcelFlow';
+import { NewParcelFlow } from './NewParcelFlow';
+
+/** A form takes its initial values once, so they are neither cached nor refetched. */
+const FETCH_ONCE = { gcTime: 0, staleTime: 'static' } as const;
+
+export function PostParcelScreen({ route: { params } }: ScreenProps<'PostParcel'>): ReactNode {
+  if (!params) {
+    return <NewParcelFlow />;
+  }
+  return params.source === 'draft' ? (
+    <DraftLoader key={params.id} draftId={params.id} />
+  ) : (
+    <ParcelLoader key={params.id} parcelId={params.id} needsNewDates={params.source === 'new_dates'} />
+  );
+}
+
+function DraftLoader({ draftId }: { draftId: string }): ReactNode {
+  const t = useTranslation();
+  const query = useQuery({ ...getDraftOptions({ path: { draftId } }), ...FETCH_ONCE });
+  if (!query.data) {
+    return <FallbackScreen title={t('posting.title')} query={query} />;
+  }
+  return <NewParcelFlow draft={query.data} />;
+}
+
+interface ParcelLoaderProps {
+  parcelId: string;
+  needsNewDates: boolean;
+}
+
+function ParcelLoader({ parcelId, needsNewDates }: ParcelLoaderProps): ReactNode {
+  const t = useTranslation();
+  const contentQuery = useQuery({ ...getParcelContentOptions({ path: { parcelId } }), ...FETCH_ONCE });
+  const shipmentQuery = useQuery(getShipmentOptions({ path: { parcelId } }));
+  const content = contentQuery.data;
+  if (!content || !shipmentQuery.data) {
+    const pendingQuery = content ? shipmentQuery : contentQuery;
+    return <FallbackScreen title={t('posting.edit.title')} query={pendingQuery} />;
+  }
+  return (
+    <EditParcelFlow
+      shipment={shipmentQuery.data}
+      content={needsNewDates ? { ...content, ...createDefaultWindow(content), step: 'dates' } : content}
+    />
+  );
+}
+
+function FallbackScreen({ title, query }: { title: string; query: QueryStatus }): ReactNode {
+  return (
+    <Screen isForm header={<ScreenHeader title={title} isClosable />}>
+      <ScreenBody>
+        <QueryFallback query={query} />
+      </ScreenBody>
+    </Screen>
+  );
 }

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Card } from '@/components/Card';
+import { Chip, ChipRow } from '@/components/Chip';
+import { DateField } from '@/components/form/DateField';
+import { SwitchRow } from '@/components/form/SwitchRow';
+import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/hooks/useTranslation';
+import { getToday } from '@/lib/calendar';
+import {
+  clampWindowEnd,
+  createWindowFromToday,
+  type DateWindow,
+  findLatestEnd,
+  MAX_URGENT_DAY_COUNT,
+} from './date-window';
+import type { WizardForm } from './parcel-form';
+
+const WINDOW_PRESETS = [
+  { name: 'week', dayCount: 7 },
+  { name: 'fortnight', dayCount: 14 },
+  { name: 'month', dayCount: 30 },
+] as const;
+
+export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNode {
+  const t = useTranslation();
+  const start = useController({ control, name: 'windowStart' });
+  const end = useController({ control, name: 'windowEnd' });
+  const urgent = useController({ control, name: 'urgent' });
+  const window: DateWindow = {
+    windowStart: start.field.value,
+    windowEnd: end.field.value,
+    urgent: urgent.field.value,
+  };
+  const today = getToday();
+  const latestEnd = findLatestEnd(window);
+
+  function changeWindow(changes: Partial<DateWindow>): void {
+    const nextWindow = clampWindowEnd({ ...window, ...changes });
+    start.field.onChange(nextWindow.windowStart);
+    end.field.onChange(nextWindow.windowEnd);
+    urgent.field.onChange(nextWindow.urgent);
+  }
+
+  return (
+    <>
+      <ChipRow>
+        {WINDOW_PRESETS.map(({ name, dayCount }) => {
+          const preset = createWindowFromToday(dayCount);
+          return (
+            <Chip
+              key={name}
+              label={t(`posting.dates.windows.${name}`)}
+              isSelected={preset.windowStart === window.windowStart && preset.windowEnd === window.windowEnd}
+              onPress={() => changeWindow(preset)}
+            />
+          );
+        })}
+      </ChipRow>
+      <DateField
+        label={t('posting.dates.firstDay')}
+        value={window.windowStart}
+        error={start.fieldState.error?.message}
+        onChange={(windowStart) => changeWindow({ windowStart })}
+      />
+      <DateField
+        label={t('posting.dates.lastDay')}
+        value={window.windowEnd}
+        minimumDate={window.windowStart && window.windowStart > today ? window.windowStart : today}
+        maximumDate={latestEnd && latestEnd >= today ? latestEnd : undefined}
+        error={end.fieldState.error?.message}
+        onChange={(windowEnd) => changeWindow({ windowEnd })}
+      />
+      <Card padding="md">
+        <SwitchRow
+          label={t('common.parcel.urgent')}
+          hint={t('posting.dates.urgentHint', { limit: MAX_URGENT_DAY_COUNT })}
+          value={window.urgent}
+          onChange={(isUrgent) => changeWindow({ urgent: isUrgent })}
+        />
+      </Card>
+      {!window.urgent && <Notice icon="users" message={t('posting.dates.advice')} />}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { listCoverQuotesOptions } from '@api/@tanstack/react-query.gen';
+import type { Quote } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { PriceInput } from '@/components/form/PriceInput';
+import { Column, Row } from '@/components/Stack';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { CoverOptions } from './CoverOptions';
+import { EstimateNotice } from './EstimateNotice';
+import { PARCEL_LIMITS, type WizardForm } from './parcel-form';
+import { useMeasurements } from './useMeasurements';
+
+const PRICE_LIMITS = PARCEL_LIMITS.suggestedPriceCents;
+
+export function PriceStep({ form }: { form: WizardForm }): ReactNode {
+  const t = useTranslation();
+  const { createCentsField } = useFieldSchemas();
+  const { field, fieldState } = useController({ control: form.control, name: 'suggestedPrice' });
+  const measurements = useMeasurements(form.control);
+  const { pickup, drop, windowStart, urgent } = form.getValues();
+  const priceCents = createCentsField(PRICE_LIMITS).safeParse(field.value).data;
+
+  // The surcharges are the same at any price, so they show while the price is invalid too.
+  const quotesQuery = useQuery({
+    ...listCoverQuotesOptions({ query: { priceCents: priceCents ?? PRICE_LIMITS.minimum } }),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const quotes = quotesQuery.data?.items ?? [];
+  const cover = useController({ control: form.control, name: 'coverLevelCents' }).field;
+  const quote = quotes.find(({ coverLevelCents }) => coverLevelCents === cover.value);
+  const isQuoteCurrent = priceCents !== undefined && !quotesQuery.isPaused;
+
+  function prefillPrice(typicalPriceCents: number): void {
+    if (field.value === '') {
+      field.onChange(String(typicalPriceCents / 100));
+    }
+  }
+
+  return (
+    <>
+      <PriceInput
+        label={t('posting.price.label')}
+        value={field.value}
+        onChange={field.onChange}
+        limits={PRICE_LIMITS}
+        error={fieldState.error?.message}
+      />
+      {measurements && windowStart && (
+        <EstimateNotice
+          parcel={{
+            ...measurements,
+            pickupPlaceId: pickup.placeId,
+            dropPlaceId: drop.placeId,
+            windowStart,
+            urgency: urgent ? 'urgent' : 'standard',
+          }}
+          onEstimate={prefillPrice}
+        />
+      )}
+      <CoverOptions quotes={quotes} selectedLevelCents={cover.value} onSelect={cover.onChange} />
+      {quote && isQuoteCurrent && <TotalCard quote={quote} />}
+      <AppText variant="small" color="muted" align="center">
+        {t('posting.price.payLater')}
+      </AppText>
+    </>
+  );
+}
+
+function TotalCard({ quote }: { quote: Quote }): ReactNode {
+  const t = useTranslation();
+  const { page } = useTheme();
+  const { formatEuros } = useFormatters();
+  const breakdownKey = quote.coverFeeCents > 0 ? 'breakdownWithCover' : 'breakdown';
+  return (
+    <Card style={{ backgroundColor: page }}>
+      <Row accessible gap="md">
+        <Column grow>
+          <AppText variant="subheading">{t('posting.price.total')}</AppText>
+          <AppText variant="small" color="muted">
+            {t(`posting.price.${breakdownKey}`, {
+              price: formatEuros(quote.priceCents),
+              serviceFee: formatEuros(quote.serviceFeeCents),
+              coverFee: formatEuros(quote.coverFeeCents),
+            })}
+          </AppText>
+        </Column>
+        <AppText variant="heading" weight="bold" isTabular>
+          {formatEuros(quote.totalCents)}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import type { Shipment } from '@api/types.gen';
+import { Button } from '@/components/Button';
+import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
+import { ParcelCard } from '@/components/parcel/ParcelCard';
+import { ResultView } from '@/components/ResultView';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { getStatusBadge } from '@/domain/status-badge';
+import { useTranslation } from '@/hooks/useTranslation';
+
+interface PublishedResultProps {
+  shipment: Shipment;
+  onDone: () => void;
+}
+
+export function PublishedResult({ shipment, onDone }: PublishedResultProps): ReactNode {
+  const t = useTranslation();
+  return (
+    <Screen>
+      <ScreenBody footer={<Button label={t('posting.published.openShipments')} onPress={onDone} />}>
+        <ResultView
+          tone="success"
+          icon="check"
+          title={t('posting.published.title')}
+          message={t('posting.published.message')}
+        >
+          <ParcelCard parcel={shipment} badge={getStatusBadge(shipment.status, t)} />
+          <PushPermissionNotice reason="offers" />
+        </ResultView>
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { expect, type Route } from '@playwright/test';
+
+import { createUser } from '../../support/api';
+import { type Preview, test } from '../support/preview';
+
+async function openWizard(app: Preview) {
+  await app.openApp(await createUser());
+  await app.pressControl('common.tabs.Parcels');
+  await app.pressControl('common.sendParcel');
+}
+
+async function addPhoto(app: Preview) {
+  await app.pressControl('common.photos.add');
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressControl('common.photos.choose');
+  await (await fileChooser).setFiles('tests/support/sofa.jpg');
+}
+
+test('post a parcel @main', async ({ app, page }) => {
+  await openWizard(app);
+  await app.pressControl('posting.presets.sofa');
+  const upload = page.waitForResponse(/\/photos\?/);
+  await addPhoto(app);
+  await upload;
+  await app.captureScreen('post-1-item');
+
+  await app.pressControl('posting.next');
+  await app.pickPlace('posting.addresses.pickup', '14 Rue Carnot, Mâcon');
+  await app.pickPlace('posting.addresses.drop', '7 Rue de Paris, Auxerre');
+  await app.captureScreen('post-2-addresses');
+
+  await app.typeText('posting.addresses.floor', '2');
+  await app.pressControl('posting.addresses.addContact');
+  await app.typeText('posting.addresses.contactName', 'Odile Martin');
+  await app.typeText('posting.addresses.contactPhone', '06 39 98 44 55');
+  await app.captureScreen('post-2-contact');
+
+  await app.pressControl('posting.next');
+  await expect(app.getText(app.t('posting.headings.dates'))).toBeVisible();
+  await app.captureScreen('post-3-dates');
+
+  await app.pressControl('posting.next');
+  await page.getByRole('radio', { name: '+17' }).click();
+  await expect(app.getText(/^86/)).toBeVisible();
+  await app.captureScreen('post-4-price');
+
+  await app.pressControl('posting.publish');
+  await expect(app.getText(app.t('posting.published.title'))).toBeVisible();
+  await app.captureScreen('post-published');
+});
+
+test('posting errors', async ({ app }) => {
+  await openWizard(app);
+  await app.typeText('posting.item.lengthCm', '320');
+  await app.pressControl('posting.next');
+  await expect(app.getText(app.t('fieldErrors.required'))).toBeVisible();
+  await app.captureScreen('post-errors');
+});
+
+test('photo uploading and failed', async ({ app, page, context }) => {
+  await openWizard(app);
+  const heldUpload = new Promise<Route>((resolve) => void page.route(/\/photos\?/, resolve));
+  await addPhoto(app);
+  const upload = await heldUpload;
+  await app.captureScreen('post-photo-uploading');
+
+  await context.setOffline(true);
+  await upload.abort();
+  await expect(app.getText(app.t('common.photos.retry'))).toBeVisible();
+  await app.captureScreen('post-photo-failed');
+});
+
+test('leave and resume a draft', async ({ app }) => {
+  await openWizard(app);
+  await app.pressControl('posting.presets.bike');
+  await app.pressControl('common.close');
+  await app.captureScreen('post-leave');
+
+  await app.pressControl('posting.leave.save');
+  await app.getText(app.t('shipments.draft.noRoute')).click();
+  await expect(app.getText(app.t('posting.draftSaved'))).toBeHidden();
+  await app.captureScreen('post-resumed-draft');
+});
+
+test('place search', async ({ app, page }) => {
+  await openWizard(app);
+  await app.pressControl('posting.presets.bike');
+  await app.pressControl('posting.next');
+  await app.pickPlace('posting.addresses.pickup', '14 Rue Carnot, Mâcon');
+  await page.getByRole('button', { name: `${app.t('posting.addresses.drop')}:` }).click();
+  await expect(app.getText(app.t('common.places.recent'))).toBeVisible();
+  await app.captureScreen('place-search-recent');
+
+  await app.typeText('common.places.searchAddress', '12 rue de la republique');
+  await expect(app.getText(/République/)).toBeVisible();
+  await app.captureScreen('place-search-results');
+
+  await app.typeText('common.places.searchAddress', 'zzyzx');
+  await expect(app.getText(app.t('common.places.noResult'))).toBeVisible();
+  await app.captureScreen('place-search-no-result');
+});
