@@ -1,3 +1,41 @@
 import type { shipments as english } from '../en/shipments';
 
-export const shipments: typeof english = {};
+export const shipments: typeof english = {
+  drafts: 'Brouillons',
+  finished: 'Historique',
+  empty: {
+    title: 'Aucun envoi pour le moment',
+    message:
+      'Un canapé, un vélo ou un carton : publiez-le en une minute et recevez les offres de ceux qui font le trajet.',
+    action: 'Envoyer mon premier colis',
+  },
+  draft: {
+    untitled: 'Colis sans titre',
+    from: 'Depuis %{town}',
+    to: 'Vers %{town}',
+    noRoute: 'Pas encore d’adresse',
+    delete: 'Supprimer le brouillon : %{title}',
+    deleteTitle: 'Supprimer ce brouillon ?',
+    deleteMessage: 'Votre saisie pour « %{title} » sera perdue.',
+    deleted: 'Brouillon supprimé',
+  },
+  nextActions: {
+    noOffer: 'Pas encore d’offre',
+    offers: { one: '%{count} offre', other: '%{count} offres' },
+    pay: 'Payer pour réserver',
+    chooseDates: 'Changer les dates',
+    prepare: 'Préparer le colis',
+    keepCode: 'Préparer votre code',
+    confirm: 'Confirmer la livraison',
+    awaitDecision: 'Dossier à l’étude',
+    review: 'Noter le conducteur',
+  },
+  details: {
+    datesPassed: 'Les dates sont passées',
+    pickup: 'Enlèvement : %{day}',
+    underWay: 'En cours de livraison',
+    confirmBy: 'Avant %{day}, %{time}',
+    paymentHeld: 'Le paiement est suspendu',
+    postAgain: 'Vous pouvez le republier',
+  },
+};

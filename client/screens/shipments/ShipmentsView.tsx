@@ -1,5 +1,69 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ShipmentSummary } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { ParcelCard } from '@/components/parcel/ParcelCard';
+import { SPACING } from '@/constants/layout';
+import { describeNextAction } from '@/domain/shipment-summary';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import { DraftCard } from './DraftCard';
+import type { ShipmentRow } from './shipment-rows';
+import { useShipmentRows } from './useShipmentRows';
 
 export function ShipmentsView(): ReactNode {
-  return null;
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const { rows, query } = useShipmentRows();
+  return (
+    <PagedList
+      query={query}
+      items={rows}
+      getItemKey={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={renderRow}
+      emptyState={
+        <EmptyState illustration="parcels" title={t('shipments.empty.title')} message={t('shipments.empty.message')}>
+          <Button icon="plus" label={t('shipments.empty.action')} onPress={() => navigation.navigate('PostParcel')} />
+        </EmptyState>
+      }
+    />
+  );
 }
+
+function renderRow(row: ShipmentRow): ReactElement {
+  switch (row.type) {
+    case 'heading':
+      return (
+        <AppText role="heading" variant="label" color="muted" style={styles.heading}>
+          {row.title}
+        </AppText>
+      );
+    case 'shipment':
+      return <ShipmentCard shipment={row.shipment} />;
+    case 'draft':
+      // The list recycles rows; the key keeps one draft's pending deletion from reaching another.
+      return <DraftCard key={row.key} draft={row.draft} />;
+  }
+}
+
+function ShipmentCard({ shipment }: { shipment: ShipmentSummary }): ReactNode {
+  const navigation = useNavigation();
+  const { badge, detail } = describeNextAction(shipment, useTranslation(), useFormatters());
+  return (
+    <ParcelCard
+      parcel={shipment}
+      priceCents={shipment.agreedPriceCents ?? undefined}
+      badge={badge}
+      detail={detail}
+      onPress={() => navigation.navigate('Shipment', { parcelId: shipment.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: SPACING.xs } });

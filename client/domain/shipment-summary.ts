@@ -1,0 +1,84 @@
+import type { ShipmentSummary } from '@api/types.gen';
+import type { BadgeProps } from '@/components/Badge';
+import type { Translate } from '@/i18n/translate';
+import type { Formatters } from '@/lib/formatters';
+import { getStatusBadge } from './status-badge';
+
+export type ShipmentState = Pick<
+  ShipmentSummary,
+  'status' | 'allowedActions' | 'pendingOfferCount' | 'pickupDate' | 'completionDeadlineAt'
+>;
+
+interface NextAction {
+  badge: BadgeProps;
+  /** Replaces the card's dates and weight. */
+  detail?: string;
+}
+
+/** What a card in My shipments tells its sender to do or expect next. */
+export function describeNextAction(
+  shipment: ShipmentState,
+  t: Translate,
+  { formatDate, formatTime }: Formatters,
+): NextAction {
+  const { status, pickupDate, completionDeadlineAt: deadline } = shipment;
+  switch (status) {
+    case 'draft':
+      return { badge: getStatusBadge(status, t) };
+    case 'published':
+      return describePublishedShipment(shipment, t);
+    case 'booked':
+      return {
+        badge: { label: t('shipments.nextActions.prepare'), tone: 'driver', icon: 'package' },
+        detail: pickupDate ? t('shipments.details.pickup', { day: formatDate(pickupDate) }) : undefined,
+      };
+    case 'picked_up':
+      return {
+        badge: { label: t('shipments.nextActions.keepCode'), tone: 'underWay', icon: 'key' },
+        detail: t('shipments.details.underWay'),
+      };
+    case 'delivered':
+      return {
+        badge: createWarningBadge(t('shipments.nextActions.confirm')),
+        detail: deadline
+          ? t('shipments.details.confirmBy', { day: formatDate(deadline, 'weekday'), time: formatTime(deadline) })
+          : undefined,
+      };
+    case 'disputed':
+      return {
+        badge: { label: t('shipments.nextActions.awaitDecision'), tone: 'warning', icon: 'life-buoy' },
+        detail: t('shipments.details.paymentHeld'),
+      };
+    case 'completed':
+    case 'paid_out':
+      return shipment.allowedActions.includes('review')
+        ? { badge: { label: t('shipments.nextActions.review'), tone: 'sender', icon: 'star' } }
+        : { badge: getStatusBadge(status, t) };
+    case 'cancelled':
+      return { badge: getStatusBadge(status, t), detail: t('shipments.details.postAgain') };
+  }
+}
+
+function describePublishedShipment(
+  { allowedActions, pendingOfferCount }: ShipmentState,
+  t: Translate,
+): NextAction {
+  if (allowedActions.includes('pay')) {
+    return { badge: createWarningBadge(t('shipments.nextActions.pay')) };
+  }
+  if (allowedActions.includes('choose_new_dates')) {
+    return {
+      badge: createWarningBadge(t('shipments.nextActions.chooseDates')),
+      detail: t('shipments.details.datesPassed'),
+    };
+  }
+  if (pendingOfferCount === 0) {
+    return { badge: { label: t('shipments.nextActions.noOffer') } };
+  }
+  const label = t('shipments.nextActions.offers', { count: pendingOfferCount });
+  return { badge: { label, tone: 'sender' } };
+}
+
+function createWarningBadge(label: string): BadgeProps {
+  return { label, tone: 'warning', icon: 'alert-circle' };
+}

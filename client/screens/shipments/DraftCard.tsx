@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { deleteDraft } from '@api/sdk.gen';
+import type { Draft, DraftContent } from '@api/types.gen';
+import { IconButton } from '@/components/IconButton';
+import { ParcelCardLayout } from '@/components/parcel/ParcelCard';
+import { SPACING } from '@/constants/layout';
+import { useConfirmation } from '@/contexts/ConfirmationContext';
+import { useToast } from '@/contexts/ToastContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Translate } from '@/i18n/translate';
+import { formatRoute } from '@/lib/formatters';
+import { describeStepPosition } from '../posting/steps';
+
+export function DraftCard({ draft: { id, content } }: { draft: Draft }): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const askConfirmation = useConfirmation();
+  const showToast = useToast();
+  const title = content.title || t('shipments.draft.untitled');
+  const deletion = useApiMutation({
+    mutationFn: () => deleteDraft({ path: { draftId: id } }),
+    onSuccess: () => showToast({ tone: 'success', title: t('shipments.draft.deleted') }),
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('shipments.draft.deleteTitle'),
+      message: t('shipments.draft.deleteMessage', { title }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate();
+    }
+  }
+
+  return (
+    <View>
+      <ParcelCardLayout
+        photoId={content.photoIds[0] ?? null}
+        title={title}
+        route={describeRoute(content, t)}
+        detail={describeStepPosition(content.step, t)}
+        badges={[{ label: t('common.continue'), icon: 'edit-3' }]}
+        onPress={() => navigation.navigate('PostParcel', { source: 'draft', id })}
+      />
+      {/* A sibling of the card, since a screen reader cannot reach a button inside a button. */}
+      <View style={styles.deleteButton}>
+        <IconButton
+          icon="trash-2"
+          variant="subtle"
+          label={t('shipments.draft.delete', { title })}
+          disabled={deletion.isPending}
+          onPress={confirmDeletion}
+        />
+      </View>
+    </View>
+  );
+}
+
+function describeRoute({ pickup, drop }: DraftContent, t: Translate): string {
+  if (pickup.townName && drop.townName) {
+    return formatRoute(pickup.townName, drop.townName);
+  }
+  if (pickup.townName) {
+    return t('shipments.draft.from', { town: pickup.townName });
+  }
+  return drop.townName ? t('shipments.draft.to', { town: drop.townName }) : t('shipments.draft.noRoute');
+}
+
+const styles = StyleSheet.create({
+  deleteButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
+});

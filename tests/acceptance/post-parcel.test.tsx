@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, within } from '@testing-library/react-native';
+
+import { createUser } from '../support/api';
+import { openTab, pickPlace, pressControl, typeText } from '../support/interactions';
+import { openWizard } from '../support/posting';
+import { launchApp } from '../support/test-phone';
+
+/** No other test posts from Brest, so the parcel is alone on that part of the map. */
+async function postSofaFromBrest() {
+  await openWizard();
+  await pressControl('Add photo');
+  await pressControl('Choose from gallery');
+  await typeText('Title', 'Corduroy sofa');
+  await typeText('Length', '120');
+  await typeText('Width', '80');
+  await typeText('Height', '75');
+  await typeText('Weight', '38');
+  await pressControl('Next');
+
+  await pickPlace('Pickup', '14 Rue de Siam, Brest');
+  await pickPlace('Drop-off', '7 Rue de Paris, Auxerre');
+  await pressControl('Next');
+
+  await pressControl('Within 2 weeks');
+  await pressControl('Next');
+
+  await screen.findByText('You would pay');
+  await typeText('Suggested price', '60');
+  await pressControl(/^1,000/, 'radio');
+  await pressControl('Publish');
+  await pressControl('See my shipments');
+}
+
+it("shows a posted 120 cm sofa as published with size L, and on another user's map", async () => {
+  launchApp(await createUser());
+  await postSofaFromBrest();
+
+  expect(await screen.findByText('Published · 1')).toBeOnTheScreen();
+  const card = screen.getByRole('button', { name: /Corduroy sofa/ });
+  expect(within(card).getByLabelText('Size L')).toBeOnTheScreen();
+
+  screen.unmount();
+  await AsyncStorage.clear();
+  launchApp(await createUser());
+  await openTab('Map');
+  await pressControl(/Corduroy sofa/);
+  expect(await screen.findByText('Brest → Auxerre')).toBeOnTheScreen();
+});
