@@ -37,6 +37,9 @@ it("names a booked shipment's pickup day", () => {
 });
 
 it("names a delivered shipment's deadline", () => {
-  const { detail } = describeShipment({ status: 'delivered', completionDeadlineAt: '2027-03-14T16:20:00' });
+  const { detail } = describeShipment({
+    status: 'delivered',
+    completionDeadlineAt: '2027-03-14T16:20:00',
+  });
   expect(detail).toBe('Confirm by Sun 14, 16:20');
 });

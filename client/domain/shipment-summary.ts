@@ -30,7 +30,9 @@ export function describeNextAction(
     case 'booked':
       return {
         badge: { label: t('shipments.nextActions.prepare'), tone: 'driver', icon: 'package' },
-        detail: pickupDate ? t('shipments.details.pickup', { day: formatDate(pickupDate) }) : undefined,
+        detail: pickupDate
+          ? t('shipments.details.pickup', { day: formatDate(pickupDate) })
+          : undefined,
       };
     case 'picked_up':
       return {
@@ -41,12 +43,19 @@ export function describeNextAction(
       return {
         badge: createWarningBadge(t('shipments.nextActions.confirm')),
         detail: deadline
-          ? t('shipments.details.confirmBy', { day: formatDate(deadline, 'weekday'), time: formatTime(deadline) })
+          ? t('shipments.details.confirmBy', {
+              day: formatDate(deadline, 'weekday'),
+              time: formatTime(deadline),
+            })
           : undefined,
       };
     case 'disputed':
       return {
-        badge: { label: t('shipments.nextActions.awaitDecision'), tone: 'warning', icon: 'life-buoy' },
+        badge: {
+          label: t('shipments.nextActions.awaitDecision'),
+          tone: 'warning',
+          icon: 'life-buoy',
+        },
         detail: t('shipments.details.paymentHeld'),
       };
     case 'completed':

@@ -88,5 +88,8 @@ it('blocks publishing offline and keeps the form for a retry', async () => {
 
   phone.setAirplaneMode(false);
   await pressControl('Publish');
-  expect(await getPublishedShipment(sender)).toMatchObject({ title: 'Sofa', suggestedPriceCents: 6250 });
+  expect(await getPublishedShipment(sender)).toMatchObject({
+    title: 'Sofa',
+    suggestedPriceCents: 6250,
+  });
 });

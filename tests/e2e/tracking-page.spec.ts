@@ -11,7 +11,9 @@ async function listAxeViolations(page: Page) {
 test('shows the delivery code to a contact with no account', async ({ page }) => {
   const parcel = await createBookedParcel();
   await page.goto(await createTrackingUrl(parcel));
-  await expect(page.getByRole('region', { name: 'Delivery code' })).toContainText(parcel.codes.delivery);
+  await expect(page.getByRole('region', { name: 'Delivery code' })).toContainText(
+    parcel.codes.delivery,
+  );
 });
 
 test("loads the item's photo", async ({ page }) => {
@@ -27,7 +29,9 @@ test('shows markup in a title as text', async ({ page }) => {
 
 test('fits the longest title on a 320 px screen', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await page.goto(await createTrackingUrl(await createBookedParcel({ form: { title: 'W'.repeat(80) } })));
+  await page.goto(
+    await createTrackingUrl(await createBookedParcel({ form: { title: 'W'.repeat(80) } })),
+  );
   await expect(page.locator('html')).toHaveJSProperty('scrollWidth', 320);
 });
 

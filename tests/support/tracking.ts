@@ -6,5 +6,6 @@ export async function createTrackingUrl(
   { sender, parcelId }: { sender: TestUser; parcelId: string },
   stopName: StopName = 'drop',
 ) {
-  return (await createTrackingLink({ client: sender.client, path: { parcelId, stopName } })).data.url;
+  return (await createTrackingLink({ client: sender.client, path: { parcelId, stopName } })).data
+    .url;
 }

@@ -21,7 +21,11 @@ interface TrackingLinkCardProps {
   isActive: boolean;
 }
 
-export function TrackingLinkCard({ shipment, stopName, isActive }: TrackingLinkCardProps): ReactNode {
+export function TrackingLinkCard({
+  shipment,
+  stopName,
+  isActive,
+}: TrackingLinkCardProps): ReactNode {
   const t = useTranslation();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
@@ -70,14 +74,30 @@ export function TrackingLinkCard({ shipment, stopName, isActive }: TrackingLinkC
             {isActive && <Badge tone="success" icon="link" label={t('tracking.active')} />}
           </Row>
           <AppText variant="small" color="muted">
-            {contactName ? t('tracking.namedRecipient', { name: contactName }) : t(`tracking.recipients.${stopName}`)}
+            {contactName
+              ? t('tracking.namedRecipient', { name: contactName })
+              : t(`tracking.recipients.${stopName}`)}
           </AppText>
         </Column>
       </Row>
       <Row wrap gap="sm">
-        <Button grow isCompact icon="share" label={t('tracking.share')} isBusy={creation.isPending} onPress={creation.mutate} />
+        <Button
+          grow
+          isCompact
+          icon="share"
+          label={t('tracking.share')}
+          isBusy={creation.isPending}
+          onPress={creation.mutate}
+        />
         {isActive && (
-          <Button grow isCompact variant="subtle" label={t('tracking.revoke')} isBusy={revocation.isPending} onPress={confirmRevocation} />
+          <Button
+            grow
+            isCompact
+            variant="subtle"
+            label={t('tracking.revoke')}
+            isBusy={revocation.isPending}
+            onPress={confirmRevocation}
+          />
         )}
       </Row>
     </Card>

@@ -3,7 +3,8 @@ export const shipments = {
   finished: 'Finished',
   empty: {
     title: 'Nothing sent yet',
-    message: 'A sofa, a bike or a box: post it in a minute, and drivers going that way make offers.',
+    message:
+      'A sofa, a bike or a box: post it in a minute, and drivers going that way make offers.',
     action: 'Send my first parcel',
   },
   draft: {

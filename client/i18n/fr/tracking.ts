@@ -2,14 +2,16 @@ import type { tracking as english } from '../en/tracking';
 
 export const tracking: typeof english = {
   title: 'Quelqu’un d’autre sur place ?',
-  subtitle: 'Envoyez-lui un lien avec le conducteur, la date et son code. Aucune appli à installer.',
+  subtitle:
+    'Envoyez-lui un lien avec le conducteur, la date et son code. Aucune appli à installer.',
   stops: { pickup: 'Enlèvement · %{town}', drop: 'Livraison · %{town}' },
   recipients: { pickup: 'Pour qui remet le colis', drop: 'Pour qui reçoit le colis' },
   namedRecipient: 'Pour %{name}',
   active: 'Lien actif',
   share: 'Partager',
   shareMessages: {
-    pickup: 'Un conducteur Hayon vient chercher « %{title} ». La date et votre code sont ici : %{url}',
+    pickup:
+      'Un conducteur Hayon vient chercher « %{title} ». La date et votre code sont ici : %{url}',
     drop: 'Un conducteur Hayon vous apporte « %{title} ». La date et votre code sont ici : %{url}',
   },
   copied: 'Lien copié',

@@ -31,7 +31,9 @@ function StopPlaceField({ form, stopName }: StopProps): ReactNode {
   function selectPlace(place: Place, searchText: string): void {
     setValue(`${stopName}.placeLabel`, place.label);
     setValue(`${stopName}.townName`, place.townName);
-    setValue(`${stopName}.addressLine`, suggestAddressLine(place, searchText), { shouldDirty: true });
+    setValue(`${stopName}.addressLine`, suggestAddressLine(place, searchText), {
+      shouldDirty: true,
+    });
     form.clearErrors(`${stopName}.addressLine`);
     field.onChange(place.id);
   }

@@ -20,7 +20,11 @@ interface CoverOptionsProps {
   onSelect: (levelCents: number) => void;
 }
 
-export function CoverOptions({ quotes, selectedLevelCents, onSelect }: CoverOptionsProps): ReactNode {
+export function CoverOptions({
+  quotes,
+  selectedLevelCents,
+  onSelect,
+}: CoverOptionsProps): ReactNode {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
   const { fontScale } = useWindowDimensions();
@@ -30,7 +34,9 @@ export function CoverOptions({ quotes, selectedLevelCents, onSelect }: CoverOpti
     if (!quote) {
       return undefined;
     }
-    return quote.coverFeeCents > 0 ? `+${formatEuros(quote.coverFeeCents)}` : t('posting.price.included');
+    return quote.coverFeeCents > 0
+      ? `+${formatEuros(quote.coverFeeCents)}`
+      : t('posting.price.included');
   }
 
   return (
@@ -59,4 +65,7 @@ export function CoverOptions({ quotes, selectedLevelCents, onSelect }: CoverOpti
   );
 }
 
-const styles = StyleSheet.create({ grid: { margin: -SPACING.xs }, cell: { width: '33.3%', padding: SPACING.xs } });
+const styles = StyleSheet.create({
+  grid: { margin: -SPACING.xs },
+  cell: { width: '33.3%', padding: SPACING.xs },
+});

@@ -52,7 +52,9 @@ export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNod
             <Chip
               key={name}
               label={t(`posting.dates.windows.${name}`)}
-              isSelected={preset.windowStart === window.windowStart && preset.windowEnd === window.windowEnd}
+              isSelected={
+                preset.windowStart === window.windowStart && preset.windowEnd === window.windowEnd
+              }
               onPress={() => changeWindow(preset)}
             />
           );

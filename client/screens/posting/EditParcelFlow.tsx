@@ -74,7 +74,11 @@ export function EditParcelFlow({ shipment, content }: EditParcelFlowProps): Reac
         )
       }
       headerButton={{ label: t('common.save'), disabled: edit.isPending, onPress: submitChanges }}
-      submitButton={{ label: t('posting.edit.save'), isBusy: edit.isPending, onPress: submitChanges }}
+      submitButton={{
+        label: t('posting.edit.save'),
+        isBusy: edit.isPending,
+        onPress: submitChanges,
+      }}
     />
   );
 }

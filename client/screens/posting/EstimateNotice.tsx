@@ -30,7 +30,9 @@ export function EstimateNotice({ parcel, onEstimate }: EstimateNoticeProps): Rea
   }, [typicalPriceCents]);
 
   if (!estimate) {
-    const message = t(isFetching ? 'posting.price.estimating' : 'posting.price.estimateUnavailable');
+    const message = t(
+      isFetching ? 'posting.price.estimating' : 'posting.price.estimateUnavailable',
+    );
     return <Notice tone="neutral" icon="trending-up" message={message} />;
   }
   const { lowPriceCents, highPriceCents, alertedDriverCount } = estimate;

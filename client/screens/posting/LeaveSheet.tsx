@@ -22,7 +22,12 @@ export function LeaveSheet({ isSaving, onSave, onDiscard, onClose }: LeaveSheetP
         <>
           <Button label={t('posting.leave.save')} isBusy={isSaving} onPress={onSave} />
           <Button variant="subtle" label={t('common.unsaved.stay')} onPress={onClose} />
-          <Button variant="text" tone="error" label={t('posting.leave.discard')} onPress={onDiscard} />
+          <Button
+            variant="text"
+            tone="error"
+            label={t('posting.leave.discard')}
+            onPress={onDiscard}
+          />
         </>
       }
     >

@@ -49,7 +49,11 @@ export function ParcelWizard({
   }
 
   const header = (
-    <ScreenHeader title={title} isClosable action={<Button variant="text" isCompact {...headerButton} />} />
+    <ScreenHeader
+      title={title}
+      isClosable
+      action={<Button variant="text" isCompact {...headerButton} />}
+    />
   );
   const footer = (
     <Row gap="md">

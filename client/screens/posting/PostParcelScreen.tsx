@@ -26,7 +26,11 @@ export function PostParcelScreen({ route: { params } }: ScreenProps<'PostParcel'
   return params.source === 'draft' ? (
     <DraftLoader key={params.id} draftId={params.id} />
   ) : (
-    <ParcelLoader key={params.id} parcelId={params.id} needsNewDates={params.source === 'new_dates'} />
+    <ParcelLoader
+      key={params.id}
+      parcelId={params.id}
+      needsNewDates={params.source === 'new_dates'}
+    />
   );
 }
 
@@ -46,7 +50,10 @@ interface ParcelLoaderProps {
 
 function ParcelLoader({ parcelId, needsNewDates }: ParcelLoaderProps): ReactNode {
   const t = useTranslation();
-  const contentQuery = useQuery({ ...getParcelContentOptions({ path: { parcelId } }), ...FETCH_ONCE });
+  const contentQuery = useQuery({
+    ...getParcelContentOptions({ path: { parcelId } }),
+    ...FETCH_ONCE,
+  });
   const shipmentQuery = useQuery(getShipmentOptions({ path: { parcelId } }));
   const content = contentQuery.data;
   if (!content || !shipmentQuery.data) {
@@ -56,7 +63,9 @@ function ParcelLoader({ parcelId, needsNewDates }: ParcelLoaderProps): ReactNode
   return (
     <EditParcelFlow
       shipment={shipmentQuery.data}
-      content={needsNewDates ? { ...content, ...createDefaultWindow(content), step: 'dates' } : content}
+      content={
+        needsNewDates ? { ...content, ...createDefaultWindow(content), step: 'dates' } : content
+      }
     />
   );
 }

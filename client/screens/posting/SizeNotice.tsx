@@ -6,7 +6,11 @@ import type { EstimateSizeData } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export function SizeNotice({ measurements }: { measurements: EstimateSizeData['query'] }): ReactNode {
+export function SizeNotice({
+  measurements,
+}: {
+  measurements: EstimateSizeData['query'];
+}): ReactNode {
   const t = useTranslation();
   const { data: estimate, isPaused } = useQuery({
     ...estimateSizeOptions({ query: measurements }),

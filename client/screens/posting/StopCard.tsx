@@ -56,7 +56,11 @@ export function StopCard({ form, stopName }: StopProps): ReactNode {
       </Row>
       <Column>
         {Number(floor) > 0 && (
-          <SwitchField control={control} name={`${stopName}.hasLift`} label={t('posting.addresses.lift')} />
+          <SwitchField
+            control={control}
+            name={`${stopName}.hasLift`}
+            label={t('posting.addresses.lift')}
+          />
         )}
         <SwitchField
           control={control}

@@ -16,7 +16,10 @@ export function suggestAddressLine(
   if (!houseNumber) {
     return '';
   }
-  const words = searchText.replace(POSTCODE, '').split(/[\s,]+/).filter(Boolean);
+  const words = searchText
+    .replace(POSTCODE, '')
+    .split(/[\s,]+/)
+    .filter(Boolean);
   const townIndex = words.findIndex((_, index) =>
     normalizeName(townName).startsWith(normalizeName(words.slice(index).join(' '))),
   );

@@ -60,7 +60,10 @@ export function createParcelSchema(
 ): z.ZodType<ParsedValues, TypedValues> {
   const createOptionalField = (limits: { maxLength: number }): z.ZodType<string | null, string> =>
     createTextField(limits).transform((text) => text || null);
-  const dateSchema = z.string().nullable().pipe(z.string(t('fieldErrors.required')));
+  const dateSchema = z
+    .string()
+    .nullable()
+    .pipe(z.string(t('fieldErrors.required')));
   const stopSchema = z
     .object({
       placeId: z.string().min(1, t('fieldErrors.unknown_place')),

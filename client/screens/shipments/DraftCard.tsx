@@ -69,7 +69,9 @@ function describeRoute({ pickup, drop }: DraftContent, t: Translate): string {
   if (pickup.townName) {
     return t('shipments.draft.from', { town: pickup.townName });
   }
-  return drop.townName ? t('shipments.draft.to', { town: drop.townName }) : t('shipments.draft.noRoute');
+  return drop.townName
+    ? t('shipments.draft.to', { town: drop.townName })
+    : t('shipments.draft.noRoute');
 }
 
 const styles = StyleSheet.create({

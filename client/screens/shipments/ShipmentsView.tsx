@@ -28,8 +28,16 @@ export function ShipmentsView(): ReactNode {
       getItemType={(row) => row.type}
       renderItem={renderRow}
       emptyState={
-        <EmptyState illustration="parcels" title={t('shipments.empty.title')} message={t('shipments.empty.message')}>
-          <Button icon="plus" label={t('shipments.empty.action')} onPress={() => navigation.navigate('PostParcel')} />
+        <EmptyState
+          illustration="parcels"
+          title={t('shipments.empty.title')}
+          message={t('shipments.empty.message')}
+        >
+          <Button
+            icon="plus"
+            label={t('shipments.empty.action')}
+            onPress={() => navigation.navigate('PostParcel')}
+          />
         </EmptyState>
       }
     />

@@ -8,7 +8,13 @@ export type ShipmentRow = { key: string } & (
 );
 
 /** The statuses nearest to the end come first, as they need the sender soonest. */
-const ACTIVE_STATUSES: ParcelStatus[] = ['delivered', 'disputed', 'picked_up', 'booked', 'published'];
+const ACTIVE_STATUSES: ParcelStatus[] = [
+  'delivered',
+  'disputed',
+  'picked_up',
+  'booked',
+  'published',
+];
 
 export function buildActiveRows(shipments: ShipmentSummary[], t: Translate): ShipmentRow[] {
   return ACTIVE_STATUSES.flatMap((status) => {
@@ -18,7 +24,11 @@ export function buildActiveRows(shipments: ShipmentSummary[], t: Translate): Shi
 }
 
 export function buildDraftRows(drafts: Draft[], t: Translate): ShipmentRow[] {
-  const rows = drafts.map((draft): ShipmentRow => ({ type: 'draft', key: `draft-${draft.id}`, draft }));
+  const rows = drafts.map((draft): ShipmentRow => ({
+    type: 'draft',
+    key: `draft-${draft.id}`,
+    draft,
+  }));
   return addHeading(`${t('shipments.drafts')} · ${rows.length}`, rows);
 }
 

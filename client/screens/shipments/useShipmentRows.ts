@@ -1,14 +1,18 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
 
 import {
   listDraftsInfiniteOptions,
   listShipmentsInfiniteOptions,
 } from '@api/@tanstack/react-query.gen';
-import { CURSOR_PAGING } from '@/api/query-client';
 import type { PagedList } from '@/components/PagedList';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
-import { buildActiveRows, buildDraftRows, buildFinishedRows, type ShipmentRow } from './shipment-rows';
+import {
+  buildActiveRows,
+  buildDraftRows,
+  buildFinishedRows,
+  type ShipmentRow,
+} from './shipment-rows';
 
 /** The API's largest page, so that the groups and their counts are complete at once. */
 const GROUPED_PAGE_SIZE = 100;
@@ -21,39 +25,25 @@ interface ShipmentRows {
 /** Joins the active shipments, the drafts and the finished shipments into one paged list. */
 export function useShipmentRows(): ShipmentRows {
   const t = useTranslation();
-  const active = useInfiniteQuery({
-    ...listShipmentsInfiniteOptions({ query: { stage: 'active', limit: GROUPED_PAGE_SIZE } }),
-    ...CURSOR_PAGING,
-  });
-  const drafts = useInfiniteQuery({
-    ...listDraftsInfiniteOptions({ query: { limit: GROUPED_PAGE_SIZE } }),
-    ...CURSOR_PAGING,
-  });
-  const finished = useInfiniteQuery({
-    ...listShipmentsInfiniteOptions({ query: { stage: 'finished' } }),
-    ...CURSOR_PAGING,
-  });
+  const active = usePagedQuery(
+    listShipmentsInfiniteOptions({ query: { stage: 'active', limit: GROUPED_PAGE_SIZE } }),
+  );
+  const drafts = usePagedQuery(listDraftsInfiniteOptions({ query: { limit: GROUPED_PAGE_SIZE } }));
+  const finished = usePagedQuery(listShipmentsInfiniteOptions({ query: { stage: 'finished' } }));
 
-  const queries = [active, drafts, finished];
-  const { error, fetchStatus } = queries.find((query) => !query.data) ?? active;
+  const queries = [active.query, drafts.query, finished.query];
+  const { error, fetchStatus } = queries.find((query) => !query.data) ?? active.query;
   const { hasNextPage, isFetchingNextPage, fetchNextPage } =
-    queries.find((query) => query.hasNextPage) ?? finished;
+    queries.find((query) => query.hasNextPage) ?? finished.query;
   const refetch = (): Promise<unknown> => Promise.all(queries.map((query) => query.refetch()));
   const query = { error, fetchStatus, hasNextPage, isFetchingNextPage, fetchNextPage, refetch };
 
-  if (!active.data || !drafts.data || !finished.data) {
-    return { query, rows: undefined };
-  }
-  return {
-    query,
-    rows: [
-      ...buildActiveRows(listItems(active.data), t),
-      ...buildDraftRows(listItems(drafts.data), t),
-      ...buildFinishedRows(listItems(finished.data), t),
-    ],
-  };
-}
-
-function listItems<Item>({ pages }: { pages: { items: Item[] }[] }): Item[] {
-  return pages.flatMap((page) => page.items);
+  const rows = [
+    ...buildActiveRows(active.items ?? [], t),
+    ...buildDraftRows(drafts.items ?? [], t),
+    ...buildFinishedRows(finished.items ?? [], t),
+  ];
+  // Offline, only some lists may be cached. Those show, but "nothing sent yet" needs all three.
+  const isComplete = queries.every(({ data }) => data);
+  return { query, rows: isComplete || rows.length > 0 ? rows : undefined };
 }

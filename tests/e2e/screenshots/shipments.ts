@@ -25,7 +25,12 @@ async function createSenderWithShipments() {
   const { sender, path } = await createOfferedParcel();
   const buildOptions = (title: string, suggestedPriceCents: number, placeId: string) => ({
     sender,
-    form: { title, suggestedPriceCents, photoIds: [], drop: { placeId, addressLine: '3 rue Pasteur' } },
+    form: {
+      title,
+      suggestedPriceCents,
+      photoIds: [],
+      drop: { placeId, addressLine: '3 rue Pasteur' },
+    },
   });
   await createDeliveredParcel(buildOptions('Velvet armchair', 4800, PLACE_IDS.paris));
   await createBookedParcel(buildOptions('Road bike', 4500, PLACE_IDS.lyon));
