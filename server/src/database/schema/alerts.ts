@@ -27,13 +27,16 @@ export const alerts = pgTable(
     userId: createUserIdColumn().notNull(),
     active: boolean().notNull(),
     corridorKm: integer().notNull(),
-    /** The next seven columns are the `Corridor` that `origin`, `destination` and `corridorKm` imply. */
+    /** The next ten columns are the `Corridor` that `origin`, `destination` and `corridorKm` imply. */
     originXKm: doublePrecision('origin_x_km').notNull(),
     originYKm: doublePrecision('origin_y_km').notNull(),
     destinationXKm: doublePrecision('destination_x_km').notNull(),
     destinationYKm: doublePrecision('destination_y_km').notNull(),
     directionX: doublePrecision().notNull(),
     directionY: doublePrecision().notNull(),
+    originAlongKm: doublePrecision().notNull(),
+    destinationAlongKm: doublePrecision().notNull(),
+    acrossKm: doublePrecision().notNull(),
     effectiveCorridorKm: doublePrecision().notNull(),
     weekdays: integer().array().notNull(),
     origin: jsonb().$type<RouteEnd>().notNull(),

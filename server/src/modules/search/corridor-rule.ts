@@ -5,8 +5,7 @@ import type { Corridor } from './corridor.js';
 
 /*
  * The one matching rule. A route search passes a corridor's values and the columns of `parcels`;
- * alert matching passes the columns of `alerts` and a parcel's values. PostgreSQL computes the
- * parts that hold only values once per query, so each formula keeps those parts together.
+ * alert matching passes the columns of `alerts` and a parcel's values.
  */
 
 export type ParcelEnds = Pick<ParcelRow, 'pickupXKm' | 'pickupYKm' | 'dropXKm' | 'dropYKm'>;
@@ -23,6 +22,8 @@ interface Vector {
 export function isAlongCorridor(corridor: Operands<Corridor>, parcel: Operands<ParcelEnds>): SQL {
   const { origin, destination, pickup, drop } = toStops(corridor, parcel);
   const direction = toVector(corridor.directionX, corridor.directionY);
+  const originAlong = toFloat(corridor.originAlongKm);
+  const destinationAlong = toFloat(corridor.destinationAlongKm);
   const maxDistance = toFloat(corridor.effectiveCorridorKm);
 
   const projectAlong = ({ x, y }: Vector): SQL =>
@@ -30,17 +31,17 @@ export function isAlongCorridor(corridor: Operands<Corridor>, parcel: Operands<P
   const projectAcross = ({ x, y }: Vector): SQL =>
     sql`(${x} * ${direction.y} - ${y} * ${direction.x})`;
   const isNearLine = (point: Vector): SQL =>
-    sql`abs(${projectAcross(point)} - ${projectAcross(origin)}) <= ${maxDistance}`;
+    sql`abs(${projectAcross(point)} - ${toFloat(corridor.acrossKm)}) <= ${maxDistance}`;
   const isNearEnd = (point: Vector, end: Vector): SQL =>
     sql`${selectDistanceKm(point, end)} <= ${maxDistance}`;
 
   // A point beyond an end of the segment projects onto that end, and its distance is measured from it.
   return sql`(
     ${isNearLine(drop)} and ${isNearLine(pickup)}
-    and least(${projectAlong(drop)}, ${projectAlong(destination)})
-      > greatest(${projectAlong(pickup)}, ${projectAlong(origin)})
-    and (${projectAlong(pickup)} >= ${projectAlong(origin)} or ${isNearEnd(pickup, origin)})
-    and (${projectAlong(drop)} <= ${projectAlong(destination)} or ${isNearEnd(drop, destination)})
+    and least(${projectAlong(drop)}, ${destinationAlong})
+      > greatest(${projectAlong(pickup)}, ${originAlong})
+    and (${projectAlong(pickup)} >= ${originAlong} or ${isNearEnd(pickup, origin)})
+    and (${projectAlong(drop)} <= ${destinationAlong} or ${isNearEnd(drop, destination)})
   )`;
 }
 
@@ -58,7 +59,7 @@ export function selectDetourKm(corridor: Corridor, parcel: Operands<ParcelEnds>)
     selectDistanceKm(pickup, drop),
     selectDistanceKm(drop, destination),
   ];
-  return sql`${sql.join(legs, sql` + `)} - ${selectDistanceKm(origin, destination)}`;
+  return sql`${sql.join(legs, sql` + `)} - ${toFloat(corridor.destinationAlongKm - corridor.originAlongKm)}`;
 }
 
 /** Multiplies rather than squares, because `^` calls the much slower `pow`. */

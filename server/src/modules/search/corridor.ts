@@ -15,6 +15,10 @@ export interface Corridor {
   /** The unit vector from the origin to the destination. */
   directionX: number;
   directionY: number;
+  /** The route's coordinates on the axes along and across that direction. */
+  originAlongKm: number;
+  destinationAlongKm: number;
+  acrossKm: number;
   effectiveCorridorKm: number;
 }
 
@@ -37,13 +41,18 @@ export function createCorridor(
       `The route is ${lengthKm.toFixed(2)} km long; the minimum is ${MIN_ROUTE_LENGTH_KM} km.`,
     );
   }
+  const directionX = (end.xKm - start.xKm) / lengthKm;
+  const directionY = (end.yKm - start.yKm) / lengthKm;
   return {
     originXKm: start.xKm,
     originYKm: start.yKm,
     destinationXKm: end.xKm,
     destinationYKm: end.yKm,
-    directionX: (end.xKm - start.xKm) / lengthKm,
-    directionY: (end.yKm - start.yKm) / lengthKm,
+    directionX,
+    directionY,
+    originAlongKm: start.xKm * directionX + start.yKm * directionY,
+    destinationAlongKm: end.xKm * directionX + end.yKm * directionY,
+    acrossKm: start.xKm * directionY - start.yKm * directionX,
     effectiveCorridorKm: computeEffectiveCorridorKm(corridorKm, lengthKm),
   };
 }

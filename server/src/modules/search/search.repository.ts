@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { Injectable } from '@nestjs/common';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
@@ -68,7 +70,7 @@ export class SearchRepository {
     extraDistanceKm: SQL,
     options: SearchOptions,
   ): Promise<ParcelMatch[]> {
-    return this.database.executor
+    const query = this.database.executor
       .select({ parcel: parcels, extraDistanceKm: sql<number>`match_distance_km` })
       .from(parcels)
       .innerJoin(
@@ -76,7 +78,13 @@ export class SearchRepository {
         eq(parcels.sequence, sql`match_sequence`),
       )
       .orderBy(SORT_ORDERS[options.sort]);
+    return query.prepare(getStatementName(query.toSQL().sql)).execute();
   }
+}
+
+/** Searches are prepared, because a short route takes longer to parse and plan than to run. */
+export function getStatementName(statementText: string): string {
+  return createHash('sha256').update(statementText).digest('base64url');
 }
 
 const SORT_ORDERS: Record<SearchSort, SQL> = {
