@@ -37,6 +37,7 @@ describe('town search', () => {
     ['chalon s/ saone', 'Chalon-sur-Saône (71100)'],
     ['Lyon 2', 'Lyon 2e (69002)'],
     ['paris 17eme', 'Paris 17e (75017)'],
+    ['Paris XVII', 'Paris 17e (75017)'],
     ['paris 1', 'Paris 1er (75001)'],
     ['75017', 'Paris 17e (75017)'],
   ])('lists first for "%s" the town %s', async (query, expectedLabel) => {
@@ -118,6 +119,7 @@ describe('address search', () => {
   it.each([
     ['bd vauban auxerre', 'Boulevard Vauban'],
     ['av berthelot', 'Avenue Berthelot'],
+    ['r france', 'Rue de France'],
     ['pl bellecour', 'Place Bellecour'],
     ['crs mirabeau aix', 'Cours Mirabeau'],
   ])('reads the street type in "%s"', async (query, expectedStreetName) => {
@@ -129,7 +131,9 @@ describe('address search', () => {
   it.each([
     '14 rue Carnot Mâcon',
     '14 rue Carnot 71000',
+    '14 rue Carnot 7000',
     '14 rue carnot mac',
+    'maco 14 rue Carnot',
     '14 rue Carnto Mâcon',
     '14 rue CarnotMâcon',
     'Mâcon, 14 rue Carnot',

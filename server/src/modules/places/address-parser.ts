@@ -1,4 +1,4 @@
-import { expandAbbreviation, isStreetType, normalizeText, splitWords } from './place-words.js';
+import { expandAbbreviation, getNameWords, isGenericWord, isStreetType, normalizeText, splitWords } from './place-words.js';
 
 export interface ParsedAddress {
   houseNumber: string | null;
@@ -16,8 +16,7 @@ const IGNORED_PATTERNS = [
   /\b\d+ ?(?:er|e|eme) etage\b/g,
   /\bcedex(?: \d{1,2}\b)?/g,
   /\barrondissement\b/g,
-  // Not the end of a name such as Roissy-en-France or Rue Anatole France.
-  /(?<=\w)(?<!\b(?:de|en|anatole|mendes))[ ,]+france\W*$/g,
+
 ];
 
 const HOUSE_NUMBER_PATTERN =
@@ -45,7 +44,14 @@ export function parseAddress(query: string): ParsedAddress {
 }
 
 function removeIgnoredParts(text: string): string {
-  return IGNORED_PATTERNS.reduce((result, pattern) => result.replace(pattern, ' '), text).trim();
+  return IGNORED_PATTERNS.reduce((result, pattern) => result.replace(pattern, ' '), removeCountry(text)).trim();
+}
+
+/** Keeps the end of a name such as Roissy-en-France or Rue Anatole France. */
+function removeCountry(text: string): string {
+  const previousWord = getNameWords(text).at(-2) ?? '';
+  const isEndOfName = isGenericWord(previousWord) || ['anatole', 'mendes'].includes(previousWord);
+  return isEndOfName ? text : text.replace(/[ ,]+france\W*$/, '');
 }
 
 /** Any other number belongs to a name, as in Rue du 8 Mai 1945. */

@@ -15,6 +15,7 @@ const POSTCODE_SCORES = {
   exact: 1,
   /** An unfinished postcode, or another one of the same commune. */
   partial: 0.85,
+  corrected: 0.65,
   /** A CEDEX code or a neighbour's postcode. */
   sameDepartment: 0.3,
 };
@@ -68,9 +69,10 @@ function listSegmentations(terms: QueryTerm[]): Segmentation[] {
   for (let index = 1; index < terms.length; index += 1) {
     const head = terms.slice(0, index);
     const tail = terms.slice(index);
+    const startsWithStreetType = isStreetType(tail[0]?.word ?? '');
     segmentations.push(
       { streetTerms: head, townTerms: tail, likelihood: 1 },
-      { streetTerms: tail, townTerms: head, likelihood: TOWN_FIRST_LIKELIHOOD },
+      { streetTerms: tail, townTerms: head, likelihood: startsWithStreetType ? 1 : TOWN_FIRST_LIKELIHOOD },
     );
   }
   // Numbers alone are a postcode, a department or a district, never a street.
@@ -107,7 +109,7 @@ function scorePlace(
       townWords,
     );
     for (const term of townTerms.filter(isPostcodeTerm)) {
-      const postcodeScore = scorePostcode(term.word, place, communePostcodes);
+      const postcodeScore = scorePostcode(term, place, communePostcodes);
       townScore +=
         postcodeScore > 0 ? postcodeScore * sumTermWeights([term]) : -WRONG_DEPARTMENT_PENALTY;
     }
@@ -117,7 +119,7 @@ function scorePlace(
   return Math.max(...scores);
 }
 
-function scorePostcode(digits: string, place: PlaceRow, communePostcodes: string[]): number {
+function scorePostcode({ word: digits, corrections }: QueryTerm, place: PlaceRow, communePostcodes: string[]): number {
   const hasPrefix = (prefix: string): boolean =>
     place.postcodes.some((postcode) => postcode.startsWith(prefix));
   if (place.postcodes.includes(digits) && !hasDistricts(place)) {
@@ -125,6 +127,9 @@ function scorePostcode(digits: string, place: PlaceRow, communePostcodes: string
   }
   if (hasPrefix(digits) || communePostcodes.includes(digits)) {
     return POSTCODE_SCORES.partial;
+  }
+  if (corrections.some((correction) => place.postcodes.includes(correction))) {
+    return POSTCODE_SCORES.corrected;
   }
   return hasPrefix(digits.slice(0, 2)) ? POSTCODE_SCORES.sameDepartment : 0;
 }

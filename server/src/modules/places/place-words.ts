@@ -6,12 +6,16 @@ const ABBREVIATIONS = new Map(
     bd: 'boulevard',
     bld: 'boulevard',
     blvd: 'boulevard',
+    boul: 'boulevard',
     bvd: 'boulevard',
+    cdt: 'commandant',
     ch: 'chemin',
     che: 'chemin',
     chem: 'chemin',
+    chs: 'chaussee',
     crs: 'cours',
     dr: 'docteur',
+    espl: 'esplanade',
     fbg: 'faubourg',
     fg: 'faubourg',
     gal: 'general',
@@ -20,16 +24,28 @@ const ABBREVIATIONS = new Map(
     imp: 'impasse',
     lot: 'lotissement',
     mal: 'marechal',
-    pl: 'place',
+    mte: 'montee',
+    pass: 'passage',
     pdt: 'president',
+    pl: 'place',
+    prom: 'promenade',
+    psg: 'passage',
+    pte: 'porte',
+    qu: 'quai',
     r: 'rue',
     res: 'residence',
+    rle: 'ruelle',
     rte: 'route',
     sq: 'square',
     st: 'saint',
     ste: 'sainte',
+    trav: 'traverse',
+    vla: 'villa',
   }),
 );
+
+/** From 2 upwards, as in Henri IV and Jean XXIII. */
+const ROMAN_NUMERALS = 'ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx xxi xxii xxiii'.split(' ');
 
 const STREET_TYPES = new Set(
   'allee avenue boulevard chemin cours impasse lotissement montee passage place quai residence route rue ruelle square traverse voie'.split(
@@ -61,7 +77,8 @@ export function getNameWords(name: string): string[] {
 }
 
 export function expandAbbreviation(word: string): string {
-  return ABBREVIATIONS.get(word) ?? word;
+  const numeralIndex = ROMAN_NUMERALS.indexOf(word);
+  return numeralIndex === -1 ? (ABBREVIATIONS.get(word) ?? word) : String(numeralIndex + 2);
 }
 
 export function isNumber(word: string): boolean {

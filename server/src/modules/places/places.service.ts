@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { parseAddress } from './address-parser.js';
 import { formatPlaceLabel } from './place-label.js';
 import { rankPlaces } from './place-ranking.js';
+import { isStreetType } from './place-words.js';
 import { type PlaceRow, PlacesRepository } from './places.repository.js';
 import type { Place, PlaceQuery } from './places.schemas.js';
 import {
@@ -48,8 +49,10 @@ export class PlacesService {
   }
 
   private async findTowns(terms: QueryTerm[]): Promise<PlaceRow[]> {
+    const streetTypeIndex = terms.findIndex((term) => isStreetType(term.word));
     const results = await Promise.all([
       this.repository.findTownsByLastTerm(terms),
+      streetTypeIndex > 0 ? this.repository.findTownsByLastTerm(terms.slice(0, streetTypeIndex)) : [],
       this.repository.findTownsByExactWords(terms),
     ]);
     return rankPlaces(mergeResults(results), terms);

@@ -4,12 +4,13 @@ import { expandAbbreviation, isGenericWord, isNumber, isStreetType } from './pla
 export interface QueryTerm {
   /** The typed word, expanded if it is an abbreviation. */
   word: string;
-  /** The typed word when it is the last one, which the user may not have finished. */
+  /** The typed word where it may be unfinished: last in the query, or before a street type. */
   prefix: string | null;
   corrections: string[];
 }
 
-const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+const DIGITS = '0123456789';
 const MIN_CORRECTED_LENGTH = 3;
 const MAX_CORRECTED_LENGTH = 30;
 const PARTICLES = ['d', 'de', 'du', 'l', 'la', 'le'];
@@ -51,7 +52,7 @@ export function buildQueryTerms(words: string[], knownWords: ReadonlySet<string>
 
   return correctedWords.map(({ word, corrections }, index) => ({
     word: expandAbbreviation(word),
-    prefix: index === correctedWords.length - 1 ? word : null,
+    prefix: canBeUnfinished(correctedWords[index + 1]?.word) ? word : null,
     corrections,
   }));
 }
@@ -61,10 +62,21 @@ export function isSelectiveTerm({ word }: QueryTerm): boolean {
   return word.length >= MIN_CORRECTED_LENGTH && !isGenericWord(word);
 }
 
+function canBeUnfinished(nextWord: string | undefined): boolean {
+  return nextWord === undefined || isStreetType(expandAbbreviation(nextWord));
+}
+
+/** A district may be typed as "Lyon 02", and a postcode with one digit too few or too many. */
+function listNumberVariants(word: string): string[] {
+  if (/^0\d$/.test(word)) {
+    return [word.slice(1)];
+  }
+  return /^(\d{4}|\d{6})$/.test(word) ? listSingleEdits(word).filter((edit) => edit.length === 5) : [];
+}
+
 function listVariants(word: string, previousWord = ''): string[] {
-  // A number has no misspelling, but a district may be typed as "Lyon 02".
   if (/\d/.test(word)) {
-    return /^0\d$/.test(word) ? [word.slice(1)] : [];
+    return listNumberVariants(word);
   }
   if (isGenericWord(expandAbbreviation(word)) || word.length > MAX_CORRECTED_LENGTH) {
     return [];
@@ -94,8 +106,8 @@ function listSingleEdits(word: string): string[] {
     const head = word.slice(0, index);
     const tail = word.slice(index);
     edits.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const letter of ALPHABET) {
-      edits.push(head + letter + tail, head + letter + tail.slice(1));
+    for (const character of isNumber(word) ? DIGITS : LETTERS) {
+      edits.push(head + character + tail, head + character + tail.slice(1));
     }
   }
   return edits;

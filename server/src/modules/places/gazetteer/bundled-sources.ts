@@ -33,7 +33,7 @@ export interface GeoNamesLocality {
 }
 
 /** Increment when a change to the code alters the rows that are built from unchanged sources. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const GEONAMES_COLUMNS = {
   name: 1,
   latitude: 4,
