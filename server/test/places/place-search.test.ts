@@ -131,7 +131,7 @@ describe('address search', () => {
   it.each([
     '14 rue Carnot Mâcon',
     '14 rue Carnot 71000',
-    '14 rue Carnot 7000',
+    '14 rue Carnot 710000',
     '14 rue carnot mac',
     'maco 14 rue Carnot',
     '14 rue Carnto Mâcon',
