@@ -1,4 +1,11 @@
-import { expandAbbreviation, getNameWords, isGenericWord, isStreetType, normalizeText, splitWords } from './place-words.js';
+import {
+  expandAbbreviation,
+  getNameWords,
+  isGenericWord,
+  isStreetType,
+  normalizeText,
+  splitWords,
+} from './place-words.js';
 
 export interface ParsedAddress {
   houseNumber: string | null;
@@ -16,7 +23,6 @@ const IGNORED_PATTERNS = [
   /\b\d+ ?(?:er|e|eme) etage\b/g,
   /\bcedex(?: \d{1,2}\b)?/g,
   /\barrondissement\b/g,
-
 ];
 
 const HOUSE_NUMBER_PATTERN =
@@ -44,7 +50,10 @@ export function parseAddress(query: string): ParsedAddress {
 }
 
 function removeIgnoredParts(text: string): string {
-  return IGNORED_PATTERNS.reduce((result, pattern) => result.replace(pattern, ' '), removeCountry(text)).trim();
+  return IGNORED_PATTERNS.reduce(
+    (result, pattern) => result.replace(pattern, ' '),
+    removeCountry(text),
+  ).trim();
 }
 
 /** Keeps the end of a name such as Roissy-en-France or Rue Anatole France. */

@@ -72,7 +72,11 @@ function listSegmentations(terms: QueryTerm[]): Segmentation[] {
     const startsWithStreetType = isStreetType(tail[0]?.word ?? '');
     segmentations.push(
       { streetTerms: head, townTerms: tail, likelihood: 1 },
-      { streetTerms: tail, townTerms: head, likelihood: startsWithStreetType ? 1 : TOWN_FIRST_LIKELIHOOD },
+      {
+        streetTerms: tail,
+        townTerms: head,
+        likelihood: startsWithStreetType ? 1 : TOWN_FIRST_LIKELIHOOD,
+      },
     );
   }
   // Numbers alone are a postcode, a department or a district, never a street.
@@ -119,7 +123,11 @@ function scorePlace(
   return Math.max(...scores);
 }
 
-function scorePostcode({ word: digits, corrections }: QueryTerm, place: PlaceRow, communePostcodes: string[]): number {
+function scorePostcode(
+  { word: digits, corrections }: QueryTerm,
+  place: PlaceRow,
+  communePostcodes: string[],
+): number {
   const hasPrefix = (prefix: string): boolean =>
     place.postcodes.some((postcode) => postcode.startsWith(prefix));
   if (place.postcodes.includes(digits) && !hasDistricts(place)) {

@@ -45,7 +45,8 @@ const ABBREVIATIONS = new Map(
 );
 
 /** From 2 upwards, as in Henri IV and Jean XXIII. */
-const ROMAN_NUMERALS = 'ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx xxi xxii xxiii'.split(' ');
+const ROMAN_NUMERALS =
+  'ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx xxi xxii xxiii'.split(' ');
 
 const STREET_TYPES = new Set(
   'allee avenue boulevard chemin cours impasse lotissement montee passage place quai residence route rue ruelle square traverse voie'.split(

@@ -52,7 +52,9 @@ export class PlacesService {
     const streetTypeIndex = terms.findIndex((term) => isStreetType(term.word));
     const results = await Promise.all([
       this.repository.findTownsByLastTerm(terms),
-      streetTypeIndex > 0 ? this.repository.findTownsByLastTerm(terms.slice(0, streetTypeIndex)) : [],
+      streetTypeIndex > 0
+        ? this.repository.findTownsByLastTerm(terms.slice(0, streetTypeIndex))
+        : [],
       this.repository.findTownsByExactWords(terms),
     ]);
     return rankPlaces(mergeResults(results), terms);

@@ -71,7 +71,9 @@ function listNumberVariants(word: string): string[] {
   if (/^0\d$/.test(word)) {
     return [word.slice(1)];
   }
-  return /^(\d{4}|\d{6})$/.test(word) ? listSingleEdits(word).filter((edit) => edit.length === 5) : [];
+  return /^(\d{4}|\d{6})$/.test(word)
+    ? listSingleEdits(word).filter((edit) => edit.length === 5)
+    : [];
 }
 
 function listVariants(word: string, previousWord = ''): string[] {
