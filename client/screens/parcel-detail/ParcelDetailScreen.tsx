@@ -1,5 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export function ParcelDetailScreen(): ReactNode {
-  return null;
+import { getOwnOfferOptions, getParcelOptions } from '@api/@tanstack/react-query.gen';
+import { QueryFallback } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Column } from '@/components/Stack';
+import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { ScreenProps } from '@/navigation/routes';
+import { AvailabilityNotice } from './AvailabilityNotice';
+import { ParcelActions } from './ParcelActions';
+import { ParcelFacts } from './ParcelFacts';
+import { ParcelHeading } from './ParcelHeading';
+import { ParcelHero } from './ParcelHero';
+
+export function ParcelDetailScreen({ route }: ScreenProps<'ParcelDetail'>): ReactNode {
+  const t = useTranslation();
+  const { parcelId, detourKm } = route.params;
+  const { page, card, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const parcelQuery = useQuery(getParcelOptions({ path: { parcelId } }));
+  const offerQuery = useQuery(getOwnOfferOptions({ path: { parcelId } }));
+  const parcel = parcelQuery.data;
+  const ownOffer = offerQuery.data?.offer ?? undefined;
+  const backgroundColor = isDark ? page : card;
+
+  if (!parcel) {
+    return (
+      <Screen header={<ScreenHeader title={t('parcelDetail.title')} />}>
+        <ScreenBody>
+          <QueryFallback query={parcelQuery} />
+        </ScreenBody>
+      </Screen>
+    );
+  }
+
+  // Not a `Screen`, because the photos extend under the status bar.
+  return (
+    <Column grow key={parcelId} style={{ backgroundColor }}>
+      <ScreenBody
+        gap="lg"
+        footer={<ParcelActions parcel={parcel} ownOffer={ownOffer} />}
+        onRefresh={() => Promise.all([parcelQuery.refetch(), offerQuery.refetch()])}
+      >
+        <ParcelHero parcel={parcel} />
+        <ParcelHeading parcel={parcel} detourKm={detourKm} />
+        <AvailabilityNotice parcel={parcel} ownOffer={ownOffer} />
+        <ParcelFacts parcel={parcel} />
+      </ScreenBody>
+      <View style={[styles.statusBarBackdrop, { height: insets.top, backgroundColor }]} />
+    </Column>
+  );
 }
+
+const styles = StyleSheet.create({
+  statusBarBackdrop: { position: 'absolute', left: 0, right: 0, opacity: 0.7 },
+});

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { Offer, ParcelDetail } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Stack';
+import { getParcelAvailability } from '@/domain/parcel-availability';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenChat } from '@/hooks/useOpenChat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { OfferSheet } from './OfferSheet';
+import { WithdrawButton } from './WithdrawButton';
+
+const MIN_WIDTH_FOR_MESSAGE_LABEL = 375;
+
+interface ParcelActionsProps {
+  parcel: ParcelDetail;
+  ownOffer?: Offer;
+}
+
+export function ParcelActions({ parcel, ownOffer }: ParcelActionsProps): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const parcelId = parcel.id;
+  switch (getParcelAvailability(parcel)) {
+    case 'own':
+      return <Button tone="sender" label={t('parcelDetail.own.action')} onPress={() => navigation.navigate('Shipment', { parcelId })} />;
+    case 'booked':
+      return <Button label={t('parcelDetail.booked.action')} onPress={() => navigation.navigate('RouteSheet', { parcelId })} />;
+    case 'open':
+      return <OfferActions parcel={parcel} />;
+    case 'offered':
+      return (
+        <Row wrap gap="sm">
+          <MessageButton parcel={parcel} />
+          {ownOffer && <WithdrawButton offerId={ownOffer.id} />}
+        </Row>
+      );
+    case 'reserved':
+    case 'closed':
+      return (
+        <Row wrap gap="sm">
+          <MessageButton parcel={parcel} />
+          <Button
+            grow
+            label={t('parcelDetail.findOthers')}
+            onPress={() => navigation.navigate('Home', { screen: 'Parcels', params: { view: 'find' } }, { pop: true })}
+          />
+        </Row>
+      );
+  }
+}
+
+function OfferActions({ parcel }: { parcel: ParcelDetail }): ReactNode {
+  const t = useTranslation();
+  const { formatEuros } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <Row wrap gap="sm">
+      <Column accessible style={styles.price}>
+        <AppText variant="heading" weight="bold" isTabular>{formatEuros(parcel.suggestedPriceCents)}</AppText>
+        <AppText variant="caption" color="muted">{t('parcelDetail.suggested')}</AppText>
+      </Column>
+      <MessageButton parcel={parcel} />
+      <Button grow label={t('parcelDetail.offer.open')} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <OfferSheet parcel={parcel} onClose={() => setIsSheetOpen(false)} />}
+    </Row>
+  );
+}
+
+function MessageButton({ parcel }: { parcel: ParcelDetail }): ReactNode {
+  const t = useTranslation();
+  const openChat = useOpenChat();
+  const { width, fontScale } = useWindowDimensions();
+  if (!parcel.allowedActions.includes('message')) {
+    return null;
+  }
+  const action = { label: t('common.message'), onPress: () => openChat({ parcelId: parcel.id }) };
+  return width / fontScale < MIN_WIDTH_FOR_MESSAGE_LABEL ? (
+    <IconButton icon="message-circle" variant="tinted" {...action} />
+  ) : (
+    <Button grow variant="outline" {...action} />
+  );
+}
+
+const styles = StyleSheet.create({ price: { flexGrow: 1 } });

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ParcelDetail } from '@api/types.gen';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { OfflineStrip } from '@/components/OfflineStrip';
+import { PhotoButton } from '@/components/photo/PhotoButton';
+import { PhotoPager } from '@/components/photo/PhotoPager';
+import { Column, Row } from '@/components/Stack';
+import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { ParcelMenu } from './ParcelMenu';
+
+/** Shares of the window's height. */
+const HEIGHT_RATIOS = { photos: 0.3, placeholder: 0.2 };
+
+/** The parcel's photos, edge to edge, under the back button and the menu. */
+export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
+  const t = useTranslation();
+  const { accent } = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { photoIds } = parcel;
+  const hasPhotos = photoIds.length > 0;
+  const height = Math.round(insets.top + useWindowDimensions().height * HEIGHT_RATIOS[hasPhotos ? 'photos' : 'placeholder']);
+
+  return (
+    <View style={styles.hero}>
+      <Row justify="space-between" style={[styles.buttons, { top: insets.top + SPACING.sm }]}>
+        <IconButton icon="chevron-left" variant="surface" label={t('common.back')} onPress={navigation.goBack} />
+        {parcel.viewerRole !== 'sender' && <ParcelMenu parcel={parcel} />}
+      </Row>
+      {hasPhotos ? (
+        <PhotoPager
+          photoIds={photoIds}
+          height={height}
+          renderPhoto={(photoId) => <PhotoButton photoId={photoId} photoIds={photoIds} size="full" style={styles.photo} />}
+        />
+      ) : (
+        <Column align="center" justify="center" style={{ height, paddingTop: insets.top, backgroundColor: accent.tint }}>
+          <Icon name="package" size={64} color="accent" />
+        </Column>
+      )}
+      <OfflineStrip hint={t('common.offline.cached')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.sm },
+  buttons: { position: 'absolute', zIndex: 1, left: SPACING.lg, right: SPACING.lg, pointerEvents: 'box-none' },
+  photo: { flex: 1, borderRadius: 0 },
+});
