@@ -1,10 +1,63 @@
-import { PersistedQueue } from './persisted-queue';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { getRouteSheetQueryKey } from '@api/@tanstack/react-query.gen';
+import { getRouteSheet, submitHandover } from '@api/sdk.gen';
+import type { HandoverForm, RouteSheet } from '@api/types.gen';
+import { getErrorBody } from '@/api/errors';
+import { findHandoverEvent } from '@/domain/handover-progress';
+import { uploadPhotoFile } from '@/lib/photos';
+import { PersistedQueue, type QueueItem } from './persisted-queue';
 import type { QueueDependencies } from './queue-dependencies';
 
-export type QueuedHandover = never;
+export interface QueuedHandover extends Omit<HandoverForm, 'photoId'> {
+  parcelId: string;
+  parcelTitle: string;
+  photoFileName: string;
+  /** Set once the photo is uploaded, so that a resend does not upload it again. */
+  photoId?: string;
+}
 
-export function createHandoverQueue(
-  _dependencies: QueueDependencies,
-): PersistedQueue<QueuedHandover> {
-  return new PersistedQueue<QueuedHandover>({ name: 'handovers', sendItem: async () => undefined });
+export type HandoverEntry = QueueItem<QueuedHandover>;
+
+export function createHandoverQueue({ queryClient, fileStorage }: QueueDependencies): PersistedQueue<QueuedHandover> {
+  return new PersistedQueue<QueuedHandover>({
+    name: 'handovers',
+    sendItem: async (handover, saveHandover) => {
+      const { parcelId, clientId, action, code, deviceTime, photoFileName } = handover;
+      let { photoId } = handover;
+      if (!photoId) {
+        photoId = await uploadPhotoFile(fileStorage.getFileUri(photoFileName), 'handover');
+        await saveHandover({ ...handover, photoId });
+      }
+      await submitEntry(queryClient, parcelId, { clientId, action, code, deviceTime, photoId });
+    },
+    releaseItem: ({ photoFileName }) => fileStorage.deleteFile(photoFileName),
+    isBlockedBy: (later, refused) => later.parcelId === refused.parcelId,
+  });
+}
+
+/** Leaves the cached route sheet current whatever the outcome, since a refusal can start a lock. */
+async function submitEntry(queryClient: QueryClient, parcelId: string, body: HandoverForm): Promise<void> {
+  const path = { parcelId };
+  try {
+    await storeRouteSheet(queryClient, (await submitHandover({ path, body })).data);
+  } catch (error) {
+    if (!getErrorBody(error)) {
+      throw error;
+    }
+    const routeSheet = (await getRouteSheet({ path })).data;
+    await storeRouteSheet(queryClient, routeSheet);
+    // Support may have recorded this handover while the entry waited, which makes the refusal moot.
+    if (!findHandoverEvent(routeSheet, body.action)) {
+      throw error;
+    }
+  }
+  void queryClient.invalidateQueries();
+}
+
+async function storeRouteSheet(queryClient: QueryClient, routeSheet: RouteSheet): Promise<void> {
+  const queryKey = getRouteSheetQueryKey({ path: { parcelId: routeSheet.id } });
+  // A request that is still in flight would overwrite the sheet with an older one.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, routeSheet);
 }

@@ -1,1 +1,104 @@
-export function useHandoverUpdates(): void {}
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useInfiniteQuery, useQueries, useQuery } from '@tanstack/react-query';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
+
+import { getRouteSheetOptions, getShipmentOptions, listDeliveryDaysOptions, listShipmentsInfiniteOptions } from '@api/@tanstack/react-query.gen';
+import type { ErrorBody, ParcelSummary, RouteSheet } from '@api/types.gen';
+import { describeErrorBody } from '@/api/errors';
+import { CURSOR_PAGING } from '@/api/query-client';
+import { useConfirmation } from '@/contexts/ConfirmationContext';
+import { useSession } from '@/contexts/SessionContext';
+import { findHandoverEvent } from '@/domain/handover-progress';
+import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
+import { useAllPages } from '@/hooks/useAllPages';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { StackRoutes } from '@/navigation/routes';
+import type { QueuedHandover } from '@/offline/handover-queue';
+import { useQueueItems } from '@/offline/useQueueItems';
+
+/** Keeps on the phone what a handover needs with no signal, and follows up on queued codes. */
+export function useHandoverUpdates(): void {
+  useQuery(listDeliveryDaysOptions());
+  useShipmentPrefetch();
+  useObsoleteRefusalCleanup(useRouteSheetPrefetch());
+  useRefusalAlerts();
+}
+
+function awaitsHandover({ status }: ParcelSummary): boolean {
+  return status === 'booked' || status === 'picked_up';
+}
+
+/** A shipment holds the sender's codes. */
+function useShipmentPrefetch(): void {
+  const listQuery = useInfiniteQuery({
+    ...listShipmentsInfiniteOptions({ query: { stage: 'active', limit: 100 } }),
+    ...CURSOR_PAGING,
+  });
+  useAllPages(listQuery);
+  const shipments = listQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  useQueries({
+    queries: shipments.filter(awaitsHandover).map(({ id }) => getShipmentOptions({ path: { parcelId: id } })),
+  });
+}
+
+function useRouteSheetPrefetch(): RouteSheet[] {
+  const deliveries = useActiveDeliveries().data?.pages.flatMap((page) => page.items) ?? [];
+  return useQueries({
+    queries: deliveries
+      .filter(({ isBooked, parcel }) => isBooked && awaitsHandover(parcel))
+      .map(({ parcel }) => getRouteSheetOptions({ path: { parcelId: parcel.id } })),
+    combine: (results) => results.flatMap((result) => result.data ?? []),
+  });
+}
+
+/** Once support has recorded a pickup, its refused code must not hold back a queued delivery. */
+function useObsoleteRefusalCleanup(routeSheets: RouteSheet[]): void {
+  const { handoverQueue } = useSession();
+  const obsoleteEntryId = useQueueItems(handoverQueue).find(
+    ({ refusal, payload }) =>
+      refusal && routeSheets.some((sheet) => sheet.id === payload.parcelId && findHandoverEvent(sheet, payload.action)),
+  )?.id;
+
+  useEffect(() => {
+    if (obsoleteEntryId) {
+      void handoverQueue.removeItem(obsoleteEntryId).then(() => handoverQueue.sendNow());
+    }
+  }, [handoverQueue, obsoleteEntryId]);
+}
+
+/** The driver may have left the address by now, so a refusal interrupts whatever is on screen. */
+function useRefusalAlerts(): void {
+  const t = useTranslation();
+  const navigation = use(NavigationContainerRefContext);
+  const askConfirmation = useConfirmation();
+  const entries = useQueueItems(useSession().handoverQueue);
+  const alertedClientIds = useRef(new Set<string>());
+
+  const alertDriver = useEffectEvent(async ({ parcelId, parcelTitle, action }: QueuedHandover, refusal: ErrorBody) => {
+    const route = navigation?.getCurrentRoute();
+    const openEntry = route?.name === 'CodeEntry' ? (route.params as StackRoutes['CodeEntry']) : undefined;
+    if (openEntry?.parcelId === parcelId && openEntry.action === action) {
+      return;
+    }
+    void notificationAsync(NotificationFeedbackType.Error);
+    const isConfirmed = await askConfirmation({
+      title: t(`handover.${action}.refused`),
+      message: t('handover.refusal.message', { title: parcelTitle, reason: describeErrorBody(refusal, t) }),
+      confirmLabel: t(refusal.code === 'wrong_handover_code' ? 'handover.refusal.retype' : 'handover.refusal.open'),
+      cancelLabel: t('handover.refusal.later'),
+    });
+    if (isConfirmed) {
+      navigation?.navigate('CodeEntry', { parcelId, action });
+    }
+  });
+
+  useEffect(() => {
+    for (const { payload, refusal } of entries) {
+      if (refusal && !alertedClientIds.current.has(payload.clientId)) {
+        alertedClientIds.current.add(payload.clientId);
+        void alertDriver(payload, refusal);
+      }
+    }
+  }, [entries]);
+}

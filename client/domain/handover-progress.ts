@@ -1,0 +1,34 @@
+import type { HandoverAction, ParcelEvent, RouteSheet } from '@api/types.gen';
+import type { HandoverEntry } from '@/offline/handover-queue';
+
+export const HANDOVER_ACTIONS = ['pickup', 'delivery'] as const;
+const STATUS_BY_ACTION = { pickup: 'picked_up', delivery: 'delivered' } as const;
+
+/** A parcel's entries that are still on the phone: unsent, or refused. */
+export type ParcelEntries = Partial<Record<HandoverAction, HandoverEntry>>;
+
+/** The part of `ParcelEntries` that decides what the driver does next. */
+export type EntryStates = Partial<Record<HandoverAction, Pick<HandoverEntry, 'refusal'>>>;
+
+export function findParcelEntries(entries: HandoverEntry[], parcelId: string): ParcelEntries {
+  return Object.fromEntries(
+    entries.filter(({ payload }) => payload.parcelId === parcelId).map((entry) => [entry.payload.action, entry]),
+  );
+}
+
+/** Returns the server's record of `action`, once it has accepted one. */
+export function findHandoverEvent({ events }: Pick<RouteSheet, 'events'>, action: HandoverAction): ParcelEvent | undefined {
+  return events.find((event) => event.status === STATUS_BY_ACTION[action]);
+}
+
+/** An unsent entry counts as done, so that a driver with no signal can go on to the delivery. */
+export function getNextHandoverAction(
+  { allowedActions }: Pick<RouteSheet, 'allowedActions'>,
+  entries: EntryStates,
+): HandoverAction | undefined {
+  const needsEntry = (action: HandoverAction): boolean => !entries[action] || entries[action].refusal !== undefined;
+  if (allowedActions.includes('pick_up')) {
+    return HANDOVER_ACTIONS.find(needsEntry);
+  }
+  return allowedActions.includes('deliver') && needsEntry('delivery') ? 'delivery' : undefined;
+}

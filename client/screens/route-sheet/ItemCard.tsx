@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { RouteSheet } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { ParcelLine } from '@/components/parcel/ParcelLine';
+import { Column, Row } from '@/components/Stack';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatDimensions } from '@/lib/formatters';
+
+export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
+  const t = useTranslation();
+  const { formatEuros, formatQuantity } = useFormatters();
+  const navigation = useNavigation();
+  const { photoId, photoIds, description, fragile, urgent } = sheet;
+  const isUndelivered = sheet.status === 'booked' || sheet.status === 'picked_up';
+
+  return (
+    <Card padding="md" gap="sm" onPress={photoId ? () => navigation.navigate('PhotoViewer', { photoId, photoIds }) : undefined}>
+      <ParcelLine parcel={sheet} detail={`${formatDimensions(sheet)} · ${formatQuantity(sheet.weightKg, 'kg')}`}>
+        {isUndelivered && (
+          <Column align="flex-end">
+            <AppText variant="heading" weight="bold" color="accent" isTabular>{formatEuros(sheet.agreedPriceCents)}</AppText>
+            <AppText variant="caption" color="muted">{t('handover.sheet.youEarn')}</AppText>
+          </Column>
+        )}
+      </ParcelLine>
+      {isUndelivered && (fragile || urgent) && (
+        <Row wrap gap="xs">
+          {urgent && <Badge tone="error" icon="zap" label={t('common.parcel.urgent')} />}
+          {fragile && <Badge tone="warning" label={t('common.parcel.fragile')} />}
+        </Row>
+      )}
+      {isUndelivered && description ? <AppText variant="small" color="muted">{description}</AppText> : null}
+    </Card>
+  );
+}

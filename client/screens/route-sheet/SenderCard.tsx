@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import type { RouteSheet } from '@api/types.gen';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Stack';
+import { UserSummary } from '@/components/user/UserSummary';
+import { useOpenChat } from '@/hooks/useOpenChat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatPhone } from '@/lib/formatters';
+import { useExternalApps } from './useExternalApps';
+
+export function SenderCard({ sheet }: { sheet: RouteSheet }): ReactNode {
+  const t = useTranslation();
+  const openChat = useOpenChat();
+  const { callPhone } = useExternalApps();
+  const phone = sheet.access?.senderPhone ?? undefined;
+  return (
+    <Card padding="md">
+      <Row gap="sm">
+        <Column grow>
+          <UserSummary user={sheet.sender} tone="sender" detail={phone && formatPhone(phone)} />
+        </Column>
+        {sheet.allowedActions.includes('message') && (
+          <IconButton icon="message-circle" variant="tinted" label={t('common.message')} onPress={() => openChat({ parcelId: sheet.id })} />
+        )}
+        {phone ? <IconButton icon="phone" variant="tinted" label={t('handover.sheet.callSender')} onPress={() => callPhone(phone)} /> : null}
+      </Row>
+    </Card>
+  );
+}

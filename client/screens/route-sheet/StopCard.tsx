@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { HandoverAction, RouteSheet } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Badge, type BadgeProps } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { PhotoButton } from '@/components/photo/PhotoButton';
+import { Column, Row } from '@/components/Stack';
+import { findHandoverEvent } from '@/domain/handover-progress';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { HandoverEntry } from '@/offline/handover-queue';
+import { formatTown } from './maps-url';
+import { PickupCode } from './PickupCode';
+import { StopDirections } from './StopDirections';
+
+const END_BY_ACTION = { pickup: 'pickup', delivery: 'drop' } as const;
+
+interface StopCardProps {
+  sheet: RouteSheet;
+  action: HandoverAction;
+  entry?: HandoverEntry;
+  isNext: boolean;
+}
+
+export function StopCard({ sheet, action, entry, isNext }: StopCardProps): ReactNode {
+  const t = useTranslation();
+  const { formatQuantity, formatRelativeDay, formatTime } = useFormatters();
+  const { access } = sheet;
+  const end = END_BY_ACTION[action];
+  const event = findHandoverEvent(sheet, action);
+  const unsentEntry = entry?.refusal ? undefined : entry;
+
+  function getProgress(): Pick<BadgeProps, 'tone' | 'icon'> & { caption: string } {
+    if (event) {
+      return { tone: 'success', icon: 'check', caption: `${formatRelativeDay(event.createdAt)}, ${formatTime(event.createdAt)}` };
+    }
+    if (unsentEntry) {
+      const time = formatTime(unsentEntry.payload.deviceTime);
+      return { tone: 'warning', icon: 'clock', caption: t('handover.queued.savedAt', { time }) };
+    }
+    const distance = formatQuantity(sheet.distanceKm, 'km');
+    return {
+      tone: isNext ? 'driver' : 'neutral',
+      caption: action === 'pickup' ? formatRelativeDay(sheet.pickupDate) : t('handover.sheet.further', { distance }),
+    };
+  }
+
+  const { caption, ...badge } = getProgress();
+  return (
+    <Card isHighlighted={isNext}>
+      <Row wrap gap="sm" justify="space-between">
+        <Badge {...badge} label={t(`handover.${action}.stop`)} />
+        <AppText variant="small" color="muted">{caption}</AppText>
+      </Row>
+      <Row gap="md">
+        <Column grow>
+          <AppText selectable role="heading" variant={isNext ? 'heading' : 'subheading'}>
+            {access ? access[end].addressLine : sheet[`${end}Town`]}
+          </AppText>
+          {access && <AppText selectable variant={isNext ? 'body' : 'small'} color="muted">{formatTown(access[end])}</AppText>}
+        </Column>
+        {event?.photoId ? <PhotoButton photoId={event.photoId} style={styles.photo} /> : null}
+      </Row>
+      {access && !event && !unsentEntry && (
+        <>
+          <StopDirections sheet={sheet} stop={access[end]} isNext={isNext} />
+          {action === 'pickup' && <PickupCode code={access.pickupCode} />}
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: 64, height: 48 } });

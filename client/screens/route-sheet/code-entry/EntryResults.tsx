@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { HandoverAction, RouteSheet } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ParcelLine } from '@/components/parcel/ParcelLine';
+import { ResultView } from '@/components/ResultView';
+import { ScreenBody } from '@/components/ScreenBody';
+import { Column } from '@/components/Stack';
+import { useSession } from '@/contexts/SessionContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatCountdown } from '@/lib/formatters';
+import type { HandoverEntry } from '@/offline/handover-queue';
+
+export function AcceptedResult({ sheet, action }: { sheet: RouteSheet; action: HandoverAction }): ReactNode {
+  const t = useTranslation();
+  const price = useFormatters().formatEuros(sheet.agreedPriceCents);
+  return (
+    <ScreenBody footer={<DoneButton />}>
+      <ResultView tone="success" icon="check" title={t(`handover.${action}.done`)} message={t(`handover.${action}.doneMessage`, { town: sheet.dropTown, price })}>
+        <Card padding="md">
+          <ParcelLine parcel={sheet}>
+            <AppText variant="heading" weight="bold" color="accent" isTabular>{price}</AppText>
+          </ParcelLine>
+        </Card>
+      </ResultView>
+    </ScreenBody>
+  );
+}
+
+export function QueuedResult(): ReactNode {
+  const t = useTranslation();
+  return (
+    <ScreenBody footer={<DoneButton />}>
+      <ResultView tone="warning" icon="upload-cloud" title={t('handover.queued.title')} message={t('handover.queued.message')} />
+    </ScreenBody>
+  );
+}
+
+export function LockedResult({ parcelId, remainingSeconds }: { parcelId: string; remainingSeconds: number }): ReactNode {
+  const t = useTranslation();
+  return (
+    <ScreenBody footer={<SupportButton parcelId={parcelId} />}>
+      <ResultView tone="error" icon="lock" title={t('handover.lock.title')} message={t('handover.lock.message')}>
+        <Column accessible align="center">
+          <AppText variant="label" color="muted">{t('handover.lock.tryAgainIn')}</AppText>
+          <AppText variant="amount" isTabular>{formatCountdown(remainingSeconds)}</AppText>
+        </Column>
+      </ResultView>
+    </ScreenBody>
+  );
+}
+
+export function BlockedResult({ parcelId }: { parcelId: string }): ReactNode {
+  const t = useTranslation();
+  return (
+    <ScreenBody footer={<SupportButton parcelId={parcelId} />}>
+      <ResultView tone="error" icon="lock" title={t('handover.lock.title')} message={t('handover.lock.blocked')} />
+    </ScreenBody>
+  );
+}
+
+/** The delivery was cancelled or disputed, so no code can complete this step. */
+export function ClosedResult({ parcelId, entry }: { parcelId: string; entry?: HandoverEntry }): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const { handoverQueue } = useSession();
+  const isReported = entry?.refusal?.code === 'handover_after_cancellation';
+
+  async function dismissEntry(): Promise<void> {
+    navigation.goBack();
+    if (entry) {
+      await handoverQueue.removeItem(entry.id);
+      handoverQueue.sendNow();
+    }
+  }
+
+  return (
+    <ScreenBody
+      footer={
+        <>
+          <Button label={t('handover.closed.dismiss')} onPress={dismissEntry} />
+          {!isReported && <SupportButton parcelId={parcelId} />}
+        </>
+      }
+    >
+      <ResultView tone="warning" icon="alert-triangle" title={t('handover.closed.title')} message={t(isReported ? 'errors.handover_after_cancellation' : 'handover.closed.message')} />
+    </ScreenBody>
+  );
+}
+
+function DoneButton(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  return <Button label={t('common.done')} onPress={navigation.goBack} />;
+}
+
+function SupportButton({ parcelId }: { parcelId: string }): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  return <Button variant="outline" icon="life-buoy" label={t('handover.contactSupport')} onPress={() => navigation.navigate('NewTicket', { parcelId })} />;
+}
