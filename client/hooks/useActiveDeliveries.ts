@@ -1,16 +1,16 @@
-import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { listDeliveriesInfiniteOptions } from '@api/@tanstack/react-query.gen';
-import type { DeliveryPage } from '@api/types.gen';
+import type { Delivery } from '@api/types.gen';
 import { CURSOR_PAGING } from '@/api/query-client';
-import { useAllPages } from './useAllPages';
+import type { QueryStatus } from '@/components/QueryView';
+import { useAllItems } from './useAllItems';
 
 /** All of the driver's open offers and unfinished bookings. */
-export function useActiveDeliveries(): UseInfiniteQueryResult<InfiniteData<DeliveryPage>> {
+export function useActiveDeliveries(): { deliveries: Delivery[] | undefined; query: QueryStatus } {
   const query = useInfiniteQuery({
     ...listDeliveriesInfiniteOptions({ query: { stage: 'active', limit: 100 } }),
     ...CURSOR_PAGING,
   });
-  useAllPages(query);
-  return query;
+  return { deliveries: useAllItems(query), query };
 }

@@ -11,7 +11,7 @@ import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useSession } from '@/contexts/SessionContext';
 import { findHandoverEvent } from '@/domain/handover-progress';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
-import { useAllPages } from '@/hooks/useAllPages';
+import { useAllItems } from '@/hooks/useAllItems';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackRoutes } from '@/navigation/routes';
 import type { QueuedHandover } from '@/offline/handover-queue';
@@ -35,15 +35,14 @@ function useShipmentPrefetch(): void {
     ...listShipmentsInfiniteOptions({ query: { stage: 'active', limit: 100 } }),
     ...CURSOR_PAGING,
   });
-  useAllPages(listQuery);
-  const shipments = listQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const shipments = useAllItems(listQuery) ?? [];
   useQueries({
     queries: shipments.filter(awaitsHandover).map(({ id }) => getShipmentOptions({ path: { parcelId: id } })),
   });
 }
 
 function useRouteSheetPrefetch(): RouteSheet[] {
-  const deliveries = useActiveDeliveries().data?.pages.flatMap((page) => page.items) ?? [];
+  const { deliveries = [] } = useActiveDeliveries();
   return useQueries({
     queries: deliveries
       .filter(({ isBooked, parcel }) => isBooked && awaitsHandover(parcel))

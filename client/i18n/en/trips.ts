@@ -1,1 +1,36 @@
-export const trips = {};
+export const trips = {
+  title: 'Fill my trip',
+  stops: { pickup: 'Pick up · %{title}', delivery: 'Drop off · %{title}' },
+  noVehicle: { title: 'What do you drive?', message: 'We need your vehicle to work out which parcels fit in it together.', action: 'Add my vehicle' },
+  form: {
+    title: 'Make the trip pay',
+    pitch: 'We pick the parcels that earn you the most and fit in your vehicle together.',
+    reverse: 'Reverse the trip',
+    date: 'Day of the trip',
+    detour: 'Longest detour',
+    detourHint: 'For all the stops together.',
+    vehicle: 'Vehicle',
+    submit: 'Plan my trip',
+  },
+  plan: {
+    summary: { one: '%{count} parcel · +%{detour}', other: '%{count} parcels · +%{detour}' },
+    peakLoad: '%{vehicle} at its fullest: %{volume} of %{maxVolume} · %{weight} of %{maxWeight}',
+    leave: 'Leave %{place}',
+    arrive: 'Arrive in %{place}',
+    remove: 'Remove %{title}',
+    restore: { one: 'Put back the removed parcel', other: 'Put back %{count} removed parcels' },
+    note: "Offers go out at each sender's suggested price. Distances are straight-line estimates.",
+    send: { one: 'Send %{count} offer', other: 'Send %{count} offers' },
+  },
+  nothingFits: { title: 'Nothing fits this trip yet', message: 'Try another day or a longer detour. New parcels can appear at any time.', action: 'Change day or detour' },
+  outcomes: {
+    title: { one: '%{count} offer sent', other: '%{count} offers sent' },
+    message: "Each sender answers separately. We'll tell you as soon as they do.",
+    noneTitle: 'No offer was sent',
+    noneMessage: 'Things changed while you were planning.',
+    sent: 'Sent',
+    notSent: 'Not sent',
+    dateUnavailable: 'No longer available on that day.',
+    openDeliveries: 'See my deliveries',
+  },
+};

@@ -1,3 +1,30 @@
 import type { deliveries as english } from '../en/deliveries';
 
-export const deliveries: typeof english = {};
+export const deliveries: typeof english = {
+  empty: { title: 'Pas encore de livraison', message: 'Proposez d’emporter un colis sur un trajet que vous faites déjà. Vos offres et réservations s’afficheront ici.', action: 'Trouver un colis' },
+  groups: {
+    attention: 'À vérifier · %{total}',
+    underWay: 'En route · %{total}',
+    booked: 'Réservations · %{total}',
+    offers: 'Offres · %{total}',
+    delivered: 'Colis livrés · %{total}',
+    history: 'Historique',
+  },
+  steps: {
+    pending: 'Réponse attendue',
+    accepted: 'Paiement attendu',
+    declined: 'Offre refusée',
+    withdrawn: 'Offre retirée',
+    expired: 'Offre expirée',
+    codeRefused: 'Code refusé',
+    codeQueued: 'Enregistré, non vérifié',
+    toPickUp: 'À récupérer',
+    toDeliver: 'À livrer',
+    awaitingConfirmation: 'Confirmation attendue',
+    disputed: 'Problème signalé',
+    toReview: 'Noter l’expéditeur',
+    completed: 'Terminée',
+    cancelled: 'Annulée',
+  },
+  day: { summary: '%{stopCount} arrêts · environ %{distance}', done: 'Fait', saved: 'Enregistré', next: 'Prochain' },
+};

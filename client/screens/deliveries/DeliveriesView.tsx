@@ -1,5 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { listDeliveriesInfiniteOptions, listDeliveryDaysOptions } from '@api/@tanstack/react-query.gen';
+import { CURSOR_PAGING } from '@/api/query-client';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { SPACING } from '@/constants/layout';
+import { useSession } from '@/contexts/SessionContext';
+import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useQueueItems } from '@/offline/useQueueItems';
+import { type DeliveryRow, listDeliveryRows } from './delivery-rows';
+import { DeliveryCard } from './DeliveryCard';
+import { DeliveryDayCard } from './DeliveryDayCard';
 
 export function DeliveriesView(): ReactNode {
-  return null;
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const entries = useQueueItems(useSession().handoverQueue);
+  const daysQuery = useQuery(listDeliveryDaysOptions());
+  const { deliveries: activeDeliveries, query: activeQuery } = useActiveDeliveries();
+  const finishedQuery = useInfiniteQuery({
+    ...listDeliveriesInfiniteOptions({ query: { stage: 'finished' } }),
+    ...CURSOR_PAGING,
+  });
+  const finishedDeliveries = finishedQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const rows = listDeliveryRows([...(activeDeliveries ?? []), ...finishedDeliveries], daysQuery.data?.items ?? [], entries);
+  const isLoaded = activeDeliveries !== undefined && (rows.length > 0 || !finishedQuery.isLoading);
+
+  return (
+    <PagedList
+      query={{
+        error: activeQuery.error,
+        fetchStatus: activeQuery.fetchStatus,
+        hasNextPage: finishedQuery.hasNextPage,
+        isFetchingNextPage: finishedQuery.isFetchingNextPage,
+        fetchNextPage: finishedQuery.fetchNextPage,
+        refetch: () => Promise.all([daysQuery.refetch(), activeQuery.refetch(), finishedQuery.refetch()]),
+      }}
+      items={isLoaded ? rows : undefined}
+      getItemKey={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={(row) => <DeliveryListRow row={row} />}
+      emptyState={
+        <EmptyState illustration="deliveries" title={t('deliveries.empty.title')} message={t('deliveries.empty.message')}>
+          <Button
+            icon="search"
+            label={t('deliveries.empty.action')}
+            onPress={() => navigation.navigate('Home', { screen: 'Parcels', params: { view: 'find' } })}
+          />
+        </EmptyState>
+      }
+    />
+  );
 }
+
+function DeliveryListRow({ row }: { row: DeliveryRow }): ReactNode {
+  const t = useTranslation();
+  switch (row.type) {
+    case 'day':
+      return <DeliveryDayCard day={row.day} />;
+    case 'delivery':
+      return <DeliveryCard delivery={row.delivery} step={row.step} />;
+    case 'heading':
+      return (
+        <AppText role="heading" variant="label" color="muted" style={styles.heading}>
+          {t(`deliveries.groups.${row.group}`, { total: row.count })}
+        </AppText>
+      );
+  }
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: SPACING.sm } });

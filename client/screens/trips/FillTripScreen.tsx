@@ -1,5 +1,55 @@
-import type { ReactNode } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 
-export function FillTripScreen(): ReactNode {
-  return null;
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useAccount } from '@/hooks/useAccount';
+import { useTranslation } from '@/hooks/useTranslation';
+import { addCalendarDays, getToday } from '@/lib/calendar';
+import type { ScreenProps } from '@/navigation/routes';
+import { OfferOutcomesView } from './OfferOutcomesView';
+import type { ParcelOutcome, Trip } from './trip';
+import { TripFormView } from './TripFormView';
+import { TripPlanView } from './TripPlanView';
+
+const DEFAULT_DETOUR_KM = 25;
+
+export function FillTripScreen({ route, navigation }: ScreenProps<'FillTrip'>): ReactNode {
+  const t = useTranslation();
+  const { vehicle } = useAccount();
+  const [trip, setTrip] = useState<Trip>(() => ({ ...route.params, date: addCalendarDays(getToday(), 1), maxDetourKm: DEFAULT_DETOUR_KM }));
+  const [isPlanShown, setIsPlanShown] = useState(false);
+  const [outcomes, setOutcomes] = useState<ParcelOutcome[]>();
+
+  // Going back from the plan returns to the form.
+  usePreventRemove(isPlanShown && !outcomes, () => setIsPlanShown(false));
+
+  function renderStep(): ReactNode {
+    if (outcomes) {
+      return <OfferOutcomesView outcomes={outcomes} />;
+    }
+    if (!vehicle) {
+      return (
+        <ScreenBody>
+          <EmptyState illustration="deliveries" title={t('trips.noVehicle.title')} message={t('trips.noVehicle.message')}>
+            <Button icon="truck" label={t('trips.noVehicle.action')} onPress={() => navigation.navigate('Vehicle')} />
+          </EmptyState>
+        </ScreenBody>
+      );
+    }
+    return isPlanShown ? (
+      <TripPlanView trip={trip} vehicle={vehicle} onEdit={() => setIsPlanShown(false)} onSent={setOutcomes} />
+    ) : (
+      <TripFormView trip={trip} vehicle={vehicle} onChange={setTrip} onSubmit={() => setIsPlanShown(true)} />
+    );
+  }
+
+  return (
+    <Screen isForm={!isPlanShown} header={<ScreenHeader title={t('trips.title')} />}>
+      {renderStep()}
+    </Screen>
+  );
 }

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Delivery } from '@api/types.gen';
+import { ParcelCard } from '@/components/parcel/ParcelCard';
+import type { DeliveryStep } from '@/domain/delivery-step';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import { APPEARANCES_BY_STEP } from './delivery-rows';
+
+interface DeliveryCardProps {
+  delivery: Delivery;
+  step: DeliveryStep;
+}
+
+export function DeliveryCard({ delivery: { offer, parcel, isBooked }, step }: DeliveryCardProps): ReactNode {
+  const t = useTranslation();
+  const { formatRelativeDay, formatQuantity } = useFormatters();
+  const navigation = useNavigation();
+  const { tone, icon } = APPEARANCES_BY_STEP[step];
+  return (
+    <ParcelCard
+      parcel={parcel}
+      priceCents={offer.priceCents}
+      detail={`${formatRelativeDay(offer.pickupDate)} · ${formatQuantity(parcel.weightKg, 'kg')}`}
+      badge={{ tone, icon, label: t(`deliveries.steps.${step}`) }}
+      onPress={() => navigation.navigate(isBooked ? 'RouteSheet' : 'ParcelDetail', { parcelId: parcel.id })}
+    />
+  );
+}

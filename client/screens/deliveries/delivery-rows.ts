@@ -1,0 +1,52 @@
+import type { Delivery, DeliveryDay } from '@api/types.gen';
+import type { BadgeProps } from '@/components/Badge';
+import { type DeliveryStep, getDeliveryStep } from '@/domain/delivery-step';
+import { findParcelEntries } from '@/domain/handover-progress';
+import type { HandoverEntry } from '@/offline/handover-queue';
+
+type Group = 'attention' | 'underWay' | 'booked' | 'offers' | 'delivered' | 'history';
+
+export const APPEARANCES_BY_STEP: Record<DeliveryStep, { group: Group } & Pick<BadgeProps, 'tone' | 'icon'>> = {
+  codeRefused: { group: 'attention', tone: 'error', icon: 'alert-circle' },
+  disputed: { group: 'attention', tone: 'warning' },
+  codeQueued: { group: 'underWay', tone: 'warning', icon: 'clock' },
+  toDeliver: { group: 'underWay', tone: 'underWay', icon: 'truck' },
+  toPickUp: { group: 'booked', tone: 'driver', icon: 'map-pin' },
+  accepted: { group: 'offers', tone: 'success' },
+  pending: { group: 'offers', icon: 'clock' },
+  awaitingConfirmation: { group: 'delivered', tone: 'success' },
+  toReview: { group: 'history', tone: 'warning', icon: 'star' },
+  completed: { group: 'history', tone: 'success' },
+  cancelled: { group: 'history' },
+  declined: { group: 'history' },
+  withdrawn: { group: 'history' },
+  expired: { group: 'history' },
+};
+
+export type DeliveryRow = { key: string } & (
+  | { type: 'heading'; group: Group; count: number }
+  | { type: 'delivery'; delivery: Delivery; step: DeliveryStep }
+  | { type: 'day'; day: DeliveryDay }
+);
+
+/** Lays out My deliveries: what needs attention, then the stops to drive, then the other groups. */
+export function listDeliveryRows(deliveries: Delivery[], days: DeliveryDay[], entries: HandoverEntry[]): DeliveryRow[] {
+  // The active and finished lists refresh separately, so an offer can briefly be in both.
+  const deliveriesByOfferId = new Map(deliveries.map((delivery) => [delivery.offer.id, delivery]));
+  const deliveryRows = [...deliveriesByOfferId].map(([key, delivery]) => {
+    const step = getDeliveryStep(delivery, findParcelEntries(entries, delivery.parcel.id));
+    return { type: 'delivery', key, delivery, step } as const;
+  });
+
+  function listGroupRows(group: Group): DeliveryRow[] {
+    const rows = deliveryRows.filter(({ step }) => APPEARANCES_BY_STEP[step].group === group);
+    return rows.length === 0 ? [] : [{ type: 'heading', key: group, group, count: rows.length }, ...rows];
+  }
+
+  // After the next day, the two stops of a single parcel would only repeat its card.
+  const dayRows = days
+    .filter((day, index) => index === 0 || day.stops.length > 2)
+    .map((day): DeliveryRow => ({ type: 'day', key: day.date, day }));
+  const otherGroups: Group[] = ['underWay', 'booked', 'offers', 'delivered', 'history'];
+  return [...listGroupRows('attention'), ...dayRows, ...otherGroups.flatMap(listGroupRows)];
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { describeErrorBody } from '@/api/errors';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { ListCard } from '@/components/ListRow';
+import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
+import { ParcelLine } from '@/components/parcel/ParcelLine';
+import { ResultView } from '@/components/ResultView';
+import { ScreenBody } from '@/components/ScreenBody';
+import { Column } from '@/components/Stack';
+import { SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { ParcelOutcome } from './trip';
+
+export function OfferOutcomesView({ outcomes }: { outcomes: ParcelOutcome[] }): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const sentCount = outcomes.filter((outcome) => !outcome.refusal).length;
+  const hasSent = sentCount > 0;
+  return (
+    <ScreenBody
+      footer={
+        <Button
+          label={t('trips.outcomes.openDeliveries')}
+          onPress={() => navigation.navigate('Home', { screen: 'Parcels', params: { view: 'deliveries' } }, { pop: true })}
+        />
+      }
+    >
+      <ResultView
+        tone={hasSent ? 'success' : 'warning'}
+        icon={hasSent ? 'check' : 'alert-triangle'}
+        title={hasSent ? t('trips.outcomes.title', { count: sentCount }) : t('trips.outcomes.noneTitle')}
+        message={t(hasSent ? 'trips.outcomes.message' : 'trips.outcomes.noneMessage')}
+      >
+        <ListCard>
+          {outcomes.map((outcome) => (
+            <OutcomeRow key={outcome.parcel.id} {...outcome} />
+          ))}
+        </ListCard>
+        {hasSent && <PushPermissionNotice reason="offers" />}
+      </ResultView>
+    </ScreenBody>
+  );
+}
+
+function OutcomeRow({ parcel, refusal }: ParcelOutcome): ReactNode {
+  const t = useTranslation();
+  const { formatEuros } = useFormatters();
+  // The price comes from the parcel, so the date is the only field that can be refused.
+  const reason = refusal && (refusal.fieldErrors ? t('trips.outcomes.dateUnavailable') : describeErrorBody(refusal, t));
+  return (
+    <Column accessible style={styles.row}>
+      <ParcelLine parcel={parcel} detail={reason ?? formatEuros(parcel.suggestedPriceCents)}>
+        <Badge tone={refusal ? 'warning' : 'success'} label={t(refusal ? 'trips.outcomes.notSent' : 'trips.outcomes.sent')} />
+      </ParcelLine>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md } });

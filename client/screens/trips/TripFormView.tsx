@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Vehicle } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DateField } from '@/components/form/DateField';
+import { Field } from '@/components/form/Field';
+import { OptionCard } from '@/components/form/OptionCard';
+import { PickerField } from '@/components/form/PickerField';
+import { IconButton } from '@/components/IconButton';
+import { ScreenBody } from '@/components/ScreenBody';
+import { Column, Row } from '@/components/Stack';
+import { TimelineStep } from '@/components/Timeline';
+import { SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Trip } from './trip';
+
+const DETOUR_OPTIONS_KM = [10, 25, 50, 100];
+
+interface TripFormViewProps {
+  trip: Trip;
+  vehicle: Vehicle;
+  onChange: (trip: Trip) => void;
+  onSubmit: () => void;
+}
+
+export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormViewProps): ReactNode {
+  const t = useTranslation();
+  const { formatQuantity } = useFormatters();
+  const navigation = useNavigation();
+  const { origin, destination } = trip;
+  return (
+    <ScreenBody gap="xl" footer={<Button label={t('trips.form.submit')} onPress={onSubmit} />}>
+      <Column gap="xs">
+        <AppText role="heading" variant="title">{t('trips.form.title')}</AppText>
+        <AppText color="muted">{t('trips.form.pitch')}</AppText>
+      </Column>
+      <Card>
+        <Row gap="md">
+          <Column grow>
+            <TimelineStep marker="ring" line="solid">
+              <AppText variant="subheading">{origin.label}</AppText>
+            </TimelineStep>
+            <TimelineStep marker="dot">
+              <AppText variant="subheading">{destination.label}</AppText>
+            </TimelineStep>
+          </Column>
+          <IconButton icon="repeat" variant="tinted" label={t('trips.form.reverse')} onPress={() => onChange({ ...trip, origin: destination, destination: origin })} />
+        </Row>
+      </Card>
+      <DateField label={t('trips.form.date')} value={trip.date} onChange={(date) => onChange({ ...trip, date })} />
+      <Field label={t('trips.form.detour')} hint={t('trips.form.detourHint')}>
+        <Row wrap gap="sm" role="radiogroup" aria-label={t('trips.form.detour')}>
+          {DETOUR_OPTIONS_KM.map((maxDetourKm) => (
+            <OptionCard
+              key={maxDetourKm}
+              label={formatQuantity(maxDetourKm, 'km')}
+              isSelected={maxDetourKm === trip.maxDetourKm}
+              onPress={() => onChange({ ...trip, maxDetourKm })}
+              style={styles.option}
+            />
+          ))}
+        </Row>
+      </Field>
+      <PickerField
+        icon="truck"
+        label={t('trips.form.vehicle')}
+        placeholder={t('trips.noVehicle.action')}
+        valueText={[t(`common.vehicles.${vehicle.type}`), formatQuantity(vehicle.maxVolumeM3, 'm³'), formatQuantity(vehicle.maxLoadKg, 'kg')].join(' · ')}
+        onPress={() => navigation.navigate('Vehicle')}
+      />
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
+});
