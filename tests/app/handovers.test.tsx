@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { Linking } from 'react-native';
+
+import { createBookedParcel, createPickedUpParcel, getShipment } from '../support/api';
+import { enterHandover, openDelivery, submitCode } from '../support/handovers';
+import { pressControl } from '../support/interactions';
+import { launchApp } from '../support/test-phone';
+
+const cameraPermissions = jest.mocked(useCameraPermissions) as jest.Mock;
+const useGrantedPermission = cameraPermissions.getMockImplementation();
+
+afterEach(() => void cameraPermissions.mockImplementation(useGrantedPermission));
+
+it('records a delivery with its photo', async () => {
+  const parcel = await createPickedUpParcel();
+  launchApp(parcel.driver);
+  await openDelivery();
+
+  await enterHandover('delivery', parcel.codes.delivery);
+
+  await screen.findByText(/^Well done!/);
+  expect((await getShipment(parcel)).events.at(-1)).toMatchObject({ status: 'delivered', photoId: expect.any(String) });
+});
+
+it('takes the photo from the gallery when the camera is denied', async () => {
+  cameraPermissions.mockReturnValue([{ granted: false, canAskAgain: false }, jest.fn(), jest.fn()]);
+  const parcel = await createBookedParcel();
+  launchApp(parcel.driver);
+  await openDelivery();
+  await pressControl('Picked up');
+
+  await pressControl('Choose from gallery');
+  await submitCode('pickup', parcel.codes.pickup);
+
+  expect(await screen.findByText('Parcel picked up')).toBeOnTheScreen();
+});
+
+it('hands the next stop to the maps app', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  launchApp((await createPickedUpParcel()).driver);
+  await openDelivery();
+
+  await pressControl('Open in maps');
+
+  expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('7%20rue%20de%20Paris'));
+});

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { getOwnOffer } from '@api/sdk.gen';
+import { createOfferedParcel, createPublishedParcel, createUser, type TestUser } from '../support/api';
+import { openDelivery } from '../support/handovers';
+import { pressControl, typeText } from '../support/interactions';
+import { launchApp } from '../support/test-phone';
+
+async function openOfferSheet() {
+  const [parcel, driver] = [await createPublishedParcel(), await createUser()];
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`hayon://parcels/${parcel.parcelId}`);
+  const phone = launchApp(driver);
+  await pressControl('Offer to deliver');
+  return { ...parcel, driver, phone };
+}
+
+async function getOffer({ driver, path }: { driver: TestUser; path: { parcelId: string } }) {
+  return (await getOwnOffer({ client: driver.client, path })).data.offer;
+}
+
+it('offers the suggested price for the first day in two taps', async () => {
+  const parcel = await openOfferSheet();
+
+  await pressControl('Send offer');
+
+  await screen.findByText('Offer sent');
+  expect(await getOffer(parcel)).toMatchObject({ priceCents: 6000, pickupDate: parcel.form.windowStart });
+});
+
+it('explains a price under the minimum', async () => {
+  await openOfferSheet();
+  await typeText('Your price', '4,50');
+
+  await pressControl('Send offer');
+
+  expect(await screen.findByText(/^At least 5\s€\.$/)).toBeOnTheScreen();
+});
+
+it('keeps the typed price when offline', async () => {
+  const { phone } = await openOfferSheet();
+  await typeText('Your price', '72,50');
+  phone.setAirplaneMode(true);
+
+  await pressControl('Send offer');
+
+  await screen.findByRole('button', { name: "You're offline" });
+  expect(screen.getByLabelText('Your price')).toHaveDisplayValue('72,50');
+});
+
+it('withdraws an offer after a confirmation', async () => {
+  const parcel = await createOfferedParcel();
+  launchApp(parcel.driver);
+  await openDelivery();
+
+  await pressControl('Withdraw offer');
+  await pressControl('Withdraw');
+
+  await screen.findByRole('button', { name: 'Offer to deliver' });
+  expect((await getOffer(parcel))?.status).toBe('withdrawn');
+});

@@ -1,0 +1,133 @@
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { screen, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
+
+import { client } from '@api/client.gen';
+import type { HandoverForm, ParcelStatus } from '@api/types.gen';
+import { createBookedParcel, getShipment, type TestUser } from '../support/api';
+import { enterHandover, openDelivery, submitCode, waitForStoredQuery } from '../support/handovers';
+import { openParcelsView, pressControl } from '../support/interactions';
+import { launchApp, TestPhone } from '../support/test-phone';
+
+type Booking = Awaited<ReturnType<typeof createBookedParcel>>;
+
+let acceptedEntries: HandoverForm[] = [];
+
+client.instance.interceptors.response.use((response) => {
+  if (response.config.url?.endsWith('/handovers')) {
+    acceptedEntries.push(JSON.parse(response.config.data));
+  }
+  return response;
+});
+
+beforeEach(() => {
+  acceptedEntries = [];
+});
+
+/** Starts the app with a network, opens nothing, and restarts it with none. */
+async function startOffline(driver: TestUser, bookings: Booking[]) {
+  const phone = launchApp(driver);
+  await waitForStoredQuery('listDeliveryDays');
+  for (const { parcelId } of bookings) {
+    await waitForStoredQuery('getRouteSheet', parcelId);
+  }
+  phone.setAirplaneMode(true);
+  phone.restartApp();
+  return phone;
+}
+
+async function queueHandover(...entry: Parameters<typeof enterHandover>) {
+  await enterHandover(...entry);
+  await screen.findByRole('heading', { name: 'Saved, not checked yet' });
+  await pressControl('Done');
+}
+
+async function waitForStatus(booking: Booking, status: ParcelStatus) {
+  await waitFor(async () => expect((await getShipment(booking)).status).toBe(status));
+}
+
+describe('after a cold start with no network', () => {
+  it('opens a route sheet that was never opened', async () => {
+    const booking = await createBookedParcel();
+    await startOffline(booking.driver, [booking]);
+
+    await openDelivery();
+
+    expect(await screen.findByText(booking.codes.pickup)).toBeOnTheScreen();
+  });
+
+  it("lists the day's stops in order", async () => {
+    const booking = await createBookedParcel();
+    await startOffline(booking.driver, [booking]);
+
+    await openParcelsView('My deliveries');
+
+    const addresses = await screen.findAllByText(/^\d+ rue/);
+    expect(addresses.map((address) => address.props.children)).toEqual(['14 rue Carnot', '7 rue de Paris']);
+  });
+});
+
+it('sends queued handovers after a restart, in order, each with its own photo and time', async () => {
+  const sofa = await createBookedParcel();
+  const bike = await createBookedParcel({ driver: sofa.driver, form: { title: 'Road bike' } });
+  const phone = await startOffline(sofa.driver, [sofa, bike]);
+  await openDelivery();
+  await queueHandover('pickup', sofa.codes.pickup);
+  await queueHandover('delivery', sofa.codes.delivery);
+  await pressControl('Back');
+  await openDelivery('Road bike');
+  await queueHandover('pickup', bike.codes.pickup);
+  expect(phone.files.size).toBe(3);
+  const restartTime = new Date().toISOString();
+
+  phone.restartApp();
+  phone.setAirplaneMode(false);
+
+  await waitFor(() => expect(acceptedEntries).toHaveLength(3));
+  const times = [...acceptedEntries.map((entry) => entry.deviceTime), restartTime];
+  expect(acceptedEntries.map((entry) => entry.code)).toEqual([sofa.codes.pickup, sofa.codes.delivery, bike.codes.pickup]);
+  expect(new Set(acceptedEntries.map((entry) => entry.photoId)).size).toBe(3);
+  expect(times).toEqual([...new Set(times)].sort());
+});
+
+it('holds a delivery behind a refused pickup until only the code is retyped', async () => {
+  const booking = await createBookedParcel();
+  const phone = await startOffline(booking.driver, [booking]);
+  await openDelivery();
+  await queueHandover('pickup', booking.codes.delivery);
+  await queueHandover('delivery', booking.codes.delivery);
+  await pressControl('Back');
+
+  phone.setAirplaneMode(false);
+  await pressControl('Enter the code again');
+  await submitCode('pickup', booking.codes.pickup);
+
+  await waitForStatus(booking, 'delivered');
+  await waitFor(() => expect(phone.files.size).toBe(0));
+});
+
+it('keeps a queued code and its route sheet through 3 MB of cached results', async () => {
+  const receiveQueryClient = jest.fn<void, [QueryClient]>();
+  function QueryClientProbe() {
+    const queryClient = useQueryClient();
+    useEffect(() => receiveQueryClient(queryClient), [queryClient]);
+    return null;
+  }
+  const booking = await createBookedParcel();
+  const phone = new TestPhone(booking.driver).launchApp(<QueryClientProbe />);
+  await waitForStoredQuery('getRouteSheet', booking.parcelId);
+  phone.setAirplaneMode(true);
+  await openDelivery();
+  await queueHandover('pickup', booking.codes.pickup);
+  const [queryClient] = receiveQueryClient.mock.lastCall!;
+  for (let index = 0; index < 30; index += 1) {
+    queryClient.setQueryData([{ _id: 'searchParcelsNearby', index }], 'x'.repeat(100_000));
+  }
+
+  phone.restartApp();
+  await openDelivery();
+
+  expect(await screen.findByRole('heading', { name: '7 rue de Paris' })).toBeOnTheScreen();
+  phone.setAirplaneMode(false);
+  await waitForStatus(booking, 'picked_up');
+});

@@ -1,0 +1,27 @@
+import { createBookedParcel, createCompletedParcel, createOfferedParcel } from '../../support/api';
+import { buildItemOptions, createVanDriver } from '../support/driver-data';
+import { type Preview, test } from '../support/preview';
+
+async function openDeliveries(app: Preview) {
+  await app.pressControl('common.tabs.Parcels');
+  await app.pressControl('common.parcelViews.deliveries');
+}
+
+test('my deliveries @main', async ({ app, page }) => {
+  const driver = await createVanDriver();
+  await createCompletedParcel(await buildItemOptions(page, 'armchair', driver));
+  await createOfferedParcel(await buildItemOptions(page, 'guitar', driver));
+  await createBookedParcel(await buildItemOptions(page, 'sofa', driver));
+  await createBookedParcel(await buildItemOptions(page, 'bike', driver));
+  await app.openApp(driver);
+  await openDeliveries(app);
+  await app.captureScreen('deliveries');
+  await app.getText(app.t('deliveries.steps.toReview')).scrollIntoViewIfNeeded();
+  await app.captureScreen('deliveries-groups');
+});
+
+test('no deliveries', async ({ app }) => {
+  await app.openApp(await createVanDriver());
+  await openDeliveries(app);
+  await app.captureScreen('deliveries-empty');
+});

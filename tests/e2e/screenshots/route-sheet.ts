@@ -1,0 +1,90 @@
+import { expect } from '@playwright/test';
+
+import type { HandoverAction } from '@api/types.gen';
+import { createBookedParcel, createCompletedParcel, createPickedUpParcel, PLACE_IDS } from '../../support/api';
+import { type Preview, test } from '../support/preview';
+
+async function choosePhoto(app: Preview) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressControl('common.photos.choose');
+  await (await fileChooser).setFiles('tests/support/sofa.jpg');
+  await expect(app.getText(app.t('handover.photo.retake'))).toBeVisible();
+}
+
+async function submitCode(app: Preview, action: HandoverAction, code: string) {
+  await app.typeText(`handover.${action}.code`, code);
+  await app.pressControl(`handover.${action}.submit`);
+}
+
+test('route sheet @main', async ({ app }) => {
+  const drop = {
+    placeId: PLACE_IDS.auxerre, addressLine: '7 rue de Paris', floor: 2,
+    contactName: 'Inès M.', contactPhone: '06 39 98 44 10', instructions: 'Door code 27B, then the stairs on the left.',
+  };
+  const { driver, parcelId, codes } = await createBookedParcel({ form: { drop } });
+  await app.openApp(driver, `route-sheets/${parcelId}`);
+  await app.captureScreen('route-sheet');
+
+  await app.pressControl('handover.pickup.submit');
+  await app.captureScreen('code-entry-camera-denied');
+  await choosePhoto(app);
+  await submitCode(app, 'pickup', codes.pickup);
+  await app.pressControl('common.done');
+  await app.captureScreen('route-sheet-under-way');
+
+  await app.pressControl('handover.delivery.submit');
+  await choosePhoto(app);
+  await submitCode(app, 'delivery', codes.pickup);
+  await expect(app.getText(app.t('errors.wrong_handover_code'))).toBeVisible();
+  await app.typeText('handover.delivery.code', codes.delivery.slice(0, 3));
+  await app.captureScreen('code-entry-wrong-code');
+  await submitCode(app, 'delivery', codes.delivery);
+  await expect(app.getText(app.t('handover.delivery.done'))).toBeVisible();
+  await app.captureScreen('code-entry-success');
+  await app.pressControl('common.done');
+  await app.captureScreen('route-sheet-delivered');
+});
+
+test('code entry with the camera, until it locks', async ({ app, context }) => {
+  const { driver, parcelId, codes } = await createPickedUpParcel();
+  await context.grantPermissions(['camera']);
+  await app.openApp(driver, `route-sheets/${parcelId}`);
+  await app.pressControl('handover.delivery.submit');
+  await expect(app.page.getByRole('button', { name: app.t('common.photos.take') })).toBeEnabled();
+  // The preview is a video, so the screen never stops changing.
+  await app.captureScreen('code-entry-camera', { isLoading: true });
+  await app.pressControl('common.photos.take');
+  for (const count of [4, 3, 2, 1]) {
+    await submitCode(app, 'delivery', codes.pickup);
+    await expect(app.getText(app.t('common.triesLeft', { count }))).toBeVisible();
+  }
+  await submitCode(app, 'delivery', codes.pickup);
+  await expect(app.getText(app.t('handover.lock.message'))).toBeVisible();
+  await app.page.clock.setFixedTime(Date.now());
+  await app.captureScreen('code-entry-locked');
+});
+
+test('a queued entry that is refused', async ({ app, context }) => {
+  const { driver, parcelId, codes } = await createBookedParcel();
+  await app.openApp(driver, `route-sheets/${parcelId}`);
+  await app.pressControl('handover.pickup.submit');
+  await choosePhoto(app);
+  await context.setOffline(true);
+  await submitCode(app, 'pickup', codes.delivery);
+  await expect(app.getText(app.t('handover.queued.message'))).toBeVisible();
+  await app.captureScreen('code-entry-queued');
+  await app.pressControl('common.done');
+  await app.captureScreen('route-sheet-entry-queued');
+
+  await context.setOffline(false);
+  await expect(app.page.getByRole('dialog')).toBeVisible();
+  await app.captureScreen('route-sheet-refusal-alert');
+  await app.pressControl('handover.refusal.later');
+  await app.captureScreen('route-sheet-entry-refused');
+});
+
+test('route sheet of a completed delivery', async ({ app }) => {
+  const { driver, parcelId } = await createCompletedParcel();
+  await app.openApp(driver, `route-sheets/${parcelId}`);
+  await app.captureScreen('route-sheet-completed');
+});
