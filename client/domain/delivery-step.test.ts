@@ -2,7 +2,12 @@ import type { ParcelStatus } from '@api/types.gen';
 import { getDeliveryStep } from './delivery-step';
 
 function buildBooking(status: ParcelStatus) {
-  return { offer: { status: 'accepted' }, parcel: { status }, isBooked: true, canReview: false } as const;
+  return {
+    offer: { status: 'accepted' },
+    parcel: { status },
+    isBooked: true,
+    canReview: false,
+  } as const;
 }
 
 it.each([
@@ -22,7 +27,11 @@ it('asks for a review of a completed delivery', () => {
 });
 
 it('does not follow a parcel that another driver carries', () => {
-  const delivery = { ...buildBooking('picked_up'), offer: { status: 'declined' }, isBooked: false } as const;
+  const delivery = {
+    ...buildBooking('picked_up'),
+    offer: { status: 'declined' },
+    isBooked: false,
+  } as const;
 
   expect(getDeliveryStep(delivery, {})).toBe('declined');
 });

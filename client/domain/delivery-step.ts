@@ -21,7 +21,10 @@ interface DeliveryState {
   canReview: boolean;
 }
 
-export function getDeliveryStep({ offer, parcel, isBooked, canReview }: DeliveryState, entries: EntryStates): DeliveryStep {
+export function getDeliveryStep(
+  { offer, parcel, isBooked, canReview }: DeliveryState,
+  entries: EntryStates,
+): DeliveryStep {
   if (!isBooked) {
     return offer.status;
   }

@@ -12,12 +12,17 @@ export type EntryStates = Partial<Record<HandoverAction, Pick<HandoverEntry, 're
 
 export function findParcelEntries(entries: HandoverEntry[], parcelId: string): ParcelEntries {
   return Object.fromEntries(
-    entries.filter(({ payload }) => payload.parcelId === parcelId).map((entry) => [entry.payload.action, entry]),
+    entries
+      .filter(({ payload }) => payload.parcelId === parcelId)
+      .map((entry) => [entry.payload.action, entry]),
   );
 }
 
 /** Returns the server's record of `action`, once it has accepted one. */
-export function findHandoverEvent({ events }: Pick<RouteSheet, 'events'>, action: HandoverAction): ParcelEvent | undefined {
+export function findHandoverEvent(
+  { events }: Pick<RouteSheet, 'events'>,
+  action: HandoverAction,
+): ParcelEvent | undefined {
   return events.find((event) => event.status === STATUS_BY_ACTION[action]);
 }
 
@@ -26,7 +31,8 @@ export function getNextHandoverAction(
   { allowedActions }: Pick<RouteSheet, 'allowedActions'>,
   entries: EntryStates,
 ): HandoverAction | undefined {
-  const needsEntry = (action: HandoverAction): boolean => !entries[action] || entries[action].refusal !== undefined;
+  const needsEntry = (action: HandoverAction): boolean =>
+    !entries[action] || entries[action].refusal !== undefined;
   if (allowedActions.includes('pick_up')) {
     return HANDOVER_ACTIONS.find(needsEntry);
   }

@@ -3,7 +3,10 @@ import type { ParcelDetail } from '@api/types.gen';
 export type ParcelAvailability = 'own' | 'booked' | 'open' | 'offered' | 'reserved' | 'closed';
 
 /** What a parcel's public page is to its viewer. */
-export function getParcelAvailability({ viewerRole, allowedActions }: Pick<ParcelDetail, 'viewerRole' | 'allowedActions'>): ParcelAvailability {
+export function getParcelAvailability({
+  viewerRole,
+  allowedActions,
+}: Pick<ParcelDetail, 'viewerRole' | 'allowedActions'>): ParcelAvailability {
   switch (viewerRole) {
     case 'sender':
       return 'own';

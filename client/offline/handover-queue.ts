@@ -19,7 +19,10 @@ export interface QueuedHandover extends Omit<HandoverForm, 'photoId'> {
 
 export type HandoverEntry = QueueItem<QueuedHandover>;
 
-export function createHandoverQueue({ queryClient, fileStorage }: QueueDependencies): PersistedQueue<QueuedHandover> {
+export function createHandoverQueue({
+  queryClient,
+  fileStorage,
+}: QueueDependencies): PersistedQueue<QueuedHandover> {
   return new PersistedQueue<QueuedHandover>({
     name: 'handovers',
     sendItem: async (handover, saveHandover) => {
@@ -37,7 +40,11 @@ export function createHandoverQueue({ queryClient, fileStorage }: QueueDependenc
 }
 
 /** Leaves the cached route sheet current whatever the outcome, since a refusal can start a lock. */
-async function submitEntry(queryClient: QueryClient, parcelId: string, body: HandoverForm): Promise<void> {
+async function submitEntry(
+  queryClient: QueryClient,
+  parcelId: string,
+  body: HandoverForm,
+): Promise<void> {
   const path = { parcelId };
   try {
     await storeRouteSheet(queryClient, (await submitHandover({ path, body })).data);

@@ -1,17 +1,22 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { useInfiniteQuery, useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
 
-import { getRouteSheetOptions, getShipmentOptions, listDeliveryDaysOptions, listShipmentsInfiniteOptions } from '@api/@tanstack/react-query.gen';
+import {
+  getRouteSheetOptions,
+  getShipmentOptions,
+  listDeliveryDaysOptions,
+  listShipmentsInfiniteOptions,
+} from '@api/@tanstack/react-query.gen';
 import type { ErrorBody, ParcelSummary, RouteSheet } from '@api/types.gen';
 import { describeErrorBody } from '@/api/errors';
-import { CURSOR_PAGING } from '@/api/query-client';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useSession } from '@/contexts/SessionContext';
 import { findHandoverEvent } from '@/domain/handover-progress';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
-import { useAllItems } from '@/hooks/useAllItems';
+import { useAllPages } from '@/hooks/useAllPages';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackRoutes } from '@/navigation/routes';
 import type { QueuedHandover } from '@/offline/handover-queue';
@@ -31,13 +36,14 @@ function awaitsHandover({ status }: ParcelSummary): boolean {
 
 /** A shipment holds the sender's codes. */
 function useShipmentPrefetch(): void {
-  const listQuery = useInfiniteQuery({
-    ...listShipmentsInfiniteOptions({ query: { stage: 'active', limit: 100 } }),
-    ...CURSOR_PAGING,
-  });
-  const shipments = useAllItems(listQuery) ?? [];
+  const { query, items: shipments = [] } = usePagedQuery(
+    listShipmentsInfiniteOptions({ query: { stage: 'active', limit: 100 } }),
+  );
+  useAllPages(query);
   useQueries({
-    queries: shipments.filter(awaitsHandover).map(({ id }) => getShipmentOptions({ path: { parcelId: id } })),
+    queries: shipments
+      .filter(awaitsHandover)
+      .map(({ id }) => getShipmentOptions({ path: { parcelId: id } })),
   });
 }
 
@@ -56,7 +62,10 @@ function useObsoleteRefusalCleanup(routeSheets: RouteSheet[]): void {
   const { handoverQueue } = useSession();
   const obsoleteEntryId = useQueueItems(handoverQueue).find(
     ({ refusal, payload }) =>
-      refusal && routeSheets.some((sheet) => sheet.id === payload.parcelId && findHandoverEvent(sheet, payload.action)),
+      refusal &&
+      routeSheets.some(
+        (sheet) => sheet.id === payload.parcelId && findHandoverEvent(sheet, payload.action),
+      ),
   )?.id;
 
   useEffect(() => {
@@ -74,23 +83,33 @@ function useRefusalAlerts(): void {
   const entries = useQueueItems(useSession().handoverQueue);
   const alertedClientIds = useRef(new Set<string>());
 
-  const alertDriver = useEffectEvent(async ({ parcelId, parcelTitle, action }: QueuedHandover, refusal: ErrorBody) => {
-    const route = navigation?.getCurrentRoute();
-    const openEntry = route?.name === 'CodeEntry' ? (route.params as StackRoutes['CodeEntry']) : undefined;
-    if (openEntry?.parcelId === parcelId && openEntry.action === action) {
-      return;
-    }
-    void notificationAsync(NotificationFeedbackType.Error);
-    const isConfirmed = await askConfirmation({
-      title: t(`handover.${action}.refused`),
-      message: t('handover.refusal.message', { title: parcelTitle, reason: describeErrorBody(refusal, t) }),
-      confirmLabel: t(refusal.code === 'wrong_handover_code' ? 'handover.refusal.retype' : 'handover.refusal.open'),
-      cancelLabel: t('handover.refusal.later'),
-    });
-    if (isConfirmed) {
-      navigation?.navigate('CodeEntry', { parcelId, action });
-    }
-  });
+  const alertDriver = useEffectEvent(
+    async ({ parcelId, parcelTitle, action }: QueuedHandover, refusal: ErrorBody) => {
+      const route = navigation?.getCurrentRoute();
+      const openEntry =
+        route?.name === 'CodeEntry' ? (route.params as StackRoutes['CodeEntry']) : undefined;
+      if (openEntry?.parcelId === parcelId && openEntry.action === action) {
+        return;
+      }
+      void notificationAsync(NotificationFeedbackType.Error);
+      const isConfirmed = await askConfirmation({
+        title: t(`handover.${action}.refused`),
+        message: t('handover.refusal.message', {
+          title: parcelTitle,
+          reason: describeErrorBody(refusal, t),
+        }),
+        confirmLabel: t(
+          refusal.code === 'wrong_handover_code'
+            ? 'handover.refusal.retype'
+            : 'handover.refusal.open',
+        ),
+        cancelLabel: t('handover.refusal.later'),
+      });
+      if (isConfirmed) {
+        navigation?.navigate('CodeEntry', { parcelId, action });
+      }
+    },
+  );
 
   useEffect(() => {
     for (const { payload, refusal } of entries) {

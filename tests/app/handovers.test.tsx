@@ -20,7 +20,10 @@ it('records a delivery with its photo', async () => {
   await enterHandover('delivery', parcel.codes.delivery);
 
   await screen.findByText(/^Well done!/);
-  expect((await getShipment(parcel)).events.at(-1)).toMatchObject({ status: 'delivered', photoId: expect.any(String) });
+  expect((await getShipment(parcel)).events.at(-1)).toMatchObject({
+    status: 'delivered',
+    photoId: expect.any(String),
+  });
 });
 
 it('takes the photo from the gallery when the camera is denied', async () => {

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getOwnOffer } from '@api/sdk.gen';
-import { createOfferedParcel, createPublishedParcel, createUser, type TestUser } from '../support/api';
+import {
+  createOfferedParcel,
+  createPublishedParcel,
+  createUser,
+  type TestUser,
+} from '../support/api';
 import { openDelivery } from '../support/handovers';
 import { pressControl, typeText } from '../support/interactions';
 import { launchApp } from '../support/test-phone';
@@ -25,7 +30,10 @@ it('offers the suggested price for the first day in two taps', async () => {
   await pressControl('Send offer');
 
   await screen.findByText('Offer sent');
-  expect(await getOffer(parcel)).toMatchObject({ priceCents: 6000, pickupDate: parcel.form.windowStart });
+  expect(await getOffer(parcel)).toMatchObject({
+    priceCents: 6000,
+    pickupDate: parcel.form.windowStart,
+  });
 });
 
 it('explains a price under the minimum', async () => {

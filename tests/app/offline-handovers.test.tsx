@@ -63,7 +63,10 @@ describe('after a cold start with no network', () => {
     await openParcelsView('My deliveries');
 
     const addresses = await screen.findAllByText(/^\d+ rue/);
-    expect(addresses.map((address) => address.props.children)).toEqual(['14 rue Carnot', '7 rue de Paris']);
+    expect(addresses.map((address) => address.props.children)).toEqual([
+      '14 rue Carnot',
+      '7 rue de Paris',
+    ]);
   });
 });
 
@@ -85,7 +88,11 @@ it('sends queued handovers after a restart, in order, each with its own photo an
 
   await waitFor(() => expect(acceptedEntries).toHaveLength(3));
   const times = [...acceptedEntries.map((entry) => entry.deviceTime), restartTime];
-  expect(acceptedEntries.map((entry) => entry.code)).toEqual([sofa.codes.pickup, sofa.codes.delivery, bike.codes.pickup]);
+  expect(acceptedEntries.map((entry) => entry.code)).toEqual([
+    sofa.codes.pickup,
+    sofa.codes.delivery,
+    bike.codes.pickup,
+  ]);
   expect(new Set(acceptedEntries.map((entry) => entry.photoId)).size).toBe(3);
   expect(times).toEqual([...new Set(times)].sort());
 });

@@ -21,17 +21,27 @@ interface TripStopRowProps extends PropsWithChildren {
 }
 
 /** One stop of a trip. `children` is a control at the end of the row. */
-export function TripStopRow({ stop: { action, townName, addressLine, parcel }, detail, isLast, onPress, children }: TripStopRowProps): ReactNode {
+export function TripStopRow({
+  stop: { action, townName, addressLine, parcel },
+  detail,
+  isLast,
+  onPress,
+  children,
+}: TripStopRowProps): ReactNode {
   const t = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   return (
     <TimelineStep marker={action === 'pickup' ? 'ring' : 'dot'} line={isLast ? undefined : 'solid'}>
       <Row align="flex-start">
         <Touchable onPress={onPress} style={styles.stop}>
-          {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && <ParcelThumbnail photoId={parcel.photoId} size={SIZES.touchTarget} />}
+          {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && (
+            <ParcelThumbnail photoId={parcel.photoId} size={SIZES.touchTarget} />
+          )}
           <Column grow>
             <Row gap="sm" align="flex-start">
-              <AppText grow variant="subheading">{townName}</AppText>
+              <AppText grow variant="subheading">
+                {townName}
+              </AppText>
               {detail}
             </Row>
             {addressLine ? <AppText variant="small">{addressLine}</AppText> : null}

@@ -1,5 +1,10 @@
 export const deliveries = {
-  empty: { title: 'No deliveries yet', message: 'Offer to carry a parcel on a trip you make anyway. Your offers and bookings appear here.', action: 'Find a parcel' },
+  empty: {
+    title: 'No deliveries yet',
+    message:
+      'Offer to carry a parcel on a trip you make anyway. Your offers and bookings appear here.',
+    action: 'Find a parcel',
+  },
   groups: {
     attention: 'Needs attention · %{total}',
     underWay: 'Under way · %{total}',
@@ -24,5 +29,10 @@ export const deliveries = {
     completed: 'Completed',
     cancelled: 'Cancelled',
   },
-  day: { summary: '%{stopCount} stops · about %{distance}', done: 'Done', saved: 'Saved', next: 'Next' },
+  day: {
+    summary: '%{stopCount} stops · about %{distance}',
+    done: 'Done',
+    saved: 'Saved',
+    next: 'Next',
+  },
 };

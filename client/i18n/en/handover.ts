@@ -51,11 +51,17 @@ export const handover = {
   },
   queued: {
     title: 'Saved, not checked yet',
-    message: "Your code, photo and time are safe on this phone. Open Hayon once you have signal, and we'll check the code.",
+    message:
+      "Your code, photo and time are safe on this phone. Open Hayon once you have signal, and we'll check the code.",
     notice: "We'll check the code as soon as you have signal.",
     savedAt: 'Saved at %{time}',
   },
-  refusal: { message: '“%{title}”: %{reason}', retype: 'Enter the code again', open: 'See what to do', later: 'Later' },
+  refusal: {
+    message: '“%{title}”: %{reason}',
+    retype: 'Enter the code again',
+    open: 'See what to do',
+    later: 'Later',
+  },
   lock: {
     title: 'Too many wrong codes',
     message: 'Check the code with the sender while you wait. Your photo is kept.',
@@ -66,11 +72,13 @@ export const handover = {
   },
   closed: {
     title: 'This delivery has changed',
-    message: 'It was cancelled or a problem was reported, so it no longer takes a code. If you have the item or have delivered it, tell support.',
+    message:
+      'It was cancelled or a problem was reported, so it no longer takes a code. If you have the item or have delivered it, tell support.',
     dismiss: 'Got it',
   },
   outcome: {
-    awaitingConfirmation: '%{price} goes to your wallet when the sender confirms, or by %{deadline} if no problem is reported.',
+    awaitingConfirmation:
+      '%{price} goes to your wallet when the sender confirms, or by %{deadline} if no problem is reported.',
     earned: 'You earned %{price}',
     saved: 'And this delivery saved %{saving} of CO₂.',
     openWallet: 'Open my wallet',

@@ -7,17 +7,52 @@ export const parcelDetail = {
   suggested: 'Suggested',
   findOthers: 'Find other parcels',
   report: 'Report this parcel',
-  vehicle: { fits: 'Fits your vehicle', exceeds: "Over your vehicle's limits", unknown: 'Will it fit?', add: 'Add your vehicle to find out' },
-  own: { title: 'This is your parcel.', message: 'Drivers see it like this.', action: 'Open my shipment' },
-  booked: { title: "You're the driver.", message: 'The details are on your route sheet.', action: 'Open route sheet' },
-  reserved: { title: 'Held for another driver.', message: "It opens again if the sender doesn't pay in time." },
-  offer: { open: 'Offer to deliver', price: 'Your price', priceHint: 'You receive all of it', pickupDate: 'Pickup date', send: 'Send offer', sent: 'Offer sent' },
+  vehicle: {
+    fits: 'Fits your vehicle',
+    exceeds: "Over your vehicle's limits",
+    unknown: 'Will it fit?',
+    add: 'Add your vehicle to find out',
+  },
+  own: {
+    title: 'This is your parcel.',
+    message: 'Drivers see it like this.',
+    action: 'Open my shipment',
+  },
+  booked: {
+    title: "You're the driver.",
+    message: 'The details are on your route sheet.',
+    action: 'Open route sheet',
+  },
+  reserved: {
+    title: 'Held for another driver.',
+    message: "It opens again if the sender doesn't pay in time.",
+  },
+  offer: {
+    open: 'Offer to deliver',
+    price: 'Your price',
+    priceHint: 'You receive all of it',
+    pickupDate: 'Pickup date',
+    send: 'Send offer',
+    sent: 'Offer sent',
+  },
   ownOffer: {
-    pending: { title: 'You offered %{price} for %{date}.', message: "We'll tell you as soon as the sender answers." },
-    outdated: { title: 'Your offer was for %{date}.', message: 'Withdraw it to offer another day.' },
-    accepted: { title: 'Your offer of %{price} is accepted.', message: 'You get the route sheet once the sender has paid.' },
+    pending: {
+      title: 'You offered %{price} for %{date}.',
+      message: "We'll tell you as soon as the sender answers.",
+    },
+    outdated: {
+      title: 'Your offer was for %{date}.',
+      message: 'Withdraw it to offer another day.',
+    },
+    accepted: {
+      title: 'Your offer of %{price} is accepted.',
+      message: 'You get the route sheet once the sender has paid.',
+    },
     declined: { title: 'Your offer of %{price} was declined.', message: 'You can make another.' },
-    expired: { title: 'Your offer of %{price} has expired.', message: 'Check the details before you make another.' },
+    expired: {
+      title: 'Your offer of %{price} has expired.',
+      message: 'Check the details before you make another.',
+    },
   },
   withdraw: {
     action: 'Withdraw offer',
@@ -30,7 +65,8 @@ export const parcelDetail = {
   block: {
     action: 'Block %{name}',
     title: 'Block %{name}?',
-    message: "You won't see their parcels, and neither of you can send the other messages or offers. A delivery under way goes on.",
+    message:
+      "You won't see their parcels, and neither of you can send the other messages or offers. A delivery under way goes on.",
     confirm: 'Block',
     done: '%{name} is blocked',
   },

@@ -1,7 +1,11 @@
 export const trips = {
   title: 'Fill my trip',
   stops: { pickup: 'Pick up · %{title}', delivery: 'Drop off · %{title}' },
-  noVehicle: { title: 'What do you drive?', message: 'We need your vehicle to work out which parcels fit in it together.', action: 'Add my vehicle' },
+  noVehicle: {
+    title: 'What do you drive?',
+    message: 'We need your vehicle to work out which parcels fit in it together.',
+    action: 'Add my vehicle',
+  },
   form: {
     title: 'Make the trip pay',
     pitch: 'We pick the parcels that earn you the most and fit in your vehicle together.',
@@ -22,7 +26,11 @@ export const trips = {
     note: "Offers go out at each sender's suggested price. Distances are straight-line estimates.",
     send: { one: 'Send %{count} offer', other: 'Send %{count} offers' },
   },
-  nothingFits: { title: 'Nothing fits this trip yet', message: 'Try another day or a longer detour. New parcels can appear at any time.', action: 'Change day or detour' },
+  nothingFits: {
+    title: 'Nothing fits this trip yet',
+    message: 'Try another day or a longer detour. New parcels can appear at any time.',
+    action: 'Change day or detour',
+  },
   outcomes: {
     title: { one: '%{count} offer sent', other: '%{count} offers sent' },
     message: "Each sender answers separately. We'll tell you as soon as they do.",

@@ -1,7 +1,12 @@
 import type { deliveries as english } from '../en/deliveries';
 
 export const deliveries: typeof english = {
-  empty: { title: 'Pas encore de livraison', message: 'Proposez d’emporter un colis sur un trajet que vous faites déjà. Vos offres et réservations s’afficheront ici.', action: 'Trouver un colis' },
+  empty: {
+    title: 'Pas encore de livraison',
+    message:
+      'Proposez d’emporter un colis sur un trajet que vous faites déjà. Vos offres et réservations s’afficheront ici.',
+    action: 'Trouver un colis',
+  },
   groups: {
     attention: 'À vérifier · %{total}',
     underWay: 'En route · %{total}',
@@ -26,5 +31,10 @@ export const deliveries: typeof english = {
     completed: 'Terminée',
     cancelled: 'Annulée',
   },
-  day: { summary: '%{stopCount} arrêts · environ %{distance}', done: 'Fait', saved: 'Enregistré', next: 'Prochain' },
+  day: {
+    summary: '%{stopCount} arrêts · environ %{distance}',
+    done: 'Fait',
+    saved: 'Enregistré',
+    next: 'Prochain',
+  },
 };

@@ -40,7 +40,8 @@ export const handover: typeof english = {
     photo: 'Photo à la livraison',
     submit: 'Colis livré',
     done: 'Le colis est livré',
-    doneMessage: 'Bravo ! Vous recevrez %{price} dans votre porte-monnaie une fois la livraison confirmée.',
+    doneMessage:
+      'Bravo ! Vous recevrez %{price} dans votre porte-monnaie une fois la livraison confirmée.',
     refused: 'Code de livraison refusé',
   },
   photo: {
@@ -53,11 +54,17 @@ export const handover: typeof english = {
   },
   queued: {
     title: 'Enregistré, pas encore vérifié',
-    message: 'Le code, la photo et l’heure sont conservés sur ce téléphone. Ouvrez Hayon au retour du réseau : nous vérifierons le code.',
+    message:
+      'Le code, la photo et l’heure sont conservés sur ce téléphone. Ouvrez Hayon au retour du réseau : nous vérifierons le code.',
     notice: 'Nous vérifierons le code dès le retour du réseau.',
     savedAt: 'Enregistré à %{time}',
   },
-  refusal: { message: '« %{title} » : %{reason}', retype: 'Ressaisir le code', open: 'Voir la marche à suivre', later: 'Plus tard' },
+  refusal: {
+    message: '« %{title} » : %{reason}',
+    retype: 'Ressaisir le code',
+    open: 'Voir la marche à suivre',
+    later: 'Plus tard',
+  },
   lock: {
     title: 'Trop de codes erronés',
     message: 'En attendant, vérifiez le code avec l’expéditeur. Votre photo est conservée.',
@@ -68,11 +75,13 @@ export const handover: typeof english = {
   },
   closed: {
     title: 'Cette livraison a changé',
-    message: 'Elle a été annulée ou un problème a été signalé : plus aucun code n’est accepté. Si vous avez l’objet ou l’avez livré, prévenez l’assistance.',
+    message:
+      'Elle a été annulée ou un problème a été signalé : plus aucun code n’est accepté. Si vous avez l’objet ou l’avez livré, prévenez l’assistance.',
     dismiss: 'J’ai compris',
   },
   outcome: {
-    awaitingConfirmation: 'Vous recevrez %{price} dès que l’expéditeur confirme, ou d’ici le %{deadline} si aucun problème n’est signalé.',
+    awaitingConfirmation:
+      'Vous recevrez %{price} dès que l’expéditeur confirme, ou d’ici le %{deadline} si aucun problème n’est signalé.',
     earned: 'Vous avez gagné %{price}',
     saved: 'Et cette livraison a évité %{saving} de CO₂.',
     openWallet: 'Voir mon porte-monnaie',

@@ -9,22 +9,61 @@ export const parcelDetail: typeof english = {
   suggested: 'Suggéré',
   findOthers: 'Voir d’autres colis',
   report: 'Signaler ce colis',
-  vehicle: { fits: 'Tient dans votre véhicule', exceeds: 'Dépasse la capacité de votre véhicule', unknown: 'Est-ce que ça rentre ?', add: 'Ajoutez votre véhicule pour le savoir' },
-  own: { title: 'C’est votre colis.', message: 'Les conducteurs le voient ainsi.', action: 'Voir mon envoi' },
-  booked: { title: 'Ce colis vous est confié.', message: 'Tout est sur votre feuille de route.', action: 'Voir la feuille de route' },
-  reserved: { title: 'Retenu pour un autre conducteur.', message: 'Il redevient disponible si l’expéditeur ne paie pas à temps.' },
-  offer: { open: 'Faire une offre', price: 'Votre prix', priceHint: 'Vous en recevez la totalité', pickupDate: 'Date d’enlèvement', send: 'Envoyer l’offre', sent: 'Offre envoyée' },
+  vehicle: {
+    fits: 'Tient dans votre véhicule',
+    exceeds: 'Dépasse la capacité de votre véhicule',
+    unknown: 'Est-ce que ça rentre ?',
+    add: 'Ajoutez votre véhicule pour le savoir',
+  },
+  own: {
+    title: 'C’est votre colis.',
+    message: 'Les conducteurs le voient ainsi.',
+    action: 'Voir mon envoi',
+  },
+  booked: {
+    title: 'Ce colis vous est confié.',
+    message: 'Tout est sur votre feuille de route.',
+    action: 'Voir la feuille de route',
+  },
+  reserved: {
+    title: 'Retenu pour un autre conducteur.',
+    message: 'Il redevient disponible si l’expéditeur ne paie pas à temps.',
+  },
+  offer: {
+    open: 'Faire une offre',
+    price: 'Votre prix',
+    priceHint: 'Vous en recevez la totalité',
+    pickupDate: 'Date d’enlèvement',
+    send: 'Envoyer l’offre',
+    sent: 'Offre envoyée',
+  },
   ownOffer: {
-    pending: { title: 'Vous avez proposé %{price} pour le %{date}.', message: 'Nous vous prévenons dès que l’expéditeur répond.' },
-    outdated: { title: 'Votre offre valait pour le %{date}.', message: 'Retirez-la pour proposer un autre jour.' },
-    accepted: { title: 'Votre offre de %{price} est acceptée.', message: 'La feuille de route arrive dès que l’expéditeur a payé.' },
-    declined: { title: 'Votre offre de %{price} a été refusée.', message: 'Vous pouvez en faire une autre.' },
-    expired: { title: 'Votre offre de %{price} a expiré.', message: 'Relisez l’annonce avant d’en faire une autre.' },
+    pending: {
+      title: 'Vous avez proposé %{price} pour le %{date}.',
+      message: 'Nous vous prévenons dès que l’expéditeur répond.',
+    },
+    outdated: {
+      title: 'Votre offre valait pour le %{date}.',
+      message: 'Retirez-la pour proposer un autre jour.',
+    },
+    accepted: {
+      title: 'Votre offre de %{price} est acceptée.',
+      message: 'La feuille de route arrive dès que l’expéditeur a payé.',
+    },
+    declined: {
+      title: 'Votre offre de %{price} a été refusée.',
+      message: 'Vous pouvez en faire une autre.',
+    },
+    expired: {
+      title: 'Votre offre de %{price} a expiré.',
+      message: 'Relisez l’annonce avant d’en faire une autre.',
+    },
   },
   withdraw: {
     action: 'Retirer mon offre',
     title: 'Retirer votre offre ?',
-    message: 'L’expéditeur sera prévenu. Vous pourrez en refaire une tant que le colis est disponible.',
+    message:
+      'L’expéditeur sera prévenu. Vous pourrez en refaire une tant que le colis est disponible.',
     confirm: 'Retirer',
     keep: 'Garder mon offre',
     done: 'Offre retirée',
@@ -32,7 +71,8 @@ export const parcelDetail: typeof english = {
   block: {
     action: 'Bloquer %{name}',
     title: 'Bloquer %{name} ?',
-    message: 'Vous ne verrez plus ses colis et ne pourrez plus échanger de messages ni d’offres. Une livraison en cours se poursuit.',
+    message:
+      'Vous ne verrez plus ses colis et ne pourrez plus échanger de messages ni d’offres. Une livraison en cours se poursuit.',
     confirm: 'Bloquer',
     done: 'Vous avez bloqué %{name}',
   },

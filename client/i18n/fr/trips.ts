@@ -3,10 +3,15 @@ import type { trips as english } from '../en/trips';
 export const trips: typeof english = {
   title: 'Remplir mon trajet',
   stops: { pickup: 'Récupérer · %{title}', delivery: 'Livrer · %{title}' },
-  noVehicle: { title: 'Que conduisez-vous ?', message: 'Il nous faut votre véhicule pour savoir quels colis y tiennent ensemble.', action: 'Ajouter mon véhicule' },
+  noVehicle: {
+    title: 'Que conduisez-vous ?',
+    message: 'Il nous faut votre véhicule pour savoir quels colis y tiennent ensemble.',
+    action: 'Ajouter mon véhicule',
+  },
   form: {
     title: 'Rentabilisez le trajet',
-    pitch: 'Nous choisissons les colis qui rapportent le plus et tiennent ensemble dans votre véhicule.',
+    pitch:
+      'Nous choisissons les colis qui rapportent le plus et tiennent ensemble dans votre véhicule.',
     reverse: 'Inverser le trajet',
     date: 'Jour du trajet',
     detour: 'Détour maximal',
@@ -16,7 +21,8 @@ export const trips: typeof english = {
   },
   plan: {
     summary: { one: '%{count} colis · +%{detour}', other: '%{count} colis · +%{detour}' },
-    peakLoad: '%{vehicle}, au plus chargé : %{volume} sur %{maxVolume} · %{weight} sur %{maxWeight}',
+    peakLoad:
+      '%{vehicle}, au plus chargé : %{volume} sur %{maxVolume} · %{weight} sur %{maxWeight}',
     leave: 'Départ : %{place}',
     arrive: 'Arrivée : %{place}',
     remove: 'Retirer %{title}',
@@ -24,7 +30,12 @@ export const trips: typeof english = {
     note: 'Les offres partent au prix suggéré par chaque expéditeur. Distances estimées à vol d’oiseau.',
     send: { one: 'Envoyer %{count} offre', other: 'Envoyer %{count} offres' },
   },
-  nothingFits: { title: 'Aucun colis pour ce trajet', message: 'Essayez un autre jour ou un plus grand détour. De nouveaux colis peuvent arriver à tout moment.', action: 'Modifier le trajet' },
+  nothingFits: {
+    title: 'Aucun colis pour ce trajet',
+    message:
+      'Essayez un autre jour ou un plus grand détour. De nouveaux colis peuvent arriver à tout moment.',
+    action: 'Modifier le trajet',
+  },
   outcomes: {
     title: { one: '%{count} offre envoyée', other: '%{count} offres envoyées' },
     message: 'Chaque expéditeur répond de son côté. Nous vous prévenons aussitôt.',

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { listDeliveriesInfiniteOptions, listDeliveryDaysOptions } from '@api/@tanstack/react-query.gen';
-import { CURSOR_PAGING } from '@/api/query-client';
+import {
+  listDeliveriesInfiniteOptions,
+  listDeliveryDaysOptions,
+} from '@api/@tanstack/react-query.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -12,6 +14,7 @@ import { PagedList } from '@/components/PagedList';
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/contexts/SessionContext';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useQueueItems } from '@/offline/useQueueItems';
 import { type DeliveryRow, listDeliveryRows } from './delivery-rows';
@@ -24,12 +27,14 @@ export function DeliveriesView(): ReactNode {
   const entries = useQueueItems(useSession().handoverQueue);
   const daysQuery = useQuery(listDeliveryDaysOptions());
   const { deliveries: activeDeliveries, query: activeQuery } = useActiveDeliveries();
-  const finishedQuery = useInfiniteQuery({
-    ...listDeliveriesInfiniteOptions({ query: { stage: 'finished' } }),
-    ...CURSOR_PAGING,
-  });
-  const finishedDeliveries = finishedQuery.data?.pages.flatMap((page) => page.items) ?? [];
-  const rows = listDeliveryRows([...(activeDeliveries ?? []), ...finishedDeliveries], daysQuery.data?.items ?? [], entries);
+  const { query: finishedQuery, items: finishedDeliveries = [] } = usePagedQuery(
+    listDeliveriesInfiniteOptions({ query: { stage: 'finished' } }),
+  );
+  const rows = listDeliveryRows(
+    [...(activeDeliveries ?? []), ...finishedDeliveries],
+    daysQuery.data?.items ?? [],
+    entries,
+  );
   const isLoaded = activeDeliveries !== undefined && (rows.length > 0 || !finishedQuery.isLoading);
 
   return (
@@ -40,18 +45,25 @@ export function DeliveriesView(): ReactNode {
         hasNextPage: finishedQuery.hasNextPage,
         isFetchingNextPage: finishedQuery.isFetchingNextPage,
         fetchNextPage: finishedQuery.fetchNextPage,
-        refetch: () => Promise.all([daysQuery.refetch(), activeQuery.refetch(), finishedQuery.refetch()]),
+        refetch: () =>
+          Promise.all([daysQuery.refetch(), activeQuery.refetch(), finishedQuery.refetch()]),
       }}
       items={isLoaded ? rows : undefined}
       getItemKey={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={(row) => <DeliveryListRow row={row} />}
       emptyState={
-        <EmptyState illustration="deliveries" title={t('deliveries.empty.title')} message={t('deliveries.empty.message')}>
+        <EmptyState
+          illustration="deliveries"
+          title={t('deliveries.empty.title')}
+          message={t('deliveries.empty.message')}
+        >
           <Button
             icon="search"
             label={t('deliveries.empty.action')}
-            onPress={() => navigation.navigate('Home', { screen: 'Parcels', params: { view: 'find' } })}
+            onPress={() =>
+              navigation.navigate('Home', { screen: 'Parcels', params: { view: 'find' } })
+            }
           />
         </EmptyState>
       }

@@ -13,7 +13,10 @@ interface DeliveryCardProps {
   step: DeliveryStep;
 }
 
-export function DeliveryCard({ delivery: { offer, parcel, isBooked }, step }: DeliveryCardProps): ReactNode {
+export function DeliveryCard({
+  delivery: { offer, parcel, isBooked },
+  step,
+}: DeliveryCardProps): ReactNode {
   const t = useTranslation();
   const { formatRelativeDay, formatQuantity } = useFormatters();
   const navigation = useNavigation();
@@ -24,7 +27,9 @@ export function DeliveryCard({ delivery: { offer, parcel, isBooked }, step }: De
       priceCents={offer.priceCents}
       detail={`${formatRelativeDay(offer.pickupDate)} · ${formatQuantity(parcel.weightKg, 'kg')}`}
       badge={{ tone, icon, label: t(`deliveries.steps.${step}`) }}
-      onPress={() => navigation.navigate(isBooked ? 'RouteSheet' : 'ParcelDetail', { parcelId: parcel.id })}
+      onPress={() =>
+        navigation.navigate(isBooked ? 'RouteSheet' : 'ParcelDetail', { parcelId: parcel.id })
+      }
     />
   );
 }

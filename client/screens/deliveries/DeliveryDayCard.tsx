@@ -42,12 +42,19 @@ export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
     <Card>
       <Row gap="md">
         <Column grow>
-          <AppText role="heading" variant="heading">{formatRelativeDay(day.date)}</AppText>
+          <AppText role="heading" variant="heading">
+            {formatRelativeDay(day.date)}
+          </AppText>
           <AppText variant="small" color="muted">
-            {t('deliveries.day.summary', { stopCount: day.stops.length, distance: formatQuantity(day.distanceKm, 'km') })}
+            {t('deliveries.day.summary', {
+              stopCount: day.stops.length,
+              distance: formatQuantity(day.distanceKm, 'km'),
+            })}
           </AppText>
         </Column>
-        <AppText variant="heading" weight="bold" color="accent" isTabular>{formatEuros(day.earningsCents)}</AppText>
+        <AppText variant="heading" weight="bold" color="accent" isTabular>
+          {formatEuros(day.earningsCents)}
+        </AppText>
       </Row>
       <Divider />
       <Column>

@@ -6,7 +6,10 @@ import type { HandoverEntry } from '@/offline/handover-queue';
 
 type Group = 'attention' | 'underWay' | 'booked' | 'offers' | 'delivered' | 'history';
 
-export const APPEARANCES_BY_STEP: Record<DeliveryStep, { group: Group } & Pick<BadgeProps, 'tone' | 'icon'>> = {
+export const APPEARANCES_BY_STEP: Record<
+  DeliveryStep,
+  { group: Group } & Pick<BadgeProps, 'tone' | 'icon'>
+> = {
   codeRefused: { group: 'attention', tone: 'error', icon: 'alert-circle' },
   disputed: { group: 'attention', tone: 'warning' },
   codeQueued: { group: 'underWay', tone: 'warning', icon: 'clock' },
@@ -30,7 +33,11 @@ export type DeliveryRow = { key: string } & (
 );
 
 /** Lays out My deliveries: what needs attention, then the stops to drive, then the other groups. */
-export function listDeliveryRows(deliveries: Delivery[], days: DeliveryDay[], entries: HandoverEntry[]): DeliveryRow[] {
+export function listDeliveryRows(
+  deliveries: Delivery[],
+  days: DeliveryDay[],
+  entries: HandoverEntry[],
+): DeliveryRow[] {
   // The active and finished lists refresh separately, so an offer can briefly be in both.
   const deliveriesByOfferId = new Map(deliveries.map((delivery) => [delivery.offer.id, delivery]));
   const deliveryRows = [...deliveriesByOfferId].map(([key, delivery]) => {
@@ -40,7 +47,9 @@ export function listDeliveryRows(deliveries: Delivery[], days: DeliveryDay[], en
 
   function listGroupRows(group: Group): DeliveryRow[] {
     const rows = deliveryRows.filter(({ step }) => APPEARANCES_BY_STEP[step].group === group);
-    return rows.length === 0 ? [] : [{ type: 'heading', key: group, group, count: rows.length }, ...rows];
+    return rows.length === 0
+      ? []
+      : [{ type: 'heading', key: group, group, count: rows.length }, ...rows];
   }
 
   // After the next day, the two stops of a single parcel would only repeat its card.

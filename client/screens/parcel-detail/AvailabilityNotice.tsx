@@ -25,24 +25,47 @@ export function AvailabilityNotice({ parcel, ownOffer }: AvailabilityNoticeProps
   const t = useTranslation();
   switch (getParcelAvailability(parcel)) {
     case 'own':
-      return <Notice icon="eye" tone="sender" title={t('parcelDetail.own.title')} message={t('parcelDetail.own.message')} />;
+      return (
+        <Notice
+          icon="eye"
+          tone="sender"
+          title={t('parcelDetail.own.title')}
+          message={t('parcelDetail.own.message')}
+        />
+      );
     case 'booked':
       return parcel.status === 'cancelled' ? (
         <Notice icon="x-circle" tone="neutral" title={t('handover.outcome.cancelled')} />
       ) : (
-        <Notice icon="check-circle" tone="success" title={t('parcelDetail.booked.title')} message={t('parcelDetail.booked.message')} />
+        <Notice
+          icon="check-circle"
+          tone="success"
+          title={t('parcelDetail.booked.title')}
+          message={t('parcelDetail.booked.message')}
+        />
       );
     case 'open':
     case 'offered':
       return ownOffer && <OwnOfferNotice offer={ownOffer} />;
     case 'reserved':
-      return <Notice icon="clock" tone="warning" title={t('parcelDetail.reserved.title')} message={t('parcelDetail.reserved.message')} />;
+      return (
+        <Notice
+          icon="clock"
+          tone="warning"
+          title={t('parcelDetail.reserved.title')}
+          message={t('parcelDetail.reserved.message')}
+        />
+      );
     case 'closed':
       return <Notice icon="slash" tone="warning" title={t('errors.parcel_unavailable')} />;
   }
 }
 
-function OwnOfferNotice({ offer: { status, priceCents, pickupDate } }: { offer: Offer }): ReactNode {
+function OwnOfferNotice({
+  offer: { status, priceCents, pickupDate },
+}: {
+  offer: Offer;
+}): ReactNode {
   const t = useTranslation();
   const { formatEuros, formatDate } = useFormatters();
   if (status === 'withdrawn') {

@@ -19,7 +19,9 @@ export function FactRow({ icon, tone, title, detail, children }: FactRowProps): 
       <IconDisc icon={icon} tone={tone} />
       <Column grow>
         <AppText variant="subheading">{title}</AppText>
-        <AppText variant="small" color="muted">{detail}</AppText>
+        <AppText variant="small" color="muted">
+          {detail}
+        </AppText>
       </Column>
       {children}
     </Row>

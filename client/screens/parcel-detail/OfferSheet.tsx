@@ -36,10 +36,14 @@ export function OfferSheet({ parcel, onClose }: OfferSheetProps): ReactNode {
   const firstDate = parcel.windowStart > today ? parcel.windowStart : today;
   const suggestedEuros = parcel.suggestedPriceCents / 100;
   const form = useForm({
-    resolver: zodResolver(z.object({ priceCents: createCentsField(PRICE_LIMITS), pickupDate: z.string() })),
+    resolver: zodResolver(
+      z.object({ priceCents: createCentsField(PRICE_LIMITS), pickupDate: z.string() }),
+    ),
     defaultValues: {
       // A whole amount is not formatted, because "1,200" would be read back as ambiguous.
-      priceCents: Number.isInteger(suggestedEuros) ? String(suggestedEuros) : formatNumber(suggestedEuros, 2),
+      priceCents: Number.isInteger(suggestedEuros)
+        ? String(suggestedEuros)
+        : formatNumber(suggestedEuros, 2),
       pickupDate: firstDate,
     },
   });

@@ -27,9 +27,20 @@ export function ParcelActions({ parcel, ownOffer }: ParcelActionsProps): ReactNo
   const parcelId = parcel.id;
   switch (getParcelAvailability(parcel)) {
     case 'own':
-      return <Button tone="sender" label={t('parcelDetail.own.action')} onPress={() => navigation.navigate('Shipment', { parcelId })} />;
+      return (
+        <Button
+          tone="sender"
+          label={t('parcelDetail.own.action')}
+          onPress={() => navigation.navigate('Shipment', { parcelId })}
+        />
+      );
     case 'booked':
-      return <Button label={t('parcelDetail.booked.action')} onPress={() => navigation.navigate('RouteSheet', { parcelId })} />;
+      return (
+        <Button
+          label={t('parcelDetail.booked.action')}
+          onPress={() => navigation.navigate('RouteSheet', { parcelId })}
+        />
+      );
     case 'open':
       return <OfferActions parcel={parcel} />;
     case 'offered':
@@ -47,7 +58,13 @@ export function ParcelActions({ parcel, ownOffer }: ParcelActionsProps): ReactNo
           <Button
             grow
             label={t('parcelDetail.findOthers')}
-            onPress={() => navigation.navigate('Home', { screen: 'Parcels', params: { view: 'find' } }, { pop: true })}
+            onPress={() =>
+              navigation.navigate(
+                'Home',
+                { screen: 'Parcels', params: { view: 'find' } },
+                { pop: true },
+              )
+            }
           />
         </Row>
       );
@@ -61,8 +78,12 @@ function OfferActions({ parcel }: { parcel: ParcelDetail }): ReactNode {
   return (
     <Row wrap gap="sm">
       <Column accessible style={styles.price}>
-        <AppText variant="heading" weight="bold" isTabular>{formatEuros(parcel.suggestedPriceCents)}</AppText>
-        <AppText variant="caption" color="muted">{t('parcelDetail.suggested')}</AppText>
+        <AppText variant="heading" weight="bold" isTabular>
+          {formatEuros(parcel.suggestedPriceCents)}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {t('parcelDetail.suggested')}
+        </AppText>
       </Column>
       <MessageButton parcel={parcel} />
       <Button grow label={t('parcelDetail.offer.open')} onPress={() => setIsSheetOpen(true)} />

@@ -33,7 +33,9 @@ export function ParcelFacts({ parcel }: { parcel: ParcelDetail }): ReactNode {
             <Divider />
             <Row gap="md">
               <Icon name="lock" size={14} color="muted" />
-              <AppText grow variant="small" color="muted">{t('parcelDetail.addressesHidden')}</AppText>
+              <AppText grow variant="small" color="muted">
+                {t('parcelDetail.addressesHidden')}
+              </AppText>
             </Row>
           </>
         )}
@@ -47,14 +49,18 @@ export function ParcelFacts({ parcel }: { parcel: ParcelDetail }): ReactNode {
             saving: formatQuantity(parcel.co2SavedKg, 'kg'),
           })}
         />
-        {parcel.viewerRole === 'visitor' && parcel.status === 'published' && <VehicleFit fitsVehicle={parcel.fitsVehicle} />}
+        {parcel.viewerRole === 'visitor' && parcel.status === 'published' && (
+          <VehicleFit fitsVehicle={parcel.fitsVehicle} />
+        )}
         <UserSummary user={parcel.sender} tone="sender" hasChevron />
       </Column>
       {parcel.description ? (
         <>
           <Divider />
           <Column gap="xs">
-            <AppText role="heading" variant="subheading">{t('parcelDetail.description')}</AppText>
+            <AppText role="heading" variant="subheading">
+              {t('parcelDetail.description')}
+            </AppText>
             <AppText color="muted">{parcel.description}</AppText>
           </Column>
         </>
@@ -68,7 +74,9 @@ function StopSummary({ stop }: { stop: PublicStop }): ReactNode {
   return (
     <>
       <AppText variant="subheading">{stop.townName}</AppText>
-      <AppText variant="small" color="muted">{describeStopAccess(stop, t)}</AppText>
+      <AppText variant="small" color="muted">
+        {describeStopAccess(stop, t)}
+      </AppText>
     </>
   );
 }

@@ -19,10 +19,17 @@ export function ParcelHeading({ parcel, detourKm }: ParcelHeadingProps): ReactNo
   const { formatQuantity } = useFormatters();
   return (
     <Column gap="sm">
-      <AppText role="heading" variant="title">{parcel.title}</AppText>
+      <AppText role="heading" variant="title">
+        {parcel.title}
+      </AppText>
       <Row wrap gap="xs">
         {detourKm !== undefined && (
-          <Badge tone="driver" label={t('parcelDetail.detour', { distance: formatQuantity(Math.round(detourKm), 'km') })} />
+          <Badge
+            tone="driver"
+            label={t('parcelDetail.detour', {
+              distance: formatQuantity(Math.round(detourKm), 'km'),
+            })}
+          />
         )}
         <Badge label={t('common.parcel.size', { sizeClass: parcel.sizeClass })} />
         <Badge label={formatDimensions(parcel)} />

@@ -26,22 +26,35 @@ export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
   const insets = useSafeAreaInsets();
   const { photoIds } = parcel;
   const hasPhotos = photoIds.length > 0;
-  const height = Math.round(insets.top + useWindowDimensions().height * HEIGHT_RATIOS[hasPhotos ? 'photos' : 'placeholder']);
+  const height = Math.round(
+    insets.top + useWindowDimensions().height * HEIGHT_RATIOS[hasPhotos ? 'photos' : 'placeholder'],
+  );
 
   return (
     <View style={styles.hero}>
       <Row justify="space-between" style={[styles.buttons, { top: insets.top + SPACING.sm }]}>
-        <IconButton icon="chevron-left" variant="surface" label={t('common.back')} onPress={navigation.goBack} />
+        <IconButton
+          icon="chevron-left"
+          variant="surface"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+        />
         {parcel.viewerRole !== 'sender' && <ParcelMenu parcel={parcel} />}
       </Row>
       {hasPhotos ? (
         <PhotoPager
           photoIds={photoIds}
           height={height}
-          renderPhoto={(photoId) => <PhotoButton photoId={photoId} photoIds={photoIds} size="full" style={styles.photo} />}
+          renderPhoto={(photoId) => (
+            <PhotoButton photoId={photoId} photoIds={photoIds} size="full" style={styles.photo} />
+          )}
         />
       ) : (
-        <Column align="center" justify="center" style={{ height, paddingTop: insets.top, backgroundColor: accent.tint }}>
+        <Column
+          align="center"
+          justify="center"
+          style={{ height, paddingTop: insets.top, backgroundColor: accent.tint }}
+        >
           <Icon name="package" size={64} color="accent" />
         </Column>
       )}
@@ -52,6 +65,12 @@ export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.sm },
-  buttons: { position: 'absolute', zIndex: 1, left: SPACING.lg, right: SPACING.lg, pointerEvents: 'box-none' },
+  buttons: {
+    position: 'absolute',
+    zIndex: 1,
+    left: SPACING.lg,
+    right: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
   photo: { flex: 1, borderRadius: 0 },
 });

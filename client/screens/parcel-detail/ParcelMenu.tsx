@@ -43,10 +43,17 @@ export function ParcelMenu({ parcel }: { parcel: ParcelDetail }): ReactNode {
         variant="surface"
         actions={[
           { icon: 'flag', label: t('parcelDetail.report'), onPress: () => setIsReportOpen(true) },
-          { icon: 'slash', label: t('parcelDetail.block.action', { name }), isDestructive: true, onPress: confirmBlock },
+          {
+            icon: 'slash',
+            label: t('parcelDetail.block.action', { name }),
+            isDestructive: true,
+            onPress: confirmBlock,
+          },
         ]}
       />
-      {isReportOpen && <ReportSheet subject={{ parcelId: parcel.id }} onClose={() => setIsReportOpen(false)} />}
+      {isReportOpen && (
+        <ReportSheet subject={{ parcelId: parcel.id }} onClose={() => setIsReportOpen(false)} />
+      )}
     </>
   );
 }

@@ -27,7 +27,9 @@ export function PickupDateField(props: PickupDateFieldProps): ReactNode {
   const { formatDate } = useFormatters();
   const { minimumDate, maximumDate, value, onChange, error } = props;
   const label = t('parcelDetail.offer.pickupDate');
-  const dates = Array.from({ length: MAX_OPTION_COUNT }, (_, index) => addCalendarDays(minimumDate, index)).filter((date) => date <= maximumDate);
+  const dates = Array.from({ length: MAX_OPTION_COUNT }, (_, index) =>
+    addCalendarDays(minimumDate, index),
+  ).filter((date) => date <= maximumDate);
 
   if (!dates.includes(maximumDate)) {
     return <DateField label={label} {...props} />;
@@ -36,7 +38,13 @@ export function PickupDateField(props: PickupDateFieldProps): ReactNode {
     <Field label={label} error={error}>
       <Row wrap gap="sm" role="radiogroup" aria-label={label}>
         {dates.map((date) => (
-          <OptionCard key={date} label={formatDate(date, 'weekday')} isSelected={date === value} onPress={() => onChange(date)} style={styles.option} />
+          <OptionCard
+            key={date}
+            label={formatDate(date, 'weekday')}
+            isSelected={date === value}
+            onPress={() => onChange(date)}
+            style={styles.option}
+          />
         ))}
       </Row>
     </Field>

@@ -33,7 +33,11 @@ export function VehicleFit({ fitsVehicle }: { fitsVehicle: boolean | null }): Re
           {chevron}
         </FactRow>
       ) : (
-        <FactRow icon="truck" title={t('parcelDetail.vehicle.unknown')} detail={t('parcelDetail.vehicle.add')}>
+        <FactRow
+          icon="truck"
+          title={t('parcelDetail.vehicle.unknown')}
+          detail={t('parcelDetail.vehicle.add')}
+        >
           {chevron}
         </FactRow>
       )}

@@ -29,5 +29,13 @@ export function WithdrawButton({ offerId }: { offerId: string }): ReactNode {
     }
   }
 
-  return <Button grow variant="subtle" label={t('parcelDetail.withdraw.action')} isBusy={withdrawal.isPending} onPress={confirmWithdrawal} />;
+  return (
+    <Button
+      grow
+      variant="subtle"
+      label={t('parcelDetail.withdraw.action')}
+      isBusy={withdrawal.isPending}
+      onPress={confirmWithdrawal}
+    />
+  );
 }

@@ -12,7 +12,13 @@ import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { CodeForm } from './code-entry/CodeForm';
-import { AcceptedResult, BlockedResult, ClosedResult, LockedResult, QueuedResult } from './code-entry/EntryResults';
+import {
+  AcceptedResult,
+  BlockedResult,
+  ClosedResult,
+  LockedResult,
+  QueuedResult,
+} from './code-entry/EntryResults';
 import { useParcelEntries } from './useParcelEntries';
 
 /** On a weak signal the driver waits this long for the server, and is then free to leave. */
@@ -23,8 +29,14 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactNode 
   const { parcelId, action } = route.params;
   const query = useQuery(getRouteSheetOptions({ path: { parcelId } }));
   return (
-    <Screen isForm offlineHint={t('handover.sheet.offlineHint')} header={<ScreenHeader isClosable title={t(`handover.${action}.title`)} />}>
-      <QueryView query={query}>{(sheet) => <CodeEntry key={`${parcelId}/${action}`} sheet={sheet} action={action} />}</QueryView>
+    <Screen
+      isForm
+      offlineHint={t('handover.sheet.offlineHint')}
+      header={<ScreenHeader isClosable title={t(`handover.${action}.title`)} />}
+    >
+      <QueryView query={query}>
+        {(sheet) => <CodeEntry key={`${parcelId}/${action}`} sheet={sheet} action={action} />}
+      </QueryView>
     </Screen>
   );
 }
@@ -35,7 +47,8 @@ function CodeEntry({ sheet, action }: { sheet: RouteSheet; action: HandoverActio
   const [checkDeadline, setCheckDeadline] = useState<number>();
   const isAwaitingCheck = useRemainingSeconds(checkDeadline) > 0 && isOnline;
   const lockSeconds = useRemainingSeconds(sheet.codeLockedUntil);
-  const takesCodes = sheet.allowedActions.includes('pick_up') || sheet.allowedActions.includes('deliver');
+  const takesCodes =
+    sheet.allowedActions.includes('pick_up') || sheet.allowedActions.includes('deliver');
 
   if (findHandoverEvent(sheet, action)) {
     return <AcceptedResult sheet={sheet} action={action} />;
@@ -52,5 +65,12 @@ function CodeEntry({ sheet, action }: { sheet: RouteSheet; action: HandoverActio
   if (lockSeconds > 0) {
     return <LockedResult parcelId={sheet.id} remainingSeconds={lockSeconds} />;
   }
-  return <CodeForm sheet={sheet} action={action} entry={entry} onSubmit={() => setCheckDeadline(Date.now() + CHECK_TIMEOUT_MS)} />;
+  return (
+    <CodeForm
+      sheet={sheet}
+      action={action}
+      entry={entry}
+      onSubmit={() => setCheckDeadline(Date.now() + CHECK_TIMEOUT_MS)}
+    />
+  );
 }

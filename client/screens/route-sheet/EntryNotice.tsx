@@ -29,12 +29,21 @@ export function EntryNotice({ sheet, entries }: EntryNoticeProps): ReactNode {
         tone="error"
         icon="lock"
         title={t('errors.handover_blocked')}
-        action={{ label: t('handover.contactSupport'), onPress: () => navigation.navigate('NewTicket', { parcelId }) }}
+        action={{
+          label: t('handover.contactSupport'),
+          onPress: () => navigation.navigate('NewTicket', { parcelId }),
+        }}
       />
     );
   }
   if (nextAction && lockSeconds > 0) {
-    return <Notice tone="warning" icon="lock" message={t('handover.lock.notice', { countdown: formatCountdown(lockSeconds) })} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="lock"
+        message={t('handover.lock.notice', { countdown: formatCountdown(lockSeconds) })}
+      />
+    );
   }
   if (entry?.refusal) {
     const { action } = entry.payload;
@@ -51,5 +60,13 @@ export function EntryNotice({ sheet, entries }: EntryNoticeProps): ReactNode {
       />
     );
   }
-  return entry && <Notice icon="upload-cloud" title={`${t('handover.queued.title')}.`} message={t('handover.queued.notice')} />;
+  return (
+    entry && (
+      <Notice
+        icon="upload-cloud"
+        title={`${t('handover.queued.title')}.`}
+        message={t('handover.queued.notice')}
+      />
+    )
+  );
 }

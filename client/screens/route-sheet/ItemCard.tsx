@@ -19,12 +19,25 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   const isUndelivered = sheet.status === 'booked' || sheet.status === 'picked_up';
 
   return (
-    <Card padding="md" gap="sm" onPress={photoId ? () => navigation.navigate('PhotoViewer', { photoId, photoIds }) : undefined}>
-      <ParcelLine parcel={sheet} detail={`${formatDimensions(sheet)} · ${formatQuantity(sheet.weightKg, 'kg')}`}>
+    <Card
+      padding="md"
+      gap="sm"
+      onPress={
+        photoId ? () => navigation.navigate('PhotoViewer', { photoId, photoIds }) : undefined
+      }
+    >
+      <ParcelLine
+        parcel={sheet}
+        detail={`${formatDimensions(sheet)} · ${formatQuantity(sheet.weightKg, 'kg')}`}
+      >
         {isUndelivered && (
           <Column align="flex-end">
-            <AppText variant="heading" weight="bold" color="accent" isTabular>{formatEuros(sheet.agreedPriceCents)}</AppText>
-            <AppText variant="caption" color="muted">{t('handover.sheet.youEarn')}</AppText>
+            <AppText variant="heading" weight="bold" color="accent" isTabular>
+              {formatEuros(sheet.agreedPriceCents)}
+            </AppText>
+            <AppText variant="caption" color="muted">
+              {t('handover.sheet.youEarn')}
+            </AppText>
           </Column>
         )}
       </ParcelLine>
@@ -34,7 +47,11 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
           {fragile && <Badge tone="warning" label={t('common.parcel.fragile')} />}
         </Row>
       )}
-      {isUndelivered && description ? <AppText variant="small" color="muted">{description}</AppText> : null}
+      {isUndelivered && description ? (
+        <AppText variant="small" color="muted">
+          {description}
+        </AppText>
+      ) : null}
     </Card>
   );
 }

@@ -25,31 +25,54 @@ export function OutcomeSummary({ sheet }: { sheet: RouteSheet }): ReactNode {
     return <DisputeCard parcelId={sheet.id} />;
   }
   if (cancellation) {
-    return <Notice tone="warning" icon="x-circle" title={t('handover.outcome.cancelled')} message={t(`handover.outcome.cancelledBy.${cancellation.actorRole}`)} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="x-circle"
+        title={t('handover.outcome.cancelled')}
+        message={t(`handover.outcome.cancelledBy.${cancellation.actorRole}`)}
+      />
+    );
   }
   if (status === 'delivered' && completionDeadlineAt) {
     return (
       <OutcomeCard
         title={t('handover.delivery.done')}
-        message={t('handover.outcome.awaitingConfirmation', { price, deadline: formatDateTime(completionDeadlineAt) })}
+        message={t('handover.outcome.awaitingConfirmation', {
+          price,
+          deadline: formatDateTime(completionDeadlineAt),
+        })}
       />
     );
   }
   if (status === 'completed' || status === 'paid_out') {
     return (
-      <OutcomeCard title={t('handover.outcome.earned', { price })} message={t('handover.outcome.saved', { saving: formatQuantity(sheet.co2SavedKg, 'kg') })}>
-        <Button variant="surface" label={t('handover.outcome.openWallet')} onPress={() => navigation.navigate('Wallet')} />
+      <OutcomeCard
+        title={t('handover.outcome.earned', { price })}
+        message={t('handover.outcome.saved', { saving: formatQuantity(sheet.co2SavedKg, 'kg') })}
+      >
+        <Button
+          variant="surface"
+          label={t('handover.outcome.openWallet')}
+          onPress={() => navigation.navigate('Wallet')}
+        />
       </OutcomeCard>
     );
   }
   return null;
 }
 
-function OutcomeCard({ title, message, children }: PropsWithChildren<{ title: string; message: string }>): ReactNode {
+function OutcomeCard({
+  title,
+  message,
+  children,
+}: PropsWithChildren<{ title: string; message: string }>): ReactNode {
   return (
     <GradientCard>
       <Column gap="xs">
-        <AppText role="heading" variant="title" color="onSolid">{title}</AppText>
+        <AppText role="heading" variant="title" color="onSolid">
+          {title}
+        </AppText>
         <AppText color="onSolid">{message}</AppText>
       </Column>
       {children}

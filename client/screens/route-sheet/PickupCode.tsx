@@ -13,10 +13,21 @@ export function PickupCode({ code }: { code: string }): ReactNode {
   return (
     <Row gap="md" style={[styles.panel, { backgroundColor: accent.tint }]}>
       <Column grow>
-        <AppText variant="label" color="accent">{t('handover.pickup.code')}</AppText>
-        <AppText variant="small" color="accent">{t('handover.sheet.showCode')}</AppText>
+        <AppText variant="label" color="accent">
+          {t('handover.pickup.code')}
+        </AppText>
+        <AppText variant="small" color="accent">
+          {t('handover.sheet.showCode')}
+        </AppText>
       </Column>
-      <AppText isTabular variant="pageTitle" color="accent" aria-label={code.split('').join(' ')} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} style={styles.code}>
+      <AppText
+        isTabular
+        variant="pageTitle"
+        color="accent"
+        aria-label={code.split('').join(' ')}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.code}
+      >
         {code}
       </AppText>
     </Row>

@@ -20,13 +20,18 @@ export function RouteSheetMenu({ sheet }: { sheet: RouteSheet }): ReactNode {
     <>
       <ActionMenu
         actions={[
-          { icon: 'life-buoy', label: t('handover.sheet.help'), onPress: () => setIsHelpOpen(true) },
-          sheet.allowedActions.includes('cancel') && !isOnBoard && {
-            icon: 'x-circle',
-            label: t('handover.sheet.cancel'),
-            isDestructive: true,
-            onPress: () => navigation.navigate('Cancellation', { parcelId }),
+          {
+            icon: 'life-buoy',
+            label: t('handover.sheet.help'),
+            onPress: () => setIsHelpOpen(true),
           },
+          sheet.allowedActions.includes('cancel') &&
+            !isOnBoard && {
+              icon: 'x-circle',
+              label: t('handover.sheet.cancel'),
+              isDestructive: true,
+              onPress: () => navigation.navigate('Cancellation', { parcelId }),
+            },
         ]}
       />
       {isHelpOpen && <DriverHelpSheet parcelId={parcelId} onClose={() => setIsHelpOpen(false)} />}

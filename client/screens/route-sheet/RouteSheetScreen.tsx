@@ -29,9 +29,16 @@ export function RouteSheetScreen({ route }: ScreenProps<'RouteSheet'>): ReactNod
   return (
     <Screen
       offlineHint={t('handover.sheet.offlineHint')}
-      header={<ScreenHeader title={t('handover.sheet.title')} action={query.data && <RouteSheetMenu sheet={query.data} />} />}
+      header={
+        <ScreenHeader
+          title={t('handover.sheet.title')}
+          action={query.data && <RouteSheetMenu sheet={query.data} />}
+        />
+      }
     >
-      <QueryView query={query}>{(sheet) => <RouteSheetBody sheet={sheet} onRefresh={query.refetch} />}</QueryView>
+      <QueryView query={query}>
+        {(sheet) => <RouteSheetBody sheet={sheet} onRefresh={query.refetch} />}
+      </QueryView>
     </Screen>
   );
 }
@@ -48,10 +55,17 @@ function RouteSheetBody({ sheet, onRefresh }: RouteSheetBodyProps): ReactNode {
   const entries = useParcelEntries(parcelId);
   const nextAction = getNextHandoverAction(sheet, entries);
   const footer = nextAction ? (
-    <Button label={t(`handover.${nextAction}.submit`)} onPress={() => navigation.navigate('CodeEntry', { parcelId, action: nextAction })} />
+    <Button
+      label={t(`handover.${nextAction}.submit`)}
+      onPress={() => navigation.navigate('CodeEntry', { parcelId, action: nextAction })}
+    />
   ) : (
     sheet.allowedActions.includes('review') && (
-      <Button icon="star" label={t('handover.sheet.review')} onPress={() => navigation.navigate('Review', { parcelId })} />
+      <Button
+        icon="star"
+        label={t('handover.sheet.review')}
+        onPress={() => navigation.navigate('Review', { parcelId })}
+      />
     )
   );
 
@@ -61,13 +75,21 @@ function RouteSheetBody({ sheet, onRefresh }: RouteSheetBodyProps): ReactNode {
       <OutcomeSummary sheet={sheet} />
       <ItemCard sheet={sheet} />
       {HANDOVER_ACTIONS.map((action) => (
-        <StopCard key={action} sheet={sheet} action={action} entry={entries[action]} isNext={action === nextAction} />
+        <StopCard
+          key={action}
+          sheet={sheet}
+          action={action}
+          entry={entries[action]}
+          isNext={action === nextAction}
+        />
       ))}
       <SenderCard sheet={sheet} />
       {nextAction && (
         <Row gap="sm" justify="center">
           <Icon name="check-circle" size={16} color="success" />
-          <AppText variant="small" color="muted">{t('handover.sheet.availableOffline')}</AppText>
+          <AppText variant="small" color="muted">
+            {t('handover.sheet.availableOffline')}
+          </AppText>
         </Row>
       )}
     </ScreenBody>

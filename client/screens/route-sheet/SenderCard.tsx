@@ -22,9 +22,21 @@ export function SenderCard({ sheet }: { sheet: RouteSheet }): ReactNode {
           <UserSummary user={sheet.sender} tone="sender" detail={phone && formatPhone(phone)} />
         </Column>
         {sheet.allowedActions.includes('message') && (
-          <IconButton icon="message-circle" variant="tinted" label={t('common.message')} onPress={() => openChat({ parcelId: sheet.id })} />
+          <IconButton
+            icon="message-circle"
+            variant="tinted"
+            label={t('common.message')}
+            onPress={() => openChat({ parcelId: sheet.id })}
+          />
         )}
-        {phone ? <IconButton icon="phone" variant="tinted" label={t('handover.sheet.callSender')} onPress={() => callPhone(phone)} /> : null}
+        {phone ? (
+          <IconButton
+            icon="phone"
+            variant="tinted"
+            label={t('handover.sheet.callSender')}
+            onPress={() => callPhone(phone)}
+          />
+        ) : null}
       </Row>
     </Card>
   );

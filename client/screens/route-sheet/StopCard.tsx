@@ -34,7 +34,11 @@ export function StopCard({ sheet, action, entry, isNext }: StopCardProps): React
 
   function getProgress(): Pick<BadgeProps, 'tone' | 'icon'> & { caption: string } {
     if (event) {
-      return { tone: 'success', icon: 'check', caption: `${formatRelativeDay(event.createdAt)}, ${formatTime(event.createdAt)}` };
+      return {
+        tone: 'success',
+        icon: 'check',
+        caption: `${formatRelativeDay(event.createdAt)}, ${formatTime(event.createdAt)}`,
+      };
     }
     if (unsentEntry) {
       const time = formatTime(unsentEntry.payload.deviceTime);
@@ -43,7 +47,10 @@ export function StopCard({ sheet, action, entry, isNext }: StopCardProps): React
     const distance = formatQuantity(sheet.distanceKm, 'km');
     return {
       tone: isNext ? 'driver' : 'neutral',
-      caption: action === 'pickup' ? formatRelativeDay(sheet.pickupDate) : t('handover.sheet.further', { distance }),
+      caption:
+        action === 'pickup'
+          ? formatRelativeDay(sheet.pickupDate)
+          : t('handover.sheet.further', { distance }),
     };
   }
 
@@ -52,14 +59,20 @@ export function StopCard({ sheet, action, entry, isNext }: StopCardProps): React
     <Card isHighlighted={isNext}>
       <Row wrap gap="sm" justify="space-between">
         <Badge {...badge} label={t(`handover.${action}.stop`)} />
-        <AppText variant="small" color="muted">{caption}</AppText>
+        <AppText variant="small" color="muted">
+          {caption}
+        </AppText>
       </Row>
       <Row gap="md">
         <Column grow>
           <AppText selectable role="heading" variant={isNext ? 'heading' : 'subheading'}>
             {access ? access[end].addressLine : sheet[`${end}Town`]}
           </AppText>
-          {access && <AppText selectable variant={isNext ? 'body' : 'small'} color="muted">{formatTown(access[end])}</AppText>}
+          {access && (
+            <AppText selectable variant={isNext ? 'body' : 'small'} color="muted">
+              {formatTown(access[end])}
+            </AppText>
+          )}
         </Column>
         {event?.photoId ? <PhotoButton photoId={event.photoId} style={styles.photo} /> : null}
       </Row>

@@ -32,7 +32,9 @@ export function StopDirections({ sheet, stop, isNext }: StopDirectionsProps): Re
       <Column gap="xs">
         {isNext && (
           <Direction icon="calendar">
-            {t('handover.sheet.window', { dates: formatDateRange(sheet.windowStart, sheet.windowEnd) })}
+            {t('handover.sheet.window', {
+              dates: formatDateRange(sheet.windowStart, sheet.windowEnd),
+            })}
           </Direction>
         )}
         <Direction icon="home">{describeStopAccess(stop, t)}</Direction>
@@ -45,8 +47,24 @@ export function StopDirections({ sheet, stop, isNext }: StopDirectionsProps): Re
         )}
       </Column>
       <Row wrap gap="sm">
-        <Button grow variant="subtle" isCompact={!isNext} icon="navigation" label={t('handover.sheet.openInMaps')} onPress={() => openMaps(stop)} />
-        {phone ? <Button variant="subtle" isCompact={!isNext} icon="phone" label={t('common.call')} onPress={() => callPhone(phone)} grow /> : null}
+        <Button
+          grow
+          variant="subtle"
+          isCompact={!isNext}
+          icon="navigation"
+          label={t('handover.sheet.openInMaps')}
+          onPress={() => openMaps(stop)}
+        />
+        {phone ? (
+          <Button
+            variant="subtle"
+            isCompact={!isNext}
+            icon="phone"
+            label={t('common.call')}
+            onPress={() => callPhone(phone)}
+            grow
+          />
+        ) : null}
       </Row>
     </>
   );
@@ -58,7 +76,9 @@ function Direction({ icon, children }: PropsWithChildren<{ icon: IconName }>): R
       <Column style={styles.icon}>
         <Icon name={icon} size={14} color="muted" />
       </Column>
-      <AppText grow variant="small" color="muted">{children}</AppText>
+      <AppText grow variant="small" color="muted">
+        {children}
+      </AppText>
     </Row>
   );
 }

@@ -1,6 +1,12 @@
 import { createMapsUrl } from './maps-url';
 
-const ADDRESS = { addressLine: '14 rue Carnot', postcode: '71000', townName: 'Mâcon', latitude: 46.3, longitude: 4.83 };
+const ADDRESS = {
+  addressLine: '14 rue Carnot',
+  postcode: '71000',
+  townName: 'Mâcon',
+  latitude: 46.3,
+  longitude: 4.83,
+};
 const ENCODED_ADDRESS = '14%20rue%20Carnot%2C%2071000%20M%C3%A2con';
 
 it.each([

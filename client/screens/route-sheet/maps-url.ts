@@ -2,7 +2,10 @@ import type { PlatformOSType } from 'react-native';
 
 import type { PrivateStop } from '@api/types.gen';
 
-type Address = Pick<PrivateStop, 'addressLine' | 'postcode' | 'townName' | 'latitude' | 'longitude' | 'isApproximate'>;
+type Address = Pick<
+  PrivateStop,
+  'addressLine' | 'postcode' | 'townName' | 'latitude' | 'longitude' | 'isApproximate'
+>;
 
 export function formatTown({ postcode, townName }: Address): string {
   return postcode ? `${postcode} ${townName}` : townName;

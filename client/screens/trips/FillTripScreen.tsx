@@ -20,7 +20,11 @@ const DEFAULT_DETOUR_KM = 25;
 export function FillTripScreen({ route, navigation }: ScreenProps<'FillTrip'>): ReactNode {
   const t = useTranslation();
   const { vehicle } = useAccount();
-  const [trip, setTrip] = useState<Trip>(() => ({ ...route.params, date: addCalendarDays(getToday(), 1), maxDetourKm: DEFAULT_DETOUR_KM }));
+  const [trip, setTrip] = useState<Trip>(() => ({
+    ...route.params,
+    date: addCalendarDays(getToday(), 1),
+    maxDetourKm: DEFAULT_DETOUR_KM,
+  }));
   const [isPlanShown, setIsPlanShown] = useState(false);
   const [outcomes, setOutcomes] = useState<ParcelOutcome[]>();
 
@@ -34,16 +38,34 @@ export function FillTripScreen({ route, navigation }: ScreenProps<'FillTrip'>): 
     if (!vehicle) {
       return (
         <ScreenBody>
-          <EmptyState illustration="deliveries" title={t('trips.noVehicle.title')} message={t('trips.noVehicle.message')}>
-            <Button icon="truck" label={t('trips.noVehicle.action')} onPress={() => navigation.navigate('Vehicle')} />
+          <EmptyState
+            illustration="deliveries"
+            title={t('trips.noVehicle.title')}
+            message={t('trips.noVehicle.message')}
+          >
+            <Button
+              icon="truck"
+              label={t('trips.noVehicle.action')}
+              onPress={() => navigation.navigate('Vehicle')}
+            />
           </EmptyState>
         </ScreenBody>
       );
     }
     return isPlanShown ? (
-      <TripPlanView trip={trip} vehicle={vehicle} onEdit={() => setIsPlanShown(false)} onSent={setOutcomes} />
+      <TripPlanView
+        trip={trip}
+        vehicle={vehicle}
+        onEdit={() => setIsPlanShown(false)}
+        onSent={setOutcomes}
+      />
     ) : (
-      <TripFormView trip={trip} vehicle={vehicle} onChange={setTrip} onSubmit={() => setIsPlanShown(true)} />
+      <TripFormView
+        trip={trip}
+        vehicle={vehicle}
+        onChange={setTrip}
+        onSubmit={() => setIsPlanShown(true)}
+      />
     );
   }
 

@@ -26,14 +26,22 @@ export function OfferOutcomesView({ outcomes }: { outcomes: ParcelOutcome[] }): 
       footer={
         <Button
           label={t('trips.outcomes.openDeliveries')}
-          onPress={() => navigation.navigate('Home', { screen: 'Parcels', params: { view: 'deliveries' } }, { pop: true })}
+          onPress={() =>
+            navigation.navigate(
+              'Home',
+              { screen: 'Parcels', params: { view: 'deliveries' } },
+              { pop: true },
+            )
+          }
         />
       }
     >
       <ResultView
         tone={hasSent ? 'success' : 'warning'}
         icon={hasSent ? 'check' : 'alert-triangle'}
-        title={hasSent ? t('trips.outcomes.title', { count: sentCount }) : t('trips.outcomes.noneTitle')}
+        title={
+          hasSent ? t('trips.outcomes.title', { count: sentCount }) : t('trips.outcomes.noneTitle')
+        }
         message={t(hasSent ? 'trips.outcomes.message' : 'trips.outcomes.noneMessage')}
       >
         <ListCard>
@@ -51,11 +59,16 @@ function OutcomeRow({ parcel, refusal }: ParcelOutcome): ReactNode {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
   // The price comes from the parcel, so the date is the only field that can be refused.
-  const reason = refusal && (refusal.fieldErrors ? t('trips.outcomes.dateUnavailable') : describeErrorBody(refusal, t));
+  const reason =
+    refusal &&
+    (refusal.fieldErrors ? t('trips.outcomes.dateUnavailable') : describeErrorBody(refusal, t));
   return (
     <Column accessible style={styles.row}>
       <ParcelLine parcel={parcel} detail={reason ?? formatEuros(parcel.suggestedPriceCents)}>
-        <Badge tone={refusal ? 'warning' : 'success'} label={t(refusal ? 'trips.outcomes.notSent' : 'trips.outcomes.sent')} />
+        <Badge
+          tone={refusal ? 'warning' : 'success'}
+          label={t(refusal ? 'trips.outcomes.notSent' : 'trips.outcomes.sent')}
+        />
       </ParcelLine>
     </Column>
   );

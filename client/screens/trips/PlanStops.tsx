@@ -34,11 +34,22 @@ export function PlanStops({ trip, stops, canRemove, onRemove }: PlanStopsProps):
         key={`${parcelId}/${stop.action}`}
         stop={stop}
         onPress={() => navigation.navigate('ParcelDetail', { parcelId })}
-        detail={isPickup && <AppText variant="subheading" color="accent" isTabular>{formatEuros(suggestedPriceCents)}</AppText>}
+        detail={
+          isPickup && (
+            <AppText variant="subheading" color="accent" isTabular>
+              {formatEuros(suggestedPriceCents)}
+            </AppText>
+          )
+        }
       >
         {isPickup && (
           <Column style={styles.removeButton}>
-            <IconButton icon="x" label={t('trips.plan.remove', { title })} disabled={!canRemove} onPress={() => onRemove(parcelId)} />
+            <IconButton
+              icon="x"
+              label={t('trips.plan.remove', { title })}
+              disabled={!canRemove}
+              onPress={() => onRemove(parcelId)}
+            />
           </Column>
         )}
       </TripStopRow>
@@ -49,11 +60,15 @@ export function PlanStops({ trip, stops, canRemove, onRemove }: PlanStopsProps):
     <Card>
       <Column>
         <TimelineStep marker="ring" line="solid">
-          <AppText variant="small" color="muted">{t('trips.plan.leave', { place: trip.origin.label })}</AppText>
+          <AppText variant="small" color="muted">
+            {t('trips.plan.leave', { place: trip.origin.label })}
+          </AppText>
         </TimelineStep>
         {stops.map(renderStop)}
         <TimelineStep marker="dot">
-          <AppText variant="small" color="muted">{t('trips.plan.arrive', { place: trip.destination.label })}</AppText>
+          <AppText variant="small" color="muted">
+            {t('trips.plan.arrive', { place: trip.destination.label })}
+          </AppText>
         </TimelineStep>
       </Column>
     </Card>

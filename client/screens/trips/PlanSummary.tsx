@@ -22,7 +22,10 @@ interface PlanSummaryProps {
 export function PlanSummary({ trip, vehicle, plan, parcelCount }: PlanSummaryProps): ReactNode {
   const t = useTranslation();
   const { formatDate, formatEuros, formatNumber, formatQuantity } = useFormatters();
-  const loadRatio = Math.max(plan.peakVolumeM3 / vehicle.maxVolumeM3, plan.peakWeightKg / vehicle.maxLoadKg);
+  const loadRatio = Math.max(
+    plan.peakVolumeM3 / vehicle.maxVolumeM3,
+    plan.peakWeightKg / vehicle.maxLoadKg,
+  );
   return (
     <GradientCard>
       <Column>
@@ -30,9 +33,14 @@ export function PlanSummary({ trip, vehicle, plan, parcelCount }: PlanSummaryPro
           {`${formatRoute(trip.origin.label, trip.destination.label)} · ${formatDate(trip.date)}`}
         </AppText>
         <Row wrap align="baseline" justify="space-between">
-          <AppText variant="amount" color="onSolid" isTabular>{formatEuros(plan.earningsCents)}</AppText>
+          <AppText variant="amount" color="onSolid" isTabular>
+            {formatEuros(plan.earningsCents)}
+          </AppText>
           <AppText variant="subheading" color="onSolid">
-            {t('trips.plan.summary', { count: parcelCount, detour: formatQuantity(Math.round(plan.detourKm), 'km') })}
+            {t('trips.plan.summary', {
+              count: parcelCount,
+              detour: formatQuantity(Math.round(plan.detourKm), 'km'),
+            })}
           </AppText>
         </Row>
       </Column>
@@ -55,7 +63,12 @@ export function PlanSummary({ trip, vehicle, plan, parcelCount }: PlanSummaryPro
 }
 
 const styles = StyleSheet.create({
-  loadTrack: { height: 6, borderRadius: RADII.pill, overflow: 'hidden', backgroundColor: FIXED_COLORS.onSolidTrack },
+  loadTrack: {
+    height: 6,
+    borderRadius: RADII.pill,
+    overflow: 'hidden',
+    backgroundColor: FIXED_COLORS.onSolidTrack,
+  },
   // The card is dark in both themes.
   loadBar: { flex: 1, borderRadius: RADII.pill, backgroundColor: PALETTES.dark.tones.success.text },
 });

@@ -36,7 +36,9 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
   return (
     <ScreenBody gap="xl" footer={<Button label={t('trips.form.submit')} onPress={onSubmit} />}>
       <Column gap="xs">
-        <AppText role="heading" variant="title">{t('trips.form.title')}</AppText>
+        <AppText role="heading" variant="title">
+          {t('trips.form.title')}
+        </AppText>
         <AppText color="muted">{t('trips.form.pitch')}</AppText>
       </Column>
       <Card>
@@ -49,10 +51,19 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
               <AppText variant="subheading">{destination.label}</AppText>
             </TimelineStep>
           </Column>
-          <IconButton icon="repeat" variant="tinted" label={t('trips.form.reverse')} onPress={() => onChange({ ...trip, origin: destination, destination: origin })} />
+          <IconButton
+            icon="repeat"
+            variant="tinted"
+            label={t('trips.form.reverse')}
+            onPress={() => onChange({ ...trip, origin: destination, destination: origin })}
+          />
         </Row>
       </Card>
-      <DateField label={t('trips.form.date')} value={trip.date} onChange={(date) => onChange({ ...trip, date })} />
+      <DateField
+        label={t('trips.form.date')}
+        value={trip.date}
+        onChange={(date) => onChange({ ...trip, date })}
+      />
       <Field label={t('trips.form.detour')} hint={t('trips.form.detourHint')}>
         <Row wrap gap="sm" role="radiogroup" aria-label={t('trips.form.detour')}>
           {DETOUR_OPTIONS_KM.map((maxDetourKm) => (
@@ -70,7 +81,11 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
         icon="truck"
         label={t('trips.form.vehicle')}
         placeholder={t('trips.noVehicle.action')}
-        valueText={[t(`common.vehicles.${vehicle.type}`), formatQuantity(vehicle.maxVolumeM3, 'm³'), formatQuantity(vehicle.maxLoadKg, 'kg')].join(' · ')}
+        valueText={[
+          t(`common.vehicles.${vehicle.type}`),
+          formatQuantity(vehicle.maxVolumeM3, 'm³'),
+          formatQuantity(vehicle.maxLoadKg, 'kg'),
+        ].join(' · ')}
         onPress={() => navigation.navigate('Vehicle')}
       />
     </ScreenBody>

@@ -33,20 +33,37 @@ export function TripPlanView({ trip, vehicle, onEdit, onSent }: TripPlanViewProp
     staleTime: 'static',
     gcTime: 0,
   });
-  const parcels = (planQuery.data?.stops ?? []).filter((stop) => stop.action === 'pickup').map((stop) => stop.parcel);
+  const parcels = (planQuery.data?.stops ?? [])
+    .filter((stop) => stop.action === 'pickup')
+    .map((stop) => stop.parcel);
   const sending = useApiMutation({
     mutationFn: () => sendOffers(parcels, trip.date),
     onSuccess: (outcomes) => onSent(outcomes),
   });
   const restoreButton = excludedParcelIds.length > 0 && (
-    <Button isCompact variant="text" icon="rotate-ccw" label={t('trips.plan.restore', { count: excludedParcelIds.length })} onPress={() => setExcludedParcelIds([])} />
+    <Button
+      isCompact
+      variant="text"
+      icon="rotate-ccw"
+      label={t('trips.plan.restore', { count: excludedParcelIds.length })}
+      onPress={() => setExcludedParcelIds([])}
+    />
   );
 
   if (planQuery.data && parcels.length === 0) {
     return (
       <ScreenBody>
-        <EmptyState illustration="search" title={t('trips.nothingFits.title')} message={t('trips.nothingFits.message')}>
-          <Button icon="sliders" label={t('trips.nothingFits.action')} isBusy={planQuery.isFetching} onPress={onEdit} />
+        <EmptyState
+          illustration="search"
+          title={t('trips.nothingFits.title')}
+          message={t('trips.nothingFits.message')}
+        >
+          <Button
+            icon="sliders"
+            label={t('trips.nothingFits.action')}
+            isBusy={planQuery.isFetching}
+            onPress={onEdit}
+          />
           {restoreButton}
         </EmptyState>
       </ScreenBody>
@@ -74,15 +91,24 @@ export function TripPlanView({ trip, vehicle, onEdit, onSent }: TripPlanViewProp
             onRemove={(parcelId) => setExcludedParcelIds([...excludedParcelIds, parcelId])}
           />
           {restoreButton}
-          <AppText variant="caption" color="muted" align="center">{t('trips.plan.note')}</AppText>
+          <AppText variant="caption" color="muted" align="center">
+            {t('trips.plan.note')}
+          </AppText>
         </ScreenBody>
       )}
     </QueryView>
   );
 }
 
-async function sendOffers(parcels: ParcelSummary[], pickupDate: CalendarDate): Promise<ParcelOutcome[]> {
-  const offers = parcels.map((parcel) => ({ parcelId: parcel.id, priceCents: parcel.suggestedPriceCents, pickupDate }));
+async function sendOffers(
+  parcels: ParcelSummary[],
+  pickupDate: CalendarDate,
+): Promise<ParcelOutcome[]> {
+  const offers = parcels.map((parcel) => ({
+    parcelId: parcel.id,
+    priceCents: parcel.suggestedPriceCents,
+    pickupDate,
+  }));
   const { outcomes } = (await sendTripOffers({ body: { offers } })).data;
   return parcels.map((parcel) => ({
     parcel,

@@ -1,7 +1,13 @@
 import { expect } from '@playwright/test';
 
 import { addCalendarDays, getToday } from '@/lib/calendar';
-import { createBookedParcel, createPublishedParcel, createReservedParcel, createUser, uploadPhoto } from '../../support/api';
+import {
+  createBookedParcel,
+  createPublishedParcel,
+  createReservedParcel,
+  createUser,
+  uploadPhoto,
+} from '../../support/api';
 import { createVanDriver } from '../support/driver-data';
 import { test } from '../support/preview';
 
@@ -13,7 +19,10 @@ test('parcel detail @main', async ({ app }) => {
   await app.openApp(await createVanDriver(), `parcels/${parcelId}`);
   await app.captureScreen('parcel-detail');
 
-  await app.page.getByRole('button', { name: app.t('common.photos.view') }).first().click();
+  await app.page
+    .getByRole('button', { name: app.t('common.photos.view') })
+    .first()
+    .click();
   await app.captureScreen('parcel-detail-photo-viewer');
   await app.pressControl('common.close');
 
@@ -32,7 +41,13 @@ test('parcel detail of an own parcel', async ({ app }) => {
 });
 
 test('parcel detail of an item that is too long and has no photo', async ({ app }) => {
-  const form = { title: 'Wardrobe with mirrored doors', photoIds: [], lengthCm: 230, fragile: true, windowEnd: addCalendarDays(getToday(), 40) };
+  const form = {
+    title: 'Wardrobe with mirrored doors',
+    photoIds: [],
+    lengthCm: 230,
+    fragile: true,
+    windowEnd: addCalendarDays(getToday(), 40),
+  };
   const { parcelId } = await createPublishedParcel({ form });
   await app.openApp(await createVanDriver(), `parcels/${parcelId}`);
   await app.captureScreen('parcel-detail-too-long');

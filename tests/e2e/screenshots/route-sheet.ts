@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 
 import type { HandoverAction } from '@api/types.gen';
-import { createBookedParcel, createCompletedParcel, createPickedUpParcel, PLACE_IDS } from '../../support/api';
+import {
+  createBookedParcel,
+  createCompletedParcel,
+  createPickedUpParcel,
+  PLACE_IDS,
+} from '../../support/api';
 import { type Preview, test } from '../support/preview';
 
 async function choosePhoto(app: Preview) {
@@ -18,8 +23,12 @@ async function submitCode(app: Preview, action: HandoverAction, code: string) {
 
 test('route sheet @main', async ({ app }) => {
   const drop = {
-    placeId: PLACE_IDS.auxerre, addressLine: '7 rue de Paris', floor: 2,
-    contactName: 'Inès M.', contactPhone: '06 39 98 44 10', instructions: 'Door code 27B, then the stairs on the left.',
+    placeId: PLACE_IDS.auxerre,
+    addressLine: '7 rue de Paris',
+    floor: 2,
+    contactName: 'Inès M.',
+    contactPhone: '06 39 98 44 10',
+    instructions: 'Door code 27B, then the stairs on the left.',
   };
   const { driver, parcelId, codes } = await createBookedParcel({ form: { drop } });
   await app.openApp(driver, `route-sheets/${parcelId}`);

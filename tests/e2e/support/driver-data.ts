@@ -9,12 +9,23 @@ import { createUser, type ParcelOptions, PLACE_IDS, type TestUser } from '../../
 const ITEMS = {
   sofa: {},
   bike: {
-    title: 'Road bike', lengthCm: 170, widthCm: 20, heightCm: 95, weightKg: 9, suggestedPriceCents: 4500,
+    title: 'Road bike',
+    lengthCm: 170,
+    widthCm: 20,
+    heightCm: 95,
+    weightKg: 9,
+    suggestedPriceCents: 4500,
     pickup: { placeId: PLACE_IDS.lyon, addressLine: '22 rue de la République' },
     drop: { placeId: PLACE_IDS.paris, addressLine: '48 rue de Charonne' },
   },
   guitar: {
-    title: 'Classical guitar', lengthCm: 100, widthCm: 40, heightCm: 15, weightKg: 4, fragile: true, suggestedPriceCents: 2800,
+    title: 'Classical guitar',
+    lengthCm: 100,
+    widthCm: 40,
+    heightCm: 15,
+    weightKg: 4,
+    fragile: true,
+    suggestedPriceCents: 2800,
     pickup: { placeId: PLACE_IDS.auxerre, addressLine: '3 rue du Temple' },
     drop: { placeId: PLACE_IDS.paris, addressLine: '9 rue de Rome' },
   },
@@ -29,10 +40,19 @@ export function createVanDriver() {
 }
 
 /** Describes a parcel with the seed's picture of `item`. Call it before the app opens in `page`. */
-export async function buildItemOptions(page: Page, item: keyof typeof ITEMS, driver?: TestUser, form: Partial<ParcelForm> = {}): Promise<ParcelOptions> {
+export async function buildItemOptions(
+  page: Page,
+  item: keyof typeof ITEMS,
+  driver?: TestUser,
+  form: Partial<ParcelForm> = {},
+): Promise<ParcelOptions> {
   const sender = await createUser({ displayName: 'Camille R.', phone: '06 39 98 12 34' });
   await page.setContent(await readFile(`server/dev/seed/art/${item}.svg`, 'utf8'));
   const bytes = new Uint8Array(await page.locator('svg').screenshot());
-  const { data } = await uploadPhoto({ client: sender.client, query: { purpose: 'parcel' }, body: bytes.buffer as unknown as Blob });
+  const { data } = await uploadPhoto({
+    client: sender.client,
+    query: { purpose: 'parcel' },
+    body: bytes.buffer as unknown as Blob,
+  });
   return { sender, driver, form: { ...ITEMS[item], photoIds: [data.id], ...form } };
 }

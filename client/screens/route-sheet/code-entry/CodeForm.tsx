@@ -42,7 +42,9 @@ export function CodeForm({ sheet, action, entry, onSubmit }: CodeFormProps): Rea
   const refusal = entry?.refusal;
   const isChecking = entry !== undefined && !refusal;
   const isCodeComplete = code.length === CODE_LENGTH;
-  const photoUri = newPhoto ? newPhoto.uri : entry && fileStorage.getFileUri(entry.payload.photoFileName);
+  const photoUri = newPhoto
+    ? newPhoto.uri
+    : entry && fileStorage.getFileUri(entry.payload.photoFileName);
   const contactName = sheet.access?.[action === 'pickup' ? 'pickup' : 'drop'].contactName;
 
   useUnsavedChangesGuard(newPhoto?.uri !== undefined);
@@ -78,7 +80,9 @@ export function CodeForm({ sheet, action, entry, onSubmit }: CodeFormProps): Rea
       gap="lg"
       footer={
         <>
-          {isCodeComplete && !photoUri && <FieldMessage align="center" hint={t('handover.photo.required')} />}
+          {isCodeComplete && !photoUri && (
+            <FieldMessage align="center" hint={t('handover.photo.required')} />
+          )}
           <Button
             label={t(`handover.${action}.submit`)}
             disabled={!isCodeComplete || !photoUri}
@@ -89,7 +93,9 @@ export function CodeForm({ sheet, action, entry, onSubmit }: CodeFormProps): Rea
       }
     >
       <Column gap="xs">
-        <AppText role="heading" variant="title">{t(`handover.${action}.prompt`)}</AppText>
+        <AppText role="heading" variant="title">
+          {t(`handover.${action}.prompt`)}
+        </AppText>
         <AppText color="muted">
           {t(`handover.${action}.hint`, {
             name: contactName || (sheet.sender.displayName ?? t('handover.sheet.contact')),

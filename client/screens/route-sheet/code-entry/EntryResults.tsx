@@ -15,15 +15,28 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
 import type { HandoverEntry } from '@/offline/handover-queue';
 
-export function AcceptedResult({ sheet, action }: { sheet: RouteSheet; action: HandoverAction }): ReactNode {
+export function AcceptedResult({
+  sheet,
+  action,
+}: {
+  sheet: RouteSheet;
+  action: HandoverAction;
+}): ReactNode {
   const t = useTranslation();
   const price = useFormatters().formatEuros(sheet.agreedPriceCents);
   return (
     <ScreenBody footer={<DoneButton />}>
-      <ResultView tone="success" icon="check" title={t(`handover.${action}.done`)} message={t(`handover.${action}.doneMessage`, { town: sheet.dropTown, price })}>
+      <ResultView
+        tone="success"
+        icon="check"
+        title={t(`handover.${action}.done`)}
+        message={t(`handover.${action}.doneMessage`, { town: sheet.dropTown, price })}
+      >
         <Card padding="md">
           <ParcelLine parcel={sheet}>
-            <AppText variant="heading" weight="bold" color="accent" isTabular>{price}</AppText>
+            <AppText variant="heading" weight="bold" color="accent" isTabular>
+              {price}
+            </AppText>
           </ParcelLine>
         </Card>
       </ResultView>
@@ -35,19 +48,39 @@ export function QueuedResult(): ReactNode {
   const t = useTranslation();
   return (
     <ScreenBody footer={<DoneButton />}>
-      <ResultView tone="warning" icon="upload-cloud" title={t('handover.queued.title')} message={t('handover.queued.message')} />
+      <ResultView
+        tone="warning"
+        icon="upload-cloud"
+        title={t('handover.queued.title')}
+        message={t('handover.queued.message')}
+      />
     </ScreenBody>
   );
 }
 
-export function LockedResult({ parcelId, remainingSeconds }: { parcelId: string; remainingSeconds: number }): ReactNode {
+export function LockedResult({
+  parcelId,
+  remainingSeconds,
+}: {
+  parcelId: string;
+  remainingSeconds: number;
+}): ReactNode {
   const t = useTranslation();
   return (
     <ScreenBody footer={<SupportButton parcelId={parcelId} />}>
-      <ResultView tone="error" icon="lock" title={t('handover.lock.title')} message={t('handover.lock.message')}>
+      <ResultView
+        tone="error"
+        icon="lock"
+        title={t('handover.lock.title')}
+        message={t('handover.lock.message')}
+      >
         <Column accessible align="center">
-          <AppText variant="label" color="muted">{t('handover.lock.tryAgainIn')}</AppText>
-          <AppText variant="amount" isTabular>{formatCountdown(remainingSeconds)}</AppText>
+          <AppText variant="label" color="muted">
+            {t('handover.lock.tryAgainIn')}
+          </AppText>
+          <AppText variant="amount" isTabular>
+            {formatCountdown(remainingSeconds)}
+          </AppText>
         </Column>
       </ResultView>
     </ScreenBody>
@@ -58,13 +91,24 @@ export function BlockedResult({ parcelId }: { parcelId: string }): ReactNode {
   const t = useTranslation();
   return (
     <ScreenBody footer={<SupportButton parcelId={parcelId} />}>
-      <ResultView tone="error" icon="lock" title={t('handover.lock.title')} message={t('handover.lock.blocked')} />
+      <ResultView
+        tone="error"
+        icon="lock"
+        title={t('handover.lock.title')}
+        message={t('handover.lock.blocked')}
+      />
     </ScreenBody>
   );
 }
 
 /** The delivery was cancelled or disputed, so no code can complete this step. */
-export function ClosedResult({ parcelId, entry }: { parcelId: string; entry?: HandoverEntry }): ReactNode {
+export function ClosedResult({
+  parcelId,
+  entry,
+}: {
+  parcelId: string;
+  entry?: HandoverEntry;
+}): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const { handoverQueue } = useSession();
@@ -87,7 +131,12 @@ export function ClosedResult({ parcelId, entry }: { parcelId: string; entry?: Ha
         </>
       }
     >
-      <ResultView tone="warning" icon="alert-triangle" title={t('handover.closed.title')} message={t(isReported ? 'errors.handover_after_cancellation' : 'handover.closed.message')} />
+      <ResultView
+        tone="warning"
+        icon="alert-triangle"
+        title={t('handover.closed.title')}
+        message={t(isReported ? 'errors.handover_after_cancellation' : 'handover.closed.message')}
+      />
     </ScreenBody>
   );
 }
@@ -101,5 +150,12 @@ function DoneButton(): ReactNode {
 function SupportButton({ parcelId }: { parcelId: string }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  return <Button variant="outline" icon="life-buoy" label={t('handover.contactSupport')} onPress={() => navigation.navigate('NewTicket', { parcelId })} />;
+  return (
+    <Button
+      variant="outline"
+      icon="life-buoy"
+      label={t('handover.contactSupport')}
+      onPress={() => navigation.navigate('NewTicket', { parcelId })}
+    />
+  );
 }

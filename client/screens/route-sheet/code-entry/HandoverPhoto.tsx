@@ -29,9 +29,22 @@ export function HandoverPhoto({ uri, onChange }: HandoverPhotoProps): ReactNode 
     <Column justify="center" style={[styles.frame, { backgroundColor: subtle }]}>
       {uri ? (
         <>
-          <Image accessible accessibilityLabel={t('handover.photo.taken')} source={uri} cachePolicy="none" style={StyleSheet.absoluteFill} />
+          <Image
+            accessible
+            accessibilityLabel={t('handover.photo.taken')}
+            source={uri}
+            cachePolicy="none"
+            style={StyleSheet.absoluteFill}
+          />
           <Column style={styles.retakeButton}>
-            <Button isCompact variant="surface" tone="neutral" icon="camera" label={t('handover.photo.retake')} onPress={() => onChange(undefined)} />
+            <Button
+              isCompact
+              variant="surface"
+              tone="neutral"
+              icon="camera"
+              label={t('handover.photo.retake')}
+              onPress={() => onChange(undefined)}
+            />
           </Column>
         </>
       ) : (
@@ -49,7 +62,10 @@ function PhotoSource({ onPhoto }: { onPhoto: (uri: string) => void }): ReactNode
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
   // The user may be coming back from Settings.
-  useEffect(() => focusManager.subscribe((isFocused) => isFocused && readPermission()), [readPermission]);
+  useEffect(
+    () => focusManager.subscribe((isFocused) => isFocused && readPermission()),
+    [readPermission],
+  );
 
   function pickFromGallery(): void {
     pickGalleryPhotos(1).then(
@@ -75,8 +91,17 @@ function PhotoSource({ onPhoto }: { onPhoto: (uri: string) => void }): ReactNode
         {t(permission.granted ? 'handover.photo.cameraFailed' : 'common.photos.cameraDenied')}
       </AppText>
       <Column gap="xs">
-        <Button isCompact icon="image" label={t('common.photos.choose')} onPress={pickFromGallery} />
-        <Button isCompact variant="text" {...(permission.granted ? retryAction : permissionAction)} />
+        <Button
+          isCompact
+          icon="image"
+          label={t('common.photos.choose')}
+          onPress={pickFromGallery}
+        />
+        <Button
+          isCompact
+          variant="text"
+          {...(permission.granted ? retryAction : permissionAction)}
+        />
       </Column>
     </Column>
   );

@@ -36,7 +36,14 @@ function ActiveViewfinder({ onPhoto, onFailure }: ViewfinderProps): ReactNode {
 
   return (
     <>
-      <CameraView ref={camera} facing="back" flash="auto" onCameraReady={() => setStatus('ready')} onMountError={onFailure} style={StyleSheet.absoluteFill} />
+      <CameraView
+        ref={camera}
+        facing="back"
+        flash="auto"
+        onCameraReady={() => setStatus('ready')}
+        onMountError={onFailure}
+        style={StyleSheet.absoluteFill}
+      />
       <Touchable
         aria-label={t('common.photos.take')}
         aria-busy={status === 'capturing'}
@@ -44,7 +51,11 @@ function ActiveViewfinder({ onPhoto, onFailure }: ViewfinderProps): ReactNode {
         onPress={takePhoto}
         style={[styles.shutter, { backgroundColor: accent.solid }]}
       >
-        {status === 'capturing' ? <Spinner color="onSolid" /> : <Icon name="camera" size={24} color="onSolid" />}
+        {status === 'capturing' ? (
+          <Spinner color="onSolid" />
+        ) : (
+          <Icon name="camera" size={24} color="onSolid" />
+        )}
       </Touchable>
     </>
   );
