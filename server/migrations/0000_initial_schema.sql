@@ -1,3 +1,4 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TYPE "public"."audit_action" AS ENUM('assign_ticket', 'answer_ticket', 'close_ticket', 'open_dispute', 'settle_dispute', 'cancel_parcel', 'complete_handover', 'unlock_code', 'retry_operation', 'suspend_user', 'reinstate_user', 'grant_agent', 'revoke_agent');--> statement-breakpoint
 CREATE TYPE "public"."conversation_event" AS ENUM('offer_pending', 'offer_accepted', 'offer_declined', 'offer_withdrawn', 'offer_expired', 'booked', 'picked_up', 'delivered', 'completed', 'cancelled', 'disputed');--> statement-breakpoint
 CREATE TYPE "public"."dispute_reason" AS ENUM('damaged', 'incomplete', 'not_delivered', 'not_collected', 'lost', 'other');--> statement-breakpoint
@@ -554,4 +555,5 @@ CREATE INDEX "tickets_status_sequence_index" ON "tickets" USING btree ("status",
 CREATE INDEX "tickets_assignee_id_sequence_index" ON "tickets" USING btree ("assignee_id","sequence");--> statement-breakpoint
 CREATE INDEX "tickets_parcel_id_index" ON "tickets" USING btree ("parcel_id");--> statement-breakpoint
 CREATE INDEX "tickets_reported_user_id_index" ON "tickets" USING btree ("reported_user_id");--> statement-breakpoint
+CREATE INDEX "users_search_index" ON "users" USING gin ("display_name" gin_trgm_ops,"email" gin_trgm_ops,"phone" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "payout_credits_payout_id_index" ON "payout_credits" USING btree ("payout_id");

@@ -1,5 +1,6 @@
 import {
   boolean,
+  index,
   integer,
   jsonb,
   pgEnum,
@@ -25,27 +26,38 @@ export interface Vehicle {
 }
 
 /** Personal fields are null before Profile setup and after deletion. */
-export const users = pgTable('users', {
-  id: createIdColumn(),
-  sequence: createSequenceColumn().unique(),
-  email: text().unique(),
-  displayName: text(),
-  phone: text(),
-  photoId: uuid(),
-  accountType: accountTypeEnum().notNull().default('individual'),
-  companyId: text(),
-  vehicle: jsonb().$type<Vehicle>(),
-  locale: localeEnum().notNull(),
-  isAgent: boolean().notNull().default(false),
-  ratingSum: integer().notNull().default(0),
-  ratingCount: integer().notNull().default(0),
-  deliveryCount: integer().notNull().default(0),
-  shipmentCount: integer().notNull().default(0),
-  co2SavedKg: integer().notNull().default(0),
-  createdAt: createInstantColumn().notNull(),
-  suspendedAt: createInstantColumn(),
-  deletedAt: createInstantColumn(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: createIdColumn(),
+    sequence: createSequenceColumn().unique(),
+    email: text().unique(),
+    displayName: text(),
+    phone: text(),
+    photoId: uuid(),
+    accountType: accountTypeEnum().notNull().default('individual'),
+    companyId: text(),
+    vehicle: jsonb().$type<Vehicle>(),
+    locale: localeEnum().notNull(),
+    isAgent: boolean().notNull().default(false),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    deliveryCount: integer().notNull().default(0),
+    shipmentCount: integer().notNull().default(0),
+    co2SavedKg: integer().notNull().default(0),
+    createdAt: createInstantColumn().notNull(),
+    suspendedAt: createInstantColumn(),
+    deletedAt: createInstantColumn(),
+  },
+  (table) => [
+    index('users_search_index').using(
+      'gin',
+      table.displayName.op('gin_trgm_ops'),
+      table.email.op('gin_trgm_ops'),
+      table.phone.op('gin_trgm_ops'),
+    ),
+  ],
+);
 export type UserRow = typeof users.$inferSelect;
 
 export const createUserIdColumn = () => uuid().references(() => users.id);
