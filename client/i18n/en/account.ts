@@ -1,1 +1,142 @@
-export const account = {};
+export const account = {
+  signedInAs: 'Signed in as %{email}',
+  contactSupport: 'Contact support',
+  stats: { deliveries: 'Deliveries', co2Saved: 'CO₂ saved' },
+  menu: {
+    wallet: 'Wallet',
+    profile: 'Profile',
+    vehicle: 'My vehicle',
+    ratings: 'Ratings',
+    notifications: 'Notifications',
+    preferences: 'Language and appearance',
+    support: 'Support',
+    replyCount: { one: '%{count} reply', other: '%{count} replies' },
+    blockedUsers: 'Blocked users',
+    credits: 'Data credits',
+    deleteAccount: 'Delete account',
+  },
+  suspension: {
+    title: 'Your account is suspended.',
+    message:
+      "You can finish deliveries under way, but you can't post, make offers or start a chat.",
+  },
+  setup: {
+    title: 'Create your profile',
+    introduction:
+      'People like to know who they are handing a parcel to. One profile lets you both send and deliver.',
+    vehicle: 'Will you be driving?',
+    vehicleHint: 'Add your vehicle to see which parcels fit. You can do this later.',
+  },
+  profile: {
+    changePhoto: 'Change photo',
+    displayName: 'Display name',
+    displayNameHint: 'Your first name and an initial is enough.',
+    phone: 'Phone number',
+    phoneHint: 'Shared only once a delivery is booked.',
+    accountType: 'Account type',
+    accountTypes: { individual: 'Individual', professional: 'Professional' },
+    companyId: 'Company ID',
+    companyIdHint: 'Your SIREN, SIRET or VAT number.',
+    emailHint: 'You sign in with it. Other members never see it.',
+    saved: 'Profile saved',
+  },
+  vehicle: {
+    introduction:
+      'We use it to tell you what fits and to fill your trips. Senders see only its type.',
+    none: 'No vehicle',
+    limits: 'The most you can carry',
+    limitsHint: 'Adjust these to the room you really have.',
+    maxLengthCm: 'Length',
+    maxVolumeM3: 'Volume',
+    maxLoadKg: 'Load',
+    saved: 'Vehicle saved',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out before everything is sent?',
+    unsentMessages: {
+      one: "%{count} message hasn't been sent.",
+      other: "%{count} messages haven't been sent.",
+    },
+    unsentCodes: {
+      one: "%{count} pickup or delivery code hasn't been confirmed.",
+      other: "%{count} pickup or delivery codes haven't been confirmed.",
+    },
+    consequence: 'Signing out erases anything still waiting on this phone.',
+    confirm: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
+  preferences: {
+    language: 'Language',
+    languageHint: 'Notifications and e-mails use it too.',
+    languages: { system: "Phone's language", en: 'English', fr: 'Français' },
+    appearance: 'Appearance',
+    appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  },
+  blocks: {
+    block: 'Block',
+    unblock: 'Unblock',
+    question: 'Block %{name}?',
+    consequence:
+      "You won't be able to message each other or offer on each other's parcels. A delivery that is already booked goes ahead.",
+    blocked: 'You have blocked %{name}',
+    unblocked: '%{name} is no longer blocked',
+    introduction: "These people can't message you or offer on your parcels.",
+    empty: "You haven't blocked anyone",
+    emptyHint: 'If someone bothers you, you can block them from their profile.',
+  },
+  credits: {
+    introduction:
+      'Place search is built on open data, which we combine and adapt. Thank you to those who publish it.',
+    towns: {
+      title: 'Towns and postcodes',
+      source: 'Etalab, from INSEE and La Poste data',
+      licence: 'Licence Ouverte',
+    },
+    positions: { title: 'Town positions', source: 'GeoNames', licence: 'CC BY 4.0' },
+    streets: {
+      title: 'Streets',
+      source: 'Base Adresse Nationale, where available',
+      licence: 'Licence Ouverte',
+    },
+    others:
+      'The map is provided by Google Maps. The typeface is Inter (SIL Open Font License) and the icons are Feather (MIT License).',
+  },
+  deletion: {
+    heading: 'Before you go',
+    introduction: "Deleting your account can't be undone. Here is what happens.",
+    erased: 'Your personal details are erased',
+    erasedHint: 'Name, e-mail, phone, addresses, contacts, photos, alerts and ratings.',
+    cancelled: 'Open parcels and offers end',
+    openParcelCount: {
+      one: '%{count} published parcel is cancelled.',
+      other: '%{count} published parcels are cancelled.',
+    },
+    openOfferCount: {
+      one: '%{count} offer is withdrawn.',
+      other: '%{count} offers are withdrawn.',
+    },
+    kept: 'Messages and payment records stay',
+    keptHint: 'They show “Deleted user” in place of your name.',
+    owed: 'We still owe you %{amount}.',
+    claimed: 'Your claim for %{amount} is still open.',
+    owedWithAccount: 'What is due goes to your account ••••\u00A0%{last4} as usual, even after you leave.',
+    owedWithoutAccount: 'Add a working payout account to receive it, or you give it up.',
+    addAccount: 'Add a payout account',
+    action: 'Delete my account',
+    forfeitAction: 'Give up %{amount} and delete',
+    question: 'Delete your account?',
+    consequence: "You'll be signed out everywhere and your details will be erased for good.",
+    forfeitConsequence: 'You give up %{amount}, and your details will be erased for good.',
+    confirm: 'Delete for good',
+    cancel: 'Keep my account',
+    done: 'Your account has been deleted',
+    blocked: "You can't delete your account yet",
+    blockedHint: {
+      one: 'Someone is counting on you for a delivery under way. Come back once it has been delivered or cancelled.',
+      other:
+        'People are counting on you for %{count} deliveries under way. Come back once they have been delivered or cancelled.',
+    },
+    roles: { sender: "You're sending it", driver: "You're delivering it" },
+  },
+};

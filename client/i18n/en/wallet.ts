@@ -1,1 +1,58 @@
-export const wallet = {};
+export const wallet = {
+  balance: 'Balance',
+  totalEarned: 'Total earned',
+  transferNow: 'Transfer now',
+  transferStarted: 'Transfer of %{amount} requested',
+  setUpAccount: 'Set up a payout account',
+  upcoming: {
+    one: 'to come from %{count} delivery under way',
+    other: 'to come from %{count} deliveries under way',
+  },
+  captions: {
+    today: 'Goes to your account ••••\u00A0%{last4} today',
+    tomorrow: 'Goes to your account ••••\u00A0%{last4} tomorrow',
+    empty: 'What you earn goes to your account ••••\u00A0%{last4}',
+    noAccount: 'Tell us where to send what you earn',
+    held: 'Held for you until you add a payout account',
+    accountChanged: 'Your account changed, so for your safety payouts resume on %{date}',
+    paused: 'Automatic payouts are paused',
+    notCaptured: "%{amount} is waiting for a sender's payment to clear",
+  },
+  refusal: {
+    title: 'Your last payout was refused.',
+    message: 'The money is back in your balance. Transfer it again, or use another account.',
+    changeAccount: 'Change account',
+  },
+  history: {
+    kinds: {
+      earning: 'Delivery',
+      cancellation_share: 'Late cancellation',
+      cover_claim: 'Cover claim',
+      payout_requested: 'Payout',
+    },
+    payoutStatuses: { pending: 'On its way', paid: 'Paid', failed: 'Refused and returned' },
+    empty: 'No earnings yet',
+    emptyHint: "Carry a parcel on a trip you're already making. The whole price is yours.",
+    findParcel: 'Find a parcel',
+  },
+  account: {
+    title: 'Payout account',
+    maskedNumber: '••••\u00A0%{last4}',
+    heading: 'Where should we pay you?',
+    replaces: 'This replaces account ••••\u00A0%{last4}.',
+    replacementHint: 'For your safety, we e-mail you and pause payouts for 48 hours.',
+    holderName: 'Account holder',
+    holderNameHint: 'The full name, as your bank has it.',
+    iban: 'IBAN',
+    ibanHint: "You'll find it in your banking app.",
+    ibanPlaceholder: 'FR76 …',
+    ibanErrors: {
+      invalid: "This IBAN isn't valid. Check each character.",
+      outsideSepa: 'We can only pay into European (SEPA) accounts.',
+    },
+    privacy:
+      'Your IBAN goes straight to our payment provider. Hayon keeps only its last four characters.',
+    save: 'Save account',
+    saved: 'Payout account saved',
+  },
+};

@@ -1,3 +1,144 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  signedInAs: 'Session ouverte avec %{email}',
+  contactSupport: 'Contacter l’assistance',
+  stats: { deliveries: 'Livraisons', co2Saved: 'CO₂ évité' },
+  menu: {
+    wallet: 'Porte-monnaie',
+    profile: 'Profil',
+    vehicle: 'Mon véhicule',
+    ratings: 'Avis reçus',
+    notifications: 'Notifications',
+    preferences: 'Langue et apparence',
+    support: 'Assistance',
+    replyCount: { one: '%{count} réponse', other: '%{count} réponses' },
+    blockedUsers: 'Personnes bloquées',
+    credits: 'Sources des données',
+    deleteAccount: 'Supprimer le compte',
+  },
+  suspension: {
+    title: 'Votre compte est suspendu.',
+    message:
+      'Vous pouvez terminer vos livraisons en cours, mais pas publier, faire une offre ni démarrer une conversation.',
+  },
+  setup: {
+    title: 'Créez votre profil',
+    introduction:
+      'On aime savoir à qui l’on confie un colis. Un seul profil suffit pour envoyer et pour livrer.',
+    vehicle: 'Vous prenez la route ?',
+    vehicleHint:
+      'Ajoutez votre véhicule pour voir les colis qui y entrent. Vous pourrez le faire plus tard.',
+  },
+  profile: {
+    changePhoto: 'Changer',
+    displayName: 'Nom affiché',
+    displayNameHint: 'Un prénom et une initiale suffisent.',
+    phone: 'Téléphone',
+    phoneHint: 'Partagé seulement après une réservation.',
+    accountType: 'Type de compte',
+    accountTypes: { individual: 'Particulier', professional: 'Professionnel' },
+    companyId: 'Numéro d’entreprise',
+    companyIdHint: 'Votre SIREN, SIRET ou numéro de TVA.',
+    emailHint: 'Il sert à vous connecter. Les autres membres ne le voient jamais.',
+    saved: 'Profil enregistré',
+  },
+  vehicle: {
+    introduction:
+      'Il sert à vous dire ce qui entre et à remplir vos trajets. Les expéditeurs ne voient que son type.',
+    none: 'Pas de véhicule',
+    limits: 'Votre capacité maximale',
+    limitsHint: 'Ajustez-la à la place dont vous disposez.',
+    maxLengthCm: 'Longueur',
+    maxVolumeM3: 'Volume',
+    maxLoadKg: 'Charge',
+    saved: 'Véhicule enregistré',
+  },
+  signOut: {
+    action: 'Se déconnecter',
+    title: 'Se déconnecter sans tout envoyer ?',
+    unsentMessages: {
+      one: '%{count} message n’a pas été envoyé.',
+      other: '%{count} messages n’ont pas été envoyés.',
+    },
+    unsentCodes: {
+      one: '%{count} code d’enlèvement ou de livraison n’a pas été validé.',
+      other: '%{count} codes d’enlèvement ou de livraison n’ont pas été validés.',
+    },
+    consequence: 'La déconnexion efface tout ce qui est en attente sur ce téléphone.',
+    confirm: 'Me déconnecter quand même',
+    cancel: 'Garder ma session',
+  },
+  preferences: {
+    language: 'Langue',
+    languageHint: 'Elle s’applique aussi aux notifications et aux e-mails.',
+    languages: { system: 'Langue du téléphone', en: 'English', fr: 'Français' },
+    appearance: 'Apparence',
+    appearances: { system: 'Automatique', light: 'Claire', dark: 'Sombre' },
+  },
+  blocks: {
+    block: 'Bloquer',
+    unblock: 'Débloquer',
+    question: 'Bloquer %{name} ?',
+    consequence:
+      'Vous ne pourrez plus échanger de messages ni d’offres. Une livraison déjà réservée est maintenue.',
+    blocked: 'Vous avez bloqué %{name}',
+    unblocked: 'Vous avez débloqué %{name}',
+    introduction: 'Ces personnes ne peuvent ni vous écrire ni faire d’offre sur vos colis.',
+    empty: 'Vous n’avez bloqué personne',
+    emptyHint: 'Si quelqu’un vous importune, bloquez-le depuis son profil.',
+  },
+  credits: {
+    introduction:
+      'La recherche de lieux repose sur des données ouvertes, que nous combinons et adaptons. Merci à ceux qui les publient.',
+    towns: {
+      title: 'Communes et codes postaux',
+      source: 'Etalab, d’après l’Insee et La Poste',
+      licence: 'Licence Ouverte',
+    },
+    positions: { title: 'Position des communes', source: 'GeoNames', licence: 'CC BY 4.0' },
+    streets: {
+      title: 'Rues',
+      source: 'Base Adresse Nationale, selon disponibilité',
+      licence: 'Licence Ouverte',
+    },
+    others:
+      'La carte est fournie par Google Maps. La police est Inter (SIL Open Font License) et les icônes sont celles de Feather (licence MIT).',
+  },
+  deletion: {
+    heading: 'Avant de partir',
+    introduction: 'La suppression du compte est définitive. Voici ce qu’elle entraîne.',
+    erased: 'Vos données personnelles sont effacées',
+    erasedHint: 'Nom, e-mail, téléphone, adresses, contacts, photos, alertes et avis reçus.',
+    cancelled: 'Vos annonces et offres prennent fin',
+    openParcelCount: {
+      one: '%{count} colis publié est annulé.',
+      other: '%{count} colis publiés sont annulés.',
+    },
+    openOfferCount: { one: '%{count} offre est retirée.', other: '%{count} offres sont retirées.' },
+    kept: 'Les messages et les paiements restent',
+    keptHint: 'Ils affichent « Utilisateur supprimé » à la place de votre nom.',
+    owed: 'Nous vous devons encore %{amount}.',
+    claimed: 'Votre demande d’indemnisation de %{amount} est en cours.',
+    owedWithAccount:
+      'Toute somme due sera virée sur votre compte ••••\u00A0%{last4}, même après votre départ.',
+    owedWithoutAccount:
+      'Ajoutez un compte bancaire valide pour recevoir cette somme, sinon vous y renoncez.',
+    addAccount: 'Ajouter un compte bancaire',
+    action: 'Supprimer mon compte',
+    forfeitAction: 'Renoncer à %{amount} et supprimer',
+    question: 'Supprimer votre compte ?',
+    consequence: 'Toutes vos sessions seront fermées et vos données définitivement effacées.',
+    forfeitConsequence: 'Vous renoncez à %{amount}, et vos données seront définitivement effacées.',
+    confirm: 'Supprimer définitivement',
+    cancel: 'Garder mon compte',
+    done: 'Votre compte a été supprimé',
+    blocked: 'Suppression impossible pour le moment',
+    blockedHint: {
+      one: 'On compte sur vous pour une livraison en cours. Revenez lorsqu’elle sera effectuée ou annulée.',
+      other:
+        'On compte sur vous pour %{count} livraisons en cours. Revenez lorsqu’elles seront effectuées ou annulées.',
+    },
+    roles: { sender: 'Vous l’envoyez', driver: 'Vous le livrez' },
+  },
+};

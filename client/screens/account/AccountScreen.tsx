@@ -1,5 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { ListCard, ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { ProfileCard } from '@/components/user/ProfileCard';
+import { useAccount } from '@/hooks/useAccount';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+import { getWalletOptions, listTicketsInfiniteOptions } from '@api/@tanstack/react-query.gen';
+import { useSignOut } from './useSignOut';
+
 export function AccountScreen(): ReactNode {
-  return null;
+  const t = useTranslation();
+  const { navigate } = useNavigation();
+  const queryClient = useQueryClient();
+  const account = useAccount();
+  const signOut = useSignOut();
+
+  return (
+    <Screen>
+      <ScreenBody onRefresh={() => queryClient.invalidateQueries()}>
+        {account.isSuspended && (
+          <Notice
+            tone="error"
+            icon="alert-octagon"
+            title={t('account.suspension.title')}
+            message={t('account.suspension.message')}
+            action={{ label: t('account.contactSupport'), onPress: () => navigate('NewTicket') }}
+          />
+        )}
+        <ProfileCard user={account} />
+        <ListCard>
+          <WalletRow />
+          <ListRow
+            icon="user"
+            label={t('account.menu.profile')}
+            onPress={() => navigate('EditProfile')}
+          />
+          <ListRow
+            icon="truck"
+            label={t('account.menu.vehicle')}
+            detail={account.vehicleType && t(`common.vehicles.${account.vehicleType}`)}
+            onPress={() => navigate('Vehicle')}
+          />
+          <ListRow
+            icon="star"
+            label={t('account.menu.ratings')}
+            onPress={() => navigate('PublicProfile', { userId: account.id })}
+          />
+        </ListCard>
+        <ListCard>
+          <ListRow
+            icon="bell"
+            label={t('account.menu.notifications')}
+            onPress={() => navigate('NotificationSettings')}
+          />
+          <ListRow
+            icon="globe"
+            label={t('account.menu.preferences')}
+            onPress={() => navigate('Preferences')}
+          />
+          <SupportRow />
+        </ListCard>
+        <ListCard>
+          <ListRow
+            icon="slash"
+            label={t('account.menu.blockedUsers')}
+            onPress={() => navigate('BlockedUsers')}
+          />
+          <ListRow
+            icon="info"
+            label={t('account.menu.credits')}
+            onPress={() => navigate('Credits')}
+          />
+        </ListCard>
+        <Button
+          variant="outline"
+          tone="error"
+          label={t('account.signOut.action')}
+          onPress={signOut}
+        />
+        <Button
+          isCompact
+          variant="text"
+          tone="neutral"
+          label={t('account.menu.deleteAccount')}
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+function WalletRow(): ReactNode {
+  const t = useTranslation();
+  const { navigate } = useNavigation();
+  const { formatExactEuros } = useFormatters();
+  const wallet = useQuery(getWalletOptions()).data;
+  return (
+    <ListRow
+      icon="credit-card"
+      label={t('account.menu.wallet')}
+      detail={wallet && formatExactEuros(wallet.balanceCents)}
+      onPress={() => navigate('Wallet')}
+    />
+  );
+}
+
+function SupportRow(): ReactNode {
+  const t = useTranslation();
+  const { navigate } = useNavigation();
+  const { items: tickets = [] } = usePagedQuery(listTicketsInfiniteOptions());
+  const unreadCount = tickets.reduce((total, ticket) => total + ticket.unreadCount, 0);
+  return (
+    <ListRow
+      icon="life-buoy"
+      label={t('account.menu.support')}
+      detail={
+        unreadCount > 0 && (
+          <Badge tone="success" label={t('account.menu.replyCount', { count: unreadCount })} />
+        )
+      }
+      onPress={() => navigate('Support')}
+    />
+  );
 }

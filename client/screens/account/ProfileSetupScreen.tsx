@@ -1,5 +1,80 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Divider } from '@/components/Divider';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { TabHeader } from '@/components/ScreenHeader';
+import { Column } from '@/components/Stack';
+import { useAccount } from '@/hooks/useAccount';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
+import { useTranslation } from '@/hooks/useTranslation';
+import { listDefaultVehiclesOptions } from '@api/@tanstack/react-query.gen';
+import { updateProfile } from '@api/sdk.gen';
+import type { ProfileForm } from '@api/types.gen';
+import { ProfileFields } from './ProfileFields';
+import { useProfileForm } from './useProfileForm';
+import { useSignOut } from './useSignOut';
+import { useVehicleForm } from './useVehicleForm';
+import { VehicleFields } from './VehicleFields';
+
+/** Saving completes the profile, and the root navigator then replaces this screen with Home. */
 export function ProfileSetupScreen(): ReactNode {
-  return null;
+  const t = useTranslation();
+  const { email } = useAccount();
+  const signOut = useSignOut();
+  const { form, photoUpload } = useProfileForm();
+  const vehicleForm = useVehicleForm();
+  const defaultVehicles = useQuery(listDefaultVehiclesOptions()).data?.items;
+
+  const profileUpdate = useApiMutation({
+    mutationFn: (body: ProfileForm) => updateProfile({ body }),
+    onError: useFormErrorHandler(form),
+  });
+  const submitForms = form.handleSubmit((profile) =>
+    vehicleForm.handleSubmit(({ vehicle }) => profileUpdate.mutate({ ...profile, vehicle }))(),
+  );
+
+  return (
+    <Screen isForm header={<TabHeader title={t('account.setup.title')} />}>
+      <ScreenBody
+        gap="lg"
+        footer={
+          <Button
+            label={t('common.continue')}
+            isBusy={profileUpdate.isPending}
+            disabled={photoUpload.isPending}
+            onPress={submitForms}
+          />
+        }
+      >
+        <AppText color="muted">{t('account.setup.introduction')}</AppText>
+        <ProfileFields form={form} photoUpload={photoUpload} />
+        {defaultVehicles && (
+          <>
+            <Divider />
+            <Column>
+              <AppText role="heading" variant="heading">
+                {t('account.setup.vehicle')}
+              </AppText>
+              <AppText variant="small" color="muted">
+                {t('account.setup.vehicleHint')}
+              </AppText>
+            </Column>
+            <VehicleFields form={vehicleForm} defaultVehicles={defaultVehicles} />
+          </>
+        )}
+        <Divider />
+        <Column>
+          <AppText variant="small" color="muted" align="center">
+            {t('account.signedInAs', { email: email ?? '' })}
+          </AppText>
+          <Button isCompact variant="text" label={t('account.signOut.action')} onPress={signOut} />
+        </Column>
+      </ScreenBody>
+    </Screen>
+  );
 }

@@ -1,5 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 
-export function VehicleScreen(): ReactNode {
-  return null;
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useToast } from '@/contexts/ToastContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import type { ScreenProps } from '@/navigation/routes';
+import { listDefaultVehiclesOptions } from '@api/@tanstack/react-query.gen';
+import { updateVehicle } from '@api/sdk.gen';
+import type { VehicleForm } from '@api/types.gen';
+import { useVehicleForm } from './useVehicleForm';
+import { VehicleFields } from './VehicleFields';
+
+export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode {
+  const t = useTranslation();
+  const showToast = useToast();
+  const defaultsQuery = useQuery(listDefaultVehiclesOptions());
+  const form = useVehicleForm();
+  const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
+
+  const vehicleUpdate = useApiMutation({
+    mutationFn: (body: VehicleForm) => updateVehicle({ body }),
+    onSuccess: (_, { vehicle }) => {
+      markSaved();
+      showToast({
+        tone: 'success',
+        title: t(vehicle ? 'account.vehicle.saved' : 'account.profile.saved'),
+      });
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen isForm header={<ScreenHeader title={t('account.menu.vehicle')} />}>
+      <QueryView query={defaultsQuery}>
+        {({ items }) => (
+          <ScreenBody
+            gap="lg"
+            footer={
+              <Button
+                label={t('common.save')}
+                isBusy={vehicleUpdate.isPending}
+                onPress={form.handleSubmit((body) => vehicleUpdate.mutate(body))}
+              />
+            }
+          >
+            <AppText color="muted">{t('account.vehicle.introduction')}</AppText>
+            <VehicleFields form={form} defaultVehicles={items} />
+          </ScreenBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

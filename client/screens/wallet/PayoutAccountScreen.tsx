@@ -1,5 +1,141 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { z } from 'zod';
+
+import { createBankAccountToken } from '@/api/payment-tokens';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Row } from '@/components/Stack';
+import { useToast } from '@/contexts/ToastContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { getWalletOptions } from '@api/@tanstack/react-query.gen';
+import { setPayoutAccount } from '@api/sdk.gen';
+import type { Wallet } from '@api/types.gen';
+import { findIbanError, formatIban, normalizeIban } from './iban';
+
+/** A SEPA transfer carries at most 70 characters of the beneficiary's name. */
+const HOLDER_NAME_LIMITS = { minLength: 2, maxLength: 70 };
 
 export function PayoutAccountScreen(): ReactNode {
-  return null;
+  const t = useTranslation();
+  const walletQuery = useQuery(getWalletOptions());
+  return (
+    <Screen isForm header={<ScreenHeader title={t('wallet.account.title')} />}>
+      <QueryView query={walletQuery}>{(wallet) => <PayoutAccountForm wallet={wallet} />}</QueryView>
+    </Screen>
+  );
+}
+
+function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { createTextField } = useFieldSchemas();
+
+  const ibanField = z
+    .string()
+    .overwrite(normalizeIban)
+    .superRefine((iban, context) => {
+      const error = findIbanError(iban);
+      if (error) {
+        context.addIssue(
+          t(iban === '' ? 'fieldErrors.required' : `wallet.account.ibanErrors.${error}`),
+        );
+      }
+    });
+  const form = useForm({
+    resolver: zodResolver(
+      z.object({ holderName: createTextField(HOLDER_NAME_LIMITS), iban: ibanField }),
+    ),
+    defaultValues: { holderName: '', iban: '' },
+  });
+  const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
+
+  const accountUpdate = useApiMutation({
+    mutationFn: async (bankAccount: { iban: string; holderName: string }) => {
+      const { token, last4 } = await createBankAccountToken(wallet.paymentTokenUrl, bankAccount);
+      await setPayoutAccount({ body: { accountToken: token, last4 } });
+    },
+    onSuccess: () => {
+      markSaved();
+      showToast({ tone: 'success', title: t('wallet.account.saved') });
+      navigation.goBack();
+    },
+  });
+  const submitForm = form.handleSubmit((bankAccount) => {
+    // The return key stays active while saving, and a second token would count as a replacement.
+    if (!accountUpdate.isPending) {
+      accountUpdate.mutate(bankAccount);
+    }
+  });
+
+  return (
+    <ScreenBody
+      gap="lg"
+      footer={
+        <Button
+          icon="lock"
+          label={t('wallet.account.save')}
+          isBusy={accountUpdate.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <AppText role="heading" variant="title">
+        {t('wallet.account.heading')}
+      </AppText>
+      {wallet.payoutAccount && (
+        <Notice
+          tone="warning"
+          icon="clock"
+          title={t('wallet.account.replaces', { last4: wallet.payoutAccount.last4 })}
+          message={t('wallet.account.replacementHint')}
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="holderName"
+        label={t('wallet.account.holderName')}
+        hint={t('wallet.account.holderNameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('iban')}
+      />
+      <TextField
+        control={form.control}
+        name="iban"
+        label={t('wallet.account.iban')}
+        hint={t('wallet.account.ibanHint')}
+        placeholder={t('wallet.account.ibanPlaceholder')}
+        formatText={formatIban}
+        autoComplete="off"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Row gap="md" align="flex-start">
+        <Icon name="shield" color="accent" />
+        <AppText grow variant="small" color="muted">
+          {t('wallet.account.privacy')}
+        </AppText>
+      </Row>
+    </ScreenBody>
+  );
 }

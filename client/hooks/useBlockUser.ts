@@ -1,0 +1,34 @@
+import { useConfirmation } from '@/contexts/ConfirmationContext';
+import { useToast } from '@/contexts/ToastContext';
+import { blockUser } from '@api/sdk.gen';
+import type { PublicUser } from '@api/types.gen';
+import { useApiMutation } from './useApiMutation';
+import { useTranslation } from './useTranslation';
+
+/** Returns a function that asks for confirmation and then blocks `user`. */
+export function useBlockUser(user: PublicUser, onBlocked?: () => void): () => Promise<void> {
+  const t = useTranslation();
+  const askConfirmation = useConfirmation();
+  const showToast = useToast();
+  const name = user.displayName ?? t('common.user.deleted');
+
+  const blocking = useApiMutation({
+    mutationFn: () => blockUser({ path: { userId: user.id } }),
+    onSuccess: () => {
+      showToast({ tone: 'success', title: t('account.blocks.blocked', { name }) });
+      onBlocked?.();
+    },
+  });
+
+  return async () => {
+    const isConfirmed = await askConfirmation({
+      title: t('account.blocks.question', { name }),
+      message: t('account.blocks.consequence'),
+      confirmLabel: t('account.blocks.block'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      blocking.mutate();
+    }
+  };
+}

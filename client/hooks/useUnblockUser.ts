@@ -1,0 +1,22 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import { useToast } from '@/contexts/ToastContext';
+import { unblockUser } from '@api/sdk.gen';
+import type { PublicUser } from '@api/types.gen';
+import { useApiMutation } from './useApiMutation';
+import { useTranslation } from './useTranslation';
+
+export function useUnblockUser(user: PublicUser): UseMutationResult<unknown, Error, void> {
+  const t = useTranslation();
+  const showToast = useToast();
+  return useApiMutation({
+    mutationFn: () => unblockUser({ path: { userId: user.id } }),
+    onSuccess: () =>
+      showToast({
+        tone: 'success',
+        title: t('account.blocks.unblocked', {
+          name: user.displayName ?? t('common.user.deleted'),
+        }),
+      }),
+  });
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { VehicleArtwork } from '@/components/artwork/VehicleArtwork';
+import { OptionCard } from '@/components/form/OptionCard';
+import { TextField } from '@/components/form/TextField';
+import { Column, Row } from '@/components/Stack';
+import { SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Vehicle } from '@api/types.gen';
+import { toVehicleValues, type VehicleFormState } from './useVehicleForm';
+
+const LIMIT_FIELDS = [
+  { name: 'maxLengthCm', unit: 'cm', inputMode: 'numeric' },
+  { name: 'maxVolumeM3', unit: 'm³', inputMode: 'decimal' },
+  { name: 'maxLoadKg', unit: 'kg', inputMode: 'numeric' },
+] as const;
+
+interface VehicleFieldsProps {
+  form: VehicleFormState;
+  defaultVehicles: Vehicle[];
+}
+
+/** Choosing a type fills in its usual limits, which the driver can then edit. */
+export function VehicleFields({ form, defaultVehicles }: VehicleFieldsProps): ReactNode {
+  const t = useTranslation();
+  const formatters = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const selectedType = useWatch({ control: form.control, name: 'type' });
+
+  function selectVehicle(vehicle: Vehicle | null): void {
+    if (vehicle?.type !== selectedType) {
+      form.reset(toVehicleValues(vehicle, formatters), { keepDefaultValues: true });
+    }
+  }
+
+  return (
+    <>
+      <Row wrap gap="sm" align="stretch" role="radiogroup">
+        {defaultVehicles.map((vehicle) => (
+          <OptionCard
+            key={vehicle.type}
+            artwork={<VehicleArtwork type={vehicle.type} />}
+            label={t(`common.vehicles.${vehicle.type}`)}
+            isSelected={selectedType === vehicle.type}
+            onPress={() => selectVehicle(vehicle)}
+            style={styles.vehicleOption}
+          />
+        ))}
+        <OptionCard
+          icon="slash"
+          label={t('account.vehicle.none')}
+          isSelected={selectedType === 'none'}
+          onPress={() => selectVehicle(null)}
+          style={styles.fullWidthOption}
+        />
+      </Row>
+      {selectedType !== 'none' && (
+        <Column gap="md">
+          <Column>
+            <AppText role="heading" variant="subheading">
+              {t('account.vehicle.limits')}
+            </AppText>
+            <AppText variant="small" color="muted">
+              {t('account.vehicle.limitsHint')}
+            </AppText>
+          </Column>
+          <Row wrap gap="sm" align="flex-start">
+            {LIMIT_FIELDS.map((field) => (
+              <Column key={field.name} style={{ flexGrow: 1, flexBasis: 88 * fontScale }}>
+                <TextField
+                  {...field}
+                  control={form.control}
+                  label={t(`account.vehicle.${field.name}`)}
+                  returnKeyType="done"
+                />
+              </Column>
+            ))}
+          </Row>
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  vehicleOption: {
+    flexGrow: 1,
+    minWidth: '45%',
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+  },
+  fullWidthOption: { width: '100%' },
+});

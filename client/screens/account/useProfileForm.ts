@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useAccount } from '@/hooks/useAccount';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { formatPhone } from '@/lib/formatters';
+import { uploadPhotoFile } from '@/lib/photos';
+import { AccountTypeSchema, ProfileFormSchema } from '@api/schemas.gen';
+import type { AccountType } from '@api/types.gen';
+
+export interface ProfileValues {
+  displayName: string;
+  phone: string;
+  accountType: AccountType;
+  companyId: string;
+  photoId: string | null;
+}
+
+export interface ProfileFormState {
+  form: UseFormReturn<ProfileValues>;
+  /** Uploads the photo at a local URI and puts its id in the form. */
+  photoUpload: UseMutationResult<string, Error, string>;
+}
+
+export function useProfileForm(): ProfileFormState {
+  const account = useAccount();
+  const { createTextField } = useFieldSchemas();
+  const limits = ProfileFormSchema.properties;
+
+  const form = useForm<ProfileValues>({
+    resolver: zodResolver(
+      z.object({
+        displayName: createTextField(limits.displayName),
+        phone: createTextField({ ...limits.phone, minLength: 1 }),
+        accountType: z.enum(AccountTypeSchema.enum),
+        companyId: z.string(),
+        photoId: z.string().nullable(),
+      }),
+    ),
+    defaultValues: {
+      displayName: account.displayName ?? '',
+      phone: formatPhone(account.phone ?? ''),
+      accountType: account.accountType,
+      companyId: account.companyId ?? '',
+      photoId: account.photoId,
+    },
+  });
+
+  const photoUpload = useApiMutation({
+    mutationFn: (localUri: string) => uploadPhotoFile(localUri, 'avatar'),
+    onSuccess: (photoId) => form.setValue('photoId', photoId, { shouldDirty: true }),
+  });
+
+  return { form, photoUpload };
+}

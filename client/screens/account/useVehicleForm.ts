@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useAccount } from '@/hooks/useAccount';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Formatters } from '@/lib/formatters';
+import { VehicleSchema, VehicleTypeSchema } from '@api/schemas.gen';
+import type { Vehicle, VehicleForm, VehicleType } from '@api/types.gen';
+
+interface VehicleValues {
+  type: VehicleType | 'none';
+  maxLengthCm: string;
+  maxVolumeM3: string;
+  maxLoadKg: string;
+}
+
+export type VehicleFormState = UseFormReturn<VehicleValues, unknown, VehicleForm>;
+
+export function toVehicleValues(
+  vehicle: Vehicle | null,
+  { formatNumber }: Formatters,
+): VehicleValues {
+  if (!vehicle) {
+    return { type: 'none', maxLengthCm: '', maxVolumeM3: '', maxLoadKg: '' };
+  }
+  // Integers get no group separator: "1,000" would be read back as ambiguous.
+  return {
+    type: vehicle.type,
+    maxLengthCm: String(vehicle.maxLengthCm),
+    maxVolumeM3: formatNumber(vehicle.maxVolumeM3),
+    maxLoadKg: String(vehicle.maxLoadKg),
+  };
+}
+
+export function useVehicleForm(): VehicleFormState {
+  const { vehicle } = useAccount();
+  const formatters = useFormatters();
+  const { createDecimalField, createIntegerField } = useFieldSchemas();
+  const limits = VehicleSchema.properties;
+
+  const schema = z
+    .discriminatedUnion('type', [
+      z.object({
+        type: z.literal('none'),
+        maxLengthCm: z.string(),
+        maxVolumeM3: z.string(),
+        maxLoadKg: z.string(),
+      }),
+      z.object({
+        type: z.enum(VehicleTypeSchema.enum),
+        maxLengthCm: createIntegerField(limits.maxLengthCm),
+        maxVolumeM3: createDecimalField(limits.maxVolumeM3),
+        maxLoadKg: createIntegerField(limits.maxLoadKg),
+      }),
+    ])
+    .transform((values): VehicleForm => ({ vehicle: values.type === 'none' ? null : values }));
+
+  return useForm<VehicleValues, unknown, VehicleForm>({
+    resolver: zodResolver(schema),
+    defaultValues: toVehicleValues(vehicle, formatters),
+  });
+}

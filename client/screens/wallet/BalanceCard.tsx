@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { GradientCard } from '@/components/GradientCard';
+import { Column } from '@/components/Stack';
+import { useToast } from '@/contexts/ToastContext';
+import { getBalanceCaption } from '@/domain/balance-caption';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import { createPayout } from '@api/sdk.gen';
+import type { Wallet } from '@api/types.gen';
+
+export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
+  const t = useTranslation();
+  const formatters = useFormatters();
+  const { navigate } = useNavigation();
+  const showToast = useToast();
+  const balance = formatters.formatExactEuros(wallet.balanceCents);
+
+  const transfer = useApiMutation({
+    mutationFn: () => createPayout(),
+    onSuccess: ({ data }) =>
+      showToast({
+        tone: 'success',
+        title: t('wallet.transferStarted', {
+          amount: formatters.formatExactEuros(data.amountCents),
+        }),
+      }),
+  });
+
+  return (
+    <GradientCard>
+      <Column gap="xs">
+        <Column accessible aria-label={`${t('wallet.balance')}: ${balance}`}>
+          <AppText variant="small" color="onSolid">
+            {t('wallet.balance')}
+          </AppText>
+          <AppText
+            variant="amount"
+            color="onSolid"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {balance}
+          </AppText>
+        </Column>
+        <AppText variant="small" color="onSolid">
+          {getBalanceCaption(wallet, t, formatters)}
+        </AppText>
+      </Column>
+      {!wallet.payoutAccount && (
+        <Button
+          variant="surface"
+          label={t('wallet.setUpAccount')}
+          onPress={() => navigate('PayoutAccount')}
+        />
+      )}
+      {wallet.transferableCents > 0 && (
+        <Button
+          variant="surface"
+          label={t('wallet.transferNow')}
+          isBusy={transfer.isPending}
+          onPress={transfer.mutate}
+        />
+      )}
+    </GradientCard>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { IconName } from '@/components/Icon';
+import { IconDisc } from '@/components/IconDisc';
+import { Column, Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+import type { Tone } from '@/constants/colors';
+import { SIZES } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Translate } from '@/i18n/translate';
+import { formatRoute } from '@/lib/formatters';
+import type { PayoutStatus, WalletEntry, WalletEntryKind } from '@api/types.gen';
+
+/** Below this width, in points of unscaled text, the icon gives its room to the title. */
+const MIN_WIDTH_WITH_ICON = 340;
+
+const APPEARANCES: Record<WalletEntryKind | PayoutStatus, { icon: IconName; tone: Tone }> = {
+  earning: { icon: 'package', tone: 'success' },
+  cancellation_share: { icon: 'calendar', tone: 'success' },
+  cover_claim: { icon: 'shield', tone: 'success' },
+  payout_requested: { icon: 'clock', tone: 'warning' },
+  pending: { icon: 'clock', tone: 'warning' },
+  paid: { icon: 'arrow-up-right', tone: 'driver' },
+  failed: { icon: 'corner-down-left', tone: 'error' },
+};
+
+/** A credit opens its parcel; a payout opens nothing. */
+export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
+  const t = useTranslation();
+  const { formatDate, formatExactEuros } = useFormatters();
+  const { navigate } = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const { kind, parcel, payoutStatus } = entry;
+  const isFailed = payoutStatus === 'failed';
+
+  const content = (
+    <Row gap="md" accessible={!parcel} style={styles.row}>
+      {width / fontScale >= MIN_WIDTH_WITH_ICON && (
+        <IconDisc {...APPEARANCES[payoutStatus ?? kind]} size={40} />
+      )}
+      <Column grow>
+        <Row gap="sm" align="flex-start">
+          <AppText grow variant="subheading" numberOfLines={2}>
+            {parcel?.title ?? t('wallet.history.kinds.payout_requested')}
+          </AppText>
+          <AppText
+            variant="subheading"
+            color={parcel ? 'success' : 'text'}
+            isTabular
+            style={isFailed && styles.returnedAmount}
+          >
+            {`${parcel ? '+' : '−'}${formatExactEuros(entry.amountCents)}`}
+          </AppText>
+        </Row>
+        <AppText variant="small" color={isFailed ? 'error' : 'muted'}>
+          {`${describeEntry(entry, t)} · ${formatDate(entry.createdAt, 'short')}`}
+        </AppText>
+      </Column>
+    </Row>
+  );
+
+  if (!parcel) {
+    return content;
+  }
+  const screenName = kind === 'cover_claim' ? 'Shipment' : 'RouteSheet';
+  return (
+    <Touchable onPress={() => navigate(screenName, { parcelId: parcel.id })}>{content}</Touchable>
+  );
+}
+
+function describeEntry({ kind, parcel, payoutStatus }: WalletEntry, t: Translate): string {
+  if (payoutStatus) {
+    return t(`wallet.history.payoutStatuses.${payoutStatus}`);
+  }
+  return kind === 'earning' && parcel
+    ? formatRoute(parcel.pickupTown, parcel.dropTown)
+    : t(`wallet.history.kinds.${kind}`);
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.touchTarget },
+  returnedAmount: { textDecorationLine: 'line-through' },
+});

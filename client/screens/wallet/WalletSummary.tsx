@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/Card';
+import { ListCard, ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { StatRow } from '@/components/StatRow';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Wallet } from '@api/types.gen';
+import { BalanceCard } from './BalanceCard';
+
+export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
+  const t = useTranslation();
+  const { formatEuros, formatExactEuros, formatNumber, formatQuantity } = useFormatters();
+  const { navigate } = useNavigation();
+  const openPayoutAccount = (): void => navigate('PayoutAccount');
+
+  return (
+    <>
+      <BalanceCard wallet={wallet} />
+      {wallet.withholdingReason === 'payout_refused' && (
+        <Notice
+          tone="error"
+          icon="alert-circle"
+          title={t('wallet.refusal.title')}
+          message={t('wallet.refusal.message')}
+          action={{ label: t('wallet.refusal.changeAccount'), onPress: openPayoutAccount }}
+        />
+      )}
+      <Card>
+        <StatRow
+          stats={[
+            { value: formatEuros(wallet.totalEarnedCents), label: t('wallet.totalEarned') },
+            { value: formatNumber(wallet.deliveryCount), label: t('account.stats.deliveries') },
+            {
+              value: formatQuantity(wallet.co2SavedKg, 'kg'),
+              label: t('account.stats.co2Saved'),
+              color: 'success',
+            },
+          ]}
+        />
+      </Card>
+      {wallet.upcomingDeliveryCount > 0 && (
+        <Notice
+          icon="clock"
+          title={formatExactEuros(wallet.upcomingCents)}
+          message={t('wallet.upcoming', { count: wallet.upcomingDeliveryCount })}
+        />
+      )}
+      {wallet.payoutAccount && (
+        <ListCard>
+          <ListRow
+            icon="credit-card"
+            label={t('wallet.account.title')}
+            detail={t('wallet.account.maskedNumber', { last4: wallet.payoutAccount.last4 })}
+            onPress={openPayoutAccount}
+          />
+        </ListCard>
+      )}
+    </>
+  );
+}
