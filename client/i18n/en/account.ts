@@ -120,7 +120,8 @@ export const account = {
     keptHint: 'They show “Deleted user” in place of your name.',
     owed: 'We still owe you %{amount}.',
     claimed: 'Your claim for %{amount} is still open.',
-    owedWithAccount: 'What is due goes to your account ••••\u00A0%{last4} as usual, even after you leave.',
+    owedWithAccount:
+      'What is due goes to your account ••••\u00A0%{last4} as usual, even after you leave.',
     owedWithoutAccount: 'Add a working payout account to receive it, or you give it up.',
     addAccount: 'Add a payout account',
     action: 'Delete my account',

@@ -20,10 +20,17 @@ export function ProfileMenu({ profile }: { profile: PublicProfile }): ReactNode 
           { icon: 'flag', label: t('reviews.profile.report'), onPress: () => setIsReporting(true) },
           profile.isBlocked
             ? { icon: 'user-check', label: t('account.blocks.unblock'), onPress: unblocking.mutate }
-            : { icon: 'slash', label: t('account.blocks.block'), isDestructive: true, onPress: blockUser },
+            : {
+                icon: 'slash',
+                label: t('account.blocks.block'),
+                isDestructive: true,
+                onPress: blockUser,
+              },
         ]}
       />
-      {isReporting && <ReportSheet subject={{ userId: profile.id }} onClose={() => setIsReporting(false)} />}
+      {isReporting && (
+        <ReportSheet subject={{ userId: profile.id }} onClose={() => setIsReporting(false)} />
+      )}
     </>
   );
 }

@@ -25,7 +25,9 @@ export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>): Re
   const path = route.params;
   const isOwnProfile = useAccount().id === path.userId;
   const profileQuery = useQuery(getPublicProfileOptions({ path }));
-  const { query: reviewsQuery, items: reviews } = usePagedQuery(listReviewsInfiniteOptions({ path }));
+  const { query: reviewsQuery, items: reviews } = usePagedQuery(
+    listReviewsInfiniteOptions({ path }),
+  );
   const refetch = (): Promise<unknown> =>
     Promise.all([profileQuery.refetch(), reviewsQuery.refetch()]);
 

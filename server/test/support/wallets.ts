@@ -4,10 +4,11 @@ import { createCompletedParcel } from './parcels.js';
 import { server } from './test-server.js';
 import type { TestUser } from './users.js';
 
-export function setPayoutAccount(user: TestUser, behavior?: TokenBehavior) {
-  return user
-    .put('/wallet/payout-account', { accountToken: createGatewayToken(behavior), last4: '0189' })
-    .expect(204);
+/** Returns the account's token. */
+export async function setPayoutAccount(user: TestUser, behavior?: TokenBehavior) {
+  const accountToken = createGatewayToken(behavior);
+  await user.put('/wallet/payout-account', { accountToken, last4: '0189' }).expect(204);
+  return accountToken;
 }
 
 export async function getWallet(user: TestUser) {
@@ -25,9 +26,7 @@ export async function listPayouts(user: TestUser) {
 /** A completed parcel whose driver has a payout account and 60 € in the wallet. */
 export async function createPayableParcel(accountBehavior?: TokenBehavior) {
   const parcel = await createCompletedParcel();
-  const accountToken = createGatewayToken(accountBehavior);
-  await parcel.driver.put('/wallet/payout-account', { accountToken, last4: '0189' }).expect(204);
-  return { ...parcel, accountToken };
+  return { ...parcel, accountToken: await setPayoutAccount(parcel.driver, accountBehavior) };
 }
 
 /** The amounts that the gateway's own records show as paid to `accountToken`. */

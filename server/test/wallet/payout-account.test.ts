@@ -86,8 +86,7 @@ describe('replacement payout account', () => {
 
   it('receives the balance after 48 hours', async () => {
     const { driver } = await createPayableParcel();
-    const accountToken = createGatewayToken();
-    await driver.put('/wallet/payout-account', { accountToken, last4: '4321' }).expect(204);
+    const accountToken = await setPayoutAccount(driver);
 
     await advanceClock({ hours: 48 });
 

@@ -62,6 +62,15 @@ export class UsersRepository {
       .where(inArray(users.id, [senderId, driverId]));
   }
 
+  async setIsEmailSuspended(emailHmac: string, isSuspended: boolean): Promise<void> {
+    const { executor } = this.database;
+    if (isSuspended) {
+      await executor.insert(suspendedEmails).values({ emailHmac }).onConflictDoNothing();
+    } else {
+      await executor.delete(suspendedEmails).where(eq(suspendedEmails.emailHmac, emailHmac));
+    }
+  }
+
   async isEmailSuspended(emailHmac: string): Promise<boolean> {
     return (
       (await this.database.executor.$count(

@@ -12,6 +12,19 @@ import { UsersRepository } from './users.repository.js';
 import type { ProfileForm, VehicleForm } from './users.schemas.js';
 import { isProfileComplete } from './users.views.js';
 
+const ANONYMOUS_COLUMNS: Partial<Omit<UserRow, 'sequence'>> = {
+  email: null,
+  displayName: null,
+  phone: null,
+  photoId: null,
+  accountType: 'individual',
+  companyId: null,
+  vehicle: null,
+  isAgent: false,
+  ratingSum: 0,
+  ratingCount: 0,
+};
+
 @Injectable()
 export class UsersService {
   constructor(
@@ -55,6 +68,18 @@ export class UsersService {
     return this.database.runInTransaction(async () => {
       await this.lockExistingUser(userId);
       return this.repository.updateUser(userId, form);
+    });
+  }
+
+  /** Erases the personal fields of `user`. The row stays, because the ledger refers to it. */
+  async anonymizeUser(user: UserRow): Promise<void> {
+    if (user.email) {
+      const emailHmac = computeHmac(this.config.hmacSecret, user.email);
+      await this.repository.setIsEmailSuspended(emailHmac, user.suspendedAt !== null);
+    }
+    await this.repository.updateUser(user.id, {
+      ...ANONYMOUS_COLUMNS,
+      deletedAt: this.clock.now(),
     });
   }
 

@@ -12,6 +12,7 @@ import { PayoutAccountsService } from './payout-accounts.service.js';
 import { PayoutSettlementService } from './payout-settlement.service.js';
 import { PayoutsRepository } from './payouts.repository.js';
 import { PayoutsService } from './payouts.service.js';
+import { WalletClosureService } from './wallet-closure.service.js';
 import { WalletController } from './wallet.controller.js';
 import { WalletRepository } from './wallet.repository.js';
 import { WalletService } from './wallet.service.js';
@@ -30,12 +31,13 @@ import { WalletService } from './wallet.service.js';
   providers: [
     WalletService,
     WalletRepository,
+    WalletClosureService,
     PayoutsService,
     PayoutsRepository,
     PayoutSettlementService,
     PayoutAccountsService,
     PayoutAccountsRepository,
   ],
-  exports: [WalletService, PayoutsService, PayoutAccountsRepository],
+  exports: [WalletService, WalletClosureService, PayoutsService],
 })
 export class WalletModule {}

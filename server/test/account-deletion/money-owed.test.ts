@@ -1,0 +1,109 @@
+import { describe, expect, it } from 'vitest';
+
+import { createDisputedParcel, settleDispute } from '../support/disputes.js';
+import { createCompletedParcel, createDeliveredParcel, getShipment } from '../support/parcels.js';
+import { getWalletBalance } from '../support/payments.js';
+import { findStoredValues } from '../support/stored-data.js';
+import { advanceClock, useTestServer } from '../support/test-server.js';
+import { createPayableParcel, listGatewayPayouts, setPayoutAccount } from '../support/wallets.js';
+
+useTestServer();
+
+describe('with a payout account', () => {
+  it('pays the balance after the deletion', async () => {
+    const { driver, accountToken } = await createPayableParcel();
+
+    await driver.delete('/me').expect(204);
+    await advanceClock({ hours: 24 });
+
+    expect(listGatewayPayouts(accountToken)).toEqual([6000]);
+  });
+
+  it('pays a delivery that completes after the deletion', async () => {
+    const parcel = await createDeliveredParcel();
+    await setPayoutAccount(parcel.driver);
+
+    await parcel.driver.delete('/me').expect(204);
+    await advanceClock({ hours: 48 });
+    await advanceClock({ hours: 24 });
+
+    expect((await getShipment(parcel)).status).toBe('paid_out');
+  });
+
+  it('pays a cover claim that is approved after the deletion', async () => {
+    const parcel = await createDisputedParcel();
+    const accountToken = await setPayoutAccount(parcel.sender);
+
+    await parcel.sender.delete('/me').expect(204);
+    await settleDispute(parcel, { outcome: 'pay', coverClaimCents: 30_000 });
+    await advanceClock({ hours: 24 });
+
+    expect(listGatewayPayouts(accountToken)).toEqual([30_000]);
+  });
+
+  it('erases the account once it is paid', async () => {
+    const { driver, accountToken } = await createPayableParcel();
+    await driver.delete('/me').expect(204);
+
+    await advanceClock({ hours: 24 });
+    await advanceClock({ minutes: 1 });
+
+    expect(await findStoredValues([accountToken])).toEqual([]);
+  });
+
+  it('keeps the money for an agent to retry when the payout is refused', async () => {
+    const { driver } = await createPayableParcel('refuse');
+    await driver.delete('/me').expect(204);
+
+    await advanceClock({ hours: 24 });
+    await advanceClock({ minutes: 1 });
+
+    expect(await getWalletBalance(driver)).toBe(6000);
+  });
+});
+
+describe('without a payout account', () => {
+  it('previews the balance and the earnings to come as forfeited', async () => {
+    const { driver } = await createCompletedParcel();
+    await createDeliveredParcel({ driver, form: { suggestedPriceCents: 4500 } });
+
+    expect((await driver.get('/me/deletion')).body.forfeitedCents).toBe(10_500);
+  });
+
+  it('previews an open cover claim as forfeited', async () => {
+    const { sender } = await createDisputedParcel();
+
+    expect((await sender.get('/me/deletion')).body.forfeitedCents).toBe(30_000);
+  });
+
+  it('refuses the deletion until the whole amount is given up', async () => {
+    const { driver } = await createCompletedParcel();
+
+    expect((await driver.delete('/me?forfeitedCents=5999')).body.code).toBe('balance_outstanding');
+  });
+
+  it('treats a refused account as missing', async () => {
+    const { driver } = await createPayableParcel('refuse');
+    await advanceClock({ hours: 24 });
+
+    expect((await driver.delete('/me')).body.code).toBe('balance_outstanding');
+  });
+
+  it('empties the wallet of a user who gives the money up', async () => {
+    const { driver } = await createCompletedParcel();
+
+    await driver.delete('/me?forfeitedCents=6000').expect(204);
+
+    expect(await getWalletBalance(driver)).toBe(0);
+  });
+
+  it('forfeits an earning that arrives after the deletion', async () => {
+    const { sender, driver, parcelId } = await createDeliveredParcel();
+    await driver.delete('/me?forfeitedCents=6000').expect(204);
+
+    await sender.post(`/parcels/${parcelId}/confirm`).expect(204);
+    await advanceClock({ minutes: 1 });
+
+    expect(await getWalletBalance(driver)).toBe(0);
+  });
+});
