@@ -95,7 +95,7 @@ function scorePlace(
   const streetWords = place.streetName === null ? null : getNameWords(place.streetName);
   const townWords = getNameWords(place.townName);
   const isPostcodeTerm = ({ word }: QueryTerm): boolean =>
-    /^\d{2,5}$/.test(word) && !townWords.includes(String(Number(word)));
+    /^\d{2,6}$/.test(word) && !townWords.includes(String(Number(word)));
 
   const scores = segmentations.map(({ streetTerms, townTerms, likelihood }) => {
     const streetScore = streetWords
