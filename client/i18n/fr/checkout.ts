@@ -1,3 +1,54 @@
 import type { checkout as english } from '../en/checkout';
 
-export const checkout: typeof english = {};
+export const checkout: typeof english = {
+  title: 'Paiement',
+  offlineHint: 'Reconnectez-vous pour payer.',
+  heldFor: 'Offre réservée pendant %{countdown}',
+  quote: {
+    price: 'Livraison',
+    serviceFee: 'Frais de service',
+    cover: 'Garantie %{level}',
+    total: 'Total',
+  },
+  card: {
+    number: 'Numéro de carte',
+    expiry: 'Expiration',
+    expiryPlaceholder: 'MM / AA',
+    securityCode: 'Cryptogramme',
+    invalidNumber: 'Vérifiez le numéro de carte.',
+    invalidExpiry: 'Vérifiez la date d’expiration.',
+    invalidSecurityCode: 'Saisissez les %{digitCount} chiffres.',
+  },
+  terms: {
+    escrow: '%{name} ne reçoit l’argent qu’après la livraison.',
+    freeCancellation: 'Annulation gratuite jusqu’au %{deadline}, puis remboursement à 80\u00A0%.',
+    lateCancellation: 'Vos dates sont proches : une annulation est remboursée à 80\u00A0%.',
+  },
+  pay: 'Payer %{total}',
+  declined: { title: 'Votre carte a été refusée.', message: 'Rien n’a été débité. Essayez-en une autre.' },
+  failed: { title: 'Le paiement n’a pas abouti.', message: 'Rien n’a été débité. Veuillez réessayer.' },
+  bank: {
+    title: 'Confirmez auprès de votre banque',
+    message: 'Votre banque vous demande de valider ce paiement de %{total}.',
+    open: 'Continuer vers ma banque',
+    changeCard: 'Utiliser une autre carte',
+  },
+  checking: {
+    title: 'Vérification du paiement',
+    message: 'Votre banque tarde à répondre. Inutile de repayer : il n’y aura qu’un seul débit.',
+  },
+  expired: {
+    title: 'Cette offre n’est plus réservée',
+    message: 'Le délai est écoulé ou le conducteur s’est désisté. Rien ne sera débité et les offres sont rouvertes.',
+  },
+  cancelled: {
+    title: 'Cet envoi a été annulé',
+    message: 'Toute somme réglée est remboursée sur votre carte.',
+  },
+  booked: {
+    title: 'C’est réservé !',
+    message: '%{name} a reçu sa feuille de route. Vos deux codes vous attendent dans votre envoi.',
+    paid: 'Payé',
+  },
+  viewShipment: 'Voir mon envoi',
+};

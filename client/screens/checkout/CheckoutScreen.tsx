@@ -1,5 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-export function CheckoutScreen(): ReactNode {
-  return null;
+import { getCheckoutOptions } from '@api/@tanstack/react-query.gen';
+import type { Checkout } from '@api/types.gen';
+import { getErrorBody } from '@/api/errors';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { ScreenProps } from '@/navigation/routes';
+import { CheckoutEndedView } from './CheckoutResultViews';
+import { PaymentFlow } from './PaymentFlow';
+
+const MIN_REFETCH_DELAY_MS = 3000;
+
+export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
+  const t = useTranslation();
+  const query = useQuery({
+    ...getCheckoutOptions({ path: { parcelId: route.params.parcelId } }),
+    gcTime: 0,
+    // The phone's clock can be wrong, so the server is asked when the countdown ends.
+    refetchInterval: ({ state }) => (state.data && !state.error ? getDelayToDeadline(state.data) : false),
+  });
+  const isExpired = getErrorBody(query.error)?.code === 'reservation_expired';
+  return (
+    <Screen header={<ScreenHeader title={t('checkout.title')} />} offlineHint={t('checkout.offlineHint')}>
+      {isExpired && !query.data ? (
+        <CheckoutEndedView cause="expired" />
+      ) : (
+        <QueryView query={query}>{(checkout) => <PaymentFlow checkout={checkout} isExpired={isExpired} />}</QueryView>
+      )}
+    </Screen>
+  );
+}
+
+function getDelayToDeadline({ paymentDeadlineAt }: Checkout): number {
+  return Math.max(Date.parse(paymentDeadlineAt) - Date.now(), MIN_REFETCH_DELAY_MS);
 }

@@ -1,0 +1,52 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Checkout } from '@api/types.gen';
+import { AmountRow } from '@/components/AmountRow';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { ParcelLine } from '@/components/parcel/ParcelLine';
+import { ResultView } from '@/components/ResultView';
+import { ScreenBody } from '@/components/ScreenBody';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function BookedView({ checkout }: { checkout: Checkout }): ReactNode {
+  const t = useTranslation();
+  const { formatDate } = useFormatters();
+  const { parcel, driver, pickupDate, quote } = checkout;
+  return (
+    <ScreenBody footer={<ViewShipmentButton />}>
+      <ResultView
+        tone="success"
+        icon="check"
+        title={t('checkout.booked.title')}
+        message={t('checkout.booked.message', { name: driver.displayName ?? t('common.user.deleted') })}
+      >
+        <Card>
+          <ParcelLine parcel={parcel} detail={t('shipment.headline.pickupPlan', { town: parcel.pickupTown, date: formatDate(pickupDate) })} />
+          <Divider />
+          <AmountRow isTotal label={t('checkout.booked.paid')} cents={quote.totalCents} />
+        </Card>
+      </ResultView>
+    </ScreenBody>
+  );
+}
+
+export function CheckoutEndedView({ cause }: { cause: 'expired' | 'cancelled' }): ReactNode {
+  const t = useTranslation();
+  return (
+    <ScreenBody footer={<ViewShipmentButton />}>
+      <ResultView tone="warning" icon={cause === 'expired' ? 'clock' : 'x'} title={t(`checkout.${cause}.title`)} message={t(`checkout.${cause}.message`)} />
+    </ScreenBody>
+  );
+}
+
+function ViewShipmentButton(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation<ScreenProps<'Checkout'>['navigation']>();
+  const { parcelId } = useRoute<ScreenProps<'Checkout'>['route']>().params;
+  return <Button label={t('checkout.viewShipment')} onPress={() => navigation.popTo('Shipment', { parcelId })} />;
+}
