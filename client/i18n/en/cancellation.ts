@@ -1,1 +1,45 @@
-export const cancellation = {};
+export const cancellation = {
+  title: 'Cancellation',
+  policies: {
+    unbooked: {
+      title: 'Cancelling is free.',
+      message: 'Your parcel leaves the map and its offers end.',
+    },
+    early: { title: 'Full refund.', message: 'Cancelling is free until %{deadline}.' },
+    late: {
+      title: 'Late cancellation.',
+      message: 'Free cancellation ended on %{deadline}, so the driver keeps 20\u00A0%.',
+    },
+    no_show: { title: 'Full refund.', message: 'The agreed date has passed with no pickup.' },
+    by_driver: {
+      title: "You won't be paid for this delivery.",
+      message: 'The sender is told at once and refunded in full.',
+    },
+  },
+  paid: 'You paid',
+  driverShare: 'The driver keeps',
+  refund: 'Your refund',
+  reasonTitle: 'Why are you cancelling?',
+  reasons: {
+    plansChanged: 'My plans changed',
+    otherTransport: 'I found another way to send it',
+    noSuitableOffer: 'No offer suited me',
+    driverUnreachable: "I can't reach the driver",
+    driverAbsent: "The driver didn't come",
+    tripCancelled: 'My trip is cancelled',
+    itemTooLarge: "The item doesn't fit",
+    senderUnreachable: "I can't reach the sender",
+    other: 'Something else',
+  },
+  reasonMissing: 'Choose a reason first.',
+  otherReason: 'Your reason',
+  submit: { sender: 'Cancel this shipment', driver: 'Cancel this delivery' },
+  unavailable: { title: 'This can no longer be cancelled', message: 'The parcel has just been picked up, or is already cancelled.' },
+  done: {
+    sender: 'Your shipment is cancelled',
+    driver: 'The delivery is cancelled',
+    unbooked: 'Drivers no longer see it. You can post it again at any time.',
+    refunded: '%{refund} is on its way back to your card. It can take a few days to appear.',
+    senderTold: "We've told the sender and refunded them. Thank you for letting them know.",
+  },
+};
