@@ -1,5 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-export function ShipmentScreen(): ReactNode {
-  return null;
+import { getShipmentOptions } from '@api/@tanstack/react-query.gen';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { ScreenProps } from '@/navigation/routes';
+import { OffersView } from './offers/OffersView';
+import { ProgressView } from './progress/ProgressView';
+import { ShipmentMenu } from './ShipmentMenu';
+
+export function ShipmentScreen({ route }: ScreenProps<'Shipment'>): ReactNode {
+  const t = useTranslation();
+  const query = useQuery(getShipmentOptions({ path: { parcelId: route.params.parcelId } }));
+  const needsCodes = query.data?.status === 'booked' || query.data?.status === 'picked_up';
+  return (
+    <Screen
+      header={<ScreenHeader title={t('shipment.title')} action={query.data && <ShipmentMenu shipment={query.data} />} />}
+      offlineHint={t(needsCodes ? 'shipment.offlineCodes' : 'common.offline.cached')}
+    >
+      <QueryView query={query}>
+        {(shipment) =>
+          shipment.status === 'published' ? (
+            <OffersView shipment={shipment} onRefresh={query.refetch} />
+          ) : (
+            <ProgressView shipment={shipment} onRefresh={query.refetch} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }

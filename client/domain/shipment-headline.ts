@@ -1,0 +1,50 @@
+import type { Shipment } from '@api/types.gen';
+import type { Translate } from '@/i18n/translate';
+import type { Formatters } from '@/lib/formatters';
+
+type ShipmentFacts = Pick<
+  Shipment,
+  'status' | 'pickupTown' | 'dropTown' | 'pickupDate' | 'completionDeadlineAt' | 'events'
+>;
+
+/** What the sender reads first: where the parcel is, and what happens next. */
+export function getShipmentHeadline(
+  shipment: ShipmentFacts,
+  driverName: string,
+  t: Translate,
+  { formatDate, formatDateTime }: Formatters,
+): { title: string; message: string | null } {
+  const { pickupTown, dropTown, pickupDate, completionDeadlineAt } = shipment;
+  switch (shipment.status) {
+    case 'draft':
+    case 'published':
+      return { title: t('shipment.offers.emptyTitle'), message: t('shipment.offers.emptyMessage') };
+    case 'booked':
+      return {
+        title: t('shipment.headline.booked', { name: driverName }),
+        message: pickupDate && t('shipment.headline.pickupPlan', { town: pickupTown, date: formatDate(pickupDate) }),
+      };
+    case 'picked_up':
+      return {
+        title: t('shipment.headline.pickedUp', { name: driverName }),
+        message: t('shipment.headline.onItsWay', { town: dropTown }),
+      };
+    case 'delivered':
+      return {
+        title: t('shipment.headline.delivered'),
+        message: completionDeadlineAt && t('shipment.headline.confirmBy', { deadline: formatDateTime(completionDeadlineAt) }),
+      };
+    case 'disputed':
+      return { title: t('shipment.headline.disputed'), message: t('shipment.headline.paymentHeld') };
+    case 'completed':
+    case 'paid_out':
+      return { title: t('shipment.headline.completed'), message: t('shipment.headline.thanks') };
+    case 'cancelled': {
+      const cancellation = shipment.events.at(-1);
+      return {
+        title: t('shipment.headline.cancelled'),
+        message: cancellation ? t(`shipment.headline.cancelledBy.${cancellation.actorRole}`) : null,
+      };
+    }
+  }
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import type { Shipment } from '@api/types.gen';
+import { ActionMenu } from '@/components/ActionMenu';
+import { IconButton } from '@/components/IconButton';
+import { TrackingLinksSheet } from '@/components/tracking/TrackingLinksSheet';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export function ShipmentMenu({ shipment }: { shipment: Shipment }): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const [isSharing, setIsSharing] = useState(false);
+  const { id: parcelId, allowedActions } = shipment;
+  const shareAction = allowedActions.includes('share_tracking') && {
+    icon: 'share' as const,
+    label: t('shipment.menu.shareTracking'),
+    onPress: () => setIsSharing(true),
+  };
+  return (
+    <>
+      {shareAction && <IconButton {...shareAction} />}
+      <ActionMenu
+        actions={[
+          allowedActions.includes('edit') && {
+            icon: 'edit-2',
+            label: t('shipment.menu.edit'),
+            onPress: () => navigation.navigate('PostParcel', { source: 'edit', id: parcelId }),
+          },
+          shipment.booking !== null && {
+            icon: 'file-text',
+            label: t('shipment.menu.receipt'),
+            onPress: () => navigation.navigate('Receipt', { parcelId }),
+          },
+          shareAction,
+          {
+            icon: 'life-buoy',
+            label: t('shipment.menu.help'),
+            onPress: () => navigation.navigate('NewTicket', { parcelId }),
+          },
+          allowedActions.includes('cancel') && {
+            icon: 'x-circle',
+            label: t('shipment.menu.cancel'),
+            isDestructive: true,
+            onPress: () => navigation.navigate('Cancellation', { parcelId }),
+          },
+        ]}
+      />
+      {isSharing && <TrackingLinksSheet parcelId={parcelId} onClose={() => setIsSharing(false)} />}
+    </>
+  );
+}

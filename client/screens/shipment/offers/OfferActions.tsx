@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { acceptOffer, declineOffer } from '@api/sdk.gen';
+import type { ReceivedOffer } from '@api/types.gen';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Stack';
+import { useConfirmation } from '@/contexts/ConfirmationContext';
+import { useToast } from '@/contexts/ToastContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenChat } from '@/hooks/useOpenChat';
+import { useTranslation } from '@/hooks/useTranslation';
+
+interface OfferActionsProps {
+  offer: ReceivedOffer;
+  /** How many pending offers an acceptance would decline. */
+  otherOfferCount: number;
+}
+
+export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): ReactNode {
+  const t = useTranslation();
+  const { formatEuros } = useFormatters();
+  const navigation = useNavigation();
+  const askConfirmation = useConfirmation();
+  const showToast = useToast();
+  const openChat = useOpenChat();
+  const { id: offerId, parcelId, driver } = offer;
+  const name = driver.displayName ?? t('common.user.deleted');
+
+  const openCheckout = (): void => navigation.navigate('Checkout', { parcelId });
+  const acceptance = useApiMutation({
+    mutationFn: () => acceptOffer({ path: { offerId } }),
+    onSuccess: openCheckout,
+  });
+  const decline = useApiMutation({
+    mutationFn: () => declineOffer({ path: { offerId } }),
+    onSuccess: () => showToast({ tone: 'success', title: t('shipment.offers.declined') }),
+  });
+
+  async function handleAccept(): Promise<void> {
+    const isConfirmed =
+      otherOfferCount < 1 ||
+      (await askConfirmation({
+        title: t('shipment.offers.acceptTitle', { name }),
+        message: t('shipment.offers.acceptMessage', { count: otherOfferCount, total: formatEuros(offer.quote.totalCents) }),
+        confirmLabel: t('shipment.offers.acceptAndPay'),
+      }));
+    if (isConfirmed) {
+      acceptance.mutate();
+    }
+  }
+
+  async function handleDecline(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('shipment.offers.declineTitle'),
+      message: t('shipment.offers.declineMessage', { name }),
+      confirmLabel: t('shipment.offers.decline'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      decline.mutate();
+    }
+  }
+
+  return (
+    <Row wrap gap="sm">
+      <IconButton
+        variant="subtle"
+        icon="message-circle"
+        label={t('shipment.messageDriver', { name })}
+        onPress={() => openChat({ parcelId, driverId: driver.id })}
+      />
+      <Button
+        grow
+        variant="subtle"
+        label={t('shipment.offers.decline')}
+        accessibilityLabel={t('shipment.offers.declineFrom', { name })}
+        isBusy={decline.isPending}
+        disabled={acceptance.isPending}
+        onPress={handleDecline}
+      />
+      {offer.status === 'accepted' ? (
+        <Button grow label={t('shipment.offers.pay')} onPress={openCheckout} />
+      ) : (
+        <Button
+          grow
+          label={t('shipment.offers.accept')}
+          accessibilityLabel={t('shipment.offers.acceptFrom', { name })}
+          isBusy={acceptance.isPending}
+          disabled={decline.isPending}
+          onPress={handleAccept}
+        />
+      )}
+    </Row>
+  );
+}

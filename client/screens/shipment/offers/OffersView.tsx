@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+
+import { listReceivedOffersInfiniteOptions } from '@api/@tanstack/react-query.gen';
+import type { ReceivedOffer, Shipment } from '@api/types.gen';
+import { CURSOR_PAGING } from '@/api/query-client';
+import { AppText } from '@/components/AppText';
+import { PagedList } from '@/components/PagedList';
+import { ParcelCard } from '@/components/parcel/ParcelCard';
+import { Row } from '@/components/Stack';
+import { getStatusBadge } from '@/domain/status-badge';
+import { useTranslation } from '@/hooks/useTranslation';
+import { EndedOfferCard } from './EndedOfferCard';
+import { NoOffersState } from './NoOffersState';
+import { buildOfferRows, type OfferRow } from './offer-rows';
+import { OfferCard } from './OfferCard';
+
+/** The API pages by date, so its largest page keeps the order by price stable while scrolling. */
+const PAGE_SIZE = 100;
+
+interface OffersViewProps {
+  shipment: Shipment;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** A published parcel and the offers that it has received. */
+export function OffersView({ shipment, onRefresh }: OffersViewProps): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const parcelId = shipment.id;
+  const query = useInfiniteQuery({
+    ...listReceivedOffersInfiniteOptions({ path: { parcelId }, query: { limit: PAGE_SIZE } }),
+    ...CURSOR_PAGING,
+  });
+  const offers = query.data?.pages.flatMap((page) => page.items);
+
+  function renderRow(row: OfferRow<ReceivedOffer>): ReactElement {
+    switch (row.type) {
+      case 'no_open_offer':
+        return <NoOffersState shipment={shipment} />;
+      case 'open_heading':
+        return (
+          <Row wrap gap="sm" justify="space-between">
+            <AppText role="heading" variant="heading">
+              {shipment.allowedActions.includes('pay')
+                ? t('shipment.offers.awaitingPayment')
+                : t('shipment.offers.count', { count: row.offerCount })}
+            </AppText>
+            {row.offerCount > 1 && (
+              <AppText variant="small" color="muted">{t('shipment.offers.order')}</AppText>
+            )}
+          </Row>
+        );
+      case 'open':
+        // The key stops a recycled row from showing another offer's busy state.
+        return <OfferCard key={row.offer.id} offer={row.offer} otherOfferCount={shipment.pendingOfferCount - 1} />;
+      case 'accept_hint':
+        return <AppText variant="small" color="muted" align="center">{t('shipment.offers.acceptHint')}</AppText>;
+      case 'ended_heading':
+        return <AppText role="heading" variant="label" color="muted">{t('shipment.offers.ended')}</AppText>;
+      case 'ended':
+        return <EndedOfferCard offer={row.offer} />;
+    }
+  }
+
+  return (
+    <PagedList
+      query={{ ...query, refetch: () => Promise.all([query.refetch(), onRefresh()]) }}
+      items={offers && buildOfferRows(offers)}
+      getItemKey={(row) => ('offer' in row ? row.offer.id : row.type)}
+      getItemType={(row) => row.type}
+      renderItem={renderRow}
+      emptyState={null}
+      header={
+        <ParcelCard
+          parcel={shipment}
+          badge={getStatusBadge(shipment.status, t)}
+          onPress={() => navigation.navigate('ParcelDetail', { parcelId })}
+        />
+      }
+    />
+  );
+}

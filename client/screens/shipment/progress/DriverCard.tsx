@@ -1,0 +1,47 @@
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+
+import type { Booking } from '@api/types.gen';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Stack';
+import { UserSummary } from '@/components/user/UserSummary';
+import { useToast } from '@/contexts/ToastContext';
+import { useOpenChat } from '@/hooks/useOpenChat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatPhone } from '@/lib/formatters';
+
+export function DriverCard({ parcelId, booking }: { parcelId: string; booking: Booking }): ReactNode {
+  const t = useTranslation();
+  const openChat = useOpenChat();
+  const showToast = useToast();
+  const { driver, driverPhone } = booking;
+  const { displayName: name, vehicleType } = driver;
+
+  function dialPhone(phone: string): void {
+    openURL(`tel:${phone}`).catch(() =>
+      showToast({ tone: 'error', title: t('shipment.callFailed', { phone: formatPhone(phone) }) }),
+    );
+  }
+
+  return (
+    <Card padding="md">
+      <Row gap="sm">
+        <Column grow>
+          <UserSummary user={driver} tone="driver" detail={vehicleType ? t(`common.vehicles.${vehicleType}`) : undefined} />
+        </Column>
+        {name !== null && (
+          <IconButton
+            variant="tinted"
+            icon="message-circle"
+            label={t('shipment.messageDriver', { name })}
+            onPress={() => openChat({ parcelId, driverId: driver.id })}
+          />
+        )}
+        {name !== null && driverPhone !== null && (
+          <IconButton variant="tinted" icon="phone" label={t('shipment.callDriver', { name })} onPress={() => dialPhone(driverPhone)} />
+        )}
+      </Row>
+    </Card>
+  );
+}

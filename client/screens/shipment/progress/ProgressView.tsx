@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import type { Shipment } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { ScreenBody } from '@/components/ScreenBody';
+import { Column } from '@/components/Stack';
+import { DisputeCard } from '@/components/support/DisputeCard';
+import { getShipmentHeadline } from '@/domain/shipment-headline';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import { Co2Card } from './Co2Card';
+import { DriverCard } from './DriverCard';
+import { HandoverCodes } from './HandoverCodes';
+import { hasProgressActions, ProgressActions } from './ProgressActions';
+import { RefundNotice } from './RefundNotice';
+import { ShipmentDetailsCard } from './ShipmentDetailsCard';
+import { ShipmentTimeline } from './ShipmentTimeline';
+
+interface ProgressViewProps {
+  shipment: Shipment;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** A shipment from its booking or cancellation on. */
+export function ProgressView({ shipment, onRefresh }: ProgressViewProps): ReactNode {
+  const t = useTranslation();
+  const formatters = useFormatters();
+  const { id: parcelId, status, booking, events } = shipment;
+  const driverName = booking?.driver.displayName ?? t('common.user.deleted');
+  const headline = getShipmentHeadline(shipment, driverName, t, formatters);
+  return (
+    <ScreenBody
+      onRefresh={onRefresh}
+      footer={hasProgressActions(shipment) && <ProgressActions shipment={shipment} driverName={driverName} />}
+    >
+      <Column gap="xs">
+        <AppText role="heading" variant="title">{headline.title}</AppText>
+        <AppText color="muted">{headline.message}</AppText>
+      </Column>
+      <RefundNotice shipment={shipment} />
+      {events.some((event) => event.status === 'disputed') && <DisputeCard parcelId={parcelId} />}
+      {booking && <HandoverCodes status={status} booking={booking} />}
+      {(status === 'completed' || status === 'paid_out') && <Co2Card savedKg={shipment.co2SavedKg} />}
+      <ShipmentTimeline shipment={shipment} />
+      {booking && <DriverCard parcelId={parcelId} booking={booking} />}
+      <ShipmentDetailsCard shipment={shipment} />
+    </ScreenBody>
+  );
+}

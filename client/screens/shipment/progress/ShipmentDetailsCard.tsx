@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import type { PrivateStop, Shipment } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { ParcelLine } from '@/components/parcel/ParcelLine';
+import { Column } from '@/components/Stack';
+import { TimelineStep } from '@/components/Timeline';
+import { describeStopAccess } from '@/domain/stop-access';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatDimensions } from '@/lib/formatters';
+import { IconLabel } from '../IconLabel';
+
+export function ShipmentDetailsCard({ shipment }: { shipment: Shipment }): ReactNode {
+  const t = useTranslation();
+  const { formatEuros, formatQuantity } = useFormatters();
+  return (
+    <Card>
+      <ParcelLine parcel={shipment} detail={`${formatDimensions(shipment)} · ${formatQuantity(shipment.weightKg, 'kg')}`} />
+      <Divider />
+      <Column>
+        <TimelineStep marker="ring" line="solid">
+          <StopAddress stop={shipment.pickup} />
+        </TimelineStep>
+        <TimelineStep marker="dot">
+          <StopAddress stop={shipment.drop} />
+        </TimelineStep>
+      </Column>
+      {shipment.status !== 'cancelled' && (
+        <>
+          <Divider />
+          <IconLabel icon="shield" label={t('shipment.cover', { level: formatEuros(shipment.coverLevelCents) })} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function StopAddress({ stop }: { stop: PrivateStop }): ReactNode {
+  const t = useTranslation();
+  return (
+    <>
+      <AppText weight="medium">{`${stop.addressLine}, ${stop.townName}`}</AppText>
+      <AppText variant="small" color="muted">{describeStopAccess(stop, t)}</AppText>
+    </>
+  );
+}
