@@ -22,7 +22,9 @@ export function getShipmentHeadline(
     case 'booked':
       return {
         title: t('shipment.headline.booked', { name: driverName }),
-        message: pickupDate && t('shipment.headline.pickupPlan', { town: pickupTown, date: formatDate(pickupDate) }),
+        message:
+          pickupDate &&
+          t('shipment.headline.pickupPlan', { town: pickupTown, date: formatDate(pickupDate) }),
       };
     case 'picked_up':
       return {
@@ -32,10 +34,15 @@ export function getShipmentHeadline(
     case 'delivered':
       return {
         title: t('shipment.headline.delivered'),
-        message: completionDeadlineAt && t('shipment.headline.confirmBy', { deadline: formatDateTime(completionDeadlineAt) }),
+        message:
+          completionDeadlineAt &&
+          t('shipment.headline.confirmBy', { deadline: formatDateTime(completionDeadlineAt) }),
       };
     case 'disputed':
-      return { title: t('shipment.headline.disputed'), message: t('shipment.headline.paymentHeld') };
+      return {
+        title: t('shipment.headline.disputed'),
+        message: t('shipment.headline.paymentHeld'),
+      };
     case 'completed':
     case 'paid_out':
       return { title: t('shipment.headline.completed'), message: t('shipment.headline.thanks') };

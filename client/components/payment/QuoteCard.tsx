@@ -22,12 +22,18 @@ export function QuoteCard({ parcel, quote, detail }: QuoteCardProps): ReactNode 
   const { formatEuros } = useFormatters();
   return (
     <Card>
-      <ParcelLine parcel={parcel} detail={`${formatRoute(parcel.pickupTown, parcel.dropTown)} · ${detail}`} />
+      <ParcelLine
+        parcel={parcel}
+        detail={`${formatRoute(parcel.pickupTown, parcel.dropTown)} · ${detail}`}
+      />
       <Divider />
       <Column gap="sm">
         <AmountRow label={t('checkout.quote.price')} cents={quote.priceCents} />
         <AmountRow label={t('checkout.quote.serviceFee')} cents={quote.serviceFeeCents} />
-        <AmountRow label={t('checkout.quote.cover', { level: formatEuros(quote.coverLevelCents) })} cents={quote.coverFeeCents} />
+        <AmountRow
+          label={t('checkout.quote.cover', { level: formatEuros(quote.coverLevelCents) })}
+          cents={quote.coverFeeCents}
+        />
       </Column>
       <Divider />
       <AmountRow isTotal label={t('checkout.quote.total')} cents={quote.totalCents} />

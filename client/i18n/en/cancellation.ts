@@ -34,7 +34,10 @@ export const cancellation = {
   reasonMissing: 'Choose a reason first.',
   otherReason: 'Your reason',
   submit: { sender: 'Cancel this shipment', driver: 'Cancel this delivery' },
-  unavailable: { title: 'This can no longer be cancelled', message: 'The parcel has just been picked up, or is already cancelled.' },
+  unavailable: {
+    title: 'This can no longer be cancelled',
+    message: 'The parcel has just been picked up, or is already cancelled.',
+  },
   done: {
     sender: 'Your shipment is cancelled',
     driver: 'The delivery is cancelled',

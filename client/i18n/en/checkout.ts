@@ -24,7 +24,10 @@ export const checkout = {
   },
   pay: 'Pay %{total}',
   declined: { title: 'Your card was declined.', message: 'Nothing was charged. Try another card.' },
-  failed: { title: "The payment didn't go through.", message: 'Nothing was charged. Please try again.' },
+  failed: {
+    title: "The payment didn't go through.",
+    message: 'Nothing was charged. Please try again.',
+  },
   bank: {
     title: 'Confirm with your bank',
     message: 'Your bank asks you to approve this payment of %{total}.',
@@ -33,11 +36,13 @@ export const checkout = {
   },
   checking: {
     title: 'Checking your payment',
-    message: "Your bank is taking longer than usual. There's no need to pay again: you'll only be charged once.",
+    message:
+      "Your bank is taking longer than usual. There's no need to pay again: you'll only be charged once.",
   },
   expired: {
     title: 'This offer is no longer held',
-    message: "The time to pay ran out, or the driver withdrew. You won't be charged, and drivers can offer again.",
+    message:
+      "The time to pay ran out, or the driver withdrew. You won't be charged, and drivers can offer again.",
   },
   cancelled: {
     title: 'This shipment was cancelled',

@@ -40,9 +40,11 @@ export const shipment = {
       expired: 'Expired',
     },
     emptyTitle: 'Waiting for offers',
-    emptyMessage: "Drivers on this route can see your parcel. We'll tell you as soon as one offers.",
+    emptyMessage:
+      "Drivers on this route can see your parcel. We'll tell you as soon as one offers.",
     windowEndedTitle: 'Your dates have passed',
-    windowEndedMessage: 'Drivers no longer see this parcel. Give it new dates to put it back on the map.',
+    windowEndedMessage:
+      'Drivers no longer see this parcel. Give it new dates to put it back on the map.',
     chooseNewDates: 'Choose new dates',
   },
   headline: {
@@ -89,7 +91,10 @@ export const shipment = {
     done: 'Delivery confirmed',
   },
   reportProblem: 'Report a problem',
-  co2: { title: 'CO₂ saved', message: 'Your parcel rode in a vehicle that was already making the trip.' },
+  co2: {
+    title: 'CO₂ saved',
+    message: 'Your parcel rode in a vehicle that was already making the trip.',
+  },
   review: 'Rate your driver',
   postAgain: 'Post again',
   refundNotice: 'Your refund is on the receipt.',

@@ -7,12 +7,18 @@ export const cancellation: typeof english = {
       title: 'L’annulation est gratuite.',
       message: 'Votre colis quitte la carte et ses offres prennent fin.',
     },
-    early: { title: 'Remboursement intégral.', message: 'L’annulation est gratuite jusqu’au %{deadline}.' },
+    early: {
+      title: 'Remboursement intégral.',
+      message: 'L’annulation est gratuite jusqu’au %{deadline}.',
+    },
     late: {
       title: 'Annulation tardive.',
       message: 'Elle était gratuite jusqu’au %{deadline}. Le conducteur conserve donc 20\u00A0%.',
     },
-    no_show: { title: 'Remboursement intégral.', message: 'La date convenue est passée sans enlèvement.' },
+    no_show: {
+      title: 'Remboursement intégral.',
+      message: 'La date convenue est passée sans enlèvement.',
+    },
     by_driver: {
       title: 'Cette livraison ne vous sera pas payée.',
       message: 'L’expéditeur est aussitôt prévenu et remboursé en totalité.',
@@ -36,7 +42,10 @@ export const cancellation: typeof english = {
   reasonMissing: 'Choisissez d’abord un motif.',
   otherReason: 'Votre motif',
   submit: { sender: 'Annuler cet envoi', driver: 'Annuler cette livraison' },
-  unavailable: { title: 'L’annulation n’est plus possible', message: 'Le colis vient d’être enlevé, ou l’envoi est déjà annulé.' },
+  unavailable: {
+    title: 'L’annulation n’est plus possible',
+    message: 'Le colis vient d’être enlevé, ou l’envoi est déjà annulé.',
+  },
   done: {
     sender: 'Votre envoi est annulé',
     driver: 'La livraison est annulée',

@@ -25,8 +25,14 @@ export const checkout: typeof english = {
     lateCancellation: 'Vos dates sont proches : une annulation est remboursée à 80\u00A0%.',
   },
   pay: 'Payer %{total}',
-  declined: { title: 'Votre carte a été refusée.', message: 'Rien n’a été débité. Essayez-en une autre.' },
-  failed: { title: 'Le paiement n’a pas abouti.', message: 'Rien n’a été débité. Veuillez réessayer.' },
+  declined: {
+    title: 'Votre carte a été refusée.',
+    message: 'Rien n’a été débité. Essayez-en une autre.',
+  },
+  failed: {
+    title: 'Le paiement n’a pas abouti.',
+    message: 'Rien n’a été débité. Veuillez réessayer.',
+  },
   bank: {
     title: 'Confirmez auprès de votre banque',
     message: 'Votre banque vous demande de valider ce paiement de %{total}.',
@@ -39,7 +45,8 @@ export const checkout: typeof english = {
   },
   expired: {
     title: 'Cette offre n’est plus réservée',
-    message: 'Le délai est écoulé ou le conducteur s’est désisté. Rien ne sera débité et les offres sont rouvertes.',
+    message:
+      'Le délai est écoulé ou le conducteur s’est désisté. Rien ne sera débité et les offres sont rouvertes.',
   },
   cancelled: {
     title: 'Cet envoi a été annulé',

@@ -23,7 +23,8 @@ export const shipment: typeof english = {
     acceptTitle: 'Choisir %{name} ?',
     acceptMessage: {
       one: 'L’autre offre sera refusée. Vous aurez 30 minutes pour régler %{total}.',
-      other: 'Les %{count} autres offres seront refusées. Vous aurez 30 minutes pour régler %{total}.',
+      other:
+        'Les %{count} autres offres seront refusées. Vous aurez 30 minutes pour régler %{total}.',
     },
     acceptAndPay: 'Accepter et continuer',
     decline: 'Refuser',
@@ -42,9 +43,11 @@ export const shipment: typeof english = {
       expired: 'Expirée',
     },
     emptyTitle: 'En attente d’offres',
-    emptyMessage: 'Les conducteurs du trajet voient votre colis. Nous vous prévenons dès qu’une offre arrive.',
+    emptyMessage:
+      'Les conducteurs du trajet voient votre colis. Nous vous prévenons dès qu’une offre arrive.',
     windowEndedTitle: 'Vos dates sont passées',
-    windowEndedMessage: 'Les conducteurs ne voient plus ce colis. Changez ses dates pour le remettre sur la carte.',
+    windowEndedMessage:
+      'Les conducteurs ne voient plus ce colis. Changez ses dates pour le remettre sur la carte.',
     chooseNewDates: 'Changer les dates',
   },
   headline: {
@@ -53,7 +56,8 @@ export const shipment: typeof english = {
     pickedUp: '%{name} a votre colis',
     onItsWay: 'En route vers %{town}',
     delivered: 'Votre colis est arrivé',
-    confirmBy: 'Confirmez ou signalez un problème avant le %{deadline}. Le conducteur sera ensuite payé.',
+    confirmBy:
+      'Confirmez ou signalez un problème avant le %{deadline}. Le conducteur sera ensuite payé.',
     disputed: 'Nous examinons le problème',
     paymentHeld: 'Votre paiement reste bloqué jusqu’à la décision de notre équipe.',
     completed: 'Livraison terminée',
@@ -91,7 +95,10 @@ export const shipment: typeof english = {
     done: 'Livraison confirmée',
   },
   reportProblem: 'Signaler un problème',
-  co2: { title: 'CO₂ évité', message: 'Votre colis a voyagé dans un véhicule qui faisait déjà le trajet.' },
+  co2: {
+    title: 'CO₂ évité',
+    message: 'Votre colis a voyagé dans un véhicule qui faisait déjà le trajet.',
+  },
   review: 'Noter votre conducteur',
   postAgain: 'Republier',
   refundNotice: 'Votre remboursement figure sur le reçu.',

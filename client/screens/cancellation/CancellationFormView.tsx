@@ -17,6 +17,7 @@ import { getLastFreeMinute } from '@/domain/free-cancellation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import { RefundCard } from './RefundCard';
 
 const REASONS_BY_POLICY = {
   unbooked: ['plansChanged', 'otherTransport', 'noSuitableOffer'],
@@ -32,12 +33,18 @@ interface CancellationFormViewProps {
   onSubmit: (reason: string) => void;
 }
 
-export function CancellationFormView({ preview, isBusy, onSubmit }: CancellationFormViewProps): ReactNode {
+export function CancellationFormView({
+  preview,
+  isBusy,
+  onSubmit,
+}: CancellationFormViewProps): ReactNode {
   const t = useTranslation();
   const { formatDateTime } = useFormatters();
   const { createTextField } = useFieldSchemas();
   const form = useForm({
-    resolver: zodResolver(z.object({ reason: createTextField(CancellationFormSchema.properties.reason) })),
+    resolver: zodResolver(
+      z.object({ reason: createTextField(CancellationFormSchema.properties.reason) }),
+    ),
     defaultValues: { reason: '' },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'reason' });
@@ -61,8 +68,15 @@ export function CancellationFormView({ preview, isBusy, onSubmit }: Cancellation
     <ScreenBody
       footer={
         <>
-          {fieldState.invalid && !isCustomReason && <FieldMessage align="center" error={t('cancellation.reasonMissing')} />}
-          <Button tone="error" label={t(`cancellation.submit.${role}`)} isBusy={isBusy} onPress={form.handleSubmit(({ reason }) => onSubmit(reason))} />
+          {fieldState.invalid && !isCustomReason && (
+            <FieldMessage align="center" error={t('cancellation.reasonMissing')} />
+          )}
+          <Button
+            tone="error"
+            label={t(`cancellation.submit.${role}`)}
+            isBusy={isBusy}
+            onPress={form.handleSubmit(({ reason }) => onSubmit(reason))}
+          />
         </>
       }
     >
@@ -70,20 +84,41 @@ export function CancellationFormView({ preview, isBusy, onSubmit }: Cancellation
         tone={hasCost ? 'warning' : 'success'}
         icon={hasCost ? 'alert-circle' : 'check-circle'}
         title={t(`cancellation.policies.${policy}.title`)}
-        message={t(`cancellation.policies.${policy}.message`, { deadline: formatDateTime(getLastFreeMinute(freeCancellationEndsAt)) })}
+        message={t(`cancellation.policies.${policy}.message`, {
+          deadline: formatDateTime(getLastFreeMinute(freeCancellationEndsAt)),
+        })}
       />
       <RefundCard preview={preview} />
-      <AppText role="heading" variant="heading">{t('cancellation.reasonTitle')}</AppText>
+      <AppText role="heading" variant="heading">
+        {t('cancellation.reasonTitle')}
+      </AppText>
       <Column role="radiogroup" gap="sm">
         {REASONS_BY_POLICY[policy].map((reasonKey) => {
           const reason = t(`cancellation.reasons.${reasonKey}`);
           return (
-            <OptionCard key={reasonKey} label={reason} isSelected={!isCustomReason && field.value === reason} onPress={() => selectPresetReason(reason)} />
+            <OptionCard
+              key={reasonKey}
+              label={reason}
+              isSelected={!isCustomReason && field.value === reason}
+              onPress={() => selectPresetReason(reason)}
+            />
           );
         })}
-        <OptionCard label={t('cancellation.reasons.other')} isSelected={isCustomReason} onPress={selectCustomReason} />
+        <OptionCard
+          label={t('cancellation.reasons.other')}
+          isSelected={isCustomReason}
+          onPress={selectCustomReason}
+        />
       </Column>
-      {isCustomReason && <TextField control={form.control} name="reason" label={t('cancellation.otherReason')} multiline autoFocus />}
+      {isCustomReason && (
+        <TextField
+          control={form.control}
+          name="reason"
+          label={t('cancellation.otherReason')}
+          multiline
+          autoFocus
+        />
+      )}
     </ScreenBody>
   );
 }

@@ -23,16 +23,26 @@ export function CancellationScreen({ route, navigation }: ScreenProps<'Cancellat
   const t = useTranslation();
   const path = { parcelId: route.params.parcelId };
   const query = useQuery({ ...getCancellationPreviewOptions({ path }), gcTime: 0 });
-  const cancellation = useApiMutation({ mutationFn: (body: CancellationForm) => cancelParcel({ path, body }) });
+  const cancellation = useApiMutation({
+    mutationFn: (body: CancellationForm) => cancelParcel({ path, body }),
+  });
   // The API also refuses the preview after the user's own cancellation, which is no failure.
   const isUnavailable =
-    getErrorBody(query.error)?.code === 'action_not_allowed' && (cancellation.isIdle || cancellation.isError);
+    getErrorBody(query.error)?.code === 'action_not_allowed' &&
+    (cancellation.isIdle || cancellation.isError);
 
   return (
     <Screen header={<ScreenHeader title={t('cancellation.title')} />}>
       {isUnavailable ? (
-        <ScreenBody footer={<Button variant="subtle" label={t('common.close')} onPress={navigation.goBack} />}>
-          <ResultView tone="warning" icon="alert-circle" title={t('cancellation.unavailable.title')} message={t('cancellation.unavailable.message')} />
+        <ScreenBody
+          footer={<Button variant="subtle" label={t('common.close')} onPress={navigation.goBack} />}
+        >
+          <ResultView
+            tone="warning"
+            icon="alert-circle"
+            title={t('cancellation.unavailable.title')}
+            message={t('cancellation.unavailable.message')}
+          />
         </ScreenBody>
       ) : (
         <QueryView query={query}>
@@ -44,7 +54,9 @@ export function CancellationScreen({ route, navigation }: ScreenProps<'Cancellat
                 <CancellationFormView
                   preview={preview}
                   isBusy={cancellation.isPending}
-                  onSubmit={(reason) => cancellation.mutate({ reason, expectedRefundCents: preview.refundCents })}
+                  onSubmit={(reason) =>
+                    cancellation.mutate({ reason, expectedRefundCents: preview.refundCents })
+                  }
                 />
               )}
             </RoleContext>

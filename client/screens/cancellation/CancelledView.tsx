@@ -8,12 +8,20 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { RefundCard } from './RefundCard';
 
-export function CancelledView({ preview, onDone }: { preview: CancellationPreview; onDone: () => void }): ReactNode {
+export function CancelledView({
+  preview,
+  onDone,
+}: {
+  preview: CancellationPreview;
+  onDone: () => void;
+}): ReactNode {
   const t = useTranslation();
   const { formatExactEuros } = useFormatters();
   const { role, policy, refundCents } = preview;
   const senderMessage =
-    policy === 'unbooked' ? t('cancellation.done.unbooked') : t('cancellation.done.refunded', { refund: formatExactEuros(refundCents) });
+    policy === 'unbooked'
+      ? t('cancellation.done.unbooked')
+      : t('cancellation.done.refunded', { refund: formatExactEuros(refundCents) });
   return (
     <ScreenBody footer={<Button label={t('common.done')} onPress={onDone} />}>
       <ResultView

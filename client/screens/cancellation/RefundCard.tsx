@@ -18,7 +18,9 @@ export function RefundCard({ preview }: { preview: CancellationPreview }): React
         <>
           <Divider />
           <AmountRow label={t('cancellation.paid')} cents={paidCents} />
-          {driverShareCents > 0 && <AmountRow label={t('cancellation.driverShare')} cents={driverShareCents} />}
+          {driverShareCents > 0 && (
+            <AmountRow label={t('cancellation.driverShare')} cents={driverShareCents} />
+          )}
           <Divider />
           <AmountRow isTotal label={t('cancellation.refund')} cents={refundCents} />
         </>

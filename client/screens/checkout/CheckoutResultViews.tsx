@@ -23,10 +23,18 @@ export function BookedView({ checkout }: { checkout: Checkout }): ReactNode {
         tone="success"
         icon="check"
         title={t('checkout.booked.title')}
-        message={t('checkout.booked.message', { name: driver.displayName ?? t('common.user.deleted') })}
+        message={t('checkout.booked.message', {
+          name: driver.displayName ?? t('common.user.deleted'),
+        })}
       >
         <Card>
-          <ParcelLine parcel={parcel} detail={t('shipment.headline.pickupPlan', { town: parcel.pickupTown, date: formatDate(pickupDate) })} />
+          <ParcelLine
+            parcel={parcel}
+            detail={t('shipment.headline.pickupPlan', {
+              town: parcel.pickupTown,
+              date: formatDate(pickupDate),
+            })}
+          />
           <Divider />
           <AmountRow isTotal label={t('checkout.booked.paid')} cents={quote.totalCents} />
         </Card>
@@ -39,7 +47,12 @@ export function CheckoutEndedView({ cause }: { cause: 'expired' | 'cancelled' })
   const t = useTranslation();
   return (
     <ScreenBody footer={<ViewShipmentButton />}>
-      <ResultView tone="warning" icon={cause === 'expired' ? 'clock' : 'x'} title={t(`checkout.${cause}.title`)} message={t(`checkout.${cause}.message`)} />
+      <ResultView
+        tone="warning"
+        icon={cause === 'expired' ? 'clock' : 'x'}
+        title={t(`checkout.${cause}.title`)}
+        message={t(`checkout.${cause}.message`)}
+      />
     </ScreenBody>
   );
 }
@@ -48,5 +61,10 @@ function ViewShipmentButton(): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation<ScreenProps<'Checkout'>['navigation']>();
   const { parcelId } = useRoute<ScreenProps<'Checkout'>['route']>().params;
-  return <Button label={t('checkout.viewShipment')} onPress={() => navigation.popTo('Shipment', { parcelId })} />;
+  return (
+    <Button
+      label={t('checkout.viewShipment')}
+      onPress={() => navigation.popTo('Shipment', { parcelId })}
+    />
+  );
 }

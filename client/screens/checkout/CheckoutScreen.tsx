@@ -20,15 +20,21 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
     ...getCheckoutOptions({ path: { parcelId: route.params.parcelId } }),
     gcTime: 0,
     // The phone's clock can be wrong, so the server is asked when the countdown ends.
-    refetchInterval: ({ state }) => (state.data && !state.error ? getDelayToDeadline(state.data) : false),
+    refetchInterval: ({ state }) =>
+      state.data && !state.error ? getDelayToDeadline(state.data) : false,
   });
   const isExpired = getErrorBody(query.error)?.code === 'reservation_expired';
   return (
-    <Screen header={<ScreenHeader title={t('checkout.title')} />} offlineHint={t('checkout.offlineHint')}>
+    <Screen
+      header={<ScreenHeader title={t('checkout.title')} />}
+      offlineHint={t('checkout.offlineHint')}
+    >
       {isExpired && !query.data ? (
         <CheckoutEndedView cause="expired" />
       ) : (
-        <QueryView query={query}>{(checkout) => <PaymentFlow checkout={checkout} isExpired={isExpired} />}</QueryView>
+        <QueryView query={query}>
+          {(checkout) => <PaymentFlow checkout={checkout} isExpired={isExpired} />}
+        </QueryView>
       )}
     </Screen>
   );

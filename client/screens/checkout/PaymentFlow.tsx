@@ -13,13 +13,25 @@ import { BankConfirmationView, CheckingView } from './PaymentPendingViews';
 import { usePayment } from './usePayment';
 
 /** Chooses the step. It owns the form, so the typed card outlives a visit to the bank's page. */
-export function PaymentFlow({ checkout, isExpired }: { checkout: Checkout; isExpired: boolean }): ReactNode {
+export function PaymentFlow({
+  checkout,
+  isExpired,
+}: {
+  checkout: Checkout;
+  isExpired: boolean;
+}): ReactNode {
   const t = useTranslation();
-  const form = useForm({ resolver: zodResolver(createCardSchema(t)), defaultValues: EMPTY_CARD_VALUES, mode: 'onTouched' });
+  const form = useForm({
+    resolver: zodResolver(createCardSchema(t)),
+    defaultValues: EMPTY_CARD_VALUES,
+    mode: 'onTouched',
+  });
   const payment = usePayment(checkout);
   const { result } = payment;
   // The shipment reveals a booking whose response was lost, or that a retry on the server made.
-  const { data: shipment } = useQuery(getShipmentOptions({ path: { parcelId: checkout.parcel.id } }));
+  const { data: shipment } = useQuery(
+    getShipmentOptions({ path: { parcelId: checkout.parcel.id } }),
+  );
 
   if (shipment?.status === 'cancelled') {
     return <CheckoutEndedView cause="cancelled" />;
@@ -34,7 +46,13 @@ export function PaymentFlow({ checkout, isExpired }: { checkout: Checkout; isExp
     return <CheckingView />;
   }
   if (result?.actionUrl) {
-    return <BankConfirmationView payment={payment} actionUrl={result.actionUrl} totalCents={checkout.quote.totalCents} />;
+    return (
+      <BankConfirmationView
+        payment={payment}
+        actionUrl={result.actionUrl}
+        totalCents={checkout.quote.totalCents}
+      />
+    );
   }
   return <PaymentFormView checkout={checkout} form={form} payment={payment} />;
 }

@@ -47,7 +47,12 @@ export function PaymentFormView({ checkout, form, payment }: PaymentFormViewProp
       footer={
         <>
           {(status === 'declined' || status === 'failed') && (
-            <Notice tone="error" icon="alert-circle" title={t(`checkout.${status}.title`)} message={t(`checkout.${status}.message`)} />
+            <Notice
+              tone="error"
+              icon="alert-circle"
+              title={t(`checkout.${status}.title`)}
+              message={t(`checkout.${status}.message`)}
+            />
           )}
           <Button
             icon="lock"
@@ -59,20 +64,32 @@ export function PaymentFormView({ checkout, form, payment }: PaymentFormViewProp
       }
     >
       <ReservationNotice deadline={checkout.paymentDeadlineAt} />
-      <QuoteCard parcel={checkout.parcel} quote={checkout.quote} detail={formatDate(checkout.pickupDate)} />
+      <QuoteCard
+        parcel={checkout.parcel}
+        quote={checkout.quote}
+        detail={formatDate(checkout.pickupDate)}
+      />
       <CardFields form={form} />
       <PaymentTerms checkout={checkout} />
     </ScreenBody>
   );
 }
 
-function PaymentTerms({ checkout: { driver, freeCancellationEndsAt } }: { checkout: Checkout }): ReactNode {
+function PaymentTerms({
+  checkout: { driver, freeCancellationEndsAt },
+}: {
+  checkout: Checkout;
+}): ReactNode {
   const t = useTranslation();
   const { formatDateTime } = useFormatters();
   const isCancellationFree = useRemainingSeconds(freeCancellationEndsAt) > 0;
-  const escrowText = t('checkout.terms.escrow', { name: driver.displayName ?? t('common.user.deleted') });
+  const escrowText = t('checkout.terms.escrow', {
+    name: driver.displayName ?? t('common.user.deleted'),
+  });
   const cancellationText = isCancellationFree
-    ? t('checkout.terms.freeCancellation', { deadline: formatDateTime(getLastFreeMinute(freeCancellationEndsAt)) })
+    ? t('checkout.terms.freeCancellation', {
+        deadline: formatDateTime(getLastFreeMinute(freeCancellationEndsAt)),
+      })
     : t('checkout.terms.lateCancellation');
   return (
     <Row gap="md" align="flex-start">

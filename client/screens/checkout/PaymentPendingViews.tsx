@@ -14,19 +14,38 @@ interface BankConfirmationViewProps {
   totalCents: number;
 }
 
-export function BankConfirmationView({ payment, actionUrl, totalCents }: BankConfirmationViewProps): ReactNode {
+export function BankConfirmationView({
+  payment,
+  actionUrl,
+  totalCents,
+}: BankConfirmationViewProps): ReactNode {
   const t = useTranslation();
   const { formatExactEuros } = useFormatters();
   return (
     <ScreenBody
       footer={
         <>
-          <Button icon="external-link" label={t('checkout.bank.open')} isBusy={payment.isBusy} onPress={() => payment.openBankPage(actionUrl)} />
-          <Button variant="text" label={t('checkout.bank.changeCard')} disabled={payment.isBusy} onPress={payment.abandonAttempt} />
+          <Button
+            icon="external-link"
+            label={t('checkout.bank.open')}
+            isBusy={payment.isBusy}
+            onPress={() => payment.openBankPage(actionUrl)}
+          />
+          <Button
+            variant="text"
+            label={t('checkout.bank.changeCard')}
+            disabled={payment.isBusy}
+            onPress={payment.abandonAttempt}
+          />
         </>
       }
     >
-      <ResultView tone="warning" icon="shield" title={t('checkout.bank.title')} message={t('checkout.bank.message', { total: formatExactEuros(totalCents) })} />
+      <ResultView
+        tone="warning"
+        icon="shield"
+        title={t('checkout.bank.title')}
+        message={t('checkout.bank.message', { total: formatExactEuros(totalCents) })}
+      />
     </ScreenBody>
   );
 }
@@ -35,7 +54,12 @@ export function CheckingView(): ReactNode {
   const t = useTranslation();
   return (
     <ScreenBody>
-      <ResultView tone="warning" icon="credit-card" title={t('checkout.checking.title')} message={t('checkout.checking.message')}>
+      <ResultView
+        tone="warning"
+        icon="credit-card"
+        title={t('checkout.checking.title')}
+        message={t('checkout.checking.message')}
+      >
         <Spinner size="large" label={t('checkout.checking.title')} />
       </ResultView>
     </ScreenBody>

@@ -28,7 +28,12 @@ it.each([
 });
 
 it('converts a valid card to what the gateway takes', () => {
-  expect(cardSchema.parse(VALID_CARD)).toEqual({ number: '4242424242424242', expiryMonth: 8, expiryYear: 2029, securityCode: '012' });
+  expect(cardSchema.parse(VALID_CARD)).toEqual({
+    number: '4242424242424242',
+    expiryMonth: 8,
+    expiryYear: 2029,
+    securityCode: '012',
+  });
 });
 
 it.each([

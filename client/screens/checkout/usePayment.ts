@@ -36,7 +36,9 @@ export function usePayment({ parcel, paymentTokenUrl, isPaymentPending }: Checko
   const bankConfirmation = useApiMutation({
     mutationFn: async (actionUrl: string) => {
       // An ephemeral session spares iOS users a prompt about "signing in" to the bank's domain.
-      await openAuthSessionAsync(resolveApiUrl(actionUrl), RETURN_URL, { preferEphemeralSession: true });
+      await openAuthSessionAsync(resolveApiUrl(actionUrl), RETURN_URL, {
+        preferEphemeralSession: true,
+      });
       return requestResult();
     },
   });

@@ -25,14 +25,25 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
   const { parcelId } = route.params;
   const query = useQuery(getReceiptOptions({ path: { parcelId } }));
   return (
-    <Screen header={<ScreenHeader title={t('shipment.receipt.title')} />} offlineHint={t('common.offline.cached')}>
+    <Screen
+      header={<ScreenHeader title={t('shipment.receipt.title')} />}
+      offlineHint={t('common.offline.cached')}
+    >
       <QueryView query={query}>
         {({ parcel, driver, quote, entries, netPaidCents, paymentId }) => (
           <ScreenBody onRefresh={query.refetch}>
-            <QuoteCard parcel={parcel} quote={quote} detail={driver.displayName ?? t('common.user.deleted')} />
+            <QuoteCard
+              parcel={parcel}
+              quote={quote}
+              detail={driver.displayName ?? t('common.user.deleted')}
+            />
             <Card>
-              <AppText role="heading" variant="subheading">{t('shipment.receipt.history')}</AppText>
-              {entries.map((entry) => <ReceiptEntryRow key={entry.id} entry={entry} />)}
+              <AppText role="heading" variant="subheading">
+                {t('shipment.receipt.history')}
+              </AppText>
+              {entries.map((entry) => (
+                <ReceiptEntryRow key={entry.id} entry={entry} />
+              ))}
               <Divider />
               <AmountRow isTotal label={t('shipment.receipt.netPaid')} cents={netPaidCents} />
             </Card>
@@ -40,10 +51,19 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
               <Notice tone="neutral" icon="info" message={t('shipment.receipt.refundDelay')} />
             )}
             <Column align="center">
-              <AppText variant="caption" weight="semibold" color="muted">{t('shipment.receipt.reference')}</AppText>
-              <AppText selectable variant="caption" color="muted" align="center">{paymentId}</AppText>
+              <AppText variant="caption" weight="semibold" color="muted">
+                {t('shipment.receipt.reference')}
+              </AppText>
+              <AppText selectable variant="caption" color="muted" align="center">
+                {paymentId}
+              </AppText>
             </Column>
-            <Button isCompact variant="text" label={t('shipment.receipt.help')} onPress={() => navigation.navigate('NewTicket', { parcelId })} />
+            <Button
+              isCompact
+              variant="text"
+              label={t('shipment.receipt.help')}
+              onPress={() => navigation.navigate('NewTicket', { parcelId })}
+            />
           </ScreenBody>
         )}
       </QueryView>
@@ -59,8 +79,12 @@ function ReceiptEntryRow({ entry }: { entry: ReceiptEntry }): ReactNode {
     <Row gap="md" align="flex-start">
       <Column grow gap="xs" align="flex-start">
         <AppText>{t(`shipment.receipt.${entry.kind}`)}</AppText>
-        <AppText variant="small" color="muted">{formatDateTime(entry.createdAt)}</AppText>
-        {!entry.isSettled && <Badge tone="warning" icon="clock" label={t('shipment.receipt.inProgress')} />}
+        <AppText variant="small" color="muted">
+          {formatDateTime(entry.createdAt)}
+        </AppText>
+        {!entry.isSettled && (
+          <Badge tone="warning" icon="clock" label={t('shipment.receipt.inProgress')} />
+        )}
       </Column>
       <AppText isTabular color={isRefund ? 'success' : 'text'}>
         {formatExactEuros(isRefund ? -entry.amountCents : entry.amountCents)}

@@ -17,7 +17,12 @@ export function ShipmentScreen({ route }: ScreenProps<'Shipment'>): ReactNode {
   const needsCodes = query.data?.status === 'booked' || query.data?.status === 'picked_up';
   return (
     <Screen
-      header={<ScreenHeader title={t('shipment.title')} action={query.data && <ShipmentMenu shipment={query.data} />} />}
+      header={
+        <ScreenHeader
+          title={t('shipment.title')}
+          action={query.data && <ShipmentMenu shipment={query.data} />}
+        />
+      }
       offlineHint={t(needsCodes ? 'shipment.offlineCodes' : 'common.offline.cached')}
     >
       <QueryView query={query}>

@@ -22,10 +22,14 @@ export function EndedOfferCard({ offer }: { offer: ReceivedOffer }): ReactNode {
       <Row gap="md">
         <Avatar user={driver} />
         <Column grow gap="xs">
-          <AppText variant="subheading" numberOfLines={1}>{driver.displayName ?? t('common.user.deleted')}</AppText>
+          <AppText variant="subheading" numberOfLines={1}>
+            {driver.displayName ?? t('common.user.deleted')}
+          </AppText>
           <Row wrap gap="sm">
             <Badge label={t(`shipment.offers.statuses.${offer.status}`)} />
-            <AppText variant="small" color="muted" isTabular>{formatEuros(offer.priceCents)}</AppText>
+            <AppText variant="small" color="muted" isTabular>
+              {formatEuros(offer.priceCents)}
+            </AppText>
           </Row>
         </Column>
         {driver.displayName !== null && (

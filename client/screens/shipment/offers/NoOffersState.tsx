@@ -6,12 +6,20 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export function NoOffersState({ shipment: { id, allowedActions } }: { shipment: Shipment }): ReactNode {
+export function NoOffersState({
+  shipment: { id, allowedActions },
+}: {
+  shipment: Shipment;
+}): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   if (allowedActions.includes('choose_new_dates')) {
     return (
-      <EmptyState illustration="parcels" title={t('shipment.offers.windowEndedTitle')} message={t('shipment.offers.windowEndedMessage')}>
+      <EmptyState
+        illustration="parcels"
+        title={t('shipment.offers.windowEndedTitle')}
+        message={t('shipment.offers.windowEndedMessage')}
+      >
         <Button
           icon="calendar"
           label={t('shipment.offers.chooseNewDates')}
@@ -21,7 +29,11 @@ export function NoOffersState({ shipment: { id, allowedActions } }: { shipment: 
     );
   }
   return (
-    <EmptyState illustration="deliveries" title={t('shipment.offers.emptyTitle')} message={t('shipment.offers.emptyMessage')}>
+    <EmptyState
+      illustration="deliveries"
+      title={t('shipment.offers.emptyTitle')}
+      message={t('shipment.offers.emptyMessage')}
+    >
       {allowedActions.includes('edit') && (
         <Button
           variant="outline"

@@ -44,7 +44,10 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
       otherOfferCount < 1 ||
       (await askConfirmation({
         title: t('shipment.offers.acceptTitle', { name }),
-        message: t('shipment.offers.acceptMessage', { count: otherOfferCount, total: formatEuros(offer.quote.totalCents) }),
+        message: t('shipment.offers.acceptMessage', {
+          count: otherOfferCount,
+          total: formatEuros(offer.quote.totalCents),
+        }),
         confirmLabel: t('shipment.offers.acceptAndPay'),
       }));
     if (isConfirmed) {

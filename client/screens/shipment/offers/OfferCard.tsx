@@ -23,7 +23,10 @@ export function OfferCard({ offer, otherOfferCount }: OfferCardProps): ReactNode
   const t = useTranslation();
   const { formatEuros, formatRelativeDay } = useFormatters();
   const { driver, paymentDeadlineAt } = offer;
-  const experience = driver.deliveryCount > 0 ? t('common.user.deliveryCount', { count: driver.deliveryCount }) : undefined;
+  const experience =
+    driver.deliveryCount > 0
+      ? t('common.user.deliveryCount', { count: driver.deliveryCount })
+      : undefined;
   return (
     <Card isHighlighted={offer.status === 'accepted'}>
       <Row wrap gap="sm">
@@ -31,7 +34,9 @@ export function OfferCard({ offer, otherOfferCount }: OfferCardProps): ReactNode
           <UserSummary user={driver} tone="driver" detail={experience} />
         </Column>
         <Column align="flex-end">
-          <AppText variant="heading" weight="bold" isTabular>{formatEuros(offer.priceCents)}</AppText>
+          <AppText variant="heading" weight="bold" isTabular>
+            {formatEuros(offer.priceCents)}
+          </AppText>
           <AppText variant="caption" color="muted">
             {t('shipment.offers.total', { total: formatEuros(offer.quote.totalCents) })}
           </AppText>
@@ -39,7 +44,9 @@ export function OfferCard({ offer, otherOfferCount }: OfferCardProps): ReactNode
       </Row>
       <Row wrap style={styles.facts}>
         <IconLabel icon="calendar" label={formatRelativeDay(offer.pickupDate)} />
-        {driver.vehicleType && <IconLabel icon="truck" label={t(`common.vehicles.${driver.vehicleType}`)} />}
+        {driver.vehicleType && (
+          <IconLabel icon="truck" label={t(`common.vehicles.${driver.vehicleType}`)} />
+        )}
       </Row>
       {paymentDeadlineAt && <ReservationNotice deadline={paymentDeadlineAt} />}
       <OfferActions offer={offer} otherOfferCount={otherOfferCount} />

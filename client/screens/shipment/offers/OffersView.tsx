@@ -32,6 +32,7 @@ export function OffersView({ shipment, onRefresh }: OffersViewProps): ReactNode 
   const query = useInfiniteQuery({
     ...listReceivedOffersInfiniteOptions({ path: { parcelId }, query: { limit: PAGE_SIZE } }),
     ...CURSOR_PAGING,
+    initialPageParam: { path: { parcelId } },
   });
   const offers = query.data?.pages.flatMap((page) => page.items);
 
@@ -48,17 +49,33 @@ export function OffersView({ shipment, onRefresh }: OffersViewProps): ReactNode 
                 : t('shipment.offers.count', { count: row.offerCount })}
             </AppText>
             {row.offerCount > 1 && (
-              <AppText variant="small" color="muted">{t('shipment.offers.order')}</AppText>
+              <AppText variant="small" color="muted">
+                {t('shipment.offers.order')}
+              </AppText>
             )}
           </Row>
         );
       case 'open':
         // The key stops a recycled row from showing another offer's busy state.
-        return <OfferCard key={row.offer.id} offer={row.offer} otherOfferCount={shipment.pendingOfferCount - 1} />;
+        return (
+          <OfferCard
+            key={row.offer.id}
+            offer={row.offer}
+            otherOfferCount={shipment.pendingOfferCount - 1}
+          />
+        );
       case 'accept_hint':
-        return <AppText variant="small" color="muted" align="center">{t('shipment.offers.acceptHint')}</AppText>;
+        return (
+          <AppText variant="small" color="muted" align="center">
+            {t('shipment.offers.acceptHint')}
+          </AppText>
+        );
       case 'ended_heading':
-        return <AppText role="heading" variant="label" color="muted">{t('shipment.offers.ended')}</AppText>;
+        return (
+          <AppText role="heading" variant="label" color="muted">
+            {t('shipment.offers.ended')}
+          </AppText>
+        );
       case 'ended':
         return <EndedOfferCard offer={row.offer} />;
     }

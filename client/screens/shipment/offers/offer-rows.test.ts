@@ -7,11 +7,21 @@ function describeRows(...offers: [OfferStatus, number][]) {
 }
 
 it('puts the lowest price first', () => {
-  expect(describeRows(['pending', 7000], ['pending', 6000])).toEqual(['open_heading', 6000, 7000, 'accept_hint']);
+  expect(describeRows(['pending', 7000], ['pending', 6000])).toEqual([
+    'open_heading',
+    6000,
+    7000,
+    'accept_hint',
+  ]);
 });
 
 it('puts an ended offer last, even a cheaper one', () => {
-  expect(describeRows(['withdrawn', 500], ['pending', 6000])).toEqual(['open_heading', 6000, 'ended_heading', 500]);
+  expect(describeRows(['withdrawn', 500], ['pending', 6000])).toEqual([
+    'open_heading',
+    6000,
+    'ended_heading',
+    500,
+  ]);
 });
 
 it('shows the empty state when every offer has ended', () => {

@@ -14,12 +14,18 @@ export function Co2Card({ savedKg }: { savedKg: number }): ReactNode {
     <GradientCard>
       <Row gap="md">
         <Column grow>
-          <AppText variant="label" color="onSolid">{t('shipment.co2.title')}</AppText>
-          <AppText variant="amount" color="onSolid">{formatQuantity(savedKg, 'kg')}</AppText>
+          <AppText variant="label" color="onSolid">
+            {t('shipment.co2.title')}
+          </AppText>
+          <AppText variant="amount" color="onSolid">
+            {formatQuantity(savedKg, 'kg')}
+          </AppText>
         </Column>
         <IconDisc icon="wind" size={56} />
       </Row>
-      <AppText variant="small" color="onSolid">{t('shipment.co2.message')}</AppText>
+      <AppText variant="small" color="onSolid">
+        {t('shipment.co2.message')}
+      </AppText>
     </GradientCard>
   );
 }

@@ -11,7 +11,13 @@ import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatPhone } from '@/lib/formatters';
 
-export function DriverCard({ parcelId, booking }: { parcelId: string; booking: Booking }): ReactNode {
+export function DriverCard({
+  parcelId,
+  booking,
+}: {
+  parcelId: string;
+  booking: Booking;
+}): ReactNode {
   const t = useTranslation();
   const openChat = useOpenChat();
   const showToast = useToast();
@@ -28,7 +34,11 @@ export function DriverCard({ parcelId, booking }: { parcelId: string; booking: B
     <Card padding="md">
       <Row gap="sm">
         <Column grow>
-          <UserSummary user={driver} tone="driver" detail={vehicleType ? t(`common.vehicles.${vehicleType}`) : undefined} />
+          <UserSummary
+            user={driver}
+            tone="driver"
+            detail={vehicleType ? t(`common.vehicles.${vehicleType}`) : undefined}
+          />
         </Column>
         {name !== null && (
           <IconButton
@@ -39,7 +49,12 @@ export function DriverCard({ parcelId, booking }: { parcelId: string; booking: B
           />
         )}
         {name !== null && driverPhone !== null && (
-          <IconButton variant="tinted" icon="phone" label={t('shipment.callDriver', { name })} onPress={() => dialPhone(driverPhone)} />
+          <IconButton
+            variant="tinted"
+            icon="phone"
+            label={t('shipment.callDriver', { name })}
+            onPress={() => dialPhone(driverPhone)}
+          />
         )}
       </Row>
     </Card>

@@ -11,14 +11,24 @@ import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** Only the next code is prominent, so that the delivery code is not given away at pickup. */
-export function HandoverCodes({ status, booking }: { status: ParcelStatus; booking: Booking }): ReactNode {
+export function HandoverCodes({
+  status,
+  booking,
+}: {
+  status: ParcelStatus;
+  booking: Booking;
+}): ReactNode {
   const t = useTranslation();
   const delivery = { label: t('shipment.codes.delivery'), code: booking.deliveryCode };
   switch (status) {
     case 'booked':
       return (
         <>
-          <ProminentCode label={t('shipment.codes.pickup')} code={booking.pickupCode} hint={t('shipment.codes.pickupHint')} />
+          <ProminentCode
+            label={t('shipment.codes.pickup')}
+            code={booking.pickupCode}
+            hint={t('shipment.codes.pickupHint')}
+          />
           <CompactCode {...delivery} hint={t('shipment.codes.deliveryLater')} />
         </>
       );
@@ -41,15 +51,26 @@ function ProminentCode({ label, code, hint }: CodeProps): ReactNode {
   const { card } = useTheme();
   return (
     <GradientCard>
-      <AppText variant="label" color="onSolid" align="center">{label}</AppText>
+      <AppText variant="label" color="onSolid" align="center">
+        {label}
+      </AppText>
       <Row accessible role="img" aria-label={spellCode(label, code)} gap="sm" justify="center">
         {[...code].map((digit, index) => (
-          <Column key={index} align="center" justify="center" style={[styles.digit, { backgroundColor: card }]}>
-            <AppText variant="hero" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>{digit}</AppText>
+          <Column
+            key={index}
+            align="center"
+            justify="center"
+            style={[styles.digit, { backgroundColor: card }]}
+          >
+            <AppText variant="hero" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+              {digit}
+            </AppText>
           </Column>
         ))}
       </Row>
-      <AppText variant="small" color="onSolid" align="center">{hint}</AppText>
+      <AppText variant="small" color="onSolid" align="center">
+        {hint}
+      </AppText>
     </GradientCard>
   );
 }
@@ -60,9 +81,17 @@ function CompactCode({ label, code, hint }: CodeProps): ReactNode {
       <Row gap="md">
         <Column grow>
           <AppText variant="label">{label}</AppText>
-          <AppText variant="small" color="muted">{hint}</AppText>
+          <AppText variant="small" color="muted">
+            {hint}
+          </AppText>
         </Column>
-        <AppText variant="title" color="accent" isTabular aria-label={spellCode(label, code)} style={styles.compactCode}>
+        <AppText
+          variant="title"
+          color="accent"
+          isTabular
+          aria-label={spellCode(label, code)}
+          style={styles.compactCode}
+        >
           {code}
         </AppText>
       </Row>

@@ -30,11 +30,22 @@ export function ProgressActions({ shipment, driverName }: ProgressActionsProps):
     return <PostAgainButton parcelId={parcelId} />;
   }
   if (allowedActions.includes('review')) {
-    return <Button icon="star" label={t('shipment.review')} onPress={() => navigation.navigate('Review', { parcelId })} />;
+    return (
+      <Button
+        icon="star"
+        label={t('shipment.review')}
+        onPress={() => navigation.navigate('Review', { parcelId })}
+      />
+    );
   }
   return (
     <Row wrap gap="sm">
-      <Button grow variant="outline" label={t('shipment.reportProblem')} onPress={() => navigation.navigate('ReportProblem', { parcelId })} />
+      <Button
+        grow
+        variant="outline"
+        label={t('shipment.reportProblem')}
+        onPress={() => navigation.navigate('ReportProblem', { parcelId })}
+      />
       <ConfirmDeliveryButton shipment={shipment} driverName={driverName} />
     </Row>
   );
@@ -53,7 +64,10 @@ function ConfirmDeliveryButton({ shipment, driverName }: ProgressActionsProps): 
   async function handlePress(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t('shipment.confirm.title'),
-      message: t('shipment.confirm.message', { name: driverName, price: formatEuros(shipment.agreedPriceCents ?? 0) }),
+      message: t('shipment.confirm.message', {
+        name: driverName,
+        price: formatEuros(shipment.agreedPriceCents ?? 0),
+      }),
       confirmLabel: t('shipment.confirm.submit'),
       cancelLabel: t('shipment.confirm.cancel'),
     });
@@ -78,7 +92,15 @@ function PostAgainButton({ parcelId }: { parcelId: string }): ReactNode {
   const navigation = useNavigation();
   const copy = useApiMutation({
     mutationFn: () => copyParcelToDraft({ path: { parcelId } }),
-    onSuccess: ({ data: draft }) => navigation.navigate('PostParcel', { source: 'draft', id: draft.id }),
+    onSuccess: ({ data: draft }) =>
+      navigation.navigate('PostParcel', { source: 'draft', id: draft.id }),
   });
-  return <Button icon="repeat" label={t('shipment.postAgain')} isBusy={copy.isPending} onPress={copy.mutate} />;
+  return (
+    <Button
+      icon="repeat"
+      label={t('shipment.postAgain')}
+      isBusy={copy.isPending}
+      onPress={copy.mutate}
+    />
+  );
 }

@@ -31,16 +31,24 @@ export function ProgressView({ shipment, onRefresh }: ProgressViewProps): ReactN
   return (
     <ScreenBody
       onRefresh={onRefresh}
-      footer={hasProgressActions(shipment) && <ProgressActions shipment={shipment} driverName={driverName} />}
+      footer={
+        hasProgressActions(shipment) && (
+          <ProgressActions shipment={shipment} driverName={driverName} />
+        )
+      }
     >
       <Column gap="xs">
-        <AppText role="heading" variant="title">{headline.title}</AppText>
+        <AppText role="heading" variant="title">
+          {headline.title}
+        </AppText>
         <AppText color="muted">{headline.message}</AppText>
       </Column>
       <RefundNotice shipment={shipment} />
       {events.some((event) => event.status === 'disputed') && <DisputeCard parcelId={parcelId} />}
       {booking && <HandoverCodes status={status} booking={booking} />}
-      {(status === 'completed' || status === 'paid_out') && <Co2Card savedKg={shipment.co2SavedKg} />}
+      {(status === 'completed' || status === 'paid_out') && (
+        <Co2Card savedKg={shipment.co2SavedKg} />
+      )}
       <ShipmentTimeline shipment={shipment} />
       {booking && <DriverCard parcelId={parcelId} booking={booking} />}
       <ShipmentDetailsCard shipment={shipment} />

@@ -16,7 +16,10 @@ export function RefundNotice({ shipment }: { shipment: Shipment }): ReactNode {
       <Notice
         icon="rotate-ccw"
         message={t('shipment.refundNotice')}
-        action={{ label: t('shipment.menu.receipt'), onPress: () => navigation.navigate('Receipt', { parcelId }) }}
+        action={{
+          label: t('shipment.menu.receipt'),
+          onPress: () => navigation.navigate('Receipt', { parcelId }),
+        }}
       />
     );
   }
@@ -27,7 +30,10 @@ export function RefundNotice({ shipment }: { shipment: Shipment }): ReactNode {
         icon="clock"
         title={t('shipment.noShow.title')}
         message={t('shipment.noShow.message')}
-        action={{ label: t('shipment.menu.cancel'), onPress: () => navigation.navigate('Cancellation', { parcelId }) }}
+        action={{
+          label: t('shipment.menu.cancel'),
+          onPress: () => navigation.navigate('Cancellation', { parcelId }),
+        }}
       />
     );
   }

@@ -18,7 +18,10 @@ export function ShipmentDetailsCard({ shipment }: { shipment: Shipment }): React
   const { formatEuros, formatQuantity } = useFormatters();
   return (
     <Card>
-      <ParcelLine parcel={shipment} detail={`${formatDimensions(shipment)} · ${formatQuantity(shipment.weightKg, 'kg')}`} />
+      <ParcelLine
+        parcel={shipment}
+        detail={`${formatDimensions(shipment)} · ${formatQuantity(shipment.weightKg, 'kg')}`}
+      />
       <Divider />
       <Column>
         <TimelineStep marker="ring" line="solid">
@@ -31,7 +34,10 @@ export function ShipmentDetailsCard({ shipment }: { shipment: Shipment }): React
       {shipment.status !== 'cancelled' && (
         <>
           <Divider />
-          <IconLabel icon="shield" label={t('shipment.cover', { level: formatEuros(shipment.coverLevelCents) })} />
+          <IconLabel
+            icon="shield"
+            label={t('shipment.cover', { level: formatEuros(shipment.coverLevelCents) })}
+          />
         </>
       )}
     </Card>
@@ -43,7 +49,9 @@ function StopAddress({ stop }: { stop: PrivateStop }): ReactNode {
   return (
     <>
       <AppText weight="medium">{`${stop.addressLine}, ${stop.townName}`}</AppText>
-      <AppText variant="small" color="muted">{describeStopAccess(stop, t)}</AppText>
+      <AppText variant="small" color="muted">
+        {describeStopAccess(stop, t)}
+      </AppText>
     </>
   );
 }

@@ -41,22 +41,39 @@ export function ShipmentTimeline({ shipment }: { shipment: Shipment }): ReactNod
     <Card>
       <Column>
         {events.map((event, index) => (
-          <TimelineStep key={event.status} marker="dot" line={index < events.length - 1 ? 'solid' : lastEventLine}>
+          <TimelineStep
+            key={event.status}
+            marker="dot"
+            line={index < events.length - 1 ? 'solid' : lastEventLine}
+          >
             <Row gap="sm" align="flex-start">
               <Column grow>
                 <AppText variant="subheading">{t(`common.statuses.${event.status}`)}</AppText>
-                <AppText variant="small" color="muted">{describeEvent(event)}</AppText>
+                <AppText variant="small" color="muted">
+                  {describeEvent(event)}
+                </AppText>
                 {event.status === 'cancelled' && event.reason !== null && (
-                  <AppText variant="small">{t('shipment.quotedReason', { reason: event.reason })}</AppText>
+                  <AppText variant="small">
+                    {t('shipment.quotedReason', { reason: event.reason })}
+                  </AppText>
                 )}
               </Column>
-              {event.photoId !== null && <PhotoButton photoId={event.photoId} photoIds={photoIds} style={styles.photo} />}
+              {event.photoId !== null && (
+                <PhotoButton photoId={event.photoId} photoIds={photoIds} style={styles.photo} />
+              )}
             </Row>
           </TimelineStep>
         ))}
         {upcomingStatuses.map((status) => (
-          <TimelineStep key={status} marker="upcoming" line={status === 'completed' ? undefined : 'upcoming'}>
-            <AppText color="muted" aria-label={t('shipment.upcomingStep', { step: t(`common.statuses.${status}`) })}>
+          <TimelineStep
+            key={status}
+            marker="upcoming"
+            line={status === 'completed' ? undefined : 'upcoming'}
+          >
+            <AppText
+              color="muted"
+              aria-label={t('shipment.upcomingStep', { step: t(`common.statuses.${status}`) })}
+            >
               {t(`common.statuses.${status}`)}
             </AppText>
           </TimelineStep>
