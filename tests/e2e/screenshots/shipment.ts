@@ -1,0 +1,138 @@
+import { expect } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
+
+import { createReview, reportProblem } from '@api/sdk.gen';
+import type { TextKey } from '@/i18n/translate';
+import { addCalendarDays, getToday } from '@/lib/calendar';
+import {
+  createBookedParcel,
+  createCompletedParcel,
+  createOfferedParcel,
+  createPickedUpParcel,
+  createPublishedParcel,
+  createUser,
+  devApi,
+  type ParcelOptions,
+  sendOffer,
+  submitHandover,
+  type TestUser,
+} from '../../support/api';
+import { type Preview, test } from '../support/preview';
+
+function openShipment(app: Preview, { sender, parcelId }: { sender: TestUser; parcelId: string }) {
+  return app.openApp(sender, `shipments/${parcelId}`);
+}
+
+async function captureWithText(app: Preview, textKey: TextKey, screenshotName: string) {
+  await expect(app.getText(app.t(textKey))).toBeVisible();
+  await app.captureScreen(screenshotName);
+}
+
+/** Creates a parcel whose dates ended two days ago. */
+async function createPastParcel<Parcel>(createParcel: (options: ParcelOptions) => Promise<Parcel>) {
+  const date = addCalendarDays(getToday(), -2);
+  await devApi.post('/clock', { now: subDays(new Date(), 4) });
+  try {
+    return await createParcel({ form: { windowStart: date, windowEnd: date } });
+  } finally {
+    await devApi.post('/clock', { now: new Date() });
+  }
+}
+
+test('shipment with offers @main', async ({ app }) => {
+  const { driver, sender, path } = await createCompletedParcel();
+  await createReview({ client: sender.client, path, body: { stars: 5 } });
+  const parcel = await createOfferedParcel({ driver });
+  await sendOffer(await createUser({ displayName: 'Julie M.', accountType: 'professional' }), parcel, {
+    priceCents: 7000,
+    pickupDate: parcel.form.windowEnd,
+  });
+  await openShipment(app, parcel);
+  await captureWithText(app, 'shipment.offers.order', 'shipment-offers');
+
+  await app.pressControl('shipment.offers.acceptFrom', { name: 'Karim B.' });
+  await captureWithText(app, 'shipment.offers.acceptAndPay', 'shipment-offers-accept');
+
+  await app.pressControl('shipment.offers.acceptAndPay');
+  await expect(app.getText(app.t('checkout.card.number'))).toBeVisible();
+  await app.pressControl('common.back');
+  await captureWithText(app, 'shipment.offers.ended', 'shipment-awaiting-payment');
+});
+
+test('shipment without offers', async ({ app }) => {
+  await openShipment(app, await createPublishedParcel());
+  await captureWithText(app, 'shipment.offers.emptyTitle', 'shipment-no-offers');
+
+  await openShipment(app, await createPastParcel(createOfferedParcel));
+  await captureWithText(app, 'shipment.offers.windowEndedTitle', 'shipment-window-ended');
+});
+
+test('shipment from booking to completion @main', async ({ app }) => {
+  const parcel = await createBookedParcel();
+  await openShipment(app, parcel);
+  await captureWithText(app, 'shipment.codes.pickupHint', 'shipment-booked');
+
+  await submitHandover(parcel, 'pickup');
+  await openShipment(app, parcel);
+  await captureWithText(app, 'shipment.codes.deliveryHint', 'shipment-picked-up');
+
+  await submitHandover(parcel, 'delivery');
+  await openShipment(app, parcel);
+  await captureWithText(app, 'shipment.headline.delivered', 'shipment-delivered');
+
+  await app.pressControl('shipment.confirm.action');
+  await captureWithText(app, 'shipment.confirm.title', 'shipment-confirm');
+
+  await app.pressControl('shipment.confirm.submit');
+  await expect(app.getText(app.t('shipment.co2.message'))).toBeVisible();
+  await expect(app.getText(app.t('shipment.confirm.done'))).toBeHidden();
+  await app.captureScreen('shipment-completed');
+});
+
+test('shipment menu and offline codes', async ({ app, context }) => {
+  await openShipment(app, await createBookedParcel());
+  await app.pressControl('common.moreActions');
+  await captureWithText(app, 'shipment.menu.cancel', 'shipment-menu');
+
+  await app.pressControl('shipment.menu.cancel');
+  await captureWithText(app, 'cancellation.policies.early.title', 'cancellation-free');
+
+  await app.pressControl('common.back');
+  await context.setOffline(true);
+  await captureWithText(app, 'shipment.offlineCodes', 'shipment-offline');
+});
+
+test('disputed shipment', async ({ app }) => {
+  const parcel = await createPickedUpParcel();
+  await submitHandover(parcel, 'delivery');
+  const body = { reason: 'damaged', description: 'One of the back legs is broken.' } as const;
+  await reportProblem({ client: parcel.sender.client, path: parcel.path, body });
+  await openShipment(app, parcel);
+  await captureWithText(app, 'shipment.headline.disputed', 'shipment-disputed');
+});
+
+test('late cancellation and its receipt @main', async ({ app }) => {
+  await openShipment(app, await createBookedParcel({ form: { windowStart: addCalendarDays(getToday(), 1) } }));
+  await app.pressControl('common.moreActions');
+  await app.pressControl('shipment.menu.cancel');
+  await captureWithText(app, 'cancellation.policies.late.title', 'cancellation-late');
+
+  await app.pressControl('cancellation.reasons.plansChanged');
+  await app.pressControl('cancellation.submit.sender');
+  await captureWithText(app, 'cancellation.done.sender', 'cancellation-done');
+
+  await app.pressControl('common.done');
+  await captureWithText(app, 'shipment.postAgain', 'shipment-cancelled');
+
+  await app.getText(app.t('shipment.menu.receipt')).click();
+  await captureWithText(app, 'shipment.receipt.history', 'shipment-receipt');
+});
+
+test('cancellation after a no-show', async ({ app }) => {
+  await openShipment(app, await createPastParcel(createBookedParcel));
+  await captureWithText(app, 'shipment.noShow.title', 'shipment-no-show');
+
+  await app.getText(app.t('shipment.menu.cancel')).click();
+  await app.pressControl('cancellation.submit.sender');
+  await captureWithText(app, 'cancellation.reasonMissing', 'cancellation-no-show');
+});
