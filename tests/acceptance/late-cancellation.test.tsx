@@ -10,7 +10,10 @@ afterEach(() => devApi.post('/clock', { now: new Date() }));
 
 async function cancelTenHoursBeforeWindow() {
   const parcel = await createBookedParcel();
-  const { data } = await getCancellationPreview({ client: parcel.sender.client, path: parcel.path });
+  const { data } = await getCancellationPreview({
+    client: parcel.sender.client,
+    path: parcel.path,
+  });
   // Free cancellation ends 24 hours before the window starts.
   await devApi.post('/clock', { now: addHours(data.freeCancellationEndsAt, 24 - 10) });
 

@@ -19,7 +19,10 @@ async function openCancellation() {
 
 it('refuses a cancellation on stale terms and shows the new refund', async () => {
   const parcel = await openCancellation();
-  const { data } = await getCancellationPreview({ client: parcel.sender.client, path: parcel.path });
+  const { data } = await getCancellationPreview({
+    client: parcel.sender.client,
+    path: parcel.path,
+  });
   await devApi.post('/clock', { now: data.freeCancellationEndsAt });
 
   await pressControl('My plans changed', 'radio');

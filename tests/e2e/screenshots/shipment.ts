@@ -43,10 +43,14 @@ test('shipment with offers @main', async ({ app }) => {
   const { driver, sender, path } = await createCompletedParcel();
   await createReview({ client: sender.client, path, body: { stars: 5 } });
   const parcel = await createOfferedParcel({ driver });
-  await sendOffer(await createUser({ displayName: 'Julie M.', accountType: 'professional' }), parcel, {
-    priceCents: 7000,
-    pickupDate: parcel.form.windowEnd,
-  });
+  await sendOffer(
+    await createUser({ displayName: 'Julie M.', accountType: 'professional' }),
+    parcel,
+    {
+      priceCents: 7000,
+      pickupDate: parcel.form.windowEnd,
+    },
+  );
   await openShipment(app, parcel);
   await captureWithText(app, 'shipment.offers.order', 'shipment-offers');
 
@@ -112,7 +116,10 @@ test('disputed shipment', async ({ app }) => {
 });
 
 test('late cancellation and its receipt @main', async ({ app }) => {
-  await openShipment(app, await createBookedParcel({ form: { windowStart: addCalendarDays(getToday(), 1) } }));
+  await openShipment(
+    app,
+    await createBookedParcel({ form: { windowStart: addCalendarDays(getToday(), 1) } }),
+  );
   await app.pressControl('common.moreActions');
   await app.pressControl('shipment.menu.cancel');
   await captureWithText(app, 'cancellation.policies.late.title', 'cancellation-late');

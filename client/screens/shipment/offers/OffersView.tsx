@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
 import { listReceivedOffersInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import type { ReceivedOffer, Shipment } from '@api/types.gen';
-import { CURSOR_PAGING } from '@/api/query-client';
 import { AppText } from '@/components/AppText';
 import { PagedList } from '@/components/PagedList';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
 import { Row } from '@/components/Stack';
 import { getStatusBadge } from '@/domain/status-badge';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { EndedOfferCard } from './EndedOfferCard';
 import { NoOffersState } from './NoOffersState';
@@ -29,12 +28,9 @@ export function OffersView({ shipment, onRefresh }: OffersViewProps): ReactNode 
   const t = useTranslation();
   const navigation = useNavigation();
   const parcelId = shipment.id;
-  const query = useInfiniteQuery({
-    ...listReceivedOffersInfiniteOptions({ path: { parcelId }, query: { limit: PAGE_SIZE } }),
-    ...CURSOR_PAGING,
-    initialPageParam: { path: { parcelId } },
-  });
-  const offers = query.data?.pages.flatMap((page) => page.items);
+  const { query, items: offers } = usePagedQuery(
+    listReceivedOffersInfiniteOptions({ path: { parcelId }, query: { limit: PAGE_SIZE } }),
+  );
 
   function renderRow(row: OfferRow<ReceivedOffer>): ReactElement {
     switch (row.type) {
