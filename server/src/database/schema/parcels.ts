@@ -98,6 +98,7 @@ export const parcels = pgTable(
     index().on(table.senderId, table.sequence),
     index().on(table.driverId, table.sequence),
     index().on(table.status, table.sequence),
+    index('parcels_title_search_index').using('gin', table.title.op('gin_trgm_ops')),
     // The first three columns narrow a search; the others let it filter and sort without the table.
     index('parcels_search_index')
       .on(
