@@ -69,9 +69,7 @@ export class FakePaymentGateway implements PaymentGateway {
     cardToken,
     amountCents,
   }: AuthorizeRequest): Promise<AuthorizeOutcome> {
-    if (cardToken.startsWith('timeout_') && !this.outcomesByKey.has(idempotencyKey)) {
-      this.faults.unshift({ method: 'authorize', fault: 'timeout_after_effect' });
-    }
+    this.injectTokenTimeout('authorize', cardToken, idempotencyKey);
     return this.applyOnce<AuthorizeOutcome>('authorize', idempotencyKey, () => {
       const obstacle = this.checkCard(cardToken, idempotencyKey);
       if (obstacle) {
@@ -121,13 +119,21 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   payout(request: PayoutRequest): Promise<GatewayOutcome> {
+    this.injectTokenTimeout('payout', request.accountToken, request.idempotencyKey);
     return this.applyOnce<GatewayOutcome>('payout', request.idempotencyKey, () => {
-      if (!request.accountToken.startsWith('approve_')) {
+      if (!/^(approve|timeout)_/.test(request.accountToken)) {
         return { status: 'refused', reason: 'account_closed' };
       }
       this.payouts.push(request);
       return { status: 'approved', providerRef: randomUUID() };
     });
+  }
+
+  /** A `timeout` token loses the first answer to each key. */
+  private injectTokenTimeout(method: GatewayMethod, token: string, idempotencyKey: string): void {
+    if (token.startsWith('timeout_') && !this.outcomesByKey.has(idempotencyKey)) {
+      this.faults.unshift({ method, fault: 'timeout_after_effect' });
+    }
   }
 
   /** Returns the outcome that stops `cardToken` from being authorized, if any. */

@@ -9,6 +9,7 @@ const BEHAVIOR_BY_NUMBER: Record<string, TokenBehavior> = {
   '4000000000000259': 'timeout',
   '4000000000003220': 'challenge',
   FR1420041010050500013M02606: 'refuse',
+  DE89370400440532013000: 'timeout',
 };
 
 export const tokenRequestSchema = z.discriminatedUnion('type', [
