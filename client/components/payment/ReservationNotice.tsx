@@ -10,5 +10,12 @@ import { formatCountdown } from '@/lib/formatters';
 export function ReservationNotice({ deadline }: { deadline: Timestamp }): ReactNode {
   const t = useTranslation();
   const countdown = formatCountdown(useRemainingSeconds(deadline));
-  return <Notice tone="warning" icon="clock" message={t('checkout.heldFor', { countdown })} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="clock"
+      title={t('checkout.timeLeft', { countdown })}
+      message={t('checkout.offerHeld')}
+    />
+  );
 }

@@ -1,7 +1,8 @@
 export const checkout = {
   title: 'Checkout',
   offlineHint: 'Reconnect to pay.',
-  heldFor: 'This offer is held for %{countdown}',
+  timeLeft: '%{countdown} left to pay.',
+  offerHeld: 'The offer is held.',
   quote: {
     price: 'Delivery',
     serviceFee: 'Service fee',

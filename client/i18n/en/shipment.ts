@@ -40,8 +40,8 @@ export const shipment = {
       expired: 'Expired',
     },
     emptyTitle: 'Waiting for offers',
-    emptyMessage:
-      "Drivers on this route can see your parcel. We'll tell you as soon as one offers.",
+    emptyMessage: "Drivers on this route can see your parcel. We'll tell you of each offer.",
+    windowEndedBadge: 'Dates passed',
     windowEndedTitle: 'Your dates have passed',
     windowEndedMessage:
       'Drivers no longer see this parcel. Give it new dates to put it back on the map.',
@@ -55,7 +55,7 @@ export const shipment = {
     delivered: 'Your parcel has arrived',
     confirmBy: 'Confirm, or report a problem, by %{deadline}. After that the driver is paid.',
     disputed: "We're looking into it",
-    paymentHeld: 'Your payment is on hold until our team decides.',
+    paymentHeld: 'Your payment is held until we decide.',
     completed: 'Delivery complete',
     thanks: 'Thank you for sharing the ride.',
     cancelled: 'Shipment cancelled',

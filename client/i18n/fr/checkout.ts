@@ -3,7 +3,8 @@ import type { checkout as english } from '../en/checkout';
 export const checkout: typeof english = {
   title: 'Paiement',
   offlineHint: 'Reconnectez-vous pour payer.',
-  heldFor: 'Offre réservée pendant %{countdown}',
+  timeLeft: 'Encore %{countdown} pour payer.',
+  offerHeld: 'L’offre vous est réservée.',
   quote: {
     price: 'Livraison',
     serviceFee: 'Frais de service',

@@ -45,6 +45,7 @@ export const shipment: typeof english = {
     emptyTitle: 'En attente d’offres',
     emptyMessage:
       'Les conducteurs du trajet voient votre colis. Nous vous prévenons dès qu’une offre arrive.',
+    windowEndedBadge: 'Dates passées',
     windowEndedTitle: 'Vos dates sont passées',
     windowEndedMessage:
       'Les conducteurs ne voient plus ce colis. Changez ses dates pour le remettre sur la carte.',

@@ -96,7 +96,7 @@ export function CancellationFormView({
         {REASONS_BY_POLICY[policy].map((reasonKey) => {
           const reason = t(`cancellation.reasons.${reasonKey}`);
           return (
-            <OptionCard
+            <ReasonOption
               key={reasonKey}
               label={reason}
               isSelected={!isCustomReason && field.value === reason}
@@ -104,7 +104,7 @@ export function CancellationFormView({
             />
           );
         })}
-        <OptionCard
+        <ReasonOption
           label={t('cancellation.reasons.other')}
           isSelected={isCustomReason}
           onPress={selectCustomReason}
@@ -121,4 +121,12 @@ export function CancellationFormView({
       )}
     </ScreenBody>
   );
+}
+
+function ReasonOption(props: {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactNode {
+  return <OptionCard {...props} icon={props.isSelected ? 'check-circle' : 'circle'} />;
 }

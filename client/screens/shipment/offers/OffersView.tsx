@@ -88,7 +88,11 @@ export function OffersView({ shipment, onRefresh }: OffersViewProps): ReactNode 
       header={
         <ParcelCard
           parcel={shipment}
-          badge={getStatusBadge(shipment.status, t)}
+          badge={
+            shipment.allowedActions.includes('choose_new_dates')
+              ? { tone: 'warning', label: t('shipment.offers.windowEndedBadge') }
+              : getStatusBadge(shipment.status, t)
+          }
           onPress={() => navigation.navigate('ParcelDetail', { parcelId })}
         />
       }
