@@ -26,7 +26,12 @@ export function Avatar({
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       {displayName ? (
-        <AppText variant={size > 56 ? 'title' : 'label'} color={tone} allowFontScaling={false}>
+        <AppText
+          weight="semibold"
+          style={{ fontSize: Math.max(12, size / 3), lineHeight: size }}
+          color={tone}
+          allowFontScaling={false}
+        >
           {getInitials(displayName)}
         </AppText>
       ) : (
