@@ -27,6 +27,8 @@ export interface Search {
 
 export const DEFAULT_CORRIDOR_KM = 20;
 export const DEFAULT_RADIUS_KM = 50;
+/** The largest that the API accepts. */
+export const MAX_RADIUS_KM = 1000;
 
 export const DEFAULT_SEARCH: Search = {
   area: { kind: 'country' },

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SIZES } from '@/constants/layout';
+import { MAP_COLORS, MARKER_SHADOW } from '@/constants/map-colors';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import { useTheme } from '@/hooks/useTheme';
+import type { Size } from '@/platform/map-view';
+import { AppText } from '../AppText';
+
+/** The advance of Inter Bold's tabular digits and euro sign at 14 points, rounded up. */
+const CHARACTER_WIDTH = 10;
+const SEPARATOR_WIDTH = 5;
+const PILL_PADDING = 8;
+/** Room for the shadow, since a native marker clips what lies outside its size. */
+const SHADOW_MARGIN = 6;
+
+export const CLUSTER_MARKER_SIZE: Size = { width: 48, height: 48 };
+export const POINT_MARKER_SIZE: Size = { width: 18, height: 18 };
+
+/** Android clips a marker that is measured after it is drawn, so the size is computed first. */
+export function measurePriceMarker(price: string): Size {
+  const textWidth = [...price].reduce(
+    (width, character) => width + (/[\d€]/.test(character) ? CHARACTER_WIDTH : SEPARATOR_WIDTH),
+    0,
+  );
+  return { width: textWidth + 2 * (PILL_PADDING + SHADOW_MARGIN), height: SIZES.touchTarget };
+}
+
+export function PriceMarker({ price, isSelected }: { price: string; isSelected: boolean }): ReactNode {
+  const { card, subtle, border, inputBorder, accent, isDark } = useTheme();
+  const restingStyle = isDark
+    ? { backgroundColor: subtle, borderColor: inputBorder }
+    : { backgroundColor: card, borderColor: border };
+  const selectedStyle = { backgroundColor: accent.solid, borderColor: accent.text };
+  return (
+    <View style={[styles.round, styles.pill, isSelected ? selectedStyle : restingStyle]}>
+      <MarkerText text={price} color={isSelected ? 'onSolid' : 'text'} />
+    </View>
+  );
+}
+
+export function ClusterMarker({ parcelCount }: { parcelCount: number }): ReactNode {
+  const { accent } = useTheme();
+  const { clusterHalo } = MAP_COLORS[usePreferences().colorScheme];
+  return (
+    <View style={[styles.round, styles.halo, { backgroundColor: clusterHalo }]}>
+      <View style={[styles.round, { backgroundColor: accent.solid }]}>
+        <MarkerText text={String(parcelCount)} color="onSolid" />
+      </View>
+    </View>
+  );
+}
+
+/** An end of the searched route, or the centre of the searched circle. */
+export function RingMarker(): ReactNode {
+  const { accent, card } = useTheme();
+  return <View style={[styles.round, styles.ring, { backgroundColor: card, borderColor: accent.text }]} />;
+}
+
+export function DropMarker(): ReactNode {
+  const { tones, card } = useTheme();
+  return <View style={[styles.round, styles.dot, { backgroundColor: tones.sender.text, borderColor: card }]} />;
+}
+
+function MarkerText({ text, color }: { text: string; color: 'text' | 'onSolid' }): ReactNode {
+  return (
+    <AppText variant="label" weight="bold" align="center" color={color} isTabular allowFontScaling={false}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  round: { flex: 1, justifyContent: 'center', borderRadius: RADII.pill },
+  pill: { margin: SHADOW_MARGIN, borderWidth: 1, boxShadow: MARKER_SHADOW },
+  halo: { padding: 6 },
+  ring: { borderWidth: 4 },
+  dot: { borderWidth: 3 },
+});

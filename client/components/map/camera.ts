@@ -1,0 +1,74 @@
+import type { Coordinates } from '@api/types.gen';
+import { measureDistanceKm } from '@/lib/great-circle';
+import { measureBounds, projectPosition, unprojectPoint } from '@/lib/mercator';
+import { type MapCamera, MAX_ZOOM, MIN_ZOOM, type Size } from '@/platform/map-view';
+
+/** The part of the map that its padding leaves, in points. */
+export interface Viewport extends Size {
+  /** Kept clear on each side. */
+  margin: number;
+  /** Kept clear at the bottom as well, for a card. */
+  bottomInset: number;
+}
+
+export function clampZoom(zoom: number): number {
+  return clampNumber(zoom, MIN_ZOOM, MAX_ZOOM);
+}
+
+/** Moves the centre `offsetX` points east and `offsetY` points south. */
+export function panCamera({ center, zoom }: MapCamera, offsetX: number, offsetY: number): MapCamera {
+  const { x, y } = projectPosition(center);
+  const scale = 2 ** zoom;
+  return { center: unprojectPoint({ x: x + offsetX / scale, y: y + offsetY / scale }), zoom };
+}
+
+/** The closest camera that shows every one of `positions`. */
+export function fitCamera(positions: Coordinates[], viewport: Viewport): MapCamera {
+  const bounds = measureBounds(positions);
+  const { width, height } = getClearSize(viewport);
+  const zoom = clampZoom(Math.log2(Math.min(width / bounds.width, height / bounds.height)));
+  return panCamera({ center: unprojectPoint(bounds.center), zoom }, 0, viewport.bottomInset / 2);
+}
+
+/**
+ * Pans as little as it takes to show `pickup`, and `drop` too when both fit. It never zooms, so a
+ * driver who browses one town is not taken across the country by each tap.
+ */
+export function revealParcel(
+  camera: MapCamera,
+  [pickup, drop]: [Coordinates, Coordinates],
+  viewport: Viewport,
+): MapCamera {
+  const canShowBoth = fitCamera([pickup, drop], viewport).zoom >= camera.zoom;
+  const bounds = measureBounds(canShowBoth ? [pickup, drop] : [pickup]);
+  const center = projectPosition(camera.center);
+  const scale = 2 ** camera.zoom;
+  const { width, height } = getClearSize(viewport);
+
+  const offsetX = (bounds.center.x - center.x) * scale;
+  const offsetY = (bounds.center.y - center.y) * scale + viewport.bottomInset / 2;
+  const maxOffsetX = (width - bounds.width * scale) / 2;
+  const maxOffsetY = (height - bounds.height * scale) / 2;
+  return panCamera(
+    camera,
+    offsetX - clampNumber(offsetX, -maxOffsetX, maxOffsetX),
+    offsetY - clampNumber(offsetY, -maxOffsetY, maxOffsetY),
+  );
+}
+
+/** The radius of the circle that contains all that `camera` shows in a map of `size`. */
+export function measureVisibleRadiusKm(camera: MapCamera, size: Size): number {
+  const corner = panCamera(camera, size.width / 2, size.height / 2).center;
+  return measureDistanceKm(camera.center, corner);
+}
+
+function getClearSize({ width, height, margin, bottomInset }: Viewport): Size {
+  return {
+    width: Math.max(1, width - 2 * margin),
+    height: Math.max(1, height - 2 * margin - bottomInset),
+  };
+}
+
+export function clampNumber(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}

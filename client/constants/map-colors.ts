@@ -1,0 +1,52 @@
+import { PALETTES } from './colors';
+
+export interface MapColors {
+  land: string;
+  /** Land outside France. */
+  foreignLand: string;
+  builtArea: string;
+  water: string;
+  road: string;
+  border: string;
+  label: string;
+  /** The corridor or the circle of a search. */
+  areaFill: string;
+  areaStroke: string;
+  routeLine: string;
+  parcelLine: string;
+  clusterHalo: string;
+}
+
+/** Muted, so that prices and routes are the only strong colours on the map. */
+export const MAP_COLORS: Record<'light' | 'dark', MapColors> = {
+  light: {
+    land: '#F3F5EF',
+    foreignLand: '#E6E9E3',
+    builtArea: '#E5E5DD',
+    water: '#C5DCF2',
+    road: '#FFFFFF',
+    border: '#C0C6BE',
+    label: PALETTES.light.muted,
+    areaFill: 'rgba(30, 64, 175, 0.1)',
+    areaStroke: 'rgba(30, 64, 175, 0.25)',
+    routeLine: PALETTES.light.tones.driver.text,
+    parcelLine: PALETTES.light.tones.sender.text,
+    clusterHalo: 'rgba(30, 64, 175, 0.2)',
+  },
+  dark: {
+    land: '#222C3A',
+    foreignLand: '#19212E',
+    builtArea: '#2D3848',
+    water: '#0B1526',
+    road: '#374151',
+    border: '#465163',
+    label: PALETTES.dark.muted,
+    areaFill: 'rgba(96, 165, 250, 0.13)',
+    areaStroke: 'rgba(147, 197, 253, 0.3)',
+    routeLine: PALETTES.dark.tones.driver.text,
+    parcelLine: PALETTES.dark.tones.sender.text,
+    clusterHalo: 'rgba(96, 165, 250, 0.28)',
+  },
+};
+
+export const MARKER_SHADOW = '0 1px 4px rgba(17, 24, 39, 0.3)';

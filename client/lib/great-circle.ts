@@ -1,0 +1,49 @@
+import type { Coordinates } from '@api/types.gen';
+
+const EARTH_RADIUS_KM = 6371;
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
+/** The haversine formula. */
+export function measureDistanceKm(start: Coordinates, end: Coordinates): number {
+  const haversine =
+    Math.sin(toRadians(end.latitude - start.latitude) / 2) ** 2 +
+    Math.cos(toRadians(start.latitude)) *
+      Math.cos(toRadians(end.latitude)) *
+      Math.sin(toRadians(end.longitude - start.longitude) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
+}
+
+/** The initial bearing from `start` to `end`, in degrees clockwise from north. */
+export function measureBearing(start: Coordinates, end: Coordinates): number {
+  const startLatitude = toRadians(start.latitude);
+  const longitudeDelta = toRadians(end.longitude - start.longitude);
+  return toDegrees(
+    Math.atan2(
+      Math.sin(longitudeDelta),
+      Math.cos(startLatitude) * Math.tan(toRadians(end.latitude)) -
+        Math.sin(startLatitude) * Math.cos(longitudeDelta),
+    ),
+  );
+}
+
+/** The position `distanceKm` from `start`, along the initial `bearing` in degrees. */
+export function offsetPosition(start: Coordinates, bearing: number, distanceKm: number): Coordinates {
+  const angle = distanceKm / EARTH_RADIUS_KM;
+  const startLatitude = toRadians(start.latitude);
+  const endLatitude = Math.asin(
+    Math.sin(startLatitude) * Math.cos(angle) +
+      Math.cos(startLatitude) * Math.sin(angle) * Math.cos(toRadians(bearing)),
+  );
+  const longitudeDelta = Math.atan2(
+    Math.sin(toRadians(bearing)) * Math.sin(angle) * Math.cos(startLatitude),
+    Math.cos(angle) - Math.sin(startLatitude) * Math.sin(endLatitude),
+  );
+  return { latitude: toDegrees(endLatitude), longitude: start.longitude + toDegrees(longitudeDelta) };
+}

@@ -1,0 +1,21 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Hayon',
+  slug: 'hayon',
+  scheme: 'hayon',
+  version: '1.0.0',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  web: { favicon: '../assets/icon.png' },
+  experiments: { reactCompiler: true },
+  // A development build reads this manifest, not the one that it was compiled with.
+  extra: {
+    hasMapsKey: {
+      ios: Boolean(process.env.GOOGLE_MAPS_IOS_KEY),
+      android: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY),
+    },
+  },
+};
+
+export default config;
