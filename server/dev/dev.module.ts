@@ -9,6 +9,7 @@ import { DueWorkService } from './due-work.service.js';
 import { FakeGatewayController } from './fake-gateway.controller.js';
 import { FakePushSender } from './fake-push-sender.js';
 import { SmtpInbox } from './smtp-inbox.js';
+import { TownsController } from './towns.controller.js';
 
 export interface StandIns {
   clock: AdjustableClock;
@@ -20,7 +21,7 @@ export interface StandIns {
 /** The routes under `/dev`. */
 @Module({
   imports: [AuthModule, JobsModule],
-  controllers: [DevController, FakeGatewayController],
+  controllers: [DevController, FakeGatewayController, TownsController],
   providers: [DueWorkService],
 })
 export class DevModule {
