@@ -28,7 +28,7 @@ export const alerts = {
     everyDayHint: 'Leave them all off to be alerted for any day.',
     weekdaysHint: 'Only parcels whose pickup dates start on these days.',
     previewPrompt: 'Choose two towns to see your corridor.',
-    effectiveCorridor: 'Roads bend, so we look up to %{km} km each side of the straight line.',
+    effectiveCorridor: 'Roads bend, so we look up to %{distance} each side of the straight line.',
   },
   everyDay: 'Every day',
   weekdays: {

@@ -94,6 +94,7 @@ export const search = {
     nextParcel: 'Next parcel',
     failedTitle: "The map didn't load",
     failedMessage: 'You can still find every parcel in the list.',
+    list: 'List',
     showList: 'Show the list',
   },
 };

@@ -96,6 +96,7 @@ export const search: typeof english = {
     nextParcel: 'Colis suivant',
     failedTitle: 'La carte est indisponible',
     failedMessage: 'Tous les colis restent visibles dans la liste.',
+    list: 'Liste',
     showList: 'Voir la liste',
   },
 };

@@ -1,5 +1,94 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { SearchResult } from '@api/types.gen';
+import { createAreaOverlay } from '@/components/map/area-overlay';
+import { MapCanvas } from '@/components/map/MapCanvas';
+import { OfflineStrip } from '@/components/OfflineStrip';
+import { Column } from '@/components/Stack';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { useSearch } from '@/contexts/SearchContext';
+import type { SearchArea } from '@/domain/search';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { ATTRIBUTION_HEIGHT } from '@/platform/map-view';
+import { SearchControls } from './controls/SearchControls';
+import { MapFailure } from './map/MapFailure';
+import { ResultsPanel } from './map/ResultsPanel';
+import { SearchAreaButton } from './map/SearchAreaButton';
+import { SelectionPanel } from './map/SelectionPanel';
+import { useMapCamera } from './map/useMapCamera';
+import { useParcelMarkers } from './map/useParcelMarkers';
+import { useSearchResults } from './useSearchResults';
+
+/** The search bar and the row of chips, with the spaces above each. */
+const CONTROLS_HEIGHT = SPACING.sm + SIZES.header + SPACING.xs + SIZES.touchTarget;
 
 export function MapScreen(): ReactNode {
-  return null;
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const padding = { top: insets.top + CONTROLS_HEIGHT, bottom: useBottomInset() };
+  const visibleSize = { width, height: height - padding.top - padding.bottom };
+
+  const { area } = useSearch().search;
+  const query = useSearchResults();
+  const parcels = query.data?.items ?? [];
+  const camera = useMapCamera(area, visibleSize);
+  // A selection ends with the area that it was made in.
+  const [selection, setSelection] = useState<{ area: SearchArea; parcelId: string }>();
+  const selectedParcel = parcels.find(({ id }) => selection?.area === area && id === selection.parcelId);
+
+  function selectParcel(parcel: SearchResult): void {
+    setSelection({ area, parcelId: parcel.id });
+    camera.panToParcel(parcel);
+  }
+
+  const areaOverlay = createAreaOverlay(area, query.data?.effectiveCorridorKm);
+  const parcelMarkers = useParcelMarkers({
+    parcels,
+    selectedParcel,
+    zoom: camera.currentCamera.zoom,
+    onSelect: selectParcel,
+    onExpand: camera.zoomToParcels,
+  });
+
+  return (
+    <Column grow>
+      <Column gap="xs" style={[styles.panel, styles.topPanel, { top: insets.top + SPACING.sm }]}>
+        <SearchControls isOverMap results={query.data} />
+        <View style={styles.offlineStrip}>
+          <OfflineStrip />
+        </View>
+        {camera.hasUserMoved && !selectedParcel && (
+          <SearchAreaButton camera={camera.currentCamera} size={visibleSize} />
+        )}
+      </Column>
+      <MapCanvas
+        {...areaOverlay}
+        isInteractive
+        camera={camera.requestedCamera}
+        padding={padding}
+        markers={[...areaOverlay.markers, ...parcelMarkers]}
+        parcelLine={selectedParcel && [selectedParcel.pickupPosition, selectedParcel.dropPosition]}
+        onUserMove={camera.recordUserMove}
+        onPress={() => setSelection(undefined)}
+        renderFallback={(reloadMap) => <MapFailure topInset={padding.top} onRetry={reloadMap} />}
+      >
+        <Column gap="sm" style={[styles.panel, { bottom: padding.bottom + ATTRIBUTION_HEIGHT }]}>
+          {selectedParcel ? (
+            <SelectionPanel parcels={parcels} selectedParcel={selectedParcel} onSelect={selectParcel} />
+          ) : (
+            <ResultsPanel query={query} />
+          )}
+        </Column>
+      </MapCanvas>
+    </Column>
+  );
 }
+
+const styles = StyleSheet.create({
+  panel: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, pointerEvents: 'box-none' },
+  // It precedes the map, so that screen readers reach the search first.
+  topPanel: { zIndex: 1 },
+  offlineStrip: { borderRadius: RADII.button, overflow: 'hidden' },
+});

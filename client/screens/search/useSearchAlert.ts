@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { listAlertsOptions } from '@api/@tanstack/react-query.gen';
 import { useSearch } from '@/contexts/SearchContext';
 import { hasSameEnds } from '@/domain/search';
-import { useCreateAlert } from '../alerts/useCreateAlert';
+import { useSaveAlert } from '../alerts/useSaveAlert';
 
 interface SearchAlert {
   /** True when an active alert already has the searched route's origin and destination. */
@@ -21,13 +21,13 @@ export function useSearchAlert(): SearchAlert {
   const route = area.kind === 'route' ? area.route : undefined;
   const alerts =
     useQuery({ ...listAlertsOptions(), enabled: route !== undefined }).data?.items ?? [];
-  const creation = useCreateAlert();
+  const saveMutation = useSaveAlert();
 
   return {
     isSaved:
       route !== undefined && alerts.some((alert) => alert.active && hasSameEnds(alert, route)),
-    isSaving: creation.isPending,
-    saveAlert: () => (route ? creation.mutate(route) : navigation.navigate('AlertForm')),
+    isSaving: saveMutation.isPending,
+    saveAlert: () => (route ? saveMutation.mutate(route) : navigation.navigate('AlertForm')),
     openAlerts: () => navigation.navigate('Home', { screen: 'Alerts' }),
   };
 }

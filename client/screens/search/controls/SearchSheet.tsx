@@ -65,6 +65,7 @@ export function SearchSheet({
       <Button
         icon={usesDevicePosition ? 'navigation' : 'search'}
         label={t(usesDevicePosition ? 'search.form.submitNearMe' : 'search.form.submit')}
+        variant={usesDevicePosition && nearMe.failure ? 'outline' : 'solid'}
         isBusy={nearMe.isLocating}
         onPress={submitSearch}
       />

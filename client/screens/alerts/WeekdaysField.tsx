@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Field } from '@/components/form/Field';
+import type { RouteForm } from '@/components/route/useRouteForm';
+import { Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+import { SIZES } from '@/constants/layout';
+import { getWeekdayName, toggleWeekday, WEEKDAYS } from '@/domain/weekdays';
+import { useTranslation } from '@/hooks/useTranslation';
+import { WeekdayDisc } from './WeekdayDisc';
+
+export function WeekdaysField({ form: { control } }: { form: RouteForm }): ReactNode {
+  const t = useTranslation();
+  const { value: weekdays, onChange } = useController({ control, name: 'weekdays' }).field;
+  return (
+    <Field
+      label={t('alerts.form.weekdays')}
+      hint={t(weekdays.length > 0 ? 'alerts.form.weekdaysHint' : 'alerts.form.everyDayHint')}
+    >
+      <Row style={styles.row}>
+        {WEEKDAYS.map((weekday) => (
+          <Touchable
+            key={weekday}
+            role="checkbox"
+            aria-label={getWeekdayName(weekday, t)}
+            aria-checked={weekdays.includes(weekday)}
+            onPress={() => onChange(toggleWeekday(weekdays, weekday))}
+            style={styles.touchTarget}
+          >
+            <WeekdayDisc variant="control" weekday={weekday} isSelected={weekdays.includes(weekday)} />
+          </Touchable>
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven 44-point targets need part of the margins of a 320-point screen.
+  row: { marginHorizontal: -10 },
+  touchTarget: { flex: 1, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+});

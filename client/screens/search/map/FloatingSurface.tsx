@@ -1,0 +1,23 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FLOATING_SHADOW } from '@/constants/colors';
+import { RADII } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+
+/** Lifts `children` off the map with a shadow. A `pill` is a centred row. */
+export function FloatingSurface({ shape, children }: PropsWithChildren<{ shape: 'card' | 'pill' }>): ReactNode {
+  const { card } = useTheme();
+  return <View style={[styles[shape], { backgroundColor: card, boxShadow: FLOATING_SHADOW }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.card },
+  pill: {
+    maxWidth: '100%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.pill,
+  },
+});

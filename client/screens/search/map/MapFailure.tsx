@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ScreenBody } from '@/components/ScreenBody';
+import { Column } from '@/components/Stack';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useOpenResultList } from '../useOpenResultList';
+
+export function MapFailure({ topInset, onRetry }: { topInset: number; onRetry: () => void }): ReactNode {
+  const t = useTranslation();
+  const openResultList = useOpenResultList();
+  return (
+    <Column grow style={{ paddingTop: topInset }}>
+      <ScreenBody>
+        <EmptyState illustration="error" title={t('search.map.failedTitle')} message={t('search.map.failedMessage')}>
+          <Column gap="xs">
+            <Button icon="list" label={t('search.map.showList')} onPress={openResultList} />
+            <Button variant="text" label={t('common.retry')} onPress={onRetry} />
+          </Column>
+        </EmptyState>
+      </ScreenBody>
+    </Column>
+  );
+}

@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { SearchResults } from '@api/types.gen';
+import { probeServer } from '@/api/connectivity';
+import { describeError, isNetworkError } from '@/api/errors';
+import { AppText } from '@/components/AppText';
+import { Button, type ButtonProps } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Spinner } from '@/components/Spinner';
+import { Column, Row } from '@/components/Stack';
+import { SIZES, SPACING } from '@/constants/layout';
+import { useSearch } from '@/contexts/SearchContext';
+import { useTranslation } from '@/hooks/useTranslation';
+import { TruncationNotice } from '../TruncationNotice';
+import { useEmptyResults } from '../useEmptyResults';
+import { useOpenResultList } from '../useOpenResultList';
+import { FloatingSurface } from './FloatingSurface';
+
+/** The bottom of the map while no parcel is selected: the state of the search and what to do next. */
+export function ResultsPanel({ query }: { query: UseQueryResult<SearchResults> }): ReactNode {
+  const t = useTranslation();
+  const { data: results, error, isPaused, refetch } = query;
+
+  if (results) {
+    return results.items.length > 0 ? <ResultActions results={results} /> : <EmptyResultsCard />;
+  }
+  if (error || isPaused) {
+    const isOffline = isPaused || isNetworkError(error);
+    return (
+      <MessageCard
+        title={t('common.loadFailed')}
+        message={isOffline ? t('common.offline.unavailable') : describeError(error, t)}
+        action={{
+          variant: 'outline',
+          icon: 'refresh-cw',
+          label: t('common.retry'),
+          onPress: () => probeServer().then(() => refetch()),
+        }}
+      />
+    );
+  }
+  return (
+    <FloatingSurface shape="pill">
+      <Row gap="sm" style={styles.progress}>
+        <Spinner />
+        <AppText variant="label">{t('search.map.searching')}</AppText>
+      </Row>
+    </FloatingSurface>
+  );
+}
+
+function ResultActions({ results }: { results: SearchResults }): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const openResultList = useOpenResultList();
+  const { area } = useSearch().search;
+  return (
+    <>
+      {results.isTruncated && (
+        <FloatingSurface shape="card">
+          <TruncationNotice resultCount={results.items.length} />
+        </FloatingSurface>
+      )}
+      <Row wrap gap="sm" justify="center" style={styles.actions}>
+        <FloatingSurface shape="pill">
+          <Button grow isCompact variant="surface" icon="list" label={t('search.map.list')} onPress={openResultList} />
+        </FloatingSurface>
+        {area.kind === 'route' && (
+          <FloatingSurface shape="pill">
+            <Button
+              grow
+              isCompact
+              icon="layers"
+              label={t('search.fillTrip')}
+              onPress={() =>
+                navigation.navigate('FillTrip', { origin: area.route.origin, destination: area.route.destination })
+              }
+            />
+          </FloatingSurface>
+        )}
+      </Row>
+    </>
+  );
+}
+
+function EmptyResultsCard(): ReactNode {
+  return <MessageCard {...useEmptyResults()} />;
+}
+
+interface MessageCardProps {
+  title: string;
+  message: string;
+  action: ButtonProps;
+}
+
+function MessageCard({ title, message, action }: MessageCardProps): ReactNode {
+  return (
+    <FloatingSurface shape="card">
+      <Card>
+        <Column>
+          <AppText role="heading" variant="subheading">
+            {title}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {message}
+          </AppText>
+        </Column>
+        <Button isCompact {...action} />
+      </Card>
+    </FloatingSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { minHeight: SIZES.touchTarget, flexShrink: 1, paddingHorizontal: SPACING.lg },
+  actions: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,34 @@
+import * as api from '@api/sdk.gen';
+import type { AlertForm } from '@api/types.gen';
+import type { TestUser } from './api';
+
+/** The gazetteer's first result, with its real coordinates. */
+export async function findTown({ client }: TestUser, name: string) {
+  return (await api.searchPlaces({ client, query: { q: name, townsOnly: true } })).data.items[0]!;
+}
+
+export async function createAlert(
+  driver: TestUser,
+  [originName, destinationName]: [string, string],
+  changes: Partial<AlertForm> = {},
+) {
+  async function findRouteEnd(name: string) {
+    const { townName, latitude, longitude } = await findTown(driver, name);
+    return { label: townName, latitude, longitude };
+  }
+  const body: AlertForm = {
+    origin: await findRouteEnd(originName),
+    destination: await findRouteEnd(destinationName),
+    corridorKm: 20,
+    weekdays: [],
+    active: true,
+    ...changes,
+  };
+  return (await api.createAlert({ client: driver.client, body })).data;
+}
+
+export async function createMaximumAlerts(driver: TestUser) {
+  for (let corridorKm = 1; corridorKm <= 20; corridorKm++) {
+    await createAlert(driver, ['Lyon', corridorKm % 2 ? 'Grenoble' : 'Paris'], { corridorKm });
+  }
+}
