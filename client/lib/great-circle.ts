@@ -34,7 +34,11 @@ export function measureBearing(start: Coordinates, end: Coordinates): number {
 }
 
 /** The position `distanceKm` from `start`, along the initial `bearing` in degrees. */
-export function offsetPosition(start: Coordinates, bearing: number, distanceKm: number): Coordinates {
+export function offsetPosition(
+  start: Coordinates,
+  bearing: number,
+  distanceKm: number,
+): Coordinates {
   const angle = distanceKm / EARTH_RADIUS_KM;
   const startLatitude = toRadians(start.latitude);
   const endLatitude = Math.asin(
@@ -45,5 +49,8 @@ export function offsetPosition(start: Coordinates, bearing: number, distanceKm: 
     Math.sin(toRadians(bearing)) * Math.sin(angle) * Math.cos(startLatitude),
     Math.cos(angle) - Math.sin(startLatitude) * Math.sin(endLatitude),
   );
-  return { latitude: toDegrees(endLatitude), longitude: start.longitude + toDegrees(longitudeDelta) };
+  return {
+    latitude: toDegrees(endLatitude),
+    longitude: start.longitude + toDegrees(longitudeDelta),
+  };
 }

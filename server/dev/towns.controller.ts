@@ -27,7 +27,13 @@ export class TownsController {
     return this.database.executor
       .select({ name, population, latitude, longitude })
       .from(places)
-      .where(and(eq(places.id, places.communeCode), eq(places.isApproximate, false), gte(population, MIN_POPULATION)))
+      .where(
+        and(
+          eq(places.id, places.communeCode),
+          eq(places.isApproximate, false),
+          gte(population, MIN_POPULATION),
+        ),
+      )
       .orderBy(desc(population), places.id);
   }
 }

@@ -27,7 +27,13 @@ export function measurePriceMarker(price: string): Size {
   return { width: textWidth + 2 * (PILL_PADDING + SHADOW_MARGIN), height: SIZES.touchTarget };
 }
 
-export function PriceMarker({ price, isSelected }: { price: string; isSelected: boolean }): ReactNode {
+export function PriceMarker({
+  price,
+  isSelected,
+}: {
+  price: string;
+  isSelected: boolean;
+}): ReactNode {
   const { card, subtle, border, inputBorder, accent, isDark } = useTheme();
   const restingStyle = isDark
     ? { backgroundColor: subtle, borderColor: inputBorder }
@@ -55,17 +61,32 @@ export function ClusterMarker({ parcelCount }: { parcelCount: number }): ReactNo
 /** An end of the searched route, or the centre of the searched circle. */
 export function RingMarker(): ReactNode {
   const { accent, card } = useTheme();
-  return <View style={[styles.round, styles.ring, { backgroundColor: card, borderColor: accent.text }]} />;
+  return (
+    <View
+      style={[styles.round, styles.ring, { backgroundColor: card, borderColor: accent.text }]}
+    />
+  );
 }
 
 export function DropMarker(): ReactNode {
   const { tones, card } = useTheme();
-  return <View style={[styles.round, styles.dot, { backgroundColor: tones.sender.text, borderColor: card }]} />;
+  return (
+    <View
+      style={[styles.round, styles.dot, { backgroundColor: tones.sender.text, borderColor: card }]}
+    />
+  );
 }
 
 function MarkerText({ text, color }: { text: string; color: 'text' | 'onSolid' }): ReactNode {
   return (
-    <AppText variant="label" weight="bold" align="center" color={color} isTabular allowFontScaling={false}>
+    <AppText
+      variant="label"
+      weight="bold"
+      align="center"
+      color={color}
+      isTabular
+      allowFontScaling={false}
+    >
       {text}
     </AppText>
   );

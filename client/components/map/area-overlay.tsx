@@ -13,7 +13,10 @@ const COUNTRY_CORNERS = [
 type AreaOverlay = Pick<MapViewProps, 'markers' | 'areaOutline' | 'routeLine'>;
 
 /** A corridor is drawn only once the server has said how wide it effectively is. */
-export function createAreaOverlay(area: SearchArea, effectiveCorridorKm?: number | null): AreaOverlay {
+export function createAreaOverlay(
+  area: SearchArea,
+  effectiveCorridorKm?: number | null,
+): AreaOverlay {
   switch (area.kind) {
     case 'route': {
       const { origin, destination } = area.route;
@@ -43,12 +46,22 @@ export function listAreaPositions(area: SearchArea): Coordinates[] {
     case 'country':
       return COUNTRY_CORNERS;
     case 'route':
-      return createCorridorOutline(area.route.origin, area.route.destination, area.route.corridorKm);
+      return createCorridorOutline(
+        area.route.origin,
+        area.route.destination,
+        area.route.corridorKm,
+      );
     default:
       return createCircleOutline(area.center, area.radiusKm);
   }
 }
 
 function createRingMarker(id: string, { latitude, longitude }: Coordinates): MapMarker {
-  return { id, position: { latitude, longitude }, size: POINT_MARKER_SIZE, zIndex: 0, content: <RingMarker /> };
+  return {
+    id,
+    position: { latitude, longitude },
+    size: POINT_MARKER_SIZE,
+    zIndex: 0,
+    content: <RingMarker />,
+  };
 }

@@ -16,7 +16,11 @@ export function clampZoom(zoom: number): number {
 }
 
 /** Moves the centre `offsetX` points east and `offsetY` points south. */
-export function panCamera({ center, zoom }: MapCamera, offsetX: number, offsetY: number): MapCamera {
+export function panCamera(
+  { center, zoom }: MapCamera,
+  offsetX: number,
+  offsetY: number,
+): MapCamera {
   const { x, y } = projectPosition(center);
   const scale = 2 ** zoom;
   return { center: unprojectPoint({ x: x + offsetX / scale, y: y + offsetY / scale }), zoom };

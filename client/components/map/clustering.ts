@@ -36,16 +36,18 @@ export function clusterParcels<Parcel extends { pickupPosition: Coordinates }>(
     })),
   );
 
-  return clusterIndex.getClusters([-180, -90, 180, 90], zoomLevel).map(({ properties, geometry }) => {
-    if ('parcel' in properties) {
-      return { position: properties.parcel.pickupPosition, parcels: [properties.parcel] };
-    }
-    const leaves = clusterIndex.getLeaves(properties.cluster_id, Infinity);
-    const members = new Set(leaves.map((leaf) => leaf.properties.parcel));
-    const [longitude = 0, latitude = 0] = geometry.coordinates;
-    return {
-      position: { latitude, longitude },
-      parcels: parcels.filter((parcel) => members.has(parcel)),
-    };
-  });
+  return clusterIndex
+    .getClusters([-180, -90, 180, 90], zoomLevel)
+    .map(({ properties, geometry }) => {
+      if ('parcel' in properties) {
+        return { position: properties.parcel.pickupPosition, parcels: [properties.parcel] };
+      }
+      const leaves = clusterIndex.getLeaves(properties.cluster_id, Infinity);
+      const members = new Set(leaves.map((leaf) => leaf.properties.parcel));
+      const [longitude = 0, latitude = 0] = geometry.coordinates;
+      return {
+        position: { latitude, longitude },
+        parcels: parcels.filter((parcel) => members.has(parcel)),
+      };
+    });
 }

@@ -32,7 +32,11 @@ export function createCorridorOutline(
   ];
 }
 
-function createCapAndLeftEdge(start: Coordinates, end: Coordinates, offsetKm: number): Coordinates[] {
+function createCapAndLeftEdge(
+  start: Coordinates,
+  end: Coordinates,
+  offsetKm: number,
+): Coordinates[] {
   const bearing = measureBearing(start, end);
   return [
     ...createHalfCircle(start, offsetKm, bearing + 90),
@@ -43,7 +47,11 @@ function createCapAndLeftEdge(start: Coordinates, end: Coordinates, offsetKm: nu
   ];
 }
 
-function createHalfCircle(center: Coordinates, radiusKm: number, startBearing: number): Coordinates[] {
+function createHalfCircle(
+  center: Coordinates,
+  radiusKm: number,
+  startBearing: number,
+): Coordinates[] {
   return Array.from({ length: 180 / ARC_STEP_DEGREES }, (_, index) =>
     offsetPosition(center, startBearing + index * ARC_STEP_DEGREES, radiusKm),
   );

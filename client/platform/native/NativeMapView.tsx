@@ -97,9 +97,16 @@ function GoogleMap({
       onPress={() => onPress?.()}
     >
       {areaOutline && (
-        <Polygon coordinates={areaOutline} fillColor={colors.areaFill} strokeColor={colors.areaStroke} strokeWidth={1} />
+        <Polygon
+          coordinates={areaOutline}
+          fillColor={colors.areaFill}
+          strokeColor={colors.areaStroke}
+          strokeWidth={1}
+        />
       )}
-      {routeLine && <Polyline coordinates={routeLine} strokeColor={colors.routeLine} strokeWidth={LINE_WIDTH} />}
+      {routeLine && (
+        <Polyline coordinates={routeLine} strokeColor={colors.routeLine} strokeWidth={LINE_WIDTH} />
+      )}
       {parcelLine && (
         <Polyline
           coordinates={parcelLine}

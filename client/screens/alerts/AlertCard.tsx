@@ -34,7 +34,8 @@ export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNod
   const t = useTranslation();
   const { origin, destination, weekdays } = alert;
   const toggleMutation = useApiMutation({
-    mutationFn: (active: boolean) => updateAlert({ path: { alertId: alert.id }, body: { ...toRoute(alert), active } }),
+    mutationFn: (active: boolean) =>
+      updateAlert({ path: { alertId: alert.id }, body: { ...toRoute(alert), active } }),
   });
   const isActive = toggleMutation.isPending ? toggleMutation.variables : alert.active;
   const townColor = isActive ? 'text' : 'muted';
@@ -43,11 +44,18 @@ export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNod
     <Card style={styles.card}>
       <Row gap="md" align="flex-start">
         <Column grow>
-          <TimelineStep marker={isActive ? 'ring' : 'upcoming'} line={isActive ? 'solid' : 'upcoming'}>
-            <AppText variant="subheading" color={townColor}>{origin.label}</AppText>
+          <TimelineStep
+            marker={isActive ? 'ring' : 'upcoming'}
+            line={isActive ? 'solid' : 'upcoming'}
+          >
+            <AppText variant="subheading" color={townColor}>
+              {origin.label}
+            </AppText>
           </TimelineStep>
           <TimelineStep marker={isActive ? 'dot' : 'upcoming'}>
-            <AppText variant="subheading" color={townColor}>{destination.label}</AppText>
+            <AppText variant="subheading" color={townColor}>
+              {destination.label}
+            </AppText>
           </TimelineStep>
         </Column>
         <Column gap="xs" align="flex-end">
@@ -56,11 +64,20 @@ export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNod
             value={isActive}
             onChange={toggleMutation.mutate}
           />
-          {!isActive && <AppText variant="caption" color="muted">{t('alerts.paused')}</AppText>}
+          {!isActive && (
+            <AppText variant="caption" color="muted">
+              {t('alerts.paused')}
+            </AppText>
+          )}
         </Column>
       </Row>
       <Row wrap gap="sm" justify="space-between">
-        <Row accessible role="img" aria-label={describeWeekdays(weekdays, t)} style={styles.weekdays}>
+        <Row
+          accessible
+          role="img"
+          aria-label={describeWeekdays(weekdays, t)}
+          style={styles.weekdays}
+        >
           {WEEKDAYS.map((weekday) => (
             <WeekdayDisc
               key={weekday}
@@ -104,7 +121,9 @@ function AlertCardFooter({ alert, canAddReturnTrip }: AlertCardProps): ReactNode
         </Touchable>
         <IconButton
           icon="more-horizontal"
-          label={t('alerts.actions', { route: formatRoute(alert.origin.label, alert.destination.label) })}
+          label={t('alerts.actions', {
+            route: formatRoute(alert.origin.label, alert.destination.label),
+          })}
           onPress={() => setIsMenuOpen(true)}
         />
       </Row>
@@ -117,5 +136,11 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.lg, paddingBottom: 0 },
   weekdays: { gap: 2 },
   footer: { marginRight: -SPACING.sm },
-  matches: { flex: 1, minHeight: SIZES.input, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  matches: {
+    flex: 1,
+    minHeight: SIZES.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
 });

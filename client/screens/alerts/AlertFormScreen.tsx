@@ -56,7 +56,13 @@ function AlertFormBody({ editedAlert }: { editedAlert?: Alert }): ReactNode {
   return (
     <ScreenBody
       gap="lg"
-      footer={<Button label={t('alerts.save')} isBusy={saveMutation.isPending} onPress={form.handleSubmit(saveAlert)} />}
+      footer={
+        <Button
+          label={t('alerts.save')}
+          isBusy={saveMutation.isPending}
+          onPress={form.handleSubmit(saveAlert)}
+        />
+      }
     >
       <RouteFields form={form} />
       <CorridorPreview form={form} />

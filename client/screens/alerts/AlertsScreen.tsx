@@ -30,21 +30,44 @@ export function AlertsScreen(): ReactNode {
     navigation.navigate('AlertForm');
   }
 
-  const newButton = <Button isCompact icon="plus" label={t('alerts.new')} disabled={isLimitReached} onPress={openForm} />;
+  const newButton = (
+    <Button
+      isCompact
+      icon="plus"
+      label={t('alerts.new')}
+      disabled={isLimitReached}
+      onPress={openForm}
+    />
+  );
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Alerts')} action={newButton} />} offlineHint={t('common.offline.cached')}>
+    <Screen
+      header={<TabHeader title={t('common.tabs.Alerts')} action={newButton} />}
+      offlineHint={t('common.offline.cached')}
+    >
       <QueryView query={query}>
         {({ items: alerts }) => (
           <ScreenBody onRefresh={query.refetch}>
             <PushPermissionNotice reason="alerts" />
             {isLimitReached && (
-              <Notice icon="info" title={t('alerts.limit.title', { count: MAX_ALERT_COUNT })} message={t('alerts.limit.message')} />
+              <Notice
+                icon="info"
+                title={t('alerts.limit.title', { count: MAX_ALERT_COUNT })}
+                message={t('alerts.limit.message')}
+              />
             )}
             {alerts.map((alert) => (
-              <AlertCard key={alert.id} alert={alert} canAddReturnTrip={!isLimitReached && !hasReturnTrip(alert, alerts)} />
+              <AlertCard
+                key={alert.id}
+                alert={alert}
+                canAddReturnTrip={!isLimitReached && !hasReturnTrip(alert, alerts)}
+              />
             ))}
             {alerts.length === 0 && (
-              <EmptyState illustration="alerts" title={t('alerts.empty.title')} message={t('alerts.empty.message')}>
+              <EmptyState
+                illustration="alerts"
+                title={t('alerts.empty.title')}
+                message={t('alerts.empty.message')}
+              >
                 <Button icon="bell" label={t('alerts.create')} onPress={openForm} />
               </EmptyState>
             )}

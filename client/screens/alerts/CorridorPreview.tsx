@@ -49,7 +49,12 @@ export function CorridorPreview({ form: { control } }: { form: RouteForm }): Rea
         <MapCanvas
           {...createAreaOverlay(area, results?.effectiveCorridorKm)}
           isInteractive={false}
-          camera={fitCamera(listAreaPositions(area), { width, height: MAP_HEIGHT, margin: SPACING.lg, bottomInset: 0 })}
+          camera={fitCamera(listAreaPositions(area), {
+            width,
+            height: MAP_HEIGHT,
+            margin: SPACING.lg,
+            bottomInset: 0,
+          })}
           padding={NO_PADDING}
           renderFallback={() => (
             <Column grow align="center" justify="center">
@@ -69,7 +74,9 @@ export function CorridorPreview({ form: { control } }: { form: RouteForm }): Rea
             {describeMatchCount(results.items.length, t)}
           </AppText>
           <AppText variant="small" color="muted">
-            {t('alerts.form.effectiveCorridor', { distance: formatQuantity(results.effectiveCorridorKm ?? corridorKm, 'km') })}
+            {t('alerts.form.effectiveCorridor', {
+              distance: formatQuantity(results.effectiveCorridorKm ?? corridorKm, 'km'),
+            })}
           </AppText>
         </Column>
       )}

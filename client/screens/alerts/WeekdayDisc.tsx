@@ -17,12 +17,29 @@ export function WeekdayDisc({ weekday, isSelected, variant }: WeekdayDiscProps):
   const t = useTranslation();
   const { accent, subtle } = useTheme();
   const appearances = {
-    summary: { size: 28, text: 'caption', fill: undefined, selectedFill: accent.tint, selectedColor: 'accent' },
-    control: { size: 38, text: 'label', fill: subtle, selectedFill: accent.solid, selectedColor: 'onSolid' },
+    summary: {
+      size: 28,
+      text: 'caption',
+      fill: undefined,
+      selectedFill: accent.tint,
+      selectedColor: 'accent',
+    },
+    control: {
+      size: 38,
+      text: 'label',
+      fill: subtle,
+      selectedFill: accent.solid,
+      selectedColor: 'onSolid',
+    },
   } as const;
   const { size, text, fill, selectedFill, selectedColor } = appearances[variant];
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: isSelected ? selectedFill : fill }]}>
+    <View
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: isSelected ? selectedFill : fill },
+      ]}
+    >
       <AppText
         variant={text}
         weight="semibold"

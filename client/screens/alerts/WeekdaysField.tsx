@@ -29,7 +29,11 @@ export function WeekdaysField({ form: { control } }: { form: RouteForm }): React
             onPress={() => onChange(toggleWeekday(weekdays, weekday))}
             style={styles.touchTarget}
           >
-            <WeekdayDisc variant="control" weekday={weekday} isSelected={weekdays.includes(weekday)} />
+            <WeekdayDisc
+              variant="control"
+              weekday={weekday}
+              isSelected={weekdays.includes(weekday)}
+            />
           </Touchable>
         ))}
       </Row>
@@ -40,5 +44,10 @@ export function WeekdaysField({ form: { control } }: { form: RouteForm }): React
 const styles = StyleSheet.create({
   // Seven 44-point targets need part of the margins of a 320-point screen.
   row: { marginHorizontal: -10 },
-  touchTarget: { flex: 1, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  touchTarget: {
+    flex: 1,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

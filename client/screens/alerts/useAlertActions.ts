@@ -26,7 +26,9 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t('alerts.deletion.title'),
-      message: t('alerts.deletion.message', { route: formatRoute(origin.label, destination.label) }),
+      message: t('alerts.deletion.message', {
+        route: formatRoute(origin.label, destination.label),
+      }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -36,8 +38,16 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
   }
 
   return [
-    { icon: 'edit-2', label: t('alerts.edit'), onPress: () => navigation.navigate('AlertForm', { alertId }) },
-    { icon: 'layers', label: t('search.fillTrip'), onPress: () => navigation.navigate('FillTrip', { origin, destination }) },
+    {
+      icon: 'edit-2',
+      label: t('alerts.edit'),
+      onPress: () => navigation.navigate('AlertForm', { alertId }),
+    },
+    {
+      icon: 'layers',
+      label: t('search.fillTrip'),
+      onPress: () => navigation.navigate('FillTrip', { origin, destination }),
+    },
     canAddReturnTrip && {
       icon: 'repeat',
       label: t('alerts.addReturnTrip'),

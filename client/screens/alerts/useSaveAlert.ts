@@ -17,10 +17,17 @@ export function useSaveAlert(editedAlert?: Alert): UseMutationResult<unknown, Er
   return useApiMutation<unknown, Route>({
     mutationFn: (route) =>
       editedAlert
-        ? updateAlert({ path: { alertId: editedAlert.id }, body: { ...route, active: editedAlert.active } })
+        ? updateAlert({
+            path: { alertId: editedAlert.id },
+            body: { ...route, active: editedAlert.active },
+          })
         : createAlert({ body: { ...route, active: true } }),
     onSuccess: (_, { origin, destination }) => {
-      showToast({ tone: 'success', title: t('alerts.saved'), message: formatRoute(origin.label, destination.label) });
+      showToast({
+        tone: 'success',
+        title: t('alerts.saved'),
+        message: formatRoute(origin.label, destination.label),
+      });
       // The user has just asked to be alerted, so the system's prompt needs no explanation.
       if (permission === 'undetermined') {
         void requestPermission();

@@ -36,7 +36,9 @@ export function MapScreen(): ReactNode {
   const camera = useMapCamera(area, visibleSize);
   // A selection ends with the area that it was made in.
   const [selection, setSelection] = useState<{ area: SearchArea; parcelId: string }>();
-  const selectedParcel = parcels.find(({ id }) => selection?.area === area && id === selection.parcelId);
+  const selectedParcel = parcels.find(
+    ({ id }) => selection?.area === area && id === selection.parcelId,
+  );
 
   function selectParcel(parcel: SearchResult): void {
     setSelection({ area, parcelId: parcel.id });
@@ -76,7 +78,11 @@ export function MapScreen(): ReactNode {
       >
         <Column gap="sm" style={[styles.panel, { bottom: padding.bottom + ATTRIBUTION_HEIGHT }]}>
           {selectedParcel ? (
-            <SelectionPanel parcels={parcels} selectedParcel={selectedParcel} onSelect={selectParcel} />
+            <SelectionPanel
+              parcels={parcels}
+              selectedParcel={selectedParcel}
+              onSelect={selectParcel}
+            />
           ) : (
             <ResultsPanel query={query} />
           )}

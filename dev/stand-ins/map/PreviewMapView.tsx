@@ -65,7 +65,13 @@ export function PreviewMapView(props: MapViewProps): ReactNode {
           return null;
         }
         return action ? (
-          <Pressable key={id} role="button" aria-label={action.label} onPress={action.onPress} style={style}>
+          <Pressable
+            key={id}
+            role="button"
+            aria-label={action.label}
+            onPress={action.onPress}
+            style={style}
+          >
             {content}
           </Pressable>
         ) : (
@@ -77,11 +83,25 @@ export function PreviewMapView(props: MapViewProps): ReactNode {
       {isInteractive && (
         <>
           <Card style={[styles.zoomButtons, { top: padding.top + SPACING.sm }]}>
-            <IconButton icon="plus" variant="surface" label="Zoom in" onPress={() => changeZoom(1)} />
+            <IconButton
+              icon="plus"
+              variant="surface"
+              label="Zoom in"
+              onPress={() => changeZoom(1)}
+            />
             <Divider />
-            <IconButton icon="minus" variant="surface" label="Zoom out" onPress={() => changeZoom(-1)} />
+            <IconButton
+              icon="minus"
+              variant="surface"
+              label="Zoom out"
+              onPress={() => changeZoom(-1)}
+            />
           </Card>
-          <AppText variant="caption" color="muted" style={[styles.attribution, styles.inert, { bottom: padding.bottom + SPACING.sm }]}>
+          <AppText
+            variant="caption"
+            color="muted"
+            style={[styles.attribution, styles.inert, { bottom: padding.bottom + SPACING.sm }]}
+          >
             Natural Earth · GeoNames
           </AppText>
         </>
@@ -95,7 +115,12 @@ async function loadBaseMap(): Promise<BaseMap> {
   return (await import('./base-map')).createBaseMap();
 }
 
-function drawMap(canvas: HTMLCanvasElement, projection: ScreenProjection, baseMap: BaseMap, props: MapViewProps): void {
+function drawMap(
+  canvas: HTMLCanvasElement,
+  projection: ScreenProjection,
+  baseMap: BaseMap,
+  props: MapViewProps,
+): void {
   const { width, height } = projection.size;
   // Setting the size also clears the canvas and resets its transform.
   canvas.width = width * devicePixelRatio;
@@ -119,7 +144,12 @@ function listControlRectangles({ width, height }: Size, { padding }: MapViewProp
   const { touchTarget } = SIZES;
   return [
     { left: 0, top: 0, width, height: padding.top },
-    { left: width - SPACING.xl - touchTarget, top: padding.top, width, height: 2 * touchTarget + SPACING.lg },
+    {
+      left: width - SPACING.xl - touchTarget,
+      top: padding.top,
+      width,
+      height: 2 * touchTarget + SPACING.lg,
+    },
     { left: 0, top: height - padding.bottom - ATTRIBUTION_HEIGHT - touchTarget, width, height },
   ];
 }
@@ -130,6 +160,13 @@ const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden', userSelect: 'none' },
   marker: { position: 'absolute' },
   inert: { pointerEvents: 'none' },
-  zoomButtons: { position: 'absolute', right: SPACING.lg, zIndex: 10, gap: 0, padding: 0, borderRadius: RADII.pill },
+  zoomButtons: {
+    position: 'absolute',
+    right: SPACING.lg,
+    zIndex: 10,
+    gap: 0,
+    padding: 0,
+    borderRadius: RADII.pill,
+  },
   attribution: { position: 'absolute', left: SPACING.lg },
 });

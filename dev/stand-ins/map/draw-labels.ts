@@ -12,7 +12,11 @@ const MIN_TOWN_SPACING = 52;
 const LABEL_GAPS = [2, 13, 25];
 
 /** Labels the largest towns first, each where it overlaps no marker and no other label. */
-export function drawTownLabels(drawing: Drawing, towns: BaseMap['towns'], obstacles: Rectangle[]): void {
+export function drawTownLabels(
+  drawing: Drawing,
+  towns: BaseMap['towns'],
+  obstacles: Rectangle[],
+): void {
   const { context, projection, colors } = drawing;
   // 100,000 inhabitants with all of France in view, and fewer at each closer zoom level.
   const minPopulation = 100_000 / 2.5 ** Math.max(0, projection.zoom - 5.5);
@@ -40,7 +44,11 @@ export function drawTownLabels(drawing: Drawing, towns: BaseMap['towns'], obstac
   }
 }
 
-function selectTowns(towns: BaseMap['towns'], projection: ScreenProjection, minPopulation: number): BaseMap['towns'] {
+function selectTowns(
+  towns: BaseMap['towns'],
+  projection: ScreenProjection,
+  minPopulation: number,
+): BaseMap['towns'] {
   const selectedTowns: BaseMap['towns'] = [];
   const minDistance = MIN_TOWN_SPACING / projection.scale;
   for (const town of towns.filter(({ population }) => population >= minPopulation)) {
@@ -68,5 +76,10 @@ function listLabelRectangles(x: number, y: number, width: number): Rectangle[] {
 }
 
 function expandRectangle({ left, top, width, height }: Rectangle, margin: number): Rectangle {
-  return { left: left - margin, top: top - margin, width: width + 2 * margin, height: height + 2 * margin };
+  return {
+    left: left - margin,
+    top: top - margin,
+    width: width + 2 * margin,
+    height: height + 2 * margin,
+  };
 }

@@ -33,7 +33,10 @@ export function drawTerrain({ context, projection, colors }: Drawing, baseMap: B
   context.restore();
 }
 
-function drawBuiltAreas({ context, projection, colors }: Drawing, { towns, france }: BaseMap): void {
+function drawBuiltAreas(
+  { context, projection, colors }: Drawing,
+  { towns, france }: BaseMap,
+): void {
   context.save();
   context.clip(france);
   context.fillStyle = colors.builtArea;
@@ -75,7 +78,12 @@ function fillPath(context: CanvasRenderingContext2D, path: Path2D, color: string
   context.fill(path);
 }
 
-function strokePath(context: CanvasRenderingContext2D, path: Path2D, color: string, width: number): void {
+function strokePath(
+  context: CanvasRenderingContext2D,
+  path: Path2D,
+  color: string,
+  width: number,
+): void {
   context.strokeStyle = color;
   context.lineWidth = width;
   context.lineCap = 'round';

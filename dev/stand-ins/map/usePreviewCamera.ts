@@ -14,7 +14,12 @@ interface PreviewCamera {
 }
 
 /** Follows the app's camera, and the user's drags, wheel turns and double clicks. */
-export function usePreviewCamera({ camera: requestedCamera, padding, onUserMove, onPress }: MapViewProps): PreviewCamera {
+export function usePreviewCamera({
+  camera: requestedCamera,
+  padding,
+  onUserMove,
+  onPress,
+}: MapViewProps): PreviewCamera {
   const [userMove, setUserMove] = useState<{ from: MapCamera; to: MapCamera }>();
   const camera = userMove?.from === requestedCamera ? userMove.to : requestedCamera;
   const drag = useRef<{ x: number; y: number; camera: MapCamera; hasMoved: boolean }>(undefined);
@@ -34,7 +39,11 @@ export function usePreviewCamera({ camera: requestedCamera, padding, onUserMove,
     moveCamera(panCamera({ center, zoom: clampZoom(camera.zoom + zoomDelta) }, -offsetX, -offsetY));
   }
 
-  function zoomAtPointer(zoomDelta: number, { offsetX, offsetY }: MouseEvent, canvas: HTMLElement): void {
+  function zoomAtPointer(
+    zoomDelta: number,
+    { offsetX, offsetY }: MouseEvent,
+    canvas: HTMLElement,
+  ): void {
     const centerY = (canvas.clientHeight + padding.top - padding.bottom) / 2;
     changeZoom(zoomDelta, offsetX - canvas.clientWidth / 2, offsetY - centerY);
   }

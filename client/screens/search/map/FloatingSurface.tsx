@@ -6,9 +6,16 @@ import { RADII } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 /** Lifts `children` off the map with a shadow. A `pill` is a centred row. */
-export function FloatingSurface({ shape, children }: PropsWithChildren<{ shape: 'card' | 'pill' }>): ReactNode {
+export function FloatingSurface({
+  shape,
+  children,
+}: PropsWithChildren<{ shape: 'card' | 'pill' }>): ReactNode {
   const { card } = useTheme();
-  return <View style={[styles[shape], { backgroundColor: card, boxShadow: FLOATING_SHADOW }]}>{children}</View>;
+  return (
+    <View style={[styles[shape], { backgroundColor: card, boxShadow: FLOATING_SHADOW }]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -7,13 +7,23 @@ import { Column } from '@/components/Stack';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useOpenResultList } from '../useOpenResultList';
 
-export function MapFailure({ topInset, onRetry }: { topInset: number; onRetry: () => void }): ReactNode {
+export function MapFailure({
+  topInset,
+  onRetry,
+}: {
+  topInset: number;
+  onRetry: () => void;
+}): ReactNode {
   const t = useTranslation();
   const openResultList = useOpenResultList();
   return (
     <Column grow style={{ paddingTop: topInset }}>
       <ScreenBody>
-        <EmptyState illustration="error" title={t('search.map.failedTitle')} message={t('search.map.failedMessage')}>
+        <EmptyState
+          illustration="error"
+          title={t('search.map.failedTitle')}
+          message={t('search.map.failedMessage')}
+        >
           <Column gap="xs">
             <Button icon="list" label={t('search.map.showList')} onPress={openResultList} />
             <Button variant="text" label={t('common.retry')} onPress={onRetry} />

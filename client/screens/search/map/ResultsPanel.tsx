@@ -66,7 +66,14 @@ function ResultActions({ results }: { results: SearchResults }): ReactNode {
       )}
       <Row wrap gap="sm" justify="center" style={styles.actions}>
         <FloatingSurface shape="pill">
-          <Button grow isCompact variant="surface" icon="list" label={t('search.map.list')} onPress={openResultList} />
+          <Button
+            grow
+            isCompact
+            variant="surface"
+            icon="list"
+            label={t('search.map.list')}
+            onPress={openResultList}
+          />
         </FloatingSurface>
         {area.kind === 'route' && (
           <FloatingSurface shape="pill">
@@ -76,7 +83,10 @@ function ResultActions({ results }: { results: SearchResults }): ReactNode {
               icon="layers"
               label={t('search.fillTrip')}
               onPress={() =>
-                navigation.navigate('FillTrip', { origin: area.route.origin, destination: area.route.destination })
+                navigation.navigate('FillTrip', {
+                  origin: area.route.origin,
+                  destination: area.route.destination,
+                })
               }
             />
           </FloatingSurface>

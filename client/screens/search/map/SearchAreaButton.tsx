@@ -19,7 +19,14 @@ export function SearchAreaButton({ camera, size }: { camera: MapCamera; size: Si
 
   return (
     <FloatingSurface shape="pill">
-      <Button grow isCompact variant="surface" icon="refresh-cw" label={t('search.map.searchArea')} onPress={searchVisibleArea} />
+      <Button
+        grow
+        isCompact
+        variant="surface"
+        icon="refresh-cw"
+        label={t('search.map.searchArea')}
+        onPress={searchVisibleArea}
+      />
     </FloatingSurface>
   );
 }

@@ -16,7 +16,11 @@ interface SelectionPanelProps {
 }
 
 /** The selected parcel's card, with a pager when other parcels have the same pickup position. */
-export function SelectionPanel({ parcels, selectedParcel, onSelect }: SelectionPanelProps): ReactNode {
+export function SelectionPanel({
+  parcels,
+  selectedParcel,
+  onSelect,
+}: SelectionPanelProps): ReactNode {
   const t = useTranslation();
   const colocatedParcels = parcels.filter(({ pickupPosition }) =>
     isSamePosition(pickupPosition, selectedParcel.pickupPosition),
@@ -33,11 +37,19 @@ export function SelectionPanel({ parcels, selectedParcel, onSelect }: SelectionP
     <>
       {parcelCount > 1 && (
         <FloatingSurface shape="pill">
-          <IconButton icon="chevron-left" label={t('search.map.previousParcel')} onPress={() => moveSelection(-1)} />
+          <IconButton
+            icon="chevron-left"
+            label={t('search.map.previousParcel')}
+            onPress={() => moveSelection(-1)}
+          />
           <AppText variant="label" isTabular>
             {t('search.map.selectionPosition', { position: selectedIndex + 1, total: parcelCount })}
           </AppText>
-          <IconButton icon="chevron-right" label={t('search.map.nextParcel')} onPress={() => moveSelection(1)} />
+          <IconButton
+            icon="chevron-right"
+            label={t('search.map.nextParcel')}
+            onPress={() => moveSelection(1)}
+          />
         </FloatingSurface>
       )}
       <FloatingSurface shape="card">

@@ -34,7 +34,11 @@ interface MapCameraControl extends Pick<CameraState, 'requestedCamera' | 'hasUse
 /** Fits the camera to each new `area`. `size` is the part of the map that its padding leaves. */
 export function useMapCamera(area: SearchArea, size: Size): MapCameraControl {
   const viewport = { ...size, margin: AREA_MARGIN, bottomInset: size.height * BOTTOM_INSET_RATIO };
-  const fittedState = { area, requestedCamera: fitCamera(listAreaPositions(area), viewport), hasUserMoved: false };
+  const fittedState = {
+    area,
+    requestedCamera: fitCamera(listAreaPositions(area), viewport),
+    hasUserMoved: false,
+  };
   const [state, setState] = useState<CameraState>(fittedState);
   const currentCamera = state.userCamera ?? state.requestedCamera;
 

@@ -63,7 +63,8 @@ export function useParcelMarkers({
       content: <ClusterMarker parcelCount={parcelCount} />,
       action: {
         label: t('search.map.cluster', { count: parcelCount, town: firstParcel.pickupTown }),
-        onPress: () => (isGroupAtPickup(group, firstParcel) ? onSelect(firstParcel) : onExpand(group.parcels)),
+        onPress: () =>
+          isGroupAtPickup(group, firstParcel) ? onSelect(firstParcel) : onExpand(group.parcels),
       },
     };
     return [clusterMarker];
@@ -76,9 +77,17 @@ export function useParcelMarkers({
 }
 
 function isGroupAtPickup({ parcels }: ParcelGroup<SearchResult>, parcel: SearchResult): boolean {
-  return parcels.every(({ pickupPosition }) => isSamePosition(pickupPosition, parcel.pickupPosition));
+  return parcels.every(({ pickupPosition }) =>
+    isSamePosition(pickupPosition, parcel.pickupPosition),
+  );
 }
 
 function createDropMarker({ dropPosition }: SearchResult): MapMarker {
-  return { id: 'drop', position: dropPosition, size: POINT_MARKER_SIZE, zIndex: Z_INDEXES.drop, content: <DropMarker /> };
+  return {
+    id: 'drop',
+    position: dropPosition,
+    size: POINT_MARKER_SIZE,
+    zIndex: Z_INDEXES.drop,
+    content: <DropMarker />,
+  };
 }
