@@ -25,7 +25,8 @@ export function Card({
   const { card, border, accent } = useTheme();
   const cardStyle: ViewStyle = {
     gap: SPACING[gap],
-    padding: SPACING[padding],
+    paddingHorizontal: SPACING[padding],
+    paddingVertical: SPACING[padding],
     borderRadius: RADII.card,
     borderWidth: isHighlighted ? 2 : 1,
     borderColor: isHighlighted ? accent.text : border,
