@@ -17,7 +17,7 @@ const apiUrl = `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
 async function loadDeviceServices(): Promise<DeviceServices> {
   return isBrowser
     ? (await import('./stand-ins/browser-services')).browserServices
-    : (await import('@/platform/native/create-native-services')).createNativeServices(apiUrl);
+    : (await import('./native-services')).createNativeServices(apiUrl);
 }
 
 const deviceServices = loadDeviceServices();
