@@ -1,0 +1,135 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { client } from '@api/client.gen';
+import { getAccount, getNotificationSettings } from '@api/sdk.gen';
+import { createPublishedParcel, createUser, readSignInCode, sendOffer, type TestUser } from '../support/api';
+import { createConversation, sendMessage } from '../support/chat';
+import { launchChat, submitMessage } from '../support/chat-interactions';
+import { openTab, pressControl, typeText } from '../support/interactions';
+import { launchApp, TestPhone } from '../support/test-phone';
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Starts a closed app by a tap on a push about a parcel with `title`. */
+async function launchByPush(title: string) {
+  const { parcelId } = await createPublishedParcel({ form: { title } });
+  const phone = new TestPhone(await createUser());
+  phone.push.tapPush(`hayon://parcels/${parcelId}`);
+  phone.launchApp();
+  await screen.findByText(title);
+  return phone;
+}
+
+/** Opens a chat and sends a message, whose acknowledgement shows that the socket is ready. */
+async function launchConnectedChat(user: TestUser, url: string) {
+  const phone = await launchChat(user, url);
+  await submitMessage('Hello');
+  await screen.findByText('Sent');
+  return phone;
+}
+
+async function switchUser({ email }: TestUser) {
+  await openTab('Account');
+  await pressControl('Sign out');
+  await typeText('E-mail', email);
+  await pressControl('Get my code');
+  await screen.findByText('Check your e-mail');
+  await typeText('Sign-in code', await readSignInCode(email));
+  await screen.findByLabelText('Parcels');
+}
+
+describe('a tap on a push', () => {
+  it('opens Parcel detail once when it starts the app', async () => {
+    await launchByPush('Walnut bookcase');
+    await pressControl('Back');
+    expect(await screen.findByLabelText('Parcels')).toBeOnTheScreen();
+  });
+
+  it('is not repeated at the next launch', async () => {
+    const phone = await launchByPush('Pine wardrobe');
+    phone.restartApp();
+    await screen.findByLabelText('Parcels');
+    expect(screen.queryByText('Pine wardrobe')).toBeNull();
+  });
+
+  it('opens its subject in an app that is already open', async () => {
+    const phone = await launchByPush('Oak bench');
+    const { parcelId } = await createPublishedParcel({ form: { title: 'Rattan chair' } });
+    phone.push.tapPush(`hayon://parcels/${parcelId}`);
+    expect(await screen.findByText('Rattan chair')).toBeOnTheScreen();
+  });
+});
+
+describe('the banner', () => {
+  it('opens the conversation of a new message', async () => {
+    const { driver, sender, conversationId, url } = await createConversation();
+    await launchConnectedChat(driver, url);
+    await pressControl('Back');
+    await sendMessage(sender, conversationId, 'Friday works');
+    await pressControl(/Camille R\. · Two-seat sofa/);
+    expect(await screen.findByLabelText('Your message')).toBeOnTheScreen();
+  });
+
+  it('announces an offer', async () => {
+    const { sender, url } = await createConversation();
+    const parcel = await createPublishedParcel({ sender });
+    await launchConnectedChat(sender, url);
+    await sendOffer(await createUser({ displayName: 'Nadia K.' }), parcel);
+    expect(await screen.findByRole('button', { name: /Nadia K\./ })).toBeOnTheScreen();
+  });
+
+  it('does not appear for the conversation on screen', async () => {
+    const { driver, sender, conversationId, url } = await createConversation();
+    await launchConnectedChat(driver, url);
+    await sendMessage(sender, conversationId, 'Friday works');
+    await screen.findAllByText('Friday works');
+    expect(screen.queryByText('Camille R. · Two-seat sofa')).toBeNull();
+  });
+});
+
+describe('after another user signs in on the phone', () => {
+  it('stores nothing of the previous user', async () => {
+    const { driver, conversationId, url } = await createConversation();
+    await launchConnectedChat(driver, url);
+    await typeText('Your message', 'A draft');
+    await pressControl('Back');
+
+    await switchUser(await createUser());
+
+    const storedText = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    expect(storedText).not.toMatch(new RegExp(`${driver.id}|${conversationId}`));
+  });
+
+  it("has ended the previous user's session, which their pushes belong to", async () => {
+    const previousUser = await createUser();
+    launchApp(previousUser);
+    await switchUser(await createUser());
+    await expect(getAccount({ client: previousUser.client })).rejects.toMatchObject({ status: 401 });
+  });
+
+  it("registers the phone's token for each of the two sessions", async () => {
+    const sendPut = jest.spyOn(client, 'put');
+    const phone = launchApp(await createUser());
+    const body = await phone.push.getDeviceToken();
+
+    await switchUser(await createUser());
+
+    await waitFor(() =>
+      expect(sendPut.mock.calls.flat().filter(({ url }) => url === '/me/device-token')).toMatchObject([{ body }, { body }]),
+    );
+  });
+});
+
+it('saves a group that is switched off in the settings', async () => {
+  const user = await createUser();
+  launchApp(user);
+  await openTab('Account');
+  await pressControl(/^Notification/);
+
+  fireEvent(await screen.findByRole('switch', { name: 'Offers' }), 'valueChange', false);
+
+  await waitFor(async () =>
+    expect((await getNotificationSettings({ client: user.client })).data.mutedGroups).toEqual(['offers']),
+  );
+});
