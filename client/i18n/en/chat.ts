@@ -45,11 +45,6 @@ export const chat = {
     arrivalTime: 'When will you arrive?',
     thanks: 'Thank you!',
   },
-  menu: { profile: 'View profile', report: 'Report', block: 'Block', unblock: 'Unblock' },
-  block: {
-    title: 'Block %{name}?',
-    message:
-      "You won't exchange any new messages or offers, except on a delivery under way. You can unblock them at any time.",
-    done: 'You have blocked this person.',
-  },
+  menu: { profile: 'View profile', report: 'Report' },
+  blocked: 'You have blocked this person.',
 };

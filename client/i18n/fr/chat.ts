@@ -49,11 +49,6 @@ export const chat: typeof english = {
     arrivalTime: 'À quelle heure arrivez-vous ?',
     thanks: 'Merci !',
   },
-  menu: { profile: 'Voir le profil', report: 'Signaler', block: 'Bloquer', unblock: 'Débloquer' },
-  block: {
-    title: 'Bloquer %{name} ?',
-    message:
-      'Vous n’échangerez plus ni messages ni offres, sauf pour une livraison en cours. Vous pourrez débloquer cette personne à tout moment.',
-    done: 'Vous avez bloqué cette personne.',
-  },
+  menu: { profile: 'Voir le profil', report: 'Signaler' },
+  blocked: 'Vous avez bloqué cette personne.',
 };

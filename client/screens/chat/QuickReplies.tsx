@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Conversation } from '@api/types.gen';
 import type { ComposedMessage } from '@/components/chat/MessageComposer';
@@ -14,14 +15,19 @@ interface QuickRepliesProps {
   onSend: (message: ComposedMessage) => Promise<void>;
 }
 
-/** Each is sent with one tap, for someone who has only pulled over. */
+/** One tap sends a reply, so a driver at a stop need not type. */
 export function QuickReplies({ conversation, onSend }: QuickRepliesProps): ReactNode {
   const t = useTranslation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const replies = listQuickReplies({
     role: conversation.viewerRole,
     status: conversation.parcel.status,
     isBookedDriver: conversation.agreedPriceCents !== null,
   });
+  // Above an open keyboard, a small phone needs the room for the messages.
+  if (isKeyboardVisible) {
+    return null;
+  }
   return (
     <View style={styles.row}>
       <ChipRow>

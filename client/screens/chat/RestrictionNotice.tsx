@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { unblockUser } from '@api/sdk.gen';
 import type { ChatRestriction, Conversation } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useUnblockUser } from '@/hooks/useUnblockUser';
 import { useTranslation } from '@/hooks/useTranslation';
 
 interface RestrictionNoticeProps {
@@ -19,13 +18,11 @@ export function RestrictionNotice({
 }: RestrictionNoticeProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const unblocking = useApiMutation({
-    mutationFn: () => unblockUser({ path: { userId: conversation.counterpart.id } }),
-  });
+  const unblocking = useUnblockUser(conversation.counterpart);
 
   if (restriction === 'user_blocked' && conversation.isCounterpartBlocked) {
-    const action = { label: t('chat.menu.unblock'), onPress: unblocking.mutate };
-    return <Notice icon="slash" tone="neutral" message={t('chat.block.done')} action={action} />;
+    const action = { label: t('account.blocks.unblock'), onPress: unblocking.mutate };
+    return <Notice icon="slash" tone="neutral" message={t('chat.blocked')} action={action} />;
   }
   if (restriction === 'account_suspended') {
     const action = { label: t('chat.support'), onPress: () => navigation.navigate('Support') };

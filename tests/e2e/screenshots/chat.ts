@@ -4,6 +4,7 @@ import * as api from '@api/sdk.gen';
 import { createBookedParcel, createOfferedParcel, createPublishedParcel, createUser, uploadPhoto } from '../../support/api';
 import { createConversation, markMessageRead, openConversation, sendMessage } from '../../support/chat';
 import { type Preview, test } from '../support/preview';
+import { answerTicket, createAgent, createTicket } from '../../support/support-api';
 
 async function createBookedConversation() {
   const { sender, driver, parcelId } = await createBookedParcel();
@@ -26,6 +27,8 @@ async function submitMessage(app: Preview, text: string) {
 
 test('messages and chat @main', async ({ app, context }) => {
   const { driver } = await createBookedConversation();
+  const ticket = await createTicket(driver, { body: 'When do I get paid?' });
+  await answerTicket(await createAgent(), ticket.id, 'Your transfer left this morning.');
   const otherSender = await createUser({ displayName: 'Marie-Charlotte de Villeneuve' });
   await createOfferedParcel({ driver, sender: otherSender, form: { title: 'Road bike', photoIds: [], suggestedPriceCents: 4500 } });
   const { parcelId } = await createPublishedParcel({ sender: driver, form: { title: 'Velvet armchair', photoIds: [] } });
@@ -75,10 +78,10 @@ test('a new chat, a refused message and a block', async ({ app, context }) => {
 
   await app.pressControl('common.moreActions');
   await app.captureScreen('chat-menu');
-  await app.pressControl('chat.menu.block');
+  await app.pressControl('account.blocks.block');
   await app.captureScreen('chat-block');
-  await app.pressControl('chat.menu.block');
-  await expect(app.getText(app.t('chat.menu.unblock'))).toBeVisible();
+  await app.pressControl('account.blocks.block');
+  await expect(app.getText(app.t('chat.blocked'))).toBeVisible();
   await app.captureScreen('chat-blocked');
 });
 
