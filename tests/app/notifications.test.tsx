@@ -3,7 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { client } from '@api/client.gen';
 import { getAccount, getNotificationSettings } from '@api/sdk.gen';
-import { createPublishedParcel, createUser, readSignInCode, sendOffer, type TestUser } from '../support/api';
+import {
+  createPublishedParcel,
+  createUser,
+  readSignInCode,
+  sendOffer,
+  type TestUser,
+} from '../support/api';
 import { createConversation, sendMessage } from '../support/chat';
 import { launchChat, submitMessage } from '../support/chat-interactions';
 import { openTab, pressControl, typeText } from '../support/interactions';
@@ -105,7 +111,9 @@ describe('after another user signs in on the phone', () => {
     const previousUser = await createUser();
     launchApp(previousUser);
     await switchUser(await createUser());
-    await expect(getAccount({ client: previousUser.client })).rejects.toMatchObject({ status: 401 });
+    await expect(getAccount({ client: previousUser.client })).rejects.toMatchObject({
+      status: 401,
+    });
   });
 
   it("registers the phone's token for each of the two sessions", async () => {
@@ -116,7 +124,9 @@ describe('after another user signs in on the phone', () => {
     await switchUser(await createUser());
 
     await waitFor(() =>
-      expect(sendPut.mock.calls.flat().filter(({ url }) => url === '/me/device-token')).toMatchObject([{ body }, { body }]),
+      expect(
+        sendPut.mock.calls.flat().filter(({ url }) => url === '/me/device-token'),
+      ).toMatchObject([{ body }, { body }]),
     );
   });
 });
@@ -130,6 +140,8 @@ it('saves a group that is switched off in the settings', async () => {
   fireEvent(await screen.findByRole('switch', { name: 'Offers' }), 'valueChange', false);
 
   await waitFor(async () =>
-    expect((await getNotificationSettings({ client: user.client })).data.mutedGroups).toEqual(['offers']),
+    expect((await getNotificationSettings({ client: user.client })).data.mutedGroups).toEqual([
+      'offers',
+    ]),
   );
 });

@@ -6,8 +6,8 @@ import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ReportSheet } from '@/components/support/ReportSheet';
 import { useBlockUser } from '@/hooks/useBlockUser';
-import { useUnblockUser } from '@/hooks/useUnblockUser';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useUnblockUser } from '@/hooks/useUnblockUser';
 import { ParcelBanner } from './ParcelBanner';
 
 export function ChatHeader({ conversation }: { conversation: Conversation }): ReactNode {
@@ -28,7 +28,12 @@ export function ChatHeader({ conversation }: { conversation: Conversation }): Re
     { icon: 'flag', label: t('chat.menu.report'), onPress: () => setIsReporting(true) },
     conversation.isCounterpartBlocked
       ? { icon: 'user-check', label: t('account.blocks.unblock'), onPress: unblocking.mutate }
-      : { icon: 'slash', label: t('account.blocks.block'), isDestructive: true, onPress: confirmBlock },
+      : {
+          icon: 'slash',
+          label: t('account.blocks.block'),
+          isDestructive: true,
+          onPress: confirmBlock,
+        },
   ];
 
   return (

@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { ParcelThumbnail } from '@/components/parcel/ParcelThumbnail';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { SIZES, SPACING } from '@/constants/layout';
 import { getStatusBadge } from '@/domain/status-badge';
@@ -41,9 +41,14 @@ export function ParcelBanner({ conversation }: { conversation: Conversation }): 
     >
       <ParcelThumbnail photoId={parcel.photoId} size={SIZES.touchTarget} />
       <Column grow>
-        <AppText variant="label" numberOfLines={1}>
-          {parcel.title} · {formatEuros(agreedPriceCents ?? parcel.suggestedPriceCents)}
-        </AppText>
+        <Row gap="xs">
+          <AppText variant="label" numberOfLines={1}>
+            {parcel.title}
+          </AppText>
+          <AppText variant="label" style={styles.price}>
+            · {formatEuros(agreedPriceCents ?? parcel.suggestedPriceCents)}
+          </AppText>
+        </Row>
         <AppText variant="caption" color="muted" numberOfLines={1}>
           {formatRoute(parcel.pickupTown, parcel.dropTown)}
         </AppText>
@@ -65,5 +70,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },
+  price: { flexShrink: 0 },
   badge: { maxWidth: '40%' },
 });

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { ChatRestriction, Conversation } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
-import { useUnblockUser } from '@/hooks/useUnblockUser';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useUnblockUser } from '@/hooks/useUnblockUser';
 
 interface RestrictionNoticeProps {
   conversation: Conversation;

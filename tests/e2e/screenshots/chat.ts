@@ -1,17 +1,37 @@
 import { expect } from '@playwright/test';
 
 import * as api from '@api/sdk.gen';
-import { createBookedParcel, createOfferedParcel, createPublishedParcel, createUser, uploadPhoto } from '../../support/api';
-import { createConversation, markMessageRead, openConversation, sendMessage } from '../../support/chat';
-import { type Preview, test } from '../support/preview';
+import {
+  createBookedParcel,
+  createOfferedParcel,
+  createPublishedParcel,
+  createUser,
+  uploadPhoto,
+} from '../../support/api';
+import {
+  createConversation,
+  markMessageRead,
+  openConversation,
+  sendMessage,
+} from '../../support/chat';
 import { answerTicket, createAgent, createTicket } from '../../support/support-api';
+import { type Preview, test } from '../support/preview';
 
 async function createBookedConversation() {
   const { sender, driver, parcelId } = await createBookedParcel();
   const conversationId = await openConversation({ driver, parcelId });
-  const question = await sendMessage(driver, conversationId, 'Hello! I drive through Mâcon on Friday morning. Do the legs come off?');
+  const question = await sendMessage(
+    driver,
+    conversationId,
+    'Hello! I drive through Mâcon on Friday morning. Do the legs come off?',
+  );
   await markMessageRead(sender, question);
-  await sendMessage(sender, conversationId, 'They do, four screws.', await uploadPhoto(sender, 'chat'));
+  await sendMessage(
+    sender,
+    conversationId,
+    'They do, four screws.',
+    await uploadPhoto(sender, 'chat'),
+  );
   await sendMessage(sender, conversationId, 'Would 10:00 work for you?');
   return { sender, driver, conversationId };
 }
@@ -30,10 +50,21 @@ test('messages and chat @main', async ({ app, context }) => {
   const ticket = await createTicket(driver, { body: 'When do I get paid?' });
   await answerTicket(await createAgent(), ticket.id, 'Your transfer left this morning.');
   const otherSender = await createUser({ displayName: 'Marie-Charlotte de Villeneuve' });
-  await createOfferedParcel({ driver, sender: otherSender, form: { title: 'Road bike', photoIds: [], suggestedPriceCents: 4500 } });
-  const { parcelId } = await createPublishedParcel({ sender: driver, form: { title: 'Velvet armchair', photoIds: [] } });
+  await createOfferedParcel({
+    driver,
+    sender: otherSender,
+    form: { title: 'Road bike', photoIds: [], suggestedPriceCents: 4500 },
+  });
+  const { parcelId } = await createPublishedParcel({
+    sender: driver,
+    form: { title: 'Velvet armchair', photoIds: [] },
+  });
   const otherDriver = await createUser({ displayName: 'Nadia K.' });
-  await sendMessage(otherDriver, await openConversation({ driver: otherDriver, parcelId }), 'Are the dates flexible?');
+  await sendMessage(
+    otherDriver,
+    await openConversation({ driver: otherDriver, parcelId }),
+    'Are the dates flexible?',
+  );
 
   await app.openApp(driver);
   await openTab(app, 'Messages');
