@@ -39,6 +39,15 @@ export function createHandoverQueue({
   });
 }
 
+/** Removes a refused entry, and sends whatever was waiting behind it. */
+export async function discardEntry(
+  queue: PersistedQueue<QueuedHandover>,
+  entryId: string,
+): Promise<void> {
+  await queue.removeItem(entryId);
+  queue.sendNow();
+}
+
 /** Leaves the cached route sheet current whatever the outcome, since a refusal can start a lock. */
 async function submitEntry(
   queryClient: QueryClient,

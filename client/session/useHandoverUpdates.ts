@@ -10,7 +10,7 @@ import {
   listShipmentsInfiniteOptions,
 } from '@api/@tanstack/react-query.gen';
 import type { ErrorBody, ParcelSummary, RouteSheet } from '@api/types.gen';
-import { describeErrorBody } from '@/api/errors';
+
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useSession } from '@/contexts/SessionContext';
 import { findHandoverEvent } from '@/domain/handover-progress';
@@ -19,7 +19,7 @@ import { useAllPages } from '@/hooks/useAllPages';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackRoutes } from '@/navigation/routes';
-import type { QueuedHandover } from '@/offline/handover-queue';
+import { discardEntry, type QueuedHandover } from '@/offline/handover-queue';
 import { useQueueItems } from '@/offline/useQueueItems';
 
 /** Keeps on the phone what a handover needs with no signal, and follows up on queued codes. */
@@ -49,15 +49,20 @@ function useShipmentPrefetch(): void {
 
 function useRouteSheetPrefetch(): RouteSheet[] {
   const { deliveries = [] } = useActiveDeliveries();
-  return useQueries({
-    queries: deliveries
+  const entries = useQueueItems(useSession().handoverQueue);
+  const parcelIds = new Set([
+    ...deliveries
       .filter(({ isBooked, parcel }) => isBooked && awaitsHandover(parcel))
-      .map(({ parcel }) => getRouteSheetOptions({ path: { parcelId: parcel.id } })),
+      .map(({ parcel }) => parcel.id),
+    ...entries.map(({ payload }) => payload.parcelId),
+  ]);
+  return useQueries({
+    queries: [...parcelIds].map((parcelId) => getRouteSheetOptions({ path: { parcelId } })),
     combine: (results) => results.flatMap((result) => result.data ?? []),
   });
 }
 
-/** Once support has recorded a pickup, its refused code must not hold back a queued delivery. */
+/** Once support has recorded a handover, its refused code needs no answer and blocks nothing. */
 function useObsoleteRefusalCleanup(routeSheets: RouteSheet[]): void {
   const { handoverQueue } = useSession();
   const obsoleteEntryId = useQueueItems(handoverQueue).find(
@@ -70,7 +75,7 @@ function useObsoleteRefusalCleanup(routeSheets: RouteSheet[]): void {
 
   useEffect(() => {
     if (obsoleteEntryId) {
-      void handoverQueue.removeItem(obsoleteEntryId).then(() => handoverQueue.sendNow());
+      void discardEntry(handoverQueue, obsoleteEntryId);
     }
   }, [handoverQueue, obsoleteEntryId]);
 }
@@ -94,10 +99,7 @@ function useRefusalAlerts(): void {
       void notificationAsync(NotificationFeedbackType.Error);
       const isConfirmed = await askConfirmation({
         title: t(`handover.${action}.refused`),
-        message: t('handover.refusal.message', {
-          title: parcelTitle,
-          reason: describeErrorBody(refusal, t),
-        }),
+        message: t('handover.refusal.message', { title: parcelTitle }),
         confirmLabel: t(
           refusal.code === 'wrong_handover_code'
             ? 'handover.refusal.retype'

@@ -1,8 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { Linking } from 'react-native';
 
-import { createBookedParcel, createPickedUpParcel, getShipment } from '../support/api';
+import {
+  createBookedParcel,
+  createPickedUpParcel,
+  getShipment,
+  submitHandover,
+} from '../support/api';
 import { enterHandover, openDelivery, submitCode } from '../support/handovers';
 import { pressControl } from '../support/interactions';
 import { launchApp } from '../support/test-phone';
@@ -37,6 +42,19 @@ it('takes the photo from the gallery when the camera is denied', async () => {
   await submitCode('pickup', parcel.codes.pickup);
 
   expect(await screen.findByText('Parcel picked up')).toBeOnTheScreen();
+});
+
+it('discards a refused code once the delivery is recorded another way', async () => {
+  const parcel = await createPickedUpParcel();
+  const phone = launchApp(parcel.driver);
+  await openDelivery();
+  await enterHandover('delivery', parcel.codes.pickup);
+  await screen.findByText(/4 tries left/);
+  expect(phone.files.size).toBe(1);
+
+  await submitHandover(parcel, 'delivery');
+
+  await waitFor(() => expect(phone.files.size).toBe(0));
 });
 
 it('hands the next stop to the maps app', async () => {

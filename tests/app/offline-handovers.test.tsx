@@ -1,10 +1,16 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { client } from '@api/client.gen';
 import type { HandoverForm, ParcelStatus } from '@api/types.gen';
-import { createBookedParcel, getShipment, type TestUser } from '../support/api';
+import { reportProblem } from '@api/sdk.gen';
+import {
+  createBookedParcel,
+  createPickedUpParcel,
+  getShipment,
+  type TestUser,
+} from '../support/api';
 import { enterHandover, openDelivery, submitCode, waitForStoredQuery } from '../support/handovers';
 import { openParcelsView, pressControl } from '../support/interactions';
 import { launchApp, TestPhone } from '../support/test-phone';
@@ -54,6 +60,21 @@ describe('after a cold start with no network', () => {
     await openDelivery();
 
     expect(await screen.findByText(booking.codes.pickup)).toBeOnTheScreen();
+  });
+
+  it('shows the sender the codes of a shipment that was never opened', async () => {
+    const { sender, parcelId, codes } = await createBookedParcel();
+    const phone = launchApp(sender);
+    await waitForStoredQuery('getShipment', parcelId);
+    phone.setAirplaneMode(true);
+    phone.restartApp();
+
+    await openParcelsView('My shipments');
+    await pressControl('Two-seat sofa');
+
+    expect(
+      await screen.findByLabelText(new RegExp(`^Delivery code.*${[...codes.delivery].join(' ')}$`)),
+    ).toBeOnTheScreen();
   });
 
   it("lists the day's stops in order", async () => {
@@ -111,6 +132,28 @@ it('holds a delivery behind a refused pickup until only the code is retyped', as
 
   await waitForStatus(booking, 'delivered');
   await waitFor(() => expect(phone.files.size).toBe(0));
+});
+
+it('lets the driver send support a queued delivery that a dispute overtook', async () => {
+  const booking = await createPickedUpParcel();
+  const phone = await startOffline(booking.driver, [booking]);
+  await openDelivery();
+  await queueHandover('delivery', booking.codes.delivery);
+  await reportProblem({
+    client: booking.sender.client,
+    path: booking.path,
+    body: { reason: 'lost', description: 'It never arrived at my address.' },
+  });
+
+  phone.setAirplaneMode(false);
+  fireEvent.press(
+    within(await screen.findByLabelText('Delivery code refused')).getByText('See what to do'),
+  );
+  await pressControl('Send my proof to support');
+
+  expect(
+    await screen.findByText(new RegExp(`was given the code ${booking.codes.delivery}`)),
+  ).toBeOnTheScreen();
 });
 
 it('keeps a queued code and its route sheet through 3 MB of cached results', async () => {

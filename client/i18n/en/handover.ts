@@ -28,6 +28,7 @@ export const handover = {
     done: 'Parcel picked up',
     doneMessage: "We've told the sender. Next stop: %{town}. Drive safely!",
     refused: 'Pickup code refused',
+    proof: 'I picked this parcel up on %{time}, with the code %{code}.',
   },
   delivery: {
     stop: '2 · Drop-off',
@@ -40,9 +41,10 @@ export const handover = {
     done: 'Parcel delivered',
     doneMessage: 'Well done! %{price} goes to your wallet once the delivery is confirmed.',
     refused: 'Delivery code refused',
+    proof: 'I delivered this parcel on %{time}, and was given the code %{code}.',
   },
   photo: {
-    hint: 'Show the whole item. It protects you if there is a claim.',
+    hint: 'Show the whole item, in case of a claim.',
     required: 'Add a photo of the item to finish.',
     taken: 'Your photo of the item',
     retake: 'Retake',
@@ -57,7 +59,8 @@ export const handover = {
     savedAt: 'Saved at %{time}',
   },
   refusal: {
-    message: '“%{title}”: %{reason}',
+    message:
+      "The code that you saved for “%{title}” wasn't accepted, so this step isn't recorded. Your photo is kept.",
     retype: 'Enter the code again',
     open: 'See what to do',
     later: 'Later',
@@ -75,6 +78,10 @@ export const handover = {
     message:
       'It was cancelled or a problem was reported, so it no longer takes a code. If you have the item or have delivered it, tell support.',
     dismiss: 'Got it',
+    sendProof: 'Send my proof to support',
+    discard: 'Delete code and photo',
+    discardTitle: 'Delete your code and photo?',
+    discardMessage: "You won't be able to send them to support afterwards.",
   },
   outcome: {
     awaitingConfirmation:

@@ -62,12 +62,5 @@ export const parcelDetail = {
     keep: 'Keep my offer',
     done: 'Offer withdrawn',
   },
-  block: {
-    action: 'Block %{name}',
-    title: 'Block %{name}?',
-    message:
-      "You won't see their parcels, and neither of you can send the other messages or offers. A delivery under way goes on.",
-    confirm: 'Block',
-    done: '%{name} is blocked',
-  },
+  block: 'Block %{name}',
 };

@@ -30,6 +30,7 @@ export const handover: typeof english = {
     done: 'Le colis est à bord',
     doneMessage: 'L’expéditeur est prévenu. Prochain arrêt : %{town}. Bonne route !',
     refused: 'Code d’enlèvement refusé',
+    proof: 'J’ai récupéré ce colis le %{time}, avec le code %{code}.',
   },
   delivery: {
     stop: '2 · Livraison',
@@ -43,6 +44,7 @@ export const handover: typeof english = {
     doneMessage:
       'Bravo ! Vous recevrez %{price} dans votre porte-monnaie une fois la livraison confirmée.',
     refused: 'Code de livraison refusé',
+    proof: 'J’ai livré ce colis le %{time}, et on m’a donné le code %{code}.',
   },
   photo: {
     hint: 'Cadrez l’objet en entier : la photo vous protège en cas de litige.',
@@ -60,7 +62,8 @@ export const handover: typeof english = {
     savedAt: 'Enregistré à %{time}',
   },
   refusal: {
-    message: '« %{title} » : %{reason}',
+    message:
+      'Le code enregistré pour « %{title} » n’a pas été accepté : cette étape n’est donc pas validée. Votre photo est conservée.',
     retype: 'Ressaisir le code',
     open: 'Voir la marche à suivre',
     later: 'Plus tard',
@@ -78,6 +81,10 @@ export const handover: typeof english = {
     message:
       'Elle a été annulée ou un problème a été signalé : plus aucun code n’est accepté. Si vous avez l’objet ou l’avez livré, prévenez l’assistance.',
     dismiss: 'J’ai compris',
+    sendProof: 'Envoyer ma preuve',
+    discard: 'Supprimer code et photo',
+    discardTitle: 'Supprimer le code et la photo ?',
+    discardMessage: 'Vous ne pourrez plus les transmettre à l’assistance.',
   },
   outcome: {
     awaitingConfirmation:

@@ -68,12 +68,5 @@ export const parcelDetail: typeof english = {
     keep: 'Garder mon offre',
     done: 'Offre retirée',
   },
-  block: {
-    action: 'Bloquer %{name}',
-    title: 'Bloquer %{name} ?',
-    message:
-      'Vous ne verrez plus ses colis et ne pourrez plus échanger de messages ni d’offres. Une livraison en cours se poursuit.',
-    confirm: 'Bloquer',
-    done: 'Vous avez bloqué %{name}',
-  },
+  block: 'Bloquer %{name}',
 };

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { SPACING } from '@/constants/layout';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getOwnOfferOptions, getParcelOptions } from '@api/@tanstack/react-query.gen';
@@ -52,11 +54,16 @@ export function ParcelDetailScreen({ route }: ScreenProps<'ParcelDetail'>): Reac
         <AvailabilityNotice parcel={parcel} ownOffer={ownOffer} />
         <ParcelFacts parcel={parcel} />
       </ScreenBody>
-      <View style={[styles.statusBarBackdrop, { height: insets.top, backgroundColor }]} />
+      {/* Keeps the status bar readable over any photo. */}
+      <LinearGradient
+        colors={[backgroundColor, `${backgroundColor}00`]}
+        locations={[0.35, 1]}
+        style={[styles.statusBarBackdrop, { height: insets.top + SPACING.sm }]}
+      />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  statusBarBackdrop: { position: 'absolute', left: 0, right: 0, opacity: 0.7 },
+  statusBarBackdrop: { position: 'absolute', left: 0, right: 0, opacity: 0.85 },
 });

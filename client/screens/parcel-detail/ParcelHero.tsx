@@ -16,7 +16,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { ParcelMenu } from './ParcelMenu';
 
 /** Shares of the window's height. */
-const HEIGHT_RATIOS = { photos: 0.3, placeholder: 0.2 };
+const HEIGHT_RATIOS = { photos: 0.27, placeholder: 0.2 };
 
 /** The parcel's photos, edge to edge, under the back button and the menu. */
 export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {

@@ -1,53 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { blockUser } from '@api/sdk.gen';
 import type { ParcelDetail } from '@api/types.gen';
 import { ActionMenu } from '@/components/ActionMenu';
 import { ReportSheet } from '@/components/support/ReportSheet';
-import { useConfirmation } from '@/contexts/ConfirmationContext';
-import { useToast } from '@/contexts/ToastContext';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useBlockUser } from '@/hooks/useBlockUser';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export function ParcelMenu({ parcel }: { parcel: ParcelDetail }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const askConfirmation = useConfirmation();
-  const showToast = useToast();
+  const blockSender = useBlockUser(parcel.sender, navigation.goBack);
   const [isReportOpen, setIsReportOpen] = useState(false);
-  const name = parcel.sender.displayName ?? t('common.user.deleted');
-  const blocking = useApiMutation({
-    mutationFn: () => blockUser({ path: { userId: parcel.sender.id } }),
-    onSuccess: () => {
-      showToast({ tone: 'success', title: t('parcelDetail.block.done', { name }) });
-      navigation.goBack();
-    },
-  });
-
-  async function confirmBlock(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('parcelDetail.block.title', { name }),
-      message: t('parcelDetail.block.message'),
-      confirmLabel: t('parcelDetail.block.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      blocking.mutate();
-    }
-  }
-
+  const name = parcel.sender.displayName;
   return (
     <>
       <ActionMenu
         variant="surface"
         actions={[
           { icon: 'flag', label: t('parcelDetail.report'), onPress: () => setIsReportOpen(true) },
-          {
+          name !== null && {
             icon: 'slash',
-            label: t('parcelDetail.block.action', { name }),
+            label: t('parcelDetail.block', { name }),
             isDestructive: true,
-            onPress: confirmBlock,
+            onPress: blockSender,
           },
         ]}
       />

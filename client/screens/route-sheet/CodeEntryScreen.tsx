@@ -57,7 +57,7 @@ function CodeEntry({ sheet, action }: { sheet: RouteSheet; action: HandoverActio
     return <QueuedResult />;
   }
   if (!takesCodes) {
-    return <ClosedResult parcelId={sheet.id} entry={entry} />;
+    return <ClosedResult entry={entry} />;
   }
   if (sheet.isCodeBlocked) {
     return <BlockedResult parcelId={sheet.id} />;

@@ -9,10 +9,10 @@ async function openDeliveries(app: Preview) {
 
 test('my deliveries @main', async ({ app, page }) => {
   const driver = await createVanDriver();
-  await createCompletedParcel(await buildItemOptions(page, 'armchair', driver));
-  await createOfferedParcel(await buildItemOptions(page, 'guitar', driver));
-  await createBookedParcel(await buildItemOptions(page, 'sofa', driver));
-  await createBookedParcel(await buildItemOptions(page, 'bike', driver));
+  await createCompletedParcel(await buildItemOptions(page, 'armchair', { driver }));
+  await createOfferedParcel(await buildItemOptions(page, 'guitar', { driver }));
+  await createBookedParcel(await buildItemOptions(page, 'sofa', { driver }));
+  await createBookedParcel(await buildItemOptions(page, 'bike', { driver }));
   await app.openApp(driver);
   await openDeliveries(app);
   await app.captureScreen('deliveries');

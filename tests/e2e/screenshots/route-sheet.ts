@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { reportProblem } from '@api/sdk.gen';
 import type { HandoverAction } from '@api/types.gen';
 import {
   createBookedParcel,
@@ -19,6 +20,14 @@ async function choosePhoto(app: Preview) {
 async function submitCode(app: Preview, action: HandoverAction, code: string) {
   await app.typeText(`handover.${action}.code`, code);
   await app.pressControl(`handover.${action}.submit`);
+}
+
+async function queueEntry(app: Preview, action: HandoverAction, code: string) {
+  await app.pressControl(`handover.${action}.submit`);
+  await choosePhoto(app);
+  await app.page.context().setOffline(true);
+  await submitCode(app, action, code);
+  await expect(app.getText(app.t('handover.queued.message'))).toBeVisible();
 }
 
 test('route sheet @main', async ({ app }) => {
@@ -76,11 +85,7 @@ test('code entry with the camera, until it locks', async ({ app, context }) => {
 test('a queued entry that is refused', async ({ app, context }) => {
   const { driver, parcelId, codes } = await createBookedParcel();
   await app.openApp(driver, `route-sheets/${parcelId}`);
-  await app.pressControl('handover.pickup.submit');
-  await choosePhoto(app);
-  await context.setOffline(true);
-  await submitCode(app, 'pickup', codes.delivery);
-  await expect(app.getText(app.t('handover.queued.message'))).toBeVisible();
+  await queueEntry(app, 'pickup', codes.delivery);
   await app.captureScreen('code-entry-queued');
   await app.pressControl('common.done');
   await app.captureScreen('route-sheet-entry-queued');
@@ -90,6 +95,22 @@ test('a queued entry that is refused', async ({ app, context }) => {
   await app.captureScreen('route-sheet-refusal-alert');
   await app.pressControl('handover.refusal.later');
   await app.captureScreen('route-sheet-entry-refused');
+});
+
+test('a queued entry that a dispute overtakes', async ({ app, context }) => {
+  const { sender, driver, parcelId, path, codes } = await createPickedUpParcel();
+  await app.openApp(driver, `route-sheets/${parcelId}`);
+  await queueEntry(app, 'delivery', codes.delivery);
+  await reportProblem({
+    client: sender.client,
+    path,
+    body: { reason: 'lost', description: 'It never arrived at my address.' },
+  });
+  await context.setOffline(false);
+  await expect(app.getText(app.t('handover.closed.sendProof'))).toBeVisible();
+  await app.captureScreen('code-entry-closed');
+  await app.pressControl('common.close');
+  await app.captureScreen('route-sheet-disputed');
 });
 
 test('route sheet of a completed delivery', async ({ app }) => {

@@ -43,8 +43,7 @@ export function createVanDriver() {
 export async function buildItemOptions(
   page: Page,
   item: keyof typeof ITEMS,
-  driver?: TestUser,
-  form: Partial<ParcelForm> = {},
+  { driver, form }: ParcelOptions,
 ): Promise<ParcelOptions> {
   const sender = await createUser({ displayName: 'Camille R.', phone: '06 39 98 12 34' });
   await page.setContent(await readFile(`server/dev/seed/art/${item}.svg`, 'utf8'));

@@ -9,11 +9,13 @@ import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { ResultView } from '@/components/ResultView';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
+import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
-import type { HandoverEntry } from '@/offline/handover-queue';
+import { discardEntry, type HandoverEntry } from '@/offline/handover-queue';
+import { SendProofButton } from './SendProofButton';
 
 export function AcceptedResult({
   sheet,
@@ -102,14 +104,9 @@ export function BlockedResult({ parcelId }: { parcelId: string }): ReactNode {
 }
 
 /** The delivery was cancelled or disputed, so no code can complete this step. */
-export function ClosedResult({
-  parcelId,
-  entry,
-}: {
-  parcelId: string;
-  entry?: HandoverEntry;
-}): ReactNode {
+export function ClosedResult({ entry }: { entry?: HandoverEntry }): ReactNode {
   const t = useTranslation();
+  const askConfirmation = useConfirmation();
   const navigation = useNavigation();
   const { handoverQueue } = useSession();
   const isReported = entry?.refusal?.code === 'handover_after_cancellation';
@@ -117,18 +114,37 @@ export function ClosedResult({
   async function dismissEntry(): Promise<void> {
     navigation.goBack();
     if (entry) {
-      await handoverQueue.removeItem(entry.id);
-      handoverQueue.sendNow();
+      await discardEntry(handoverQueue, entry.id);
+    }
+  }
+
+  async function confirmDismissal(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('handover.closed.discardTitle'),
+      message: t('handover.closed.discardMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dismissEntry();
     }
   }
 
   return (
     <ScreenBody
       footer={
-        <>
+        entry && !isReported ? (
+          <>
+            <SendProofButton entry={entry} />
+            <Button
+              variant="subtle"
+              label={t('handover.closed.discard')}
+              onPress={confirmDismissal}
+            />
+          </>
+        ) : (
           <Button label={t('handover.closed.dismiss')} onPress={dismissEntry} />
-          {!isReported && <SupportButton parcelId={parcelId} />}
-        </>
+        )
       }
     >
       <ResultView

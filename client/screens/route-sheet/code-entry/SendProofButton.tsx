@@ -1,0 +1,47 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { createTicket, replyToTicket } from '@api/sdk.gen';
+import { Button } from '@/components/Button';
+import { useSession } from '@/contexts/SessionContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import { uploadPhotoFile } from '@/lib/photos';
+import { discardEntry, type HandoverEntry } from '@/offline/handover-queue';
+import { useDeviceServices } from '@/platform/device-services';
+
+/** An entry that a dispute overtook is the driver's evidence, so it goes to support in a ticket. */
+export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode {
+  const t = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const navigation = useNavigation();
+  const { handoverQueue } = useSession();
+  const { fileStorage } = useDeviceServices();
+
+  async function sendProof(): Promise<string> {
+    const { parcelId, clientId, action, code, deviceTime, photoFileName } = entry.payload;
+    const photoId = await uploadPhotoFile(fileStorage.getFileUri(photoFileName), 'claim');
+    const body = t(`handover.${action}.proof`, { code, time: formatDateTime(deviceTime) });
+    const ticketId = (await createTicket({ body: { clientId, parcelId, topic: 'other', body } }))
+      .data.id;
+    await replyToTicket({ path: { ticketId }, body: { body: '', photoId } });
+    return ticketId;
+  }
+
+  const sending = useApiMutation({
+    mutationFn: sendProof,
+    onSuccess: async (ticketId) => {
+      navigation.dispatch(StackActions.replace('Ticket', { ticketId }));
+      await discardEntry(handoverQueue, entry.id);
+    },
+  });
+  return (
+    <Button
+      icon="send"
+      label={t('handover.closed.sendProof')}
+      isBusy={sending.isPending}
+      onPress={sending.mutate}
+    />
+  );
+}
