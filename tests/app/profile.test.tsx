@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+
+import { getAccount } from '@api/sdk.gen';
+import { launchAccountRow } from '../support/account-interactions';
+import { createEmail, createUser, signInUser, type TestUser } from '../support/api';
+import { pressControl, typeText } from '../support/interactions';
+import { launchApp } from '../support/test-phone';
+
+const LARGE_VAN = { type: 'large_van', maxLengthCm: 300, maxVolumeM3: 10, maxLoadKg: 1000 } as const;
+
+async function startSetup(phone = '06.39.98.12.34') {
+  const user = await signInUser(createEmail());
+  launchApp(user);
+  await typeText('Display name', 'Camille R.');
+  await typeText('Phone number', phone);
+  return user;
+}
+
+async function finishSetup() {
+  await pressControl('Continue');
+  await screen.findByLabelText('Parcels');
+}
+
+async function getStoredAccount({ client }: TestUser) {
+  return (await getAccount({ client })).data;
+}
+
+it('sets up a professional profile with a photo', async () => {
+  const user = await startSetup();
+  await pressControl('Professional', 'radio');
+  await typeText('Company ID', '123 456 789');
+  await pressControl('Add photo');
+  await pressControl('Choose from gallery');
+  await screen.findByText('Change photo');
+
+  await finishSetup();
+
+  expect(await getStoredAccount(user)).toMatchObject({
+    displayName: 'Camille R.', phone: '+33639981234', companyId: '123 456 789', photoId: expect.any(String), vehicle: null,
+  });
+});
+
+it("saves a vehicle's default limits together with an edited one", async () => {
+  const user = await startSetup();
+  await pressControl('Large van', 'radio');
+  await typeText('Volume', '8,5');
+
+  await finishSetup();
+
+  expect((await getStoredAccount(user)).vehicle).toEqual({ ...LARGE_VAN, maxVolumeM3: 8.5 });
+});
+
+it('explains an invalid phone number under its field', async () => {
+  await startSetup('06 39');
+
+  await pressControl('Continue');
+
+  expect(await screen.findByText(/^Enter a phone number/)).toBeOnTheScreen();
+});
+
+it('changes only the name when only the name is edited', async () => {
+  const user = await createUser({ vehicle: LARGE_VAN });
+  const accountBefore = await getStoredAccount(user);
+  await launchAccountRow(user, 'Profile');
+
+  await typeText('Display name', 'Alexandra P.');
+  await pressControl('Save');
+  await screen.findByText('Alexandra P.');
+
+  expect(await getStoredAccount(user)).toEqual({ ...accountBefore, displayName: 'Alexandra P.' });
+});
+
+it('asks before discarding a change of vehicle', async () => {
+  await launchAccountRow(await createUser(), 'My vehicle');
+  await pressControl('Estate car', 'radio');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});

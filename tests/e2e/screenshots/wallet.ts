@@ -1,0 +1,76 @@
+import { createPayout } from '@api/sdk.gen';
+import { createBookedParcel, createCompletedParcel, createUser, PLACE_IDS } from '../../support/api';
+import { setClockOffset, setPayoutAccount, TEST_IBANS } from '../../support/wallets';
+import { captureWithText, pressRow } from '../support/account';
+import { test } from '../support/preview';
+
+/** A driver who has earned 75 € and asked for it to be paid to `iban`. */
+async function createDriverWithPayout(iban: string) {
+  const { driver } = await createCompletedParcel({
+    form: {
+      title: 'Oak dresser',
+      suggestedPriceCents: 7500,
+      pickup: { placeId: PLACE_IDS.paris, addressLine: '8 rue de Rivoli' },
+      drop: { placeId: PLACE_IDS.lyon, addressLine: '3 rue Victor Hugo' },
+    },
+  });
+  await setPayoutAccount(driver, iban);
+  await setClockOffset(0);
+  await createPayout({ client: driver.client });
+  return driver;
+}
+
+test('wallet @main', async ({ app }) => {
+  const driver = await createDriverWithPayout(TEST_IBANS.approved);
+  await createCompletedParcel({ driver, form: { title: 'Road bike', suggestedPriceCents: 4500 } });
+  await createCompletedParcel({ driver });
+  await createBookedParcel({ driver, form: { suggestedPriceCents: 2800 } });
+  await app.openApp(driver, 'wallet');
+  await captureWithText(app, 'wallet.transferNow', 'wallet');
+
+  await app.getText('Oak dresser').scrollIntoViewIfNeeded();
+  await app.captureScreen('wallet-history');
+});
+
+test('wallet without a payout account @main', async ({ app }) => {
+  await app.openApp((await createCompletedParcel()).driver, 'wallet');
+  await captureWithText(app, 'wallet.captions.held', 'wallet-held');
+
+  await app.pressControl('wallet.setUpAccount');
+  await app.typeText('wallet.account.holderName', 'Karim Benali');
+  await app.typeText('wallet.account.iban', TEST_IBANS.approved);
+  await app.captureScreen('wallet-account-form');
+
+  await app.typeText('wallet.account.iban', TEST_IBANS.approved.slice(0, -1));
+  await app.pressControl('wallet.account.save');
+  await captureWithText(app, 'wallet.account.ibanErrors.invalid', 'wallet-account-invalid');
+});
+
+test('empty wallet', async ({ app }) => {
+  await app.openApp(await createUser(), 'wallet');
+  await captureWithText(app, 'wallet.history.empty', 'wallet-empty');
+});
+
+test('pending payout', async ({ app }) => {
+  const { driver } = await createCompletedParcel();
+  await setPayoutAccount(driver, TEST_IBANS.timedOut);
+  await app.openApp(driver, 'wallet');
+  await app.pressControl('wallet.transferNow');
+  await captureWithText(app, 'wallet.history.payoutStatuses.pending', 'wallet-payout-pending');
+});
+
+test('failed payout and change of account', async ({ app }) => {
+  await app.openApp(await createDriverWithPayout(TEST_IBANS.refused), 'wallet');
+  await captureWithText(app, 'wallet.refusal.title', 'wallet-payout-failed');
+
+  await pressRow(app, 'wallet.refusal.changeAccount');
+  await app.captureScreen('wallet-account-replacement');
+
+  await app.typeText('wallet.account.holderName', 'Karim Benali');
+  await app.typeText('wallet.account.iban', TEST_IBANS.approved);
+  await app.pressControl('wallet.account.save');
+  await app.getText(app.t('wallet.refusal.title')).waitFor({ state: 'hidden' });
+  await app.getText(/payouts resume on/).waitFor();
+  await app.page.getByRole('alert').waitFor({ state: 'hidden' });
+  await app.captureScreen('wallet-account-changed');
+});
