@@ -1,8 +1,8 @@
 import { endOfToday } from 'date-fns/endOfToday';
 
+import type { Wallet } from '@api/types.gen';
 import type { Translate } from '@/i18n/translate';
 import type { Formatters } from '@/lib/formatters';
-import type { Wallet } from '@api/types.gen';
 
 export type BalanceState = Pick<
   Wallet,

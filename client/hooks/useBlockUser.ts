@@ -1,7 +1,7 @@
-import { useConfirmation } from '@/contexts/ConfirmationContext';
-import { useToast } from '@/contexts/ToastContext';
 import { blockUser } from '@api/sdk.gen';
 import type { PublicUser } from '@api/types.gen';
+import { useConfirmation } from '@/contexts/ConfirmationContext';
+import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from './useApiMutation';
 import { useTranslation } from './useTranslation';
 

@@ -1,8 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
-import { useToast } from '@/contexts/ToastContext';
 import { unblockUser } from '@api/sdk.gen';
 import type { PublicUser } from '@api/types.gen';
+import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from './useApiMutation';
 import { useTranslation } from './useTranslation';
 

@@ -12,15 +12,18 @@ async function confirmDeletion(buttonName: string | RegExp = 'Delete my account'
   await screen.findByText('Your account has been deleted');
 }
 
-it.each(['sender', 'driver'] as const)('explains to the %s of a picked up parcel why deletion is blocked', async (role) => {
-  const parcel = await createPickedUpParcel({ form: { title: 'Walnut sideboard' } });
+it.each(['sender', 'driver'] as const)(
+  'explains to the %s of a picked up parcel why deletion is blocked',
+  async (role) => {
+    const parcel = await createPickedUpParcel({ form: { title: 'Walnut sideboard' } });
 
-  await launchAccountRow(parcel[role], 'Delete account');
+    await launchAccountRow(parcel[role], 'Delete account');
 
-  expect(await screen.findByText("You can't delete your account yet")).toBeOnTheScreen();
-  expect(screen.getByText('Walnut sideboard')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Delete my account' })).toBeNull();
-});
+    expect(await screen.findByText("You can't delete your account yet")).toBeOnTheScreen();
+    expect(screen.getByText('Walnut sideboard')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete my account' })).toBeNull();
+  },
+);
 
 it('deletes an account with nothing under way', async () => {
   const user = await createUser();

@@ -6,7 +6,12 @@ import { createEmail, createUser, signInUser, type TestUser } from '../support/a
 import { pressControl, typeText } from '../support/interactions';
 import { launchApp } from '../support/test-phone';
 
-const LARGE_VAN = { type: 'large_van', maxLengthCm: 300, maxVolumeM3: 10, maxLoadKg: 1000 } as const;
+const LARGE_VAN = {
+  type: 'large_van',
+  maxLengthCm: 300,
+  maxVolumeM3: 10,
+  maxLoadKg: 1000,
+} as const;
 
 async function startSetup(phone = '06.39.98.12.34') {
   const user = await signInUser(createEmail());
@@ -36,7 +41,11 @@ it('sets up a professional profile with a photo', async () => {
   await finishSetup();
 
   expect(await getStoredAccount(user)).toMatchObject({
-    displayName: 'Camille R.', phone: '+33639981234', companyId: '123 456 789', photoId: expect.any(String), vehicle: null,
+    displayName: 'Camille R.',
+    phone: '+33639981234',
+    companyId: '123 456 789',
+    photoId: expect.any(String),
+    vehicle: null,
   });
 });
 

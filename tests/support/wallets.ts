@@ -19,7 +19,10 @@ export async function setClockOffset(hourCount: number) {
   await devApi.post('/clock', { now: new Date(Date.now() + hourCount * 3_600_000) });
 }
 
-export async function createReviewedParcel(review: { stars: number; text?: string }, options?: ParcelOptions) {
+export async function createReviewedParcel(
+  review: { stars: number; text?: string },
+  options?: ParcelOptions,
+) {
   const parcel = await createCompletedParcel(options);
   await api.createReview({ client: parcel.sender.client, path: parcel.path, body: review });
   return parcel;

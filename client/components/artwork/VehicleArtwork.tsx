@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/useTheme';
 import type { VehicleType } from '@api/types.gen';
+import { useTheme } from '@/hooks/useTheme';
 
 const WHEEL_Y = 44;
 

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import type { PublicUser } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
@@ -7,7 +8,6 @@ import { Column, Row } from '@/components/Stack';
 import { StatRow } from '@/components/StatRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { PublicUser } from '@api/types.gen';
 import { Avatar } from './Avatar';
 
 /** The top of a profile. `children` go between the name and the figures. */
@@ -42,7 +42,10 @@ export function ProfileCard({
       <StatRow
         stats={[
           ratingStat,
-          { value: formatNumber(user.deliveryCount), label: t('account.stats.deliveries') },
+          {
+            value: formatNumber(user.deliveryCount),
+            label: t('account.stats.deliveries', { count: user.deliveryCount }),
+          },
           {
             value: formatQuantity(user.co2SavedKg, 'kg'),
             label: t('account.stats.co2Saved'),

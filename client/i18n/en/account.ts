@@ -1,7 +1,7 @@
 export const account = {
   signedInAs: 'Signed in as %{email}',
   contactSupport: 'Contact support',
-  stats: { deliveries: 'Deliveries', co2Saved: 'CO₂ saved' },
+  stats: { deliveries: { one: 'Delivery', other: 'Deliveries' }, co2Saved: 'CO₂ saved' },
   menu: {
     wallet: 'Wallet',
     profile: 'Profile',
@@ -23,14 +23,14 @@ export const account = {
   setup: {
     title: 'Create your profile',
     introduction:
-      'People like to know who they are handing a parcel to. One profile lets you both send and deliver.',
+      'Let people know who they are meeting. One profile is enough to send and deliver.',
     vehicle: 'Will you be driving?',
     vehicleHint: 'Add your vehicle to see which parcels fit. You can do this later.',
   },
   profile: {
     changePhoto: 'Change photo',
     displayName: 'Display name',
-    displayNameHint: 'Your first name and an initial is enough.',
+    displayNameHint: 'Your first name and an initial are enough.',
     phone: 'Phone number',
     phoneHint: 'Shared only once a delivery is booked.',
     accountType: 'Account type',
@@ -109,14 +109,14 @@ export const account = {
     erasedHint: 'Name, e-mail, phone, addresses, contacts, photos, alerts and ratings.',
     cancelled: 'Open parcels and offers end',
     openParcelCount: {
-      one: '%{count} published parcel is cancelled.',
-      other: '%{count} published parcels are cancelled.',
+      one: '%{count} published parcel will be cancelled.',
+      other: '%{count} published parcels will be cancelled.',
     },
     openOfferCount: {
-      one: '%{count} offer is withdrawn.',
-      other: '%{count} offers are withdrawn.',
+      one: '%{count} offer will be withdrawn.',
+      other: '%{count} offers will be withdrawn.',
     },
-    kept: 'Messages and payment records stay',
+    kept: 'Messages and payments stay',
     keptHint: 'They show “Deleted user” in place of your name.',
     owed: 'We still owe you %{amount}.',
     claimed: 'Your claim for %{amount} is still open.',

@@ -3,11 +3,11 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   signedInAs: 'Session ouverte avec %{email}',
   contactSupport: 'Contacter l’assistance',
-  stats: { deliveries: 'Livraisons', co2Saved: 'CO₂ évité' },
+  stats: { deliveries: { one: 'Livraison', other: 'Livraisons' }, co2Saved: 'CO₂ évité' },
   menu: {
     wallet: 'Porte-monnaie',
     profile: 'Profil',
-    vehicle: 'Mon véhicule',
+    vehicle: 'Véhicule',
     ratings: 'Avis reçus',
     notifications: 'Notifications',
     preferences: 'Langue et apparence',
@@ -112,10 +112,13 @@ export const account: typeof english = {
     erasedHint: 'Nom, e-mail, téléphone, adresses, contacts, photos, alertes et avis reçus.',
     cancelled: 'Vos annonces et offres prennent fin',
     openParcelCount: {
-      one: '%{count} colis publié est annulé.',
-      other: '%{count} colis publiés sont annulés.',
+      one: '%{count} colis publié sera annulé.',
+      other: '%{count} colis publiés seront annulés.',
     },
-    openOfferCount: { one: '%{count} offre est retirée.', other: '%{count} offres sont retirées.' },
+    openOfferCount: {
+      one: '%{count} offre sera retirée.',
+      other: '%{count} offres seront retirées.',
+    },
     kept: 'Les messages et les paiements restent',
     keptHint: 'Ils affichent « Utilisateur supprimé » à la place de votre nom.',
     owed: 'Nous vous devons encore %{amount}.',

@@ -39,7 +39,7 @@ export const wallet: typeof english = {
     findParcel: 'Trouver un colis',
   },
   account: {
-    title: 'Compte bancaire',
+    title: 'Mon IBAN',
     maskedNumber: '••••\u00A0%{last4}',
     heading: 'Où virer vos gains ?',
     replaces: 'Ce compte remplacera le ••••\u00A0%{last4}.',

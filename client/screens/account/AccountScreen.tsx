@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getWalletOptions, listTicketsInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ListCard, ListRow } from '@/components/ListRow';
@@ -13,7 +14,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getWalletOptions, listTicketsInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import { useSignOut } from './useSignOut';
 
 export function AccountScreen(): ReactNode {

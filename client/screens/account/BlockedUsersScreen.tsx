@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { listBlockedUsersInfiniteOptions } from '@api/@tanstack/react-query.gen';
+import type { PublicUser } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -12,8 +14,6 @@ import { Avatar } from '@/components/user/Avatar';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnblockUser } from '@/hooks/useUnblockUser';
-import { listBlockedUsersInfiniteOptions } from '@api/@tanstack/react-query.gen';
-import type { PublicUser } from '@api/types.gen';
 
 export function BlockedUsersScreen(): ReactNode {
   const t = useTranslation();

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getDeletionPreviewOptions } from '@api/@tanstack/react-query.gen';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getDeletionPreviewOptions } from '@api/@tanstack/react-query.gen';
 import { DeletionBlockers } from './DeletionBlockers';
 import { DeletionSummary } from './DeletionSummary';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { DeletionPreview } from '@api/types.gen';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,7 +12,6 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { Column, Row } from '@/components/Stack';
 import { getStatusBadge } from '@/domain/status-badge';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { DeletionPreview } from '@api/types.gen';
 
 export function DeletionBlockers({
   blockingParcels,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { DeletionPreview } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,7 +12,6 @@ import type { Tone } from '@/constants/colors';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { DeletionPreview } from '@api/types.gen';
 import { MoneyOwedNotice } from './MoneyOwedNotice';
 import { useAccountDeletion } from './useAccountDeletion';
 

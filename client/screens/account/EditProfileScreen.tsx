@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
+import { updateProfile } from '@api/sdk.gen';
+import type { ProfileForm } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
@@ -14,8 +16,6 @@ import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '@/navigation/routes';
-import { updateProfile } from '@api/sdk.gen';
-import type { ProfileForm } from '@api/types.gen';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { DeletionPreview } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { DeletionPreview } from '@api/types.gen';
 
 /** Says what becomes of the user's money after deletion. It is hidden when there is none. */
 export function MoneyOwedNotice({ preview }: { preview: DeletionPreview }): ReactNode {

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { AccountTypeSchema, ProfileFormSchema } from '@api/schemas.gen';
 import { Field } from '@/components/form/Field';
 import { OptionCard } from '@/components/form/OptionCard';
 import { TextField } from '@/components/form/TextField';
 import { Row } from '@/components/Stack';
 import { useTranslation } from '@/hooks/useTranslation';
-import { AccountTypeSchema, ProfileFormSchema } from '@api/schemas.gen';
 import { AvatarField } from './AvatarField';
 import type { ProfileFormState } from './useProfileForm';
 

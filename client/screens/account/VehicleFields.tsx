@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import type { Vehicle } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { VehicleArtwork } from '@/components/artwork/VehicleArtwork';
 import { OptionCard } from '@/components/form/OptionCard';
@@ -10,7 +11,6 @@ import { Column, Row } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Vehicle } from '@api/types.gen';
 import { toVehicleValues, type VehicleFormState } from './useVehicleForm';
 
 const LIMIT_FIELDS = [
@@ -47,7 +47,7 @@ export function VehicleFields({ form, defaultVehicles }: VehicleFieldsProps): Re
             label={t(`common.vehicles.${vehicle.type}`)}
             isSelected={selectedType === vehicle.type}
             onPress={() => selectVehicle(vehicle)}
-            style={styles.vehicleOption}
+            style={[styles.vehicleOption, { flexBasis: 136 * Math.max(1, fontScale) }]}
           />
         ))}
         <OptionCard
@@ -89,7 +89,6 @@ export function VehicleFields({ form, defaultVehicles }: VehicleFieldsProps): Re
 const styles = StyleSheet.create({
   vehicleOption: {
     flexGrow: 1,
-    minWidth: '45%',
     flexDirection: 'column',
     alignItems: 'flex-start',
     gap: SPACING.sm,

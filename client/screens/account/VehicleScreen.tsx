@@ -2,6 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
+import { listDefaultVehiclesOptions } from '@api/@tanstack/react-query.gen';
+import { updateVehicle } from '@api/sdk.gen';
+import type { VehicleForm } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
@@ -13,9 +16,6 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '@/navigation/routes';
-import { listDefaultVehiclesOptions } from '@api/@tanstack/react-query.gen';
-import { updateVehicle } from '@api/sdk.gen';
-import type { VehicleForm } from '@api/types.gen';
 import { useVehicleForm } from './useVehicleForm';
 import { VehicleFields } from './VehicleFields';
 

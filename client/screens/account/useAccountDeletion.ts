@@ -1,11 +1,11 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
+import { deleteAccount } from '@api/sdk.gen';
 import { describeError } from '@/api/errors';
 import { useSession, useSessionContext } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-import { deleteAccount } from '@api/sdk.gen';
 
 /** Deletes the account, then erases its data from the phone. It takes the forfeited cents. */
 export function useAccountDeletion(): UseMutationResult<unknown, Error, number> {

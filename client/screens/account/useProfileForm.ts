@@ -3,13 +3,13 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { AccountTypeSchema, ProfileFormSchema } from '@api/schemas.gen';
+import type { AccountType } from '@api/types.gen';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { formatPhone } from '@/lib/formatters';
 import { uploadPhotoFile } from '@/lib/photos';
-import { AccountTypeSchema, ProfileFormSchema } from '@api/schemas.gen';
-import type { AccountType } from '@api/types.gen';
 
 export interface ProfileValues {
   displayName: string;

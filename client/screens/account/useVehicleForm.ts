@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { VehicleSchema, VehicleTypeSchema } from '@api/schemas.gen';
+import type { Vehicle, VehicleForm, VehicleType } from '@api/types.gen';
 import { useAccount } from '@/hooks/useAccount';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Formatters } from '@/lib/formatters';
-import { VehicleSchema, VehicleTypeSchema } from '@api/schemas.gen';
-import type { Vehicle, VehicleForm, VehicleType } from '@api/types.gen';
 
 interface VehicleValues {
   type: VehicleType | 'none';

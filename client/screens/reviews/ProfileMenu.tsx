@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
+import type { PublicProfile } from '@api/types.gen';
 import { ActionMenu } from '@/components/ActionMenu';
 import { ReportSheet } from '@/components/support/ReportSheet';
 import { useBlockUser } from '@/hooks/useBlockUser';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnblockUser } from '@/hooks/useUnblockUser';
-import type { PublicProfile } from '@api/types.gen';
 
 export function ProfileMenu({ profile }: { profile: PublicProfile }): ReactNode {
   const t = useTranslation();

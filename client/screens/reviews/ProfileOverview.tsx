@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { PublicProfile } from '@api/types.gen';
 import { Badge } from '@/components/Badge';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
@@ -7,7 +8,6 @@ import { ProfileCard } from '@/components/user/ProfileCard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnblockUser } from '@/hooks/useUnblockUser';
-import type { PublicProfile } from '@api/types.gen';
 import { RatingDistributionCard } from './RatingDistributionCard';
 
 export function ProfileOverview({ profile }: { profile: PublicProfile }): ReactNode {

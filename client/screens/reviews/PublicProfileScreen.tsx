@@ -1,6 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import {
+  getPublicProfileOptions,
+  listReviewsInfiniteOptions,
+} from '@api/@tanstack/react-query.gen';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
@@ -11,10 +15,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
-import {
-  getPublicProfileOptions,
-  listReviewsInfiniteOptions,
-} from '@api/@tanstack/react-query.gen';
 import { ProfileMenu } from './ProfileMenu';
 import { ProfileOverview } from './ProfileOverview';
 import { ReviewCard } from './ReviewCard';

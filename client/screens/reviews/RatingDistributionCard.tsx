@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getRatingDistributionOptions } from '@api/@tanstack/react-query.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
@@ -10,7 +11,6 @@ import { RADII } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getRatingDistributionOptions } from '@api/@tanstack/react-query.gen';
 import { StarRating } from './StarRating';
 
 export function RatingDistributionCard({

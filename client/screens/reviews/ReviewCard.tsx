@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import type { Review } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Avatar } from '@/components/user/Avatar';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Review } from '@api/types.gen';
 import { StarRating } from './StarRating';
 
 export function ReviewCard({ review }: { review: Review }): ReactNode {

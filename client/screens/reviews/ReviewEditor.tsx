@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
+import { ReviewFormSchema } from '@api/schemas.gen';
+import { createReview } from '@api/sdk.gen';
+import type { ReviewForm, ReviewSubject } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -15,9 +18,6 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { ReviewFormSchema } from '@api/schemas.gen';
-import { createReview } from '@api/sdk.gen';
-import type { ReviewForm, ReviewSubject } from '@api/types.gen';
 import { StarInput } from './StarRating';
 
 export function ReviewEditor({ subject }: { subject: ReviewSubject }): ReactNode {

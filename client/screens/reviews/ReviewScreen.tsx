@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getReviewSubjectOptions } from '@api/@tanstack/react-query.gen';
+import type { ReviewSubject } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
@@ -13,8 +15,6 @@ import { Column } from '@/components/Stack';
 import { RoleContext } from '@/contexts/role-context';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
-import { getReviewSubjectOptions } from '@api/@tanstack/react-query.gen';
-import type { ReviewSubject } from '@api/types.gen';
 import { ReviewEditor } from './ReviewEditor';
 import { StarRating } from './StarRating';
 

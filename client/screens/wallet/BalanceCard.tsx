@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { createPayout } from '@api/sdk.gen';
+import type { Wallet } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { GradientCard } from '@/components/GradientCard';
@@ -10,8 +12,6 @@ import { getBalanceCaption } from '@/domain/balance-caption';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { createPayout } from '@api/sdk.gen';
-import type { Wallet } from '@api/types.gen';
 
 export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
   const t = useTranslation();

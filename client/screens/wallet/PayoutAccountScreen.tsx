@@ -5,6 +5,9 @@ import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
+import { getWalletOptions } from '@api/@tanstack/react-query.gen';
+import { setPayoutAccount } from '@api/sdk.gen';
+import type { Wallet } from '@api/types.gen';
 import { createBankAccountToken } from '@/api/payment-tokens';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -21,9 +24,6 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { getWalletOptions } from '@api/@tanstack/react-query.gen';
-import { setPayoutAccount } from '@api/sdk.gen';
-import type { Wallet } from '@api/types.gen';
 import { findIbanError, formatIban, normalizeIban } from './iban';
 
 /** A SEPA transfer carries at most 70 characters of the beneficiary's name. */

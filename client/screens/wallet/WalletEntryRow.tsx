@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import type { PayoutStatus, WalletEntry, WalletEntryKind } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
 import { IconDisc } from '@/components/IconDisc';
@@ -13,7 +14,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Translate } from '@/i18n/translate';
 import { formatRoute } from '@/lib/formatters';
-import type { PayoutStatus, WalletEntry, WalletEntryKind } from '@api/types.gen';
 
 /** Below this width, in points of unscaled text, the icon gives its room to the title. */
 const MIN_WIDTH_WITH_ICON = 340;

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getWalletOptions, listWalletEntriesInfiniteOptions } from '@api/@tanstack/react-query.gen';
+import type { WalletEntry } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -15,8 +17,6 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Formatters } from '@/lib/formatters';
 import type { ScreenProps } from '@/navigation/routes';
-import { getWalletOptions, listWalletEntriesInfiniteOptions } from '@api/@tanstack/react-query.gen';
-import type { WalletEntry } from '@api/types.gen';
 import { WalletEntryRow } from './WalletEntryRow';
 import { WalletSummary } from './WalletSummary';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { Wallet } from '@api/types.gen';
 import { Card } from '@/components/Card';
 import { ListCard, ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { StatRow } from '@/components/StatRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Wallet } from '@api/types.gen';
 import { BalanceCard } from './BalanceCard';
 
 export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
@@ -32,7 +32,10 @@ export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
         <StatRow
           stats={[
             { value: formatEuros(wallet.totalEarnedCents), label: t('wallet.totalEarned') },
-            { value: formatNumber(wallet.deliveryCount), label: t('account.stats.deliveries') },
+            {
+              value: formatNumber(wallet.deliveryCount),
+              label: t('account.stats.deliveries', { count: wallet.deliveryCount }),
+            },
             {
               value: formatQuantity(wallet.co2SavedKg, 'kg'),
               label: t('account.stats.co2Saved'),

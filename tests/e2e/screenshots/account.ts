@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test';
 
-import { createCompletedParcel, createEmail, createPickedUpParcel, createPublishedParcel, createUser, signInUser } from '../../support/api';
+import {
+  createCompletedParcel,
+  createEmail,
+  createPickedUpParcel,
+  createPublishedParcel,
+  createUser,
+  signInUser,
+} from '../../support/api';
 import { createReviewedParcel, setPayoutAccount } from '../../support/wallets';
 import { captureWithText, openAccountTab, pressRow } from '../support/account';
 import { test } from '../support/preview';
@@ -79,5 +86,7 @@ test('deletion with money owed', async ({ app }) => {
   await captureWithText(app, 'account.deletion.addAccount', 'deletion-money-forfeited');
 
   await setPayoutAccount(driver);
+  await openAccountTab(app, driver);
+  await app.pressControl('account.menu.deleteAccount');
   await captureWithText(app, 'account.deletion.action', 'deletion-money-paid');
 });

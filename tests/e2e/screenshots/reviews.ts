@@ -6,7 +6,11 @@ import { test } from '../support/preview';
 const REVIEWS = [
   { displayName: 'Hugo D.', stars: 5 },
   { displayName: 'Léa M.', stars: 4, text: 'A little late, but he called ahead.' },
-  { displayName: 'Camille R.', stars: 5, text: 'Brought blankets and straps, and helped carry it up two floors.' },
+  {
+    displayName: 'Camille R.',
+    stars: 5,
+    text: 'Brought blankets and straps, and helped carry it up two floors.',
+  },
 ];
 
 test('review @main', async ({ app }) => {

@@ -10,7 +10,10 @@ export async function openAccountTab(app: Preview, user: { token: string }) {
 
 /** A row's name can end with a detail, such as the balance. */
 export async function pressRow(app: Preview, labelKey: TextKey) {
-  await app.page.getByRole('button', { name: app.t(labelKey) }).last().click();
+  await app.page
+    .getByRole('button', { name: app.t(labelKey) })
+    .last()
+    .click();
 }
 
 export async function captureWithText(app: Preview, textKey: TextKey, screenshotName: string) {

@@ -12,10 +12,10 @@ import { PayoutAccountsService } from './payout-accounts.service.js';
 import { PayoutSettlementService } from './payout-settlement.service.js';
 import { PayoutsRepository } from './payouts.repository.js';
 import { PayoutsService } from './payouts.service.js';
-import { WalletClosureService } from './wallet-closure.service.js';
 import { WalletController } from './wallet.controller.js';
 import { WalletRepository } from './wallet.repository.js';
 import { WalletService } from './wallet.service.js';
+import { WalletClosureService } from './wallet-closure.service.js';
 
 @Module({
   imports: [
