@@ -143,3 +143,19 @@ test('cancellation after a no-show', async ({ app }) => {
   await app.pressControl('cancellation.submit.sender');
   await captureWithText(app, 'cancellation.reasonMissing', 'cancellation-no-show');
 });
+
+test('cancellation by the driver', async ({ app }) => {
+  const parcel = await createBookedParcel();
+  await app.openApp(parcel.driver, `route-sheets/${parcel.parcelId}`);
+  await app.pressControl('common.moreActions');
+  await app.pressControl('handover.sheet.cancel');
+  await app.pressControl('cancellation.reasons.other');
+  await app.typeText('cancellation.otherReason', 'My van broke down this morning. Sorry!');
+  await app.captureScreen('cancellation-by-driver');
+
+  await app.pressControl('cancellation.submit.driver');
+  await captureWithText(app, 'cancellation.done.driver', 'cancellation-by-driver-done');
+
+  await openShipment(app, parcel);
+  await captureWithText(app, 'shipment.postAgain', 'shipment-cancelled-by-driver');
+});
