@@ -1,11 +1,9 @@
-import { ClientRequest } from 'node:http';
-
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { withdrawOffer } from '@api/sdk.gen';
-import { createReservedParcel, getShipment } from '../support/api';
+import { API_URL, createReservedParcel, getShipment } from '../support/api';
 import { openCheckout, payWithCard } from '../support/shipment-interactions';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
@@ -61,13 +59,19 @@ it('closes the card form when the driver withdraws', async () => {
 
 it('sends the card number only to the token URL, without the session token', async () => {
   await openCheckout(await createReservedParcel());
-  const writeSpy = jest.spyOn(ClientRequest.prototype, 'write');
+  const cardRequests: { url: string; hasSession: boolean }[] = [];
+  const sendRequest = fetch;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (input, options) => {
+    const request = input as Request;
+    if ((await request.clone().text()).includes('4242424242424242')) {
+      cardRequests.push({ url: request.url, hasSession: request.headers.has('Authorization') });
+    }
+    return sendRequest(request, options);
+  });
+
   await payWithCard(CARDS.approved);
   await screen.findByText("It's booked!");
+  fetchSpy.mockRestore();
 
-  const cardRequests = (writeSpy.mock.contexts as ClientRequest[])
-    .filter((_, index) => String(writeSpy.mock.calls[index]![0]).includes('4242424242424242'))
-    .map((request) => ({ path: request.path, hasSession: request.hasHeader('Authorization') }));
-  writeSpy.mockRestore();
-  expect(cardRequests).toEqual([{ path: '/dev/gateway/tokens', hasSession: false }]);
+  expect(cardRequests).toEqual([{ url: `${API_URL}/dev/gateway/tokens`, hasSession: false }]);
 });
