@@ -84,7 +84,7 @@ it('blocks publishing offline and keeps the form for a retry', async () => {
   phone.setAirplaneMode(true);
   await typeText('Suggested price', '62,50');
   await pressControl('Publish');
-  await pressControl(/You're offline/, 'alert');
+  expect(await screen.findByRole('button', { name: /You're offline/ })).toBeOnTheScreen();
 
   phone.setAirplaneMode(false);
   await pressControl('Publish');

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/form/TextField';
 import { PhotoPicker } from '@/components/photo/PhotoPicker';
 import type { PhotoUploads } from '@/components/photo/usePhotoUploads';
 import { Column, Row } from '@/components/Stack';
+import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ItemPresets } from './ItemPresets';
 import { PARCEL_LIMITS, type WizardForm } from './parcel-form';
@@ -60,7 +62,7 @@ export function ItemStep({ form, photos }: { form: WizardForm; photos: PhotoUplo
         ))}
       </Row>
       {measurements && <SizeNotice measurements={measurements} />}
-      <Row wrap gap="xl" align="flex-end">
+      <Row wrap gap="xl" align="flex-start">
         <WrappingCell minWidth={120}>
           <TextField
             control={control}
@@ -73,7 +75,7 @@ export function ItemStep({ form, photos }: { form: WizardForm; photos: PhotoUplo
           />
         </WrappingCell>
         <WrappingCell minWidth={120}>
-          <SwitchField control={control} name="fragile" label={t('common.parcel.fragile')} />
+          <Column style={styles.besideInput}><SwitchField control={control} name="fragile" label={t('common.parcel.fragile')} /></Column>
         </WrappingCell>
       </Row>
       <TextField
@@ -87,3 +89,5 @@ export function ItemStep({ form, photos }: { form: WizardForm; photos: PhotoUplo
     </>
   );
 }
+
+const styles = StyleSheet.create({ besideInput: { paddingTop: SPACING.xxl } });

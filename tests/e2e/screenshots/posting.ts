@@ -1,6 +1,6 @@
 import { expect, type Route } from '@playwright/test';
 
-import { createUser } from '../../support/api';
+import { createOfferedParcel, createUser } from '../../support/api';
 import { type Preview, test } from '../support/preview';
 
 async function openWizard(app: Preview) {
@@ -62,7 +62,7 @@ test('photo uploading and failed', async ({ app, page, context }) => {
   const heldUpload = new Promise<Route>((resolve) => void page.route(/\/photos\?/, resolve));
   await addPhoto(app);
   const upload = await heldUpload;
-  await app.captureScreen('post-photo-uploading');
+  await app.captureScreen('post-photo-uploading', { isLoading: true });
 
   await context.setOffline(true);
   await upload.abort();
@@ -80,6 +80,19 @@ test('leave and resume a draft', async ({ app }) => {
   await app.getText(app.t('shipments.draft.noRoute')).click();
   await expect(app.getText(app.t('posting.draftSaved'))).toBeHidden();
   await app.captureScreen('post-resumed-draft');
+});
+
+test('edit a parcel that has an offer', async ({ app }) => {
+  const { sender, parcelId } = await createOfferedParcel();
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await app.pressControl('common.moreActions');
+  await app.pressControl('shipment.menu.edit');
+  await app.typeText('posting.item.lengthCm', '210');
+  await app.captureScreen('post-edit');
+
+  await app.pressControl('common.save');
+  await expect(app.getText(app.t('posting.edit.confirm'))).toBeVisible();
+  await app.captureScreen('post-edit-confirmation');
 });
 
 test('place search', async ({ app, page }) => {

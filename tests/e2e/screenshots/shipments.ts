@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { getParcelContent, saveDraft } from '@api/sdk.gen';
+import { getParcelContent, saveDraft, uploadPhoto } from '@api/sdk.gen';
 import {
   createBookedParcel,
   createCompletedParcel,
@@ -10,7 +11,6 @@ import {
   createOfferedParcel,
   createReservedParcel,
   createUser,
-  PLACE_IDS,
   type TestUser,
 } from '../../support/api';
 import { type Preview, test } from '../support/preview';
@@ -21,21 +21,18 @@ async function openShipments(app: Preview, sender: TestUser) {
   await app.pressControl('common.parcelViews.shipments');
 }
 
-async function createSenderWithShipments() {
+async function createSenderWithShipments(page: Page) {
   const { sender, path } = await createOfferedParcel();
-  const buildOptions = (title: string, suggestedPriceCents: number, placeId: string) => ({
-    sender,
-    form: {
-      title,
-      suggestedPriceCents,
-      photoIds: [],
-      drop: { placeId, addressLine: '3 rue Pasteur' },
-    },
-  });
-  await createDeliveredParcel(buildOptions('Velvet armchair', 4800, PLACE_IDS.paris));
-  await createBookedParcel(buildOptions('Road bike', 4500, PLACE_IDS.lyon));
-  await createReservedParcel(buildOptions('Tripod lamp', 2200, PLACE_IDS.auxerre));
-  await createCompletedParcel(buildOptions('Oak table', 7000, PLACE_IDS.paris));
+  const buildOptions = async (item: string, title: string, suggestedPriceCents: number) => {
+    await page.setContent(await readFile(`server/dev/seed/art/${item}.svg`, 'utf8'));
+    const body = (await page.locator('svg').first().screenshot()) as unknown as Blob;
+    const { data } = await uploadPhoto({ client: sender.client, query: { purpose: 'parcel' }, body });
+    return { sender, form: { title, suggestedPriceCents, photoIds: [data.id] } };
+  };
+  await createDeliveredParcel(await buildOptions('armchair', 'Velvet armchair', 4800));
+  await createBookedParcel(await buildOptions('bike', 'Road bike', 4500));
+  await createReservedParcel(await buildOptions('dresser', 'Chest of drawers', 5500));
+  await createCompletedParcel(await buildOptions('table', 'Oak table', 7000));
 
   const { client } = sender;
   const { data: content } = await getParcelContent({ client, path });
@@ -48,7 +45,7 @@ async function createSenderWithShipments() {
 }
 
 test('my shipments @main', async ({ app, page }) => {
-  await openShipments(app, await createSenderWithShipments());
+  await openShipments(app, await createSenderWithShipments(page));
   await expect(app.getText('Velvet armchair')).toBeVisible();
   await app.captureScreen('shipments');
 

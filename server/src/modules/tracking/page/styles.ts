@@ -15,7 +15,7 @@ export const PAGE_STYLES = `
 body {
   display: flex; flex-direction: column; gap: 12px; max-width: 480px; min-height: 100dvh;
   margin: auto; padding: 12px 16px 24px; background: var(--page); color: var(--text);
-  font: 1rem/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere;
+  font: 1rem/1.4 Inter, -apple-system, Roboto, Arial, sans-serif; overflow-wrap: anywhere;
 }
 main { display: flex; flex: 1; flex-direction: column; gap: 12px; }
 footer { color: var(--muted); font-size: 0.75rem; text-align: center; }
@@ -26,7 +26,7 @@ a { padding: 12px 0 12px 12px; color: var(--accent); font-size: 0.875rem; font-w
 .grow { flex: 1; min-width: 0; }
 .brand { font-size: 1.25rem; font-weight: 700; }
 .muted { color: var(--muted); font-size: 0.875rem; }
-.centered { text-align: center; }
+.centered { text-align: center; text-wrap: balance; }
 .card { padding: 16px; border: 1px solid var(--border); border-radius: 16px; background: var(--card); }
 .card > .row + .row { margin-top: 12px; padding-top: 12px; border-top: 1px solid var(--border); }
 .card a { margin: -12px 0; }

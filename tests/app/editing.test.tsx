@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
+
+import { addCalendarDays, getToday } from '@/lib/calendar';
+import { createOfferedParcel, createPublishedParcel, devApi, getShipment } from '../support/api';
+import { pressControl, typeText } from '../support/interactions';
+import { advanceToPriceStep } from '../support/posting';
+import { openShipment } from '../support/shipment-interactions';
+
+const resetClock = () => devApi.post('/clock', { now: new Date() });
+afterEach(resetClock);
+
+async function editOfferedParcel() {
+  const parcel = await createOfferedParcel();
+  await openShipment(parcel);
+  await pressControl('More actions');
+  await pressControl('Edit parcel');
+  await screen.findByText('What are you sending?');
+  return parcel;
+}
+
+it('asks before saving a change that expires a pending offer', async () => {
+  const parcel = await editOfferedParcel();
+  await typeText('Length', '210');
+  await pressControl('Save');
+  await screen.findByText('End your pending offer?');
+  await pressControl('Save anyway');
+  await screen.findByText('Changes saved');
+  expect(await getShipment(parcel)).toMatchObject({ lengthCm: 210, pendingOfferCount: 0 });
+});
+
+it('keeps a pending offer when only the price changes', async () => {
+  const parcel = await editOfferedParcel();
+  await pressControl('Next');
+  await screen.findByText('Where is it going?');
+  await advanceToPriceStep();
+  await pressControl('Raise the price');
+  await pressControl('Save changes');
+  await screen.findByText('Changes saved');
+  expect(await getShipment(parcel)).toMatchObject({ suggestedPriceCents: 6500, pendingOfferCount: 1 });
+});
+
+it('proposes the coming week for a parcel whose dates have passed', async () => {
+  const yesterday = addCalendarDays(getToday(), -1);
+  await devApi.post('/clock', { now: subDays(new Date(), 2) });
+  const parcel = await createPublishedParcel({ form: { windowStart: yesterday, windowEnd: yesterday } });
+  await resetClock();
+
+  await openShipment(parcel);
+  await pressControl('Choose new dates');
+  await pressControl('Save');
+  await screen.findByText('Changes saved');
+  expect(await getShipment(parcel)).toMatchObject({
+    windowStart: getToday(),
+    windowEnd: addCalendarDays(getToday(), 6),
+  });
+});
