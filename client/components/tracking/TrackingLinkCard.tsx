@@ -4,7 +4,6 @@ import { Share } from 'react-native';
 
 import { createTrackingLink, revokeTrackingLink } from '@api/sdk.gen';
 import type { Shipment, StopName } from '@api/types.gen';
-import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -19,15 +18,16 @@ interface TrackingLinkCardProps {
   shipment: Shipment;
   stopName: StopName;
   isActive: boolean;
+  confirmRevocation: () => Promise<boolean>;
 }
 
 export function TrackingLinkCard({
   shipment,
   stopName,
   isActive,
+  confirmRevocation,
 }: TrackingLinkCardProps): ReactNode {
   const t = useTranslation();
-  const askConfirmation = useConfirmation();
   const showToast = useToast();
   const { townName, contactName } = shipment[stopName];
   const path = { parcelId: shipment.id, stopName };
@@ -50,14 +50,8 @@ export function TrackingLinkCard({
     onSuccess: () => showToast({ tone: 'success', title: t('tracking.revoked') }),
   });
 
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('tracking.revokeTitle'),
-      message: t('tracking.revokeMessage'),
-      confirmLabel: t('tracking.revokeConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  async function revokeLink(): Promise<void> {
+    if (await confirmRevocation()) {
       revocation.mutate();
     }
   }
@@ -96,7 +90,7 @@ export function TrackingLinkCard({
             variant="subtle"
             label={t('tracking.revoke')}
             isBusy={revocation.isPending}
-            onPress={confirmRevocation}
+            onPress={revokeLink}
           />
         )}
       </Row>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { getShipmentOptions, listTrackingLinksOptions } from '@api/@tanstack/react-query.gen';
 import { StopNameSchema } from '@api/schemas.gen';
+import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Notice } from '../Notice';
 import { QueryFallback } from '../QueryView';
@@ -16,33 +17,39 @@ interface TrackingLinksSheetProps {
 
 export function TrackingLinksSheet({ parcelId, onClose }: TrackingLinksSheetProps): ReactNode {
   const t = useTranslation();
-  return (
-    <Sheet title={t('tracking.title')} subtitle={t('tracking.subtitle')} onClose={onClose}>
-      <TrackingLinkList parcelId={parcelId} />
-    </Sheet>
-  );
-}
-
-function TrackingLinkList({ parcelId }: { parcelId: string }): ReactNode {
-  const t = useTranslation();
+  const askConfirmation = useConfirmation();
   const shipmentQuery = useQuery(getShipmentOptions({ path: { parcelId } }));
   const linksQuery = useQuery(listTrackingLinksOptions({ path: { parcelId } }));
   const shipment = shipmentQuery.data;
   const links = linksQuery.data?.items;
-  if (!shipment || !links) {
-    return <QueryFallback query={shipment ? linksQuery : shipmentQuery} />;
+
+  function confirmRevocation(): Promise<boolean> {
+    return askConfirmation({
+      title: t('tracking.revokeTitle'),
+      message: t('tracking.revokeMessage'),
+      confirmLabel: t('tracking.revokeConfirm'),
+      isDestructive: true,
+    });
   }
+
   return (
-    <>
-      {StopNameSchema.enum.map((stopName) => (
-        <TrackingLinkCard
-          key={stopName}
-          shipment={shipment}
-          stopName={stopName}
-          isActive={links.some((link) => link.stopName === stopName)}
-        />
-      ))}
-      <Notice tone="warning" icon="shield" message={t('tracking.warning')} />
-    </>
+    <Sheet title={t('tracking.title')} subtitle={t('tracking.subtitle')} onClose={onClose}>
+      {shipment && links ? (
+        <>
+          {StopNameSchema.enum.map((stopName) => (
+            <TrackingLinkCard
+              key={stopName}
+              shipment={shipment}
+              stopName={stopName}
+              isActive={links.some((link) => link.stopName === stopName)}
+              confirmRevocation={confirmRevocation}
+            />
+          ))}
+          <Notice tone="warning" icon="shield" message={t('tracking.warning')} />
+        </>
+      ) : (
+        <QueryFallback query={shipment ? linksQuery : shipmentQuery} />
+      )}
+    </Sheet>
   );
 }
