@@ -22,7 +22,7 @@ async function postSofaFromBrest() {
   await pickPlace('Drop-off', '7 Rue de Paris, Auxerre');
   await pressControl('Next');
 
-  await pressControl('Within 2 weeks');
+  await pressControl('14 days');
   await pressControl('Next');
 
   await screen.findByText('You would pay');

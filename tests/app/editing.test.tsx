@@ -37,13 +37,18 @@ it('keeps a pending offer when only the price changes', async () => {
   await pressControl('Raise the price');
   await pressControl('Save changes');
   await screen.findByText('Changes saved');
-  expect(await getShipment(parcel)).toMatchObject({ suggestedPriceCents: 6500, pendingOfferCount: 1 });
+  expect(await getShipment(parcel)).toMatchObject({
+    suggestedPriceCents: 6500,
+    pendingOfferCount: 1,
+  });
 });
 
 it('proposes the coming week for a parcel whose dates have passed', async () => {
   const yesterday = addCalendarDays(getToday(), -1);
   await devApi.post('/clock', { now: subDays(new Date(), 2) });
-  const parcel = await createPublishedParcel({ form: { windowStart: yesterday, windowEnd: yesterday } });
+  const parcel = await createPublishedParcel({
+    form: { windowStart: yesterday, windowEnd: yesterday },
+  });
   await resetClock();
 
   await openShipment(parcel);

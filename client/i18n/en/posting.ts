@@ -12,7 +12,7 @@ export const posting = {
   publish: 'Publish',
   saveDraft: 'Save draft',
   draftSaved: 'Draft saved',
-  draftResumed: 'Your draft, just as you left it.',
+  draftResumed: 'This is a draft. Only you can see it.',
   offlineHint: "Keep going, and save once you're back online.",
   presets: {
     sofa: 'Sofa',
@@ -62,7 +62,7 @@ export const posting = {
     instructionsPlaceholder: 'Door code, where to park…',
   },
   dates: {
-    windows: { week: 'Within a week', fortnight: 'Within 2 weeks', month: 'Within a month' },
+    windows: { week: 'Next 7 days', fortnight: '14 days', month: '30 days' },
     firstDay: 'First day',
     lastDay: 'Last day',
     urgentHint: 'Stands out to drivers, and covers %{limit} days at most.',

@@ -14,7 +14,7 @@ export const posting: typeof english = {
   publish: 'Publier',
   saveDraft: 'Enregistrer',
   draftSaved: 'Brouillon enregistré',
-  draftResumed: 'Votre brouillon, tel que vous l’avez laissé.',
+  draftResumed: 'Ce brouillon n’est visible que par vous.',
   offlineHint: 'Continuez, vous enregistrerez au retour du réseau.',
   presets: {
     sofa: 'Canapé',
@@ -64,7 +64,7 @@ export const posting: typeof english = {
     instructionsPlaceholder: 'Digicode, stationnement…',
   },
   dates: {
-    windows: { week: 'Sous 7 jours', fortnight: 'Sous 2 semaines', month: 'Sous un mois' },
+    windows: { week: 'Sous 7 jours', fortnight: '14 jours', month: '30 jours' },
     firstDay: 'Premier jour',
     lastDay: 'Dernier jour',
     urgentHint: 'Signalé aux conducteurs, sur %{limit} jours au plus.',

@@ -26,7 +26,7 @@ export const shipments: typeof english = {
     chooseDates: 'Changer les dates',
     prepare: 'Préparer le colis',
     keepCode: 'Préparer votre code',
-    confirm: 'Confirmer la livraison',
+    confirm: 'À confirmer',
     awaitDecision: 'Dossier à l’étude',
     review: 'Noter le conducteur',
   },

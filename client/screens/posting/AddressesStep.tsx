@@ -29,12 +29,14 @@ function StopPlaceField({ form, stopName }: StopProps): ReactNode {
   const placeLabel = useWatch({ control, name: `${stopName}.placeLabel` });
 
   function selectPlace(place: Place, searchText: string): void {
+    const addressLine = suggestAddressLine(place, searchText);
+    const isOtherTown = place.townName !== form.getValues(`${stopName}.townName`);
+    if (addressLine || isOtherTown) {
+      setValue(`${stopName}.addressLine`, addressLine, { shouldDirty: true });
+      form.clearErrors(`${stopName}.addressLine`);
+    }
     setValue(`${stopName}.placeLabel`, place.label);
     setValue(`${stopName}.townName`, place.townName);
-    setValue(`${stopName}.addressLine`, suggestAddressLine(place, searchText), {
-      shouldDirty: true,
-    });
-    form.clearErrors(`${stopName}.addressLine`);
     field.onChange(place.id);
   }
 

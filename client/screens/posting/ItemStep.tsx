@@ -75,7 +75,9 @@ export function ItemStep({ form, photos }: { form: WizardForm; photos: PhotoUplo
           />
         </WrappingCell>
         <WrappingCell minWidth={120}>
-          <Column style={styles.besideInput}><SwitchField control={control} name="fragile" label={t('common.parcel.fragile')} /></Column>
+          <Column style={styles.besideInput}>
+            <SwitchField control={control} name="fragile" label={t('common.parcel.fragile')} />
+          </Column>
         </WrappingCell>
       </Row>
       <TextField

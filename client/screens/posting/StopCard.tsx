@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -25,7 +24,7 @@ export function StopCard({ form, stopName }: StopProps): ReactNode {
     return null;
   }
   return (
-    <Card style={styles.card}>
+    <Card style={{ paddingBottom: SPACING.xs }}>
       <Row gap="sm">
         <IconDisc icon={stopName === 'pickup' ? 'package' : 'flag'} size={32} />
         <AppText grow role="heading" variant="subheading">
@@ -73,5 +72,3 @@ export function StopCard({ form, stopName }: StopProps): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingBottom: SPACING.xs } });

@@ -26,7 +26,11 @@ async function createSenderWithShipments(page: Page) {
   const buildOptions = async (item: string, title: string, suggestedPriceCents: number) => {
     await page.setContent(await readFile(`server/dev/seed/art/${item}.svg`, 'utf8'));
     const body = (await page.locator('svg').first().screenshot()) as unknown as Blob;
-    const { data } = await uploadPhoto({ client: sender.client, query: { purpose: 'parcel' }, body });
+    const { data } = await uploadPhoto({
+      client: sender.client,
+      query: { purpose: 'parcel' },
+      body,
+    });
     return { sender, form: { title, suggestedPriceCents, photoIds: [data.id] } };
   };
   await createDeliveredParcel(await buildOptions('armchair', 'Velvet armchair', 4800));
