@@ -12,7 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayHost } from './components/Overlay';
-import { ConfirmationProvider } from './contexts/ConfirmationContext';
+import { ConfirmationProvider, ConfirmationSheet } from './contexts/ConfirmationContext';
 import { PreferencesProvider } from './contexts/PreferencesContext';
 import { SessionProvider } from './contexts/SessionContext';
 import { ToastProvider } from './contexts/ToastContext';
@@ -54,12 +54,13 @@ export function App({ apiUrl, deviceServices, children }: AppProps): ReactNode {
                 <ToastProvider>
                   <SessionProvider apiUrl={apiUrl}>
                     <NavigationRoot>
-                      <OverlayHost>
-                        <ConfirmationProvider>
+                      <ConfirmationProvider>
+                        <OverlayHost>
                           <RootNavigator />
+                          <ConfirmationSheet />
                           {children}
-                        </ConfirmationProvider>
-                      </OverlayHost>
+                        </OverlayHost>
+                      </ConfirmationProvider>
                     </NavigationRoot>
                   </SessionProvider>
                 </ToastProvider>

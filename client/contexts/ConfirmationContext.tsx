@@ -22,51 +22,56 @@ interface OpenConfirmation extends Confirmation {
   resolve: (isConfirmed: boolean) => void;
 }
 
-const [ConfirmationContext, useOpenConfirmation] =
-  createRequiredContext<(confirmation: OpenConfirmation) => void>('Confirmation');
+type ConfirmationState = [OpenConfirmation | undefined, (confirmation?: OpenConfirmation) => void];
+
+const [ConfirmationContext, useConfirmationState] =
+  createRequiredContext<ConfirmationState>('Confirmation');
 
 /** Returns a function that asks the user and resolves with their answer. */
 export function useConfirmation(): (confirmation: Confirmation) => Promise<boolean> {
-  const openConfirmation = useOpenConfirmation();
+  const [, openConfirmation] = useConfirmationState();
   const { role } = useTheme();
   return (confirmation) =>
     new Promise((resolve) => openConfirmation({ ...confirmation, role, resolve }));
 }
 
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode {
-  const t = useTranslation();
-  const [confirmation, setConfirmation] = useState<OpenConfirmation>();
+  const state = useState<OpenConfirmation>();
+  return <ConfirmationContext value={state}>{children}</ConfirmationContext>;
+}
 
-  function giveAnswer(isConfirmed: boolean): void {
-    setConfirmation(undefined);
-    confirmation?.resolve(isConfirmed);
+/** Separate from its provider, which must enclose `OverlayHost` so that a sheet can ask too. */
+export function ConfirmationSheet(): ReactNode {
+  const t = useTranslation();
+  const [confirmation, setConfirmation] = useConfirmationState();
+  if (!confirmation) {
+    return null;
   }
 
+  const giveAnswer = (isConfirmed: boolean): void => {
+    setConfirmation(undefined);
+    confirmation.resolve(isConfirmed);
+  };
   return (
-    <ConfirmationContext value={setConfirmation}>
-      {children}
-      {confirmation && (
-        <Sheet
-          title={confirmation.title}
-          onClose={() => giveAnswer(false)}
-          footer={
-            <>
-              <Button
-                label={confirmation.confirmLabel}
-                tone={confirmation.isDestructive ? 'error' : confirmation.role}
-                onPress={() => giveAnswer(true)}
-              />
-              <Button
-                label={confirmation.cancelLabel ?? t('common.cancel')}
-                variant="subtle"
-                onPress={() => giveAnswer(false)}
-              />
-            </>
-          }
-        >
-          <AppText color="muted">{confirmation.message}</AppText>
-        </Sheet>
-      )}
-    </ConfirmationContext>
+    <Sheet
+      title={confirmation.title}
+      onClose={() => giveAnswer(false)}
+      footer={
+        <>
+          <Button
+            label={confirmation.confirmLabel}
+            tone={confirmation.isDestructive ? 'error' : confirmation.role}
+            onPress={() => giveAnswer(true)}
+          />
+          <Button
+            label={confirmation.cancelLabel ?? t('common.cancel')}
+            variant="subtle"
+            onPress={() => giveAnswer(false)}
+          />
+        </>
+      }
+    >
+      <AppText color="muted">{confirmation.message}</AppText>
+    </Sheet>
   );
 }
