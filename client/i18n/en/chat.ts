@@ -1,6 +1,5 @@
 export const chat = {
   support: 'Hayon support',
-  supportTicket: 'Request %{number}',
   photo: 'Photo',
   photoRemoved: 'This photo was removed.',
   ownPreview: 'You: %{text}',

@@ -2,7 +2,6 @@ import type { chat as english } from '../en/chat';
 
 export const chat: typeof english = {
   support: 'Assistance Hayon',
-  supportTicket: 'Demande n° %{number}',
   photo: 'Photo',
   photoRemoved: 'Cette photo a été supprimée.',
   ownPreview: 'Vous : %{text}',

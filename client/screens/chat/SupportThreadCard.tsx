@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { Ticket } from '@api/types.gen';
 import { IconDisc } from '@/components/IconDisc';
+import { getTicketPreview, getTicketTitle } from '@/domain/ticket-texts';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ThreadCard } from './ThreadCard';
 
@@ -13,8 +14,8 @@ export function SupportThreadCard({ ticket }: { ticket: Ticket }): ReactNode {
     <ThreadCard
       image={<IconDisc icon="life-buoy" size={60} />}
       name={t('chat.support')}
-      subject={ticket.parcel?.title ?? t('chat.supportTicket', { number: ticket.number })}
-      preview={{ text: ticket.lastMessageBody || t('chat.photo'), sentAt: ticket.lastMessageAt }}
+      subject={getTicketTitle(ticket, t)}
+      preview={{ text: getTicketPreview(ticket, t), sentAt: ticket.lastMessageAt }}
       unreadCount={ticket.unreadCount}
       onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
     />
