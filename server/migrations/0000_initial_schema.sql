@@ -26,6 +26,7 @@ CREATE TYPE "public"."ticket_topic" AS ENUM('payment', 'damage', 'account', 'oth
 CREATE TYPE "public"."stop_name" AS ENUM('pickup', 'drop');--> statement-breakpoint
 CREATE TYPE "public"."account_type" AS ENUM('individual', 'professional');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('en', 'fr');--> statement-breakpoint
+CREATE SEQUENCE "public"."message_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "alert_matches" (
 	"parcel_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -105,7 +106,7 @@ CREATE TABLE "conversations" (
 --> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sequence" bigint DEFAULT nextval('message_sequence') NOT NULL,
 	"conversation_id" uuid NOT NULL,
 	"author_id" uuid,
 	"recipient_id" uuid,

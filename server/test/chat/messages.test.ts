@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { MESSAGES_PER_USER } from '../../src/modules/chat/messages.service.js';
+import { MESSAGES_PER_USER, MessagesService } from '../../src/modules/chat/messages.service.js';
 import { CLOSE_CODES } from '../../src/modules/realtime/socket-protocol.js';
 import { connectToChat, createConversation, listMessages } from '../support/chat.js';
 import { connectUser, openSocket } from '../support/sockets.js';
@@ -54,6 +54,16 @@ describe('sending', () => {
     expect(senderConnection.listPayloads('message.new').map(({ body }) => body)).toEqual(bodies);
   });
 
+  it('delivers in the stored order when both parties write at once', async () => {
+    const { chat, sender, conversationId } = await connectDriver();
+    const chats = [chat, await connectToChat(sender, conversationId)];
+    await Promise.all(
+      chats.flatMap(({ sendMessage }) => Array.from({ length: 15 }, () => sendMessage('Hello'))),
+    );
+    await chat.waitForPayload('message.new', 29);
+    expect(chat.listPayloads('message.new')).toEqual(await listMessages(sender, conversationId));
+  });
+
   it('keeps markup, SQL and emoji as text, and drops a NUL', async () => {
     const { chat } = await connectDriver();
     expect((await chat.sendMessage("<b>'; -- % =1+1 🛋️\0")).body).toBe("<b>'; -- % =1+1 🛋️");
@@ -76,6 +86,14 @@ describe('a repeated clientId', () => {
     await chat.sendMessage('First', { clientId });
     await chat.sendMessage('Second');
     expect((await senderConnection.waitForPayload('message.new', 1)).body).toBe('Second');
+  });
+
+  it('is stored once when its copies arrive together', async () => {
+    const { driver, conversationId } = await createConversation();
+    const form = { clientId: randomUUID(), conversationId, body: 'Hello' };
+    const sendCopy = () => server.app.get(MessagesService).sendMessage(driver.id, form);
+    await Promise.all([sendCopy(), sendCopy(), sendCopy()]);
+    expect(await listMessages(driver, conversationId)).toHaveLength(1);
   });
 
   it('is acknowledged even after a block', async () => {

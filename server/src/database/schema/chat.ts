@@ -4,13 +4,14 @@ import {
   index,
   integer,
   pgEnum,
+  pgSequence,
   pgTable,
   text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
+import { createIdColumn, createInstantColumn } from './columns.js';
 import { createParcelIdColumn } from './parcels.js';
 import { photos } from './photos.js';
 import { createUserIdColumn } from './users.js';
@@ -28,6 +29,9 @@ export const conversationEventEnum = pgEnum('conversation_event', [
   'cancelled',
   'disputed',
 ]);
+
+export const messageSequence = pgSequence('message_sequence');
+export const NEXT_MESSAGE_SEQUENCE = sql`nextval('message_sequence')`;
 
 export const conversations = pgTable(
   'conversations',
@@ -52,7 +56,7 @@ export const messages = pgTable(
   'messages',
   {
     id: createIdColumn(),
-    sequence: createSequenceColumn(),
+    sequence: bigint({ mode: 'number' }).notNull().default(NEXT_MESSAGE_SEQUENCE),
     conversationId: uuid()
       .notNull()
       .references(() => conversations.id),

@@ -62,8 +62,9 @@ export class ConversationsService {
     conversationId: string,
     query: PageQuery,
   ): Promise<Page<Message>> {
-    const { id } = await this.repository.getConversation(conversationId, userId);
-    return toPage(await this.messages.listMessages(id, query), query, (message) => message);
+    const { conversation } = await this.repository.getContext(conversationId, userId);
+    const rows = await this.messages.listMessages(conversation.id, query);
+    return toPage(rows, query, (message) => message);
   }
 
   /** Newest first. It checks no access, so only an agent's route may call it. */

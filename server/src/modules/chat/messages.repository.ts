@@ -1,20 +1,52 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  isNull,
+  lte,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
-import { conversations, type MessageRow, messages } from '../../database/schema/chat.js';
+import {
+  conversations,
+  type MessageRow,
+  messages,
+  NEXT_MESSAGE_SEQUENCE,
+} from '../../database/schema/chat.js';
+import { publishPayloads } from '../realtime/realtime.service.js';
 import type { ReadPosition } from './chat.schemas.js';
 
 export type MessageColumns = typeof messages.$inferInsert;
 
-export function isUnreadBy(userId: string): SQL | undefined {
+export interface PreparedQuery<Row> {
+  execute(placeholderValues: Record<string, unknown>): Promise<Row[]>;
+}
+
+const EMPTY_CONTENT = {
+  authorId: null,
+  recipientId: null,
+  clientId: null,
+  body: '',
+  photoId: null,
+  event: null,
+  priceCents: null,
+};
+
+export function isUnreadBy(userId: string | Placeholder): SQL | undefined {
   return and(eq(messages.recipientId, userId), isNull(messages.readAt));
 }
 
 @Injectable()
 export class MessagesRepository {
-  private readonly messageQuery;
+  private readonly messageQuery: PreparedQuery<MessageRow>;
+  /** A prepared query is bound to its executor: the pool keeps one, a transaction builds its own. */
+  private readonly insertQueriesByExecutor = new WeakMap<object, PreparedQuery<MessageRow>>();
 
   constructor(private readonly database: Database) {
     // Every delivery to a socket runs this query, so it is built and planned once.
@@ -25,19 +57,15 @@ export class MessagesRepository {
       .prepare('find_message');
   }
 
-  /** Also makes the message its conversation's last. The caller holds the conversation's lock. */
-  async insertMessage(message: MessageColumns): Promise<MessageRow> {
+  /** One statement stores `message`, makes it its conversation's last and publishes it. */
+  async insertMessage(
+    message: MessageColumns & { id: string },
+    socketPayloads: string[],
+  ): Promise<MessageRow> {
     const { executor } = this.database;
-    const inserted = executor
-      .$with('inserted')
-      .as(executor.insert(messages).values(message).returning());
-    const updated = executor.$with('updated').as(
-      executor
-        .update(conversations)
-        .set({ lastMessageSequence: sql`(select sequence from ${inserted})` })
-        .where(eq(conversations.id, message.conversationId)),
-    );
-    return getOnlyRow(await executor.with(inserted, updated).select().from(inserted));
+    const query = this.insertQueriesByExecutor.get(executor) ?? this.prepareInsertQuery();
+    this.insertQueriesByExecutor.set(executor, query);
+    return getOnlyRow(await query.execute({ ...EMPTY_CONTENT, ...message, socketPayloads }));
   }
 
   async findCommittedMessage(messageId: string): Promise<MessageRow | undefined> {
@@ -85,5 +113,38 @@ export class MessagesRepository {
         ),
       );
     return rowCount !== 0;
+  }
+
+  /** The sequence is drawn under the conversation's row lock, so messages commit in its order. */
+  private prepareInsertQuery(): PreparedQuery<MessageRow> {
+    const { executor } = this.database;
+    const conversation = executor.$with('conversation').as(
+      executor
+        .update(conversations)
+        .set({ lastMessageSequence: NEXT_MESSAGE_SEQUENCE })
+        .where(eq(conversations.id, sql.placeholder('conversationId')))
+        .returning(),
+    );
+    return executor
+      .with(conversation)
+      .insert(messages)
+      .values({
+        id: sql.placeholder('id'),
+        sequence: sql`(select last_message_sequence from ${conversation})`,
+        conversationId: sql.placeholder('conversationId'),
+        authorId: sql.placeholder('authorId'),
+        recipientId: sql.placeholder('recipientId'),
+        clientId: sql.placeholder('clientId'),
+        body: sql.placeholder('body'),
+        photoId: sql.placeholder('photoId'),
+        event: sql.placeholder('event'),
+        priceCents: sql.placeholder('priceCents'),
+        sentAt: sql.placeholder('sentAt'),
+      })
+      .returning({
+        ...getTableColumns(messages),
+        deliveryCount: publishPayloads(sql.placeholder('socketPayloads')),
+      })
+      .prepare('insert_message');
   }
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
@@ -51,62 +53,34 @@ export class MessagesService {
   /** Resolves after the commit. A repeated `clientId` returns the stored message and adds nothing. */
   async sendMessage(authorId: string, form: MessageForm): Promise<MessageRow> {
     await this.rateLimiter.consumePoint(MESSAGES_PER_USER, authorId);
-    return this.database.runInTransaction(async () => {
-      const context = await this.conversations.lockConversation(form.conversationId, authorId);
-      const { conversation, parcel, counterpartId: recipientId } = context;
+    try {
+      return await this.storeMessage(authorId, form);
+    } catch (error) {
+      // A resend fails on the unique index, or on a restriction that began after the first send.
       const storedMessage = await this.repository.findMessageByClientId(authorId, form.clientId);
-      if (storedMessage) {
-        return storedMessage;
+      if (!storedMessage) {
+        throw error;
       }
-      const restriction = findChatRestriction(context);
-      if (restriction) {
-        throw new ApiError(
-          restriction,
-          `User ${authorId} cannot write in conversation ${conversation.id}.`,
-        );
-      }
-      await this.photos.attachPhotos(form.photoId ? [form.photoId] : [], {
-        ownerId: authorId,
-        purpose: 'chat',
-        readerId: recipientId,
-      });
-      const message = await this.appendMessage(conversation, { ...form, authorId, recipientId });
-
-      // An open app builds its own banner from `message.new`, which saves a row and a job.
-      if (!context.isCounterpartConnected) {
-        const { displayName: authorName } = await this.users.getUser(authorId);
-        await this.notifications.sendNotifications([
-          createMessageNotification(message, {
-            recipientId,
-            authorName,
-            parcelTitle: parcel.title,
-          }),
-        ]);
-      }
-      return message;
-    });
+      return storedMessage;
+    }
   }
 
-  /** Stores a message and sends it to both parties. The caller holds the conversation's lock. */
-  async appendMessage(
+  /** Stores a message and sends it to both parties. */
+  appendMessage(
     { id: conversationId, senderId, driverId }: ConversationRow,
     content: Omit<MessageColumns, 'conversationId' | 'sentAt'>,
   ): Promise<MessageRow> {
-    const message = await this.repository.insertMessage({
-      ...content,
-      conversationId,
-      sentAt: this.clock.now(),
-    });
-    const reference = { messageId: message.id };
-    await this.newMessages.publishTo([senderId, driverId].map((userId) => ({ userId, reference })));
-    return message;
+    const messageId = randomUUID();
+    const deliveries = [senderId, driverId].map((userId) => ({ userId, reference: { messageId } }));
+    return this.repository.insertMessage(
+      { ...content, id: messageId, conversationId, sentAt: this.clock.now() },
+      this.newMessages.serializeDeliveries(deliveries),
+    );
   }
 
   async markMessagesRead(readerId: string, position: ReadPosition): Promise<void> {
-    const { senderId, driverId } = await this.conversations.getConversation(
-      position.conversationId,
-      readerId,
-    );
+    const { conversation } = await this.conversations.getContext(position.conversationId, readerId);
+    const { senderId, driverId } = conversation;
     const readAt = this.clock.now();
     await this.database.runInTransaction(async () => {
       if (await this.repository.markMessagesRead(readerId, position, readAt)) {
@@ -115,6 +89,37 @@ export class MessagesService {
           [senderId, driverId].map((userId) => ({ userId, reference })),
         );
       }
+    });
+  }
+
+  private async storeMessage(authorId: string, form: MessageForm): Promise<MessageRow> {
+    const context = await this.conversations.getContext(form.conversationId, authorId);
+    const { conversation, parcel, counterpartId: recipientId } = context;
+    const restriction = findChatRestriction(context);
+    if (restriction) {
+      throw new ApiError(
+        restriction,
+        `User ${authorId} cannot write in conversation ${conversation.id}.`,
+      );
+    }
+    await this.photos.attachPhotos(form.photoId ? [form.photoId] : [], {
+      ownerId: authorId,
+      purpose: 'chat',
+      readerId: recipientId,
+    });
+
+    const content = { ...form, authorId, recipientId };
+    // An open app builds its own banner from `message.new`, so it needs no notification.
+    if (context.isCounterpartConnected) {
+      return this.appendMessage(conversation, content);
+    }
+    const { displayName: authorName } = await this.users.getUser(authorId);
+    return this.database.runInTransaction(async () => {
+      const message = await this.appendMessage(conversation, content);
+      await this.notifications.sendNotifications([
+        createMessageNotification(message, { recipientId, authorName, parcelTitle: parcel.title }),
+      ]);
+      return message;
     });
   }
 }

@@ -1,5 +1,5 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { describeError } from '../../common/errors/describe-error.js';
 import { ChannelListener } from '../../database/channel-listener.js';
@@ -28,6 +28,14 @@ type PayloadLoader<Reference> = (
 export interface SocketEvent<Reference> {
   /** Reaches each user's sockets, on every process, once the caller's transaction commits. */
   publishTo(deliveries: Delivery<Reference>[]): Promise<void>;
+  /** Returns the argument of `publishPayloads`, for a statement that publishes as it writes. */
+  serializeDeliveries(deliveries: Delivery<Reference>[]): string[];
+}
+
+/** An SQL expression that publishes each element of `payloads` and evaluates to their count. */
+export function publishPayloads(payloads: SQLWrapper): SQL {
+  return sql`(select count(pg_notify(${SOCKET_EVENT_CHANNEL}, payload))
+    from unnest(${payloads}::text[]) as payload)`;
 }
 
 @Injectable()
@@ -70,15 +78,15 @@ export class RealtimeService implements OnModuleInit, OnModuleDestroy {
     loadPayload: PayloadLoader<Reference>,
   ): SocketEvent<Reference> {
     this.payloadLoaders.set(event, loadPayload);
+    const serializeDeliveries = (deliveries: Delivery<Reference>[]): string[] =>
+      deliveries.map((delivery) => JSON.stringify({ event, ...delivery }));
     return {
+      serializeDeliveries,
       publishTo: async (deliveries) => {
-        if (deliveries.length === 0) {
-          return;
+        if (deliveries.length > 0) {
+          const payloads = sql.param(serializeDeliveries(deliveries));
+          await this.database.executor.execute(sql`select ${publishPayloads(payloads)}`);
         }
-        const payloads = deliveries.map((delivery) => JSON.stringify({ event, ...delivery }));
-        await this.database.executor.execute(
-          sql`select pg_notify(${SOCKET_EVENT_CHANNEL}, unnest(${sql.param(payloads)}::text[]))`,
-        );
       },
     };
   }
