@@ -10,7 +10,6 @@ import {
   listShipmentsInfiniteOptions,
 } from '@api/@tanstack/react-query.gen';
 import type { ErrorBody, ParcelSummary, RouteSheet } from '@api/types.gen';
-
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useSession } from '@/contexts/SessionContext';
 import { findHandoverEvent } from '@/domain/handover-progress';

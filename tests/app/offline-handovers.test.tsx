@@ -3,8 +3,8 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { useEffect } from 'react';
 
 import { client } from '@api/client.gen';
-import type { HandoverForm, ParcelStatus } from '@api/types.gen';
 import { reportProblem } from '@api/sdk.gen';
+import type { HandoverForm, ParcelStatus } from '@api/types.gen';
 import {
   createBookedParcel,
   createPickedUpParcel,

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { uploadPhoto } from '@api/sdk.gen';
 import type { ParcelForm } from '@api/types.gen';
-import { createUser, type ParcelOptions, PLACE_IDS, type TestUser } from '../../support/api';
+import { createUser, type ParcelOptions, PLACE_IDS } from '../../support/api';
 
 const ITEMS = {
   sofa: {},
