@@ -23,14 +23,14 @@
       }
       div:has(+ input[role='switch']) {
         background-color: white !important;
-        box-shadow: none !important;
-        scale: 1.2;
+        box-shadow: 0 0 0 2px white !important;
       }
       div:has(> input[role='switch']) {
         margin: 5px;
       }
       div:has(+ div + input[role='switch']) {
         inset: -5px !important;
+        width: 50px !important;
         height: 30px !important;
         border-radius: 15px !important;
       }
