@@ -51,7 +51,7 @@ export function DisputeCard({ parcelId }: { parcelId: string }): ReactNode {
           tone="warning"
           icon="clock"
           title={t('support.dispute.openTitle')}
-          message={t('support.dispute.openHint')}
+          message={t(`support.dispute.openHints.${viewerRole}`)}
         />
       )}
       <ReportedProblem dispute={dispute} />

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import type { Settlement, ViewerRole } from '@api/types.gen';
+import type { Dispute, Settlement } from '@api/types.gen';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { TextKey } from '@/i18n/translate';
@@ -11,7 +11,7 @@ import { Column, Row } from '../Stack';
 
 type AmountName = 'refundCents' | 'coverClaimCents' | 'driverCents';
 
-const AMOUNTS_BY_ROLE: Record<'sender' | 'driver', { name: AmountName; labelKey: TextKey }[]> = {
+const AMOUNTS_BY_ROLE: Record<Dispute['viewerRole'], { name: AmountName; labelKey: TextKey }[]> = {
   sender: [
     { name: 'refundCents', labelKey: 'support.dispute.refund' },
     { name: 'coverClaimCents', labelKey: 'support.dispute.coverClaim' },
@@ -25,7 +25,7 @@ const AMOUNTS_BY_ROLE: Record<'sender' | 'driver', { name: AmountName; labelKey:
 
 interface DisputeDecisionProps extends PropsWithChildren {
   settlement: Settlement;
-  viewerRole: ViewerRole;
+  viewerRole: Dispute['viewerRole'];
 }
 
 /** The outcome and its amounts, as one party sees them. `children` go between the two. */
@@ -36,14 +36,13 @@ export function DisputeDecision({
 }: DisputeDecisionProps): ReactNode {
   const t = useTranslation();
   const { formatDate } = useFormatters();
-  const role = viewerRole === 'sender' ? 'sender' : 'driver';
   return (
     <Column gap="md">
       <Row gap="md">
         <IconDisc icon="shield" />
         <Column grow>
           <AppText role="heading" variant="subheading">
-            {t(`support.dispute.outcomes.${role}.${settlement.outcome}`)}
+            {t(`support.dispute.outcomes.${viewerRole}.${settlement.outcome}`)}
           </AppText>
           <AppText variant="small" color="muted">
             {t('support.dispute.decidedOn', { date: formatDate(settlement.createdAt, 'short') })}
@@ -52,7 +51,7 @@ export function DisputeDecision({
       </Row>
       {children}
       <Column gap="sm">
-        {AMOUNTS_BY_ROLE[role]
+        {AMOUNTS_BY_ROLE[viewerRole]
           .filter(({ name }) => settlement[name] > 0)
           .map(({ name, labelKey }) => (
             <AmountRow key={name} label={t(labelKey)} cents={settlement[name]} />

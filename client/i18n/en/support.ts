@@ -76,7 +76,7 @@ export const support = {
     },
   },
   report: {
-    listingTitle: 'Report this listing',
+    listingTitle: 'Report this parcel',
     userTitle: 'Report this user',
     subtitle: "They won't know that it came from you.",
     send: 'Send report',
@@ -106,8 +106,8 @@ export const support = {
       "That's possible from pickup until the delivery is confirmed. Our team can still help.",
   },
   dispute: {
-    openTitle: "We're looking into it.",
-    openHint: 'The payment is held while our team hears both sides.',
+    openTitle: 'Under review.',
+    openHints: { sender: 'We check the photos and hear you both, then e-mail you our decision.', driver: 'Your payment is held while we check the photos and hear you both.' },
     reportedByYou: 'You reported · %{date}',
     reportedBySender: 'The sender reported · %{date}',
     reportedByAgent: 'Opened by support · %{date}',

@@ -111,8 +111,8 @@ export const support: typeof english = {
       'Un problème se signale entre l’enlèvement et la confirmation de la livraison. Notre équipe peut tout de même vous aider.',
   },
   dispute: {
-    openTitle: 'Nous examinons le dossier.',
-    openHint: 'Le paiement est suspendu, le temps d’écouter chacun.',
+    openTitle: 'Examen en cours.',
+    openHints: { sender: 'Nous étudions les photos et écoutons chacun, puis vous envoyons notre décision par e-mail.', driver: 'Votre paiement est suspendu, le temps d’étudier les photos et d’écouter chacun.' },
     reportedByYou: 'Signalé par vous · %{date}',
     reportedBySender: 'Signalé par l’expéditeur · %{date}',
     reportedByAgent: 'Ouvert par l’assistance · %{date}',

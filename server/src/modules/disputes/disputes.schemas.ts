@@ -7,7 +7,6 @@ import {
   settlementOutcomeEnum,
 } from '../../database/schema/disputes.js';
 import {
-  parcelDetailSchema,
   parcelEventSchema,
   parcelSummarySchema,
 } from '../parcels/parcels.schemas.js';
@@ -72,7 +71,7 @@ export const disputeSummarySchema = z.object({
 export const disputeSchema = disputeSummarySchema
   .extend({
     photoIds: z.array(z.string()),
-    viewerRole: parcelDetailSchema.shape.viewerRole,
+    viewerRole: z.enum(['sender', 'driver']),
     ticketId: z.string().describe("The caller's own thread with support."),
   })
   .meta({ id: 'Dispute' });
