@@ -1,0 +1,59 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getDispute } from '@api/sdk.gen';
+import { createDeliveredParcel } from '../support/api';
+import { pressControl, typeText } from '../support/interactions';
+import { createDisputedParcel, DECISION_REASON, settleWithSplit } from '../support/support-api';
+import { launchApp } from '../support/test-phone';
+
+async function describeDamage(claimText: string) {
+  const parcel = await createDeliveredParcel();
+  launchApp(parcel.sender).push.tapPush(`hayon://shipments/${parcel.parcelId}`);
+  await pressControl('Report a problem');
+  await pressControl(/The item is damaged/, 'radio');
+  await typeText('What happened', 'The left armrest is torn.');
+  await typeText('Amount you claim', claimText);
+  return parcel;
+}
+
+async function sendReport() {
+  await pressControl('Send report');
+  await pressControl('Report it');
+  await screen.findByText(/^You reported/);
+}
+
+it('takes a sender from their report to the reasoned decision', async () => {
+  const { parcelId } = await describeDamage('');
+  await sendReport();
+  await settleWithSplit(parcelId);
+  expect(await screen.findByText(DECISION_REASON)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Refund to your card: 20.00 €')).toBeOnTheScreen();
+});
+
+it('sends the photo and the claim with the report', async () => {
+  const { sender, path } = await describeDamage('299,50');
+  await pressControl(/Add photo/);
+  await pressControl(/Choose from gallery/);
+  await screen.findByLabelText('Remove photo');
+  await waitFor(() => expect(screen.queryAllByLabelText('Uploading photo').length).toBe(0));
+  await sendReport();
+  expect((await getDispute({ client: sender.client, path })).data).toMatchObject({
+    claimCents: 29_950,
+    photoIds: [expect.any(String)],
+  });
+});
+
+it('explains a claim above the cover under its field', async () => {
+  await describeDamage('1500');
+  await pressControl('Send report');
+  expect(await screen.findByText('At most 1,000 €.')).toBeOnTheScreen();
+});
+
+it('shows the driver their share in their thread', async () => {
+  const { driver, parcelId } = await createDisputedParcel();
+  launchApp(driver).push.tapPush(`hayon://route-sheets/${parcelId}`);
+  await pressControl('Message support');
+  await screen.findByText('Tell us what happened.');
+  await settleWithSplit(parcelId);
+  expect(await screen.findByLabelText('To your wallet: 40.00 €')).toBeOnTheScreen();
+});
