@@ -1,11 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { and, asc, count, eq, inArray, lt, or, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, lt, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import {
-  containsText,
   isPastCursor,
   matchesFilter,
   orderQueue,
@@ -19,7 +18,7 @@ import {
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { tickets } from '../../database/schema/tickets.js';
 import { type UserRow, users } from '../../database/schema/users.js';
-import { selectMatchingUserIds } from '../tickets/ticket-search.js';
+import { selectMatchingParcelIds, selectMatchingUserIds } from '../tickets/ticket-search.js';
 import type { AgentDisputeQuery } from './agent-disputes.schemas.js';
 
 export interface JoinedDispute {
@@ -123,10 +122,10 @@ function hasParty(userId: string): SQL | undefined {
   return or(eq(parcels.senderId, userId), eq(parcels.driverId, userId));
 }
 
-function matchesSearch(text: string): SQL | undefined {
-  return or(
-    containsText([parcels.title], text),
-    inArray(parcels.senderId, selectMatchingUserIds(text)),
-    inArray(parcels.driverId, selectMatchingUserIds(text)),
-  );
+function matchesSearch(text: string): SQL {
+  const userIds = selectMatchingUserIds(text);
+  return sql`${disputes.parcelId} in (
+    ${selectMatchingParcelIds(text)}
+    union all select ${parcels.id} from ${parcels} where ${parcels.senderId} in ${userIds}
+    union all select ${parcels.id} from ${parcels} where ${parcels.driverId} in ${userIds})`;
 }

@@ -1,4 +1,4 @@
-import { eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import { containsText } from '../../database/list-conditions.js';
 import { parcels } from '../../database/schema/parcels.js';
@@ -16,17 +16,17 @@ export function selectMatchingParcelIds(text: string): SQL {
 }
 
 /** Finds a ticket by its number, or else by its user, its parcel's title or the words of a message. */
-export function matchesTicketSearch(text: string): SQL | undefined {
+export function matchesTicketSearch(text: string): SQL {
   const ticketNumber = TICKET_NUMBER_PATTERN.exec(text)?.[1];
   if (ticketNumber) {
     return eq(tickets.sequence, Number(ticketNumber));
   }
-  const ticketIdsWithWords = sql`(
+  // A union lets each branch use its own index, which an `or` would not.
+  return sql`${tickets.id} in (
     select ${ticketMessages.ticketId} from ${ticketMessages}
-    where ${selectMessageWords(ticketMessages.body)} @@ plainto_tsquery('simple', ${text}))`;
-  return or(
-    inArray(tickets.id, ticketIdsWithWords),
-    inArray(tickets.userId, selectMatchingUserIds(text)),
-    inArray(tickets.parcelId, selectMatchingParcelIds(text)),
-  );
+    where ${selectMessageWords(ticketMessages.body)} @@ plainto_tsquery('simple', ${text})
+    union all
+    select ${tickets.id} from ${tickets} where ${tickets.userId} in ${selectMatchingUserIds(text)}
+    union all
+    select ${tickets.id} from ${tickets} where ${tickets.parcelId} in ${selectMatchingParcelIds(text)})`;
 }
