@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { closeTicket, listTickets } from '@api/sdk.gen';
-import { createBookedParcel, createPublishedParcel, createUser, type TestUser } from '../support/api';
+import {
+  createBookedParcel,
+  createPublishedParcel,
+  createUser,
+  type TestUser,
+} from '../support/api';
 import { openTab, pressControl, typeText } from '../support/interactions';
 import { answerTicket, createAgent, createTicket } from '../support/support-api';
 import { launchApp } from '../support/test-phone';

@@ -36,6 +36,7 @@ export const support = {
   },
   chooseOne: 'Choose one of these.',
   details: 'Details',
+  detailsPlaceholder: 'Anything that helps us understand.',
   discardTitle: 'Leave without sending?',
   newTicket: {
     title: 'New request',
@@ -57,7 +58,7 @@ export const support = {
     waitingTitle: 'We have your request.',
     waiting: "A person will answer here, and we'll notify you.",
     closedTitle: 'This request is closed.',
-    closed: 'Write below to open it again.',
+    closed: 'Reply to reopen it.',
     yourSideTitle: 'Tell us what happened.',
     yourSide: 'Photos help. Only our team reads this thread.',
     lateCode:
@@ -91,7 +92,7 @@ export const support = {
     descriptionPlaceholder: 'Say what you found, and when.',
     descriptionHint: 'The driver can read this and see your photos.',
     photos: 'Photos',
-    photosHint: 'Up to %{limit} photos. Close-ups help.',
+    photosHint: 'Up to %{limit} photos',
     photosIncomplete: 'Wait for your photos to upload, or remove them.',
     claim: 'Amount you claim',
     claimHint: 'The cost to repair or replace it. Your cover goes up to %{amount}.',
@@ -107,7 +108,10 @@ export const support = {
   },
   dispute: {
     openTitle: 'Under review.',
-    openHints: { sender: 'We check the photos and hear you both, then e-mail you our decision.', driver: 'Your payment is held while we check the photos and hear you both.' },
+    openHints: {
+      sender: 'We hear you both, then e-mail you our decision.',
+      driver: 'Your payment is held while we hear you both.',
+    },
     reportedByYou: 'You reported · %{date}',
     reportedBySender: 'The sender reported · %{date}',
     reportedByAgent: 'Opened by support · %{date}',

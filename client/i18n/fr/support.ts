@@ -38,6 +38,7 @@ export const support: typeof english = {
   },
   chooseOne: 'Choisissez une option.',
   details: 'Précisions',
+  detailsPlaceholder: 'Tout ce qui peut nous aider à comprendre.',
   discardTitle: 'Quitter sans envoyer ?',
   newTicket: {
     title: 'Nouvelle demande',
@@ -60,7 +61,7 @@ export const support: typeof english = {
     waitingTitle: 'Demande bien reçue.',
     waiting: 'Une personne vous répondra ici et nous vous préviendrons.',
     closedTitle: 'Cette demande est fermée.',
-    closed: 'Écrivez ci-dessous pour la rouvrir.',
+    closed: 'Répondez pour la rouvrir.',
     yourSideTitle: 'Donnez-nous votre version.',
     yourSide: 'Les photos nous aident. Seule notre équipe lit cet échange.',
     lateCode:
@@ -96,7 +97,7 @@ export const support: typeof english = {
     descriptionPlaceholder: 'Indiquez ce que vous avez constaté, et quand.',
     descriptionHint: 'Le conducteur verra ce texte et vos photos.',
     photos: 'Photos',
-    photosHint: 'Jusqu’à %{limit} photos, de près si possible.',
+    photosHint: 'Jusqu’à %{limit} photos',
     photosIncomplete: 'Attendez la fin de l’envoi des photos, ou retirez-les.',
     claim: 'Montant demandé',
     claimHint: 'Le coût de la réparation ou du remplacement. Votre garantie va jusqu’à %{amount}.',
@@ -112,7 +113,10 @@ export const support: typeof english = {
   },
   dispute: {
     openTitle: 'Examen en cours.',
-    openHints: { sender: 'Nous étudions les photos et écoutons chacun, puis vous envoyons notre décision par e-mail.', driver: 'Votre paiement est suspendu, le temps d’étudier les photos et d’écouter chacun.' },
+    openHints: {
+      sender: 'Nous écoutons chacun, puis vous envoyons notre décision par e-mail.',
+      driver: 'Votre paiement est suspendu, le temps d’écouter chacun.',
+    },
     reportedByYou: 'Signalé par vous · %{date}',
     reportedBySender: 'Signalé par l’expéditeur · %{date}',
     reportedByAgent: 'Ouvert par l’assistance · %{date}',

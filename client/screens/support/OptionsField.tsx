@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { OptionCard } from '@/components/form/OptionCard';
 import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Stack';
+
+const MIN_GRID_OPTION_WIDTH = 140;
 
 interface OptionsFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -25,6 +27,8 @@ export function OptionsField<Values extends FieldValues, Output>({
   isGrid,
 }: OptionsFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = isGrid ? MIN_GRID_OPTION_WIDTH * Math.max(fontScale, 1) : '100%';
   return (
     <Field label={label} error={fieldState.error?.message}>
       <Row wrap gap="sm" role="radiogroup" aria-label={label}>
@@ -34,15 +38,10 @@ export function OptionsField<Values extends FieldValues, Output>({
             {...option}
             isSelected={field.value === value}
             onPress={() => field.onChange(value)}
-            style={isGrid ? styles.halfWidth : styles.fullWidth}
+            style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}
           />
         ))}
       </Row>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  halfWidth: { flexGrow: 1, minWidth: '48%' },
-  fullWidth: { width: '100%' },
-});

@@ -4,11 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
-import {
-  isPastCursor,
-  matchesFilter,
-  orderQueue,
-} from '../../database/list-conditions.js';
+import { isPastCursor, matchesFilter, orderQueue } from '../../database/list-conditions.js';
 import {
   type DisputeRow,
   disputes,

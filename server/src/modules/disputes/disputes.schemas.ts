@@ -6,10 +6,7 @@ import {
   disputeStatusEnum,
   settlementOutcomeEnum,
 } from '../../database/schema/disputes.js';
-import {
-  parcelEventSchema,
-  parcelSummarySchema,
-} from '../parcels/parcels.schemas.js';
+import { parcelEventSchema, parcelSummarySchema } from '../parcels/parcels.schemas.js';
 import { messageBodySchema } from '../tickets/tickets.schemas.js';
 
 export const disputeReasonSchema = z
