@@ -103,6 +103,7 @@ export function ReasonSheet<Reason extends TicketReason>({
         control={form.control}
         name="body"
         label={t('support.details')}
+        placeholder={t('support.detailsPlaceholder')}
         isOptional
         multiline
         maxLength={ReportFormSchema.properties.body.maxLength}

@@ -109,8 +109,8 @@ export const support = {
   dispute: {
     openTitle: 'Under review.',
     openHints: {
-      sender: 'We hear you both, then e-mail you our decision.',
-      driver: 'Your payment is held while we hear you both.',
+      sender: 'We hear both sides, then send you our decision.',
+      driver: 'Your payment is held while we hear both sides.',
     },
     reportedByYou: 'You reported · %{date}',
     reportedBySender: 'The sender reported · %{date}',

@@ -114,7 +114,7 @@ export const support: typeof english = {
   dispute: {
     openTitle: 'Examen en cours.',
     openHints: {
-      sender: 'Nous écoutons chacun, puis vous envoyons notre décision par e-mail.',
+      sender: 'Nous écoutons chacun, puis vous envoyons notre décision.',
       driver: 'Votre paiement est suspendu, le temps d’écouter chacun.',
     },
     reportedByYou: 'Signalé par vous · %{date}',

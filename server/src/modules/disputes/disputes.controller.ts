@@ -4,9 +4,9 @@ import { CurrentUser, IdParam, Returns } from '../../common/route.decorators.js'
 import type { UserRow } from '../../database/schema/users.js';
 import {
   type Dispute,
+  disputeSchema,
   type DisputeTerms,
   disputeTermsSchema,
-  disputeSchema,
   type ProblemForm,
   problemFormSchema,
 } from './disputes.schemas.js';
