@@ -17,6 +17,8 @@ import { createNestLogger, createRequestLogger } from './common/logging.js';
 import { DependenciesModule, type ServerDependencies } from './dependencies.module.js';
 
 const MAX_JSON_BODY_BYTES = 100_000;
+/** Longer than a proxy's idle timeout, or the proxy reuses connections that we have just closed. */
+const KEEP_ALIVE_TIMEOUT_MS = 120_000;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 interface ServerOptions extends ServerDependencies {
@@ -32,6 +34,7 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
     { module: AppModule, imports: [DependenciesModule.register(options), ...extraModules] },
     { logger: createNestLogger(logger), bodyParser: false, abortOnError: false },
   );
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(logger), helmet());
