@@ -1,5 +1,9 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import { pino } from 'pino';
 
+import { createBackOfficeRouter } from './back-office-router.js';
 import { runCommand } from './commands/run-command.js';
 import { SystemClock } from './common/clock.js';
 import { parseEnvironment, serverEnvironmentSchema } from './config/environment.js';
@@ -12,6 +16,8 @@ import { DISABLED_PUSH_SENDER } from './integrations/push/push-sender.js';
 import { RelayPushSender } from './integrations/push/relay-push-sender.js';
 import { JobRunner } from './modules/jobs/job-runner.js';
 import { DeviceTokensRepository } from './modules/notifications/device-tokens.repository.js';
+
+const BACK_OFFICE_DIRECTORY = path.join(import.meta.dirname, '../../admin/dist');
 
 await runCommand(async () => {
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
@@ -48,6 +54,11 @@ await runCommand(async () => {
         )
       : DISABLED_PUSH_SENDER,
   });
+  if (existsSync(BACK_OFFICE_DIRECTORY)) {
+    app.use('/admin', createBackOfficeRouter(BACK_OFFICE_DIRECTORY));
+  } else {
+    logger.warn(`${BACK_OFFICE_DIRECTORY} is missing, so /admin is off. Run npm run build:admin.`);
+  }
   app.enableShutdownHooks();
   await app.listen(environment.PORT);
   await app.get(JobRunner).startWorker();

@@ -1,4 +1,58 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { AuditModule } from '../audit/audit.module.js';
+import { CancellationModule } from '../cancellation/cancellation.module.js';
+import { DisputesModule } from '../disputes/disputes.module.js';
+import { HandoverModule } from '../handover/handover.module.js';
+import { LedgerModule } from '../ledger/ledger.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
+import { ParcelsModule } from '../parcels/parcels.module.js';
+import { PaymentsModule } from '../payments/payments.module.js';
+import { RealtimeModule } from '../realtime/realtime.module.js';
+import { UsersModule } from '../users/users.module.js';
+import { WalletModule } from '../wallet/wallet.module.js';
+import { AgentParcelsController } from './agent-parcels.controller.js';
+import { AgentParcelsRepository } from './agent-parcels.repository.js';
+import { AgentParcelsService } from './agent-parcels.service.js';
+import { AgentUsersController } from './agent-users.controller.js';
+import { AgentUsersRepository } from './agent-users.repository.js';
+import { AgentUsersService } from './agent-users.service.js';
+import { OverviewController } from './overview.controller.js';
+import { OverviewRepository } from './overview.repository.js';
+import { ParcelActionsService } from './parcel-actions.service.js';
+import { RefusedOperationsController } from './refused-operations.controller.js';
+import { RefusedOperationsRepository } from './refused-operations.repository.js';
+import { RefusedOperationsService } from './refused-operations.service.js';
+
+@Module({
+  imports: [
+    AuditModule,
+    CancellationModule,
+    DisputesModule,
+    HandoverModule,
+    LedgerModule,
+    NotificationsModule,
+    ParcelsModule,
+    PaymentsModule,
+    RealtimeModule,
+    UsersModule,
+    WalletModule,
+  ],
+  controllers: [
+    AgentParcelsController,
+    AgentUsersController,
+    OverviewController,
+    RefusedOperationsController,
+  ],
+  providers: [
+    AgentParcelsRepository,
+    AgentParcelsService,
+    AgentUsersRepository,
+    AgentUsersService,
+    OverviewRepository,
+    ParcelActionsService,
+    RefusedOperationsRepository,
+    RefusedOperationsService,
+  ],
+})
 export class BackOfficeModule {}

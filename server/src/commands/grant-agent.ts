@@ -1,0 +1,46 @@
+import { parseArgs } from 'node:util';
+
+import { z } from 'zod';
+
+import { SystemClock } from '../common/clock.js';
+import { emailSchema } from '../common/field-schemas.js';
+import { databaseEnvironmentSchema, parseEnvironment } from '../config/environment.js';
+import { Database } from '../database/database.js';
+import { reasonFormSchema } from '../modules/audit/audit.schemas.js';
+import { setAgentRole } from '../modules/back-office/agent-role.js';
+import { profileFormSchema } from '../modules/users/users.schemas.js';
+import { runCommand } from './run-command.js';
+
+const USAGE = 'Usage: npm run agents:grant -- EMAIL [--name NAME] [--reason REASON] [--revoke]';
+
+const argumentsSchema = z.object({
+  email: emailSchema,
+  name: profileFormSchema.shape.displayName.optional(),
+  reason: reasonFormSchema.shape.reason.optional(),
+  revoke: z.boolean().default(false),
+});
+
+function parseArguments(): z.output<typeof argumentsSchema> {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { name: { type: 'string' }, reason: { type: 'string' }, revoke: { type: 'boolean' } },
+  });
+  const result = argumentsSchema.safeParse({ ...values, email: positionals.join(' ') });
+  if (!result.success) {
+    throw new Error(`${z.prettifyError(result.error)}\n${USAGE}`);
+  }
+  return result.data;
+}
+
+await runCommand(async () => {
+  const { email, name: displayName, reason, revoke } = parseArguments();
+  const { DATABASE_URL } = parseEnvironment(databaseEnvironmentSchema, process.env);
+  const database = new Database(DATABASE_URL);
+  try {
+    const change = { email, isAgent: !revoke, displayName, reason };
+    await setAgentRole(database, new SystemClock(), change);
+    console.log(revoke ? `${email} is no longer an agent.` : `${email} is now an agent.`);
+  } finally {
+    await database.close();
+  }
+});

@@ -1,0 +1,66 @@
+import { Injectable } from '@nestjs/common';
+
+import { toCalendarDate } from '../../common/calendar.js';
+import { Clock } from '../../common/clock.js';
+import { type Page, toPage } from '../../common/pagination.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import { ParcelRecordsService } from '../disputes/parcel-records.service.js';
+import { findLockError } from '../handover/code-lock.js';
+import { HandoverRepository } from '../handover/handover.repository.js';
+import { toParcelListing, toParcelSummary } from '../parcels/parcels.views.js';
+import { getViewerRole } from '../parcels/rules/allowed-actions.js';
+import { toAccount } from '../users/users.views.js';
+import { AgentParcelsRepository, type JoinedParcel } from './agent-parcels.repository.js';
+import type { AgentParcel, AgentParcelQuery, AgentParcelSummary, NextHandover } from './agent-parcels.schemas.js';
+import { listAgentActions, NEXT_HANDOVER_BY_STATUS } from './agent-rules.js';
+
+/** Parcels as agents see them. */
+@Injectable()
+export class AgentParcelsService {
+  constructor(
+    private readonly repository: AgentParcelsRepository,
+    private readonly records: ParcelRecordsService,
+    private readonly handovers: HandoverRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  async listParcels(query: AgentParcelQuery): Promise<Page<AgentParcelSummary>> {
+    const rows = await this.repository.listParcels(query, toCalendarDate(this.clock.now()));
+    return toPage(rows, query, toAgentParcelSummary);
+  }
+
+  async getParcel(agentId: string, parcelId: string): Promise<AgentParcel> {
+    const row = await this.repository.getParcel(parcelId, toCalendarDate(this.clock.now()));
+    const { parcel, sender, driver } = row;
+    const nextHandover = await this.findNextHandover(parcel);
+    const isCodeLocked = nextHandover?.isLocked ?? false;
+    const isCallerParty = getViewerRole(parcel, agentId) !== 'visitor';
+    return {
+      ...toAgentParcelSummary(row),
+      ...toParcelListing(parcel),
+      ...(await this.records.getRecord(parcel)),
+      sender: toAccount(sender),
+      driver: driver && toAccount(driver),
+      pickup: parcel.pickup,
+      drop: parcel.drop,
+      nextHandover,
+      allowedActions: isCallerParty ? [] : listAgentActions(parcel.status, isCodeLocked),
+      isCallerParty,
+    };
+  }
+
+  async findNextHandover(parcel: ParcelRow): Promise<NextHandover | null> {
+    const action = NEXT_HANDOVER_BY_STATUS[parcel.status];
+    if (!action) {
+      return null;
+    }
+    const lock = await this.handovers.getCodeLock(parcel.id, action);
+    const isLocked = findLockError(lock, this.clock.now()) !== undefined;
+    return { action, wrongEntryCount: lock.wrongEntryCount, isLocked };
+  }
+}
+
+function toAgentParcelSummary({ parcel, sender, driver, isOverdue }: JoinedParcel): AgentParcelSummary {
+  const { agreedPriceCents, pickupDate } = parcel;
+  return { ...toParcelSummary(parcel), sender, driver, agreedPriceCents, pickupDate, isOverdue };
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { textSchema, timestampSchema } from '../../common/field-schemas.js';
+import { createPageSchema, pageQuerySchema } from '../../common/pagination.js';
+import { accountSchema } from '../users/users.schemas.js';
+
+export const agentUserQuerySchema = pageQuerySchema.extend({
+  q: textSchema
+    .max(200)
+    .optional()
+    .describe("A user's id or phone number, or part of their name or e-mail."),
+  group: z.enum(['professionals', 'agents', 'suspended']).optional(),
+});
+
+export type AgentUserQuery = z.output<typeof agentUserQuerySchema>;
+
+const agentUserSummarySchema = accountSchema
+  .extend({ isDeleted: z.boolean() })
+  .meta({ id: 'AgentUserSummary' });
+
+export type AgentUserSummary = z.input<typeof agentUserSummarySchema>;
+
+export const agentUserPageSchema = createPageSchema(agentUserSummarySchema).meta({
+  id: 'AgentUserPage',
+});
+
+export const agentUserSchema = agentUserSummarySchema
+  .extend({
+    walletBalanceCents: z.int(),
+    payoutAccount: z
+      .object({ last4: z.string(), usableFrom: timestampSchema, isRefused: z.boolean() })
+      .nullable(),
+  })
+  .meta({ id: 'AgentUser' });
+
+export type AgentUser = z.input<typeof agentUserSchema>;

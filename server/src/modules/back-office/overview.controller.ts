@@ -1,0 +1,22 @@
+import { Controller, Get } from '@nestjs/common';
+
+import { toCalendarDate } from '../../common/calendar.js';
+import { Clock } from '../../common/clock.js';
+import { AgentOnly, Returns } from '../../common/route.decorators.js';
+import { OverviewRepository } from './overview.repository.js';
+import { type Overview, overviewSchema } from './overview.schemas.js';
+
+@AgentOnly()
+@Controller('agent/overview')
+export class OverviewController {
+  constructor(
+    private readonly repository: OverviewRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  @Get()
+  @Returns(overviewSchema)
+  getOverview(): Promise<Overview> {
+    return this.repository.getOverview(toCalendarDate(this.clock.now()));
+  }
+}

@@ -1,0 +1,79 @@
+import { expect, it } from 'vitest';
+
+import {
+  ACTION_REASON,
+  createRefusedCapture,
+  createRefusedPayout,
+  createRefusedRefund,
+  getAsAgent,
+  listIdsAsAgent,
+  postAsAgent,
+} from '../support/back-office.js';
+import { getLatestOperation } from '../support/payments.js';
+import { runJobs, useTestServer } from '../support/test-server.js';
+import { createAgent } from '../support/tickets.js';
+import { listGatewayPayouts } from '../support/wallets.js';
+
+useTestServer();
+
+async function getRetryPath(filter: { parcelId: string } | { userId: string }) {
+  const [operationId] = await listIdsAsAgent('refused-operations', filter);
+  return `refused-operations/${operationId}/retry`;
+}
+
+it('lists a refused refund with its cardholder', async () => {
+  const { parcelId, sender } = await createRefusedRefund();
+
+  expect((await getAsAgent('refused-operations', { parcelId })).items).toMatchObject([
+    { kind: 'refund', amountCents: 8600, user: { id: sender.id }, parcel: { id: parcelId } },
+  ]);
+});
+
+it.each([
+  { kind: 'capture', createRefusal: createRefusedCapture },
+  { kind: 'refund', createRefusal: createRefusedRefund },
+] as const)('retries a refused $kind', async ({ kind, createRefusal }) => {
+  const { parcelId } = await createRefusal();
+
+  await postAsAgent(await getRetryPath({ parcelId }));
+  await runJobs();
+
+  expect((await getLatestOperation(parcelId, kind)).status).toBe('approved');
+});
+
+it('pays once when two agents retry a payout together', async () => {
+  const { driver, accountToken } = await createRefusedPayout();
+  const retryPath = await getRetryPath({ userId: driver.id });
+
+  await Promise.all([postAsAgent(retryPath), postAsAgent(retryPath)]);
+  await runJobs();
+
+  expect(listGatewayPayouts(accountToken)).toEqual([6000]);
+});
+
+it('removes a retried operation from the list', async () => {
+  const { parcelId } = await createRefusedRefund();
+
+  await postAsAgent(await getRetryPath({ parcelId }));
+
+  expect(await listIdsAsAgent('refused-operations', { parcelId })).toEqual([]);
+});
+
+it('writes a retry to the audit log', async () => {
+  const { parcelId } = await createRefusedRefund();
+
+  await postAsAgent(await getRetryPath({ parcelId }));
+
+  expect((await getAsAgent('audit-entries', { parcelId })).items).toMatchObject([
+    { action: 'retry_operation', reason: ACTION_REASON, details: { kind: 'refund' } },
+  ]);
+});
+
+it.each(['sender', 'driver'])('refuses a retry by the agent who is the %s', async (role) => {
+  const agent = await createAgent();
+  const { parcelId } = await createRefusedRefund({ [role]: agent });
+
+  const response = await postAsAgent(await getRetryPath({ parcelId }), {}, agent);
+
+  expect(response.body.code).toBe('agent_is_party');
+});
