@@ -11,7 +11,7 @@ export function createBackOfficeRouter(buildDirectory: string): Router {
       directives: {
         // Photos need the bearer header, so the page fetches them and shows them as blobs.
         imgSrc: ["'self'", 'blob:', 'data:'],
-        // Every request is same-origin, and the upgrade would break plain HTTP on a private network.
+        // Every request is same-origin, so there is nothing to upgrade.
         upgradeInsecureRequests: null,
       },
     }),
@@ -22,6 +22,8 @@ export function createBackOfficeRouter(buildDirectory: string): Router {
     express.static(path.join(buildDirectory, 'assets'), { immutable: true, maxAge: '1y' }),
   );
   router.use('/assets', (_, response) => response.sendStatus(404));
+  // Also redirects `/admin` to `/admin/`, the base of the page's own routes.
+  router.use(express.static(buildDirectory));
   router.get('/{*deepLink}', (_, response) =>
     response.sendFile('index.html', { root: buildDirectory }),
   );

@@ -25,8 +25,12 @@ function requestPath(urlPath: string) {
   return supertest(express().use('/admin', createBackOfficeRouter(buildDirectory))).get(urlPath);
 }
 
-it.each(['/admin', '/admin/', '/admin/tickets/42'])('serves the page at %s', async (urlPath) => {
+it.each(['/admin/', '/admin/tickets/42'])('serves the page at %s', async (urlPath) => {
   expect((await requestPath(urlPath)).text).toBe(INDEX_PAGE);
+});
+
+it('redirects /admin to /admin/', async () => {
+  expect((await requestPath('/admin')).headers.location).toBe('/admin/');
 });
 
 it('lets the page show blob images', async () => {

@@ -1,0 +1,34 @@
+import { isAxiosError } from 'axios';
+
+import type { ErrorBody, ErrorCode } from '@api/types.gen';
+import { formatDuration } from '@/lib/format';
+
+const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
+  action_not_allowed: 'This is no longer possible: something changed in the meantime.',
+  agent_is_party: 'You are involved in this case, so another agent has to handle it.',
+  agent_only: 'Your account no longer has access to the back office.',
+  dispute_already_settled: 'This dispute has already been settled. Nothing was paid twice.',
+  mail_unavailable: 'We can’t send e-mails right now. Try again in a few minutes.',
+  nothing_to_pay_out: 'Nothing in this wallet can be paid out right now.',
+  payout_account_missing: 'This user has no payout account. Ask them to add one.',
+  sign_in_code_expired: 'This code has expired. Ask for a new one.',
+  user_deleted: 'This account has been deleted.',
+  validation_failed: 'Something you entered was not accepted. Check it and try again.',
+  wrong_sign_in_code: 'That code isn’t right. Check it and try again.',
+};
+
+export function getErrorBody(error: unknown): Partial<ErrorBody> | undefined {
+  return isAxiosError<Partial<ErrorBody>>(error) ? error.response?.data : undefined;
+}
+
+/** Puts any failure into the agent's words. */
+export function describeError(error: unknown): string {
+  if (isAxiosError(error) && !error.response) {
+    return 'The server can’t be reached. Check your connection and try again.';
+  }
+  const { code = 'internal_error', retryAfterSeconds = 0 } = getErrorBody(error) ?? {};
+  if (code === 'rate_limited') {
+    return `Too many attempts. Try again in ${formatDuration(retryAfterSeconds)}.`;
+  }
+  return ERROR_MESSAGES[code] ?? 'Something went wrong on our side. Try again in a moment.';
+}

@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ChangeEvent, type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { SettlementOutcomeSchema } from '@api/schemas.gen';
+import { settleDispute } from '@api/sdk.gen';
+import type { AgentDispute, SettlementForm } from '@api/types.gen';
+import { useAction } from '@/hooks/useAction';
+import { deleteDraft, readDraft, saveDraft } from '@/lib/drafts';
+import { amountSchema, reasonFormSchema } from '@/lib/field-schemas';
+import { formatCents, formatUserName } from '@/lib/format';
+import { Amount } from '../ui/Amount';
+import { Button } from '../ui/Button';
+import { Detail, DetailList } from '../ui/DetailList';
+import { Dialog, DialogActions } from '../ui/Dialog';
+import { TextAreaField, TextField } from '../ui/Field';
+import { ErrorNotice } from '../ui/Notice';
+import { OutcomeField } from './OutcomeField';
+import { SettlementAmounts } from './SettlementAmounts';
+import { useSettlementPreview } from './useSettlementPreview';
+
+const AMOUNT_FIELD_PROPS = { unit: '€', inputMode: 'decimal', autoComplete: 'off', placeholder: '0.00' } as const;
+
+const termsSchema = z
+  .object({
+    outcome: z.enum(SettlementOutcomeSchema.enum, 'Choose an outcome.'),
+    refundCents: amountSchema,
+    coverClaimCents: amountSchema,
+  })
+  .refine(({ outcome, refundCents }) => outcome !== 'split' || refundCents > 0, {
+    path: ['refundCents'],
+    error: 'Enter the refund.',
+  });
+
+const decisionSchema = termsSchema.and(reasonFormSchema);
+
+export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode {
+  const { parcelId, sender, driver, money } = dispute;
+  const [unconfirmedDecision, setUnconfirmedDecision] = useState<SettlementForm>();
+  const form = useForm({
+    resolver: zodResolver(decisionSchema),
+    defaultValues: { refundCents: '', coverClaimCents: '', reason: readDraft(parcelId) },
+  });
+  const { errors } = form.formState;
+  const values = useWatch({ control: form.control });
+  const preview = useSettlementPreview(parcelId, termsSchema.safeParse(values).data);
+  const settlement = useAction({
+    mutationFn: (body: SettlementForm) => settleDispute({ path: { parcelId }, body }),
+    successMessage: 'Dispute settled',
+    onSuccess: () => deleteDraft(parcelId),
+  });
+  const requestConfirmation = form.handleSubmit((decision) => {
+    if (!preview.isError) {
+      setUnconfirmedDecision(decision);
+    }
+  });
+
+  return (
+    <form className="flex flex-col gap-3" onSubmit={requestConfirmation}>
+      <OutcomeField error={errors.outcome?.message} {...form.register('outcome', { onChange: () => form.resetField('refundCents') })} />
+      <div className="grid auto-cols-fr grid-flow-col gap-3">
+        {values.outcome === 'split' && (
+          <TextField
+            label="Refund"
+            hint={`Price: ${formatCents(money.quote.priceCents)}`}
+            error={errors.refundCents?.message ?? preview.fieldErrors.refundCents}
+            {...AMOUNT_FIELD_PROPS}
+            {...form.register('refundCents')}
+          />
+        )}
+        <TextField
+          label="Cover claim"
+          hint={`Up to ${formatCents(money.quote.coverLevelCents)}`}
+          error={errors.coverClaimCents?.message ?? preview.fieldErrors.coverClaimCents}
+          {...AMOUNT_FIELD_PROPS}
+          {...form.register('coverClaimCents')}
+        />
+      </div>
+      <TextAreaField
+        label="Reason, sent to both"
+        error={errors.reason?.message}
+        {...form.register('reason', {
+          onChange: ({ target }: ChangeEvent<HTMLTextAreaElement>) => saveDraft(parcelId, target.value),
+        })}
+      />
+      <div aria-live="polite" aria-atomic>
+        <DetailList>
+          <Detail label={`${formatUserName(sender)} receives`}><Amount cents={preview.amounts?.senderCents} /></Detail>
+          <Detail label={`${formatUserName(driver)} receives`}><Amount cents={preview.amounts?.driverCents} /></Detail>
+        </DetailList>
+      </div>
+      <ErrorNotice error={preview.requestError} />
+      <Dialog
+        open={unconfirmedDecision !== undefined}
+        onOpenChange={() => setUnconfirmedDecision(undefined)}
+        title="Settle this dispute?"
+        description="The money moves now and both parties receive your reason. This cannot be undone."
+        trigger={<Button variant="primary" onClick={requestConfirmation}>Settle dispute</Button>}
+      >
+        <div className="rounded-xl bg-page p-4">
+          <SettlementAmounts dispute={dispute} amounts={preview.amounts} />
+        </div>
+        <ErrorNotice error={settlement.error} />
+        <DialogActions>
+          <Button variant="primary" disabled={!preview.amounts} isBusy={settlement.isPending} onClick={() => unconfirmedDecision && settlement.mutate(unconfirmedDecision)}>
+            Confirm and settle
+          </Button>
+        </DialogActions>
+      </Dialog>
+    </form>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+
+/** Someone's own words, with a caption that says whose. */
+export function Statement({ text, caption }: { text: string; caption: string }): ReactNode {
+  return (
+    <figure className="rounded-xl bg-page px-4 py-3">
+      <blockquote className="user-text">{text}</blockquote>
+      <figcaption className="mt-1 text-xs text-muted">{caption}</figcaption>
+    </figure>
+  );
+}

@@ -1,0 +1,41 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { Package } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+import { listAgentParcelsOptions } from '@api/@tanstack/react-query.gen';
+import type { AgentParcelSummary, ListAgentParcelsData } from '@api/types.gen';
+import { usePaging } from '@/hooks/usePaging';
+import { formatDate } from '@/lib/format';
+import type { Column } from '../table/DataTable';
+import { PagedTable } from '../table/PagedTable';
+import { Amount } from '../ui/Amount';
+import { UserLink } from '../users/UserLink';
+import { ParcelBadges } from './ParcelBadges';
+import { ParcelLink } from './ParcelLink';
+
+const COLUMNS: Column<AgentParcelSummary>[] = [
+  { header: 'Parcel', className: 'w-2/5', renderCell: (parcel) => <ParcelLink parcel={parcel} /> },
+  { header: 'Status', renderCell: ({ status, isOverdue }) => <ParcelBadges status={status} isOverdue={isOverdue} /> },
+  { header: 'Sender', renderCell: ({ sender }) => <UserLink user={sender} /> },
+  { header: 'Driver', renderCell: ({ driver }) => <UserLink user={driver} fallback="None" /> },
+  { header: 'Due by', className: 'whitespace-nowrap', renderCell: ({ windowEnd }) => formatDate(windowEnd) },
+  {
+    header: 'Price',
+    className: 'text-right',
+    renderCell: (parcel) => <Amount cents={parcel.agreedPriceCents ?? parcel.suggestedPriceCents} />,
+  },
+];
+
+export function ParcelsTable({ filters }: { filters: ListAgentParcelsData['query'] }): ReactNode {
+  const { cursor } = usePaging();
+  const query = useQuery({ ...listAgentParcelsOptions({ query: { ...filters, cursor } }), placeholderData: keepPreviousData });
+  return (
+    <PagedTable
+      label="Parcels"
+      query={query}
+      columns={COLUMNS}
+      getRowKey={(parcel) => parcel.id}
+      emptyState={{ icon: Package, title: 'No parcels here', message: 'A parcel appears as soon as it fits this list.' }}
+    />
+  );
+}

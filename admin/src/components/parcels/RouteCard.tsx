@@ -1,0 +1,37 @@
+import { Flag, type LucideIcon, MapPin } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+import type { AgentParcel, PrivateStop } from '@api/types.gen';
+import { Card } from '../ui/Card';
+
+export function RouteCard({ parcel }: { parcel: AgentParcel }): ReactNode {
+  return (
+    <Card title="Route" action={<span className="text-muted">{parcel.distanceKm} km</span>}>
+      <div className="grid gap-x-12 gap-y-4 md:grid-cols-2">
+        <Stop label="Pickup" icon={MapPin} stop={parcel.pickup} />
+        <Stop label="Drop-off" icon={Flag} stop={parcel.drop} />
+      </div>
+    </Card>
+  );
+}
+
+function Stop({ label, icon: Icon, stop }: { label: string; icon: LucideIcon; stop: PrivateStop }): ReactNode {
+  const contact = [stop.contactName, stop.contactPhone].filter(Boolean).join(', ');
+  return (
+    <div className="flex gap-3">
+      <span className="grid size-11 shrink-0 place-items-center rounded-full bg-subtle"><Icon size={18} /></span>
+      <div className="user-text text-muted">
+        <h3 className="text-xs font-semibold">{label}</h3>
+        <p className="font-semibold text-foreground">{stop.addressLine}, {[stop.postcode, stop.townName].filter(Boolean).join(' ')}</p>
+        <p>{describeAccess(stop)}</p>
+        {contact && <p>Contact: {contact}</p>}
+        {stop.instructions && <p>“{stop.instructions}”</p>}
+      </div>
+    </div>
+  );
+}
+
+function describeAccess({ floor, hasLift, hasCarryingHelp }: PrivateStop): string {
+  const floorText = floor === 0 ? 'Ground floor' : `Floor ${floor}, ${hasLift ? 'lift' : 'no lift'}`;
+  return `${floorText} · ${hasCarryingHelp ? 'help to carry' : 'no help to carry'}`;
+}

@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { LucideIcon } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { ReasonForm } from '@api/types.gen';
+import { useAction } from '@/hooks/useAction';
+import { reasonFormSchema } from '@/lib/field-schemas';
+import { Button } from './Button';
+import { Dialog, DialogActions } from './Dialog';
+import { TextAreaField } from './Field';
+import { ErrorNotice } from './Notice';
+
+interface ReasonDialogProps {
+  /** Labels the button that opens the dialog, and the one that confirms. */
+  label: string;
+  icon: LucideIcon;
+  title: string;
+  consequence: string;
+  reasonHint?: string;
+  successMessage: string;
+  isDestructive?: boolean;
+  onConfirm: (form: ReasonForm) => Promise<unknown>;
+  /** Further fields, above the reason. */
+  children?: ReactNode;
+}
+
+/** A button for an audited action. It states the consequence and asks for a reason first. */
+export function ReasonDialog({
+  label,
+  icon,
+  title,
+  consequence,
+  reasonHint = 'Kept in the audit log. Only agents can read it.',
+  successMessage,
+  isDestructive = false,
+  onConfirm,
+  children,
+}: ReasonDialogProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const form = useForm({ resolver: zodResolver(reasonFormSchema), defaultValues: { reason: '' } });
+  const action = useAction({
+    mutationFn: onConfirm,
+    successMessage,
+    onSuccess: () => {
+      setIsOpen(false);
+      form.reset();
+    },
+  });
+
+  return (
+    <Dialog
+      open={isOpen}
+      onOpenChange={setIsOpen}
+      title={title}
+      description={consequence}
+      trigger={<Button icon={icon} variant={isDestructive ? 'dangerOutline' : 'secondary'}>{label}</Button>}
+    >
+      <form className="flex flex-col gap-4" onSubmit={form.handleSubmit((values) => action.mutate(values))}>
+        {children}
+        <TextAreaField label="Reason" hint={reasonHint} error={form.formState.errors.reason?.message} {...form.register('reason')} />
+        <ErrorNotice error={action.error} />
+        <DialogActions>
+          <Button type="submit" variant={isDestructive ? 'danger' : 'primary'} isBusy={action.isPending}>{label}</Button>
+        </DialogActions>
+      </form>
+    </Dialog>
+  );
+}

@@ -1,0 +1,33 @@
+import { Ban, UserCheck } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+import { reinstateUser, suspendUser } from '@api/sdk.gen';
+import type { Account } from '@api/types.gen';
+import { formatUserName } from '@/lib/format';
+import { ReasonDialog } from '../ui/ReasonDialog';
+
+export function SuspensionAction({ user }: { user: Account }): ReactNode {
+  const path = { userId: user.id };
+  return user.isSuspended ? (
+    <ReasonDialog
+      key="reinstate"
+      label="Reinstate account"
+      icon={UserCheck}
+      title={`Reinstate ${formatUserName(user)}?`}
+      consequence="They can post, offer and chat again, and their open parcels return to the search."
+      successMessage="Account reinstated"
+      onConfirm={(body) => reinstateUser({ path, body })}
+    />
+  ) : (
+    <ReasonDialog
+      key="suspend"
+      isDestructive
+      label="Suspend account"
+      icon={Ban}
+      title={`Suspend ${formatUserName(user)}?`}
+      consequence="They can no longer post, offer or start a chat, and their open parcels leave the search. They can still finish deliveries under way and write to support."
+      successMessage="Account suspended"
+      onConfirm={(body) => suspendUser({ path, body })}
+    />
+  );
+}

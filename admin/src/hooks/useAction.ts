@@ -1,0 +1,33 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { HttpStatusCode, isAxiosError } from 'axios';
+
+import { describeError } from '@/api/errors';
+import { useToast } from '@/components/ui/Toast';
+
+interface ActionOptions<Variables> {
+  mutationFn: (variables: Variables) => Promise<unknown>;
+  successMessage: string;
+  onSuccess?: () => void;
+}
+
+/** A write that confirms its success with a toast. The caller shows `error` beside its form. */
+export function useAction<Variables = void>({
+  mutationFn,
+  successMessage,
+  onSuccess,
+}: ActionOptions<Variables>): UseMutationResult<unknown, Error, Variables> {
+  const showToast = useToast();
+  return useMutation({
+    mutationFn,
+    onSuccess: () => {
+      showToast({ message: successMessage });
+      onSuccess?.();
+    },
+    onError: (error) => {
+      // The refresh after a conflict usually removes the form, and its error with it.
+      if (isAxiosError(error) && error.status === HttpStatusCode.Conflict) {
+        showToast({ message: describeError(error), isError: true });
+      }
+    },
+  });
+}

@@ -1,0 +1,30 @@
+import { parseCents } from '@client/lib/parse-number';
+import { z } from 'zod';
+
+import { ReasonFormSchema } from '@api/schemas.gen';
+
+const { minLength, maxLength } = ReasonFormSchema.properties.reason;
+
+const AMOUNT_ERRORS = {
+  not_a_number: 'Enter an amount, such as 12.50.',
+  ambiguous_number: 'Write it as 1200 or as 1.20.',
+  too_precise: 'Use at most two decimals.',
+};
+
+export const reasonFormSchema = z.object({
+  reason: z
+    .string()
+    .trim()
+    .min(minLength, 'Give a reason in a few words.')
+    .max(maxLength, `Use at most ${maxLength} characters.`),
+});
+
+/** Parses euros as typed into cents. An empty field is 0. */
+export const amountSchema = z.string().transform((text, context) => {
+  const { value, error } = parseCents(text.trim() || '0');
+  if (error) {
+    context.addIssue(AMOUNT_ERRORS[error]);
+    return z.NEVER;
+  }
+  return value;
+});

@@ -1,0 +1,82 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useParams } from 'react-router';
+
+import { getAgentDisputeOptions } from '@api/@tanstack/react-query.gen';
+import type { AgentDispute, DisputeParty } from '@api/types.gen';
+import { DecisionCard } from '@/components/disputes/DecisionCard';
+import { DisputeStatusBadge } from '@/components/disputes/DisputeStatusBadge';
+import { PartiesChat } from '@/components/disputes/PartiesChat';
+import { Statement } from '@/components/disputes/Statement';
+import { DetailLayout, DetailSkeleton } from '@/components/layout/DetailLayout';
+import { PageHeader } from '@/components/layout/PageHeader';
+import { EvidenceCard } from '@/components/parcels/EvidenceCard';
+import { HistoryTable } from '@/components/parcels/HistoryTable';
+import { MoneyCard } from '@/components/parcels/MoneyCard';
+import { ParcelCard } from '@/components/parcels/ParcelCard';
+import { TicketThread } from '@/components/tickets/TicketThread';
+import { Card } from '@/components/ui/Card';
+import { QueryView } from '@/components/ui/QueryView';
+import { TabsCard } from '@/components/ui/TabsCard';
+import { UserSummary } from '@/components/users/UserSummary';
+import { DISPUTE_REASON_LABELS } from '@/constants/disputes';
+import { formatCents, formatCount, formatUserName } from '@/lib/format';
+
+export function DisputePage(): ReactNode {
+  const { parcelId = '' } = useParams();
+  const query = useQuery(getAgentDisputeOptions({ path: { parcelId } }));
+  return (
+    <QueryView query={query} skeleton={<DetailSkeleton />}>
+      {(dispute) => <DisputeDetail dispute={dispute} />}
+    </QueryView>
+  );
+}
+
+function DisputeDetail({ dispute }: { dispute: AgentDispute }): ReactNode {
+  const { parcel, sender, driver } = dispute;
+  const canReply = !dispute.isCallerParty;
+  return (
+    <>
+      <PageHeader
+        title={DISPUTE_REASON_LABELS[dispute.reason]}
+        breadcrumb={{ listPath: '/disputes', listLabel: 'Disputes', itemLabel: parcel.title }}
+        badges={<DisputeStatusBadge dispute={dispute} />}
+      />
+      <DetailLayout
+        aside={
+          <>
+            <DecisionCard dispute={dispute} />
+            <MoneyCard money={dispute.money} />
+            <ParcelCard parcel={parcel} />
+          </>
+        }
+      >
+        <div className="grid gap-4 md:grid-cols-2">
+          <Card><UserSummary user={sender} parcelRole="sender" note={describeEarlierDisputes(sender)} /></Card>
+          <Card><UserSummary user={driver} parcelRole="driver" note={describeEarlierDisputes(driver)} /></Card>
+        </div>
+        <EvidenceCard title="Evidence" photos={dispute.evidence}>
+          <Statement text={dispute.description} caption={describeReport(dispute)} />
+        </EvidenceCard>
+        <TabsCard
+          tabs={[
+            { id: 'history', label: 'History', content: <HistoryTable events={dispute.history} /> },
+            { id: 'chat', label: 'Their chat', content: <PartiesChat dispute={dispute} /> },
+            { id: 'sender', label: 'Thread with sender', content: <TicketThread ticketId={sender.ticketId} user={sender} canReply={canReply} /> },
+            { id: 'driver', label: 'Thread with driver', content: <TicketThread ticketId={driver.ticketId} user={driver} canReply={canReply} /> },
+          ]}
+        />
+      </DetailLayout>
+    </>
+  );
+}
+
+function describeEarlierDisputes({ earlierDisputeCount }: DisputeParty): string {
+  return earlierDisputeCount === 0 ? 'no earlier dispute' : formatCount(earlierDisputeCount, 'earlier dispute');
+}
+
+function describeReport({ openerRole, sender, claimCents }: AgentDispute): string {
+  const openerName = openerRole === 'sender' ? formatUserName(sender) : 'support';
+  const claim = claimCents > 0 ? `${formatCents(claimCents)} claimed` : 'no cover claimed';
+  return `Reported by ${openerName} · ${claim}`;
+}
