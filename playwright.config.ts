@@ -2,8 +2,9 @@ import { execSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-const { PORT = '3090', WEB_PORT = '8090' } = process.env;
+const { PORT = '3090', WEB_PORT = '8090', ADMIN_PORT = '5190' } = process.env;
 process.env.API_URL = `http://127.0.0.1:${PORT}`;
+process.env.BACK_OFFICE_URL = `http://localhost:${ADMIN_PORT}/admin/`;
 
 const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -58,6 +59,12 @@ export default defineConfig({
       cwd: 'server',
       wait: { stdout: /Listening on/ },
       gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
+      timeout: 240_000,
+    },
+    {
+      command: `npm run build:admin && npx vite preview admin --port ${ADMIN_PORT} --strictPort`,
+      url: process.env.BACK_OFFICE_URL,
+      env: { PORT },
       timeout: 240_000,
     },
     {

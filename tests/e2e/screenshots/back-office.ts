@@ -1,0 +1,134 @@
+import * as api from '@api/sdk.gen';
+import { createBookedParcel, createUser } from '../../support/api';
+import { openConversation, sendMessage } from '../../support/chat';
+import { answerTicket, createAgent, createDisputedParcel, createTicket } from '../../support/support-api';
+import { test } from '../support/back-office';
+import { createLockedParcel, createRefusedPayout } from '../support/back-office-data';
+
+test.skip(({ locale }) => locale === 'fr-FR', 'The back office is in English only.');
+
+test('back office sign-in', async ({ office, page }) => {
+  const user = await createUser();
+  await page.goto('./');
+  await office.captureScreen('sign-in');
+
+  await office.typeText('E-mail', user.email);
+  await office.pressButton('Send me a code');
+  await office.typeText('Code', '000000');
+  await office.pressButton('Sign in');
+  await page.getByRole('alert').waitFor();
+  await office.captureScreen('sign-in-wrong-code');
+
+  await office.openPage('', user);
+  await office.captureScreen('not-an-agent');
+});
+
+test('back office dispute @main', async ({ office, page }) => {
+  const parcel = await createDisputedParcel();
+  const conversationId = await openConversation(parcel);
+  await sendMessage(parcel.sender, conversationId, 'The armrest is torn. Did something happen?');
+  await sendMessage(parcel.driver, conversationId, 'Sorry, a strap may have rubbed against it.');
+  await office.openPage(`disputes/${parcel.parcelId}`);
+  await office.fillDecision('Split', { Refund: '20.00', 'Cover claim': '300.00' });
+  await page.getByText('320.00').waitFor();
+  await office.captureScreen('dispute');
+
+  await office.pressButton('Enlarge: Claim photo');
+  await office.captureScreen('dispute-photo');
+  await office.pressButton('Close');
+
+  await office.selectTab('Their chat');
+  await office.typeText('Refund', '75');
+  await page.getByRole('alert').waitFor();
+  await office.captureScreen('dispute-chat-and-refused-amount');
+
+  await office.typeText('Refund', '20');
+  await office.pressButton('Settle dispute');
+  await page.getByRole('dialog').waitFor();
+  await office.captureScreen('dispute-confirmation');
+
+  await office.pressButton('Confirm and settle');
+  await office.selectTab('Thread with sender');
+  await office.captureScreen('dispute-settled');
+});
+
+test('back office ticket', async ({ office }) => {
+  const agent = await createAgent();
+  const { sender, parcelId } = await createBookedParcel();
+  const { id: ticketId } = await createTicket(sender, {
+    parcelId,
+    body: 'Hello, 86 € left my account this morning, but the sofa is only collected next week. Is that normal?',
+  });
+  await answerTicket(agent, ticketId, 'Hello Camille. Yes: we charge your card when you book and hold the money. Karim is only paid after the delivery.');
+  await api.replyToTicket({ client: sender.client, path: { ticketId }, body: { body: 'Thank you. And if he doesn’t come?' } });
+
+  await office.openPage(`tickets/${ticketId}`, agent);
+  await office.typeText('Reply to', 'Then you cancel in the app and get all 86 € back.');
+  await office.captureScreen('ticket');
+
+  await office.runAction('Close ticket', 'Answered by phone.');
+  await office.selectTab('Agent actions');
+  await office.captureScreen('ticket-closed');
+});
+
+test('back office parcel', async ({ office, page }) => {
+  await office.openPage(`parcels/${(await createLockedParcel()).parcelId}`);
+  await office.captureScreen('parcel');
+
+  await office.pressButton('Cancel and refund');
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel and refund' }).click();
+  await page.getByRole('alert').waitFor();
+  await office.captureScreen('parcel-reason-missing');
+});
+
+test('back office dispute of the agent', async ({ office }) => {
+  const agent = await createAgent();
+  await office.openPage(`disputes/${(await createDisputedParcel({ driver: agent })).parcelId}`, agent);
+  await office.captureScreen('dispute-own');
+});
+
+test('back office user', async ({ office, page }) => {
+  await office.openPage(`users/${(await createRefusedPayout()).driver.id}`);
+  await office.captureScreen('user');
+
+  await office.runAction('Suspend account', 'Asked two senders to pay in cash.');
+  await office.selectTab('Agent actions');
+  await office.captureScreen('user-suspended');
+
+  await page.goto('payments');
+  await office.captureScreen('payments');
+});
+
+test('back office lists', async ({ office, page }) => {
+  const { driver, path } = await createBookedParcel();
+  await api.requestDriverHelp({ client: driver.client, path, body: { reason: 'nobody_there', body: 'I have been ringing for 20 minutes and the phone is off.' } });
+  await createDisputedParcel();
+
+  await office.openPage('');
+  await office.captureScreen('overview');
+  for (const listPath of ['tickets', 'disputes', 'parcels', 'users', 'audit-log']) {
+    await page.goto(listPath);
+    await office.captureScreen(listPath);
+  }
+});
+
+test('back office states', async ({ office, page }) => {
+  await office.openPage('payments?kind=refund');
+  await office.captureScreen('empty');
+
+  await page.goto('parcels?q=harpsichord');
+  await office.captureScreen('no-results');
+
+  await page.goto('unknown');
+  await office.captureScreen('not-found');
+
+  await page.route('**/agent/tickets?*', (route) => route.abort());
+  await page.goto('tickets');
+  await office.captureScreen('error');
+
+  // A handler that never answers keeps the request pending.
+  await page.route('**/agent/users', () => {});
+  await page.goto('users');
+  await page.getByRole('heading', { name: 'Users' }).waitFor();
+  await office.captureScreen('loading', { isLoading: true });
+});
