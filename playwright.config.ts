@@ -2,7 +2,9 @@ import { execSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-const { PORT = '3090', WEB_PORT = '8090', ADMIN_PORT = '5190' } = process.env;
+const PORT = process.env.PORT ?? '3090';
+const WEB_PORT = process.env.WEB_PORT ?? '8090';
+const ADMIN_PORT = process.env.ADMIN_PORT ?? '5190';
 process.env.API_URL = `http://127.0.0.1:${PORT}`;
 process.env.BACK_OFFICE_URL = `http://localhost:${ADMIN_PORT}/admin/`;
 

@@ -13,13 +13,21 @@ interface SettlementCase {
 
 /** The parcel costs 86 €, of which 60 € is the driver's price. */
 const SETTLEMENT_CASES: SettlementCase[] = [
-  { outcome: 'Pay the driver', amounts: {}, expectedCents: { driverWallet: 6000, senderWallet: 0, cardRefund: 0 } },
+  {
+    outcome: 'Pay the driver',
+    amounts: {},
+    expectedCents: { driverWallet: 6000, senderWallet: 0, cardRefund: 0 },
+  },
   {
     outcome: 'Split',
     amounts: { Refund: '19,99', 'Cover claim': '300' },
     expectedCents: { driverWallet: 4001, senderWallet: 30_000, cardRefund: 1999 },
   },
-  { outcome: 'Refund the sender', amounts: {}, expectedCents: { driverWallet: 0, senderWallet: 0, cardRefund: 8600 } },
+  {
+    outcome: 'Refund the sender',
+    amounts: {},
+    expectedCents: { driverWallet: 0, senderWallet: 0, cardRefund: 8600 },
+  },
 ];
 
 async function getWalletBalance({ client }: TestUser) {
@@ -78,7 +86,9 @@ test('says so when another agent has settled first', async ({ office, page }) =>
 
   await office.confirmDecision();
 
-  await expect(page.getByRole('region', { name: 'Notifications' })).toContainText('already been settled');
+  await expect(page.getByRole('region', { name: 'Notifications' })).toContainText(
+    'already been settled',
+  );
 });
 
 test('loads a private photo', async ({ office, page }) => {
@@ -86,6 +96,8 @@ test('loads a private photo', async ({ office, page }) => {
 
   await office.pressButton('Enlarge: Claim photo');
 
-  await expect(page.getByRole('img', { name: 'Claim photo' })).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(page.getByRole('img', { name: 'Claim photo' })).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
 });
-

@@ -10,11 +10,15 @@ const REPLY = 'Your card is charged when you book.';
 async function createQuestion() {
   const user = await createUser();
   const { id: ticketId } = await createTicket(user);
-  const readTicket = async () => (await getTicket({ client: user.client, path: { ticketId } })).data;
+  const readTicket = async () =>
+    (await getTicket({ client: user.client, path: { ticketId } })).data;
   return { user, ticketId, readTicket };
 }
 
-test('takes a question from the queue to a reply that reaches the user', async ({ office, page }) => {
+test('takes a question from the queue to a reply that reaches the user', async ({
+  office,
+  page,
+}) => {
   const { user, readTicket } = await createQuestion();
   await office.openPage('tickets');
 
@@ -24,7 +28,9 @@ test('takes a question from the queue to a reply that reaches the user', async (
   await office.typeText('Reply to Alex P.', REPLY);
   await page.keyboard.press('Control+Enter');
 
-  await expect.poll(readTicket).toMatchObject({ status: 'answered', lastMessageBody: REPLY, unreadCount: 1 });
+  await expect
+    .poll(readTicket)
+    .toMatchObject({ status: 'answered', lastMessageBody: REPLY, unreadCount: 1 });
 });
 
 test('keeps an unsent reply across a reload', async ({ office, page }) => {
@@ -67,7 +73,9 @@ test('keeps the filters in the URL', async ({ office, page }) => {
 
 test('shows the 31st ticket on the second page', async ({ office, page }) => {
   const displayName = `Paging ${Date.now()}`;
-  await Promise.all(Array.from({ length: 31 }, async () => createTicket(await createUser({ displayName }))));
+  await Promise.all(
+    Array.from({ length: 31 }, async () => createTicket(await createUser({ displayName }))),
+  );
   await office.openPage(`tickets?q=${displayName}`);
 
   await office.pressButton('Next');

@@ -31,5 +31,7 @@ export function getTicketTitle({ kind, topic, reason }: AgentTicketSummary): str
   if (kind === 'question') {
     return `${TICKET_TOPIC_LABELS[topic]} question`;
   }
-  return reason ? `${TICKET_KIND_LABELS[kind]}: ${TICKET_REASON_LABELS[reason]}` : TICKET_KIND_LABELS[kind];
+  return reason
+    ? `${TICKET_KIND_LABELS[kind]}: ${TICKET_REASON_LABELS[reason]}`
+    : TICKET_KIND_LABELS[kind];
 }

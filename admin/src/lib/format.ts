@@ -15,7 +15,11 @@ export function formatCents(cents: number): string {
 export function formatDate(value: Timestamp | CalendarDate): string {
   const date = new Date(value);
   const isCurrentYear = formatYear(date) === formatYear(new Date());
-  return formatInParis(date, { day: 'numeric', month: 'short', year: isCurrentYear ? undefined : 'numeric' });
+  return formatInParis(date, {
+    day: 'numeric',
+    month: 'short',
+    year: isCurrentYear ? undefined : 'numeric',
+  });
 }
 
 export function formatDateTime(timestamp: Timestamp): string {
@@ -49,7 +53,10 @@ export function formatUserName({ displayName, email }: UserReference): string {
 
 /** For values that have no fixed list of labels: `account_closed` gives "Account closed". */
 export function formatIdentifier(identifier: string): string {
-  const words = identifier.replace(/([a-z])([A-Z])/g, '$1 $2').replaceAll('_', ' ').toLowerCase();
+  const words = identifier
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replaceAll('_', ' ')
+    .toLowerCase();
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

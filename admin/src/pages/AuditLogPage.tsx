@@ -23,13 +23,18 @@ export function AuditLogPage(): ReactNode {
 
   return (
     <>
-      <PageHeader title="Audit log" description="Who did what and why, newest first. Times are Paris time." />
+      <PageHeader
+        title="Audit log"
+        description="Who did what and why, newest first. Times are Paris time."
+      />
       <Card isFullBleed>
         <FilterBar>
           <SelectFilter filter={ACTION_FILTER} defaultLabel="Any action" />
           <SelectFilter filter={agentFilter} defaultLabel="Any agent" />
         </FilterBar>
-        <AuditTable filters={{ action: getFilter(ACTION_FILTER), agentId: getFilter(agentFilter) }} />
+        <AuditTable
+          filters={{ action: getFilter(ACTION_FILTER), agentId: getFilter(agentFilter) }}
+        />
       </Card>
     </>
   );

@@ -52,8 +52,12 @@ function DisputeDetail({ dispute }: { dispute: AgentDispute }): ReactNode {
         }
       >
         <div className="grid gap-4 md:grid-cols-2">
-          <Card><UserSummary user={sender} parcelRole="sender" note={describeEarlierDisputes(sender)} /></Card>
-          <Card><UserSummary user={driver} parcelRole="driver" note={describeEarlierDisputes(driver)} /></Card>
+          <Card>
+            <UserSummary user={sender} parcelRole="sender" note={describeEarlierDisputes(sender)} />
+          </Card>
+          <Card>
+            <UserSummary user={driver} parcelRole="driver" note={describeEarlierDisputes(driver)} />
+          </Card>
         </div>
         <EvidenceCard title="Evidence" photos={dispute.evidence}>
           <Statement text={dispute.description} caption={describeReport(dispute)} />
@@ -62,8 +66,20 @@ function DisputeDetail({ dispute }: { dispute: AgentDispute }): ReactNode {
           tabs={[
             { id: 'history', label: 'History', content: <HistoryTable events={dispute.history} /> },
             { id: 'chat', label: 'Their chat', content: <PartiesChat dispute={dispute} /> },
-            { id: 'sender', label: 'Thread with sender', content: <TicketThread ticketId={sender.ticketId} user={sender} canReply={canReply} /> },
-            { id: 'driver', label: 'Thread with driver', content: <TicketThread ticketId={driver.ticketId} user={driver} canReply={canReply} /> },
+            {
+              id: 'sender',
+              label: 'Thread with sender',
+              content: (
+                <TicketThread ticketId={sender.ticketId} user={sender} canReply={canReply} />
+              ),
+            },
+            {
+              id: 'driver',
+              label: 'Thread with driver',
+              content: (
+                <TicketThread ticketId={driver.ticketId} user={driver} canReply={canReply} />
+              ),
+            },
           ]}
         />
       </DetailLayout>
@@ -72,7 +88,9 @@ function DisputeDetail({ dispute }: { dispute: AgentDispute }): ReactNode {
 }
 
 function describeEarlierDisputes({ earlierDisputeCount }: DisputeParty): string {
-  return earlierDisputeCount === 0 ? 'no earlier dispute' : formatCount(earlierDisputeCount, 'earlier dispute');
+  return earlierDisputeCount === 0
+    ? 'no earlier dispute'
+    : formatCount(earlierDisputeCount, 'earlier dispute');
 }
 
 function describeReport({ openerRole, sender, claimCents }: AgentDispute): string {

@@ -6,20 +6,34 @@ import { FilterBar, SearchFilter, SegmentedFilter, SelectFilter } from '@/compon
 import { Card } from '@/components/ui/Card';
 import { ORDER_FILTER, useUrlFilters } from '@/hooks/useUrlFilters';
 
-const STATUS_FILTER = { name: 'status', label: 'Status', options: { settled: 'Settled', all: 'All' } };
+const STATUS_FILTER = {
+  name: 'status',
+  label: 'Status',
+  options: { settled: 'Settled', all: 'All' },
+};
 
 export function DisputesPage(): ReactNode {
   const { searchText, getFilter } = useUrlFilters();
   const status = getFilter(STATUS_FILTER) ?? 'open';
   return (
     <>
-      <PageHeader title="Disputes" description="Deliveries whose money waits for a decision." actions={<SegmentedFilter filter={STATUS_FILTER} defaultLabel="Open" />} />
+      <PageHeader
+        title="Disputes"
+        description="Deliveries whose money waits for a decision."
+        actions={<SegmentedFilter filter={STATUS_FILTER} defaultLabel="Open" />}
+      />
       <Card isFullBleed>
         <FilterBar>
           <SearchFilter placeholder="Parcel, name or e-mail" />
           <SelectFilter filter={ORDER_FILTER} defaultLabel="Oldest first" />
         </FilterBar>
-        <DisputesTable filters={{ q: searchText, status: status === 'all' ? undefined : status, order: getFilter(ORDER_FILTER) }} />
+        <DisputesTable
+          filters={{
+            q: searchText,
+            status: status === 'all' ? undefined : status,
+            order: getFilter(ORDER_FILTER),
+          }}
+        />
       </Card>
     </>
   );

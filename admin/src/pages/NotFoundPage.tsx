@@ -8,7 +8,9 @@ export function NotFoundPage(): ReactNode {
   return (
     <>
       <PageHeader title="Page not found" />
-      <Card><NotFoundState /></Card>
+      <Card>
+        <NotFoundState />
+      </Card>
     </>
   );
 }

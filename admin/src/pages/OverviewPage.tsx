@@ -1,6 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { clsx } from 'clsx';
-import { ChevronRight, Clock, CreditCard, Inbox, Landmark, type LucideIcon, TriangleAlert, Undo2 } from 'lucide-react';
+import {
+  ChevronRight,
+  Clock,
+  CreditCard,
+  Inbox,
+  Landmark,
+  type LucideIcon,
+  TriangleAlert,
+  Undo2,
+} from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
@@ -22,12 +31,48 @@ interface Queue {
 }
 
 const QUEUES: Queue[] = [
-  { countName: 'openTicketCount', label: 'Open tickets', path: '/tickets', icon: Inbox, tone: 'primary' },
-  { countName: 'openDisputeCount', label: 'Open disputes', path: '/disputes', icon: TriangleAlert, tone: 'warning' },
-  { countName: 'overdueDeliveryCount', label: 'Overdue deliveries', path: '/parcels?status=overdue', icon: Clock, tone: 'progress' },
-  { countName: 'refusedCaptureCount', label: 'Refused captures', path: '/payments?kind=capture', icon: CreditCard, tone: 'danger' },
-  { countName: 'refusedRefundCount', label: 'Refused refunds', path: '/payments?kind=refund', icon: Undo2, tone: 'danger' },
-  { countName: 'refusedPayoutCount', label: 'Refused payouts', path: '/payments?kind=payout', icon: Landmark, tone: 'danger' },
+  {
+    countName: 'openTicketCount',
+    label: 'Open tickets',
+    path: '/tickets',
+    icon: Inbox,
+    tone: 'primary',
+  },
+  {
+    countName: 'openDisputeCount',
+    label: 'Open disputes',
+    path: '/disputes',
+    icon: TriangleAlert,
+    tone: 'warning',
+  },
+  {
+    countName: 'overdueDeliveryCount',
+    label: 'Overdue deliveries',
+    path: '/parcels?status=overdue',
+    icon: Clock,
+    tone: 'progress',
+  },
+  {
+    countName: 'refusedCaptureCount',
+    label: 'Refused captures',
+    path: '/payments?kind=capture',
+    icon: CreditCard,
+    tone: 'danger',
+  },
+  {
+    countName: 'refusedRefundCount',
+    label: 'Refused refunds',
+    path: '/payments?kind=refund',
+    icon: Undo2,
+    tone: 'danger',
+  },
+  {
+    countName: 'refusedPayoutCount',
+    label: 'Refused payouts',
+    path: '/payments?kind=payout',
+    icon: Landmark,
+    tone: 'danger',
+  },
 ];
 
 const OLDEST_OPEN_FILTERS = { status: 'open', order: 'oldest', limit: 5 } as const;
@@ -42,20 +87,40 @@ export function OverviewPage(): ReactNode {
         query={query}
         skeleton={
           <div className={GRID_CLASSES}>
-            {QUEUES.map(({ countName }) => <div key={countName} className="h-21.5 rounded-2xl border bg-card" />)}
+            {QUEUES.map(({ countName }) => (
+              <div key={countName} className="h-21.5 rounded-2xl border bg-card" />
+            ))}
           </div>
         }
       >
         {(counts) => (
           <div className={GRID_CLASSES}>
-            {QUEUES.map((queue) => <QueueLink key={queue.countName} queue={queue} count={counts[queue.countName]} />)}
+            {QUEUES.map((queue) => (
+              <QueueLink key={queue.countName} queue={queue} count={counts[queue.countName]} />
+            ))}
           </div>
         )}
       </QueryView>
-      <Card isFullBleed title="Oldest open tickets" action={<Link to="/tickets" className="text-link">All tickets</Link>}>
+      <Card
+        isFullBleed
+        title="Oldest open tickets"
+        action={
+          <Link to="/tickets" className="text-link">
+            All tickets
+          </Link>
+        }
+      >
         <TicketsTable filters={OLDEST_OPEN_FILTERS} hasPager={false} />
       </Card>
-      <Card isFullBleed title="Oldest open disputes" action={<Link to="/disputes" className="text-link">All disputes</Link>}>
+      <Card
+        isFullBleed
+        title="Oldest open disputes"
+        action={
+          <Link to="/disputes" className="text-link">
+            All disputes
+          </Link>
+        }
+      >
         <DisputesTable filters={OLDEST_OPEN_FILTERS} hasPager={false} />
       </Card>
     </>
@@ -64,8 +129,16 @@ export function OverviewPage(): ReactNode {
 
 function QueueLink({ queue, count }: { queue: Queue; count: number }): ReactNode {
   return (
-    <Link to={queue.path} className="flex items-center gap-4 rounded-2xl border bg-card p-4 hover:border-primary">
-      <span className={clsx('grid size-12 shrink-0 place-items-center rounded-xl', TONE_CLASSES[count > 0 ? queue.tone : 'neutral'])}>
+    <Link
+      to={queue.path}
+      className="flex items-center gap-4 rounded-2xl border bg-card p-4 hover:border-primary"
+    >
+      <span
+        className={clsx(
+          'grid size-12 shrink-0 place-items-center rounded-xl',
+          TONE_CLASSES[count > 0 ? queue.tone : 'neutral'],
+        )}
+      >
         <queue.icon size={22} />
       </span>
       <span className="grow">

@@ -1,3 +1,4 @@
+import { formatPhone } from '@client/lib/format-phone';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
@@ -43,11 +44,16 @@ function ParcelDetail({ parcel }: { parcel: AgentParcel }): ReactNode {
         title={parcel.title}
         breadcrumb={{ listPath: '/parcels', listLabel: 'Parcels', itemLabel: formatRoute(parcel) }}
         badges={<ParcelBadges status={parcel.status} isOverdue={parcel.isOverdue} />}
-        actions={hasDispute ? <DisputeLink parcelId={parcelId} /> : <ParcelActions parcel={parcel} />}
+        actions={
+          hasDispute ? <DisputeLink parcelId={parcelId} /> : <ParcelActions parcel={parcel} />
+        }
       />
       {parcel.isCallerParty && <OwnCaseNotice />}
       {nextHandover?.isLocked && (
-        <Notice tone="warning">The {nextHandover.action} code is locked after {nextHandover.wrongEntryCount} wrong entries.</Notice>
+        <Notice tone="warning">
+          The {nextHandover.action} code is locked after {nextHandover.wrongEntryCount} wrong
+          entries.
+        </Notice>
       )}
       <DetailLayout
         aside={
@@ -58,16 +64,38 @@ function ParcelDetail({ parcel }: { parcel: AgentParcel }): ReactNode {
         }
       >
         <div className="grid auto-cols-fr gap-4 md:grid-flow-col">
-          <Card><UserSummary user={sender} parcelRole="sender" note={sender.phone} /></Card>
-          {driver && <Card><UserSummary user={driver} parcelRole="driver" note={driver.phone} /></Card>}
+          <Card>
+            <UserSummary
+              user={sender}
+              parcelRole="sender"
+              note={sender.phone && formatPhone(sender.phone)}
+            />
+          </Card>
+          {driver && (
+            <Card>
+              <UserSummary
+                user={driver}
+                parcelRole="driver"
+                note={driver.phone && formatPhone(driver.phone)}
+              />
+            </Card>
+          )}
         </div>
         <RouteCard parcel={parcel} />
         <EvidenceCard title="Photos" photos={parcel.evidence} />
         <TabsCard
           tabs={[
             { id: 'history', label: 'History', content: <HistoryTable events={parcel.history} /> },
-            { id: 'tickets', label: 'Tickets', content: <TicketsTable filters={{ parcelId, order: 'newest' }} /> },
-            { id: 'payments', label: 'Refused payments', content: <RefusedOperationsTable filters={{ parcelId }} /> },
+            {
+              id: 'tickets',
+              label: 'Tickets',
+              content: <TicketsTable filters={{ parcelId, order: 'newest' }} />,
+            },
+            {
+              id: 'payments',
+              label: 'Refused payments',
+              content: <RefusedOperationsTable filters={{ parcelId }} />,
+            },
             { id: 'audit', label: 'Agent actions', content: <AuditTable filters={{ parcelId }} /> },
           ]}
         />

@@ -10,7 +10,11 @@ import { useUrlFilters } from '@/hooks/useUrlFilters';
 // Drafts are private to their sender.
 const { draft: _draft, ...LISTED_STATUS_LABELS } = PARCEL_STATUS_LABELS;
 
-const STATUS_FILTER = { name: 'status', label: 'Status', options: { overdue: 'Overdue', ...LISTED_STATUS_LABELS } };
+const STATUS_FILTER = {
+  name: 'status',
+  label: 'Status',
+  options: { overdue: 'Overdue', ...LISTED_STATUS_LABELS },
+};
 
 export function ParcelsPage(): ReactNode {
   const { searchText, getFilter } = useUrlFilters();

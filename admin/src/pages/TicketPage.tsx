@@ -34,17 +34,42 @@ export function TicketPage(): ReactNode {
         <>
           <PageHeader
             title={getTicketTitle(ticket)}
-            breadcrumb={{ listPath: '/tickets', listLabel: 'Tickets', itemLabel: `#${ticket.number}` }}
+            breadcrumb={{
+              listPath: '/tickets',
+              listLabel: 'Tickets',
+              itemLabel: `#${ticket.number}`,
+            }}
             badges={<TicketStatusBadge ticket={ticket} />}
-            actions={!ticket.isCallerParty && ticket.status !== 'closed' && <CloseAction ticketId={ticketId} />}
+            actions={
+              !ticket.isCallerParty &&
+              ticket.status !== 'closed' && <CloseAction ticketId={ticketId} />
+            }
           />
           {ticket.isCallerParty && <OwnCaseNotice />}
           <DetailLayout aside={<TicketCards ticket={ticket} />}>
             <TabsCard
               tabs={[
-                { id: 'thread', label: 'Thread', content: <TicketThread ticketId={ticketId} user={ticket.user} canReply={!ticket.isCallerParty} /> },
-                { id: 'tickets', label: 'All their tickets', content: <TicketsTable filters={{ userId: ticket.user.id, order: 'newest' }} /> },
-                { id: 'audit', label: 'Agent actions', content: <AuditTable filters={{ ticketId }} /> },
+                {
+                  id: 'thread',
+                  label: 'Thread',
+                  content: (
+                    <TicketThread
+                      ticketId={ticketId}
+                      user={ticket.user}
+                      canReply={!ticket.isCallerParty}
+                    />
+                  ),
+                },
+                {
+                  id: 'tickets',
+                  label: 'All their tickets',
+                  content: <TicketsTable filters={{ userId: ticket.user.id, order: 'newest' }} />,
+                },
+                {
+                  id: 'audit',
+                  label: 'Agent actions',
+                  content: <AuditTable filters={{ ticketId }} />,
+                },
               ]}
             />
           </DetailLayout>
@@ -74,10 +99,20 @@ function TicketCards({ ticket }: { ticket: AgentTicket }): ReactNode {
       <AssignmentCard ticket={ticket} />
       <Card title="User">
         <UserSummary user={user} parcelRole={ticket.userRole} />
-        <DetailList><ContactDetails user={user} /></DetailList>
+        <DetailList>
+          <ContactDetails user={user} />
+        </DetailList>
       </Card>
-      {reportedUser && <Card title="Reported user"><UserSummary user={reportedUser} /></Card>}
-      {parcel && <ParcelCard parcel={parcel}>{ticket.kind === 'dispute' && <DisputeLink parcelId={parcel.id} />}</ParcelCard>}
+      {reportedUser && (
+        <Card title="Reported user">
+          <UserSummary user={reportedUser} />
+        </Card>
+      )}
+      {parcel && (
+        <ParcelCard parcel={parcel}>
+          {ticket.kind === 'dispute' && <DisputeLink parcelId={parcel.id} />}
+        </ParcelCard>
+      )}
     </>
   );
 }

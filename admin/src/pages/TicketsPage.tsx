@@ -7,8 +7,16 @@ import { Card } from '@/components/ui/Card';
 import { TICKET_KIND_LABELS, TICKET_TOPIC_LABELS } from '@/constants/tickets';
 import { ORDER_FILTER, useUrlFilters } from '@/hooks/useUrlFilters';
 
-const STATUS_FILTER = { name: 'status', label: 'Status', options: { answered: 'Answered', closed: 'Closed', all: 'All' } };
-const ASSIGNEE_FILTER = { name: 'assignee', label: 'Agent', options: { me: 'Assigned to me', none: 'Unassigned' } };
+const STATUS_FILTER = {
+  name: 'status',
+  label: 'Status',
+  options: { answered: 'Answered', closed: 'Closed', all: 'All' },
+};
+const ASSIGNEE_FILTER = {
+  name: 'assignee',
+  label: 'Agent',
+  options: { me: 'Assigned to me', none: 'Unassigned' },
+};
 const TOPIC_FILTER = { name: 'topic', label: 'Topic', options: TICKET_TOPIC_LABELS };
 const KIND_FILTER = { name: 'kind', label: 'Type', options: TICKET_KIND_LABELS };
 
@@ -17,7 +25,11 @@ export function TicketsPage(): ReactNode {
   const status = getFilter(STATUS_FILTER) ?? 'open';
   return (
     <>
-      <PageHeader title="Tickets" description="Questions, calls for help and reports from users." actions={<SegmentedFilter filter={STATUS_FILTER} defaultLabel="Open" />} />
+      <PageHeader
+        title="Tickets"
+        description="Questions, calls for help and reports from users."
+        actions={<SegmentedFilter filter={STATUS_FILTER} defaultLabel="Open" />}
+      />
       <Card isFullBleed>
         <FilterBar>
           <SearchFilter placeholder="Number, name, parcel or message" />

@@ -28,7 +28,11 @@ export function UserPage(): ReactNode {
         <>
           <PageHeader
             title={formatUserName(user)}
-            breadcrumb={{ listPath: '/users', listLabel: 'Users', itemLabel: user.email ?? formatUserName(user) }}
+            breadcrumb={{
+              listPath: '/users',
+              listLabel: 'Users',
+              itemLabel: user.email ?? formatUserName(user),
+            }}
             badges={<UserBadges user={user} />}
             actions={user.id !== agent.id && !user.isDeleted && <SuspensionAction user={user} />}
           />
@@ -36,11 +40,31 @@ export function UserPage(): ReactNode {
             <TabsCard
               tabs={[
                 { id: 'parcels', label: 'Parcels', content: <ParcelsTable filters={{ userId }} /> },
-                { id: 'tickets', label: 'Tickets', content: <TicketsTable filters={{ userId, order: 'newest' }} /> },
-                { id: 'disputes', label: 'Disputes', content: <DisputesTable filters={{ userId, order: 'newest' }} /> },
-                { id: 'reports', label: 'Reported', content: <TicketsTable filters={{ reportedUserId: userId, order: 'newest' }} /> },
-                { id: 'payments', label: 'Refused payments', content: <RefusedOperationsTable filters={{ userId }} /> },
-                { id: 'audit', label: 'Agent actions', content: <AuditTable filters={{ userId }} /> },
+                {
+                  id: 'tickets',
+                  label: 'Tickets',
+                  content: <TicketsTable filters={{ userId, order: 'newest' }} />,
+                },
+                {
+                  id: 'disputes',
+                  label: 'Disputes',
+                  content: <DisputesTable filters={{ userId, order: 'newest' }} />,
+                },
+                {
+                  id: 'reports',
+                  label: 'Reported',
+                  content: <TicketsTable filters={{ reportedUserId: userId, order: 'newest' }} />,
+                },
+                {
+                  id: 'payments',
+                  label: 'Refused payments',
+                  content: <RefusedOperationsTable filters={{ userId }} />,
+                },
+                {
+                  id: 'audit',
+                  label: 'Agent actions',
+                  content: <AuditTable filters={{ userId }} />,
+                },
               ]}
             />
           </DetailLayout>

@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
 
-import { createRefusedCapture, createRefusedPayout, createRefusedRefund, getAsAgent } from '../support/back-office.js';
+import {
+  createRefusedCapture,
+  createRefusedPayout,
+  createRefusedRefund,
+  getAsAgent,
+} from '../support/back-office.js';
 import { createDisputedParcel } from '../support/disputes.js';
 import { createBookedParcel } from '../support/parcels.js';
 import { server, useTestServer } from '../support/test-server.js';

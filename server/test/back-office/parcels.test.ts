@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { getAsAgent, listIdsAsAgent } from '../support/back-office.js';
-import { createBookedParcel, createPickedUpParcel, createPublishedParcel } from '../support/parcels.js';
+import {
+  createBookedParcel,
+  createPickedUpParcel,
+  createPublishedParcel,
+} from '../support/parcels.js';
 import { server, useTestServer } from '../support/test-server.js';
 
 useTestServer();
@@ -56,13 +60,18 @@ describe('a pickup agreed for 12 March, in a window that ends on 15 March', () =
     { status: 'booked', time: '2027-03-13T00:00:00+01:00', overdueCount: 1 },
     { status: 'picked_up', time: '2027-03-15T23:59:00+01:00', overdueCount: 0 },
     { status: 'picked_up', time: '2027-03-16T00:00:00+01:00', overdueCount: 1 },
-  ])('gives $overdueCount overdue when $status at $time', async ({ status, time, overdueCount }) => {
-    const { driver } = await (status === 'booked' ? createBookedParcel() : createPickedUpParcel());
-    server.clock.setTime(new Date(time));
+  ])(
+    'gives $overdueCount overdue when $status at $time',
+    async ({ status, time, overdueCount }) => {
+      const { driver } = await (status === 'booked'
+        ? createBookedParcel()
+        : createPickedUpParcel());
+      server.clock.setTime(new Date(time));
 
-    const query = { status: 'overdue', userId: driver.id };
-    expect(await listIdsAsAgent('parcels', query)).toHaveLength(overdueCount);
-  });
+      const query = { status: 'overdue', userId: driver.id };
+      expect(await listIdsAsAgent('parcels', query)).toHaveLength(overdueCount);
+    },
+  );
 });
 
 describe('the detail', () => {

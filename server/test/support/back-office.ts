@@ -1,4 +1,4 @@
-import { createPickedUpParcel, type ParcelOptions, createBookedParcel } from './parcels.js';
+import { createBookedParcel, createPickedUpParcel, type ParcelOptions } from './parcels.js';
 import { cancelParcel } from './payments.js';
 import { advanceClock, runJobs, server } from './test-server.js';
 import { createAgent } from './tickets.js';

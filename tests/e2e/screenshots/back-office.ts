@@ -1,7 +1,12 @@
 import * as api from '@api/sdk.gen';
 import { createBookedParcel, createUser } from '../../support/api';
 import { openConversation, sendMessage } from '../../support/chat';
-import { answerTicket, createAgent, createDisputedParcel, createTicket } from '../../support/support-api';
+import {
+  answerTicket,
+  createAgent,
+  createDisputedParcel,
+  createTicket,
+} from '../../support/support-api';
 import { test } from '../support/back-office';
 import { createLockedParcel, createRefusedPayout } from '../support/back-office-data';
 
@@ -59,8 +64,16 @@ test('back office ticket', async ({ office }) => {
     parcelId,
     body: 'Hello, 86 € left my account this morning, but the sofa is only collected next week. Is that normal?',
   });
-  await answerTicket(agent, ticketId, 'Hello Camille. Yes: we charge your card when you book and hold the money. Karim is only paid after the delivery.');
-  await api.replyToTicket({ client: sender.client, path: { ticketId }, body: { body: 'Thank you. And if he doesn’t come?' } });
+  await answerTicket(
+    agent,
+    ticketId,
+    'Hello Camille. Yes: we charge your card when you book and hold the money. Karim is only paid after the delivery.',
+  );
+  await api.replyToTicket({
+    client: sender.client,
+    path: { ticketId },
+    body: { body: 'Thank you. And if he doesn’t come?' },
+  });
 
   await office.openPage(`tickets/${ticketId}`, agent);
   await office.typeText('Reply to', 'Then you cancel in the app and get all 86 € back.');
@@ -83,7 +96,10 @@ test('back office parcel', async ({ office, page }) => {
 
 test('back office dispute of the agent', async ({ office }) => {
   const agent = await createAgent();
-  await office.openPage(`disputes/${(await createDisputedParcel({ driver: agent })).parcelId}`, agent);
+  await office.openPage(
+    `disputes/${(await createDisputedParcel({ driver: agent })).parcelId}`,
+    agent,
+  );
   await office.captureScreen('dispute-own');
 });
 
@@ -101,7 +117,14 @@ test('back office user', async ({ office, page }) => {
 
 test('back office lists', async ({ office, page }) => {
   const { driver, path } = await createBookedParcel();
-  await api.requestDriverHelp({ client: driver.client, path, body: { reason: 'nobody_there', body: 'I have been ringing for 20 minutes and the phone is off.' } });
+  await api.requestDriverHelp({
+    client: driver.client,
+    path,
+    body: {
+      reason: 'nobody_there',
+      body: 'I have been ringing for 20 minutes and the phone is off.',
+    },
+  });
   await createDisputedParcel();
 
   await office.openPage('');

@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 
 import * as api from '@api/sdk.gen';
-import { createBookedParcel, createCompletedParcel, devApi, submitHandover } from '../../support/api';
+import {
+  createBookedParcel,
+  createCompletedParcel,
+  devApi,
+  submitHandover,
+} from '../../support/api';
 
 /** The fake gateway refuses every payout to this account. */
 const REFUSED_IBAN = 'FR1420041010050500013M02606';

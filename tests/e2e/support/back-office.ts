@@ -10,7 +10,10 @@ export class BackOffice {
   /** Opens `path`, such as `tickets/<id>`, signed in as `user` or else as a new agent. */
   async openPage(path: string, user?: { token: string }) {
     const { token } = user ?? (await createAgent());
-    await this.page.addInitScript((value) => localStorage.setItem('agent-session-token', value), token);
+    await this.page.addInitScript(
+      (value) => localStorage.setItem('agent-session-token', value),
+      token,
+    );
     await this.page.goto(`./${path}`);
   }
 

@@ -28,7 +28,11 @@ export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
 };
 
 const COLUMNS: Column<AuditEntry>[] = [
-  { header: 'When', className: 'whitespace-nowrap', renderCell: ({ createdAt }) => formatDateTime(createdAt) },
+  {
+    header: 'When',
+    className: 'whitespace-nowrap',
+    renderCell: ({ createdAt }) => formatDateTime(createdAt),
+  },
   { header: 'Agent', renderCell: ({ agent }) => <UserLink user={agent} fallback="Operator" /> },
   {
     header: 'Action and reason',
@@ -37,7 +41,9 @@ const COLUMNS: Column<AuditEntry>[] = [
       <>
         <p className="font-semibold">{AUDIT_ACTION_LABELS[action]}</p>
         <p className="user-text">{reason}</p>
-        <p className="text-xs/5 text-muted">{Object.entries(details).map(describeDetail).join(' · ')}</p>
+        <p className="text-xs/5 text-muted">
+          {Object.entries(details).map(describeDetail).join(' · ')}
+        </p>
       </>
     ),
   },
@@ -46,8 +52,16 @@ const COLUMNS: Column<AuditEntry>[] = [
     className: 'min-w-36',
     renderCell: ({ user, parcel, ticket }) => (
       <div className="flex flex-col items-start gap-1">
-        {ticket && <Link to={`/tickets/${ticket.id}`} className="text-link">Ticket #{ticket.number}</Link>}
-        {parcel && <Link to={`/parcels/${parcel.id}`} className="text-link wrap-anywhere">{parcel.title}</Link>}
+        {ticket && (
+          <Link to={`/tickets/${ticket.id}`} className="text-link">
+            Ticket #{ticket.number}
+          </Link>
+        )}
+        {parcel && (
+          <Link to={`/parcels/${parcel.id}`} className="text-link wrap-anywhere">
+            {parcel.title}
+          </Link>
+        )}
         <UserLink user={user} />
       </div>
     ),
@@ -56,14 +70,21 @@ const COLUMNS: Column<AuditEntry>[] = [
 
 export function AuditTable({ filters }: { filters: ListAuditEntriesData['query'] }): ReactNode {
   const { cursor } = usePaging();
-  const query = useQuery({ ...listAuditEntriesOptions({ query: { ...filters, cursor } }), placeholderData: keepPreviousData });
+  const query = useQuery({
+    ...listAuditEntriesOptions({ query: { ...filters, cursor } }),
+    placeholderData: keepPreviousData,
+  });
   return (
     <PagedTable
       label="Audit log"
       query={query}
       columns={COLUMNS}
       getRowKey={(entry) => entry.id}
-      emptyState={{ icon: List, title: 'No agent actions here', message: 'Whatever an agent does is recorded, with the reason.' }}
+      emptyState={{
+        icon: List,
+        title: 'No agent actions here',
+        message: 'Whatever an agent does is recorded, with the reason.',
+      }}
     />
   );
 }

@@ -12,11 +12,18 @@ import { Statement } from './Statement';
 export function DecisionCard({ dispute }: { dispute: AgentDispute }): ReactNode {
   const { settlement, settledBy } = dispute;
   if (!settlement || !settledBy) {
-    return <Card title="Decision">{dispute.isCallerParty ? <OwnCaseNotice /> : <DecisionForm dispute={dispute} />}</Card>;
+    return (
+      <Card title="Decision">
+        {dispute.isCallerParty ? <OwnCaseNotice /> : <DecisionForm dispute={dispute} />}
+      </Card>
+    );
   }
   return (
     <Card title="Decision" action={<DisputeStatusBadge dispute={dispute} />}>
-      <Statement text={settlement.reason} caption={`${formatUserName(settledBy)} · ${formatDateTime(settlement.createdAt)}`} />
+      <Statement
+        text={settlement.reason}
+        caption={`${formatUserName(settledBy)} · ${formatDateTime(settlement.createdAt)}`}
+      />
       <SettlementAmounts dispute={dispute} amounts={settlement} />
     </Card>
   );

@@ -20,7 +20,12 @@ import { OutcomeField } from './OutcomeField';
 import { SettlementAmounts } from './SettlementAmounts';
 import { useSettlementPreview } from './useSettlementPreview';
 
-const AMOUNT_FIELD_PROPS = { unit: '€', inputMode: 'decimal', autoComplete: 'off', placeholder: '0.00' } as const;
+const AMOUNT_FIELD_PROPS = {
+  unit: '€',
+  inputMode: 'decimal',
+  autoComplete: 'off',
+  placeholder: '0.00',
+} as const;
 
 const termsSchema = z
   .object({
@@ -58,7 +63,10 @@ export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode 
 
   return (
     <form className="flex flex-col gap-3" onSubmit={requestConfirmation}>
-      <OutcomeField error={errors.outcome?.message} {...form.register('outcome', { onChange: () => form.resetField('refundCents') })} />
+      <OutcomeField
+        error={errors.outcome?.message}
+        {...form.register('outcome', { onChange: () => form.resetField('refundCents') })}
+      />
       <div className="grid auto-cols-fr grid-flow-col gap-3">
         {values.outcome === 'split' && (
           <TextField
@@ -81,29 +89,44 @@ export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode 
         label="Reason, sent to both"
         error={errors.reason?.message}
         {...form.register('reason', {
-          onChange: ({ target }: ChangeEvent<HTMLTextAreaElement>) => saveDraft(parcelId, target.value),
+          onChange: ({ target }: ChangeEvent<HTMLTextAreaElement>) =>
+            saveDraft(parcelId, target.value),
         })}
       />
       <div aria-live="polite" aria-atomic>
         <DetailList>
-          <Detail label={`${formatUserName(sender)} receives`}><Amount cents={preview.amounts?.senderCents} /></Detail>
-          <Detail label={`${formatUserName(driver)} receives`}><Amount cents={preview.amounts?.driverCents} /></Detail>
+          <Detail label={`${formatUserName(sender)} receives`}>
+            <Amount cents={preview.amounts?.senderCents} />
+          </Detail>
+          <Detail label={`${formatUserName(driver)} receives`}>
+            <Amount cents={preview.amounts?.driverCents} />
+          </Detail>
         </DetailList>
       </div>
       <ErrorNotice error={preview.requestError} />
+      {/* The trigger only submits the form: the dialog opens once the decision is valid. */}
       <Dialog
         open={unconfirmedDecision !== undefined}
         onOpenChange={() => setUnconfirmedDecision(undefined)}
         title="Settle this dispute?"
         description="The money moves now and both parties receive your reason. This cannot be undone."
-        trigger={<Button variant="primary" onClick={requestConfirmation}>Settle dispute</Button>}
+        trigger={
+          <Button type="submit" variant="primary">
+            Settle dispute
+          </Button>
+        }
       >
         <div className="rounded-xl bg-page p-4">
           <SettlementAmounts dispute={dispute} amounts={preview.amounts} />
         </div>
         <ErrorNotice error={settlement.error} />
         <DialogActions>
-          <Button variant="primary" disabled={!preview.amounts} isBusy={settlement.isPending} onClick={() => unconfirmedDecision && settlement.mutate(unconfirmedDecision)}>
+          <Button
+            variant="primary"
+            disabled={!preview.amounts}
+            isBusy={settlement.isPending}
+            onClick={() => unconfirmedDecision && settlement.mutate(unconfirmedDecision)}
+          >
             Confirm and settle
           </Button>
         </DialogActions>

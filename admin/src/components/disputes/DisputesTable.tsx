@@ -17,12 +17,26 @@ const COLUMNS: Column<AgentDisputeSummary>[] = [
   {
     header: 'Dispute',
     className: 'w-2/5',
-    renderCell: ({ parcel, reason }) => <ParcelLink parcel={parcel} to={`/disputes/${parcel.id}`} subtitle={DISPUTE_REASON_LABELS[reason]} />,
+    renderCell: ({ parcel, reason }) => (
+      <ParcelLink
+        parcel={parcel}
+        to={`/disputes/${parcel.id}`}
+        subtitle={DISPUTE_REASON_LABELS[reason]}
+      />
+    ),
   },
   { header: 'Sender', renderCell: ({ sender }) => <UserLink user={sender} /> },
   { header: 'Driver', renderCell: ({ driver }) => <UserLink user={driver} /> },
-  { header: 'Claim', className: 'text-right', renderCell: ({ claimCents }) => (claimCents > 0 ? <Amount cents={claimCents} /> : 'None') },
-  { header: 'Status', className: 'text-right', renderCell: (dispute) => <DisputeStatusBadge dispute={dispute} /> },
+  {
+    header: 'Claim',
+    className: 'text-right',
+    renderCell: ({ claimCents }) => (claimCents > 0 ? <Amount cents={claimCents} /> : 'None'),
+  },
+  {
+    header: 'Status',
+    className: 'text-right',
+    renderCell: (dispute) => <DisputeStatusBadge dispute={dispute} />,
+  },
 ];
 
 interface DisputesTableProps {
@@ -32,7 +46,10 @@ interface DisputesTableProps {
 
 export function DisputesTable({ filters, hasPager }: DisputesTableProps): ReactNode {
   const { cursor } = usePaging();
-  const query = useQuery({ ...listAgentDisputesOptions({ query: { ...filters, cursor } }), placeholderData: keepPreviousData });
+  const query = useQuery({
+    ...listAgentDisputesOptions({ query: { ...filters, cursor } }),
+    placeholderData: keepPreviousData,
+  });
   return (
     <PagedTable
       label="Disputes"
@@ -40,7 +57,12 @@ export function DisputesTable({ filters, hasPager }: DisputesTableProps): ReactN
       columns={COLUMNS}
       getRowKey={(dispute) => dispute.parcelId}
       hasPager={hasPager}
-      emptyState={{ icon: Handshake, tone: 'success', title: 'No disputes here', message: 'A dispute starts when a sender reports a problem with a delivery.' }}
+      emptyState={{
+        icon: Handshake,
+        tone: 'success',
+        title: 'No disputes here',
+        message: 'A dispute starts when a sender reports a problem with a delivery.',
+      }}
     />
   );
 }

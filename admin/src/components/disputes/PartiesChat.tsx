@@ -22,17 +22,31 @@ export function PartiesChat({ dispute }: { dispute: AgentDispute }): ReactNode {
 
   function renderMessage(message: Message): ReactNode {
     if (message.event) {
+      const isOfferEvent = message.event.startsWith('offer_');
       return (
         <p className="text-center text-xs text-muted">
           <span className="font-semibold">{EVENT_LABELS[message.event]}</span>
-          {message.priceCents !== null && ` · ${formatCents(message.priceCents)}`}
+          {isOfferEvent && message.priceCents !== null && ` · ${formatCents(message.priceCents)}`}
           {` · ${formatDateTime(message.sentAt)}`}
         </p>
       );
     }
     const role = message.authorId === dispute.sender.id ? 'sender' : 'driver';
-    return <MessageBubble message={message} authorRole={role} authorName={formatUserName(dispute[role])} />;
+    return (
+      <MessageBubble
+        message={message}
+        authorRole={role}
+        authorName={formatUserName(dispute[role])}
+      />
+    );
   }
 
-  return <MessageList queryKey={listDisputeChatMessagesQueryKey({ path })} fetchPage={(cursor) => listDisputeChatMessages({ path, query: { cursor } })} emptyMessage="The sender and the driver have not written to each other." renderMessage={renderMessage} />;
+  return (
+    <MessageList
+      queryKey={listDisputeChatMessagesQueryKey({ path })}
+      fetchPage={(cursor) => listDisputeChatMessages({ path, query: { cursor } })}
+      emptyMessage="The sender and the driver have not written to each other."
+      renderMessage={renderMessage}
+    />
+  );
 }

@@ -14,9 +14,15 @@ export function SettlementAmounts({ dispute, amounts }: SettlementAmountsProps):
   const senderName = formatUserName(dispute.sender);
   return (
     <DetailList>
-      <Detail label={`Card refund to ${senderName}`}><Amount cents={amounts?.refundCents} /></Detail>
-      <Detail label={`Cover claim to ${senderName}`}><Amount cents={amounts?.coverClaimCents} /></Detail>
-      <Detail label={`Earnings to ${formatUserName(dispute.driver)}`}><Amount cents={amounts?.driverCents} /></Detail>
+      <Detail label={`Card refund to ${senderName}`}>
+        <Amount cents={amounts?.refundCents} />
+      </Detail>
+      <Detail label={`Cover claim to ${senderName}`}>
+        <Amount cents={amounts?.coverClaimCents} />
+      </Detail>
+      <Detail label={`Earnings to ${formatUserName(dispute.driver)}`}>
+        <Amount cents={amounts?.driverCents} />
+      </Detail>
     </DetailList>
   );
 }

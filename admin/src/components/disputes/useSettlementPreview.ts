@@ -15,7 +15,10 @@ interface PreviewState {
 }
 
 /** Asks the server what `terms` would pay. Pass `undefined` while the form is incomplete. */
-export function useSettlementPreview(parcelId: string, terms: PreviewSettlementData['query'] | undefined): PreviewState {
+export function useSettlementPreview(
+  parcelId: string,
+  terms: PreviewSettlementData['query'] | undefined,
+): PreviewState {
   const { data, error, isError } = useQuery({
     ...previewSettlementOptions({ path: { parcelId }, query: terms ?? { outcome: 'pay' } }),
     enabled: terms !== undefined,
@@ -25,7 +28,10 @@ export function useSettlementPreview(parcelId: string, terms: PreviewSettlementD
   return {
     amounts: data,
     fieldErrors: Object.fromEntries(
-      fieldErrors.map(({ field, limit }) => [field, limit === undefined ? 'Check this amount.' : `At most ${formatCents(limit)}.`]),
+      fieldErrors.map(({ field, limit }) => [
+        field,
+        limit === undefined ? 'Check this amount.' : `At most ${formatCents(limit)}.`,
+      ]),
     ),
     requestError: fieldErrors.length === 0 ? error : null,
     isError,

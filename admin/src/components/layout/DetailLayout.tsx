@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 
 /** The two columns of a page about one record. */
-export function DetailLayout({ aside, children }: { aside: ReactNode; children: ReactNode }): ReactNode {
+export function DetailLayout({
+  aside,
+  children,
+}: {
+  aside: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   return (
     <div className="grid grid-cols-1 items-start gap-4 xl:grid-cols-[minmax(0,1fr)_21.25rem]">
       <div className="flex flex-col gap-4">{children}</div>

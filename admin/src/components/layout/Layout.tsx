@@ -5,14 +5,27 @@ import type { Account } from '@api/types.gen';
 import { Notice } from '../ui/Notice';
 import { Sidebar } from './Sidebar';
 
-export function Layout({ agent, isDisconnected }: { agent: Account; isDisconnected: boolean }): ReactNode {
+export function Layout({
+  agent,
+  isDisconnected,
+}: {
+  agent: Account;
+  isDisconnected: boolean;
+}): ReactNode {
   const { pathname } = useLocation();
   return (
     <div className="min-h-dvh lg:flex">
       <Sidebar agent={agent} />
       {/* The key stops one record's form state from carrying over to the next. */}
-      <main key={pathname} className="mx-auto flex max-w-400 min-w-0 flex-1 flex-col gap-4 p-4 lg:p-6">
-        {isDisconnected && <Notice tone="warning">The server can’t be reached, so this page may be out of date.</Notice>}
+      <main
+        key={pathname}
+        className="mx-auto flex max-w-400 min-w-0 flex-1 flex-col gap-4 p-4 lg:p-6"
+      >
+        {isDisconnected && (
+          <Notice tone="warning">
+            The server can’t be reached, so this page may be out of date.
+          </Notice>
+        )}
         <Outlet context={agent} />
       </main>
       <ScrollRestoration />

@@ -9,7 +9,13 @@ interface PageHeaderProps {
   actions?: ReactNode;
 }
 
-export function PageHeader({ title, description, breadcrumb, badges, actions }: PageHeaderProps): ReactNode {
+export function PageHeader({
+  title,
+  description,
+  breadcrumb,
+  badges,
+  actions,
+}: PageHeaderProps): ReactNode {
   const headingRef = useRef<HTMLHeadingElement>(null);
 
   // Announces the new page to a screen reader, and lets the Tab key skip the sidebar.
@@ -23,13 +29,21 @@ export function PageHeader({ title, description, breadcrumb, badges, actions }: 
       <div className="flex min-w-0 flex-col gap-0.5 wrap-anywhere">
         {breadcrumb && (
           <nav aria-label="Breadcrumb" className="flex gap-1.5 text-muted">
-            <Link to={breadcrumb.listPath} className="text-link shrink-0">{breadcrumb.listLabel}</Link>
+            <Link to={breadcrumb.listPath} className="text-link shrink-0">
+              {breadcrumb.listLabel}
+            </Link>
             <span aria-hidden>/</span>
             <span>{breadcrumb.itemLabel}</span>
           </nav>
         )}
         <div className="flex flex-wrap items-center gap-2">
-          <h1 ref={headingRef} tabIndex={-1} className="mr-1 text-2xl font-bold tracking-tight outline-none">{title}</h1>
+          <h1
+            ref={headingRef}
+            tabIndex={-1}
+            className="mr-1 text-2xl font-bold tracking-tight outline-none"
+          >
+            {title}
+          </h1>
           {badges}
         </div>
         {description && <p className="text-muted">{description}</p>}

@@ -18,9 +18,20 @@ export function SessionGuard(): ReactNode {
 function AgentGuard(): ReactNode {
   const accountQuery = useQuery(getAccountOptions());
   return (
-    <QueryView query={accountQuery} skeleton={<div className="grid min-h-dvh place-items-center"><Brand /></div>}>
+    <QueryView
+      query={accountQuery}
+      skeleton={
+        <div className="grid min-h-dvh place-items-center">
+          <Brand />
+        </div>
+      }
+    >
       {(account) =>
-        account.isAgent ? <Layout agent={account} isDisconnected={accountQuery.isError} /> : <NoAccessPage account={account} />
+        account.isAgent ? (
+          <Layout agent={account} isDisconnected={accountQuery.isError} />
+        ) : (
+          <NoAccessPage account={account} />
+        )
       }
     </QueryView>
   );

@@ -28,7 +28,11 @@ export function MessageBubble({ message, authorRole, authorName }: MessageBubble
           <PhotoViewer photoId={photoId} title={`Photo from ${authorName}`} uploadedAt={sentAt} />
         </div>
       )}
-      {body && <p className={clsx('user-text max-w-3/4 rounded-2xl px-3.5 py-2.5', classes.bubble)}>{body}</p>}
+      {body && (
+        <p className={clsx('user-text max-w-3/4 rounded-2xl px-3.5 py-2.5', classes.bubble)}>
+          {body}
+        </p>
+      )}
       <p className="text-xs text-muted">
         {authorName} · {formatDateTime(sentAt)}
         {readAt && ' · Read'}

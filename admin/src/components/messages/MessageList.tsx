@@ -10,12 +10,19 @@ import { QueryView } from '../ui/QueryView';
 interface MessageListProps<Message> {
   queryKey: QueryKey;
   /** The pages, and the items of each, are newest first. */
-  fetchPage: (cursor?: string) => Promise<{ data: { items: Message[]; nextCursor: string | null } }>;
+  fetchPage: (
+    cursor?: string,
+  ) => Promise<{ data: { items: Message[]; nextCursor: string | null } }>;
   emptyMessage: string;
   renderMessage: (message: Message) => ReactNode;
 }
 
-export function MessageList<Message extends { id: string }>({ queryKey, fetchPage, emptyMessage, renderMessage }: MessageListProps<Message>): ReactNode {
+export function MessageList<Message extends { id: string }>({
+  queryKey,
+  fetchPage,
+  emptyMessage,
+  renderMessage,
+}: MessageListProps<Message>): ReactNode {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: async ({ pageParam }) => (await fetchPage(pageParam || undefined)).data,
@@ -32,13 +39,26 @@ export function MessageList<Message extends { id: string }>({ queryKey, fetchPag
         }
         return (
           // The reversed column starts the scroll position at the newest message.
-          <div role="log" aria-label="Messages" tabIndex={0} className="flex max-h-[55dvh] flex-col-reverse overflow-y-auto -outline-offset-2">
+          <div
+            role="log"
+            aria-label="Messages"
+            tabIndex={0}
+            className="flex max-h-[55dvh] flex-col-reverse overflow-y-auto -outline-offset-2"
+          >
             <div className="flex min-h-48 shrink-0 flex-col gap-3 p-4">
               {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
               {query.hasNextPage && (
-                <Button className="self-center" isBusy={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>Show earlier messages</Button>
+                <Button
+                  className="self-center"
+                  isBusy={query.isFetchingNextPage}
+                  onClick={() => query.fetchNextPage()}
+                >
+                  Show earlier messages
+                </Button>
               )}
-              {messages.map((message) => <div key={message.id}>{renderMessage(message)}</div>)}
+              {messages.map((message) => (
+                <div key={message.id}>{renderMessage(message)}</div>
+              ))}
             </div>
           </div>
         );

@@ -29,9 +29,14 @@ export function EvidenceCard({ title, photos, children }: EvidenceCardProps): Re
         <div className="grid grid-cols-2 gap-4 md:grid-cols-4">
           {photos.map(({ photoId, kind, uploadedAt }) => (
             <figure key={`${kind}-${photoId}`}>
-              <PhotoViewer photoId={photoId} title={`${KIND_LABELS[kind]} photo`} uploadedAt={uploadedAt} />
+              <PhotoViewer
+                photoId={photoId}
+                title={`${KIND_LABELS[kind]} photo`}
+                uploadedAt={uploadedAt}
+              />
               <figcaption className="mt-1.5 text-muted">
-                <span className="font-semibold text-foreground">{KIND_LABELS[kind]}</span> · {formatDateTime(uploadedAt)}
+                <span className="font-semibold text-foreground">{KIND_LABELS[kind]}</span> ·{' '}
+                {formatDateTime(uploadedAt)}
               </figcaption>
             </figure>
           ))}

@@ -6,7 +6,11 @@ import { type Column, DataTable } from '../table/DataTable';
 import { ParcelBadges } from './ParcelBadges';
 
 const COLUMNS: Column<HistoryEvent>[] = [
-  { header: 'Server time', className: 'whitespace-nowrap', renderCell: ({ createdAt }) => formatDateTime(createdAt) },
+  {
+    header: 'Server time',
+    className: 'whitespace-nowrap',
+    renderCell: ({ createdAt }) => formatDateTime(createdAt),
+  },
   { header: 'Event', renderCell: ({ status }) => <ParcelBadges status={status} /> },
   {
     header: 'By',
@@ -17,12 +21,23 @@ const COLUMNS: Column<HistoryEvent>[] = [
       </>
     ),
   },
-  { header: 'Driver’s phone time', className: 'whitespace-nowrap text-muted', renderCell: ({ deviceTime }) => deviceTime && formatDateTime(deviceTime) },
+  {
+    header: 'Driver’s phone time',
+    className: 'whitespace-nowrap text-muted',
+    renderCell: ({ deviceTime }) => deviceTime && formatDateTime(deviceTime),
+  },
   { header: 'Amount', className: 'text-right whitespace-nowrap', renderCell: describeAmount },
 ];
 
 export function HistoryTable({ events }: { events: HistoryEvent[] }): ReactNode {
-  return <DataTable label="History" columns={COLUMNS} rows={events} getRowKey={(event) => event.status} />;
+  return (
+    <DataTable
+      label="History"
+      columns={COLUMNS}
+      rows={events}
+      getRowKey={(event) => event.status}
+    />
+  );
 }
 
 function describeActor({ actorRole, actorName }: HistoryEvent): string {

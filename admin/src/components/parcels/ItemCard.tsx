@@ -21,11 +21,21 @@ export function ItemCard({ parcel }: { parcel: AgentParcel }): ReactNode {
     >
       {parcel.description && <p className="user-text">{parcel.description}</p>}
       <DetailList>
-        <Detail label="Dimensions">{parcel.lengthCm} × {parcel.widthCm} × {parcel.heightCm} cm</Detail>
+        <Detail label="Dimensions">
+          {parcel.lengthCm} × {parcel.widthCm} × {parcel.heightCm} cm
+        </Detail>
         <Detail label="Weight">{parcel.weightKg} kg</Detail>
-        <Detail label="Window">{formatDate(parcel.windowStart)} to {formatDate(parcel.windowEnd)}</Detail>
-        {parcel.pickupDate && <Detail label="Agreed pickup">{formatDate(parcel.pickupDate)}</Detail>}
-        {nextHandover && <Detail label={`Wrong ${nextHandover.action} codes`}>{nextHandover.wrongEntryCount}</Detail>}
+        <Detail label="Window">
+          {formatDate(parcel.windowStart)} to {formatDate(parcel.windowEnd)}
+        </Detail>
+        {parcel.pickupDate && (
+          <Detail label="Agreed pickup">{formatDate(parcel.pickupDate)}</Detail>
+        )}
+        {nextHandover && (
+          <Detail label={`Wrong ${nextHandover.action} codes`}>
+            {nextHandover.wrongEntryCount}
+          </Detail>
+        )}
       </DetailList>
     </Card>
   );

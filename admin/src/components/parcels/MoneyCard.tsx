@@ -33,15 +33,38 @@ export function MoneyCard({ money }: { money: ParcelMoney }): ReactNode {
   return (
     <Card title="Money">
       <DetailList>
-        <Detail label="Driver’s price"><Amount cents={quote.priceCents} /></Detail>
-        <Detail label="Service fee"><Amount cents={quote.serviceFeeCents} /></Detail>
-        <Detail label={`Cover up to ${formatCents(quote.coverLevelCents)}`}><Amount cents={quote.coverFeeCents} /></Detail>
-        <Detail label="Total"><Amount cents={quote.totalCents} /></Detail>
+        <Detail label="Driver’s price">
+          <Amount cents={quote.priceCents} />
+        </Detail>
+        <Detail label="Service fee">
+          <Amount cents={quote.serviceFeeCents} />
+        </Detail>
+        <Detail label={`Cover up to ${formatCents(quote.coverLevelCents)}`}>
+          <Amount cents={quote.coverFeeCents} />
+        </Detail>
+        <Detail label="Total">
+          <Amount cents={quote.totalCents} />
+        </Detail>
       </DetailList>
       <hr />
       <DetailList>
-        <Detail label="Sender’s card">{paymentStatus ? PAYMENT_STATUS_LABELS[paymentStatus] : 'Not charged'}</Detail>
-        <Detail label="Held in escrow"><Amount cents={escrowCents} /></Detail>
+        <Detail label="Sender’s card">
+          {paymentStatus ? PAYMENT_STATUS_LABELS[paymentStatus] : 'Not charged'}
+        </Detail>
+        <Detail label="Held in escrow">
+          <Amount cents={escrowCents} />
+        </Detail>
+      </DetailList>
+      {movements.length > 0 && <Movements movements={movements} />}
+    </Card>
+  );
+}
+
+function Movements({ movements }: Pick<ParcelMoney, 'movements'>): ReactNode {
+  return (
+    <>
+      <hr />
+      <DetailList>
         {movements.map(({ kind, amountCents, createdAt }, index) => (
           <Detail
             key={index}
@@ -56,6 +79,6 @@ export function MoneyCard({ money }: { money: ParcelMoney }): ReactNode {
           </Detail>
         ))}
       </DetailList>
-    </Card>
+    </>
   );
 }

@@ -9,19 +9,22 @@ import { Field } from '../ui/Field';
 import { ReasonDialog } from '../ui/ReasonDialog';
 import { Select } from '../ui/Select';
 
-const HISTORY_HINT = 'Kept in the audit log and in the parcel’s history, which the sender can read.';
+const HISTORY_HINT =
+  'Kept in the audit log and in the parcel’s history, which the sender can read.';
 
 const HANDOVER_TEXTS = {
   pickup: {
     label: 'Mark as picked up',
     title: 'Mark as picked up without the code?',
-    consequence: 'The delivery is then under way and can no longer be cancelled. Check with the sender first.',
+    consequence:
+      'The delivery is then under way and can no longer be cancelled. Check with the sender first.',
     successMessage: 'Marked as picked up',
   },
   delivery: {
     label: 'Mark as delivered',
     title: 'Mark as delivered without the code?',
-    consequence: 'The sender has 48 hours to confirm or report a problem. After that the driver is paid.',
+    consequence:
+      'The sender has 48 hours to confirm or report a problem. After that the driver is paid.',
     successMessage: 'Marked as delivered',
   },
 };
@@ -44,8 +47,12 @@ export function ParcelActions({ parcel }: { parcel: AgentParcel }): ReactNode {
   return (
     // A status change closes an open dialog, which would otherwise confirm a different action.
     <Fragment key={parcel.status}>
-      {nextHandover && allowedActions.includes('unlock_code') && <UnlockCodeAction parcelId={id} action={nextHandover.action} />}
-      {nextHandover && allowedActions.includes('complete_handover') && <CompleteHandoverAction parcelId={id} action={nextHandover.action} />}
+      {nextHandover && allowedActions.includes('unlock_code') && (
+        <UnlockCodeAction parcelId={id} action={nextHandover.action} />
+      )}
+      {nextHandover && allowedActions.includes('complete_handover') && (
+        <CompleteHandoverAction parcelId={id} action={nextHandover.action} />
+      )}
       {allowedActions.includes('open_dispute') && <OpenDisputeAction parcelId={id} />}
       {allowedActions.includes('cancel_parcel') && <CancelAction parcel={parcel} />}
     </Fragment>
@@ -86,11 +93,18 @@ function OpenDisputeAction({ parcelId }: { parcelId: string }): ReactNode {
       consequence="The money stays in escrow until an agent settles it. Each party gets a thread with support."
       reasonHint="Sent to the sender and to the driver."
       successMessage="Dispute opened"
-      onConfirm={({ reason }) => openDispute({ path: { parcelId }, body: { disputeReason, reason } })}
+      onConfirm={({ reason }) =>
+        openDispute({ path: { parcelId }, body: { disputeReason, reason } })
+      }
     >
       <Field label="Problem">
         {(controlProps) => (
-          <Select {...controlProps} options={DISPUTE_REASON_OPTIONS} value={disputeReason} onChange={({ target }) => setDisputeReason(target.value as DisputeReason)} />
+          <Select
+            {...controlProps}
+            options={DISPUTE_REASON_OPTIONS}
+            value={disputeReason}
+            onChange={({ target }) => setDisputeReason(target.value as DisputeReason)}
+          />
         )}
       </Field>
     </ReasonDialog>
@@ -108,10 +122,17 @@ function CancelAction({ parcel }: { parcel: AgentParcel }): ReactNode {
     : {
         label: 'Take down',
         title: 'Take this listing down?',
-        consequence: 'It leaves the search, its offers end and the sender is told. This cannot be undone.',
+        consequence:
+          'It leaves the search, its offers end and the sender is told. This cannot be undone.',
         successMessage: 'Listing taken down',
       };
   return (
-    <ReasonDialog {...texts} isDestructive icon={Ban} reasonHint={HISTORY_HINT} onConfirm={(body) => cancelParcelAsAgent({ path: { parcelId: parcel.id }, body })} />
+    <ReasonDialog
+      {...texts}
+      isDestructive
+      icon={Ban}
+      reasonHint={HISTORY_HINT}
+      onConfirm={(body) => cancelParcelAsAgent({ path: { parcelId: parcel.id }, body })}
+    />
   );
 }

@@ -12,11 +12,17 @@ interface ParcelLinkProps {
   subtitle?: string;
 }
 
-export function ParcelLink({ parcel, to = `/parcels/${parcel.id}`, subtitle = formatRoute(parcel) }: ParcelLinkProps): ReactNode {
+export function ParcelLink({
+  parcel,
+  to = `/parcels/${parcel.id}`,
+  subtitle = formatRoute(parcel),
+}: ParcelLinkProps): ReactNode {
   const image = parcel.photoId ? (
     <Photo photoId={parcel.photoId} alt="" className="size-11 rounded-lg object-cover" />
   ) : (
-    <span className="grid size-11 shrink-0 place-items-center rounded-lg bg-primary-tint text-primary"><Package size={20} /></span>
+    <span className="grid size-11 shrink-0 place-items-center rounded-lg bg-primary-tint text-primary">
+      <Package size={20} />
+    </span>
   );
   return <RowLink to={to} title={parcel.title} subtitle={subtitle} image={image} />;
 }

@@ -15,27 +15,43 @@ import { ParcelLink } from './ParcelLink';
 
 const COLUMNS: Column<AgentParcelSummary>[] = [
   { header: 'Parcel', className: 'w-2/5', renderCell: (parcel) => <ParcelLink parcel={parcel} /> },
-  { header: 'Status', renderCell: ({ status, isOverdue }) => <ParcelBadges status={status} isOverdue={isOverdue} /> },
+  {
+    header: 'Status',
+    renderCell: ({ status, isOverdue }) => <ParcelBadges status={status} isOverdue={isOverdue} />,
+  },
   { header: 'Sender', renderCell: ({ sender }) => <UserLink user={sender} /> },
   { header: 'Driver', renderCell: ({ driver }) => <UserLink user={driver} fallback="None" /> },
-  { header: 'Due by', className: 'whitespace-nowrap', renderCell: ({ windowEnd }) => formatDate(windowEnd) },
+  {
+    header: 'Due by',
+    className: 'whitespace-nowrap',
+    renderCell: ({ windowEnd }) => formatDate(windowEnd),
+  },
   {
     header: 'Price',
     className: 'text-right',
-    renderCell: (parcel) => <Amount cents={parcel.agreedPriceCents ?? parcel.suggestedPriceCents} />,
+    renderCell: (parcel) => (
+      <Amount cents={parcel.agreedPriceCents ?? parcel.suggestedPriceCents} />
+    ),
   },
 ];
 
 export function ParcelsTable({ filters }: { filters: ListAgentParcelsData['query'] }): ReactNode {
   const { cursor } = usePaging();
-  const query = useQuery({ ...listAgentParcelsOptions({ query: { ...filters, cursor } }), placeholderData: keepPreviousData });
+  const query = useQuery({
+    ...listAgentParcelsOptions({ query: { ...filters, cursor } }),
+    placeholderData: keepPreviousData,
+  });
   return (
     <PagedTable
       label="Parcels"
       query={query}
       columns={COLUMNS}
       getRowKey={(parcel) => parcel.id}
-      emptyState={{ icon: Package, title: 'No parcels here', message: 'A parcel appears as soon as it fits this list.' }}
+      emptyState={{
+        icon: Package,
+        title: 'No parcels here',
+        message: 'A parcel appears as soon as it fits this list.',
+      }}
     />
   );
 }

@@ -15,14 +15,26 @@ export function RouteCard({ parcel }: { parcel: AgentParcel }): ReactNode {
   );
 }
 
-function Stop({ label, icon: Icon, stop }: { label: string; icon: LucideIcon; stop: PrivateStop }): ReactNode {
+function Stop({
+  label,
+  icon: Icon,
+  stop,
+}: {
+  label: string;
+  icon: LucideIcon;
+  stop: PrivateStop;
+}): ReactNode {
   const contact = [stop.contactName, stop.contactPhone].filter(Boolean).join(', ');
   return (
     <div className="flex gap-3">
-      <span className="grid size-11 shrink-0 place-items-center rounded-full bg-subtle"><Icon size={18} /></span>
+      <span className="grid size-11 shrink-0 place-items-center rounded-full bg-subtle">
+        <Icon size={18} />
+      </span>
       <div className="user-text text-muted">
         <h3 className="text-xs font-semibold">{label}</h3>
-        <p className="font-semibold text-foreground">{stop.addressLine}, {[stop.postcode, stop.townName].filter(Boolean).join(' ')}</p>
+        <p className="font-semibold text-foreground">
+          {stop.addressLine}, {[stop.postcode, stop.townName].filter(Boolean).join(' ')}
+        </p>
         <p>{describeAccess(stop)}</p>
         {contact && <p>Contact: {contact}</p>}
         {stop.instructions && <p>“{stop.instructions}”</p>}
@@ -32,6 +44,7 @@ function Stop({ label, icon: Icon, stop }: { label: string; icon: LucideIcon; st
 }
 
 function describeAccess({ floor, hasLift, hasCarryingHelp }: PrivateStop): string {
-  const floorText = floor === 0 ? 'Ground floor' : `Floor ${floor}, ${hasLift ? 'lift' : 'no lift'}`;
+  const floorText =
+    floor === 0 ? 'Ground floor' : `Floor ${floor}, ${hasLift ? 'lift' : 'no lift'}`;
   return `${floorText} · ${hasCarryingHelp ? 'help to carry' : 'no help to carry'}`;
 }

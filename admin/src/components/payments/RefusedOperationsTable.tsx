@@ -5,7 +5,11 @@ import { Link } from 'react-router';
 
 import { listRefusedOperationsOptions } from '@api/@tanstack/react-query.gen';
 import { retryOperation } from '@api/sdk.gen';
-import type { ListRefusedOperationsData, RefusedOperation, RefusedOperationKind } from '@api/types.gen';
+import type {
+  ListRefusedOperationsData,
+  RefusedOperation,
+  RefusedOperationKind,
+} from '@api/types.gen';
 import { usePaging } from '@/hooks/usePaging';
 import { formatCents, formatDateTime, formatIdentifier, formatUserName } from '@/lib/format';
 import type { Column } from '../table/DataTable';
@@ -36,25 +40,53 @@ const COLUMNS: Column<RefusedOperation>[] = [
     renderCell: ({ user, parcel }) => (
       <>
         <UserLink user={user} />
-        {parcel && <Link to={`/parcels/${parcel.id}`} className="text-link wrap-anywhere">{parcel.title}</Link>}
+        {parcel && (
+          <Link to={`/parcels/${parcel.id}`} className="text-link wrap-anywhere">
+            {parcel.title}
+          </Link>
+        )}
       </>
     ),
   },
-  { header: 'Provider’s reason', renderCell: ({ failureReason }) => (failureReason ? formatIdentifier(failureReason) : 'None given') },
-  { header: 'Amount', className: 'text-right', renderCell: ({ amountCents }) => <Amount cents={amountCents} /> },
-  { header: 'Action', className: 'text-right', renderCell: (operation) => <RetryAction operation={operation} /> },
+  {
+    header: 'Provider’s reason',
+    renderCell: ({ failureReason }) =>
+      failureReason ? formatIdentifier(failureReason) : 'None given',
+  },
+  {
+    header: 'Amount',
+    className: 'text-right',
+    renderCell: ({ amountCents }) => <Amount cents={amountCents} />,
+  },
+  {
+    header: 'Action',
+    className: 'text-right',
+    renderCell: (operation) => <RetryAction operation={operation} />,
+  },
 ];
 
-export function RefusedOperationsTable({ filters }: { filters: ListRefusedOperationsData['query'] }): ReactNode {
+export function RefusedOperationsTable({
+  filters,
+}: {
+  filters: ListRefusedOperationsData['query'];
+}): ReactNode {
   const { cursor } = usePaging();
-  const query = useQuery({ ...listRefusedOperationsOptions({ query: { ...filters, cursor } }), placeholderData: keepPreviousData });
+  const query = useQuery({
+    ...listRefusedOperationsOptions({ query: { ...filters, cursor } }),
+    placeholderData: keepPreviousData,
+  });
   return (
     <PagedTable
       label="Refused payments"
       query={query}
       columns={COLUMNS}
       getRowKey={(operation) => operation.id}
-      emptyState={{ icon: CircleCheck, tone: 'success', title: 'Nothing to retry', message: 'Captures, refunds and payouts appear here when the provider refuses them.' }}
+      emptyState={{
+        icon: CircleCheck,
+        tone: 'success',
+        title: 'Nothing to retry',
+        message: 'Captures, refunds and payouts appear here when the provider refuses them.',
+      }}
     />
   );
 }

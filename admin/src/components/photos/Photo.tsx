@@ -24,7 +24,10 @@ export function Photo({ photoId, size = 'thumbnail', alt, className }: PhotoProp
     return <BlobImage blob={blob} alt={alt} className={clsx('shrink-0', className)} />;
   }
   return (
-    <span aria-busy={!isError} className={clsx('grid shrink-0 place-items-center bg-subtle text-muted', className)}>
+    <span
+      aria-busy={!isError}
+      className={clsx('grid shrink-0 place-items-center bg-subtle text-muted', className)}
+    >
       {isError && <ImageOff size={20} role="img" aria-label="Photo unavailable" />}
     </span>
   );

@@ -19,12 +19,21 @@ export function PhotoViewer({ photoId, title, uploadedAt }: PhotoViewerProps): R
       title={title}
       description={`Received on ${formatDateTime(uploadedAt)}`}
       trigger={
-        <button type="button" aria-label={`Enlarge: ${title}`} className="block w-full cursor-zoom-in rounded-xl hover:brightness-95">
+        <button
+          type="button"
+          aria-label={`Enlarge: ${title}`}
+          className="block w-full cursor-zoom-in rounded-xl hover:brightness-95"
+        >
           <Photo photoId={photoId} alt="" className="aspect-4/3 w-full rounded-xl object-cover" />
         </button>
       }
     >
-      <Photo photoId={photoId} size="full" alt={title} className="h-[70dvh] w-full rounded-xl bg-subtle object-contain" />
+      <Photo
+        photoId={photoId}
+        size="full"
+        alt={title}
+        className="h-[70dvh] w-full rounded-xl bg-subtle object-contain"
+      />
     </Dialog>
   );
 }

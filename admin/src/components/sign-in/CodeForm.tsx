@@ -13,15 +13,25 @@ import { TextField } from '../ui/Field';
 import { ErrorNotice } from '../ui/Notice';
 
 const codeFormSchema = z.object({
-  code: z.string().overwrite((code) => code.replace(/\D/g, '')).length(6, 'Enter the 6 digits from the e-mail.'),
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/\D/g, ''))
+    .length(6, 'Enter the 6 digits from the e-mail.'),
 });
 
-export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }): ReactNode {
+export function CodeForm({
+  email,
+  onChangeEmail,
+}: {
+  email: string;
+  onChangeEmail: () => void;
+}): ReactNode {
   const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
   const verification = useMutation({
     mutationFn: (code: string) => verifySignInCode({ body: { email, code } }),
     onSuccess: ({ data }) => startSession(data.token),
-    onError: (error) => form.setError('code', { message: describeError(error) }, { shouldFocus: true }),
+    onError: (error) =>
+      form.setError('code', { message: describeError(error) }, { shouldFocus: true }),
   });
   const resend = useAction({
     mutationFn: () => requestSignInCode({ body: { email } }),
@@ -29,7 +39,10 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
   });
 
   return (
-    <form className="flex flex-col gap-4" onSubmit={form.handleSubmit(({ code }) => verification.mutate(code))}>
+    <form
+      className="flex flex-col gap-4"
+      onSubmit={form.handleSubmit(({ code }) => verification.mutate(code))}
+    >
       <TextField
         label="Code"
         inputMode="numeric"
@@ -40,10 +53,14 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
         {...form.register('code')}
       />
       <ErrorNotice error={resend.error} />
-      <Button type="submit" variant="primary" isBusy={verification.isPending}>Sign in</Button>
+      <Button type="submit" variant="primary" isBusy={verification.isPending}>
+        Sign in
+      </Button>
       <div className="grid gap-2 sm:grid-cols-2">
         <Button onClick={onChangeEmail}>Change e-mail</Button>
-        <Button isBusy={resend.isPending} onClick={() => resend.mutate()}>Send a new code</Button>
+        <Button isBusy={resend.isPending} onClick={() => resend.mutate()}>
+          Send a new code
+        </Button>
       </div>
     </form>
   );

@@ -9,7 +9,9 @@ import { Button } from '../ui/Button';
 import { TextField } from '../ui/Field';
 import { ErrorNotice } from '../ui/Notice';
 
-const emailFormSchema = z.object({ email: z.string().trim().pipe(z.email('Enter a full e-mail address.')) });
+const emailFormSchema = z.object({
+  email: z.string().trim().pipe(z.email('Enter a full e-mail address.')),
+});
 
 interface EmailFormProps {
   initialEmail: string;
@@ -17,17 +19,33 @@ interface EmailFormProps {
 }
 
 export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNode {
-  const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: initialEmail } });
+  const form = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: initialEmail },
+  });
   const request = useMutation({
     mutationFn: (email: string) => requestSignInCode({ body: { email } }),
     onSuccess: (_, email) => onCodeSent(email),
   });
 
   return (
-    <form noValidate className="flex flex-col gap-4" onSubmit={form.handleSubmit(({ email }) => request.mutate(email))}>
-      <TextField label="E-mail" type="email" autoComplete="email" autoFocus error={form.formState.errors.email?.message} {...form.register('email')} />
+    <form
+      noValidate
+      className="flex flex-col gap-4"
+      onSubmit={form.handleSubmit(({ email }) => request.mutate(email))}
+    >
+      <TextField
+        label="E-mail"
+        type="email"
+        autoComplete="email"
+        autoFocus
+        error={form.formState.errors.email?.message}
+        {...form.register('email')}
+      />
       <ErrorNotice error={request.error} />
-      <Button type="submit" variant="primary" isBusy={request.isPending}>Send me a code</Button>
+      <Button type="submit" variant="primary" isBusy={request.isPending}>
+        Send me a code
+      </Button>
     </form>
   );
 }

@@ -16,14 +16,21 @@ export interface DataTableProps<Row> {
   getRowKey: (row: Row) => string;
 }
 
-export function DataTable<Row>({ label, columns, rows, getRowKey }: DataTableProps<Row>): ReactNode {
+export function DataTable<Row>({
+  label,
+  columns,
+  rows,
+  getRowKey,
+}: DataTableProps<Row>): ReactNode {
   return (
     <div className="overflow-x-auto">
       <table aria-label={label} className="w-full text-left">
         <thead className="bg-page text-xs whitespace-nowrap text-muted">
           <tr>
             {columns.map(({ header, className }) => (
-              <th key={header} scope="col" className={clsx('px-4 py-2.5 font-semibold', className)}>{header}</th>
+              <th key={header} scope="col" className={clsx('px-4 py-2.5 font-semibold', className)}>
+                {header}
+              </th>
             ))}
           </tr>
         </thead>
@@ -31,7 +38,9 @@ export function DataTable<Row>({ label, columns, rows, getRowKey }: DataTablePro
           {rows.map((row) => (
             <tr key={getRowKey(row)} className="relative border-t has-data-row-link:hover:bg-page">
               {columns.map(({ header, renderCell, className }) => (
-                <td key={header} className={clsx('px-4 py-3', className)}>{renderCell(row)}</td>
+                <td key={header} className={clsx('px-4 py-3', className)}>
+                  {renderCell(row)}
+                </td>
               ))}
             </tr>
           ))}
@@ -54,7 +63,13 @@ export function RowLink({ to, title, subtitle, image }: RowLinkProps): ReactNode
     <div className="flex min-w-48 items-center gap-3">
       {image}
       <div className="grid">
-        <Link to={to} data-row-link className="truncate rounded-sm font-semibold after:absolute after:inset-0">{title}</Link>
+        <Link
+          to={to}
+          data-row-link
+          className="truncate rounded-sm font-semibold after:absolute after:inset-0"
+        >
+          {title}
+        </Link>
         <p className="truncate text-muted">{subtitle}</p>
       </div>
     </div>

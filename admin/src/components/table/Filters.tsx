@@ -49,9 +49,18 @@ export function SearchFilter({ placeholder }: { placeholder: string }): ReactNod
 export function SegmentedFilter({ filter, defaultLabel }: FilterProps): ReactNode {
   const { getFilter, setFilter } = useUrlFilters();
   return (
-    <RadioGroup.Root aria-label={filter.label} value={getFilter(filter) ?? ''} onValueChange={(value) => setFilter(filter.name, value)} className="flex flex-wrap rounded-lg bg-subtle p-1">
+    <RadioGroup.Root
+      aria-label={filter.label}
+      value={getFilter(filter) ?? ''}
+      onValueChange={(value) => setFilter(filter.name, value)}
+      className="flex flex-wrap rounded-lg bg-subtle p-1"
+    >
       {Object.entries({ '': defaultLabel, ...filter.options }).map(([value, label]) => (
-        <RadioGroup.Item key={value} value={value} className="min-h-9 rounded-md border border-transparent px-3 font-medium aria-checked:border-border aria-checked:bg-card aria-checked:font-semibold aria-checked:text-primary">
+        <RadioGroup.Item
+          key={value}
+          value={value}
+          className="min-h-9 rounded-md border border-transparent px-3 font-medium aria-checked:border-border aria-checked:bg-card aria-checked:font-semibold aria-checked:text-primary"
+        >
           {label}
         </RadioGroup.Item>
       ))}

@@ -16,12 +16,21 @@ interface PagedTableProps<Row> extends Omit<DataTableProps<Row>, 'rows'> {
 }
 
 /** One page of a server list, with its loading, empty and error states. */
-export function PagedTable<Row>({ query, emptyState, hasPager = true, ...tableProps }: PagedTableProps<Row>): ReactNode {
+export function PagedTable<Row>({
+  query,
+  emptyState,
+  hasPager = true,
+  ...tableProps
+}: PagedTableProps<Row>): ReactNode {
   return (
     <QueryView query={query}>
       {({ items, nextCursor }) => (
         <div aria-busy={query.isPlaceholderData} className="aria-busy:opacity-60">
-          {items.length > 0 ? <DataTable rows={items} {...tableProps} /> : <NoRows emptyState={emptyState} />}
+          {items.length > 0 ? (
+            <DataTable rows={items} {...tableProps} />
+          ) : (
+            <NoRows emptyState={emptyState} />
+          )}
           {hasPager && <Pager nextCursor={nextCursor} isLoading={query.isPlaceholderData} />}
         </div>
       )}
@@ -44,16 +53,32 @@ function NoRows({ emptyState }: { emptyState: EmptyStateProps }): ReactNode {
   );
 }
 
-function Pager({ nextCursor, isLoading }: { nextCursor: string | null; isLoading: boolean }): ReactNode {
+function Pager({
+  nextCursor,
+  isLoading,
+}: {
+  nextCursor: string | null;
+  isLoading: boolean;
+}): ReactNode {
   const { pageNumber, showNextPage, showPreviousPage } = usePaging();
   if (pageNumber === 1 && !nextCursor) {
     return null;
   }
   return (
     <nav aria-label="Pages" className="flex items-center gap-2 border-t px-4 py-3">
-      <p aria-live="polite" className="grow text-muted">Page {pageNumber}</p>
-      <Button icon={ChevronLeft} disabled={pageNumber === 1} onClick={showPreviousPage}>Previous</Button>
-      <Button icon={ChevronRight} className="flex-row-reverse" disabled={!nextCursor} isBusy={isLoading} onClick={() => nextCursor && showNextPage(nextCursor)}>
+      <p aria-live="polite" className="grow text-muted">
+        Page {pageNumber}
+      </p>
+      <Button icon={ChevronLeft} disabled={pageNumber === 1} onClick={showPreviousPage}>
+        Previous
+      </Button>
+      <Button
+        icon={ChevronRight}
+        className="flex-row-reverse"
+        disabled={!nextCursor}
+        isBusy={isLoading}
+        onClick={() => nextCursor && showNextPage(nextCursor)}
+      >
         Next
       </Button>
     </nav>

@@ -25,10 +25,16 @@ export function AssignmentCard({ ticket }: { ticket: AgentTicket }): ReactNode {
       <DetailList>
         <Detail label="Topic">{TICKET_TOPIC_LABELS[ticket.topic]}</Detail>
         <Detail label="Opened">{formatDateTime(ticket.createdAt)}</Detail>
-        <Detail label="Agent">{ticket.assignee ? formatUserName(ticket.assignee) : 'Unassigned'}</Detail>
+        <Detail label="Agent">
+          {ticket.assignee ? formatUserName(ticket.assignee) : 'Unassigned'}
+        </Detail>
       </DetailList>
       <ErrorNotice error={assignment.error} />
-      {canAssign && <Button icon={UserPlus} isBusy={assignment.isPending} onClick={() => assignment.mutate()}>Assign to me</Button>}
+      {canAssign && (
+        <Button icon={UserPlus} isBusy={assignment.isPending} onClick={() => assignment.mutate()}>
+          Assign to me
+        </Button>
+      )}
     </Card>
   );
 }

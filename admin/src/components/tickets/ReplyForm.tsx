@@ -17,13 +17,20 @@ import { ErrorNotice } from '../ui/Notice';
 const { maxLength } = TicketAnswerFormSchema.properties.body;
 
 const replySchema = z.object({
-  body: z.string().trim().min(1, 'Write a reply first.').max(maxLength, `Use at most ${maxLength} characters.`),
+  body: z
+    .string()
+    .trim()
+    .min(1, 'Write a reply first.')
+    .max(maxLength, `Use at most ${maxLength} characters.`),
 });
 
 export function ReplyForm({ ticketId, user }: { ticketId: string; user: Account }): ReactNode {
   // One id for each version of the text, so that sending it again stores no second message.
   const [clientId, setClientId] = useState(() => crypto.randomUUID());
-  const form = useForm({ resolver: zodResolver(replySchema), defaultValues: { body: readDraft(ticketId) } });
+  const form = useForm({
+    resolver: zodResolver(replySchema),
+    defaultValues: { body: readDraft(ticketId) },
+  });
   const reply = useAction({
     mutationFn: (body: string) => answerTicket({ path: { ticketId }, body: { body, clientId } }),
     successMessage: 'Reply sent',
@@ -39,7 +46,10 @@ export function ReplyForm({ ticketId, user }: { ticketId: string; user: Account 
   }
 
   return (
-    <form className="flex flex-col gap-3 border-t p-4" onSubmit={form.handleSubmit(({ body }) => reply.mutate(body))}>
+    <form
+      className="flex flex-col gap-3 border-t p-4"
+      onSubmit={form.handleSubmit(({ body }) => reply.mutate(body))}
+    >
       <TextAreaField
         label={`Reply to ${formatUserName(user)}`}
         hint={user.locale === 'fr' ? 'They use Hayon in French.' : undefined}
@@ -52,7 +62,9 @@ export function ReplyForm({ ticketId, user }: { ticketId: string; user: Account 
       <ErrorNotice error={reply.error} />
       <div className="flex items-center justify-between gap-4">
         <p className="text-xs text-muted">Ctrl + Enter or Cmd + Enter sends.</p>
-        <Button type="submit" variant="primary" icon={Send} isBusy={reply.isPending}>Send reply</Button>
+        <Button type="submit" variant="primary" icon={Send} isBusy={reply.isPending}>
+          Send reply
+        </Button>
       </div>
     </form>
   );

@@ -19,11 +19,16 @@ export function TicketThread({ ticketId, user, canReply }: TicketThreadProps): R
   return (
     <>
       <MessageList
-        queryKey={listAgentTicketMessagesQueryKey({ path })} fetchPage={(cursor) => listAgentTicketMessages({ path, query: { cursor } })}
+        queryKey={listAgentTicketMessagesQueryKey({ path })}
+        fetchPage={(cursor) => listAgentTicketMessages({ path, query: { cursor } })}
         emptyMessage="Nobody has written in this thread yet."
         renderMessage={(message) =>
           message.isFromAgent ? (
-            <MessageBubble message={message} authorRole="agent" authorName={message.authorName ?? 'Support'} />
+            <MessageBubble
+              message={message}
+              authorRole="agent"
+              authorName={message.authorName ?? 'Support'}
+            />
           ) : (
             <MessageBubble message={message} authorRole="user" authorName={formatUserName(user)} />
           )

@@ -12,15 +12,32 @@ import { UserLink } from '../users/UserLink';
 import { TicketStatusBadge } from './TicketStatusBadge';
 
 const COLUMNS: Column<AgentTicketSummary>[] = [
-  { header: 'No.', className: 'w-0 pr-0 text-muted tabular-nums', renderCell: ({ number }) => `#${number}` },
+  {
+    header: 'No.',
+    className: 'w-0 pr-0 text-muted tabular-nums',
+    renderCell: ({ number }) => `#${number}`,
+  },
   {
     header: 'Ticket',
     className: 'w-1/2',
-    renderCell: (ticket) => <RowLink to={`/tickets/${ticket.id}`} title={getTicketTitle(ticket)} subtitle={describeLastMessage(ticket)} />,
+    renderCell: (ticket) => (
+      <RowLink
+        to={`/tickets/${ticket.id}`}
+        title={getTicketTitle(ticket)}
+        subtitle={describeLastMessage(ticket)}
+      />
+    ),
   },
   { header: 'User', renderCell: ({ user }) => <UserLink user={user} /> },
-  { header: 'Agent', renderCell: ({ assignee }) => <UserLink user={assignee} fallback="Unassigned" /> },
-  { header: 'Status', className: 'text-right', renderCell: (ticket) => <TicketStatusBadge ticket={ticket} /> },
+  {
+    header: 'Agent',
+    renderCell: ({ assignee }) => <UserLink user={assignee} fallback="Unassigned" />,
+  },
+  {
+    header: 'Status',
+    className: 'text-right',
+    renderCell: (ticket) => <TicketStatusBadge ticket={ticket} />,
+  },
 ];
 
 interface TicketsTableProps {
@@ -30,7 +47,10 @@ interface TicketsTableProps {
 
 export function TicketsTable({ filters, hasPager }: TicketsTableProps): ReactNode {
   const { cursor } = usePaging();
-  const query = useQuery({ ...listAgentTicketsOptions({ query: { ...filters, cursor } }), placeholderData: keepPreviousData });
+  const query = useQuery({
+    ...listAgentTicketsOptions({ query: { ...filters, cursor } }),
+    placeholderData: keepPreviousData,
+  });
   return (
     <PagedTable
       label="Tickets"
@@ -38,7 +58,12 @@ export function TicketsTable({ filters, hasPager }: TicketsTableProps): ReactNod
       columns={COLUMNS}
       getRowKey={(ticket) => ticket.id}
       hasPager={hasPager}
-      emptyState={{ icon: Inbox, tone: 'success', title: 'No tickets here', message: 'New questions and reports appear by themselves.' }}
+      emptyState={{
+        icon: Inbox,
+        tone: 'success',
+        title: 'No tickets here',
+        message: 'New questions and reports appear by themselves.',
+      }}
     />
   );
 }

@@ -4,5 +4,9 @@ import { formatCents } from '@/lib/format';
 
 /** Shows a dash while `cents` is unknown. */
 export function Amount({ cents }: { cents: number | undefined }): ReactNode {
-  return <span className="whitespace-nowrap tabular-nums">{cents === undefined ? '–' : formatCents(cents)}</span>;
+  return (
+    <span className="whitespace-nowrap tabular-nums">
+      {cents === undefined ? '–' : formatCents(cents)}
+    </span>
+  );
 }

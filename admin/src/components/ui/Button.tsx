@@ -16,7 +16,15 @@ interface ButtonProps extends ComponentProps<'button'> {
   isBusy?: boolean;
 }
 
-export function Button({ variant = 'secondary', icon, isBusy = false, className, children, onClick, ...props }: ButtonProps): ReactNode {
+export function Button({
+  variant = 'secondary',
+  icon,
+  isBusy = false,
+  className,
+  children,
+  onClick,
+  ...props
+}: ButtonProps): ReactNode {
   const Icon = isBusy ? LoaderCircle : icon;
   return (
     <button

@@ -18,7 +18,11 @@ export function Card({ title, action, isFullBleed = false, children }: CardProps
           {action}
         </div>
       )}
-      {isFullBleed ? children : <div className="flex flex-col gap-3 px-4 pb-4 first:pt-4">{children}</div>}
+      {isFullBleed ? (
+        children
+      ) : (
+        <div className="flex flex-col gap-3 px-4 pb-4 first:pt-4">{children}</div>
+      )}
     </section>
   );
 }

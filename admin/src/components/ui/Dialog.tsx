@@ -13,19 +13,36 @@ interface DialogProps extends Pick<RadixDialog.DialogProps, 'open' | 'onOpenChan
   isWide?: boolean;
 }
 
-export function Dialog({ trigger, title, description, isWide = false, children, ...rootProps }: DialogProps): ReactNode {
+export function Dialog({
+  trigger,
+  title,
+  description,
+  isWide = false,
+  children,
+  ...rootProps
+}: DialogProps): ReactNode {
   return (
     <RadixDialog.Root {...rootProps}>
       <RadixDialog.Trigger asChild>{trigger}</RadixDialog.Trigger>
       <RadixDialog.Portal>
         <RadixDialog.Overlay className="fixed inset-0 z-20 grid place-items-center overflow-y-auto bg-overlay p-4">
-          <RadixDialog.Content className={clsx('relative flex w-full flex-col gap-4 rounded-3xl border bg-card p-6', isWide ? 'max-w-4xl' : 'max-w-md')}>
+          <RadixDialog.Content
+            className={clsx(
+              'relative flex w-full flex-col gap-4 rounded-3xl border bg-card p-6',
+              isWide ? 'max-w-4xl' : 'max-w-md',
+            )}
+          >
             <div className="wrap-anywhere">
               <RadixDialog.Title className="pr-8 text-xl font-bold">{title}</RadixDialog.Title>
-              <RadixDialog.Description className="mt-1.5 text-muted">{description}</RadixDialog.Description>
+              <RadixDialog.Description className="mt-1.5 text-muted">
+                {description}
+              </RadixDialog.Description>
             </div>
             {children}
-            <RadixDialog.Close aria-label="Close" className="absolute top-4 right-4 grid size-11 place-items-center rounded-full text-muted hover:bg-subtle">
+            <RadixDialog.Close
+              aria-label="Close"
+              className="absolute top-4 right-4 grid size-11 place-items-center rounded-full text-muted hover:bg-subtle"
+            >
               <X size={20} />
             </RadixDialog.Close>
           </RadixDialog.Content>

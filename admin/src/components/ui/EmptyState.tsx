@@ -12,9 +12,18 @@ export interface EmptyStateProps {
   action?: ReactNode;
 }
 
-export function EmptyState({ icon: Icon, tone = 'primary', title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon: Icon,
+  tone = 'primary',
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
   return (
-    <div role={tone === 'danger' ? 'alert' : 'status'} className="flex flex-col items-center px-6 py-12 text-center">
+    <div
+      role={tone === 'danger' ? 'alert' : 'status'}
+      className="flex flex-col items-center px-6 py-12 text-center"
+    >
       <div className={clsx('grid size-14 place-items-center rounded-2xl', TONE_CLASSES[tone])}>
         <Icon size={24} />
       </div>

@@ -23,8 +23,14 @@ export function Field({ label, hint, error, children: renderControl }: FieldProp
   const descriptionId = useId();
   return (
     <div className="flex min-w-0 flex-col gap-1.5">
-      <label htmlFor={controlId} className="font-semibold wrap-anywhere">{label}</label>
-      {renderControl({ id: controlId, 'aria-invalid': error !== undefined, 'aria-describedby': descriptionId })}
+      <label htmlFor={controlId} className="font-semibold wrap-anywhere">
+        {label}
+      </label>
+      {renderControl({
+        id: controlId,
+        'aria-invalid': error !== undefined,
+        'aria-describedby': descriptionId,
+      })}
       <div id={descriptionId} className="text-xs text-muted empty:hidden">
         {error ? <FieldError message={error} /> : hint}
       </div>
@@ -33,15 +39,32 @@ export function Field({ label, hint, error, children: renderControl }: FieldProp
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
-  return message && <p role="alert" className="text-xs font-medium text-danger">{message}</p>;
+  return (
+    message && (
+      <p role="alert" className="text-xs font-medium text-danger">
+        {message}
+      </p>
+    )
+  );
 }
 
-export function TextField({ label, hint, error, unit, className, ...props }: FieldTexts & ComponentProps<'input'> & { unit?: string }): ReactNode {
+export function TextField({
+  label,
+  hint,
+  error,
+  unit,
+  className,
+  ...props
+}: FieldTexts & ComponentProps<'input'> & { unit?: string }): ReactNode {
   return (
     <Field label={label} hint={hint} error={error}>
       {(controlProps) => (
         <div className="relative flex items-center">
-          <input className={clsx('form-control w-full', unit && 'pr-8', className)} {...controlProps} {...props} />
+          <input
+            className={clsx('form-control w-full', unit && 'pr-8', className)}
+            {...controlProps}
+            {...props}
+          />
           {unit && <span className="absolute right-3 text-muted">{unit}</span>}
         </div>
       )}
@@ -49,11 +72,20 @@ export function TextField({ label, hint, error, unit, className, ...props }: Fie
   );
 }
 
-export function TextAreaField({ label, hint, error, ...props }: FieldTexts & ComponentProps<'textarea'>): ReactNode {
+export function TextAreaField({
+  label,
+  hint,
+  error,
+  ...props
+}: FieldTexts & ComponentProps<'textarea'>): ReactNode {
   return (
     <Field label={label} hint={hint} error={error}>
       {(controlProps) => (
-        <textarea className="form-control field-sizing-content max-h-72 min-h-20 w-full resize-none" {...controlProps} {...props} />
+        <textarea
+          className="form-control field-sizing-content max-h-72 min-h-20 w-full resize-none"
+          {...controlProps}
+          {...props}
+        />
       )}
     </Field>
   );

@@ -16,7 +16,11 @@ interface QueryViewProps<Data> {
 }
 
 /** Shows a query's data, or else its loading or error state. A failed refresh keeps the data. */
-export function QueryView<Data>({ query, skeleton = <RowsSkeleton />, children: renderData }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton = <RowsSkeleton />,
+  children: renderData,
+}: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) {
     return renderData(query.data);
   }
@@ -38,7 +42,11 @@ export function QueryView<Data>({ query, skeleton = <RowsSkeleton />, children: 
       tone="danger"
       title="This didn’t load"
       message={describeError(query.error)}
-      action={<Button icon={RotateCw} onClick={() => query.refetch()}>Try again</Button>}
+      action={
+        <Button icon={RotateCw} onClick={() => query.refetch()}>
+          Try again
+        </Button>
+      }
     />
   );
 }
@@ -49,7 +57,11 @@ export function NotFoundState(): ReactNode {
       icon={SearchX}
       title="Nothing at this address"
       message="The link may be incomplete or out of date."
-      action={<Link to="/" className="text-link">Go to the overview</Link>}
+      action={
+        <Link to="/" className="text-link">
+          Go to the overview
+        </Link>
+      }
     />
   );
 }

@@ -54,14 +54,32 @@ export function ReasonDialog({
       onOpenChange={setIsOpen}
       title={title}
       description={consequence}
-      trigger={<Button icon={icon} variant={isDestructive ? 'dangerOutline' : 'secondary'}>{label}</Button>}
+      trigger={
+        <Button icon={icon} variant={isDestructive ? 'dangerOutline' : 'secondary'}>
+          {label}
+        </Button>
+      }
     >
-      <form className="flex flex-col gap-4" onSubmit={form.handleSubmit((values) => action.mutate(values))}>
+      <form
+        className="flex flex-col gap-4"
+        onSubmit={form.handleSubmit((values) => action.mutate(values))}
+      >
         {children}
-        <TextAreaField label="Reason" hint={reasonHint} error={form.formState.errors.reason?.message} {...form.register('reason')} />
+        <TextAreaField
+          label="Reason"
+          hint={reasonHint}
+          error={form.formState.errors.reason?.message}
+          {...form.register('reason')}
+        />
         <ErrorNotice error={action.error} />
         <DialogActions>
-          <Button type="submit" variant={isDestructive ? 'danger' : 'primary'} isBusy={action.isPending}>{label}</Button>
+          <Button
+            type="submit"
+            variant={isDestructive ? 'danger' : 'primary'}
+            isBusy={action.isPending}
+          >
+            {label}
+          </Button>
         </DialogActions>
       </form>
     </Dialog>

@@ -11,7 +11,9 @@ export function Select({ options, ...props }: SelectProps): ReactNode {
     <div className="relative flex items-center">
       <select className="form-control w-full appearance-none pr-9" {...props}>
         {Object.entries(options).map(([value, label]) => (
-          <option key={value} value={value}>{label}</option>
+          <option key={value} value={value}>
+            {label}
+          </option>
         ))}
       </select>
       <ChevronDown size={16} className="pointer-events-none absolute right-3 text-muted" />

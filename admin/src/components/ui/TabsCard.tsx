@@ -22,13 +22,19 @@ export function TabsCard({ tabs }: { tabs: [Tab, ...Tab[]] }): ReactNode {
       <Tabs.Root value={selectedTab.id} onValueChange={(tabId) => setFilter('tab', tabId)}>
         <Tabs.List className="flex overflow-x-auto border-b px-2">
           {tabs.map(({ id, label }) => (
-            <Tabs.Trigger key={id} value={id} className="min-h-11 grow border-b-2 border-transparent px-4 font-semibold whitespace-nowrap text-muted -outline-offset-4 hover:text-foreground aria-selected:border-primary aria-selected:text-primary">
+            <Tabs.Trigger
+              key={id}
+              value={id}
+              className="min-h-11 grow border-b-2 border-transparent px-4 font-semibold whitespace-nowrap text-muted -outline-offset-4 hover:text-foreground aria-selected:border-primary aria-selected:text-primary"
+            >
               {label}
             </Tabs.Trigger>
           ))}
         </Tabs.List>
         {tabs.map(({ id, content }) => (
-          <Tabs.Content key={id} value={id} className="rounded-b-2xl -outline-offset-2">{content}</Tabs.Content>
+          <Tabs.Content key={id} value={id} className="rounded-b-2xl -outline-offset-2">
+            {content}
+          </Tabs.Content>
         ))}
       </Tabs.Root>
     </Card>

@@ -30,7 +30,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <RadixToast.Provider>
       <ToastContext value={showToast}>{children}</ToastContext>
       {toast && (
-        <RadixToast.Root key={toast.id} className="flex items-center gap-2.5 rounded-xl bg-foreground px-4 py-3 font-medium text-page motion-safe:transition-transform starting:translate-y-6">
+        <RadixToast.Root
+          key={toast.id}
+          className="flex items-center gap-2.5 rounded-xl bg-foreground px-4 py-3 font-medium text-page motion-safe:transition-transform starting:translate-y-6"
+        >
           {toast.isError ? <CircleAlert size={18} /> : <CircleCheck size={18} />}
           <RadixToast.Description>{toast.message}</RadixToast.Description>
         </RadixToast.Root>

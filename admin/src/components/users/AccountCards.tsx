@@ -29,11 +29,20 @@ export function AccountCards({ user }: { user: AgentUser }): ReactNode {
           <Detail label="Reviews">{user.ratingCount}</Detail>
         </DetailList>
       </Card>
-      <Card title="Wallet" action={payoutAccount?.isRefused && <Badge tone="danger">Payout refused</Badge>}>
+      <Card
+        title="Wallet"
+        action={payoutAccount?.isRefused && <Badge tone="danger">Payout refused</Badge>}
+      >
         <DetailList>
-          <Detail label="Balance"><Amount cents={user.walletBalanceCents} /></Detail>
-          <Detail label="Payout account">{payoutAccount ? `Ending in ${payoutAccount.last4}` : 'Not set up'}</Detail>
-          {payoutAccount && <Detail label="Usable from">{formatDateTime(payoutAccount.usableFrom)}</Detail>}
+          <Detail label="Balance">
+            <Amount cents={user.walletBalanceCents} />
+          </Detail>
+          <Detail label="Payout account">
+            {payoutAccount ? `Ending in ${payoutAccount.last4}` : 'Not set up'}
+          </Detail>
+          {payoutAccount && (
+            <Detail label="Usable from">{formatDateTime(payoutAccount.usableFrom)}</Detail>
+          )}
         </DetailList>
       </Card>
     </>

@@ -12,7 +12,13 @@ export function Avatar({ user, tone = 'primary' }: { user: Account; tone?: Tone 
     return <Photo photoId={user.photoId} alt="" className="size-11 rounded-full object-cover" />;
   }
   return (
-    <span aria-hidden className={clsx('grid size-11 shrink-0 place-items-center rounded-full font-semibold', TONE_CLASSES[tone])}>
+    <span
+      aria-hidden
+      className={clsx(
+        'grid size-11 shrink-0 place-items-center rounded-full font-semibold',
+        TONE_CLASSES[tone],
+      )}
+    >
       {user.displayName ? getInitials(user.displayName) : <User size={20} />}
     </span>
   );

@@ -1,3 +1,4 @@
+import { formatPhone } from '@client/lib/format-phone';
 import type { ReactNode } from 'react';
 
 import type { Account, Locale } from '@api/types.gen';
@@ -11,7 +12,13 @@ export function ContactDetails({ user }: { user: Account }): ReactNode {
   return (
     <>
       {user.email && <Detail label="E-mail">{user.email}</Detail>}
-      {user.phone && <Detail label="Phone"><a href={`tel:${user.phone}`} className="text-link">{user.phone}</a></Detail>}
+      {user.phone && (
+        <Detail label="Phone">
+          <a href={`tel:${user.phone}`} className="text-link">
+            {formatPhone(user.phone)}
+          </a>
+        </Detail>
+      )}
       <Detail label="Language">{LANGUAGE_LABELS[user.locale]}</Detail>
       <Detail label="Member since">{formatDate(user.createdAt)}</Detail>
     </>

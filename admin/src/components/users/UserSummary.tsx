@@ -26,13 +26,25 @@ export function UserSummary({ user, parcelRole, note }: UserSummaryProps): React
       <Avatar user={user} tone={parcelRole === 'sender' ? 'success' : 'primary'} />
       <div className="min-w-0">
         <div className="flex flex-wrap items-center gap-x-2">
-          <Link to={`/users/${user.id}`} className="truncate rounded-sm text-base font-semibold hover:underline">{formatUserName(user)}</Link>
+          <Link
+            to={`/users/${user.id}`}
+            className="truncate rounded-sm text-base font-semibold hover:underline"
+          >
+            {formatUserName(user)}
+          </Link>
           {parcelRole === 'sender' && <Badge tone="success">Sender</Badge>}
           {parcelRole === 'driver' && <Badge tone="primary">Driver</Badge>}
           {user.isSuspended && <Badge tone="danger">Suspended</Badge>}
         </div>
         <p className="text-muted">
-          {user.ratingAvg !== null && <Star size={14} role="img" aria-label="Rating" className="mr-1 mb-0.5 inline fill-star text-star" />}
+          {user.ratingAvg !== null && (
+            <Star
+              size={14}
+              role="img"
+              aria-label="Rating"
+              className="mr-1 mb-0.5 inline fill-star text-star"
+            />
+          )}
           {facts.filter(Boolean).join(' · ')}
         </p>
       </div>

@@ -1,3 +1,4 @@
+import { formatPhone } from '@client/lib/format-phone';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Users } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -15,25 +16,55 @@ const COLUMNS: Column<AgentUserSummary>[] = [
   {
     header: 'User',
     className: 'w-1/3',
-    renderCell: (user) => <RowLink to={`/users/${user.id}`} title={formatUserName(user)} subtitle={user.email} image={<Avatar user={user} />} />,
+    renderCell: (user) => (
+      <RowLink
+        to={`/users/${user.id}`}
+        title={formatUserName(user)}
+        subtitle={user.email}
+        image={<Avatar user={user} />}
+      />
+    ),
   },
   { header: 'Account', renderCell: (user) => <UserBadges user={user} /> },
-  { header: 'Phone', className: 'tabular-nums', renderCell: (user) => user.phone },
-  { header: 'Shipments', className: 'text-right tabular-nums', renderCell: (user) => user.shipmentCount },
-  { header: 'Deliveries', className: 'text-right tabular-nums', renderCell: (user) => user.deliveryCount },
-  { header: 'Joined', className: 'text-right whitespace-nowrap', renderCell: (user) => formatDate(user.createdAt) },
+  {
+    header: 'Phone',
+    className: 'tabular-nums',
+    renderCell: (user) => user.phone && formatPhone(user.phone),
+  },
+  {
+    header: 'Shipments',
+    className: 'text-right tabular-nums',
+    renderCell: (user) => user.shipmentCount,
+  },
+  {
+    header: 'Deliveries',
+    className: 'text-right tabular-nums',
+    renderCell: (user) => user.deliveryCount,
+  },
+  {
+    header: 'Joined',
+    className: 'text-right whitespace-nowrap',
+    renderCell: (user) => formatDate(user.createdAt),
+  },
 ];
 
 export function UsersTable({ filters }: { filters: ListAgentUsersData['query'] }): ReactNode {
   const { cursor } = usePaging();
-  const query = useQuery({ ...listAgentUsersOptions({ query: { ...filters, cursor } }), placeholderData: keepPreviousData });
+  const query = useQuery({
+    ...listAgentUsersOptions({ query: { ...filters, cursor } }),
+    placeholderData: keepPreviousData,
+  });
   return (
     <PagedTable
       label="Users"
       query={query}
       columns={COLUMNS}
       getRowKey={(user) => user.id}
-      emptyState={{ icon: Users, title: 'No users here', message: 'Nobody is in this group. Choose another one.' }}
+      emptyState={{
+        icon: Users,
+        title: 'No users here',
+        message: 'Nobody is in this group. Choose another one.',
+      }}
     />
   );
 }

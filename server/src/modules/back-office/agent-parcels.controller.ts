@@ -1,7 +1,13 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 
 import type { Page } from '../../common/pagination.js';
-import { AgentOnly, CurrentUser, IdParam, Returns, ReturnsNothing } from '../../common/route.decorators.js';
+import {
+  AgentOnly,
+  CurrentUser,
+  IdParam,
+  Returns,
+  ReturnsNothing,
+} from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { type ReasonForm, reasonFormSchema } from '../audit/audit.schemas.js';
 import {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, idSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
+import { calendarDateSchema, idSchema, textSchema } from '../../common/field-schemas.js';
 import { createPageSchema, pageQuerySchema } from '../../common/pagination.js';
 import { reasonFormSchema, userReferenceSchema } from '../audit/audit.schemas.js';
 import { parcelRecordSchema } from '../disputes/agent-disputes.schemas.js';

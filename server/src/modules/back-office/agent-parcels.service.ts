@@ -11,7 +11,12 @@ import { toParcelListing, toParcelSummary } from '../parcels/parcels.views.js';
 import { getViewerRole } from '../parcels/rules/allowed-actions.js';
 import { toAccount } from '../users/users.views.js';
 import { AgentParcelsRepository, type JoinedParcel } from './agent-parcels.repository.js';
-import type { AgentParcel, AgentParcelQuery, AgentParcelSummary, NextHandover } from './agent-parcels.schemas.js';
+import type {
+  AgentParcel,
+  AgentParcelQuery,
+  AgentParcelSummary,
+  NextHandover,
+} from './agent-parcels.schemas.js';
 import { listAgentActions, NEXT_HANDOVER_BY_STATUS } from './agent-rules.js';
 
 /** Parcels as agents see them. */
@@ -60,7 +65,12 @@ export class AgentParcelsService {
   }
 }
 
-function toAgentParcelSummary({ parcel, sender, driver, isOverdue }: JoinedParcel): AgentParcelSummary {
+function toAgentParcelSummary({
+  parcel,
+  sender,
+  driver,
+  isOverdue,
+}: JoinedParcel): AgentParcelSummary {
   const { agreedPriceCents, pickupDate } = parcel;
   return { ...toParcelSummary(parcel), sender, driver, agreedPriceCents, pickupDate, isOverdue };
 }

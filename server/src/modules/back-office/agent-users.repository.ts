@@ -54,5 +54,8 @@ function matchesSearch(text: string): SQL | undefined {
   }
   // Phone numbers are stored as E.164, whichever way they were typed.
   const phone = phoneSchema.safeParse(text).data ?? text;
-  return or(containsText([users.displayName, users.email], text), containsText([users.phone], phone));
+  return or(
+    containsText([users.displayName, users.email], text),
+    containsText([users.phone], phone),
+  );
 }

@@ -44,7 +44,11 @@ export class ParcelActionsService {
 
   cancelParcel(agentId: string, parcelId: string, reason: string): Promise<void> {
     return this.runAction({ agentId, parcelId, action: 'cancel_parcel', reason }, () =>
-      this.cancellation.cancelWithFullRefund(parcelId, { actorRole: 'agent', actorId: agentId, reason }),
+      this.cancellation.cancelWithFullRefund(parcelId, {
+        actorRole: 'agent',
+        actorId: agentId,
+        reason,
+      }),
     );
   }
 
@@ -52,7 +56,11 @@ export class ParcelActionsService {
     const { action: handover, reason } = form;
     const request = { agentId, parcelId, action: 'complete_handover', reason, handover } as const;
     return this.runAction(request, () =>
-      this.handovers.completeHandover(parcelId, handover, { actorRole: 'agent', actorId: agentId, reason }),
+      this.handovers.completeHandover(parcelId, handover, {
+        actorRole: 'agent',
+        actorId: agentId,
+        reason,
+      }),
     );
   }
 
@@ -61,7 +69,12 @@ export class ParcelActionsService {
     const request = { agentId, parcelId, action: 'unlock_code', reason, handover } as const;
     return this.runAction(request, async (parcel) => {
       assertBooking(parcel);
-      await this.codeLocks.saveCodeLock({ parcelId, action: handover, wrongEntryCount: 0, lockedUntil: null });
+      await this.codeLocks.saveCodeLock({
+        parcelId,
+        action: handover,
+        wrongEntryCount: 0,
+        lockedUntil: null,
+      });
       await this.realtime.publishChange({ resource: 'parcel', id: parcelId }, [parcel.driverId]);
       await this.notifications.sendNotifications([createUnlockNotification(parcel)]);
     });
