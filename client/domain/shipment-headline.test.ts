@@ -3,14 +3,24 @@ import { TRANSLATORS } from '@/i18n/translate';
 import { createFormatters } from '@/lib/formatters';
 import { getShipmentHeadline } from './shipment-headline';
 
-function getHeadline(status: ParcelStatus, actorRole: ActorRole = 'sender') {
+function getHeadline(
+  status: ParcelStatus,
+  actorRole: ActorRole = 'sender',
+  previousStatus: ParcelStatus = 'booked',
+) {
   const shipment = {
     status,
     pickupTown: 'Mâcon',
     dropTown: 'Auxerre',
     pickupDate: '2027-03-12',
     completionDeadlineAt: '2027-03-14T16:20:00',
-    events: [{ status, actorRole, reason: null, photoId: null, createdAt: '2027-03-12T16:20:00' }],
+    events: [previousStatus, status].map((eventStatus) => ({
+      status: eventStatus,
+      actorRole,
+      reason: null,
+      photoId: null,
+      createdAt: '2027-03-12T16:20:00',
+    })),
   };
   return getShipmentHeadline(shipment, 'Karim B.', TRANSLATORS.en, createFormatters('en'));
 }
@@ -29,4 +39,8 @@ it("does not reveal the driver's payout", () => {
 
 it('explains a cancellation that a refused capture caused', () => {
   expect(getHeadline('cancelled', 'system').message).toContain("bank didn't complete the payment");
+});
+
+it.each(['completed', 'cancelled'] as const)('names a dispute that ended as %s', (status) => {
+  expect(getHeadline(status, 'agent', 'disputed').title).toBe('Problem settled');
 });

@@ -7,6 +7,11 @@ type ShipmentFacts = Pick<
   'status' | 'pickupTown' | 'dropTown' | 'pickupDate' | 'completionDeadlineAt' | 'events'
 >;
 
+/** True for an open dispute and for a settled one. */
+export function hasDispute({ events }: Pick<Shipment, 'events'>): boolean {
+  return events.some(({ status }) => status === 'disputed');
+}
+
 /** What the sender reads first: where the parcel is, and what happens next. */
 export function getShipmentHeadline(
   shipment: ShipmentFacts,
@@ -15,6 +20,9 @@ export function getShipmentHeadline(
   { formatDate, formatDateTime }: Formatters,
 ): { title: string; message: string | null } {
   const { pickupTown, dropTown, pickupDate, completionDeadlineAt } = shipment;
+  if (shipment.status !== 'disputed' && hasDispute(shipment)) {
+    return { title: t('shipment.headline.disputeSettled'), message: null };
+  }
   switch (shipment.status) {
     case 'draft':
     case 'published':
@@ -39,10 +47,7 @@ export function getShipmentHeadline(
           t('shipment.headline.confirmBy', { deadline: formatDateTime(completionDeadlineAt) }),
       };
     case 'disputed':
-      return {
-        title: t('shipment.headline.disputed'),
-        message: t('shipment.headline.paymentHeld'),
-      };
+      return { title: t('common.statuses.disputed'), message: null };
     case 'completed':
     case 'paid_out':
       return { title: t('shipment.headline.completed'), message: t('shipment.headline.thanks') };

@@ -16,10 +16,10 @@ export const shipment: typeof english = {
   offers: {
     count: { one: '%{count} offre', other: '%{count} offres' },
     order: 'Par prix croissant',
-    total: '%{total} au total',
-    accept: 'Accepter',
-    acceptFrom: 'Accepter l’offre de %{name}',
-    acceptHint: 'Si vous acceptez une offre, les autres sont refusées.',
+    total: '%{total} en tout',
+    accept: 'Choisir',
+    acceptFrom: 'Choisir l’offre de %{name}',
+    acceptHint: 'Si vous choisissez une offre, les autres sont refusées.',
     acceptTitle: 'Choisir %{name} ?',
     acceptMessage: {
       one: 'L’autre offre sera refusée. Vous aurez 30 minutes pour régler %{total}.',
@@ -59,8 +59,7 @@ export const shipment: typeof english = {
     delivered: 'Votre colis est arrivé',
     confirmBy:
       'Confirmez ou signalez un problème avant le %{deadline}. Le conducteur sera ensuite payé.',
-    disputed: 'Nous examinons le problème',
-    paymentHeld: 'Votre paiement reste bloqué jusqu’à la décision de notre équipe.',
+    disputeSettled: 'Problème réglé',
     completed: 'Livraison terminée',
     thanks: 'Merci d’avoir partagé ce trajet.',
     cancelled: 'Envoi annulé',
@@ -81,7 +80,7 @@ export const shipment: typeof english = {
     delivery: 'Code de livraison',
     deliveryHint: 'Donnez-le en personne, après avoir vérifié l’objet.',
     deliveryLater: 'À garder secret jusqu’à l’arrivée',
-    deliveryDone: 'Vous n’en avez plus besoin',
+    deliveryDone: 'Désormais inutile',
   },
   paid: '%{total} payés',
   quotedReason: '« %{reason} »',

@@ -112,7 +112,7 @@ test('disputed shipment', async ({ app }) => {
   const body = { reason: 'damaged', description: 'One of the back legs is broken.' } as const;
   await reportProblem({ client: parcel.sender.client, path: parcel.path, body });
   await openShipment(app, parcel);
-  await captureWithText(app, 'shipment.headline.disputed', 'shipment-disputed');
+  await captureWithText(app, 'common.statuses.disputed', 'shipment-disputed');
 });
 
 test('late cancellation and its receipt @main', async ({ app }) => {

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
 import { DisputeCard } from '@/components/support/DisputeCard';
-import { getShipmentHeadline } from '@/domain/shipment-headline';
+import { getShipmentHeadline, hasDispute } from '@/domain/shipment-headline';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Co2Card } from './Co2Card';
@@ -25,7 +25,8 @@ interface ProgressViewProps {
 export function ProgressView({ shipment, onRefresh }: ProgressViewProps): ReactNode {
   const t = useTranslation();
   const formatters = useFormatters();
-  const { id: parcelId, status, booking, events } = shipment;
+  const { id: parcelId, status, booking } = shipment;
+  const isCompleted = status === 'completed' || status === 'paid_out';
   const driverName = booking?.driver.displayName ?? t('common.user.deleted');
   const headline = getShipmentHeadline(shipment, driverName, t, formatters);
   return (
@@ -41,14 +42,12 @@ export function ProgressView({ shipment, onRefresh }: ProgressViewProps): ReactN
         <AppText role="heading" variant="title">
           {headline.title}
         </AppText>
-        <AppText color="muted">{headline.message}</AppText>
+        {headline.message !== null && <AppText color="muted">{headline.message}</AppText>}
       </Column>
       <RefundNotice shipment={shipment} />
-      {events.some((event) => event.status === 'disputed') && <DisputeCard parcelId={parcelId} />}
+      {hasDispute(shipment) && <DisputeCard parcelId={parcelId} />}
       {booking && <HandoverCodes status={status} booking={booking} />}
-      {(status === 'completed' || status === 'paid_out') && (
-        <Co2Card savedKg={shipment.co2SavedKg} />
-      )}
+      {isCompleted && !hasDispute(shipment) && <Co2Card savedKg={shipment.co2SavedKg} />}
       <ShipmentTimeline shipment={shipment} />
       {booking && <DriverCard parcelId={parcelId} booking={booking} />}
       <ShipmentDetailsCard shipment={shipment} />
