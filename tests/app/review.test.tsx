@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchAccountRow } from '../support/account-interactions';
+import { listReviews } from '@api/sdk.gen';
 import { createCompletedParcel } from '../support/api';
 import { pressControl, typeText } from '../support/interactions';
 import { TestPhone } from '../support/test-phone';
@@ -14,17 +14,15 @@ async function launchReviewForm() {
   return parcel;
 }
 
-it("shows the sender's review in the driver's Ratings", async () => {
+it("publishes the sender's stars and comment on the driver's profile", async () => {
   const { driver } = await launchReviewForm();
   await pressControl('4 stars', 'radio');
   await typeText('Comment', 'Careful and on time.');
   await pressControl('Publish review');
   await screen.findByText('Thank you for your review');
 
-  screen.unmount();
-  await launchAccountRow(driver, 'Ratings');
-
-  expect(await screen.findByText('Careful and on time.')).toBeOnTheScreen();
+  const { data } = await listReviews({ client: driver.client, path: { userId: driver.id } });
+  expect(data.items).toMatchObject([{ stars: 4, text: 'Careful and on time.' }]);
 });
 
 it('asks for stars before it publishes a review', async () => {
