@@ -44,7 +44,7 @@ export function Sidebar({ agent }: { agent: Account }): ReactNode {
         <SidebarLink to="/users" icon={Users} label="Users" />
         <SidebarLink to="/audit-log" icon={List} label="Audit log" />
       </nav>
-      <div className="flex items-center gap-3">
+      <div className="flex min-w-0 items-center gap-3">
         <Avatar user={agent} tone="progress" />
         <div className="min-w-0">
           <p className="truncate text-base font-semibold">{formatUserName(agent)}</p>

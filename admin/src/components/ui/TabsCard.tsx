@@ -25,7 +25,7 @@ export function TabsCard({ tabs }: { tabs: [Tab, ...Tab[]] }): ReactNode {
             <Tabs.Trigger
               key={id}
               value={id}
-              className="min-h-11 grow border-b-2 border-transparent px-4 font-semibold whitespace-nowrap text-muted -outline-offset-4 hover:text-foreground aria-selected:border-primary aria-selected:text-primary"
+              className="min-h-11 grow border-b-2 border-transparent px-3 font-semibold whitespace-nowrap text-muted -outline-offset-4 hover:text-foreground aria-selected:border-primary aria-selected:text-primary"
             >
               {label}
             </Tabs.Trigger>
