@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { suspendUser } from '@api/sdk.gen';
 import {
   createCompletedParcel,
   createEmail,
@@ -8,6 +9,7 @@ import {
   createUser,
   signInUser,
 } from '../../support/api';
+import { createAgent } from '../../support/support-api';
 import { createReviewedParcel, setPayoutAccount } from '../../support/wallets';
 import { captureWithText, openAccountTab, pressRow } from '../support/account';
 import { test } from '../support/preview';
@@ -59,6 +61,18 @@ test('account @main', async ({ app }) => {
   await app.page.mouse.move(160, 300);
   await app.page.mouse.wheel(0, 2000);
   await app.captureScreen('account-end');
+});
+
+test('suspended account', async ({ app }) => {
+  const user = await createUser();
+  const { client } = await createAgent();
+  await suspendUser({
+    client,
+    path: { userId: user.id },
+    body: { reason: 'Asked for payment outside the app.' },
+  });
+  await openAccountTab(app, user);
+  await captureWithText(app, 'account.suspension.title', 'account-suspended');
 });
 
 test('deletion allowed', async ({ app }) => {
