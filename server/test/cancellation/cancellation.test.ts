@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { CancellationService } from '../../src/modules/cancellation/cancellation.service.js';
 import {
@@ -128,6 +128,14 @@ describe('a booked parcel', () => {
       .expect(409);
     expect(response.body.code).toBe('refund_changed');
     expect((await getShipment(parcel)).status).toBe('booked');
+  });
+
+  it("pushes a driver's cancellation to the sender only", async () => {
+    const { sender, driver, parcelId } = await createBookedParcel();
+    const sendSpy = vi.spyOn(server.pushSender, 'send');
+    await cancelParcel(driver, parcelId);
+    await runJobs();
+    expect(sendSpy.mock.calls.map(([userId]) => userId)).toEqual([sender.id]);
   });
 
   it('refuses a second cancellation', async () => {

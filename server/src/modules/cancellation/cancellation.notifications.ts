@@ -30,10 +30,12 @@ export function createCancellationNotifications(
   const createContent = (
     recipientRole: ActorRole,
     consequence: LocalizedText,
-  ): Pick<Notification, 'texts' | 'isEmailed'> => {
-    const title = recipientRole === actorRole ? OWN_CANCELLATION_TITLE : TITLE_BY_ACTOR[actorRole];
+  ): Pick<Notification, 'texts' | 'isEmailed' | 'isEmailOnly'> => {
+    const isOwnAction = recipientRole === actorRole;
+    const title = isOwnAction ? OWN_CANCELLATION_TITLE : TITLE_BY_ACTOR[actorRole];
     return {
       isEmailed: true,
+      isEmailOnly: isOwnAction,
       texts: {
         en: { title: title.en, body: `“${parcel.title}” is cancelled. ${consequence.en}` },
         fr: { title: title.fr, body: `L’envoi « ${parcel.title} » est annulé. ${consequence.fr}` },

@@ -13,7 +13,7 @@ export function createBookingNotifications(
   return [
     {
       ...addressSender(parcel),
-      isEmailed: true,
+      isEmailOnly: true,
       texts: {
         en: {
           title: 'Your delivery is booked',

@@ -18,4 +18,6 @@ export interface Notification {
   texts: Record<Locale, { title: string; body: string }>;
   /** E-mails record bookings and money, so muting a group does not stop them. */
   isEmailed?: boolean;
+  /** Skips the banner and the push, for the record of something that the user has just done. */
+  isEmailOnly?: boolean;
 }

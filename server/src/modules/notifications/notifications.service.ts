@@ -69,7 +69,8 @@ export class NotificationsService {
       notifications.map(({ userId }) => userId),
     );
     const recipientsById = new Map(recipients.map((recipient) => [recipient.id, recipient]));
-    return notifications.flatMap(({ userId, group, path, texts, isEmailed = false }) => {
+    return notifications.flatMap((notification) => {
+      const { userId, group, path, texts, isEmailed = false, isEmailOnly = false } = notification;
       const recipient = recipientsById.get(userId);
       if (!recipient) {
         return [];
@@ -81,8 +82,8 @@ export class NotificationsService {
         ...texts[recipient.locale],
         url: `hayon://${path}`,
         createdAt: this.clock.now(),
-        isMuted: recipient.mutedGroups.includes(group),
-        isEmailed,
+        isMuted: isEmailOnly || recipient.mutedGroups.includes(group),
+        isEmailed: isEmailed || isEmailOnly,
       };
     });
   }
