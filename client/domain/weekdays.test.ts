@@ -1,0 +1,18 @@
+import { TRANSLATORS } from '@/i18n/translate';
+import { describeWeekdays, toggleWeekday } from './weekdays';
+
+it.each([
+  ['en', [2, 5], 'Tue, Fri'],
+  ['fr', [1, 7], 'Lun, Dim'],
+  ['en', [], 'Every day'],
+] as const)('describes in %s the weekdays %j as "%s"', (locale, weekdays, expectedText) => {
+  expect(describeWeekdays([...weekdays], TRANSLATORS[locale])).toBe(expectedText);
+});
+
+it('adds a weekday in order', () => {
+  expect(toggleWeekday([1, 5], 3)).toEqual([1, 3, 5]);
+});
+
+it('removes a selected weekday', () => {
+  expect(toggleWeekday([1, 5], 5)).toEqual([1]);
+});
