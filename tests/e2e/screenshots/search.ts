@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { cancelParcel, publishParcel } from '@api/sdk.gen';
 import { addCalendarDays, getToday } from '@/lib/calendar';
+import { createParcelBetween } from '../../support/alerts';
 import { createUser } from '../../support/api';
 import { type Preview, test } from '../support/preview';
 
@@ -126,4 +128,28 @@ test('map failed', async ({ app, page }) => {
   await app.openApp(await createUser());
   await expect(app.getText(app.t('search.map.failedTitle'))).toBeVisible();
   await app.captureScreen('map-failed');
+});
+
+/** Few enough for one sender to publish and cancel within the write rate limit. */
+async function publishParcelBatch() {
+  const { sender, form, path } = await createParcelBetween(['Paris', 'Lille'], { photoIds: [], suggestedPriceCents: 1000 });
+  const { client } = sender;
+  const parcels = [{ client, path }];
+  while (parcels.length < 51) {
+    const { data } = await publishParcel({ client, body: form });
+    parcels.push({ client, path: { parcelId: data.id } });
+  }
+  return parcels;
+}
+
+test('over 200 results', async ({ app }) => {
+  const batches = await Promise.all(Array.from({ length: 4 }, publishParcelBatch));
+  await openMap(app);
+  await expect(app.getText(app.t('search.truncated.message'))).toBeVisible();
+  await app.captureScreen('map-over-200-results');
+
+  // Later screenshots use the same database.
+  for (const parcel of batches.flat()) {
+    await cancelParcel({ ...parcel, body: { expectedRefundCents: 0, reason: 'Sold locally' } });
+  }
 });

@@ -1,6 +1,6 @@
 import * as api from '@api/sdk.gen';
-import type { AlertForm } from '@api/types.gen';
-import type { TestUser } from './api';
+import type { AlertForm, ParcelForm } from '@api/types.gen';
+import { createPublishedParcel, createUser, devApi, type TestUser } from './api';
 
 /** The gazetteer's first result, with its real coordinates. */
 export async function findTown({ client }: TestUser, name: string) {
@@ -31,4 +31,18 @@ export async function createMaximumAlerts(driver: TestUser) {
   for (let corridorKm = 1; corridorKm <= 20; corridorKm++) {
     await createAlert(driver, ['Lyon', corridorKm % 2 ? 'Grenoble' : 'Paris'], { corridorKm });
   }
+}
+
+export async function createParcelBetween([pickupName, dropName]: [string, string], form: Partial<ParcelForm> = {}) {
+  const sender = await createUser();
+  async function createStop(townName: string) {
+    return { placeId: (await findTown(sender, townName)).id, addressLine: '3 place de la Gare' };
+  }
+  const stops = { pickup: await createStop(pickupName), drop: await createStop(dropName) };
+  return createPublishedParcel({ sender, form: { ...stops, ...form } });
+}
+
+export async function listPushUrls(user: TestUser) {
+  const { data: pushes } = await devApi.get<{ data: { url: string } }[]>('/pushes', { params: { userId: user.id } });
+  return pushes.map((push) => push.data.url);
 }

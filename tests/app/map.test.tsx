@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { measureDistanceKm } from '@/lib/great-circle';
+import { createParcelBetween, findTown } from '../support/alerts';
+import { createUser } from '../support/api';
+import { pressControl } from '../support/interactions';
+import { searchRoute } from '../support/search-interactions';
+import { launchApp } from '../support/test-phone';
+import { getMapProps, moveMap } from '../support/TestMapView';
+
+// Each test has a route of its own, where no other test publishes.
+async function openRouteMap(origin: string, destination: string) {
+  const driver = await createUser();
+  launchApp(driver);
+  await searchRoute(origin, destination);
+  return driver;
+}
+
+it('opens each of three parcels at one position from their cluster', async () => {
+  const titles = ['Blue kayak', 'Red kayak', 'Green kayak'];
+  for (const title of titles) {
+    await createParcelBetween(['Brest', 'Rennes'], { title });
+  }
+  await openRouteMap('Brest', 'Rennes');
+  await pressControl('Group of 3 parcels near Brest');
+
+  for (const title of titles.reverse()) {
+    await pressControl(title);
+    await screen.findByRole('button', { name: 'Offer to deliver' });
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    await pressControl('Back');
+    await pressControl('Next parcel');
+  }
+});
+
+it('splits a cluster of neighbouring towns by zooming in', async () => {
+  await createParcelBetween(['Lille', 'Reims'], { title: 'Floor lamp' });
+  await createParcelBetween(['Lambersart', 'Reims'], { title: 'Desk chair' });
+  await openRouteMap('Lille', 'Reims');
+  await pressControl(/^Group of 2 parcels/);
+  expect(await screen.findAllByRole('button', { name: /^(Floor lamp|Desk chair), / })).toHaveLength(2);
+});
+
+it("draws the selected parcel's line from its pickup to its drop-off", async () => {
+  await createParcelBetween(['Metz', 'Nancy'], { title: 'Wall clock' });
+  const driver = await openRouteMap('Metz', 'Nancy');
+  await pressControl(/^Wall clock, /);
+  const [pickup, drop] = getMapProps().parcelLine!;
+  expect(measureDistanceKm(pickup, await findTown(driver, 'Metz'))).toBeLessThan(1);
+  expect(measureDistanceKm(drop, await findTown(driver, 'Nancy'))).toBeLessThan(1);
+});
+
+it('draws a 20 km Lyon → Paris corridor at its effective 30 km', async () => {
+  const lyon = await findTown(await openRouteMap('Lyon', 'Paris'), 'Lyon');
+  const distancesKm = getMapProps().areaOutline!.map((vertex) => measureDistanceKm(lyon, vertex));
+  expect(Math.min(...distancesKm)).toBeCloseTo(30);
+});
+
+it('searches the area that the user has moved to', async () => {
+  await createParcelBetween(['Ajaccio', 'Bastia']);
+  const driver = await createUser();
+  launchApp(driver);
+  await screen.findByText(/^All of France · /);
+  moveMap({ center: await findTown(driver, 'Ajaccio'), zoom: 11 });
+  await pressControl('Search this area');
+  expect(await screen.findByText(/^Within \d+ km · 1 parcel$/)).toBeOnTheScreen();
+});

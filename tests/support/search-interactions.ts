@@ -1,0 +1,24 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { openTab, pickPlace, pressControl } from './interactions';
+
+export async function searchRoute(origin: string, destination: string) {
+  await pressControl(/^Change the search/);
+  await pickPlace('From', origin);
+  await pickPlace('To', destination);
+  await pressControl('Show parcels');
+  await screen.findByText(/^Along your route · /);
+}
+
+/** Saves an alert with the form's default corridor of 20 km. */
+export async function saveAlert(origin: string, destination: string) {
+  await openTab('Alerts');
+  await pressControl('New alert');
+  await pickPlace('From', origin);
+  await pickPlace('To', destination);
+  await pressControl('Save alert');
+}
+
+export async function setSwitch(label: string, isOn: boolean) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
+}
