@@ -1,4 +1,13 @@
-import { clearFilters, clearPastDate, createReturnRoute, DEFAULT_SEARCH, hasFilters, hasSameEnds, type Route, type Search } from './search';
+import {
+  clearFilters,
+  clearPastDate,
+  createReturnRoute,
+  DEFAULT_SEARCH,
+  hasFilters,
+  hasSameEnds,
+  type Route,
+  type Search,
+} from './search';
 
 const FRIDAY_ROUTE: Route = {
   origin: { label: 'Lyon', latitude: 45.75, longitude: 4.85 },

@@ -18,5 +18,7 @@ it('sends no push for a Paris → Lyon parcel to a Lyon → Paris alert', async 
   // The push for this later parcel shows that the alert is active and that matching has run.
   const { parcelId } = await createParcelBetween(['Lyon', 'Paris']);
 
-  await waitFor(async () => expect(await listPushUrls(driver)).toEqual([`hayon://parcels/${parcelId}`]));
+  await waitFor(async () =>
+    expect(await listPushUrls(driver)).toEqual([`hayon://parcels/${parcelId}`]),
+  );
 });

@@ -13,7 +13,9 @@ it('pushes a Mâcon → Auxerre parcel to a 20 km Lyon → Paris alert, and the 
   screen.unmount();
 
   await createParcelBetween(['Mâcon', 'Auxerre'], { title: 'Oak bookcase' });
-  await waitFor(async () => expect(await listPushUrls(driver)).toHaveLength(1), { timeout: 60_000 });
+  await waitFor(async () => expect(await listPushUrls(driver)).toHaveLength(1), {
+    timeout: 60_000,
+  });
 
   const [pushUrl] = await listPushUrls(driver);
   phone.push.tapPush(pushUrl!);

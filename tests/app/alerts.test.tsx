@@ -53,7 +53,9 @@ it('asks for the push permission once an alert is saved', async () => {
 it('pauses an alert', async () => {
   const driver = await openAlertsWithOneAlert();
   await setSwitch('Alert for Nantes → Tours', false);
-  await waitFor(async () => expect(await listSavedAlerts(driver)).toMatchObject([{ active: false }]));
+  await waitFor(async () =>
+    expect(await listSavedAlerts(driver)).toMatchObject([{ active: false }]),
+  );
 });
 
 it('edits a paused alert without resuming it', async () => {
@@ -63,7 +65,9 @@ it('edits a paused alert without resuming it', async () => {
   await pressControl('Friday', 'checkbox');
   await pressControl('Save alert');
   await screen.findByText('25 km corridor');
-  expect(await listSavedAlerts(driver)).toMatchObject([{ corridorKm: 25, weekdays: [5], active: false }]);
+  expect(await listSavedAlerts(driver)).toMatchObject([
+    { corridorKm: 25, weekdays: [5], active: false },
+  ]);
 });
 
 it('states the effective corridor in the form', async () => {

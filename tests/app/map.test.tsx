@@ -38,7 +38,9 @@ it('splits a cluster of neighbouring towns by zooming in', async () => {
   await createParcelBetween(['Lambersart', 'Reims'], { title: 'Desk chair' });
   await openRouteMap('Lille', 'Reims');
   await pressControl(/^Group of 2 parcels/);
-  expect(await screen.findAllByRole('button', { name: /^(Floor lamp|Desk chair), / })).toHaveLength(2);
+  expect(await screen.findAllByRole('button', { name: /^(Floor lamp|Desk chair), / })).toHaveLength(
+    2,
+  );
 });
 
 it("draws the selected parcel's line from its pickup to its drop-off", async () => {

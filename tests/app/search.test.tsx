@@ -10,8 +10,15 @@ import { launchApp } from '../support/test-phone';
 // No other test file publishes in the south-west.
 beforeAll(async () => {
   const smallSize = { lengthCm: 40, widthCm: 30, heightCm: 20 };
-  await createParcelBetween(['Bordeaux', 'Toulouse'], { title: 'Wine crate', suggestedPriceCents: 2000, ...smallSize });
-  await createParcelBetween(['Agen', 'Toulouse'], { title: 'Garden bench', suggestedPriceCents: 7000 });
+  await createParcelBetween(['Bordeaux', 'Toulouse'], {
+    title: 'Wine crate',
+    suggestedPriceCents: 2000,
+    ...smallSize,
+  });
+  await createParcelBetween(['Agen', 'Toulouse'], {
+    title: 'Garden bench',
+    suggestedPriceCents: 7000,
+  });
   await createParcelBetween(['Villeurbanne', 'Grenoble'], { title: 'Pair of skis' });
 });
 
@@ -24,7 +31,9 @@ async function openFindList() {
 }
 
 async function listTitles() {
-  return (await screen.findAllByText(/^(Wine crate|Garden bench)$/)).map(({ props }) => props.children);
+  return (await screen.findAllByText(/^(Wine crate|Garden bench)$/)).map(
+    ({ props }) => props.children,
+  );
 }
 
 function createPermission(granted: boolean) {
@@ -45,7 +54,9 @@ it('starts near the user when the location permission is already granted', async
 });
 
 it('searches around a typed town when the location permission is denied', async () => {
-  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValueOnce(createPermission(false));
+  jest
+    .mocked(Location.requestForegroundPermissionsAsync)
+    .mockResolvedValueOnce(createPermission(false));
   await openFindList();
   await pressControl('Near me');
   await screen.findByText(/Type a town instead/);

@@ -33,7 +33,10 @@ export async function createMaximumAlerts(driver: TestUser) {
   }
 }
 
-export async function createParcelBetween([pickupName, dropName]: [string, string], form: Partial<ParcelForm> = {}) {
+export async function createParcelBetween(
+  [pickupName, dropName]: [string, string],
+  form: Partial<ParcelForm> = {},
+) {
   const sender = await createUser();
   async function createStop(townName: string) {
     return { placeId: (await findTown(sender, townName)).id, addressLine: '3 place de la Gare' };
@@ -43,6 +46,8 @@ export async function createParcelBetween([pickupName, dropName]: [string, strin
 }
 
 export async function listPushUrls(user: TestUser) {
-  const { data: pushes } = await devApi.get<{ data: { url: string } }[]>('/pushes', { params: { userId: user.id } });
+  const { data: pushes } = await devApi.get<{ data: { url: string } }[]>('/pushes', {
+    params: { userId: user.id },
+  });
   return pushes.map((push) => push.data.url);
 }

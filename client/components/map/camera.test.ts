@@ -9,7 +9,9 @@ const PARIS = { latitude: 48.85, longitude: 2.35 };
 const VIEWPORT = { width: 400, height: 600, margin: 20, bottomInset: 100 };
 
 function measureScreenY(position: Coordinates, { center, zoom }: MapCamera) {
-  return VIEWPORT.height / 2 + (projectPosition(position).y - projectPosition(center).y) * 2 ** zoom;
+  return (
+    VIEWPORT.height / 2 + (projectPosition(position).y - projectPosition(center).y) * 2 ** zoom
+  );
 }
 
 describe('fitCamera', () => {

@@ -27,10 +27,15 @@ export function panCamera(
 }
 
 /** The closest camera that shows every one of `positions`. */
-export function fitCamera(positions: Coordinates[], viewport: Viewport): MapCamera {
+export function fitCamera(
+  positions: Coordinates[],
+  viewport: Viewport,
+  maxZoom = MAX_ZOOM,
+): MapCamera {
   const bounds = measureBounds(positions);
   const { width, height } = getClearSize(viewport);
-  const zoom = clampZoom(Math.log2(Math.min(width / bounds.width, height / bounds.height)));
+  const scale = Math.min(width / bounds.width, height / bounds.height);
+  const zoom = clampZoom(Math.min(Math.log2(scale), maxZoom));
   return panCamera({ center: unprojectPoint(bounds.center), zoom }, 0, viewport.bottomInset / 2);
 }
 

@@ -16,11 +16,14 @@ it('puts the top of a 111 km circle one degree north of its centre', () => {
 
 it('keeps every vertex of a corridor at corridorKm from a route across France', () => {
   const bearing = measureBearing(BREST, STRASBOURG);
-  const kilometrePositions = Array.from({ length: measureDistanceKm(BREST, STRASBOURG) }, (_, distanceKm) =>
-    offsetPosition(BREST, bearing, distanceKm),
+  const kilometrePositions = Array.from(
+    { length: measureDistanceKm(BREST, STRASBOURG) },
+    (_, distanceKm) => offsetPosition(BREST, bearing, distanceKm),
   );
   for (const vertex of createCorridorOutline(BREST, STRASBOURG, 30)) {
-    const distancesKm = [...kilometrePositions, STRASBOURG].map((position) => measureDistanceKm(vertex, position));
+    const distancesKm = [...kilometrePositions, STRASBOURG].map((position) =>
+      measureDistanceKm(vertex, position),
+    );
     expect(Math.min(...distancesKm)).toBeCloseTo(30, 0);
   }
 });

@@ -99,7 +99,9 @@ describe('loading', () => {
   });
 
   it('fails without creating a map when this platform has no key', () => {
-    Constants.expoConfig!.extra = { hasMapsKey: { ios: true, android: true, [Platform.OS]: false } };
+    Constants.expoConfig!.extra = {
+      hasMapsKey: { ios: true, android: true, [Platform.OS]: false },
+    };
     const { onFailure } = renderMap();
     expect(onFailure).toHaveBeenCalled();
     expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
@@ -138,7 +140,10 @@ describe('camera', () => {
     const { onUserMove } = renderReadyMap();
     finishCameraMove(true);
     expect(onUserMove).toHaveBeenCalledWith({
-      center: { latitude: expect.closeTo(PARIS.latitude), longitude: expect.closeTo(PARIS.longitude) },
+      center: {
+        latitude: expect.closeTo(PARIS.latitude),
+        longitude: expect.closeTo(PARIS.longitude),
+      },
       zoom: expect.closeTo(10),
     });
   });
@@ -153,7 +158,10 @@ describe('camera', () => {
 describe('markers', () => {
   it('centres a marker on its position', () => {
     renderReadyMap({ markers: [createMarker()] });
-    expect(screen.getByLabelText('Sofa, 60 €').props).toMatchObject({ coordinate: LYON, anchor: { x: 0.5, y: 0.5 } });
+    expect(screen.getByLabelText('Sofa, 60 €').props).toMatchObject({
+      coordinate: LYON,
+      anchor: { x: 0.5, y: 0.5 },
+    });
   });
 
   it('gives a marker press to the marker and not to the map', () => {

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@api/types.gen';
+import { clampNumber } from '@/components/map/camera';
 import type { MapColors } from '@/constants/map-colors';
 import { LINE_WIDTH, type MapViewProps } from '@/platform/map-view';
 import type { BaseMap } from './base-map';
@@ -10,6 +11,7 @@ const MAX_TOWN_RADIUS_KM = 9;
 /** At the latitude of France. */
 const KM_PER_WORLD_POINT = 108;
 const MIN_TOWN_RADIUS = 1.2;
+const BUILT_AREA_MAX_ZOOM = 11;
 
 export interface Drawing {
   context: CanvasRenderingContext2D;
@@ -39,6 +41,8 @@ function drawBuiltAreas(
 ): void {
   context.save();
   context.clip(france);
+  // Close up, a disc no longer looks like a town.
+  context.globalAlpha = clampNumber((BUILT_AREA_MAX_ZOOM - projection.zoom) / 3, 0, 1);
   context.fillStyle = colors.builtArea;
   for (const { x, y, population } of towns) {
     const radiusKm = Math.sqrt(population / INHABITANTS_PER_KM2 / Math.PI);

@@ -132,7 +132,10 @@ test('map failed', async ({ app, page }) => {
 
 /** Few enough for one sender to publish and cancel within the write rate limit. */
 async function publishParcelBatch() {
-  const { sender, form, path } = await createParcelBetween(['Paris', 'Lille'], { photoIds: [], suggestedPriceCents: 1000 });
+  const { sender, form, path } = await createParcelBetween(['Paris', 'Lille'], {
+    photoIds: [],
+    suggestedPriceCents: 1000,
+  });
   const { client } = sender;
   const parcels = [{ client, path }];
   while (parcels.length < 51) {

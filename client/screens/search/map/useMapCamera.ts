@@ -13,6 +13,8 @@ const MARKER_MARGIN = 44;
 const CARD_HEIGHT = 200;
 /** The share of the map that a fitted camera keeps clear for the buttons and the card. */
 const BOTTOM_INSET_RATIO = 0.25;
+/** A larger jump would leave the user with no landmark from the previous view. */
+const MAX_ZOOM_STEP = 2.5;
 
 interface CameraState {
   /** The last camera that the app asked for. */
@@ -58,7 +60,8 @@ export function useMapCamera(area: SearchArea, size: Size): MapCameraControl {
     recordUserMove: (userCamera) => setState({ ...state, userCamera, hasUserMoved: true }),
     zoomToParcels: (parcels) => {
       const positions = parcels.map((parcel) => parcel.pickupPosition);
-      requestCamera(fitCamera(positions, { ...viewport, margin: 2 * MARKER_MARGIN }));
+      const clusterViewport = { ...viewport, margin: 2 * MARKER_MARGIN };
+      requestCamera(fitCamera(positions, clusterViewport, currentCamera.zoom + MAX_ZOOM_STEP));
     },
     panToParcel: ({ pickupPosition, dropPosition }) => {
       const cardViewport = { ...size, margin: MARKER_MARGIN, bottomInset: CARD_HEIGHT };
