@@ -9,12 +9,14 @@ type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 20_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const DEADLOCK_SQLSTATE = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
 export class Database {
   readonly pool: pg.Pool;
   private readonly poolExecutor: Executor;
+  private readonly executorsByClient = new WeakMap<pg.PoolClient, Executor>();
   private readonly currentTransaction = new AsyncLocalStorage<Executor>();
   private readonly logger = new Logger(Database.name);
 
@@ -23,12 +25,14 @@ export class Database {
       connectionString: url,
       max: POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     });
     // Without these listeners, a connection that PostgreSQL drops would end the process.
     const logError = (error: Error): void => this.logger.warn(`Connection lost: ${error.message}`);
     this.pool.on('error', logError);
     this.pool.on('connect', (client) => client.on('error', logError));
-    this.poolExecutor = drizzle(this.pool, { casing: 'snake_case' });
+    this.poolExecutor = createExecutor(this.pool);
   }
 
   /** The caller's transaction, or the pool outside `runInTransaction`. */
@@ -46,9 +50,7 @@ export class Database {
     }
     for (let attemptCount = 1; ; attemptCount += 1) {
       try {
-        return await this.poolExecutor.transaction((transaction) =>
-          this.currentTransaction.run(transaction, operation),
-        );
+        return await this.attemptTransaction(operation);
       } catch (error) {
         if (!isDeadlock(error) || attemptCount === MAX_TRANSACTION_ATTEMPTS) {
           throw error;
@@ -60,6 +62,24 @@ export class Database {
   async close(): Promise<void> {
     await this.pool.end();
   }
+
+  /** Takes the client itself: on a pool, Drizzle never releases a client whose `begin` fails. */
+  private async attemptTransaction<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const client = await this.pool.connect();
+    const executor = this.executorsByClient.get(client) ?? createExecutor(client);
+    this.executorsByClient.set(client, executor);
+    try {
+      return await executor.transaction((transaction) =>
+        this.currentTransaction.run(transaction, operation),
+      );
+    } finally {
+      client.release();
+    }
+  }
+}
+
+function createExecutor(client: pg.Pool | pg.PoolClient): Executor {
+  return drizzle(client, { casing: 'snake_case' });
 }
 
 function isDeadlock(error: unknown): boolean {

@@ -55,12 +55,18 @@ describe('an upload', () => {
   });
 
   it('is refused over 10 MB', async () => {
-    expect((await uploadBytes(Buffer.alloc(10_000_001))).body.code).toBe('payload_too_large');
+    expect((await uploadBytes(Buffer.alloc(10_000_001))).body).toEqual({
+      code: 'payload_too_large',
+      message: 'The body exceeds 10000000 bytes.',
+    });
   });
 
   it('is refused over 50 megapixels', async () => {
     const upload = await createImage(10_000, 5001).jpeg({ optimiseCoding: false }).toBuffer();
-    expect((await uploadBytes(upload)).body.code).toBe('photo_too_large');
+    expect((await uploadBytes(upload)).body).toEqual({
+      code: 'photo_too_large',
+      message: '10000 × 5001 exceeds 50000000 pixels.',
+    });
   });
 });
 

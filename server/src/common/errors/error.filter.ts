@@ -2,6 +2,7 @@ import { type ArgumentsHost, Catch, type ExceptionFilter, Logger } from '@nestjs
 import type { Response } from 'express';
 import { z } from 'zod';
 
+import { isConnectionError } from '../../database/connection-error.js';
 import { ApiError } from './api-error.js';
 import { describeError } from './describe-error.js';
 
@@ -10,13 +11,17 @@ const logger = new Logger('ErrorFilter');
 /** What Express, its body parsers and Nest's router throw for a bad request. */
 const clientErrorSchema = z.object({
   status: z.int().min(400).max(499),
-  limit: z.number().optional(),
+  cause: z.object({ limit: z.number().optional() }).optional(),
 });
 
 /** Maps anything thrown to the API's error shape, and logs it when it is unexpected. */
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isConnectionError(error)) {
+    logger.warn(describeError(error));
+    return new ApiError('service_unavailable', 'The connection to PostgreSQL failed.');
   }
   const clientError = clientErrorSchema.safeParse(error).data;
   if (!clientError) {
@@ -27,7 +32,10 @@ export function toApiError(error: unknown): ApiError {
     case 404:
       return new ApiError('not_found', 'No route matches this method and path.');
     case 413:
-      return new ApiError('payload_too_large', `The body exceeds ${clientError.limit} bytes.`);
+      return new ApiError(
+        'payload_too_large',
+        `The body exceeds ${clientError.cause?.limit} bytes.`,
+      );
     default:
       return new ApiError('malformed_request', 'The URL or the body cannot be parsed.');
   }
