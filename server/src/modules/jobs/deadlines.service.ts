@@ -22,10 +22,14 @@ export class DeadlinesService {
     this.deadlines.push(deadline);
   }
 
+  /** A failing query or row does not hold back the deadlines and rows after it. */
   async processDeadlines(): Promise<void> {
     for (const deadline of this.deadlines) {
-      for (const id of await deadline.findOverdueIds(this.clock.now())) {
-        // One failing row must not hold back the rows after it.
+      const ids = await deadline.findOverdueIds(this.clock.now()).catch((error: unknown) => {
+        this.logger.error(`Deadline ${deadline.name} failed: ${describeError(error)}`);
+        return [];
+      });
+      for (const id of ids) {
         await deadline.processOverdue(id).catch((error: unknown) => {
           this.logger.error(`Deadline ${deadline.name} failed for ${id}: ${describeError(error)}`);
         });

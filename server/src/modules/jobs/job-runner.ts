@@ -7,13 +7,14 @@ import {
   runOnce,
 } from 'graphile-worker';
 
+import { describeError } from '../../common/errors/describe-error.js';
+import { isConnectionError } from '../../database/connection-error.js';
 import { Database } from '../../database/database.js';
 import { DeadlinesService } from './deadlines.service.js';
 import { JobsService } from './jobs.service.js';
 
 /** Jobs mostly wait on the network, so many run at once and a slow one delays no other. */
 const JOB_CONCURRENCY = 20;
-const DEADLINES_JOB_NAME = 'process_deadlines';
 
 @Injectable()
 export class JobRunner implements OnModuleDestroy {
@@ -25,15 +26,20 @@ export class JobRunner implements OnModuleDestroy {
     private readonly jobs: JobsService,
     deadlines: DeadlinesService,
   ) {
-    jobs.createQueue({ name: DEADLINES_JOB_NAME, handleJob: () => deadlines.processDeadlines() });
+    jobs.createSchedule({
+      name: 'process_deadlines',
+      cronPattern: '* * * * *',
+      handleJob: () => deadlines.processDeadlines(),
+    });
   }
 
   /** Runs jobs as they arrive, and processes deadlines each minute, until shutdown. */
   async startWorker(): Promise<void> {
+    process.on('unhandledRejection', this.handleRejection);
     this.runner = await run({
       ...this.createRunnerOptions(),
       concurrency: JOB_CONCURRENCY,
-      crontab: `* * * * * ${DEADLINES_JOB_NAME} ?max=1`,
+      crontab: this.jobs.crontabLines.join('\n'),
     });
   }
 
@@ -44,7 +50,19 @@ export class JobRunner implements OnModuleDestroy {
 
   async onModuleDestroy(): Promise<void> {
     await this.runner?.stop();
+    process.off('unhandledRejection', this.handleRejection);
   }
+
+  /**
+   * graphile-worker does not await the query that records a job's result, so a connection lost at
+   * that moment would end the process. `AbandonedJobsService` releases the job later.
+   */
+  private readonly handleRejection = (reason: unknown): void => {
+    if (!isConnectionError(reason)) {
+      throw reason;
+    }
+    this.logger.warn(`Cannot record the result of a job: ${describeError(reason)}`);
+  };
 
   private createRunnerOptions(): RunnerOptions {
     return {
