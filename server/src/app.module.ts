@@ -7,6 +7,7 @@ import { BackOfficeModule } from './modules/back-office/back-office.module.js';
 import { CancellationModule } from './modules/cancellation/cancellation.module.js';
 import { ChatModule } from './modules/chat/chat.module.js';
 import { CheckoutModule } from './modules/checkout/checkout.module.js';
+import { CleanupModule } from './modules/cleanup/cleanup.module.js';
 import { CompletionModule } from './modules/completion/completion.module.js';
 import { DisputesModule } from './modules/disputes/disputes.module.js';
 import { DraftsModule } from './modules/drafts/drafts.module.js';
@@ -35,6 +36,7 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
     CancellationModule,
     ChatModule,
     CheckoutModule,
+    CleanupModule,
     CompletionModule,
     DisputesModule,
     DraftsModule,

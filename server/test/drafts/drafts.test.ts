@@ -3,43 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
+import { PARTIAL_CONTENT } from '../support/drafts.js';
 import { buildParcelForm, createPublishedParcel } from '../support/parcels.js';
 import { server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser, uploadPhoto } from '../support/users.js';
 
 useTestServer();
-
-const EMPTY_STOP = {
-  placeId: '',
-  placeLabel: '',
-  townName: '',
-  addressLine: '',
-  floor: '',
-  hasLift: false,
-  hasCarryingHelp: false,
-  contactName: '',
-  contactPhone: '',
-  instructions: '',
-};
-
-const PARTIAL_CONTENT = {
-  step: 'addresses',
-  title: 'Washing machine',
-  description: '',
-  photoIds: [],
-  lengthCm: '60',
-  widthCm: '',
-  heightCm: '',
-  weightKg: '70,',
-  fragile: false,
-  pickup: { ...EMPTY_STOP, placeId: '89387', placeLabel: 'Sens (89100)', contactPhone: '06 39' },
-  drop: EMPTY_STOP,
-  windowStart: null,
-  windowEnd: null,
-  urgent: false,
-  suggestedPrice: '',
-  coverLevelCents: 15_000,
-};
 
 async function createDraft(existingSender?: TestUser) {
   const sender = existingSender ?? (await createUser());
