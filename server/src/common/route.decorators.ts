@@ -2,6 +2,7 @@ import {
   applyDecorators,
   createParamDecorator,
   type ExecutionContext,
+  Header,
   HttpCode,
   Param,
   SerializeOptions,
@@ -41,6 +42,8 @@ const ApiErrorResponse = (): MethodDecorator =>
 export function Returns(schema: z.ZodType): MethodDecorator {
   return applyDecorators(
     HttpCode(200),
+    // A phone's or a browser's HTTP cache would keep addresses and codes after sign-out.
+    Header('Cache-Control', 'no-store'),
     SerializeOptions({ schema }),
     ApiResponse({ status: 200, standardSchema: schema }),
     ApiErrorResponse(),

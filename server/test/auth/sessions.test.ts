@@ -15,6 +15,11 @@ it('refuses a token after sign-out', async () => {
   expect((await user.get('/me')).status).toBe(401);
 });
 
+it('forbids HTTP caches to store the answers of a session', async () => {
+  const user = await createUser();
+  expect((await user.get('/me')).headers['cache-control']).toBe('no-store');
+});
+
 it('ends a session that is idle for 180 days', async () => {
   const user = await createUser();
   await advanceClock({ hours: 181 * 24 });

@@ -5,7 +5,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { signInCodes } from '../../src/database/schema/auth.js';
 import { Mailer } from '../../src/integrations/mail/mailer.js';
 import { advanceClock, server, useTestServer } from '../support/test-server.js';
-import { createClient } from '../support/users.js';
+import { createClient, createUser } from '../support/users.js';
 
 useTestServer();
 
@@ -40,6 +40,12 @@ describe('requesting a code', () => {
     expect(JSON.stringify(await server.database.executor.select().from(signInCodes))).not.toContain(
       code,
     );
+  });
+
+  it('answers a known e-mail as it does an unknown one', async () => {
+    const known = await requestCode({ email: (await createUser()).email });
+    const unknown = await requestCode();
+    expect([known.status, known.text]).toEqual([unknown.status, unknown.text]);
   });
 
   it('names an invalid e-mail', async () => {

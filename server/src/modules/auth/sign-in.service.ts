@@ -32,6 +32,12 @@ const CODES_PER_IP: RateLimit = {
   maxCount: 200,
   periodSeconds: secondsInHour,
 };
+/** Without it, guesses for invented e-mails would add rate-limit rows without bound. */
+const GUESSES_PER_IP: RateLimit = {
+  name: 'guesses_per_ip',
+  maxCount: CODES_PER_IP.maxCount * MAX_GUESSES_PER_CODE,
+  periodSeconds: secondsInHour,
+};
 const FAILURES_PER_EMAIL_AND_IP: RateLimit = {
   name: 'failures_per_email_and_ip',
   maxCount: 20,
@@ -88,6 +94,7 @@ export class SignInService {
     { email, code, locale }: CodeVerification,
     ipAddress: string,
   ): Promise<SignInResult> {
+    await this.rateLimiter.consumePoint(GUESSES_PER_IP, ipAddress);
     // Each guess counts as a failure until it is proven right.
     const emailAndIp = `${email} ${ipAddress}`;
     await this.rateLimiter.consumePoint(FAILURES_PER_EMAIL_AND_IP, emailAndIp);
