@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { randomUUID } from 'node:crypto';
 
 import type { LoggerService } from '@nestjs/common';
@@ -14,14 +15,17 @@ const STARTUP_CONTEXTS = [
   'WebSocketsController',
 ];
 
-/** Sends what Nest's `Logger` receives to pino. */
+const currentRequestLogger = new AsyncLocalStorage<Logger>();
+
+/** Sends what Nest's `Logger` receives to pino, with the id of the request that caused it. */
 export function createNestLogger(logger: Logger): LoggerService {
+  const getLogger = (): Logger => currentRequestLogger.getStore() ?? logger;
   return {
     log: (message: string, context: string) =>
-      logger[STARTUP_CONTEXTS.includes(context) ? 'debug' : 'info']({ context }, message),
-    warn: (message: string, context: string) => logger.warn({ context }, message),
+      getLogger()[STARTUP_CONTEXTS.includes(context) ? 'debug' : 'info']({ context }, message),
+    warn: (message: string, context: string) => getLogger().warn({ context }, message),
     error: (message: unknown, stack?: string, context?: string) =>
-      logger.error({ context, stack }, String(message)),
+      getLogger().error({ context, stack }, String(message)),
   };
 }
 
@@ -40,7 +44,7 @@ function describeRequest(
 }
 
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
+  const logRequest = pinoHttp<Request, Response>({
     logger,
     quietReqLogger: true,
     quietResLogger: true,
@@ -54,4 +58,6 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     customErrorObject: (request, response, _, timing: RequestTiming) =>
       describeRequest(request, response, timing),
   });
+  return (request, response, next) =>
+    logRequest(request, response, () => currentRequestLogger.run(request.log, next));
 }

@@ -91,5 +91,5 @@ export function advanceClock(duration: Omit<Duration, 'years' | 'months' | 'week
 }
 
 function createLogger(logLines: string[]) {
-  return pino({}, { write: (line) => logLines.push(line) });
+  return pino({ base: null }, { write: (line) => logLines.push(line) });
 }

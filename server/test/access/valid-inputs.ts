@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+
+import { PARTIAL_CONTENT } from '../support/drafts.js';
+import { createGatewayToken } from '../support/fake-payment-gateway.js';
+import { buildParcelForm, PLACE_IDS } from '../support/parcels.js';
+import { buildAlertForm, toRouteQuery } from '../support/routes.js';
+import { server } from '../support/test-server.js';
+import { createImage } from '../support/users.js';
+import type { OperationInput } from './operations.js';
+import { PRIVATE_VALUES, type Scenario, VEHICLE } from './scenarios.js';
+
+/** Markup, SQL, a LIKE wildcard, a formula, an emoji and a NUL: every text field accepts them. */
+export const SPECIAL_TEXT = "<b> '; -- % =1+1 🛋️\0";
+
+type InputFactory = (
+  scenario: Scenario,
+) => Partial<OperationInput> | Promise<Partial<OperationInput>>;
+
+const DIMENSIONS = { lengthCm: 120, widthCm: 80, heightCm: 75 };
+
+const getPickupDate = () => buildParcelForm().windowStart;
+const buildOffer = () => ({ priceCents: 5500, pickupDate: getPickupDate() });
+const buildParcelInput = () => ({
+  body: buildParcelForm({ title: SPECIAL_TEXT, description: SPECIAL_TEXT }),
+});
+const buildAlertInput = async () => ({ body: await buildAlertForm() });
+const buildReasonInput = () => ({ body: { reason: SPECIAL_TEXT } });
+const buildMessageInput = () => ({ body: { body: SPECIAL_TEXT } });
+const buildReportInput = () => ({ body: { reason: 'other', body: SPECIAL_TEXT } });
+const buildPickupInput = () => ({ body: { action: 'pickup', reason: SPECIAL_TEXT } });
+
+/** An operation that needs only path parameters has no entry. */
+const INPUT_FACTORIES: Record<string, InputFactory> = {
+  requestSignInCode: () => ({ body: { email: `${randomUUID()}@example.com` } }),
+  verifySignInCode: async ({ anonymous }) => {
+    const email = `${randomUUID()}@example.com`;
+    await anonymous.post('/auth/code', { email }).expect(204);
+    return { body: { email, code: server.inbox.listMails(email)[0]!.subject.slice(0, 6) } };
+  },
+  updateProfile: () => ({
+    body: {
+      displayName: SPECIAL_TEXT,
+      accountType: 'professional',
+      phone: '0639980000',
+      vehicle: { ...VEHICLE },
+    },
+  }),
+  updateVehicle: () => ({ body: { vehicle: { ...VEHICLE } } }),
+  updateLocale: () => ({ body: { locale: 'fr' } }),
+  updateNotificationSettings: () => ({ body: { mutedGroups: ['alerts', 'offers'] } }),
+  registerDeviceToken: () => ({ body: { token: randomUUID(), platform: 'ios' } }),
+  uploadPhoto: async () => ({ query: { purpose: 'parcel' }, body: await createImage().toBuffer() }),
+
+  searchPlaces: () => ({ query: { q: SPECIAL_TEXT } }),
+  estimateSize: () => ({ query: { ...DIMENSIONS } }),
+  estimatePrice: () => ({
+    query: {
+      ...DIMENSIONS,
+      pickupPlaceId: PLACE_IDS.macon,
+      dropPlaceId: PLACE_IDS.auxerre,
+      windowStart: getPickupDate(),
+      urgency: 'standard',
+    },
+  }),
+  listCoverQuotes: () => ({ query: { priceCents: 6000 } }),
+  saveDraft: () => ({ body: { ...structuredClone(PARTIAL_CONTENT), title: SPECIAL_TEXT } }),
+  publishParcel: buildParcelInput,
+  editParcel: buildParcelInput,
+
+  searchParcelsAlongRoute: async () => ({ query: toRouteQuery(await buildAlertForm()) }),
+  searchParcelsNearby: () => ({ query: { latitude: 46.3, longitude: 4.8, radiusKm: 30 } }),
+  planTrip: async () => {
+    const { origin, destination } = await buildAlertForm();
+    return { body: { origin, destination, date: getPickupDate(), maxDetourKm: 60 } };
+  },
+  createAlert: buildAlertInput,
+  updateAlert: buildAlertInput,
+
+  createOffer: () => ({ body: buildOffer() }),
+  sendTripOffers: ({ parcelId }) => ({ body: { offers: [{ ...buildOffer(), parcelId }] } }),
+  openConversation: ({ parcelId, driver }) => ({ body: { parcelId, driverId: driver.id } }),
+  payForParcel: () => ({ body: { cardToken: createGatewayToken() } }),
+  cancelParcel: () => ({ body: { expectedRefundCents: 0, reason: SPECIAL_TEXT } }),
+  submitHandover: ({ photoId }) => ({
+    body: {
+      clientId: randomUUID(),
+      action: 'delivery',
+      code: PRIVATE_VALUES.codes.delivery,
+      photoId,
+      deviceTime: server.clock.now(),
+    },
+  }),
+  createReview: () => ({ body: { stars: 5, text: SPECIAL_TEXT } }),
+  setPayoutAccount: () => ({ body: { accountToken: createGatewayToken(), last4: '0189' } }),
+
+  createTicket: ({ parcelId }) => ({ body: { topic: 'other', parcelId, body: SPECIAL_TEXT } }),
+  replyToTicket: buildMessageInput,
+  requestDriverHelp: buildReportInput,
+  reportListing: buildReportInput,
+  reportUser: buildReportInput,
+  reportProblem: () => ({ body: { reason: 'damaged', description: SPECIAL_TEXT } }),
+
+  answerTicket: buildMessageInput,
+  closeTicket: buildReasonInput,
+  previewSettlement: () => ({ query: { outcome: 'split', refundCents: 1000 } }),
+  openDispute: buildReasonInput,
+  settleDispute: () => ({ body: { outcome: 'split', refundCents: 1000, reason: SPECIAL_TEXT } }),
+  cancelParcelAsAgent: buildReasonInput,
+  completeHandover: buildPickupInput,
+  unlockCode: buildPickupInput,
+  suspendUser: buildReasonInput,
+  reinstateUser: buildReasonInput,
+  retryOperation: buildReasonInput,
+};
+
+/** Returns a new object at each call, so the caller may change it. */
+export async function buildValidInput(
+  operationId: string,
+  scenario: Scenario,
+): Promise<OperationInput> {
+  return { path: { ...scenario }, ...(await INPUT_FACTORIES[operationId]?.(scenario)) };
+}
