@@ -1,17 +1,19 @@
 import { z } from 'zod';
 
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
 export const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.string() });
 
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PUBLIC_URL: z.url(),
+  PUBLIC_URL: httpUrlSchema,
   HMAC_SECRET: z.string().min(32),
-  SMTP_URL: z.url(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   PHOTO_DIRECTORY: z.string(),
-  PAYMENT_GATEWAY_URL: z.url(),
+  PAYMENT_GATEWAY_URL: httpUrlSchema,
   PAYMENT_GATEWAY_SECRET: z.string(),
-  PUSH_RELAY_URL: z.url().optional(),
+  PUSH_RELAY_URL: httpUrlSchema.optional(),
   IOS_BUNDLE_ID: z.string().default('app.hayon'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   CORS_ORIGINS: z
