@@ -1,24 +1,27 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import { users } from '../../src/database/schema/users.js';
+import { DueWorkService } from '../due-work.service.js';
 import type { LocalServer } from '../start-local-server.js';
+import { seedCurrentActivity } from './current-activity.js';
 import { seedOpenParcels } from './open-parcels.js';
+import { seedPastDeliveries } from './past-deliveries.js';
+import { seedUsers } from './seed-users.js';
 import { Seeder } from './seeder.js';
+import { seedSupportCases } from './support-cases.js';
 
-const SENDER_NAMES = [
-  'Léa M.',
-  'Hugo D.',
-  'Manon T.',
-  'Yanis K.',
-  'Chloé V.',
-  'Antoine G.',
-  'Sofia N.',
-];
-
-/** Fills a database that has no user yet. */
+/** Fills a database that has no user yet, with dates relative to today. */
 export async function seedEmptyDatabase(server: LocalServer): Promise<void> {
   if ((await server.database.executor.$count(users)) > 0) {
     return;
   }
   const seeder = new Seeder(server);
-  const senders = await Promise.all(SENDER_NAMES.map((name) => seeder.createUser(name)));
-  await seedOpenParcels(seeder, senders);
+  seeder.setMinutesAgo(90 * minutesInDay);
+  const seededUsers = await seedUsers(seeder);
+  await seedPastDeliveries(seeder, seededUsers);
+  await seedOpenParcels(seeder, seededUsers.otherSenders);
+  await seedSupportCases(seeder, seededUsers);
+  await seedCurrentActivity(seeder, seededUsers);
+  seeder.setMinutesAgo(0);
+  await server.app.get(DueWorkService).processDueWork();
 }

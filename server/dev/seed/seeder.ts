@@ -57,6 +57,10 @@ export class Seeder {
 
   constructor(readonly server: LocalServer) {}
 
+  setMinutesAgo(minuteCount: number): void {
+    this.server.clock.setTime(addMinutes(new Date(), -minuteCount));
+  }
+
   advanceMinutes(minuteCount: number): void {
     this.server.clock.setTime(addMinutes(this.server.clock.now(), minuteCount));
   }

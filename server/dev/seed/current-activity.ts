@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ParcelRow } from '../../src/database/schema/parcels.js';
+import type { UserRow } from '../../src/database/schema/users.js';
+import { AlertsService } from '../../src/modules/alerts/alerts.service.js';
+import { CancellationService } from '../../src/modules/cancellation/cancellation.service.js';
+import { ConversationsService } from '../../src/modules/chat/conversations.service.js';
+import { MessagesService } from '../../src/modules/chat/messages.service.js';
+import { ParcelCopiesService } from '../../src/modules/drafts/parcel-copies.service.js';
+import type { SeedUsers } from './seed-users.js';
+import type { Seeder } from './seeder.js';
+
+const DRIVER_ALERTS = [
+  { towns: ['Lyon', 'Grenoble'], corridorKm: 10, weekdays: [6, 7], active: false },
+  { towns: ['Paris', 'Lyon'], corridorKm: 20, weekdays: [1, 3, 6], active: true },
+  { towns: ['Lyon', 'Paris'], corridorKm: 20, weekdays: [], active: true },
+] as const;
+
+/** Gives the test sender and driver a parcel in each status, with chats and alerts. */
+export async function seedCurrentActivity(seeder: Seeder, { sender, driver, otherDriver }: SeedUsers): Promise<void> {
+  const { app } = seeder.server;
+
+  seeder.setMinutesAgo(600);
+  const cancelled = await seeder.publishParcel(sender, { title: 'Washing machine', towns: ['Sens', 'Mâcon'], euros: 70, dayOffsets: [6, 9] });
+  await seeder.carryParcel(driver, cancelled, 'booked');
+  await app.get(CancellationService).cancelWithFullRefund(cancelled.id, { actorRole: 'sender', actorId: sender.id, reason: 'My move was postponed.' });
+  await app.get(ParcelCopiesService).copyParcelToDraft(sender.id, cancelled.id);
+
+  const delivered = await seeder.publishParcel(sender, { title: 'Walnut coffee table', towns: ['Lyon', 'Mâcon'], euros: 28 });
+  await seeder.carryParcel(driver, delivered, 'delivered');
+
+  const pickedUp = await seeder.publishParcel(sender, { title: 'Three moving boxes', towns: ['Mâcon', 'Fontainebleau'], euros: 48 });
+  await seeder.carryParcel(driver, pickedUp, 'picked_up');
+  await seedChat(seeder, pickedUp, driver, ['All loaded. I should be there in about four hours.', 'Great, my sister will be home.']);
+
+  const booked = await seeder.publishParcel(sender, { title: 'Painted chest of drawers', towns: ['Beaune', 'Paris'], euros: 65, coverLevelCents: 50_000, dayOffsets: [3, 5] });
+  await seedChat(seeder, booked, driver, ['Hello! Do the drawers come out?', 'They do, so one person can lift it.']);
+  await seeder.carryParcel(driver, booked, 'booked');
+  await seedChat(seeder, booked, driver, ['Would 10:00 work for you?']);
+
+  await seeder.publishParcel(sender, { title: 'Tripod lamp', towns: ['Dijon', 'Auxerre'], euros: 22, dayOffsets: [8, 14] });
+  const offered = await seeder.publishParcel(sender, { title: 'Two-seat sofa', towns: ['Mâcon', 'Auxerre'], euros: 60, coverLevelCents: 100_000, dayOffsets: [4, 7] });
+  await seeder.sendOffer(driver, offered);
+  await seeder.sendOffer(otherDriver, offered, 7000);
+
+  await seedAlerts(seeder, driver);
+}
+
+/** The driver writes first, and the two parties then alternate. */
+async function seedChat(seeder: Seeder, parcel: ParcelRow, driver: UserRow, bodies: string[]): Promise<void> {
+  const { app } = seeder.server;
+  const conversation = await app.get(ConversationsService).openConversation(driver.id, { parcelId: parcel.id });
+  for (const [index, body] of bodies.entries()) {
+    seeder.advanceMinutes(3);
+    const authorId = index % 2 === 0 ? driver.id : parcel.senderId;
+    await app.get(MessagesService).sendMessage(authorId, { clientId: randomUUID(), conversationId: conversation.id, body });
+  }
+}
+
+async function seedAlerts(seeder: Seeder, driver: UserRow): Promise<void> {
+  async function locateTown(label: string): Promise<{ label: string; latitude: number; longitude: number }> {
+    const { latitude, longitude } = await seeder.findTown(label);
+    return { label, latitude, longitude };
+  }
+  for (const { towns, weekdays, ...settings } of DRIVER_ALERTS) {
+    await seeder.server.app.get(AlertsService).createAlert(driver.id, {
+      ...settings,
+      weekdays: [...weekdays],
+      origin: await locateTown(towns[0]),
+      destination: await locateTown(towns[1]),
+    });
+  }
+}
