@@ -67,6 +67,12 @@ export class Preview {
     await this.pressControl('common.done');
   }
 
+  async chooseGalleryPhoto() {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressControl('common.photos.choose');
+    await (await fileChooser).setFiles('tests/support/sofa.jpg');
+  }
+
   /** Writes `screenshots/<project>/<name>.png` once the screen has stopped changing. */
   async captureScreen(name: string, { isLoading = false } = {}) {
     const path = `screenshots/${baseTest.info().project.name}/${name}.png`;
