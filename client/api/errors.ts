@@ -3,8 +3,8 @@ import { AxiosError, isAxiosError } from 'axios';
 import type { ErrorBody } from '@api/types.gen';
 import type { Translate } from '@/i18n/translate';
 
-/** The API's refusal, when it arrives in a socket frame and not in an HTTP response. */
-export class SocketRefusalError extends Error {
+/** A refusal in the API's error shape that did not come in an HTTP response. */
+export class RefusalError extends Error {
   constructor(readonly body: ErrorBody) {
     super(body.message);
   }
@@ -12,7 +12,7 @@ export class SocketRefusalError extends Error {
 
 /** Returns the API's explanation, or `undefined` when the failure did not come from the API. */
 export function getErrorBody(error: unknown): ErrorBody | undefined {
-  if (error instanceof SocketRefusalError) {
+  if (error instanceof RefusalError) {
     return error.body;
   }
   const body = isAxiosError<ErrorBody | undefined>(error) ? error.response?.data : undefined;

@@ -1,4 +1,5 @@
-import { createFormatters, formatCountdown, formatPhone } from './formatters';
+import { formatPhone } from './format-phone';
+import { createFormatters, formatCountdown } from './formatters';
 
 const english = createFormatters('en');
 const french = createFormatters('fr');

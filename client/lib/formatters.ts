@@ -97,10 +97,3 @@ export function formatDimensions(item: {
 export function formatRoute(origin: string, destination: string): string {
   return `${origin} → ${destination}`;
 }
-
-/** Writes a French E.164 number in pairs, and leaves any other as it is. */
-export function formatPhone(phone: string): string {
-  return phone.startsWith('+33')
-    ? `0${phone.slice(3)}`.replace(/(\d\d)(?=\d)/g, `$1${NO_BREAK_SPACE}`)
-    : phone;
-}

@@ -3,7 +3,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { uploadPhoto } from '@api/sdk.gen';
 import type { PhotoPurpose } from '@api/types.gen';
-import { SocketRefusalError } from '@/api/errors';
+import { RefusalError } from '@/api/errors';
 
 const MAX_SIDE_PIXELS = 1600;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -40,7 +40,7 @@ export async function pickGalleryPhotos(maxCount: number): Promise<string[]> {
 export async function uploadPhotoFile(uri: string, purpose: PhotoPurpose): Promise<string> {
   const file = await fetch(uri).catch(() => {
     // As a refusal, a missing file cannot block a queue for ever.
-    throw new SocketRefusalError({ code: 'photo_unreadable', message: 'Cannot read the file.' });
+    throw new RefusalError({ code: 'photo_unreadable', message: 'Cannot read the file.' });
   });
   const bytes = await file.arrayBuffer();
   // The generated type asks for a Blob, which React Native cannot build from bytes.

@@ -1,5 +1,5 @@
 import type { Message, MessageForm, Timestamp } from '@api/types.gen';
-import { SocketRefusalError } from '@/api/errors';
+import { RefusalError } from '@/api/errors';
 import type { SessionSocket } from '@/api/socket';
 import { uploadPhotoFile } from '@/lib/photos';
 import { cacheMessage } from './chat-cache';
@@ -59,7 +59,7 @@ function sendMessageFrame(socket: SessionSocket, form: MessageForm): Promise<Mes
       }),
       socket.addListener('message.refused', ({ clientId, error }) => {
         if (clientId === form.clientId) {
-          reject(new SocketRefusalError(error));
+          reject(new RefusalError(error));
         }
       }),
     );

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { ErrorCode } from '@api/types.gen';
-import { SocketRefusalError } from '@/api/errors';
+import { RefusalError } from '@/api/errors';
 import { PersistedQueue } from './persisted-queue';
 
 type QueueOptions = ConstructorParameters<typeof PersistedQueue<string>>[0];
@@ -25,7 +25,7 @@ async function startQueue(options: Omit<QueueOptions, 'name'>, payloads: string[
 }
 
 function createRefusal(code: ErrorCode) {
-  return new SocketRefusalError({ code, message: 'Refused.' });
+  return new RefusalError({ code, message: 'Refused.' });
 }
 
 function createFailingSender() {

@@ -5,6 +5,7 @@ import { createEmail, readSignInCode } from '../support/api';
 import { Preview, test } from './support/preview';
 
 const TITLE = 'Grandmother’s sofa';
+const VIDEO_HAS_ENOUGH_DATA = 4;
 
 async function createAccount(app: Preview, displayName: string) {
   const email = createEmail();
@@ -65,6 +66,7 @@ async function readCode(app: Preview, name: string) {
 async function enterCode(app: Preview, action: HandoverAction, code: string) {
   await app.pressControl(`handover.${action}.submit`);
   await app.typeText(`handover.${action}.code`, code);
+  await expect(app.page.locator('video')).toHaveJSProperty('readyState', VIDEO_HAS_ENOUGH_DATA);
   await app.pressControl('common.photos.take');
   await expect(app.getText('Retake')).toBeVisible();
   await app.pressControl(`handover.${action}.submit`);

@@ -26,7 +26,7 @@ export const account: typeof english = {
     title: 'Créez votre profil',
     introduction:
       'On aime savoir à qui l’on confie un colis. Un seul profil suffit pour envoyer et pour livrer.',
-    vehicle: 'Vous prenez la route ?',
+    vehicle: 'Vous prenez la route ?',
     vehicleHint:
       'Ajoutez votre véhicule pour voir les colis qui y entrent. Vous pourrez le faire plus tard.',
   },
@@ -56,7 +56,7 @@ export const account: typeof english = {
   },
   signOut: {
     action: 'Se déconnecter',
-    title: 'Se déconnecter sans tout envoyer ?',
+    title: 'Se déconnecter sans tout envoyer ?',
     unsentMessages: {
       one: '%{count} message n’a pas été envoyé.',
       other: '%{count} messages n’ont pas été envoyés.',
@@ -79,7 +79,7 @@ export const account: typeof english = {
   blocks: {
     block: 'Bloquer',
     unblock: 'Débloquer',
-    question: 'Bloquer %{name} ?',
+    question: 'Bloquer %{name} ?',
     consequence:
       'Vous ne pourrez plus échanger de messages ni d’offres. Une livraison déjà réservée est maintenue.',
     blocked: 'Vous avez bloqué %{name}',
@@ -120,7 +120,7 @@ export const account: typeof english = {
       other: '%{count} offres seront retirées.',
     },
     kept: 'Les messages et les paiements restent',
-    keptHint: 'Ils affichent « Utilisateur supprimé » à la place de votre nom.',
+    keptHint: 'Ils affichent « Utilisateur supprimé » à la place de votre nom.',
     owed: 'Nous vous devons encore %{amount}.',
     claimed: 'Votre demande d’indemnisation de %{amount} est en cours.',
     owedWithAccount:
@@ -130,7 +130,7 @@ export const account: typeof english = {
     addAccount: 'Ajouter un compte bancaire',
     action: 'Supprimer mon compte',
     forfeitAction: 'Renoncer à %{amount} et supprimer',
-    question: 'Supprimer votre compte ?',
+    question: 'Supprimer votre compte ?',
     consequence: 'Toutes vos sessions seront fermées et vos données définitivement effacées.',
     forfeitConsequence: 'Vous renoncez à %{amount}, et vos données seront définitivement effacées.',
     confirm: 'Supprimer définitivement',

@@ -17,7 +17,7 @@ export const alerts: typeof english = {
   addReturnTrip: 'Ajouter le trajet retour',
   delete: 'Supprimer l’alerte',
   deletion: {
-    title: 'Supprimer cette alerte ?',
+    title: 'Supprimer cette alerte ?',
     message: 'Nous ne vous signalerons plus les nouveaux colis sur %{route}.',
   },
   empty: {
@@ -34,7 +34,7 @@ export const alerts: typeof english = {
     weekdaysHint: 'Seulement les colis disponibles à partir de ces jours-là.',
     previewPrompt: 'Choisissez deux villes pour voir la zone couverte.',
     effectiveCorridor:
-      'Les routes font des courbes : nous cherchons jusqu’à %{distance} de chaque côté de la ligne droite.',
+      'Les routes font des courbes : nous cherchons jusqu’à %{distance} de chaque côté de la ligne droite.',
   },
   everyDay: 'Tous les jours',
   weekdays: {

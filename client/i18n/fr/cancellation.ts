@@ -27,7 +27,7 @@ export const cancellation: typeof english = {
   paid: 'Vous avez payé',
   driverShare: 'Part du conducteur',
   refund: 'Remboursement',
-  reasonTitle: 'Pourquoi annulez-vous ?',
+  reasonTitle: 'Pourquoi annulez-vous ?',
   reasons: {
     plansChanged: 'Mes projets ont changé',
     otherTransport: 'J’ai trouvé une autre solution',

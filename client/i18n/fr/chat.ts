@@ -4,7 +4,7 @@ export const chat: typeof english = {
   support: 'Assistance Hayon',
   photo: 'Photo',
   photoRemoved: 'Cette photo a été supprimée.',
-  ownPreview: 'Vous : %{text}',
+  ownPreview: 'Vous : %{text}',
   offlineHint: 'Vos messages partiront plus tard.',
   parcelTaken: 'Déjà pris',
   storageFailed:
@@ -12,7 +12,7 @@ export const chat: typeof english = {
   empty: {
     title: 'Pas encore de message',
     message:
-      'Posez une question sur un colis ou faites une offre : la conversation apparaîtra ici.',
+      'Posez une question sur un colis ou faites une offre : la conversation apparaîtra ici.',
     action: 'Trouver un colis',
   },
   start: {
@@ -36,17 +36,17 @@ export const chat: typeof english = {
     disputed: 'Problème signalé',
   },
   quickReplies: {
-    stillAvailable: 'Toujours disponible ?',
-    flexibleDates: 'Les dates sont-elles flexibles ?',
-    loadingHelp: 'Quelqu’un peut m’aider à charger ?',
-    whichDay: 'Quel jour vous arrange ?',
-    willItFit: 'Ça rentre dans votre véhicule ?',
+    stillAvailable: 'Toujours disponible ?',
+    flexibleDates: 'Les dates sont-elles flexibles ?',
+    loadingHelp: 'Quelqu’un peut m’aider à charger ?',
+    whichDay: 'Quel jour vous arrange ?',
+    willItFit: 'Ça rentre dans votre véhicule ?',
     onMyWay: 'Je suis en route',
     runningLate: 'J’ai du retard',
     arrived: 'Je suis sur place',
     ready: 'Le colis est prêt',
-    arrivalTime: 'À quelle heure arrivez-vous ?',
-    thanks: 'Merci !',
+    arrivalTime: 'À quelle heure arrivez-vous ?',
+    thanks: 'Merci !',
   },
   menu: { profile: 'Voir le profil', report: 'Signaler' },
   blocked: 'Vous avez bloqué cette personne.',

@@ -23,7 +23,7 @@ export const checkout: typeof english = {
   terms: {
     escrow: '%{name} ne reçoit l’argent qu’après la livraison.',
     freeCancellation: 'Annulation gratuite jusqu’au %{deadline}, puis remboursement à 80\u00A0%.',
-    lateCancellation: 'Vos dates sont proches : une annulation est remboursée à 80\u00A0%.',
+    lateCancellation: 'Vos dates sont proches : une annulation est remboursée à 80\u00A0%.',
   },
   pay: 'Payer %{total}',
   declined: {
@@ -42,7 +42,7 @@ export const checkout: typeof english = {
   },
   checking: {
     title: 'Vérification du paiement',
-    message: 'Votre banque tarde à répondre. Inutile de repayer : il n’y aura qu’un seul débit.',
+    message: 'Votre banque tarde à répondre. Inutile de repayer : il n’y aura qu’un seul débit.',
   },
   expired: {
     title: 'Cette offre n’est plus réservée',
@@ -54,7 +54,7 @@ export const checkout: typeof english = {
     message: 'Toute somme réglée est remboursée sur votre carte.',
   },
   booked: {
-    title: 'C’est réservé !',
+    title: 'C’est réservé !',
     message: '%{name} a reçu sa feuille de route. Vos deux codes vous attendent dans votre envoi.',
     paid: 'Payé',
   },

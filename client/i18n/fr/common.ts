@@ -47,7 +47,7 @@ export const common: typeof english = {
     restart: 'Relancer Hayon',
   },
   unsaved: {
-    title: 'Quitter sans enregistrer ?',
+    title: 'Quitter sans enregistrer ?',
     message: 'Votre saisie sera perdue.',
     leave: 'Quitter',
     stay: 'Reprendre la saisie',
@@ -78,7 +78,7 @@ export const common: typeof english = {
     searchTown: 'Ville ou code postal',
     searchAddress: 'Adresse, ville ou code postal',
     recent: 'Récents',
-    prompt: 'Quel endroit ?',
+    prompt: 'Quel endroit ?',
     promptHint: 'Saisissez quelques lettres pour chercher partout en France métropolitaine.',
     noResult: 'Aucun lieu trouvé',
     noResultHint: 'Vérifiez l’orthographe, ou essayez la ville ou son code postal.',

@@ -9,7 +9,7 @@ export const handover: typeof english = {
     availableOffline: 'Disponible hors ligne',
     youEarn: 'Pour vous',
     further: '%{distance} plus loin',
-    window: 'Dates de l’envoi : %{dates}',
+    window: 'Dates de l’envoi : %{dates}',
     contact: 'Votre contact',
     openInMaps: 'Itinéraire',
     callSender: 'Appeler l’expéditeur',
@@ -23,12 +23,12 @@ export const handover: typeof english = {
     stop: '1 · Enlèvement',
     title: 'Confirmer l’enlèvement',
     prompt: 'Saisissez le code d’enlèvement',
-    hint: 'Vérifiez que %{name} a le même code que vous : %{code}.',
+    hint: 'Vérifiez que %{name} a le même code que vous : %{code}.',
     code: 'Code d’enlèvement',
     photo: 'Photo à l’enlèvement',
     submit: 'Colis récupéré',
     done: 'Le colis est à bord',
-    doneMessage: 'L’expéditeur est prévenu. Prochain arrêt : %{town}. Bonne route !',
+    doneMessage: 'L’expéditeur est prévenu. Prochain arrêt : %{town}. Bonne route !',
     refused: 'Code d’enlèvement refusé',
     proof: 'J’ai récupéré ce colis le %{time}, avec le code %{code}.',
   },
@@ -42,12 +42,12 @@ export const handover: typeof english = {
     submit: 'Colis livré',
     done: 'Le colis est livré',
     doneMessage:
-      'Bravo ! Vous recevrez %{price} dans votre porte-monnaie une fois la livraison confirmée.',
+      'Bravo ! Vous recevrez %{price} dans votre porte-monnaie une fois la livraison confirmée.',
     refused: 'Code de livraison refusé',
     proof: 'J’ai livré ce colis le %{time}, et on m’a donné le code %{code}.',
   },
   photo: {
-    hint: 'Cadrez l’objet en entier : la photo vous protège en cas de litige.',
+    hint: 'Cadrez l’objet en entier : la photo vous protège en cas de litige.',
     required: 'Il ne manque que la photo de l’objet.',
     taken: 'Votre photo de l’objet',
     retake: 'Reprendre',
@@ -57,13 +57,13 @@ export const handover: typeof english = {
   queued: {
     title: 'Enregistré, pas encore vérifié',
     message:
-      'Le code, la photo et l’heure sont conservés sur ce téléphone. Ouvrez Hayon au retour du réseau : nous vérifierons le code.',
+      'Le code, la photo et l’heure sont conservés sur ce téléphone. Ouvrez Hayon au retour du réseau : nous vérifierons le code.',
     notice: 'Nous vérifierons le code dès le retour du réseau.',
     savedAt: 'Enregistré à %{time}',
   },
   refusal: {
     message:
-      'Le code enregistré pour « %{title} » n’a pas été accepté : cette étape n’est donc pas validée. Votre photo est conservée.',
+      'Le code enregistré pour « %{title} » n’a pas été accepté : cette étape n’est donc pas validée. Votre photo est conservée.',
     retype: 'Ressaisir le code',
     open: 'Voir la marche à suivre',
     later: 'Plus tard',
@@ -79,11 +79,11 @@ export const handover: typeof english = {
   closed: {
     title: 'Cette livraison a changé',
     message:
-      'Elle a été annulée ou un problème a été signalé : plus aucun code n’est accepté. Si vous avez l’objet ou l’avez livré, prévenez l’assistance.',
+      'Elle a été annulée ou un problème a été signalé : plus aucun code n’est accepté. Si vous avez l’objet ou l’avez livré, prévenez l’assistance.',
     dismiss: 'J’ai compris',
     sendProof: 'Envoyer ma preuve',
     discard: 'Supprimer code et photo',
-    discardTitle: 'Supprimer le code et la photo ?',
+    discardTitle: 'Supprimer le code et la photo ?',
     discardMessage: 'Vous ne pourrez plus les transmettre à l’assistance.',
   },
   outcome: {

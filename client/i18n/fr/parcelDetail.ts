@@ -12,7 +12,7 @@ export const parcelDetail: typeof english = {
   vehicle: {
     fits: 'Tient dans votre véhicule',
     exceeds: 'Dépasse la capacité de votre véhicule',
-    unknown: 'Est-ce que ça rentre ?',
+    unknown: 'Est-ce que ça rentre ?',
     add: 'Ajoutez votre véhicule pour le savoir',
   },
   own: {
@@ -61,7 +61,7 @@ export const parcelDetail: typeof english = {
   },
   withdraw: {
     action: 'Retirer mon offre',
-    title: 'Retirer votre offre ?',
+    title: 'Retirer votre offre ?',
     message:
       'L’expéditeur sera prévenu. Vous pourrez en refaire une tant que le colis est disponible.',
     confirm: 'Retirer',

@@ -5,9 +5,9 @@ export const posting: typeof english = {
   stepPosition: 'Étape %{position} sur %{total}',
   steps: { item: 'Objet', addresses: 'Adresses', dates: 'Dates', price: 'Prix et garantie' },
   headings: {
-    item: 'Qu’envoyez-vous ?',
-    addresses: 'Quel est le trajet ?',
-    dates: 'À quelles dates ?',
+    item: 'Qu’envoyez-vous ?',
+    addresses: 'Quel est le trajet ?',
+    dates: 'À quelles dates ?',
     price: 'Proposez un prix',
   },
   next: 'Suivant',
@@ -39,7 +39,7 @@ export const posting: typeof english = {
     heightCm: 'Hauteur',
     weight: 'Poids',
     description: 'Description',
-    descriptionPlaceholder: 'Démontable ? Emballé ? Tous les conducteurs peuvent lire ce texte.',
+    descriptionPlaceholder: 'Démontable ? Emballé ? Tous les conducteurs peuvent lire ce texte.',
     fits: {
       car: 'tient dans une voiture',
       estate: 'tient dans un break',
@@ -72,7 +72,7 @@ export const posting: typeof english = {
   },
   price: {
     label: 'Prix proposé',
-    estimate: 'Estimation : %{range}.',
+    estimate: 'Estimation : %{range}.',
     estimating: 'Estimation en cours…',
     estimateUnavailable:
       'Pas d’estimation pour le moment. Les conducteurs peuvent proposer leur prix.',
@@ -90,7 +90,7 @@ export const posting: typeof english = {
     payLater: 'Vous ne payez rien avant d’accepter une offre.',
   },
   leave: {
-    title: 'Le garder pour plus tard ?',
+    title: 'Le garder pour plus tard ?',
     message: 'Enregistrez un brouillon et terminez-le quand vous voulez depuis Mes envois.',
     save: 'Enregistrer et quitter',
     discard: 'Quitter sans enregistrer',
@@ -110,8 +110,8 @@ export const posting: typeof english = {
       other: 'Modifier l’objet, les adresses ou les dates annule les %{count} offres en attente.',
     },
     confirmTitle: {
-      one: 'Annuler l’offre en attente ?',
-      other: 'Annuler les %{count} offres en attente ?',
+      one: 'Annuler l’offre en attente ?',
+      other: 'Annuler les %{count} offres en attente ?',
     },
     confirmMessage:
       'Les offres portaient sur le colis tel qu’il était. Chaque conducteur sera prévenu et pourra en refaire une.',

@@ -12,14 +12,14 @@ export const reviews: typeof english = {
   roles: { sender: 'Expéditeur', driver: 'Conducteur' },
   form: {
     title: 'Votre avis',
-    question: 'Comment ça s’est passé avec %{name} ?',
+    question: 'Comment ça s’est passé avec %{name} ?',
     starsHint: 'Touchez une étoile',
     starsRequired: 'Choisissez de 1 à 5 étoiles.',
     text: 'Commentaire',
     textHint: 'Il apparaîtra sur son profil, avec votre nom.',
     placeholders: {
-      driver: 'À l’heure ? Aux petits soins pour votre colis ?',
-      sender: 'Colis conforme ? Personne facile à joindre ?',
+      driver: 'À l’heure ? Aux petits soins pour votre colis ?',
+      sender: 'Colis conforme ? Personne facile à joindre ?',
     },
     submit: 'Publier l’avis',
     published: 'Merci pour votre avis',

@@ -1,7 +1,7 @@
 import type { search as english } from '../en/search';
 
 export const search: typeof english = {
-  prompt: 'Où allez-vous ?',
+  prompt: 'Où allez-vous ?',
   change: 'Modifier la recherche',
   allFrance: 'Toute la France',
   showAllFrance: 'Voir toute la France',
@@ -42,7 +42,7 @@ export const search: typeof english = {
   },
   size: {
     any: 'Toute taille',
-    title: 'Que pouvez-vous transporter ?',
+    title: 'Que pouvez-vous transporter ?',
     subtitle: 'La taille dépend du plus grand côté.',
     apply: 'Appliquer',
     hints: {
@@ -54,7 +54,7 @@ export const search: typeof english = {
   },
   date: {
     any: 'Toute date',
-    title: 'Quand partez-vous ?',
+    title: 'Quand partez-vous ?',
     subtitle: 'Voyez les colis à enlever ce jour-là.',
     other: 'Un autre jour',
   },

@@ -20,7 +20,7 @@ export const shipment: typeof english = {
     accept: 'Choisir',
     acceptFrom: 'Choisir l’offre de %{name}',
     acceptHint: 'Si vous choisissez une offre, les autres sont refusées.',
-    acceptTitle: 'Choisir %{name} ?',
+    acceptTitle: 'Choisir %{name} ?',
     acceptMessage: {
       one: 'L’autre offre sera refusée. Vous aurez 30 minutes pour régler %{total}.',
       other:
@@ -29,7 +29,7 @@ export const shipment: typeof english = {
     acceptAndPay: 'Accepter et continuer',
     decline: 'Refuser',
     declineFrom: 'Refuser l’offre de %{name}',
-    declineTitle: 'Refuser cette offre ?',
+    declineTitle: 'Refuser cette offre ?',
     declineMessage: 'Nous préviendrons %{name}, qui pourra vous en faire une autre.',
     declined: 'Offre refusée',
     awaitingPayment: 'En attente de paiement',
@@ -53,7 +53,7 @@ export const shipment: typeof english = {
   },
   headline: {
     booked: '%{name} s’en charge',
-    pickupPlan: 'Enlèvement : %{town} · %{date}',
+    pickupPlan: 'Enlèvement : %{town} · %{date}',
     pickedUp: '%{name} a votre colis',
     onItsWay: 'En route vers %{town}',
     delivered: 'Votre colis est arrivé',
@@ -67,12 +67,12 @@ export const shipment: typeof english = {
       sender: 'Vous avez annulé cet envoi.',
       driver: 'Votre conducteur a annulé. Republiez le colis pour en trouver un autre.',
       agent: 'L’assistance Hayon a annulé cet envoi.',
-      system: 'Votre banque n’a pas finalisé le paiement : rien n’a été débité.',
+      system: 'Votre banque n’a pas finalisé le paiement : rien n’a été débité.',
     },
   },
   noShow: {
     title: 'La date d’enlèvement est passée.',
-    message: 'Si personne n’est venu, annulez : nous vous remboursons en totalité.',
+    message: 'Si personne n’est venu, annulez : nous vous remboursons en totalité.',
   },
   codes: {
     pickup: 'Code d’enlèvement',
@@ -83,12 +83,12 @@ export const shipment: typeof english = {
     deliveryDone: 'Désormais inutile',
   },
   paid: '%{total} payés',
-  quotedReason: '« %{reason} »',
-  upcomingStep: 'Étape à venir : %{step}',
+  quotedReason: '« %{reason} »',
+  upcomingStep: 'Étape à venir : %{step}',
   cover: 'Garanti jusqu’à %{level}',
   confirm: {
     action: 'Confirmer la livraison',
-    title: 'Tout est arrivé en bon état ?',
+    title: 'Tout est arrivé en bon état ?',
     message: '%{name} recevra %{price}. Vous ne pourrez plus signaler de problème ensuite.',
     submit: 'Oui, payer le conducteur',
     cancel: 'Pas encore',
@@ -111,6 +111,6 @@ export const shipment: typeof english = {
     netPaid: 'Payé au total',
     refundDelay: 'Un remboursement peut mettre quelques jours à apparaître sur votre relevé.',
     reference: 'Référence du paiement',
-    help: 'Une question sur ce paiement ?',
+    help: 'Une question sur ce paiement ?',
   },
 };

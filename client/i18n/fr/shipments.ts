@@ -6,7 +6,7 @@ export const shipments: typeof english = {
   empty: {
     title: 'Aucun envoi pour le moment',
     message:
-      'Un canapé, un vélo ou un carton : publiez-le en une minute et recevez les offres de ceux qui font le trajet.',
+      'Un canapé, un vélo ou un carton : publiez-le en une minute et recevez les offres de ceux qui font le trajet.',
     action: 'Envoyer mon premier colis',
   },
   draft: {
@@ -14,9 +14,9 @@ export const shipments: typeof english = {
     from: 'Depuis %{town}',
     to: 'Vers %{town}',
     noRoute: 'Pas encore d’adresse',
-    delete: 'Supprimer le brouillon : %{title}',
-    deleteTitle: 'Supprimer ce brouillon ?',
-    deleteMessage: 'Votre saisie pour « %{title} » sera perdue.',
+    delete: 'Supprimer le brouillon : %{title}',
+    deleteTitle: 'Supprimer ce brouillon ?',
+    deleteMessage: 'Votre saisie pour « %{title} » sera perdue.',
     deleted: 'Brouillon supprimé',
   },
   nextActions: {
@@ -32,7 +32,7 @@ export const shipments: typeof english = {
   },
   details: {
     datesPassed: 'Les dates sont passées',
-    pickup: 'Enlèvement : %{day}',
+    pickup: 'Enlèvement : %{day}',
     underWay: 'En cours de livraison',
     confirmBy: 'Avant %{day}, %{time}',
     paymentHeld: 'Le paiement est suspendu',

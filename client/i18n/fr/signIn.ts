@@ -16,5 +16,5 @@ export const signIn: typeof english = {
   resend: 'Renvoyer un code',
   resendIn: 'Nouveau code dans %{countdown}',
   resent: 'Un nouveau code arrive',
-  spamHint: 'Toujours rien ? Regardez dans vos courriers indésirables.',
+  spamHint: 'Toujours rien ? Regardez dans vos courriers indésirables.',
 };

@@ -5,7 +5,7 @@ export const support: typeof english = {
   teamName: 'Assistance Hayon',
   contact: 'Nous écrire',
   intro: {
-    title: 'Besoin d’aide ?',
+    title: 'Besoin d’aide ?',
     message: 'Une personne de notre équipe lit chaque message et y répond.',
   },
   yourRequests: 'Vos demandes',
@@ -39,10 +39,10 @@ export const support: typeof english = {
   chooseOne: 'Choisissez une option.',
   details: 'Précisions',
   detailsPlaceholder: 'Tout ce qui peut nous aider à comprendre.',
-  discardTitle: 'Quitter sans envoyer ?',
+  discardTitle: 'Quitter sans envoyer ?',
   newTicket: {
     title: 'Nouvelle demande',
-    topic: 'De quoi s’agit-il ?',
+    topic: 'De quoi s’agit-il ?',
     topicMissing: 'Choisissez un sujet.',
     parcel: 'Colis',
     chooseParcel: 'Choisir un colis',
@@ -65,10 +65,10 @@ export const support: typeof english = {
     yourSideTitle: 'Donnez-nous votre version.',
     yourSide: 'Les photos nous aident. Seule notre équipe lit cet échange.',
     lateCode:
-      'Votre code était bon, mais cette livraison était déjà annulée. Si vous avez l’objet, gardez-le en lieu sûr : nous vous dirons quoi faire.',
+      'Votre code était bon, mais cette livraison était déjà annulée. Si vous avez l’objet, gardez-le en lieu sûr : nous vous dirons quoi faire.',
   },
   driverHelp: {
-    title: 'Besoin d’aide ?',
+    title: 'Besoin d’aide ?',
     subtitle: 'Dites-nous ce qui vous bloque.',
     send: 'Envoyer',
     advice: {
@@ -91,7 +91,7 @@ export const support: typeof english = {
   },
   problem: {
     title: 'Signaler un problème',
-    reason: 'Quel est le problème ?',
+    reason: 'Quel est le problème ?',
     reasonMissing: 'Choisissez le problème rencontré.',
     description: 'Ce qui s’est passé',
     descriptionPlaceholder: 'Indiquez ce que vous avez constaté, et quand.',
@@ -102,7 +102,7 @@ export const support: typeof english = {
     claim: 'Montant demandé',
     claimHint: 'Le coût de la réparation ou du remplacement. Votre garantie va jusqu’à %{amount}.',
     send: 'Envoyer le signalement',
-    confirmTitle: 'Signaler ce problème ?',
+    confirmTitle: 'Signaler ce problème ?',
     confirmMessage:
       'Nous suspendons le paiement du conducteur, écoutons chacun, puis décidons. Cette action est définitive.',
     confirm: 'Signaler',

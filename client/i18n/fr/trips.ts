@@ -4,7 +4,7 @@ export const trips: typeof english = {
   title: 'Remplir mon trajet',
   stops: { pickup: 'Récupérer · %{title}', delivery: 'Livrer · %{title}' },
   noVehicle: {
-    title: 'Que conduisez-vous ?',
+    title: 'Que conduisez-vous ?',
     message: 'Il nous faut votre véhicule pour savoir quels colis y tiennent ensemble.',
     action: 'Ajouter mon véhicule',
   },
@@ -22,9 +22,9 @@ export const trips: typeof english = {
   plan: {
     summary: { one: '%{count} colis · +%{detour}', other: '%{count} colis · +%{detour}' },
     peakLoad:
-      '%{vehicle}, au plus chargé : %{volume} sur %{maxVolume} · %{weight} sur %{maxWeight}',
-    leave: 'Départ : %{place}',
-    arrive: 'Arrivée : %{place}',
+      '%{vehicle}, au plus chargé : %{volume} sur %{maxVolume} · %{weight} sur %{maxWeight}',
+    leave: 'Départ : %{place}',
+    arrive: 'Arrivée : %{place}',
     remove: 'Retirer %{title}',
     restore: { one: 'Remettre le colis retiré', other: 'Remettre les %{count} colis retirés' },
     note: 'Les offres partent au prix suggéré par chaque expéditeur. Distances estimées à vol d’oiseau.',

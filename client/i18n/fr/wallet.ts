@@ -16,7 +16,7 @@ export const wallet: typeof english = {
     empty: 'Vos gains sont virés sur votre compte ••••\u00A0%{last4}',
     noAccount: 'Dites-nous où virer vos gains',
     held: 'Mis de côté jusqu’à l’ajout d’un compte bancaire',
-    accountChanged: 'Votre compte a changé : par sécurité, les virements reprendront le %{date}',
+    accountChanged: 'Votre compte a changé : par sécurité, les virements reprendront le %{date}',
     paused: 'Les virements automatiques sont en pause',
     notCaptured: '%{amount} en attente de l’encaissement du paiement d’un expéditeur',
   },
@@ -41,7 +41,7 @@ export const wallet: typeof english = {
   account: {
     title: 'Mon IBAN',
     maskedNumber: '••••\u00A0%{last4}',
-    heading: 'Où virer vos gains ?',
+    heading: 'Où virer vos gains ?',
     replaces: 'Ce compte remplacera le ••••\u00A0%{last4}.',
     replacementHint:
       'Par sécurité, nous vous prévenons par e-mail et suspendons les virements pendant 48 heures.',

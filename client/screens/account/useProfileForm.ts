@@ -8,7 +8,7 @@ import type { AccountType } from '@api/types.gen';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { formatPhone } from '@/lib/formatters';
+import { formatPhone } from '@/lib/format-phone';
 import { uploadPhotoFile } from '@/lib/photos';
 
 export interface ProfileValues {

@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatPhone } from '@/lib/formatters';
+import { formatPhone } from '@/lib/format-phone';
 import { useExternalApps } from './useExternalApps';
 
 export function SenderCard({ sheet }: { sheet: RouteSheet }): ReactNode {

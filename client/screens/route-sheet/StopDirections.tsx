@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/Stack';
 import { describeStopAccess } from '@/domain/stop-access';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatPhone } from '@/lib/formatters';
+import { formatPhone } from '@/lib/format-phone';
 import { useExternalApps } from './useExternalApps';
 
 interface StopDirectionsProps {

@@ -17,29 +17,74 @@ const DRIVER_ALERTS = [
 ] as const;
 
 /** Gives the test sender and driver a parcel in each status, with chats and alerts. */
-export async function seedCurrentActivity(seeder: Seeder, { sender, driver, otherDriver }: SeedUsers): Promise<void> {
+export async function seedCurrentActivity(
+  seeder: Seeder,
+  { sender, driver, otherDriver }: SeedUsers,
+): Promise<void> {
   const { app } = seeder.server;
 
   seeder.setMinutesAgo(600);
-  const cancelled = await seeder.publishParcel(sender, { title: 'Washing machine', towns: ['Sens', 'Mâcon'], euros: 70, dayOffsets: [6, 9] });
+  const cancelled = await seeder.publishParcel(sender, {
+    title: 'Washing machine',
+    towns: ['Sens', 'Mâcon'],
+    euros: 70,
+    dayOffsets: [6, 9],
+  });
   await seeder.carryParcel(driver, cancelled, 'booked');
-  await app.get(CancellationService).cancelWithFullRefund(cancelled.id, { actorRole: 'sender', actorId: sender.id, reason: 'My move was postponed.' });
+  await app
+    .get(CancellationService)
+    .cancelWithFullRefund(cancelled.id, {
+      actorRole: 'sender',
+      actorId: sender.id,
+      reason: 'My move was postponed.',
+    });
   await app.get(ParcelCopiesService).copyParcelToDraft(sender.id, cancelled.id);
 
-  const delivered = await seeder.publishParcel(sender, { title: 'Walnut coffee table', towns: ['Lyon', 'Mâcon'], euros: 28 });
+  const delivered = await seeder.publishParcel(sender, {
+    title: 'Walnut coffee table',
+    towns: ['Lyon', 'Mâcon'],
+    euros: 28,
+  });
   await seeder.carryParcel(driver, delivered, 'delivered');
 
-  const pickedUp = await seeder.publishParcel(sender, { title: 'Three moving boxes', towns: ['Mâcon', 'Fontainebleau'], euros: 48 });
+  const pickedUp = await seeder.publishParcel(sender, {
+    title: 'Three moving boxes',
+    towns: ['Mâcon', 'Fontainebleau'],
+    euros: 48,
+  });
   await seeder.carryParcel(driver, pickedUp, 'picked_up');
-  await seedChat(seeder, pickedUp, driver, ['All loaded. I should be there in about four hours.', 'Great, my sister will be home.']);
+  await seedChat(seeder, pickedUp, driver, [
+    'All loaded. I should be there in about four hours.',
+    'Great, my sister will be home.',
+  ]);
 
-  const booked = await seeder.publishParcel(sender, { title: 'Painted chest of drawers', towns: ['Beaune', 'Paris'], euros: 65, coverLevelCents: 50_000, dayOffsets: [3, 5] });
-  await seedChat(seeder, booked, driver, ['Hello! Do the drawers come out?', 'They do, so one person can lift it.']);
+  const booked = await seeder.publishParcel(sender, {
+    title: 'Painted chest of drawers',
+    towns: ['Beaune', 'Paris'],
+    euros: 65,
+    coverLevelCents: 50_000,
+    dayOffsets: [3, 5],
+  });
+  await seedChat(seeder, booked, driver, [
+    'Hello! Do the drawers come out?',
+    'They do, so one person can lift it.',
+  ]);
   await seeder.carryParcel(driver, booked, 'booked');
   await seedChat(seeder, booked, driver, ['Would 10:00 work for you?']);
 
-  await seeder.publishParcel(sender, { title: 'Tripod lamp', towns: ['Dijon', 'Auxerre'], euros: 22, dayOffsets: [8, 14] });
-  const offered = await seeder.publishParcel(sender, { title: 'Two-seat sofa', towns: ['Mâcon', 'Auxerre'], euros: 60, coverLevelCents: 100_000, dayOffsets: [4, 7] });
+  await seeder.publishParcel(sender, {
+    title: 'Tripod lamp',
+    towns: ['Dijon', 'Auxerre'],
+    euros: 22,
+    dayOffsets: [8, 14],
+  });
+  const offered = await seeder.publishParcel(sender, {
+    title: 'Two-seat sofa',
+    towns: ['Mâcon', 'Auxerre'],
+    euros: 60,
+    coverLevelCents: 100_000,
+    dayOffsets: [4, 7],
+  });
   await seeder.sendOffer(driver, offered);
   await seeder.sendOffer(otherDriver, offered, 7000);
 
@@ -47,18 +92,29 @@ export async function seedCurrentActivity(seeder: Seeder, { sender, driver, othe
 }
 
 /** The driver writes first, and the two parties then alternate. */
-async function seedChat(seeder: Seeder, parcel: ParcelRow, driver: UserRow, bodies: string[]): Promise<void> {
+async function seedChat(
+  seeder: Seeder,
+  parcel: ParcelRow,
+  driver: UserRow,
+  bodies: string[],
+): Promise<void> {
   const { app } = seeder.server;
-  const conversation = await app.get(ConversationsService).openConversation(driver.id, { parcelId: parcel.id });
+  const conversation = await app
+    .get(ConversationsService)
+    .openConversation(driver.id, { parcelId: parcel.id });
   for (const [index, body] of bodies.entries()) {
     seeder.advanceMinutes(3);
     const authorId = index % 2 === 0 ? driver.id : parcel.senderId;
-    await app.get(MessagesService).sendMessage(authorId, { clientId: randomUUID(), conversationId: conversation.id, body });
+    await app
+      .get(MessagesService)
+      .sendMessage(authorId, { clientId: randomUUID(), conversationId: conversation.id, body });
   }
 }
 
 async function seedAlerts(seeder: Seeder, driver: UserRow): Promise<void> {
-  async function locateTown(label: string): Promise<{ label: string; latitude: number; longitude: number }> {
+  async function locateTown(
+    label: string,
+  ): Promise<{ label: string; latitude: number; longitude: number }> {
     const { latitude, longitude } = await seeder.findTown(label);
     return { label, latitude, longitude };
   }

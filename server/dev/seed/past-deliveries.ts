@@ -19,13 +19,19 @@ const PAST_DELIVERIES: (Listing & { daysAgo: number; stars: number; text: string
   { daysAgo: 0.6, title: 'Velvet armchair', towns: ['Mâcon', 'Auxerre'], euros: 60, stars: 5, text: 'Kept me posted all the way.' },
 ];
 
-const SENDER_REVIEW_TEXTS = ['Everything was packed and ready.', 'Clear directions and a warm welcome.', ''];
+const SENDER_REVIEW_TEXTS = [
+  'Everything was packed and ready.',
+  'Clear directions and a warm welcome.',
+  '',
+];
 
 /** Completed deliveries, which give the users their ratings and the driver a wallet history. */
 export async function seedPastDeliveries(seeder: Seeder, users: SeedUsers): Promise<void> {
   const { app } = seeder.server;
   const reviews = app.get(ReviewsService);
-  await app.get(PayoutAccountsService).setAccount(users.driver.id, { accountToken: createGatewayToken(), last4: '0189' });
+  await app
+    .get(PayoutAccountsService)
+    .setAccount(users.driver.id, { accountToken: createGatewayToken(), last4: '0189' });
 
   for (const [index, { daysAgo, stars, text, ...listing }] of PAST_DELIVERIES.entries()) {
     const sender = pickCyclically([users.sender, ...users.otherSenders], index);
@@ -35,6 +41,9 @@ export async function seedPastDeliveries(seeder: Seeder, users: SeedUsers): Prom
     const parcel = await seeder.publishParcel(sender, listing);
     await seeder.carryParcel(driver, parcel, 'completed');
     await reviews.createReview(sender.id, parcel.id, { stars, text });
-    await reviews.createReview(driver.id, parcel.id, { stars: 5, text: pickCyclically(SENDER_REVIEW_TEXTS, index) });
+    await reviews.createReview(driver.id, parcel.id, {
+      stars: 5,
+      text: pickCyclically(SENDER_REVIEW_TEXTS, index),
+    });
   }
 }

@@ -6,16 +6,27 @@ import type { SeedUsers } from './seed-users.js';
 import { pickCyclically, type Seeder } from './seeder.js';
 
 const QUESTIONS = [
-  { topic: 'payment', body: 'Hello, could I have an invoice in the name of my company for my last shipment?' },
+  {
+    topic: 'payment',
+    body: 'Hello, could I have an invoice in the name of my company for my last shipment?',
+  },
   { topic: 'other', body: 'Can a driver carry a scooter if its tank is empty?' },
   { topic: 'account', body: "I'm about to change my e-mail address. Can I keep my reviews?" },
 ] as const;
 
 /** Open tickets and a dispute, for the back office. */
-export async function seedSupportCases(seeder: Seeder, { sender, driver, otherSenders }: SeedUsers): Promise<void> {
+export async function seedSupportCases(
+  seeder: Seeder,
+  { sender, driver, otherSenders }: SeedUsers,
+): Promise<void> {
   const { app } = seeder.server;
   seeder.setMinutesAgo(700);
-  const parcel = await seeder.publishParcel(sender, { title: 'Reading chair', towns: ['Chalon-sur-Saône', 'Auxerre'], euros: 40, coverLevelCents: 50_000 });
+  const parcel = await seeder.publishParcel(sender, {
+    title: 'Reading chair',
+    towns: ['Chalon-sur-Saône', 'Auxerre'],
+    euros: 40,
+    coverLevelCents: 50_000,
+  });
   await seeder.carryParcel(driver, parcel, 'delivered');
   seeder.advanceMinutes(31);
   await app.get(DisputesService).reportProblem(sender.id, parcel.id, {
@@ -28,6 +39,8 @@ export async function seedSupportCases(seeder: Seeder, { sender, driver, otherSe
   for (const [index, question] of QUESTIONS.entries()) {
     seeder.advanceMinutes(95);
     const { id } = pickCyclically(otherSenders, index);
-    await app.get(TicketCreationService).askQuestion(id, { ...question, clientId: randomUUID(), parcelId: null });
+    await app
+      .get(TicketCreationService)
+      .askQuestion(id, { ...question, clientId: randomUUID(), parcelId: null });
   }
 }

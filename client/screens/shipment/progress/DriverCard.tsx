@@ -9,7 +9,7 @@ import { UserSummary } from '@/components/user/UserSummary';
 import { useToast } from '@/contexts/ToastContext';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatPhone } from '@/lib/formatters';
+import { formatPhone } from '@/lib/format-phone';
 
 export function DriverCard({
   parcelId,
