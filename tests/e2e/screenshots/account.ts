@@ -24,9 +24,7 @@ test('profile setup @main', async ({ app, page }) => {
   await app.typeText('account.profile.displayName', 'Meubles Benali');
   await app.typeText('account.profile.phone', '06 39 98 56 78');
   await app.pressControl('common.photos.add');
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.pressControl('common.photos.choose');
-  await (await fileChooser).setFiles('tests/support/sofa.jpg');
+  await app.chooseGalleryPhoto();
   await app.pressControl('account.profile.accountTypes.professional');
   await app.typeText('account.profile.companyId', '123 456 789');
   await captureWithText(app, 'account.profile.changePhoto', 'profile-setup-professional');

@@ -87,9 +87,7 @@ test('chat as the sender', async ({ app }) => {
   await app.captureScreen('chat-sender');
 
   await app.pressControl('common.photos.add');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressControl('common.photos.choose');
-  await (await fileChooser).setFiles('tests/support/sofa.jpg');
+  await app.chooseGalleryPhoto();
   await expect(app.page.getByLabel(app.t('common.photos.remove'))).toBeVisible();
   await app.typeText('chat.composer.label', 'It is by the door. '.repeat(110));
   await app.captureScreen('chat-too-long');

@@ -11,9 +11,7 @@ async function openWizard(app: Preview) {
 
 async function addPhoto(app: Preview) {
   await app.pressControl('common.photos.add');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressControl('common.photos.choose');
-  await (await fileChooser).setFiles('tests/support/sofa.jpg');
+  await app.chooseGalleryPhoto();
 }
 
 test('post a parcel @main', async ({ app, page }) => {

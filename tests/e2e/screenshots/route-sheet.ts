@@ -11,9 +11,7 @@ import {
 import { type Preview, test } from '../support/preview';
 
 async function choosePhoto(app: Preview) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressControl('common.photos.choose');
-  await (await fileChooser).setFiles('tests/support/sofa.jpg');
+  await app.chooseGalleryPhoto();
   await expect(app.getText(app.t('handover.photo.retake'))).toBeVisible();
 }
 
