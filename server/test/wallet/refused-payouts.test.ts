@@ -106,6 +106,22 @@ it("pays on an agent's retry", async () => {
   expect(listGatewayPayouts(accountToken)).toEqual([6000]);
 });
 
+it('can be retried when its refusal arrives after a later payout', async () => {
+  const { driver, accountToken } = await createPayableParcel();
+  server.paymentGateway.injectFault('payout', 'timeout_before_effect');
+  const { body: delayedPayout } = await driver.post('/wallet/payouts').expect(200);
+  await createCompletedParcel({ driver, form: { suggestedPriceCents: 4500 } });
+  await driver.post('/wallet/payouts').expect(200);
+  await runJobs();
+  server.paymentGateway.injectFault('payout', 'refuse');
+  await advanceClock({ minutes: 1 });
+
+  await retryPayout(delayedPayout.id);
+  await runJobs();
+
+  expect(listGatewayPayouts(accountToken)).toEqual([4500, 6000]);
+});
+
 it('refuses a second retry of the same payout', async () => {
   const { payoutId } = await createRefusedPayout();
   await retryPayout(payoutId);

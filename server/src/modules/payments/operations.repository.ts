@@ -62,17 +62,17 @@ export class OperationsRepository {
     return (await this.resolveRefusedOperations(eq(paymentOperations.id, operationId))) === 1;
   }
 
-  async resolvePayoutOperations(payoutIds: string[]): Promise<void> {
-    await this.resolveRefusedOperations(inArray(paymentOperations.payoutId, payoutIds));
+  resolvePayoutOperations(payoutIds: string[]): Promise<number> {
+    return this.resolveRefusedOperations(inArray(paymentOperations.payoutId, payoutIds));
   }
 
-  private async resolveRefusedOperations(condition: SQL): Promise<number | null> {
+  private async resolveRefusedOperations(condition: SQL): Promise<number> {
     const { rowCount } = await this.database.executor
       .update(paymentOperations)
       .set({ isResolved: true })
       .where(
         and(condition, eq(paymentOperations.status, 'refused'), not(paymentOperations.isResolved)),
       );
-    return rowCount;
+    return rowCount ?? 0;
   }
 }

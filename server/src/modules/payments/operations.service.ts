@@ -114,8 +114,8 @@ export class OperationsService {
     }
   }
 
-  /** Resolves the refused operations of `payoutIds`, which a later payout replaces. */
-  resolvePayoutOperations(payoutIds: string[]): Promise<void> {
+  /** Resolves the refusals of `payoutIds`, which a later payout replaces. Returns their count. */
+  resolvePayoutOperations(payoutIds: string[]): Promise<number> {
     return this.repository.resolvePayoutOperations(payoutIds);
   }
 

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { subHours } from 'date-fns';
-import { and, desc, eq, inArray, lte, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, not, sql } from 'drizzle-orm';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
@@ -72,17 +72,6 @@ export class PayoutsRepository {
       throw createNotFoundError('Payout', payoutId);
     }
     return payout;
-  }
-
-  async getLatestPayout(userId: string): Promise<PayoutRow> {
-    return getOnlyRow(
-      await this.database.executor
-        .select()
-        .from(payouts)
-        .where(eq(payouts.userId, userId))
-        .orderBy(desc(payouts.sequence))
-        .limit(1),
-    );
   }
 
   async listFailedIds(userId: string): Promise<string[]> {

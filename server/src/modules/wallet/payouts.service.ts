@@ -61,13 +61,13 @@ export class PayoutsService {
     });
   }
 
-  /** A later payout has taken over the credits of a failed one, so only the latest can be retried. */
+  /** Refused once another payout has started since the failure, as that one took over the credits. */
   retryFailedPayout(payoutId: string): Promise<PayoutRow> {
     return this.database.runInTransaction(async () => {
       const { userId } = await this.repository.getPayout(payoutId);
       await this.users.lockUser(userId);
-      const latestPayout = await this.repository.getLatestPayout(userId);
-      if (latestPayout.id !== payoutId || latestPayout.status !== 'failed') {
+      const resolvedCount = await this.operations.resolvePayoutOperations([payoutId]);
+      if (resolvedCount === 0) {
         throw new ApiError(
           'action_not_allowed',
           `Payout ${payoutId} has not failed, or a later payout has replaced it.`,
