@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { createDisputedParcel, settleDispute } from '../support/disputes.js';
+import { createDisputedParcel, reportProblem, settleDispute } from '../support/disputes.js';
 import { createCompletedParcel, createDeliveredParcel, getShipment } from '../support/parcels.js';
 import { getWalletBalance } from '../support/payments.js';
 import { findStoredValues } from '../support/stored-data.js';
 import { advanceClock, useTestServer } from '../support/test-server.js';
+import { createAgent } from '../support/tickets.js';
 import { createPayableParcel, listGatewayPayouts, setPayoutAccount } from '../support/wallets.js';
 
 useTestServer();
@@ -95,6 +96,17 @@ describe('without a payout account', () => {
     await driver.delete('/me?forfeitedCents=6000').expect(204);
 
     expect(await getWalletBalance(driver)).toBe(0);
+  });
+
+  it('forfeits an unrequested cover claim that is granted after the deletion', async () => {
+    const parcel = { ...(await createDeliveredParcel()), agent: await createAgent() };
+    await reportProblem(parcel, { claimCents: 0 }).expect(200);
+    await parcel.sender.delete('/me').expect(204);
+
+    await settleDispute(parcel, { outcome: 'pay', coverClaimCents: 5000 }).expect(200);
+    await advanceClock({ minutes: 1 });
+
+    expect(await getWalletBalance(parcel.sender)).toBe(0);
   });
 
   it('forfeits an earning that arrives after the deletion', async () => {

@@ -64,7 +64,10 @@ export class AccountDeletionService {
       }
       await this.users.anonymizeUser(user);
       await this.sessions.endUserSessions(userId);
-      await this.erasure.startErasure({ userId, isForfeiting: preview.forfeitedCents > 0 });
+      await this.erasure.startErasure({
+        userId,
+        isForfeiting: preview.payoutAccountLast4 === null,
+      });
     });
   }
 
