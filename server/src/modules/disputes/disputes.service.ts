@@ -14,6 +14,7 @@ import { toParcelSummary } from '../parcels/parcels.views.js';
 import { getViewerRole } from '../parcels/rules/allowed-actions.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { TicketThreadsService } from '../tickets/ticket-threads.service.js';
+import { UsersService } from '../users/users.service.js';
 import { assertAgentIsNotParty } from './agent-access.js';
 import type { AgentDisputeForm } from './agent-disputes.schemas.js';
 import { assertAtMost, listDisputeReasons } from './dispute-rules.js';
@@ -28,6 +29,7 @@ export class DisputesService {
     private readonly repository: DisputesRepository,
     private readonly parcels: ParcelsRepository,
     private readonly parcelStatus: ParcelStatusService,
+    private readonly users: UsersService,
     private readonly threads: TicketThreadsService,
     private readonly photos: PhotosService,
     private readonly notifications: NotificationsService,
@@ -61,6 +63,7 @@ export class DisputesService {
       const parcel = await this.parcels.lockParcel(parcelId);
       assertRole(parcel, senderId, 'sender');
       assertBooking(parcel);
+      await this.users.lockExistingUser(senderId);
       assertAtMost('claimCents', form.claimCents, parcel.coverLevelCents);
       await this.photos.attachPhotos(form.photoIds, {
         ownerId: senderId,
