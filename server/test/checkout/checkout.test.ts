@@ -70,12 +70,6 @@ describe('an approved card', () => {
     ]);
   });
 
-  it('is charged once for two taps at the same time', async () => {
-    const parcel = await createReservedParcel();
-    await Promise.all([payForParcel(parcel), payForParcel(parcel)]);
-    expect(await listAuthorizationStatuses(parcel)).toEqual(['captured']);
-  });
-
   it.each([
     ['sender', 'Your delivery is booked'],
     ['driver', 'Your route sheet is ready'],

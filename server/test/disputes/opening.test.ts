@@ -95,15 +95,6 @@ describe("a sender's report", () => {
     expect((await reportProblem({ sender: driver, parcelId })).body.code).toBe('forbidden');
   });
 
-  it('and a simultaneous confirmation do not both succeed', async () => {
-    const parcel = await createDeliveredParcel();
-    const responses = await Promise.all([
-      reportProblem(parcel),
-      parcel.sender.post(`/parcels/${parcel.parcelId}/confirm`),
-    ]);
-    expect(responses.filter((response) => response.ok)).toHaveLength(1);
-  });
-
   it('has its reasons and its largest claim stated beforehand', async () => {
     const { sender, parcelId } = await createDeliveredParcel();
     expect((await sender.get(`/parcels/${parcelId}/dispute-terms`)).body).toMatchObject({

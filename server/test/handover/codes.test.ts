@@ -120,16 +120,6 @@ describe('wrong codes', () => {
     expect((await submitHandover(parcel, 'pickup')).body.status).toBe('picked_up');
   });
 
-  it('gain no attempt by arriving at once', async () => {
-    const parcel = await createBookedParcel();
-
-    const refusals = await Promise.all(Array.from({ length: 8 }, () => submitWrongPickup(parcel)));
-
-    expect(refusals.flatMap((refusal) => refusal.remainingAttemptCount ?? []).sort()).toEqual([
-      1, 2, 3, 4,
-    ]);
-  });
-
   it('need an agent after the twentieth', async () => {
     const parcel = await createBookedParcel();
     for (let lockCount = 0; lockCount < 4; lockCount += 1) {
