@@ -1,7 +1,8 @@
+import type { UserRow } from '../../database/schema/users.js';
 import { Controller, Get, Query } from '@nestjs/common';
 
 import type { Page } from '../../common/pagination.js';
-import { AgentOnly, Returns } from '../../common/route.decorators.js';
+import { AgentOnly, Returns, CurrentUser } from '../../common/route.decorators.js';
 import {
   type AuditEntry,
   auditEntryPageSchema,
@@ -18,8 +19,9 @@ export class AuditController {
   @Get()
   @Returns(auditEntryPageSchema)
   listAuditEntries(
+    @CurrentUser() agent: UserRow,
     @Query({ schema: auditQuerySchema }) query: AuditQuery,
   ): Promise<Page<AuditEntry>> {
-    return this.audit.listEntries(query);
+    return this.audit.listEntries(agent.id, query);
   }
 }

@@ -1,3 +1,4 @@
+import { isTicketVisibleTo } from './ticket-visibility.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -23,7 +24,7 @@ export class AuditRepository {
     await this.database.executor.insert(auditEntries).values(entry);
   }
 
-  listEntries(query: AuditQuery): Promise<(AuditEntry & { sequence: number })[]> {
+  listEntries(agentId: string, query: AuditQuery): Promise<(AuditEntry & { sequence: number })[]> {
     return this.database.executor
       .select({
         id: auditEntries.id,
@@ -44,6 +45,7 @@ export class AuditRepository {
       .leftJoin(tickets, eq(tickets.id, auditEntries.ticketId))
       .where(
         and(
+          isTicketVisibleTo(agentId, auditEntries.ticketId),
           matchesFilter(auditEntries.action, query.action),
           matchesFilter(auditEntries.agentId, query.agentId),
           matchesFilter(auditEntries.userId, query.userId),

@@ -21,7 +21,7 @@ export class AuditService {
     return this.repository.insertEntry({ ...action, createdAt: this.clock.now() });
   }
 
-  async listEntries(query: AuditQuery): Promise<Page<AuditEntry>> {
-    return toPage(await this.repository.listEntries(query), query, (entry) => entry);
+  async listEntries(agentId: string, query: AuditQuery): Promise<Page<AuditEntry>> {
+    return toPage(await this.repository.listEntries(agentId, query), query, (entry) => entry);
   }
 }

@@ -1,8 +1,9 @@
+import type { UserRow } from '../../database/schema/users.js';
 import { Controller, Get } from '@nestjs/common';
 
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import { AgentOnly, Returns } from '../../common/route.decorators.js';
+import { AgentOnly, Returns, CurrentUser } from '../../common/route.decorators.js';
 import { OverviewRepository } from './overview.repository.js';
 import { type Overview, overviewSchema } from './overview.schemas.js';
 
@@ -16,7 +17,7 @@ export class OverviewController {
 
   @Get()
   @Returns(overviewSchema)
-  getOverview(): Promise<Overview> {
-    return this.repository.getOverview(toCalendarDate(this.clock.now()));
+  getOverview(@CurrentUser() agent: UserRow): Promise<Overview> {
+    return this.repository.getOverview(agent.id, toCalendarDate(this.clock.now()));
   }
 }

@@ -49,10 +49,11 @@ export class AgentTicketsController {
   @Get(':ticketId/messages')
   @Returns(ticketMessagePageSchema)
   listAgentTicketMessages(
+    @CurrentUser() agent: UserRow,
     @IdParam('ticketId') ticketId: string,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<TicketMessage>> {
-    return this.tickets.listMessages(ticketId, query);
+    return this.tickets.listMessages(agent.id, ticketId, query);
   }
 
   @Post(':ticketId/messages')

@@ -16,7 +16,7 @@ import type {
 } from './agent-tickets.schemas.js';
 import { TicketThreadsService } from './ticket-threads.service.js';
 import { createAnswerNotification } from './tickets.notifications.js';
-import { type JoinedTicket, TicketsRepository } from './tickets.repository.js';
+import { TicketsRepository } from './tickets.repository.js';
 import type { TicketMessage } from './tickets.schemas.js';
 import { toAgentTicketSummary } from './tickets.views.js';
 
@@ -37,18 +37,22 @@ export class AgentTicketsService {
   }
 
   async getTicket(agentId: string, ticketId: string): Promise<AgentTicket> {
-    const row = await this.repository.getJoinedTicket(ticketId);
+    const row = await this.repository.getVisibleTicket(agentId, ticketId);
     const { reportedUserId } = row.ticket;
     return {
       ...toAgentTicketSummary(row),
       user: toAccount(row.user),
       reportedUser: reportedUserId ? toAccount(await this.users.getUser(reportedUserId)) : null,
-      isCallerParty: isParty(row, agentId),
+      isCallerParty: row.ticket.userId === agentId,
     };
   }
 
-  async listMessages(ticketId: string, query: PageQuery): Promise<Page<TicketMessage>> {
-    const { ticket } = await this.repository.getJoinedTicket(ticketId);
+  async listMessages(
+    agentId: string,
+    ticketId: string,
+    query: PageQuery,
+  ): Promise<Page<TicketMessage>> {
+    const { ticket } = await this.repository.getVisibleTicket(agentId, ticketId);
     return this.threads.listMessages(ticket.id, query);
   }
 
@@ -84,8 +88,9 @@ export class AgentTicketsService {
   }
 
   private async lockTicket(agentId: string, ticketId: string): Promise<TicketRow> {
-    if (isParty(await this.repository.getJoinedTicket(ticketId), agentId)) {
-      throw new ApiError('agent_is_party', `Agent ${agentId} is a party to ticket ${ticketId}.`);
+    const { ticket } = await this.repository.getVisibleTicket(agentId, ticketId);
+    if (ticket.userId === agentId) {
+      throw new ApiError('agent_is_party', `Agent ${agentId} is the user of ticket ${ticketId}.`);
     }
     return this.repository.lockTicket(ticketId);
   }
@@ -98,9 +103,4 @@ export class AgentTicketsService {
   ): Promise<void> {
     return this.audit.recordAction({ agentId, action, reason, ticketId, userId, parcelId });
   }
-}
-
-function isParty({ ticket, parcel }: JoinedTicket, agentId: string): boolean {
-  const partyIds = [ticket.userId, ticket.reportedUserId, parcel?.senderId, parcel?.driverId];
-  return partyIds.includes(agentId);
 }

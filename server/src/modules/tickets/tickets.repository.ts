@@ -1,3 +1,4 @@
+import { isTicketVisibleTo } from '../audit/ticket-visibility.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, isNull, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -90,6 +91,12 @@ export class TicketsRepository {
     return ticket ?? throwTicketNotFound(ticketId);
   }
 
+  async getVisibleTicket(agentId: string, ticketId: string): Promise<JoinedTicket> {
+    const condition = and(eq(tickets.id, ticketId), isTicketVisibleTo(agentId));
+    const [ticket] = await this.selectTickets(condition, desc(tickets.id), 1);
+    return ticket ?? throwTicketNotFound(ticketId);
+  }
+
   async listUserTickets(userId: string, query: PageQuery): Promise<ListedTicket[]> {
     const rows = await this.selectTickets(
       and(eq(tickets.userId, userId), isBeforeCursor(tickets.activitySequence, query)),
@@ -102,6 +109,7 @@ export class TicketsRepository {
   async listAgentTickets(agentId: string, query: AgentTicketQuery): Promise<ListedTicket[]> {
     const rows = await this.selectTickets(
       and(
+        isTicketVisibleTo(agentId),
         matchesFilter(tickets.status, query.status),
         matchesFilter(tickets.topic, query.topic),
         matchesFilter(tickets.kind, query.kind),
