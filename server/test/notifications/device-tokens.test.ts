@@ -1,6 +1,8 @@
+import { RelayPushSender } from '../../src/integrations/push/relay-push-sender.js';
+import { RelayServer } from '../support/relay-server.js';
 import { randomUUID } from 'node:crypto';
 
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 
 import { DeviceTokensRepository } from '../../src/modules/notifications/device-tokens.repository.js';
 import { server, useTestServer } from '../support/test-server.js';
@@ -16,6 +18,21 @@ async function registerToken(user: TestUser, token: string = randomUUID()) {
 async function listTokens(user: TestUser) {
   const rows = await server.app.get(DeviceTokensRepository).listUserTokens(user.id);
   return rows.map(({ token }) => token);
+}
+
+/** Registers a token, and sends it a push that the relay fails with `error`. */
+async function failPush(user: TestUser, error: string) {
+  const relay = new RelayServer();
+  const sender = new RelayPushSender(
+    await relay.listen(),
+    'app.hayon',
+    server.app.get(DeviceTokensRepository),
+  );
+  onTestFinished(() => relay.close());
+  relay.errorsByToken.set(await registerToken(user), error);
+  await Promise.allSettled([
+    sender.send(user.id, 'Payout', '60 € sent', { url: 'hayon://wallet' }),
+  ]);
 }
 
 it("replaces a session's token with its newer one", async () => {
@@ -36,4 +53,19 @@ it("takes a phone's token from its previous user when another registers it", asy
   const previousUser = await createUser();
   await registerToken(await createUser(), await registerToken(previousUser));
   expect(await listTokens(previousUser)).toEqual([]);
+});
+
+it.each(['Unregistered', 'Requested entity was not found.'])(
+  'removes a token that fails with %j',
+  async (error) => {
+    const user = await createUser();
+    await failPush(user, error);
+    expect(await listTokens(user)).toEqual([]);
+  },
+);
+
+it('keeps a token that a misconfigured relay cannot use', async () => {
+  const user = await createUser();
+  await failPush(user, 'BadDeviceToken');
+  expect(await listTokens(user)).toHaveLength(1);
 });

@@ -19,6 +19,7 @@ afterEach(() => relay.close());
 function sendPush(devices: (typeof IOS_DEVICE | typeof ANDROID_DEVICE)[], body = '60 € sent') {
   const sender = new RelayPushSender(relayUrl, 'app.hayon', {
     listUserTokens: () => Promise.resolve(devices),
+    deleteToken: () => Promise.resolve(),
   });
   return sender.send('user', 'Payout', body, { url: 'hayon://wallet' });
 }
@@ -71,11 +72,11 @@ it('rejects when the relay answers with an error status', async () => {
 });
 
 it('rejects when every device fails', async () => {
-  relay.refusedTokens.add(IOS_DEVICE.token);
+  relay.errorsByToken.set(IOS_DEVICE.token, 'ServiceUnavailable');
   await expect(sendPush([IOS_DEVICE])).rejects.toThrow('failed for all');
 });
 
 it('resolves when one of two devices is reached', async () => {
-  relay.refusedTokens.add(IOS_DEVICE.token);
+  relay.errorsByToken.set(IOS_DEVICE.token, 'ServiceUnavailable');
   await expect(sendPush([IOS_DEVICE, ANDROID_DEVICE])).resolves.toBeUndefined();
 });

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 
 interface RelayNotification {
   notif_id: string;
-  tokens: string[];
+  tokens: [token: string];
   platform: number;
   message?: string;
   data: Record<string, unknown>;
@@ -14,8 +14,8 @@ interface RelayNotification {
 /** Answers `POST /api/push` as gorush does with `core.sync: true`, and keeps what it receives. */
 export class RelayServer {
   readonly notifications: RelayNotification[] = [];
-  /** Tokens that Apple or Google would refuse. */
-  readonly refusedTokens = new Set<string>();
+  /** The error with which Apple or Google refuses each token. */
+  readonly errorsByToken = new Map<string, string>();
   responseStatus = 200;
   private readonly server = createServer(
     (request, response) => void this.answerRequest(request, response),
@@ -40,9 +40,10 @@ export class RelayServer {
     }
     const { notifications } = (await json(request)) as { notifications: RelayNotification[] };
     this.notifications.push(...notifications);
-    const logs = notifications
-      .filter(({ tokens }) => tokens.some((token) => this.refusedTokens.has(token)))
-      .map(({ notif_id }) => ({ notif_id, type: 'failed-push', error: 'BadDeviceToken' }));
+    const logs = notifications.flatMap(({ notif_id, tokens: [token] }) => {
+      const error = this.errorsByToken.get(token);
+      return error ? { notif_id, type: 'failed-push', error } : [];
+    });
     response
       .writeHead(this.responseStatus, { 'Content-Type': 'application/json' })
       .end(JSON.stringify({ success: 'ok', counts: notifications.length, logs }));

@@ -22,6 +22,10 @@ export class DeviceTokensRepository {
     });
   }
 
+  async deleteToken(token: string): Promise<void> {
+    await this.database.executor.delete(deviceTokens).where(eq(deviceTokens.token, token));
+  }
+
   listUserTokens(userId: string): Promise<DeviceTokenRow[]> {
     return this.database.executor
       .select(getTableColumns(deviceTokens))
