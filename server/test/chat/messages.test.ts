@@ -4,20 +4,11 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { MESSAGES_PER_USER, MessagesService } from '../../src/modules/chat/messages.service.js';
 import { CLOSE_CODES } from '../../src/modules/realtime/socket-protocol.js';
-import { connectToChat, createConversation, listMessages } from '../support/chat.js';
+import { connectToChat, createConversation, listMessages, connectDriver } from '../support/chat.js';
 import { connectUser, openSocket } from '../support/sockets.js';
-import { runJobs, server, startSecondServer, useTestServer } from '../support/test-server.js';
-import { uploadPhoto } from '../support/users.js';
+import { server, startSecondServer, useTestServer } from '../support/test-server.js';
 
 useTestServer();
-
-async function connectDriver() {
-  const conversation = await createConversation();
-  return {
-    ...conversation,
-    chat: await connectToChat(conversation.driver, conversation.conversationId),
-  };
-}
 
 describe('sending', () => {
   it('acknowledges with the stored message', async () => {
@@ -184,35 +175,5 @@ describe('reading', () => {
     chat.sendFrame('message.read', { conversationId, sequence });
     await chat.waitForPayload('message.read');
     expect((await listMessages(sender, conversationId))[0].readAt).toBeNull();
-  });
-});
-
-describe('pushes', () => {
-  it('pushes a message to a party who is not connected', async () => {
-    const { chat, sender, conversationId } = await connectDriver();
-    await chat.sendMessage('Hello');
-    await runJobs();
-    expect(server.pushSender.listPushes(sender.id)).toMatchObject([
-      {
-        title: 'Karim B. · Two-seat sofa',
-        body: 'Hello',
-        data: { url: `hayon://conversations/${conversationId}` },
-      },
-    ]);
-  });
-
-  it('describes a photo that has no text', async () => {
-    const { chat, sender, driver } = await connectDriver();
-    await chat.sendMessage('', { photoId: await uploadPhoto(driver, 'chat') });
-    await runJobs();
-    expect(server.pushSender.listPushes(sender.id)).toMatchObject([{ body: 'Sent you a photo' }]);
-  });
-
-  it('sends no push to a connected party', async () => {
-    const { chat, sender } = await connectDriver();
-    await connectUser(sender);
-    await chat.sendMessage('Hello');
-    await runJobs();
-    expect(server.pushSender.listPushes(sender.id)).toEqual([]);
   });
 });

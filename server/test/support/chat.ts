@@ -39,6 +39,15 @@ export async function connectToChat(user: TestUser, conversationId: string, serv
   return { ...connection, sendMessage };
 }
 
+/** An empty conversation whose driver has a socket. */
+export async function connectDriver() {
+  const conversation = await createConversation();
+  return {
+    ...conversation,
+    chat: await connectToChat(conversation.driver, conversation.conversationId),
+  };
+}
+
 /** Oldest first. */
 export async function listMessages(user: TestUser, conversationId: string) {
   const { body } = await user.get(`/conversations/${conversationId}/messages`).expect(200);

@@ -70,6 +70,8 @@ export const messages = pgTable(
     priceCents: integer(),
     sentAt: createInstantColumn().notNull(),
     readAt: createInstantColumn(),
+    /** Set while a message that went only to a socket is unread: when it gets a push after all. */
+    pushDueAt: createInstantColumn(),
   },
   (table) => [
     index().on(table.conversationId, table.sequence),
@@ -77,6 +79,9 @@ export const messages = pgTable(
     index('messages_unread_index')
       .on(table.recipientId, table.conversationId)
       .where(sql`${table.recipientId} is not null and ${table.readAt} is null`),
+    index()
+      .on(table.pushDueAt)
+      .where(sql`${table.pushDueAt} is not null`),
     index()
       .on(table.photoId)
       .where(sql`${table.photoId} is not null`),

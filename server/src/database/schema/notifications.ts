@@ -14,7 +14,7 @@ export const notificationGroupEnum = pgEnum('notification_group', [
 ]);
 export const devicePlatformEnum = pgEnum('device_platform', ['ios', 'android']);
 
-/** A rendered notification, kept only until its banner, push and e-mail have gone out. */
+/** A rendered notification, which its banner, push and e-mail read. Cleanup deletes it. */
 export const notifications = pgTable('notifications', {
   id: createIdColumn(),
   userId: createUserIdColumn().notNull(),

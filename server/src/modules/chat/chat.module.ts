@@ -1,3 +1,6 @@
+import { JobsModule } from '../jobs/jobs.module.js';
+import { MessagePushesRepository } from './message-pushes.repository.js';
+import { MessagePushesService } from './message-pushes.service.js';
 import { Module } from '@nestjs/common';
 
 import { NotificationsModule } from '../notifications/notifications.module.js';
@@ -16,6 +19,7 @@ import { MessagesService } from './messages.service.js';
 
 @Module({
   imports: [
+    JobsModule,
     NotificationsModule,
     OffersModule,
     ParcelsModule,
@@ -29,6 +33,8 @@ import { MessagesService } from './messages.service.js';
     ConversationEventsService,
     ConversationsRepository,
     ConversationsService,
+    MessagePushesRepository,
+    MessagePushesService,
     MessagesRepository,
     MessagesService,
   ],

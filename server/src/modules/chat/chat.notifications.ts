@@ -1,21 +1,22 @@
-import type { MessageRow } from '../../database/schema/chat.js';
 import type { Notification } from '../notifications/notification.js';
 
-interface MessageSubject {
+export interface PushedMessage {
   recipientId: string;
+  conversationId: string;
+  body: string;
   authorName: string | null;
   parcelTitle: string;
 }
 
-export function createMessageNotification(
-  { conversationId, body }: MessageRow,
-  { recipientId, authorName, parcelTitle }: MessageSubject,
-): Notification {
+export function createMessageNotification(message: PushedMessage): Notification {
+  const { recipientId, conversationId, body, authorName, parcelTitle } = message;
   const title = authorName ? `${authorName} · ${parcelTitle}` : parcelTitle;
   return {
     userId: recipientId,
     group: 'messages',
     path: `conversations/${conversationId}`,
+    // An open app builds its own banner from `message.new`.
+    isPushOnly: true,
     texts: {
       en: { title, body: body || 'Sent you a photo' },
       fr: { title, body: body || 'Vous a envoyé une photo' },

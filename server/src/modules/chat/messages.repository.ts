@@ -36,6 +36,7 @@ const EMPTY_CONTENT = {
   photoId: null,
   event: null,
   priceCents: null,
+  pushDueAt: null,
 };
 
 export function isUnreadBy(userId: string | Placeholder): SQL | undefined {
@@ -104,7 +105,7 @@ export class MessagesRepository {
   ): Promise<boolean> {
     const { rowCount } = await this.database.executor
       .update(messages)
-      .set({ readAt })
+      .set({ readAt, pushDueAt: null })
       .where(
         and(
           eq(messages.conversationId, conversationId),
@@ -140,6 +141,8 @@ export class MessagesRepository {
         event: sql.placeholder('event'),
         priceCents: sql.placeholder('priceCents'),
         sentAt: sql.placeholder('sentAt'),
+        // Wrapped, because the column's own encoder rejects null.
+        pushDueAt: sql`${sql.placeholder('pushDueAt')}`,
       })
       .returning({
         ...getTableColumns(messages),

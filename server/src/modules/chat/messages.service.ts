@@ -1,3 +1,5 @@
+import { addSeconds } from 'date-fns';
+import { MessagePushesService } from './message-pushes.service.js';
 import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
@@ -7,11 +9,8 @@ import { ApiError } from '../../common/errors/api-error.js';
 import { type RateLimit, RateLimiter } from '../../common/rate-limiter.js';
 import { Database } from '../../database/database.js';
 import type { ConversationRow, MessageRow } from '../../database/schema/chat.js';
-import { NotificationsService } from '../notifications/notifications.service.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { RealtimeService, type SocketEvent } from '../realtime/realtime.service.js';
-import { UsersRepository } from '../users/users.repository.js';
-import { createMessageNotification } from './chat.notifications.js';
 import {
   type MessageForm,
   messageSchema,
@@ -28,6 +27,9 @@ export const MESSAGES_PER_USER: RateLimit = {
   periodSeconds: 60,
 };
 
+/** A phone that has lost its signal counts as connected until a heartbeat fails. */
+const UNREAD_PUSH_DELAY_SECONDS = 60;
+
 @Injectable()
 export class MessagesService {
   private readonly newMessages: SocketEvent<{ messageId: string }>;
@@ -36,9 +38,8 @@ export class MessagesService {
   constructor(
     private readonly repository: MessagesRepository,
     private readonly conversations: ConversationsRepository,
-    private readonly users: UsersRepository,
     private readonly photos: PhotosService,
-    private readonly notifications: NotificationsService,
+    private readonly pushes: MessagePushesService,
     private readonly rateLimiter: RateLimiter,
     private readonly database: Database,
     private readonly clock: Clock,
@@ -109,16 +110,13 @@ export class MessagesService {
     });
 
     const content = { ...form, authorId, recipientId };
-    // An open app builds its own banner from `message.new`, so it needs no notification.
     if (context.isCounterpartConnected) {
-      return this.appendMessage(conversation, content);
+      const pushDueAt = addSeconds(this.clock.now(), UNREAD_PUSH_DELAY_SECONDS);
+      return this.appendMessage(conversation, { ...content, pushDueAt });
     }
-    const { displayName: authorName } = await this.users.getUser(authorId);
     return this.database.runInTransaction(async () => {
       const message = await this.appendMessage(conversation, content);
-      await this.notifications.sendNotifications([
-        createMessageNotification(message, { recipientId, authorName, parcelTitle: parcel.title }),
-      ]);
+      await this.pushes.pushMessages([message]);
       return message;
     });
   }

@@ -20,4 +20,6 @@ export interface Notification {
   isEmailed?: boolean;
   /** Skips the banner and the push, for the record of something that the user has just done. */
   isEmailOnly?: boolean;
+  /** Skips the banner, for an event that an open app already shows. */
+  isPushOnly?: boolean;
 }

@@ -18,7 +18,8 @@ interface NotificationReference {
 }
 
 interface RenderedNotification extends NotificationRow {
-  isMuted: boolean;
+  hasBanner: boolean;
+  isPushed: boolean;
   isEmailed: boolean;
 }
 
@@ -53,12 +54,14 @@ export class NotificationsService {
     const toReference = (row: NotificationRow): NotificationReference => ({
       notificationId: row.id,
     });
-    const unmutedRows = rows.filter((row) => !row.isMuted);
+
     await this.repository.insertNotifications(rows);
     await this.banners.publishTo(
-      unmutedRows.map((row) => ({ userId: row.userId, reference: toReference(row) })),
+      rows
+        .filter((row) => row.hasBanner)
+        .map((row) => ({ userId: row.userId, reference: toReference(row) })),
     );
-    await this.pushes.enqueuePushes(unmutedRows.map((row) => row.id));
+    await this.pushes.enqueuePushes(rows.filter((row) => row.isPushed).map((row) => row.id));
     await this.mails.enqueueJobs(rows.filter((row) => row.isEmailed).map(toReference));
   }
 
@@ -75,6 +78,7 @@ export class NotificationsService {
       if (!recipient) {
         return [];
       }
+      const isPushed = !isEmailOnly && !recipient.mutedGroups.includes(group);
       return {
         id: randomUUID(),
         userId,
@@ -82,7 +86,8 @@ export class NotificationsService {
         ...texts[recipient.locale],
         url: `hayon://${path}`,
         createdAt: this.clock.now(),
-        isMuted: isEmailOnly || recipient.mutedGroups.includes(group),
+        hasBanner: isPushed && !notification.isPushOnly,
+        isPushed,
         isEmailed: isEmailed || isEmailOnly,
       };
     });
