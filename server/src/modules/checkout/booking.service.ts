@@ -25,12 +25,8 @@ export class BookingService {
     operations.settlementListeners.addListener((operation) => this.applySettlement(operation));
   }
 
-  private async applySettlement({
-    kind,
-    status,
-    paymentId,
-    providerRef,
-  }: PaymentOperationRow): Promise<void> {
+  private async applySettlement(operation: PaymentOperationRow): Promise<void> {
+    const { kind, status, paymentId, providerRef } = operation;
     if (kind !== 'authorize' || !paymentId) {
       return;
     }
@@ -47,7 +43,7 @@ export class BookingService {
       }
     } else if (isAwaited) {
       await this.payments.acceptAuthorization(paymentId, providerRef);
-      await this.bookParcel(parcel, offer, payment.amountCents);
+      await this.bookParcel(parcel, offer, operation);
     } else {
       await this.payments.voidAuthorization(paymentId, providerRef);
       await this.notifications.sendNotifications([
@@ -56,7 +52,11 @@ export class BookingService {
     }
   }
 
-  private async bookParcel(parcel: ParcelRow, offer: OfferRow, totalCents: number): Promise<void> {
+  private async bookParcel(
+    parcel: ParcelRow,
+    offer: OfferRow,
+    authorization: PaymentOperationRow,
+  ): Promise<void> {
     await this.reservations.recordPayment(offer);
     await this.parcelStatus.transitionParcel(parcel.id, {
       status: 'booked',
@@ -69,7 +69,15 @@ export class BookingService {
       },
     });
     await this.notifications.sendNotifications(
-      createBookingNotifications(parcel, offer, totalCents),
+      createBookingNotifications(parcel, offer, {
+        totalCents: authorization.amountCents,
+        isDelayed: isSettledByRetry(authorization),
+      }),
     );
   }
+}
+
+/** A first call that died with its process leaves `retryCount` at 0, and `retryAt` passes. */
+function isSettledByRetry({ retryCount, retryAt, settledAt }: PaymentOperationRow): boolean {
+  return retryCount > 0 || (settledAt !== null && settledAt >= retryAt);
 }

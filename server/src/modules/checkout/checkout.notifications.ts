@@ -7,13 +7,15 @@ import { addressDriver, addressSender } from '../parcels/parcels.notifications.j
 export function createBookingNotifications(
   parcel: ParcelRow,
   offer: OfferRow,
-  totalCents: number,
+  { totalCents, isDelayed }: { totalCents: number; isDelayed: boolean },
 ): Notification[] {
   const { id, title } = parcel;
   return [
     {
       ...addressSender(parcel),
-      isEmailOnly: true,
+      isEmailed: true,
+      // After a delay, the sender may have left the checkout screen.
+      isEmailOnly: !isDelayed,
       texts: {
         en: {
           title: 'Your delivery is booked',
