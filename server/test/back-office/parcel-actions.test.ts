@@ -1,3 +1,4 @@
+import { listPushTitles } from '../support/pushes.js';
 import { describe, expect, it } from 'vitest';
 
 import { HandoverRepository } from '../../src/modules/handover/handover.repository.js';
@@ -131,4 +132,10 @@ describe('unlocking a code', () => {
 
     expect(response.body.code).toBe('action_not_allowed');
   });
+});
+
+it('tells the driver of a handover that an agent records', async () => {
+  const { driver, parcelId } = await createBookedParcel();
+  await postAsAgent(`parcels/${parcelId}/handovers`, { action: 'pickup' });
+  expect(await listPushTitles(driver)).toContain('Support recorded the pickup');
 });

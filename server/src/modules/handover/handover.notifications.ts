@@ -1,7 +1,8 @@
+import type { BookedParcel } from '../parcels/parcel-access.js';
 import type { HandoverAction } from '../../database/schema/handovers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Notification } from '../notifications/notification.js';
-import { addressSender } from '../parcels/parcels.notifications.js';
+import { addressSender, addressDriver } from '../parcels/parcels.notifications.js';
 import { CONFIRMATION_HOURS } from '../parcels/rules/transitions.js';
 
 export function createHandoverNotification(
@@ -32,5 +33,24 @@ export function createHandoverNotification(
     ...addressSender(parcel),
     isEmailed: action === 'delivery',
     texts: textsByAction[action],
+  };
+}
+
+/** Tells the driver that an agent has recorded a handover in their place. */
+export function createAgentHandoverNotification(
+  parcel: BookedParcel,
+  action: HandoverAction,
+): Notification {
+  const titlesByAction = {
+    pickup: { en: 'Support recorded the pickup', fr: 'L’assistance a validé l’enlèvement' },
+    delivery: { en: 'Support recorded the delivery', fr: 'L’assistance a validé la livraison' },
+  };
+  const { en, fr } = titlesByAction[action];
+  return {
+    ...addressDriver(parcel),
+    texts: {
+      en: { title: en, body: `You no longer need to enter that code for “${parcel.title}”.` },
+      fr: { title: fr, body: `Vous n’avez plus à saisir ce code pour « ${parcel.title} ».` },
+    },
   };
 }

@@ -14,7 +14,10 @@ import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { canTransition, CONFIRMATION_HOURS } from '../parcels/rules/transitions.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { countWrongEntry, createWrongCodeError, findLockError } from './code-lock.js';
-import { createHandoverNotification } from './handover.notifications.js';
+import {
+  createHandoverNotification,
+  createAgentHandoverNotification,
+} from './handover.notifications.js';
 import { HandoverRepository } from './handover.repository.js';
 import type { HandoverForm } from './handover.schemas.js';
 
@@ -74,7 +77,12 @@ export class HandoverService {
           action === 'delivery' ? addHours(this.clock.now(), CONFIRMATION_HOURS) : null,
       },
     });
-    await this.notifications.sendNotifications([createHandoverNotification(parcel, action)]);
+    assertBooking(parcel);
+    const notifications = [createHandoverNotification(parcel, action)];
+    if (cause.actorRole === 'agent') {
+      notifications.push(createAgentHandoverNotification(parcel, action));
+    }
+    await this.notifications.sendNotifications(notifications);
   }
 
   private async checkEntry(
