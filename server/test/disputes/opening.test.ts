@@ -44,6 +44,14 @@ describe("a sender's report", () => {
     });
   });
 
+  it.each([
+    ['sender', 30_000],
+    ['driver', 0],
+  ] as const)('shows the %s a claim of %i cents', async (role, expectedCents) => {
+    const parcel = await createDisputedParcel();
+    expect((await getDispute(parcel[role], parcel.parcelId)).claimCents).toBe(expectedCents);
+  });
+
   it('is pushed to the driver', async () => {
     const { driver } = await createDisputedParcel();
     await runJobs();

@@ -145,3 +145,9 @@ it('refuses a parcel that is not disputed', async () => {
   const agent = await createAgent();
   expect((await settleDispute({ agent, parcelId }, { outcome: 'refund' })).status).toBe(404);
 });
+
+it('hides an approved cover claim from the driver', async () => {
+  const parcel = await createDisputedParcel();
+  await settleDispute(parcel, { outcome: 'pay', coverClaimCents: 20_000 }).expect(200);
+  expect((await getDispute(parcel.driver, parcel.parcelId)).settlement.coverClaimCents).toBe(0);
+});

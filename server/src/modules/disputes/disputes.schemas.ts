@@ -71,5 +71,5 @@ export const disputeSchema = disputeSummarySchema
     viewerRole: z.enum(['sender', 'driver']),
     ticketId: z.string().describe("The caller's own thread with support."),
   })
-  .meta({ id: 'Dispute' });
+  .meta({ id: 'Dispute', description: 'For the driver, claimCents and coverClaimCents are 0.' });
 export type Dispute = z.input<typeof disputeSchema>;

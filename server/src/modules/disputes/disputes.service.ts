@@ -55,7 +55,8 @@ export class DisputesService {
       throw createNotFoundError('Dispute of parcel', parcelId);
     }
     const ticketId = await this.repository.getTicketId(parcelId, userId);
-    return { ...dispute, settlement, viewerRole, ticketId };
+    const view = { ...dispute, settlement, viewerRole, ticketId };
+    return viewerRole === 'driver' ? hideCoverClaim(view) : view;
   }
 
   reportProblem(senderId: string, parcelId: string, form: ProblemForm): Promise<Dispute> {
@@ -138,4 +139,13 @@ export class DisputesService {
       driver: await this.threads.openTicket({ ...subject, userId: driverId }),
     };
   }
+}
+
+/** The cover is between the sender and Hayon, and a claim reveals what the item is worth. */
+function hideCoverClaim({ settlement, ...dispute }: Dispute): Dispute {
+  return {
+    ...dispute,
+    claimCents: 0,
+    settlement: settlement && { ...settlement, coverClaimCents: 0 },
+  };
 }
