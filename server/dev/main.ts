@@ -1,3 +1,4 @@
+import { parseEnvironment, serverEnvironmentSchema } from '../src/config/environment.js';
 import { pino } from 'pino';
 
 import { runCommand } from '../src/commands/run-command.js';
@@ -7,18 +8,23 @@ import { createMissingDatabase, getLocalDatabaseUrl } from './local-database.js'
 import { seedEmptyDatabase } from './seed/seed-database.js';
 import { startLocalServer } from './start-local-server.js';
 
+const devEnvironmentSchema = serverEnvironmentSchema
+  .pick({ PORT: true, PUBLIC_URL: true })
+  .partial({ PUBLIC_URL: true });
+
 await runCommand(async () => {
+  const { PORT: port, PUBLIC_URL: publicUrl } = parseEnvironment(devEnvironmentSchema, process.env);
   const databaseUrl = getLocalDatabaseUrl();
   await createMissingDatabase(databaseUrl);
   await prepareDatabase(databaseUrl);
 
-  const port = Number(process.env.PORT ?? 3000);
   const server = await startLocalServer({
     databaseUrl,
     photoDirectory: 'storage/photos',
     logger: pino({ level: process.env.LOG_LEVEL ?? 'warn' }),
     // Every interface, so that a phone on the same network can connect.
     address: { host: '0.0.0.0', port },
+    publicUrl,
   });
   await seedEmptyDatabase(server);
   server.inbox.onMail = ({ to, subject }) => console.log(`E-mail to ${to}: ${subject}`);

@@ -19,6 +19,8 @@ interface LocalServerOptions extends Partial<Omit<StandIns, 'inbox'>> {
   logger: Logger;
   /** Defaults to a free port on loopback. */
   address?: { host: string; port: number };
+  /** The origin of tracking links. Defaults to the loopback URL, which a phone cannot open. */
+  publicUrl?: string;
 }
 
 export interface LocalServer extends StandIns {
@@ -55,12 +57,13 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     extraModules: [DevModule.register(standIns)],
   });
   const httpServer = await app.listen(address.port, address.host);
-  config.publicUrl = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  config.publicUrl = options.publicUrl ?? url;
   return {
     ...standIns,
     app,
     database,
-    url: config.publicUrl,
+    url,
     close: async () => {
       await app.close();
       await standIns.inbox.close();
