@@ -14,7 +14,7 @@ export function createSignInMail(to: string, locale: Locale, code: string): Mail
     fr: {
       subject: `${code} est votre code Hayon`,
       heading: 'Votre code de connexion',
-      body: `Il est valable une fois, pendant ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Ne le partagez jamais : personne chez Hayon ne vous le demandera.\n\nSi vous n’avez rien demandé, ignorez cet e-mail.`,
+      body: `Il est valable une fois, pendant ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Ne le partagez jamais\u00A0: personne chez Hayon ne vous le demandera.\n\nSi vous n’avez rien demandé, ignorez cet e-mail.`,
     },
   };
   return renderMail({ to, locale, code, ...texts[locale] });

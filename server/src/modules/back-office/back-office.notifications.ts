@@ -9,7 +9,7 @@ export function createUnlockNotification(parcel: BookedParcel): Notification {
       en: { title: 'Code unlocked', body: `You can enter the code for “${parcel.title}” again.` },
       fr: {
         title: 'Code débloqué',
-        body: `Vous pouvez de nouveau saisir le code de « ${parcel.title} ».`,
+        body: `Vous pouvez de nouveau saisir le code de «\u00A0${parcel.title}\u00A0».`,
       },
     },
   };

@@ -18,7 +18,7 @@ const TITLE_BY_ACTOR: Record<ActorRole, LocalizedText> = {
   agent: { en: 'Cancelled by Hayon support', fr: 'Annulation par l’assistance Hayon' },
   system: {
     en: 'Cancelled: the bank refused the payment',
-    fr: 'Annulation : la banque a refusé le paiement',
+    fr: 'Annulation\u00A0: la banque a refusé le paiement',
   },
 };
 
@@ -38,7 +38,10 @@ export function createCancellationNotifications(
       isEmailOnly: isOwnAction,
       texts: {
         en: { title: title.en, body: `“${parcel.title}” is cancelled. ${consequence.en}` },
-        fr: { title: title.fr, body: `L’envoi « ${parcel.title} » est annulé. ${consequence.fr}` },
+        fr: {
+          title: title.fr,
+          body: `L’envoi «\u00A0${parcel.title}\u00A0» est annulé. ${consequence.fr}`,
+        },
       },
     };
   };

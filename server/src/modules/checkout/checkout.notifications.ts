@@ -23,7 +23,7 @@ export function createBookingNotifications(
         },
         fr: {
           title: 'Votre livraison est réservée',
-          body: `Vous avez payé ${formatEuros(totalCents, 'fr')} pour « ${title} ». Vos codes sont dans l’application.`,
+          body: `Vous avez payé ${formatEuros(totalCents, 'fr')} pour «\u00A0${title}\u00A0». Vos codes sont dans l’application.`,
         },
       },
     },
@@ -37,7 +37,7 @@ export function createBookingNotifications(
         },
         fr: {
           title: 'Votre feuille de route est prête',
-          body: `« ${title} » est réservé. Vous gagnerez ${formatEuros(offer.priceCents, 'fr')}.`,
+          body: `«\u00A0${title}\u00A0» est réservé. Vous gagnerez ${formatEuros(offer.priceCents, 'fr')}.`,
         },
       },
     },
@@ -56,7 +56,7 @@ export function createVoidNotification(parcel: ParcelRow, amountCents: number): 
       },
       fr: {
         title: 'Un paiement a été annulé',
-        body: `Votre banque a validé trop tard un paiement de ${formatEuros(amountCents, 'fr')} pour « ${parcel.title} ». Il ne sera pas débité.`,
+        body: `Votre banque a validé trop tard un paiement de ${formatEuros(amountCents, 'fr')} pour «\u00A0${parcel.title}\u00A0». Il ne sera pas débité.`,
       },
     },
   };

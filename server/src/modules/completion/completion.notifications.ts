@@ -17,7 +17,7 @@ export function createCompletionNotifications(parcel: BookedParcel): Notificatio
         },
         fr: {
           title: `Vous avez gagné ${formatEuros(agreedPriceCents, 'fr')}`,
-          body: `Livraison de « ${title} » terminée : l’argent est dans votre porte-monnaie.`,
+          body: `Livraison de «\u00A0${title}\u00A0» terminée\u00A0: l’argent est dans votre porte-monnaie.`,
         },
       },
     },
@@ -30,7 +30,7 @@ export function createCompletionNotifications(parcel: BookedParcel): Notificatio
         },
         fr: {
           title: 'Livraison terminée',
-          body: `« ${title} » a évité ${CO2_SAVED_PER_DELIVERY_KG} kg de CO₂. Un avis sur votre conducteur ?`,
+          body: `«\u00A0${title}\u00A0» a évité ${CO2_SAVED_PER_DELIVERY_KG} kg de CO₂. Un avis sur votre conducteur\u00A0?`,
         },
       },
     },
@@ -47,8 +47,8 @@ export function createReminderNotification(parcel: ParcelRow): Notification {
         body: `You have a few hours left to report a problem with “${parcel.title}”. Then the driver is paid.`,
       },
       fr: {
-        title: 'Tout est bien arrivé ?',
-        body: `Il vous reste quelques heures pour signaler un problème avec « ${parcel.title} ». Le conducteur sera ensuite payé.`,
+        title: 'Tout est bien arrivé\u00A0?',
+        body: `Il vous reste quelques heures pour signaler un problème avec «\u00A0${parcel.title}\u00A0». Le conducteur sera ensuite payé.`,
       },
     },
   };

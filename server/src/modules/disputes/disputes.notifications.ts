@@ -18,7 +18,7 @@ export function createOpeningNotification({ title }: ParcelRow, ticket: TicketRo
       },
       fr: {
         title: 'Un problème a été signalé',
-        body: `Nous examinons la livraison de « ${title} » et retenons le paiement jusqu’à notre décision. Dites-nous ce qui s’est passé.`,
+        body: `Nous examinons la livraison de «\u00A0${title}\u00A0» et retenons le paiement jusqu’à notre décision. Dites-nous ce qui s’est passé.`,
       },
     },
   };
@@ -40,7 +40,7 @@ export function createDecisionNotification(
     isEmailed: true,
     texts: {
       en: { title: `Our decision on “${title}”`, body: formatBody('en') },
-      fr: { title: `Notre décision pour « ${title} »`, body: formatBody('fr') },
+      fr: { title: `Notre décision pour «\u00A0${title}\u00A0»`, body: formatBody('fr') },
     },
   };
 }

@@ -15,7 +15,7 @@ export function createHandoverNotification(
       en: { title: 'Picked up', body: `“${title}” is on its way to ${drop.townName}.` },
       fr: {
         title: 'Colis récupéré',
-        body: `« ${title} » est en route. Destination : ${drop.townName}.`,
+        body: `«\u00A0${title}\u00A0» est en route. Destination\u00A0: ${drop.townName}.`,
       },
     },
     delivery: {
@@ -25,7 +25,7 @@ export function createHandoverNotification(
       },
       fr: {
         title: 'Colis livré',
-        body: `« ${title} » est arrivé. Confirmez ou signalez un problème sous ${CONFIRMATION_HOURS} heures.`,
+        body: `«\u00A0${title}\u00A0» est arrivé. Confirmez ou signalez un problème sous ${CONFIRMATION_HOURS} heures.`,
       },
     },
   };
@@ -50,7 +50,10 @@ export function createAgentHandoverNotification(
     ...addressDriver(parcel),
     texts: {
       en: { title: en, body: `You no longer need to enter that code for “${parcel.title}”.` },
-      fr: { title: fr, body: `Vous n’avez plus à saisir ce code pour « ${parcel.title} ».` },
+      fr: {
+        title: fr,
+        body: `Vous n’avez plus à saisir ce code pour «\u00A0${parcel.title}\u00A0».`,
+      },
     },
   };
 }

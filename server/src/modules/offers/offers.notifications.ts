@@ -14,8 +14,8 @@ function createSenderTexts({ type, offer, parcel: { title } }: OfferEvent): Text
           body: `A driver can carry “${title}”.`,
         },
         fr: {
-          title: `Nouvelle offre : ${formatEuros(offer.priceCents, 'fr')}`,
-          body: `Un conducteur peut transporter « ${title} ».`,
+          title: `Nouvelle offre\u00A0: ${formatEuros(offer.priceCents, 'fr')}`,
+          body: `Un conducteur peut transporter «\u00A0${title}\u00A0».`,
         },
       };
     case 'withdrawn':
@@ -23,7 +23,7 @@ function createSenderTexts({ type, offer, parcel: { title } }: OfferEvent): Text
         en: { title: 'Offer withdrawn', body: `A driver can no longer carry “${title}”.` },
         fr: {
           title: 'Offre retirée',
-          body: `Un conducteur ne peut plus transporter « ${title} ».`,
+          body: `Un conducteur ne peut plus transporter «\u00A0${title}\u00A0».`,
         },
       };
     case 'payment_overdue':
@@ -31,7 +31,7 @@ function createSenderTexts({ type, offer, parcel: { title } }: OfferEvent): Text
         en: { title: 'Time to pay has run out', body: `“${title}” is open to offers again.` },
         fr: {
           title: 'Délai de paiement dépassé',
-          body: `« ${title} » est de nouveau ouvert aux offres.`,
+          body: `«\u00A0${title}\u00A0» est de nouveau ouvert aux offres.`,
         },
       };
     default:
@@ -52,7 +52,7 @@ function createDriverTexts({ type, parcel: { title } }: OfferEvent): Texts | und
         },
         fr: {
           title: 'Offre acceptée',
-          body: `« ${title} » est à vous dès que l’expéditeur a payé.`,
+          body: `«\u00A0${title}\u00A0» est à vous dès que l’expéditeur a payé.`,
         },
       };
     case 'declined':
@@ -64,13 +64,13 @@ function createDriverTexts({ type, parcel: { title } }: OfferEvent): Texts | und
         },
         fr: {
           title: 'Offre refusée',
-          body: `L’expéditeur n’a pas retenu votre offre pour « ${title} ».`,
+          body: `L’expéditeur n’a pas retenu votre offre pour «\u00A0${title}\u00A0».`,
         },
       };
     case 'window_ended':
       return {
         en: { title: 'Offer expired', body: `The dates for “${title}” have passed.` },
-        fr: { title: 'Offre expirée', body: `Les dates de « ${title} » sont passées.` },
+        fr: { title: 'Offre expirée', body: `Les dates de «\u00A0${title}\u00A0» sont passées.` },
       };
     case 'parcel_edited':
       return {
@@ -80,13 +80,16 @@ function createDriverTexts({ type, parcel: { title } }: OfferEvent): Texts | und
         },
         fr: {
           title: 'Un colis a été modifié',
-          body: `Vérifiez « ${title} » et refaites une offre s’il vous convient.`,
+          body: `Vérifiez «\u00A0${title}\u00A0» et refaites une offre s’il vous convient.`,
         },
       };
     case 'parcel_cancelled':
       return {
         en: { title: 'Parcel withdrawn', body: `“${title}” no longer needs a driver.` },
-        fr: { title: 'Colis retiré', body: `« ${title} » ne cherche plus de conducteur.` },
+        fr: {
+          title: 'Colis retiré',
+          body: `«\u00A0${title}\u00A0» ne cherche plus de conducteur.`,
+        },
       };
     case 'payment_overdue':
       return {
@@ -96,7 +99,7 @@ function createDriverTexts({ type, parcel: { title } }: OfferEvent): Texts | und
         },
         fr: {
           title: 'Offre expirée',
-          body: `« ${title} » n’a pas été payé à temps. Vous pouvez refaire une offre.`,
+          body: `«\u00A0${title}\u00A0» n’a pas été payé à temps. Vous pouvez refaire une offre.`,
         },
       };
   }
@@ -128,7 +131,7 @@ export function createReopeningNotification(
       },
       fr: {
         title: 'De nouveau disponible',
-        body: `« ${title} » cherche un conducteur. Vous pouvez refaire une offre.`,
+        body: `«\u00A0${title}\u00A0» cherche un conducteur. Vous pouvez refaire une offre.`,
       },
     },
   };
