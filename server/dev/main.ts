@@ -1,7 +1,7 @@
-import { parseEnvironment, serverEnvironmentSchema } from '../src/config/environment.js';
 import { pino } from 'pino';
 
 import { runCommand } from '../src/commands/run-command.js';
+import { parseEnvironment, serverEnvironmentSchema } from '../src/config/environment.js';
 import { JobRunner } from '../src/modules/jobs/job-runner.js';
 import { prepareDatabase } from '../src/prepare-database.js';
 import { createMissingDatabase, getLocalDatabaseUrl } from './local-database.js';

@@ -116,7 +116,8 @@ CREATE TABLE "messages" (
 	"event" "conversation_event",
 	"price_cents" integer,
 	"sent_at" timestamp with time zone NOT NULL,
-	"read_at" timestamp with time zone
+	"read_at" timestamp with time zone,
+	"push_due_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "pending_deletions" (
@@ -524,6 +525,7 @@ CREATE INDEX "conversations_driver_id_index" ON "conversations" USING btree ("dr
 CREATE INDEX "messages_conversation_id_sequence_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_one_per_author_and_client_id" ON "messages" USING btree ("author_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("recipient_id","conversation_id") WHERE "messages"."recipient_id" is not null and "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_push_due_at_index" ON "messages" USING btree ("push_due_at") WHERE "messages"."push_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "messages_photo_id_index" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "disputes_open_index" ON "disputes" USING btree ("sequence") WHERE "disputes"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "drafts_sender_id_sequence_index" ON "drafts" USING btree ("sender_id","sequence");--> statement-breakpoint

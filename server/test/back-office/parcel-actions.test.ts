@@ -1,4 +1,3 @@
-import { listPushTitles } from '../support/pushes.js';
 import { describe, expect, it } from 'vitest';
 
 import { HandoverRepository } from '../../src/modules/handover/handover.repository.js';
@@ -13,6 +12,7 @@ import {
   submitHandover,
 } from '../support/parcels.js';
 import { getLatestOperation, getWalletBalance } from '../support/payments.js';
+import { listPushTitles } from '../support/pushes.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
 import { createAgent } from '../support/tickets.js';
 

@@ -4,7 +4,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { MESSAGES_PER_USER, MessagesService } from '../../src/modules/chat/messages.service.js';
 import { CLOSE_CODES } from '../../src/modules/realtime/socket-protocol.js';
-import { connectToChat, createConversation, listMessages, connectDriver } from '../support/chat.js';
+import { connectDriver, connectToChat, createConversation, listMessages } from '../support/chat.js';
 import { connectUser, openSocket } from '../support/sockets.js';
 import { server, startSecondServer, useTestServer } from '../support/test-server.js';
 

@@ -104,7 +104,7 @@ describe.each([
     await settleDispute(parcel, SPLIT_WITH_CLAIM);
     expect(await getDispute(parcel[role], parcel.parcelId)).toMatchObject({
       status: 'settled',
-      settlement: { ...SPLIT_WITH_CLAIM, reason: DECISION_REASON },
+      settlement: { outcome: 'split', refundCents: 2000, reason: DECISION_REASON },
     });
   });
 

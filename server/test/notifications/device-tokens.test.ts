@@ -1,10 +1,10 @@
-import { RelayPushSender } from '../../src/integrations/push/relay-push-sender.js';
-import { RelayServer } from '../support/relay-server.js';
 import { randomUUID } from 'node:crypto';
 
 import { expect, it, onTestFinished } from 'vitest';
 
+import { RelayPushSender } from '../../src/integrations/push/relay-push-sender.js';
 import { DeviceTokensRepository } from '../../src/modules/notifications/device-tokens.repository.js';
+import { RelayServer } from '../support/relay-server.js';
 import { server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 

@@ -1,4 +1,4 @@
-import { type Column, sql } from 'drizzle-orm';
+import { type Column, eq, or, sql } from 'drizzle-orm';
 import {
   boolean,
   char,
@@ -122,6 +122,10 @@ export const parcels = pgTable(
 export type ParcelRow = typeof parcels.$inferSelect;
 export type ParcelStatus = ParcelRow['status'];
 export type SizeClass = ParcelRow['sizeClass'];
+
+/** `userId` is the parcel's sender or its booked driver. */
+export const hasParty = (userId: string) =>
+  or(eq(parcels.senderId, userId), eq(parcels.driverId, userId));
 
 export const createParcelIdColumn = () => uuid().references(() => parcels.id);
 

@@ -1,8 +1,8 @@
-import type { UserRow } from '../../database/schema/users.js';
 import { Controller, Get, Query } from '@nestjs/common';
 
 import type { Page } from '../../common/pagination.js';
-import { AgentOnly, Returns, CurrentUser } from '../../common/route.decorators.js';
+import { AgentOnly, CurrentUser, Returns } from '../../common/route.decorators.js';
+import type { UserRow } from '../../database/schema/users.js';
 import {
   type AuditEntry,
   auditEntryPageSchema,

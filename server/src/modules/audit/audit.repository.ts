@@ -1,4 +1,3 @@
-import { isTicketVisibleTo } from './ticket-visibility.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -11,6 +10,7 @@ import { parcels } from '../../database/schema/parcels.js';
 import { tickets } from '../../database/schema/tickets.js';
 import { users } from '../../database/schema/users.js';
 import type { AuditEntry, AuditQuery } from './audit.schemas.js';
+import { isTicketVisibleTo } from './ticket-visibility.js';
 
 export type NewAuditEntry = typeof auditEntries.$inferInsert;
 

@@ -1,8 +1,7 @@
 import { type Column, type SQL, sql } from 'drizzle-orm';
 
-import { parcels } from '../../database/schema/parcels.js';
+import { hasParty, parcels } from '../../database/schema/parcels.js';
 import { tickets } from '../../database/schema/tickets.js';
-import { hasParty } from '../parcels/parcel-conditions.js';
 
 /**
  * Agents are users too. They must not learn who reported them, or what someone else tells support

@@ -1,9 +1,9 @@
-import type { UserRow } from '../../database/schema/users.js';
 import { Controller, Get } from '@nestjs/common';
 
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import { AgentOnly, Returns, CurrentUser } from '../../common/route.decorators.js';
+import { AgentOnly, CurrentUser, Returns } from '../../common/route.decorators.js';
+import type { UserRow } from '../../database/schema/users.js';
 import { OverviewRepository } from './overview.repository.js';
 import { type Overview, overviewSchema } from './overview.schemas.js';
 

@@ -1,4 +1,3 @@
-import { isTicketVisibleTo } from '../audit/ticket-visibility.js';
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 
@@ -8,6 +7,7 @@ import { disputes } from '../../database/schema/disputes.js';
 import { parcels } from '../../database/schema/parcels.js';
 import { paymentOperations } from '../../database/schema/payments.js';
 import { tickets } from '../../database/schema/tickets.js';
+import { isTicketVisibleTo } from '../audit/ticket-visibility.js';
 import { isOverdueParcel } from './agent-parcels.repository.js';
 import type { Overview } from './overview.schemas.js';
 import { isUnresolvedRefusal } from './refused-operations.repository.js';

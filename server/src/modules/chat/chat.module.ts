@@ -1,8 +1,6 @@
-import { JobsModule } from '../jobs/jobs.module.js';
-import { MessagePushesRepository } from './message-pushes.repository.js';
-import { MessagePushesService } from './message-pushes.service.js';
 import { Module } from '@nestjs/common';
 
+import { JobsModule } from '../jobs/jobs.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { OffersModule } from '../offers/offers.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
@@ -14,6 +12,8 @@ import { ConversationEventsService } from './conversation-events.service.js';
 import { ConversationsController } from './conversations.controller.js';
 import { ConversationsRepository } from './conversations.repository.js';
 import { ConversationsService } from './conversations.service.js';
+import { MessagePushesRepository } from './message-pushes.repository.js';
+import { MessagePushesService } from './message-pushes.service.js';
 import { MessagesRepository } from './messages.repository.js';
 import { MessagesService } from './messages.service.js';
 

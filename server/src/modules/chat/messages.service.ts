@@ -1,8 +1,7 @@
-import { addSeconds } from 'date-fns';
-import { MessagePushesService } from './message-pushes.service.js';
 import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
+import { addSeconds } from 'date-fns';
 
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
@@ -19,6 +18,7 @@ import {
 } from './chat.schemas.js';
 import { findChatRestriction } from './chat-restriction.js';
 import { ConversationsRepository } from './conversations.repository.js';
+import { MessagePushesService } from './message-pushes.service.js';
 import { type MessageColumns, MessagesRepository } from './messages.repository.js';
 
 export const MESSAGES_PER_USER: RateLimit = {
@@ -95,7 +95,7 @@ export class MessagesService {
 
   private async storeMessage(authorId: string, form: MessageForm): Promise<MessageRow> {
     const context = await this.conversations.getContext(form.conversationId, authorId);
-    const { conversation, parcel, counterpartId: recipientId } = context;
+    const { conversation, counterpartId: recipientId } = context;
     const restriction = findChatRestriction(context);
     if (restriction) {
       throw new ApiError(

@@ -1,8 +1,8 @@
-import type { BookedParcel } from '../parcels/parcel-access.js';
 import type { HandoverAction } from '../../database/schema/handovers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Notification } from '../notifications/notification.js';
-import { addressSender, addressDriver } from '../parcels/parcels.notifications.js';
+import type { BookedParcel } from '../parcels/parcel-access.js';
+import { addressDriver, addressSender } from '../parcels/parcels.notifications.js';
 import { CONFIRMATION_HOURS } from '../parcels/rules/transitions.js';
 
 export function createHandoverNotification(

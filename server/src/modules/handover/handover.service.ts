@@ -15,8 +15,8 @@ import { canTransition, CONFIRMATION_HOURS } from '../parcels/rules/transitions.
 import { PhotosService } from '../photos/photos.service.js';
 import { countWrongEntry, createWrongCodeError, findLockError } from './code-lock.js';
 import {
-  createHandoverNotification,
   createAgentHandoverNotification,
+  createHandoverNotification,
 } from './handover.notifications.js';
 import { HandoverRepository } from './handover.repository.js';
 import type { HandoverForm } from './handover.schemas.js';

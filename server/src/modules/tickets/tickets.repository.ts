@@ -1,4 +1,3 @@
-import { isTicketVisibleTo } from '../audit/ticket-visibility.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, isNull, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -11,6 +10,7 @@ import { offers } from '../../database/schema/offers.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { ticketMessages, type TicketRow, tickets } from '../../database/schema/tickets.js';
 import { type UserRow, users } from '../../database/schema/users.js';
+import { isTicketVisibleTo } from '../audit/ticket-visibility.js';
 import type { AgentTicketQuery } from './agent-tickets.schemas.js';
 import { matchesTicketSearch } from './ticket-search.js';
 
