@@ -12,12 +12,14 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { Column, Row } from '@/components/Stack';
 import { getStatusBadge } from '@/domain/status-badge';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useOpenParcel } from '@/hooks/useOpenParcel';
 
 export function DeletionBlockers({
   blockingParcels,
 }: Pick<DeletionPreview, 'blockingParcels'>): ReactNode {
   const t = useTranslation();
   const { navigate } = useNavigation();
+const openParcel = useOpenParcel();
 
   return (
     <ScreenBody
@@ -41,7 +43,7 @@ export function DeletionBlockers({
               key={parcel.id}
               padding="md"
               onPress={() =>
-                navigate(role === 'sender' ? 'Shipment' : 'RouteSheet', { parcelId: parcel.id })
+                openParcel(parcel.id, role)
               }
             >
               <ParcelLine parcel={parcel}>

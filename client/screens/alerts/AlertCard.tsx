@@ -20,10 +20,10 @@ import { describeWeekdays, WEEKDAYS } from '@/domain/weekdays';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
-import { useOpenResultList } from '../search/useOpenResultList';
 import { describeMatchCount } from './describe-match-count';
 import { useAlertActions } from './useAlertActions';
 import { WeekdayDisc } from './WeekdayDisc';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 interface AlertCardProps {
   alert: Alert;
@@ -99,7 +99,7 @@ export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNod
 function AlertCardFooter({ alert, canAddReturnTrip }: AlertCardProps): ReactNode {
   const t = useTranslation();
   const { updateSearch } = useSearch();
-  const openResultList = useOpenResultList();
+  const openResultList = useOpenParcelsView('find');
   const actions = useAlertActions(alert, canAddReturnTrip);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 

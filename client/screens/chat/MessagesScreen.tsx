@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { listConversationsInfiniteOptions } from '@api/@tanstack/react-query.gen';
@@ -15,6 +14,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { ConversationCard } from './ConversationCard';
 import { SupportThreadCard } from './SupportThreadCard';
 import { useAnsweredTickets } from './useAnsweredTickets';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 type Thread = Conversation | Ticket;
 
@@ -28,7 +28,7 @@ function getLastMessageTime(thread: Thread): Timestamp {
 
 export function MessagesScreen(): ReactNode {
   const t = useTranslation();
-  const navigation = useNavigation();
+  const openResultList = useOpenParcelsView('find');
   const { permission } = usePushPermission();
   const { query, items: conversations } = usePagedQuery(listConversationsInfiniteOptions());
   const tickets = useAnsweredTickets();
@@ -66,8 +66,7 @@ export function MessagesScreen(): ReactNode {
             <Button
               label={t('chat.empty.action')}
               icon="search"
-              onPress={() =>
-                navigation.navigate('Home', { screen: 'Parcels', params: { view: 'find' } })
+              onPress={openResultList
               }
             />
           </EmptyState>

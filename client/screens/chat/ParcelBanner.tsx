@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,27 +14,26 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
+import { useOpenParcel } from '@/hooks/useOpenParcel';
 
 /** The parcel and its status, pinned above the thread. It opens the viewer's own screen for it. */
 export function ParcelBanner({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
   const { border } = useTheme();
-  const navigation = useNavigation();
+  const openParcel = useOpenParcel();
   const { parcel, viewerRole, agreedPriceCents } = conversation;
   const isBookedDriver = agreedPriceCents !== null;
   const hasOtherDriver = !isBookedDriver && !['published', 'cancelled'].includes(parcel.status);
   const badge = hasOtherDriver
     ? { label: t('chat.parcelTaken') }
     : getStatusBadge(parcel.status, t);
-  const driverScreen = isBookedDriver ? 'RouteSheet' : 'ParcelDetail';
+  const parcelRole = viewerRole === 'driver' && !isBookedDriver ? 'visitor' : viewerRole;
 
   return (
     <Touchable
       onPress={() =>
-        navigation.navigate(viewerRole === 'sender' ? 'Shipment' : driverScreen, {
-          parcelId: parcel.id,
-        })
+        openParcel(parcel.id, parcelRole)
       }
       style={[styles.banner, { borderColor: border }]}
     >

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,10 +19,11 @@ import { useQueueItems } from '@/offline/useQueueItems';
 import { type DeliveryRow, listDeliveryRows } from './delivery-rows';
 import { DeliveryCard } from './DeliveryCard';
 import { DeliveryDayCard } from './DeliveryDayCard';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 export function DeliveriesView(): ReactNode {
   const t = useTranslation();
-  const navigation = useNavigation();
+  const openResultList = useOpenParcelsView('find');
   const entries = useQueueItems(useSession().handoverQueue);
   const daysQuery = useQuery(listDeliveryDaysOptions());
   const { deliveries: activeDeliveries, query: activeQuery } = useActiveDeliveries();
@@ -61,8 +61,7 @@ export function DeliveriesView(): ReactNode {
           <Button
             icon="search"
             label={t('deliveries.empty.action')}
-            onPress={() =>
-              navigation.navigate('Home', { screen: 'Parcels', params: { view: 'find' } })
+            onPress={openResultList
             }
           />
         </EmptyState>

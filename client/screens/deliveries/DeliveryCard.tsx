@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Delivery } from '@api/types.gen';
@@ -7,6 +6,7 @@ import type { DeliveryStep } from '@/domain/delivery-step';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { APPEARANCES_BY_STEP } from './delivery-rows';
+import { useOpenParcel } from '@/hooks/useOpenParcel';
 
 interface DeliveryCardProps {
   delivery: Delivery;
@@ -19,7 +19,7 @@ export function DeliveryCard({
 }: DeliveryCardProps): ReactNode {
   const t = useTranslation();
   const { formatRelativeDay, formatQuantity } = useFormatters();
-  const navigation = useNavigation();
+  const openParcel = useOpenParcel();
   const { tone, icon } = APPEARANCES_BY_STEP[step];
   return (
     <ParcelCard
@@ -28,7 +28,7 @@ export function DeliveryCard({
       detail={`${formatRelativeDay(offer.pickupDate)} · ${formatQuantity(parcel.weightKg, 'kg')}`}
       badge={{ tone, icon, label: t(`deliveries.steps.${step}`) }}
       onPress={() =>
-        navigation.navigate(isBooked ? 'RouteSheet' : 'ParcelDetail', { parcelId: parcel.id })
+        openParcel(parcel.id, isBooked ? 'driver' : 'visitor')
       }
     />
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -13,6 +12,8 @@ import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { OfferSheet } from './OfferSheet';
 import { WithdrawButton } from './WithdrawButton';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
+import { useOpenParcel } from '@/hooks/useOpenParcel';
 
 const MIN_WIDTH_FOR_MESSAGE_LABEL = 375;
 
@@ -23,22 +24,23 @@ interface ParcelActionsProps {
 
 export function ParcelActions({ parcel, ownOffer }: ParcelActionsProps): ReactNode {
   const t = useTranslation();
-  const navigation = useNavigation();
-  const parcelId = parcel.id;
+  const openParcel = useOpenParcel();
+const openResultList = useOpenParcelsView('find');
+  
   switch (getParcelAvailability(parcel)) {
     case 'own':
       return (
         <Button
           tone="sender"
           label={t('parcelDetail.own.action')}
-          onPress={() => navigation.navigate('Shipment', { parcelId })}
+          onPress={() => openParcel(parcel.id, 'sender')}
         />
       );
     case 'booked':
       return (
         <Button
           label={t('parcelDetail.booked.action')}
-          onPress={() => navigation.navigate('RouteSheet', { parcelId })}
+          onPress={() => openParcel(parcel.id, 'driver')}
         />
       );
     case 'open':
@@ -58,12 +60,7 @@ export function ParcelActions({ parcel, ownOffer }: ParcelActionsProps): ReactNo
           <Button
             grow
             label={t('parcelDetail.findOthers')}
-            onPress={() =>
-              navigation.navigate(
-                'Home',
-                { screen: 'Parcels', params: { view: 'find' } },
-                { pop: true },
-              )
+            onPress={openResultList
             }
           />
         </Row>

@@ -8,17 +8,18 @@ import { Notice } from '@/components/Notice';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { LeaveSheet } from './LeaveSheet';
 import { createEmptyContent } from './parcel-form';
 import { ParcelWizard } from './ParcelWizard';
 import { PublishedResult } from './PublishedResult';
 import { useParcelWizard } from './useParcelWizard';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 /** Fills in a new parcel or a resumed draft, then publishes it or saves it for later. */
 export function NewParcelFlow({ draft }: { draft?: Draft }): ReactNode {
   const t = useTranslation();
-  const navigation = useNavigation<ScreenProps<'PostParcel'>['navigation']>();
+  const navigation = useNavigation();
+  const openShipments = useOpenParcelsView('shipments');
   const showToast = useToast();
   const wizard = useParcelWizard(draft?.content ?? createEmptyContent());
   // The draft and its parcel share one id, so a repeated request creates nothing twice.
@@ -26,9 +27,7 @@ export function NewParcelFlow({ draft }: { draft?: Draft }): ReactNode {
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isDraftSaved = useRef(false);
 
-  function openShipments(): void {
-    navigation.popTo('Home', { screen: 'Parcels', params: { view: 'shipments' } });
-  }
+  
 
   const publication = useApiMutation({
     mutationFn: (form: ParcelForm) => publishParcel({ body: { ...form, id } }),

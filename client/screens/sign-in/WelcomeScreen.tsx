@@ -46,7 +46,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       form.setError('email', { message });
     },
   });
-  const submitEmail = form.handleSubmit(({ email }) => codeRequest.mutate(email));
+  const submitEmail = form.handleSubmit(({ email }) => {
+// The return key stays active during the request, and a second request would be rate-limited.
+if (!codeRequest.isPending) { codeRequest.mutate(email); } });
 
   return (
     <KeyboardAwareScrollView

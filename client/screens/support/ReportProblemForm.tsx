@@ -20,6 +20,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import type { ScreenProps } from '@/navigation/routes';
 import { OptionsField } from './OptionsField';
 import { useProblemForm } from './useProblemForm';
 
@@ -37,7 +38,7 @@ const REASON_ICONS: Record<DisputeReason, IconName> = {
 export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'ReportProblem'>['navigation']>();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
   const photos = usePhotoUploads('claim');
@@ -45,7 +46,7 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
   const { control } = form;
   const { dirtyFields } = useFormState({ control });
   const markSaved = useUnsavedChangesGuard(
-    dirtyFields.description === true || photos.uploads.length > 0,
+    dirtyFields.description === true || dirtyFields.claimCents === true || photos.uploads.length > 0,
   );
 
   const report = useApiMutation({
@@ -53,7 +54,7 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
     onSuccess: () => {
       markSaved();
       showToast({ tone: 'success', title: t('support.problem.sentTitle') });
-      navigation.goBack();
+      navigation.popTo('Shipment', { parcelId: terms.parcel.id });
     },
     onError: useFormErrorHandler(form),
   });

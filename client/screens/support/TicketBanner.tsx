@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,22 +7,19 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/layout';
 import { TicketLine } from './TicketLine';
+import { useOpenParcel } from '@/hooks/useOpenParcel';
 
-const PARCEL_SCREENS = {
-  sender: 'Shipment',
-  driver: 'RouteSheet',
-  visitor: 'ParcelDetail',
-} as const;
+
 
 /** The ticket's subject, pinned above its thread. It opens the parcel when there is one. */
 export function TicketBanner({ ticket }: { ticket: Ticket }): ReactNode {
-  const navigation = useNavigation();
+  const openParcel = useOpenParcel();
   const { parcel, userRole } = ticket;
   return (
     <>
       {parcel && userRole ? (
         <Touchable
-          onPress={() => navigation.navigate(PARCEL_SCREENS[userRole], { parcelId: parcel.id })}
+          onPress={() => openParcel(parcel.id, userRole)}
           style={styles.banner}
         >
           <TicketLine ticket={ticket}>

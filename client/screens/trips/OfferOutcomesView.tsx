@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,10 +14,11 @@ import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ParcelOutcome } from './trip';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 export function OfferOutcomesView({ outcomes }: { outcomes: ParcelOutcome[] }): ReactNode {
   const t = useTranslation();
-  const navigation = useNavigation();
+  const openDeliveries = useOpenParcelsView('deliveries');
   const sentCount = outcomes.filter((outcome) => !outcome.refusal).length;
   const hasSent = sentCount > 0;
   return (
@@ -26,12 +26,7 @@ export function OfferOutcomesView({ outcomes }: { outcomes: ParcelOutcome[] }): 
       footer={
         <Button
           label={t('trips.outcomes.openDeliveries')}
-          onPress={() =>
-            navigation.navigate(
-              'Home',
-              { screen: 'Parcels', params: { view: 'deliveries' } },
-              { pop: true },
-            )
+          onPress={openDeliveries
           }
         />
       }

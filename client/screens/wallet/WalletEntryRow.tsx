@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -14,6 +13,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Translate } from '@/i18n/translate';
 import { formatRoute } from '@/lib/formatters';
+import { useOpenParcel } from '@/hooks/useOpenParcel';
 
 /** Below this width, in points of unscaled text, the icon gives its room to the title. */
 const MIN_WIDTH_WITH_ICON = 340;
@@ -32,7 +32,7 @@ const APPEARANCES: Record<WalletEntryKind | PayoutStatus, { icon: IconName; tone
 export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
   const t = useTranslation();
   const { formatDate, formatExactEuros } = useFormatters();
-  const { navigate } = useNavigation();
+  const openParcel = useOpenParcel();
   const { width, fontScale } = useWindowDimensions();
   const { kind, parcel, payoutStatus } = entry;
   const isFailed = payoutStatus === 'failed';
@@ -66,9 +66,9 @@ export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
   if (!parcel) {
     return content;
   }
-  const screenName = kind === 'cover_claim' ? 'Shipment' : 'RouteSheet';
+  const role = kind === 'cover_claim' ? 'sender' : 'driver';
   return (
-    <Touchable onPress={() => navigate(screenName, { parcelId: parcel.id })}>{content}</Touchable>
+    <Touchable onPress={() => openParcel(parcel.id, role)}>{content}</Touchable>
   );
 }
 

@@ -16,18 +16,19 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Formatters } from '@/lib/formatters';
-import type { ScreenProps } from '@/navigation/routes';
 import { WalletEntryRow } from './WalletEntryRow';
 import { WalletSummary } from './WalletSummary';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 interface MonthGroup {
   month: string;
   entries: WalletEntry[];
 }
 
-export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
+export function WalletScreen(): ReactNode {
   const t = useTranslation();
   const formatters = useFormatters();
+  const openResultList = useOpenParcelsView('find');
   const walletQuery = useQuery(getWalletOptions());
   const { query: entriesQuery, items: entries } = usePagedQuery(listWalletEntriesInfiniteOptions());
   const refetch = (): Promise<unknown> =>
@@ -56,8 +57,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
                   variant="outline"
                   icon="search"
                   label={t('wallet.history.findParcel')}
-                  onPress={() =>
-                    navigation.popTo('Home', { screen: 'Parcels', params: { view: 'find' } })
+                  onPress={openResultList
                   }
                 />
               </EmptyState>

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useOpenResultList } from '../useOpenResultList';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 export function MapFailure({
   topInset,
@@ -15,7 +15,7 @@ export function MapFailure({
   onRetry: () => void;
 }): ReactNode {
   const t = useTranslation();
-  const openResultList = useOpenResultList();
+  const openResultList = useOpenParcelsView('find');
   return (
     <Column grow style={{ paddingTop: topInset }}>
       <ScreenBody>

@@ -16,8 +16,8 @@ import { useSearch } from '@/contexts/SearchContext';
 import { useTranslation } from '@/hooks/useTranslation';
 import { TruncationNotice } from '../TruncationNotice';
 import { useEmptyResults } from '../useEmptyResults';
-import { useOpenResultList } from '../useOpenResultList';
 import { FloatingSurface } from './FloatingSurface';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 /** The bottom of the map while no parcel is selected: the state of the search and what to do next. */
 export function ResultsPanel({ query }: { query: UseQueryResult<SearchResults> }): ReactNode {
@@ -55,7 +55,7 @@ export function ResultsPanel({ query }: { query: UseQueryResult<SearchResults> }
 function ResultActions({ results }: { results: SearchResults }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const openResultList = useOpenResultList();
+  const openResultList = useOpenParcelsView('find');
   const { area } = useSearch().search;
   return (
     <>
