@@ -2,7 +2,9 @@ import type { HandoverAction, ParcelEvent, RouteSheet } from '@api/types.gen';
 import type { HandoverEntry } from '@/offline/handover-queue';
 
 export const HANDOVER_ACTIONS = ['pickup', 'delivery'] as const;
-const STATUS_BY_ACTION = { pickup: 'picked_up', delivery: 'delivered' } as const;
+export const STOP_NAMES_BY_ACTION = { pickup: 'pickup', delivery: 'drop' } as const;
+
+const STATUSES_BY_ACTION = { pickup: 'picked_up', delivery: 'delivered' } as const;
 
 /** A parcel's entries that are still on the phone: unsent, or refused. */
 export type ParcelEntries = Partial<Record<HandoverAction, HandoverEntry>>;
@@ -23,7 +25,7 @@ export function findHandoverEvent(
   { events }: Pick<RouteSheet, 'events'>,
   action: HandoverAction,
 ): ParcelEvent | undefined {
-  return events.find((event) => event.status === STATUS_BY_ACTION[action]);
+  return events.find((event) => event.status === STATUSES_BY_ACTION[action]);
 }
 
 /** An unsent entry counts as done, so that a driver with no signal can go on to the delivery. */

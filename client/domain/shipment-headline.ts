@@ -1,16 +1,12 @@
 import type { Shipment } from '@api/types.gen';
 import type { Translate } from '@/i18n/translate';
 import type { Formatters } from '@/lib/formatters';
+import { hasDispute } from './parcel-history';
 
 type ShipmentFacts = Pick<
   Shipment,
   'status' | 'pickupTown' | 'dropTown' | 'pickupDate' | 'completionDeadlineAt' | 'events'
 >;
-
-/** True for an open dispute and for a settled one. */
-export function hasDispute({ events }: Pick<Shipment, 'events'>): boolean {
-  return events.some(({ status }) => status === 'disputed');
-}
 
 /** What the sender reads first: where the parcel is, and what happens next. */
 export function getShipmentHeadline(

@@ -1,6 +1,5 @@
 export const account = {
   signedInAs: 'Signed in as %{email}',
-  contactSupport: 'Contact support',
   stats: { deliveries: { one: 'Delivery', other: 'Deliveries' }, co2Saved: 'CO₂ saved' },
   menu: {
     wallet: 'Wallet',

@@ -1,5 +1,4 @@
 export const chat = {
-  support: 'Hayon support',
   photo: 'Photo',
   photoRemoved: 'This photo was removed.',
   ownPreview: 'You: %{text}',
@@ -44,6 +43,6 @@ export const chat = {
     arrivalTime: 'When will you arrive?',
     thanks: 'Thank you!',
   },
-  menu: { profile: 'View profile', report: 'Report' },
+  viewProfile: 'View profile',
   blocked: 'You have blocked this person.',
 };

@@ -1,5 +1,4 @@
 export const handover = {
-  contactSupport: 'Contact support',
   saveFailed: "We couldn't save this on your phone. Free up some space and try again.",
   sheet: {
     title: 'Route sheet',

@@ -27,7 +27,6 @@ export const reviews = {
   profile: {
     memberSince: 'Since %{month}',
     shipmentCount: { one: '%{count} parcel sent', other: '%{count} parcels sent' },
-    report: 'Report',
     empty: 'Not reviewed yet',
     ownEmpty: 'Your reviews will appear here',
     emptyHint: 'Sender and driver rate each other after each completed delivery.',

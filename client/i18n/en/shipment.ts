@@ -3,7 +3,6 @@ export const shipment = {
   offlineCodes: 'Your codes still work.',
   messageDriver: 'Message %{name}',
   callDriver: 'Call %{name}',
-  callFailed: "This device can't call. The number is %{phone}.",
   menu: {
     edit: 'Edit parcel',
     receipt: 'View receipt',

@@ -2,7 +2,6 @@ import type { account as english } from '../en/account';
 
 export const account: typeof english = {
   signedInAs: 'Session ouverte avec %{email}',
-  contactSupport: 'Contacter l’assistance',
   stats: { deliveries: { one: 'Livraison', other: 'Livraisons' }, co2Saved: 'CO₂ évité' },
   menu: {
     wallet: 'Porte-monnaie',

@@ -1,7 +1,6 @@
 import type { chat as english } from '../en/chat';
 
 export const chat: typeof english = {
-  support: 'Assistance Hayon',
   photo: 'Photo',
   photoRemoved: 'Cette photo a été supprimée.',
   ownPreview: 'Vous : %{text}',
@@ -48,6 +47,6 @@ export const chat: typeof english = {
     arrivalTime: 'À quelle heure arrivez-vous ?',
     thanks: 'Merci !',
   },
-  menu: { profile: 'Voir le profil', report: 'Signaler' },
+  viewProfile: 'Voir le profil',
   blocked: 'Vous avez bloqué cette personne.',
 };

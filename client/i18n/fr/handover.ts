@@ -1,7 +1,6 @@
 import type { handover as english } from '../en/handover';
 
 export const handover: typeof english = {
-  contactSupport: 'Contacter l’assistance',
   saveFailed: 'Enregistrement impossible sur ce téléphone. Libérez de l’espace, puis réessayez.',
   sheet: {
     title: 'Feuille de route',

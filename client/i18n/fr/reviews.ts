@@ -29,7 +29,6 @@ export const reviews: typeof english = {
   profile: {
     memberSince: 'Depuis %{month}',
     shipmentCount: { one: '%{count} colis envoyé', other: '%{count} colis envoyés' },
-    report: 'Signaler',
     empty: 'Aucun avis pour le moment',
     ownEmpty: 'Vos avis apparaîtront ici',
     emptyHint: 'Expéditeur et conducteur s’évaluent après chaque livraison terminée.',

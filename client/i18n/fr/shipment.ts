@@ -5,7 +5,6 @@ export const shipment: typeof english = {
   offlineCodes: 'Vos codes restent valables.',
   messageDriver: 'Écrire à %{name}',
   callDriver: 'Appeler %{name}',
-  callFailed: 'Appel impossible depuis cet appareil. Composez le %{phone}.',
   menu: {
     edit: 'Modifier le colis',
     receipt: 'Voir le reçu',

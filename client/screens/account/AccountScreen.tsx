@@ -18,7 +18,7 @@ import { useSignOut } from './useSignOut';
 
 export function AccountScreen(): ReactNode {
   const t = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const account = useAccount();
   const signOut = useSignOut();
@@ -32,7 +32,7 @@ export function AccountScreen(): ReactNode {
             icon="alert-octagon"
             title={t('account.suspension.title')}
             message={t('account.suspension.message')}
-            action={{ label: t('account.contactSupport'), onPress: () => navigate('NewTicket') }}
+            action={{ label: t('common.contactSupport'), onPress: () => navigation.navigate('NewTicket') }}
           />
         )}
         <ProfileCard user={account} />
@@ -41,30 +41,30 @@ export function AccountScreen(): ReactNode {
           <ListRow
             icon="user"
             label={t('account.menu.profile')}
-            onPress={() => navigate('EditProfile')}
+            onPress={() => navigation.navigate('EditProfile')}
           />
           <ListRow
             icon="truck"
             label={t('account.menu.vehicle')}
             detail={account.vehicleType && t(`common.vehicles.${account.vehicleType}`)}
-            onPress={() => navigate('Vehicle')}
+            onPress={() => navigation.navigate('Vehicle')}
           />
           <ListRow
             icon="star"
             label={t('account.menu.ratings')}
-            onPress={() => navigate('PublicProfile', { userId: account.id })}
+            onPress={() => navigation.navigate('PublicProfile', { userId: account.id })}
           />
         </ListCard>
         <ListCard>
           <ListRow
             icon="bell"
             label={t('account.menu.notifications')}
-            onPress={() => navigate('NotificationSettings')}
+            onPress={() => navigation.navigate('NotificationSettings')}
           />
           <ListRow
             icon="globe"
             label={t('account.menu.preferences')}
-            onPress={() => navigate('Preferences')}
+            onPress={() => navigation.navigate('Preferences')}
           />
           <SupportRow />
         </ListCard>
@@ -72,12 +72,12 @@ export function AccountScreen(): ReactNode {
           <ListRow
             icon="slash"
             label={t('account.menu.blockedUsers')}
-            onPress={() => navigate('BlockedUsers')}
+            onPress={() => navigation.navigate('BlockedUsers')}
           />
           <ListRow
             icon="info"
             label={t('account.menu.credits')}
-            onPress={() => navigate('Credits')}
+            onPress={() => navigation.navigate('Credits')}
           />
         </ListCard>
         <Button
@@ -91,7 +91,7 @@ export function AccountScreen(): ReactNode {
           variant="text"
           tone="neutral"
           label={t('account.menu.deleteAccount')}
-          onPress={() => navigate('DeleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ScreenBody>
     </Screen>
@@ -100,7 +100,7 @@ export function AccountScreen(): ReactNode {
 
 function WalletRow(): ReactNode {
   const t = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { formatExactEuros } = useFormatters();
   const wallet = useQuery(getWalletOptions()).data;
   return (
@@ -108,14 +108,14 @@ function WalletRow(): ReactNode {
       icon="credit-card"
       label={t('account.menu.wallet')}
       detail={wallet && formatExactEuros(wallet.balanceCents)}
-      onPress={() => navigate('Wallet')}
+      onPress={() => navigation.navigate('Wallet')}
     />
   );
 }
 
 function SupportRow(): ReactNode {
   const t = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { items: tickets = [] } = usePagedQuery(listTicketsInfiniteOptions());
   const unreadCount = tickets.reduce((total, ticket) => total + ticket.unreadCount, 0);
   return (
@@ -127,7 +127,7 @@ function SupportRow(): ReactNode {
           <Badge tone="success" label={t('account.menu.replyCount', { count: unreadCount })} />
         )
       }
-      onPress={() => navigate('Support')}
+      onPress={() => navigation.navigate('Support')}
     />
   );
 }

@@ -14,6 +14,7 @@ import { Avatar } from '@/components/user/Avatar';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnblockUser } from '@/hooks/useUnblockUser';
+import { getUserName } from '@/domain/user-name';
 
 export function BlockedUsersScreen(): ReactNode {
   const t = useTranslation();
@@ -44,7 +45,7 @@ export function BlockedUsersScreen(): ReactNode {
 function BlockedUserCard({ user }: { user: PublicUser }): ReactNode {
   const t = useTranslation();
   const unblocking = useUnblockUser(user);
-  const name = user.displayName ?? t('common.user.deleted');
+  const name = getUserName(user, t);
   return (
     <Card padding="md">
       <Row gap="md">

@@ -18,7 +18,7 @@ export function DeletionBlockers({
   blockingParcels,
 }: Pick<DeletionPreview, 'blockingParcels'>): ReactNode {
   const t = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
 const openParcel = useOpenParcel();
 
   return (
@@ -26,8 +26,8 @@ const openParcel = useOpenParcel();
       footer={
         <Button
           variant="outline"
-          label={t('account.contactSupport')}
-          onPress={() => navigate('NewTicket')}
+          label={t('common.contactSupport')}
+          onPress={() => navigation.navigate('NewTicket')}
         />
       }
     >

@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 
 import type { DeletionPreview } from '@api/types.gen';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import type { IconName } from '@/components/Icon';
-import { IconDisc } from '@/components/IconDisc';
 import { ScreenBody } from '@/components/ScreenBody';
-import { Column, Row } from '@/components/Stack';
-import type { Tone } from '@/constants/colors';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { MoneyOwedNotice } from './MoneyOwedNotice';
 import { useAccountDeletion } from './useAccountDeletion';
+import { Headline } from '@/components/Headings';
+import { FactRow } from '@/components/FactRow';
 
 export function DeletionSummary({ preview }: { preview: DeletionPreview }): ReactNode {
   const t = useTranslation();
@@ -58,29 +55,24 @@ export function DeletionSummary({ preview }: { preview: DeletionPreview }): Reac
         />
       }
     >
-      <Column gap="xs">
-        <AppText role="heading" variant="title">
-          {t('account.deletion.heading')}
-        </AppText>
-        <AppText color="muted">{t('account.deletion.introduction')}</AppText>
-      </Column>
+      <Headline title={t('account.deletion.heading')} message={t('account.deletion.introduction')} />
       <MoneyOwedNotice preview={preview} />
       <Card gap="lg">
-        <Consequence
+        <FactRow isTopAligned
           icon="user-x"
           tone="error"
           title={t('account.deletion.erased')}
           detail={t('account.deletion.erasedHint')}
         />
         {cancellations.length > 0 && (
-          <Consequence
+          <FactRow isTopAligned
             icon="package"
             tone="warning"
             title={t('account.deletion.cancelled')}
             detail={cancellations.join(' ')}
           />
         )}
-        <Consequence
+        <FactRow isTopAligned
           icon="archive"
           tone="neutral"
           title={t('account.deletion.kept')}
@@ -88,26 +80,5 @@ export function DeletionSummary({ preview }: { preview: DeletionPreview }): Reac
         />
       </Card>
     </ScreenBody>
-  );
-}
-
-interface ConsequenceProps {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  detail: string;
-}
-
-function Consequence({ icon, tone, title, detail }: ConsequenceProps): ReactNode {
-  return (
-    <Row gap="md" align="flex-start">
-      <IconDisc icon={icon} tone={tone} size={40} />
-      <Column grow>
-        <AppText variant="subheading">{title}</AppText>
-        <AppText variant="small" color="muted">
-          {detail}
-        </AppText>
-      </Column>
-    </Row>
   );
 }

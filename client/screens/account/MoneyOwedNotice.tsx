@@ -10,7 +10,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 export function MoneyOwedNotice({ preview }: { preview: DeletionPreview }): ReactNode {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { owedCents, claimedCents, payoutAccountLast4 } = preview;
 
   const title = [
@@ -39,7 +39,7 @@ export function MoneyOwedNotice({ preview }: { preview: DeletionPreview }): Reac
       icon="alert-triangle"
       title={title}
       message={t('account.deletion.owedWithoutAccount')}
-      action={{ label: t('account.deletion.addAccount'), onPress: () => navigate('PayoutAccount') }}
+      action={{ label: t('account.deletion.addAccount'), onPress: () => navigation.navigate('PayoutAccount') }}
     />
   );
 }

@@ -20,6 +20,7 @@ import { useProfileForm } from './useProfileForm';
 import { useSignOut } from './useSignOut';
 import { useVehicleForm } from './useVehicleForm';
 import { VehicleFields } from './VehicleFields';
+import { SectionHeading } from '@/components/Headings';
 
 /** Saving completes the profile, and the root navigator then replaces this screen with Home. */
 export function ProfileSetupScreen(): ReactNode {
@@ -56,14 +57,7 @@ export function ProfileSetupScreen(): ReactNode {
         {defaultVehicles && (
           <>
             <Divider />
-            <Column>
-              <AppText role="heading" variant="heading">
-                {t('account.setup.vehicle')}
-              </AppText>
-              <AppText variant="small" color="muted">
-                {t('account.setup.vehicleHint')}
-              </AppText>
-            </Column>
+            <SectionHeading title={t('account.setup.vehicle')} hint={t('account.setup.vehicleHint')} />
             <VehicleFields form={vehicleForm} defaultVehicles={defaultVehicles} />
           </>
         )}

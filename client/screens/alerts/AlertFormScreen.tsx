@@ -42,10 +42,10 @@ function AlertFormBody({ editedAlert }: { editedAlert?: Alert }): ReactNode {
   const navigation = useNavigation();
   const form = useRouteForm(editedAlert && toRoute(editedAlert));
   const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
-  const saveMutation = useSaveAlert(editedAlert);
+  const alertSave = useSaveAlert(editedAlert);
 
   function saveAlert(route: Route): void {
-    saveMutation.mutate(route, {
+    alertSave.mutate(route, {
       onSuccess: () => {
         markSaved();
         navigation.goBack();
@@ -59,7 +59,7 @@ function AlertFormBody({ editedAlert }: { editedAlert?: Alert }): ReactNode {
       footer={
         <Button
           label={t('alerts.save')}
-          isBusy={saveMutation.isPending}
+          isBusy={alertSave.isPending}
           onPress={form.handleSubmit(saveAlert)}
         />
       }

@@ -17,8 +17,8 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
   const showToast = useToast();
   const askConfirmation = useConfirmation();
   const { id: alertId, origin, destination } = alert;
-  const saveMutation = useSaveAlert();
-  const deleteMutation = useApiMutation({
+  const alertSave = useSaveAlert();
+  const alertDeletion = useApiMutation({
     mutationFn: () => deleteAlert({ path: { alertId } }),
     onSuccess: () => showToast({ tone: 'success', title: t('alerts.deleted') }),
   });
@@ -33,7 +33,7 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteMutation.mutate();
+      alertDeletion.mutate();
     }
   }
 
@@ -51,7 +51,7 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
     canAddReturnTrip && {
       icon: 'repeat',
       label: t('alerts.addReturnTrip'),
-      onPress: () => saveMutation.mutate(createReturnRoute(alert)),
+      onPress: () => alertSave.mutate(createReturnRoute(alert)),
     },
     { icon: 'trash-2', label: t('alerts.delete'), isDestructive: true, onPress: confirmDeletion },
   ];

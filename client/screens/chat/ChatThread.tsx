@@ -24,6 +24,7 @@ import { buildThreadItems, type ThreadItem } from './thread-items';
 import { useQueuedMessages } from './useQueuedMessages';
 import { useReadReceipts } from './useReadReceipts';
 import { useSendMessage } from './useSendMessage';
+import { getUserName } from '@/domain/user-name';
 
 export function ChatThread({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslation();
@@ -61,7 +62,7 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
   const emptyState = (
     <EmptyState
       illustration="messages"
-      title={t('chat.start.title', { name: counterpart.displayName ?? t('common.user.deleted') })}
+      title={t('chat.start.title', { name: getUserName(counterpart, t) })}
       message={t('chat.start.message')}
     />
   );

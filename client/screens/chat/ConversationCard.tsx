@@ -13,6 +13,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { buildThreadItems } from './thread-items';
 import { type MessagePreview, ThreadCard } from './ThreadCard';
 import { useQueuedMessages } from './useQueuedMessages';
+import { getUserName } from '@/domain/user-name';
 
 export function ConversationCard({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslation();
@@ -38,7 +39,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
             </View>
           </View>
         }
-        name={counterpart.displayName ?? t('common.user.deleted')}
+        name={getUserName(counterpart, t)}
         subject={parcel.title}
         preview={preview}
         unreadCount={unreadCount}

@@ -13,7 +13,7 @@ export function SupportThreadCard({ ticket }: { ticket: Ticket }): ReactNode {
   return (
     <ThreadCard
       image={<IconDisc icon="life-buoy" size={60} />}
-      name={t('chat.support')}
+      name={t('support.teamName')}
       subject={getTicketTitle(ticket, t)}
       preview={{ text: getTicketPreview(ticket, t), sentAt: ticket.lastMessageAt }}
       unreadCount={ticket.unreadCount}

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { Conversation, Message } from '@api/types.gen';
 import { useSession } from '@/contexts/SessionContext';
 
-/** Marks `messages` (newest first) as read for as long as the screen is in front. */
+/** Marks `messages` (newest first) as read for as long as the screen has the focus. */
 export function useReadReceipts(
   { id: conversationId, counterpart }: Conversation,
   messages: Message[],

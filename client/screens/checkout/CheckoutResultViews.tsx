@@ -12,6 +12,7 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
+import { getUserName } from '@/domain/user-name';
 
 export function BookedView({ checkout }: { checkout: Checkout }): ReactNode {
   const t = useTranslation();
@@ -24,7 +25,7 @@ export function BookedView({ checkout }: { checkout: Checkout }): ReactNode {
         icon="check"
         title={t('checkout.booked.title')}
         message={t('checkout.booked.message', {
-          name: driver.displayName ?? t('common.user.deleted'),
+          name: getUserName(driver, t),
         })}
       >
         <Card>

@@ -12,7 +12,7 @@ import { PaymentFormView } from './PaymentFormView';
 import { BankConfirmationView, CheckingView } from './PaymentPendingViews';
 import { usePayment } from './usePayment';
 
-/** Chooses the step. It owns the form, so the typed card outlives a visit to the bank's page. */
+/** Chooses the step. It owns the form, so the typed card is kept during a visit to the bank's page. */
 export function PaymentFlow({
   checkout,
   isExpired,

@@ -19,6 +19,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { CardForm } from './card-form';
 import { CardFields } from './CardFields';
 import type { Payment } from './usePayment';
+import { getUserName } from '@/domain/user-name';
 
 interface PaymentFormViewProps {
   checkout: Checkout;
@@ -84,7 +85,7 @@ function PaymentTerms({
   const { formatDateTime } = useFormatters();
   const isCancellationFree = useRemainingSeconds(freeCancellationEndsAt) > 0;
   const escrowText = t('checkout.terms.escrow', {
-    name: driver.displayName ?? t('common.user.deleted'),
+    name: getUserName(driver, t),
   });
   const cancellationText = isCancellationFree
     ? t('checkout.terms.freeCancellation', {

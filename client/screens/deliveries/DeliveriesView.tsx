@@ -1,16 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import {
   listDeliveriesInfiniteOptions,
   listDeliveryDaysOptions,
 } from '@api/@tanstack/react-query.gen';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
-import { SPACING } from '@/constants/layout';
 import { useSession } from '@/contexts/SessionContext';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -20,6 +17,7 @@ import { type DeliveryRow, listDeliveryRows } from './delivery-rows';
 import { DeliveryCard } from './DeliveryCard';
 import { DeliveryDayCard } from './DeliveryDayCard';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
+import { GroupHeading } from '@/components/Headings';
 
 export function DeliveriesView(): ReactNode {
   const t = useTranslation();
@@ -79,11 +77,7 @@ function DeliveryListRow({ row }: { row: DeliveryRow }): ReactNode {
       return <DeliveryCard delivery={row.delivery} step={row.step} />;
     case 'heading':
       return (
-        <AppText role="heading" variant="label" color="muted" style={styles.heading}>
-          {t(`deliveries.groups.${row.group}`, { total: row.count })}
-        </AppText>
+        <GroupHeading title={t(`deliveries.groups.${row.group}`, { total: row.count })} />
       );
   }
 }
-
-const styles = StyleSheet.create({ heading: { paddingTop: SPACING.sm } });

@@ -13,26 +13,27 @@ import { findParcelEntries } from '@/domain/handover-progress';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useQueueItems } from '@/offline/useQueueItems';
+import { Price } from '@/components/Price';
 
 /** A day's booked parcels as one list of stops, in driving order. */
 export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
   const t = useTranslation();
-  const { formatEuros, formatQuantity, formatRelativeDay } = useFormatters();
+  const { formatQuantity, formatRelativeDay } = useFormatters();
   const navigation = useNavigation();
   const entries = useQueueItems(useSession().handoverQueue);
 
-  function isVisited({ isDone, parcel, action }: DeliveryStop): boolean {
+  function isDoneOrQueued({ isDone, parcel, action }: DeliveryStop): boolean {
     const entry = findParcelEntries(entries, parcel.id)[action];
     return isDone || (entry !== undefined && !entry.refusal);
   }
 
-  const nextStop = day.stops.find((stop) => !isVisited(stop));
+  const nextStop = day.stops.find((stop) => !isDoneOrQueued(stop));
 
   function renderBadge(stop: DeliveryStop): ReactNode {
     if (stop.isDone) {
       return <Badge tone="success" icon="check" label={t('deliveries.day.done')} />;
     }
-    if (isVisited(stop)) {
+    if (isDoneOrQueued(stop)) {
       return <Badge tone="warning" icon="clock" label={t('deliveries.day.saved')} />;
     }
     return stop === nextStop && <Badge tone="driver" label={t('deliveries.day.next')} />;
@@ -52,9 +53,7 @@ export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
             })}
           </AppText>
         </Column>
-        <AppText variant="heading" weight="bold" color="accent" isTabular>
-          {formatEuros(day.earningsCents)}
-        </AppText>
+        <Price cents={day.earningsCents} color="accent" />
       </Row>
       <Divider />
       <Column>

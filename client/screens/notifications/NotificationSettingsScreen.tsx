@@ -38,17 +38,17 @@ export function NotificationSettingsScreen(): ReactNode {
 
 function GroupSwitches({ settings }: { settings: NotificationSettings }): ReactNode {
   const t = useTranslation();
-  const saving = useApiMutation({
+  const settingsUpdate = useApiMutation({
     mutationFn: (body: NotificationSettings) => updateNotificationSettings({ body }),
     // Saves in turn, so that the last switch pressed is the last to reach the server.
     scope: { id: 'notificationSettings' },
   });
   // A switch moves at once, and moves back if the save fails.
-  const { mutedGroups } = saving.isPending ? saving.variables : settings;
+  const { mutedGroups } = settingsUpdate.isPending ? settingsUpdate.variables : settings;
 
   function switchGroup(group: NotificationGroup, isEnabled: boolean): void {
     const otherGroups = mutedGroups.filter((mutedGroup) => mutedGroup !== group);
-    saving.mutate({ mutedGroups: isEnabled ? otherGroups : [...otherGroups, group] });
+    settingsUpdate.mutate({ mutedGroups: isEnabled ? otherGroups : [...otherGroups, group] });
   }
 
   return (

@@ -47,7 +47,7 @@ export function OfferSheet({ parcel, onClose }: OfferSheetProps): ReactNode {
       pickupDate: firstDate,
     },
   });
-  const offering = useApiMutation({
+  const offerCreation = useApiMutation({
     mutationFn: (body: OfferForm) => createOffer({ path: { parcelId: parcel.id }, body }),
     onError: useFormErrorHandler(form),
     onSuccess: () => showToast({ tone: 'success', title: t('parcelDetail.offer.sent') }),
@@ -61,8 +61,8 @@ export function OfferSheet({ parcel, onClose }: OfferSheetProps): ReactNode {
       footer={
         <Button
           label={t('parcelDetail.offer.send')}
-          isBusy={offering.isPending}
-          onPress={form.handleSubmit((offer) => offering.mutate(offer, { onSuccess: onClose }))}
+          isBusy={offerCreation.isPending}
+          onPress={form.handleSubmit((offer) => offerCreation.mutate(offer, { onSuccess: onClose }))}
         />
       }
     >

@@ -7,13 +7,13 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { getParcelAvailability } from '@/domain/parcel-availability';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { OfferSheet } from './OfferSheet';
 import { WithdrawButton } from './WithdrawButton';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useOpenParcel } from '@/hooks/useOpenParcel';
+import { Price } from '@/components/Price';
 
 const MIN_WIDTH_FOR_MESSAGE_LABEL = 375;
 
@@ -70,14 +70,11 @@ const openResultList = useOpenParcelsView('find');
 
 function OfferActions({ parcel }: { parcel: ParcelDetail }): ReactNode {
   const t = useTranslation();
-  const { formatEuros } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Row wrap gap="sm">
       <Column accessible style={styles.price}>
-        <AppText variant="heading" weight="bold" isTabular>
-          {formatEuros(parcel.suggestedPriceCents)}
-        </AppText>
+        <Price cents={parcel.suggestedPriceCents} />
         <AppText variant="caption" color="muted">
           {t('parcelDetail.suggested')}
         </AppText>

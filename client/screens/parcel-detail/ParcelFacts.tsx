@@ -11,7 +11,7 @@ import { UserSummary } from '@/components/user/UserSummary';
 import { describeStopAccess } from '@/domain/stop-access';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { FactRow } from './FactRow';
+import { FactRow } from '@/components/FactRow';
 import { VehicleFit } from './VehicleFit';
 
 export function ParcelFacts({ parcel }: { parcel: ParcelDetail }): ReactNode {

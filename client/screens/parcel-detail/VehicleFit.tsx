@@ -6,7 +6,7 @@ import { Touchable } from '@/components/Touchable';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { FactRow } from './FactRow';
+import { FactRow } from '@/components/FactRow';
 
 /** Whether the item fits the viewer's vehicle. It opens the vehicle's settings. */
 export function VehicleFit({ fitsVehicle }: { fitsVehicle: boolean | null }): ReactNode {

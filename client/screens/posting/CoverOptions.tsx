@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Quote } from '@api/types.gen';
-import { AppText } from '@/components/AppText';
 import { OptionCard } from '@/components/form/OptionCard';
 import { Column, Row } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { PARCEL_LIMITS } from './parcel-form';
+import { SectionHeading } from '@/components/Headings';
 
 /** At the default text size. Three cells share a line when they fit. */
 const MIN_CELL_WIDTH = 98;
@@ -41,14 +41,7 @@ export function CoverOptions({
 
   return (
     <Column gap="md">
-      <Column>
-        <AppText role="heading" variant="heading">
-          {t('posting.price.cover')}
-        </AppText>
-        <AppText variant="small" color="muted">
-          {t('posting.price.coverHint')}
-        </AppText>
-      </Column>
+      <SectionHeading title={t('posting.price.cover')} hint={t('posting.price.coverHint')} />
       <Row wrap role="radiogroup" style={styles.grid}>
         {PARCEL_LIMITS.coverLevelCents.enum.map((levelCents) => (
           <View key={levelCents} style={[styles.cell, { minWidth: MIN_CELL_WIDTH * fontScale }]}>

@@ -28,16 +28,16 @@ export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNod
   const start = useController({ control, name: 'windowStart' });
   const end = useController({ control, name: 'windowEnd' });
   const urgent = useController({ control, name: 'urgent' });
-  const window: DateWindow = {
+  const dateWindow: DateWindow = {
     windowStart: start.field.value,
     windowEnd: end.field.value,
     urgent: urgent.field.value,
   };
   const today = getToday();
-  const latestEnd = findLatestEnd(window);
+  const latestEnd = findLatestEnd(dateWindow);
 
   function changeWindow(changes: Partial<DateWindow>): void {
-    const nextWindow = clampWindowEnd({ ...window, ...changes });
+    const nextWindow = clampWindowEnd({ ...dateWindow, ...changes });
     start.field.onChange(nextWindow.windowStart);
     end.field.onChange(nextWindow.windowEnd);
     urgent.field.onChange(nextWindow.urgent);
@@ -53,7 +53,7 @@ export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNod
               key={name}
               label={t(`posting.dates.windows.${name}`)}
               isSelected={
-                preset.windowStart === window.windowStart && preset.windowEnd === window.windowEnd
+                preset.windowStart === dateWindow.windowStart && preset.windowEnd === dateWindow.windowEnd
               }
               onPress={() => changeWindow(preset)}
             />
@@ -62,14 +62,14 @@ export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNod
       </ChipRow>
       <DateField
         label={t('posting.dates.firstDay')}
-        value={window.windowStart}
+        value={dateWindow.windowStart}
         error={start.fieldState.error?.message}
         onChange={(windowStart) => changeWindow({ windowStart })}
       />
       <DateField
         label={t('posting.dates.lastDay')}
-        value={window.windowEnd}
-        minimumDate={window.windowStart && window.windowStart > today ? window.windowStart : today}
+        value={dateWindow.windowEnd}
+        minimumDate={dateWindow.windowStart && dateWindow.windowStart > today ? dateWindow.windowStart : today}
         maximumDate={latestEnd && latestEnd >= today ? latestEnd : undefined}
         error={end.fieldState.error?.message}
         onChange={(windowEnd) => changeWindow({ windowEnd })}
@@ -78,11 +78,11 @@ export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNod
         <SwitchRow
           label={t('common.parcel.urgent')}
           hint={t('posting.dates.urgentHint', { limit: MAX_URGENT_DAY_COUNT })}
-          value={window.urgent}
+          value={dateWindow.urgent}
           onChange={(isUrgent) => changeWindow({ urgent: isUrgent })}
         />
       </Card>
-      {!window.urgent && <Notice icon="users" message={t('posting.dates.advice')} />}
+      {!dateWindow.urgent && <Notice icon="users" message={t('posting.dates.advice')} />}
     </>
   );
 }

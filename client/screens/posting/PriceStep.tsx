@@ -16,6 +16,7 @@ import { CoverOptions } from './CoverOptions';
 import { EstimateNotice } from './EstimateNotice';
 import { PARCEL_LIMITS, type WizardForm } from './parcel-form';
 import { useMeasurements } from './useMeasurements';
+import { Price } from '@/components/Price';
 
 const PRICE_LIMITS = PARCEL_LIMITS.suggestedPriceCents;
 
@@ -92,9 +93,7 @@ function TotalCard({ quote }: { quote: Quote }): ReactNode {
             })}
           </AppText>
         </Column>
-        <AppText variant="heading" weight="bold" isTabular>
-          {formatEuros(quote.totalCents)}
-        </AppText>
+        <Price cents={quote.totalCents} />
       </Row>
     </Card>
   );

@@ -22,14 +22,14 @@ export function findLatestEnd({ windowStart, urgent }: DateWindow): CalendarDate
 }
 
 /** Moves the last day to the nearest one that the first day and the urgency allow. */
-export function clampWindowEnd(window: DateWindow): DateWindow {
-  const { windowStart, windowEnd } = window;
+export function clampWindowEnd(dateWindow: DateWindow): DateWindow {
+  const { windowStart, windowEnd } = dateWindow;
   if (!windowStart || !windowEnd) {
-    return window;
+    return dateWindow;
   }
   if (windowEnd < windowStart) {
-    return { ...window, windowEnd: windowStart };
+    return { ...dateWindow, windowEnd: windowStart };
   }
-  const latestEnd = findLatestEnd(window);
-  return latestEnd && windowEnd > latestEnd ? { ...window, windowEnd: latestEnd } : window;
+  const latestEnd = findLatestEnd(dateWindow);
+  return latestEnd && windowEnd > latestEnd ? { ...dateWindow, windowEnd: latestEnd } : dateWindow;
 }

@@ -15,9 +15,9 @@ import { useAccount } from '@/hooks/useAccount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
-import { ProfileMenu } from './ProfileMenu';
 import { ProfileOverview } from './ProfileOverview';
 import { ReviewCard } from './ReviewCard';
+import { UserMenu } from '@/components/user/UserMenu';
 
 /** Also serves as the user's own "Ratings", which shows them what others see. */
 export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>): ReactNode {
@@ -39,7 +39,7 @@ export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>): Re
           title={t(isOwnProfile ? 'account.menu.ratings' : 'account.menu.profile')}
           action={
             !isOwnProfile && profileQuery.data?.displayName ? (
-              <ProfileMenu profile={profileQuery.data} />
+              <UserMenu user={profileQuery.data} isBlocked={profileQuery.data.isBlocked} />
             ) : null
           }
         />

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/user/Avatar';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { StarRating } from './StarRating';
+import { getUserName } from '@/domain/user-name';
 
 export function ReviewCard({ review }: { review: Review }): ReactNode {
   const t = useTranslation();
@@ -20,7 +21,7 @@ export function ReviewCard({ review }: { review: Review }): ReactNode {
         <Column grow>
           <Row gap="sm">
             <AppText grow variant="subheading" numberOfLines={1}>
-              {author.displayName ?? t('common.user.deleted')}
+              {getUserName(author, t)}
             </AppText>
             <StarRating stars={review.stars} />
           </Row>

@@ -41,9 +41,9 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNode {
 /** `givenStars` is null when the other party deleted their account before being reviewed. */
 function ReviewOutcome({ givenStars }: Pick<ReviewSubject, 'givenStars'>): ReactNode {
   const t = useTranslation();
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
   return (
-    <ScreenBody footer={<Button label={t('common.done')} onPress={goBack} />}>
+    <ScreenBody footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
       {givenStars === null ? (
         <EmptyState
           illustration="reviews"

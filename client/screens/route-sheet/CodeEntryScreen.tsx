@@ -47,7 +47,7 @@ function CodeEntry({ sheet, action }: { sheet: RouteSheet; action: HandoverActio
   const [checkDeadline, setCheckDeadline] = useState<number>();
   const isAwaitingCheck = useRemainingSeconds(checkDeadline) > 0 && isOnline;
   const lockSeconds = useRemainingSeconds(sheet.codeLockedUntil);
-  const takesCodes =
+  const acceptsCodes =
     sheet.allowedActions.includes('pick_up') || sheet.allowedActions.includes('deliver');
 
   if (findHandoverEvent(sheet, action)) {
@@ -56,7 +56,7 @@ function CodeEntry({ sheet, action }: { sheet: RouteSheet; action: HandoverActio
   if (entry && !entry.refusal && !isAwaitingCheck) {
     return <QueuedResult />;
   }
-  if (!takesCodes) {
+  if (!acceptsCodes) {
     return <ClosedResult entry={entry} />;
   }
   if (sheet.isCodeBlocked) {

@@ -30,7 +30,7 @@ export function EntryNotice({ sheet, entries }: EntryNoticeProps): ReactNode {
         icon="lock"
         title={t('errors.handover_blocked')}
         action={{
-          label: t('handover.contactSupport'),
+          label: t('common.contactSupport'),
           onPress: () => navigation.navigate('NewTicket', { parcelId }),
         }}
       />

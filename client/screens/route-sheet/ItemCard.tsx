@@ -10,10 +10,11 @@ import { Column, Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDimensions } from '@/lib/formatters';
+import { Price } from '@/components/Price';
 
 export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   const t = useTranslation();
-  const { formatEuros, formatQuantity } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const navigation = useNavigation();
   const { photoId, photoIds, description, fragile, urgent } = sheet;
   const isUndelivered = sheet.status === 'booked' || sheet.status === 'picked_up';
@@ -32,9 +33,7 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
       >
         {isUndelivered && (
           <Column align="flex-end">
-            <AppText variant="heading" weight="bold" color="accent" isTabular>
-              {formatEuros(sheet.agreedPriceCents)}
-            </AppText>
+            <Price cents={sheet.agreedPriceCents} color="accent" />
             <AppText variant="caption" color="muted">
               {t('handover.sheet.youEarn')}
             </AppText>

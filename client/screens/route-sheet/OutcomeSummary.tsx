@@ -10,6 +10,7 @@ import { Column } from '@/components/Stack';
 import { DisputeCard } from '@/components/support/DisputeCard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import { hasDispute } from '@/domain/parcel-history';
 
 /** How the delivery ended, and what that means for the driver's money. */
 export function OutcomeSummary({ sheet }: { sheet: RouteSheet }): ReactNode {
@@ -21,7 +22,7 @@ export function OutcomeSummary({ sheet }: { sheet: RouteSheet }): ReactNode {
   const cancellation = events.find((event) => event.status === 'cancelled');
 
   // A decision can change the amount, so the agreed price is not promised beside it.
-  if (events.some((event) => event.status === 'disputed')) {
+  if (hasDispute(sheet)) {
     return <DisputeCard parcelId={sheet.id} />;
   }
   if (cancellation) {

@@ -14,7 +14,7 @@ export function RouteSheetMenu({ sheet }: { sheet: RouteSheet }): ReactNode {
   const parcelId = sheet.id;
   const pickupEntry = useParcelEntries(parcelId).pickup;
   // With an unsent pickup the driver holds the item, although the server does not know yet.
-  const isOnBoard = pickupEntry !== undefined && !pickupEntry.refusal;
+  const hasUnsentPickup = pickupEntry !== undefined && !pickupEntry.refusal;
 
   return (
     <>
@@ -26,7 +26,7 @@ export function RouteSheetMenu({ sheet }: { sheet: RouteSheet }): ReactNode {
             onPress: () => setIsHelpOpen(true),
           },
           sheet.allowedActions.includes('cancel') &&
-            !isOnBoard && {
+            !hasUnsentPickup && {
               icon: 'x-circle',
               label: t('handover.sheet.cancel'),
               isDestructive: true,

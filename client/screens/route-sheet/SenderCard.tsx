@@ -8,12 +8,12 @@ import { UserSummary } from '@/components/user/UserSummary';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatPhone } from '@/lib/format-phone';
-import { useExternalApps } from './useExternalApps';
+import { useCallPhone } from '@/hooks/useCallPhone';
 
 export function SenderCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   const t = useTranslation();
   const openChat = useOpenChat();
-  const { callPhone } = useExternalApps();
+  const callPhone = useCallPhone();
   const phone = sheet.access?.senderPhone ?? undefined;
   return (
     <Card padding="md">

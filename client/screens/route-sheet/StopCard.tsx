@@ -7,7 +7,7 @@ import { Badge, type BadgeProps } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { PhotoButton } from '@/components/photo/PhotoButton';
 import { Column, Row } from '@/components/Stack';
-import { findHandoverEvent } from '@/domain/handover-progress';
+import { findHandoverEvent, STOP_NAMES_BY_ACTION } from '@/domain/handover-progress';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { HandoverEntry } from '@/offline/handover-queue';
@@ -15,7 +15,7 @@ import { formatTown } from './maps-url';
 import { PickupCode } from './PickupCode';
 import { StopDirections } from './StopDirections';
 
-const END_BY_ACTION = { pickup: 'pickup', delivery: 'drop' } as const;
+
 
 interface StopCardProps {
   sheet: RouteSheet;
@@ -28,7 +28,7 @@ export function StopCard({ sheet, action, entry, isNext }: StopCardProps): React
   const t = useTranslation();
   const { formatQuantity, formatRelativeDay, formatTime } = useFormatters();
   const { access } = sheet;
-  const end = END_BY_ACTION[action];
+  const stopName = STOP_NAMES_BY_ACTION[action];
   const event = findHandoverEvent(sheet, action);
   const unsentEntry = entry?.refusal ? undefined : entry;
 
@@ -66,11 +66,11 @@ export function StopCard({ sheet, action, entry, isNext }: StopCardProps): React
       <Row gap="md">
         <Column grow>
           <AppText selectable role="heading" variant={isNext ? 'heading' : 'subheading'}>
-            {access ? access[end].addressLine : sheet[`${end}Town`]}
+            {access ? access[stopName].addressLine : sheet[`${stopName}Town`]}
           </AppText>
           {access && (
             <AppText selectable variant={isNext ? 'body' : 'small'} color="muted">
-              {formatTown(access[end])}
+              {formatTown(access[stopName])}
             </AppText>
           )}
         </Column>
@@ -78,7 +78,7 @@ export function StopCard({ sheet, action, entry, isNext }: StopCardProps): React
       </Row>
       {access && !event && !unsentEntry && (
         <>
-          <StopDirections sheet={sheet} stop={access[end]} isNext={isNext} />
+          <StopDirections sheet={sheet} stop={access[stopName]} isNext={isNext} />
           {action === 'pickup' && <PickupCode code={access.pickupCode} />}
         </>
       )}

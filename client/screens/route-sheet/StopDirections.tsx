@@ -10,7 +10,8 @@ import { describeStopAccess } from '@/domain/stop-access';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatPhone } from '@/lib/format-phone';
-import { useExternalApps } from './useExternalApps';
+import { useCallPhone } from '@/hooks/useCallPhone';
+import { useOpenMaps } from './useOpenMaps';
 
 interface StopDirectionsProps {
   sheet: RouteSheet;
@@ -22,7 +23,8 @@ interface StopDirectionsProps {
 export function StopDirections({ sheet, stop, isNext }: StopDirectionsProps): ReactNode {
   const t = useTranslation();
   const { formatDateRange } = useFormatters();
-  const { openMaps, callPhone } = useExternalApps();
+  const openMaps = useOpenMaps();
+const callPhone = useCallPhone();
   const hasOwnContact = Boolean(stop.contactName || stop.contactPhone);
   const name = hasOwnContact ? stop.contactName : sheet.sender.displayName;
   const phone = hasOwnContact ? stop.contactPhone : sheet.access?.senderPhone;

@@ -19,6 +19,7 @@ import { Column, Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
+import { getUserName } from '@/domain/user-name';
 
 export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): ReactNode {
   const t = useTranslation();
@@ -35,7 +36,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
             <QuoteCard
               parcel={parcel}
               quote={quote}
-              detail={driver.displayName ?? t('common.user.deleted')}
+              detail={getUserName(driver, t)}
             />
             <Card>
               <AppText role="heading" variant="subheading">

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { ShipmentSummary } from '@api/types.gen';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
-import { SPACING } from '@/constants/layout';
 import { describeNextAction } from '@/domain/shipment-summary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { DraftCard } from './DraftCard';
 import type { ShipmentRow } from './shipment-rows';
 import { useShipmentRows } from './useShipmentRows';
+import { GroupHeading } from '@/components/Headings';
 
 export function ShipmentsView(): ReactNode {
   const t = useTranslation();
@@ -48,9 +46,7 @@ function renderRow(row: ShipmentRow): ReactElement {
   switch (row.type) {
     case 'heading':
       return (
-        <AppText role="heading" variant="label" color="muted" style={styles.heading}>
-          {row.title}
-        </AppText>
+        <GroupHeading title={row.title} />
       );
     case 'shipment':
       return <ShipmentCard shipment={row.shipment} />;
@@ -73,5 +69,3 @@ function ShipmentCard({ shipment }: { shipment: ShipmentSummary }): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ heading: { paddingTop: SPACING.xs } });

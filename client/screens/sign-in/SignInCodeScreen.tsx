@@ -18,6 +18,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { ResendCodeButton } from './ResendCodeButton';
+import { Headline } from '@/components/Headings';
 
 const CODE_LENGTH = CodeVerificationSchema.properties.code.maxLength;
 
@@ -55,12 +56,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
         }
       >
         <IconDisc icon="mail" size={56} />
-        <Column gap="sm">
-          <AppText role="heading" variant="title">
-            {t('signIn.codeTitle')}
-          </AppText>
-          <AppText color="muted">{t('signIn.codeSentTo', { email })}</AppText>
-        </Column>
+        <Headline title={t('signIn.codeTitle')} message={t('signIn.codeSentTo', { email })} />
         <CodeInput
           label={t('signIn.code')}
           length={CODE_LENGTH}

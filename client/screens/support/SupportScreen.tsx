@@ -13,6 +13,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { TicketCard } from './TicketCard';
+import { GroupHeading } from '@/components/Headings';
 
 export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode {
   const t = useTranslation();
@@ -37,9 +38,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode
           onPress={openNewTicket}
         />
       </GradientCard>
-      <AppText role="heading" variant="label" color="muted">
-        {t('support.yourRequests')}
-      </AppText>
+      <GroupHeading title={t('support.yourRequests')} />
     </Column>
   );
 

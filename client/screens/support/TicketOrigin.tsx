@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 
 import type { Dispute, Ticket } from '@api/types.gen';
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { IconDisc } from '@/components/IconDisc';
 import { Notice } from '@/components/Notice';
-import { Column, Row } from '@/components/Stack';
 import { TICKET_REASON_ICONS } from '@/components/support/ReasonSheet';
 import { ReportedProblem } from '@/components/support/ReportedProblem';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import { FactRow } from '@/components/FactRow';
 
 interface TicketOriginProps {
   ticket: Ticket;
@@ -35,15 +33,7 @@ export function TicketOrigin({ ticket, dispute }: TicketOriginProps): ReactNode 
   }
   return (
     <Card padding="md">
-      <Row gap="md">
-        <IconDisc tone="warning" icon={TICKET_REASON_ICONS[ticket.reason]} />
-        <Column grow>
-          <AppText variant="subheading">{t(`support.reasons.${ticket.reason}`)}</AppText>
-          <AppText variant="small" color="muted">
-            {formatDateTime(ticket.createdAt)}
-          </AppText>
-        </Column>
-      </Row>
+      <FactRow tone="warning" icon={TICKET_REASON_ICONS[ticket.reason]} title={t(`support.reasons.${ticket.reason}`)} detail={formatDateTime(ticket.createdAt)} />
     </Card>
   );
 }

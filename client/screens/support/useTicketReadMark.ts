@@ -6,7 +6,7 @@ import { markTicketRead } from '@api/sdk.gen';
 import type { TicketMessage } from '@api/types.gen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-/** Marks the agents' `messages` (newest first) as read for as long as the screen is in front. */
+/** Marks the agents' `messages` (newest first) as read for as long as the screen has the focus. */
 export function useTicketReadMark(ticketId: string, messages: TicketMessage[]): void {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();

@@ -18,6 +18,7 @@ import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Trip } from './trip';
+import { Headline } from '@/components/Headings';
 
 const DETOUR_OPTIONS_KM = [10, 25, 50, 100];
 
@@ -35,12 +36,7 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
   const { origin, destination } = trip;
   return (
     <ScreenBody gap="xl" footer={<Button label={t('trips.form.submit')} onPress={onSubmit} />}>
-      <Column gap="xs">
-        <AppText role="heading" variant="title">
-          {t('trips.form.title')}
-        </AppText>
-        <AppText color="muted">{t('trips.form.pitch')}</AppText>
-      </Column>
+      <Headline title={t('trips.form.title')} message={t('trips.form.pitch')} />
       <Card>
         <Row gap="md">
           <Column grow>

@@ -36,7 +36,7 @@ export function TripPlanView({ trip, vehicle, onEdit, onSent }: TripPlanViewProp
   const parcels = (planQuery.data?.stops ?? [])
     .filter((stop) => stop.action === 'pickup')
     .map((stop) => stop.parcel);
-  const sending = useApiMutation({
+  const offerSubmission = useApiMutation({
     mutationFn: () => sendOffers(parcels, trip.date),
     onSuccess: (outcomes) => onSent(outcomes),
   });
@@ -78,8 +78,8 @@ export function TripPlanView({ trip, vehicle, onEdit, onSent }: TripPlanViewProp
             <Button
               label={t('trips.plan.send', { count: parcels.length })}
               disabled={planQuery.isPlaceholderData}
-              isBusy={sending.isPending || planQuery.isFetching}
-              onPress={sending.mutate}
+              isBusy={offerSubmission.isPending || planQuery.isFetching}
+              onPress={offerSubmission.mutate}
             />
           }
         >
@@ -87,7 +87,7 @@ export function TripPlanView({ trip, vehicle, onEdit, onSent }: TripPlanViewProp
           <PlanStops
             trip={trip}
             stops={plan.stops}
-            canRemove={!planQuery.isPlaceholderData && !sending.isPending}
+            canRemove={!planQuery.isPlaceholderData && !offerSubmission.isPending}
             onRemove={(parcelId) => setExcludedParcelIds([...excludedParcelIds, parcelId])}
           />
           {restoreButton}

@@ -16,7 +16,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
   const t = useTranslation();
   const formatters = useFormatters();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const showToast = useToast();
   const balance = formatters.formatExactEuros(wallet.balanceCents);
 
@@ -56,7 +56,7 @@ export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
         <Button
           variant="surface"
           label={t('wallet.setUpAccount')}
-          onPress={() => navigate('PayoutAccount')}
+          onPress={() => navigation.navigate('PayoutAccount')}
         />
       )}
       {wallet.transferableCents > 0 && (

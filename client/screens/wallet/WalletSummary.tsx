@@ -13,8 +13,8 @@ import { BalanceCard } from './BalanceCard';
 export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
   const t = useTranslation();
   const { formatEuros, formatExactEuros, formatNumber, formatQuantity } = useFormatters();
-  const { navigate } = useNavigation();
-  const openPayoutAccount = (): void => navigate('PayoutAccount');
+  const navigation = useNavigation();
+  const openPayoutAccount = (): void => navigation.navigate('PayoutAccount');
 
   return (
     <>

@@ -1,15 +1,14 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { List } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
 import { listAuditEntriesOptions } from '@api/@tanstack/react-query.gen';
 import type { AuditAction, AuditEntry, ListAuditEntriesData } from '@api/types.gen';
-import { usePaging } from '@/hooks/usePaging';
 import { formatCents, formatDateTime, formatIdentifier } from '@/lib/format';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { UserLink } from '../users/UserLink';
+import { usePageQuery } from '@/hooks/usePageQuery';
 
 export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
   assign_ticket: 'Took a ticket',
@@ -69,11 +68,7 @@ const COLUMNS: Column<AuditEntry>[] = [
 ];
 
 export function AuditTable({ filters }: { filters: ListAuditEntriesData['query'] }): ReactNode {
-  const { cursor } = usePaging();
-  const query = useQuery({
-    ...listAuditEntriesOptions({ query: { ...filters, cursor } }),
-    placeholderData: keepPreviousData,
-  });
+  const query = usePageQuery((cursor) => listAuditEntriesOptions({ query: { ...filters, cursor } }));
   return (
     <PagedTable
       label="Audit log"

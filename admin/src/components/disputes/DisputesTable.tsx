@@ -1,17 +1,16 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Handshake } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { listAgentDisputesOptions } from '@api/@tanstack/react-query.gen';
 import type { AgentDisputeSummary, ListAgentDisputesData } from '@api/types.gen';
 import { DISPUTE_REASON_LABELS } from '@/constants/disputes';
-import { usePaging } from '@/hooks/usePaging';
 import { ParcelLink } from '../parcels/ParcelLink';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { Amount } from '../ui/Amount';
 import { UserLink } from '../users/UserLink';
 import { DisputeStatusBadge } from './DisputeStatusBadge';
+import { usePageQuery } from '@/hooks/usePageQuery';
 
 const COLUMNS: Column<AgentDisputeSummary>[] = [
   {
@@ -45,11 +44,7 @@ interface DisputesTableProps {
 }
 
 export function DisputesTable({ filters, hasPager }: DisputesTableProps): ReactNode {
-  const { cursor } = usePaging();
-  const query = useQuery({
-    ...listAgentDisputesOptions({ query: { ...filters, cursor } }),
-    placeholderData: keepPreviousData,
-  });
+  const query = usePageQuery((cursor) => listAgentDisputesOptions({ query: { ...filters, cursor } }));
   return (
     <PagedTable
       label="Disputes"

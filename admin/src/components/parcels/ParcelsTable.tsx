@@ -1,10 +1,8 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Package } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { listAgentParcelsOptions } from '@api/@tanstack/react-query.gen';
 import type { AgentParcelSummary, ListAgentParcelsData } from '@api/types.gen';
-import { usePaging } from '@/hooks/usePaging';
 import { formatDate } from '@/lib/format';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
@@ -12,6 +10,7 @@ import { Amount } from '../ui/Amount';
 import { UserLink } from '../users/UserLink';
 import { ParcelBadges } from './ParcelBadges';
 import { ParcelLink } from './ParcelLink';
+import { usePageQuery } from '@/hooks/usePageQuery';
 
 const COLUMNS: Column<AgentParcelSummary>[] = [
   { header: 'Parcel', className: 'w-2/5', renderCell: (parcel) => <ParcelLink parcel={parcel} /> },
@@ -36,11 +35,7 @@ const COLUMNS: Column<AgentParcelSummary>[] = [
 ];
 
 export function ParcelsTable({ filters }: { filters: ListAgentParcelsData['query'] }): ReactNode {
-  const { cursor } = usePaging();
-  const query = useQuery({
-    ...listAgentParcelsOptions({ query: { ...filters, cursor } }),
-    placeholderData: keepPreviousData,
-  });
+  const query = usePageQuery((cursor) => listAgentParcelsOptions({ query: { ...filters, cursor } }));
   return (
     <PagedTable
       label="Parcels"

@@ -1,4 +1,3 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { CircleCheck, RotateCw } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -10,13 +9,13 @@ import type {
   RefusedOperation,
   RefusedOperationKind,
 } from '@api/types.gen';
-import { usePaging } from '@/hooks/usePaging';
 import { formatCents, formatDateTime, formatIdentifier, formatUserName } from '@/lib/format';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { Amount } from '../ui/Amount';
 import { ReasonDialog } from '../ui/ReasonDialog';
 import { UserLink } from '../users/UserLink';
+import { usePageQuery } from '@/hooks/usePageQuery';
 
 const KIND_TEXTS: Record<RefusedOperationKind, { label: string; effect: string }> = {
   capture: { label: 'Capture', effect: 'is charged' },
@@ -70,11 +69,7 @@ export function RefusedOperationsTable({
 }: {
   filters: ListRefusedOperationsData['query'];
 }): ReactNode {
-  const { cursor } = usePaging();
-  const query = useQuery({
-    ...listRefusedOperationsOptions({ query: { ...filters, cursor } }),
-    placeholderData: keepPreviousData,
-  });
+  const query = usePageQuery((cursor) => listRefusedOperationsOptions({ query: { ...filters, cursor } }));
   return (
     <PagedTable
       label="Refused payments"

@@ -1,15 +1,14 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Inbox } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { listAgentTicketsOptions } from '@api/@tanstack/react-query.gen';
 import type { AgentTicketSummary, ListAgentTicketsData } from '@api/types.gen';
 import { getTicketTitle } from '@/constants/tickets';
-import { usePaging } from '@/hooks/usePaging';
 import { type Column, RowLink } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { UserLink } from '../users/UserLink';
 import { TicketStatusBadge } from './TicketStatusBadge';
+import { usePageQuery } from '@/hooks/usePageQuery';
 
 const COLUMNS: Column<AgentTicketSummary>[] = [
   {
@@ -46,11 +45,7 @@ interface TicketsTableProps {
 }
 
 export function TicketsTable({ filters, hasPager }: TicketsTableProps): ReactNode {
-  const { cursor } = usePaging();
-  const query = useQuery({
-    ...listAgentTicketsOptions({ query: { ...filters, cursor } }),
-    placeholderData: keepPreviousData,
-  });
+  const query = usePageQuery((cursor) => listAgentTicketsOptions({ query: { ...filters, cursor } }));
   return (
     <PagedTable
       label="Tickets"

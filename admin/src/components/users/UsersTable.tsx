@@ -1,16 +1,15 @@
 import { formatPhone } from '@client/lib/format-phone';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Users } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { listAgentUsersOptions } from '@api/@tanstack/react-query.gen';
 import type { AgentUserSummary, ListAgentUsersData } from '@api/types.gen';
-import { usePaging } from '@/hooks/usePaging';
 import { formatDate, formatUserName } from '@/lib/format';
 import { type Column, RowLink } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { Avatar } from './Avatar';
 import { UserBadges } from './UserBadges';
+import { usePageQuery } from '@/hooks/usePageQuery';
 
 const COLUMNS: Column<AgentUserSummary>[] = [
   {
@@ -49,11 +48,7 @@ const COLUMNS: Column<AgentUserSummary>[] = [
 ];
 
 export function UsersTable({ filters }: { filters: ListAgentUsersData['query'] }): ReactNode {
-  const { cursor } = usePaging();
-  const query = useQuery({
-    ...listAgentUsersOptions({ query: { ...filters, cursor } }),
-    placeholderData: keepPreviousData,
-  });
+  const query = usePageQuery((cursor) => listAgentUsersOptions({ query: { ...filters, cursor } }));
   return (
     <PagedTable
       label="Users"

@@ -4,13 +4,11 @@ import { Keyboard } from 'react-native';
 
 import { HandoverFormSchema } from '@api/schemas.gen';
 import type { HandoverAction, RouteSheet } from '@api/types.gen';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CodeInput } from '@/components/form/CodeInput';
 import { Field, FieldMessage } from '@/components/form/Field';
 import { Notice } from '@/components/Notice';
 import { ScreenBody } from '@/components/ScreenBody';
-import { Column } from '@/components/Stack';
 import { useToast } from '@/contexts/ToastContext';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -19,6 +17,8 @@ import { useDeviceServices } from '@/platform/device-services';
 import { describeRefusal } from '../describe-refusal';
 import { HandoverPhoto } from './HandoverPhoto';
 import { useEntrySaver } from './useEntrySaver';
+import { Headline } from '@/components/Headings';
+import { STOP_NAMES_BY_ACTION } from '@/domain/handover-progress';
 
 const CODE_LENGTH = HandoverFormSchema.properties.code.maxLength;
 
@@ -45,7 +45,7 @@ export function CodeForm({ sheet, action, entry, onSubmit }: CodeFormProps): Rea
   const photoUri = newPhoto
     ? newPhoto.uri
     : entry && fileStorage.getFileUri(entry.payload.photoFileName);
-  const contactName = sheet.access?.[action === 'pickup' ? 'pickup' : 'drop'].contactName;
+  const contactName = sheet.access?.[STOP_NAMES_BY_ACTION[action]].contactName;
 
   useUnsavedChangesGuard(newPhoto?.uri !== undefined);
   useEffect(() => {
@@ -92,17 +92,10 @@ export function CodeForm({ sheet, action, entry, onSubmit }: CodeFormProps): Rea
         </>
       }
     >
-      <Column gap="xs">
-        <AppText role="heading" variant="title">
-          {t(`handover.${action}.prompt`)}
-        </AppText>
-        <AppText color="muted">
-          {t(`handover.${action}.hint`, {
+      <Headline title={t(`handover.${action}.prompt`)} message={t(`handover.${action}.hint`, {
             name: contactName || (sheet.sender.displayName ?? t('handover.sheet.contact')),
             code: sheet.access?.pickupCode ?? '',
-          })}
-        </AppText>
-      </Column>
+          })} />
       <CodeInput
         label={t(`handover.${action}.code`)}
         length={CODE_LENGTH}

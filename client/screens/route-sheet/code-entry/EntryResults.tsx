@@ -16,6 +16,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
 import { discardEntry, type HandoverEntry } from '@/offline/handover-queue';
 import { SendProofButton } from './SendProofButton';
+import { Price } from '@/components/Price';
 
 export function AcceptedResult({
   sheet,
@@ -36,9 +37,7 @@ export function AcceptedResult({
       >
         <Card padding="md">
           <ParcelLine parcel={sheet}>
-            <AppText variant="heading" weight="bold" color="accent" isTabular>
-              {price}
-            </AppText>
+            <Price cents={sheet.agreedPriceCents} color="accent" />
           </ParcelLine>
         </Card>
       </ResultView>
@@ -170,7 +169,7 @@ function SupportButton({ parcelId }: { parcelId: string }): ReactNode {
     <Button
       variant="outline"
       icon="life-buoy"
-      label={t('handover.contactSupport')}
+      label={t('common.contactSupport')}
       onPress={() => navigation.navigate('NewTicket', { parcelId })}
     />
   );

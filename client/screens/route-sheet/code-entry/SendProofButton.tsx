@@ -11,7 +11,7 @@ import { uploadPhotoFile } from '@/lib/photos';
 import { discardEntry, type HandoverEntry } from '@/offline/handover-queue';
 import { useDeviceServices } from '@/platform/device-services';
 
-/** An entry that a dispute overtook is the driver's evidence, so it goes to support in a ticket. */
+/** An entry refused because of a dispute is the driver's evidence, so it opens a ticket. */
 export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode {
   const t = useTranslation();
   const { formatDateTime } = useFormatters();
@@ -29,7 +29,7 @@ export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode 
     return ticketId;
   }
 
-  const sending = useApiMutation({
+  const proofSubmission = useApiMutation({
     mutationFn: sendProof,
     onSuccess: async (ticketId) => {
       navigation.dispatch(StackActions.replace('Ticket', { ticketId }));
@@ -40,8 +40,8 @@ export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode 
     <Button
       icon="send"
       label={t('handover.closed.sendProof')}
-      isBusy={sending.isPending}
-      onPress={sending.mutate}
+      isBusy={proofSubmission.isPending}
+      onPress={proofSubmission.mutate}
     />
   );
 }

@@ -10,6 +10,7 @@ import { Avatar } from '@/components/user/Avatar';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getUserName } from '@/domain/user-name';
 
 /** Keeps the chat button, so that the sender can ask the driver to offer again. */
 export function EndedOfferCard({ offer }: { offer: ReceivedOffer }): ReactNode {
@@ -23,7 +24,7 @@ export function EndedOfferCard({ offer }: { offer: ReceivedOffer }): ReactNode {
         <Avatar user={driver} />
         <Column grow gap="xs">
           <AppText variant="subheading" numberOfLines={1}>
-            {driver.displayName ?? t('common.user.deleted')}
+            {getUserName(driver, t)}
           </AppText>
           <Row wrap gap="sm">
             <Badge label={t(`shipment.offers.statuses.${offer.status}`)} />

@@ -12,6 +12,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getUserName } from '@/domain/user-name';
 
 interface OfferActionsProps {
   offer: ReceivedOffer;
@@ -27,7 +28,7 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
   const showToast = useToast();
   const openChat = useOpenChat();
   const { id: offerId, parcelId, driver } = offer;
-  const name = driver.displayName ?? t('common.user.deleted');
+  const name = getUserName(driver, t);
 
   const openCheckout = (): void => navigation.navigate('Checkout', { parcelId });
   const acceptance = useApiMutation({
@@ -39,7 +40,7 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
     onSuccess: () => showToast({ tone: 'success', title: t('shipment.offers.declined') }),
   });
 
-  async function handleAccept(): Promise<void> {
+  async function confirmAcceptance(): Promise<void> {
     const isConfirmed =
       otherOfferCount < 1 ||
       (await askConfirmation({
@@ -55,7 +56,7 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
     }
   }
 
-  async function handleDecline(): Promise<void> {
+  async function confirmDecline(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t('shipment.offers.declineTitle'),
       message: t('shipment.offers.declineMessage', { name }),
@@ -82,7 +83,7 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
         accessibilityLabel={t('shipment.offers.declineFrom', { name })}
         isBusy={decline.isPending}
         disabled={acceptance.isPending}
-        onPress={handleDecline}
+        onPress={confirmDecline}
       />
       {offer.status === 'accepted' ? (
         <Button grow label={t('shipment.offers.pay')} onPress={openCheckout} />
@@ -93,7 +94,7 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
           accessibilityLabel={t('shipment.offers.acceptFrom', { name })}
           isBusy={acceptance.isPending}
           disabled={decline.isPending}
-          onPress={handleAccept}
+          onPress={confirmAcceptance}
         />
       )}
     </Row>

@@ -12,6 +12,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { IconLabel } from '../IconLabel';
 import { OfferActions } from './OfferActions';
+import { Price } from '@/components/Price';
 
 interface OfferCardProps {
   offer: ReceivedOffer;
@@ -34,9 +35,7 @@ export function OfferCard({ offer, otherOfferCount }: OfferCardProps): ReactNode
           <UserSummary user={driver} tone="driver" detail={experience} />
         </Column>
         <Column align="flex-end">
-          <AppText variant="heading" weight="bold" isTabular>
-            {formatEuros(offer.priceCents)}
-          </AppText>
+          <Price cents={offer.priceCents} />
           <AppText variant="caption" color="muted">
             {t('shipment.offers.total', { total: formatEuros(offer.quote.totalCents) })}
           </AppText>

@@ -14,6 +14,7 @@ import { EndedOfferCard } from './EndedOfferCard';
 import { NoOffersState } from './NoOffersState';
 import { buildOfferRows, type OfferRow } from './offer-rows';
 import { OfferCard } from './OfferCard';
+import { GroupHeading } from '@/components/Headings';
 
 /** The API pages by date, so its largest page keeps the order by price stable while scrolling. */
 const PAGE_SIZE = 100;
@@ -68,9 +69,7 @@ export function OffersView({ shipment, onRefresh }: OffersViewProps): ReactNode 
         );
       case 'ended_heading':
         return (
-          <AppText role="heading" variant="label" color="muted">
-            {t('shipment.offers.ended')}
-          </AppText>
+          <GroupHeading title={t('shipment.offers.ended')} />
         );
       case 'ended':
         return <EndedOfferCard offer={row.offer} />;

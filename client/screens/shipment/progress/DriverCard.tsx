@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 
 import type { Booking } from '@api/types.gen';
@@ -6,10 +5,9 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
-import { useToast } from '@/contexts/ToastContext';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatPhone } from '@/lib/format-phone';
+import { useCallPhone } from '@/hooks/useCallPhone';
 
 export function DriverCard({
   parcelId,
@@ -20,15 +18,10 @@ export function DriverCard({
 }): ReactNode {
   const t = useTranslation();
   const openChat = useOpenChat();
-  const showToast = useToast();
+  const callPhone = useCallPhone();
   const { driver, driverPhone } = booking;
   const { displayName: name, vehicleType } = driver;
 
-  function dialPhone(phone: string): void {
-    openURL(`tel:${phone}`).catch(() =>
-      showToast({ tone: 'error', title: t('shipment.callFailed', { phone: formatPhone(phone) }) }),
-    );
-  }
 
   return (
     <Card padding="md">
@@ -53,7 +46,7 @@ export function DriverCard({
             variant="tinted"
             icon="phone"
             label={t('shipment.callDriver', { name })}
-            onPress={() => dialPhone(driverPhone)}
+            onPress={() => callPhone(driverPhone)}
           />
         )}
       </Row>

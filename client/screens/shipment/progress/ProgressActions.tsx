@@ -61,7 +61,7 @@ function ConfirmDeliveryButton({ shipment, driverName }: ProgressActionsProps): 
     onSuccess: () => showToast({ tone: 'success', title: t('shipment.confirm.done') }),
   });
 
-  async function handlePress(): Promise<void> {
+  async function confirmReceipt(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t('shipment.confirm.title'),
       message: t('shipment.confirm.message', {
@@ -82,7 +82,7 @@ function ConfirmDeliveryButton({ shipment, driverName }: ProgressActionsProps): 
       label={t('shipment.confirm.action')}
       disabled={!shipment.allowedActions.includes('confirm')}
       isBusy={confirmation.isPending}
-      onPress={handlePress}
+      onPress={confirmReceipt}
     />
   );
 }

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Shipment } from '@api/types.gen';
-import { AppText } from '@/components/AppText';
 import { ScreenBody } from '@/components/ScreenBody';
-import { Column } from '@/components/Stack';
 import { DisputeCard } from '@/components/support/DisputeCard';
-import { getShipmentHeadline, hasDispute } from '@/domain/shipment-headline';
+import { getShipmentHeadline } from '@/domain/shipment-headline';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Co2Card } from './Co2Card';
@@ -15,6 +13,9 @@ import { hasProgressActions, ProgressActions } from './ProgressActions';
 import { RefundNotice } from './RefundNotice';
 import { ShipmentDetailsCard } from './ShipmentDetailsCard';
 import { ShipmentTimeline } from './ShipmentTimeline';
+import { getUserName } from '@/domain/user-name';
+import { Headline } from '@/components/Headings';
+import { hasDispute } from '@/domain/parcel-history';
 
 interface ProgressViewProps {
   shipment: Shipment;
@@ -27,7 +28,7 @@ export function ProgressView({ shipment, onRefresh }: ProgressViewProps): ReactN
   const formatters = useFormatters();
   const { id: parcelId, status, booking } = shipment;
   const isCompleted = status === 'completed' || status === 'paid_out';
-  const driverName = booking?.driver.displayName ?? t('common.user.deleted');
+  const driverName = booking ? getUserName(booking.driver, t) : '';
   const headline = getShipmentHeadline(shipment, driverName, t, formatters);
   return (
     <ScreenBody
@@ -38,12 +39,7 @@ export function ProgressView({ shipment, onRefresh }: ProgressViewProps): ReactN
         )
       }
     >
-      <Column gap="xs">
-        <AppText role="heading" variant="title">
-          {headline.title}
-        </AppText>
-        {headline.message !== null && <AppText color="muted">{headline.message}</AppText>}
-      </Column>
+      <Headline {...headline} />
       <RefundNotice shipment={shipment} />
       {hasDispute(shipment) && <DisputeCard parcelId={parcelId} />}
       {booking && <HandoverCodes status={status} booking={booking} />}

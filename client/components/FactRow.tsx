@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
-import type { IconName } from '@/components/Icon';
-import { IconDisc } from '@/components/IconDisc';
-import { Column, Row } from '@/components/Stack';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Column, Row } from './Stack';
 import type { Tone } from '@/constants/colors';
 
 interface FactRowProps extends PropsWithChildren {
@@ -11,11 +11,13 @@ interface FactRowProps extends PropsWithChildren {
   tone?: Tone;
   title: string;
   detail: string;
+/** Keeps the icon beside the title of a `detail` that takes several lines. */
+isTopAligned?: boolean;
 }
 
-export function FactRow({ icon, tone, title, detail, children }: FactRowProps): ReactNode {
+export function FactRow({ icon, tone, title, detail, isTopAligned, children }: FactRowProps): ReactNode {
   return (
-    <Row gap="md">
+    <Row gap="md" align={isTopAligned ? 'flex-start' : 'center'}>
       <IconDisc icon={icon} tone={tone} />
       <Column grow>
         <AppText variant="subheading">{title}</AppText>

@@ -1,0 +1,39 @@
+import { type ReactNode, useState } from 'react';
+
+import type { PublicUser } from '@api/types.gen';
+import { useBlockUser } from '@/hooks/useBlockUser';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useUnblockUser } from '@/hooks/useUnblockUser';
+import { ActionMenu, type MenuAction } from '../ActionMenu';
+import { ReportSheet } from '../support/ReportSheet';
+
+interface UserMenuProps {
+  user: PublicUser;
+  isBlocked: boolean;
+  /** Listed before "Report" and "Block". */
+  leadingActions?: MenuAction[];
+}
+
+export function UserMenu({ user, isBlocked, leadingActions = [] }: UserMenuProps): ReactNode {
+  const t = useTranslation();
+  const blockUser = useBlockUser(user);
+  const unblocking = useUnblockUser(user);
+  const [isReportOpen, setIsReportOpen] = useState(false);
+
+  return (
+    <>
+      <ActionMenu
+        actions={[
+          ...leadingActions,
+          { icon: 'flag', label: t('common.user.report'), onPress: () => setIsReportOpen(true) },
+          isBlocked
+            ? { icon: 'user-check', label: t('account.blocks.unblock'), onPress: unblocking.mutate }
+            : { icon: 'slash', label: t('account.blocks.block'), isDestructive: true, onPress: blockUser },
+        ]}
+      />
+      {isReportOpen && (
+        <ReportSheet subject={{ userId: user.id }} onClose={() => setIsReportOpen(false)} />
+      )}
+    </>
+  );
+}
