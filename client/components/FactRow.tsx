@@ -11,11 +11,18 @@ interface FactRowProps extends PropsWithChildren {
   tone?: Tone;
   title: string;
   detail: string;
-/** Keeps the icon beside the title of a `detail` that takes several lines. */
-isTopAligned?: boolean;
+  /** Keeps the icon beside the title of a `detail` that takes several lines. */
+  isTopAligned?: boolean;
 }
 
-export function FactRow({ icon, tone, title, detail, isTopAligned, children }: FactRowProps): ReactNode {
+export function FactRow({
+  icon,
+  tone,
+  title,
+  detail,
+  isTopAligned,
+  children,
+}: FactRowProps): ReactNode {
   return (
     <Row gap="md" align={isTopAligned ? 'flex-start' : 'center'}>
       <IconDisc icon={icon} tone={tone} />

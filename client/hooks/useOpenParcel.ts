@@ -17,7 +17,9 @@ export function useOpenParcel(): (parcelId: string, role: ViewerRole) => void {
 
   return (parcelId, role) => {
     const screenName = SCREENS_BY_ROLE[role];
-    const params = navigation.getState()?.routes.findLast(({ name }) => name === screenName)?.params;
+    const params = navigation
+      .getState()
+      ?.routes.findLast(({ name }) => name === screenName)?.params;
     const isInStack = params !== undefined && 'parcelId' in params && params.parcelId === parcelId;
     navigation.navigate(screenName, { parcelId }, { pop: isInStack, merge: isInStack });
   };

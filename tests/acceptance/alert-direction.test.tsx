@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createParcelBetween, listPushUrls } from '../support/alerts';
-import { createUser, devApi } from '../support/api';
+import { createUser, resetServerClock } from '../support/api';
 import { saveAlert } from '../support/search-interactions';
 import { launchApp } from '../support/test-phone';
 
@@ -13,8 +13,8 @@ it('sends no push for a Paris → Lyon parcel to a Lyon → Paris alert', async 
   screen.unmount();
 
   await createParcelBetween(['Paris', 'Lyon']);
-  // Setting the clock also runs every queued job.
-  await devApi.post('/clock', { now: new Date() });
+  // Setting the clock also runs the matching job.
+  await resetServerClock();
   // The push for this later parcel shows that the alert is active and that matching has run.
   const { parcelId } = await createParcelBetween(['Lyon', 'Paris']);
 

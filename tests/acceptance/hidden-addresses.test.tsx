@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getParcel } from '@api/sdk.gen';
 import { createBookedParcel, createOfferedParcel } from '../support/api';
-import { openDelivery } from '../support/handovers';
+import { openDelivery } from '../support/handover-interactions';
 import { launchApp } from '../support/test-phone';
 
 const PRIVATE_DETAILS = /rue Carnot|rue de Paris|6\s?39\s?98\s?12\s?34/;

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 
 import { getCancellationPreview } from '@api/sdk.gen';
-import { createBookedParcel, devApi } from '../support/api';
-import { pressControl } from '../support/interactions';
+import { createBookedParcel, resetServerClock, setServerClock } from '../support/api';
+import { pressControl, chooseMenuAction } from '../support/interactions';
 import { openDriverWallet, openShipment } from '../support/shipment-interactions';
 
-afterEach(() => devApi.post('/clock', { now: new Date() }));
+afterEach(resetServerClock);
 
 async function cancelTenHoursBeforeWindow() {
   const parcel = await createBookedParcel();
@@ -15,11 +15,10 @@ async function cancelTenHoursBeforeWindow() {
     path: parcel.path,
   });
   // Free cancellation ends 24 hours before the window starts.
-  await devApi.post('/clock', { now: addHours(data.freeCancellationEndsAt, 24 - 10) });
+  await setServerClock(addHours(data.freeCancellationEndsAt, 24 - 10));
 
   await openShipment(parcel);
-  await pressControl('More actions');
-  await pressControl(/Cancel shipment/);
+  await chooseMenuAction('Cancel shipment');
   await pressControl('My plans changed', 'radio');
   await pressControl('Cancel this shipment');
   await screen.findByText('Your shipment is cancelled');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBookedParcel, getShipment } from '../support/api';
-import { enterHandover, openDelivery, submitCode } from '../support/handovers';
+import { enterHandover, openDelivery, submitCode } from '../support/handover-interactions';
 import { launchApp } from '../support/test-phone';
 
 it('locks pickup for 15 minutes after 5 wrong codes, and the parcel stays booked', async () => {

@@ -1,16 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
 
 import { createUser } from '../support/api';
-import { openTab, pickPlace, pressControl, typeText } from '../support/interactions';
-import { openWizard } from '../support/posting';
-import { launchApp } from '../support/test-phone';
+import { pickPlace, pressControl, typeText, addGalleryPhoto } from '../support/interactions';
+import { openWizard } from '../support/posting-interactions';
+import { launchApp, uninstallApp } from '../support/test-phone';
+import { searchRoute } from '../support/search-interactions';
 
-/** No other test posts from Brest, so the parcel is alone on that part of the map. */
+/** No other test posts from Brest, so the parcel is alone on its route. */
 async function postSofaFromBrest() {
   await openWizard();
-  await pressControl('Add photo');
-  await pressControl('Choose from gallery');
+  await addGalleryPhoto();
   await typeText('Title', 'Corduroy sofa');
   await typeText('Length', '120');
   await typeText('Width', '80');
@@ -40,10 +39,9 @@ it("shows a posted 120 cm sofa as published with size L, and on another user's m
   const card = screen.getByRole('button', { name: /Corduroy sofa/ });
   expect(within(card).getByLabelText('Size L')).toBeOnTheScreen();
 
-  screen.unmount();
-  await AsyncStorage.clear();
+  await uninstallApp();
   launchApp(await createUser());
-  await openTab('Map');
+  await searchRoute('Brest', 'Auxerre');
   await pressControl(/Corduroy sofa/);
   expect(await screen.findByText('Brest → Auxerre')).toBeOnTheScreen();
 });

@@ -4,8 +4,8 @@ import { listAlerts } from '@api/sdk.gen';
 import type { AlertForm } from '@api/types.gen';
 import { createAlert, createMaximumAlerts, createParcelBetween } from '../support/alerts';
 import { createUser, type TestUser } from '../support/api';
-import { openTab, pickPlace, pressControl } from '../support/interactions';
-import { searchRoute, setSwitch } from '../support/search-interactions';
+import { openTab, pickPlace, pressControl, setSwitch } from '../support/interactions';
+import { searchRoute } from '../support/search-interactions';
 import { launchApp, TestPhone } from '../support/test-phone';
 
 async function openAlerts(driver: TestUser) {

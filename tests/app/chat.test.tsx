@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
@@ -10,12 +9,9 @@ import {
   sendMessage,
 } from '../support/chat';
 import { dropIncomingFrames, launchChat, submitMessage } from '../support/chat-interactions';
-import { openTab, pressControl, typeText } from '../support/interactions';
+import { openTab, pressControl, typeText, addGalleryPhoto } from '../support/interactions';
 import { launchApp } from '../support/test-phone';
-
-function waitForStorageKey(keyPart: string) {
-  return waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).toContain(keyPart));
-}
+import { waitForStorageKey } from '../support/phone-storage';
 
 it('stores one message after a lost acknowledgement and an offline restart', async () => {
   const { driver, sender, conversationId, url } = await createConversation();
@@ -28,8 +24,7 @@ it('stores one message after a lost acknowledgement and an offline restart', asy
     expect(await listStoredMessages(sender, conversationId)).toHaveLength(2),
   );
 
-  phone.setAirplaneMode(true);
-  phone.restartApp();
+  phone.restartOffline();
   phone.push.tapPush(url);
   await screen.findByText('Pending');
   phone.setAirplaneMode(false);
@@ -67,8 +62,7 @@ it('opens a conversation offline that was never opened before', async () => {
   const phone = launchApp(sender);
   await waitForStorageKey('listMessages');
 
-  phone.setAirplaneMode(true);
-  phone.restartApp();
+  phone.restartOffline();
   await openTab('Messages');
   await pressControl(/Karim B\./);
 
@@ -79,8 +73,7 @@ it('sends a photo that was queued before a restart', async () => {
   const { driver, sender, conversationId, url } = await createConversation();
   const phone = await launchChat(driver, url);
   phone.setAirplaneMode(true);
-  await pressControl('Add photo');
-  await pressControl('Choose from gallery');
+  await addGalleryPhoto();
   await pressControl('Send');
   await screen.findByText('Pending');
 

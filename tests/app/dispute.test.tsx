@@ -2,13 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDispute } from '@api/sdk.gen';
 import { createDeliveredParcel } from '../support/api';
-import { pressControl, typeText } from '../support/interactions';
+import { pressControl, typeText, addGalleryPhoto } from '../support/interactions';
 import { createDisputedParcel, DECISION_REASON, settleWithSplit } from '../support/support-api';
-import { launchApp } from '../support/test-phone';
+import { launchAppAt } from '../support/test-phone';
+import { openShipment } from '../support/shipment-interactions';
 
 async function describeDamage(claimText: string) {
   const parcel = await createDeliveredParcel();
-  launchApp(parcel.sender).push.tapPush(`hayon://shipments/${parcel.parcelId}`);
+  await openShipment(parcel);
   await pressControl('Report a problem');
   await pressControl(/The item is damaged/, 'radio');
   await typeText('What happened', 'The left armrest is torn.');
@@ -32,8 +33,7 @@ it('takes a sender from their report to the reasoned decision', async () => {
 
 it('sends the photo and the claim with the report', async () => {
   const { sender, path } = await describeDamage('299,50');
-  await pressControl(/Add photo/);
-  await pressControl(/Choose from gallery/);
+  await addGalleryPhoto();
   await screen.findByLabelText('Remove photo');
   await waitFor(() => expect(screen.queryAllByLabelText('Uploading photo').length).toBe(0));
   await sendReport();
@@ -51,7 +51,7 @@ it('explains a claim above the cover under its field', async () => {
 
 it('shows the driver their share in their thread', async () => {
   const { driver, parcelId } = await createDisputedParcel();
-  launchApp(driver).push.tapPush(`hayon://route-sheets/${parcelId}`);
+  launchAppAt(driver, `hayon://route-sheets/${parcelId}`);
   await pressControl('Message support');
   await screen.findByText('Tell us what happened.');
   await settleWithSplit(parcelId);

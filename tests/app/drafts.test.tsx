@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createUser } from '../support/api';
 import { pickPlace, pressControl } from '../support/interactions';
-import { advanceToPriceStep, fillItemStep, openWizard, pickAddresses } from '../support/posting';
+import {
+  advanceToPriceStep,
+  fillItemStep,
+  openWizard,
+  pickAddresses,
+} from '../support/posting-interactions';
 import { launchApp } from '../support/test-phone';
 
 beforeEach(async () => {

@@ -2,19 +2,23 @@ import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import { addCalendarDays, getToday } from '@/lib/calendar';
-import { createOfferedParcel, createPublishedParcel, devApi, getShipment } from '../support/api';
-import { pressControl, typeText } from '../support/interactions';
-import { advanceToPriceStep } from '../support/posting';
+import {
+  createOfferedParcel,
+  createPublishedParcel,
+  getShipment,
+  resetServerClock,
+  setServerClock,
+} from '../support/api';
+import { pressControl, typeText, chooseMenuAction } from '../support/interactions';
+import { advanceToPriceStep } from '../support/posting-interactions';
 import { openShipment } from '../support/shipment-interactions';
 
-const resetClock = () => devApi.post('/clock', { now: new Date() });
-afterEach(resetClock);
+afterEach(resetServerClock);
 
 async function editOfferedParcel() {
   const parcel = await createOfferedParcel();
   await openShipment(parcel);
-  await pressControl('More actions');
-  await pressControl('Edit parcel');
+  await chooseMenuAction('Edit parcel');
   await screen.findByText('What are you sending?');
   return parcel;
 }
@@ -45,11 +49,11 @@ it('keeps a pending offer when only the price changes', async () => {
 
 it('proposes the coming week for a parcel whose dates have passed', async () => {
   const yesterday = addCalendarDays(getToday(), -1);
-  await devApi.post('/clock', { now: subDays(new Date(), 2) });
+  await setServerClock(subDays(new Date(), 2));
   const parcel = await createPublishedParcel({
     form: { windowStart: yesterday, windowEnd: yesterday },
   });
-  await resetClock();
+  await resetServerClock();
 
   await openShipment(parcel);
   await pressControl('Choose new dates');

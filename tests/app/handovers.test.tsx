@@ -8,7 +8,7 @@ import {
   getShipment,
   submitHandover,
 } from '../support/api';
-import { enterHandover, openDelivery, submitCode } from '../support/handovers';
+import { enterHandover, openDelivery, submitCode } from '../support/handover-interactions';
 import { pressControl } from '../support/interactions';
 import { launchApp } from '../support/test-phone';
 

@@ -19,10 +19,10 @@ async function openRouteMap(origin: string, destination: string) {
 it('opens each of three parcels at one position from their cluster', async () => {
   const titles = ['Blue kayak', 'Red kayak', 'Green kayak'];
   for (const title of titles) {
-    await createParcelBetween(['Brest', 'Rennes'], { title });
+    await createParcelBetween(['Caen', 'Rouen'], { title });
   }
-  await openRouteMap('Brest', 'Rennes');
-  await pressControl('Group of 3 parcels near Brest');
+  await openRouteMap('Caen', 'Rouen');
+  await pressControl('Group of 3 parcels near Caen');
 
   for (const title of titles.reverse()) {
     await pressControl(title);

@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { client } from '@api/client.gen';
 import { getAccount, getNotificationSettings } from '@api/sdk.gen';
@@ -12,17 +11,17 @@ import {
 } from '../support/api';
 import { createConversation, sendMessage } from '../support/chat';
 import { launchChat, submitMessage } from '../support/chat-interactions';
-import { openTab, pressControl, typeText } from '../support/interactions';
-import { launchApp, TestPhone } from '../support/test-phone';
+import { openTab, pressControl, typeText, setSwitch } from '../support/interactions';
+import { launchApp, launchAppAt } from '../support/test-phone';
+import { readStoredText } from '../support/phone-storage';
+import { launchAccountRow } from '../support/account-interactions';
 
 afterEach(() => jest.restoreAllMocks());
 
 /** Starts a closed app by a tap on a push about a parcel with `title`. */
 async function launchByPush(title: string) {
   const { parcelId } = await createPublishedParcel({ form: { title } });
-  const phone = new TestPhone(await createUser());
-  phone.push.tapPush(`hayon://parcels/${parcelId}`);
-  phone.launchApp();
+  const phone = launchAppAt(await createUser(), `hayon://parcels/${parcelId}`);
   await screen.findByText(title);
   return phone;
 }
@@ -103,8 +102,7 @@ describe('after another user signs in on the phone', () => {
 
     await switchUser(await createUser());
 
-    const storedText = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-    expect(storedText).not.toMatch(new RegExp(`${driver.id}|${conversationId}`));
+    expect(await readStoredText()).not.toMatch(new RegExp(`${driver.id}|${conversationId}`));
   });
 
   it("has ended the previous user's session, which their pushes belong to", async () => {
@@ -133,11 +131,9 @@ describe('after another user signs in on the phone', () => {
 
 it('saves a group that is switched off in the settings', async () => {
   const user = await createUser();
-  launchApp(user);
-  await openTab('Account');
-  await pressControl(/^Notification/);
+  await launchAccountRow(user, /^Notification/);
 
-  fireEvent(await screen.findByRole('switch', { name: 'Offers' }), 'valueChange', false);
+  await setSwitch('Offers', false);
 
   await waitFor(async () =>
     expect((await getNotificationSettings({ client: user.client })).data.mutedGroups).toEqual([

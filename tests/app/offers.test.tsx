@@ -8,12 +8,14 @@ import {
   createUser,
   type TestUser,
 } from '../support/api';
-import { openDelivery } from '../support/handovers';
+import { openDelivery } from '../support/handover-interactions';
 import { pressControl, typeText } from '../support/interactions';
 import { launchApp } from '../support/test-phone';
 
 async function openOfferSheet() {
-  const [parcel, driver] = [await createPublishedParcel(), await createUser()];
+  const parcel = await createPublishedParcel();
+  const driver = await createUser();
+  // A link, unlike a push, reaches the app as its initial URL.
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`hayon://parcels/${parcel.parcelId}`);
   const phone = launchApp(driver);
   await pressControl('Offer to deliver');

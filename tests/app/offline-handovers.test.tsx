@@ -11,9 +11,10 @@ import {
   getShipment,
   type TestUser,
 } from '../support/api';
-import { enterHandover, openDelivery, submitCode, waitForStoredQuery } from '../support/handovers';
+import { enterHandover, openDelivery, submitCode } from '../support/handover-interactions';
 import { openParcelsView, pressControl } from '../support/interactions';
 import { launchApp, TestPhone } from '../support/test-phone';
+import { waitForStorageKey } from '../support/phone-storage';
 
 type Booking = Awaited<ReturnType<typeof createBookedParcel>>;
 
@@ -33,12 +34,11 @@ beforeEach(() => {
 /** Starts the app with a network, opens nothing, and restarts it with none. */
 async function startOffline(driver: TestUser, bookings: Booking[]) {
   const phone = launchApp(driver);
-  await waitForStoredQuery('listDeliveryDays');
+  await waitForStorageKey('listDeliveryDays');
   for (const { parcelId } of bookings) {
-    await waitForStoredQuery('getRouteSheet', parcelId);
+    await waitForStorageKey('getRouteSheet', parcelId);
   }
-  phone.setAirplaneMode(true);
-  phone.restartApp();
+  phone.restartOffline();
   return phone;
 }
 
@@ -65,9 +65,8 @@ describe('after a cold start with no network', () => {
   it('shows the sender the codes of a shipment that was never opened', async () => {
     const { sender, parcelId, codes } = await createBookedParcel();
     const phone = launchApp(sender);
-    await waitForStoredQuery('getShipment', parcelId);
-    phone.setAirplaneMode(true);
-    phone.restartApp();
+    await waitForStorageKey('getShipment', parcelId);
+    phone.restartOffline();
 
     await openParcelsView('My shipments');
     await pressControl('Two-seat sofa');
@@ -134,7 +133,7 @@ it('holds a delivery behind a refused pickup until only the code is retyped', as
   await waitFor(() => expect(phone.files.size).toBe(0));
 });
 
-it('lets the driver send support a queued delivery that a dispute overtook', async () => {
+it('lets the driver send support a queued delivery of a parcel that is now disputed', async () => {
   const booking = await createPickedUpParcel();
   const phone = await startOffline(booking.driver, [booking]);
   await openDelivery();
@@ -165,7 +164,7 @@ it('keeps a queued code and its route sheet through 3 MB of cached results', asy
   }
   const booking = await createBookedParcel();
   const phone = new TestPhone(booking.driver).launchApp(<QueryClientProbe />);
-  await waitForStoredQuery('getRouteSheet', booking.parcelId);
+  await waitForStorageKey('getRouteSheet', booking.parcelId);
   phone.setAirplaneMode(true);
   await openDelivery();
   await queueHandover('pickup', booking.codes.pickup);

@@ -3,7 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getShipment, listShipments } from '@api/sdk.gen';
 import { createUser, type TestUser } from '../support/api';
 import { pressControl, typeText } from '../support/interactions';
-import { advanceToPriceStep, fillItemStep, openWizard, pickAddresses } from '../support/posting';
+import {
+  advanceToPriceStep,
+  fillItemStep,
+  openWizard,
+  pickAddresses,
+} from '../support/posting-interactions';
 import { launchApp } from '../support/test-phone';
 
 async function startPosting() {

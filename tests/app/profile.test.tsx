@@ -2,16 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { getAccount } from '@api/sdk.gen';
 import { launchAccountRow } from '../support/account-interactions';
-import { createEmail, createUser, signInUser, type TestUser } from '../support/api';
-import { pressControl, typeText } from '../support/interactions';
+import { createEmail, createUser, signInUser, type TestUser, LARGE_VAN } from '../support/api';
+import { pressControl, typeText, addGalleryPhoto } from '../support/interactions';
 import { launchApp } from '../support/test-phone';
-
-const LARGE_VAN = {
-  type: 'large_van',
-  maxLengthCm: 300,
-  maxVolumeM3: 10,
-  maxLoadKg: 1000,
-} as const;
 
 async function startSetup(phone = '06.39.98.12.34') {
   const user = await signInUser(createEmail());
@@ -34,8 +27,7 @@ it('sets up a professional profile with a photo', async () => {
   const user = await startSetup();
   await pressControl('Professional', 'radio');
   await typeText('Company ID', '123 456 789');
-  await pressControl('Add photo');
-  await pressControl('Choose from gallery');
+  await addGalleryPhoto();
   await screen.findByText('Change photo');
 
   await finishSetup();

@@ -3,13 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { listReviews } from '@api/sdk.gen';
 import { createCompletedParcel } from '../support/api';
 import { pressControl, typeText } from '../support/interactions';
-import { TestPhone } from '../support/test-phone';
+import { openShipment } from '../support/shipment-interactions';
 
 async function launchReviewForm() {
   const parcel = await createCompletedParcel();
-  const phone = new TestPhone(parcel.sender);
-  phone.push.tapPush(`hayon://shipments/${parcel.parcelId}`);
-  phone.launchApp();
+  await openShipment(parcel);
   await pressControl('Rate your driver');
   return parcel;
 }

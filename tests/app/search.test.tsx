@@ -3,8 +3,8 @@ import * as Location from 'expo-location';
 
 import { createParcelBetween } from '../support/alerts';
 import { createUser } from '../support/api';
-import { openTab, pickPlace, pressControl } from '../support/interactions';
-import { searchRoute, setSwitch } from '../support/search-interactions';
+import { openTab, pickPlace, pressControl, setSwitch } from '../support/interactions';
+import { searchRoute } from '../support/search-interactions';
 import { launchApp } from '../support/test-phone';
 
 // No other test file publishes in the south-west.
@@ -106,8 +106,7 @@ it('finds nothing once the route is swapped', async () => {
 it('shows the last search on the map and in the list after an offline restart', async () => {
   const phone = await openFindList();
   await searchRoute('Bordeaux', 'Toulouse');
-  phone.setAirplaneMode(true);
-  phone.restartApp();
+  phone.restartOffline();
   expect(await screen.findByRole('button', { name: /^Wine crate, 20/ })).toBeOnTheScreen();
   await openTab('Parcels');
   expect(await listTitles()).toEqual(['Wine crate', 'Garden bench']);

@@ -57,8 +57,7 @@ it('keeps the typed e-mail when offline', async () => {
 it('stays signed in when it restarts with no network', async () => {
   const phone = launchApp(await createUser());
   await openTab('Parcels');
-  phone.setAirplaneMode(true);
-  phone.restartApp();
+  phone.restartOffline();
   expect(await screen.findByLabelText('Parcels')).toBeOnTheScreen();
 });
 

@@ -7,9 +7,9 @@ import {
   createUser,
   type TestUser,
 } from '../support/api';
-import { openTab, pressControl, typeText } from '../support/interactions';
+import { openTab, pressControl, typeText, chooseMenuAction } from '../support/interactions';
 import { answerTicket, createAgent, createTicket } from '../support/support-api';
-import { launchApp } from '../support/test-phone';
+import { launchApp, launchAppAt } from '../support/test-phone';
 
 async function listOwnTickets({ client }: TestUser) {
   return (await listTickets({ client })).data.items;
@@ -61,7 +61,7 @@ it('reopens a closed ticket with a reply', async () => {
   const { id: ticketId } = await createTicket(user);
   const { client } = await createAgent();
   await closeTicket({ client, path: { ticketId }, body: { reason: 'Answered by phone.' } });
-  launchApp(user).push.tapPush(`hayon://tickets/${ticketId}`);
+  launchAppAt(user, `hayon://tickets/${ticketId}`);
   await screen.findByText('This request is closed.');
 
   await typeText('Your message', 'One more thing.');
@@ -71,9 +71,8 @@ it('reopens a closed ticket with a reply', async () => {
 
 it('lets a driver ask for help from the route sheet', async () => {
   const { driver, parcelId } = await createBookedParcel();
-  launchApp(driver).push.tapPush(`hayon://route-sheets/${parcelId}`);
-  await pressControl('More actions');
-  await pressControl(/Get help/);
+  launchAppAt(driver, `hayon://route-sheets/${parcelId}`);
+  await chooseMenuAction('Get help');
   await pressControl(/Nobody is there/);
   await pressControl('Ask support');
   await screen.findByText('We have your request.');
@@ -85,9 +84,8 @@ it('lets a driver ask for help from the route sheet', async () => {
 it('sends a report of a listing with its details', async () => {
   const { parcelId } = await createPublishedParcel();
   const user = await createUser();
-  launchApp(user).push.tapPush(`hayon://parcels/${parcelId}`);
-  await pressControl('More actions');
-  await pressControl(/Report this parcel/);
+  launchAppAt(user, `hayon://parcels/${parcelId}`);
+  await chooseMenuAction('Report this parcel');
   await pressControl(/Looks like a scam/);
   await typeText('Details', 'The photo comes from a catalogue.');
   await pressControl('Send report');

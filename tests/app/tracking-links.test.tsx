@@ -3,14 +3,13 @@ import axios from 'axios';
 import { Share } from 'react-native';
 
 import { createBookedParcel } from '../support/api';
-import { pressControl } from '../support/interactions';
+import { pressControl, chooseMenuAction } from '../support/interactions';
 import { openShipment } from '../support/shipment-interactions';
 import { createTrackingUrl } from '../support/tracking';
 
 async function openTrackingSheet(parcel: Parameters<typeof openShipment>[0]) {
   await openShipment(parcel);
-  await pressControl('More actions');
-  await pressControl('Share tracking');
+  await chooseMenuAction('Share tracking');
 }
 
 it("hands the drop-off contact's link to the system share sheet", async () => {

@@ -1,13 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { client } from '@api/client.gen';
 import { launchAccountRow } from '../support/account-interactions';
-import { createCompletedParcel, createUser } from '../support/api';
+import { createCompletedParcel, createUser, resetServerClock } from '../support/api';
 import { pressControl, typeText } from '../support/interactions';
 import { setClockOffset, setPayoutAccount, TEST_IBANS } from '../support/wallets';
+import { readStoredText } from '../support/phone-storage';
 
-afterEach(() => setClockOffset(0));
+afterEach(resetServerClock);
 
 async function submitPayoutAccount(iban: string) {
   await pressControl('Set up a payout account');
@@ -40,9 +40,9 @@ it("keeps the IBAN out of our API's requests and the phone's storage", async () 
   await screen.findByText(/^What you earn goes to/);
 
   client.instance.interceptors.request.eject(interceptorId);
-  const storedValues = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const storedText = await readStoredText();
   expect(JSON.stringify(requestBodies)).toContain('accountToken');
-  expect(JSON.stringify([requestBodies, storedValues])).not.toContain('FR76');
+  expect(JSON.stringify([requestBodies, storedText])).not.toContain('FR76');
 });
 
 it('shows a refused transfer with the money back in the balance', async () => {

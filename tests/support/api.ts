@@ -23,6 +23,22 @@ export const PLACE_IDS = { auxerre: '89024', lyon: '69123', macon: '71270', pari
 /** The routes that only the server's dev entry has. */
 export const devApi = axios.create({ baseURL: `${API_URL}/dev` });
 
+export const LARGE_VAN = {
+  type: 'large_van',
+  maxLengthCm: 300,
+  maxVolumeM3: 10,
+  maxLoadKg: 1000,
+} as const;
+
+/** Also processes every deadline and job that is due at `now`. */
+export async function setServerClock(now: Date | string) {
+  await devApi.post('/clock', { now });
+}
+
+export function resetServerClock() {
+  return setServerClock(new Date());
+}
+
 export type TestUser = Awaited<ReturnType<typeof signInUser>>;
 
 /** Pass the returned `client` to any generated operation to call it as this user. */
@@ -112,15 +128,10 @@ export async function getShipment({ sender, path }: TestParcel) {
 
 export async function createOfferedParcel(options: ParcelOptions = {}) {
   const parcel = await createPublishedParcel(options);
-  const vehicle = {
-    type: 'large_van',
-    maxLengthCm: 300,
-    maxVolumeM3: 10,
-    maxLoadKg: 1000,
-  } as const;
+
   const driver =
     options.driver ??
-    (await createUser({ displayName: 'Karim B.', phone: '06 39 98 56 78', vehicle }));
+    (await createUser({ displayName: 'Karim B.', phone: '06 39 98 56 78', vehicle: LARGE_VAN }));
   return { ...parcel, driver, offerId: (await sendOffer(driver, parcel)).id };
 }
 

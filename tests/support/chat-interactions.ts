@@ -2,12 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl, typeText } from './interactions';
 import { phoneNetwork } from './phone-network';
-import { TestPhone } from './test-phone';
+import { launchAppAt } from './test-phone';
 
 export async function launchChat(user: { token: string }, conversationUrl: string) {
-  const phone = new TestPhone(user);
-  phone.push.tapPush(conversationUrl);
-  phone.launchApp();
+  const phone = launchAppAt(user, conversationUrl);
   await screen.findByText(/^(Say hello|Today$)/);
   return phone;
 }

@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { HandoverAction } from '@api/types.gen';
 import { openParcelsView, pressControl, typeText } from './interactions';
@@ -26,12 +25,4 @@ export async function enterHandover(action: HandoverAction, code: string) {
   await pressControl(LABELS[action].button);
   await pressControl('Take a photo');
   await submitCode(action, code);
-}
-
-/** Waits until the phone's storage holds a query whose key contains each of `keyParts`. */
-export async function waitForStoredQuery(...keyParts: string[]) {
-  await waitFor(async () => {
-    const keys = await AsyncStorage.getAllKeys();
-    expect(keys.some((key) => keyParts.every((part) => key.includes(part)))).toBe(true);
-  });
 }

@@ -9,6 +9,20 @@ export async function typeText(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+export async function setSwitch(label: string, isOn: boolean) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
+}
+
+export async function chooseMenuAction(name: string) {
+  await pressControl('More actions');
+  await pressControl(name);
+}
+
+export async function addGalleryPhoto() {
+  await pressControl('Add photo');
+  await pressControl('Choose from gallery');
+}
+
 export async function openTab(name: 'Map' | 'Parcels' | 'Alerts' | 'Messages' | 'Account') {
   fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(,|$)`)));
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { openTab, pickPlace, pressControl } from './interactions';
 
@@ -17,8 +17,4 @@ export async function saveAlert(origin: string, destination: string) {
   await pickPlace('From', origin);
   await pickPlace('To', destination);
   await pressControl('Save alert');
-}
-
-export async function setSwitch(label: string, isOn: boolean) {
-  fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
 }

@@ -1,21 +1,20 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { openParcelsView, openTab, pressControl, typeText } from './interactions';
-import { launchApp } from './test-phone';
+import { pressControl, typeText } from './interactions';
+import { launchAppAt, uninstallApp } from './test-phone';
+import { launchAccountRow } from './account-interactions';
 
 type SignedInUser = { token: string };
 
-/** Launches the sender's app and opens their only shipment. */
-export async function openShipment({ sender }: { sender: SignedInUser }) {
-  const phone = launchApp(sender);
-  await openParcelsView('My shipments');
-  await pressControl(/Two-seat sofa/);
+type SentParcel = { sender: SignedInUser; parcelId: string };
+
+export async function openShipment({ sender, parcelId }: SentParcel) {
+  const phone = launchAppAt(sender, `hayon://shipments/${parcelId}`);
   await screen.findByText('Your shipment');
   return phone;
 }
 
-export async function openCheckout(reservedParcel: { sender: SignedInUser }) {
+export async function openCheckout(reservedParcel: SentParcel) {
   const phone = await openShipment(reservedParcel);
   await pressControl('Pay now');
   await screen.findByLabelText('Card number');
@@ -31,9 +30,6 @@ export async function payWithCard(cardNumber: string) {
 
 /** Closes the running app, then opens the Wallet on the driver's own phone. */
 export async function openDriverWallet({ driver }: { driver: SignedInUser }) {
-  screen.unmount();
-  await AsyncStorage.clear();
-  launchApp(driver);
-  await openTab('Account');
-  await pressControl(/Wallet/);
+  await uninstallApp();
+  await launchAccountRow(driver, /^Wallet/);
 }

@@ -48,6 +48,11 @@ export class TestPhone {
     this.launchApp();
   }
 
+  restartOffline() {
+    this.setAirplaneMode(true);
+    this.restartApp();
+  }
+
   setAirplaneMode(isOn: boolean) {
     phoneNetwork.isConnected = !isOn;
     phoneNetwork.sockets.forEach((socket) => socket.terminate());
@@ -95,4 +100,17 @@ export class TestPhone {
 
 export function launchApp(user?: { token: string }) {
   return new TestPhone(user).launchApp();
+}
+
+/** Starts the closed app by a tap on a push that links to `url`. */
+export function launchAppAt(user: { token: string }, url: string) {
+  const phone = new TestPhone(user);
+  phone.push.tapPush(url);
+  return phone.launchApp();
+}
+
+/** Closes the app and erases its storage, so that the next launch is on another user's phone. */
+export async function uninstallApp() {
+  screen.unmount();
+  await AsyncStorage.clear();
 }

@@ -1,5 +1,11 @@
 import * as api from '@api/sdk.gen';
-import { createCompletedParcel, devApi, type ParcelOptions, type TestUser } from './api';
+import {
+  createCompletedParcel,
+  devApi,
+  type ParcelOptions,
+  type TestUser,
+  setServerClock,
+} from './api';
 
 /** What the fake gateway does with a payout to each. */
 export const TEST_IBANS = {
@@ -16,7 +22,7 @@ export async function setPayoutAccount({ client }: TestUser, iban = TEST_IBANS.a
 
 /** Sets the server's clock `hourCount` hours ahead of the real time and processes what is due. */
 export async function setClockOffset(hourCount: number) {
-  await devApi.post('/clock', { now: new Date(Date.now() + hourCount * 3_600_000) });
+  await setServerClock(new Date(Date.now() + hourCount * 3_600_000));
 }
 
 export async function createReviewedParcel(

@@ -28,7 +28,12 @@ export function UserMenu({ user, isBlocked, leadingActions = [] }: UserMenuProps
           { icon: 'flag', label: t('common.user.report'), onPress: () => setIsReportOpen(true) },
           isBlocked
             ? { icon: 'user-check', label: t('account.blocks.unblock'), onPress: unblocking.mutate }
-            : { icon: 'slash', label: t('account.blocks.block'), isDestructive: true, onPress: blockUser },
+            : {
+                icon: 'slash',
+                label: t('account.blocks.block'),
+                isDestructive: true,
+                onPress: blockUser,
+              },
         ]}
       />
       {isReportOpen && (

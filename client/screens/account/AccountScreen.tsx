@@ -32,7 +32,10 @@ export function AccountScreen(): ReactNode {
             icon="alert-octagon"
             title={t('account.suspension.title')}
             message={t('account.suspension.message')}
-            action={{ label: t('common.contactSupport'), onPress: () => navigation.navigate('NewTicket') }}
+            action={{
+              label: t('common.contactSupport'),
+              onPress: () => navigation.navigate('NewTicket'),
+            }}
           />
         )}
         <ProfileCard user={account} />

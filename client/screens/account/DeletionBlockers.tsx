@@ -19,7 +19,7 @@ export function DeletionBlockers({
 }: Pick<DeletionPreview, 'blockingParcels'>): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-const openParcel = useOpenParcel();
+  const openParcel = useOpenParcel();
 
   return (
     <ScreenBody
@@ -39,13 +39,7 @@ const openParcel = useOpenParcel();
       >
         <Column gap="md">
           {blockingParcels.map(({ parcel, role }) => (
-            <Card
-              key={parcel.id}
-              padding="md"
-              onPress={() =>
-                openParcel(parcel.id, role)
-              }
-            >
+            <Card key={parcel.id} padding="md" onPress={() => openParcel(parcel.id, role)}>
               <ParcelLine parcel={parcel}>
                 <Icon name="chevron-right" size={18} color="muted" />
               </ParcelLine>

@@ -55,24 +55,30 @@ export function DeletionSummary({ preview }: { preview: DeletionPreview }): Reac
         />
       }
     >
-      <Headline title={t('account.deletion.heading')} message={t('account.deletion.introduction')} />
+      <Headline
+        title={t('account.deletion.heading')}
+        message={t('account.deletion.introduction')}
+      />
       <MoneyOwedNotice preview={preview} />
       <Card gap="lg">
-        <FactRow isTopAligned
+        <FactRow
+          isTopAligned
           icon="user-x"
           tone="error"
           title={t('account.deletion.erased')}
           detail={t('account.deletion.erasedHint')}
         />
         {cancellations.length > 0 && (
-          <FactRow isTopAligned
+          <FactRow
+            isTopAligned
             icon="package"
             tone="warning"
             title={t('account.deletion.cancelled')}
             detail={cancellations.join(' ')}
           />
         )}
-        <FactRow isTopAligned
+        <FactRow
+          isTopAligned
           icon="archive"
           tone="neutral"
           title={t('account.deletion.kept')}

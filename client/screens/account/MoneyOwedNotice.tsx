@@ -39,7 +39,10 @@ export function MoneyOwedNotice({ preview }: { preview: DeletionPreview }): Reac
       icon="alert-triangle"
       title={title}
       message={t('account.deletion.owedWithoutAccount')}
-      action={{ label: t('account.deletion.addAccount'), onPress: () => navigation.navigate('PayoutAccount') }}
+      action={{
+        label: t('account.deletion.addAccount'),
+        onPress: () => navigation.navigate('PayoutAccount'),
+      }}
     />
   );
 }

@@ -57,7 +57,10 @@ export function ProfileSetupScreen(): ReactNode {
         {defaultVehicles && (
           <>
             <Divider />
-            <SectionHeading title={t('account.setup.vehicle')} hint={t('account.setup.vehicleHint')} />
+            <SectionHeading
+              title={t('account.setup.vehicle')}
+              hint={t('account.setup.vehicleHint')}
+            />
             <VehicleFields form={vehicleForm} defaultVehicles={defaultVehicles} />
           </>
         )}

@@ -13,9 +13,27 @@ export function ChatHeader({ conversation }: { conversation: Conversation }): Re
   const t = useTranslation();
   const navigation = useNavigation();
   const { counterpart, isCounterpartBlocked, restriction } = conversation;
-const profileAction: MenuAction = {
- icon: 'user', label: t('chat.viewProfile'), onPress: () => navigation.navigate('PublicProfile', { userId: counterpart.id }) };
+  const profileAction: MenuAction = {
+    icon: 'user',
+    label: t('chat.viewProfile'),
+    onPress: () => navigation.navigate('PublicProfile', { userId: counterpart.id }),
+  };
 
-return (<><ScreenHeader title={getUserName(counterpart, t)} action={restriction !== 'user_deleted' && <UserMenu user={counterpart} isBlocked={isCounterpartBlocked} leadingActions={[profileAction]} />} />
-<ParcelBanner conversation={conversation} /></>);
+  return (
+    <>
+      <ScreenHeader
+        title={getUserName(counterpart, t)}
+        action={
+          restriction !== 'user_deleted' && (
+            <UserMenu
+              user={counterpart}
+              isBlocked={isCounterpartBlocked}
+              leadingActions={[profileAction]}
+            />
+          )
+        }
+      />
+      <ParcelBanner conversation={conversation} />
+    </>
+  );
 }

@@ -63,12 +63,7 @@ export function MessagesScreen(): ReactNode {
             title={t('chat.empty.title')}
             message={t('chat.empty.message')}
           >
-            <Button
-              label={t('chat.empty.action')}
-              icon="search"
-              onPress={openResultList
-              }
-            />
+            <Button label={t('chat.empty.action')} icon="search" onPress={openResultList} />
           </EmptyState>
         }
       />

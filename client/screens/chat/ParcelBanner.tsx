@@ -32,9 +32,7 @@ export function ParcelBanner({ conversation }: { conversation: Conversation }): 
 
   return (
     <Touchable
-      onPress={() =>
-        openParcel(parcel.id, parcelRole)
-      }
+      onPress={() => openParcel(parcel.id, parcelRole)}
       style={[styles.banner, { borderColor: border }]}
     >
       <ParcelThumbnail photoId={parcel.photoId} size={SIZES.touchTarget} />

@@ -25,7 +25,10 @@ export function RestrictionNotice({
     return <Notice icon="slash" tone="neutral" message={t('chat.blocked')} action={action} />;
   }
   if (restriction === 'account_suspended') {
-    const action = { label: t('common.contactSupport'), onPress: () => navigation.navigate('Support') };
+    const action = {
+      label: t('common.contactSupport'),
+      onPress: () => navigation.navigate('Support'),
+    };
     return (
       <Notice
         icon="alert-triangle"

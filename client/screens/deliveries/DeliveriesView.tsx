@@ -56,12 +56,7 @@ export function DeliveriesView(): ReactNode {
           title={t('deliveries.empty.title')}
           message={t('deliveries.empty.message')}
         >
-          <Button
-            icon="search"
-            label={t('deliveries.empty.action')}
-            onPress={openResultList
-            }
-          />
+          <Button icon="search" label={t('deliveries.empty.action')} onPress={openResultList} />
         </EmptyState>
       }
     />
@@ -76,8 +71,6 @@ function DeliveryListRow({ row }: { row: DeliveryRow }): ReactNode {
     case 'delivery':
       return <DeliveryCard delivery={row.delivery} step={row.step} />;
     case 'heading':
-      return (
-        <GroupHeading title={t(`deliveries.groups.${row.group}`, { total: row.count })} />
-      );
+      return <GroupHeading title={t(`deliveries.groups.${row.group}`, { total: row.count })} />;
   }
 }

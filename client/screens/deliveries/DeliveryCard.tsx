@@ -27,9 +27,7 @@ export function DeliveryCard({
       priceCents={offer.priceCents}
       detail={`${formatRelativeDay(offer.pickupDate)} · ${formatQuantity(parcel.weightKg, 'kg')}`}
       badge={{ tone, icon, label: t(`deliveries.steps.${step}`) }}
-      onPress={() =>
-        openParcel(parcel.id, isBooked ? 'driver' : 'visitor')
-      }
+      onPress={() => openParcel(parcel.id, isBooked ? 'driver' : 'visitor')}
     />
   );
 }

@@ -62,7 +62,9 @@ export function OfferSheet({ parcel, onClose }: OfferSheetProps): ReactNode {
         <Button
           label={t('parcelDetail.offer.send')}
           isBusy={offerCreation.isPending}
-          onPress={form.handleSubmit((offer) => offerCreation.mutate(offer, { onSuccess: onClose }))}
+          onPress={form.handleSubmit((offer) =>
+            offerCreation.mutate(offer, { onSuccess: onClose }),
+          )}
         />
       }
     >

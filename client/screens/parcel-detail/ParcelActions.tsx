@@ -25,8 +25,8 @@ interface ParcelActionsProps {
 export function ParcelActions({ parcel, ownOffer }: ParcelActionsProps): ReactNode {
   const t = useTranslation();
   const openParcel = useOpenParcel();
-const openResultList = useOpenParcelsView('find');
-  
+  const openResultList = useOpenParcelsView('find');
+
   switch (getParcelAvailability(parcel)) {
     case 'own':
       return (
@@ -57,12 +57,7 @@ const openResultList = useOpenParcelsView('find');
       return (
         <Row wrap gap="sm">
           <MessageButton parcel={parcel} />
-          <Button
-            grow
-            label={t('parcelDetail.findOthers')}
-            onPress={openResultList
-            }
-          />
+          <Button grow label={t('parcelDetail.findOthers')} onPress={openResultList} />
         </Row>
       );
   }

@@ -53,7 +53,8 @@ export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNod
               key={name}
               label={t(`posting.dates.windows.${name}`)}
               isSelected={
-                preset.windowStart === dateWindow.windowStart && preset.windowEnd === dateWindow.windowEnd
+                preset.windowStart === dateWindow.windowStart &&
+                preset.windowEnd === dateWindow.windowEnd
               }
               onPress={() => changeWindow(preset)}
             />
@@ -69,7 +70,9 @@ export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNod
       <DateField
         label={t('posting.dates.lastDay')}
         value={dateWindow.windowEnd}
-        minimumDate={dateWindow.windowStart && dateWindow.windowStart > today ? dateWindow.windowStart : today}
+        minimumDate={
+          dateWindow.windowStart && dateWindow.windowStart > today ? dateWindow.windowStart : today
+        }
         maximumDate={latestEnd && latestEnd >= today ? latestEnd : undefined}
         error={end.fieldState.error?.message}
         onChange={(windowEnd) => changeWindow({ windowEnd })}

@@ -27,8 +27,6 @@ export function NewParcelFlow({ draft }: { draft?: Draft }): ReactNode {
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isDraftSaved = useRef(false);
 
-  
-
   const publication = useApiMutation({
     mutationFn: (form: ParcelForm) => publishParcel({ body: { ...form, id } }),
     onError: wizard.showError,

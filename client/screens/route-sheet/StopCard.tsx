@@ -15,8 +15,6 @@ import { formatTown } from './maps-url';
 import { PickupCode } from './PickupCode';
 import { StopDirections } from './StopDirections';
 
-
-
 interface StopCardProps {
   sheet: RouteSheet;
   action: HandoverAction;

@@ -24,7 +24,7 @@ export function StopDirections({ sheet, stop, isNext }: StopDirectionsProps): Re
   const t = useTranslation();
   const { formatDateRange } = useFormatters();
   const openMaps = useOpenMaps();
-const callPhone = useCallPhone();
+  const callPhone = useCallPhone();
   const hasOwnContact = Boolean(stop.contactName || stop.contactPhone);
   const name = hasOwnContact ? stop.contactName : sheet.sender.displayName;
   const phone = hasOwnContact ? stop.contactPhone : sheet.access?.senderPhone;

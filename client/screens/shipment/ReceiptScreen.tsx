@@ -33,11 +33,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
       <QueryView query={query}>
         {({ parcel, driver, quote, entries, netPaidCents, paymentId }) => (
           <ScreenBody onRefresh={query.refetch}>
-            <QuoteCard
-              parcel={parcel}
-              quote={quote}
-              detail={getUserName(driver, t)}
-            />
+            <QuoteCard parcel={parcel} quote={quote} detail={getUserName(driver, t)} />
             <Card>
               <AppText role="heading" variant="subheading">
                 {t('shipment.receipt.history')}

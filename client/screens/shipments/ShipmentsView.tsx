@@ -45,9 +45,7 @@ export function ShipmentsView(): ReactNode {
 function renderRow(row: ShipmentRow): ReactElement {
   switch (row.type) {
     case 'heading':
-      return (
-        <GroupHeading title={row.title} />
-      );
+      return <GroupHeading title={row.title} />;
     case 'shipment':
       return <ShipmentCard shipment={row.shipment} />;
     case 'draft':

@@ -47,8 +47,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
     },
   });
   const submitEmail = form.handleSubmit(({ email }) => {
-// The return key stays active during the request, and a second request would be rate-limited.
-if (!codeRequest.isPending) { codeRequest.mutate(email); } });
+    // The return key stays active during the request, and a second request would be rate-limited.
+    if (!codeRequest.isPending) {
+      codeRequest.mutate(email);
+    }
+  });
 
   return (
     <KeyboardAwareScrollView

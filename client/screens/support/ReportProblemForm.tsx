@@ -46,7 +46,9 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
   const { control } = form;
   const { dirtyFields } = useFormState({ control });
   const markSaved = useUnsavedChangesGuard(
-    dirtyFields.description === true || dirtyFields.claimCents === true || photos.uploads.length > 0,
+    dirtyFields.description === true ||
+      dirtyFields.claimCents === true ||
+      photos.uploads.length > 0,
   );
 
   const report = useApiMutation({

@@ -9,8 +9,6 @@ import { SPACING } from '@/constants/layout';
 import { TicketLine } from './TicketLine';
 import { useOpenParcel } from '@/hooks/useOpenParcel';
 
-
-
 /** The ticket's subject, pinned above its thread. It opens the parcel when there is one. */
 export function TicketBanner({ ticket }: { ticket: Ticket }): ReactNode {
   const openParcel = useOpenParcel();
@@ -18,10 +16,7 @@ export function TicketBanner({ ticket }: { ticket: Ticket }): ReactNode {
   return (
     <>
       {parcel && userRole ? (
-        <Touchable
-          onPress={() => openParcel(parcel.id, userRole)}
-          style={styles.banner}
-        >
+        <Touchable onPress={() => openParcel(parcel.id, userRole)} style={styles.banner}>
           <TicketLine ticket={ticket}>
             <Icon name="chevron-right" size={18} color="muted" />
           </TicketLine>

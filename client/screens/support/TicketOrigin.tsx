@@ -33,7 +33,12 @@ export function TicketOrigin({ ticket, dispute }: TicketOriginProps): ReactNode 
   }
   return (
     <Card padding="md">
-      <FactRow tone="warning" icon={TICKET_REASON_ICONS[ticket.reason]} title={t(`support.reasons.${ticket.reason}`)} detail={formatDateTime(ticket.createdAt)} />
+      <FactRow
+        tone="warning"
+        icon={TICKET_REASON_ICONS[ticket.reason]}
+        title={t(`support.reasons.${ticket.reason}`)}
+        detail={formatDateTime(ticket.createdAt)}
+      />
     </Card>
   );
 }

@@ -23,13 +23,7 @@ export function OfferOutcomesView({ outcomes }: { outcomes: ParcelOutcome[] }): 
   const hasSent = sentCount > 0;
   return (
     <ScreenBody
-      footer={
-        <Button
-          label={t('trips.outcomes.openDeliveries')}
-          onPress={openDeliveries
-          }
-        />
-      }
+      footer={<Button label={t('trips.outcomes.openDeliveries')} onPress={openDeliveries} />}
     >
       <ResultView
         tone={hasSent ? 'success' : 'warning'}

@@ -67,9 +67,7 @@ export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
     return content;
   }
   const role = kind === 'cover_claim' ? 'sender' : 'driver';
-  return (
-    <Touchable onPress={() => openParcel(parcel.id, role)}>{content}</Touchable>
-  );
+  return <Touchable onPress={() => openParcel(parcel.id, role)}>{content}</Touchable>;
 }
 
 function describeEntry({ kind, parcel, payoutStatus }: WalletEntry, t: Translate): string {

@@ -57,8 +57,7 @@ export function WalletScreen(): ReactNode {
                   variant="outline"
                   icon="search"
                   label={t('wallet.history.findParcel')}
-                  onPress={openResultList
-                  }
+                  onPress={openResultList}
                 />
               </EmptyState>
             }

@@ -68,7 +68,9 @@ const COLUMNS: Column<AuditEntry>[] = [
 ];
 
 export function AuditTable({ filters }: { filters: ListAuditEntriesData['query'] }): ReactNode {
-  const query = usePageQuery((cursor) => listAuditEntriesOptions({ query: { ...filters, cursor } }));
+  const query = usePageQuery((cursor) =>
+    listAuditEntriesOptions({ query: { ...filters, cursor } }),
+  );
   return (
     <PagedTable
       label="Audit log"

@@ -44,7 +44,9 @@ interface DisputesTableProps {
 }
 
 export function DisputesTable({ filters, hasPager }: DisputesTableProps): ReactNode {
-  const query = usePageQuery((cursor) => listAgentDisputesOptions({ query: { ...filters, cursor } }));
+  const query = usePageQuery((cursor) =>
+    listAgentDisputesOptions({ query: { ...filters, cursor } }),
+  );
   return (
     <PagedTable
       label="Disputes"

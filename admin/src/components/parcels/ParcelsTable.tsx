@@ -35,7 +35,9 @@ const COLUMNS: Column<AgentParcelSummary>[] = [
 ];
 
 export function ParcelsTable({ filters }: { filters: ListAgentParcelsData['query'] }): ReactNode {
-  const query = usePageQuery((cursor) => listAgentParcelsOptions({ query: { ...filters, cursor } }));
+  const query = usePageQuery((cursor) =>
+    listAgentParcelsOptions({ query: { ...filters, cursor } }),
+  );
   return (
     <PagedTable
       label="Parcels"

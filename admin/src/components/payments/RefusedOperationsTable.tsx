@@ -69,7 +69,9 @@ export function RefusedOperationsTable({
 }: {
   filters: ListRefusedOperationsData['query'];
 }): ReactNode {
-  const query = usePageQuery((cursor) => listRefusedOperationsOptions({ query: { ...filters, cursor } }));
+  const query = usePageQuery((cursor) =>
+    listRefusedOperationsOptions({ query: { ...filters, cursor } }),
+  );
   return (
     <PagedTable
       label="Refused payments"

@@ -45,7 +45,9 @@ interface TicketsTableProps {
 }
 
 export function TicketsTable({ filters, hasPager }: TicketsTableProps): ReactNode {
-  const query = usePageQuery((cursor) => listAgentTicketsOptions({ query: { ...filters, cursor } }));
+  const query = usePageQuery((cursor) =>
+    listAgentTicketsOptions({ query: { ...filters, cursor } }),
+  );
   return (
     <PagedTable
       label="Tickets"

@@ -92,10 +92,13 @@ export function CodeForm({ sheet, action, entry, onSubmit }: CodeFormProps): Rea
         </>
       }
     >
-      <Headline title={t(`handover.${action}.prompt`)} message={t(`handover.${action}.hint`, {
-            name: contactName || (sheet.sender.displayName ?? t('handover.sheet.contact')),
-            code: sheet.access?.pickupCode ?? '',
-          })} />
+      <Headline
+        title={t(`handover.${action}.prompt`)}
+        message={t(`handover.${action}.hint`, {
+          name: contactName || (sheet.sender.displayName ?? t('handover.sheet.contact')),
+          code: sheet.access?.pickupCode ?? '',
+        })}
+      />
       <CodeInput
         label={t(`handover.${action}.code`)}
         length={CODE_LENGTH}

@@ -68,9 +68,7 @@ export function OffersView({ shipment, onRefresh }: OffersViewProps): ReactNode 
           </AppText>
         );
       case 'ended_heading':
-        return (
-          <GroupHeading title={t('shipment.offers.ended')} />
-        );
+        return <GroupHeading title={t('shipment.offers.ended')} />;
       case 'ended':
         return <EndedOfferCard offer={row.offer} />;
     }

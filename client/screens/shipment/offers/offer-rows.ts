@@ -10,7 +10,9 @@ export function buildOfferRows<Item extends Pick<Offer, 'status' | 'priceCents'>
   offers: Item[],
 ): OfferRow<Item>[] {
   const isOpen = ({ status }: Item): boolean => status === 'pending' || status === 'accepted';
-  const openOffers = offers.filter(isOpen).sort((first, second) => first.priceCents - second.priceCents);
+  const openOffers = offers
+    .filter(isOpen)
+    .sort((first, second) => first.priceCents - second.priceCents);
   const endedOffers = offers.filter((offer) => !isOpen(offer));
 
   const rows: OfferRow<Item>[] = [

@@ -22,7 +22,6 @@ export function DriverCard({
   const { driver, driverPhone } = booking;
   const { displayName: name, vehicleType } = driver;
 
-
   return (
     <Card padding="md">
       <Row gap="sm">
