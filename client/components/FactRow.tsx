@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import type { Tone } from '@/constants/colors';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Column, Row } from './Stack';
-import type { Tone } from '@/constants/colors';
 
 interface FactRowProps extends PropsWithChildren {
   icon: IconName;

@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 
 import { getCancellationPreview } from '@api/sdk.gen';
 import { createBookedParcel, resetServerClock, setServerClock } from '../support/api';
-import { pressControl, chooseMenuAction } from '../support/interactions';
+import { chooseMenuAction, pressControl } from '../support/interactions';
 import { openDriverWallet, openShipment } from '../support/shipment-interactions';
 
 afterEach(resetServerClock);

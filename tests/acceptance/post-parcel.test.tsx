@@ -1,10 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createUser } from '../support/api';
-import { pickPlace, pressControl, typeText, addGalleryPhoto } from '../support/interactions';
+import { addGalleryPhoto, pickPlace, pressControl, typeText } from '../support/interactions';
 import { openWizard } from '../support/posting-interactions';
-import { launchApp, uninstallApp } from '../support/test-phone';
 import { searchRoute } from '../support/search-interactions';
+import { launchApp, uninstallApp } from '../support/test-phone';
 
 /** No other test posts from Brest, so the parcel is alone on its route. */
 async function postSofaFromBrest() {

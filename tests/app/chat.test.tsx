@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { AppState, type AppStateStatus, FlatList } from 'react-native';
 
 import { blockUser } from '@api/sdk.gen';
 import {
@@ -9,9 +9,9 @@ import {
   sendMessage,
 } from '../support/chat';
 import { dropIncomingFrames, launchChat, submitMessage } from '../support/chat-interactions';
-import { openTab, pressControl, typeText, addGalleryPhoto } from '../support/interactions';
-import { launchApp } from '../support/test-phone';
+import { addGalleryPhoto, openTab, pressControl, typeText } from '../support/interactions';
 import { waitForStorageKey } from '../support/phone-storage';
+import { launchApp } from '../support/test-phone';
 
 it('stores one message after a lost acknowledgement and an offline restart', async () => {
   const { driver, sender, conversationId, url } = await createConversation();
@@ -145,4 +145,33 @@ it('does not render the list again while the user types', async () => {
 
   await screen.findByDisplayValue('Typing');
   expect(screen.UNSAFE_getByType(FlatList).props === listProps).toBe(true);
+});
+
+describe('reachability', () => {
+  function changeAppState(state: AppStateStatus) {
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state));
+  }
+
+  beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+
+  it('sends while the phone reports an unknown reachability', async () => {
+    const { driver, url } = await createConversation();
+    const phone = await launchChat(driver, url);
+    phone.reportReachability(null);
+    await submitMessage('Hello');
+    expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  });
+
+  it('sends when reachability stays false after a return to the foreground', async () => {
+    const { driver, url } = await createConversation();
+    const phone = await launchChat(driver, url);
+    changeAppState('background');
+    phone.reportReachability(false);
+    await screen.findByText(/Messages will be sent later/);
+
+    changeAppState('active');
+
+    await submitMessage('Hello');
+    expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  });
 });

@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDispute } from '@api/sdk.gen';
 import { createDeliveredParcel } from '../support/api';
-import { pressControl, typeText, addGalleryPhoto } from '../support/interactions';
+import { addGalleryPhoto, pressControl, typeText } from '../support/interactions';
+import { openShipment } from '../support/shipment-interactions';
 import { createDisputedParcel, DECISION_REASON, settleWithSplit } from '../support/support-api';
 import { launchAppAt } from '../support/test-phone';
-import { openShipment } from '../support/shipment-interactions';
 
 async function describeDamage(claimText: string) {
   const parcel = await createDeliveredParcel();

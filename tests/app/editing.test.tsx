@@ -9,7 +9,7 @@ import {
   resetServerClock,
   setServerClock,
 } from '../support/api';
-import { pressControl, typeText, chooseMenuAction } from '../support/interactions';
+import { chooseMenuAction, pressControl, typeText } from '../support/interactions';
 import { advanceToPriceStep } from '../support/posting-interactions';
 import { openShipment } from '../support/shipment-interactions';
 

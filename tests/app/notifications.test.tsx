@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { client } from '@api/client.gen';
 import { getAccount, getNotificationSettings } from '@api/sdk.gen';
+import { launchAccountRow } from '../support/account-interactions';
 import {
   createPublishedParcel,
   createUser,
@@ -11,10 +12,9 @@ import {
 } from '../support/api';
 import { createConversation, sendMessage } from '../support/chat';
 import { launchChat, submitMessage } from '../support/chat-interactions';
-import { openTab, pressControl, typeText, setSwitch } from '../support/interactions';
-import { launchApp, launchAppAt } from '../support/test-phone';
+import { openTab, pressControl, setSwitch, typeText } from '../support/interactions';
 import { readStoredText } from '../support/phone-storage';
-import { launchAccountRow } from '../support/account-interactions';
+import { launchApp, launchAppAt } from '../support/test-phone';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -13,8 +13,8 @@ import {
 } from '../support/api';
 import { enterHandover, openDelivery, submitCode } from '../support/handover-interactions';
 import { openParcelsView, pressControl } from '../support/interactions';
-import { launchApp, TestPhone } from '../support/test-phone';
 import { waitForStorageKey } from '../support/phone-storage';
+import { launchApp, TestPhone } from '../support/test-phone';
 
 type Booking = Awaited<ReturnType<typeof createBookedParcel>>;
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { getAccount } from '@api/sdk.gen';
 import { launchAccountRow } from '../support/account-interactions';
-import { createEmail, createUser, signInUser, type TestUser, LARGE_VAN } from '../support/api';
-import { pressControl, typeText, addGalleryPhoto } from '../support/interactions';
+import { createEmail, createUser, LARGE_VAN, signInUser, type TestUser } from '../support/api';
+import { addGalleryPhoto, pressControl, typeText } from '../support/interactions';
 import { launchApp } from '../support/test-phone';
 
 async function startSetup(phone = '06.39.98.12.34') {

@@ -1,15 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { Share } from 'react-native';
 
-import { getCancellationPreview } from '@api/sdk.gen';
+import { getCancellationPreview, listReviews } from '@api/sdk.gen';
 import {
   createBookedParcel,
+  createCompletedParcel,
   getShipment,
-  submitHandover,
   resetServerClock,
   setServerClock,
+  submitHandover,
 } from '../support/api';
-import { pressControl, chooseMenuAction } from '../support/interactions';
+import { chooseMenuAction, pressControl, typeText } from '../support/interactions';
 import { openShipment } from '../support/shipment-interactions';
+import { createTrackingUrl } from '../support/tracking';
 
 afterEach(resetServerClock);
 
@@ -40,4 +44,60 @@ it('refuses a cancellation on stale terms and shows the new refund', async () =>
 it('closes the cancellation form when the driver picks up', async () => {
   await submitHandover(await openCancellation(), 'pickup');
   expect(await screen.findByText('This can no longer be cancelled')).toBeOnTheScreen();
+});
+
+describe('tracking links', () => {
+  async function openTrackingSheet(parcel: Parameters<typeof openShipment>[0]) {
+    await openShipment(parcel);
+    await chooseMenuAction('Share tracking');
+  }
+
+  it("hands the drop-off contact's link to the system share sheet", async () => {
+    const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    const parcel = await createBookedParcel();
+    await openTrackingSheet(parcel);
+    const [, dropButton] = await screen.findAllByLabelText('Share link');
+    fireEvent.press(dropButton!);
+    await screen.findByText('Link on');
+    const expectedUrl = await createTrackingUrl(parcel, 'drop');
+    expect(shareSpy).toHaveBeenCalledWith({ message: expect.stringContaining(expectedUrl) });
+  });
+
+  it('ends a link that the sender turns off', async () => {
+    const parcel = await createBookedParcel();
+    const url = await createTrackingUrl(parcel);
+    await openTrackingSheet(parcel);
+    await pressControl('Turn off');
+    await pressControl('Turn the link off');
+    await screen.findByText('Link turned off');
+    expect((await axios.get(url, { validateStatus: null })).status).toBe(410);
+  });
+});
+
+describe('the review', () => {
+  async function launchReviewForm() {
+    const parcel = await createCompletedParcel();
+    await openShipment(parcel);
+    await pressControl('Rate your driver');
+    return parcel;
+  }
+
+  it("publishes the sender's stars and comment on the driver's profile", async () => {
+    const { driver } = await launchReviewForm();
+    await pressControl('4 stars', 'radio');
+    await typeText('Comment', 'Careful and on time.');
+    await pressControl('Publish review');
+    await screen.findByText('Thank you for your review');
+
+    const { data } = await listReviews({ client: driver.client, path: { userId: driver.id } });
+    expect(data.items).toMatchObject([{ stars: 4, text: 'Careful and on time.' }]);
+  });
+
+  it('asks for stars before it publishes a review', async () => {
+    await launchReviewForm();
+
+    await pressControl('Publish review');
+
+    expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen();
+  });
 });

@@ -7,7 +7,7 @@ import {
   createUser,
   type TestUser,
 } from '../support/api';
-import { openTab, pressControl, typeText, chooseMenuAction } from '../support/interactions';
+import { chooseMenuAction, openTab, pressControl, typeText } from '../support/interactions';
 import { answerTicket, createAgent, createTicket } from '../support/support-api';
 import { launchApp, launchAppAt } from '../support/test-phone';
 

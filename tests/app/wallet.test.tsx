@@ -4,8 +4,8 @@ import { client } from '@api/client.gen';
 import { launchAccountRow } from '../support/account-interactions';
 import { createCompletedParcel, createUser, resetServerClock } from '../support/api';
 import { pressControl, typeText } from '../support/interactions';
-import { setClockOffset, setPayoutAccount, TEST_IBANS } from '../support/wallets';
 import { readStoredText } from '../support/phone-storage';
+import { setClockOffset, setPayoutAccount, TEST_IBANS } from '../support/wallets';
 
 afterEach(resetServerClock);
 

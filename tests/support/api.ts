@@ -15,7 +15,8 @@ import type {
 } from '@api/types.gen';
 import { addCalendarDays, getToday } from '@/lib/calendar';
 
-export const API_URL = process.env.API_URL!;
+/** The server of this Jest worker, or else the one of the Playwright run. */
+export const API_URL = process.env[`API_URL_${process.env.JEST_WORKER_ID}`] ?? process.env.API_URL!;
 
 /** Gazetteer ids, which for towns are INSEE codes. */
 export const PLACE_IDS = { auxerre: '89024', lyon: '69123', macon: '71270', paris: '75056' };

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { launchAccountRow } from './account-interactions';
 import { pressControl, typeText } from './interactions';
 import { launchAppAt, uninstallApp } from './test-phone';
-import { launchAccountRow } from './account-interactions';
 
 type SignedInUser = { token: string };
 

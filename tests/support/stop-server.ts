@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 
-export default async function stopServer() {
-  if (globalThis.serverProcess.kill()) {
-    await once(globalThis.serverProcess, 'exit');
+export default async function stopServers() {
+  for (const serverProcess of globalThis.serverProcesses) {
+    if (serverProcess.kill()) {
+      await once(serverProcess, 'exit');
+    }
   }
 }

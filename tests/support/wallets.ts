@@ -3,8 +3,8 @@ import {
   createCompletedParcel,
   devApi,
   type ParcelOptions,
-  type TestUser,
   setServerClock,
+  type TestUser,
 } from './api';
 
 /** What the fake gateway does with a payout to each. */

@@ -11,10 +11,10 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Row } from '@/components/Stack';
 import { Avatar } from '@/components/user/Avatar';
+import { getUserName } from '@/domain/user-name';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnblockUser } from '@/hooks/useUnblockUser';
-import { getUserName } from '@/domain/user-name';
 
 export function BlockedUsersScreen(): ReactNode {
   const t = useTranslation();

@@ -11,8 +11,8 @@ import { ResultView } from '@/components/ResultView';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Column, Row } from '@/components/Stack';
 import { getStatusBadge } from '@/domain/status-badge';
-import { useTranslation } from '@/hooks/useTranslation';
 import { useOpenParcel } from '@/hooks/useOpenParcel';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function DeletionBlockers({
   blockingParcels,

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import type { DeletionPreview } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { FactRow } from '@/components/FactRow';
+import { Headline } from '@/components/Headings';
 import { ScreenBody } from '@/components/ScreenBody';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { MoneyOwedNotice } from './MoneyOwedNotice';
 import { useAccountDeletion } from './useAccountDeletion';
-import { Headline } from '@/components/Headings';
-import { FactRow } from '@/components/FactRow';
 
 export function DeletionSummary({ preview }: { preview: DeletionPreview }): ReactNode {
   const t = useTranslation();

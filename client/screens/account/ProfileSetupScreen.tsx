@@ -7,6 +7,7 @@ import type { ProfileForm } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
+import { SectionHeading } from '@/components/Headings';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { TabHeader } from '@/components/ScreenHeader';
@@ -20,7 +21,6 @@ import { useProfileForm } from './useProfileForm';
 import { useSignOut } from './useSignOut';
 import { useVehicleForm } from './useVehicleForm';
 import { VehicleFields } from './VehicleFields';
-import { SectionHeading } from '@/components/Headings';
 
 /** Saving completes the profile, and the root navigator then replaces this screen with Home. */
 export function ProfileSetupScreen(): ReactNode {

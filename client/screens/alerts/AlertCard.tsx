@@ -18,12 +18,12 @@ import { useSearch } from '@/contexts/SearchContext';
 import { toRoute } from '@/domain/search';
 import { describeWeekdays, WEEKDAYS } from '@/domain/weekdays';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
 import { describeMatchCount } from './describe-match-count';
 import { useAlertActions } from './useAlertActions';
 import { WeekdayDisc } from './WeekdayDisc';
-import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 interface AlertCardProps {
   alert: Alert;

@@ -4,10 +4,10 @@ import { type ReactNode } from 'react';
 import type { Conversation } from '@api/types.gen';
 import { type MenuAction } from '@/components/ActionMenu';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { UserMenu } from '@/components/user/UserMenu';
+import { getUserName } from '@/domain/user-name';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ParcelBanner } from './ParcelBanner';
-import { getUserName } from '@/domain/user-name';
-import { UserMenu } from '@/components/user/UserMenu';
 
 export function ChatHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslation();

@@ -14,6 +14,7 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { Spinner } from '@/components/Spinner';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
+import { getUserName } from '@/domain/user-name';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ChatMessage } from './ChatMessage';
@@ -24,7 +25,6 @@ import { buildThreadItems, type ThreadItem } from './thread-items';
 import { useQueuedMessages } from './useQueuedMessages';
 import { useReadReceipts } from './useReadReceipts';
 import { useSendMessage } from './useSendMessage';
-import { getUserName } from '@/domain/user-name';
 
 export function ChatThread({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslation();

@@ -7,13 +7,13 @@ import { ParcelThumbnail } from '@/components/parcel/ParcelThumbnail';
 import { Avatar } from '@/components/user/Avatar';
 import { RADII } from '@/constants/layout';
 import { RoleContext } from '@/contexts/role-context';
+import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { buildThreadItems } from './thread-items';
 import { type MessagePreview, ThreadCard } from './ThreadCard';
 import { useQueuedMessages } from './useQueuedMessages';
-import { getUserName } from '@/domain/user-name';
 
 export function ConversationCard({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslation();

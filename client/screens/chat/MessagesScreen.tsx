@@ -9,12 +9,12 @@ import { usePushPermission } from '@/components/notifications/usePushPermission'
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ConversationCard } from './ConversationCard';
 import { SupportThreadCard } from './SupportThreadCard';
 import { useAnsweredTickets } from './useAnsweredTickets';
-import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 type Thread = Conversation | Ticket;
 

@@ -11,10 +11,10 @@ import { Touchable } from '@/components/Touchable';
 import { SIZES, SPACING } from '@/constants/layout';
 import { getStatusBadge } from '@/domain/status-badge';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenParcel } from '@/hooks/useOpenParcel';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
-import { useOpenParcel } from '@/hooks/useOpenParcel';
 
 /** The parcel and its status, pinned above the thread. It opens the viewer's own screen for it. */
 export function ParcelBanner({ conversation }: { conversation: Conversation }): ReactNode {

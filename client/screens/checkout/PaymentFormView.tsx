@@ -12,6 +12,7 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { Row } from '@/components/Stack';
 import { useToast } from '@/contexts/ToastContext';
 import { getLastFreeMinute } from '@/domain/free-cancellation';
+import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
@@ -19,7 +20,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { CardForm } from './card-form';
 import { CardFields } from './CardFields';
 import type { Payment } from './usePayment';
-import { getUserName } from '@/domain/user-name';
 
 interface PaymentFormViewProps {
   checkout: Checkout;

@@ -7,17 +7,17 @@ import {
 } from '@api/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { GroupHeading } from '@/components/Headings';
 import { PagedList } from '@/components/PagedList';
 import { useSession } from '@/contexts/SessionContext';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useQueueItems } from '@/offline/useQueueItems';
 import { type DeliveryRow, listDeliveryRows } from './delivery-rows';
 import { DeliveryCard } from './DeliveryCard';
 import { DeliveryDayCard } from './DeliveryDayCard';
-import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
-import { GroupHeading } from '@/components/Headings';
 
 export function DeliveriesView(): ReactNode {
   const t = useTranslation();

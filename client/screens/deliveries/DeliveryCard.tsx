@@ -4,9 +4,9 @@ import type { Delivery } from '@api/types.gen';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
 import type { DeliveryStep } from '@/domain/delivery-step';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenParcel } from '@/hooks/useOpenParcel';
 import { useTranslation } from '@/hooks/useTranslation';
 import { APPEARANCES_BY_STEP } from './delivery-rows';
-import { useOpenParcel } from '@/hooks/useOpenParcel';
 
 interface DeliveryCardProps {
   delivery: Delivery;

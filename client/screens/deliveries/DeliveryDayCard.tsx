@@ -7,13 +7,13 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { TripStopRow } from '@/components/parcel/TripStopRow';
+import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
 import { useSession } from '@/contexts/SessionContext';
 import { findParcelEntries } from '@/domain/handover-progress';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useQueueItems } from '@/offline/useQueueItems';
-import { Price } from '@/components/Price';
 
 /** A day's booked parcels as one list of stops, in driving order. */
 export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {

@@ -5,15 +5,15 @@ import type { Offer, ParcelDetail } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
 import { getParcelAvailability } from '@/domain/parcel-availability';
 import { useOpenChat } from '@/hooks/useOpenChat';
+import { useOpenParcel } from '@/hooks/useOpenParcel';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { OfferSheet } from './OfferSheet';
 import { WithdrawButton } from './WithdrawButton';
-import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
-import { useOpenParcel } from '@/hooks/useOpenParcel';
-import { Price } from '@/components/Price';
 
 const MIN_WIDTH_FOR_MESSAGE_LABEL = 375;
 

@@ -4,6 +4,7 @@ import type { ParcelDetail, PublicStop } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { FactRow } from '@/components/FactRow';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { TimelineStep } from '@/components/Timeline';
@@ -11,7 +12,6 @@ import { UserSummary } from '@/components/user/UserSummary';
 import { describeStopAccess } from '@/domain/stop-access';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { FactRow } from '@/components/FactRow';
 import { VehicleFit } from './VehicleFit';
 
 export function ParcelFacts({ parcel }: { parcel: ParcelDetail }): ReactNode {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { FactRow } from '@/components/FactRow';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { FactRow } from '@/components/FactRow';
 
 /** Whether the item fits the viewer's vehicle. It opens the vehicle's settings. */
 export function VehicleFit({ fitsVehicle }: { fitsVehicle: boolean | null }): ReactNode {

@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Quote } from '@api/types.gen';
 import { OptionCard } from '@/components/form/OptionCard';
+import { SectionHeading } from '@/components/Headings';
 import { Column, Row } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { PARCEL_LIMITS } from './parcel-form';
-import { SectionHeading } from '@/components/Headings';
 
 /** At the default text size. Three cells share a line when they fit. */
 const MIN_CELL_WIDTH = 98;

@@ -7,13 +7,13 @@ import type { Draft, DraftContent, ParcelForm } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LeaveSheet } from './LeaveSheet';
 import { createEmptyContent } from './parcel-form';
 import { ParcelWizard } from './ParcelWizard';
 import { PublishedResult } from './PublishedResult';
 import { useParcelWizard } from './useParcelWizard';
-import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 /** Fills in a new parcel or a resumed draft, then publishes it or saves it for later. */
 export function NewParcelFlow({ draft }: { draft?: Draft }): ReactNode {

@@ -7,6 +7,7 @@ import type { Quote } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { PriceInput } from '@/components/form/PriceInput';
+import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -16,7 +17,6 @@ import { CoverOptions } from './CoverOptions';
 import { EstimateNotice } from './EstimateNotice';
 import { PARCEL_LIMITS, type WizardForm } from './parcel-form';
 import { useMeasurements } from './useMeasurements';
-import { Price } from '@/components/Price';
 
 const PRICE_LIMITS = PARCEL_LIMITS.suggestedPriceCents;
 

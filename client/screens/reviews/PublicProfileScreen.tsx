@@ -11,13 +11,13 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { UserMenu } from '@/components/user/UserMenu';
 import { useAccount } from '@/hooks/useAccount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { ProfileOverview } from './ProfileOverview';
 import { ReviewCard } from './ReviewCard';
-import { UserMenu } from '@/components/user/UserMenu';
 
 /** Also serves as the user's own "Ratings", which shows them what others see. */
 export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>): ReactNode {

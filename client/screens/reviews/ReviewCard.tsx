@@ -5,10 +5,10 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Avatar } from '@/components/user/Avatar';
+import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { StarRating } from './StarRating';
-import { getUserName } from '@/domain/user-name';
 
 export function ReviewCard({ review }: { review: Review }): ReactNode {
   const t = useTranslation();

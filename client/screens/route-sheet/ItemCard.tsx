@@ -6,11 +6,11 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
+import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDimensions } from '@/lib/formatters';
-import { Price } from '@/components/Price';
 
 export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   const t = useTranslation();

@@ -8,9 +8,9 @@ import { GradientCard } from '@/components/GradientCard';
 import { Notice } from '@/components/Notice';
 import { Column } from '@/components/Stack';
 import { DisputeCard } from '@/components/support/DisputeCard';
+import { hasDispute } from '@/domain/parcel-history';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { hasDispute } from '@/domain/parcel-history';
 
 /** How the delivery ended, and what that means for the driver's money. */
 export function OutcomeSummary({ sheet }: { sheet: RouteSheet }): ReactNode {

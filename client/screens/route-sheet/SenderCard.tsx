@@ -5,10 +5,10 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
+import { useCallPhone } from '@/hooks/useCallPhone';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatPhone } from '@/lib/format-phone';
-import { useCallPhone } from '@/hooks/useCallPhone';
 
 export function SenderCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   const t = useTranslation();

@@ -7,10 +7,10 @@ import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { describeStopAccess } from '@/domain/stop-access';
+import { useCallPhone } from '@/hooks/useCallPhone';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatPhone } from '@/lib/format-phone';
-import { useCallPhone } from '@/hooks/useCallPhone';
 import { useOpenMaps } from './useOpenMaps';
 
 interface StopDirectionsProps {

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ShipmentSummary } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { GroupHeading } from '@/components/Headings';
 import { PagedList } from '@/components/PagedList';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
 import { describeNextAction } from '@/domain/shipment-summary';
@@ -12,7 +13,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { DraftCard } from './DraftCard';
 import type { ShipmentRow } from './shipment-rows';
 import { useShipmentRows } from './useShipmentRows';
-import { GroupHeading } from '@/components/Headings';
 
 export function ShipmentsView(): ReactNode {
   const t = useTranslation();

@@ -6,6 +6,7 @@ import { describeError, getErrorBody } from '@/api/errors';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CodeInput } from '@/components/form/CodeInput';
+import { Headline } from '@/components/Headings';
 import { IconDisc } from '@/components/IconDisc';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -18,7 +19,6 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { ResendCodeButton } from './ResendCodeButton';
-import { Headline } from '@/components/Headings';
 
 const CODE_LENGTH = CodeVerificationSchema.properties.code.maxLength;
 

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { GradientCard } from '@/components/GradientCard';
+import { GroupHeading } from '@/components/Headings';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -13,7 +14,6 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { TicketCard } from './TicketCard';
-import { GroupHeading } from '@/components/Headings';
 
 export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode {
   const t = useTranslation();

@@ -6,8 +6,8 @@ import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/layout';
-import { TicketLine } from './TicketLine';
 import { useOpenParcel } from '@/hooks/useOpenParcel';
+import { TicketLine } from './TicketLine';
 
 /** The ticket's subject, pinned above its thread. It opens the parcel when there is one. */
 export function TicketBanner({ ticket }: { ticket: Ticket }): ReactNode {

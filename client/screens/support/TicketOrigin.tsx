@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import type { Dispute, Ticket } from '@api/types.gen';
 import { Card } from '@/components/Card';
+import { FactRow } from '@/components/FactRow';
 import { Notice } from '@/components/Notice';
 import { TICKET_REASON_ICONS } from '@/components/support/ReasonSheet';
 import { ReportedProblem } from '@/components/support/ReportedProblem';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { FactRow } from '@/components/FactRow';
 
 interface TicketOriginProps {
   ticket: Ticket;

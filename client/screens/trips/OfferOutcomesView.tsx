@@ -12,9 +12,9 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ParcelOutcome } from './trip';
-import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 export function OfferOutcomesView({ outcomes }: { outcomes: ParcelOutcome[] }): ReactNode {
   const t = useTranslation();

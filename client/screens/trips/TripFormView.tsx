@@ -10,6 +10,7 @@ import { DateField } from '@/components/form/DateField';
 import { Field } from '@/components/form/Field';
 import { OptionCard } from '@/components/form/OptionCard';
 import { PickerField } from '@/components/form/PickerField';
+import { Headline } from '@/components/Headings';
 import { IconButton } from '@/components/IconButton';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Column, Row } from '@/components/Stack';
@@ -18,7 +19,6 @@ import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Trip } from './trip';
-import { Headline } from '@/components/Headings';
 
 const DETOUR_OPTIONS_KM = [10, 25, 50, 100];
 

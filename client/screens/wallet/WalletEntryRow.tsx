@@ -10,10 +10,10 @@ import { Touchable } from '@/components/Touchable';
 import type { Tone } from '@/constants/colors';
 import { SIZES } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenParcel } from '@/hooks/useOpenParcel';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Translate } from '@/i18n/translate';
 import { formatRoute } from '@/lib/formatters';
-import { useOpenParcel } from '@/hooks/useOpenParcel';
 
 /** Below this width, in points of unscaled text, the icon gives its room to the title. */
 const MIN_WIDTH_WITH_ICON = 340;

@@ -13,12 +13,12 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Formatters } from '@/lib/formatters';
 import { WalletEntryRow } from './WalletEntryRow';
 import { WalletSummary } from './WalletSummary';
-import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 interface MonthGroup {
   month: string;

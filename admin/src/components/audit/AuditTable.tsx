@@ -4,11 +4,11 @@ import { Link } from 'react-router';
 
 import { listAuditEntriesOptions } from '@api/@tanstack/react-query.gen';
 import type { AuditAction, AuditEntry, ListAuditEntriesData } from '@api/types.gen';
+import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatCents, formatDateTime, formatIdentifier } from '@/lib/format';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { UserLink } from '../users/UserLink';
-import { usePageQuery } from '@/hooks/usePageQuery';
 
 export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
   assign_ticket: 'Took a ticket',

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { listAgentDisputesOptions } from '@api/@tanstack/react-query.gen';
 import type { AgentDisputeSummary, ListAgentDisputesData } from '@api/types.gen';
 import { DISPUTE_REASON_LABELS } from '@/constants/disputes';
+import { usePageQuery } from '@/hooks/usePageQuery';
 import { ParcelLink } from '../parcels/ParcelLink';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { Amount } from '../ui/Amount';
 import { UserLink } from '../users/UserLink';
 import { DisputeStatusBadge } from './DisputeStatusBadge';
-import { usePageQuery } from '@/hooks/usePageQuery';
 
 const COLUMNS: Column<AgentDisputeSummary>[] = [
   {

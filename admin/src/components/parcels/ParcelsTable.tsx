@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { listAgentParcelsOptions } from '@api/@tanstack/react-query.gen';
 import type { AgentParcelSummary, ListAgentParcelsData } from '@api/types.gen';
+import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatDate } from '@/lib/format';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
@@ -10,7 +11,6 @@ import { Amount } from '../ui/Amount';
 import { UserLink } from '../users/UserLink';
 import { ParcelBadges } from './ParcelBadges';
 import { ParcelLink } from './ParcelLink';
-import { usePageQuery } from '@/hooks/usePageQuery';
 
 const COLUMNS: Column<AgentParcelSummary>[] = [
   { header: 'Parcel', className: 'w-2/5', renderCell: (parcel) => <ParcelLink parcel={parcel} /> },

@@ -9,13 +9,13 @@ import type {
   RefusedOperation,
   RefusedOperationKind,
 } from '@api/types.gen';
+import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatCents, formatDateTime, formatIdentifier, formatUserName } from '@/lib/format';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { Amount } from '../ui/Amount';
 import { ReasonDialog } from '../ui/ReasonDialog';
 import { UserLink } from '../users/UserLink';
-import { usePageQuery } from '@/hooks/usePageQuery';
 
 const KIND_TEXTS: Record<RefusedOperationKind, { label: string; effect: string }> = {
   capture: { label: 'Capture', effect: 'is charged' },

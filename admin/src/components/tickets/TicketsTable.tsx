@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { listAgentTicketsOptions } from '@api/@tanstack/react-query.gen';
 import type { AgentTicketSummary, ListAgentTicketsData } from '@api/types.gen';
 import { getTicketTitle } from '@/constants/tickets';
+import { usePageQuery } from '@/hooks/usePageQuery';
 import { type Column, RowLink } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { UserLink } from '../users/UserLink';
 import { TicketStatusBadge } from './TicketStatusBadge';
-import { usePageQuery } from '@/hooks/usePageQuery';
 
 const COLUMNS: Column<AgentTicketSummary>[] = [
   {

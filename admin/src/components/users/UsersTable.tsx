@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 
 import { listAgentUsersOptions } from '@api/@tanstack/react-query.gen';
 import type { AgentUserSummary, ListAgentUsersData } from '@api/types.gen';
+import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatDate, formatUserName } from '@/lib/format';
 import { type Column, RowLink } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { Avatar } from './Avatar';
 import { UserBadges } from './UserBadges';
-import { usePageQuery } from '@/hooks/usePageQuery';
 
 const COLUMNS: Column<AgentUserSummary>[] = [
   {

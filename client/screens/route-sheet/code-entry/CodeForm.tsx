@@ -7,9 +7,11 @@ import type { HandoverAction, RouteSheet } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { CodeInput } from '@/components/form/CodeInput';
 import { Field, FieldMessage } from '@/components/form/Field';
+import { Headline } from '@/components/Headings';
 import { Notice } from '@/components/Notice';
 import { ScreenBody } from '@/components/ScreenBody';
 import { useToast } from '@/contexts/ToastContext';
+import { STOP_NAMES_BY_ACTION } from '@/domain/handover-progress';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { HandoverEntry } from '@/offline/handover-queue';
@@ -17,8 +19,6 @@ import { useDeviceServices } from '@/platform/device-services';
 import { describeRefusal } from '../describe-refusal';
 import { HandoverPhoto } from './HandoverPhoto';
 import { useEntrySaver } from './useEntrySaver';
-import { Headline } from '@/components/Headings';
-import { STOP_NAMES_BY_ACTION } from '@/domain/handover-progress';
 
 const CODE_LENGTH = HandoverFormSchema.properties.code.maxLength;
 

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
+import { Price } from '@/components/Price';
 import { ResultView } from '@/components/ResultView';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
@@ -16,7 +17,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
 import { discardEntry, type HandoverEntry } from '@/offline/handover-queue';
 import { SendProofButton } from './SendProofButton';
-import { Price } from '@/components/Price';
 
 export function AcceptedResult({
   sheet,

@@ -4,8 +4,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
-import { useTranslation } from '@/hooks/useTranslation';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function MapFailure({
   topInset,

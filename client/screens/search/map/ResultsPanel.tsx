@@ -13,11 +13,11 @@ import { Spinner } from '@/components/Spinner';
 import { Column, Row } from '@/components/Stack';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useSearch } from '@/contexts/SearchContext';
+import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { TruncationNotice } from '../TruncationNotice';
 import { useEmptyResults } from '../useEmptyResults';
 import { FloatingSurface } from './FloatingSurface';
-import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 
 /** The bottom of the map while no parcel is selected: the state of the search and what to do next. */
 export function ResultsPanel({ query }: { query: UseQueryResult<SearchResults> }): ReactNode {

@@ -7,10 +7,10 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { Avatar } from '@/components/user/Avatar';
+import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getUserName } from '@/domain/user-name';
 
 /** Keeps the chat button, so that the sender can ask the driver to offer again. */
 export function EndedOfferCard({ offer }: { offer: ReceivedOffer }): ReactNode {

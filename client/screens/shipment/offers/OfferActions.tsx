@@ -8,11 +8,11 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToast } from '@/contexts/ToastContext';
+import { getUserName } from '@/domain/user-name';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getUserName } from '@/domain/user-name';
 
 interface OfferActionsProps {
   offer: ReceivedOffer;

@@ -5,6 +5,7 @@ import type { ReceivedOffer } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { ReservationNotice } from '@/components/payment/ReservationNotice';
+import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
 import { SPACING } from '@/constants/layout';
@@ -12,7 +13,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { IconLabel } from '../IconLabel';
 import { OfferActions } from './OfferActions';
-import { Price } from '@/components/Price';
 
 interface OfferCardProps {
   offer: ReceivedOffer;

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { listReceivedOffersInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import type { ReceivedOffer, Shipment } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
+import { GroupHeading } from '@/components/Headings';
 import { PagedList } from '@/components/PagedList';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
 import { Row } from '@/components/Stack';
@@ -14,7 +15,6 @@ import { EndedOfferCard } from './EndedOfferCard';
 import { NoOffersState } from './NoOffersState';
 import { buildOfferRows, type OfferRow } from './offer-rows';
 import { OfferCard } from './OfferCard';
-import { GroupHeading } from '@/components/Headings';
 
 /** The API pages by date, so its largest page keeps the order by price stable while scrolling. */
 const PAGE_SIZE = 100;

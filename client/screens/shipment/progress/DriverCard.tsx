@@ -5,9 +5,9 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
+import { useCallPhone } from '@/hooks/useCallPhone';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useCallPhone } from '@/hooks/useCallPhone';
 
 export function DriverCard({
   parcelId,

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
 import type { Shipment } from '@api/types.gen';
+import { Headline } from '@/components/Headings';
 import { ScreenBody } from '@/components/ScreenBody';
 import { DisputeCard } from '@/components/support/DisputeCard';
+import { hasDispute } from '@/domain/parcel-history';
 import { getShipmentHeadline } from '@/domain/shipment-headline';
+import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Co2Card } from './Co2Card';
@@ -13,9 +16,6 @@ import { hasProgressActions, ProgressActions } from './ProgressActions';
 import { RefundNotice } from './RefundNotice';
 import { ShipmentDetailsCard } from './ShipmentDetailsCard';
 import { ShipmentTimeline } from './ShipmentTimeline';
-import { getUserName } from '@/domain/user-name';
-import { Headline } from '@/components/Headings';
-import { hasDispute } from '@/domain/parcel-history';
 
 interface ProgressViewProps {
   shipment: Shipment;
