@@ -28,7 +28,7 @@ export interface FileStorage {
   saveFile: (fileName: string, sourceUri: string) => Promise<void>;
   getFileUri: (fileName: string) => string;
   deleteFile: (fileName: string) => Promise<void>;
-  /** Also empties the cache of downloaded photos. */
+  /** Also empties the caches of taken, picked and downloaded photos. */
   deleteAllFiles: () => Promise<void>;
 }
 

@@ -1,10 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
-import * as SecureStore from 'expo-secure-store';
 import { Appearance, BackHandler } from 'react-native';
 
 import type { DeviceServices } from '../device-services';
 import { nativeFileStorage } from './native-file-storage';
 import { nativePushService } from './native-push-service';
+import { nativeSecureStorage } from './native-secure-storage';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMapView } from './NativeMapView';
 
@@ -20,11 +20,7 @@ export function createNativeServices(apiUrl: string): DeviceServices {
     DatePicker: NativeDatePicker,
     fileStorage: nativeFileStorage,
     push: nativePushService,
-    secureStorage: {
-      readSecret: SecureStore.getItemAsync,
-      writeSecret: SecureStore.setItemAsync,
-      deleteSecret: SecureStore.deleteItemAsync,
-    },
+    secureStorage: nativeSecureStorage,
     addReachabilityListener: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isInternetReachable)),
     addBackListener: (listener) => {

@@ -3,6 +3,9 @@ import { Image } from 'expo-image';
 
 import type { FileStorage } from '../device-services';
 
+/** Where expo-camera, expo-image-picker and expo-image-manipulator leave their output. */
+const PHOTO_CACHE_DIRECTORIES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+
 /** In the document directory, because the system may empty the cache directory at any time. */
 function getDirectory(): Directory {
   return new Directory(Paths.document, 'queued-photos');
@@ -17,6 +20,7 @@ export const nativeFileStorage: FileStorage = {
   deleteFile: async (fileName) => deleteIfPresent(new File(getDirectory(), fileName)),
   deleteAllFiles: async () => {
     deleteIfPresent(getDirectory());
+    PHOTO_CACHE_DIRECTORIES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };
