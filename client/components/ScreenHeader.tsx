@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -23,9 +23,11 @@ interface ScreenHeaderProps extends HeaderProps {
 export function ScreenHeader({ title, action, isClosable, onBack }: ScreenHeaderProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
+  const [actionWidth, setActionWidth] = useState<number>(SIZES.touchTarget);
   return (
     <Row style={styles.screenHeader}>
-      <Row style={styles.side}>
+      {/* As wide as the action, to centre the title, for as long as there is room. */}
+      <Row style={[styles.backSide, { flexBasis: actionWidth }]}>
         <IconButton
           icon={isClosable ? 'x' : 'chevron-left'}
           label={t(isClosable ? 'common.close' : 'common.back')}
@@ -40,8 +42,13 @@ export function ScreenHeader({ title, action, isClosable, onBack }: ScreenHeader
       >
         {title}
       </AppText>
-      <Row justify="flex-end" style={styles.side}>
-        {action}
+      <Row justify="flex-end" style={styles.actionSide}>
+        <View
+          onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}
+          style={styles.action}
+        >
+          {action}
+        </View>
       </Row>
     </Row>
   );
@@ -61,7 +68,10 @@ export function TabHeader({ title, action }: HeaderProps): ReactNode {
 
 const styles = StyleSheet.create({
   screenHeader: { minHeight: SIZES.header, paddingHorizontal: SPACING.sm },
-  side: { flexGrow: 1, flexBasis: SIZES.touchTarget },
+  backSide: { flexGrow: 1, flexShrink: 1000, minWidth: SIZES.touchTarget },
+  // No `flexBasis`: a phone wraps a button to its parent's width, where a browser lets it overflow.
+  actionSide: { flexGrow: 1 },
+  action: { minWidth: SIZES.touchTarget },
   tabHeader: {
     minHeight: SIZES.touchTarget + 2 * SPACING.sm,
     alignContent: 'center',

@@ -71,14 +71,10 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
           style={styles.scrim}
         />
       </Animated.View>
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        entering={SlideInDown}
-        exiting={SlideOutDown}
-        style={styles.shrinkable}
-      >
+      <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.slidingFrame}>
         <Animated.View
+          role="dialog"
+          aria-label={title}
           style={[
             styles.panel,
             { backgroundColor: card, paddingBottom: insets.bottom + SPACING.md },
@@ -119,9 +115,10 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  container: { flex: 1, overflow: 'hidden' },
   scrim: { flex: 1, backgroundColor: FIXED_COLORS.scrim },
-  shrinkable: { flexShrink: 1 },
+  // A slide ends at the position measured when it began, so this must not resize with the content.
+  slidingFrame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   handle: {
