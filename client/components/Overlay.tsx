@@ -52,7 +52,10 @@ interface OverlayProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** Covers the app for as long as it is mounted and its screen is in front. */
+/**
+ * Covers the app for as long as it is mounted and its screen is in front. `children` reach the host
+ * one commit late, so a text input's state must live inside them, or its caret jumps on a phone.
+ */
 export function Overlay(props: OverlayProps): ReactNode {
   return useIsFocused() ? <OverlayLayer {...props} /> : null;
 }
@@ -71,7 +74,7 @@ function OverlayLayer({ onClose, children }: OverlayProps): ReactNode {
     const layer = (
       <NavigationContext value={navigation}>
         <RoleContext value={role}>
-          <Column grow onAccessibilityEscape={onClose}>
+          <Column grow collapsable={false} onAccessibilityEscape={onClose}>
             {children}
           </Column>
         </RoleContext>

@@ -47,6 +47,8 @@ export function HomeTabs(): ReactNode {
         ? `${title}, ${t('common.unreadCount', { count: badgeCount })}`
         : title,
       tabBarBadge: badgeCount,
+      // The badge has a fixed height, which clips scaled text on Android.
+      tabBarAllowFontScaling: false,
       tabBarBadgeStyle: styles.badge,
       tabBarStyle: [styles.tabBar, { height: SIZES.header + insets.bottom }],
       tabBarLabelPosition: 'below-icon',

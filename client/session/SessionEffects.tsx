@@ -2,7 +2,9 @@ import { type ReactNode, useEffect } from 'react';
 
 import { updateLocale } from '@api/sdk.gen';
 import { usePreferences } from '@/contexts/PreferencesContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useChatUpdates } from './useChatUpdates';
 import { useHandoverUpdates } from './useHandoverUpdates';
 import { useNotifications } from './useNotifications';
@@ -10,6 +12,7 @@ import { useNotifications } from './useNotifications';
 /** Work that goes on for the whole session, whichever screen is in front. */
 export function SessionEffects(): ReactNode {
   useLocaleUpload();
+  useOfflineAnnouncement();
   useChatUpdates();
   useHandoverUpdates();
   useNotifications();
@@ -26,4 +29,11 @@ function useLocaleUpload(): void {
       void updateLocale({ body: { locale }, throwOnError: false });
     }
   }, [isOnline, locale]);
+}
+
+/** Announced here and not by `OfflineStrip`, because each mounted screen has a strip. */
+function useOfflineAnnouncement(): void {
+  const t = useTranslation();
+  const isOnline = useIsOnline();
+  useAnnouncement(isOnline ? undefined : t('common.offline.title'));
 }

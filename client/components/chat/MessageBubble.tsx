@@ -61,7 +61,7 @@ export function MessageBubble({
       ) : null}
       {photoId ? <PhotoButton photoId={photoId} style={styles.photo} /> : null}
       {photoUri ? (
-        <Image source={{ uri: photoUri }} alt={t('chat.photo')} style={styles.photo} />
+        <Image accessible source={{ uri: photoUri }} alt={t('chat.photo')} style={styles.photo} />
       ) : null}
       {text ? (
         <View style={[styles.bubble, bubbleStyle]}>

@@ -55,7 +55,7 @@ export function MessageComposer({ threadId, maxLength, onSend }: MessageComposer
     <Column gap="sm">
       {photoUri && (
         <Row gap="sm">
-          <Image source={{ uri: photoUri }} alt={t('chat.photo')} style={styles.photo} />
+          <Image accessible source={{ uri: photoUri }} alt={t('chat.photo')} style={styles.photo} />
           <IconButton
             icon="x"
             variant="subtle"

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { parseCents } from '@/lib/parse-number';
@@ -34,13 +35,14 @@ export function PriceInput({
   error,
 }: PriceInputProps): ReactNode {
   const t = useTranslation();
+  const { formatEuros } = useFormatters();
   const { accent } = useTheme();
   const stepCount = (parseCents(value).value ?? 0) / STEP_CENTS;
 
   function setStepCount(nextStepCount: number): void {
-    onChange(
-      String(Math.min(Math.max(nextStepCount * STEP_CENTS, limits.minimum), limits.maximum) / 100),
-    );
+    const cents = Math.min(Math.max(nextStepCount * STEP_CENTS, limits.minimum), limits.maximum);
+    onChange(String(cents / 100));
+    AccessibilityInfo.announceForAccessibility(formatEuros(cents));
   }
 
   return (
@@ -64,6 +66,7 @@ export function PriceInput({
               onChangeText={onChange}
               inputMode="decimal"
               returnKeyType="done"
+              inputAccessoryViewButtonLabel={t('common.done')}
               selectTextOnFocus
               allowFontScaling={false}
               style={[StyleSheet.absoluteFill, styles.input, { color: accent.text }]}

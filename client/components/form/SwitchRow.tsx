@@ -18,7 +18,8 @@ export function Toggle({ label, value, onChange }: ToggleProps): ReactNode {
   const { accent, inputBorder } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // The native Switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: inputBorder, true: accent.solid }}

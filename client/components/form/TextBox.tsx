@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { SIZES, SPACING } from '@/constants/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { useInputBoxStyle } from './Field';
@@ -23,6 +24,7 @@ export function TextBox({
   onBlur,
   ...inputProps
 }: TextBoxProps & { hasError?: boolean }): ReactNode {
+  const t = useTranslation();
   const { text, muted, accent } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -31,6 +33,10 @@ export function TextBox({
       <TextInput
         placeholderTextColor={muted}
         cursorColor={accent.text}
+        // The button above an iOS number pad is otherwise in English.
+        inputAccessoryViewButtonLabel={t(
+          inputProps.returnKeyType === 'next' ? 'common.continue' : 'common.done',
+        )}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

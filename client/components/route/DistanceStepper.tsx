@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -27,6 +27,12 @@ export function DistanceStepper({
   const { formatQuantity } = useFormatters();
   const previousKm = stepsKm.filter((stepKm) => stepKm < valueKm).at(-1) ?? valueKm;
   const nextKm = stepsKm.find((stepKm) => stepKm > valueKm) ?? valueKm;
+
+  function selectDistance(distanceKm: number): void {
+    onChange(distanceKm);
+    AccessibilityInfo.announceForAccessibility(formatQuantity(distanceKm, 'km'));
+  }
+
   return (
     <Row wrap gap="sm">
       <Column style={styles.texts}>
@@ -41,10 +47,9 @@ export function DistanceStepper({
           variant="subtle"
           label={t('search.form.decreaseDistance')}
           disabled={previousKm === valueKm}
-          onPress={() => onChange(previousKm)}
+          onPress={() => selectDistance(previousKm)}
         />
         <AppText
-          aria-live="polite"
           variant="subheading"
           align="center"
           isTabular
@@ -57,7 +62,7 @@ export function DistanceStepper({
           variant="subtle"
           label={t('search.form.increaseDistance')}
           disabled={nextKm === valueKm}
-          onPress={() => onChange(nextKm)}
+          onPress={() => selectDistance(nextKm)}
         />
       </Row>
     </Row>
