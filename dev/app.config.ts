@@ -1,4 +1,13 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
+
+// Expo loads the .env file of this directory, but `expo run` compiles with the root's.
+const ENV_FILE = resolve(__dirname, '../.env');
+if (existsSync(ENV_FILE)) {
+  process.loadEnvFile(ENV_FILE);
+}
 
 const config: ExpoConfig = {
   name: 'Hayon',

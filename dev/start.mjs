@@ -1,13 +1,19 @@
 import { readFileSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
 
 import concurrently from 'concurrently';
 
 const { PORT = '3000', WEB_PORT = '8081', ADMIN_PORT = '5173' } = process.env;
 const testLogins = JSON.parse(readFileSync(new URL('test-logins.json', import.meta.url), 'utf8'));
+// Under `concurrently`, Expo prints neither its QR code nor its address on the local network.
+const lanAddress = Object.values(networkInterfaces())
+  .flat()
+  .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
 
 console.log(`
 Hayon
   App preview   http://localhost:${WEB_PORT}
+  Phone         http://${lanAddress ?? 'localhost'}:${WEB_PORT} (in a development build)
   Back office   http://localhost:${ADMIN_PORT}/admin/
   API           http://localhost:${PORT}
 
