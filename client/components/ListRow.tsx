@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -29,16 +30,16 @@ export function ListRow({
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <Icon name={icon} color={isDestructive ? 'error' : 'accent'} />
-      <AppText grow color={isDestructive ? 'error' : 'text'}>
-        {label}
-      </AppText>
-      {typeof detail === 'string' ? (
-        <AppText variant="small" color="muted">
-          {detail}
-        </AppText>
-      ) : (
-        detail
-      )}
+      <Row grow wrap justify="space-between" style={styles.texts}>
+        <AppText color={isDestructive ? 'error' : 'text'}>{label}</AppText>
+        {typeof detail === 'string' ? (
+          <AppText variant="small" color="muted">
+            {detail}
+          </AppText>
+        ) : (
+          detail
+        )}
+      </Row>
       {hasChevron && <Icon name="chevron-right" size={18} color="muted" />}
     </Touchable>
   );
@@ -66,5 +67,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  texts: { columnGap: SPACING.md },
   card: { gap: 0, paddingVertical: 0 },
 });

@@ -38,6 +38,11 @@
       textarea {
         field-sizing: content;
       }
+
+      /* As on a phone, a row can squeeze a text to less than the width of its longest word. */
+      :where([dir='auto']) {
+        min-width: 0;
+      }
     </style>
   </head>
   <body>
