@@ -8,7 +8,7 @@ import { createRequiredContext } from './create-required-context';
 
 const STORAGE_KEY = 'preferences';
 
-export interface Preferences {
+interface Preferences {
   language: Locale | 'system';
   appearance: 'light' | 'dark' | 'system';
 }

@@ -24,7 +24,7 @@ export function unprojectPoint({ x, y }: WorldPoint): Coordinates {
   };
 }
 
-export interface WorldBounds {
+interface WorldBounds {
   center: WorldPoint;
   width: number;
   height: number;

@@ -2,6 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import type { RouteProp } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -37,8 +38,9 @@ export function HomeTabs(): ReactNode {
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
 
-  function createTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
+  function createTabOptions({ name, params }: RouteProp<TabRoutes>): BottomTabNavigationOptions {
     const title = t(`common.tabs.${name}`);
+    const activeColor = params?.view === 'shipments' ? 'sender' : 'driver';
     const badgeCount = name === 'Messages' && unreadCount > 0 ? unreadCount : undefined;
     return {
       title,
@@ -53,13 +55,13 @@ export function HomeTabs(): ReactNode {
       tabBarStyle: [styles.tabBar, { height: SIZES.header + insets.bottom }],
       tabBarLabelPosition: 'below-icon',
       tabBarIcon: ({ focused }) => (
-        <Icon name={TAB_ICONS[name]} size={24} color={focused ? 'accent' : 'muted'} />
+        <Icon name={TAB_ICONS[name]} size={24} color={focused ? activeColor : 'muted'} />
       ),
       tabBarLabel: ({ focused }) => (
         <AppText
           variant="caption"
           weight={focused ? 'semibold' : 'medium'}
-          color={focused ? 'accent' : 'muted'}
+          color={focused ? activeColor : 'muted'}
           allowFontScaling={false}
           style={styles.label}
         >
@@ -80,7 +82,7 @@ export function HomeTabs(): ReactNode {
   }
 
   return (
-    <Tabs.Navigator screenOptions={({ route }) => createTabOptions(route.name)}>
+    <Tabs.Navigator screenOptions={({ route }) => createTabOptions(route)}>
       <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Parcels" component={ParcelsScreen} />
       <Tabs.Screen name="Alerts" component={AlertsScreen} />

@@ -4,7 +4,7 @@ import { measureBounds, projectPosition, unprojectPoint } from '@/lib/mercator';
 import { type MapCamera, MAX_ZOOM, MIN_ZOOM, type Size } from '@/platform/map-view';
 
 /** The part of the map that its padding leaves, in points. */
-export interface Viewport extends Size {
+interface Viewport extends Size {
   /** Kept clear on each side. */
   margin: number;
   /** Kept clear at the bottom as well, for a card. */

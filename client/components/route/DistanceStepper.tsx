@@ -49,12 +49,7 @@ export function DistanceStepper({
           disabled={previousKm === valueKm}
           onPress={() => selectDistance(previousKm)}
         />
-        <AppText
-          variant="subheading"
-          align="center"
-          isTabular
-          style={styles.value}
-        >
+        <AppText variant="subheading" align="center" isTabular style={styles.value}>
           {formatQuantity(valueKm, 'km')}
         </AppText>
         <IconButton

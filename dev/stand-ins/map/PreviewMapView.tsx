@@ -82,7 +82,7 @@ export function PreviewMapView(props: MapViewProps): ReactNode {
       })}
       {isInteractive && (
         <>
-          <Card style={[styles.zoomButtons, { top: padding.top + SPACING.sm }]}>
+          <Card style={styles.zoomButtons}>
             <IconButton
               icon="plus"
               variant="surface"
@@ -162,6 +162,7 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   zoomButtons: {
     position: 'absolute',
+    top: '40%',
     right: SPACING.lg,
     zIndex: 10,
     gap: 0,
