@@ -1,3 +1,4 @@
+import { type Column, type SQL, sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -17,6 +18,21 @@ import { createUserIdColumn } from './users.js';
 
 interface RouteEnd extends Coordinates {
   label: string;
+}
+
+type BoundsColumns = Record<
+  'originXKm' | 'originYKm' | 'destinationXKm' | 'destinationYKm' | 'effectiveCorridorKm',
+  Column
+>;
+
+/** The box around an alert's corridor. A query must use this expression for its index to apply. */
+export function selectAlertBounds(table: BoundsColumns): SQL {
+  const { originXKm, originYKm, destinationXKm, destinationYKm, effectiveCorridorKm } = table;
+  const selectMin = (start: Column, end: Column): SQL => sql`least(${start}, ${end}) - ${effectiveCorridorKm}`;
+  const selectMax = (start: Column, end: Column): SQL => sql`greatest(${start}, ${end}) + ${effectiveCorridorKm}`;
+  const minCorner = sql`point(${selectMin(originXKm, destinationXKm)}, ${selectMin(originYKm, destinationYKm)})`;
+  const maxCorner = sql`point(${selectMax(originXKm, destinationXKm)}, ${selectMax(originYKm, destinationYKm)})`;
+  return sql`box(${minCorner}, ${maxCorner})`;
 }
 
 export const alerts = pgTable(
@@ -42,7 +58,7 @@ export const alerts = pgTable(
     origin: jsonb().$type<RouteEnd>().notNull(),
     destination: jsonb().$type<RouteEnd>().notNull(),
   },
-  (table) => [index().on(table.userId, table.sequence)],
+  (table) => [index().on(table.userId, table.sequence), index('alerts_bounds_index').using('gist', selectAlertBounds(table))],
 );
 export type AlertRow = typeof alerts.$inferSelect;
 

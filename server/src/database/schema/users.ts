@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -50,6 +51,9 @@ export const users = pgTable(
     deletedAt: createInstantColumn(),
   },
   (table) => [
+    index('users_suspended_or_agent_index')
+      .on(table.sequence)
+      .where(sql`${table.suspendedAt} is not null or ${table.isAgent}`),
     index('users_search_index').using(
       'gin',
       table.displayName.op('gin_trgm_ops'),

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
 import { type PendingDeletionRow, pendingDeletions } from '../../database/schema/deletions.js';
@@ -83,7 +83,7 @@ export class AccountDeletionRepository {
       .where(
         and(
           eq(offers.driverId, driverId),
-          inArray(offers.status, ['pending', 'accepted']),
+          or(eq(offers.status, 'pending'), isNotNull(offers.paymentDeadlineAt)),
           eq(parcels.status, 'published'),
         ),
       );

@@ -8,6 +8,7 @@ import {
   alertPushCounts,
   alerts,
   pendingAlertMatchings,
+  selectAlertBounds,
 } from '../../database/schema/alerts.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { userBlocks, users } from '../../database/schema/users.js';
@@ -102,8 +103,11 @@ export class AlertMatchingRepository {
       .where(
         and(eq(userBlocks.blockerId, alerts.userId), eq(userBlocks.blockedId, parcel.senderId)),
       );
+    const parcelBounds = sql`box(
+      point(${parcel.pickupXKm}, ${parcel.pickupYKm}), point(${parcel.dropXKm}, ${parcel.dropYKm}))`;
     return and(
       eq(alerts.active, true),
+      sql`${selectAlertBounds(alerts)} @> ${parcelBounds}`,
       isAlongCorridor(alerts, parcel),
       startsOnWeekday(alerts.weekdays, parcel.windowStart),
       ne(alerts.userId, parcel.senderId),

@@ -12,7 +12,7 @@ import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { PostingService } from '../parcels/posting.service.js';
 import { AlertMatchingRepository } from './alert-matching.repository.js';
-import { buildAlertMatchNotification } from './alerts.notifications.js';
+import { createAlertMatchNotification } from './alerts.notifications.js';
 
 interface PlannedParcel {
   pickup: PlanePoint;
@@ -23,8 +23,6 @@ interface PlannedParcel {
 
 const DAILY_PUSH_LIMIT = 10;
 const MATCHING_TIMEOUT_SECONDS = 30;
-/** Keeps each insert of notifications under PostgreSQL's limit of 65,535 parameters. */
-const NOTIFICATION_BATCH_SIZE = 1000;
 
 @Injectable()
 export class AlertMatchingService {
@@ -98,13 +96,8 @@ export class AlertMatchingService {
       }
       const matchedUserIds = await this.repository.insertNewMatches(parcel);
       const userIds = await this.repository.reservePushes(matchedUserIds, today, DAILY_PUSH_LIMIT);
-      const notification = buildAlertMatchNotification(parcel);
-      for (let index = 0; index < userIds.length; index += NOTIFICATION_BATCH_SIZE) {
-        const batch = userIds.slice(index, index + NOTIFICATION_BATCH_SIZE);
-        await this.notifications.sendNotifications(
-          batch.map((userId) => ({ ...notification, userId })),
-        );
-      }
+      const notification = createAlertMatchNotification(parcel);
+      await this.notifications.sendNotifications(userIds.map((userId) => ({ ...notification, userId })));
     });
   }
 }

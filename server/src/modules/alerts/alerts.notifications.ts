@@ -2,7 +2,7 @@ import { formatEuros } from '../../common/locale.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Notification } from '../notifications/notification.js';
 
-export function buildAlertMatchNotification(parcel: ParcelRow): Omit<Notification, 'userId'> {
+export function createAlertMatchNotification(parcel: ParcelRow): Omit<Notification, 'userId'> {
   const route = `${parcel.pickup.townName} → ${parcel.drop.townName}`;
   return {
     group: 'alerts',
