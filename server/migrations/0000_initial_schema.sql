@@ -513,6 +513,7 @@ ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_user_id_users_id_f
 ALTER TABLE "payout_credits" ADD CONSTRAINT "payout_credits_ledger_sequence_ledger_entries_sequence_fk" FOREIGN KEY ("ledger_sequence") REFERENCES "public"."ledger_entries"("sequence") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payout_credits" ADD CONSTRAINT "payout_credits_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_user_id_sequence_index" ON "alerts" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "alerts_bounds_index" ON "alerts" USING gist (box(point(least("origin_x_km", "destination_x_km") - "effective_corridor_km", least("origin_y_km", "destination_y_km") - "effective_corridor_km"), point(greatest("origin_x_km", "destination_x_km") + "effective_corridor_km", greatest("origin_y_km", "destination_y_km") + "effective_corridor_km")));--> statement-breakpoint
 CREATE INDEX "audit_entries_action_sequence_index" ON "audit_entries" USING btree ("action","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_agent_id_sequence_index" ON "audit_entries" USING btree ("agent_id","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_user_id_sequence_index" ON "audit_entries" USING btree ("user_id","sequence");--> statement-breakpoint
@@ -542,7 +543,8 @@ CREATE INDEX "parcels_sender_id_sequence_index" ON "parcels" USING btree ("sende
 CREATE INDEX "parcels_driver_id_sequence_index" ON "parcels" USING btree ("driver_id","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_status_sequence_index" ON "parcels" USING btree ("status","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_title_search_index" ON "parcels" USING gin ("title" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "parcels_search_index" ON "parcels" USING btree (((floor("pickup_y_km" / 10) * 1000 + floor("pickup_x_km" / 10))::integer),"drop_y_km","drop_x_km","pickup_y_km","pickup_x_km","sequence","sender_id","window_start","window_end","size_class","suggested_price_cents") WHERE "parcels"."status" = 'published' and not "parcels"."is_sender_suspended";--> statement-breakpoint
+CREATE INDEX "parcels_search_index" ON "parcels" USING btree (((floor("pickup_y_km" / 10) * 1000 + floor("pickup_x_km" / 10))::integer),"drop_y_km","drop_x_km",(atan2d("drop_y_km" - "pickup_y_km", "drop_x_km" - "pickup_x_km")::smallint),(atan2d("pickup_y_km" - "drop_y_km", "pickup_x_km" - "drop_x_km")::smallint),"suggested_price_cents","distance_km","pickup_y_km","pickup_x_km","sequence","sender_id","window_start","window_end","size_class") WHERE "parcels"."status" = 'published' and not "parcels"."is_sender_suspended";--> statement-breakpoint
+CREATE INDEX "parcels_price_index" ON "parcels" USING btree ("suggested_price_cents","sequence","pickup_x_km","pickup_y_km","sender_id","window_start","window_end","size_class") WHERE "parcels"."status" = 'published' and not "parcels"."is_sender_suspended";--> statement-breakpoint
 CREATE INDEX "payment_operations_payment_id_index" ON "payment_operations" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "payment_operations_payout_id_index" ON "payment_operations" USING btree ("payout_id");--> statement-breakpoint
 CREATE INDEX "payment_operations_status_retry_at_index" ON "payment_operations" USING btree ("status","retry_at") WHERE "payment_operations"."status" <> 'approved';--> statement-breakpoint
@@ -565,5 +567,6 @@ CREATE INDEX "tickets_status_sequence_index" ON "tickets" USING btree ("status",
 CREATE INDEX "tickets_assignee_id_sequence_index" ON "tickets" USING btree ("assignee_id","sequence");--> statement-breakpoint
 CREATE INDEX "tickets_parcel_id_index" ON "tickets" USING btree ("parcel_id");--> statement-breakpoint
 CREATE INDEX "tickets_reported_user_id_index" ON "tickets" USING btree ("reported_user_id");--> statement-breakpoint
+CREATE INDEX "users_suspended_or_agent_index" ON "users" USING btree ("sequence") WHERE "users"."suspended_at" is not null or "users"."is_agent";--> statement-breakpoint
 CREATE INDEX "users_search_index" ON "users" USING gin ("display_name" gin_trgm_ops,"email" gin_trgm_ops,"phone" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "payout_credits_payout_id_index" ON "payout_credits" USING btree ("payout_id");

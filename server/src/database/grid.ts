@@ -14,3 +14,19 @@ export function selectCellId(xKm: Column, yKm: Column): SQL<number> {
   const cellsPerRow = sql.raw(String(CELLS_PER_ROW));
   return sql`((floor(${yKm} / ${cellSize}) * ${cellsPerRow} + floor(${xKm} / ${cellSize}))::integer)`;
 }
+
+type EndColumns = Record<'pickupXKm' | 'pickupYKm' | 'dropXKm' | 'dropYKm', Column>;
+
+/** The direction from pickup to drop-off, in whole degrees from east, between -180 and 180. */
+export function selectHeading({ pickupXKm, pickupYKm, dropXKm, dropYKm }: EndColumns): SQL<number> {
+  return sql`(atan2d(${dropYKm} - ${pickupYKm}, ${dropXKm} - ${pickupXKm})::smallint)`;
+}
+
+export function selectReverseHeading(ends: EndColumns): SQL<number> {
+  return selectHeading({
+    pickupXKm: ends.dropXKm,
+    pickupYKm: ends.dropYKm,
+    dropXKm: ends.pickupXKm,
+    dropYKm: ends.pickupYKm,
+  });
+}

@@ -39,6 +39,15 @@ describe('alerts', () => {
     expect((await listAlerts(driver)).items).toMatchObject([{ matchCount: 1 }, { matchCount: 0 }]);
   });
 
+  it("counts only the parcels that start on an alert's weekdays", async () => {
+    const monday = '2027-03-15';
+    await publishParcelBetween('macon', 'auxerre', { windowStart: monday, windowEnd: monday });
+    const { driver } = await createAlert({ weekdays: [2] });
+    await createAlert({ weekdays: [1] }, driver);
+
+    expect((await listAlerts(driver)).items).toMatchObject([{ matchCount: 1 }, { matchCount: 0 }]);
+  });
+
   it('saves an edit', async () => {
     const { driver, alert } = await createAlert();
 

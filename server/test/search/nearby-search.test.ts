@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   clearParcelsAndAlerts,
   getTown,
+  insertParcelCopies,
   listItemIds,
   publishParcelBetween,
 } from '../support/routes.js';
@@ -49,6 +50,25 @@ describe('radius search', () => {
     const results = await searchAroundLyon({ radiusKm: 1000 });
 
     expect(listItemIds(results)).toEqual([nearest.parcelId, middle.parcelId, farthest.parcelId]);
+  });
+
+  it('sorts the whole country by highest price', async () => {
+    const cheap = await publishParcelBetween('macon', 'paris', { suggestedPriceCents: 2000 });
+    const expensive = await publishParcelBetween('bordeaux', 'paris', {
+      suggestedPriceCents: 9000,
+    });
+
+    const results = await searchAroundLyon({ radiusKm: 1000, sort: 'price' });
+
+    expect(listItemIds(results)).toEqual([expensive.parcelId, cheap.parcelId]);
+  });
+
+  it('reports a distant parcel behind 200 near ones as truncation', async () => {
+    const { parcelId } = await publishParcelBetween('lyon', 'paris');
+    await insertParcelCopies(parcelId, Array(199).fill({}));
+    await publishParcelBetween('bordeaux', 'paris');
+
+    expect((await searchAroundLyon({ radiusKm: 1000 })).isTruncated).toBe(true);
   });
 
   it.each([

@@ -28,8 +28,10 @@ type BoundsColumns = Record<
 /** The box around an alert's corridor. A query must use this expression for its index to apply. */
 export function selectAlertBounds(table: BoundsColumns): SQL {
   const { originXKm, originYKm, destinationXKm, destinationYKm, effectiveCorridorKm } = table;
-  const selectMin = (start: Column, end: Column): SQL => sql`least(${start}, ${end}) - ${effectiveCorridorKm}`;
-  const selectMax = (start: Column, end: Column): SQL => sql`greatest(${start}, ${end}) + ${effectiveCorridorKm}`;
+  const selectMin = (start: Column, end: Column): SQL =>
+    sql`least(${start}, ${end}) - ${effectiveCorridorKm}`;
+  const selectMax = (start: Column, end: Column): SQL =>
+    sql`greatest(${start}, ${end}) + ${effectiveCorridorKm}`;
   const minCorner = sql`point(${selectMin(originXKm, destinationXKm)}, ${selectMin(originYKm, destinationYKm)})`;
   const maxCorner = sql`point(${selectMax(originXKm, destinationXKm)}, ${selectMax(originYKm, destinationYKm)})`;
   return sql`box(${minCorner}, ${maxCorner})`;
@@ -58,7 +60,10 @@ export const alerts = pgTable(
     origin: jsonb().$type<RouteEnd>().notNull(),
     destination: jsonb().$type<RouteEnd>().notNull(),
   },
-  (table) => [index().on(table.userId, table.sequence), index('alerts_bounds_index').using('gist', selectAlertBounds(table))],
+  (table) => [
+    index().on(table.userId, table.sequence),
+    index('alerts_bounds_index').using('gist', selectAlertBounds(table)),
+  ],
 );
 export type AlertRow = typeof alerts.$inferSelect;
 

@@ -14,7 +14,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { selectCellId } from '../grid.js';
+import { selectCellId, selectHeading, selectReverseHeading } from '../grid.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 import { createUserIdColumn } from './users.js';
 
@@ -99,12 +99,16 @@ export const parcels = pgTable(
     index().on(table.driverId, table.sequence),
     index().on(table.status, table.sequence),
     index('parcels_title_search_index').using('gin', table.title.op('gin_trgm_ops')),
-    // The first three columns narrow a search; the others let it filter and sort without the table.
+    // The first five columns narrow a search; the others let it filter and sort without the table.
     index('parcels_search_index')
       .on(
         selectCellId(table.pickupXKm, table.pickupYKm),
         table.dropYKm,
         table.dropXKm,
+        selectHeading(table),
+        selectReverseHeading(table),
+        table.suggestedPriceCents,
+        table.distanceKm,
         table.pickupYKm,
         table.pickupXKm,
         table.sequence,
@@ -112,7 +116,19 @@ export const parcels = pgTable(
         table.windowStart,
         table.windowEnd,
         table.sizeClass,
+      )
+      .where(isListedParcel(table)),
+    // A wide radius sorted by price reads from the highest price down, until its results are full.
+    index('parcels_price_index')
+      .on(
         table.suggestedPriceCents,
+        table.sequence,
+        table.pickupXKm,
+        table.pickupYKm,
+        table.senderId,
+        table.windowStart,
+        table.windowEnd,
+        table.sizeClass,
       )
       .where(isListedParcel(table)),
     check('parcels_window_order', sql`${table.windowStart} <= ${table.windowEnd}`),

@@ -97,7 +97,9 @@ export class AlertMatchingService {
       const matchedUserIds = await this.repository.insertNewMatches(parcel);
       const userIds = await this.repository.reservePushes(matchedUserIds, today, DAILY_PUSH_LIMIT);
       const notification = createAlertMatchNotification(parcel);
-      await this.notifications.sendNotifications(userIds.map((userId) => ({ ...notification, userId })));
+      await this.notifications.sendNotifications(
+        userIds.map((userId) => ({ ...notification, userId })),
+      );
     });
   }
 }

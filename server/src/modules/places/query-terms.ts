@@ -117,12 +117,14 @@ function listSingleEdits(word: string): string[] {
 
 function listHomophones(word: string): string[] {
   return HOMOPHONE_GROUPS.flatMap((group) =>
-    group.filter((spelling) => word.includes(spelling)).flatMap((spelling) =>
-      group.flatMap((replacement) => [
-        word.replaceAll(spelling, replacement),
-        word.endsWith(spelling) ? word.slice(0, -spelling.length) + replacement : word,
-      ]),
-    ),
+    group
+      .filter((spelling) => word.includes(spelling))
+      .flatMap((spelling) =>
+        group.flatMap((replacement) => [
+          word.replaceAll(spelling, replacement),
+          word.endsWith(spelling) ? word.slice(0, -spelling.length) + replacement : word,
+        ]),
+      ),
   );
 }
 

@@ -1,4 +1,4 @@
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Corridor } from './corridor.js';
@@ -10,8 +10,9 @@ import type { Corridor } from './corridor.js';
 
 export type ParcelEnds = Pick<ParcelRow, 'pickupXKm' | 'pickupYKm' | 'dropXKm' | 'dropYKm'>;
 
-type Operand = number | Column;
-type Operands<Values> = Record<keyof Values, Operand>;
+type Operand = number | SQLWrapper;
+/** Each value is given either as itself or as a column. */
+export type Operands<Values> = { [Key in keyof Values]: Values[Key] | SQLWrapper };
 
 interface Vector {
   x: SQL;
@@ -46,31 +47,38 @@ export function isAlongCorridor(corridor: Operands<Corridor>, parcel: Operands<P
 }
 
 /** `weekdays` holds ISO numbers, and is empty for every day. */
-export function startsOnWeekday(weekdays: number[] | Column, windowStart: string | Column): SQL {
-  const weekdayArray = Array.isArray(weekdays) ? sql`${sql.param(weekdays)}::integer[]` : weekdays;
+export function startsOnWeekday(
+  weekdays: number[] | SQLWrapper,
+  windowStart: string | SQLWrapper,
+): SQL {
+  const weekdayArray = toIntegerArray(weekdays);
   return sql`(cardinality(${weekdayArray}) = 0 or date_part('isodow', ${windowStart}::date)::integer = any(${weekdayArray}))`;
 }
 
 /** Origin → pickup → drop-off → destination, less origin → destination, in straight lines. */
-export function selectDetourKm(corridor: Corridor, parcel: Operands<ParcelEnds>): SQL<number> {
+export function selectDetourKm(
+  corridor: Corridor,
+  parcel: Operands<ParcelEnds & Pick<ParcelRow, 'distanceKm'>>,
+): SQL<number> {
   const { origin, destination, pickup, drop } = toStops(corridor, parcel);
   const legs = [
     selectDistanceKm(origin, pickup),
-    selectDistanceKm(pickup, drop),
+    toFloat(parcel.distanceKm),
     selectDistanceKm(drop, destination),
   ];
   return sql`${sql.join(legs, sql` + `)} - ${toFloat(corridor.destinationAlongKm - corridor.originAlongKm)}`;
 }
 
-/** Multiplies rather than squares, because `^` calls the much slower `pow`. */
 export function selectDistanceKm(start: Vector, end: Vector): SQL<number> {
-  const deltaX = sql`(${end.x} - ${start.x})`;
-  const deltaY = sql`(${end.y} - ${start.y})`;
-  return sql`sqrt(${deltaX} * ${deltaX} + ${deltaY} * ${deltaY})`;
+  return sql`(point(${start.x}, ${start.y}) <-> point(${end.x}, ${end.y}))`;
 }
 
 export function toVector(x: Operand, y: Operand): Vector {
   return { x: toFloat(x), y: toFloat(y) };
+}
+
+export function toIntegerArray(operand: number[] | SQLWrapper): SQL {
+  return sql`${Array.isArray(operand) ? `{${operand.join()}}` : operand}::integer[]`;
 }
 
 function toStops(

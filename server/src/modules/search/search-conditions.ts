@@ -1,13 +1,20 @@
-import { and, between, eq, gte, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { CalendarDate } from '../../common/calendar.js';
 import type { PlanePoint } from '../../common/coordinates.js';
-import { selectCellId } from '../../database/grid.js';
+import { selectCellId, selectHeading, selectReverseHeading } from '../../database/grid.js';
 import { isListedParcel, parcels, type SizeClass } from '../../database/schema/parcels.js';
 import { userBlocks } from '../../database/schema/users.js';
-import type { Corridor } from './corridor.js';
-import { isAlongCorridor, selectDistanceKm, startsOnWeekday, toVector } from './corridor-rule.js';
-import { getBoundingBox, listCellIds } from './grid-cells.js';
+import {
+  isAlongCorridor,
+  type Operands,
+  selectDistanceKm,
+  startsOnWeekday,
+  toIntegerArray,
+  toVector,
+} from './corridor-rule.js';
+import { listCellIds } from './grid-cells.js';
+import type { RouteArea } from './route-area.js';
 
 export interface SearchFilters {
   viewerId: string;
@@ -17,7 +24,7 @@ export interface SearchFilters {
   weekdays?: number[];
 }
 
-/** Beyond this, one scan of the range that spans the cells costs less than a lookup for each. */
+/** A radius with more cells is read from `parcels_price_index`, which costs less than a lookup for each. */
 const MAX_CELL_LOOKUP_COUNT = 2500;
 
 /** The parcel is open, passes the filters, and is neither the viewer's nor from someone they blocked. */
@@ -39,22 +46,21 @@ export function passesFilters({
   );
 }
 
-/** The corridor rule, preceded by the bounds that `parcels_search_index` can apply. */
-export function isOnRoute(corridor: Corridor): SQL | undefined {
-  const origin = { xKm: corridor.originXKm, yKm: corridor.originYKm };
-  const destination = { xKm: corridor.destinationXKm, yKm: corridor.destinationYKm };
-  const box = getBoundingBox(origin, destination, corridor.effectiveCorridorKm);
+export function isOnRoute(area: Operands<RouteArea>): SQL | undefined {
   return and(
-    isPickupInCells(listCellIds(origin, destination, corridor.effectiveCorridorKm)),
-    between(parcels.dropYKm, box.minYKm, box.maxYKm),
-    between(parcels.dropXKm, box.minXKm, box.maxXKm),
-    isAlongCorridor(corridor, parcels),
+    isPickupInCells(area.cellIds),
+    between(parcels.dropYKm, area.minYKm, area.maxYKm),
+    between(parcels.dropXKm, area.minXKm, area.maxXKm),
+    between(selectHeading(parcels), area.minHeading, area.maxHeading),
+    between(selectReverseHeading(parcels), area.minReverseHeading, area.maxReverseHeading),
+    isAlongCorridor(area, parcels),
   );
 }
 
 export function isPickupWithinRadius(center: PlanePoint, radiusKm: number): SQL | undefined {
+  const cellIds = listCellIds(center, center, radiusKm);
   return and(
-    isPickupInCells(listCellIds(center, center, radiusKm)),
+    cellIds.length > MAX_CELL_LOOKUP_COUNT ? undefined : isPickupInCells(cellIds),
     lte(selectPickupDistanceKm(center), radiusKm),
   );
 }
@@ -66,9 +72,6 @@ export function selectPickupDistanceKm(center: PlanePoint): SQL<number> {
   );
 }
 
-function isPickupInCells(cellIds: number[]): SQL {
-  const pickupCellId = selectCellId(parcels.pickupXKm, parcels.pickupYKm);
-  return cellIds.length > MAX_CELL_LOOKUP_COUNT
-    ? between(pickupCellId, cellIds.at(0), cellIds.at(-1))
-    : sql`${pickupCellId} = any(${`{${cellIds.join()}}`}::integer[])`;
+function isPickupInCells(cellIds: number[] | SQLWrapper): SQL {
+  return sql`${selectCellId(parcels.pickupXKm, parcels.pickupYKm)} = any(${toIntegerArray(cellIds)})`;
 }

@@ -3,7 +3,12 @@ import { Injectable } from '@nestjs/common';
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { type Corridor, createCorridor, projectSearchPosition } from './corridor.js';
-import { type ParcelMatch, type SearchOptions, SearchRepository } from './search.repository.js';
+import {
+  type ParcelMatch,
+  type SearchOptions,
+  SearchRepository,
+  type WeeklyRoute,
+} from './search.repository.js';
 import type { NearbyQuery, RouteQuery } from './search.schemas.js';
 
 export interface Matches {
@@ -15,7 +20,7 @@ export interface Matches {
 
 const MAX_RESULT_COUNT = 200;
 /** When the nearest pickups fill the results, the rest of a larger radius need not be read. */
-const INNER_RADIUS_KM = 100;
+const INNER_RADII_KM = [50, 250];
 
 @Injectable()
 export class SearchService {
@@ -40,13 +45,11 @@ export class SearchService {
   async findParcelsNearby(viewerId: string, query: NearbyQuery): Promise<Matches> {
     const center = projectSearchPosition(query);
     const options = this.createOptions(viewerId, query);
-    if (query.sort === 'detour' && query.radiusKm > INNER_RADIUS_KM) {
-      const nearest = truncateMatches(
-        await this.repository.findWithinRadius(center, INNER_RADIUS_KM, options),
-        null,
-      );
-      if (nearest.isTruncated) {
-        return nearest;
+    const innerRadiiKm = query.sort === 'detour' ? INNER_RADII_KM : [];
+    for (const innerRadiusKm of innerRadiiKm.filter((radiusKm) => radiusKm < query.radiusKm)) {
+      const nearestMatches = await this.repository.findWithinRadius(center, innerRadiusKm, options);
+      if (nearestMatches.length > MAX_RESULT_COUNT) {
+        return truncateMatches(nearestMatches, null);
       }
     }
     return truncateMatches(
@@ -56,18 +59,9 @@ export class SearchService {
   }
 
   /** Returns, for each route, the number of parcels that its search would list. */
-  countParcelsAlongRoutes(
-    viewerId: string,
-    routes: (Corridor & { weekdays: number[] })[],
-  ): Promise<number[]> {
+  countParcelsAlongRoutes(viewerId: string, routes: WeeklyRoute[]): Promise<number[]> {
     const today = toCalendarDate(this.clock.now());
-    return this.repository.countAlongRoutes(
-      routes.map((route) => ({
-        corridor: route,
-        filters: { viewerId, today, weekdays: route.weekdays },
-      })),
-      MAX_RESULT_COUNT,
-    );
+    return this.repository.countAlongRoutes(routes, { viewerId, today }, MAX_RESULT_COUNT);
   }
 
   private createOptions(viewerId: string, query: RouteQuery | NearbyQuery): SearchOptions {
