@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, it } from 'vitest';
 
-import { createCompletedParcel, createDeliveredParcel } from '../support/parcels.js';
+import { createCompletedParcel, createDeliveredParcel, getShipment } from '../support/parcels.js';
 import { advanceClock, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 import { createPayableParcel } from '../support/wallets.js';
@@ -99,4 +99,17 @@ it('tells the author whom they have reviewed', async () => {
     targetRole: 'driver',
     givenStars: 3,
   });
+});
+
+it('does not ask the sender to review a deleted driver', async () => {
+  const parcel = await createPayableParcel();
+  await parcel.driver.delete('/me').expect(204);
+  expect((await getShipment(parcel)).allowedActions).not.toContain('review');
+});
+
+it('does not ask the driver to review a deleted sender', async () => {
+  const { sender, driver } = await createCompletedParcel();
+  await sender.delete('/me').expect(204);
+  const { body } = await driver.get('/deliveries').query({ stage: 'finished' });
+  expect(body.items).toMatchObject([{ canReview: false }]);
 });

@@ -1,3 +1,4 @@
+import { selectIsReviewClosed } from '../parcels/review-state.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray, lt, lte, not, notInArray, type SQL, sql } from 'drizzle-orm';
 
@@ -7,7 +8,6 @@ import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import { type OfferRow, offers } from '../../database/schema/offers.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
-import { reviews } from '../../database/schema/reviews.js';
 import { type UserRow, users } from '../../database/schema/users.js';
 import type { StageQuery } from '../parcels/parcels.schemas.js';
 import { FINISHED_STATUSES } from '../parcels/rules/transitions.js';
@@ -79,12 +79,11 @@ export class OffersRepository {
   listDriverOffers(
     driverId: string,
     query: StageQuery,
-  ): Promise<{ sequence: number; offer: OfferRow; parcel: ParcelRow; hasOwnReview: boolean }[]> {
+  ): Promise<{ sequence: number; offer: OfferRow; parcel: ParcelRow; isReviewClosed: boolean }[]> {
     const isActive = sql`(${inArray(offers.status, ['pending', 'accepted'])} and ${notInArray(parcels.status, FINISHED_STATUSES)})`;
-    const hasOwnReview = sql<boolean>`exists (
-      select from ${reviews} where ${reviews.parcelId} = ${parcels.id} and ${reviews.authorId} = ${driverId})`;
+    const isReviewClosed = selectIsReviewClosed(driverId);
     return this.database.executor
-      .select({ sequence: offers.sequence, offer: offers, parcel: parcels, hasOwnReview })
+      .select({ sequence: offers.sequence, offer: offers, parcel: parcels, isReviewClosed })
       .from(offers)
       .innerJoin(parcels, eq(parcels.id, offers.parcelId))
       .where(

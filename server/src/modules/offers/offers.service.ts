@@ -102,13 +102,13 @@ export class OffersService {
 
   async listDeliveries(driverId: string, query: StageQuery): Promise<Page<Delivery>> {
     const rows = await this.repository.listDriverOffers(driverId, query);
-    return toPage(rows, query, ({ offer, parcel, hasOwnReview }) => {
+    return toPage(rows, query, ({ offer, parcel, isReviewClosed }) => {
       const isBooked = offer.status === 'accepted' && parcel.driverId === driverId;
       return {
         offer,
         parcel: toParcelSummary(parcel),
         isBooked,
-        canReview: isBooked && COMPLETED_STATUSES.includes(parcel.status) && !hasOwnReview,
+        canReview: isBooked && COMPLETED_STATUSES.includes(parcel.status) && !isReviewClosed,
       };
     });
   }

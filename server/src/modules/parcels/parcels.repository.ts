@@ -1,3 +1,4 @@
+import { selectIsReviewClosed } from './review-state.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray, notInArray, type SQL, sql } from 'drizzle-orm';
 
@@ -11,7 +12,6 @@ import {
   type ParcelRow,
   parcels,
 } from '../../database/schema/parcels.js';
-import { reviews } from '../../database/schema/reviews.js';
 import { type UserRow, users } from '../../database/schema/users.js';
 import type { StageQuery } from './parcels.schemas.js';
 import type { ActionContext } from './rules/allowed-actions.js';
@@ -115,9 +115,7 @@ export class ParcelsRepository {
         hasOwnOffer: sql<boolean>`exists (
           select ${parcelOffers} and ${offers.driverId} = ${viewerId}
             and ${offers.status} in ('pending', 'accepted'))`,
-        hasOwnReview: sql<boolean>`exists (
-          select from ${reviews}
-          where ${reviews.parcelId} = ${parcels.id} and ${reviews.authorId} = ${viewerId})`,
+        isReviewClosed: selectIsReviewClosed(viewerId),
       })
       .from(parcels)
       .innerJoin(users, eq(users.id, parcels.senderId))

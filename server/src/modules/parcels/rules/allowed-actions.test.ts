@@ -17,7 +17,7 @@ function listActions(viewerId: string, changes: Partial<ActionContext> = {}) {
     viewerId,
     hasAcceptedOffer: false,
     hasOwnOffer: false,
-    hasOwnReview: false,
+    isReviewClosed: false,
   };
   return listAllowedActions({ ...context, ...changes }, today);
 }

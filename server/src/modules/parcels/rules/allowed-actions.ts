@@ -30,7 +30,8 @@ export interface ActionContext {
   hasAcceptedOffer: boolean;
   /** The viewer's own offer is pending or accepted. */
   hasOwnOffer: boolean;
-  hasOwnReview: boolean;
+  /** The viewer has reviewed the parcel, or the other party is deleted. */
+isReviewClosed: boolean;
 }
 
 export function getViewerRole(
@@ -45,7 +46,7 @@ export function getViewerRole(
 
 /** Lists what the viewer can do now. The app shows exactly these actions. */
 export function listAllowedActions(context: ActionContext, today: CalendarDate): ParcelAction[] {
-  const { parcel, hasAcceptedOffer, hasOwnOffer, hasOwnReview } = context;
+  const { parcel, hasAcceptedOffer, hasOwnOffer, isReviewClosed } = context;
   const { status } = parcel;
   const role = getViewerRole(parcel, context.viewerId);
   const isSender = role === 'sender';
@@ -68,7 +69,7 @@ export function listAllowedActions(context: ActionContext, today: CalendarDate):
     confirm: canMoveTo('completed'),
     report_problem: canMoveTo('disputed'),
     cancel: canMoveTo('cancelled'),
-    review: !isVisitor && COMPLETED_STATUSES.includes(status) && !hasOwnReview,
+    review: !isVisitor && COMPLETED_STATUSES.includes(status) && !isReviewClosed,
     post_again: isSender && status === 'cancelled',
   };
   return PARCEL_ACTIONS.filter((action) => isAllowed[action]);
