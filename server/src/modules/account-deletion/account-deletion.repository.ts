@@ -1,16 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNotNull, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, notInArray, or, sql } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
 import { type PendingDeletionRow, pendingDeletions } from '../../database/schema/deletions.js';
 import { disputes } from '../../database/schema/disputes.js';
 import { offers } from '../../database/schema/offers.js';
-import { parcelEvents, type ParcelRow, parcels } from '../../database/schema/parcels.js';
+import { parcelEvents, type ParcelRow, parcels, hasParty } from '../../database/schema/parcels.js';
 import { FINISHED_STATUSES, IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
-
-function hasParty(userId: string): SQL | undefined {
-  return or(eq(parcels.senderId, userId), eq(parcels.driverId, userId));
-}
 
 @Injectable()
 export class AccountDeletionRepository {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { parcelSummarySchema } from '../parcels/parcels.schemas.js';
+import { parcelSummarySchema, partyRoleSchema } from '../parcels/parcels.schemas.js';
 
 export const deletionPreviewSchema = z
   .object({
     blockingParcels: z
-      .array(z.object({ parcel: parcelSummarySchema, role: z.enum(['sender', 'driver']) }))
+      .array(z.object({ parcel: parcelSummarySchema, role: partyRoleSchema }))
       .describe('Parcels under way. Deletion is refused while there is one.'),
     openParcelCount: z.int().describe('Published parcels that deletion cancels.'),
     openOfferCount: z.int().describe('Offers that deletion withdraws.'),

@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { and, arrayOverlaps, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, inArray, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
 import { conversations, messages } from '../../database/schema/chat.js';
 import { disputes } from '../../database/schema/disputes.js';
 import { handoverEntries } from '../../database/schema/handovers.js';
-import { parcelEvents, parcels } from '../../database/schema/parcels.js';
+import { parcelEvents, parcels, hasParty } from '../../database/schema/parcels.js';
 import { photos } from '../../database/schema/photos.js';
 import { ticketMessages, tickets } from '../../database/schema/tickets.js';
 
@@ -43,7 +43,7 @@ export class UserPhotosRepository {
     const parcelIds = executor
       .select({ id: parcels.id })
       .from(parcels)
-      .where(or(eq(parcels.senderId, ownerId), eq(parcels.driverId, ownerId)));
+      .where(hasParty(ownerId));
 
     await executor
       .update(parcels)

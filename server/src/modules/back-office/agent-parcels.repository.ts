@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { CalendarDate } from '../../common/calendar.js';
@@ -8,7 +8,7 @@ import { idSchema } from '../../common/field-schemas.js';
 import { isBeforeCursor } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import { containsText, matchesFilter } from '../../database/list-conditions.js';
-import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
+import { type ParcelRow, parcels, hasParty } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
 import { selectMatchingUserIds } from '../tickets/ticket-search.js';
 import type { AgentParcelQuery } from './agent-parcels.schemas.js';
@@ -32,7 +32,7 @@ export class AgentParcelsRepository {
     const limit = query.limit + 1;
     const filter = and(
       status === 'overdue' ? isOverdueParcel(today) : matchesFilter(parcels.status, status),
-      userId ? or(eq(parcels.senderId, userId), eq(parcels.driverId, userId)) : undefined,
+      userId ? hasParty(userId) : undefined,
       isBeforeCursor(parcels.sequence, query),
     );
     return this.selectParcels(text ? matchesSearch(text, filter, limit) : filter, limit, today);

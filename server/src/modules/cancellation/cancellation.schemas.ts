@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { centsSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
-import { parcelSummarySchema } from '../parcels/parcels.schemas.js';
+import { parcelSummarySchema, partyRoleSchema } from '../parcels/parcels.schemas.js';
 import { CANCELLATION_POLICIES } from './cancellation-terms.js';
 
 export const cancellationPreviewSchema = z
   .object({
     parcel: parcelSummarySchema,
-    role: z.enum(['sender', 'driver']),
+    role: partyRoleSchema,
     policy: z.enum(CANCELLATION_POLICIES).meta({ id: 'CancellationPolicy' }),
     paidCents: z.int(),
     refundCents: z.int(),

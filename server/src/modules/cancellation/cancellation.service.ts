@@ -5,11 +5,11 @@ import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
-import { hasBooking } from '../parcels/parcel-access.js';
+import { hasBooking, getPartyRole } from '../parcels/parcel-access.js';
 import { ParcelStatusService, type TransitionCause } from '../parcels/parcel-status.service.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
-import { getViewerRole } from '../parcels/rules/allowed-actions.js';
+import type { PartyRole } from '../parcels/rules/allowed-actions.js';
 import { canTransition } from '../parcels/rules/transitions.js';
 import { getFreeCancellationEnd } from '../parcels/rules/window.js';
 import { OperationsService } from '../payments/operations.service.js';
@@ -111,10 +111,7 @@ export class CancellationService {
   }
 
   private async computePreview(userId: string, parcel: ParcelRow): Promise<CancellationPreview> {
-    const role = getViewerRole(parcel, userId);
-    if (role === 'visitor') {
-      throw new ApiError('forbidden', `User ${userId} is not a party to parcel ${parcel.id}.`);
-    }
+    const role = getPartyRole(parcel, userId);
     if (!canTransition(parcel.status, 'cancelled', role)) {
       throw new ApiError(
         'action_not_allowed',
@@ -133,7 +130,7 @@ export class CancellationService {
     };
   }
 
-  private getPolicy(parcel: ParcelRow, role: 'sender' | 'driver'): CancellationPolicy {
+  private getPolicy(parcel: ParcelRow, role: PartyRole): CancellationPolicy {
     if (!hasBooking(parcel)) {
       return 'unbooked';
     }

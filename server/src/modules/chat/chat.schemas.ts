@@ -4,7 +4,7 @@ import { errorBodySchema } from '../../common/errors/api-error.js';
 import { idSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { conversationEventEnum } from '../../database/schema/chat.js';
-import { parcelSummarySchema } from '../parcels/parcels.schemas.js';
+import { parcelSummarySchema, partyRoleSchema } from '../parcels/parcels.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 import { CHAT_RESTRICTIONS } from './chat-restriction.js';
 
@@ -40,7 +40,7 @@ export const conversationSchema = z
   .object({
     id: z.string(),
     parcel: parcelSummarySchema,
-    viewerRole: z.enum(['sender', 'driver']),
+    viewerRole: partyRoleSchema,
     counterpart: publicUserSchema,
     agreedPriceCents: z
       .int()

@@ -8,7 +8,6 @@ import { Database } from '../../database/database.js';
 import type { ConversationRow } from '../../database/schema/chat.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { isOpenForOffers } from '../parcels/rules/window.js';
-import { BlocksRepository } from '../users/blocks.repository.js';
 import { UsersService } from '../users/users.service.js';
 import type { Conversation, ConversationForm, ConversationPage, Message } from './chat.schemas.js';
 import { toConversation } from './chat.views.js';
@@ -22,7 +21,6 @@ export class ConversationsService {
     private readonly messages: MessagesRepository,
     private readonly parcels: ParcelsRepository,
     private readonly users: UsersService,
-    private readonly blocks: BlocksRepository,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -91,9 +89,7 @@ export class ConversationsService {
       if (!isOpenForOffers(parcel, toCalendarDate(this.clock.now()))) {
         throw new ApiError('parcel_unavailable', `Parcel ${parcelId} takes no new conversation.`);
       }
-      if ((await this.blocks.listBlockerIds(driverId, parcel.senderId)).length > 0) {
-        throw new ApiError('user_blocked', `A block forbids a conversation on parcel ${parcelId}.`);
-      }
+      await this.users.assertNoBlock(driverId, parcel.senderId);
       return this.repository.upsertConversation(parcel, driverId);
     });
   }

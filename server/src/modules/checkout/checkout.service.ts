@@ -9,7 +9,7 @@ import type { OfferRow } from '../../database/schema/offers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { PaymentOperationRow } from '../../database/schema/payments.js';
 import { OffersRepository } from '../offers/offers.repository.js';
-import { assertRole } from '../parcels/parcel-access.js';
+import { assertRole, assertStatus } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { computeQuote } from '../parcels/rules/pricing.js';
@@ -104,9 +104,7 @@ export class CheckoutService {
   private async getReservedOffer(
     parcel: ParcelRow,
   ): Promise<OfferRow & { paymentDeadlineAt: Date }> {
-    if (parcel.status !== 'published') {
-      throw new ApiError('action_not_allowed', `Parcel ${parcel.id} is ${parcel.status}.`);
-    }
+    assertStatus(parcel, ['published']);
     const offer = await this.offers.findAcceptedOffer(parcel.id);
     if (!offer?.paymentDeadlineAt || offer.paymentDeadlineAt <= this.clock.now()) {
       throw new ApiError('reservation_expired', `Parcel ${parcel.id} has no reserved offer.`);

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, asc, count, eq, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, count, eq, lt, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
@@ -11,7 +11,7 @@ import {
   type DisputeSettlementRow,
   disputeSettlements,
 } from '../../database/schema/disputes.js';
-import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
+import { type ParcelRow, parcels, hasParty } from '../../database/schema/parcels.js';
 import { tickets } from '../../database/schema/tickets.js';
 import { type UserRow, users } from '../../database/schema/users.js';
 import { selectMatchingParcelIds, selectMatchingUserIds } from '../tickets/ticket-search.js';
@@ -112,10 +112,6 @@ export class DisputesRepository {
       .orderBy(order)
       .limit(limit);
   }
-}
-
-function hasParty(userId: string): SQL | undefined {
-  return or(eq(parcels.senderId, userId), eq(parcels.driverId, userId));
 }
 
 function matchesSearch(text: string): SQL {

@@ -4,9 +4,8 @@ import { Injectable } from '@nestjs/common';
 
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import { ApiError } from '../../common/errors/api-error.js';
 import type { ParcelRow, Stop } from '../../database/schema/parcels.js';
-import { assertRole } from '../parcels/parcel-access.js';
+import { assertRole, assertStatus } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { PlacesService } from '../places/places.service.js';
 import type { Draft, DraftContent, DraftStop } from './drafts.schemas.js';
@@ -28,9 +27,7 @@ export class ParcelCopiesService {
 
   async copyParcelToDraft(senderId: string, parcelId: string): Promise<Draft> {
     const parcel = await this.getOwnParcel(senderId, parcelId);
-    if (parcel.status !== 'cancelled') {
-      throw new ApiError('action_not_allowed', `Parcel ${parcelId} is ${parcel.status}.`);
-    }
+    assertStatus(parcel, ['cancelled']);
     const hasWindowStarted = parcel.windowStart < toCalendarDate(this.clock.now());
     return this.drafts.saveDraft(senderId, randomUUID(), {
       ...(await this.buildContent(parcel)),

@@ -15,7 +15,6 @@ import { toParcelSummary } from '../parcels/parcels.views.js';
 import { computeQuote } from '../parcels/rules/pricing.js';
 import { COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
 import { isOpenForOffers } from '../parcels/rules/window.js';
-import { BlocksRepository } from '../users/blocks.repository.js';
 import { UsersService } from '../users/users.service.js';
 import { toPublicUser } from '../users/users.views.js';
 import { OfferEventsService } from './offer-events.service.js';
@@ -31,7 +30,6 @@ export class OffersService {
     private readonly reservations: ReservationsService,
     private readonly parcels: ParcelsRepository,
     private readonly users: UsersService,
-    private readonly blocks: BlocksRepository,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -60,7 +58,7 @@ export class OffersService {
       assertRole(parcel, senderId, 'sender');
       assertOfferStatus(offer, ['pending']);
       this.assertOpen(parcel);
-      await this.assertNotBlocked(offer.driverId, parcel);
+      await this.users.assertNoBlock(offer.driverId, parcel.senderId);
       return this.reservations.reserveOffer({ offer, parcel });
     });
   }
@@ -118,7 +116,7 @@ export class OffersService {
       throw new ApiError('own_parcel', `User ${driverId} is the sender of parcel ${parcel.id}.`);
     }
     this.assertOpen(parcel);
-    await this.assertNotBlocked(driverId, parcel);
+    await this.users.assertNoBlock(driverId, parcel.senderId);
     if (await this.repository.findAcceptedOffer(parcel.id)) {
       throw new ApiError('parcel_reserved', `Parcel ${parcel.id} has an accepted offer.`);
     }
@@ -126,15 +124,6 @@ export class OffersService {
       throw new ApiError(
         'offer_already_pending',
         `The caller has a pending offer on parcel ${parcel.id}.`,
-      );
-    }
-  }
-
-  private async assertNotBlocked(driverId: string, parcel: ParcelRow): Promise<void> {
-    if ((await this.blocks.listBlockerIds(driverId, parcel.senderId)).length > 0) {
-      throw new ApiError(
-        'user_blocked',
-        `A block separates user ${driverId} from the sender of parcel ${parcel.id}.`,
       );
     }
   }

@@ -1,6 +1,6 @@
 import { ApiError } from '../../common/errors/api-error.js';
-import type { ParcelRow } from '../../database/schema/parcels.js';
-import { getViewerRole } from './rules/allowed-actions.js';
+import type { ParcelRow, ParcelStatus } from '../../database/schema/parcels.js';
+import { getViewerRole, type PartyRole } from './rules/allowed-actions.js';
 
 export type BookedParcel = ParcelRow & {
   driverId: string;
@@ -8,10 +8,23 @@ export type BookedParcel = ParcelRow & {
   pickupDate: string;
 };
 
-export function assertRole(parcel: ParcelRow, userId: string, role: 'sender' | 'driver'): void {
+export function assertRole(parcel: ParcelRow, userId: string, role: PartyRole): void {
   if (getViewerRole(parcel, userId) !== role) {
     throw new ApiError('forbidden', `User ${userId} is not the ${role} of parcel ${parcel.id}.`);
   }
+}
+
+/** Throws `forbidden` unless `userId` is the sender or the booked driver. */
+export function getPartyRole(parcel: ParcelRow, userId: string): PartyRole {
+const role = getViewerRole(parcel, userId);
+if (role === 'visitor') { throw new ApiError('forbidden', `User ${userId} is not a party to parcel ${parcel.id}.`); }
+return role;
+}
+
+export function assertStatus(parcel: ParcelRow, expectedStatuses: ParcelStatus[]): void {
+if (!expectedStatuses.includes(parcel.status)) {
+throw new ApiError('action_not_allowed', `Parcel ${parcel.id} is ${parcel.status}, not ${expectedStatuses.join(' or ')}.`);
+}
 }
 
 /** Booking sets the driver, the price and the pickup date together, and nothing clears them. */

@@ -19,7 +19,7 @@ import type { ParcelRow, Stop } from '../../database/schema/parcels.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { PlacesService } from '../places/places.service.js';
 import { UsersService } from '../users/users.service.js';
-import { assertRole } from './parcel-access.js';
+import { assertRole, assertStatus } from './parcel-access.js';
 import type { NewParcel, ParcelForm, StopForm } from './parcel-form.schemas.js';
 import { ParcelStatusService } from './parcel-status.service.js';
 import { type ParcelColumns, ParcelsRepository } from './parcels.repository.js';
@@ -90,9 +90,7 @@ export class PostingService {
     return this.database.runInTransaction(async () => {
       const parcel = await this.repository.lockParcel(parcelId);
       assertRole(parcel, senderId, 'sender');
-      if (parcel.status !== 'published') {
-        throw new ApiError('action_not_allowed', `Parcel ${parcelId} is ${parcel.status}.`);
-      }
+      assertStatus(parcel, ['published']);
       if ((await this.repository.getViewedParcel(parcelId, senderId)).hasAcceptedOffer) {
         throw new ApiError('parcel_reserved', `Parcel ${parcelId} has an accepted offer.`);
       }

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { textSchema, timestampSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
-import { parcelSummarySchema } from '../parcels/parcels.schemas.js';
+import { parcelSummarySchema, partyRoleSchema } from '../parcels/parcels.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 
-const partyRoleSchema = z.enum(['sender', 'driver']);
+
 
 export const reviewFormSchema = z
   .object({ stars: z.int().min(1).max(5), text: textSchema.max(500).default('') })

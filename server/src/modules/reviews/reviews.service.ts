@@ -5,10 +5,9 @@ import { ApiError } from '../../common/errors/api-error.js';
 import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
-import { hasBooking } from '../parcels/parcel-access.js';
+import { assertStatus, assertBooking, getPartyRole } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
-import { getViewerRole } from '../parcels/rules/allowed-actions.js';
 import { COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersRepository } from '../users/users.repository.js';
@@ -82,12 +81,8 @@ export class ReviewsService {
 
 /** Returns the other party of `parcel`, and throws unless `authorId` may review them. */
 function getTargetId(parcel: ParcelRow, authorId: string): string {
-  const role = getViewerRole(parcel, authorId);
-  if (role === 'visitor') {
-    throw new ApiError('forbidden', `User ${authorId} is not a party to parcel ${parcel.id}.`);
-  }
-  if (!hasBooking(parcel) || !COMPLETED_STATUSES.includes(parcel.status)) {
-    throw new ApiError('action_not_allowed', `Parcel ${parcel.id} is ${parcel.status}.`);
-  }
+  const role = getPartyRole(parcel, authorId);
+  assertStatus(parcel, COMPLETED_STATUSES);
+assertBooking(parcel);
   return role === 'sender' ? parcel.driverId : parcel.senderId;
 }

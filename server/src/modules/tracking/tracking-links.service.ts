@@ -3,12 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
-import { ApiError } from '../../common/errors/api-error.js';
 import { computeHmac, hashToken } from '../../common/secrets.js';
 import { ServerConfig } from '../../config/server-config.js';
 import { Database } from '../../database/database.js';
 import type { StopName } from '../../database/schema/tracking.js';
-import { assertBooking, assertRole, type BookedParcel } from '../parcels/parcel-access.js';
+import { assertBooking, assertRole, type BookedParcel, assertStatus } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { TRACKABLE_STATUSES } from '../parcels/rules/transitions.js';
 import { UsersRepository } from '../users/users.repository.js';
@@ -46,9 +45,7 @@ export class TrackingLinksService {
     return this.database.runInTransaction(async () => {
       const parcel = await this.parcels.lockParcel(parcelId);
       assertRole(parcel, senderId, 'sender');
-      if (!TRACKABLE_STATUSES.includes(parcel.status)) {
-        throw new ApiError('action_not_allowed', `Parcel ${parcelId} is ${parcel.status}.`);
-      }
+      assertStatus(parcel, TRACKABLE_STATUSES);
       const links = await this.repository.listLinks(parcelId);
       const currentLink = links.find((link) => link.stopName === stopName);
       const linkId = currentLink?.id ?? (await this.insertLink(parcelId, stopName));

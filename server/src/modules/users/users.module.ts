@@ -11,6 +11,6 @@ import { UsersService } from './users.service.js';
   imports: [PhotosModule],
   controllers: [UsersController, BlocksController],
   providers: [UsersService, UsersRepository, BlocksRepository],
-  exports: [UsersService, UsersRepository, BlocksRepository],
+  exports: [UsersService, UsersRepository],
 })
 export class UsersModule {}

@@ -1,3 +1,4 @@
+import { BlocksRepository } from './blocks.repository.js';
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
@@ -29,7 +30,8 @@ const ANONYMOUS_COLUMNS: Partial<Omit<UserRow, 'sequence'>> = {
 export class UsersService {
   constructor(
     private readonly repository: UsersRepository,
-    private readonly photos: PhotosService,
+    private readonly blocks: BlocksRepository,
+private readonly photos: PhotosService,
     private readonly database: Database,
     private readonly config: ServerConfig,
     private readonly clock: Clock,
@@ -103,4 +105,10 @@ export class UsersService {
     }
     return user;
   }
+
+async assertNoBlock(firstUserId: string, secondUserId: string): Promise<void> {
+if ((await this.blocks.listBlockerIds(firstUserId, secondUserId)).length > 0) {
+throw new ApiError('user_blocked', `One of users ${firstUserId} and ${secondUserId} has blocked the other.`);
+}
+}
 }

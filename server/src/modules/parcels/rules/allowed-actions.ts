@@ -21,7 +21,10 @@ export const PARCEL_ACTIONS = [
 ] as const;
 export type ParcelAction = (typeof PARCEL_ACTIONS)[number];
 
-export const VIEWER_ROLES = ['sender', 'driver', 'visitor'] as const;
+export const PARTY_ROLES = ['sender', 'driver'] as const;
+export type PartyRole = (typeof PARTY_ROLES)[number];
+
+export const VIEWER_ROLES = [...PARTY_ROLES, 'visitor'] as const;
 export type ViewerRole = (typeof VIEWER_ROLES)[number];
 
 export interface ActionContext {
