@@ -1,6 +1,6 @@
 import Handlebars from 'handlebars';
 
-import type { Locale } from '../../common/locale.js';
+import { type Locale, TAGLINE } from '../../common/locale.js';
 import type { Mail } from './mailer.js';
 
 interface MailContent {
@@ -12,10 +12,6 @@ interface MailContent {
   code?: string;
 }
 
-const FOOTERS: Record<Locale, string> = {
-  en: 'Hayon · Someone is already driving there.',
-  fr: 'Hayon · Quelqu’un fait déjà le trajet.',
-};
 
 /** Handlebars escapes each value, so users' text stays text. */
 const renderHtml = Handlebars.compile<MailContent & { footer: string }>(`<!doctype html>
@@ -38,7 +34,7 @@ const renderHtml = Handlebars.compile<MailContent & { footer: string }>(`<!docty
 
 /** Lays `content` out in the brand's look, with a plain-text part. */
 export function renderMail(content: MailContent): Mail {
-  const footer = FOOTERS[content.locale];
+  const footer = TAGLINE[content.locale];
   return {
     to: content.to,
     subject: content.subject,

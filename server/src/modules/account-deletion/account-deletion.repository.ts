@@ -1,5 +1,6 @@
+import { sumCents } from '../../database/aggregates.js';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNotNull, isNull, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, notInArray, or } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
 import { type PendingDeletionRow, pendingDeletions } from '../../database/schema/deletions.js';
@@ -87,7 +88,7 @@ export class AccountDeletionRepository {
 
   async sumOpenClaims(senderId: string): Promise<number> {
     const rows = await this.database.executor
-      .select({ totalCents: sql`coalesce(sum(${disputes.claimCents}), 0)`.mapWith(Number) })
+      .select({ totalCents: sumCents(disputes.claimCents) })
       .from(disputes)
       .innerJoin(parcels, eq(parcels.id, disputes.parcelId))
       .where(and(eq(parcels.senderId, senderId), eq(disputes.status, 'open')));

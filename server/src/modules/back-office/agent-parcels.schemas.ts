@@ -4,7 +4,7 @@ import { calendarDateSchema, idSchema, textSchema } from '../../common/field-sch
 import { createPageSchema, pageQuerySchema } from '../../common/pagination.js';
 import { reasonFormSchema, userReferenceSchema } from '../audit/audit.schemas.js';
 import { parcelRecordSchema } from '../disputes/agent-disputes.schemas.js';
-import { handoverFormSchema } from '../handover/handover.schemas.js';
+import { handoverActionSchema } from '../handover/handover.schemas.js';
 import {
   parcelListingSchema,
   parcelStatusSchema,
@@ -14,7 +14,7 @@ import {
 import { accountSchema } from '../users/users.schemas.js';
 import { AGENT_PARCEL_ACTIONS } from './agent-rules.js';
 
-const handoverActionSchema = handoverFormSchema.shape.action;
+
 
 export const agentParcelQuerySchema = pageQuerySchema.extend({
   q: textSchema

@@ -6,7 +6,6 @@ import { isBeforeCursor } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import { containsText } from '../../database/list-conditions.js';
 import { type UserRow, users } from '../../database/schema/users.js';
-import { type PayoutAccountRow, payoutAccounts } from '../../database/schema/wallets.js';
 import type { AgentUserQuery } from './agent-users.schemas.js';
 
 const GROUP_CONDITIONS = {
@@ -37,14 +36,6 @@ export class AgentUsersRepository {
   async findUserByEmail(email: string): Promise<UserRow | undefined> {
     const [user] = await this.database.executor.select().from(users).where(eq(users.email, email));
     return user;
-  }
-
-  async findPayoutAccount(userId: string): Promise<PayoutAccountRow | undefined> {
-    const [account] = await this.database.executor
-      .select()
-      .from(payoutAccounts)
-      .where(eq(payoutAccounts.userId, userId));
-    return account;
   }
 }
 

@@ -1,3 +1,4 @@
+import { PayoutAccountsRepository } from '../wallet/payout-accounts.repository.js';
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
@@ -21,7 +22,8 @@ export class AgentUsersService {
     private readonly repository: AgentUsersRepository,
     private readonly users: UsersRepository,
     private readonly parcels: AgentParcelsRepository,
-    private readonly ledger: LedgerService,
+    private readonly payoutAccounts: PayoutAccountsRepository,
+private readonly ledger: LedgerService,
     private readonly realtime: RealtimeService,
     private readonly audit: AuditService,
     private readonly database: Database,
@@ -36,7 +38,7 @@ export class AgentUsersService {
     return {
       ...toAgentUserSummary(await this.users.getUser(userId)),
       walletBalanceCents: await this.ledger.getWalletBalance(userId),
-      payoutAccount: (await this.repository.findPayoutAccount(userId)) ?? null,
+      payoutAccount: (await this.payoutAccounts.findAccount(userId)) ?? null,
     };
   }
 

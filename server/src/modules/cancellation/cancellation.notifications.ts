@@ -1,11 +1,11 @@
-import { formatEuros, type Locale } from '../../common/locale.js';
+import { formatEuros, type LocalizedText } from '../../common/locale.js';
 import type { ActorRole, ParcelRow } from '../../database/schema/parcels.js';
 import type { Notification } from '../notifications/notification.js';
 import { hasBooking } from '../parcels/parcel-access.js';
 import { addressDriver, addressSender } from '../parcels/parcels.notifications.js';
 import type { CancellationAmounts } from './cancellation-terms.js';
 
-type LocalizedText = Record<Locale, string>;
+
 
 const OWN_CANCELLATION_TITLE: LocalizedText = {
   en: 'You cancelled the delivery',

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../common/batches.js';
 import { Injectable } from '@nestjs/common';
 import { subDays, subMinutes } from 'date-fns';
 
@@ -53,8 +54,7 @@ export class CleanupService {
     const photoIds = await this.photoReferences.listUnattachedIds(
       subDays(this.clock.now(), UNATTACHED_PHOTO_RETENTION_DAYS),
     );
-    for (let index = 0; index < photoIds.length; index += PHOTO_BATCH_SIZE) {
-      const batch = photoIds.slice(index, index + PHOTO_BATCH_SIZE);
+    for (const batch of splitIntoBatches(photoIds, PHOTO_BATCH_SIZE)) {
       await this.database.runInTransaction(() => this.photos.deletePhotos(batch));
     }
   }

@@ -1,11 +1,11 @@
-import { formatEuros, type Locale } from '../../common/locale.js';
+import { formatEuros, type Locale, type LocalizedText } from '../../common/locale.js';
 import type { DisputeSettlementRow } from '../../database/schema/disputes.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { TicketRow } from '../../database/schema/tickets.js';
 import type { Notification } from '../notifications/notification.js';
 import { addressTicketUser } from '../tickets/tickets.notifications.js';
 
-type Sentence = Record<Locale, string>;
+
 
 export function createOpeningNotification({ title }: ParcelRow, ticket: TicketRow): Notification {
   return {
@@ -45,7 +45,7 @@ export function createDecisionNotification(
   };
 }
 
-function describeSenderAmounts({ refundCents, coverClaimCents }: DisputeSettlementRow): Sentence[] {
+function describeSenderAmounts({ refundCents, coverClaimCents }: DisputeSettlementRow): LocalizedText[] {
   const refundSentence =
     refundCents > 0
       ? {
@@ -60,7 +60,7 @@ function describeSenderAmounts({ refundCents, coverClaimCents }: DisputeSettleme
   return coverClaimCents > 0 ? [refundSentence, coverSentence] : [refundSentence];
 }
 
-function describeDriverAmount({ driverCents }: DisputeSettlementRow): Sentence {
+function describeDriverAmount({ driverCents }: DisputeSettlementRow): LocalizedText {
   if (driverCents === 0) {
     return {
       en: 'The delivery is cancelled and the sender is refunded.',

@@ -1,3 +1,4 @@
+import { sumCents } from '../../database/aggregates.js';
 import { Injectable } from '@nestjs/common';
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 
@@ -58,7 +59,7 @@ export class LedgerService {
     const { sourceAccount, targetAccount, amountCents } = ledgerEntries;
     const signedAmount = sql`case when ${targetAccount} = ${account} then ${amountCents} else -${amountCents} end`;
     const rows = await this.database.executor
-      .select({ balanceCents: sql`coalesce(sum(${signedAmount}), 0)`.mapWith(Number) })
+      .select({ balanceCents: sumCents(signedAmount) })
       .from(ledgerEntries)
       .where(and(ownerCondition, or(eq(sourceAccount, account), eq(targetAccount, account))));
     return getOnlyRow(rows).balanceCents;

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../common/batches.js';
 import { Injectable, Logger } from '@nestjs/common';
 
 import { describeError } from '../../common/errors/describe-error.js';
@@ -34,11 +35,8 @@ export class PushesService {
   }
 
   enqueuePushes(notificationIds: string[]): Promise<void> {
-    const batches = [];
-    for (let index = 0; index < notificationIds.length; index += BATCH_SIZE) {
-      batches.push({ notificationIds: notificationIds.slice(index, index + BATCH_SIZE) });
-    }
-    return this.batches.enqueueJobs(batches);
+    const batches = splitIntoBatches(notificationIds, BATCH_SIZE);
+return this.batches.enqueueJobs(batches.map((batch) => ({ notificationIds: batch })));
   }
 
   /** Sends the pushes concurrently, so that a slow or failing one delays no other. */

@@ -1,8 +1,6 @@
 import type { TicketRow } from '../../database/schema/tickets.js';
 import type { Notification } from '../notifications/notification.js';
 
-/** A push holds 4 kB in all, which a whole message can exceed. */
-const MAX_EXCERPT_LENGTH = 160;
 
 export function addressTicketUser({
   id,
@@ -11,11 +9,7 @@ export function addressTicketUser({
   return { userId, group: 'support', path: `tickets/${id}` };
 }
 
-export function createAnswerNotification(ticket: TicketRow, answer: string): Notification {
-  const body =
-    answer.length > MAX_EXCERPT_LENGTH
-      ? `${answer.slice(0, MAX_EXCERPT_LENGTH).toWellFormed()}…`
-      : answer;
+export function createAnswerNotification(ticket: TicketRow, body: string): Notification {
   return {
     ...addressTicketUser(ticket),
     texts: {

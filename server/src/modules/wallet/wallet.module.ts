@@ -38,6 +38,6 @@ import { WalletClosureService } from './wallet-closure.service.js';
     PayoutAccountsService,
     PayoutAccountsRepository,
   ],
-  exports: [WalletService, WalletClosureService, PayoutsService],
+  exports: [WalletService, WalletClosureService, PayoutsService, PayoutAccountsRepository],
 })
 export class WalletModule {}

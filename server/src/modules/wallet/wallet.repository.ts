@@ -1,5 +1,6 @@
+import { sumCents } from '../../database/aggregates.js';
 import { Injectable } from '@nestjs/common';
-import { and, type Column, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
@@ -12,10 +13,6 @@ import { type Wallet, WALLET_ENTRY_KINDS, type WalletEntry } from './wallet.sche
 interface EntryRow extends Omit<WalletEntry, 'id' | 'parcel'> {
   sequence: number;
   parcel: ParcelRow | null;
-}
-
-function sumCents(column: Column): SQL<number> {
-  return sql`coalesce(sum(${column}), 0)`.mapWith(Number);
 }
 
 @Injectable()

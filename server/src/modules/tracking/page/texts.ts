@@ -1,9 +1,9 @@
-import type { Locale } from '../../../common/locale.js';
+import { type Locale, TAGLINE } from '../../../common/locale.js';
 
 const ENGLISH_TEXTS = {
   pageTitle: 'Follow your delivery · Hayon',
   otherLanguage: { locale: 'fr', name: 'Français' },
-  tagline: 'Hayon · Someone is already driving there.',
+  tagline: TAGLINE.en,
   headings: {
     pickup: { booked: 'A driver is coming to collect it', pickedUp: 'Collected. Thank you!' },
     drop: { booked: 'A delivery is booked for you', pickedUp: "It's on its way to you" },
@@ -41,7 +41,7 @@ export type PageTexts = typeof ENGLISH_TEXTS;
 const FRENCH_TEXTS: PageTexts = {
   pageTitle: 'Suivez votre livraison · Hayon',
   otherLanguage: { locale: 'en', name: 'English' },
-  tagline: 'Hayon · Quelqu’un fait déjà le trajet.',
+  tagline: TAGLINE.fr,
   headings: {
     pickup: {
       booked: 'Un conducteur vient chercher le colis',
