@@ -1,4 +1,4 @@
-export interface SeedItem {
+interface SeedItem {
   title: string;
   /** A file in `art/`. */
   artName: string;

@@ -9,7 +9,7 @@ import { server } from './test-server.js';
 import { createUser, type TestUser } from './users.js';
 
 const TOWN_IDS = { ...PLACE_IDS, bordeaux: '33063', dijon: '21231', sens: '89387' };
-export type TownName = keyof typeof TOWN_IDS;
+type TownName = keyof typeof TOWN_IDS;
 
 /** Returns the town's position in the gazetteer, as one end of a route. */
 export async function getTown(townName: TownName) {

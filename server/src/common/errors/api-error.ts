@@ -11,7 +11,7 @@ const fieldErrorSchema = z
   .meta({ id: 'FieldError' });
 export type FieldError = z.infer<typeof fieldErrorSchema>;
 
-export const errorCodeSchema = z
+const errorCodeSchema = z
   .enum(Object.keys(ERROR_STATUSES) as ErrorCode[])
   .meta({ id: 'ErrorCode' });
 

@@ -34,7 +34,7 @@ export class ConversationsService {
       const { id } = conversation ?? (await this.startConversation(parcelId, driverId));
       return this.getConversation(userId, id);
     }
-    // A sender cannot start one, so nobody hears from the sender of a parcel that they never chose.
+    // Only a driver starts a conversation, so that a sender cannot send unsolicited messages.
     if (conversation?.senderId !== userId) {
       throw new ApiError(
         'not_found',

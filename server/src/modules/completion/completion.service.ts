@@ -30,7 +30,7 @@ export class CompletionService {
     repository: CompletionRepository,
     deadlines: DeadlinesService,
   ) {
-    // In this order, a parcel already past its deadline completes without a pointless reminder.
+    // In this order, a parcel already past its deadline completes without a reminder.
     deadlines.registerDeadline({
       name: 'complete_unconfirmed_delivery',
       findOverdueIds: (now) => repository.findIdsDueBy(now),
@@ -66,7 +66,7 @@ export class CompletionService {
         amountCents: parcel.agreedPriceCents - refundCents,
       },
     });
-    await this.users.countCompletedDelivery(parcel, CO2_SAVED_PER_DELIVERY_KG);
+    await this.users.recordCompletedDelivery(parcel, CO2_SAVED_PER_DELIVERY_KG);
     // An agent's decision has its own notification, with the reason.
     if (cause.actorRole !== 'agent') {
       await this.notifications.sendNotifications(

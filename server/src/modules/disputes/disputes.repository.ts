@@ -17,7 +17,7 @@ import { type UserRow, users } from '../../database/schema/users.js';
 import { selectMatchingParcelIds, selectMatchingUserIds } from '../tickets/ticket-search.js';
 import type { AgentDisputeQuery } from './agent-disputes.schemas.js';
 
-export interface JoinedDispute {
+interface JoinedDispute {
   sequence: number;
   dispute: DisputeRow;
   settlement: DisputeSettlementRow | null;

@@ -83,7 +83,7 @@ export class DisputesService {
     });
   }
 
-  /** Gives an exit to a parcel under way whose parties cannot finish it. */
+  /** Disputes a picked-up parcel whose parties cannot finish it, so that it can be settled. */
   openAsAgent(
     agentId: string,
     parcelId: string,

@@ -8,20 +8,20 @@ const LOCK_MINUTES = 15;
 /** Keeps the chance of guessing a four-digit code at 0.2 %. */
 const MAX_WRONG_ENTRIES = 20;
 
-export function countWrongEntry(lock: CodeLockRow, now: Date): CodeLockRow {
+export function addWrongEntry(lock: CodeLockRow, now: Date): CodeLockRow {
   const wrongEntryCount = lock.wrongEntryCount + 1;
   const isLocked = wrongEntryCount % WRONG_ENTRIES_PER_LOCK === 0;
   return { ...lock, wrongEntryCount, lockedUntil: isLocked ? addMinutes(now, LOCK_MINUTES) : null };
 }
 
 /** A blocked action stays locked until an agent unlocks it. */
-export function isBlocked(lock: CodeLockRow): boolean {
+export function isCodeBlocked(lock: CodeLockRow): boolean {
   return lock.wrongEntryCount >= MAX_WRONG_ENTRIES;
 }
 
 export function findLockError(lock: CodeLockRow, now: Date): ApiError | undefined {
   const { action, wrongEntryCount, lockedUntil } = lock;
-  if (isBlocked(lock)) {
+  if (isCodeBlocked(lock)) {
     return new ApiError(
       'handover_blocked',
       `Action ${action} needs an agent after ${wrongEntryCount} wrong codes.`,

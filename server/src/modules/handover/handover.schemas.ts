@@ -14,7 +14,7 @@ import {
   parcelListingSchema,
   privateStopSchema,
 } from '../parcels/parcels.schemas.js';
-import { HANDOVER_CODE_LENGTH } from '../parcels/posting.service.js';
+import { HANDOVER_CODE_LENGTH } from '../parcels/rules/handover-codes.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 
 export const handoverActionSchema = z

@@ -13,7 +13,7 @@ import { ParcelStatusService, type TransitionCause } from '../parcels/parcel-sta
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { canTransition, CONFIRMATION_HOURS } from '../parcels/rules/transitions.js';
 import { PhotosService } from '../photos/photos.service.js';
-import { countWrongEntry, createWrongCodeError, findLockError } from './code-lock.js';
+import { addWrongEntry, createWrongCodeError, findLockError } from './code-lock.js';
 import {
   createAgentHandoverNotification,
   createHandoverNotification,
@@ -45,7 +45,7 @@ export class HandoverService {
       assertBooking(parcel);
       const entry =
         (await this.repository.findEntry(parcelId, form.clientId)) ??
-        (await this.checkEntry(parcel, form));
+        (await this.processEntry(parcel, form));
       return {
         outcome: entry.outcome,
         lock: await this.repository.getCodeLock(parcelId, entry.action),
@@ -63,7 +63,7 @@ export class HandoverService {
     }
   }
 
-  /** Moves the parcel on, for a driver who gave the right code or an agent who gave a reason. */
+  /** Records the handover, for a driver who gave the correct code or an agent who gave a reason. */
   async completeHandover(
     parcelId: string,
     action: HandoverAction,
@@ -85,7 +85,7 @@ export class HandoverService {
     await this.notifications.sendNotifications(notifications);
   }
 
-  private async checkEntry(
+  private async processEntry(
     parcel: BookedParcel,
     { code, ...form }: HandoverForm,
   ): Promise<HandoverEntryRow> {
@@ -128,7 +128,7 @@ export class HandoverService {
         });
         break;
       case 'wrong_code':
-        await this.repository.saveCodeLock(countWrongEntry(lock, now));
+        await this.repository.saveCodeLock(addWrongEntry(lock, now));
         break;
       case 'after_cancellation':
         // The driver knows the pickup code, and could otherwise report it without end.

@@ -8,7 +8,7 @@ import { toParcelListing } from '../parcels/parcels.views.js';
 import { listAllowedActions } from '../parcels/rules/allowed-actions.js';
 import { IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
 import { toPublicUser } from '../users/users.views.js';
-import { isBlocked } from './code-lock.js';
+import { isCodeBlocked } from './code-lock.js';
 import { HandoverRepository } from './handover.repository.js';
 import type { RouteSheet } from './handover.schemas.js';
 
@@ -41,7 +41,7 @@ export class RouteSheetsService {
         ? { pickup, drop, pickupCode, senderPhone: sender.phone }
         : null,
       codeLockedUntil: lock.lockedUntil && lock.lockedUntil > now ? lock.lockedUntil : null,
-      isCodeBlocked: isBlocked(lock),
+      isCodeBlocked: isCodeBlocked(lock),
       completionDeadlineAt: parcel.completionDeadlineAt,
       events: await this.parcels.listEvents(parcelId),
       allowedActions: listAllowedActions(viewedParcel, toCalendarDate(now)),

@@ -41,15 +41,13 @@ export class OffersRepository {
   }
 
   async findLatestOffer(parcelId: string, driverId: string): Promise<OfferRow | undefined> {
-    return (
-      await this.selectOffers(eq(offers.parcelId, parcelId), eq(offers.driverId, driverId))
-    )[0];
+    const [offer] = await this.selectOffers(eq(offers.parcelId, parcelId), eq(offers.driverId, driverId));
+return offer;
   }
 
   async findAcceptedOffer(parcelId: string): Promise<OfferRow | undefined> {
-    return (
-      await this.selectOffers(eq(offers.parcelId, parcelId), eq(offers.status, 'accepted'))
-    )[0];
+    const [offer] = await this.selectOffers(eq(offers.parcelId, parcelId), eq(offers.status, 'accepted'));
+return offer;
   }
 
   listPendingOffers(parcelId: string): Promise<OfferRow[]> {

@@ -1,3 +1,4 @@
+import { generateHandoverCodes } from './rules/handover-codes.js';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -13,7 +14,6 @@ import {
 import { ApiError } from '../../common/errors/api-error.js';
 import { createValidationError } from '../../common/errors/validation-error.js';
 import { Listeners } from '../../common/listeners.js';
-import { generateNumericCode } from '../../common/secrets.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow, Stop } from '../../database/schema/parcels.js';
 import { PhotosService } from '../photos/photos.service.js';
@@ -26,7 +26,7 @@ import { type ParcelColumns, ParcelsRepository } from './parcels.repository.js';
 import { deriveSizeClass } from './rules/item-size.js';
 import { findWindowError } from './rules/window.js';
 
-export const HANDOVER_CODE_LENGTH = 4;
+
 
 /** What a driver's offer was based on: everything in the form but the price and the cover. */
 const OFFER_TERMS = [
@@ -111,11 +111,8 @@ export class PostingService {
   ): Promise<FormColumns> {
     await this.users.lockActiveUser(senderId);
     const today = toCalendarDate(this.clock.now());
-    const windowError = findWindowError(
-      form,
-      today,
-      currentStart && currentStart < today ? currentStart : today,
-    );
+    const earliestStart = currentStart && currentStart < today ? currentStart : today;
+const windowError = findWindowError(form, today, earliestStart);
     if (windowError) {
       throw createValidationError([windowError]);
     }
@@ -155,9 +152,3 @@ export class PostingService {
   }
 }
 
-/** The driver knows the pickup code, so the delivery code must differ from it. */
-function generateHandoverCodes(): { pickupCode: string; deliveryCode: string } {
-  const pickupCode = generateNumericCode(HANDOVER_CODE_LENGTH);
-  const deliveryCode = generateNumericCode(HANDOVER_CODE_LENGTH);
-  return pickupCode === deliveryCode ? generateHandoverCodes() : { pickupCode, deliveryCode };
-}

@@ -22,7 +22,7 @@ export interface TripStop<Parcel = TripParcel> extends PlanePoint {
 export type StopPair<Parcel> = [pickup: TripStop<Parcel>, delivery: TripStop<Parcel>];
 
 /** Where the driver leaves from and arrives. An unknown end adds no distance. */
-export interface TripEnds {
+interface TripEnds {
   origin?: PlanePoint;
   destination?: PlanePoint;
 }
@@ -34,7 +34,7 @@ export interface Leg extends Load {
   lengthKm: number;
 }
 
-export interface Insertion {
+interface Insertion {
   pickupLegIndex: number;
   deliveryLegIndex: number;
   addedKm: number;
@@ -75,7 +75,7 @@ export function findCheapestInsertion(
   capacity: Load,
 ): Insertion | undefined {
   let cheapest: Insertion | undefined;
-  /** The cheapest earlier leg for the pickup, among those from which the parcel can ride this far. */
+  /** The cheapest earlier leg for the pickup, among those with capacity up to the current leg. */
   let earlierPickup: { legIndex: number; addedKm: number } | undefined;
 
   function keepIfCheaper(insertion: Insertion): void {

@@ -48,7 +48,7 @@ export class TripsService {
     return toTripPlan(planTrip(trip, candidates));
   }
 
-  /** Each offer has a transaction of its own, so a refusal leaves the others standing. */
+  /** Each offer has a transaction of its own, so a refusal rolls back no other. */
   async sendOffers(driverId: string, { offers }: TripOffersForm): Promise<OfferOutcome[]> {
     const outcomes: OfferOutcome[] = [];
     for (const { parcelId, ...form } of offers) {

@@ -48,7 +48,7 @@ export class UsersRepository {
     );
   }
 
-  async countCompletedDelivery(
+  async recordCompletedDelivery(
     { senderId, driverId }: { senderId: string; driverId: string },
     co2SavedKg: number,
   ): Promise<void> {

@@ -6,7 +6,7 @@ import { createPageSchema } from '../../common/pagination.js';
 import { accountTypeEnum, VEHICLE_TYPES } from '../../database/schema/users.js';
 
 const accountTypeSchema = z.enum(accountTypeEnum.enumValues).meta({ id: 'AccountType' });
-export const vehicleTypeSchema = z.enum(VEHICLE_TYPES).meta({ id: 'VehicleType' });
+const vehicleTypeSchema = z.enum(VEHICLE_TYPES).meta({ id: 'VehicleType' });
 
 const vehicleSchema = z
   .object({

@@ -4,7 +4,7 @@ import type { PayoutAccountRow } from '../../database/schema/wallets.js';
 
 export const PAYOUT_DELAY_HOURS = 24;
 
-/** Gives the owner of a stolen session time to read the e-mail about the change. */
+/** Gives a user whose session was stolen time to read the e-mail about the change. */
 export const ACCOUNT_CHANGE_HOLD_HOURS = 48;
 
 export const WITHHOLDING_REASONS = [

@@ -19,13 +19,13 @@ export const PARCEL_ACTIONS = [
   'review',
   'post_again',
 ] as const;
-export type ParcelAction = (typeof PARCEL_ACTIONS)[number];
+type ParcelAction = (typeof PARCEL_ACTIONS)[number];
 
 export const PARTY_ROLES = ['sender', 'driver'] as const;
 export type PartyRole = (typeof PARTY_ROLES)[number];
 
 export const VIEWER_ROLES = [...PARTY_ROLES, 'visitor'] as const;
-export type ViewerRole = (typeof VIEWER_ROLES)[number];
+type ViewerRole = (typeof VIEWER_ROLES)[number];
 
 export interface ActionContext {
   parcel: Pick<ParcelRow, 'status' | 'senderId' | 'driverId' | 'windowEnd' | 'isSenderSuspended'>;

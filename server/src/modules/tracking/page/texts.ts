@@ -36,7 +36,7 @@ const ENGLISH_TEXTS = {
   },
 };
 
-export type PageTexts = typeof ENGLISH_TEXTS;
+type PageTexts = typeof ENGLISH_TEXTS;
 
 const FRENCH_TEXTS: PageTexts = {
   pageTitle: 'Suivez votre livraison · Hayon',
