@@ -1,8 +1,9 @@
+import { listPushes } from '../support/pushes.js';
 import { expect, it } from 'vitest';
 
 import { connectDriver } from '../support/chat.js';
 import { connectUser } from '../support/sockets.js';
-import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
+import { advanceClock, server, useTestServer } from '../support/test-server.js';
 import { uploadPhoto } from '../support/users.js';
 
 useTestServer();
@@ -10,8 +11,7 @@ useTestServer();
 it('pushes a message to a party who is not connected', async () => {
   const { chat, sender, conversationId } = await connectDriver();
   await chat.sendMessage('Hello');
-  await runJobs();
-  expect(server.pushSender.listPushes(sender.id)).toMatchObject([
+  expect(await listPushes(sender)).toMatchObject([
     {
       title: 'Karim B. · Two-seat sofa',
       body: 'Hello',
@@ -23,16 +23,14 @@ it('pushes a message to a party who is not connected', async () => {
 it('describes a photo that has no text', async () => {
   const { chat, sender, driver } = await connectDriver();
   await chat.sendMessage('', { photoId: await uploadPhoto(driver, 'chat') });
-  await runJobs();
-  expect(server.pushSender.listPushes(sender.id)).toMatchObject([{ body: 'Sent you a photo' }]);
+  expect(await listPushes(sender)).toMatchObject([{ body: 'Sent you a photo' }]);
 });
 
 it('sends no immediate push to a connected party', async () => {
   const { chat, sender } = await connectDriver();
   await connectUser(sender);
   await chat.sendMessage('Hello');
-  await runJobs();
-  expect(server.pushSender.listPushes(sender.id)).toEqual([]);
+  expect(await listPushes(sender)).toEqual([]);
 });
 
 it('pushes the last message that a connected party leaves unread for a minute', async () => {

@@ -1,3 +1,4 @@
+import { createRefusedRefund } from '../support/back-office.js';
 import { expect, it } from 'vitest';
 
 import { OperationsService } from '../../src/modules/payments/operations.service.js';
@@ -13,14 +14,6 @@ const CHARGE = { kind: 'charge', amountCents: 8600, isSettled: true };
 async function getReceipt({ sender, parcelId }: { sender: TestUser; parcelId: string }) {
   await runJobs();
   return (await sender.get(`/parcels/${parcelId}/receipt`).expect(200)).body;
-}
-
-async function createRefusedRefund() {
-  const parcel = await createBookedParcel();
-  server.paymentGateway.injectFault('refund', 'refuse');
-  await cancelParcel(parcel.sender, parcel.parcelId);
-  await runJobs();
-  return parcel;
 }
 
 it('leaves out a declined attempt', async () => {

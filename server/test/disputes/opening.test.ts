@@ -1,3 +1,4 @@
+import { listPushTitles } from '../support/pushes.js';
 import { describe, expect, it } from 'vitest';
 
 import { createDisputedParcel, getDispute, reportProblem } from '../support/disputes.js';
@@ -9,7 +10,7 @@ import {
   getShipment,
 } from '../support/parcels.js';
 import { getWalletBalance } from '../support/payments.js';
-import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
+import { advanceClock, useTestServer } from '../support/test-server.js';
 import { createAgent } from '../support/tickets.js';
 import { createUser, type TestUser, uploadPhoto } from '../support/users.js';
 
@@ -54,9 +55,7 @@ describe("a sender's report", () => {
 
   it('is pushed to the driver', async () => {
     const { driver } = await createDisputedParcel();
-    await runJobs();
-    const titles = server.pushSender.listPushes(driver.id).map((push) => push.title);
-    expect(titles).toContain('A problem was reported');
+    expect(await listPushTitles(driver)).toContain('A problem was reported');
   });
 
   it('is hidden from other users', async () => {

@@ -130,7 +130,7 @@ describe('wrong codes', () => {
     expect((await submitHandover(parcel, 'pickup')).body.code).toBe('handover_blocked');
   });
 
-  it('are counted apart for pickup and delivery', async () => {
+  it('are counted separately for pickup and delivery', async () => {
     const parcel = await createBookedParcel();
     await submitWrongPickups(parcel, 4);
     await submitHandover(parcel, 'pickup');

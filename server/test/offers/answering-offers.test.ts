@@ -1,3 +1,4 @@
+import { listPushTitles } from '../support/pushes.js';
 import { describe, expect, it } from 'vitest';
 
 import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
@@ -11,7 +12,7 @@ import {
 } from '../support/parcels.js';
 import { advanceClock, advanceClockTo, server, useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
-import { getOfferStatus, listPushTitles } from './offer-state.js';
+import { getOfferStatus } from './offer-state.js';
 
 useTestServer();
 
@@ -117,7 +118,7 @@ describe('expiry', () => {
     expect(await getOfferStatus(parcel)).toBe(expectedStatus);
   });
 
-  it('spares an offer that is paid for', async () => {
+  it('does not apply to an offer that is paid for', async () => {
     const parcel = await createBookedParcel();
 
     await advanceClock({ hours: 1 });
@@ -191,7 +192,7 @@ describe('a driver who was declined for another offer', () => {
     expect((await sendOffer(second.driver, second)).body.status).toBe('pending');
   });
 
-  it('is not invited back when the window ended during the reservation', async () => {
+  it('is not notified when the window ended during the reservation', async () => {
     await advanceClockTo('2027-03-08T23:45:00+01:00');
     const { second } = await acceptFirstOffer({
       form: { windowStart: '2027-03-08', windowEnd: '2027-03-08' },

@@ -1,3 +1,4 @@
+import { listPushTitles } from '../support/pushes.js';
 import { expect, it } from 'vitest';
 
 import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.js';
@@ -11,11 +12,11 @@ import {
 } from '../support/parcels.js';
 import { advanceClockTo, server, useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
-import { getOfferStatus, listPushTitles } from './offer-state.js';
+import { getOfferStatus } from './offer-state.js';
 
 useTestServer();
 
-it.each([500, 200_000])('takes an offer of %i cents', async (priceCents) => {
+it.each([500, 200_000])('accepts an offer of %i cents', async (priceCents) => {
   const { body } = await sendOffer(await createUser(), await createPublishedParcel(), {
     priceCents,
   });

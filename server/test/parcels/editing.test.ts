@@ -1,3 +1,4 @@
+import { listPushes } from '../support/pushes.js';
 import { expect, it } from 'vitest';
 
 import {
@@ -8,7 +9,7 @@ import {
   getShipment,
   PLACE_IDS,
 } from '../support/parcels.js';
-import { advanceClockTo, runJobs, server, useTestServer } from '../support/test-server.js';
+import { advanceClockTo, useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 
 useTestServer();
@@ -46,8 +47,7 @@ it('keeps pending offers when only the price and the cover change', async () => 
 it('notifies a driver whose offer an edit expired', async () => {
   const parcel = await createOfferedParcel();
   await editParcel(parcel, { lengthCm: 210 });
-  await runJobs();
-  expect(server.pushSender.listPushes(parcel.driver.id)).toHaveLength(1);
+  expect(await listPushes(parcel.driver)).toHaveLength(1);
 });
 
 it('derives the size class again', async () => {

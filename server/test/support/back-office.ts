@@ -44,7 +44,7 @@ export async function createRefusedPayout() {
   const parcel = await createPayableParcel();
   await runJobs();
   server.paymentGateway.injectFault('payout', 'refuse');
-  await parcel.driver.post('/wallet/payouts').expect(200);
+  const { body } = await parcel.driver.post('/wallet/payouts').expect(200);
   await runJobs();
-  return parcel;
+  return { ...parcel, payoutId: body.id as string };
 }

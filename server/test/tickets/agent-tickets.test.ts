@@ -1,10 +1,11 @@
+import { listPushes } from '../support/pushes.js';
 import { randomUUID } from 'node:crypto';
 
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createBookedParcel, createPublishedParcel } from '../support/parcels.js';
 import { connectUser } from '../support/sockets.js';
-import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
+import { advanceClock, useTestServer } from '../support/test-server.js';
 import {
   answerTicket,
   closeTicket,
@@ -103,8 +104,7 @@ describe("an agent's answer", () => {
     const clientId = randomUUID();
     await answerTicket(agent, ticketId, { clientId });
     await answerTicket(agent, ticketId, { clientId });
-    await runJobs();
-    expect(server.pushSender.listPushes(user.id)).toMatchObject([
+    expect(await listPushes(user)).toMatchObject([
       { body: 'At booking.', data: { url: `hayon://tickets/${ticketId}` } },
     ]);
   });

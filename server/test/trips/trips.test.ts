@@ -74,7 +74,7 @@ describe('a plan from Lyon to Paris', () => {
     expect(planText).not.toContain('rue Carnot');
   });
 
-  it('gives the room of a removed parcel to another', async () => {
+  it('gives the capacity of a removed parcel to another', async () => {
     const removed = await createPublishedParcel({
       form: { weightKg: 300, suggestedPriceCents: 9000 },
     });

@@ -1,3 +1,4 @@
+import { createRefusedPayout } from '../support/back-office.js';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 
@@ -17,16 +18,6 @@ useTestServer();
 
 const FAILED_PAYOUT = { amountCents: 6000, status: 'failed' };
 const PAID_PAYOUT = { amountCents: 6000, status: 'paid' };
-
-/** The gateway refuses this payout and approves any later one. */
-async function createRefusedPayout() {
-  const parcel = await createPayableParcel();
-  await runJobs();
-  server.paymentGateway.injectFault('payout', 'refuse');
-  const { body } = await parcel.driver.post('/wallet/payouts').expect(200);
-  await runJobs();
-  return { ...parcel, payoutId: body.id as string };
-}
 
 function retryPayout(payoutId: string) {
   return server.app.get(PayoutsService).retryFailedPayout(payoutId);
