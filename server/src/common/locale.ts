@@ -7,7 +7,9 @@ export type Locale = z.infer<typeof localeSchema>;
 export type LocalizedText = Record<Locale, string>;
 
 export const TAGLINE: LocalizedText = {
-en: 'Hayon · Someone is already driving there.', fr: 'Hayon · Quelqu’un fait déjà le trajet.' };
+  en: 'Hayon · Someone is already driving there.',
+  fr: 'Hayon · Quelqu’un fait déjà le trajet.',
+};
 
 /** Formats `cents` with the euro sign after the amount, and no decimals for whole euros. */
 export function formatEuros(cents: number, locale: Locale): string {

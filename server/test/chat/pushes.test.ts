@@ -1,7 +1,7 @@
-import { listPushes } from '../support/pushes.js';
 import { expect, it } from 'vitest';
 
 import { connectDriver } from '../support/chat.js';
+import { listPushes } from '../support/pushes.js';
 import { connectUser } from '../support/sockets.js';
 import { advanceClock, server, useTestServer } from '../support/test-server.js';
 import { uploadPhoto } from '../support/users.js';

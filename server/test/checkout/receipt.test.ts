@@ -1,7 +1,7 @@
-import { createRefusedRefund } from '../support/back-office.js';
 import { expect, it } from 'vitest';
 
 import { OperationsService } from '../../src/modules/payments/operations.service.js';
+import { createRefusedRefund } from '../support/back-office.js';
 import { createBookedParcel, createReservedParcel, payForParcel } from '../support/parcels.js';
 import { cancelParcel, getLatestOperation } from '../support/payments.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';

@@ -1,4 +1,3 @@
-import { listPushTitles } from '../support/pushes.js';
 import { describe, expect, it } from 'vitest';
 
 import { createDisputedParcel, getDispute, reportProblem } from '../support/disputes.js';
@@ -10,6 +9,7 @@ import {
   getShipment,
 } from '../support/parcels.js';
 import { getWalletBalance } from '../support/payments.js';
+import { listPushTitles } from '../support/pushes.js';
 import { advanceClock, useTestServer } from '../support/test-server.js';
 import { createAgent } from '../support/tickets.js';
 import { createUser, type TestUser, uploadPhoto } from '../support/users.js';

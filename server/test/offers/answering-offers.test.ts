@@ -1,4 +1,3 @@
-import { listPushTitles } from '../support/pushes.js';
 import { describe, expect, it } from 'vitest';
 
 import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
@@ -10,6 +9,7 @@ import {
   type ParcelOptions,
   sendOffer,
 } from '../support/parcels.js';
+import { listPushTitles } from '../support/pushes.js';
 import { advanceClock, advanceClockTo, server, useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 import { getOfferStatus } from './offer-state.js';

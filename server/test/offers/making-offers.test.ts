@@ -1,4 +1,3 @@
-import { listPushTitles } from '../support/pushes.js';
 import { expect, it } from 'vitest';
 
 import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.js';
@@ -10,6 +9,7 @@ import {
   createReservedParcel,
   sendOffer,
 } from '../support/parcels.js';
+import { listPushTitles } from '../support/pushes.js';
 import { advanceClockTo, server, useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 import { getOfferStatus } from './offer-state.js';

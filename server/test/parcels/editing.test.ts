@@ -1,4 +1,3 @@
-import { listPushes } from '../support/pushes.js';
 import { expect, it } from 'vitest';
 
 import {
@@ -9,6 +8,7 @@ import {
   getShipment,
   PLACE_IDS,
 } from '../support/parcels.js';
+import { listPushes } from '../support/pushes.js';
 import { advanceClockTo, useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 

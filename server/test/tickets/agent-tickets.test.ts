@@ -1,9 +1,9 @@
-import { listPushes } from '../support/pushes.js';
 import { randomUUID } from 'node:crypto';
 
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createBookedParcel, createPublishedParcel } from '../support/parcels.js';
+import { listPushes } from '../support/pushes.js';
 import { connectUser } from '../support/sockets.js';
 import { advanceClock, useTestServer } from '../support/test-server.js';
 import {

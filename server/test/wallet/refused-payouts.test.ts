@@ -1,9 +1,9 @@
-import { createRefusedPayout } from '../support/back-office.js';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 
 import { paymentOperations } from '../../src/database/schema/payments.js';
 import { PayoutsService } from '../../src/modules/wallet/payouts.service.js';
+import { createRefusedPayout } from '../support/back-office.js';
 import { createCompletedParcel, getShipment } from '../support/parcels.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
 import {

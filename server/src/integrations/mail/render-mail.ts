@@ -12,7 +12,6 @@ interface MailContent {
   code?: string;
 }
 
-
 /** Handlebars escapes each value, so users' text stays text. */
 const renderHtml = Handlebars.compile<MailContent & { footer: string }>(`<!doctype html>
 <html lang="{{locale}}">

@@ -1,12 +1,12 @@
-import { sumCents } from '../../database/aggregates.js';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNotNull, isNull, notInArray, or } from 'drizzle-orm';
 
+import { sumCents } from '../../database/aggregates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import { type PendingDeletionRow, pendingDeletions } from '../../database/schema/deletions.js';
 import { disputes } from '../../database/schema/disputes.js';
 import { offers } from '../../database/schema/offers.js';
-import { parcelEvents, type ParcelRow, parcels, hasParty } from '../../database/schema/parcels.js';
+import { hasParty, parcelEvents, type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { FINISHED_STATUSES, IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
 
 @Injectable()

@@ -5,7 +5,7 @@ import { Database } from '../../database/database.js';
 import { conversations, messages } from '../../database/schema/chat.js';
 import { disputes } from '../../database/schema/disputes.js';
 import { handoverEntries } from '../../database/schema/handovers.js';
-import { parcelEvents, parcels, hasParty } from '../../database/schema/parcels.js';
+import { hasParty, parcelEvents, parcels } from '../../database/schema/parcels.js';
 import { photos } from '../../database/schema/photos.js';
 import { ticketMessages, tickets } from '../../database/schema/tickets.js';
 
@@ -40,10 +40,7 @@ export class UserPhotosRepository {
       return;
     }
     const { executor } = this.database;
-    const parcelIds = executor
-      .select({ id: parcels.id })
-      .from(parcels)
-      .where(hasParty(ownerId));
+    const parcelIds = executor.select({ id: parcels.id }).from(parcels).where(hasParty(ownerId));
 
     await executor
       .update(parcels)

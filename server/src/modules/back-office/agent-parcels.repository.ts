@@ -8,7 +8,7 @@ import { idSchema } from '../../common/field-schemas.js';
 import { isBeforeCursor } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import { containsText, matchesFilter } from '../../database/list-conditions.js';
-import { type ParcelRow, parcels, hasParty } from '../../database/schema/parcels.js';
+import { hasParty, type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
 import { selectMatchingUserIds } from '../tickets/ticket-search.js';
 import type { AgentParcelQuery } from './agent-parcels.schemas.js';

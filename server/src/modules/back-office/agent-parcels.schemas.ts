@@ -14,8 +14,6 @@ import {
 import { accountSchema } from '../users/users.schemas.js';
 import { AGENT_PARCEL_ACTIONS } from './agent-rules.js';
 
-
-
 export const agentParcelQuerySchema = pageQuerySchema.extend({
   q: textSchema
     .max(200)

@@ -1,4 +1,3 @@
-import { PayoutAccountsRepository } from '../wallet/payout-accounts.repository.js';
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
@@ -11,6 +10,7 @@ import { LedgerService } from '../ledger/ledger.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toAccount } from '../users/users.views.js';
+import { PayoutAccountsRepository } from '../wallet/payout-accounts.repository.js';
 import { AgentParcelsRepository } from './agent-parcels.repository.js';
 import { assertOtherUser } from './agent-rules.js';
 import { AgentUsersRepository } from './agent-users.repository.js';
@@ -23,7 +23,7 @@ export class AgentUsersService {
     private readonly users: UsersRepository,
     private readonly parcels: AgentParcelsRepository,
     private readonly payoutAccounts: PayoutAccountsRepository,
-private readonly ledger: LedgerService,
+    private readonly ledger: LedgerService,
     private readonly realtime: RealtimeService,
     private readonly audit: AuditService,
     private readonly database: Database,

@@ -5,8 +5,6 @@ import { hasBooking } from '../parcels/parcel-access.js';
 import { addressDriver, addressSender } from '../parcels/parcels.notifications.js';
 import type { CancellationAmounts } from './cancellation-terms.js';
 
-
-
 const OWN_CANCELLATION_TITLE: LocalizedText = {
   en: 'You cancelled the delivery',
   fr: 'Vous avez annulé la livraison',

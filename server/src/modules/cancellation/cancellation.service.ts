@@ -5,7 +5,7 @@ import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
-import { hasBooking, getPartyRole } from '../parcels/parcel-access.js';
+import { getPartyRole, hasBooking } from '../parcels/parcel-access.js';
 import { ParcelStatusService, type TransitionCause } from '../parcels/parcel-status.service.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';

@@ -1,7 +1,7 @@
-import { splitIntoBatches } from '../../common/batches.js';
 import { Injectable } from '@nestjs/common';
 import { subDays, subMinutes } from 'date-fns';
 
+import { splitIntoBatches } from '../../common/batches.js';
 import { Clock } from '../../common/clock.js';
 import { Database } from '../../database/database.js';
 import { MAX_SESSION_IDLE_DAYS } from '../auth/sessions.service.js';

@@ -5,8 +5,6 @@ import type { TicketRow } from '../../database/schema/tickets.js';
 import type { Notification } from '../notifications/notification.js';
 import { addressTicketUser } from '../tickets/tickets.notifications.js';
 
-
-
 export function createOpeningNotification({ title }: ParcelRow, ticket: TicketRow): Notification {
   return {
     ...addressTicketUser(ticket),
@@ -45,7 +43,10 @@ export function createDecisionNotification(
   };
 }
 
-function describeSenderAmounts({ refundCents, coverClaimCents }: DisputeSettlementRow): LocalizedText[] {
+function describeSenderAmounts({
+  refundCents,
+  coverClaimCents,
+}: DisputeSettlementRow): LocalizedText[] {
   const refundSentence =
     refundCents > 0
       ? {

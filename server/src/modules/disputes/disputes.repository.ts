@@ -11,7 +11,7 @@ import {
   type DisputeSettlementRow,
   disputeSettlements,
 } from '../../database/schema/disputes.js';
-import { type ParcelRow, parcels, hasParty } from '../../database/schema/parcels.js';
+import { hasParty, type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { tickets } from '../../database/schema/tickets.js';
 import { type UserRow, users } from '../../database/schema/users.js';
 import { selectMatchingParcelIds, selectMatchingUserIds } from '../tickets/ticket-search.js';

@@ -1,8 +1,8 @@
-import { sumCents } from '../../database/aggregates.js';
 import { Injectable } from '@nestjs/common';
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 
 import { Clock } from '../../common/clock.js';
+import { sumCents } from '../../database/aggregates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import {
   type LedgerAccount,

@@ -1,6 +1,6 @@
-import { splitIntoBatches } from '../../common/batches.js';
 import { Injectable, Logger } from '@nestjs/common';
 
+import { splitIntoBatches } from '../../common/batches.js';
 import { describeError } from '../../common/errors/describe-error.js';
 import type { NotificationRow } from '../../database/schema/notifications.js';
 import { PushSender } from '../../integrations/push/push-sender.js';
@@ -36,7 +36,7 @@ export class PushesService {
 
   enqueuePushes(notificationIds: string[]): Promise<void> {
     const batches = splitIntoBatches(notificationIds, BATCH_SIZE);
-return this.batches.enqueueJobs(batches.map((batch) => ({ notificationIds: batch })));
+    return this.batches.enqueueJobs(batches.map((batch) => ({ notificationIds: batch })));
   }
 
   /** Sends the pushes concurrently, so that a slow or failing one delays no other. */

@@ -46,7 +46,7 @@ export class OfferEventsService {
     const isParcelReopened =
       offer.status === 'accepted' && isOpenForOffers(parcel, toCalendarDate(this.clock.now()));
     if (isParcelReopened) {
-await this.notifyDeclinedDrivers({ offer, parcel });
+      await this.notifyDeclinedDrivers({ offer, parcel });
     }
     return changedOffer;
   }
@@ -61,14 +61,14 @@ await this.notifyDeclinedDrivers({ offer, parcel });
     ]);
   }
 
-/** Tells the drivers who were declined for `offer` that they can offer again. */
-private async notifyDeclinedDrivers({ offer, parcel }: OfferWithParcel): Promise<void> {
-      const driverIds = (await this.repository.listOffersDeclinedFor(offer)).map(
-        ({ driverId }) => driverId,
-      );
-      await this.notifications.sendNotifications(
-        driverIds.map((driverId) => createReopeningNotification(driverId, parcel)),
-      );
-      await this.realtime.publishChange({ resource: 'parcel', id: parcel.id }, driverIds);
-}
+  /** Tells the drivers who were declined for `offer` that they can offer again. */
+  private async notifyDeclinedDrivers({ offer, parcel }: OfferWithParcel): Promise<void> {
+    const driverIds = (await this.repository.listOffersDeclinedFor(offer)).map(
+      ({ driverId }) => driverId,
+    );
+    await this.notifications.sendNotifications(
+      driverIds.map((driverId) => createReopeningNotification(driverId, parcel)),
+    );
+    await this.realtime.publishChange({ resource: 'parcel', id: parcel.id }, driverIds);
+  }
 }

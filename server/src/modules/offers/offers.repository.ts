@@ -1,4 +1,3 @@
-import { selectIsReviewClosed } from '../parcels/review-state.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray, lt, lte, not, notInArray, type SQL, sql } from 'drizzle-orm';
 
@@ -10,6 +9,7 @@ import { type OfferRow, offers } from '../../database/schema/offers.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
 import type { StageQuery } from '../parcels/parcels.schemas.js';
+import { selectIsReviewClosed } from '../parcels/review-state.js';
 import { FINISHED_STATUSES } from '../parcels/rules/transitions.js';
 
 export type OfferColumns = typeof offers.$inferInsert;
@@ -41,13 +41,19 @@ export class OffersRepository {
   }
 
   async findLatestOffer(parcelId: string, driverId: string): Promise<OfferRow | undefined> {
-    const [offer] = await this.selectOffers(eq(offers.parcelId, parcelId), eq(offers.driverId, driverId));
-return offer;
+    const [offer] = await this.selectOffers(
+      eq(offers.parcelId, parcelId),
+      eq(offers.driverId, driverId),
+    );
+    return offer;
   }
 
   async findAcceptedOffer(parcelId: string): Promise<OfferRow | undefined> {
-    const [offer] = await this.selectOffers(eq(offers.parcelId, parcelId), eq(offers.status, 'accepted'));
-return offer;
+    const [offer] = await this.selectOffers(
+      eq(offers.parcelId, parcelId),
+      eq(offers.status, 'accepted'),
+    );
+    return offer;
   }
 
   listPendingOffers(parcelId: string): Promise<OfferRow[]> {

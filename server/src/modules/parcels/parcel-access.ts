@@ -16,15 +16,20 @@ export function assertRole(parcel: ParcelRow, userId: string, role: PartyRole): 
 
 /** Throws `forbidden` unless `userId` is the sender or the booked driver. */
 export function getPartyRole(parcel: ParcelRow, userId: string): PartyRole {
-const role = getViewerRole(parcel, userId);
-if (role === 'visitor') { throw new ApiError('forbidden', `User ${userId} is not a party to parcel ${parcel.id}.`); }
-return role;
+  const role = getViewerRole(parcel, userId);
+  if (role === 'visitor') {
+    throw new ApiError('forbidden', `User ${userId} is not a party to parcel ${parcel.id}.`);
+  }
+  return role;
 }
 
 export function assertStatus(parcel: ParcelRow, expectedStatuses: ParcelStatus[]): void {
-if (!expectedStatuses.includes(parcel.status)) {
-throw new ApiError('action_not_allowed', `Parcel ${parcel.id} is ${parcel.status}, not ${expectedStatuses.join(' or ')}.`);
-}
+  if (!expectedStatuses.includes(parcel.status)) {
+    throw new ApiError(
+      'action_not_allowed',
+      `Parcel ${parcel.id} is ${parcel.status}, not ${expectedStatuses.join(' or ')}.`,
+    );
+  }
 }
 
 /** Booking sets the driver, the price and the pickup date together, and nothing clears them. */

@@ -1,4 +1,3 @@
-import { selectIsReviewClosed } from './review-state.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray, notInArray, type SQL, sql } from 'drizzle-orm';
 
@@ -14,6 +13,7 @@ import {
 } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
 import type { StageQuery } from './parcels.schemas.js';
+import { selectIsReviewClosed } from './review-state.js';
 import type { ActionContext } from './rules/allowed-actions.js';
 import { FINISHED_STATUSES } from './rules/transitions.js';
 

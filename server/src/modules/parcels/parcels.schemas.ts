@@ -4,7 +4,7 @@ import { calendarDateSchema, timestampSchema } from '../../common/field-schemas.
 import { pageQuerySchema } from '../../common/pagination.js';
 import { actorRoleEnum, parcelStatusEnum, sizeClassEnum } from '../../database/schema/parcels.js';
 import { publicUserSchema } from '../users/users.schemas.js';
-import { PARCEL_ACTIONS, VIEWER_ROLES, PARTY_ROLES } from './rules/allowed-actions.js';
+import { PARCEL_ACTIONS, PARTY_ROLES, VIEWER_ROLES } from './rules/allowed-actions.js';
 
 export const parcelStatusSchema = z.enum(parcelStatusEnum.enumValues).meta({ id: 'ParcelStatus' });
 export const sizeClassSchema = z.enum(sizeClassEnum.enumValues).meta({ id: 'SizeClass' });

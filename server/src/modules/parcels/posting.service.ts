@@ -1,4 +1,3 @@
-import { generateHandoverCodes } from './rules/handover-codes.js';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -23,10 +22,9 @@ import { assertRole, assertStatus } from './parcel-access.js';
 import type { NewParcel, ParcelForm, StopForm } from './parcel-form.schemas.js';
 import { ParcelStatusService } from './parcel-status.service.js';
 import { type ParcelColumns, ParcelsRepository } from './parcels.repository.js';
+import { generateHandoverCodes } from './rules/handover-codes.js';
 import { deriveSizeClass } from './rules/item-size.js';
 import { findWindowError } from './rules/window.js';
-
-
 
 /** What a driver's offer was based on: everything in the form but the price and the cover. */
 const OFFER_TERMS = [
@@ -112,7 +110,7 @@ export class PostingService {
     await this.users.lockActiveUser(senderId);
     const today = toCalendarDate(this.clock.now());
     const earliestStart = currentStart && currentStart < today ? currentStart : today;
-const windowError = findWindowError(form, today, earliestStart);
+    const windowError = findWindowError(form, today, earliestStart);
     if (windowError) {
       throw createValidationError([windowError]);
     }
@@ -151,4 +149,3 @@ const windowError = findWindowError(form, today, earliestStart);
     };
   }
 }
-

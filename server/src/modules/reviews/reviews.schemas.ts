@@ -5,8 +5,6 @@ import { createPageSchema } from '../../common/pagination.js';
 import { parcelSummarySchema, partyRoleSchema } from '../parcels/parcels.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 
-
-
 export const reviewFormSchema = z
   .object({ stars: z.int().min(1).max(5), text: textSchema.max(500).default('') })
   .meta({ id: 'ReviewForm' });

@@ -5,7 +5,7 @@ import { ApiError } from '../../common/errors/api-error.js';
 import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
-import { assertStatus, assertBooking, getPartyRole } from '../parcels/parcel-access.js';
+import { assertBooking, assertStatus, getPartyRole } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
@@ -83,6 +83,6 @@ export class ReviewsService {
 function getTargetId(parcel: ParcelRow, authorId: string): string {
   const role = getPartyRole(parcel, authorId);
   assertStatus(parcel, COMPLETED_STATUSES);
-assertBooking(parcel);
+  assertBooking(parcel);
   return role === 'sender' ? parcel.driverId : parcel.senderId;
 }

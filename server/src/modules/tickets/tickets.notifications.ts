@@ -1,7 +1,6 @@
 import type { TicketRow } from '../../database/schema/tickets.js';
 import type { Notification } from '../notifications/notification.js';
 
-
 export function addressTicketUser({
   id,
   userId,

@@ -7,7 +7,12 @@ import { computeHmac, hashToken } from '../../common/secrets.js';
 import { ServerConfig } from '../../config/server-config.js';
 import { Database } from '../../database/database.js';
 import type { StopName } from '../../database/schema/tracking.js';
-import { assertBooking, assertRole, type BookedParcel, assertStatus } from '../parcels/parcel-access.js';
+import {
+  assertBooking,
+  assertRole,
+  assertStatus,
+  type BookedParcel,
+} from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { TRACKABLE_STATUSES } from '../parcels/rules/transitions.js';
 import { UsersRepository } from '../users/users.repository.js';

@@ -1,4 +1,3 @@
-import { BlocksRepository } from './blocks.repository.js';
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
@@ -9,6 +8,7 @@ import { ServerConfig } from '../../config/server-config.js';
 import { Database } from '../../database/database.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { PhotosService } from '../photos/photos.service.js';
+import { BlocksRepository } from './blocks.repository.js';
 import { UsersRepository } from './users.repository.js';
 import type { ProfileForm, VehicleForm } from './users.schemas.js';
 import { isProfileComplete } from './users.views.js';
@@ -31,7 +31,7 @@ export class UsersService {
   constructor(
     private readonly repository: UsersRepository,
     private readonly blocks: BlocksRepository,
-private readonly photos: PhotosService,
+    private readonly photos: PhotosService,
     private readonly database: Database,
     private readonly config: ServerConfig,
     private readonly clock: Clock,
@@ -106,9 +106,12 @@ private readonly photos: PhotosService,
     return user;
   }
 
-async assertNoBlock(firstUserId: string, secondUserId: string): Promise<void> {
-if ((await this.blocks.listBlockerIds(firstUserId, secondUserId)).length > 0) {
-throw new ApiError('user_blocked', `One of users ${firstUserId} and ${secondUserId} has blocked the other.`);
-}
-}
+  async assertNoBlock(firstUserId: string, secondUserId: string): Promise<void> {
+    if ((await this.blocks.listBlockerIds(firstUserId, secondUserId)).length > 0) {
+      throw new ApiError(
+        'user_blocked',
+        `One of users ${firstUserId} and ${secondUserId} has blocked the other.`,
+      );
+    }
+  }
 }

@@ -1,8 +1,8 @@
-import { sumCents } from '../../database/aggregates.js';
 import { Injectable } from '@nestjs/common';
 import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
+import { sumCents } from '../../database/aggregates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import { ledgerEntries } from '../../database/schema/ledger.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';

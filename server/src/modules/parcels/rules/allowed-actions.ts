@@ -34,7 +34,7 @@ export interface ActionContext {
   /** The viewer's own offer is pending or accepted. */
   hasOwnOffer: boolean;
   /** The viewer has reviewed the parcel, or the other party is deleted. */
-isReviewClosed: boolean;
+  isReviewClosed: boolean;
 }
 
 export function getViewerRole(
