@@ -14,8 +14,18 @@ interface AmountRowProps {
 export function AmountRow({ label, cents, isTotal }: AmountRowProps): ReactNode {
   const amount = useFormatters().formatExactEuros(cents);
   return (
-    <Row gap="md" accessible aria-label={`${label}: ${amount}`}>
-      <AppText grow variant={isTotal ? 'subheading' : 'body'} color={isTotal ? 'text' : 'muted'}>
+    <Row
+      wrap={isTotal}
+      gap="md"
+      justify="space-between"
+      accessible
+      aria-label={`${label}: ${amount}`}
+    >
+      <AppText
+        grow={!isTotal}
+        variant={isTotal ? 'subheading' : 'body'}
+        color={isTotal ? 'text' : 'muted'}
+      >
         {label}
       </AppText>
       <AppText isTabular variant={isTotal ? 'heading' : 'body'} color={isTotal ? 'accent' : 'text'}>

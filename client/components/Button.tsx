@@ -72,6 +72,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: SIZES.button,
     borderRadius: RADII.button,
     paddingHorizontal: SPACING.lg,

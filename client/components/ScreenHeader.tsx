@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -43,12 +43,12 @@ export function ScreenHeader({ title, action, isClosable, onBack }: ScreenHeader
         {title}
       </AppText>
       <Row justify="flex-end" style={styles.actionSide}>
-        <View
+        <Row
           onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}
           style={styles.action}
         >
           {action}
-        </View>
+        </Row>
       </Row>
     </Row>
   );

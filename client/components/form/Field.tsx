@@ -29,7 +29,7 @@ export function Field({
   const t = useTranslation();
   return (
     <Column grow={grow} style={{ gap: 6 }}>
-      <Row gap="sm" justify="space-between">
+      <Row wrap justify="space-between" style={{ columnGap: SPACING.sm }}>
         <AppText variant="label">{label}</AppText>
         {isOptional && (
           <AppText variant="caption" color="muted">
