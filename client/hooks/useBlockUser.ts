@@ -2,6 +2,7 @@ import { blockUser } from '@api/sdk.gen';
 import type { PublicUser } from '@api/types.gen';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToast } from '@/contexts/ToastContext';
+import { getUserName } from '@/domain/user-name';
 import { useApiMutation } from './useApiMutation';
 import { useTranslation } from './useTranslation';
 
@@ -10,7 +11,7 @@ export function useBlockUser(user: PublicUser, onBlocked?: () => void): () => Pr
   const t = useTranslation();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
-  const name = user.displayName ?? t('common.user.deleted');
+  const name = getUserName(user, t);
 
   const blocking = useApiMutation({
     mutationFn: () => blockUser({ path: { userId: user.id } }),

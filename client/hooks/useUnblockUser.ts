@@ -3,6 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { unblockUser } from '@api/sdk.gen';
 import type { PublicUser } from '@api/types.gen';
 import { useToast } from '@/contexts/ToastContext';
+import { getUserName } from '@/domain/user-name';
 import { useApiMutation } from './useApiMutation';
 import { useTranslation } from './useTranslation';
 
@@ -15,7 +16,7 @@ export function useUnblockUser(user: PublicUser): UseMutationResult<unknown, Err
       showToast({
         tone: 'success',
         title: t('account.blocks.unblocked', {
-          name: user.displayName ?? t('common.user.deleted'),
+          name: getUserName(user, t),
         }),
       }),
   });

@@ -9,6 +9,7 @@ import {
   listConversationsInfiniteQueryKey,
 } from '@api/@tanstack/react-query.gen';
 import type { Conversation, Message } from '@api/types.gen';
+import { getUserName } from '@/domain/user-name';
 import { useAccount } from '@/hooks/useAccount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -68,7 +69,7 @@ function useMessageBanners(): void {
   function showMessageBanner(message: Message, { id, counterpart, parcel }: Conversation): void {
     showBanner({
       group: 'messages',
-      title: `${counterpart.displayName ?? t('common.user.deleted')} · ${parcel.title}`,
+      title: `${getUserName(counterpart, t)} · ${parcel.title}`,
       body: message.body || t('chat.photo'),
       url: `${URL_PREFIX}conversations/${id}`,
     });

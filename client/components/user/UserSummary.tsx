@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { PublicUser } from '@api/types.gen';
 import type { Role } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
@@ -42,7 +43,7 @@ export function UserSummary({ user, tone, detail, hasChevron }: UserSummaryProps
       <Column grow>
         <Row gap="sm">
           <AppText variant="subheading" numberOfLines={1}>
-            {user.displayName ?? t('common.user.deleted')}
+            {getUserName(user, t)}
           </AppText>
           {user.accountType === 'professional' && (
             <Badge tone="driver" label={t('common.user.professional')} />
