@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
@@ -13,6 +13,7 @@ import { type ForegroundColor, useTheme } from '@/hooks/useTheme';
 const MAX_SCALED_FONT_SIZE = 44;
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ForegroundColor;
   weight?: FontWeight;

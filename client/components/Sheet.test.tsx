@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl } from '../../tests/support/interactions';
 import { renderComponent } from '../../tests/support/render-component';
@@ -28,4 +28,11 @@ it('hides the screen behind it from screen readers', async () => {
     </>,
   );
   expect(screen.queryByRole('button', { name: 'Behind' })).toBeNull();
+});
+
+it("moves the screen reader's focus to its title", async () => {
+  const moveScreenReaderFocus = jest.fn();
+  await renderComponent(<Sheet title="Filters" onClose={jest.fn()} />, { moveScreenReaderFocus });
+  await waitFor(() => expect(moveScreenReaderFocus).toHaveBeenCalled());
+  expect(moveScreenReaderFocus.mock.lastCall[0].props.children).toBe('Filters');
 });

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, type Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -17,11 +17,14 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useDeviceServices } from '@/platform/device-services';
 import { AppText } from './AppText';
 import { Overlay } from './Overlay';
 import { Column } from './Stack';
 
 const DISMISS_DRAG_DISTANCE = 80;
+/** Outlasts the slide, since a screen reader skips a view that is off the screen. */
+const FOCUS_DELAY_MS = 400;
 
 interface SheetProps extends PropsWithChildren {
   title?: string;
@@ -45,6 +48,9 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
   const t = useTranslation();
   const { card, inputBorder } = useTheme();
   const insets = useSafeAreaInsets();
+  const { moveScreenReaderFocus } = useDeviceServices();
+  const titleRef = useRef<Text>(null);
+  const scrimRef = useRef<View>(null);
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -57,6 +63,16 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
       }
     });
 
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      const view = title ? titleRef.current : scrimRef.current;
+      if (view) {
+        moveScreenReaderFocus(view);
+      }
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [moveScreenReaderFocus, title]);
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -65,6 +81,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
     >
       <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
         <Pressable
+          ref={scrimRef}
           role="button"
           aria-label={t('common.close')}
           onPress={onClose}
@@ -85,7 +102,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
             <View collapsable={false} style={styles.header}>
               <View style={[styles.handle, { backgroundColor: inputBorder }]} />
               {title ? (
-                <AppText role="heading" variant="heading">
+                <AppText ref={titleRef} role="heading" variant="heading">
                   {title}
                 </AppText>
               ) : null}

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { CalendarDate } from '@api/types.gen';
 import { createRequiredContext } from '@/contexts/create-required-context';
@@ -43,6 +44,7 @@ export interface DeviceServices {
   addReachabilityListener: (listener: (isReachable: boolean | null) => void) => RemoveListener;
   /** While it is registered, `listener` takes over Android's back button. */
   addBackListener: (listener: () => void) => RemoveListener;
+  moveScreenReaderFocus: (view: HostInstance) => void;
   /** Makes the keyboard, the pickers and the system bars follow the user's choice. */
   setSystemAppearance: (appearance: 'light' | 'dark' | 'system') => void;
 }

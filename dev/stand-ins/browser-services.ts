@@ -50,6 +50,8 @@ export const browserServices: DeviceServices = {
     });
     return () => subscription.abort();
   },
+  // A page cannot move a screen reader's cursor to a text.
+  moveScreenReaderFocus: () => undefined,
   setSystemAppearance: (appearance) => {
     document.documentElement.style.colorScheme =
       appearance === 'system' ? 'light dark' : appearance;

@@ -7,13 +7,16 @@ import { OverlayHost } from '@/components/Overlay';
 import { PreferencesProvider } from '@/contexts/PreferencesContext';
 import { type DeviceServices, DeviceServicesContext } from '@/platform/device-services';
 
+const DEFAULT_SERVICES: Partial<DeviceServices> = {
+  addBackListener: () => jest.fn(),
+  moveScreenReaderFocus: jest.fn(),
+};
+
 /** Renders one component with the providers that primitives need, and no server. */
 export function renderComponent(component: ReactNode, services: Partial<DeviceServices> = {}) {
   return renderAsync(
     <GestureHandlerRootView>
-      <DeviceServicesContext
-        value={{ addBackListener: () => jest.fn(), ...services } as DeviceServices}
-      >
+      <DeviceServicesContext value={{ ...DEFAULT_SERVICES, ...services } as DeviceServices}>
         <PreferencesProvider>
           <NavigationContainer>
             <OverlayHost>{component}</OverlayHost>

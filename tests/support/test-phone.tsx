@@ -93,6 +93,7 @@ export class TestPhone {
         return () =>
           void (this.backListeners = this.backListeners.filter((other) => other !== listener));
       },
+      moveScreenReaderFocus: jest.fn(),
       setSystemAppearance: jest.fn(),
     };
   }

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { Appearance, BackHandler } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler } from 'react-native';
 
 import type { DeviceServices } from '../device-services';
 import { nativeFileStorage } from './native-file-storage';
@@ -30,6 +30,7 @@ export function createNativeServices(apiUrl: string): DeviceServices {
       });
       return () => subscription.remove();
     },
+    moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     setSystemAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   };
