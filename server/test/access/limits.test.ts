@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { useTestServer } from '../support/test-server.js';
+import { PhotosService } from '../../src/modules/photos/photos.service.js';
+import { server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
@@ -43,4 +44,13 @@ it('names the limit at the 121st write in a minute', async () => {
 it('lets a user read past the write limit', async () => {
   const user = await createRateLimitedUser();
   expect((await user.get('/me')).status).toBe(200);
+});
+
+it('names the limit at the 501st upload in a day', async () => {
+  const user = await createUser();
+  const upload = Buffer.from('An unreadable upload counts too.');
+  const photos = server.app.get(PhotosService);
+  await Promise.allSettled(Array.from({ length: 500 }, () => photos.storePhoto(user.id, 'chat', upload)));
+  const { body } = await user.post('/photos?purpose=chat').type('image/jpeg').send(upload);
+  expect(body.message).toBe('Limit photos_per_user allows 500 per 86400 s.');
 });

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
+import { secondsInDay } from 'date-fns/constants';
 
 import { Clock } from '../../common/clock.js';
 import { ApiError, createNotFoundError } from '../../common/errors/api-error.js';
+import { type RateLimit, RateLimiter } from '../../common/rate-limiter.js';
 import type { PhotoPurpose } from '../../database/schema/photos.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { PhotoStorage } from '../../integrations/photo-storage/photo-storage.js';
@@ -13,6 +15,12 @@ import { PhotosRepository } from './photos.repository.js';
 import { PHOTO_SIZES, type PhotoSize } from './photos.schemas.js';
 
 const PURPOSES_VISIBLE_TO_ALL: PhotoPurpose[] = ['avatar', 'parcel'];
+/** The limit on writes alone would let one account fill the disk. */
+const PHOTOS_PER_USER: RateLimit = {
+  name: 'photos_per_user',
+  maxCount: 500,
+  periodSeconds: secondsInDay,
+};
 
 interface Attachment {
   ownerId: string;
@@ -28,6 +36,7 @@ export class PhotosService {
   constructor(
     private readonly repository: PhotosRepository,
     private readonly storage: PhotoStorage,
+    private readonly rateLimiter: RateLimiter,
     private readonly clock: Clock,
     jobs: JobsService,
   ) {
@@ -39,6 +48,7 @@ export class PhotosService {
   }
 
   async storePhoto(ownerId: string, purpose: PhotoPurpose, upload: Buffer): Promise<string> {
+    await this.rateLimiter.consumePoint(PHOTOS_PER_USER, ownerId);
     const id = randomUUID();
     const images = await encodePhoto(upload);
     await Promise.all(
