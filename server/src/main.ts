@@ -8,6 +8,7 @@ import { runCommand } from './commands/run-command.js';
 import { SystemClock } from './common/clock.js';
 import { parseEnvironment, serverEnvironmentSchema } from './config/environment.js';
 import { createServer } from './create-server.js';
+import { assertMigrated } from './database/apply-migrations.js';
 import { Database } from './database/database.js';
 import { SmtpMailer } from './integrations/mail/smtp-mailer.js';
 import { HttpPaymentGateway } from './integrations/payment/http-payment-gateway.js';
@@ -23,6 +24,7 @@ await runCommand(async () => {
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
   const logger = pino({ level: environment.LOG_LEVEL });
   const database = new Database(environment.DATABASE_URL);
+  await assertMigrated(database);
   const paymentGateway = new HttpPaymentGateway(
     environment.PAYMENT_GATEWAY_URL,
     environment.PAYMENT_GATEWAY_SECRET,
@@ -59,8 +61,8 @@ await runCommand(async () => {
   } else {
     logger.warn(`${BACK_OFFICE_DIRECTORY} is missing, so /admin is off. Run npm run build:admin.`);
   }
-  app.enableShutdownHooks();
-  await app.listen(environment.PORT);
+  app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
+  await app.listen(environment.PORT, environment.HOST);
   await app.get(JobRunner).startWorker();
   logger.info({ url: await app.getUrl() }, 'Listening');
 });

@@ -5,6 +5,7 @@ const httpUrlSchema = z.url({ protocol: /^https?$/ });
 export const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.string() });
 
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
+  HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: httpUrlSchema,
   HMAC_SECRET: z.string().min(32),

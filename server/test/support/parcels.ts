@@ -10,8 +10,8 @@ import { createUser, type TestUser, uploadPhoto } from './users.js';
 export const PLACE_IDS = { auxerre: '89024', lyon: '69123', macon: '71270', paris: '75056' };
 
 /** A 60 € sofa with 1,000 € of cover, from Mâcon to Auxerre, 4 to 7 days from now. */
-export function buildParcelForm(changes: object = {}) {
-  const today = toCalendarDate(server.clock.now());
+export function buildParcelForm(changes: object = {}, now = server.clock.now()) {
+  const today = toCalendarDate(now);
   return {
     title: 'Two-seat sofa',
     lengthCm: 120,

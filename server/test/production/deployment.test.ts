@@ -1,0 +1,178 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import supertest from 'supertest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import {
+  createMissingDatabase,
+  dropDatabase,
+  getLocalDatabaseUrl,
+} from '../../dev/local-database.js';
+import { buildParcelForm, sendOffer } from '../support/parcels.js';
+import { createClient, type TestUser, uploadPhoto } from '../support/users.js';
+import {
+  type OutsideServices,
+  POLLING,
+  runProgram,
+  type ServerProcess,
+  startOutsideServices,
+  startServerProcess,
+} from './server-process.js';
+
+const ENTRY_PATH = 'dist/main.js';
+const DATABASE_URL = getLocalDatabaseUrl(`hayon_test_${randomBytes(6).toString('hex')}`);
+
+let services: OutsideServices;
+let variables: NodeJS.ProcessEnv & { PHOTO_DIRECTORY: string };
+
+/** Leaves out the test runner's variables, with which Vite would make a development build. */
+function runScript(scriptName: string, directory = '.') {
+  const env = { PATH: process.env.PATH, DATABASE_URL };
+  return runProgram('npm', ['run', '--no-update-notifier', scriptName], { cwd: directory, env });
+}
+
+beforeAll(async () => {
+  services = await startOutsideServices();
+  const PHOTO_DIRECTORY = await mkdtemp(path.join(tmpdir(), 'hayon-photos-'));
+  variables = { ...services.variables, DATABASE_URL, PHOTO_DIRECTORY };
+  await createMissingDatabase(DATABASE_URL);
+  await Promise.all([runScript('build'), runScript('build:admin', '..')]);
+});
+
+afterAll(async () => {
+  await services.close();
+  await dropDatabase(DATABASE_URL);
+  await rm(variables.PHOTO_DIRECTORY, { recursive: true });
+});
+
+describe('start-up', () => {
+  it('stops and names each missing variable', async () => {
+    await expect(runProgram(process.execPath, [ENTRY_PATH], { env: {} })).rejects.toMatchObject({
+      code: 1,
+      stderr: `Invalid environment variables:
+  DATABASE_URL: missing
+  PUBLIC_URL: missing
+  HMAC_SECRET: missing
+  SMTP_URL: missing
+  MAIL_FROM: missing
+  PHOTO_DIRECTORY: missing
+  PAYMENT_GATEWAY_URL: missing
+  PAYMENT_GATEWAY_SECRET: missing
+`,
+    });
+  });
+
+  it('stops on a database that is not migrated', async ({ onTestFinished }) => {
+    const env = {
+      ...variables,
+      DATABASE_URL: getLocalDatabaseUrl(`hayon_test_empty_${process.pid}`),
+    };
+    await createMissingDatabase(env.DATABASE_URL);
+    onTestFinished(() => dropDatabase(env.DATABASE_URL));
+    await expect(runProgram(process.execPath, [ENTRY_PATH], { env })).rejects.toThrow(
+      'Run npm run db:migrate.',
+    );
+  });
+});
+
+describe('the deployed server', () => {
+  let serverProcess: ServerProcess;
+  let anonymous: ReturnType<typeof createClient>;
+
+  beforeAll(async () => {
+    await runScript('db:migrate');
+    serverProcess = await startServerProcess(ENTRY_PATH, variables);
+    anonymous = createClient(undefined, serverProcess.url);
+    return () => serverProcess.sendSignal('SIGKILL');
+  });
+
+  /** The user's id doubles as their device token. */
+  async function signUp(): Promise<TestUser> {
+    const email = `${randomUUID()}@example.com`;
+    await anonymous.post('/auth/code', { email }).expect(204);
+    const code = services.inbox.listMails(email)[0]!.subject.slice(0, 6);
+    const { token, user } = (await anonymous.post('/auth/verify', { email, code })).body;
+    const client = createClient(token, serverProcess.url);
+    const profile = { displayName: 'Alex P.', accountType: 'individual', phone: '0639980000' };
+    await client.put('/me/profile', profile).expect(200);
+    await client.put('/me/device-token', { token: user.id, platform: 'ios' }).expect(204);
+    return { id: user.id, email, token, ...client };
+  }
+
+  async function bookParcel() {
+    const [sender, driver] = await Promise.all([signUp(), signUp()]);
+    const form = buildParcelForm({ photoIds: [await uploadPhoto(sender, 'parcel')] }, new Date());
+    const { id: parcelId } = (await sender.post('/parcels', form).expect(200)).body;
+    const { body: offer } = await sendOffer(driver, { parcelId, form }).expect(200);
+    await sender.post(`/offers/${offer.id}/accept`).expect(200);
+    const { paymentTokenUrl } = (await sender.get(`/parcels/${parcelId}/checkout`)).body;
+    const { body: card } = await supertest(paymentTokenUrl).post('').send({
+      type: 'card',
+      number: '4242424242424242',
+      expiryMonth: 12,
+      expiryYear: 2099,
+      securityCode: '123',
+    });
+    await sender.post(`/parcels/${parcelId}/checkout`, { cardToken: card.token }).expect(200);
+    return { sender, driver, parcelId };
+  }
+
+  it('books a parcel', async () => {
+    const { driver, parcelId } = await bookParcel();
+    expect((await driver.get(`/parcels/${parcelId}/route-sheet`)).body.status).toBe('booked');
+  });
+
+  it('captures the payment at the gateway', async () => {
+    await bookParcel();
+    const authorization = [...services.gateway.authorizations.values()].at(-1);
+    await expect
+      .poll(() => authorization, POLLING)
+      .toMatchObject({ amountCents: 8600, status: 'captured' });
+  });
+
+  it('pushes to the driver through the relay', async () => {
+    const { driver } = await bookParcel();
+    const listTokens = () => services.relay.notifications.flatMap(({ tokens }) => tokens);
+    await expect.poll(listTokens, POLLING).toContain(driver.id);
+  });
+
+  it('e-mails the booking', async () => {
+    const { sender } = await bookParcel();
+    const getLatestText = () => services.inbox.listMails(sender.email)[0]?.text;
+    await expect.poll(getLatestText, POLLING).toContain('Two-seat sofa');
+  });
+
+  it('is ready', async () => {
+    expect((await anonymous.get('/health/ready')).status).toBe(200);
+  });
+
+  it.each([
+    ['get', '/dev/mail'],
+    ['get', '/dev/pushes'],
+    ['post', '/dev/clock'],
+    ['post', '/dev/gateway/tokens'],
+  ] as const)('has no route %s %s', async (method, routePath) => {
+    expect((await anonymous[method](routePath)).status).toBe(404);
+  });
+
+  it('serves the back office and its script at /admin', async () => {
+    const { text } = await anonymous.get('/admin/tickets').expect(200);
+    const [scriptPath] = /\/admin\/assets\/[^"]+\.js/.exec(text)!;
+    expect((await anonymous.get(scriptPath)).type).toContain('javascript');
+  });
+
+  it('allows no other origin by default', async () => {
+    const { headers } = await anonymous.get('/health').set('Origin', 'http://localhost:8081');
+    expect(headers['access-control-allow-origin']).toBeUndefined();
+  });
+
+  it('logs each request as JSON, with the id that its response carries', async () => {
+    const requestId = (await anonymous.get('/health')).headers['x-request-id'];
+    await expect
+      .poll(serverProcess.listLogEntries, POLLING)
+      .toContainEqual(expect.objectContaining({ requestId, route: '/health', status: 200 }));
+  });
+});
