@@ -27,6 +27,8 @@ export class Database {
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+      // Compiling a search query takes longer than running it.
+      options: '-c jit=off',
     });
     // Without these listeners, a connection that PostgreSQL drops would end the process.
     const logError = (error: Error): void => this.logger.warn(`Connection lost: ${error.message}`);
