@@ -35,8 +35,9 @@ export function AgentOnly(): ClassDecorator & MethodDecorator {
   return SetMetadata(ROUTE_AUDIENCE, 'agent');
 }
 
-const ApiErrorResponse = (): MethodDecorator =>
-  ApiResponse({ status: 'default', standardSchema: errorBodySchema });
+function ApiErrorResponse(): MethodDecorator {
+  return ApiResponse({ status: 'default', standardSchema: errorBodySchema });
+}
 
 /** Documents the response as `schema` and removes each field that `schema` does not list. */
 export function Returns(schema: z.ZodType): MethodDecorator {

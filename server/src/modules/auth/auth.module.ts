@@ -6,8 +6,8 @@ import { AuthController } from './auth.controller.js';
 import { AuthGuard } from './auth.guard.js';
 import { SessionsRepository } from './sessions.repository.js';
 import { SessionsService } from './sessions.service.js';
-import { SignInCodesRepository } from './sign-in-codes.repository.js';
 import { SignInService } from './sign-in.service.js';
+import { SignInCodesRepository } from './sign-in-codes.repository.js';
 
 @Module({
   imports: [UsersModule],

@@ -30,7 +30,7 @@ export class SignInCodesRepository {
   }
 
   /** Counts one guess in a single statement, so parallel guesses cannot exceed the limit. */
-  async countGuess(emailHmac: string): Promise<SignInCodeRow | undefined> {
+  async incrementGuessCount(emailHmac: string): Promise<SignInCodeRow | undefined> {
     const [code] = await this.database.executor
       .update(signInCodes)
       .set({ guessCount: sql`${signInCodes.guessCount} + 1` })

@@ -107,7 +107,7 @@ export class SignInService {
 
   private async consumeCode(email: string, code: string): Promise<void> {
     const { emailHmac, codeHmac } = this.computeHmacs(email, code);
-    const storedCode = await this.codes.countGuess(emailHmac);
+    const storedCode = await this.codes.incrementGuessCount(emailHmac);
     if (
       !storedCode ||
       storedCode.guessCount > MAX_GUESSES_PER_CODE ||
