@@ -19,7 +19,9 @@ export async function applyMigrations(database: Database): Promise<void> {
 export async function assertMigrated(database: Database): Promise<void> {
   const latestMigration = readMigrationFiles(MIGRATION_CONFIG).at(-1);
   const { rowCount } = await database.pool
-    .query('select from drizzle.__drizzle_migrations where created_at >= $1', [latestMigration?.folderMillis])
+    .query('select from drizzle.__drizzle_migrations where created_at >= $1', [
+      latestMigration?.folderMillis,
+    ])
     .catch((error: NodeJS.ErrnoException) => {
       if (error.code !== UNDEFINED_TABLE_SQLSTATE) {
         throw new Error(`Cannot read DATABASE_URL: ${error.message || error.code}.`);

@@ -50,7 +50,9 @@ it('names the limit at the 501st upload in a day', async () => {
   const user = await createUser();
   const upload = Buffer.from('An unreadable upload counts too.');
   const photos = server.app.get(PhotosService);
-  await Promise.allSettled(Array.from({ length: 500 }, () => photos.storePhoto(user.id, 'chat', upload)));
+  await Promise.allSettled(
+    Array.from({ length: 500 }, () => photos.storePhoto(user.id, 'chat', upload)),
+  );
   const { body } = await user.post('/photos?purpose=chat').type('image/jpeg').send(upload);
   expect(body.message).toBe('Limit photos_per_user allows 500 per 86400 s.');
 });
