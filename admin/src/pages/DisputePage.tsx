@@ -34,7 +34,11 @@ export function DisputePage(): ReactNode {
 
 function DisputeDetail({ dispute }: { dispute: AgentDispute }): ReactNode {
   const { parcel, sender, driver } = dispute;
-  const canReply = !dispute.isCallerParty;
+  const threadTabs = (['sender', 'driver'] as const).map((role) => ({
+    id: role,
+    label: `Thread with ${role}`,
+    content: <TicketThread ticketId={dispute[role].ticketId} user={dispute[role]} canReply />,
+  }));
   return (
     <>
       <PageHeader
@@ -66,20 +70,8 @@ function DisputeDetail({ dispute }: { dispute: AgentDispute }): ReactNode {
           tabs={[
             { id: 'history', label: 'History', content: <HistoryTable events={dispute.history} /> },
             { id: 'chat', label: 'Their chat', content: <PartiesChat dispute={dispute} /> },
-            {
-              id: 'sender',
-              label: 'Thread with sender',
-              content: (
-                <TicketThread ticketId={sender.ticketId} user={sender} canReply={canReply} />
-              ),
-            },
-            {
-              id: 'driver',
-              label: 'Thread with driver',
-              content: (
-                <TicketThread ticketId={driver.ticketId} user={driver} canReply={canReply} />
-              ),
-            },
+            // An agent who is a party must not read the other's thread, and has their own in the app.
+            ...(dispute.isCallerParty ? [] : threadTabs),
           ]}
         />
       </DetailLayout>
