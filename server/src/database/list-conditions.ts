@@ -36,6 +36,8 @@ export function matchesFilter<FilteredColumn extends Column>(
 
 /** Whether one of `columns` contains `text`, ignoring case. `%` and `_` are plain characters. */
 export function containsText(columns: Column[], text: string): SQL | undefined {
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  // One or two letters match only at the start, where a trigram index can still find them.
+  const prefix = /^[\p{Letter}\d]{1,2}$/u.test(text) ? '' : '%';
+  const pattern = `${prefix}${text.replace(/[\\%_]/g, '\\$&')}%`;
   return or(...columns.map((column) => ilike(column, pattern)));
 }
