@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, RADII } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
 import { Row } from '../Stack';
 import { useInputBoxStyle } from './Field';
@@ -26,6 +27,7 @@ export function CodeInput({
   autoFocus,
   autoComplete = 'off',
 }: CodeInputProps): ReactNode {
+  const t = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const cursorIndex = Math.min(value.length, length - 1);
   return (
@@ -47,6 +49,7 @@ export function CodeInput({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         inputMode="numeric"
+        inputAccessoryViewButtonLabel={t('common.done')}
         autoComplete={autoComplete}
         autoFocus={autoFocus}
         caretHidden
