@@ -3,7 +3,9 @@ import { networkInterfaces } from 'node:os';
 
 import concurrently from 'concurrently';
 
-const { PORT = '3000', WEB_PORT = '8081', ADMIN_PORT = '5173' } = process.env;
+const PORT = process.env.PORT ?? '3000';
+const WEB_PORT = process.env.WEB_PORT ?? '8081';
+const ADMIN_PORT = process.env.ADMIN_PORT ?? '5173';
 const testLogins = JSON.parse(readFileSync(new URL('test-logins.json', import.meta.url), 'utf8'));
 // Under `concurrently`, Expo prints neither its QR code nor its address on the local network.
 const lanAddress = Object.values(networkInterfaces())
