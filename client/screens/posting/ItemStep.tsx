@@ -5,6 +5,7 @@ import { TextField } from '@/components/form/TextField';
 import { PhotoPicker } from '@/components/photo/PhotoPicker';
 import type { PhotoUploads } from '@/components/photo/usePhotoUploads';
 import { Column, Row } from '@/components/Stack';
+import { WrappingCell } from '@/components/WrappingCell';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ItemPresets } from './ItemPresets';
@@ -12,7 +13,6 @@ import { PARCEL_LIMITS, type WizardForm } from './parcel-form';
 import { SizeNotice } from './SizeNotice';
 import { SwitchField } from './SwitchField';
 import { useMeasurements } from './useMeasurements';
-import { WrappingCell } from './WrappingCell';
 
 const DIMENSION_FIELDS = [
   { name: 'lengthCm', nextName: 'widthCm' },

@@ -7,12 +7,12 @@ import { Divider } from '@/components/Divider';
 import { TextField } from '@/components/form/TextField';
 import { IconDisc } from '@/components/IconDisc';
 import { Column, Row } from '@/components/Stack';
+import { WrappingCell } from '@/components/WrappingCell';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ContactFields } from './ContactFields';
 import type { StopProps } from './parcel-form';
 import { SwitchField } from './SwitchField';
-import { WrappingCell } from './WrappingCell';
 
 /** The details of one end, once its place is chosen. */
 export function StopCard({ form, stopName }: StopProps): ReactNode {

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
+import { WrappingCell } from '@/components/WrappingCell';
 import { COMPACT_FONT_SCALE_LIMIT, RADII, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -11,15 +12,15 @@ export function PickupCode({ code }: { code: string }): ReactNode {
   const t = useTranslation();
   const { accent } = useTheme();
   return (
-    <Row gap="md" style={[styles.panel, { backgroundColor: accent.tint }]}>
-      <Column grow>
+    <Row wrap gap="md" style={[styles.panel, { backgroundColor: accent.tint }]}>
+      <WrappingCell minWidth={100}>
         <AppText variant="label" color="accent">
           {t('handover.pickup.code')}
         </AppText>
         <AppText variant="small" color="accent">
           {t('handover.sheet.showCode')}
         </AppText>
-      </Column>
+      </WrappingCell>
       <AppText
         isTabular
         variant="pageTitle"

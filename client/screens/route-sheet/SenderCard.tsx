@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import type { RouteSheet } from '@api/types.gen';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
+import { WrappingCell } from '@/components/WrappingCell';
 import { useCallPhone } from '@/hooks/useCallPhone';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -17,10 +18,10 @@ export function SenderCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   const phone = sheet.access?.senderPhone ?? undefined;
   return (
     <Card padding="md">
-      <Row gap="sm">
-        <Column grow>
+      <Row wrap gap="sm">
+        <WrappingCell minWidth={140}>
           <UserSummary user={sheet.sender} tone="sender" detail={phone && formatPhone(phone)} />
-        </Column>
+        </WrappingCell>
         {sheet.allowedActions.includes('message') && (
           <IconButton
             icon="message-circle"

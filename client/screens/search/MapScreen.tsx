@@ -21,13 +21,14 @@ import { useMapCamera } from './map/useMapCamera';
 import { useParcelMarkers } from './map/useParcelMarkers';
 import { useSearchResults } from './useSearchResults';
 
-/** The search bar and the row of chips, with the spaces above each. */
+/** The search bar and the row of chips, with the spaces above each, at the default text size. */
 const CONTROLS_HEIGHT = SPACING.sm + SIZES.header + SPACING.xs + SIZES.touchTarget;
 
 export function MapScreen(): ReactNode {
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const padding = { top: insets.top + CONTROLS_HEIGHT, bottom: useBottomInset() };
+  const { width, height, fontScale } = useWindowDimensions();
+  const controlsHeight = CONTROLS_HEIGHT * Math.max(1, fontScale);
+  const padding = { top: insets.top + controlsHeight, bottom: useBottomInset() };
   const visibleSize = { width, height: height - padding.top - padding.bottom };
 
   const { area } = useSearch().search;

@@ -8,6 +8,7 @@ import { ReservationNotice } from '@/components/payment/ReservationNotice';
 import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
+import { WrappingCell } from '@/components/WrappingCell';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -31,9 +32,9 @@ export function OfferCard({ offer, otherOfferCount }: OfferCardProps): ReactNode
   return (
     <Card isHighlighted={offer.status === 'accepted'}>
       <Row wrap gap="sm">
-        <Column style={styles.driver}>
+        <WrappingCell minWidth={130}>
           <UserSummary user={driver} tone="driver" detail={experience} />
-        </Column>
+        </WrappingCell>
         <Column align="flex-end">
           <Price cents={offer.priceCents} />
           <AppText variant="caption" color="muted">
@@ -54,6 +55,5 @@ export function OfferCard({ offer, otherOfferCount }: OfferCardProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  driver: { flexGrow: 1, flexBasis: 130 },
   facts: { columnGap: SPACING.lg, rowGap: SPACING.xs },
 });

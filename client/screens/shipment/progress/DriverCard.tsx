@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import type { Booking } from '@api/types.gen';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
+import { WrappingCell } from '@/components/WrappingCell';
 import { useCallPhone } from '@/hooks/useCallPhone';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -24,14 +25,14 @@ export function DriverCard({
 
   return (
     <Card padding="md">
-      <Row gap="sm">
-        <Column grow>
+      <Row wrap gap="sm">
+        <WrappingCell minWidth={140}>
           <UserSummary
             user={driver}
             tone="driver"
             detail={vehicleType ? t(`common.vehicles.${vehicleType}`) : undefined}
           />
-        </Column>
+        </WrappingCell>
         {name !== null && (
           <IconButton
             variant="tinted"
