@@ -24,7 +24,7 @@ const VALUES_BY_FORMAT: Record<string, string[]> = {
   'date-time': ['0000-01-01T00:00:00Z', '1970-01-01T00:00:00+23:59', '9999-12-31T23:59:59-23:59'],
 };
 
-export interface Mutation {
+interface Mutation {
   keys: string[];
   value: unknown;
 }

@@ -69,5 +69,3 @@ export const FIELD_ERROR_CODES = [
   'window_reversed',
   'urgent_window_too_long',
 ] as const;
-
-export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

@@ -10,7 +10,7 @@ import {
 } from '../../common/route.decorators.js';
 import { SessionsService } from './sessions.service.js';
 
-export const WRITES_PER_USER: RateLimit = {
+const WRITES_PER_USER: RateLimit = {
   name: 'writes_per_user',
   maxCount: 120,
   periodSeconds: 60,
