@@ -41,6 +41,17 @@ it('refuses a cancellation on stale terms and shows the new refund', async () =>
   expect((await getShipment(parcel)).status).toBe('booked');
 });
 
+it('keeps a typed cancellation reason while another one is selected', async () => {
+  await openCancellation();
+  await pressControl('Something else', 'radio');
+  await typeText('Your reason', 'The buyer changed their mind.');
+
+  await pressControl('My plans changed', 'radio');
+  await pressControl('Something else', 'radio');
+
+  expect(await screen.findByDisplayValue('The buyer changed their mind.')).toBeOnTheScreen();
+});
+
 it('closes the cancellation form when the driver picks up', async () => {
   await submitHandover(await openCancellation(), 'pickup');
   expect(await screen.findByText('This can no longer be cancelled')).toBeOnTheScreen();

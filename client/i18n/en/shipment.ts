@@ -104,7 +104,6 @@ export const shipment = {
     inProgress: 'In progress',
     netPaid: 'You paid in all',
     refundDelay: 'A refund can take a few days to appear on your statement.',
-    reference: 'Payment reference',
     help: 'Ask about this payment',
   },
 };

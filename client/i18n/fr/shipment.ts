@@ -109,7 +109,6 @@ export const shipment: typeof english = {
     inProgress: 'En cours',
     netPaid: 'Payé au total',
     refundDelay: 'Un remboursement peut mettre quelques jours à apparaître sur votre relevé.',
-    reference: 'Référence du paiement',
     help: 'Une question sur ce paiement ?',
   },
 };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getWalletOptions, listTicketsInfiniteOptions } from '@api/@tanstack/react-query.gen';
+import { getWalletOptions } from '@api/@tanstack/react-query.gen';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ListCard, ListRow } from '@/components/ListRow';
@@ -12,8 +12,8 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { ProfileCard } from '@/components/user/ProfileCard';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useAnsweredTickets } from '../support/useAnsweredTickets';
 import { useSignOut } from './useSignOut';
 
 export function AccountScreen(): ReactNode {
@@ -119,8 +119,7 @@ function WalletRow(): ReactNode {
 function SupportRow(): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const { items: tickets = [] } = usePagedQuery(listTicketsInfiniteOptions());
-  const unreadCount = tickets.reduce((total, ticket) => total + ticket.unreadCount, 0);
+  const { unreadCount } = useAnsweredTickets();
   return (
     <ListRow
       icon="life-buoy"

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
 import { CancellationFormSchema } from '@api/schemas.gen';
@@ -17,6 +17,7 @@ import { getLastFreeMinute } from '@/domain/free-cancellation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { RefundCard } from './RefundCard';
 
 const REASONS_BY_POLICY = {
@@ -26,6 +27,8 @@ const REASONS_BY_POLICY = {
   no_show: ['driverAbsent', 'driverUnreachable', 'plansChanged'],
   by_driver: ['tripCancelled', 'itemTooLarge', 'senderUnreachable'],
 } as const satisfies Record<CancellationPolicy, string[]>;
+
+type Reason = (typeof REASONS_BY_POLICY)[CancellationPolicy][number] | 'other';
 
 interface CancellationFormViewProps {
   preview: CancellationPreview;
@@ -41,26 +44,26 @@ export function CancellationFormView({
   const t = useTranslation();
   const { formatDateTime } = useFormatters();
   const { createTextField } = useFieldSchemas();
-  const form = useForm({
+  const { role, policy, freeCancellationEndsAt } = preview;
+  const [selectedReason, setSelectedReason] = useState<Reason>();
+  const [isReasonMissing, setIsReasonMissing] = useState(false);
+  const customForm = useForm({
     resolver: zodResolver(
       z.object({ reason: createTextField(CancellationFormSchema.properties.reason) }),
     ),
     defaultValues: { reason: '' },
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'reason' });
-  const [isCustomReason, setIsCustomReason] = useState(false);
-  const { role, policy, freeCancellationEndsAt } = preview;
+  useUnsavedChangesGuard(useFormState({ control: customForm.control }).isDirty);
   const hasCost = policy === 'late' || policy === 'by_driver';
+  const reasons: Reason[] = [...REASONS_BY_POLICY[policy], 'other'];
 
-  function selectPresetReason(reason: string): void {
-    setIsCustomReason(false);
-    field.onChange(reason);
-  }
-
-  function selectCustomReason(): void {
-    if (!isCustomReason) {
-      form.reset();
-      setIsCustomReason(true);
+  function submitReason(): void {
+    if (selectedReason === 'other') {
+      void customForm.handleSubmit(({ reason }) => onSubmit(reason))();
+    } else if (selectedReason) {
+      onSubmit(t(`cancellation.reasons.${selectedReason}`));
+    } else {
+      setIsReasonMissing(true);
     }
   }
 
@@ -68,14 +71,14 @@ export function CancellationFormView({
     <ScreenBody
       footer={
         <>
-          {fieldState.invalid && !isCustomReason && (
+          {isReasonMissing && !selectedReason && (
             <FieldMessage align="center" error={t('cancellation.reasonMissing')} />
           )}
           <Button
             tone="error"
             label={t(`cancellation.submit.${role}`)}
             isBusy={isBusy}
-            onPress={form.handleSubmit(({ reason }) => onSubmit(reason))}
+            onPress={submitReason}
           />
         </>
       }
@@ -93,26 +96,19 @@ export function CancellationFormView({
         {t('cancellation.reasonTitle')}
       </AppText>
       <Column role="radiogroup" gap="sm">
-        {REASONS_BY_POLICY[policy].map((reasonKey) => {
-          const reason = t(`cancellation.reasons.${reasonKey}`);
-          return (
-            <ReasonOption
-              key={reasonKey}
-              label={reason}
-              isSelected={!isCustomReason && field.value === reason}
-              onPress={() => selectPresetReason(reason)}
-            />
-          );
-        })}
-        <ReasonOption
-          label={t('cancellation.reasons.other')}
-          isSelected={isCustomReason}
-          onPress={selectCustomReason}
-        />
+        {reasons.map((reason) => (
+          <OptionCard
+            key={reason}
+            icon={reason === selectedReason ? 'check-circle' : 'circle'}
+            label={t(`cancellation.reasons.${reason}`)}
+            isSelected={reason === selectedReason}
+            onPress={() => setSelectedReason(reason)}
+          />
+        ))}
       </Column>
-      {isCustomReason && (
+      {selectedReason === 'other' && (
         <TextField
-          control={form.control}
+          control={customForm.control}
           name="reason"
           label={t('cancellation.otherReason')}
           multiline
@@ -121,12 +117,4 @@ export function CancellationFormView({
       )}
     </ScreenBody>
   );
-}
-
-function ReasonOption(props: {
-  label: string;
-  isSelected: boolean;
-  onPress: () => void;
-}): ReactNode {
-  return <OptionCard {...props} icon={props.isSelected ? 'check-circle' : 'circle'} />;
 }

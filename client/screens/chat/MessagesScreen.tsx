@@ -12,9 +12,9 @@ import { TabHeader } from '@/components/ScreenHeader';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useAnsweredTickets } from '../support/useAnsweredTickets';
 import { ConversationCard } from './ConversationCard';
 import { SupportThreadCard } from './SupportThreadCard';
-import { useAnsweredTickets } from './useAnsweredTickets';
 
 type Thread = Conversation | Ticket;
 
@@ -31,7 +31,7 @@ export function MessagesScreen(): ReactNode {
   const openResultList = useOpenParcelsView('find');
   const { permission } = usePushPermission();
   const { query, items: conversations } = usePagedQuery(listConversationsInfiniteOptions());
-  const tickets = useAnsweredTickets();
+  const { tickets, refetch: refetchTickets } = useAnsweredTickets();
   const threads =
     conversations &&
     [...conversations, ...tickets].sort((first, second) =>
@@ -45,7 +45,7 @@ export function MessagesScreen(): ReactNode {
       offlineHint={t('common.offline.cached')}
     >
       <PagedList
-        query={query}
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchTickets()]) }}
         items={threads}
         getItemKey={(thread) => thread.id}
         getItemType={(thread) => (isConversation(thread) ? 'conversation' : 'ticket')}

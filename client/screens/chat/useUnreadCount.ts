@@ -1,13 +1,10 @@
 import { listConversationsInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { useAnsweredTickets } from './useAnsweredTickets';
+import { useAnsweredTickets } from '../support/useAnsweredTickets';
 
 /** Counts the unread messages of conversations and support threads. */
 export function useUnreadCount(): number {
   const { query } = usePagedQuery(listConversationsInfiniteOptions());
-  const ticketUnreadCount = useAnsweredTickets().reduce(
-    (total, ticket) => total + ticket.unreadCount,
-    0,
-  );
+  const ticketUnreadCount = useAnsweredTickets().unreadCount;
   return (query.data?.pages[0]?.unreadCount ?? 0) + ticketUnreadCount;
 }

@@ -31,7 +31,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
       offlineHint={t('common.offline.cached')}
     >
       <QueryView query={query}>
-        {({ parcel, driver, quote, entries, netPaidCents, paymentId }) => (
+        {({ parcel, driver, quote, entries, netPaidCents }) => (
           <ScreenBody onRefresh={query.refetch}>
             <QuoteCard parcel={parcel} quote={quote} detail={getUserName(driver, t)} />
             <Card>
@@ -47,14 +47,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
             {entries.some(({ kind }) => kind === 'refund') && (
               <Notice tone="neutral" icon="info" message={t('shipment.receipt.refundDelay')} />
             )}
-            <Column align="center">
-              <AppText variant="caption" weight="semibold" color="muted">
-                {t('shipment.receipt.reference')}
-              </AppText>
-              <AppText selectable variant="caption" color="muted" align="center">
-                {paymentId}
-              </AppText>
-            </Column>
+
             <Button
               isCompact
               variant="text"

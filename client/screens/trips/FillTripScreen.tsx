@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -20,6 +20,7 @@ const DEFAULT_DETOUR_KM = 25;
 export function FillTripScreen({ route, navigation }: ScreenProps<'FillTrip'>): ReactNode {
   const t = useTranslation();
   const { vehicle } = useAccount();
+  const isFocused = useIsFocused();
   const [trip, setTrip] = useState<Trip>(() => ({
     ...route.params,
     date: addCalendarDays(getToday(), 1),
@@ -28,8 +29,8 @@ export function FillTripScreen({ route, navigation }: ScreenProps<'FillTrip'>): 
   const [isPlanShown, setIsPlanShown] = useState(false);
   const [outcomes, setOutcomes] = useState<ParcelOutcome[]>();
 
-  // Going back from the plan returns to the form.
-  usePreventRemove(isPlanShown && !outcomes, () => setIsPlanShown(false));
+  // Going back from the plan returns to the form. A screen above this one can still close both.
+  usePreventRemove(isFocused && isPlanShown && !outcomes, () => setIsPlanShown(false));
 
   function renderStep(): ReactNode {
     if (outcomes) {

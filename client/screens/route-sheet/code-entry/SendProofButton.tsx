@@ -1,5 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 
 import { createTicket, replyToTicket } from '@api/sdk.gen';
 import { Button } from '@/components/Button';
@@ -18,6 +20,8 @@ export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode 
   const navigation = useNavigation();
   const { handoverQueue } = useSession();
   const { fileStorage } = useDeviceServices();
+  // A retry reuses both ids, so the server stores the ticket and the photo's message once.
+  const [photoClientId] = useState(randomUUID);
 
   async function sendProof(): Promise<string> {
     const { parcelId, clientId, action, code, deviceTime, photoFileName } = entry.payload;
@@ -25,7 +29,10 @@ export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode 
     const body = t(`handover.${action}.proof`, { code, time: formatDateTime(deviceTime) });
     const ticketId = (await createTicket({ body: { clientId, parcelId, topic: 'other', body } }))
       .data.id;
-    await replyToTicket({ path: { ticketId }, body: { body: '', photoId } });
+    await replyToTicket({
+      path: { ticketId },
+      body: { clientId: photoClientId, body: '', photoId },
+    });
     return ticketId;
   }
 
