@@ -26,7 +26,7 @@ it('stores one message after a lost acknowledgement and an offline restart', asy
 
   phone.restartOffline();
   phone.push.tapPush(url);
-  await screen.findByText('Pending');
+  await screen.findByText('Second');
   phone.setAirplaneMode(false);
   await submitMessage('Third');
 
