@@ -12,7 +12,7 @@ export const chat = {
   },
   start: {
     title: 'Say hello to %{name}',
-    message: 'Ask about the item, the dates or the stairs before you offer.',
+    message: 'Agree on the details: the item, the time or the stairs.',
   },
   safetyNote: 'Keep the payment in Hayon. Only deliveries booked here are covered.',
   composer: { label: 'Your message', placeholder: 'Message', send: 'Send' },

@@ -16,7 +16,7 @@ export const chat: typeof english = {
   },
   start: {
     title: 'Dites bonjour à %{name}',
-    message: 'Renseignez-vous sur l’objet, les dates ou les étages avant de faire une offre.',
+    message: 'Échangez sur l’objet, l’horaire ou les étages.',
   },
   safetyNote: 'Le paiement se fait dans Hayon. Seules les livraisons réservées ici sont garanties.',
   composer: { label: 'Votre message', placeholder: 'Message', send: 'Envoyer' },

@@ -68,10 +68,10 @@ export const handover: typeof english = {
     later: 'Plus tard',
   },
   lock: {
-    title: 'Trop de codes erronés',
+    title: 'Trop de codes incorrects',
     message: 'En attendant, vérifiez le code avec l’expéditeur. Votre photo est conservée.',
     tryAgainIn: 'Nouvel essai dans',
-    notice: 'Trop de codes erronés. Nouvel essai dans %{countdown}.',
+    notice: 'Trop de codes incorrects. Nouvel essai dans %{countdown}.',
     blocked: 'Pour protéger le colis, seule notre assistance peut désormais débloquer cette étape.',
     ended: 'Il y a eu trop d’essais. Vous pouvez maintenant réessayer.',
   },
