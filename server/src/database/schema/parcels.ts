@@ -98,6 +98,9 @@ export const parcels = pgTable(
     index().on(table.senderId, table.sequence),
     index().on(table.driverId, table.sequence),
     index().on(table.status, table.sequence),
+    index('parcels_with_driver_index')
+      .on(table.sequence)
+      .where(sql`${table.driverId} is not null`),
     index('parcels_title_search_index').using('gin', table.title.op('gin_trgm_ops')),
     // The first five columns narrow a search; the others let it filter and sort without the table.
     index('parcels_search_index')

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { CalendarDate } from '../../common/calendar.js';
@@ -90,7 +90,7 @@ function matchesSearch(text: string, filter: SQL | undefined, limit: number): SQ
   const subqueries = [
     containsText([parcels.title], text),
     inArray(parcels.senderId, selectMatchingUserIds(text)),
-    inArray(parcels.driverId, selectMatchingUserIds(text)),
+    and(isNotNull(parcels.driverId), inArray(parcels.driverId, selectMatchingUserIds(text))),
   ].map(
     (condition) => sql`(
       select ${parcels.id} from ${parcels} where ${and(filter, condition)}

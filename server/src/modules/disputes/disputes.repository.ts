@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { and, asc, count, eq, lt, type SQL, sql } from 'drizzle-orm';
+import { and, asc, count, eq, lt, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
-import { isPastCursor, matchesFilter, orderQueue } from '../../database/list-conditions.js';
+import { containsText, isPastCursor, matchesFilter, orderQueue } from '../../database/list-conditions.js';
 import {
   type DisputeRow,
   disputes,
@@ -14,7 +14,6 @@ import {
 import { hasParty, type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { tickets } from '../../database/schema/tickets.js';
 import { type UserRow, users } from '../../database/schema/users.js';
-import { selectMatchingParcelIds, selectMatchingUserIds } from '../tickets/ticket-search.js';
 import type { AgentDisputeQuery } from './agent-disputes.schemas.js';
 
 interface JoinedDispute {
@@ -114,10 +113,7 @@ export class DisputesRepository {
   }
 }
 
-function matchesSearch(text: string): SQL {
-  const userIds = selectMatchingUserIds(text);
-  return sql`${disputes.parcelId} in (
-    ${selectMatchingParcelIds(text)}
-    union all select ${parcels.id} from ${parcels} where ${parcels.senderId} in ${userIds}
-    union all select ${parcels.id} from ${parcels} where ${parcels.driverId} in ${userIds})`;
+/** Disputes are few, so filtering their joined rows costs less than searching every user and parcel. */
+function matchesSearch(text: string): SQL | undefined {
+  return containsText([parcels.title, users.displayName, users.email, drivers.displayName, drivers.email], text);
 }

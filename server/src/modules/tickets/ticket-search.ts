@@ -11,7 +11,7 @@ export function selectMatchingUserIds(text: string): SQL {
   return sql`(select ${users.id} from ${users} where ${containsText([users.displayName, users.email], text)})`;
 }
 
-export function selectMatchingParcelIds(text: string): SQL {
+function selectMatchingParcelIds(text: string): SQL {
   return sql`(select ${parcels.id} from ${parcels} where ${containsText([parcels.title], text)})`;
 }
 
