@@ -542,6 +542,7 @@ CREATE INDEX "parcel_events_parcel_id_index" ON "parcel_events" USING btree ("pa
 CREATE INDEX "parcels_sender_id_sequence_index" ON "parcels" USING btree ("sender_id","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_driver_id_sequence_index" ON "parcels" USING btree ("driver_id","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_status_sequence_index" ON "parcels" USING btree ("status","sequence");--> statement-breakpoint
+CREATE INDEX "parcels_with_driver_index" ON "parcels" USING btree ("sequence") WHERE "parcels"."driver_id" is not null;--> statement-breakpoint
 CREATE INDEX "parcels_title_search_index" ON "parcels" USING gin ("title" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "parcels_search_index" ON "parcels" USING btree (((floor("pickup_y_km" / 10) * 1000 + floor("pickup_x_km" / 10))::integer),"drop_y_km","drop_x_km",(atan2d("drop_y_km" - "pickup_y_km", "drop_x_km" - "pickup_x_km")::smallint),(atan2d("pickup_y_km" - "drop_y_km", "pickup_x_km" - "drop_x_km")::smallint),"suggested_price_cents","distance_km","pickup_y_km","pickup_x_km","sequence","sender_id","window_start","window_end","size_class") WHERE "parcels"."status" = 'published' and not "parcels"."is_sender_suspended";--> statement-breakpoint
 CREATE INDEX "parcels_price_index" ON "parcels" USING btree ("suggested_price_cents","sequence","pickup_x_km","pickup_y_km","sender_id","window_start","window_end","size_class") WHERE "parcels"."status" = 'published' and not "parcels"."is_sender_suspended";--> statement-breakpoint

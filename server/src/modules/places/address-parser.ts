@@ -7,7 +7,7 @@ import {
   splitWords,
 } from './place-words.js';
 
-export interface ParsedAddress {
+interface ParsedAddress {
   houseNumber: string | null;
   words: string[];
 }

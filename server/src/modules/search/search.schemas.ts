@@ -52,7 +52,6 @@ const searchResultSchema = parcelSummarySchema
     pickupDistanceKm: z.number().nullable().describe('Null in a route search.'),
   })
   .meta({ id: 'SearchResult' });
-export type SearchResult = z.input<typeof searchResultSchema>;
 
 export const searchResultsSchema = createPageSchema(searchResultSchema)
   .extend({

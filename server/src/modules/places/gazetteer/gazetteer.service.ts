@@ -12,7 +12,7 @@ export interface FileProgress {
   skippedRowCount: number;
 }
 
-export interface ImportResult {
+interface ImportResult {
   changedStreetCount: number;
   correctedTownCount: number;
 }
