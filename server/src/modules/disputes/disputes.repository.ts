@@ -4,7 +4,12 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
-import { containsText, isPastCursor, matchesFilter, orderQueue } from '../../database/list-conditions.js';
+import {
+  containsText,
+  isPastCursor,
+  matchesFilter,
+  orderQueue,
+} from '../../database/list-conditions.js';
 import {
   type DisputeRow,
   disputes,
@@ -115,5 +120,8 @@ export class DisputesRepository {
 
 /** Disputes are few, so filtering their joined rows costs less than searching every user and parcel. */
 function matchesSearch(text: string): SQL | undefined {
-  return containsText([parcels.title, users.displayName, users.email, drivers.displayName, drivers.email], text);
+  return containsText(
+    [parcels.title, users.displayName, users.email, drivers.displayName, drivers.email],
+    text,
+  );
 }
