@@ -128,9 +128,10 @@ export class Seeder {
     parcel: ParcelRow,
     priceCents = parcel.suggestedPriceCents,
   ): Promise<OfferRow> {
-    return this.server.app
-      .get(OffersService)
-      .createOffer(driver.id, parcel.id, { priceCents, pickupDate: parcel.windowStart });
+    // The clock may have passed midnight since the parcel was published.
+const today = toCalendarDate(this.server.clock.now());
+const pickupDate = parcel.windowStart < today ? today : parcel.windowStart;
+return this.server.app.get(OffersService).createOffer(driver.id, parcel.id, { priceCents, pickupDate });
   }
 
   /** Takes a published parcel as far as `finalStage`, moving the clock on between the steps. */
