@@ -129,9 +129,11 @@ export class Seeder {
     priceCents = parcel.suggestedPriceCents,
   ): Promise<OfferRow> {
     // The clock may have passed midnight since the parcel was published.
-const today = toCalendarDate(this.server.clock.now());
-const pickupDate = parcel.windowStart < today ? today : parcel.windowStart;
-return this.server.app.get(OffersService).createOffer(driver.id, parcel.id, { priceCents, pickupDate });
+    const today = toCalendarDate(this.server.clock.now());
+    const pickupDate = parcel.windowStart < today ? today : parcel.windowStart;
+    return this.server.app
+      .get(OffersService)
+      .createOffer(driver.id, parcel.id, { priceCents, pickupDate });
   }
 
   /** Takes a published parcel as far as `finalStage`, moving the clock on between the steps. */
