@@ -13,8 +13,6 @@ export interface FieldProps {
   isOptional?: boolean;
   hint?: string;
   error?: string;
-  /** In a `Row`, shares the width equally with its siblings. */
-  grow?: boolean;
 }
 
 /** A control with its label above, and its error or hint below. */
@@ -23,12 +21,11 @@ export function Field({
   isOptional,
   hint,
   error,
-  grow,
   children,
 }: PropsWithChildren<FieldProps>): ReactNode {
   const t = useTranslation();
   return (
-    <Column grow={grow} style={{ gap: 6 }}>
+    <Column style={{ gap: 6 }}>
       <Row wrap justify="space-between" style={{ columnGap: SPACING.sm }}>
         <AppText variant="label">{label}</AppText>
         {isOptional && (

@@ -24,7 +24,6 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   isOptional,
   hint,
-  grow,
   ...boxProps
 }: TextFieldProps<Values, Output>): ReactNode {
   const {
@@ -32,7 +31,7 @@ export function TextField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   return (
-    <Field label={label} isOptional={isOptional} hint={hint} error={error?.message} grow={grow}>
+    <Field label={label} isOptional={isOptional} hint={hint} error={error?.message}>
       <TextBox
         aria-label={label}
         {...boxProps}
