@@ -50,7 +50,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
   const insets = useSafeAreaInsets();
   const { moveScreenReaderFocus } = useDeviceServices();
   const titleRef = useRef<Text>(null);
-  const scrimRef = useRef<View>(null);
+  const closeAreaRef = useRef<View>(null);
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -65,7 +65,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
 
   useEffect(() => {
     const timer = setTimeout(() => {
-      const view = title ? titleRef.current : scrimRef.current;
+      const view = title ? titleRef.current : closeAreaRef.current;
       if (view) {
         moveScreenReaderFocus(view);
       }
@@ -77,18 +77,25 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, { paddingTop: insets.top + SPACING.xxl }]}
+      style={styles.container}
     >
-      <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
+      <Animated.View
+        entering={FadeIn}
+        exiting={FadeOut}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <Animated.View
+        entering={SlideInDown}
+        exiting={SlideOutDown}
+        style={[styles.slidingFrame, { paddingTop: insets.top + SPACING.xxl }]}
+      >
         <Pressable
-          ref={scrimRef}
+          ref={closeAreaRef}
           role="button"
           aria-label={t('common.close')}
           onPress={onClose}
-          style={styles.scrim}
+          style={StyleSheet.absoluteFill}
         />
-      </Animated.View>
-      <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.slidingFrame}>
         <Animated.View
           role="dialog"
           aria-label={title}
@@ -135,7 +142,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   scrim: { flex: 1, backgroundColor: FIXED_COLORS.scrim },
   // A slide ends at the position measured when it began, so this must not resize with the content.
-  slidingFrame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  slidingFrame: { flex: 1, justifyContent: 'flex-end' },
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   handle: {
