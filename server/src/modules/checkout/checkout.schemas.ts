@@ -51,7 +51,6 @@ export type ReceiptEntry = z.input<typeof receiptEntrySchema>;
 
 export const receiptSchema = z
   .object({
-    paymentId: z.string(),
     parcel: parcelSummarySchema,
     driver: publicUserSchema,
     quote: quoteSchema,

@@ -26,7 +26,6 @@ export class ReceiptsService {
     const payment = await this.payments.getActivePayment(parcelId);
     const entries = await this.listEntries(parcelId);
     return {
-      paymentId: payment.id,
       parcel: toParcelSummary(parcel),
       driver: toPublicUser(await this.users.getUser(parcel.driverId)),
       // The stored amounts, so that a change of fees never rewrites an old receipt.
