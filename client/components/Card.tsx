@@ -25,8 +25,7 @@ export function Card({
   const { card, border, accent } = useTheme();
   const cardStyle: ViewStyle = {
     gap: SPACING[gap],
-    paddingHorizontal: SPACING[padding],
-    paddingVertical: SPACING[padding],
+    padding: SPACING[padding],
     borderRadius: RADII.card,
     borderWidth: isHighlighted ? 2 : 1,
     borderColor: isHighlighted ? accent.text : border,

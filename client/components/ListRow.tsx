@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   texts: { columnGap: SPACING.md },
-  card: { gap: 0, paddingVertical: 0 },
+  card: { gap: 0, padding: 0, paddingHorizontal: SPACING.lg },
 });
