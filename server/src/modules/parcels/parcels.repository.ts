@@ -11,7 +11,8 @@ import {
   type ParcelRow,
   parcels,
 } from '../../database/schema/parcels.js';
-import { type UserRow, users } from '../../database/schema/users.js';
+import { userBlocks, type UserRow, users } from '../../database/schema/users.js';
+import { isBlockBetween } from '../users/blocks.repository.js';
 import type { StageQuery } from './parcels.schemas.js';
 import { selectIsReviewClosed } from './review-state.js';
 import type { ActionContext } from './rules/allowed-actions.js';
@@ -116,6 +117,8 @@ export class ParcelsRepository {
           select ${parcelOffers} and ${offers.driverId} = ${viewerId}
             and ${offers.status} in ('pending', 'accepted'))`,
         isReviewClosed: selectIsReviewClosed(viewerId),
+        isBlocked: sql<boolean>`exists (
+          select from ${userBlocks} where ${isBlockBetween(viewerId, parcels.senderId)})`,
       })
       .from(parcels)
       .innerJoin(users, eq(users.id, parcels.senderId))

@@ -1,12 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, or, type SQL } from 'drizzle-orm';
+import { and, type Column, desc, eq, or, type SQL } from 'drizzle-orm';
 
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import { userBlocks, type UserRow, users } from '../../database/schema/users.js';
 
-function isBlock(blockerId: string, blockedId: string): SQL | undefined {
+type UserId = string | Column;
+
+function isBlock(blockerId: UserId, blockedId: UserId): SQL | undefined {
   return and(eq(userBlocks.blockerId, blockerId), eq(userBlocks.blockedId, blockedId));
+}
+
+export function isBlockBetween(firstUserId: UserId, secondUserId: UserId): SQL | undefined {
+  return or(isBlock(firstUserId, secondUserId), isBlock(secondUserId, firstUserId));
 }
 
 @Injectable()
@@ -29,7 +35,7 @@ export class BlocksRepository {
     const blocks = await this.database.executor
       .select({ blockerId: userBlocks.blockerId })
       .from(userBlocks)
-      .where(or(isBlock(firstUserId, secondUserId), isBlock(secondUserId, firstUserId)));
+      .where(isBlockBetween(firstUserId, secondUserId));
     return blocks.map((block) => block.blockerId);
   }
 

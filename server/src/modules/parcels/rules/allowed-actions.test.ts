@@ -17,7 +17,7 @@ function listActions(viewerId: string, changes: Partial<ActionContext> = {}) {
     viewerId,
     hasAcceptedOffer: false,
     hasOwnOffer: false,
-    isReviewClosed: false,
+    isReviewClosed: false, isBlocked: false,
   };
   return listAllowedActions({ ...context, ...changes }, today);
 }
@@ -29,6 +29,10 @@ describe('a published parcel', () => {
 
   it('lets a visitor offer or message', () => {
     expect(listActions('visitor')).toEqual(['offer', 'message']);
+  });
+
+  it('allows a blocked visitor nothing', () => {
+    expect(listActions('visitor', { isBlocked: true })).toEqual([]);
   });
 
   it('replaces offering with withdrawing once the visitor has offered', () => {

@@ -35,6 +35,8 @@ export interface ActionContext {
   hasOwnOffer: boolean;
   /** The viewer has reviewed the parcel, or the other party is deleted. */
   isReviewClosed: boolean;
+  /** The viewer has blocked the sender, or the reverse. */
+  isBlocked: boolean;
 }
 
 export function getViewerRole(
@@ -54,7 +56,7 @@ export function listAllowedActions(context: ActionContext, today: CalendarDate):
   const role = getViewerRole(parcel, context.viewerId);
   const isSender = role === 'sender';
   const isVisitor = role === 'visitor';
-  const isOpen = isOpenForOffers(parcel, today);
+  const isOpen = isOpenForOffers(parcel, today) && !context.isBlocked;
   const isEditable = isSender && status === 'published' && !hasAcceptedOffer;
   const canMoveTo = (nextStatus: ParcelStatus): boolean =>
     !isVisitor && canTransition(status, nextStatus, role);
