@@ -30,7 +30,12 @@ const { result } = concurrently(
       name: 'app',
       command: `expo start dev --dev-client --port ${WEB_PORT}`,
       // The last three stop Expo's own downloads, so that it starts with no network.
-      env: { EXPO_PUBLIC_API_PORT: PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+      env: {
+        EXPO_PUBLIC_API_PORT: PORT,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
     },
     { name: 'admin', command: `vite admin --port ${ADMIN_PORT} --clearScreen false` },
   ],

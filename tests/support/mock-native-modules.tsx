@@ -4,6 +4,9 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React captures a stack for each element, which is slow with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );

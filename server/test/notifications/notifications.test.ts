@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import type { Notification } from '../../src/modules/notifications/notification.js';
 import { NotificationsService } from '../../src/modules/notifications/notifications.service.js';
 import { connectUser } from '../support/sockets.js';
-import { runJobs, server, useTestServer } from '../support/test-server.js';
+import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
@@ -13,17 +13,15 @@ async function notifyUsers(users: TestUser[], changes: Partial<Notification> = {
     en: { title: 'Booked', body: 'Your sofa' },
     fr: { title: 'Réservé', body: 'Votre canapé' },
   };
-  await server.app
-    .get(NotificationsService)
-    .sendNotifications(
-      users.map(({ id }) => ({
-        userId: id,
-        group: 'deliveries',
-        path: 'wallet',
-        texts,
-        ...changes,
-      })),
-    );
+  await server.app.get(NotificationsService).sendNotifications(
+    users.map(({ id }) => ({
+      userId: id,
+      group: 'deliveries',
+      path: 'wallet',
+      texts,
+      ...changes,
+    })),
+  );
   await runJobs();
 }
 
@@ -40,7 +38,8 @@ async function runAllRetries() {
       select from graphile_worker.reschedule_jobs(
         array(select id from graphile_worker.jobs where attempts < max_attempts), run_at := now())`);
   while ((await skipBackoff()).rowCount) {
-    await runJobs();
+    // Unlike runJobs, this also waits until a failed job is unlocked.
+    await advanceClock({ seconds: 1 });
   }
 }
 

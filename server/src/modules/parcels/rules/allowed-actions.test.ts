@@ -17,7 +17,8 @@ function listActions(viewerId: string, changes: Partial<ActionContext> = {}) {
     viewerId,
     hasAcceptedOffer: false,
     hasOwnOffer: false,
-    isReviewClosed: false, isBlocked: false,
+    isReviewClosed: false,
+    isBlocked: false,
   };
   return listAllowedActions({ ...context, ...changes }, today);
 }
