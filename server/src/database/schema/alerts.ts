@@ -25,16 +25,19 @@ type BoundsColumns = Record<
   Column
 >;
 
-/** The box around an alert's corridor. A query must use this expression for its index to apply. */
-export function selectAlertBounds(table: BoundsColumns): SQL {
+/** The box around an alert's corridor. A query must use these expressions for the index to apply. */
+export function selectAlertBounds(table: BoundsColumns): Record<'minXKm' | 'maxXKm' | 'minYKm' | 'maxYKm', SQL> {
   const { originXKm, originYKm, destinationXKm, destinationYKm, effectiveCorridorKm } = table;
   const selectMin = (start: Column, end: Column): SQL =>
-    sql`least(${start}, ${end}) - ${effectiveCorridorKm}`;
+    sql`(least(${start}, ${end}) - ${effectiveCorridorKm})`;
   const selectMax = (start: Column, end: Column): SQL =>
-    sql`greatest(${start}, ${end}) + ${effectiveCorridorKm}`;
-  const minCorner = sql`point(${selectMin(originXKm, destinationXKm)}, ${selectMin(originYKm, destinationYKm)})`;
-  const maxCorner = sql`point(${selectMax(originXKm, destinationXKm)}, ${selectMax(originYKm, destinationYKm)})`;
-  return sql`box(${minCorner}, ${maxCorner})`;
+    sql`(greatest(${start}, ${end}) + ${effectiveCorridorKm})`;
+  return {
+    minXKm: selectMin(originXKm, destinationXKm),
+    maxXKm: selectMax(originXKm, destinationXKm),
+    minYKm: selectMin(originYKm, destinationYKm),
+    maxYKm: selectMax(originYKm, destinationYKm),
+  };
 }
 
 export const alerts = pgTable(
@@ -62,7 +65,8 @@ export const alerts = pgTable(
   },
   (table) => [
     index().on(table.userId, table.sequence),
-    index('alerts_bounds_index').using('gist', selectAlertBounds(table)),
+    // The first six columns narrow a matching; the others let it apply the rule without the table.
+    index('alerts_matching_index').on(table.directionY, table.directionX, selectAlertBounds(table).minYKm, selectAlertBounds(table).maxYKm, selectAlertBounds(table).minXKm, selectAlertBounds(table).maxXKm, table.originXKm, table.originYKm, table.destinationXKm, table.destinationYKm, table.originAlongKm, table.destinationAlongKm, table.acrossKm, table.effectiveCorridorKm, table.userId, table.weekdays, ).where(sql`${table.active}`),
   ],
 );
 export type AlertRow = typeof alerts.$inferSelect;

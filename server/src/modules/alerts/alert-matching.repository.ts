@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, countDistinct, eq, isNull, lte, ne, notExists, type SQL, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, isNotNull, lte, ne, notInArray, type SQL, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '../../common/calendar.js';
 import { Database, getOnlyRow } from '../../database/database.js';
@@ -8,11 +8,11 @@ import {
   alertPushCounts,
   alerts,
   pendingAlertMatchings,
-  selectAlertBounds,
 } from '../../database/schema/alerts.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { userBlocks, users } from '../../database/schema/users.js';
 import { isAlongCorridor, type ParcelEnds, startsOnWeekday } from '../search/corridor-rule.js';
+import { isCandidateAlert } from './alert-candidates.js';
 
 type MatchedParcel = ParcelEnds & Pick<ParcelRow, 'senderId' | 'windowStart'>;
 
@@ -47,7 +47,6 @@ export class AlertMatchingRepository {
     const rows = await this.database.executor
       .select({ userCount: countDistinct(alerts.userId) })
       .from(alerts)
-      .innerJoin(users, eq(users.id, alerts.userId))
       .where(this.matchesParcel(parcel));
     return getOnlyRow(rows).userCount;
   }
@@ -57,7 +56,6 @@ export class AlertMatchingRepository {
     const matches = this.database.executor
       .selectDistinct({ parcelId: sql`${parcel.id}::uuid`.as('parcel_id'), userId: alerts.userId })
       .from(alerts)
-      .innerJoin(users, eq(users.id, alerts.userId))
       .where(this.matchesParcel(parcel));
     const rows = await this.database.executor
       .insert(alertMatches)
@@ -97,23 +95,17 @@ export class AlertMatchingRepository {
   }
 
   private matchesParcel(parcel: MatchedParcel): SQL | undefined {
-    const senderBlocks = this.database.executor
-      .select()
-      .from(userBlocks)
-      .where(
-        and(eq(userBlocks.blockerId, alerts.userId), eq(userBlocks.blockedId, parcel.senderId)),
-      );
-    const parcelBounds = sql`box(
-      point(${parcel.pickupXKm}, ${parcel.pickupYKm}), point(${parcel.dropXKm}, ${parcel.dropYKm}))`;
+    const { executor } = this.database;
+    const suspendedIds = executor.select({ id: users.id }).from(users).where(isNotNull(users.suspendedAt));
+    const blockerIds = executor.select({ id: userBlocks.blockerId }).from(userBlocks).where(eq(userBlocks.blockedId, parcel.senderId));
     return and(
       eq(alerts.active, true),
-      sql`${selectAlertBounds(alerts)} @> ${parcelBounds}`,
+      isCandidateAlert(parcel),
       isAlongCorridor(alerts, parcel),
       startsOnWeekday(alerts.weekdays, parcel.windowStart),
       ne(alerts.userId, parcel.senderId),
-      isNull(users.suspendedAt),
-      isNull(users.deletedAt),
-      notExists(senderBlocks),
+      notInArray(alerts.userId, suspendedIds),
+      notInArray(alerts.userId, blockerIds),
     );
   }
 }

@@ -6,7 +6,8 @@ import { parcelSummarySchema, sizeClassSchema } from '../parcels/parcels.schemas
 
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
-export const corridorKmSchema = z.int().min(1).max(50);
+export const MAX_CORRIDOR_KM = 50;
+export const corridorKmSchema = z.int().min(1).max(MAX_CORRIDOR_KM);
 export const weekdaySchema = z.int().min(1).max(7).describe('ISO weekday: 1 is Monday.');
 
 export const coordinatesSchema = z
