@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { CancellationService } from '../cancellation/cancellation.service.js';
@@ -12,6 +13,8 @@ import { WalletService } from '../wallet/wallet.service.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 import type { DeletionPreview } from './account-deletion.schemas.js';
 import { ErasureService } from './erasure.service.js';
+
+type DeletionAmounts = Omit<DeletionPreview, 'blockingParcels' | 'openParcelCount' | 'openOfferCount'>;
 
 @Injectable()
 export class AccountDeletionService {
@@ -27,31 +30,28 @@ export class AccountDeletionService {
   ) {}
 
   async getPreview(user: UserRow): Promise<DeletionPreview> {
-    const blockingParcels = await this.repository.listParcelsUnderWay(user.id);
-    const wallet = await this.wallet.getWallet(user);
-    const owedCents = wallet.balanceCents + wallet.pendingPayoutCents + wallet.upcomingCents;
-    const claimedCents = await this.repository.sumOpenClaims(user.id);
-    const workingAccount =
-      wallet.withholdingReason === 'payout_refused' ? null : wallet.payoutAccount;
+    const [amounts, blockingParcels, openParcelIds, openOffers] = await Promise.all([
+      this.computeAmounts(user),
+      this.repository.listParcelsUnderWay(user.id),
+      this.repository.listPublishedParcelIds(user.id),
+      this.repository.listOpenOffers(user.id),
+    ]);
     return {
+      ...amounts,
       blockingParcels: blockingParcels.map((parcel) => ({
         parcel: toParcelSummary(parcel),
         role: parcel.senderId === user.id ? 'sender' : 'driver',
       })),
-      openParcelCount: (await this.repository.listPublishedParcelIds(user.id)).length,
-      openOfferCount: (await this.repository.listOpenOffers(user.id)).length,
-      owedCents,
-      claimedCents,
-      payoutAccountLast4: workingAccount?.last4 ?? null,
-      forfeitedCents: workingAccount ? 0 : owedCents + claimedCents,
+      openParcelCount: openParcelIds.length,
+      openOfferCount: openOffers.length,
     };
   }
 
   deleteAccount(userId: string, forfeitedCents: number): Promise<void> {
     return this.database.runInTransaction(async () => {
       const user = await this.lockUserAndParcels(userId);
-      const preview = await this.getPreview(user);
-      assertDeletable(preview, forfeitedCents);
+      const amounts = await this.computeAmounts(user);
+      assertDeletable(await this.repository.listParcelsUnderWay(userId), amounts, forfeitedCents);
 
       for (const parcelId of await this.repository.listPublishedParcelIds(userId)) {
         await this.cancellation.cancelWithFullRefund(parcelId, {
@@ -66,7 +66,7 @@ export class AccountDeletionService {
       await this.sessions.endUserSessions(userId);
       await this.erasure.startErasure({
         userId,
-        isForfeiting: preview.payoutAccountLast4 === null,
+        isForfeiting: amounts.payoutAccountLast4 === null,
       });
     });
   }
@@ -82,17 +82,31 @@ export class AccountDeletionService {
     await this.repository.lockUnfinishedParcels(userId);
     return user;
   }
+
+  private async computeAmounts(user: UserRow): Promise<DeletionAmounts> {
+    const wallet = await this.wallet.getWallet(user);
+    const owedCents = wallet.balanceCents + wallet.pendingPayoutCents + wallet.upcomingCents;
+    const claimedCents = await this.repository.sumOpenClaims(user.id);
+    const workingAccount =
+      wallet.withholdingReason === 'payout_refused' ? null : wallet.payoutAccount;
+    return {
+      owedCents,
+      claimedCents,
+      payoutAccountLast4: workingAccount?.last4 ?? null,
+      forfeitedCents: workingAccount ? 0 : owedCents + claimedCents,
+    };
+  }
 }
 
-function assertDeletable(preview: DeletionPreview, forfeitedCents: number): void {
-  if (preview.blockingParcels.length > 0) {
-    const parcelIds = preview.blockingParcels.map(({ parcel }) => parcel.id);
+function assertDeletable(blockingParcels: ParcelRow[], amounts: DeletionAmounts, forfeitedCents: number): void {
+  if (blockingParcels.length > 0) {
+    const parcelIds = blockingParcels.map((parcel) => parcel.id);
     throw new ApiError('deletion_blocked', `Parcels under way: ${parcelIds.join(', ')}.`);
   }
-  if (preview.forfeitedCents > forfeitedCents) {
+  if (amounts.forfeitedCents > forfeitedCents) {
     throw new ApiError(
       'balance_outstanding',
-      `forfeitedCents is ${forfeitedCents}, but deletion forfeits ${preview.forfeitedCents}.`,
+      `forfeitedCents is ${forfeitedCents}, but deletion forfeits ${amounts.forfeitedCents}.`,
     );
   }
 }

@@ -21,12 +21,14 @@ export function matchesTicketSearch(text: string): SQL {
   if (ticketNumber) {
     return eq(tickets.sequence, Number(ticketNumber));
   }
-  // A union lets each branch use its own index, which an `or` would not.
+  // A union lets each branch use its own index, which an `or` would not. `is true` makes the
+  // planner hash the matches once, where a join would compare each of them with each ticket.
   return sql`${tickets.id} in (
     select ${ticketMessages.ticketId} from ${ticketMessages}
     where ${selectMessageWords(ticketMessages.body)} @@ plainto_tsquery('simple', ${text})
     union all
     select ${tickets.id} from ${tickets} where ${tickets.userId} in ${selectMatchingUserIds(text)}
     union all
-    select ${tickets.id} from ${tickets} where ${tickets.parcelId} in ${selectMatchingParcelIds(text)})`;
+    select ${tickets.id} from ${tickets} where ${tickets.parcelId} in ${selectMatchingParcelIds(text)}
+  ) is true`;
 }
