@@ -26,7 +26,9 @@ type BoundsColumns = Record<
 >;
 
 /** The box around an alert's corridor. A query must use these expressions for the index to apply. */
-export function selectAlertBounds(table: BoundsColumns): Record<'minXKm' | 'maxXKm' | 'minYKm' | 'maxYKm', SQL> {
+export function selectAlertBounds(
+  table: BoundsColumns,
+): Record<'minXKm' | 'maxXKm' | 'minYKm' | 'maxYKm', SQL> {
   const { originXKm, originYKm, destinationXKm, destinationYKm, effectiveCorridorKm } = table;
   const selectMin = (start: Column, end: Column): SQL =>
     sql`(least(${start}, ${end}) - ${effectiveCorridorKm})`;
@@ -66,7 +68,26 @@ export const alerts = pgTable(
   (table) => [
     index().on(table.userId, table.sequence),
     // The first six columns narrow a matching; the others let it apply the rule without the table.
-    index('alerts_matching_index').on(table.directionY, table.directionX, selectAlertBounds(table).minYKm, selectAlertBounds(table).maxYKm, selectAlertBounds(table).minXKm, selectAlertBounds(table).maxXKm, table.originXKm, table.originYKm, table.destinationXKm, table.destinationYKm, table.originAlongKm, table.destinationAlongKm, table.acrossKm, table.effectiveCorridorKm, table.userId, table.weekdays, ).where(sql`${table.active}`),
+    index('alerts_matching_index')
+      .on(
+        table.directionY,
+        table.directionX,
+        selectAlertBounds(table).minYKm,
+        selectAlertBounds(table).maxYKm,
+        selectAlertBounds(table).minXKm,
+        selectAlertBounds(table).maxXKm,
+        table.originXKm,
+        table.originYKm,
+        table.destinationXKm,
+        table.destinationYKm,
+        table.originAlongKm,
+        table.destinationAlongKm,
+        table.acrossKm,
+        table.effectiveCorridorKm,
+        table.userId,
+        table.weekdays,
+      )
+      .where(sql`${table.active}`),
   ],
 );
 export type AlertRow = typeof alerts.$inferSelect;

@@ -14,7 +14,10 @@ import { AccountDeletionRepository } from './account-deletion.repository.js';
 import type { DeletionPreview } from './account-deletion.schemas.js';
 import { ErasureService } from './erasure.service.js';
 
-type DeletionAmounts = Omit<DeletionPreview, 'blockingParcels' | 'openParcelCount' | 'openOfferCount'>;
+type DeletionAmounts = Omit<
+  DeletionPreview,
+  'blockingParcels' | 'openParcelCount' | 'openOfferCount'
+>;
 
 @Injectable()
 export class AccountDeletionService {
@@ -98,7 +101,11 @@ export class AccountDeletionService {
   }
 }
 
-function assertDeletable(blockingParcels: ParcelRow[], amounts: DeletionAmounts, forfeitedCents: number): void {
+function assertDeletable(
+  blockingParcels: ParcelRow[],
+  amounts: DeletionAmounts,
+  forfeitedCents: number,
+): void {
   if (blockingParcels.length > 0) {
     const parcelIds = blockingParcels.map((parcel) => parcel.id);
     throw new ApiError('deletion_blocked', `Parcels under way: ${parcelIds.join(', ')}.`);

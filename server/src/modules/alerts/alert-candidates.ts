@@ -8,7 +8,12 @@ import { MAX_CORRIDOR_KM } from '../search/search.schemas.js';
 const MAX_CORRIDOR_WIDTH_KM = 2 * computeEffectiveCorridorKm(MAX_CORRIDOR_KM, Infinity);
 
 /** The bounds that `alerts_matching_index` applies before the corridor rule. */
-export function isCandidateAlert({ pickupXKm, pickupYKm, dropXKm, dropYKm }: ParcelEnds): SQL | undefined {
+export function isCandidateAlert({
+  pickupXKm,
+  pickupYKm,
+  dropXKm,
+  dropYKm,
+}: ParcelEnds): SQL | undefined {
   const heading = Math.atan2(dropYKm - pickupYKm, dropXKm - pickupXKm);
   const lengthKm = Math.hypot(dropYKm - pickupYKm, dropXKm - pickupXKm);
   // The longer the parcel's trip, the smaller the angle at which both ends fit in one corridor.

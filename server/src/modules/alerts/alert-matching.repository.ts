@@ -96,8 +96,14 @@ export class AlertMatchingRepository {
 
   private matchesParcel(parcel: MatchedParcel): SQL | undefined {
     const { executor } = this.database;
-    const suspendedIds = executor.select({ id: users.id }).from(users).where(isNotNull(users.suspendedAt));
-    const blockerIds = executor.select({ id: userBlocks.blockerId }).from(userBlocks).where(eq(userBlocks.blockedId, parcel.senderId));
+    const suspendedIds = executor
+      .select({ id: users.id })
+      .from(users)
+      .where(isNotNull(users.suspendedAt));
+    const blockerIds = executor
+      .select({ id: userBlocks.blockerId })
+      .from(userBlocks)
+      .where(eq(userBlocks.blockedId, parcel.senderId));
     return and(
       eq(alerts.active, true),
       isCandidateAlert(parcel),
