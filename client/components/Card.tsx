@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { RADII, type Spacing, SPACING } from '@/constants/layout';
+import { RADII, SPACING, type Spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { Touchable } from './Touchable';
 

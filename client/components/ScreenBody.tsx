@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { type Spacing, SPACING } from '@/constants/layout';
+import { SPACING, type Spacing } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useTheme } from '@/hooks/useTheme';

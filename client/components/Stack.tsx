@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FlexStyle, View, type ViewProps } from 'react-native';
 
-import { type Spacing, SPACING } from '@/constants/layout';
+import { SPACING, type Spacing } from '@/constants/layout';
 
 interface StackProps extends ViewProps {
   gap?: Spacing;

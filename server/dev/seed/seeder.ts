@@ -19,9 +19,9 @@ import {
   parcelFormSchema,
 } from '../../src/modules/parcels/parcel-form.schemas.js';
 import { PostingService } from '../../src/modules/parcels/posting.service.js';
+import { PhotosService } from '../../src/modules/photos/photos.service.js';
 import type { Place } from '../../src/modules/places/places.schemas.js';
 import { PlacesService } from '../../src/modules/places/places.service.js';
-import { PhotosService } from '../../src/modules/photos/photos.service.js';
 import { type ProfileForm, profileFormSchema } from '../../src/modules/users/users.schemas.js';
 import { UsersService } from '../../src/modules/users/users.service.js';
 import { createGatewayToken } from '../../test/support/fake-payment-gateway.js';
