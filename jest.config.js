@@ -25,6 +25,9 @@ function createProject(displayName, platform, settings) {
       '^@/(.*)$': '<rootDir>/client/$1',
       '^@api/(.*)$': '<rootDir>/api-client/$1',
     },
+    transform: {
+      '\\.[jt]sx?$': ['<rootDir>/tests/support/shared-cache-transformer.js', { caller: { name: 'metro', bundler: 'jest', platform } }],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/tests/support/mock-native-modules.tsx'],
     ...settings,
@@ -33,6 +36,8 @@ function createProject(displayName, platform, settings) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker keeps each file's copy of the app in memory, and slows down as that grows.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     createProject('ios', 'ios', { testMatch: ['<rootDir>/client/**/*.test.{ts,tsx}'] }),
     createProject('android', 'android', {
