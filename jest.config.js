@@ -26,7 +26,10 @@ function createProject(displayName, platform, settings) {
       '^@api/(.*)$': '<rootDir>/api-client/$1',
     },
     transform: {
-      '\\.[jt]sx?$': ['<rootDir>/tests/support/shared-cache-transformer.js', { caller: { name: 'metro', bundler: 'jest', platform } }],
+      '\\.[jt]sx?$': [
+        '<rootDir>/tests/support/shared-cache-transformer.js',
+        { caller: { name: 'metro', bundler: 'jest', platform } },
+      ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/tests/support/mock-native-modules.tsx'],

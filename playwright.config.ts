@@ -18,7 +18,7 @@ const SCREENSHOTS = { testMatch: 'screenshots/*.ts' };
 
 export default defineConfig({
   testDir: 'tests/e2e',
-  // The tests share one server, and some of them set its clock.
+  // Screenshots share one server, and some of them set its clock.
   workers: 1,
   timeout: 300_000,
   expect: { timeout: 30_000 },

@@ -5,7 +5,7 @@ export default defineConfig({
     // Far from Paris, so that a date computed in the process's own time zone fails a test.
     env: { TZ: 'America/Los_Angeles' },
     // Tests mostly wait on PostgreSQL and SMTP. More would exceed its default 100 connections.
-    maxWorkers: 4,
+    maxWorkers: 3,
     projects: [
       { extends: true, test: { name: 'rules', include: ['src/**/*.test.ts'], isolate: false } },
       {

@@ -6,6 +6,9 @@ exports.createTransformer = (babelOptions) => {
   return {
     ...transformer,
     getCacheKey: (source, filePath, options) =>
-      transformer.getCacheKey(source, filePath, { ...options, configString: JSON.stringify(babelOptions) }),
+      transformer.getCacheKey(source, filePath, {
+        ...options,
+        configString: JSON.stringify(babelOptions),
+      }),
   };
 };
