@@ -102,12 +102,12 @@ async function seedChat(
   const conversation = await app
     .get(ConversationsService)
     .openConversation(driver.id, { parcelId: parcel.id });
+  const messages = app.get(MessagesService);
   for (const [index, body] of bodies.entries()) {
     seeder.advanceMinutes(3);
     const authorId = index % 2 === 0 ? driver.id : parcel.senderId;
-    await app
-      .get(MessagesService)
-      .sendMessage(authorId, { clientId: randomUUID(), conversationId: conversation.id, body });
+    const { conversationId, sequence } = await messages.sendMessage(authorId, { clientId: randomUUID(), conversationId: conversation.id, body });
+    await messages.markMessagesRead(authorId, { conversationId, sequence });
   }
 }
 

@@ -33,7 +33,8 @@ export function seedOpenParcels(seeder: Seeder, senders: UserRow[]): Promise<Par
   const titles = Object.keys(ITEMS_BY_TITLE) as ItemTitle[];
   return Promise.all(
     ROUTES.map(async (towns, index) => {
-      const title = pickCyclically(titles, index);
+      // Shifts by one on each pass, so that the longest routes do not all get the same item.
+      const title = pickCyclically(titles, index + Math.floor(index / titles.length));
       const distanceKm = measureDistanceKm(
         projectCoordinates(await seeder.findTown(towns[0])),
         projectCoordinates(await seeder.findTown(towns[1])),
@@ -44,7 +45,7 @@ export function seedOpenParcels(seeder: Seeder, senders: UserRow[]): Promise<Par
         title,
         towns,
         urgent,
-        euros: Math.round(12 + distanceKm * 0.07 + ITEMS_BY_TITLE[title].weightKg * 0.8),
+        euros: Math.round(8 + distanceKm * 0.1 + Math.sqrt(ITEMS_BY_TITLE[title].weightKg) * 5),
         dayOffsets: urgent ? [1, 2] : [firstDay, firstDay + 5 + (index % 9)],
       });
     }),
