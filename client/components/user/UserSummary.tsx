@@ -41,7 +41,7 @@ export function UserSummary({ user, tone, detail, hasChevron }: UserSummaryProps
     >
       <Avatar user={user} tone={tone} />
       <Column grow>
-        <Row gap="sm">
+        <Row wrap style={styles.name}>
           <AppText variant="subheading" numberOfLines={1}>
             {getUserName(user, t)}
           </AppText>
@@ -66,5 +66,6 @@ export function UserSummary({ user, tone, detail, hasChevron }: UserSummaryProps
 }
 
 const styles = StyleSheet.create({
+  name: { columnGap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

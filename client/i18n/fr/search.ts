@@ -41,7 +41,7 @@ export const search: typeof english = {
     unavailable: 'Position introuvable. Activez la localisation, ou saisissez une ville.',
   },
   size: {
-    any: 'Toute taille',
+    any: 'Toutes tailles',
     title: 'Que pouvez-vous transporter ?',
     subtitle: 'La taille dépend du plus grand côté.',
     apply: 'Appliquer',
@@ -53,7 +53,7 @@ export const search: typeof english = {
     },
   },
   date: {
-    any: 'Toute date',
+    any: 'Toutes dates',
     title: 'Quand partez-vous ?',
     subtitle: 'Voyez les colis à enlever ce jour-là.',
     other: 'Un autre jour',

@@ -31,13 +31,11 @@ export async function seedCurrentActivity(
     dayOffsets: [6, 9],
   });
   await seeder.carryParcel(driver, cancelled, 'booked');
-  await app
-    .get(CancellationService)
-    .cancelWithFullRefund(cancelled.id, {
-      actorRole: 'sender',
-      actorId: sender.id,
-      reason: 'My move was postponed.',
-    });
+  await app.get(CancellationService).cancelWithFullRefund(cancelled.id, {
+    actorRole: 'sender',
+    actorId: sender.id,
+    reason: 'My move was postponed.',
+  });
   await app.get(ParcelCopiesService).copyParcelToDraft(sender.id, cancelled.id);
 
   const delivered = await seeder.publishParcel(sender, {
@@ -106,7 +104,11 @@ async function seedChat(
   for (const [index, body] of bodies.entries()) {
     seeder.advanceMinutes(3);
     const authorId = index % 2 === 0 ? driver.id : parcel.senderId;
-    const { conversationId, sequence } = await messages.sendMessage(authorId, { clientId: randomUUID(), conversationId: conversation.id, body });
+    const { conversationId, sequence } = await messages.sendMessage(authorId, {
+      clientId: randomUUID(),
+      conversationId: conversation.id,
+      body,
+    });
     await messages.markMessagesRead(authorId, { conversationId, sequence });
   }
 }
