@@ -23,7 +23,8 @@ export class DueWorkService {
     await this.finishJobs();
   }
 
-  private async finishJobs(): Promise<void> {
+  /** Also waits for the worker to record each result, which it does after a job returns. */
+  async finishJobs(): Promise<void> {
     await this.jobRunner.runReadyJobs();
     while (await this.isWorkerBusy()) {
       await setTimeout(POLL_INTERVAL_MS);

@@ -13,7 +13,7 @@ import {
 import { cancelParcel } from '../support/payments.js';
 import { createAlert } from '../support/routes.js';
 import { findStoredValues } from '../support/stored-data.js';
-import { advanceClock, runJobs, useTestServer } from '../support/test-server.js';
+import { advanceClock, finishJobs, useTestServer } from '../support/test-server.js';
 import { createAgent, createTicket } from '../support/tickets.js';
 import { createUser, uploadPhoto } from '../support/users.js';
 import { setPayoutAccount } from '../support/wallets.js';
@@ -86,7 +86,7 @@ async function createUserWithHistory() {
   );
   const accountToken = await setPayoutAccount(user);
   await user.post('/wallet/payouts').expect(200);
-  await runJobs();
+  await finishJobs();
 
   const values = [PROFILE, PICKUP, DROP, TEXTS, photoIds].flatMap((group) => Object.values(group));
   return { user, personalData: [...values, ...handoverPhotoIds, user.email, accountToken] };
@@ -102,7 +102,7 @@ it('leaves no personal data in any table or photo file', async () => {
   expect(await findStoredValues(personalData)).toEqual(personalData);
 
   await user.delete('/me').expect(204);
-  await runJobs();
+  await finishJobs();
 
   expect(await findStoredValues(personalData)).toEqual([]);
 });
@@ -146,7 +146,7 @@ describe('dispute evidence', () => {
     const dispute = await createDisputeOfDeletedUsers();
 
     await settleDispute(dispute, { outcome });
-    await runJobs();
+    await finishJobs();
 
     expect(await findStoredValues(dispute.photoIds)).toEqual([]);
   });

@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import type { Notification } from '../../src/modules/notifications/notification.js';
 import { NotificationsService } from '../../src/modules/notifications/notifications.service.js';
 import { connectUser } from '../support/sockets.js';
-import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
+import { finishJobs, runJobs, server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
@@ -38,8 +38,7 @@ async function runAllRetries() {
       select from graphile_worker.reschedule_jobs(
         array(select id from graphile_worker.jobs where attempts < max_attempts), run_at := now())`);
   while ((await skipBackoff()).rowCount) {
-    // Unlike runJobs, this also waits until a failed job is unlocked.
-    await advanceClock({ seconds: 1 });
+    await finishJobs();
   }
 }
 

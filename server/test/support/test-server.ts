@@ -80,6 +80,11 @@ export function runJobs() {
   return server.app.get(JobRunner).runReadyJobs();
 }
 
+/** For a test that reads the job tables afterwards. */
+export function finishJobs() {
+  return server.app.get(DueWorkService).finishJobs();
+}
+
 /** Sets the clock, then processes the deadlines and jobs that are due. */
 export function advanceClockTo(instant: Date | string) {
   server.clock.setTime(new Date(instant));
