@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   addTile: { borderWidth: 1, borderStyle: 'dashed', padding: SPACING.xs },
   scrim: { flex: 1, backgroundColor: FIXED_COLORS.scrim },
-  hint: { flexGrow: 1, flexBasis: 80, paddingLeft: SPACING.xs },
+  hint: { paddingLeft: SPACING.xs },
   removeButton: {
     position: 'absolute',
     right: 0,

@@ -41,8 +41,8 @@ export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
 
   return (
     <Card>
-      <Row gap="md">
-        <Column grow>
+      <Row wrap gap="sm" justify="space-between">
+        <Column style={{ maxWidth: '100%' }}>
           <AppText role="heading" variant="heading">
             {formatRelativeDay(day.date)}
           </AppText>
