@@ -37,6 +37,8 @@ async function runAllRetries() {
     server.database.pool.query(`
       select from graphile_worker.reschedule_jobs(
         array(select id from graphile_worker.jobs where attempts < max_attempts), run_at := now())`);
+  // A job that has just failed stays locked, and so cannot be rescheduled, until this returns.
+  await finishJobs();
   while ((await skipBackoff()).rowCount) {
     await finishJobs();
   }
