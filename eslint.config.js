@@ -4,6 +4,31 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 
 const TEST_FILES = ['tests/**', '**/*.test.{ts,tsx}'];
 
+/** A directory of `client/` imports only from its own layer and from earlier ones. */
+const CLIENT_LAYERS = [
+  ['constants', 'i18n'],
+  ['lib'],
+  ['platform', 'api'],
+  ['domain'],
+  ['offline'],
+  ['session'],
+  ['contexts', 'hooks'],
+  ['components'],
+  ['screens'],
+  ['navigation'],
+].map((directories) => directories.map((directory) => `client/${directory}`));
+
+const UPWARD_IMPORTS = CLIENT_LAYERS.map((layer, index) => ({
+  target: layer,
+  from: [...CLIENT_LAYERS.slice(index + 1).flat(), 'client/App.tsx'],
+  message: 'Imports go in one direction: see CLIENT_LAYERS.',
+}));
+
+const CROSS_APP_IMPORTS = [
+  { target: ['admin', 'shared'], from: 'client', message: 'Move it to shared/.' },
+  { target: ['client', 'shared'], from: 'admin', message: 'Move it to shared/.' },
+];
+
 const ENVIRONMENT_BRANCHES = [
   'Identifier[name="__DEV__"]',
   'Identifier[name="NODE_ENV"]',
@@ -61,7 +86,7 @@ module.exports = defineConfig([
       'max-lines': ['error', 300],
       'simple-import-sort/imports': [
         'error',
-        { groups: [['^\\u0000'], ['^node:'], ['^@?\\w'], ['^@api/', '^@/', '^\\.']] },
+        { groups: [['^\\u0000'], ['^node:'], ['^@?\\w'], ['^@api/', '^@shared/', '^@/', '^\\.']] },
       ],
       // TypeScript checks these, in a fraction of the time.
       'import/namespace': 'off',
@@ -85,7 +110,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{client,admin,dev}/**/*.{ts,tsx}'],
+    files: ['{client,admin,dev,shared}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
@@ -93,9 +118,14 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['admin/src/**', 'client/**'],
+    files: ['admin/src/**', 'client/**', 'shared/**'],
     ignores: TEST_FILES,
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...UPWARD_IMPORTS, ...CROSS_APP_IMPORTS] },
+      ],
       'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }],
       'no-restricted-syntax': ['error', ...ENVIRONMENT_BRANCHES],
     },

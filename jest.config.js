@@ -20,10 +20,11 @@ function createProject(displayName, platform, settings) {
   return {
     displayName,
     preset: `jest-expo/${platform}`,
-    roots: ['client', 'dev', 'tests'],
+    roots: ['client', 'dev', 'shared', 'tests'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/client/$1',
       '^@api/(.*)$': '<rootDir>/api-client/$1',
+      '^@shared/(.*)$': '<rootDir>/shared/$1',
     },
     transform: {
       '\\.[jt]sx?$': [
@@ -42,7 +43,7 @@ module.exports = {
   // A worker keeps each file's copy of the app in memory, and slows down as that grows.
   workerIdleMemoryLimit: '800MB',
   projects: [
-    createProject('ios', 'ios', { testMatch: ['<rootDir>/client/**/*.test.{ts,tsx}'] }),
+    createProject('ios', 'ios', { testMatch: ['<rootDir>/{client,shared}/**/*.test.{ts,tsx}'] }),
     createProject('android', 'android', {
       testMatch: ['<rootDir>/client/{components,platform}/**/*.test.{ts,tsx}'],
     }),

@@ -11,11 +11,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ConfirmationSheet } from './components/ConfirmationSheet';
 import { OverlayHost } from './components/Overlay';
-import { ConfirmationProvider, ConfirmationSheet } from './contexts/ConfirmationContext';
+import { ToastProvider } from './components/ToastProvider';
+import { ConfirmationProvider } from './contexts/ConfirmationContext';
 import { PreferencesProvider } from './contexts/PreferencesContext';
 import { SessionProvider } from './contexts/SessionContext';
-import { ToastProvider } from './contexts/ToastContext';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { RootNavigator } from './navigation/RootNavigator';
 import { type DeviceServices, DeviceServicesContext } from './platform/device-services';

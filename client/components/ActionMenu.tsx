@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import type { IconName } from '@/constants/icons';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';

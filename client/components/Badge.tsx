@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Tone } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
+import type { BadgeProps } from '@/domain/status-badge';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Stack';
-
-export interface BadgeProps {
-  label: string;
-  tone?: Tone;
-  icon?: IconName;
-  accessibilityLabel?: string;
-}
 
 export function Badge({
   label,

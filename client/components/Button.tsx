@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { type ForegroundColor, useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'solid' | 'outline' | 'subtle' | 'surface' | 'text';

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import type { IconName } from '@/constants/icons';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import type { Tone } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Column, Row } from './Stack';
 

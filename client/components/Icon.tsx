@@ -1,9 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactNode } from 'react';
 
+import type { IconName } from '@/constants/icons';
 import { type ForegroundColor, useTheme } from '@/hooks/useTheme';
-
-export type IconName = keyof typeof Feather.glyphMap;
 
 interface IconProps {
   name: IconName;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { IconName } from '@/constants/icons';
 import { RADII, SIZES } from '@/constants/layout';
 import { type ForegroundColor, useTheme } from '@/hooks/useTheme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 type IconButtonVariant = 'plain' | 'surface' | 'subtle' | 'tinted' | 'solid';

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
 import { RADII, SIZES } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface IconDiscProps {
   icon: IconName;

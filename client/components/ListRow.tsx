@@ -1,11 +1,12 @@
 import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { IconName } from '@/constants/icons';
 import { SIZES, SPACING } from '@/constants/layout';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Divider } from './Divider';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 

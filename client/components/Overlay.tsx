@@ -11,8 +11,8 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createRequiredContext } from '@/contexts/create-required-context';
 import { RoleContext } from '@/contexts/role-context';
+import { createRequiredContext } from '@/lib/create-required-context';
 import { useDeviceServices } from '@/platform/device-services';
 import { Column } from './Stack';
 

@@ -3,10 +3,10 @@ import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Column } from './Stack';
 

@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import type { Toast } from '@/contexts/ToastContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { HAPTICS_BY_TONE } from './ResultView';
 import { Column, Row } from './Stack';
@@ -19,15 +19,6 @@ const ICONS_BY_TONE = {
   warning: 'alert-triangle',
   error: 'alert-circle',
 } as const;
-
-export interface Toast {
-  /** Omit it for news, such as a notification, which has no haptic. */
-  tone?: keyof typeof ICONS_BY_TONE;
-  icon?: IconName;
-  title: string;
-  message?: string;
-  onPress?: () => void;
-}
 
 export function ToastView({ tone, icon, title, message, onPress }: Toast): ReactNode {
   const insets = useSafeAreaInsets();

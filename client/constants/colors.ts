@@ -6,7 +6,7 @@ interface ToneColors {
 }
 
 export type Role = 'driver' | 'sender';
-export type Tone = Role | 'neutral' | 'success' | 'warning' | 'error' | 'underWay';
+export type Tone = Role | 'neutral' | 'success' | 'warning' | 'error' | 'inTransit';
 
 export interface Palette {
   page: string;
@@ -38,7 +38,7 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
       neutral: { text: '#111827', tint: '#F3F4F6', solid: '#111827' },
       warning: { text: '#92400E', tint: '#FEF3C7', solid: '#92400E' },
       error: { text: '#B91C1C', tint: '#FEE2E2', solid: '#DC2626' },
-      underWay: { text: '#5B21B6', tint: '#EDE9FE', solid: '#5B21B6' },
+      inTransit: { text: '#5B21B6', tint: '#EDE9FE', solid: '#5B21B6' },
     },
   },
   dark: {
@@ -56,7 +56,7 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
       neutral: { text: '#F9FAFB', tint: '#374151', solid: '#4B5563' },
       warning: { text: '#FDE68A', tint: '#78350F', solid: '#92400E' },
       error: { text: '#FECACA', tint: '#7F1D1D', solid: '#DC2626' },
-      underWay: { text: '#DDD6FE', tint: '#4C1D95', solid: '#6D28D9' },
+      inTransit: { text: '#DDD6FE', tint: '#4C1D95', solid: '#6D28D9' },
     },
   },
 };

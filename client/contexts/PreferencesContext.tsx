@@ -4,7 +4,7 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { useColorScheme } from 'react-native';
 
 import type { Locale } from '@api/types.gen';
-import { createRequiredContext } from './create-required-context';
+import { createRequiredContext } from '@/lib/create-required-context';
 
 const STORAGE_KEY = 'preferences';
 

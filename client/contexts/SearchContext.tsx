@@ -1,12 +1,12 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 
-import { createSearchQueryOptions } from '@/api/search-query';
 import { clearPastDate, DEFAULT_RADIUS_KM, DEFAULT_SEARCH, type Search } from '@/domain/search';
+import { createSearchQueryOptions } from '@/domain/search-query';
 import { getToday } from '@/lib/calendar';
+import { createRequiredContext } from '@/lib/create-required-context';
 import { readDevicePosition } from '@/lib/device-position';
 import { readUserValue, writeUserValue } from '@/offline/user-storage';
-import { createRequiredContext } from './create-required-context';
 
 const STORAGE_KEY = 'search';
 

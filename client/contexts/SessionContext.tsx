@@ -10,10 +10,10 @@ import {
 import { watchConnectivity } from '@/api/connectivity';
 import { configureApi } from '@/api/http';
 import { createQueryClient } from '@/api/query-client';
+import { createRequiredContext } from '@/lib/create-required-context';
 import { useDeviceServices } from '@/platform/device-services';
 import type { Session } from '@/session/open-session';
 import { type SessionState, SessionStore } from '@/session/session-store';
-import { createRequiredContext } from './create-required-context';
 
 const [SessionContext, useSessionContext] = createRequiredContext<{
   state: SessionState;

@@ -1,36 +1,13 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import type { IconName } from '@/constants/icons';
+import { createRequiredContext } from '@/lib/create-required-context';
 
-import { type Toast, ToastView } from '@/components/ToastView';
-import { createRequiredContext } from './create-required-context';
-
-const DISPLAY_DURATION_MS = { success: 2500, other: 5000 };
-
-const [ToastContext, useToast] = createRequiredContext<(toast: Toast) => void>('Toast');
-export { useToast };
-
-export function ToastProvider({ children }: PropsWithChildren): ReactNode {
-  const [toast, setToast] = useState<Toast>();
-
-  useEffect(() => {
-    if (!toast) {
-      return;
-    }
-    const timer = setTimeout(
-      () => setToast(undefined),
-      DISPLAY_DURATION_MS[toast.tone === 'success' ? 'success' : 'other'],
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  function handlePress(): void {
-    setToast(undefined);
-    toast?.onPress?.();
-  }
-
-  return (
-    <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView {...toast} onPress={handlePress} />}
-    </ToastContext>
-  );
+export interface Toast {
+  /** Omit it for news, such as a notification, which has no haptic. */
+  tone?: 'success' | 'warning' | 'error';
+  icon?: IconName;
+  title: string;
+  message?: string;
+  onPress?: () => void;
 }
+
+export const [ToastContext, useToast] = createRequiredContext<(toast: Toast) => void>('Toast');

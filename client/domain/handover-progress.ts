@@ -1,10 +1,29 @@
-import type { HandoverAction, ParcelEvent, RouteSheet } from '@api/types.gen';
-import type { HandoverEntry } from '@/offline/handover-queue';
+import type {
+  ErrorBody,
+  HandoverAction,
+  HandoverForm,
+  ParcelEvent,
+  RouteSheet,
+} from '@api/types.gen';
 
 export const HANDOVER_ACTIONS = ['pickup', 'delivery'] as const;
 export const STOP_NAMES_BY_ACTION = { pickup: 'pickup', delivery: 'drop' } as const;
 
 const STATUSES_BY_ACTION = { pickup: 'picked_up', delivery: 'delivered' } as const;
+
+export interface QueuedHandover extends Omit<HandoverForm, 'photoId'> {
+  parcelId: string;
+  parcelTitle: string;
+  photoFileName: string;
+  /** Set once the photo is uploaded, so that a resend does not upload it again. */
+  photoId?: string;
+}
+
+export interface HandoverEntry {
+  id: string;
+  payload: QueuedHandover;
+  refusal?: ErrorBody;
+}
 
 /** A parcel's entries that are still on the phone: unsent, or refused. */
 export type ParcelEntries = Partial<Record<HandoverAction, HandoverEntry>>;

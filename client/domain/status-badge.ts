@@ -1,13 +1,20 @@
 import type { ParcelStatus } from '@api/types.gen';
-import type { BadgeProps } from '@/components/Badge';
 import type { Tone } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
 import type { Translate } from '@/i18n/translate';
+
+export interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  accessibilityLabel?: string;
+}
 
 const TONES_BY_STATUS: Record<ParcelStatus, Tone> = {
   draft: 'neutral',
   published: 'sender',
   booked: 'driver',
-  picked_up: 'underWay',
+  picked_up: 'inTransit',
   delivered: 'success',
   completed: 'success',
   paid_out: 'success',

@@ -1,6 +1,6 @@
 import type { Ticket } from '@api/types.gen';
-import type { BadgeProps } from '@/components/Badge';
 import type { Translate } from '@/i18n/translate';
+import type { BadgeProps } from './status-badge';
 
 const TONES_BY_STATUS = { open: 'warning', answered: 'success', closed: 'neutral' } as const;
 

@@ -13,7 +13,7 @@ export function useBlockUser(user: PublicUser, onBlocked?: () => void): () => Pr
   const showToast = useToast();
   const name = getUserName(user, t);
 
-  const blocking = useApiMutation({
+  const blockMutation = useApiMutation({
     mutationFn: () => blockUser({ path: { userId: user.id } }),
     onSuccess: () => {
       showToast({ tone: 'success', title: t('account.blocks.blocked', { name }) });
@@ -29,7 +29,7 @@ export function useBlockUser(user: PublicUser, onBlocked?: () => void): () => Pr
       isDestructive: true,
     });
     if (isConfirmed) {
-      blocking.mutate();
+      blockMutation.mutate();
     }
   };
 }

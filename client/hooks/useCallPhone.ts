@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 
+import { formatPhone } from '@shared/format-phone';
 import { useToast } from '@/contexts/ToastContext';
-import { formatPhone } from '@/lib/format-phone';
 import { useTranslation } from './useTranslation';
 
 /** Returns a function that dials `phone`, or shows the number on a device that cannot call. */

@@ -11,7 +11,7 @@ import { useApiMutation } from './useApiMutation';
 export function useOpenChat(): (thread: ConversationForm) => void {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const opening = useApiMutation({
+  const openChatMutation = useApiMutation({
     mutationFn: (body: ConversationForm) => openConversation({ body }),
     onSuccess: ({ data: conversation }) => {
       const path = { conversationId: conversation.id };
@@ -27,8 +27,8 @@ export function useOpenChat(): (thread: ConversationForm) => void {
     );
     if (conversation) {
       navigation.navigate('Chat', { conversationId: conversation.id });
-    } else if (!opening.isPending) {
-      opening.mutate({ parcelId, driverId });
+    } else if (!openChatMutation.isPending) {
+      openChatMutation.mutate({ parcelId, driverId });
     }
   };
 }

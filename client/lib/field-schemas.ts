@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { parseCents, type ParsedNumber, parseNumber } from '@shared/parse-number';
 import type { Translate } from '@/i18n/translate';
 import type { Formatters } from './formatters';
-import { parseCents, type ParsedNumber, parseNumber } from './parse-number';
 
 /** Limits come from `@api/schemas.gen`, such as `ParcelFormSchema.properties.title`. */
 interface TextLimits {

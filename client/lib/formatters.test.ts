@@ -1,4 +1,4 @@
-import { formatPhone } from './format-phone';
+import { formatPhone } from '@shared/format-phone';
 import { createFormatters, formatCountdown } from './formatters';
 
 const english = createFormatters('en');

@@ -9,8 +9,10 @@ import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
+import type { IconName } from '@/constants/icons';
 import { SIZES } from '@/constants/layout';
+import type { TabRoutes } from '@/constants/routes';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -20,7 +22,6 @@ import { MessagesScreen } from '@/screens/chat/MessagesScreen';
 import { useUnreadCount } from '@/screens/chat/useUnreadCount';
 import { ParcelsScreen } from '@/screens/parcels/ParcelsScreen';
 import { MapScreen } from '@/screens/search/MapScreen';
-import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -4,11 +4,11 @@ import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
+import { LINKING } from '@/constants/linking';
+import type { StackRoutes } from '@/constants/routes';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useTheme } from '@/hooks/useTheme';
 import { useDeviceServices } from '@/platform/device-services';
-import { LINKING } from './linking';
-import type { StackRoutes } from './routes';
 
 /** The navigation container, and the parts of the system's interface that follow the theme. */
 export function NavigationRoot({ children }: PropsWithChildren): ReactNode {

@@ -10,8 +10,8 @@ import { useSessionContext } from '@/contexts/SessionContext';
 import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
 import { SignInCodeScreen } from '@/screens/sign-in/SignInCodeScreen';
 import { WelcomeScreen } from '@/screens/sign-in/WelcomeScreen';
-import { SessionEffects } from '@/session/SessionEffects';
 import { MainStack } from './MainStack';
+import { SessionEffects } from './session-effects/SessionEffects';
 import { Stack, STACK_OPTIONS } from './stack';
 
 export function RootNavigator(): ReactNode {

@@ -93,7 +93,7 @@ function updateMessagePages(
         })),
       },
   );
-  // Invalidated pages may lack earlier messages, and a fetch under way would undo this update.
+  // Invalidated pages may lack earlier messages, and a fetch in flight would undo this update.
   if (previousState?.isInvalidated || previousState?.fetchStatus === 'fetching') {
     void refreshQueries(queryClient, { queryKey }).then(() =>
       prefetchMessages(queryClient, conversationId, Infinity),

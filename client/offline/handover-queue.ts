@@ -4,20 +4,10 @@ import { getRouteSheetQueryKey } from '@api/@tanstack/react-query.gen';
 import { getRouteSheet, submitHandover } from '@api/sdk.gen';
 import type { HandoverForm, RouteSheet } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
-import { findHandoverEvent } from '@/domain/handover-progress';
-import { uploadPhotoFile } from '@/lib/photos';
-import { PersistedQueue, type QueueItem } from './persisted-queue';
+import { uploadPhotoFile } from '@/api/photo-upload';
+import { findHandoverEvent, type QueuedHandover } from '@/domain/handover-progress';
+import { PersistedQueue } from './persisted-queue';
 import type { QueueDependencies } from './queue-dependencies';
-
-export interface QueuedHandover extends Omit<HandoverForm, 'photoId'> {
-  parcelId: string;
-  parcelTitle: string;
-  photoFileName: string;
-  /** Set once the photo is uploaded, so that a resend does not upload it again. */
-  photoId?: string;
-}
-
-export type HandoverEntry = QueueItem<QueuedHandover>;
 
 export function createHandoverQueue({
   queryClient,
@@ -63,7 +53,7 @@ async function submitEntry(
     }
     const routeSheet = (await getRouteSheet({ path })).data;
     await storeRouteSheet(queryClient, routeSheet);
-    // Support may have recorded this handover while the entry waited, which makes the refusal moot.
+    // Support may have recorded this handover while the entry waited, which makes the refusal obsolete.
     if (!findHandoverEvent(routeSheet, body.action)) {
       throw error;
     }

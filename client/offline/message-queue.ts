@@ -1,7 +1,7 @@
 import type { Message, MessageForm, Timestamp } from '@api/types.gen';
 import { RefusalError } from '@/api/errors';
+import { uploadPhotoFile } from '@/api/photo-upload';
 import type { SessionSocket } from '@/api/socket';
-import { uploadPhotoFile } from '@/lib/photos';
 import { cacheMessage } from './chat-cache';
 import { PersistedQueue } from './persisted-queue';
 import type { QueueDependencies } from './queue-dependencies';

@@ -149,7 +149,7 @@ export class PersistedQueue<Payload> {
     );
   }
 
-  /** Applies updates in turn, and shows each only after it is stored. */
+  /** Updates are serialized, and listeners see each only after it is stored. */
   private updateItems(
     computeItems: (items: QueueItem<Payload>[]) => QueueItem<Payload>[],
   ): Promise<void> {

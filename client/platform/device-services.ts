@@ -1,8 +1,8 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { HostInstance } from 'react-native';
 
-import type { CalendarDate } from '@api/types.gen';
-import { createRequiredContext } from '@/contexts/create-required-context';
+import type { CalendarDate, Locale } from '@api/types.gen';
+import { createRequiredContext } from '@/lib/create-required-context';
 import type { MapViewProps } from './map-view';
 import type { PushService } from './push-service';
 
@@ -10,10 +10,14 @@ type RemoveListener = () => void;
 
 /** Shown for as long as it is mounted. */
 export interface DatePickerProps {
-  title: string;
   initialDate: CalendarDate;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
+  locale: Locale;
+  colorScheme: 'light' | 'dark';
+  accentColor: string;
+  /** Wraps a bare `calendar` in the app's sheet. Done is disabled without `date`. */
+  renderSheet: (calendar: ReactNode, date?: CalendarDate) => ReactNode;
   onSelect: (date: CalendarDate) => void;
   onDismiss: () => void;
 }

@@ -25,7 +25,7 @@ it.each(['sender', 'driver'] as const)(
   },
 );
 
-it('deletes an account with nothing under way', async () => {
+it('deletes an account with no active booking', async () => {
   const user = await createUser();
   await launchAccountRow(user, 'Delete account');
 

@@ -1,7 +1,7 @@
-import { parseCents } from '@client/lib/parse-number';
 import { z } from 'zod';
 
 import { ReasonFormSchema } from '@api/schemas.gen';
+import { parseCents } from '@shared/parse-number';
 
 const { minLength, maxLength } = ReasonFormSchema.properties.reason;
 

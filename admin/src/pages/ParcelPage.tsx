@@ -1,10 +1,10 @@
-import { formatPhone } from '@client/lib/format-phone';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
 import { getAgentParcelOptions } from '@api/@tanstack/react-query.gen';
 import type { AgentParcel } from '@api/types.gen';
+import { formatPhone } from '@shared/format-phone';
 import { AuditTable } from '@/components/audit/AuditTable';
 import { DisputeLink } from '@/components/disputes/DisputeLink';
 import { DetailLayout, DetailSkeleton } from '@/components/layout/DetailLayout';

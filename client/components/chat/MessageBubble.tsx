@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Timestamp } from '@api/types.gen';
+import type { IconName } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type ForegroundColor, useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { PhotoButton } from '../photo/PhotoButton';
 import { Column, Row } from '../Stack';
 

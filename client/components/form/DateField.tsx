@@ -1,10 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
 import type { CalendarDate } from '@api/types.gen';
+import { usePreferences } from '@/contexts/PreferencesContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getToday } from '@/lib/calendar';
 import { useDeviceServices } from '@/platform/device-services';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
@@ -25,9 +29,17 @@ export function DateField({
 }: DateFieldProps): ReactNode {
   const t = useTranslation();
   const { formatDate } = useFormatters();
+  const { locale, colorScheme } = usePreferences();
+  const { accent } = useTheme();
   const { DatePicker } = useDeviceServices();
   const [isOpen, setIsOpen] = useState(false);
   const earliestDate = minimumDate ?? getToday();
+
+  function selectDate(date: CalendarDate): void {
+    setIsOpen(false);
+    onChange(date);
+  }
+
   return (
     <>
       <PickerField
@@ -39,15 +51,29 @@ export function DateField({
       />
       {isOpen && (
         <DatePicker
-          title={fieldProps.label}
           initialDate={value && value > earliestDate ? value : earliestDate}
           minimumDate={earliestDate}
           maximumDate={maximumDate}
           onDismiss={() => setIsOpen(false)}
-          onSelect={(date) => {
-            setIsOpen(false);
-            onChange(date);
-          }}
+          onSelect={selectDate}
+          locale={locale}
+          colorScheme={colorScheme}
+          accentColor={accent.text}
+          renderSheet={(calendar, date) => (
+            <Sheet
+              title={fieldProps.label}
+              onClose={() => setIsOpen(false)}
+              footer={
+                <Button
+                  label={t('common.done')}
+                  disabled={!date}
+                  onPress={() => date && selectDate(date)}
+                />
+              }
+            >
+              {calendar}
+            </Sheet>
+          )}
         />
       )}
     </>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
+import type { IconName } from '@/constants/icons';
 import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { Field, type FieldProps, useInputBoxStyle } from './Field';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 
+import { parseCents } from '@shared/parse-number';
 import { SPACING } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
-import { parseCents } from '@/lib/parse-number';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';

@@ -1,12 +1,13 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import type { IconName } from '@/constants/icons';
 import { SIZES, SPACING } from '@/constants/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { useInputBoxStyle } from './Field';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {

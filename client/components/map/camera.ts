@@ -33,7 +33,7 @@ export function fitCamera(
   maxZoom = MAX_ZOOM,
 ): MapCamera {
   const bounds = measureBounds(positions);
-  const { width, height } = getClearSize(viewport);
+  const { width, height } = getUnobscuredSize(viewport);
   const scale = Math.min(width / bounds.width, height / bounds.height);
   const zoom = clampZoom(Math.min(Math.log2(scale), maxZoom));
   return panCamera({ center: unprojectPoint(bounds.center), zoom }, 0, viewport.bottomInset / 2);
@@ -52,7 +52,7 @@ export function revealParcel(
   const bounds = measureBounds(canShowBoth ? [pickup, drop] : [pickup]);
   const center = projectPosition(camera.center);
   const scale = 2 ** camera.zoom;
-  const { width, height } = getClearSize(viewport);
+  const { width, height } = getUnobscuredSize(viewport);
 
   const offsetX = (bounds.center.x - center.x) * scale;
   const offsetY = (bounds.center.y - center.y) * scale + viewport.bottomInset / 2;
@@ -71,7 +71,7 @@ export function measureVisibleRadiusKm(camera: MapCamera, size: Size): number {
   return measureDistanceKm(camera.center, corner);
 }
 
-function getClearSize({ width, height, margin, bottomInset }: Viewport): Size {
+function getUnobscuredSize({ width, height, margin, bottomInset }: Viewport): Size {
   return {
     width: Math.max(1, width - 2 * margin),
     height: Math.max(1, height - 2 * margin - bottomInset),

@@ -1,9 +1,9 @@
 import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 
+import { usePushPermission } from '@/hooks/usePushPermission';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Notice } from '../Notice';
-import { usePushPermission } from './usePushPermission';
 
 interface PushPermissionNoticeProps {
   /** What the user gains from notifications on this screen. */

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { ParcelSummary } from '@api/types.gen';
+import type { BadgeProps } from '@/domain/status-badge';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
 import { AppText } from '../AppText';
-import { Badge, type BadgeProps } from '../Badge';
+import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Column, Row } from '../Stack';
 import { ParcelThumbnail } from './ParcelThumbnail';

@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import type { PhotoPurpose } from '@api/types.gen';
 import { describeError } from '@/api/errors';
+import { uploadPhotoFile } from '@/api/photo-upload';
 import { useToast } from '@/contexts/ToastContext';
 import { useTranslation } from '@/hooks/useTranslation';
-import { uploadPhotoFile } from '@/lib/photos';
 
 export type PhotoUpload =
   | { key: string; status: 'uploading' | 'failed'; localUri: string }

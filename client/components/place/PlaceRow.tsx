@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { Place } from '@api/types.gen';
+import type { IconName } from '@/constants/icons';
 import { AppText } from '../AppText';
-import type { IconName } from '../Icon';
 import { IconDisc } from '../IconDisc';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';

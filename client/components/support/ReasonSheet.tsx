@@ -3,11 +3,11 @@ import { useForm } from 'react-hook-form';
 
 import { ReportFormSchema } from '@api/schemas.gen';
 import type { TicketReason } from '@api/types.gen';
+import type { IconName } from '@/constants/icons';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Button } from '../Button';
 import { TextField } from '../form/TextField';
-import type { IconName } from '../Icon';
 import { ListCard, ListRow } from '../ListRow';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';

@@ -19,7 +19,7 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
   const t = useTranslation();
   const showToast = useToast();
   const isListing = 'parcelId' in subject;
-  const report = useApiMutation({
+  const reportMutation = useApiMutation({
     mutationFn: (body: ReportForm) =>
       isListing ? reportListing({ path: subject, body }) : reportUser({ path: subject, body }),
     onSuccess: () => {
@@ -37,8 +37,8 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
       subtitle={t('support.report.subtitle')}
       reasons={isListing ? ReportReasonSchema.enum : USER_REASONS}
       submitLabel={t('support.report.send')}
-      isBusy={report.isPending}
-      onSubmit={report.mutate}
+      isBusy={reportMutation.isPending}
+      onSubmit={reportMutation.mutate}
       onClose={onClose}
     />
   );

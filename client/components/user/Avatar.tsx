@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PublicUser } from '@api/types.gen';
+import { getInitials } from '@shared/initials';
 import type { Role } from '@/constants/colors';
 import { RADII, SIZES } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
-import { getInitials } from '@/lib/initials';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Photo } from '../photo/Photo';

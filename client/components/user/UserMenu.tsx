@@ -17,7 +17,7 @@ interface UserMenuProps {
 export function UserMenu({ user, isBlocked, leadingActions = [] }: UserMenuProps): ReactNode {
   const t = useTranslation();
   const blockUser = useBlockUser(user);
-  const unblocking = useUnblockUser(user);
+  const unblockMutation = useUnblockUser(user);
   const [isReportOpen, setIsReportOpen] = useState(false);
 
   return (
@@ -27,7 +27,11 @@ export function UserMenu({ user, isBlocked, leadingActions = [] }: UserMenuProps
           ...leadingActions,
           { icon: 'flag', label: t('common.user.report'), onPress: () => setIsReportOpen(true) },
           isBlocked
-            ? { icon: 'user-check', label: t('account.blocks.unblock'), onPress: unblocking.mutate }
+            ? {
+                icon: 'user-check',
+                label: t('account.blocks.unblock'),
+                onPress: unblockMutation.mutate,
+              }
             : {
                 icon: 'slash',
                 label: t('account.blocks.block'),

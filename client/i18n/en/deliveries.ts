@@ -7,7 +7,7 @@ export const deliveries = {
   },
   groups: {
     attention: 'Needs attention · %{total}',
-    underWay: 'Under way · %{total}',
+    inTransit: 'Under way · %{total}',
     booked: 'Booked · %{total}',
     offers: 'Offers · %{total}',
     delivered: 'Delivered · %{total}',

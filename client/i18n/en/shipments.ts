@@ -31,7 +31,7 @@ export const shipments = {
   details: {
     datesPassed: 'The dates have passed',
     pickup: 'Pickup: %{day}',
-    underWay: 'On its way',
+    inTransit: 'On its way',
     confirmBy: 'Confirm by %{day}, %{time}',
     paymentHeld: 'The payment is on hold',
     postAgain: 'You can post it again',

@@ -9,7 +9,7 @@ export const deliveries: typeof english = {
   },
   groups: {
     attention: 'À vérifier · %{total}',
-    underWay: 'En route · %{total}',
+    inTransit: 'En route · %{total}',
     booked: 'Réservations · %{total}',
     offers: 'Offres · %{total}',
     delivered: 'Colis livrés · %{total}',

@@ -33,7 +33,7 @@ export const shipments: typeof english = {
   details: {
     datesPassed: 'Les dates sont passées',
     pickup: 'Enlèvement : %{day}',
-    underWay: 'En cours de livraison',
+    inTransit: 'En cours de livraison',
     confirmBy: 'Avant %{day}, %{time}',
     paymentHeld: 'Le paiement est suspendu',
     postAgain: 'Vous pouvez le republier',

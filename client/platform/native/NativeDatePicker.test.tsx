@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Button, Platform } from 'react-native';
 
 import { pressControl } from '../../../tests/support/interactions';
 import { renderComponent } from '../../../tests/support/render-component';
@@ -16,7 +16,15 @@ async function openPicker() {
   const onSelect = jest.fn();
   await renderComponent(
     <NativeDatePicker
-      title="First day"
+      locale="en"
+      colorScheme="light"
+      accentColor="blue"
+      renderSheet={(calendar, date) => (
+        <>
+          {calendar}
+          <Button title="Done" onPress={() => onSelect(date)} />
+        </>
+      )}
       initialDate="2027-07-10"
       minimumDate="2027-07-08"
       onSelect={onSelect}

@@ -3,11 +3,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
-import { usePreferences } from '@/contexts/PreferencesContext';
-import { useTheme } from '@/hooks/useTheme';
-import { useTranslation } from '@/hooks/useTranslation';
 import { toCalendarDate } from '@/lib/calendar';
 import type { DatePickerProps } from '../device-services';
 
@@ -23,29 +18,19 @@ function toDateLimits({ minimumDate, maximumDate }: DatePickerProps): {
 
 /** iOS supplies only the calendar, so it goes in one of our sheets. */
 function IosDatePicker(props: DatePickerProps): ReactNode {
-  const t = useTranslation();
-  const { accent } = useTheme();
-  const { locale, colorScheme } = usePreferences();
   const [date, setDate] = useState(parseISO(props.initialDate));
-  return (
-    <Sheet
-      title={props.title}
-      onClose={props.onDismiss}
-      footer={
-        <Button label={t('common.done')} onPress={() => props.onSelect(toCalendarDate(date))} />
-      }
-    >
-      <DateTimePicker
-        {...toDateLimits(props)}
-        value={date}
-        onValueChange={(_, pickedDate) => setDate(pickedDate)}
-        display="inline"
-        locale={`${locale}-FR`}
-        themeVariant={colorScheme}
-        accentColor={accent.text}
-        style={styles.calendar}
-      />
-    </Sheet>
+  return props.renderSheet(
+    <DateTimePicker
+      {...toDateLimits(props)}
+      value={date}
+      onValueChange={(_, pickedDate) => setDate(pickedDate)}
+      display="inline"
+      locale={`${props.locale}-FR`}
+      themeVariant={props.colorScheme}
+      accentColor={props.accentColor}
+      style={styles.calendar}
+    />,
+    toCalendarDate(date),
   );
 }
 

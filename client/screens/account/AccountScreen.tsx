@@ -11,9 +11,9 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ProfileCard } from '@/components/user/ProfileCard';
 import { useAccount } from '@/hooks/useAccount';
+import { useAnsweredTickets } from '@/hooks/useAnsweredTickets';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useAnsweredTickets } from '../support/useAnsweredTickets';
 import { useSignOut } from './useSignOut';
 
 export function AccountScreen(): ReactNode {

@@ -9,7 +9,10 @@ import { Avatar } from '@/components/user/Avatar';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ProfileFormState } from './useProfileForm';
 
-export function AvatarField({ form: { control }, photoUpload }: ProfileFormState): ReactNode {
+export function AvatarField({
+  form: { control },
+  uploadPhotoMutation,
+}: ProfileFormState): ReactNode {
   const t = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const displayName = useWatch({ control, name: 'displayName' });
@@ -26,7 +29,7 @@ export function AvatarField({ form: { control }, photoUpload }: ProfileFormState
           tone="driver"
           icon="camera"
           label={t(photoId ? 'account.profile.changePhoto' : 'common.photos.add')}
-          isBusy={photoUpload.isPending}
+          isBusy={uploadPhotoMutation.isPending}
           onPress={() => setIsSheetOpen(true)}
         />
         {photoId !== null && (
@@ -41,7 +44,7 @@ export function AvatarField({ form: { control }, photoUpload }: ProfileFormState
       {isSheetOpen && (
         <PhotoSourceSheet
           maxCount={1}
-          onPick={photoUpload.mutate}
+          onPick={uploadPhotoMutation.mutate}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -44,7 +44,7 @@ export function BlockedUsersScreen(): ReactNode {
 
 function BlockedUserCard({ user }: { user: PublicUser }): ReactNode {
   const t = useTranslation();
-  const unblocking = useUnblockUser(user);
+  const unblockMutation = useUnblockUser(user);
   const name = getUserName(user, t);
   return (
     <Card padding="md">
@@ -58,8 +58,8 @@ function BlockedUserCard({ user }: { user: PublicUser }): ReactNode {
           variant="subtle"
           label={t('account.blocks.unblock')}
           accessibilityLabel={`${t('account.blocks.unblock')} ${name}`}
-          isBusy={unblocking.isPending}
-          onPress={unblocking.mutate}
+          isBusy={unblockMutation.isPending}
+          onPress={unblockMutation.mutate}
         />
       </Row>
     </Card>

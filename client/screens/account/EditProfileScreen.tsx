@@ -9,13 +9,13 @@ import { Field } from '@/components/form/Field';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { ScreenProps } from '@/constants/routes';
 import { useToast } from '@/contexts/ToastContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import type { ScreenProps } from '@/navigation/routes';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
@@ -23,11 +23,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const t = useTranslation();
   const showToast = useToast();
   const { email } = useAccount();
-  const { form, photoUpload } = useProfileForm();
+  const { form, uploadPhotoMutation } = useProfileForm();
   const { isDirty } = useFormState({ control: form.control });
-  const markSaved = useUnsavedChangesGuard(isDirty || photoUpload.isPending);
+  const markSaved = useUnsavedChangesGuard(isDirty || uploadPhotoMutation.isPending);
 
-  const profileUpdate = useApiMutation({
+  const updateProfileMutation = useApiMutation({
     mutationFn: (body: ProfileForm) => updateProfile({ body }),
     onSuccess: () => {
       markSaved();
@@ -44,13 +44,13 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         footer={
           <Button
             label={t('common.save')}
-            isBusy={profileUpdate.isPending}
-            disabled={photoUpload.isPending}
-            onPress={form.handleSubmit((profile) => profileUpdate.mutate(profile))}
+            isBusy={updateProfileMutation.isPending}
+            disabled={uploadPhotoMutation.isPending}
+            onPress={form.handleSubmit((profile) => updateProfileMutation.mutate(profile))}
           />
         }
       >
-        <ProfileFields form={form} photoUpload={photoUpload} />
+        <ProfileFields form={form} uploadPhotoMutation={uploadPhotoMutation} />
         <Field label={t('signIn.email')} hint={t('account.profile.emailHint')}>
           <AppText>{email}</AppText>
         </Field>

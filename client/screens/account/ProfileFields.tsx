@@ -11,14 +11,14 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { AvatarField } from './AvatarField';
 import type { ProfileFormState } from './useProfileForm';
 
-export function ProfileFields({ form, photoUpload }: ProfileFormState): ReactNode {
+export function ProfileFields({ form, uploadPhotoMutation }: ProfileFormState): ReactNode {
   const t = useTranslation();
   const { control } = form;
   const { field: typeField } = useController({ control, name: 'accountType' });
 
   return (
     <>
-      <AvatarField form={form} photoUpload={photoUpload} />
+      <AvatarField form={form} uploadPhotoMutation={uploadPhotoMutation} />
       <TextField
         control={control}
         name="displayName"

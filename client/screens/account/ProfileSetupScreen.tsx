@@ -27,16 +27,18 @@ export function ProfileSetupScreen(): ReactNode {
   const t = useTranslation();
   const { email } = useAccount();
   const signOut = useSignOut();
-  const { form, photoUpload } = useProfileForm();
+  const { form, uploadPhotoMutation } = useProfileForm();
   const vehicleForm = useVehicleForm();
   const defaultVehicles = useQuery(listDefaultVehiclesOptions()).data?.items;
 
-  const profileUpdate = useApiMutation({
+  const updateProfileMutation = useApiMutation({
     mutationFn: (body: ProfileForm) => updateProfile({ body }),
     onError: useFormErrorHandler(form),
   });
   const submitForms = form.handleSubmit((profile) =>
-    vehicleForm.handleSubmit(({ vehicle }) => profileUpdate.mutate({ ...profile, vehicle }))(),
+    vehicleForm.handleSubmit(({ vehicle }) =>
+      updateProfileMutation.mutate({ ...profile, vehicle }),
+    )(),
   );
 
   return (
@@ -46,14 +48,14 @@ export function ProfileSetupScreen(): ReactNode {
         footer={
           <Button
             label={t('common.continue')}
-            isBusy={profileUpdate.isPending}
-            disabled={photoUpload.isPending}
+            isBusy={updateProfileMutation.isPending}
+            disabled={uploadPhotoMutation.isPending}
             onPress={submitForms}
           />
         }
       >
         <AppText color="muted">{t('account.setup.introduction')}</AppText>
-        <ProfileFields form={form} photoUpload={photoUpload} />
+        <ProfileFields form={form} uploadPhotoMutation={uploadPhotoMutation} />
         {defaultVehicles && (
           <>
             <Divider />

@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Vehicle } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
-import { VehicleArtwork } from '@/components/artwork/VehicleArtwork';
 import { OptionCard } from '@/components/form/OptionCard';
 import { TextField } from '@/components/form/TextField';
 import { Column, Row } from '@/components/Stack';
@@ -12,6 +11,7 @@ import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { toVehicleValues, type VehicleFormState } from './useVehicleForm';
+import { VehicleArtwork } from './VehicleArtwork';
 
 const LIMIT_FIELDS = [
   { name: 'maxLengthCm', unit: 'cm', inputMode: 'numeric' },

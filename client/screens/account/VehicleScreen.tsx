@@ -11,11 +11,11 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { ScreenProps } from '@/constants/routes';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import type { ScreenProps } from '@/navigation/routes';
 import { useVehicleForm } from './useVehicleForm';
 import { VehicleFields } from './VehicleFields';
 
@@ -26,7 +26,7 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode
   const form = useVehicleForm();
   const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
 
-  const vehicleUpdate = useApiMutation({
+  const updateVehicleMutation = useApiMutation({
     mutationFn: (body: VehicleForm) => updateVehicle({ body }),
     onSuccess: (_, { vehicle }) => {
       markSaved();
@@ -47,8 +47,8 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode
             footer={
               <Button
                 label={t('common.save')}
-                isBusy={vehicleUpdate.isPending}
-                onPress={form.handleSubmit((body) => vehicleUpdate.mutate(body))}
+                isBusy={updateVehicleMutation.isPending}
+                onPress={form.handleSubmit((body) => updateVehicleMutation.mutate(body))}
               />
             }
           >

@@ -5,11 +5,11 @@ import { z } from 'zod';
 
 import { AccountTypeSchema, ProfileFormSchema } from '@api/schemas.gen';
 import type { AccountType } from '@api/types.gen';
+import { formatPhone } from '@shared/format-phone';
+import { uploadPhotoFile } from '@/api/photo-upload';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { formatPhone } from '@/lib/format-phone';
-import { uploadPhotoFile } from '@/lib/photos';
 
 export interface ProfileValues {
   displayName: string;
@@ -22,7 +22,7 @@ export interface ProfileValues {
 export interface ProfileFormState {
   form: UseFormReturn<ProfileValues>;
   /** Uploads the photo at a local URI and puts its id in the form. */
-  photoUpload: UseMutationResult<string, Error, string>;
+  uploadPhotoMutation: UseMutationResult<string, Error, string>;
 }
 
 export function useProfileForm(): ProfileFormState {
@@ -49,10 +49,10 @@ export function useProfileForm(): ProfileFormState {
     },
   });
 
-  const photoUpload = useApiMutation({
+  const uploadPhotoMutation = useApiMutation({
     mutationFn: (localUri: string) => uploadPhotoFile(localUri, 'avatar'),
     onSuccess: (photoId) => form.setValue('photoId', photoId, { shouldDirty: true }),
   });
 
-  return { form, photoUpload };
+  return { form, uploadPhotoMutation };
 }

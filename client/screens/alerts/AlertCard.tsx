@@ -33,11 +33,11 @@ interface AlertCardProps {
 export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNode {
   const t = useTranslation();
   const { origin, destination, weekdays } = alert;
-  const alertUpdate = useApiMutation({
+  const updateAlertMutation = useApiMutation({
     mutationFn: (active: boolean) =>
       updateAlert({ path: { alertId: alert.id }, body: { ...toRoute(alert), active } }),
   });
-  const isActive = alertUpdate.isPending ? alertUpdate.variables : alert.active;
+  const isActive = updateAlertMutation.isPending ? updateAlertMutation.variables : alert.active;
   const townColor = isActive ? 'text' : 'muted';
 
   return (
@@ -62,7 +62,7 @@ export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNod
           <Toggle
             label={t('alerts.toggle', { route: formatRoute(origin.label, destination.label) })}
             value={isActive}
-            onChange={alertUpdate.mutate}
+            onChange={updateAlertMutation.mutate}
           />
           {!isActive && (
             <AppText variant="caption" color="muted">

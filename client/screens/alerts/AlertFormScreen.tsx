@@ -12,10 +12,10 @@ import { useRouteForm } from '@/components/route/useRouteForm';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { ScreenProps } from '@/constants/routes';
 import { type Route, toRoute } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import type { ScreenProps } from '@/navigation/routes';
 import { CorridorPreview } from './CorridorPreview';
 import { useSaveAlert } from './useSaveAlert';
 import { WeekdaysField } from './WeekdaysField';
@@ -42,10 +42,10 @@ function AlertFormBody({ editedAlert }: { editedAlert?: Alert }): ReactNode {
   const navigation = useNavigation();
   const form = useRouteForm(editedAlert && toRoute(editedAlert));
   const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
-  const alertSave = useSaveAlert(editedAlert);
+  const saveAlertMutation = useSaveAlert(editedAlert);
 
   function saveAlert(route: Route): void {
-    alertSave.mutate(route, {
+    saveAlertMutation.mutate(route, {
       onSuccess: () => {
         markSaved();
         navigation.goBack();
@@ -59,7 +59,7 @@ function AlertFormBody({ editedAlert }: { editedAlert?: Alert }): ReactNode {
       footer={
         <Button
           label={t('alerts.save')}
-          isBusy={alertSave.isPending}
+          isBusy={saveAlertMutation.isPending}
           onPress={form.handleSubmit(saveAlert)}
         />
       }

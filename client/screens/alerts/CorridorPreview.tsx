@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { createSearchQueryOptions } from '@/api/search-query';
 import { AppText } from '@/components/AppText';
 import { Illustration } from '@/components/artwork/Illustration';
 import { Card } from '@/components/Card';
@@ -14,6 +13,7 @@ import type { RouteForm } from '@/components/route/useRouteForm';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
 import { DEFAULT_SEARCH, isSamePosition, type SearchArea } from '@/domain/search';
+import { createSearchQueryOptions } from '@/domain/search-query';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeMatchCount } from './describe-match-count';

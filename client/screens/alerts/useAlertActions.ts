@@ -17,8 +17,8 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
   const showToast = useToast();
   const askConfirmation = useConfirmation();
   const { id: alertId, origin, destination } = alert;
-  const alertSave = useSaveAlert();
-  const alertDeletion = useApiMutation({
+  const saveAlertMutation = useSaveAlert();
+  const deleteAlertMutation = useApiMutation({
     mutationFn: () => deleteAlert({ path: { alertId } }),
     onSuccess: () => showToast({ tone: 'success', title: t('alerts.deleted') }),
   });
@@ -33,7 +33,7 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
       isDestructive: true,
     });
     if (isConfirmed) {
-      alertDeletion.mutate();
+      deleteAlertMutation.mutate();
     }
   }
 
@@ -51,7 +51,7 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
     canAddReturnTrip && {
       icon: 'repeat',
       label: t('alerts.addReturnTrip'),
-      onPress: () => alertSave.mutate(createReturnRoute(alert)),
+      onPress: () => saveAlertMutation.mutate(createReturnRoute(alert)),
     },
     { icon: 'trash-2', label: t('alerts.delete'), isDestructive: true, onPress: confirmDeletion },
   ];

@@ -2,10 +2,10 @@ import type { UseMutationResult } from '@tanstack/react-query';
 
 import { createAlert, updateAlert } from '@api/sdk.gen';
 import type { Alert } from '@api/types.gen';
-import { usePushPermission } from '@/components/notifications/usePushPermission';
 import { useToast } from '@/contexts/ToastContext';
 import type { Route } from '@/domain/search';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { usePushPermission } from '@/hooks/usePushPermission';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
 

@@ -10,8 +10,8 @@ import { Photo } from '@/components/photo/Photo';
 import { PhotoPager } from '@/components/photo/PhotoPager';
 import { FIXED_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import type { ScreenProps } from '@/constants/routes';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 
 export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
   const t = useTranslation();

@@ -11,10 +11,10 @@ import { ResultView } from '@/components/ResultView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { ScreenProps } from '@/constants/routes';
 import { RoleContext } from '@/contexts/role-context';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { CancellationFormView } from './CancellationFormView';
 import { CancelledView } from './CancelledView';
 
@@ -23,13 +23,13 @@ export function CancellationScreen({ route, navigation }: ScreenProps<'Cancellat
   const t = useTranslation();
   const path = { parcelId: route.params.parcelId };
   const query = useQuery({ ...getCancellationPreviewOptions({ path }), gcTime: 0 });
-  const cancellation = useApiMutation({
+  const cancelMutation = useApiMutation({
     mutationFn: (body: CancellationForm) => cancelParcel({ path, body }),
   });
   // The API also refuses the preview after the user's own cancellation, which is no failure.
   const isUnavailable =
     getErrorBody(query.error)?.code === 'action_not_allowed' &&
-    (cancellation.isIdle || cancellation.isError);
+    (cancelMutation.isIdle || cancelMutation.isError);
 
   return (
     <Screen header={<ScreenHeader title={t('cancellation.title')} />}>
@@ -48,14 +48,14 @@ export function CancellationScreen({ route, navigation }: ScreenProps<'Cancellat
         <QueryView query={query}>
           {(preview) => (
             <RoleContext value={preview.role}>
-              {cancellation.isSuccess ? (
+              {cancelMutation.isSuccess ? (
                 <CancelledView preview={preview} onDone={navigation.goBack} />
               ) : (
                 <CancellationFormView
                   preview={preview}
-                  isBusy={cancellation.isPending}
+                  isBusy={cancelMutation.isPending}
                   onSubmit={(reason) =>
-                    cancellation.mutate({ reason, expectedRefundCents: preview.refundCents })
+                    cancelMutation.mutate({ reason, expectedRefundCents: preview.refundCents })
                   }
                 />
               )}

@@ -45,7 +45,7 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
 
   function loadOlderMessages(): void {
     if (query.hasNextPage) {
-      // A refetch under way may be bringing missed messages, so it must finish.
+      // A refetch in flight may be bringing missed messages, so it must finish.
       void query.fetchNextPage({ cancelRefetch: false });
     }
   }

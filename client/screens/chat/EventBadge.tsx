@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ConversationEvent } from '@api/types.gen';
-import { Badge, type BadgeProps } from '@/components/Badge';
+import { Badge } from '@/components/Badge';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
+import type { BadgeProps } from '@/domain/status-badge';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { EventItem } from './thread-items';
@@ -16,7 +17,7 @@ const APPEARANCES: Record<ConversationEvent, Pick<BadgeProps, 'icon' | 'tone'>> 
   offer_withdrawn: { icon: 'corner-up-left', tone: 'neutral' },
   offer_expired: { icon: 'clock', tone: 'neutral' },
   booked: { icon: 'check', tone: 'success' },
-  picked_up: { icon: 'truck', tone: 'underWay' },
+  picked_up: { icon: 'truck', tone: 'inTransit' },
   delivered: { icon: 'package', tone: 'success' },
   completed: { icon: 'check-circle', tone: 'success' },
   cancelled: { icon: 'x-circle', tone: 'error' },

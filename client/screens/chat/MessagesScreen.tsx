@@ -5,14 +5,14 @@ import type { Conversation, Ticket, Timestamp } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
-import { usePushPermission } from '@/components/notifications/usePushPermission';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { useAnsweredTickets } from '@/hooks/useAnsweredTickets';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePushPermission } from '@/hooks/usePushPermission';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useAnsweredTickets } from '../support/useAnsweredTickets';
 import { ConversationCard } from './ConversationCard';
 import { SupportThreadCard } from './SupportThreadCard';
 

@@ -6,8 +6,8 @@ import type { Conversation } from '@api/types.gen';
 import type { ComposedMessage } from '@/components/chat/MessageComposer';
 import { Chip, ChipRow } from '@/components/Chip';
 import { SPACING } from '@/constants/layout';
-import { listQuickReplies } from '@/domain/quick-replies';
 import { useTranslation } from '@/hooks/useTranslation';
+import { listQuickReplies } from './quick-replies';
 
 interface QuickRepliesProps {
   conversation: Conversation;

@@ -18,10 +18,10 @@ export function RestrictionNotice({
 }: RestrictionNoticeProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const unblocking = useUnblockUser(conversation.counterpart);
+  const unblockMutation = useUnblockUser(conversation.counterpart);
 
   if (restriction === 'user_blocked' && conversation.isCounterpartBlocked) {
-    const action = { label: t('account.blocks.unblock'), onPress: unblocking.mutate };
+    const action = { label: t('account.blocks.unblock'), onPress: unblockMutation.mutate };
     return <Notice icon="slash" tone="neutral" message={t('chat.blocked')} action={action} />;
   }
   if (restriction === 'account_suspended') {

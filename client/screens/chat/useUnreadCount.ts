@@ -1,6 +1,6 @@
 import { listConversationsInfiniteOptions } from '@api/@tanstack/react-query.gen';
+import { useAnsweredTickets } from '@/hooks/useAnsweredTickets';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { useAnsweredTickets } from '../support/useAnsweredTickets';
 
 /** Counts the unread messages of conversations and support threads. */
 export function useUnreadCount(): number {

@@ -9,10 +9,10 @@ import { Divider } from '@/components/Divider';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { ResultView } from '@/components/ResultView';
 import { ScreenBody } from '@/components/ScreenBody';
+import type { ScreenProps } from '@/constants/routes';
 import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 
 export function BookedView({ checkout }: { checkout: Checkout }): ReactNode {
   const t = useTranslation();

@@ -7,8 +7,8 @@ import { getErrorBody } from '@/api/errors';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { ScreenProps } from '@/constants/routes';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { CheckoutEndedView } from './CheckoutResultViews';
 import { PaymentFlow } from './PaymentFlow';
 

@@ -5,8 +5,8 @@ import { payForParcel } from '@api/sdk.gen';
 import type { Checkout, PaymentResult } from '@api/types.gen';
 import { resolveApiUrl } from '@/api/http';
 import { type CardDetails, createCardToken } from '@/api/payment-tokens';
+import { URL_PREFIX } from '@/constants/linking';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { URL_PREFIX } from '@/navigation/linking';
 
 const CHECK_INTERVAL_MS = 3000;
 /** Matches no screen: the redirect only closes the bank's page. */
@@ -33,7 +33,7 @@ export function usePayment({ parcel, paymentTokenUrl, isPaymentPending }: Checko
     return data;
   }
 
-  const bankConfirmation = useApiMutation({
+  const bankConfirmationMutation = useApiMutation({
     mutationFn: async (actionUrl: string) => {
       // An ephemeral session spares iOS users a prompt about "signing in" to the bank's domain.
       await openAuthSessionAsync(resolveApiUrl(actionUrl), RETURN_URL, {
@@ -43,14 +43,14 @@ export function usePayment({ parcel, paymentTokenUrl, isPaymentPending }: Checko
     },
   });
 
-  const attempt = useApiMutation({
+  const payMutation = useApiMutation({
     mutationFn: async (card: CardDetails) => {
       const { token } = await createCardToken(paymentTokenUrl, { ...card, returnUrl: RETURN_URL });
       return requestResult(token);
     },
     onSuccess: ({ actionUrl }) => {
       if (actionUrl) {
-        bankConfirmation.mutate(actionUrl);
+        bankConfirmationMutation.mutate(actionUrl);
       }
     },
   });
@@ -71,9 +71,9 @@ export function usePayment({ parcel, paymentTokenUrl, isPaymentPending }: Checko
 
   return {
     result,
-    isBusy: attempt.isPending || bankConfirmation.isPending,
-    payWithCard: attempt.mutate,
-    openBankPage: bankConfirmation.mutate,
+    isBusy: payMutation.isPending || bankConfirmationMutation.isPending,
+    payWithCard: payMutation.mutate,
+    openBankPage: bankConfirmationMutation.mutate,
     abandonAttempt: () => setResult(undefined),
   };
 }

@@ -1,10 +1,10 @@
 import type { Delivery, DeliveryDay } from '@api/types.gen';
-import type { BadgeProps } from '@/components/Badge';
-import { type DeliveryStep, getDeliveryStep } from '@/domain/delivery-step';
+import type { HandoverEntry } from '@/domain/handover-progress';
 import { findParcelEntries } from '@/domain/handover-progress';
-import type { HandoverEntry } from '@/offline/handover-queue';
+import type { BadgeProps } from '@/domain/status-badge';
+import { type DeliveryStep, getDeliveryStep } from './delivery-step';
 
-type Group = 'attention' | 'underWay' | 'booked' | 'offers' | 'delivered' | 'history';
+type Group = 'attention' | 'inTransit' | 'booked' | 'offers' | 'delivered' | 'history';
 
 export const APPEARANCES_BY_STEP: Record<
   DeliveryStep,
@@ -12,8 +12,8 @@ export const APPEARANCES_BY_STEP: Record<
 > = {
   codeRefused: { group: 'attention', tone: 'error', icon: 'alert-circle' },
   disputed: { group: 'attention', tone: 'warning' },
-  codeQueued: { group: 'underWay', tone: 'warning', icon: 'clock' },
-  toDeliver: { group: 'underWay', tone: 'underWay', icon: 'truck' },
+  codeQueued: { group: 'inTransit', tone: 'warning', icon: 'clock' },
+  toDeliver: { group: 'inTransit', tone: 'inTransit', icon: 'truck' },
   toPickUp: { group: 'booked', tone: 'driver', icon: 'map-pin' },
   accepted: { group: 'offers', tone: 'success' },
   pending: { group: 'offers', icon: 'clock' },
@@ -56,6 +56,6 @@ export function listDeliveryRows(
   const dayRows = days
     .filter((day, index) => index === 0 || day.stops.length > 2)
     .map((day): DeliveryRow => ({ type: 'day', key: day.date, day }));
-  const otherGroups: Group[] = ['underWay', 'booked', 'offers', 'delivered', 'history'];
+  const otherGroups: Group[] = ['inTransit', 'booked', 'offers', 'delivered', 'history'];
   return [...listGroupRows('attention'), ...dayRows, ...otherGroups.flatMap(listGroupRows)];
 }

@@ -38,17 +38,21 @@ export function NotificationSettingsScreen(): ReactNode {
 
 function GroupSwitches({ settings }: { settings: NotificationSettings }): ReactNode {
   const t = useTranslation();
-  const settingsUpdate = useApiMutation({
+  const updateSettingsMutation = useApiMutation({
     mutationFn: (body: NotificationSettings) => updateNotificationSettings({ body }),
-    // Saves in turn, so that the last switch pressed is the last to reach the server.
+    // Saves are serialized, so that the last switch pressed is the last to reach the server.
     scope: { id: 'notificationSettings' },
   });
   // A switch moves at once, and moves back if the save fails.
-  const { mutedGroups } = settingsUpdate.isPending ? settingsUpdate.variables : settings;
+  const { mutedGroups } = updateSettingsMutation.isPending
+    ? updateSettingsMutation.variables
+    : settings;
 
   function switchGroup(group: NotificationGroup, isEnabled: boolean): void {
     const otherGroups = mutedGroups.filter((mutedGroup) => mutedGroup !== group);
-    settingsUpdate.mutate({ mutedGroups: isEnabled ? otherGroups : [...otherGroups, group] });
+    updateSettingsMutation.mutate({
+      mutedGroups: isEnabled ? otherGroups : [...otherGroups, group],
+    });
   }
 
   return (

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import type { Offer, ParcelDetail } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
 import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
-import { getParcelAvailability } from '@/domain/parcel-availability';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getToday } from '@/lib/calendar';
+import { getParcelAvailability } from './parcel-availability';
 
 const APPEARANCES_BY_OFFER_STATE = {
   pending: { icon: 'clock', tone: 'driver' },

@@ -47,7 +47,7 @@ export function OfferSheet({ parcel, onClose }: OfferSheetProps): ReactNode {
       pickupDate: firstDate,
     },
   });
-  const offerCreation = useApiMutation({
+  const createOfferMutation = useApiMutation({
     mutationFn: (body: OfferForm) => createOffer({ path: { parcelId: parcel.id }, body }),
     onError: useFormErrorHandler(form),
     onSuccess: () => showToast({ tone: 'success', title: t('parcelDetail.offer.sent') }),
@@ -61,9 +61,9 @@ export function OfferSheet({ parcel, onClose }: OfferSheetProps): ReactNode {
       footer={
         <Button
           label={t('parcelDetail.offer.send')}
-          isBusy={offerCreation.isPending}
+          isBusy={createOfferMutation.isPending}
           onPress={form.handleSubmit((offer) =>
-            offerCreation.mutate(offer, { onSuccess: onClose }),
+            createOfferMutation.mutate(offer, { onSuccess: onClose }),
           )}
         />
       }

@@ -7,12 +7,12 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
-import { getParcelAvailability } from '@/domain/parcel-availability';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useOpenParcel } from '@/hooks/useOpenParcel';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { OfferSheet } from './OfferSheet';
+import { getParcelAvailability } from './parcel-availability';
 import { WithdrawButton } from './WithdrawButton';
 
 const MIN_WIDTH_FOR_MESSAGE_LABEL = 375;

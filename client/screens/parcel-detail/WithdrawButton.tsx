@@ -11,7 +11,7 @@ export function WithdrawButton({ offerId }: { offerId: string }): ReactNode {
   const t = useTranslation();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
-  const withdrawal = useApiMutation({
+  const withdrawMutation = useApiMutation({
     mutationFn: () => withdrawOffer({ path: { offerId } }),
     onSuccess: () => showToast({ tone: 'success', title: t('parcelDetail.withdraw.done') }),
   });
@@ -25,7 +25,7 @@ export function WithdrawButton({ offerId }: { offerId: string }): ReactNode {
       isDestructive: true,
     });
     if (isConfirmed) {
-      withdrawal.mutate();
+      withdrawMutation.mutate();
     }
   }
 
@@ -34,7 +34,7 @@ export function WithdrawButton({ offerId }: { offerId: string }): ReactNode {
       grow
       variant="subtle"
       label={t('parcelDetail.withdraw.action')}
-      isBusy={withdrawal.isPending}
+      isBusy={withdrawMutation.isPending}
       onPress={confirmWithdrawal}
     />
   );

@@ -5,9 +5,9 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '@/constants/layout';
+import type { ParcelsView } from '@/constants/routes';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ParcelsView } from '@/navigation/routes';
 
 const VIEWS: ParcelsView[] = ['find', 'shipments', 'deliveries'];
 

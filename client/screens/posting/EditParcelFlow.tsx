@@ -30,7 +30,7 @@ export function EditParcelFlow({ shipment, content }: EditParcelFlowProps): Reac
   const markSaved = useUnsavedChangesGuard(wizard.hasChanges);
   const offerCount = shipment.pendingOfferCount;
 
-  const edit = useApiMutation({
+  const editMutation = useApiMutation({
     mutationFn: (body: ParcelForm) => editParcel({ path: { parcelId: shipment.id }, body }),
     onSuccess: () => {
       markSaved();
@@ -46,7 +46,7 @@ export function EditParcelFlow({ shipment, content }: EditParcelFlowProps): Reac
       OFFER_TERM_FIELDS.some((name) => wizard.form.getFieldState(name).isDirty);
     const expiresOffers = offerCount > 0 && hasTermChanges;
     if (!expiresOffers || (await confirmOfferExpiry())) {
-      edit.mutate(body);
+      editMutation.mutate(body);
     }
   }
 
@@ -73,10 +73,14 @@ export function EditParcelFlow({ shipment, content }: EditParcelFlowProps): Reac
           />
         )
       }
-      headerButton={{ label: t('common.save'), disabled: edit.isPending, onPress: submitChanges }}
+      headerButton={{
+        label: t('common.save'),
+        disabled: editMutation.isPending,
+        onPress: submitChanges,
+      }}
       submitButton={{
         label: t('posting.edit.save'),
-        isBusy: edit.isPending,
+        isBusy: editMutation.isPending,
         onPress: submitChanges,
       }}
     />

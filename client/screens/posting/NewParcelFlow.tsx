@@ -27,11 +27,11 @@ export function NewParcelFlow({ draft }: { draft?: Draft }): ReactNode {
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isDraftSaved = useRef(false);
 
-  const publication = useApiMutation({
+  const publishMutation = useApiMutation({
     mutationFn: (form: ParcelForm) => publishParcel({ body: { ...form, id } }),
     onError: wizard.showError,
   });
-  const draftSave = useApiMutation({
+  const saveDraftMutation = useApiMutation({
     mutationFn: (body: DraftContent) => saveDraft({ path: { draftId: id }, body }),
     onSuccess: () => {
       isDraftSaved.current = true;
@@ -40,14 +40,14 @@ export function NewParcelFlow({ draft }: { draft?: Draft }): ReactNode {
     },
     onError: wizard.showError,
   });
-  const submitDraft = (): void => wizard.submitDraft(draftSave.mutate);
+  const submitDraft = (): void => wizard.submitDraft(saveDraftMutation.mutate);
 
-  usePreventRemove(wizard.hasChanges && !publication.isSuccess, ({ data: { action } }) =>
+  usePreventRemove(wizard.hasChanges && !publishMutation.isSuccess, ({ data: { action } }) =>
     isDraftSaved.current ? navigation.dispatch(action) : setBlockedAction(action),
   );
 
-  if (publication.isSuccess) {
-    return <PublishedResult shipment={publication.data.data} onDone={openShipments} />;
+  if (publishMutation.isSuccess) {
+    return <PublishedResult shipment={publishMutation.data.data} onDone={openShipments} />;
   }
   return (
     <>
@@ -61,18 +61,18 @@ export function NewParcelFlow({ draft }: { draft?: Draft }): ReactNode {
         }
         headerButton={{
           label: t('posting.saveDraft'),
-          disabled: draftSave.isPending || publication.isPending,
+          disabled: saveDraftMutation.isPending || publishMutation.isPending,
           onPress: submitDraft,
         }}
         submitButton={{
           label: t('posting.publish'),
-          isBusy: publication.isPending,
-          onPress: () => wizard.submitParcel(publication.mutate),
+          isBusy: publishMutation.isPending,
+          onPress: () => wizard.submitParcel(publishMutation.mutate),
         }}
       />
       {blockedAction && (
         <LeaveSheet
-          isSaving={draftSave.isPending}
+          isSaving={saveDraftMutation.isPending}
           onSave={submitDraft}
           onDiscard={() => navigation.dispatch(blockedAction)}
           onClose={() => setBlockedAction(undefined)}

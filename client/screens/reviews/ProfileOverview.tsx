@@ -13,7 +13,7 @@ import { RatingDistributionCard } from './RatingDistributionCard';
 export function ProfileOverview({ profile }: { profile: PublicProfile }): ReactNode {
   const t = useTranslation();
   const { formatDate } = useFormatters();
-  const unblocking = useUnblockUser(profile);
+  const unblockMutation = useUnblockUser(profile);
   const { vehicleType, shipmentCount, ratingAvg } = profile;
 
   return (
@@ -23,7 +23,7 @@ export function ProfileOverview({ profile }: { profile: PublicProfile }): ReactN
           tone="warning"
           icon="slash"
           message={t('account.blocks.blocked', { name: profile.displayName ?? '' })}
-          action={{ label: t('account.blocks.unblock'), onPress: unblocking.mutate }}
+          action={{ label: t('account.blocks.unblock'), onPress: unblockMutation.mutate }}
         />
       )}
       <ProfileCard user={profile}>

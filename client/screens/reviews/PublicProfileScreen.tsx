@@ -12,10 +12,10 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UserMenu } from '@/components/user/UserMenu';
+import type { ScreenProps } from '@/constants/routes';
 import { useAccount } from '@/hooks/useAccount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { ProfileOverview } from './ProfileOverview';
 import { ReviewCard } from './ReviewCard';
 

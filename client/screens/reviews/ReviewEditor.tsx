@@ -40,7 +40,7 @@ export function ReviewEditor({ subject }: { subject: ReviewSubject }): ReactNode
   const { field: starsField, fieldState: starsState } = useController({ control, name: 'stars' });
   useUnsavedChangesGuard(useFormState({ control }).isDirty);
 
-  const reviewCreation = useApiMutation({
+  const createReviewMutation = useApiMutation({
     mutationFn: (body: ReviewForm) => createReview({ path: { parcelId: parcel.id }, body }),
   });
 
@@ -50,8 +50,8 @@ export function ReviewEditor({ subject }: { subject: ReviewSubject }): ReactNode
       footer={
         <Button
           label={t('reviews.form.submit')}
-          isBusy={reviewCreation.isPending}
-          onPress={form.handleSubmit((body) => reviewCreation.mutate(body))}
+          isBusy={createReviewMutation.isPending}
+          onPress={form.handleSubmit((body) => createReviewMutation.mutate(body))}
         />
       }
     >

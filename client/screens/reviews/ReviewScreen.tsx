@@ -12,9 +12,9 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
+import type { ScreenProps } from '@/constants/routes';
 import { RoleContext } from '@/contexts/role-context';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { ReviewEditor } from './ReviewEditor';
 import { StarRating } from './StarRating';
 

@@ -6,11 +6,11 @@ import type { HandoverAction, RouteSheet } from '@api/types.gen';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { ScreenProps } from '@/constants/routes';
 import { findHandoverEvent } from '@/domain/handover-progress';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { CodeForm } from './code-entry/CodeForm';
 import {
   AcceptedResult,

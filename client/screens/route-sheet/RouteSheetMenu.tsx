@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 
 import type { RouteSheet } from '@api/types.gen';
 import { ActionMenu } from '@/components/ActionMenu';
-import { DriverHelpSheet } from '@/components/support/DriverHelpSheet';
 import { useTranslation } from '@/hooks/useTranslation';
+import { DriverHelpSheet } from './DriverHelpSheet';
 import { useParcelEntries } from './useParcelEntries';
 
 export function RouteSheetMenu({ sheet }: { sheet: RouteSheet }): ReactNode {

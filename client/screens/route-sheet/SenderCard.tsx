@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { RouteSheet } from '@api/types.gen';
+import { formatPhone } from '@shared/format-phone';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
@@ -9,7 +10,6 @@ import { WrappingCell } from '@/components/WrappingCell';
 import { useCallPhone } from '@/hooks/useCallPhone';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatPhone } from '@/lib/format-phone';
 
 export function SenderCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   const t = useTranslation();

@@ -3,14 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import type { HandoverAction, RouteSheet } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
-import { Badge, type BadgeProps } from '@/components/Badge';
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { PhotoButton } from '@/components/photo/PhotoButton';
 import { Column, Row } from '@/components/Stack';
+import type { HandoverEntry } from '@/domain/handover-progress';
 import { findHandoverEvent, STOP_NAMES_BY_ACTION } from '@/domain/handover-progress';
+import type { BadgeProps } from '@/domain/status-badge';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { HandoverEntry } from '@/offline/handover-queue';
 import { formatTown } from './maps-url';
 import { PickupCode } from './PickupCode';
 import { StopDirections } from './StopDirections';

@@ -2,15 +2,16 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PrivateStop, RouteSheet } from '@api/types.gen';
+import { formatPhone } from '@shared/format-phone';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
+import type { IconName } from '@/constants/icons';
 import { describeStopAccess } from '@/domain/stop-access';
 import { useCallPhone } from '@/hooks/useCallPhone';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatPhone } from '@/lib/format-phone';
 import { useOpenMaps } from './useOpenMaps';
 
 interface StopDirectionsProps {

@@ -21,13 +21,13 @@ export function useSearchAlert(): SearchAlert {
   const route = area.kind === 'route' ? area.route : undefined;
   const alerts =
     useQuery({ ...listAlertsOptions(), enabled: route !== undefined }).data?.items ?? [];
-  const alertSave = useSaveAlert();
+  const saveAlertMutation = useSaveAlert();
 
   return {
     isSaved:
       route !== undefined && alerts.some((alert) => alert.active && hasSameEnds(alert, route)),
-    isSaving: alertSave.isPending,
-    saveAlert: () => (route ? alertSave.mutate(route) : navigation.navigate('AlertForm')),
+    isSaving: saveAlertMutation.isPending,
+    saveAlert: () => (route ? saveAlertMutation.mutate(route) : navigation.navigate('AlertForm')),
     openAlerts: () => navigation.navigate('Home', { screen: 'Alerts' }),
   };
 }

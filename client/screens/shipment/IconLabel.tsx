@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
+import type { IconName } from '@/constants/icons';
 
 export function IconLabel({ icon, label }: { icon: IconName; label: string }): ReactNode {
   return (

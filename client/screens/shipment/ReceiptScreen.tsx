@@ -16,10 +16,10 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column, Row } from '@/components/Stack';
+import type { ScreenProps } from '@/constants/routes';
 import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 
 export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): ReactNode {
   const t = useTranslation();

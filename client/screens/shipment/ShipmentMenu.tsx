@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import type { Shipment } from '@api/types.gen';
 import { ActionMenu } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
-import { TrackingLinksSheet } from '@/components/tracking/TrackingLinksSheet';
 import { useTranslation } from '@/hooks/useTranslation';
+import { TrackingLinksSheet } from './TrackingLinksSheet';
 
 export function ShipmentMenu({ shipment }: { shipment: Shipment }): ReactNode {
   const t = useTranslation();

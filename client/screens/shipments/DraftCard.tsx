@@ -21,7 +21,7 @@ export function DraftCard({ draft: { id, content } }: { draft: Draft }): ReactNo
   const askConfirmation = useConfirmation();
   const showToast = useToast();
   const title = content.title || t('shipments.draft.untitled');
-  const deletion = useApiMutation({
+  const deleteMutation = useApiMutation({
     mutationFn: () => deleteDraft({ path: { draftId: id } }),
     onSuccess: () => showToast({ tone: 'success', title: t('shipments.draft.deleted') }),
   });
@@ -34,7 +34,7 @@ export function DraftCard({ draft: { id, content } }: { draft: Draft }): ReactNo
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate();
+      deleteMutation.mutate();
     }
   }
 
@@ -54,7 +54,7 @@ export function DraftCard({ draft: { id, content } }: { draft: Draft }): ReactNo
           icon="trash-2"
           variant="subtle"
           label={t('shipments.draft.delete', { title })}
-          disabled={deletion.isPending}
+          disabled={deleteMutation.isPending}
           onPress={confirmDeletion}
         />
       </View>

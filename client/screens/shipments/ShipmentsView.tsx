@@ -7,11 +7,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { GroupHeading } from '@/components/Headings';
 import { PagedList } from '@/components/PagedList';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
-import { describeNextAction } from '@/domain/shipment-summary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { DraftCard } from './DraftCard';
 import type { ShipmentRow } from './shipment-rows';
+import { describeNextAction } from './shipment-summary';
 import { useShipmentRows } from './useShipmentRows';
 
 export function ShipmentsView(): ReactNode {

@@ -23,7 +23,7 @@ export function ResendCodeButton({
   const showToast = useToast();
   const [sentAt, setSentAt] = useState(Date.now);
   const remainingSeconds = useRemainingSeconds(sentAt + RESEND_DELAY_MS);
-  const codeRequest = useApiMutation({
+  const requestCodeMutation = useApiMutation({
     mutationFn: () => requestSignInCode({ body: { email, locale } }),
     onSuccess: () => {
       setSentAt(Date.now());
@@ -40,8 +40,8 @@ export function ResendCodeButton({
           : t('signIn.resend')
       }
       disabled={remainingSeconds > 0}
-      isBusy={codeRequest.isPending}
-      onPress={codeRequest.mutate}
+      isBusy={requestCodeMutation.isPending}
+      onPress={requestCodeMutation.mutate}
     />
   );
 }

@@ -13,11 +13,11 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
+import type { ScreenProps } from '@/constants/routes';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useSessionContext } from '@/contexts/SessionContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { ResendCodeButton } from './ResendCodeButton';
 
 const CODE_LENGTH = CodeVerificationSchema.properties.code.maxLength;
@@ -28,17 +28,17 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
   const { locale } = usePreferences();
   const { store } = useSessionContext();
   const [typedCode, setTypedCode] = useState('');
-  const verification = useApiMutation({
+  const verifyMutation = useApiMutation({
     mutationFn: async (code: string) =>
       store.signIn((await verifySignInCode({ body: { email, code, locale } })).data),
     onError: (error) => getErrorBody(error) && setTypedCode(''),
   });
-  const remainingAttemptCount = getErrorBody(verification.error)?.remainingAttemptCount;
+  const remainingAttemptCount = getErrorBody(verifyMutation.error)?.remainingAttemptCount;
 
   function changeCode(code: string): void {
     setTypedCode(code);
-    if (code.length === CODE_LENGTH && !verification.isPending) {
-      verification.mutate(code);
+    if (code.length === CODE_LENGTH && !verifyMutation.isPending) {
+      verifyMutation.mutate(code);
     }
   }
 
@@ -50,8 +50,8 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
           <Button
             label={t('signIn.submit')}
             disabled={typedCode.length < CODE_LENGTH}
-            isBusy={verification.isPending}
-            onPress={() => verification.mutate(typedCode)}
+            isBusy={verifyMutation.isPending}
+            onPress={() => verifyMutation.mutate(typedCode)}
           />
         }
       >
@@ -65,11 +65,11 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
           autoComplete="one-time-code"
           autoFocus
         />
-        {verification.error && (
+        {verifyMutation.error && (
           <Notice
             tone="error"
             icon="alert-circle"
-            title={describeError(verification.error, t)}
+            title={describeError(verifyMutation.error, t)}
             message={
               remainingAttemptCount === undefined
                 ? undefined
@@ -81,7 +81,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
           <AppText variant="small" color="muted" align="center">
             {t('signIn.spamHint')}
           </AppText>
-          <ResendCodeButton email={email} onSent={verification.reset} />
+          <ResendCodeButton email={email} onSent={verifyMutation.reset} />
         </Column>
       </ScreenBody>
     </Screen>

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
-import { LogoMark, WelcomeScene } from '@/components/artwork/brand-artwork';
 import { Column, Row } from '@/components/Stack';
 import { GRADIENTS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
+import { LogoMark, WelcomeScene } from './brand-artwork';
 
 export function WelcomeHero(): ReactNode {
   const t = useTranslation();

@@ -13,13 +13,13 @@ import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
+import type { ScreenProps } from '@/constants/routes';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useSessionContext } from '@/contexts/SessionContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { WelcomeHero } from './WelcomeHero';
 
 /** Keeps the error and the button, both under the field, above the keyboard. */
@@ -36,7 +36,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 
   const openCodeScreen = (): void =>
     navigation.navigate('SignInCode', { email: form.getValues('email').trim() });
-  const codeRequest = useApiMutation({
+  const requestCodeMutation = useApiMutation({
     mutationFn: (email: string) => requestSignInCode({ body: { email, locale } }),
     onSuccess: openCodeScreen,
     onError: (error) => {
@@ -48,8 +48,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   });
   const submitEmail = form.handleSubmit(({ email }) => {
     // The return key stays active during the request, and a second request would be rate-limited.
-    if (!codeRequest.isPending) {
-      codeRequest.mutate(email);
+    if (!requestCodeMutation.isPending) {
+      requestCodeMutation.mutate(email);
     }
   });
 
@@ -81,10 +81,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         />
         <Button
           label={t('signIn.requestCode')}
-          isBusy={codeRequest.isPending}
+          isBusy={requestCodeMutation.isPending}
           onPress={submitEmail}
         />
-        {getErrorBody(codeRequest.error)?.code === 'rate_limited' ? (
+        {getErrorBody(requestCodeMutation.error)?.code === 'rate_limited' ? (
           <Button variant="text" isCompact label={t('signIn.haveCode')} onPress={openCodeScreen} />
         ) : (
           <AppText variant="small" color="muted" align="center">

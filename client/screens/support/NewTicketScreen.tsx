@@ -11,13 +11,13 @@ import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { ScreenProps } from '@/constants/routes';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import type { ScreenProps } from '@/navigation/routes';
 import { DisputeShortcut } from './DisputeShortcut';
 import { OptionsField } from './OptionsField';
 import { ParcelField } from './ParcelField';
@@ -47,7 +47,7 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
   const markSaved = useUnsavedChangesGuard(useFormState({ control }).dirtyFields.body === true);
 
   const { getClientId } = useClientId();
-  const creation = useApiMutation({
+  const createTicketMutation = useApiMutation({
     mutationFn: (values: TicketForm) =>
       createTicket({ body: { ...values, clientId: getClientId(values) } }),
     onSuccess: ({ data: ticket }) => {
@@ -57,7 +57,7 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
     onError: useFormErrorHandler(form),
   });
   const submitTicket = form.handleSubmit(
-    (values) => creation.mutate(values),
+    (values) => createTicketMutation.mutate(values),
     (errors) =>
       errors.topic && showToast({ tone: 'warning', title: t('support.newTicket.topicMissing') }),
   );
@@ -69,7 +69,7 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
         footer={
           <Button
             label={t('support.newTicket.send')}
-            isBusy={creation.isPending}
+            isBusy={createTicketMutation.isPending}
             onPress={submitTicket}
           />
         }

@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { OptionCard } from '@/components/form/OptionCard';
-import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Stack';
+import type { IconName } from '@/constants/icons';
 
 const MIN_GRID_OPTION_WIDTH = 140;
 

@@ -8,11 +8,12 @@ import type { DisputeReason, DisputeTerms, ProblemForm } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
-import type { IconName } from '@/components/Icon';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { PhotoPicker } from '@/components/photo/PhotoPicker';
 import { usePhotoUploads } from '@/components/photo/usePhotoUploads';
 import { ScreenBody } from '@/components/ScreenBody';
+import type { IconName } from '@/constants/icons';
+import type { ScreenProps } from '@/constants/routes';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -20,7 +21,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import type { ScreenProps } from '@/navigation/routes';
 import { OptionsField } from './OptionsField';
 import { useProblemForm } from './useProblemForm';
 
@@ -51,7 +51,7 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
       photos.uploads.length > 0,
   );
 
-  const report = useApiMutation({
+  const reportMutation = useApiMutation({
     mutationFn: (body: ProblemForm) => reportProblem({ path: { parcelId: terms.parcel.id }, body }),
     onSuccess: () => {
       markSaved();
@@ -72,7 +72,7 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
       confirmLabel: t('support.problem.confirm'),
     });
     if (isConfirmed) {
-      report.mutate({ ...values, photoIds: photos.photoIds });
+      reportMutation.mutate({ ...values, photoIds: photos.photoIds });
     }
   }
 
@@ -89,7 +89,7 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
       footer={
         <Button
           label={t('support.problem.send')}
-          isBusy={report.isPending}
+          isBusy={reportMutation.isPending}
           onPress={form.handleSubmit(submitReport, warnOfMissingReason)}
         />
       }

@@ -10,8 +10,8 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { DisputeCard } from '@/components/support/DisputeCard';
+import type { ScreenProps } from '@/constants/routes';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { ReportProblemForm } from './ReportProblemForm';
 
 export function ReportProblemScreen({

@@ -10,9 +10,9 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
+import type { ScreenProps } from '@/constants/routes';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { TicketCard } from './TicketCard';
 
 export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode {

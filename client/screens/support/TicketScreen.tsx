@@ -8,9 +8,9 @@ import {
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { ScreenProps } from '@/constants/routes';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ScreenProps } from '@/navigation/routes';
 import { TicketBanner } from './TicketBanner';
 import { TicketThread } from './TicketThread';
 

@@ -6,6 +6,7 @@ import { getDisputeOptions } from '@api/@tanstack/react-query.gen';
 import { TicketReplyFormSchema } from '@api/schemas.gen';
 import { replyToTicket } from '@api/sdk.gen';
 import type { Ticket, TicketMessage } from '@api/types.gen';
+import { uploadPhotoFile } from '@/api/photo-upload';
 import { Card } from '@/components/Card';
 import { MessageBubble } from '@/components/chat/MessageBubble';
 import { type ComposedMessage, MessageComposer } from '@/components/chat/MessageComposer';
@@ -16,7 +17,6 @@ import { DisputeDecision } from '@/components/support/DisputeDecision';
 import { SPACING } from '@/constants/layout';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-import { uploadPhotoFile } from '@/lib/photos';
 import { TicketOrigin } from './TicketOrigin';
 import { TicketStatusNotice } from './TicketStatusNotice';
 import { useClientId } from './useClientId';
@@ -43,7 +43,7 @@ export function TicketThread({ ticket, messages, onLoadOlder }: TicketThreadProp
   );
 
   const { getClientId, resetClientId } = useClientId();
-  const reply = useApiMutation({
+  const replyMutation = useApiMutation({
     mutationFn: async (message: ComposedMessage) => {
       const photoId = message.photoUri && (await uploadPhotoFile(message.photoUri, 'claim'));
       return replyToTicket({
@@ -83,7 +83,7 @@ export function TicketThread({ ticket, messages, onLoadOlder }: TicketThreadProp
         <MessageComposer
           threadId={ticket.id}
           maxLength={TicketReplyFormSchema.properties.body.maxLength}
-          onSend={reply.mutateAsync}
+          onSend={replyMutation.mutateAsync}
         />
       }
     >

@@ -1,5 +1,5 @@
 import type { Ticket, TicketTopic } from '@api/types.gen';
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/constants/icons';
 
 export const TOPIC_ICONS: Record<TicketTopic, IconName> = {
   payment: 'credit-card',

@@ -13,7 +13,7 @@ interface OwnParcels {
   missingQuery: QueryStatus | undefined;
 }
 
-/** The parcels that the user sends or carries: those under way first, then the latest finished. */
+/** The parcels that the user sends or carries: the active ones first, then the latest finished. */
 export function useOwnParcels(): OwnParcels {
   const queries = [
     useQuery(listShipmentsOptions(ACTIVE)),

@@ -36,7 +36,7 @@ export function TripPlanView({ trip, vehicle, onEdit, onSent }: TripPlanViewProp
   const parcels = (planQuery.data?.stops ?? [])
     .filter((stop) => stop.action === 'pickup')
     .map((stop) => stop.parcel);
-  const offerSubmission = useApiMutation({
+  const sendOffersMutation = useApiMutation({
     mutationFn: () => sendOffers(parcels, trip.date),
     onSuccess: (outcomes) => onSent(outcomes),
   });
@@ -78,8 +78,8 @@ export function TripPlanView({ trip, vehicle, onEdit, onSent }: TripPlanViewProp
             <Button
               label={t('trips.plan.send', { count: parcels.length })}
               disabled={planQuery.isPlaceholderData}
-              isBusy={offerSubmission.isPending || planQuery.isFetching}
-              onPress={offerSubmission.mutate}
+              isBusy={sendOffersMutation.isPending || planQuery.isFetching}
+              onPress={sendOffersMutation.mutate}
             />
           }
         >
@@ -87,7 +87,7 @@ export function TripPlanView({ trip, vehicle, onEdit, onSent }: TripPlanViewProp
           <PlanStops
             trip={trip}
             stops={plan.stops}
-            canRemove={!planQuery.isPlaceholderData && !offerSubmission.isPending}
+            canRemove={!planQuery.isPlaceholderData && !sendOffersMutation.isPending}
             onRemove={(parcelId) => setExcludedParcelIds([...excludedParcelIds, parcelId])}
           />
           {restoreButton}

@@ -1,5 +1,5 @@
 import type { CalendarDate, OfferOutcome, ParcelSummary } from '@api/types.gen';
-import type { NamedPosition } from '@/navigation/routes';
+import type { NamedPosition } from '@/constants/routes';
 
 export interface Trip {
   origin: NamedPosition;

@@ -8,10 +8,10 @@ import { Button } from '@/components/Button';
 import { GradientCard } from '@/components/GradientCard';
 import { Column } from '@/components/Stack';
 import { useToast } from '@/contexts/ToastContext';
-import { getBalanceCaption } from '@/domain/balance-caption';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getBalanceCaption } from './balance-caption';
 
 export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
   const t = useTranslation();
@@ -20,7 +20,7 @@ export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
   const showToast = useToast();
   const balance = formatters.formatExactEuros(wallet.balanceCents);
 
-  const transfer = useApiMutation({
+  const transferMutation = useApiMutation({
     mutationFn: () => createPayout(),
     onSuccess: ({ data }) =>
       showToast({
@@ -63,8 +63,8 @@ export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
         <Button
           variant="surface"
           label={t('wallet.transferNow')}
-          isBusy={transfer.isPending}
-          onPress={transfer.mutate}
+          isBusy={transferMutation.isPending}
+          onPress={transferMutation.mutate}
         />
       )}
     </GradientCard>

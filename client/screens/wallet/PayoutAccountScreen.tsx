@@ -64,7 +64,7 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
   });
   const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
 
-  const accountUpdate = useApiMutation({
+  const updateAccountMutation = useApiMutation({
     mutationFn: async (bankAccount: { iban: string; holderName: string }) => {
       const { token, last4 } = await createBankAccountToken(wallet.paymentTokenUrl, bankAccount);
       await setPayoutAccount({ body: { accountToken: token, last4 } });
@@ -77,8 +77,8 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
   });
   const submitForm = form.handleSubmit((bankAccount) => {
     // The return key stays active while saving, and a second token would count as a replacement.
-    if (!accountUpdate.isPending) {
-      accountUpdate.mutate(bankAccount);
+    if (!updateAccountMutation.isPending) {
+      updateAccountMutation.mutate(bankAccount);
     }
   });
 
@@ -89,7 +89,7 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
         <Button
           icon="lock"
           label={t('wallet.account.save')}
-          isBusy={accountUpdate.isPending}
+          isBusy={updateAccountMutation.isPending}
           onPress={submitForm}
         />
       }

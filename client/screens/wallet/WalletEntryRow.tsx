@@ -3,11 +3,11 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { PayoutStatus, WalletEntry, WalletEntryKind } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
-import type { IconName } from '@/components/Icon';
 import { IconDisc } from '@/components/IconDisc';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import type { Tone } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
 import { SIZES } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenParcel } from '@/hooks/useOpenParcel';

@@ -95,7 +95,7 @@ test('a queued entry that is refused', async ({ app, context }) => {
   await app.captureScreen('route-sheet-entry-refused');
 });
 
-test('a queued entry that a dispute overtakes', async ({ app, context }) => {
+test('a queued entry for a parcel that is disputed meanwhile', async ({ app, context }) => {
   const { sender, driver, parcelId, path, codes } = await createPickedUpParcel();
   await app.openApp(driver, `route-sheets/${parcelId}`);
   await queueEntry(app, 'delivery', codes.delivery);

@@ -1,9 +1,9 @@
-import { getInitials } from '@client/lib/initials';
 import { clsx } from 'clsx';
 import { User } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import type { Account } from '@api/types.gen';
+import { getInitials } from '@shared/initials';
 import { type Tone, TONE_CLASSES } from '@/constants/tones';
 import { Photo } from '../photos/Photo';
 

@@ -1,7 +1,7 @@
-import { formatPhone } from '@client/lib/format-phone';
 import type { ReactNode } from 'react';
 
 import type { Account, Locale } from '@api/types.gen';
+import { formatPhone } from '@shared/format-phone';
 import { formatDate } from '@/lib/format';
 import { Detail } from '../ui/DetailList';
 

@@ -1,9 +1,9 @@
-import { formatPhone } from '@client/lib/format-phone';
 import { Users } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { listAgentUsersOptions } from '@api/@tanstack/react-query.gen';
 import type { AgentUserSummary, ListAgentUsersData } from '@api/types.gen';
+import { formatPhone } from '@shared/format-phone';
 import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatDate, formatUserName } from '@/lib/format';
 import { type Column, RowLink } from '../table/DataTable';

@@ -12,10 +12,11 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useSession } from '@/contexts/SessionContext';
+import type { HandoverEntry } from '@/domain/handover-progress';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
-import { discardEntry, type HandoverEntry } from '@/offline/handover-queue';
+import { discardEntry } from '@/offline/handover-queue';
 import { SendProofButton } from './SendProofButton';
 
 export function AcceptedResult({

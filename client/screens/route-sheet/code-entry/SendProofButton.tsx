@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 
 import { createTicket, replyToTicket } from '@api/sdk.gen';
+import { uploadPhotoFile } from '@/api/photo-upload';
 import { Button } from '@/components/Button';
 import { useSession } from '@/contexts/SessionContext';
+import type { HandoverEntry } from '@/domain/handover-progress';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { uploadPhotoFile } from '@/lib/photos';
-import { discardEntry, type HandoverEntry } from '@/offline/handover-queue';
+import { discardEntry } from '@/offline/handover-queue';
 import { useDeviceServices } from '@/platform/device-services';
 
 /** An entry refused because of a dispute is the driver's evidence, so it opens a ticket. */
@@ -36,7 +37,7 @@ export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode 
     return ticketId;
   }
 
-  const proofSubmission = useApiMutation({
+  const sendProofMutation = useApiMutation({
     mutationFn: sendProof,
     onSuccess: async (ticketId) => {
       navigation.dispatch(StackActions.replace('Ticket', { ticketId }));
@@ -47,8 +48,8 @@ export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode 
     <Button
       icon="send"
       label={t('handover.closed.sendProof')}
-      isBusy={proofSubmission.isPending}
-      onPress={proofSubmission.mutate}
+      isBusy={sendProofMutation.isPending}
+      onPress={sendProofMutation.mutate}
     />
   );
 }

@@ -1,5 +1,4 @@
 import type { SearchResult } from '@api/types.gen';
-import { clusterParcels, type ParcelGroup } from '@/components/map/clustering';
 import {
   CLUSTER_MARKER_SIZE,
   ClusterMarker,
@@ -12,6 +11,7 @@ import { isSamePosition } from '@/domain/search';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { MapMarker } from '@/platform/map-view';
+import { clusterParcels, type ParcelGroup } from './clustering';
 
 const Z_INDEXES = { price: 1, cluster: 2, drop: 3, selectedPrice: 4 };
 

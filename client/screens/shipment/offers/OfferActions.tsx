@@ -31,11 +31,11 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
   const name = getUserName(driver, t);
 
   const openCheckout = (): void => navigation.navigate('Checkout', { parcelId });
-  const acceptance = useApiMutation({
+  const acceptMutation = useApiMutation({
     mutationFn: () => acceptOffer({ path: { offerId } }),
     onSuccess: openCheckout,
   });
-  const decline = useApiMutation({
+  const declineMutation = useApiMutation({
     mutationFn: () => declineOffer({ path: { offerId } }),
     onSuccess: () => showToast({ tone: 'success', title: t('shipment.offers.declined') }),
   });
@@ -52,7 +52,7 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
         confirmLabel: t('shipment.offers.acceptAndPay'),
       }));
     if (isConfirmed) {
-      acceptance.mutate();
+      acceptMutation.mutate();
     }
   }
 
@@ -64,7 +64,7 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
       isDestructive: true,
     });
     if (isConfirmed) {
-      decline.mutate();
+      declineMutation.mutate();
     }
   }
 
@@ -81,8 +81,8 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
         variant="subtle"
         label={t('shipment.offers.decline')}
         accessibilityLabel={t('shipment.offers.declineFrom', { name })}
-        isBusy={decline.isPending}
-        disabled={acceptance.isPending}
+        isBusy={declineMutation.isPending}
+        disabled={acceptMutation.isPending}
         onPress={confirmDecline}
       />
       {offer.status === 'accepted' ? (
@@ -92,8 +92,8 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
           grow
           label={t('shipment.offers.accept')}
           accessibilityLabel={t('shipment.offers.acceptFrom', { name })}
-          isBusy={acceptance.isPending}
-          disabled={decline.isPending}
+          isBusy={acceptMutation.isPending}
+          disabled={declineMutation.isPending}
           onPress={confirmAcceptance}
         />
       )}

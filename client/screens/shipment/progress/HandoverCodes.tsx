@@ -54,7 +54,13 @@ function ProminentCode({ label, code, hint }: CodeProps): ReactNode {
       <AppText variant="label" color="onSolid" align="center">
         {label}
       </AppText>
-      <Row accessible role="img" aria-label={spellCode(label, code)} gap="sm" justify="center">
+      <Row
+        accessible
+        role="img"
+        aria-label={formatAccessibilityLabel(label, code)}
+        gap="sm"
+        justify="center"
+      >
         {[...code].map((digit, index) => (
           <Column
             key={index}
@@ -89,7 +95,7 @@ function CompactCode({ label, code, hint }: CodeProps): ReactNode {
           variant="title"
           color="accent"
           isTabular
-          aria-label={spellCode(label, code)}
+          aria-label={formatAccessibilityLabel(label, code)}
           style={styles.compactCode}
         >
           {code}
@@ -100,7 +106,7 @@ function CompactCode({ label, code, hint }: CodeProps): ReactNode {
 }
 
 /** Screen readers then say each digit, and keep leading zeros. */
-function spellCode(label: string, code: string): string {
+function formatAccessibilityLabel(label: string, code: string): string {
   return `${label}: ${[...code].join(' ')}`;
 }
 

@@ -56,7 +56,7 @@ function ConfirmDeliveryButton({ shipment, driverName }: ProgressActionsProps): 
   const { formatEuros } = useFormatters();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
-  const confirmation = useApiMutation({
+  const confirmMutation = useApiMutation({
     mutationFn: () => confirmDelivery({ path: { parcelId: shipment.id } }),
     onSuccess: () => showToast({ tone: 'success', title: t('shipment.confirm.done') }),
   });
@@ -72,7 +72,7 @@ function ConfirmDeliveryButton({ shipment, driverName }: ProgressActionsProps): 
       cancelLabel: t('shipment.confirm.cancel'),
     });
     if (isConfirmed) {
-      confirmation.mutate();
+      confirmMutation.mutate();
     }
   }
 
@@ -81,7 +81,7 @@ function ConfirmDeliveryButton({ shipment, driverName }: ProgressActionsProps): 
       grow
       label={t('shipment.confirm.action')}
       disabled={!shipment.allowedActions.includes('confirm')}
-      isBusy={confirmation.isPending}
+      isBusy={confirmMutation.isPending}
       onPress={confirmReceipt}
     />
   );
@@ -90,7 +90,7 @@ function ConfirmDeliveryButton({ shipment, driverName }: ProgressActionsProps): 
 function PostAgainButton({ parcelId }: { parcelId: string }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const copy = useApiMutation({
+  const copyMutation = useApiMutation({
     mutationFn: () => copyParcelToDraft({ path: { parcelId } }),
     onSuccess: ({ data: draft }) =>
       navigation.navigate('PostParcel', { source: 'draft', id: draft.id }),
@@ -99,8 +99,8 @@ function PostAgainButton({ parcelId }: { parcelId: string }): ReactNode {
     <Button
       icon="repeat"
       label={t('shipment.postAgain')}
-      isBusy={copy.isPending}
-      onPress={copy.mutate}
+      isBusy={copyMutation.isPending}
+      onPress={copyMutation.mutate}
     />
   );
 }

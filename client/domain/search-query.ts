@@ -6,7 +6,7 @@ import {
 } from '@api/@tanstack/react-query.gen';
 import { searchParcelsAlongRoute, searchParcelsNearby } from '@api/sdk.gen';
 import type { SearchResults } from '@api/types.gen';
-import { canSortByDistance, MAX_RADIUS_KM, type Search } from '@/domain/search';
+import { canSortByDistance, MAX_RADIUS_KM, type Search } from './search';
 
 /** Contains mainland France and Corsica. */
 const COUNTRY_CIRCLE = { center: { latitude: 46.5, longitude: 3 }, radiusKm: MAX_RADIUS_KM };

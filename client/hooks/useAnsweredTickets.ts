@@ -1,6 +1,6 @@
 import { listTicketsInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import type { Ticket } from '@api/types.gen';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePagedQuery } from './usePagedQuery';
 
 interface AnsweredTickets {
   tickets: Ticket[];

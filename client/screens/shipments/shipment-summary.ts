@@ -1,8 +1,8 @@
 import type { ShipmentSummary } from '@api/types.gen';
-import type { BadgeProps } from '@/components/Badge';
+import type { BadgeProps } from '@/domain/status-badge';
+import { getStatusBadge } from '@/domain/status-badge';
 import type { Translate } from '@/i18n/translate';
 import type { Formatters } from '@/lib/formatters';
-import { getStatusBadge } from './status-badge';
 
 export type ShipmentState = Pick<
   ShipmentSummary,
@@ -36,8 +36,8 @@ export function describeNextAction(
       };
     case 'picked_up':
       return {
-        badge: { label: t('shipments.nextActions.keepCode'), tone: 'underWay', icon: 'key' },
-        detail: t('shipments.details.underWay'),
+        badge: { label: t('shipments.nextActions.keepCode'), tone: 'inTransit', icon: 'key' },
+        detail: t('shipments.details.inTransit'),
       };
     case 'delivered':
       return {

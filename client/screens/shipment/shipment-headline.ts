@@ -1,7 +1,7 @@
 import type { Shipment } from '@api/types.gen';
+import { hasDispute } from '@/domain/parcel-history';
 import type { Translate } from '@/i18n/translate';
 import type { Formatters } from '@/lib/formatters';
-import { hasDispute } from './parcel-history';
 
 type ShipmentFacts = Pick<
   Shipment,

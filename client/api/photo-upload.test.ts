@@ -1,4 +1,4 @@
-import { uploadPhotoFile } from './photos';
+import { uploadPhotoFile } from './photo-upload';
 
 it('refuses a missing file, for which fetch resolves with status 404', async () => {
   jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('Not found', { status: 404 }));

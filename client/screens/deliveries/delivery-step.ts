@@ -1,5 +1,5 @@
 import type { OfferStatus, ParcelStatus } from '@api/types.gen';
-import type { EntryStates } from './handover-progress';
+import type { EntryStates } from '@/domain/handover-progress';
 
 /** Where an offer or a booking stands, from its driver's point of view. */
 export type DeliveryStep =

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { registerDeviceToken } from '@api/sdk.gen';
-import { usePushPermission } from '@/components/notifications/usePushPermission';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePushPermission } from '@/hooks/usePushPermission';
+import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { useDeviceServices } from '@/platform/device-services';
 import { useBanner } from './useBanner';
 import { useDeepLinks } from './useDeepLinks';
-import { useSocketEvent } from './useSocketEvent';
 
 export function useNotifications(): void {
   const showBanner = useBanner();

@@ -1,5 +1,5 @@
 import type { Banner, NotificationGroup } from '@api/types.gen';
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/constants/icons';
 import { useToast } from '@/contexts/ToastContext';
 import { useDeepLinks } from './useDeepLinks';
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { getShipmentOptions, listTrackingLinksOptions } from '@api/@tanstack/react-query.gen';
 import { StopNameSchema } from '@api/schemas.gen';
+import { Notice } from '@/components/Notice';
+import { QueryFallback } from '@/components/QueryView';
+import { Sheet } from '@/components/Sheet';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useTranslation } from '@/hooks/useTranslation';
-import { Notice } from '../Notice';
-import { QueryFallback } from '../QueryView';
-import { Sheet } from '../Sheet';
 import { TrackingLinkCard } from './TrackingLinkCard';
 
 interface TrackingLinksSheetProps {

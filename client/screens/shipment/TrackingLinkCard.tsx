@@ -4,15 +4,15 @@ import { Share } from 'react-native';
 
 import { createTrackingLink, revokeTrackingLink } from '@api/sdk.gen';
 import type { Shipment, StopName } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconDisc } from '@/components/IconDisc';
+import { Column, Row } from '@/components/Stack';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { IconDisc } from '../IconDisc';
-import { Column, Row } from '../Stack';
 
 interface TrackingLinkCardProps {
   shipment: Shipment;
@@ -41,18 +41,18 @@ export function TrackingLinkCard({
     });
   }
 
-  const creation = useApiMutation({
+  const createLinkMutation = useApiMutation({
     mutationFn: () => createTrackingLink({ path }),
     onSuccess: ({ data }) => shareLink(data.url),
   });
-  const revocation = useApiMutation({
+  const revokeLinkMutation = useApiMutation({
     mutationFn: () => revokeTrackingLink({ path }),
     onSuccess: () => showToast({ tone: 'success', title: t('tracking.revoked') }),
   });
 
   async function revokeLink(): Promise<void> {
     if (await confirmRevocation()) {
-      revocation.mutate();
+      revokeLinkMutation.mutate();
     }
   }
 
@@ -80,8 +80,8 @@ export function TrackingLinkCard({
           isCompact
           icon="share"
           label={t('tracking.share')}
-          isBusy={creation.isPending}
-          onPress={creation.mutate}
+          isBusy={createLinkMutation.isPending}
+          onPress={createLinkMutation.mutate}
         />
         {isActive && (
           <Button
@@ -89,7 +89,7 @@ export function TrackingLinkCard({
             isCompact
             variant="subtle"
             label={t('tracking.revoke')}
-            isBusy={revocation.isPending}
+            isBusy={revokeLinkMutation.isPending}
             onPress={revokeLink}
           />
         )}

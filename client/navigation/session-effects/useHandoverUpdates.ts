@@ -10,15 +10,16 @@ import {
   listShipmentsInfiniteOptions,
 } from '@api/@tanstack/react-query.gen';
 import type { ErrorBody, ParcelSummary, RouteSheet } from '@api/types.gen';
+import type { StackRoutes } from '@/constants/routes';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useSession } from '@/contexts/SessionContext';
+import type { QueuedHandover } from '@/domain/handover-progress';
 import { findHandoverEvent } from '@/domain/handover-progress';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
 import { useAllPages } from '@/hooks/useAllPages';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { StackRoutes } from '@/navigation/routes';
-import { discardEntry, type QueuedHandover } from '@/offline/handover-queue';
+import { discardEntry } from '@/offline/handover-queue';
 import { useQueueItems } from '@/offline/useQueueItems';
 
 /** Keeps on the phone what a handover needs with no signal, and follows up on queued codes. */
@@ -29,7 +30,7 @@ export function useHandoverUpdates(): void {
   useRefusalAlerts();
 }
 
-function awaitsHandover({ status }: ParcelSummary): boolean {
+function isAwaitingHandover({ status }: ParcelSummary): boolean {
   return status === 'booked' || status === 'picked_up';
 }
 
@@ -41,7 +42,7 @@ function useShipmentPrefetch(): void {
   useAllPages(query);
   useQueries({
     queries: shipments
-      .filter(awaitsHandover)
+      .filter(isAwaitingHandover)
       .map(({ id }) => getShipmentOptions({ path: { parcelId: id } })),
   });
 }
@@ -51,7 +52,7 @@ function useRouteSheetPrefetch(): RouteSheet[] {
   const entries = useQueueItems(useSession().handoverQueue);
   const parcelIds = new Set([
     ...deliveries
-      .filter(({ isBooked, parcel }) => isBooked && awaitsHandover(parcel))
+      .filter(({ isBooked, parcel }) => isBooked && isAwaitingHandover(parcel))
       .map(({ parcel }) => parcel.id),
     ...entries.map(({ payload }) => payload.parcelId),
   ]);
@@ -87,7 +88,7 @@ function useRefusalAlerts(): void {
   const entries = useQueueItems(useSession().handoverQueue);
   const alertedClientIds = useRef(new Set<string>());
 
-  const alertDriver = useEffectEvent(
+  const showRefusalAlert = useEffectEvent(
     async ({ parcelId, parcelTitle, action }: QueuedHandover, refusal: ErrorBody) => {
       const route = navigation?.getCurrentRoute();
       const openEntry =
@@ -116,7 +117,7 @@ function useRefusalAlerts(): void {
     for (const { payload, refusal } of entries) {
       if (refusal && !alertedClientIds.current.has(payload.clientId)) {
         alertedClientIds.current.add(payload.clientId);
-        void alertDriver(payload, refusal);
+        void showRefusalAlert(payload, refusal);
       }
     }
   }, [entries]);

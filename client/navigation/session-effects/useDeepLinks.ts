@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { use } from 'react';
 
-import { LINKING, URL_PREFIX } from '@/navigation/linking';
+import { LINKING, URL_PREFIX } from '@/constants/linking';
 
 interface DeepLinks {
   isUrlShowing: (url: string) => boolean;

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { HelpReasonSchema } from '@api/schemas.gen';
 import { requestDriverHelp } from '@api/sdk.gen';
 import type { HelpRequestForm } from '@api/types.gen';
+import { ReasonSheet } from '@/components/support/ReasonSheet';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-import { ReasonSheet } from './ReasonSheet';
 
 interface DriverHelpSheetProps {
   parcelId: string;
@@ -16,7 +16,7 @@ interface DriverHelpSheetProps {
 export function DriverHelpSheet({ parcelId, onClose }: DriverHelpSheetProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const helpRequest = useApiMutation({
+  const requestHelpMutation = useApiMutation({
     mutationFn: (body: HelpRequestForm) => requestDriverHelp({ path: { parcelId }, body }),
     onSuccess: ({ data: ticket }) => {
       onClose();
@@ -30,8 +30,8 @@ export function DriverHelpSheet({ parcelId, onClose }: DriverHelpSheetProps): Re
       reasons={HelpReasonSchema.enum}
       getAdvice={(reason) => t(`support.driverHelp.advice.${reason}`)}
       submitLabel={t('support.driverHelp.send')}
-      isBusy={helpRequest.isPending}
-      onSubmit={helpRequest.mutate}
+      isBusy={requestHelpMutation.isPending}
+      onSubmit={requestHelpMutation.mutate}
       onClose={onClose}
     />
   );

@@ -9,15 +9,15 @@ import {
   listConversationsInfiniteQueryKey,
 } from '@api/@tanstack/react-query.gen';
 import type { Conversation, Message } from '@api/types.gen';
+import { URL_PREFIX } from '@/constants/linking';
 import { getUserName } from '@/domain/user-name';
 import { useAccount } from '@/hooks/useAccount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { useTranslation } from '@/hooks/useTranslation';
-import { URL_PREFIX } from '@/navigation/linking';
 import { cacheMessage, cacheReadReceipt, prefetchNewMessages } from '@/offline/chat-cache';
 import { refreshQueries } from '@/offline/refresh-queries';
 import { useBanner } from './useBanner';
-import { useSocketEvent } from './useSocketEvent';
 
 /** A message and its read receipt then cost one request for the list, and not two. */
 const LIST_REFRESH_DELAY_MS = 300;
