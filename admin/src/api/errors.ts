@@ -7,6 +7,7 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   action_not_allowed: 'This is no longer possible: something changed in the meantime.',
   agent_is_party: 'You are involved in this case, so another agent has to handle it.',
   agent_only: 'Your account no longer has access to the back office.',
+  conflict: 'This changed while you were working on it. Check it, then try again.',
   dispute_already_settled: 'This dispute has already been settled. Nothing was paid twice.',
   mail_unavailable: 'We can’t send e-mails right now. Try again in a few minutes.',
   nothing_to_pay_out: 'Nothing in this wallet can be paid out right now.',

@@ -6,6 +6,7 @@ export const ERROR_STATUSES = {
   forbidden: 403,
   not_found: 404,
   action_not_allowed: 409,
+  conflict: 409,
   payload_too_large: 413,
   rate_limited: 429,
   internal_error: 500,
