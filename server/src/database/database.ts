@@ -71,9 +71,8 @@ export class Database {
     const executor = this.executorsByClient.get(client) ?? createExecutor(client);
     this.executorsByClient.set(client, executor);
     try {
-      return await executor.transaction((transaction) =>
-        this.currentTransaction.run(transaction, operation),
-      );
+      // `executor` outlives the transaction, so each connection builds a prepared query only once.
+      return await executor.transaction(() => this.currentTransaction.run(executor, operation));
     } finally {
       client.release();
     }

@@ -61,7 +61,7 @@ export const messages = pgTable(
       .notNull()
       .references(() => conversations.id),
     authorId: createUserIdColumn(),
-    /** Repeats the conversation's other party, so that one index counts a user's unread messages. */
+    /** Denormalized from the conversation, so that one index counts a user's unread messages. */
     recipientId: uuid(),
     clientId: uuid(),
     body: text().notNull().default(''),
@@ -70,7 +70,7 @@ export const messages = pgTable(
     priceCents: integer(),
     sentAt: createInstantColumn().notNull(),
     readAt: createInstantColumn(),
-    /** Set while a message that went only to a socket is unread: when it gets a push after all. */
+    /** When an unread message that was delivered only to a socket is also pushed. */
     pushDueAt: createInstantColumn(),
   },
   (table) => [

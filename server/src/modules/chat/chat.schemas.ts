@@ -77,7 +77,7 @@ export const messageFormSchema = z
   .meta({ id: 'MessageForm' });
 export type MessageForm = z.output<typeof messageFormSchema>;
 
-/** What a `message.send` payload needs for its refusal to name the message. */
+/** The part of a `message.send` payload that `message.refused` must echo. */
 export const identifiedPayloadSchema = z.looseObject({ clientId: idSchema });
 export type IdentifiedPayload = z.output<typeof identifiedPayloadSchema>;
 

@@ -5,6 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import type { PageQuery } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
+import { type PreparedQuery, prepareQuery } from '../../database/prepared-query.js';
 import {
   type ConversationRow,
   conversations,
@@ -15,7 +16,7 @@ import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { userBlocks, type UserRow, users } from '../../database/schema/users.js';
 import { hasOpenSocket } from '../realtime/presence.repository.js';
 import type { RestrictionContext } from './chat-restriction.js';
-import { isUnreadBy, type PreparedQuery } from './messages.repository.js';
+import { isUnreadBy } from './messages.repository.js';
 
 /** A conversation with the facts that decide what one of its two parties sees. */
 export interface ViewedConversation extends RestrictionContext {
@@ -55,10 +56,7 @@ const RESTRICTION_FLAGS = {
   isCounterpartDeleted: sql<boolean>`${counterparts.deletedAt} is not null`,
 };
 
-/**
- * A method that takes a `viewerId` finds only the conversations that this user is party to. Its
- * query is built and planned once, and runs outside the caller's transaction.
- */
+/** A method that takes a `viewerId` finds only the conversations that this user is party to. */
 @Injectable()
 export class ConversationsRepository {
   private readonly contextQuery: PreparedQuery<ConversationContext>;
@@ -66,32 +64,11 @@ export class ConversationsRepository {
   private readonly pageQuery: PreparedQuery<ViewedConversation>;
 
   constructor(private readonly database: Database) {
-    this.contextQuery = database.executor
-      .select({
-        conversation: conversations,
-        parcel: { status: parcels.status, driverId: parcels.driverId, title: parcels.title },
-        counterpartId: counterparts.id,
-        isCounterpartConnected: hasOpenSocket(counterparts.id),
-        ...RESTRICTION_FLAGS,
-      })
-      .from(conversations)
-      .innerJoin(parcels, eq(parcels.id, conversations.parcelId))
-      .innerJoin(counterparts, eq(counterparts.id, COUNTERPART_ID))
-      .where(IS_REQUESTED)
-      .prepare('find_conversation_context');
-    this.viewQuery = this.prepareViewQuery('find_conversation', IS_REQUESTED);
-
-    // The page is chosen before the joins, so that their cost does not grow with the history.
-    const pageIds = database.executor
-      .select({ id: conversations.id })
-      .from(conversations)
-      .where(and(IS_VIEWER_PARTY, lt(conversations.lastMessageSequence, sql.placeholder('cursor'))))
-      .orderBy(desc(conversations.lastMessageSequence))
-      .limit(sql.placeholder('limit'));
-    this.pageQuery = this.prepareViewQuery(
-      'list_conversations',
-      inArray(conversations.id, pageIds),
+    this.contextQuery = prepareQuery(database, () => this.buildContextQuery());
+    this.viewQuery = prepareQuery(database, () =>
+      this.buildViewQuery('find_conversation', IS_REQUESTED),
     );
+    this.pageQuery = prepareQuery(database, () => this.buildPageQuery());
   }
 
   /** Creates the conversation, or returns the existing one unchanged. */
@@ -138,7 +115,34 @@ export class ConversationsRepository {
     return this.pageQuery.execute({ viewerId, cursor, limit: limit + 1 });
   }
 
-  private prepareViewQuery(
+  private buildContextQuery(): PreparedQuery<ConversationContext> {
+    return this.database.executor
+      .select({
+        conversation: conversations,
+        parcel: { status: parcels.status, driverId: parcels.driverId, title: parcels.title },
+        counterpartId: counterparts.id,
+        isCounterpartConnected: hasOpenSocket(counterparts.id),
+        ...RESTRICTION_FLAGS,
+      })
+      .from(conversations)
+      .innerJoin(parcels, eq(parcels.id, conversations.parcelId))
+      .innerJoin(counterparts, eq(counterparts.id, COUNTERPART_ID))
+      .where(IS_REQUESTED)
+      .prepare('find_conversation_context');
+  }
+
+  /** Selects the page before the joins, so that their cost does not grow with the history. */
+  private buildPageQuery(): PreparedQuery<ViewedConversation> {
+    const pageIds = this.database.executor
+      .select({ id: conversations.id })
+      .from(conversations)
+      .where(and(IS_VIEWER_PARTY, lt(conversations.lastMessageSequence, sql.placeholder('cursor'))))
+      .orderBy(desc(conversations.lastMessageSequence))
+      .limit(sql.placeholder('limit'));
+    return this.buildViewQuery('list_conversations', inArray(conversations.id, pageIds));
+  }
+
+  private buildViewQuery(
     name: string,
     condition: SQL | undefined,
   ): PreparedQuery<ViewedConversation> {

@@ -1,32 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  isNull,
-  lte,
-  type Placeholder,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, desc, eq, isNull, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
+import { type PreparedQuery, prepareQuery } from '../../database/prepared-query.js';
 import {
   conversations,
   type MessageRow,
   messages,
   NEXT_MESSAGE_SEQUENCE,
 } from '../../database/schema/chat.js';
-import { publishPayloads } from '../realtime/realtime.service.js';
 import type { ReadPosition } from './chat.schemas.js';
 
 export type MessageColumns = typeof messages.$inferInsert;
-
-export interface PreparedQuery<Row> {
-  execute(placeholderValues: Record<string, unknown>): Promise<Row[]>;
-}
 
 const EMPTY_CONTENT = {
   authorId: null,
@@ -46,30 +32,25 @@ export function isUnreadBy(userId: string | Placeholder): SQL | undefined {
 @Injectable()
 export class MessagesRepository {
   private readonly messageQuery: PreparedQuery<MessageRow>;
-  /** A prepared query is bound to its executor: the pool keeps one, a transaction builds its own. */
-  private readonly insertQueriesByExecutor = new WeakMap<object, PreparedQuery<MessageRow>>();
+  private readonly insertQuery: PreparedQuery<MessageRow>;
 
   constructor(private readonly database: Database) {
-    // Every delivery to a socket runs this query, so it is built and planned once.
-    this.messageQuery = database.executor
-      .select()
-      .from(messages)
-      .where(eq(messages.id, sql.placeholder('messageId')))
-      .prepare('find_message');
+    this.messageQuery = prepareQuery(database, (executor) =>
+      executor
+        .select()
+        .from(messages)
+        .where(eq(messages.id, sql.placeholder('messageId')))
+        .prepare('find_message'),
+    );
+    this.insertQuery = prepareQuery(database, () => this.buildInsertQuery());
   }
 
-  /** One statement stores `message`, makes it its conversation's last and publishes it. */
-  async insertMessage(
-    message: MessageColumns & { id: string },
-    socketPayloads: string[],
-  ): Promise<MessageRow> {
-    const { executor } = this.database;
-    const query = this.insertQueriesByExecutor.get(executor) ?? this.prepareInsertQuery();
-    this.insertQueriesByExecutor.set(executor, query);
-    return getOnlyRow(await query.execute({ ...EMPTY_CONTENT, ...message, socketPayloads }));
+  /** Stores `message` as the last of its conversation. */
+  async insertMessage(message: MessageColumns): Promise<MessageRow> {
+    return getOnlyRow(await this.insertQuery.execute({ ...EMPTY_CONTENT, ...message }));
   }
 
-  async findCommittedMessage(messageId: string): Promise<MessageRow | undefined> {
+  async findMessage(messageId: string): Promise<MessageRow | undefined> {
     const [message] = await this.messageQuery.execute({ messageId });
     return message;
   }
@@ -116,8 +97,8 @@ export class MessagesRepository {
     return rowCount !== 0;
   }
 
-  /** The sequence is drawn under the conversation's row lock, so messages commit in its order. */
-  private prepareInsertQuery(): PreparedQuery<MessageRow> {
+  /** `sequence` is generated under the conversation's row lock, so messages commit in its order. */
+  private buildInsertQuery(): PreparedQuery<MessageRow> {
     const { executor } = this.database;
     const conversation = executor.$with('conversation').as(
       executor
@@ -130,7 +111,6 @@ export class MessagesRepository {
       .with(conversation)
       .insert(messages)
       .values({
-        id: sql.placeholder('id'),
         sequence: sql`(select last_message_sequence from ${conversation})`,
         conversationId: sql.placeholder('conversationId'),
         authorId: sql.placeholder('authorId'),
@@ -144,10 +124,7 @@ export class MessagesRepository {
         // Wrapped, because the column's own encoder rejects null.
         pushDueAt: sql`${sql.placeholder('pushDueAt')}`,
       })
-      .returning({
-        ...getTableColumns(messages),
-        deliveryCount: publishPayloads(sql.placeholder('socketPayloads')),
-      })
+      .returning()
       .prepare('insert_message');
   }
 }

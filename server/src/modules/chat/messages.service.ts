@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { Injectable } from '@nestjs/common';
 import { addSeconds } from 'date-fns';
 
@@ -32,8 +30,8 @@ const UNREAD_PUSH_DELAY_SECONDS = 60;
 
 @Injectable()
 export class MessagesService {
-  private readonly newMessages: SocketEvent<{ messageId: string }>;
-  private readonly readReceipts: SocketEvent<ReadReceipt>;
+  private readonly newMessageEvent: SocketEvent<{ messageId: string }>;
+  private readonly readReceiptEvent: SocketEvent<ReadReceipt>;
 
   constructor(
     private readonly repository: MessagesRepository,
@@ -45,10 +43,12 @@ export class MessagesService {
     private readonly clock: Clock,
     realtime: RealtimeService,
   ) {
-    this.newMessages = realtime.createEvent('message.new', async ({ messageId }) =>
-      messageSchema.parse(await repository.findCommittedMessage(messageId)),
+    this.newMessageEvent = realtime.createEvent('message.new', async ({ messageId }) =>
+      messageSchema.parse(await repository.findMessage(messageId)),
     );
-    this.readReceipts = realtime.createEvent('message.read', (receipt) => Promise.resolve(receipt));
+    this.readReceiptEvent = realtime.createEvent('message.read', (receipt) =>
+      Promise.resolve(receipt),
+    );
   }
 
   /** Resolves after the commit. A repeated `clientId` returns the stored message and adds nothing. */
@@ -71,12 +71,14 @@ export class MessagesService {
     { id: conversationId, senderId, driverId }: ConversationRow,
     content: Omit<MessageColumns, 'conversationId' | 'sentAt'>,
   ): Promise<MessageRow> {
-    const messageId = randomUUID();
-    const deliveries = [senderId, driverId].map((userId) => ({ userId, reference: { messageId } }));
-    return this.repository.insertMessage(
-      { ...content, id: messageId, conversationId, sentAt: this.clock.now() },
-      this.newMessages.serializeDeliveries(deliveries),
-    );
+    return this.database.runInTransaction(async () => {
+      const sentAt = this.clock.now();
+      const message = await this.repository.insertMessage({ ...content, conversationId, sentAt });
+      await this.newMessageEvent.publishTo(
+        [senderId, driverId].map((userId) => ({ userId, reference: { messageId: message.id } })),
+      );
+      return message;
+    });
   }
 
   async markMessagesRead(readerId: string, position: ReadPosition): Promise<void> {
@@ -86,7 +88,7 @@ export class MessagesService {
     await this.database.runInTransaction(async () => {
       if (await this.repository.markMessagesRead(readerId, position, readAt)) {
         const reference = { ...position, readerId, readAt: readAt.toISOString() };
-        await this.readReceipts.publishTo(
+        await this.readReceiptEvent.publishTo(
           [senderId, driverId].map((userId) => ({ userId, reference })),
         );
       }

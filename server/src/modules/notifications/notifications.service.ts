@@ -25,8 +25,8 @@ interface RenderedNotification extends NotificationRow {
 
 @Injectable()
 export class NotificationsService {
-  private readonly banners: SocketEvent<NotificationReference>;
-  private readonly mails: JobQueue<NotificationReference>;
+  private readonly bannerEvent: SocketEvent<NotificationReference>;
+  private readonly mailQueue: JobQueue<NotificationReference>;
 
   constructor(
     private readonly repository: NotificationsRepository,
@@ -36,16 +36,16 @@ export class NotificationsService {
     realtime: RealtimeService,
     jobs: JobsService,
   ) {
-    this.banners = realtime.createEvent('notification.new', (reference) =>
+    this.bannerEvent = realtime.createEvent('notification.new', (reference) =>
       this.loadBanner(reference),
     );
-    this.mails = jobs.createQueue({
+    this.mailQueue = jobs.createQueue({
       name: 'send_mail',
       handleJob: (reference) => this.sendMail(reference),
     });
   }
 
-  /** Sends each notification as a banner, a push and perhaps an e-mail, after the caller commits. */
+  /** Sends each notification as a banner, a push and an optional e-mail, after the caller commits. */
   async sendNotifications(notifications: Notification[]): Promise<void> {
     const rows = notifications.length > 0 ? await this.renderNotifications(notifications) : [];
     if (rows.length === 0) {
@@ -56,13 +56,13 @@ export class NotificationsService {
     });
 
     await this.repository.insertNotifications(rows);
-    await this.banners.publishTo(
+    await this.bannerEvent.publishTo(
       rows
         .filter((row) => row.hasBanner)
         .map((row) => ({ userId: row.userId, reference: toReference(row) })),
     );
     await this.pushes.enqueuePushes(rows.filter((row) => row.isPushed).map((row) => row.id));
-    await this.mails.enqueueJobs(rows.filter((row) => row.isEmailed).map(toReference));
+    await this.mailQueue.enqueueJobs(rows.filter((row) => row.isEmailed).map(toReference));
   }
 
   private async renderNotifications(

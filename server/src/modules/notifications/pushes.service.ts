@@ -9,25 +9,25 @@ import { NotificationsRepository } from './notifications.repository.js';
 
 /** One parcel can match thousands of alerts, and a job for each push would take seconds. */
 const BATCH_SIZE = 100;
-/** After these, the push is dropped. */
+/** A push that still fails after this many retries is discarded. */
 const MAX_RETRY_COUNT = 2;
 
 @Injectable()
 export class PushesService {
   private readonly logger = new Logger(PushesService.name);
-  private readonly batches: JobQueue<{ notificationIds: string[] }>;
-  private readonly retries: JobQueue<{ notificationId: string }>;
+  private readonly batchQueue: JobQueue<{ notificationIds: string[] }>;
+  private readonly retryQueue: JobQueue<{ notificationId: string }>;
 
   constructor(
     private readonly repository: NotificationsRepository,
     private readonly pushSender: PushSender,
     jobs: JobsService,
   ) {
-    this.batches = jobs.createQueue({
+    this.batchQueue = jobs.createQueue({
       name: 'send_pushes',
       handleJob: ({ notificationIds }) => this.sendBatch(notificationIds),
     });
-    this.retries = jobs.createQueue({
+    this.retryQueue = jobs.createQueue({
       name: 'retry_push',
       handleJob: ({ notificationId }) => this.retryPush(notificationId),
       maxAttempts: MAX_RETRY_COUNT,
@@ -36,7 +36,7 @@ export class PushesService {
 
   enqueuePushes(notificationIds: string[]): Promise<void> {
     const batches = splitIntoBatches(notificationIds, BATCH_SIZE);
-    return this.batches.enqueueJobs(batches.map((batch) => ({ notificationIds: batch })));
+    return this.batchQueue.enqueueJobs(batches.map((batch) => ({ notificationIds: batch })));
   }
 
   /** Sends the pushes concurrently, so that a slow or failing one delays no other. */
@@ -46,7 +46,7 @@ export class PushesService {
       notifications.map((notification) =>
         this.sendPush(notification).catch((error: unknown) => {
           this.logger.warn(`Push ${notification.id} failed: ${describeError(error)}`);
-          return this.retries.enqueueJobs([{ notificationId: notification.id }]);
+          return this.retryQueue.enqueueJobs([{ notificationId: notification.id }]);
         }),
       ),
     );

@@ -44,9 +44,9 @@ export class RealtimeGateway implements OnGatewayConnection {
     return { event: 'session.ready', data: {} };
   }
 
-  /** The app cannot see protocol-level pings, so it probes a silent connection with this frame. */
+  /** The app cannot see protocol-level pings, so it probes an idle connection with this frame. */
   @SubscribeMessage('session.ping')
-  answerPing(): WsResponse<object> {
+  handlePing(): WsResponse<object> {
     return { event: 'session.pong', data: {} };
   }
 }

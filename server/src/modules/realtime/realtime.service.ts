@@ -1,5 +1,5 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { describeError } from '../../common/errors/describe-error.js';
 import { ChannelListener } from '../../database/channel-listener.js';
@@ -28,14 +28,6 @@ type PayloadLoader<Reference> = (
 export interface SocketEvent<Reference> {
   /** Reaches each user's sockets, on every process, once the caller's transaction commits. */
   publishTo(deliveries: Delivery<Reference>[]): Promise<void>;
-  /** Returns the argument of `publishPayloads`, for a statement that publishes as it writes. */
-  serializeDeliveries(deliveries: Delivery<Reference>[]): string[];
-}
-
-/** An SQL expression that publishes each element of `payloads` and evaluates to their count. */
-export function publishPayloads(payloads: SQLWrapper): SQL {
-  return sql`(select count(pg_notify(${SOCKET_EVENT_CHANNEL}, payload))
-    from unnest(${payloads}::text[]) as payload)`;
 }
 
 @Injectable()
@@ -43,7 +35,7 @@ export class RealtimeService implements OnModuleInit, OnModuleDestroy {
   private readonly logger = new Logger(RealtimeService.name);
   private readonly payloadLoaders = new Map<string, PayloadLoader<never>>();
   private readonly lastDeliveriesByUserId = new Map<string, Promise<void>>();
-  private readonly resourceChanged = this.createEvent(
+  private readonly resourceChangeEvent = this.createEvent(
     'resource.changed',
     (change: ResourceChange) => Promise.resolve(change),
   );
@@ -78,25 +70,27 @@ export class RealtimeService implements OnModuleInit, OnModuleDestroy {
     loadPayload: PayloadLoader<Reference>,
   ): SocketEvent<Reference> {
     this.payloadLoaders.set(event, loadPayload);
-    const serializeDeliveries = (deliveries: Delivery<Reference>[]): string[] =>
-      deliveries.map((delivery) => JSON.stringify({ event, ...delivery }));
-    return {
-      serializeDeliveries,
-      publishTo: async (deliveries) => {
-        if (deliveries.length > 0) {
-          const payloads = sql.param(serializeDeliveries(deliveries));
-          await this.database.executor.execute(sql`select ${publishPayloads(payloads)}`);
-        }
-      },
-    };
+    return { publishTo: (deliveries) => this.notifyProcesses(event, deliveries) };
   }
 
   /** Tells the open apps of `userIds` to fetch a resource again. */
   publishChange(change: ResourceChange, userIds: string[]): Promise<void> {
-    return this.resourceChanged.publishTo(userIds.map((userId) => ({ userId, reference: change })));
+    return this.resourceChangeEvent.publishTo(
+      userIds.map((userId) => ({ userId, reference: change })),
+    );
   }
 
-  /** Delivers a user's events one at a time, so that their frames keep the order of the commits. */
+  /** Sends one PostgreSQL notification per delivery. Each process forwards it to its own sockets. */
+  private async notifyProcesses(event: string, deliveries: Delivery<unknown>[]): Promise<void> {
+    const payloads = deliveries.map((delivery) => JSON.stringify({ event, ...delivery }));
+    if (payloads.length > 0) {
+      await this.database.executor.execute(sql`
+        select pg_notify(${SOCKET_EVENT_CHANNEL}, payload)
+        from unnest(${sql.param(payloads)}::text[]) as payload`);
+    }
+  }
+
+  /** Serializes a user's deliveries, so that their frames keep the order of the commits. */
   private enqueueDelivery(delivery: EventDelivery): void {
     const { userId } = delivery;
     const previousDelivery = this.lastDeliveriesByUserId.get(userId) ?? Promise.resolve();

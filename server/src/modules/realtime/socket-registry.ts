@@ -118,7 +118,7 @@ export class SocketRegistry implements OnModuleInit, OnModuleDestroy {
     await this.presence.endPresence(sessionId, socketId).catch(this.logFailure);
   }
 
-  /** Drops sockets that are silent, or whose session has opened another on a different process. */
+  /** Terminates each socket that missed a pong, or whose session has opened another on a different process. */
   private async sendHeartbeats(): Promise<void> {
     const connections = [...this.connections.values()];
     const currentSocketIds = await this.presence.extendPresence(
