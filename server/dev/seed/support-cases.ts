@@ -41,6 +41,6 @@ export async function seedSupportCases(
     const { id } = pickCyclically(otherSenders, index);
     await app
       .get(TicketCreationService)
-      .askQuestion(id, { ...question, clientId: randomUUID(), parcelId: null });
+      .createQuestionTicket(id, { ...question, clientId: randomUUID(), parcelId: null });
   }
 }

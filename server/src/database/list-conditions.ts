@@ -11,11 +11,11 @@ export const queueQuerySchema = pageQuerySchema.extend({
 });
 type QueueQuery = z.output<typeof queueQuerySchema>;
 
-export function orderQueue(sequenceColumn: Column, { order }: QueueQuery): SQL {
+export function buildSortOrder(sequenceColumn: Column, { order }: QueueQuery): SQL {
   return order === 'oldest' ? asc(sequenceColumn) : desc(sequenceColumn);
 }
 
-/** The condition that continues a list ordered by `orderQueue`. */
+/** The condition that continues a list ordered by `buildSortOrder`. */
 export function isPastCursor(
   sequenceColumn: Column,
   { order, cursor }: QueueQuery,

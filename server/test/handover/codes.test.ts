@@ -4,7 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { HandoverService } from '../../src/modules/handover/handover.service.js';
 import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
-import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.js';
+import { ParcelWritesRepository } from '../../src/modules/parcels/parcel-writes.repository.js';
 import {
   createBookedParcel,
   createPickedUpParcel,
@@ -42,7 +42,9 @@ describe('a correct code', () => {
 
   it.each(['0042', '00 42'])('keeps its leading zeros when typed as %s', async (code) => {
     const parcel = await createBookedParcel();
-    await server.app.get(ParcelsRepository).updateParcel(parcel.parcelId, { pickupCode: '0042' });
+    await server.app
+      .get(ParcelWritesRepository)
+      .updateParcel(parcel.parcelId, { pickupCode: '0042' });
 
     expect((await submitHandover(parcel, 'pickup', { code })).body.status).toBe('picked_up');
   });

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.js';
+import { ParcelWritesRepository } from '../../src/modules/parcels/parcel-writes.repository.js';
 import {
   createBookedParcel,
   createCompletedParcel,
@@ -68,7 +68,7 @@ it('puts the delivery code in no response, push or e-mail of the driver', async 
   const parcel = { ...(await createReservedParcel()), codes };
   const { driver, parcelId } = parcel;
   await server.app
-    .get(ParcelsRepository)
+    .get(ParcelWritesRepository)
     .updateParcel(parcelId, { pickupCode: codes.pickup, deliveryCode: codes.delivery });
   await payForParcel(parcel);
 

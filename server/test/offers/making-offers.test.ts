@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.js';
+import { ParcelWritesRepository } from '../../src/modules/parcels/parcel-writes.repository.js';
 import {
   createBookedParcel,
   createCompletedParcel,
@@ -106,7 +106,7 @@ it('refuses an offer from a suspended driver', async () => {
 it("refuses an offer on a suspended sender's parcel", async () => {
   const parcel = await createPublishedParcel();
   await server.app
-    .get(ParcelsRepository)
+    .get(ParcelWritesRepository)
     .updateParcel(parcel.parcelId, { isSenderSuspended: true });
 
   expect((await sendOffer(await createUser(), parcel)).body.code).toBe('parcel_unavailable');

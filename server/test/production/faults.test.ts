@@ -20,11 +20,11 @@ import { createPayableParcel, listPayouts } from '../support/wallets.js';
 import {
   acquireLock,
   createProcessClient,
-  cutDatabaseConnections,
   restartProcess,
   serverProcess,
   services,
   simulateOneMinute,
+  terminateDatabaseConnections,
   useServerProcess,
   waitForBlockedQuery,
   waitForJobs,
@@ -133,7 +133,7 @@ describe('a cut of the database connections', () => {
   it('charges once when the sender pays again after a cut during checkout', async () => {
     const parcel = await createReservedParcel();
     await waitForJobs();
-    void injectFaultAfter('authorize', cutDatabaseConnections);
+    void injectFaultAfter('authorize', terminateDatabaseConnections);
     await checkOut(parcel);
 
     await vi.waitFor(() => checkOut(parcel).expect(200), POLLING);
@@ -151,7 +151,7 @@ describe('a cut of the database connections', () => {
     await lock;
     await waitForBlockedQuery();
 
-    await cutDatabaseConnections();
+    await terminateDatabaseConnections();
 
     await expect
       .poll(listLogMessages, POLLING)
@@ -173,7 +173,7 @@ describe('a cut of the database connections', () => {
           await createProcessClient(sender).post('/parcels', buildParcelForm({}, new Date())),
         );
         if (requestCount % REQUESTS_PER_CUT === 0) {
-          await cutDatabaseConnections();
+          await terminateDatabaseConnections();
         }
       }
       return { sender, responses };

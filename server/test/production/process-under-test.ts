@@ -56,7 +56,7 @@ export function createProcessClient(user?: { token: string }) {
   return createClient(user?.token, serverProcess.url);
 }
 
-export async function cutDatabaseConnections() {
+export async function terminateDatabaseConnections() {
   await server.database.pool.query(
     `select pg_terminate_backend(pid) from pg_stat_activity
      where datname = current_database() and application_name = $1`,

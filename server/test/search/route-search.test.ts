@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.js';
+import { ParcelWritesRepository } from '../../src/modules/parcels/parcel-writes.repository.js';
 import { createBookedParcel, createPublishedParcel } from '../support/parcels.js';
 import {
   buildAlertForm,
@@ -103,7 +103,9 @@ describe('route search visibility', () => {
 
   it('leaves out the parcel of a suspended sender', async () => {
     const { parcelId } = await createPublishedParcel();
-    await server.app.get(ParcelsRepository).updateParcel(parcelId, { isSenderSuspended: true });
+    await server.app
+      .get(ParcelWritesRepository)
+      .updateParcel(parcelId, { isSenderSuspended: true });
 
     expect(await searchIds()).toEqual([]);
   });

@@ -106,15 +106,22 @@ export async function submitHandover(
   });
 }
 
+async function completeHandover(booking: TestBooking, action: HandoverAction) {
+  const { ok, status, text } = await submitHandover(booking, action);
+  if (!ok) {
+    throw new Error(`The ${action} of parcel ${booking.parcelId} answered ${status}: ${text}`);
+  }
+}
+
 export async function createPickedUpParcel(options?: ParcelOptions) {
   const parcel = await createBookedParcel(options);
-  await submitHandover(parcel, 'pickup');
+  await completeHandover(parcel, 'pickup');
   return parcel;
 }
 
 export async function createDeliveredParcel(options?: ParcelOptions) {
   const parcel = await createPickedUpParcel(options);
-  await submitHandover(parcel, 'delivery');
+  await completeHandover(parcel, 'delivery');
   return parcel;
 }
 

@@ -54,6 +54,9 @@ export const users = pgTable(
     index('users_suspended_or_agent_index')
       .on(table.sequence)
       .where(sql`${table.suspendedAt} is not null or ${table.isAgent}`),
+    index('users_inactive_index')
+      .on(table.id)
+      .where(sql`${table.suspendedAt} is not null or ${table.deletedAt} is not null`),
     index('users_search_index').using(
       'gin',
       table.displayName.op('gin_trgm_ops'),
@@ -73,7 +76,10 @@ export const userBlocks = pgTable(
     blockedId: createUserIdColumn().notNull(),
     sequence: createSequenceColumn(),
   },
-  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] })],
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index().on(table.blockedId),
+  ],
 );
 
 /** Keeps a suspension in force when its account is deleted and the e-mail signs up again. */

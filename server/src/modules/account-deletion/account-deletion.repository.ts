@@ -30,7 +30,7 @@ export class AccountDeletionRepository {
   }
 
   /** Booked, picked up, or disputed before delivery. */
-  async listParcelsUnderWay(userId: string): Promise<ParcelRow[]> {
+  async listUndeliveredBookings(userId: string): Promise<ParcelRow[]> {
     const isDeliveryEvent = and(
       eq(parcelEvents.parcelId, parcels.id),
       eq(parcelEvents.status, 'delivered'),

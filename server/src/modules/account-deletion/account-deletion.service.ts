@@ -35,7 +35,7 @@ export class AccountDeletionService {
   async getPreview(user: UserRow): Promise<DeletionPreview> {
     const [amounts, blockingParcels, openParcelIds, openOffers] = await Promise.all([
       this.computeAmounts(user),
-      this.repository.listParcelsUnderWay(user.id),
+      this.repository.listUndeliveredBookings(user.id),
       this.repository.listPublishedParcelIds(user.id),
       this.repository.listOpenOffers(user.id),
     ]);
@@ -54,7 +54,11 @@ export class AccountDeletionService {
     return this.database.runInTransaction(async () => {
       const user = await this.lockUserAndParcels(userId);
       const amounts = await this.computeAmounts(user);
-      assertDeletable(await this.repository.listParcelsUnderWay(userId), amounts, forfeitedCents);
+      assertDeletable(
+        await this.repository.listUndeliveredBookings(userId),
+        amounts,
+        forfeitedCents,
+      );
 
       for (const parcelId of await this.repository.listPublishedParcelIds(userId)) {
         await this.cancellation.cancelWithFullRefund(parcelId, {

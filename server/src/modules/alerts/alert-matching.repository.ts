@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, countDistinct, eq, isNotNull, lte, ne, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '../../common/calendar.js';
 import { Database, getOnlyRow } from '../../database/database.js';
@@ -10,8 +10,8 @@ import {
   pendingAlertMatchings,
 } from '../../database/schema/alerts.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
-import { userBlocks, users } from '../../database/schema/users.js';
 import { isAlongCorridor, type ParcelEnds, startsOnWeekday } from '../search/corridor-rule.js';
+import { canInteractWith } from '../users/interaction-conditions.js';
 import { isCandidateAlert } from './alert-candidates.js';
 
 type MatchedParcel = ParcelEnds & Pick<ParcelRow, 'senderId' | 'windowStart'>;
@@ -95,23 +95,12 @@ export class AlertMatchingRepository {
   }
 
   private matchesParcel(parcel: MatchedParcel): SQL | undefined {
-    const { executor } = this.database;
-    const suspendedIds = executor
-      .select({ id: users.id })
-      .from(users)
-      .where(isNotNull(users.suspendedAt));
-    const blockerIds = executor
-      .select({ id: userBlocks.blockerId })
-      .from(userBlocks)
-      .where(eq(userBlocks.blockedId, parcel.senderId));
     return and(
       eq(alerts.active, true),
       isCandidateAlert(parcel),
       isAlongCorridor(alerts, parcel),
       startsOnWeekday(alerts.weekdays, parcel.windowStart),
-      ne(alerts.userId, parcel.senderId),
-      notInArray(alerts.userId, suspendedIds),
-      notInArray(alerts.userId, blockerIds),
+      canInteractWith(parcel.senderId, alerts.userId),
     );
   }
 }

@@ -46,13 +46,6 @@ export class AgentParcelsRepository {
     return row;
   }
 
-  async setIsSenderSuspended(senderId: string, isSenderSuspended: boolean): Promise<void> {
-    await this.database.executor
-      .update(parcels)
-      .set({ isSenderSuspended })
-      .where(eq(parcels.senderId, senderId));
-  }
-
   private selectParcels(
     condition: SQL | undefined,
     limit: number,

@@ -1,17 +1,17 @@
 import { Injectable } from '@nestjs/common';
 
-import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { type Page, toPage } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { AuditService } from '../audit/audit.service.js';
 import { LedgerService } from '../ledger/ledger.service.js';
+import { ParcelCommandsService } from '../parcels/parcel-commands.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersRepository } from '../users/users.repository.js';
+import { UsersService } from '../users/users.service.js';
 import { toAccount } from '../users/users.views.js';
 import { PayoutAccountsRepository } from '../wallet/payout-accounts.repository.js';
-import { AgentParcelsRepository } from './agent-parcels.repository.js';
 import { assertOtherUser } from './agent-rules.js';
 import { AgentUsersRepository } from './agent-users.repository.js';
 import type { AgentUser, AgentUserQuery, AgentUserSummary } from './agent-users.schemas.js';
@@ -21,13 +21,13 @@ export class AgentUsersService {
   constructor(
     private readonly repository: AgentUsersRepository,
     private readonly users: UsersRepository,
-    private readonly parcels: AgentParcelsRepository,
+    private readonly accounts: UsersService,
+    private readonly parcels: ParcelCommandsService,
     private readonly payoutAccounts: PayoutAccountsRepository,
     private readonly ledger: LedgerService,
     private readonly realtime: RealtimeService,
     private readonly audit: AuditService,
     private readonly database: Database,
-    private readonly clock: Clock,
   ) {}
 
   async listUsers(query: AgentUserQuery): Promise<Page<AgentUserSummary>> {
@@ -56,8 +56,8 @@ export class AgentUsersService {
       if (wasSuspended === isSuspended) {
         return;
       }
-      await this.users.updateUser(userId, { suspendedAt: isSuspended ? this.clock.now() : null });
-      await this.parcels.setIsSenderSuspended(userId, isSuspended);
+      await this.accounts.setSuspension(userId, isSuspended);
+      await this.parcels.setSenderSuspension(userId, isSuspended);
       await this.realtime.publishChange({ resource: 'account', id: userId }, [userId]);
       const action = isSuspended ? 'suspend_user' : 'reinstate_user';
       await this.audit.recordAction({ agentId, action, reason, userId });

@@ -1,10 +1,10 @@
 import type { Notification } from '../notifications/notification.js';
 import type { BookedParcel } from '../parcels/parcel-access.js';
-import { addressDriver } from '../parcels/parcels.notifications.js';
+import { getDriverRecipient } from '../parcels/parcels.notifications.js';
 
 export function createUnlockNotification(parcel: BookedParcel): Notification {
   return {
-    ...addressDriver(parcel),
+    ...getDriverRecipient(parcel),
     texts: {
       en: { title: 'Code unlocked', body: `You can enter the code for “${parcel.title}” again.` },
       fr: {

@@ -2,7 +2,7 @@ import { formatEuros, type LocalizedText } from '../../common/locale.js';
 import type { ActorRole, ParcelRow } from '../../database/schema/parcels.js';
 import type { Notification } from '../notifications/notification.js';
 import { hasBooking } from '../parcels/parcel-access.js';
-import { addressDriver, addressSender } from '../parcels/parcels.notifications.js';
+import { getDriverRecipient, getSenderRecipient } from '../parcels/parcels.notifications.js';
 import type { CancellationAmounts } from './cancellation-terms.js';
 
 const OWN_CANCELLATION_TITLE: LocalizedText = {
@@ -45,7 +45,7 @@ export function createCancellationNotifications(
   };
 
   const senderNotification = {
-    ...addressSender(parcel),
+    ...getSenderRecipient(parcel),
     ...createContent('sender', describeRefund(refundCents)),
   };
   if (!hasBooking(parcel)) {
@@ -53,7 +53,10 @@ export function createCancellationNotifications(
   }
   return [
     senderNotification,
-    { ...addressDriver(parcel), ...createContent('driver', describeDriverShare(driverShareCents)) },
+    {
+      ...getDriverRecipient(parcel),
+      ...createContent('driver', describeDriverShare(driverShareCents)),
+    },
   ];
 }
 

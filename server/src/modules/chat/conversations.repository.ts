@@ -13,8 +13,9 @@ import {
   messages,
 } from '../../database/schema/chat.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
-import { userBlocks, type UserRow, users } from '../../database/schema/users.js';
+import { type UserRow, users } from '../../database/schema/users.js';
 import { hasOpenSocket } from '../realtime/presence.repository.js';
+import { selectRelationship } from '../users/interaction-conditions.js';
 import type { RestrictionContext } from './chat-restriction.js';
 import { isUnreadBy } from './messages.repository.js';
 
@@ -46,15 +47,7 @@ const IS_VIEWER_PARTY = or(
 const IS_REQUESTED = and(eq(conversations.id, sql.placeholder('conversationId')), IS_VIEWER_PARTY);
 const COUNTERPART_ID = sql`case when ${conversations.senderId} = ${VIEWER_ID}
   then ${conversations.driverId} else ${conversations.senderId} end`;
-const RESTRICTION_FLAGS = {
-  isViewerSuspended: sql<boolean>`(
-    select ${users.suspendedAt} is not null from ${users} where ${users.id} = ${VIEWER_ID})`,
-  isViewerBlocked: sql<boolean>`exists (select from ${userBlocks}
-    where ${userBlocks.blockerId} = ${counterparts.id} and ${userBlocks.blockedId} = ${VIEWER_ID})`,
-  isCounterpartBlocked: sql<boolean>`exists (select from ${userBlocks}
-    where ${userBlocks.blockerId} = ${VIEWER_ID} and ${userBlocks.blockedId} = ${counterparts.id})`,
-  isCounterpartDeleted: sql<boolean>`${counterparts.deletedAt} is not null`,
-};
+const RESTRICTION_FLAGS = selectRelationship(VIEWER_ID, counterparts.id);
 
 /** A method that takes a `viewerId` finds only the conversations that this user is party to. */
 @Injectable()

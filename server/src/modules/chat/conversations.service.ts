@@ -8,6 +8,7 @@ import { Database } from '../../database/database.js';
 import type { ConversationRow } from '../../database/schema/chat.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { isOpenForOffers } from '../parcels/rules/window.js';
+import { InteractionPolicyService } from '../users/interaction-policy.service.js';
 import { UsersService } from '../users/users.service.js';
 import type { Conversation, ConversationForm, ConversationPage, Message } from './chat.schemas.js';
 import { toConversation } from './chat.views.js';
@@ -21,6 +22,7 @@ export class ConversationsService {
     private readonly messages: MessagesRepository,
     private readonly parcels: ParcelsRepository,
     private readonly users: UsersService,
+    private readonly policy: InteractionPolicyService,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -89,7 +91,7 @@ export class ConversationsService {
       if (!isOpenForOffers(parcel, toCalendarDate(this.clock.now()))) {
         throw new ApiError('parcel_unavailable', `Parcel ${parcelId} takes no new conversation.`);
       }
-      await this.users.assertNoBlock(driverId, parcel.senderId);
+      await this.policy.assertCanInteract(driverId, parcel.senderId, 'parcel_unavailable');
       return this.repository.upsertConversation(parcel, driverId);
     });
   }

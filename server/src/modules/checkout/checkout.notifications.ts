@@ -2,7 +2,7 @@ import { formatEuros } from '../../common/locale.js';
 import type { OfferRow } from '../../database/schema/offers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Notification } from '../notifications/notification.js';
-import { addressDriver, addressSender } from '../parcels/parcels.notifications.js';
+import { getDriverRecipient, getSenderRecipient } from '../parcels/parcels.notifications.js';
 
 export function createBookingNotifications(
   parcel: ParcelRow,
@@ -12,7 +12,7 @@ export function createBookingNotifications(
   const { id, title } = parcel;
   return [
     {
-      ...addressSender(parcel),
+      ...getSenderRecipient(parcel),
       isEmailed: true,
       // After a delay, the sender may have left the checkout screen.
       isEmailOnly: !isDelayed,
@@ -28,7 +28,7 @@ export function createBookingNotifications(
       },
     },
     {
-      ...addressDriver({ id, driverId: offer.driverId }),
+      ...getDriverRecipient({ id, driverId: offer.driverId }),
       isEmailed: true,
       texts: {
         en: {
@@ -47,7 +47,7 @@ export function createBookingNotifications(
 /** The sender's bank may show the authorization, which would otherwise look like a stray charge. */
 export function createVoidNotification(parcel: ParcelRow, amountCents: number): Notification {
   return {
-    ...addressSender(parcel),
+    ...getSenderRecipient(parcel),
     isEmailed: true,
     texts: {
       en: {

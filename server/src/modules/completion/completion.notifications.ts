@@ -2,14 +2,14 @@ import { formatEuros } from '../../common/locale.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Notification } from '../notifications/notification.js';
 import type { BookedParcel } from '../parcels/parcel-access.js';
-import { addressDriver, addressSender } from '../parcels/parcels.notifications.js';
+import { getDriverRecipient, getSenderRecipient } from '../parcels/parcels.notifications.js';
 import { CO2_SAVED_PER_DELIVERY_KG } from '../parcels/rules/transitions.js';
 
 export function createCompletionNotifications(parcel: BookedParcel): Notification[] {
   const { title, agreedPriceCents } = parcel;
   return [
     {
-      ...addressDriver(parcel),
+      ...getDriverRecipient(parcel),
       texts: {
         en: {
           title: `You earned ${formatEuros(agreedPriceCents, 'en')}`,
@@ -22,7 +22,7 @@ export function createCompletionNotifications(parcel: BookedParcel): Notificatio
       },
     },
     {
-      ...addressSender(parcel),
+      ...getSenderRecipient(parcel),
       texts: {
         en: {
           title: 'Delivery complete',
@@ -39,7 +39,7 @@ export function createCompletionNotifications(parcel: BookedParcel): Notificatio
 
 export function createReminderNotification(parcel: ParcelRow): Notification {
   return {
-    ...addressSender(parcel),
+    ...getSenderRecipient(parcel),
     isEmailed: true,
     texts: {
       en: {

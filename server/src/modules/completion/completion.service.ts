@@ -5,6 +5,7 @@ import { Database } from '../../database/database.js';
 import { DeadlinesService } from '../jobs/deadlines.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { assertBooking, assertRole } from '../parcels/parcel-access.js';
+import { ParcelCommandsService } from '../parcels/parcel-commands.service.js';
 import { ParcelStatusService, type TransitionCause } from '../parcels/parcel-status.service.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { CO2_SAVED_PER_DELIVERY_KG } from '../parcels/rules/transitions.js';
@@ -22,6 +23,7 @@ const REMINDER_LEAD_HOURS = 12;
 export class CompletionService {
   constructor(
     private readonly parcels: ParcelsRepository,
+    private readonly parcelCommands: ParcelCommandsService,
     private readonly parcelStatus: ParcelStatusService,
     private readonly payments: PaymentsService,
     private readonly users: UsersRepository,
@@ -87,7 +89,7 @@ export class CompletionService {
     return this.database.runInTransaction(async () => {
       const parcel = await this.parcels.lockParcel(parcelId);
       if (parcel.status === 'delivered' && !parcel.isCompletionReminderSent) {
-        await this.parcels.updateParcel(parcelId, { isCompletionReminderSent: true });
+        await this.parcelCommands.markCompletionReminderSent(parcelId);
         await this.notifications.sendNotifications([createReminderNotification(parcel)]);
       }
     });

@@ -3,11 +3,11 @@ import type { DisputeSettlementRow } from '../../database/schema/disputes.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { TicketRow } from '../../database/schema/tickets.js';
 import type { Notification } from '../notifications/notification.js';
-import { addressTicketUser } from '../tickets/tickets.notifications.js';
+import { getTicketRecipient } from '../tickets/tickets.notifications.js';
 
 export function createOpeningNotification({ title }: ParcelRow, ticket: TicketRow): Notification {
   return {
-    ...addressTicketUser(ticket),
+    ...getTicketRecipient(ticket),
     isEmailed: true,
     texts: {
       en: {
@@ -34,7 +34,7 @@ export function createDecisionNotification(
   const formatBody = (locale: Locale): string =>
     `${sentences.map((sentence) => sentence[locale]).join(' ')}\n\n${settlement.reason}`;
   return {
-    ...addressTicketUser(ticket),
+    ...getTicketRecipient(ticket),
     isEmailed: true,
     texts: {
       en: { title: `Our decision on “${title}”`, body: formatBody('en') },

@@ -5,10 +5,10 @@ import { alias } from 'drizzle-orm/pg-core';
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import {
+  buildSortOrder,
   containsText,
   isPastCursor,
   matchesFilter,
-  orderQueue,
 } from '../../database/list-conditions.js';
 import {
   type DisputeRow,
@@ -65,7 +65,7 @@ export class DisputesRepository {
         query.q ? matchesSearch(query.q) : undefined,
         isPastCursor(disputes.sequence, query),
       ),
-      orderQueue(disputes.sequence, query),
+      buildSortOrder(disputes.sequence, query),
       query.limit + 1,
     );
   }

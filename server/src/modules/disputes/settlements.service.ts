@@ -77,7 +77,7 @@ export class SettlementsService {
         );
       }
       await this.repository.insertSettlement(settlement);
-      await this.moveMoney(parcel, settlement);
+      await this.applySettlement(parcel, settlement);
       await this.sendDecision(parcel, settlement);
       await this.audit.recordAction({
         agentId,
@@ -90,7 +90,10 @@ export class SettlementsService {
     });
   }
 
-  private async moveMoney(parcel: ParcelRow, settlement: DisputeSettlementRow): Promise<void> {
+  private async applySettlement(
+    parcel: ParcelRow,
+    settlement: DisputeSettlementRow,
+  ): Promise<void> {
     const { agentId, outcome, reason, refundCents, coverClaimCents } = settlement;
     const cause = { actorRole: 'agent', actorId: agentId, reason } as const;
     if (outcome === 'refund') {

@@ -2,7 +2,7 @@ import type { HandoverAction } from '../../database/schema/handovers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Notification } from '../notifications/notification.js';
 import type { BookedParcel } from '../parcels/parcel-access.js';
-import { addressDriver, addressSender } from '../parcels/parcels.notifications.js';
+import { getDriverRecipient, getSenderRecipient } from '../parcels/parcels.notifications.js';
 import { CONFIRMATION_HOURS } from '../parcels/rules/transitions.js';
 
 export function createHandoverNotification(
@@ -30,7 +30,7 @@ export function createHandoverNotification(
     },
   };
   return {
-    ...addressSender(parcel),
+    ...getSenderRecipient(parcel),
     isEmailed: action === 'delivery',
     texts: textsByAction[action],
   };
@@ -47,7 +47,7 @@ export function createAgentHandoverNotification(
   };
   const { en, fr } = titlesByAction[action];
   return {
-    ...addressDriver(parcel),
+    ...getDriverRecipient(parcel),
     texts: {
       en: { title: en, body: `You no longer need to enter that code for “${parcel.title}”.` },
       fr: {

@@ -15,6 +15,7 @@ import { toParcelSummary } from '../parcels/parcels.views.js';
 import { computeQuote } from '../parcels/rules/pricing.js';
 import { COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
 import { isOpenForOffers } from '../parcels/rules/window.js';
+import { InteractionPolicyService } from '../users/interaction-policy.service.js';
 import { UsersService } from '../users/users.service.js';
 import { toPublicUser } from '../users/users.views.js';
 import { OfferEventsService } from './offer-events.service.js';
@@ -30,6 +31,7 @@ export class OffersService {
     private readonly reservations: ReservationsService,
     private readonly parcels: ParcelsRepository,
     private readonly users: UsersService,
+    private readonly policy: InteractionPolicyService,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -58,7 +60,7 @@ export class OffersService {
       assertRole(parcel, senderId, 'sender');
       assertOfferStatus(offer, ['pending']);
       this.assertOpen(parcel);
-      await this.users.assertNoBlock(offer.driverId, parcel.senderId);
+      await this.policy.assertCanInteract(senderId, offer.driverId, 'offer_unavailable');
       return this.reservations.reserveOffer({ offer, parcel });
     });
   }
@@ -116,7 +118,7 @@ export class OffersService {
       throw new ApiError('own_parcel', `User ${driverId} is the sender of parcel ${parcel.id}.`);
     }
     this.assertOpen(parcel);
-    await this.users.assertNoBlock(driverId, parcel.senderId);
+    await this.policy.assertCanInteract(driverId, parcel.senderId, 'parcel_unavailable');
     if (await this.repository.findAcceptedOffer(parcel.id)) {
       throw new ApiError('parcel_reserved', `Parcel ${parcel.id} has an accepted offer.`);
     }

@@ -5,7 +5,6 @@ import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import type { OfferRow } from '../../database/schema/offers.js';
-import { UsersRepository } from '../users/users.repository.js';
 import type { OfferWithParcel } from './offer-event.js';
 import { OfferEventsService } from './offer-events.service.js';
 import { OffersRepository } from './offers.repository.js';
@@ -20,7 +19,6 @@ export class ReservationsService {
   constructor(
     private readonly repository: OffersRepository,
     private readonly events: OfferEventsService,
-    private readonly users: UsersRepository,
     private readonly clock: Clock,
   ) {}
 
@@ -30,9 +28,6 @@ export class ReservationsService {
         'offer_date_passed',
         `The pickupDate ${offer.pickupDate} of offer ${offer.id} has passed.`,
       );
-    }
-    if ((await this.users.getUser(offer.driverId)).suspendedAt) {
-      throw new ApiError('offer_unavailable', `The driver of offer ${offer.id} cannot be booked.`);
     }
     const acceptedOffer = await this.events.applyEvent(
       { type: 'accepted', offer, parcel },

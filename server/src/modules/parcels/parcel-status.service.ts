@@ -1,17 +1,21 @@
 import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
 
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { Listeners } from '../../common/listeners.js';
-import { Database } from '../../database/database.js';
-import type {
-  ActorRole,
-  ParcelEventRow,
-  ParcelRow,
-  ParcelStatus,
+import { Database, getOnlyRow } from '../../database/database.js';
+import {
+  type ActorRole,
+  type ParcelEventRow,
+  parcelEvents,
+  type ParcelRow,
+  parcels,
+  type ParcelStatus,
 } from '../../database/schema/parcels.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
-import { type ParcelColumns, ParcelsRepository } from './parcels.repository.js';
+import type { ParcelColumns } from './parcel-writes.repository.js';
+import { ParcelsRepository } from './parcels.repository.js';
 import { canTransition } from './rules/transitions.js';
 
 /** Who changes a status, and the evidence that goes into the parcel's history. */
@@ -29,9 +33,14 @@ interface Transition extends TransitionCause {
   changes?: Partial<ParcelColumns>;
 }
 
+interface RecordedTransition {
+  parcel: ParcelRow;
+  event: ParcelEventRow;
+}
+
 @Injectable()
 export class ParcelStatusService {
-  readonly transitionListeners = new Listeners<{ parcel: ParcelRow; event: ParcelEventRow }>();
+  readonly transitionListeners = new Listeners<RecordedTransition>();
 
   constructor(
     private readonly repository: ParcelsRepository,
@@ -41,7 +50,7 @@ export class ParcelStatusService {
   ) {}
 
   /** The only function that changes a parcel's status. */
-  transitionParcel(parcelId: string, { changes, ...transition }: Transition): Promise<ParcelRow> {
+  transitionParcel(parcelId: string, transition: Transition): Promise<ParcelRow> {
     const { status, actorRole } = transition;
     return this.database.runInTransaction(async () => {
       const { status: previousStatus } = await this.repository.lockParcel(parcelId);
@@ -51,18 +60,31 @@ export class ParcelStatusService {
           `Role ${actorRole} cannot move parcel ${parcelId} from ${previousStatus} to ${status}.`,
         );
       }
-      const parcel = await this.repository.updateParcel(parcelId, { ...changes, status });
-      const event = await this.repository.insertEvent({
-        ...transition,
-        parcelId,
-        previousStatus,
-        createdAt: this.clock.now(),
-      });
+      const { parcel, event } = await this.writeTransition(parcelId, previousStatus, transition);
       await this.transitionListeners.emitEvent({ parcel, event });
 
       const partyIds = [parcel.senderId, parcel.driverId].filter((userId) => userId !== null);
       await this.realtime.publishChange({ resource: 'parcel', id: parcelId }, partyIds);
       return parcel;
     });
+  }
+
+  /** Private, and not in a repository, so that no other class can write a status. */
+  private async writeTransition(
+    parcelId: string,
+    previousStatus: ParcelStatus,
+    { changes, ...transition }: Transition,
+  ): Promise<RecordedTransition> {
+    const { executor } = this.database;
+    const updatedParcels = await executor
+      .update(parcels)
+      .set({ ...changes, status: transition.status })
+      .where(eq(parcels.id, parcelId))
+      .returning();
+    const events = await executor
+      .insert(parcelEvents)
+      .values({ ...transition, parcelId, previousStatus, createdAt: this.clock.now() })
+      .returning();
+    return { parcel: getOnlyRow(updatedParcels), event: getOnlyRow(events) };
   }
 }

@@ -4,7 +4,9 @@ import { PhotosModule } from '../photos/photos.module.js';
 import { PlacesModule } from '../places/places.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
 import { UsersModule } from '../users/users.module.js';
+import { ParcelCommandsService } from './parcel-commands.service.js';
 import { ParcelStatusService } from './parcel-status.service.js';
+import { ParcelWritesRepository } from './parcel-writes.repository.js';
 import { ParcelsController } from './parcels.controller.js';
 import { ParcelsRepository } from './parcels.repository.js';
 import { PostingService } from './posting.service.js';
@@ -14,7 +16,14 @@ import { ShipmentsService } from './shipments.service.js';
 @Module({
   imports: [PhotosModule, PlacesModule, RealtimeModule, UsersModule],
   controllers: [ParcelsController, ShipmentsController],
-  providers: [ParcelsRepository, ParcelStatusService, PostingService, ShipmentsService],
-  exports: [ParcelsRepository, ParcelStatusService, PostingService],
+  providers: [
+    ParcelsRepository,
+    ParcelWritesRepository,
+    ParcelCommandsService,
+    ParcelStatusService,
+    PostingService,
+    ShipmentsService,
+  ],
+  exports: [ParcelsRepository, ParcelCommandsService, ParcelStatusService, PostingService],
 })
 export class ParcelsModule {}

@@ -1,13 +1,13 @@
 import type { Notification } from '../notifications/notification.js';
 
-type NotificationAddress = Pick<Notification, 'userId' | 'group' | 'path'>;
+type Recipient = Pick<Notification, 'userId' | 'group' | 'path'>;
 
 /** Addresses a status notification to the sender; it opens the shipment. */
-export function addressSender(parcel: { id: string; senderId: string }): NotificationAddress {
+export function getSenderRecipient(parcel: { id: string; senderId: string }): Recipient {
   return { userId: parcel.senderId, group: 'deliveries', path: `shipments/${parcel.id}` };
 }
 
 /** Addresses a status notification to the booked driver; it opens the route sheet. */
-export function addressDriver(parcel: { id: string; driverId: string }): NotificationAddress {
+export function getDriverRecipient(parcel: { id: string; driverId: string }): Recipient {
   return { userId: parcel.driverId, group: 'deliveries', path: `route-sheets/${parcel.id}` };
 }

@@ -21,7 +21,8 @@ import { UsersService } from '../users/users.service.js';
 import { assertRole, assertStatus } from './parcel-access.js';
 import type { NewParcel, ParcelForm, StopForm } from './parcel-form.schemas.js';
 import { ParcelStatusService } from './parcel-status.service.js';
-import { type ParcelColumns, ParcelsRepository } from './parcels.repository.js';
+import { type ParcelColumns, ParcelWritesRepository } from './parcel-writes.repository.js';
+import { ParcelsRepository } from './parcels.repository.js';
 import { generateHandoverCodes } from './rules/handover-codes.js';
 import { deriveSizeClass } from './rules/item-size.js';
 import { findWindowError } from './rules/window.js';
@@ -43,10 +44,7 @@ const OFFER_TERMS = [
   'urgent',
 ] as const;
 
-type FormColumns = Omit<
-  ParcelColumns,
-  'senderId' | 'status' | 'pickupCode' | 'deliveryCode' | 'createdAt'
->;
+type FormColumns = Omit<ParcelColumns, 'senderId' | 'pickupCode' | 'deliveryCode' | 'createdAt'>;
 
 @Injectable()
 export class PostingService {
@@ -55,6 +53,7 @@ export class PostingService {
 
   constructor(
     private readonly repository: ParcelsRepository,
+    private readonly writes: ParcelWritesRepository,
     private readonly parcelStatus: ParcelStatusService,
     private readonly places: PlacesService,
     private readonly photos: PhotosService,
@@ -65,11 +64,10 @@ export class PostingService {
 
   publishParcel(senderId: string, { id = randomUUID(), ...form }: NewParcel): Promise<ParcelRow> {
     return this.database.runInTransaction(async () => {
-      const isInserted = await this.repository.insertParcel({
+      const isInserted = await this.writes.insertParcel({
         ...(await this.resolveForm(senderId, form)),
         id,
         senderId,
-        status: 'draft',
         ...generateHandoverCodes(),
         createdAt: this.clock.now(),
       });
@@ -93,7 +91,7 @@ export class PostingService {
         throw new ApiError('parcel_reserved', `Parcel ${parcelId} has an accepted offer.`);
       }
       const columns = await this.resolveForm(senderId, form, parcel.windowStart);
-      const editedParcel = await this.repository.updateParcel(parcelId, columns);
+      const editedParcel = await this.writes.updateParcel(parcelId, columns);
       if (OFFER_TERMS.some((column) => !isDeepStrictEqual(parcel[column], editedParcel[column]))) {
         await this.termsChangeListeners.emitEvent(editedParcel);
       }

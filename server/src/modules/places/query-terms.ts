@@ -52,7 +52,7 @@ export function buildQueryTerms(words: string[], knownWords: ReadonlySet<string>
 
   return correctedWords.map(({ word, corrections }, index) => ({
     word: expandAbbreviation(word),
-    prefix: canBeUnfinished(correctedWords[index + 1]?.word) ? word : null,
+    prefix: allowsPrefixMatch(correctedWords[index + 1]?.word) ? word : null,
     corrections,
   }));
 }
@@ -62,7 +62,7 @@ export function isSelectiveTerm({ word }: QueryTerm): boolean {
   return word.length >= MIN_CORRECTED_LENGTH && !isGenericWord(word);
 }
 
-function canBeUnfinished(nextWord: string | undefined): boolean {
+function allowsPrefixMatch(nextWord: string | undefined): boolean {
   return nextWord === undefined || isStreetType(expandAbbreviation(nextWord));
 }
 

@@ -1,10 +1,10 @@
-import { and, between, eq, gte, inArray, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, gte, inArray, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { CalendarDate } from '../../common/calendar.js';
 import type { PlanePoint } from '../../common/coordinates.js';
 import { selectCellId, selectHeading, selectReverseHeading } from '../../database/grid.js';
 import { isListedParcel, parcels, type SizeClass } from '../../database/schema/parcels.js';
-import { userBlocks } from '../../database/schema/users.js';
+import { canInteractWith } from '../users/interaction-conditions.js';
 import {
   isAlongCorridor,
   type Operands,
@@ -27,7 +27,7 @@ export interface SearchFilters {
 /** A radius with more cells is read from `parcels_price_index`, which costs less than a lookup for each. */
 const MAX_CELL_LOOKUP_COUNT = 2500;
 
-/** The parcel is open, passes the filters, and is neither the viewer's nor from someone they blocked. */
+/** The parcel is open, passes the filters, and has a sender with whom the viewer can interact. */
 export function passesFilters({
   viewerId,
   today,
@@ -35,14 +35,13 @@ export function passesFilters({
   date,
   weekdays,
 }: SearchFilters): SQL | undefined {
-  const blockedIds = sql`array(select ${userBlocks.blockedId} from ${userBlocks} where ${eq(userBlocks.blockerId, viewerId)})`;
   return and(
     isListedParcel(parcels),
     gte(parcels.windowEnd, date && date > today ? date : today),
     date ? lte(parcels.windowStart, date) : undefined,
     sizeClasses?.length ? inArray(parcels.sizeClass, sizeClasses) : undefined,
     weekdays ? startsOnWeekday(weekdays, parcels.windowStart) : undefined,
-    sql`${parcels.senderId} <> ${viewerId} and ${parcels.senderId} <> all(${blockedIds})`,
+    canInteractWith(viewerId, parcels.senderId, parcels.isSenderSuspended),
   );
 }
 

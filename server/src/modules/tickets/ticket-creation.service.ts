@@ -35,7 +35,10 @@ export class TicketCreationService {
     );
   }
 
-  async askQuestion(userId: string, { topic, parcelId, ...content }: TicketForm): Promise<Ticket> {
+  async createQuestionTicket(
+    userId: string,
+    { topic, parcelId, ...content }: TicketForm,
+  ): Promise<Ticket> {
     if (parcelId) {
       const { senderId } = await this.parcels.getParcel(parcelId);
       if (senderId !== userId && !(await this.tickets.hasOffered(userId, parcelId))) {

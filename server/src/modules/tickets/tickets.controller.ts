@@ -43,7 +43,7 @@ export class TicketsController {
     @CurrentUser() user: UserRow,
     @Body({ schema: ticketFormSchema }) form: TicketForm,
   ): Promise<Ticket> {
-    return this.creation.askQuestion(user.id, form);
+    return this.creation.createQuestionTicket(user.id, form);
   }
 
   @Get('tickets/:ticketId')

@@ -1,7 +1,7 @@
 import type { TicketRow } from '../../database/schema/tickets.js';
 import type { Notification } from '../notifications/notification.js';
 
-export function addressTicketUser({
+export function getTicketRecipient({
   id,
   userId,
 }: TicketRow): Pick<Notification, 'userId' | 'group' | 'path'> {
@@ -10,7 +10,7 @@ export function addressTicketUser({
 
 export function createAnswerNotification(ticket: TicketRow, body: string): Notification {
   return {
-    ...addressTicketUser(ticket),
+    ...getTicketRecipient(ticket),
     texts: {
       en: { title: 'Hayon support replied', body },
       fr: { title: 'L’assistance Hayon vous a répondu', body },

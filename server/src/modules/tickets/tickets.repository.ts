@@ -5,7 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
-import { isPastCursor, matchesFilter, orderQueue } from '../../database/list-conditions.js';
+import { buildSortOrder, isPastCursor, matchesFilter } from '../../database/list-conditions.js';
 import { offers } from '../../database/schema/offers.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { ticketMessages, type TicketRow, tickets } from '../../database/schema/tickets.js';
@@ -121,7 +121,7 @@ export class TicketsRepository {
         query.q ? matchesTicketSearch(query.q) : undefined,
         isPastCursor(tickets.sequence, query),
       ),
-      orderQueue(tickets.sequence, query),
+      buildSortOrder(tickets.sequence, query),
       query.limit + 1,
     );
     return rows.map((row) => ({ ...row, sequence: row.ticket.sequence }));

@@ -4,7 +4,6 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
 import { offers } from '../../database/schema/offers.js';
 import { parcels } from '../../database/schema/parcels.js';
-import { userBlocks } from '../../database/schema/users.js';
 import { type BookedParcel, hasBooking } from '../parcels/parcel-access.js';
 
 const MAX_UNDELIVERED_PARCEL_COUNT = 100;
@@ -15,8 +14,7 @@ export class TripsRepository {
 
   /** Lists those of `parcelIds` that a search shows but that would refuse an offer from `driverId`. */
   async listUnofferableIds(driverId: string, parcelIds: string[]): Promise<string[]> {
-    const { executor } = this.database;
-    const reservedOrOffered = executor
+    const rows = await this.database.executor
       .select({ id: offers.parcelId })
       .from(offers)
       .where(
@@ -25,12 +23,7 @@ export class TripsRepository {
           sql`(${offers.status} = 'accepted' or (${offers.status} = 'pending' and ${offers.driverId} = ${driverId}))`,
         ),
       );
-    const fromBlockingSenders = executor
-      .select({ id: parcels.id })
-      .from(parcels)
-      .innerJoin(userBlocks, eq(userBlocks.blockerId, parcels.senderId))
-      .where(and(inArray(parcels.id, parcelIds), eq(userBlocks.blockedId, driverId)));
-    return (await reservedOrOffered.union(fromBlockingSenders)).map((row) => row.id);
+    return rows.map((row) => row.id);
   }
 
   /** Lists the parcels that the driver has yet to deliver, earliest pickup first. */

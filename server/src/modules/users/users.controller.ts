@@ -3,8 +3,6 @@ import { Body, Controller, Get, Put } from '@nestjs/common';
 import type { Page } from '../../common/pagination.js';
 import { CurrentUser, IdParam, Returns } from '../../common/route.decorators.js';
 import type { UserRow, Vehicle } from '../../database/schema/users.js';
-import { BlocksRepository } from './blocks.repository.js';
-import { UsersRepository } from './users.repository.js';
 import {
   type Account,
   accountSchema,
@@ -19,16 +17,12 @@ import {
   vehiclePageSchema,
 } from './users.schemas.js';
 import { UsersService } from './users.service.js';
-import { toAccount, toPublicUser } from './users.views.js';
+import { toAccount } from './users.views.js';
 import { DEFAULT_VEHICLES } from './vehicles.js';
 
 @Controller()
 export class UsersController {
-  constructor(
-    private readonly users: UsersService,
-    private readonly repository: UsersRepository,
-    private readonly blocks: BlocksRepository,
-  ) {}
+  constructor(private readonly users: UsersService) {}
 
   @Get('me')
   @Returns(accountSchema)
@@ -51,7 +45,7 @@ export class UsersController {
     @CurrentUser() user: UserRow,
     @Body({ schema: vehicleFormSchema }) form: VehicleForm,
   ): Promise<Account> {
-    return toAccount(await this.users.updateVehicle(user.id, form));
+    return toAccount(await this.users.updateSettings(user.id, form));
   }
 
   @Put('me/locale')
@@ -60,18 +54,16 @@ export class UsersController {
     @CurrentUser() user: UserRow,
     @Body({ schema: localeFormSchema }) form: LocaleForm,
   ): Promise<Account> {
-    return toAccount(await this.repository.updateUser(user.id, form));
+    return toAccount(await this.users.updateSettings(user.id, form));
   }
 
   @Get('users/:userId')
   @Returns(publicProfileSchema)
-  async getPublicProfile(
+  getPublicProfile(
     @CurrentUser() viewer: UserRow,
     @IdParam('userId') userId: string,
   ): Promise<PublicProfile> {
-    const user = await this.repository.getUser(userId);
-    const blockerIds = await this.blocks.listBlockerIds(viewer.id, userId);
-    return { ...toPublicUser(user), isBlocked: blockerIds.includes(viewer.id) };
+    return this.users.getPublicProfile(viewer.id, userId);
   }
 
   @Get('vehicle-defaults')

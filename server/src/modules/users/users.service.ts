@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
+import { Listeners } from '../../common/listeners.js';
 import type { Locale } from '../../common/locale.js';
 import { computeHmac } from '../../common/secrets.js';
 import { ServerConfig } from '../../config/server-config.js';
@@ -10,8 +11,8 @@ import type { UserRow } from '../../database/schema/users.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { BlocksRepository } from './blocks.repository.js';
 import { UsersRepository } from './users.repository.js';
-import type { ProfileForm, VehicleForm } from './users.schemas.js';
-import { isProfileComplete } from './users.views.js';
+import type { LocaleForm, ProfileForm, PublicProfile, VehicleForm } from './users.schemas.js';
+import { isProfileComplete, toPublicUser } from './users.views.js';
 
 const ANONYMOUS_COLUMNS: Partial<Omit<UserRow, 'sequence'>> = {
   email: null,
@@ -28,6 +29,9 @@ const ANONYMOUS_COLUMNS: Partial<Omit<UserRow, 'sequence'>> = {
 
 @Injectable()
 export class UsersService {
+  /** Emits each user who has just been suspended, reinstated or deleted. */
+  readonly statusListeners = new Listeners<UserRow>();
+
   constructor(
     private readonly repository: UsersRepository,
     private readonly blocks: BlocksRepository,
@@ -50,6 +54,12 @@ export class UsersService {
     });
   }
 
+  async getPublicProfile(viewerId: string, userId: string): Promise<PublicProfile> {
+    const user = await this.repository.getUser(userId);
+    const { isCounterpartBlocked } = await this.blocks.getRelationship(viewerId, userId);
+    return { ...toPublicUser(user), isBlocked: isCounterpartBlocked };
+  }
+
   updateProfile(userId: string, form: ProfileForm): Promise<UserRow> {
     return this.database.runInTransaction(async () => {
       const { photoId: previousPhotoId } = await this.lockExistingUser(userId);
@@ -66,11 +76,17 @@ export class UsersService {
     });
   }
 
-  updateVehicle(userId: string, form: VehicleForm): Promise<UserRow> {
+  updateSettings(userId: string, form: VehicleForm | LocaleForm): Promise<UserRow> {
     return this.database.runInTransaction(async () => {
       await this.lockExistingUser(userId);
       return this.repository.updateUser(userId, form);
     });
+  }
+
+  async setSuspension(userId: string, isSuspended: boolean): Promise<void> {
+    const suspendedAt = isSuspended ? this.clock.now() : null;
+    const user = await this.repository.updateUser(userId, { suspendedAt });
+    await this.statusListeners.emitEvent(user);
   }
 
   /** Erases the personal fields of `user`. The row stays, because the ledger refers to it. */
@@ -79,10 +95,11 @@ export class UsersService {
       const emailHmac = computeHmac(this.config.hmacSecret, user.email);
       await this.repository.setIsEmailSuspended(emailHmac, user.suspendedAt !== null);
     }
-    await this.repository.updateUser(user.id, {
+    const deletedUser = await this.repository.updateUser(user.id, {
       ...ANONYMOUS_COLUMNS,
       deletedAt: this.clock.now(),
     });
+    await this.statusListeners.emitEvent(deletedUser);
   }
 
   /** Locks the user's row, so that the caller's writes cannot outlive a concurrent deletion. */
@@ -104,14 +121,5 @@ export class UsersService {
       throw new ApiError('profile_incomplete', `User ${userId} has no displayName or phone.`);
     }
     return user;
-  }
-
-  async assertNoBlock(firstUserId: string, secondUserId: string): Promise<void> {
-    if ((await this.blocks.listBlockerIds(firstUserId, secondUserId)).length > 0) {
-      throw new ApiError(
-        'user_blocked',
-        `One of users ${firstUserId} and ${secondUserId} has blocked the other.`,
-      );
-    }
   }
 }

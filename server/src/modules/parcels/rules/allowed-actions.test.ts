@@ -18,7 +18,7 @@ function listActions(viewerId: string, changes: Partial<ActionContext> = {}) {
     hasAcceptedOffer: false,
     hasOwnOffer: false,
     isReviewClosed: false,
-    isBlocked: false,
+    restriction: null,
   };
   return listAllowedActions({ ...context, ...changes }, today);
 }
@@ -33,7 +33,7 @@ describe('a published parcel', () => {
   });
 
   it('allows a blocked visitor nothing', () => {
-    expect(listActions('visitor', { isBlocked: true })).toEqual([]);
+    expect(listActions('visitor', { restriction: 'user_blocked' })).toEqual([]);
   });
 
   it('replaces offering with withdrawing once the visitor has offered', () => {

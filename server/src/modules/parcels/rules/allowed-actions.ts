@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../../common/calendar.js';
 import type { ParcelRow, ParcelStatus } from '../../../database/schema/parcels.js';
+import type { InteractionRestriction } from '../../users/interaction-policy.js';
 import { canTransition, COMPLETED_STATUSES, TRACKABLE_STATUSES } from './transitions.js';
 import { isOpenForOffers } from './window.js';
 
@@ -35,8 +36,8 @@ export interface ActionContext {
   hasOwnOffer: boolean;
   /** The viewer has reviewed the parcel, or the other party is deleted. */
   isReviewClosed: boolean;
-  /** The viewer has blocked the sender, or the reverse. */
-  isBlocked: boolean;
+  /** Why the viewer cannot interact with the sender. */
+  restriction: InteractionRestriction | null;
 }
 
 export function getViewerRole(
@@ -56,7 +57,7 @@ export function listAllowedActions(context: ActionContext, today: CalendarDate):
   const role = getViewerRole(parcel, context.viewerId);
   const isSender = role === 'sender';
   const isVisitor = role === 'visitor';
-  const isOpen = isOpenForOffers(parcel, today) && !context.isBlocked;
+  const isOpen = isOpenForOffers(parcel, today) && context.restriction !== 'user_blocked';
   const isEditable = isSender && status === 'published' && !hasAcceptedOffer;
   const canMoveTo = (nextStatus: ParcelStatus): boolean =>
     !isVisitor && canTransition(status, nextStatus, role);

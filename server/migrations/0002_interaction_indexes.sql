@@ -1,0 +1,2 @@
+CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "users_inactive_index" ON "users" USING btree ("id") WHERE "users"."suspended_at" is not null or "users"."deleted_at" is not null;

@@ -1,0 +1,17 @@
+import { Injectable } from '@nestjs/common';
+
+import { ParcelWritesRepository } from './parcel-writes.repository.js';
+
+/** The changes, other than a status change, that other modules can make to a parcel. */
+@Injectable()
+export class ParcelCommandsService {
+  constructor(private readonly writes: ParcelWritesRepository) {}
+
+  async markCompletionReminderSent(parcelId: string): Promise<void> {
+    await this.writes.updateParcel(parcelId, { isCompletionReminderSent: true });
+  }
+
+  setSenderSuspension(senderId: string, isSenderSuspended: boolean): Promise<void> {
+    return this.writes.updateSentParcels(senderId, { isSenderSuspended });
+  }
+}
