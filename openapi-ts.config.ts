@@ -10,8 +10,6 @@ export default defineConfig({
     '@hey-api/schemas',
     {
       name: '@tanstack/react-query',
-      queryKeys: { tags: true },
-      infiniteQueryKeys: { tags: true },
       mutationOptions: false,
     },
   ],

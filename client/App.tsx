@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CheckingBanner } from './components/CheckingBanner';
 import { ConfirmationSheet } from './components/ConfirmationSheet';
 import { OverlayHost } from './components/Overlay';
 import { ToastProvider } from './components/ToastProvider';
@@ -63,6 +64,7 @@ export function App({ apiUrl, deviceServices, children }: AppProps): ReactNode {
                         </OverlayHost>
                       </ConfirmationProvider>
                     </NavigationRoot>
+                    <CheckingBanner />
                   </SessionProvider>
                 </ToastProvider>
               </ErrorBoundary>

@@ -59,6 +59,7 @@ function useScreenMenu(
   const { store } = useSessionContext();
   const showToast = useToast();
   const signIn = useApiMutation({
+    changes: [],
     mutationFn: async (email: string) =>
       store.signIn((await axios.post(resolveApiUrl('/dev/sessions'), { email })).data),
   });

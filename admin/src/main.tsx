@@ -7,6 +7,7 @@ import { RouterProvider } from 'react-router/dom';
 
 import { queryClient } from './api/query-client';
 import { configureApiClient } from './api/session';
+import { CheckingBanner } from './components/ui/CheckingBanner';
 import { ToastProvider } from './components/ui/Toast';
 import { router } from './router';
 
@@ -22,6 +23,7 @@ createRoot(rootElement).render(
     <QueryClientProvider client={queryClient}>
       <ToastProvider>
         <RouterProvider router={router} />
+        <CheckingBanner />
       </ToastProvider>
     </QueryClientProvider>
   </StrictMode>,

@@ -3,8 +3,9 @@ import { AppState } from 'react-native';
 
 import { client } from '@api/client.gen';
 import { getHealth } from '@api/sdk.gen';
+import { isNetworkError } from '@shared/unanswered-writes';
 import type { DeviceServices } from '@/platform/device-services';
-import { isNetworkError } from './errors';
+import { OfflineError } from './errors';
 
 const PROBE_INTERVAL_MS = 5000;
 
@@ -15,6 +16,16 @@ export async function probeServer(): Promise<void> {
     (error) => !isNetworkError(error),
   );
   onlineManager.setOnline(isReachable);
+}
+
+/** Throws `OfflineError` when the app is offline and a new probe confirms it. */
+export async function assertOnline(): Promise<void> {
+  if (!onlineManager.isOnline()) {
+    await probeServer();
+  }
+  if (!onlineManager.isOnline()) {
+    throw new OfflineError('The server cannot be reached.');
+  }
 }
 
 /**

@@ -1,6 +1,7 @@
-import { AxiosError, isAxiosError } from 'axios';
+import { isAxiosError } from 'axios';
 
 import type { ErrorBody } from '@api/types.gen';
+import { isNetworkError, isOutcomeUnknown } from '@shared/unanswered-writes';
 import type { Translate } from '@/i18n/translate';
 
 /** A refusal in the API's error shape that did not come in an HTTP response. */
@@ -9,6 +10,9 @@ export class RefusalError extends Error {
     super(body.message);
   }
 }
+
+/** A write that was not sent, because the server cannot be reached. */
+export class OfflineError extends Error {}
 
 /** Returns the API's explanation, or `undefined` when the failure did not come from the API. */
 export function getErrorBody(error: unknown): ErrorBody | undefined {
@@ -19,18 +23,19 @@ export function getErrorBody(error: unknown): ErrorBody | undefined {
   return body?.code ? body : undefined;
 }
 
-/** True when the request got no answer. It may still have reached the server. */
-export function isNetworkError(error: unknown): boolean {
-  return isAxiosError(error) && !error.response && error.code !== AxiosError.ERR_CANCELED;
-}
-
 /** Puts any failure into the user's words. */
 export function describeError(error: unknown, t: Translate): string {
   const body = getErrorBody(error);
   if (body) {
     return describeErrorBody(body, t);
   }
-  return t(isNetworkError(error) ? 'common.offline.title' : 'errors.internal_error');
+  const isOffline = error instanceof OfflineError || isNetworkError(error);
+  return t(isOffline ? 'common.offline.title' : 'errors.internal_error');
+}
+
+/** As `describeError`, but never says that a write failed when it may have taken effect. */
+export function describeWriteError(error: unknown, t: Translate): string {
+  return isOutcomeUnknown(error) ? t('common.checking.unknown') : describeError(error, t);
 }
 
 export function describeErrorBody(

@@ -1,5 +1,5 @@
 import { client } from '@api/client.gen';
-import { getErrorBody } from './errors';
+import { getErrorBody, RefusalError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -9,6 +9,16 @@ export function configureApi(apiUrl: string): void {
 
 export function setSessionToken(token: string | undefined): void {
   client.setConfig({ auth: token });
+}
+
+export function getSessionToken(): string | undefined {
+  return client.getConfig().auth as string | undefined;
+}
+
+export function assertSessionToken(expectedToken: string | undefined): void {
+  if (getSessionToken() !== expectedToken) {
+    throw new RefusalError({ code: 'unauthenticated', message: 'The session has changed.' });
+  }
 }
 
 /** Resolves a path against the API's URL. An absolute URL is returned unchanged. */

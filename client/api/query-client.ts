@@ -1,20 +1,17 @@
-import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 /** Socket events and writes invalidate queries, so this only limits refetching on navigation. */
 const STALE_TIME_MS = 10_000;
 
 export function createQueryClient(): QueryClient {
-  const queryClient: QueryClient = new QueryClient({
+  return new QueryClient({
     defaultOptions: {
       // The persisted cache does the evicting. A query that sets `gcTime` is never persisted.
       queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: false },
       // Offline, a write fails at once instead of waiting to run when the user has moved on.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
-    // A refused write refreshes too: it usually means that the screen was out of date.
-    mutationCache: new MutationCache({ onSettled: () => queryClient.invalidateQueries() }),
   });
-  return queryClient;
 }
 
 /** Completes a generated `…InfiniteOptions()` for any `{ items, nextCursor }` list. */
@@ -23,8 +20,13 @@ export const CURSOR_PAGING = {
   getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
 };
 
-/** Reads the operation id and the controller tags that the generated client puts in a key. */
-export function describeQueryKey(queryKey: QueryKey): { operationId: string; tags: string[] } {
-  const { _id = '', tags = [] } = queryKey[0] as { _id?: string; tags?: string[] };
-  return { operationId: _id, tags };
+interface QueryDescription {
+  operationId: string;
+  path: Record<string, string>;
+}
+
+/** Reads the operation id and the path parameters that the generated client puts in a key. */
+export function describeQueryKey(queryKey: QueryKey): QueryDescription {
+  const { _id = '', path = {} } = queryKey[0] as { _id?: string; path?: Record<string, string> };
+  return { operationId: _id, path };
 }

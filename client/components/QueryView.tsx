@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { isNetworkError } from '@shared/unanswered-writes';
 import { probeServer } from '@/api/connectivity';
-import { describeError, isNetworkError } from '@/api/errors';
+import { describeError } from '@/api/errors';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

@@ -14,6 +14,7 @@ export function useBlockUser(user: PublicUser, onBlocked?: () => void): () => Pr
   const name = getUserName(user, t);
 
   const blockMutation = useApiMutation({
+    changes: ['account', 'parcel', 'search'],
     mutationFn: () => blockUser({ path: { userId: user.id } }),
     onSuccess: () => {
       showToast({ tone: 'success', title: t('account.blocks.blocked', { name }) });

@@ -1,6 +1,6 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { describeError, getErrorBody } from '@/api/errors';
+import { describeWriteError, getErrorBody } from '@/api/errors';
 import { useToast } from '@/contexts/ToastContext';
 import { useFormatters } from './useFormatters';
 import { useTranslation } from './useTranslation';
@@ -26,7 +26,7 @@ export function useFormErrorHandler<Values extends FieldValues>(
       form.setError(field as FieldPath<Values>, { message }, { shouldFocus: true });
     }
     if (fieldErrors.length === 0) {
-      showToast({ tone: 'error', title: describeError(error, t) });
+      showToast({ tone: 'error', title: describeWriteError(error, t) });
     }
   };
 }

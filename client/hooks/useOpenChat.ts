@@ -12,6 +12,7 @@ export function useOpenChat(): (thread: ConversationForm) => void {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const openChatMutation = useApiMutation({
+    changes: [],
     mutationFn: (body: ConversationForm) => openConversation({ body }),
     onSuccess: ({ data: conversation }) => {
       const path = { conversationId: conversation.id };

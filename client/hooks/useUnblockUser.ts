@@ -11,6 +11,7 @@ export function useUnblockUser(user: PublicUser): UseMutationResult<unknown, Err
   const t = useTranslation();
   const showToast = useToast();
   return useApiMutation({
+    changes: ['account', 'parcel', 'search'],
     mutationFn: () => unblockUser({ path: { userId: user.id } }),
     onSuccess: () =>
       showToast({

@@ -13,7 +13,7 @@ import type {
   ReadReceipt,
 } from '@api/types.gen';
 import { CURSOR_PAGING } from '@/api/query-client';
-import { refreshQueries } from './refresh-queries';
+import { refreshQueries } from '@/api/refresh-queries';
 
 type MessagePages = InfiniteData<MessagePage>;
 

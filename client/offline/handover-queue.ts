@@ -5,6 +5,7 @@ import { getRouteSheet, submitHandover } from '@api/sdk.gen';
 import type { HandoverForm, RouteSheet } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
 import { uploadPhotoFile } from '@/api/photo-upload';
+import { refreshResources } from '@/api/refresh-queries';
 import { findHandoverEvent, type QueuedHandover } from '@/domain/handover-progress';
 import { PersistedQueue } from './persisted-queue';
 import type { QueueDependencies } from './queue-dependencies';
@@ -58,7 +59,7 @@ async function submitEntry(
       throw error;
     }
   }
-  void queryClient.invalidateQueries();
+  void refreshResources(queryClient, [{ resource: 'parcel', id: parcelId }]);
 }
 
 async function storeRouteSheet(queryClient: QueryClient, routeSheet: RouteSheet): Promise<void> {

@@ -1,19 +1,19 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import { getAccountQueryKey } from '@api/@tanstack/react-query.gen';
+import { ResourceChangeSchema } from '@api/schemas.gen';
 import { resolveApiUrl, setSessionToken } from '@/api/http';
-import { createQueryClient, describeQueryKey } from '@/api/query-client';
+import { createQueryClient } from '@/api/query-client';
+import { refreshResources } from '@/api/refresh-queries';
 import { SessionSocket } from '@/api/socket';
 import type { QueuedHandover } from '@/domain/handover-progress';
 import { createHandoverQueue } from '@/offline/handover-queue';
 import { createMessageQueue, type QueuedMessage } from '@/offline/message-queue';
 import type { PersistedQueue } from '@/offline/persisted-queue';
 import { QueryPersister } from '@/offline/query-persister';
-import { refreshQueries } from '@/offline/refresh-queries';
 import type { FileStorage } from '@/platform/device-services';
 
-/** Controllers whose answers do not depend on the user's own parcels, offers or money. */
-const TAGS_UNAFFECTED_BY_EVENTS = ['Places', 'Search', 'Estimates'];
+const SOCKET_RESOURCES = [...ResourceChangeSchema.properties.resource.enum];
 
 /** Everything that lives from sign-in to sign-out. */
 export interface Session {
@@ -52,19 +52,16 @@ export async function openSession(token: string, fileStorage: FileStorage): Prom
     }
   }
 
-  function refreshUserData(): void {
-    void refreshQueries(queryClient, {
-      predicate: ({ queryKey }) =>
-        !describeQueryKey(queryKey).tags.some((tag) => TAGS_UNAFFECTED_BY_EVENTS.includes(tag)),
-    });
-  }
-
   const stopFunctions = [
     persister.startPersisting(),
     onlineManager.subscribe(updateConnection),
     focusManager.subscribe(updateConnection),
-    socket.addListener('resource.changed', refreshUserData),
-    socket.addListener('session.ready', refreshUserData),
+    socket.addListener(
+      'resource.changed',
+      (change) => void refreshResources(queryClient, [change]),
+    ),
+    // Missed frames are not replayed.
+    socket.addListener('session.ready', () => void refreshResources(queryClient, SOCKET_RESOURCES)),
     socket.addListener('session.ready', () => messageQueue.sendNow()),
   ];
   updateConnection();

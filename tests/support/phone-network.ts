@@ -1,10 +1,26 @@
-import { AxiosError } from 'axios';
+import { AxiosError, type AxiosRequestConfig } from 'axios';
 import { WebSocket } from 'ws';
 
 import { client } from '@api/client.gen';
 
 /** The connection of the app under test. Users made by the API factories are not affected by it. */
-export const phoneNetwork = { isConnected: true, sockets: new Set<WebSocket>() };
+export const phoneNetwork = {
+  isConnected: true,
+  sockets: new Set<WebSocket>(),
+  /** Each request sent, as `POST /parcels`. */
+  requests: [] as string[],
+};
+
+let droppedReplyPattern: RegExp | undefined;
+
+/** The next request that matches, such as `/^POST .*cancel$/`, takes effect but gets no answer. */
+export function dropNextReply(requestPattern: RegExp) {
+  droppedReplyPattern = requestPattern;
+}
+
+function describeRequest({ method = '', url = '' }: AxiosRequestConfig) {
+  return `${method.toUpperCase()} ${new URL(url).pathname}`;
+}
 
 class PhoneWebSocket extends WebSocket {
   constructor(url: string) {
@@ -23,5 +39,23 @@ client.instance.interceptors.request.use((config) => {
   if (!phoneNetwork.isConnected) {
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   }
+  phoneNetwork.requests.push(describeRequest(config));
   return config;
+});
+
+client.instance.interceptors.response.use((response) => {
+  if (droppedReplyPattern?.test(describeRequest(response.config))) {
+    droppedReplyPattern = undefined;
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, response.config);
+  }
+  return response;
+});
+
+afterEach(() => {
+  const unmatchedPattern = droppedReplyPattern;
+  droppedReplyPattern = undefined;
+  phoneNetwork.requests.length = 0;
+  if (unmatchedPattern) {
+    throw new Error(`No successful request matched dropNextReply(${unmatchedPattern}).`);
+  }
 });

@@ -25,7 +25,7 @@ export function getErrorBody(error: unknown): Partial<ErrorBody> | undefined {
 /** Puts any failure into the agent's words. */
 export function describeError(error: unknown): string {
   if (isAxiosError(error) && !error.response) {
-    return 'The server can’t be reached. Check your connection and try again.';
+    return 'The server isn’t answering. Check your connection, then reload to see where things stand.';
   }
   const { code = 'internal_error', retryAfterSeconds = 0 } = getErrorBody(error) ?? {};
   if (code === 'rate_limited') {

@@ -1,10 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { HttpStatusCode, isAxiosError } from 'axios';
 
+import { REPEAT_UNANSWERED_WRITE } from '@shared/unanswered-writes';
 import { describeError } from '@/api/errors';
 import { useToast } from '@/components/ui/Toast';
 
 interface ActionOptions<Variables> {
+  /** Runs again when it gets no answer, so any `clientId` must be created outside it. */
   mutationFn: (variables: Variables) => Promise<unknown>;
   successMessage: string;
   onSuccess?: () => void;
@@ -18,6 +20,7 @@ export function useAction<Variables = void>({
 }: ActionOptions<Variables>): UseMutationResult<unknown, Error, Variables> {
   const showToast = useToast();
   return useMutation({
+    ...REPEAT_UNANSWERED_WRITE,
     mutationFn,
     onSuccess: () => {
       showToast({ message: successMessage });

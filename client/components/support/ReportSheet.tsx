@@ -20,6 +20,7 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
   const showToast = useToast();
   const isListing = 'parcelId' in subject;
   const reportMutation = useApiMutation({
+    changes: ['ticket'],
     mutationFn: (body: ReportForm) =>
       isListing ? reportListing({ path: subject, body }) : reportUser({ path: subject, body }),
     onSuccess: () => {

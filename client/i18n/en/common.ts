@@ -39,6 +39,13 @@ export const common = {
     cached: 'Showing what was last loaded.',
     unavailable: "This will load as soon as you're back online.",
   },
+  checking: {
+    title: 'Checking whether that went through…',
+    message: "The connection dropped. There's no need to do it again.",
+    unknown: "We couldn't check whether that went through. Look again once you're back online.",
+  },
+  fieldLabel: '%{label}:',
+  fieldChange: '%{label} was %{before}, and is now %{after}',
   loadFailed: "That didn't load",
   crash: {
     title: 'Something went wrong',

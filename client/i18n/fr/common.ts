@@ -41,6 +41,14 @@ export const common: typeof english = {
     cached: 'Voici les dernières données chargées.',
     unavailable: 'Le chargement reprendra dès le retour du réseau.',
   },
+  checking: {
+    title: 'Nous vérifions que c’est bien passé…',
+    message: 'La connexion a coupé. Inutile de recommencer.',
+    unknown:
+      'Impossible de vérifier si c’est bien passé. Regardez à nouveau dès le retour du réseau.',
+  },
+  fieldLabel: '%{label} :',
+  fieldChange: '%{label} : %{after}, au lieu de %{before}',
   loadFailed: 'Le chargement a échoué',
   crash: {
     title: 'Un problème est survenu',

@@ -9,6 +9,7 @@ import {
   listConversationsInfiniteQueryKey,
 } from '@api/@tanstack/react-query.gen';
 import type { Conversation, Message } from '@api/types.gen';
+import { refreshQueries } from '@/api/refresh-queries';
 import { URL_PREFIX } from '@/constants/linking';
 import { getUserName } from '@/domain/user-name';
 import { useAccount } from '@/hooks/useAccount';
@@ -16,7 +17,6 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { useTranslation } from '@/hooks/useTranslation';
 import { cacheMessage, cacheReadReceipt, prefetchNewMessages } from '@/offline/chat-cache';
-import { refreshQueries } from '@/offline/refresh-queries';
 import { useBanner } from './useBanner';
 
 /** A message and its read receipt then cost one request for the list, and not two. */

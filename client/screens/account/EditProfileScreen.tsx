@@ -28,6 +28,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const markSaved = useUnsavedChangesGuard(isDirty || uploadPhotoMutation.isPending);
 
   const updateProfileMutation = useApiMutation({
+    changes: ['account'],
     mutationFn: (body: ProfileForm) => updateProfile({ body }),
     onSuccess: () => {
       markSaved();

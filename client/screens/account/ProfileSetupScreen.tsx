@@ -32,6 +32,7 @@ export function ProfileSetupScreen(): ReactNode {
   const defaultVehicles = useQuery(listDefaultVehiclesOptions()).data?.items;
 
   const updateProfileMutation = useApiMutation({
+    changes: ['account'],
     mutationFn: (body: ProfileForm) => updateProfile({ body }),
     onError: useFormErrorHandler(form),
   });

@@ -27,6 +27,7 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode
   const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
 
   const updateVehicleMutation = useApiMutation({
+    changes: ['account', 'parcel', 'search'],
     mutationFn: (body: VehicleForm) => updateVehicle({ body }),
     onSuccess: (_, { vehicle }) => {
       markSaved();

@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { deleteAccount } from '@api/sdk.gen';
-import { describeError } from '@/api/errors';
+import { describeWriteError } from '@/api/errors';
 import { useSession, useSessionContext } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -15,6 +15,7 @@ export function useAccountDeletion(): UseMutationResult<unknown, Error, number> 
   const { socket } = useSession();
 
   return useApiMutation({
+    changes: ['wallet'],
     mutationFn: (forfeitedCents: number) => {
       // Deletion closes the socket. That would read as an expired session, which keeps local data.
       socket.disconnect();
@@ -26,7 +27,7 @@ export function useAccountDeletion(): UseMutationResult<unknown, Error, number> 
     },
     onError: (error) => {
       socket.connect();
-      showToast({ tone: 'error', title: describeError(error, t) });
+      showToast({ tone: 'error', title: describeWriteError(error, t) });
     },
   });
 }

@@ -50,6 +50,7 @@ export function useProfileForm(): ProfileFormState {
   });
 
   const uploadPhotoMutation = useApiMutation({
+    changes: [],
     mutationFn: (localUri: string) => uploadPhotoFile(localUri, 'avatar'),
     onSuccess: (photoId) => form.setValue('photoId', photoId, { shouldDirty: true }),
   });

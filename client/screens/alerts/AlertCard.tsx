@@ -34,6 +34,7 @@ export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNod
   const t = useTranslation();
   const { origin, destination, weekdays } = alert;
   const updateAlertMutation = useApiMutation({
+    changes: ['alert'],
     mutationFn: (active: boolean) =>
       updateAlert({ path: { alertId: alert.id }, body: { ...toRoute(alert), active } }),
   });

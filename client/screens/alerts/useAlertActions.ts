@@ -19,6 +19,7 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
   const { id: alertId, origin, destination } = alert;
   const saveAlertMutation = useSaveAlert();
   const deleteAlertMutation = useApiMutation({
+    changes: ['alert'],
     mutationFn: () => deleteAlert({ path: { alertId } }),
     onSuccess: () => showToast({ tone: 'success', title: t('alerts.deleted') }),
   });

@@ -15,6 +15,7 @@ export function useSaveAlert(editedAlert?: Alert): UseMutationResult<unknown, Er
   const showToast = useToast();
   const { permission, requestPermission } = usePushPermission();
   return useApiMutation<unknown, Route>({
+    changes: ['alert'],
     mutationFn: (route) =>
       editedAlert
         ? updateAlert({

@@ -24,6 +24,7 @@ export function CancellationScreen({ route, navigation }: ScreenProps<'Cancellat
   const path = { parcelId: route.params.parcelId };
   const query = useQuery({ ...getCancellationPreviewOptions({ path }), gcTime: 0 });
   const cancelMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: path.parcelId }, 'search'],
     mutationFn: (body: CancellationForm) => cancelParcel({ path, body }),
   });
   // The API also refuses the preview after the user's own cancellation, which is no failure.

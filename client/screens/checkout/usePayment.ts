@@ -34,6 +34,7 @@ export function usePayment({ parcel, paymentTokenUrl, isPaymentPending }: Checko
   }
 
   const bankConfirmationMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: parcel.id }],
     mutationFn: async (actionUrl: string) => {
       // An ephemeral session spares iOS users a prompt about "signing in" to the bank's domain.
       await openAuthSessionAsync(resolveApiUrl(actionUrl), RETURN_URL, {
@@ -44,6 +45,7 @@ export function usePayment({ parcel, paymentTokenUrl, isPaymentPending }: Checko
   });
 
   const payMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: parcel.id }],
     mutationFn: async (card: CardDetails) => {
       const { token } = await createCardToken(paymentTokenUrl, { ...card, returnUrl: RETURN_URL });
       return requestResult(token);
@@ -56,6 +58,7 @@ export function usePayment({ parcel, paymentTokenUrl, isPaymentPending }: Checko
   });
 
   const { mutate: checkOutcome, isPending: isChecking } = useApiMutation({
+    changes: [{ resource: 'parcel', id: parcel.id }],
     mutationFn: () => requestResult(),
     // The outcome stays unknown, so the next check follows.
     onError: () => undefined,

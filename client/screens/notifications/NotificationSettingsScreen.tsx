@@ -39,6 +39,7 @@ export function NotificationSettingsScreen(): ReactNode {
 function GroupSwitches({ settings }: { settings: NotificationSettings }): ReactNode {
   const t = useTranslation();
   const updateSettingsMutation = useApiMutation({
+    changes: ['settings'],
     mutationFn: (body: NotificationSettings) => updateNotificationSettings({ body }),
     // Saves are serialized, so that the last switch pressed is the last to reach the server.
     scope: { id: 'notificationSettings' },

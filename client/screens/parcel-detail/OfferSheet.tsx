@@ -48,6 +48,7 @@ export function OfferSheet({ parcel, onClose }: OfferSheetProps): ReactNode {
     },
   });
   const createOfferMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: parcel.id }],
     mutationFn: (body: OfferForm) => createOffer({ path: { parcelId: parcel.id }, body }),
     onError: useFormErrorHandler(form),
     onSuccess: () => showToast({ tone: 'success', title: t('parcelDetail.offer.sent') }),

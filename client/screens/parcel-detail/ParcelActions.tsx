@@ -49,7 +49,7 @@ export function ParcelActions({ parcel, ownOffer }: ParcelActionsProps): ReactNo
       return (
         <Row wrap gap="sm">
           <MessageButton parcel={parcel} />
-          {ownOffer && <WithdrawButton offerId={ownOffer.id} />}
+          {ownOffer && <WithdrawButton parcelId={parcel.id} offerId={ownOffer.id} />}
         </Row>
       );
     case 'reserved':

@@ -7,11 +7,17 @@ import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export function WithdrawButton({ offerId }: { offerId: string }): ReactNode {
+interface WithdrawButtonProps {
+  parcelId: string;
+  offerId: string;
+}
+
+export function WithdrawButton({ parcelId, offerId }: WithdrawButtonProps): ReactNode {
   const t = useTranslation();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
   const withdrawMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: parcelId }],
     mutationFn: () => withdrawOffer({ path: { offerId } }),
     onSuccess: () => showToast({ tone: 'success', title: t('parcelDetail.withdraw.done') }),
   });

@@ -31,6 +31,7 @@ export function EditParcelFlow({ shipment, content }: EditParcelFlowProps): Reac
   const offerCount = shipment.pendingOfferCount;
 
   const editMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: shipment.id }, 'search'],
     mutationFn: (body: ParcelForm) => editParcel({ path: { parcelId: shipment.id }, body }),
     onSuccess: () => {
       markSaved();

@@ -28,10 +28,12 @@ export function NewParcelFlow({ draft }: { draft?: Draft }): ReactNode {
   const isDraftSaved = useRef(false);
 
   const publishMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id }, 'draft', 'search'],
     mutationFn: (form: ParcelForm) => publishParcel({ body: { ...form, id } }),
     onError: wizard.showError,
   });
   const saveDraftMutation = useApiMutation({
+    changes: ['draft'],
     mutationFn: (body: DraftContent) => saveDraft({ path: { draftId: id }, body }),
     onSuccess: () => {
       isDraftSaved.current = true;

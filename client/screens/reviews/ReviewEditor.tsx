@@ -41,6 +41,7 @@ export function ReviewEditor({ subject }: { subject: ReviewSubject }): ReactNode
   useUnsavedChangesGuard(useFormState({ control }).isDirty);
 
   const createReviewMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: parcel.id }, 'account'],
     mutationFn: (body: ReviewForm) => createReview({ path: { parcelId: parcel.id }, body }),
   });
 

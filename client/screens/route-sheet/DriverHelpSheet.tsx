@@ -17,6 +17,7 @@ export function DriverHelpSheet({ parcelId, onClose }: DriverHelpSheetProps): Re
   const t = useTranslation();
   const navigation = useNavigation();
   const requestHelpMutation = useApiMutation({
+    changes: ['ticket'],
     mutationFn: (body: HelpRequestForm) => requestDriverHelp({ path: { parcelId }, body }),
     onSuccess: ({ data: ticket }) => {
       onClose();

@@ -42,10 +42,12 @@ export function TrackingLinkCard({
   }
 
   const createLinkMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: path.parcelId }],
     mutationFn: () => createTrackingLink({ path }),
     onSuccess: ({ data }) => shareLink(data.url),
   });
   const revokeLinkMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: path.parcelId }],
     mutationFn: () => revokeTrackingLink({ path }),
     onSuccess: () => showToast({ tone: 'success', title: t('tracking.revoked') }),
   });

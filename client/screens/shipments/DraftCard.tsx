@@ -22,6 +22,7 @@ export function DraftCard({ draft: { id, content } }: { draft: Draft }): ReactNo
   const showToast = useToast();
   const title = content.title || t('shipments.draft.untitled');
   const deleteMutation = useApiMutation({
+    changes: ['draft'],
     mutationFn: () => deleteDraft({ path: { draftId: id } }),
     onSuccess: () => showToast({ tone: 'success', title: t('shipments.draft.deleted') }),
   });

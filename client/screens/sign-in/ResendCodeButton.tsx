@@ -24,6 +24,8 @@ export function ResendCodeButton({
   const [sentAt, setSentAt] = useState(Date.now);
   const remainingSeconds = useRemainingSeconds(sentAt + RESEND_DELAY_MS);
   const requestCodeMutation = useApiMutation({
+    changes: [],
+    retry: false,
     mutationFn: () => requestSignInCode({ body: { email, locale } }),
     onSuccess: () => {
       setSentAt(Date.now());

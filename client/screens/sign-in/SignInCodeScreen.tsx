@@ -29,6 +29,8 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
   const { store } = useSessionContext();
   const [typedCode, setTypedCode] = useState('');
   const verifyMutation = useApiMutation({
+    changes: [],
+    retry: false,
     mutationFn: async (code: string) =>
       store.signIn((await verifySignInCode({ body: { email, code, locale } })).data),
     onError: (error) => getErrorBody(error) && setTypedCode(''),

@@ -37,6 +37,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const openCodeScreen = (): void =>
     navigation.navigate('SignInCode', { email: form.getValues('email').trim() });
   const requestCodeMutation = useApiMutation({
+    changes: [],
+    retry: false,
     mutationFn: (email: string) => requestSignInCode({ body: { email, locale } }),
     onSuccess: openCodeScreen,
     onError: (error) => {

@@ -48,6 +48,7 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
 
   const { getClientId } = useClientId();
   const createTicketMutation = useApiMutation({
+    changes: ['ticket'],
     mutationFn: (values: TicketForm) =>
       createTicket({ body: { ...values, clientId: getClientId(values) } }),
     onSuccess: ({ data: ticket }) => {

@@ -52,6 +52,7 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
   );
 
   const reportMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: terms.parcel.id }, 'ticket'],
     mutationFn: (body: ProblemForm) => reportProblem({ path: { parcelId: terms.parcel.id }, body }),
     onSuccess: () => {
       markSaved();

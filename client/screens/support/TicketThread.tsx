@@ -44,6 +44,7 @@ export function TicketThread({ ticket, messages, onLoadOlder }: TicketThreadProp
 
   const { getClientId, resetClientId } = useClientId();
   const replyMutation = useApiMutation({
+    changes: [{ resource: 'ticket', id: ticket.id }],
     mutationFn: async (message: ComposedMessage) => {
       const photoId = message.photoUri && (await uploadPhotoFile(message.photoUri, 'claim'));
       return replyToTicket({

@@ -37,6 +37,7 @@ export function TripPlanView({ trip, vehicle, onEdit, onSent }: TripPlanViewProp
     .filter((stop) => stop.action === 'pickup')
     .map((stop) => stop.parcel);
   const sendOffersMutation = useApiMutation({
+    changes: ['parcel'],
     mutationFn: () => sendOffers(parcels, trip.date),
     onSuccess: (outcomes) => onSent(outcomes),
   });

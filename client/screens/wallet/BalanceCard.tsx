@@ -21,6 +21,7 @@ export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
   const balance = formatters.formatExactEuros(wallet.balanceCents);
 
   const transferMutation = useApiMutation({
+    changes: ['wallet'],
     mutationFn: () => createPayout(),
     onSuccess: ({ data }) =>
       showToast({

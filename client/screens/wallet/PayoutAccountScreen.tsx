@@ -65,6 +65,7 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
   const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
 
   const updateAccountMutation = useApiMutation({
+    changes: ['wallet'],
     mutationFn: async (bankAccount: { iban: string; holderName: string }) => {
       const { token, last4 } = await createBankAccountToken(wallet.paymentTokenUrl, bankAccount);
       await setPayoutAccount({ body: { accountToken: token, last4 } });

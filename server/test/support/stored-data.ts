@@ -10,8 +10,8 @@ const GAZETTEER_TABLES = Object.values(gazetteerSchema)
   .filter((value) => is(value, Table))
   .map(getTableName);
 
-/** Returns those of `values` that occur in any table, queued job or photo file name. */
-export async function findStoredValues(values: string[]) {
+/** Returns each row and queued job as its table's name followed by its JSON. */
+export async function listStoredRows() {
   const { pool } = server.database;
   const { rows: tables } = await pool.query<{ name: string }>(
     `select format('%I.%I', schemaname, tablename) as name from pg_tables
@@ -20,10 +20,15 @@ export async function findStoredValues(values: string[]) {
   );
   const { rows } = await pool.query<{ content: string }>(
     tables
-      .map(({ name }) => `select to_jsonb(t)::text as content from ${name} t`)
+      .map(({ name }) => `select '${name} ' || to_jsonb(t)::text as content from ${name} t`)
       .join(' union all '),
   );
+  return rows.map((row) => row.content);
+}
+
+/** Returns those of `values` that occur in any table, queued job or photo file name. */
+export async function findStoredValues(values: string[]) {
   const fileNames = await readdir(server.photoDirectory, { recursive: true });
-  const dump = [...rows.map((row) => row.content), ...fileNames].join('\n');
+  const dump = [...(await listStoredRows()), ...fileNames].join('\n');
   return values.filter((value) => dump.includes(value));
 }

@@ -38,6 +38,7 @@ export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode 
   }
 
   const sendProofMutation = useApiMutation({
+    changes: ['ticket'],
     mutationFn: sendProof,
     onSuccess: async (ticketId) => {
       navigation.dispatch(StackActions.replace('Ticket', { ticketId }));

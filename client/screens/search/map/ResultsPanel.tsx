@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { SearchResults } from '@api/types.gen';
+import { isNetworkError } from '@shared/unanswered-writes';
 import { probeServer } from '@/api/connectivity';
-import { describeError, isNetworkError } from '@/api/errors';
+import { describeError } from '@/api/errors';
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';

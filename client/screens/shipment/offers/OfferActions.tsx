@@ -32,10 +32,12 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
 
   const openCheckout = (): void => navigation.navigate('Checkout', { parcelId });
   const acceptMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: parcelId }],
     mutationFn: () => acceptOffer({ path: { offerId } }),
     onSuccess: openCheckout,
   });
   const declineMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: parcelId }],
     mutationFn: () => declineOffer({ path: { offerId } }),
     onSuccess: () => showToast({ tone: 'success', title: t('shipment.offers.declined') }),
   });

@@ -57,6 +57,7 @@ function ConfirmDeliveryButton({ shipment, driverName }: ProgressActionsProps): 
   const askConfirmation = useConfirmation();
   const showToast = useToast();
   const confirmMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: shipment.id }, 'account'],
     mutationFn: () => confirmDelivery({ path: { parcelId: shipment.id } }),
     onSuccess: () => showToast({ tone: 'success', title: t('shipment.confirm.done') }),
   });
@@ -91,6 +92,7 @@ function PostAgainButton({ parcelId }: { parcelId: string }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const copyMutation = useApiMutation({
+    changes: ['draft'],
     mutationFn: () => copyParcelToDraft({ path: { parcelId } }),
     onSuccess: ({ data: draft }) =>
       navigation.navigate('PostParcel', { source: 'draft', id: draft.id }),
