@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
 import { PARTIAL_CONTENT } from '../support/drafts.js';
-import { buildParcelForm, createPublishedParcel } from '../support/parcels.js';
+import { buildParcelForm, createPublishedParcel, getShipment } from '../support/parcels.js';
 import { server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser, uploadPhoto } from '../support/users.js';
 
@@ -35,6 +35,33 @@ describe('a draft', () => {
     expect((await sender.get('/drafts')).body.items).toMatchObject([
       { content: { title: 'Dryer' } },
     ]);
+  });
+
+  it('is a conflict when it was read before another save', async () => {
+    const { sender, path } = await createDraft();
+    await sender.put(path, { ...PARTIAL_CONTENT, title: 'Dryer' }).expect(200);
+    const { body } = await sender.put(path, { ...PARTIAL_CONTENT, expectedVersion: 1 });
+    expect(body.code).toBe('conflict');
+  });
+
+  it('is saved once when the same request is sent twice', async () => {
+    const { sender, path } = await createDraft();
+    const form = { ...PARTIAL_CONTENT, title: 'Dryer', expectedVersion: 1 };
+    await sender.put(path, form).expect(200);
+    expect((await sender.put(path, form).expect(200)).body.version).toBe(2);
+  });
+
+  it('has the description limit of publishing', async () => {
+    const { sender, path } = await createDraft();
+    const { body } = await sender.put(path, { ...PARTIAL_CONTENT, description: 'a'.repeat(1001) });
+    expect(body.fieldErrors).toEqual([{ field: 'description', code: 'too_long', limit: 1000 }]);
+  });
+
+  it('is refused when the sender has 50 others', async () => {
+    const sender = await createUser();
+    await Promise.all(Array.from({ length: 50 }, () => createDraft(sender)));
+    const { body } = await sender.put(`/drafts/${randomUUID()}`, PARTIAL_CONTENT);
+    expect(body.code).toBe('draft_limit_reached');
   });
 
   it('is listed before older ones', async () => {
@@ -107,6 +134,13 @@ describe('posting again', () => {
     return parcel;
   }
 
+  async function createRepublishedParcel() {
+    const parcel = await createCancelledParcel();
+    const { body: copy } = await parcel.sender.post(`/parcels/${parcel.parcelId}/copy`).expect(200);
+    await parcel.sender.post('/parcels', { ...parcel.form, id: copy.id }).expect(200);
+    return { ...parcel, copyId: copy.id };
+  }
+
   it('copies a cancelled parcel to a draft that opens on its dates', async () => {
     const { sender, parcelId, form } = await createCancelledParcel();
     const { body: copy } = await sender.post(`/parcels/${parcelId}/copy`).expect(200);
@@ -117,6 +151,26 @@ describe('posting again', () => {
       windowStart: form.windowStart,
       suggestedPrice: '60',
     });
+  });
+
+  it('makes one draft however often it is requested', async () => {
+    const { sender, parcelId } = await createCancelledParcel();
+    await Promise.all([1, 2, 3].map(() => sender.post(`/parcels/${parcelId}/copy`).expect(200)));
+    expect(await listDraftIds(sender)).toHaveLength(1);
+  });
+
+  it('links the original to its published copy', async () => {
+    const parcel = await createRepublishedParcel();
+    expect((await getShipment(parcel)).copyParcelId).toBe(parcel.copyId);
+  });
+
+  it('is no longer an allowed action once the copy is published', async () => {
+    expect((await getShipment(await createRepublishedParcel())).allowedActions).toEqual([]);
+  });
+
+  it('makes no second draft once the copy is published', async () => {
+    const { sender, parcelId } = await createRepublishedParcel();
+    expect((await sender.post(`/parcels/${parcelId}/copy`)).body.code).toBe('conflict');
   });
 
   it('leaves out dates that have passed', async () => {

@@ -76,11 +76,15 @@ it('reopens a parcel to offers with new dates', async () => {
 });
 
 it('refuses an edit while an offer is accepted', async () => {
-  expect((await editParcel(await createReservedParcel(), {})).code).toBe('parcel_reserved');
+  expect((await editParcel(await createReservedParcel(), { weightKg: 50 })).code).toBe(
+    'parcel_reserved',
+  );
 });
 
 it('refuses an edit after booking', async () => {
-  expect((await editParcel(await createBookedParcel(), {})).code).toBe('action_not_allowed');
+  expect((await editParcel(await createBookedParcel(), { weightKg: 50 })).code).toBe(
+    'action_not_allowed',
+  );
 });
 
 it('refuses an edit by another user', async () => {

@@ -28,6 +28,7 @@ it("shows a visitor only a stop's town and access", async () => {
     floor: 2,
     hasLift: false,
     hasCarryingHelp: false,
+    hours: [],
   });
 });
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { computeVolumeM3 } from '../../src/modules/parcels/rules/item-size.js';
 import type { TripParcel } from '../../src/modules/trips/itinerary.js';
 import type { Trip } from '../../src/modules/trips/trip-planner.js';
 import { DEFAULT_VEHICLES } from '../../src/modules/users/vehicles.js';
@@ -26,6 +27,7 @@ const parcelArbitrary: fc.Arbitrary<TripParcel> = fc
   })
   .map(({ endsXKm, ...parcel }) => ({
     ...parcel,
+    volumeM3: computeVolumeM3(parcel),
     pickupXKm: Math.min(...endsXKm),
     dropXKm: Math.max(...endsXKm),
   }));

@@ -96,7 +96,7 @@ describe('on a straight road, in a car that holds one parcel at a time', () => {
   };
 
   function buildParcel(pickupXKm: number, dropXKm: number, suggestedPriceCents = 5000): TripParcel {
-    const item = { lengthCm: 100, widthCm: 100, heightCm: 60, weightKg: 20 };
+    const item = { lengthCm: 100, widthCm: 100, heightCm: 60, weightKg: 20, volumeM3: 0.6 };
     return { ...item, pickupXKm, pickupYKm: 0, dropXKm, dropYKm: 0, suggestedPriceCents };
   }
 

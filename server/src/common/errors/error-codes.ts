@@ -30,6 +30,8 @@ export const ERROR_STATUSES = {
   alert_limit_reached: 409,
   vehicle_missing: 409,
 
+  draft_limit_reached: 409,
+
   own_parcel: 403,
   parcel_unavailable: 409,
   parcel_reserved: 409,
@@ -69,4 +71,8 @@ export const FIELD_ERROR_CODES = [
   'date_outside_window',
   'window_reversed',
   'urgent_window_too_long',
+  'same_address',
+  'pin_too_far',
+  'hours_outside_window',
+  'load_too_heavy',
 ] as const;

@@ -1,5 +1,6 @@
 import { type Column, eq, or, sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   boolean,
   char,
   check,
@@ -16,6 +17,8 @@ import {
 
 import { selectCellId, selectHeading, selectReverseHeading } from '../grid.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
+import type { DoorHours } from './door-hours.js';
+import type { ParcelItem } from './parcel-items.js';
 import { createUserIdColumn } from './users.js';
 
 export const parcelStatusEnum = pgEnum('parcel_status', [
@@ -41,12 +44,15 @@ export interface Stop {
   latitude: number;
   longitude: number;
   isApproximate: boolean;
+  /** The sender set the position on a map. */
+  isPinned: boolean;
   floor: number;
   hasLift: boolean;
   hasCarryingHelp: boolean;
   contactName: string | null;
   contactPhone: string | null;
   instructions: string | null;
+  hours: DoorHours;
 }
 
 /** The parcels that a search can list. A query must state this to use `parcels_search_index`. */
@@ -60,14 +66,21 @@ export const parcels = pgTable(
     sequence: createSequenceColumn().unique(),
     senderId: createUserIdColumn().notNull(),
     status: parcelStatusEnum().notNull(),
+    /** Incremented when the sender changes the terms: anything but the price and the cover. */
+    version: integer().notNull().default(1),
+    /** Incremented by every edit. */
+    formVersion: integer().notNull().default(1),
     title: text().notNull(),
     description: text(),
     photoIds: uuid().array().notNull(),
+    items: jsonb().$type<ParcelItem[]>().notNull(),
+    /** The size class and dimensions are the longest item's. The weight and volume are totals. */
     sizeClass: sizeClassEnum().notNull(),
     lengthCm: integer().notNull(),
     widthCm: integer().notNull(),
     heightCm: integer().notNull(),
     weightKg: doublePrecision().notNull(),
+    volumeM3: doublePrecision('volume_m3').notNull(),
     fragile: boolean().notNull(),
     pickup: jsonb().$type<Stop>().notNull(),
     drop: jsonb().$type<Stop>().notNull(),
@@ -92,6 +105,8 @@ export const parcels = pgTable(
     /** Set at delivery: when the parcel completes unless its sender acts first. */
     completionDeadlineAt: createInstantColumn(),
     isCompletionReminderSent: boolean().notNull().default(false),
+    /** The parcel as which this cancelled one was published again. */
+    copyParcelId: uuid().references((): AnyPgColumn => parcels.id),
     createdAt: createInstantColumn().notNull(),
   },
   (table) => [

@@ -108,6 +108,8 @@ function anonymizeStop(stop: Stop): Stop {
     hasLift: stop.hasLift,
     hasCarryingHelp: stop.hasCarryingHelp,
     isApproximate: true,
+    isPinned: false,
+    hours: [],
     placeId: '',
     postcode: null,
     addressLine: '',

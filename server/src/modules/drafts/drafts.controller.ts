@@ -5,10 +5,12 @@ import { CurrentUser, IdParam, Returns, ReturnsNothing } from '../../common/rout
 import type { UserRow } from '../../database/schema/users.js';
 import {
   type Draft,
-  type DraftContent,
-  draftContentSchema,
+  type DraftForm,
+  draftFormSchema,
   draftPageSchema,
   draftSchema,
+  type ParcelContent,
+  parcelContentSchema,
 } from './drafts.schemas.js';
 import { DraftsService } from './drafts.service.js';
 import { ParcelCopiesService } from './parcel-copies.service.js';
@@ -40,9 +42,9 @@ export class DraftsController {
   saveDraft(
     @CurrentUser() user: UserRow,
     @IdParam('draftId') draftId: string,
-    @Body({ schema: draftContentSchema }) content: DraftContent,
+    @Body({ schema: draftFormSchema }) form: DraftForm,
   ): Promise<Draft> {
-    return this.drafts.saveDraft(user.id, draftId, content);
+    return this.drafts.saveDraft(user.id, draftId, form);
   }
 
   @Delete('drafts/:draftId')
@@ -52,11 +54,11 @@ export class DraftsController {
   }
 
   @Get('parcels/:parcelId/content')
-  @Returns(draftContentSchema)
+  @Returns(parcelContentSchema)
   getParcelContent(
     @CurrentUser() user: UserRow,
     @IdParam('parcelId') parcelId: string,
-  ): Promise<DraftContent> {
+  ): Promise<ParcelContent> {
     return this.parcelCopies.getParcelContent(user.id, parcelId);
   }
 

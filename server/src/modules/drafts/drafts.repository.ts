@@ -17,7 +17,7 @@ export class DraftsRepository {
       .values(draft)
       .onConflictDoUpdate({
         target: drafts.id,
-        set: { content: draft.content, updatedAt: draft.updatedAt },
+        set: { content: draft.content, version: draft.version, updatedAt: draft.updatedAt },
         setWhere: eq(drafts.senderId, draft.senderId),
       })
       .returning();
@@ -32,6 +32,18 @@ export class DraftsRepository {
     return draft;
   }
 
+  async findCopy(originalParcelId: string): Promise<DraftRow | undefined> {
+    const [draft] = await this.database.executor
+      .select()
+      .from(drafts)
+      .where(eq(drafts.originalParcelId, originalParcelId));
+    return draft;
+  }
+
+  async countDrafts(senderId: string): Promise<number> {
+    return await this.database.executor.$count(drafts, eq(drafts.senderId, senderId));
+  }
+
   listDrafts(senderId: string, query: PageQuery): Promise<DraftRow[]> {
     return this.database.executor
       .select()
@@ -41,8 +53,12 @@ export class DraftsRepository {
       .limit(query.limit + 1);
   }
 
-  async deleteDraft(senderId: string, draftId: string): Promise<void> {
-    await this.database.executor.delete(drafts).where(isOwnDraft(senderId, draftId));
+  async deleteDraft(senderId: string, draftId: string): Promise<DraftRow | undefined> {
+    const [draft] = await this.database.executor
+      .delete(drafts)
+      .where(isOwnDraft(senderId, draftId))
+      .returning();
+    return draft;
   }
 
   async isPublished(draftId: string): Promise<boolean> {

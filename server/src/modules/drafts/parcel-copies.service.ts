@@ -1,14 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
 import { Injectable } from '@nestjs/common';
 
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import type { ParcelRow, Stop } from '../../database/schema/parcels.js';
+import { ApiError } from '../../common/errors/api-error.js';
+import { Database } from '../../database/database.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
 import { assertRole, assertStatus } from '../parcels/parcel-access.js';
+import { toParcelValues } from '../parcels/parcel-form.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { PlacesService } from '../places/places.service.js';
-import type { Draft, DraftContent, DraftStop } from './drafts.schemas.js';
+import { UsersService } from '../users/users.service.js';
+import { toDraftStop, toTypedMeasurements } from './draft-content.js';
+import type { Draft, DraftContent, ParcelContent } from './drafts.schemas.js';
 import { DraftsService } from './drafts.service.js';
 
 /** Converts a parcel back to the content of its form, to edit it or to post it again. */
@@ -18,21 +21,35 @@ export class ParcelCopiesService {
     private readonly drafts: DraftsService,
     private readonly parcels: ParcelsRepository,
     private readonly places: PlacesService,
+    private readonly users: UsersService,
+    private readonly database: Database,
     private readonly clock: Clock,
   ) {}
 
-  async getParcelContent(senderId: string, parcelId: string): Promise<DraftContent> {
-    return this.buildContent(await this.getOwnParcel(senderId, parcelId));
+  async getParcelContent(senderId: string, parcelId: string): Promise<ParcelContent> {
+    const parcel = await this.getOwnParcel(senderId, parcelId);
+    return { ...(await this.buildContent(parcel)), formVersion: parcel.formVersion };
   }
 
-  async copyParcelToDraft(senderId: string, parcelId: string): Promise<Draft> {
-    const parcel = await this.getOwnParcel(senderId, parcelId);
-    assertStatus(parcel, ['cancelled']);
-    const hasWindowStarted = parcel.windowStart < toCalendarDate(this.clock.now());
-    return this.drafts.saveDraft(senderId, randomUUID(), {
-      ...(await this.buildContent(parcel)),
-      ...(hasWindowStarted && { windowStart: null, windowEnd: null }),
-      step: 'dates',
+  /** A cancelled parcel has one copy: first a draft, then the parcel that the draft becomes. */
+  copyParcelToDraft(senderId: string, parcelId: string): Promise<Draft> {
+    return this.database.runInTransaction(async () => {
+      // Publishing takes the same lock, so `copyParcelId` cannot be set after it is read here.
+      await this.users.lockExistingUser(senderId);
+      const parcel = await this.getOwnParcel(senderId, parcelId);
+      assertStatus(parcel, ['cancelled']);
+      if (parcel.copyParcelId) {
+        throw new ApiError(
+          'conflict',
+          `Parcel ${parcelId} is already published again as ${parcel.copyParcelId}.`,
+        );
+      }
+      const hasWindowStarted = parcel.windowStart < toCalendarDate(this.clock.now());
+      return this.drafts.findOrCreateCopy(parcel, {
+        ...(await this.buildContent(parcel)),
+        ...(hasWindowStarted && { windowStart: null, windowEnd: null }),
+        step: 'dates',
+      });
     });
   }
 
@@ -43,39 +60,17 @@ export class ParcelCopiesService {
   }
 
   private async buildContent(parcel: ParcelRow): Promise<DraftContent> {
+    const { pickup, drop } = parcel;
+    const { suggestedPriceCents, ...values } = toParcelValues(parcel);
     return {
+      ...values,
+      ...toTypedMeasurements(parcel),
       step: 'item',
-      title: parcel.title,
       description: parcel.description ?? '',
-      photoIds: parcel.photoIds,
-      lengthCm: String(parcel.lengthCm),
-      widthCm: String(parcel.widthCm),
-      heightCm: String(parcel.heightCm),
-      weightKg: String(parcel.weightKg),
-      fragile: parcel.fragile,
-      pickup: await this.buildStop(parcel.pickup),
-      drop: await this.buildStop(parcel.drop),
-      windowStart: parcel.windowStart,
-      windowEnd: parcel.windowEnd,
-      urgent: parcel.urgent,
-      suggestedPrice: String(parcel.suggestedPriceCents / 100),
-      coverLevelCents: parcel.coverLevelCents as DraftContent['coverLevelCents'],
-    };
-  }
-
-  private async buildStop(stop: Stop): Promise<DraftStop> {
-    const place = await this.places.findPlace(stop.placeId);
-    return {
-      placeId: stop.placeId,
-      placeLabel: place?.label ?? stop.townName,
-      townName: stop.townName,
-      addressLine: stop.addressLine,
-      floor: String(stop.floor),
-      hasLift: stop.hasLift,
-      hasCarryingHelp: stop.hasCarryingHelp,
-      contactName: stop.contactName ?? '',
-      contactPhone: stop.contactPhone ?? '',
-      instructions: stop.instructions ?? '',
+      items: parcel.items.map((item) => ({ ...item, ...toTypedMeasurements(item) })),
+      pickup: toDraftStop(pickup, await this.places.findPlace(pickup.placeId)),
+      drop: toDraftStop(drop, await this.places.findPlace(drop.placeId)),
+      suggestedPrice: String(suggestedPriceCents / 100),
     };
   }
 }

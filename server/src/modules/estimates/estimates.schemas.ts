@@ -15,6 +15,11 @@ const dimensionsQuerySchema = z.object({
   lengthCm: z.coerce.number().pipe(dimensionCmSchema),
   widthCm: z.coerce.number().pipe(dimensionCmSchema),
   heightCm: z.coerce.number().pipe(dimensionCmSchema),
+  volumeM3: z.coerce
+    .number()
+    .pipe(z.number().positive().max(10_000))
+    .optional()
+    .describe('The total of several items. The dimensions are then those of the longest.'),
 });
 
 export const sizeQuerySchema = dimensionsQuerySchema.extend({

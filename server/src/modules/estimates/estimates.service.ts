@@ -8,7 +8,7 @@ import {
 } from '../../common/coordinates.js';
 import { createValidationError } from '../../common/errors/validation-error.js';
 import { AlertMatchingService } from '../alerts/alert-matching.service.js';
-import { canCarryItem, deriveSizeClass } from '../parcels/rules/item-size.js';
+import { canCarryItem, computeVolumeM3, deriveSizeClass } from '../parcels/rules/item-size.js';
 import { computeQuote, COVER_LEVELS_CENTS, type Quote } from '../parcels/rules/pricing.js';
 import { PlacesService } from '../places/places.service.js';
 import { DEFAULT_VEHICLES } from '../users/vehicles.js';
@@ -24,7 +24,7 @@ export class EstimatesService {
   ) {}
 
   estimateSize({ weightKg = 0, ...dimensions }: SizeQuery): SizeEstimate {
-    const item = { ...dimensions, weightKg };
+    const item = { ...dimensions, weightKg, volumeM3: getVolumeM3(dimensions) };
     const smallestVehicle = DEFAULT_VEHICLES.find((vehicle) => canCarryItem(vehicle, item));
     return { sizeClass: deriveSizeClass(item), smallestVehicleType: smallestVehicle?.type ?? null };
   }
@@ -36,7 +36,12 @@ export class EstimatesService {
     const urgent = query.urgency === 'urgent';
     return {
       distanceKm,
-      ...computePriceRange({ distanceKm, sizeClass: deriveSizeClass(query), urgent }),
+      ...computePriceRange({
+        distanceKm,
+        sizeClass: deriveSizeClass(query),
+        volumeM3: getVolumeM3(query),
+        urgent,
+      }),
       alertedDriverCount: await this.alertMatching.countAlertedDrivers({
         pickup,
         drop,
@@ -57,4 +62,8 @@ export class EstimatesService {
     }
     return projectCoordinates(roundCoordinates(place));
   }
+}
+
+function getVolumeM3(query: SizeQuery): number {
+  return query.volumeM3 ?? computeVolumeM3(query);
 }

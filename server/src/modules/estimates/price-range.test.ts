@@ -14,14 +14,20 @@ it.each([
 ] as const)(
   'prices size $sizeClass over $distanceKm km (urgent: $urgent) at $expectedCents cents',
   ({ expectedCents, ...factors }) => {
-    expect(computePriceRange(factors).typicalPriceCents).toBe(expectedCents);
+    expect(computePriceRange({ ...factors, volumeM3: 0.1 }).typicalPriceCents).toBe(expectedCents);
   },
 );
+
+it('prices 1 m³ of size S items like one size L item', () => {
+  const factors = { sizeClass: 'S', volumeM3: 1, distanceKm: 191, urgent: false } as const;
+  expect(computePriceRange(factors).typicalPriceCents).toBe(6000);
+});
 
 it('always gives a range of valid prices around the typical price', () => {
   const anyFactors = fc.record({
     distanceKm: fc.integer({ min: 0, max: 1400 }),
     sizeClass: fc.constantFrom(...sizeClassEnum.enumValues),
+    volumeM3: fc.double({ min: 0, max: 30, noNaN: true }),
     urgent: fc.boolean(),
   });
   fc.assert(

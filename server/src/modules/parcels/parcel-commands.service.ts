@@ -11,6 +11,11 @@ export class ParcelCommandsService {
     await this.writes.updateParcel(parcelId, { isCompletionReminderSent: true });
   }
 
+  /** Records that the cancelled parcel `parcelId` is published again as `copyParcelId`. */
+  async linkCopy(parcelId: string, copyParcelId: string): Promise<void> {
+    await this.writes.updateParcel(parcelId, { copyParcelId });
+  }
+
   setSenderSuspension(senderId: string, isSenderSuspended: boolean): Promise<void> {
     return this.writes.updateSentParcels(senderId, { isSenderSuspended });
   }

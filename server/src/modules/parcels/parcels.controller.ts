@@ -7,8 +7,8 @@ import type { UserRow } from '../../database/schema/users.js';
 import {
   type NewParcel,
   newParcelSchema,
-  type ParcelForm,
-  parcelFormSchema,
+  type ParcelEdit,
+  parcelEditSchema,
 } from './parcel-form.schemas.js';
 import { ParcelsRepository } from './parcels.repository.js';
 import { type ParcelDetail, parcelDetailSchema } from './parcels.schemas.js';
@@ -51,7 +51,7 @@ export class ParcelsController {
   async editParcel(
     @CurrentUser() user: UserRow,
     @IdParam('parcelId') parcelId: string,
-    @Body({ schema: parcelFormSchema }) form: ParcelForm,
+    @Body({ schema: parcelEditSchema }) form: ParcelEdit,
   ): Promise<Shipment> {
     await this.posting.editParcel(user.id, parcelId, form);
     return this.shipments.getShipment(user.id, parcelId);

@@ -12,6 +12,7 @@ import { ParcelsRepository } from './parcels.repository.js';
 import { PostingService } from './posting.service.js';
 import { ShipmentsController } from './shipments.controller.js';
 import { ShipmentsService } from './shipments.service.js';
+import { StopsService } from './stops.service.js';
 
 @Module({
   imports: [PhotosModule, PlacesModule, RealtimeModule, UsersModule],
@@ -23,6 +24,7 @@ import { ShipmentsService } from './shipments.service.js';
     ParcelStatusService,
     PostingService,
     ShipmentsService,
+    StopsService,
   ],
   exports: [ParcelsRepository, ParcelCommandsService, ParcelStatusService, PostingService],
 })

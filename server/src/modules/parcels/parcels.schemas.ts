@@ -4,7 +4,9 @@ import { calendarDateSchema, timestampSchema } from '../../common/field-schemas.
 import { pageQuerySchema } from '../../common/pagination.js';
 import { actorRoleEnum, parcelStatusEnum, sizeClassEnum } from '../../database/schema/parcels.js';
 import { publicUserSchema } from '../users/users.schemas.js';
+import { itemPresetSchema } from './parcel-form.schemas.js';
 import { PARCEL_ACTIONS, PARTY_ROLES, VIEWER_ROLES } from './rules/allowed-actions.js';
+import { doorHoursSchema } from './rules/door-hours.js';
 
 export const parcelStatusSchema = z.enum(parcelStatusEnum.enumValues).meta({ id: 'ParcelStatus' });
 export const sizeClassSchema = z.enum(sizeClassEnum.enumValues).meta({ id: 'SizeClass' });
@@ -30,9 +32,13 @@ export const quoteSchema = z
 export const parcelSummarySchema = z
   .object({
     id: z.string(),
+    reference: z.string().describe('The short name that users, e-mails and agents share.'),
+    version: z.int().describe('Incremented when the sender changes the items, stops or dates.'),
     status: parcelStatusSchema,
     title: z.string(),
     photoId: z.string().nullable(),
+    preset: itemPresetSchema.nullable().describe('The picture to show when there is no photo.'),
+    itemCount: z.int(),
     sizeClass: sizeClassSchema,
     weightKg: z.number(),
     fragile: z.boolean(),
@@ -53,6 +59,7 @@ const publicStopSchema = z
     floor: z.int(),
     hasLift: z.boolean(),
     hasCarryingHelp: z.boolean(),
+    hours: doorHoursSchema,
   })
   .meta({ id: 'PublicStop' });
 
@@ -71,6 +78,18 @@ export const privateStopSchema = publicStopSchema
   })
   .meta({ id: 'PrivateStop' });
 
+const parcelItemSchema = z
+  .object({
+    name: z.string(),
+    preset: itemPresetSchema.nullable(),
+    lengthCm: z.int(),
+    widthCm: z.int(),
+    heightCm: z.int(),
+    weightKg: z.number(),
+    quantity: z.int(),
+  })
+  .meta({ id: 'ParcelItem' });
+
 /** The public fields that every single-parcel response starts from. */
 export const parcelListingSchema = parcelSummarySchema.extend({
   description: z.string().nullable(),
@@ -78,6 +97,8 @@ export const parcelListingSchema = parcelSummarySchema.extend({
   lengthCm: z.int(),
   widthCm: z.int(),
   heightCm: z.int(),
+  volumeM3: z.number(),
+  items: z.array(parcelItemSchema),
   co2SavedKg: z.int(),
 });
 export type ParcelListing = z.input<typeof parcelListingSchema>;

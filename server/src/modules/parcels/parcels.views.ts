@@ -5,15 +5,20 @@ import { toPublicUser } from '../users/users.views.js';
 import type { ViewedParcel } from './parcels.repository.js';
 import type { ParcelDetail, ParcelListing, ParcelSummary } from './parcels.schemas.js';
 import { getViewerRole, listAllowedActions } from './rules/allowed-actions.js';
-import { canCarryItem } from './rules/item-size.js';
+import { canCarryItem, countItems } from './rules/item-size.js';
+import { formatReference } from './rules/reference.js';
 import { CO2_SAVED_PER_DELIVERY_KG } from './rules/transitions.js';
 
 export function toParcelSummary(parcel: ParcelRow): ParcelSummary {
   return {
     id: parcel.id,
+    reference: formatReference(parcel),
+    version: parcel.version,
     status: parcel.status,
     title: parcel.title,
     photoId: parcel.photoIds[0] ?? null,
+    preset: parcel.items.find((item) => item.preset)?.preset ?? null,
+    itemCount: countItems(parcel.items),
     sizeClass: parcel.sizeClass,
     weightKg: parcel.weightKg,
     fragile: parcel.fragile,
@@ -35,6 +40,8 @@ export function toParcelListing(parcel: ParcelRow): ParcelListing {
     lengthCm: parcel.lengthCm,
     widthCm: parcel.widthCm,
     heightCm: parcel.heightCm,
+    volumeM3: parcel.volumeM3,
+    items: parcel.items,
     co2SavedKg: CO2_SAVED_PER_DELIVERY_KG,
   };
 }

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { Injectable } from '@nestjs/common';
 
-import { type CalendarDate, toCalendarDate } from '../../common/calendar.js';
+import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import {
   measureDistanceKm,
@@ -13,49 +13,40 @@ import {
 import { ApiError } from '../../common/errors/api-error.js';
 import { createValidationError } from '../../common/errors/validation-error.js';
 import { Listeners } from '../../common/listeners.js';
+import { assertExpected } from '../../common/preconditions.js';
 import { Database } from '../../database/database.js';
-import type { ParcelRow, Stop } from '../../database/schema/parcels.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
 import { PhotosService } from '../photos/photos.service.js';
-import { PlacesService } from '../places/places.service.js';
 import { UsersService } from '../users/users.service.js';
 import { assertRole, assertStatus } from './parcel-access.js';
-import type { NewParcel, ParcelForm, StopForm } from './parcel-form.schemas.js';
+import {
+  hasSameTerms,
+  type ParcelValues,
+  parseParcelValues,
+  toParcelValues,
+} from './parcel-form.js';
+import type { NewParcel, ParcelEdit } from './parcel-form.schemas.js';
 import { ParcelStatusService } from './parcel-status.service.js';
 import { type ParcelColumns, ParcelWritesRepository } from './parcel-writes.repository.js';
 import { ParcelsRepository } from './parcels.repository.js';
 import { generateHandoverCodes } from './rules/handover-codes.js';
-import { deriveSizeClass } from './rules/item-size.js';
+import { deriveSizeClass, findWeightError, measureItems } from './rules/item-size.js';
+import { findStopError } from './rules/stops.js';
 import { findWindowError } from './rules/window.js';
-
-/** What a driver's offer was based on: everything in the form but the price and the cover. */
-const OFFER_TERMS = [
-  'title',
-  'description',
-  'photoIds',
-  'lengthCm',
-  'widthCm',
-  'heightCm',
-  'weightKg',
-  'fragile',
-  'pickup',
-  'drop',
-  'windowStart',
-  'windowEnd',
-  'urgent',
-] as const;
+import { StopsService } from './stops.service.js';
 
 type FormColumns = Omit<ParcelColumns, 'senderId' | 'pickupCode' | 'deliveryCode' | 'createdAt'>;
 
 @Injectable()
 export class PostingService {
-  /** Emits a published parcel whose item, addresses or dates have been edited. */
+  /** Emits a published parcel whose items, addresses or dates have been edited. */
   readonly termsChangeListeners = new Listeners<ParcelRow>();
 
   constructor(
     private readonly repository: ParcelsRepository,
     private readonly writes: ParcelWritesRepository,
     private readonly parcelStatus: ParcelStatusService,
-    private readonly places: PlacesService,
+    private readonly stops: StopsService,
     private readonly photos: PhotosService,
     private readonly users: UsersService,
     private readonly database: Database,
@@ -64,86 +55,105 @@ export class PostingService {
 
   publishParcel(senderId: string, { id = randomUUID(), ...form }: NewParcel): Promise<ParcelRow> {
     return this.database.runInTransaction(async () => {
-      const isInserted = await this.writes.insertParcel({
-        ...(await this.resolveForm(senderId, form)),
+      const values = parseParcelValues(form);
+      // The sender's lock serializes a request and its repeat.
+      await this.users.lockActiveUser(senderId);
+      const publishedParcel = await this.repository.findParcel(id);
+      if (publishedParcel) {
+        assertRole(publishedParcel, senderId, 'sender');
+        if (!isDeepStrictEqual(toParcelValues(publishedParcel), values)) {
+          throw new ApiError('conflict', `Parcel ${id} is already published with other values.`);
+        }
+        return publishedParcel;
+      }
+
+      await this.writes.insertParcel({
+        ...(await this.resolveValues(senderId, values)),
         id,
         senderId,
         ...generateHandoverCodes(),
         createdAt: this.clock.now(),
       });
-      // A repeat follows a lost response, and the sender may have corrected the form since.
-      return isInserted
-        ? this.parcelStatus.transitionParcel(id, {
-            status: 'published',
-            actorRole: 'sender',
-            actorId: senderId,
-          })
-        : this.editParcel(senderId, id, form);
+      return this.parcelStatus.transitionParcel(id, {
+        status: 'published',
+        actorRole: 'sender',
+        actorId: senderId,
+      });
     });
   }
 
-  editParcel(senderId: string, parcelId: string, form: ParcelForm): Promise<ParcelRow> {
+  editParcel(
+    senderId: string,
+    parcelId: string,
+    { expectedFormVersion, ...form }: ParcelEdit,
+  ): Promise<ParcelRow> {
     return this.database.runInTransaction(async () => {
+      const values = parseParcelValues(form);
       const parcel = await this.repository.lockParcel(parcelId);
       assertRole(parcel, senderId, 'sender');
-      assertStatus(parcel, ['published']);
-      if ((await this.repository.getViewedParcel(parcelId, senderId)).hasAcceptedOffer) {
-        throw new ApiError('parcel_reserved', `Parcel ${parcelId} has an accepted offer.`);
+      const currentValues = toParcelValues(parcel);
+      if (isDeepStrictEqual(currentValues, values)) {
+        return parcel;
       }
-      const columns = await this.resolveForm(senderId, form, parcel.windowStart);
-      const editedParcel = await this.writes.updateParcel(parcelId, columns);
-      if (OFFER_TERMS.some((column) => !isDeepStrictEqual(parcel[column], editedParcel[column]))) {
+      await this.assertEditable(parcel);
+      assertExpected('formVersion', expectedFormVersion, parcel.formVersion);
+      await this.users.lockActiveUser(senderId);
+
+      const hasNewTerms = !hasSameTerms(currentValues, values);
+      const editedParcel = await this.writes.updateParcel(parcelId, {
+        ...(await this.resolveValues(senderId, values, parcel)),
+        version: hasNewTerms ? parcel.version + 1 : parcel.version,
+        formVersion: parcel.formVersion + 1,
+      });
+      if (hasNewTerms) {
         await this.termsChangeListeners.emitEvent(editedParcel);
       }
       return editedParcel;
     });
   }
 
-  /** Checks what the form's schema cannot, and derives the columns that the form implies. */
-  private async resolveForm(
-    senderId: string,
-    form: ParcelForm,
-    currentStart?: CalendarDate,
-  ): Promise<FormColumns> {
-    await this.users.lockActiveUser(senderId);
-    const today = toCalendarDate(this.clock.now());
-    const earliestStart = currentStart && currentStart < today ? currentStart : today;
-    const windowError = findWindowError(form, today, earliestStart);
-    if (windowError) {
-      throw createValidationError([windowError]);
+  private async assertEditable(parcel: ParcelRow): Promise<void> {
+    assertStatus(parcel, ['published']);
+    if ((await this.repository.getViewedParcel(parcel.id, parcel.senderId)).hasAcceptedOffer) {
+      throw new ApiError('parcel_reserved', `Parcel ${parcel.id} has an accepted offer.`);
     }
-    await this.photos.attachPhotos(form.photoIds, { ownerId: senderId, purpose: 'parcel' });
+  }
 
-    const pickup = await this.resolveStop('pickup', form.pickup);
-    const drop = await this.resolveStop('drop', form.drop);
+  /** Checks what the form's schema cannot, and derives the columns that `values` imply. */
+  private async resolveValues(
+    senderId: string,
+    values: ParcelValues,
+    currentParcel?: ParcelRow,
+  ): Promise<FormColumns> {
+    const size = measureItems(values.items);
+    const pickup = await this.stops.resolveStop('pickup', values.pickup, currentParcel?.pickup);
+    const drop = await this.stops.resolveStop('drop', values.drop, currentParcel?.drop);
+
+    const today = toCalendarDate(this.clock.now());
+    const currentStart = currentParcel?.windowStart;
+    const earliestStart = currentStart && currentStart < today ? currentStart : today;
+    const fieldError =
+      findWeightError(size) ??
+      findWindowError(values, today, earliestStart) ??
+      findStopError({ ...values, pickup, drop }, today);
+    if (fieldError) {
+      throw createValidationError([fieldError]);
+    }
+    await this.photos.attachPhotos(values.photoIds, { ownerId: senderId, purpose: 'parcel' });
+
     const pickupPoint = projectCoordinates(roundCoordinates(pickup));
     const dropPoint = projectCoordinates(roundCoordinates(drop));
     return {
-      ...form,
+      ...values,
+      ...size,
       pickup,
       drop,
-      sizeClass: deriveSizeClass(form),
+      sizeClass: deriveSizeClass(size),
       pickupXKm: pickupPoint.xKm,
       pickupYKm: pickupPoint.yKm,
       dropXKm: dropPoint.xKm,
       dropYKm: dropPoint.yKm,
       distanceKm: measureDistanceKm(pickupPoint, dropPoint),
-    };
-  }
-
-  private async resolveStop(fieldName: 'pickup' | 'drop', form: StopForm): Promise<Stop> {
-    const place = await this.places.findPlace(form.placeId);
-    if (!place) {
-      throw createValidationError([{ field: `${fieldName}.placeId`, code: 'unknown_place' }]);
-    }
-    const [postcode = null, ...otherPostcodes] = place.postcodes;
-    return {
-      ...form,
-      townName: place.townName,
-      postcode: otherPostcodes.length === 0 ? postcode : null,
-      latitude: place.latitude,
-      longitude: place.longitude,
-      isApproximate: place.isApproximate || place.streetName === null,
     };
   }
 }

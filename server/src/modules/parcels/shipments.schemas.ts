@@ -44,6 +44,7 @@ export const shipmentSchema = parcelListingSchema
     pickup: privateStopSchema,
     drop: privateStopSchema,
     coverLevelCents: z.int(),
+    copyParcelId: z.string().nullable().describe('The parcel as which it was published again.'),
     booking: bookingSchema.nullable(),
     events: z.array(parcelEventSchema),
   })

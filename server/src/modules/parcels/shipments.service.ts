@@ -39,6 +39,7 @@ export class ShipmentsService {
       pickup: parcel.pickup,
       drop: parcel.drop,
       coverLevelCents: parcel.coverLevelCents,
+      copyParcelId: parcel.copyParcelId,
       booking: hasBooking(parcel) ? await this.getBooking(parcel) : null,
       events: await this.parcels.listEvents(parcelId),
     };

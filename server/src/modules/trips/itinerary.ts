@@ -1,11 +1,13 @@
 import { measureDistanceKm, type PlanePoint } from '../../common/coordinates.js';
 import type { HandoverAction } from '../../database/schema/handovers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
-import { computeVolumeM3 } from '../parcels/rules/item-size.js';
 import type { ParcelEnds } from '../search/corridor-rule.js';
 
 export type TripParcel = ParcelEnds &
-  Pick<ParcelRow, 'lengthCm' | 'widthCm' | 'heightCm' | 'weightKg' | 'suggestedPriceCents'>;
+  Pick<
+    ParcelRow,
+    'lengthCm' | 'widthCm' | 'heightCm' | 'weightKg' | 'volumeM3' | 'suggestedPriceCents'
+  >;
 
 export interface Load {
   volumeM3: number;
@@ -41,8 +43,7 @@ interface Insertion {
 }
 
 export function createStopPair<Parcel extends TripParcel>(parcel: Parcel): StopPair<Parcel> {
-  const { pickupXKm, pickupYKm, dropXKm, dropYKm, weightKg } = parcel;
-  const volumeM3 = computeVolumeM3(parcel);
+  const { pickupXKm, pickupYKm, dropXKm, dropYKm, weightKg, volumeM3 } = parcel;
   const loading = { volumeM3, weightKg };
   const unloading = { volumeM3: -volumeM3, weightKg: -weightKg };
   return [

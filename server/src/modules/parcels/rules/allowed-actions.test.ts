@@ -9,6 +9,7 @@ const parcel = {
   driverId: null,
   windowEnd: today,
   isSenderSuspended: false,
+  copyParcelId: null,
 } as const;
 
 function listActions(viewerId: string, changes: Partial<ActionContext> = {}) {

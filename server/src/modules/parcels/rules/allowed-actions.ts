@@ -29,7 +29,10 @@ export const VIEWER_ROLES = [...PARTY_ROLES, 'visitor'] as const;
 type ViewerRole = (typeof VIEWER_ROLES)[number];
 
 export interface ActionContext {
-  parcel: Pick<ParcelRow, 'status' | 'senderId' | 'driverId' | 'windowEnd' | 'isSenderSuspended'>;
+  parcel: Pick<
+    ParcelRow,
+    'status' | 'senderId' | 'driverId' | 'windowEnd' | 'isSenderSuspended' | 'copyParcelId'
+  >;
   viewerId: string;
   hasAcceptedOffer: boolean;
   /** The viewer's own offer is pending or accepted. */
@@ -76,7 +79,7 @@ export function listAllowedActions(context: ActionContext, today: CalendarDate):
     report_problem: canMoveTo('disputed'),
     cancel: canMoveTo('cancelled'),
     review: !isVisitor && COMPLETED_STATUSES.includes(status) && !isReviewClosed,
-    post_again: isSender && status === 'cancelled',
+    post_again: isSender && status === 'cancelled' && !parcel.copyParcelId,
   };
   return PARCEL_ACTIONS.filter((action) => isAllowed[action]);
 }

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { canCarryItem, deriveSizeClass } from './item-size.js';
 
 const car = { type: 'car', maxLengthCm: 150, maxVolumeM3: 0.8, maxLoadKg: 200 } as const;
-const box = { lengthCm: 40, widthCm: 40, heightCm: 40, weightKg: 10 };
+const box = { lengthCm: 40, widthCm: 40, heightCm: 40, weightKg: 10, volumeM3: 0.064 };
 
 it.each([
   [50, 'S'],
@@ -22,7 +22,7 @@ it('accepts an item at the limits of the vehicle', () => {
 
 it.each([
   ['length', { widthCm: 151 }],
-  ['volume', { lengthCm: 100, widthCm: 100, heightCm: 81 }],
+  ['volume', { volumeM3: 0.81 }],
   ['load', { weightKg: 200.5 }],
 ])('refuses an item over the %s limit', (_, changes) => {
   expect(canCarryItem(car, { ...box, ...changes })).toBe(false);

@@ -1,7 +1,15 @@
+import type { FieldError } from '../../../common/errors/api-error.js';
+import type { ParcelItem } from '../../../database/schema/parcel-items.js';
 import type { ParcelRow, SizeClass } from '../../../database/schema/parcels.js';
 import type { Vehicle } from '../../../database/schema/users.js';
 
+/** For one item, and for a whole parcel. */
+export const MAX_WEIGHT_KG = 500;
+
 type Dimensions = Pick<ParcelRow, 'lengthCm' | 'widthCm' | 'heightCm'>;
+
+/** The dimensions of a parcel's longest item, with its total weight and volume. */
+type ParcelSize = Dimensions & Pick<ParcelRow, 'weightKg' | 'volumeM3'>;
 
 function getLongestSideCm({ lengthCm, widthCm, heightCm }: Dimensions): number {
   return Math.max(lengthCm, widthCm, heightCm);
@@ -22,10 +30,39 @@ export function deriveSizeClass(dimensions: Dimensions): SizeClass {
   return longestSideCm <= 200 ? 'L' : 'XL';
 }
 
-export function canCarryItem(vehicle: Vehicle, item: Dimensions & { weightKg: number }): boolean {
-  return (
-    getLongestSideCm(item) <= vehicle.maxLengthCm &&
-    computeVolumeM3(item) <= vehicle.maxVolumeM3 &&
-    item.weightKg <= vehicle.maxLoadKg
+export function measureItems(items: ParcelItem[]): ParcelSize {
+  const { lengthCm, widthCm, heightCm } = items.reduce((longestItem, item) =>
+    getLongestSideCm(item) > getLongestSideCm(longestItem) ? item : longestItem,
   );
+  return {
+    lengthCm,
+    widthCm,
+    heightCm,
+    weightKg: sumUnits(items, (item) => item.weightKg),
+    volumeM3: sumUnits(items, computeVolumeM3),
+  };
+}
+
+export function findWeightError({ weightKg }: ParcelSize): FieldError | undefined {
+  return weightKg > MAX_WEIGHT_KG
+    ? { field: 'items', code: 'load_too_heavy', limit: MAX_WEIGHT_KG }
+    : undefined;
+}
+
+export function countItems(items: ParcelItem[]): number {
+  return sumUnits(items, () => 1);
+}
+
+export function canCarryItem(vehicle: Vehicle, size: ParcelSize): boolean {
+  return (
+    getLongestSideCm(size) <= vehicle.maxLengthCm &&
+    size.volumeM3 <= vehicle.maxVolumeM3 &&
+    size.weightKg <= vehicle.maxLoadKg
+  );
+}
+
+/** Rounds to six decimals, so that 3 × 0.1 is 0.3. */
+function sumUnits(items: ParcelItem[], getUnitValue: (item: ParcelItem) => number): number {
+  const total = items.reduce((sum, item) => sum + item.quantity * getUnitValue(item), 0);
+  return Math.round(total * 1e6) / 1e6;
 }

@@ -1,0 +1,34 @@
+import type { ParcelItem } from '../../database/schema/parcel-items.js';
+import type { Stop } from '../../database/schema/parcels.js';
+import { toStopForm } from '../parcels/parcel-form.js';
+import type { Place } from '../places/places.schemas.js';
+import type { DraftStop } from './drafts.schemas.js';
+
+type MeasurementName = 'lengthCm' | 'widthCm' | 'heightCm' | 'weightKg';
+
+export function toTypedMeasurements(
+  measurements: Pick<ParcelItem, MeasurementName>,
+): Record<MeasurementName, string> {
+  return {
+    lengthCm: String(measurements.lengthCm),
+    widthCm: String(measurements.widthCm),
+    heightCm: String(measurements.heightCm),
+    weightKg: String(measurements.weightKg),
+  };
+}
+
+/** `place` is undefined when the gazetteer no longer has `stop.placeId`. */
+export function toDraftStop(stop: Stop, place: Place | undefined): DraftStop {
+  const allowsPin = stop.isApproximate || stop.isPinned;
+  const { latitude, longitude } = place ?? stop;
+  return {
+    ...toStopForm(stop),
+    placeLabel: place?.label ?? stop.townName,
+    townName: stop.townName,
+    approximatePosition: allowsPin ? { latitude, longitude } : null,
+    floor: String(stop.floor),
+    contactName: stop.contactName ?? '',
+    contactPhone: stop.contactPhone ?? '',
+    instructions: stop.instructions ?? '',
+  };
+}

@@ -1,0 +1,65 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { convertZodIssues } from '../../common/errors/validation-error.js';
+import type { ParcelItem } from '../../database/schema/parcel-items.js';
+import type { ParcelRow, Stop } from '../../database/schema/parcels.js';
+import { itemFormSchema, type ParcelForm, type StopForm } from './parcel-form.schemas.js';
+
+type SingleItemField = 'lengthCm' | 'widthCm' | 'heightCm' | 'weightKg';
+
+/** What a sender states about a parcel. Two equal parcels have deeply equal values. */
+export type ParcelValues = Omit<ParcelForm, SingleItemField | 'items'> & { items: ParcelItem[] };
+
+/** A form without `items` describes one item, named after its title. */
+export function parseParcelValues(form: ParcelForm): ParcelValues {
+  const { items, lengthCm, widthCm, heightCm, weightKg, ...values } = form;
+  if (items) {
+    return { ...values, items };
+  }
+  const result = itemFormSchema.safeParse(
+    { name: form.title, lengthCm, widthCm, heightCm, weightKg },
+    { reportInput: true },
+  );
+  if (!result.success) {
+    throw convertZodIssues(result.error.issues);
+  }
+  return { ...values, items: [result.data] };
+}
+
+export function toParcelValues(parcel: ParcelRow): ParcelValues {
+  return {
+    title: parcel.title,
+    description: parcel.description,
+    photoIds: parcel.photoIds,
+    items: parcel.items,
+    fragile: parcel.fragile,
+    pickup: toStopForm(parcel.pickup),
+    drop: toStopForm(parcel.drop),
+    windowStart: parcel.windowStart,
+    windowEnd: parcel.windowEnd,
+    urgent: parcel.urgent,
+    suggestedPriceCents: parcel.suggestedPriceCents,
+    coverLevelCents: parcel.coverLevelCents as ParcelValues['coverLevelCents'],
+  };
+}
+
+export function toStopForm(stop: Stop): StopForm {
+  return {
+    placeId: stop.placeId,
+    addressLine: stop.addressLine,
+    pin: stop.isPinned ? { latitude: stop.latitude, longitude: stop.longitude } : null,
+    floor: stop.floor,
+    hasLift: stop.hasLift,
+    hasCarryingHelp: stop.hasCarryingHelp,
+    contactName: stop.contactName,
+    contactPhone: stop.contactPhone,
+    instructions: stop.instructions,
+    hours: stop.hours,
+  };
+}
+
+/** The terms are what a driver's offer is based on: everything but the price and the cover. */
+export function hasSameTerms(first: ParcelValues, second: ParcelValues): boolean {
+  const { suggestedPriceCents, coverLevelCents } = first;
+  return isDeepStrictEqual(first, { ...second, suggestedPriceCents, coverLevelCents });
+}
