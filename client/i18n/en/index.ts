@@ -5,6 +5,7 @@ import { chat } from './chat';
 import { checkout } from './checkout';
 import { common } from './common';
 import { deliveries } from './deliveries';
+import { doorHours } from './doorHours';
 import { errors, fieldErrors } from './errors';
 import { handover } from './handover';
 import { notifications } from './notifications';
@@ -28,6 +29,7 @@ export const en = {
   checkout,
   common,
   deliveries,
+  doorHours,
   errors,
   fieldErrors,
   handover,

@@ -69,25 +69,29 @@ export const stopFormSchema = z
   .meta({ id: 'StopForm' });
 export type StopForm = z.output<typeof stopFormSchema>;
 
-export const parcelFormSchema = z
-  .object({
-    title: textSchema.min(3).max(MAX_TEXT_LENGTHS.title),
-    description: textSchema.max(MAX_TEXT_LENGTHS.description).nullable().default(null),
-    photoIds: photoIdsSchema.default([]),
-    items: z.array(itemFormSchema).min(1).max(MAX_ITEM_LINE_COUNT).optional().describe('When absent, the dimensions and the weight describe a single item.'),
-    lengthCm: dimensionCmSchema.optional(),
-    widthCm: dimensionCmSchema.optional(),
-    heightCm: dimensionCmSchema.optional(),
-    weightKg: weightKgSchema.optional(),
-    fragile: z.boolean().default(false),
-    pickup: stopFormSchema,
-    drop: stopFormSchema,
-    windowStart: calendarDateSchema,
-    windowEnd: calendarDateSchema,
-    urgent: z.boolean().default(false).meta({ 'x-max-window-days': MAX_URGENT_WINDOW_DAYS }),
-    suggestedPriceCents: priceCentsSchema,
-    coverLevelCents: z.literal(COVER_LEVELS_CENTS),
-  });
+export const parcelFormSchema = z.object({
+  title: textSchema.min(3).max(MAX_TEXT_LENGTHS.title),
+  description: textSchema.max(MAX_TEXT_LENGTHS.description).nullable().default(null),
+  photoIds: photoIdsSchema.default([]),
+  items: z
+    .array(itemFormSchema)
+    .min(1)
+    .max(MAX_ITEM_LINE_COUNT)
+    .optional()
+    .describe('When absent, the dimensions and the weight describe a single item.'),
+  lengthCm: dimensionCmSchema.optional(),
+  widthCm: dimensionCmSchema.optional(),
+  heightCm: dimensionCmSchema.optional(),
+  weightKg: weightKgSchema.optional(),
+  fragile: z.boolean().default(false),
+  pickup: stopFormSchema,
+  drop: stopFormSchema,
+  windowStart: calendarDateSchema,
+  windowEnd: calendarDateSchema,
+  urgent: z.boolean().default(false).meta({ 'x-max-window-days': MAX_URGENT_WINDOW_DAYS }),
+  suggestedPriceCents: priceCentsSchema,
+  coverLevelCents: z.literal(COVER_LEVELS_CENTS),
+});
 export type ParcelForm = z.output<typeof parcelFormSchema>;
 
 export const newParcelSchema = parcelFormSchema

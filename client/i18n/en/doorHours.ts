@@ -1,0 +1,30 @@
+export const doorHours = {
+  anyTime: 'Any time',
+  and: 'and',
+  dayNames: {
+    day1: 'Monday',
+    day2: 'Tuesday',
+    day3: 'Wednesday',
+    day4: 'Thursday',
+    day5: 'Friday',
+    day6: 'Saturday',
+    day7: 'Sunday',
+  },
+  slots: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
+  slotLimits: '%{startHour}–%{endHour}',
+  recurringSlots: { morning: 'mornings', afternoon: 'afternoons', evening: 'evenings' },
+  allDay: {
+    everyDay: 'any time',
+    weekdays: 'weekdays',
+    weekend: 'weekends',
+    days: '%{days} all day',
+  },
+  partOfDay: {
+    everyDay: '%{slots}',
+    weekdays: 'weekday %{slots}',
+    weekend: 'weekend %{slots}',
+    days: '%{days} %{slots}',
+  },
+  title: 'When is someone there?',
+  presets: { anyTime: 'Any time', evenings: 'Evenings', weekends: 'Weekends' },
+};
