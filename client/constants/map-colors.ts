@@ -12,6 +12,7 @@ export interface MapColors {
   /** The corridor or the circle of a search. */
   areaFill: string;
   areaStroke: string;
+  contextLine: string;
   routeLine: string;
   parcelLine: string;
   clusterHalo: string;
@@ -20,8 +21,8 @@ export interface MapColors {
 /** Muted, so that prices and routes are the only strong colours on the map. */
 export const MAP_COLORS: Record<'light' | 'dark', MapColors> = {
   light: {
-    land: '#F3F5EF',
-    foreignLand: '#E6E9E3',
+    land: '#EEF1E8',
+    foreignLand: '#E3E6DF',
     builtArea: '#E5E5DD',
     water: '#C5DCF2',
     road: '#FFFFFF',
@@ -29,6 +30,7 @@ export const MAP_COLORS: Record<'light' | 'dark', MapColors> = {
     label: PALETTES.light.muted,
     areaFill: 'rgba(30, 64, 175, 0.1)',
     areaStroke: 'rgba(30, 64, 175, 0.25)',
+    contextLine: 'rgba(30, 64, 175, 0.28)',
     routeLine: PALETTES.light.tones.driver.text,
     parcelLine: PALETTES.light.tones.sender.text,
     clusterHalo: 'rgba(30, 64, 175, 0.2)',
@@ -43,6 +45,7 @@ export const MAP_COLORS: Record<'light' | 'dark', MapColors> = {
     label: PALETTES.dark.muted,
     areaFill: 'rgba(96, 165, 250, 0.13)',
     areaStroke: 'rgba(147, 197, 253, 0.3)',
+    contextLine: 'rgba(147, 197, 253, 0.3)',
     routeLine: PALETTES.dark.tones.driver.text,
     parcelLine: PALETTES.dark.tones.sender.text,
     clusterHalo: 'rgba(96, 165, 250, 0.28)',

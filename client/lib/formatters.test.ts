@@ -1,5 +1,5 @@
 import { formatPhone } from '@shared/format-phone';
-import { createFormatters, formatCountdown } from './formatters';
+import { createFormatters, formatCountdown, formatDetour, formatDuration } from './formatters';
 
 const english = createFormatters('en');
 const french = createFormatters('fr');
@@ -27,4 +27,16 @@ it('pads the seconds of a countdown', () => {
 
 it('writes a French phone number in pairs', () => {
   expect(normalizeSpaces(formatPhone('+33639981234'))).toBe('06 39 98 12 34');
+});
+
+it.each([
+  [18, '18 min'],
+  [119.6, '2 h'],
+  [125, '2 h 05'],
+])('writes %d minutes as "%s"', (durationMinutes, expected) => {
+  expect(normalizeSpaces(formatDuration(durationMinutes))).toBe(expected);
+});
+
+it('writes a detour in minutes and whole kilometres', () => {
+  expect(normalizeSpaces(formatDetour(18, 10.6))).toBe('+18 min · 11 km');
 });

@@ -81,6 +81,25 @@ export function createFormatters(locale: Locale): Formatters {
   };
 }
 
+/** "18 min", "2 h" or "2 h 05", in both languages. */
+export function formatDuration(durationMinutes: number): string {
+  const totalMinutes = Math.round(durationMinutes);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) {
+    return `${minutes}${NO_BREAK_SPACE}min`;
+  }
+  const hoursText = `${hours}${NO_BREAK_SPACE}h`;
+  return minutes === 0
+    ? hoursText
+    : `${hoursText}${NO_BREAK_SPACE}${String(minutes).padStart(2, '0')}`;
+}
+
+/** "+18 min · 11 km". */
+export function formatDetour(detourMinutes: number, detourKm: number): string {
+  return `+${formatDuration(detourMinutes)} · ${Math.round(detourKm)}${NO_BREAK_SPACE}km`;
+}
+
 /** "29:05". */
 export function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

@@ -5,7 +5,9 @@ import type { Coordinates } from '@api/types.gen';
 export const MIN_ZOOM = 4;
 /** Pickup positions are rounded to 0.01°; at this zoom, any two that differ have their own marker. */
 export const MAX_ZOOM = 13;
-export const LINE_WIDTH = 3;
+export const LINE_WIDTH = 4;
+/** From the bottom layer to the top one. */
+export const LINE_NAMES = ['contextLine', 'routeLine', 'parcelLine'] as const;
 /** The strip above the bottom padding where the provider's logo must stay visible. */
 export const ATTRIBUTION_HEIGHT = 32;
 
@@ -40,9 +42,12 @@ export interface MapViewProps {
   padding: { top: number; bottom: number };
   markers: MapMarker[];
   areaOutline?: Coordinates[];
+  /** Drawn faintly. */
+  contextLine?: Coordinates[];
+  /** Drawn in the driver's colour. */
   routeLine?: Coordinates[];
-  /** Drawn dashed. */
-  parcelLine?: [pickup: Coordinates, drop: Coordinates];
+  /** Drawn in the sender's colour. */
+  parcelLine?: Coordinates[];
   isInteractive: boolean;
   /** Called once the map has come to rest after the user panned or zoomed. */
   onUserMove?: (camera: MapCamera) => void;

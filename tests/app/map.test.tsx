@@ -47,9 +47,9 @@ it("draws the selected parcel's line from its pickup to its drop-off", async () 
   await createParcelBetween(['Metz', 'Nancy'], { title: 'Wall clock' });
   const driver = await openRouteMap('Metz', 'Nancy');
   await pressControl(/^Wall clock, /);
-  const [pickup, drop] = getMapProps().parcelLine!;
-  expect(measureDistanceKm(pickup, await findTown(driver, 'Metz'))).toBeLessThan(1);
-  expect(measureDistanceKm(drop, await findTown(driver, 'Nancy'))).toBeLessThan(1);
+  const line = getMapProps().parcelLine!;
+  expect(measureDistanceKm(line[0]!, await findTown(driver, 'Metz'))).toBeLessThan(1);
+  expect(measureDistanceKm(line.at(-1)!, await findTown(driver, 'Nancy'))).toBeLessThan(1);
 });
 
 it('draws a 20 km Lyon → Paris corridor at its effective 30 km', async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Role } from '@/constants/colors';
 import { RADII, SIZES } from '@/constants/layout';
 import { MAP_COLORS, MARKER_SHADOW } from '@/constants/map-colors';
 import { usePreferences } from '@/contexts/PreferencesContext';
@@ -17,6 +18,8 @@ const SHADOW_MARGIN = 6;
 
 export const CLUSTER_MARKER_SIZE: Size = { width: 48, height: 48 };
 export const POINT_MARKER_SIZE: Size = { width: 18, height: 18 };
+export const VIA_MARKER_SIZE: Size = { width: 13, height: 13 };
+export const NUMBER_MARKER_SIZE: Size = { width: 28, height: 28 };
 
 /** Android clips a marker that is measured after it is drawn, so the size is computed first. */
 export function measurePriceMarker(price: string): Size {
@@ -58,7 +61,7 @@ export function ClusterMarker({ parcelCount }: { parcelCount: number }): ReactNo
   );
 }
 
-/** An end of the searched route, or the centre of the searched circle. */
+/** The start of a route, a stop on it, or the centre of the searched circle. */
 export function RingMarker(): ReactNode {
   const { accent, card } = useTheme();
   return (
@@ -68,12 +71,20 @@ export function RingMarker(): ReactNode {
   );
 }
 
-export function DropMarker(): ReactNode {
-  const { tones, card } = useTheme();
+/** The end of a route. `tone` defaults to the current role. */
+export function DotMarker({ tone }: { tone?: Role }): ReactNode {
+  const { tones, role, card } = useTheme();
+  const colors = { backgroundColor: tones[tone ?? role].text, borderColor: card };
+  return <View style={[styles.round, styles.dot, colors]} />;
+}
+
+export function NumberMarker({ number }: { number: number }): ReactNode {
+  const { accent, card } = useTheme();
+  const colors = { backgroundColor: accent.solid, borderColor: card };
   return (
-    <View
-      style={[styles.round, styles.dot, { backgroundColor: tones.sender.text, borderColor: card }]}
-    />
+    <View style={[styles.round, styles.number, colors]}>
+      <MarkerText text={String(number)} color="onSolid" />
+    </View>
   );
 }
 
@@ -98,4 +109,5 @@ const styles = StyleSheet.create({
   halo: { padding: 6 },
   ring: { borderWidth: 4 },
   dot: { borderWidth: 3 },
+  number: { borderWidth: 2 },
 });

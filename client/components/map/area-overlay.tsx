@@ -1,14 +1,9 @@
 import type { Coordinates } from '@api/types.gen';
 import type { SearchArea } from '@/domain/search';
 import type { MapMarker, MapViewProps } from '@/platform/map-view';
+import { COUNTRY_CORNERS } from './camera';
 import { POINT_MARKER_SIZE, RingMarker } from './MarkerViews';
 import { createCircleOutline, createCorridorOutline, createGeodesicLine } from './shapes';
-
-/** The corners of a box around mainland France and Corsica. */
-const COUNTRY_CORNERS = [
-  { latitude: 51, longitude: -5.2 },
-  { latitude: 41.3, longitude: 9.6 },
-];
 
 type AreaOverlay = Pick<MapViewProps, 'markers' | 'areaOutline' | 'routeLine'>;
 

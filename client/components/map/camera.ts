@@ -3,6 +3,12 @@ import { measureDistanceKm } from '@/lib/great-circle';
 import { measureBounds, projectPosition, unprojectPoint } from '@/lib/mercator';
 import { type MapCamera, MAX_ZOOM, MIN_ZOOM, type Size } from '@/platform/map-view';
 
+/** The corners of a box around mainland France and Corsica. */
+export const COUNTRY_CORNERS = [
+  { latitude: 51, longitude: -5.2 },
+  { latitude: 41.3, longitude: 9.6 },
+];
+
 /** The part of the map that its padding leaves, in points. */
 interface Viewport extends Size {
   /** Kept clear on each side. */

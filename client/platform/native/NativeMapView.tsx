@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { PixelRatio, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, {
   type Camera,
   type Details,
@@ -13,15 +13,19 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Coordinates } from '@api/types.gen';
 import { MAP_COLORS } from '@/constants/map-colors';
-import { measureDistanceKm } from '@/lib/great-circle';
 import { measureBounds, unprojectPoint } from '@/lib/mercator';
-import { LINE_WIDTH, type MapCamera, type MapViewProps, MAX_ZOOM, MIN_ZOOM } from '../map-view';
+import {
+  LINE_NAMES,
+  LINE_WIDTH,
+  type MapCamera,
+  type MapViewProps,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from '../map-view';
 import { createGoogleMapStyle } from './google-map-style';
 import { NativeMapMarker } from './NativeMapMarker';
 
 const CAMERA_ANIMATION = { duration: 350 };
-const IOS_DASH_COUNT = 40;
-const ANDROID_DASH_LENGTH = 6;
 
 /** Google's SDK terminates the app when it creates a map with no key, so none is created. */
 export function NativeMapView(props: MapViewProps): ReactNode {
@@ -41,12 +45,11 @@ function GoogleMap({
   padding,
   markers,
   areaOutline,
-  routeLine,
-  parcelLine,
   isInteractive,
   onUserMove,
   onPress,
   onLoad,
+  ...lines
 }: MapViewProps): ReactNode {
   const colors = MAP_COLORS[colorScheme];
   const mapRef = useRef<MapView>(null);
@@ -54,6 +57,8 @@ function GoogleMap({
   const [initialCamera] = useState(camera);
   const [isReady, setIsReady] = useState(false);
   const [width, setWidth] = useState(0);
+  // Android's lite map is a bitmap, which leaves the gestures to the screen that scrolls it.
+  const isLiteMode = Platform.OS === 'android' && !isInteractive;
 
   useEffect(() => {
     if (!isReady) {
@@ -61,11 +66,11 @@ function GoogleMap({
     }
     // The initial camera is set again, to centre it within the padding that has just been applied.
     if (camera === initialCamera || isMotionReduced) {
-      mapRef.current?.setCamera(toNativeCamera(camera));
+      mapRef.current?.setCamera(toNativeCamera(camera, isLiteMode));
     } else {
-      mapRef.current?.animateCamera(toNativeCamera(camera), CAMERA_ANIMATION);
+      mapRef.current?.animateCamera(toNativeCamera(camera, isLiteMode), CAMERA_ANIMATION);
     }
-  }, [camera, initialCamera, isMotionReduced, isReady]);
+  }, [camera, initialCamera, isLiteMode, isMotionReduced, isReady]);
 
   function handleRegionChange(region: Region, { isGesture }: Details): void {
     if (isGesture) {
@@ -79,11 +84,12 @@ function GoogleMap({
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       customMapStyle={createGoogleMapStyle(colors)}
-      initialCamera={toNativeCamera(initialCamera)}
+      initialCamera={toNativeCamera(initialCamera, isLiteMode)}
       // Android dereferences a null map when the padding changes before it is ready.
       mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}
+      liteMode={isLiteMode}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -98,23 +104,27 @@ function GoogleMap({
     >
       {areaOutline && (
         <Polygon
+          key={getShapeKey(colors.areaFill, areaOutline)}
           coordinates={areaOutline}
           fillColor={colors.areaFill}
           strokeColor={colors.areaStroke}
           strokeWidth={1}
         />
       )}
-      {routeLine && (
-        <Polyline coordinates={routeLine} strokeColor={colors.routeLine} strokeWidth={LINE_WIDTH} />
-      )}
-      {parcelLine && (
-        <Polyline
-          coordinates={parcelLine}
-          strokeColor={colors.parcelLine}
-          strokeWidth={LINE_WIDTH}
-          lineDashPattern={createDashPattern(...parcelLine)}
-        />
-      )}
+      {LINE_NAMES.map((name, index) => {
+        const coordinates = lines[name] ?? [];
+        return (
+          coordinates.length > 1 && (
+            <Polyline
+              key={getShapeKey(colors[name], coordinates)}
+              coordinates={coordinates}
+              strokeColor={colors[name]}
+              strokeWidth={LINE_WIDTH}
+              zIndex={index + 1}
+            />
+          )
+        );
+      })}
       {markers.map((marker) => (
         <NativeMapMarker key={`${colorScheme}/${marker.id}`} {...marker} />
       ))}
@@ -122,8 +132,9 @@ function GoogleMap({
   );
 }
 
-function toNativeCamera(camera: MapCamera): Camera {
-  return { ...camera, heading: 0, pitch: 0 };
+/** A lite map has whole zoom levels only, and rounding up would crop what the camera must show. */
+function toNativeCamera({ center, zoom }: MapCamera, isLiteMode: boolean): Camera {
+  return { center, zoom: isLiteMode ? Math.floor(zoom) : zoom, heading: 0, pitch: 0 };
 }
 
 /** A region's latitude is the mean of its edges, which on a Mercator map is not its centre. */
@@ -137,11 +148,7 @@ function toMapCamera(region: Region, mapWidth: number): MapCamera {
   return { center: unprojectPoint(bounds.center), zoom: Math.log2(mapWidth / bounds.width) };
 }
 
-/** Google's map measures dashes in metres on iOS and in physical pixels on Android. */
-function createDashPattern(start: Coordinates, end: Coordinates): number[] {
-  const dashLength =
-    Platform.OS === 'ios'
-      ? Math.max(1, (measureDistanceKm(start, end) * 1000) / (2 * IOS_DASH_COUNT))
-      : PixelRatio.getPixelSizeForLayoutSize(ANDROID_DASH_LENGTH);
-  return [dashLength, dashLength];
+/** When the map re-attaches, Android redraws a shape from its first props, so a change remounts it. */
+function getShapeKey(color: string, coordinates: Coordinates[]): string {
+  return JSON.stringify([color, coordinates]);
 }

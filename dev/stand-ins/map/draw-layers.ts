@@ -1,7 +1,7 @@
 import type { Coordinates } from '@api/types.gen';
 import { clampNumber } from '@/components/map/camera';
 import type { MapColors } from '@/constants/map-colors';
-import { LINE_WIDTH, type MapViewProps } from '@/platform/map-view';
+import { LINE_NAMES, LINE_WIDTH, type MapViewProps } from '@/platform/map-view';
 import type { BaseMap } from './base-map';
 import type { ScreenProjection } from './screen-projection';
 
@@ -59,7 +59,7 @@ function drawBuiltAreas(
 
 export function drawOverlays(
   { context, projection, colors }: Drawing,
-  { areaOutline = [], routeLine = [], parcelLine }: MapViewProps,
+  { areaOutline = [], ...lines }: MapViewProps,
 ): void {
   function createPath(positions: Coordinates[]): Path2D {
     const path = new Path2D();
@@ -71,10 +71,9 @@ export function drawOverlays(
   areaPath.closePath();
   fillPath(context, areaPath, colors.areaFill);
   strokePath(context, areaPath, colors.areaStroke, 1);
-  strokePath(context, createPath(routeLine), colors.routeLine, LINE_WIDTH);
-  context.setLineDash([1, 7]);
-  strokePath(context, createPath(parcelLine ?? []), colors.parcelLine, LINE_WIDTH);
-  context.setLineDash([]);
+  for (const name of LINE_NAMES) {
+    strokePath(context, createPath(lines[name] ?? []), colors[name], LINE_WIDTH);
+  }
 }
 
 function fillPath(context: CanvasRenderingContext2D, path: Path2D, color: string): void {

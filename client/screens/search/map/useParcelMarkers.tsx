@@ -2,7 +2,7 @@ import type { SearchResult } from '@api/types.gen';
 import {
   CLUSTER_MARKER_SIZE,
   ClusterMarker,
-  DropMarker,
+  DotMarker,
   measurePriceMarker,
   POINT_MARKER_SIZE,
   PriceMarker,
@@ -49,7 +49,7 @@ export function useParcelMarkers({
   function createGroupMarkers(group: ParcelGroup<SearchResult>): MapMarker[] {
     const [firstParcel] = group.parcels;
     const parcelCount = group.parcels.length;
-    if (!firstParcel || (selectedParcel && isGroupAtPickup(group, selectedParcel))) {
+    if (!firstParcel) {
       return [];
     }
     if (parcelCount === 1) {
@@ -71,6 +71,7 @@ export function useParcelMarkers({
   }
 
   const groupMarkers = clusterParcels(parcels, zoom).flatMap(createGroupMarkers);
+  // iOS keeps a pointer to the tapped marker, so it stays mounted under the selection's own marker.
   return selectedParcel
     ? [...groupMarkers, createDropMarker(selectedParcel), createPriceMarker(selectedParcel, true)]
     : groupMarkers;
@@ -88,6 +89,6 @@ function createDropMarker({ dropPosition }: SearchResult): MapMarker {
     position: dropPosition,
     size: POINT_MARKER_SIZE,
     zIndex: Z_INDEXES.drop,
-    content: <DropMarker />,
+    content: <DotMarker tone="sender" />,
   };
 }
