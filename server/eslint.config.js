@@ -20,7 +20,7 @@ const MODULE_ORDER = [
     'tickets',
     'tracking',
   ],
-  ...['estimates', 'checkout', 'completion', 'cancellation', 'trips'],
+  ...['estimates', 'booking', 'completion', 'cancellation', 'gateway', 'checkout', 'trips'],
   ...['disputes', 'back-office', 'account-deletion', 'cleanup'],
 ];
 

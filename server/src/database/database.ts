@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { AsyncLocalStorage } from 'node:async_hooks';
 
 import { Logger } from '@nestjs/common';
@@ -40,6 +41,13 @@ export class Database {
   /** The caller's transaction, or the pool outside `runInTransaction`. */
   get executor(): Executor {
     return this.currentTransaction.getStore() ?? this.poolExecutor;
+  }
+
+  /** The caller's transaction, for row locks and money, which are unsafe outside one. */
+  get transaction(): Executor {
+    const transaction = this.currentTransaction.getStore();
+    assert(transaction, 'This statement must run inside Database.runInTransaction.');
+    return transaction;
   }
 
   /**

@@ -4,11 +4,20 @@ import { createDisputedParcel, reportProblem, settleDispute } from '../support/d
 import { createCompletedParcel, createDeliveredParcel, getShipment } from '../support/parcels.js';
 import { getWalletBalance } from '../support/payments.js';
 import { findStoredValues } from '../support/stored-data.js';
-import { advanceClock, useTestServer } from '../support/test-server.js';
+import { advanceClock, server, useTestServer } from '../support/test-server.js';
 import { createAgent } from '../support/tickets.js';
+import type { TestUser } from '../support/users.js';
 import { createPayableParcel, listGatewayPayouts, setPayoutAccount } from '../support/wallets.js';
 
 useTestServer();
+
+async function listForfeitedAmounts(user: TestUser) {
+  const { rows } = await server.database.pool.query(
+    "select amount_cents from ledger_entries where kind = 'forfeit' and user_id = $1",
+    [user.id],
+  );
+  return rows.map((row) => row.amount_cents);
+}
 
 describe('with a payout account', () => {
   it('pays the balance after the deletion', async () => {
@@ -90,12 +99,12 @@ describe('without a payout account', () => {
     expect((await driver.delete('/me')).body.code).toBe('balance_outstanding');
   });
 
-  it('empties the wallet of a user who gives the money up', async () => {
+  it('forfeits the balance of a user who gives it up', async () => {
     const { driver } = await createCompletedParcel();
 
     await driver.delete('/me?forfeitedCents=6000').expect(204);
 
-    expect(await getWalletBalance(driver)).toBe(0);
+    expect(await listForfeitedAmounts(driver)).toEqual([6000]);
   });
 
   it('forfeits an unrequested cover claim that is granted after the deletion', async () => {
@@ -106,7 +115,7 @@ describe('without a payout account', () => {
     await settleDispute(parcel, { outcome: 'pay', coverClaimCents: 5000 }).expect(200);
     await advanceClock({ minutes: 1 });
 
-    expect(await getWalletBalance(parcel.sender)).toBe(0);
+    expect(await listForfeitedAmounts(parcel.sender)).toEqual([5000]);
   });
 
   it('forfeits an earning that arrives after the deletion', async () => {
@@ -116,6 +125,6 @@ describe('without a payout account', () => {
     await sender.post(`/parcels/${parcelId}/confirm`).expect(204);
     await advanceClock({ minutes: 1 });
 
-    expect(await getWalletBalance(driver)).toBe(0);
+    expect(await listForfeitedAmounts(driver)).toEqual([6000]);
   });
 });

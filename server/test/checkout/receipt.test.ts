@@ -52,7 +52,9 @@ it('shows a refused refund as unsettled', async () => {
 it('lists a retried refund once', async () => {
   const parcel = await createRefusedRefund();
   const refund = await getLatestOperation(parcel.parcelId, 'refund');
-  await server.app.get(OperationsService).retryRefusedOperation(refund.id);
+  await server.database.runInTransaction(() =>
+    server.app.get(OperationsService).retryRefusedOperation(refund.id),
+  );
   expect((await getReceipt(parcel)).entries).toMatchObject([
     CHARGE,
     { kind: 'refund', isSettled: true },

@@ -25,7 +25,8 @@ it('records each movement of a completed delivery', async () => {
   const { parcelId } = await createCompletedParcel();
   expect(await listMovements(parcelId)).toEqual([
     ['card', 'escrow', 8600],
-    ['escrow', 'platform', 2600],
+    ['escrow', 'platform', 900],
+    ['escrow', 'platform', 1700],
     ['escrow', 'wallet', 6000],
   ]);
 });
@@ -51,8 +52,17 @@ it.each(['update ledger_entries set amount_cents = 1', 'delete from ledger_entri
 );
 
 it('refuses a negative amount', async () => {
-  const recording = server.app.get(LedgerService).recordMovement({ kind: 'fees', amountCents: -1 });
+  const recording = server.database.runInTransaction(() =>
+    server.app.get(LedgerService).recordMovement({ kind: 'service_fee', amountCents: -1 }),
+  );
   await expect(recording).rejects.toMatchObject({
     cause: { constraint: 'ledger_entries_positive_amount' },
   });
+});
+
+it('refuses a movement outside a transaction', async () => {
+  const movement = { kind: 'service_fee', amountCents: 900 } as const;
+  await expect(server.app.get(LedgerService).recordMovement(movement)).rejects.toThrow(
+    /runInTransaction/,
+  );
 });

@@ -103,10 +103,10 @@ function assertPayoutsMatchGateway(snapshot: Snapshot) {
 
 /** The fees are the quoted ones: the ledger's own are a remainder, which always adds up. */
 function assertPaymentsAreDivided(snapshot: Snapshot) {
-  const settledParcels = snapshot.parcels.filter(
+  const finishedParcels = snapshot.parcels.filter(
     ({ status, driverId }) => driverId !== null && FINISHED_STATUSES.includes(status),
   );
-  for (const { id, status } of settledParcels) {
+  for (const { id, status } of finishedParcels) {
     const payment = getPayment(snapshot, id);
     const entries = snapshot.entries.filter(({ paymentId }) => paymentId === payment.id);
     const refundCents = sumEntries(entries, 'refund_requested');

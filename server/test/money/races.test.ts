@@ -5,8 +5,8 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { handoverEntries } from '../../src/database/schema/handovers.js';
+import { OperationRunner } from '../../src/modules/gateway/operation-runner.js';
 import { DeadlinesService } from '../../src/modules/jobs/deadlines.service.js';
-import { OperationsService } from '../../src/modules/payments/operations.service.js';
 import { PaymentsService } from '../../src/modules/payments/payments.service.js';
 import { reportProblem } from '../support/disputes.js';
 import {
@@ -224,10 +224,10 @@ async function createParcelAwaitingApproval() {
   const parcel = await createReservedParcel();
   await payForParcel(parcel, 'timeout').expect(200);
   const [attempt] = await server.app.get(PaymentsService).listAttempts(parcel.parcelId);
-  const operations = server.app.get(OperationsService);
+  const runner = server.app.get(OperationRunner);
   return {
     ...parcel,
-    receiveApproval: () => operations.executeOperation(attempt!.authorization.id),
+    receiveApproval: () => runner.executeOperation(attempt!.authorization.id),
   };
 }
 

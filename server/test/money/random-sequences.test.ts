@@ -30,14 +30,14 @@ it('accounts for every cent after any sequence of commands', { timeout: TIMEOUT_
     }
     await simulation.finishJobs();
     const snapshot = await takeSnapshot(simulation);
-    await simulation.settleAccounts();
-    const settledSnapshot = await takeSnapshot(simulation);
+    await simulation.closeAccounts();
+    const finalSnapshot = await takeSnapshot(simulation);
 
     // A job or a deadline that throws is only logged.
     expect(listLoggedProblems()).toEqual([]);
     assertInvariants(snapshot);
-    assertInvariants(settledSnapshot);
-    assertNothingIsOwed(settledSnapshot);
+    assertInvariants(finalSnapshot);
+    assertNothingIsOwed(finalSnapshot);
   });
 
   await fc.assert(property, { numRuns: SEQUENCE_COUNT, seed: SEED });

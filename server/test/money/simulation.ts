@@ -49,7 +49,7 @@ export class Simulation {
   }
 
   /** Ends each parcel and pays out each wallet, which also leaves no work for later sequences. */
-  async settleAccounts() {
+  async closeAccounts() {
     for (const parcel of this.parcels) {
       await parcel.finishParcel();
     }

@@ -16,7 +16,9 @@ useTestServer();
 const NOT_ALLOWED = { body: { code: 'action_not_allowed' } };
 
 async function retryOperation({ id }: { id: string }) {
-  await server.app.get(OperationsService).retryRefusedOperation(id);
+  await server.database.runInTransaction(() =>
+    server.app.get(OperationsService).retryRefusedOperation(id),
+  );
   await runJobs();
 }
 

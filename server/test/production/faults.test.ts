@@ -97,7 +97,7 @@ describe('a killed process', () => {
   it('pays once after a kill during a payout', async () => {
     const { driver, parcelId, accountToken } = await createPayableParcel();
     await vi.waitUntil(
-      async () => (await getLatestOperation(parcelId, 'capture')).settledAt,
+      async () => (await getLatestOperation(parcelId, 'capture')).finalizedAt,
       POLLING,
     );
     const kill = injectFaultAfter('payout', killProcess);

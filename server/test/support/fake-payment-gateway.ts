@@ -71,9 +71,9 @@ export class FakePaymentGateway implements PaymentGateway {
   }: AuthorizeRequest): Promise<AuthorizeOutcome> {
     this.injectTokenTimeout('authorize', cardToken, idempotencyKey);
     return this.applyOnce<AuthorizeOutcome>('authorize', idempotencyKey, () => {
-      const obstacle = this.checkCard(cardToken, idempotencyKey);
-      if (obstacle) {
-        return obstacle;
+      const unapprovedOutcome = this.checkCard(cardToken, idempotencyKey);
+      if (unapprovedOutcome) {
+        return unapprovedOutcome;
       }
       const providerRef = `${amountCents}_${randomUUID()}`;
       this.authorizations.set(providerRef, { amountCents, status: 'authorized', refundedCents: 0 });

@@ -23,8 +23,7 @@ export async function listGatewayAuthorizations(parcelId: string) {
 
 export async function getLatestOperation(parcelId: string, kind: 'capture' | 'refund') {
   const payment = await server.app.get(PaymentsService).getActivePayment(parcelId);
-  const operations = await server.app.get(OperationsService).listPaymentOperations(payment.id);
-  const operation = operations.findLast((candidate) => candidate.kind === kind);
+  const operation = await server.app.get(OperationsService).findLatestOperation(payment.id, kind);
   if (!operation) {
     throw new Error(`Parcel ${parcelId} has no ${kind} operation.`);
   }

@@ -58,9 +58,11 @@ describe('automatic payout', () => {
     const parcel = await createCompletedParcel();
     const { sender, parcelId } = parcel;
     await setPayoutAccount(sender);
-    await server.app
-      .get(LedgerService)
-      .recordMovement({ kind: 'cover_claim', userId: sender.id, parcelId, amountCents: 40_000 });
+    await server.database.runInTransaction(() =>
+      server.app
+        .get(LedgerService)
+        .recordMovement({ kind: 'cover_claim', userId: sender.id, parcelId, amountCents: 40_000 }),
+    );
 
     await advanceClock({ hours: 24 });
 

@@ -17,6 +17,8 @@ const PAYMENT_STATUS_LABELS: Record<NonNullable<ParcelMoney['paymentStatus']>, s
 const MOVEMENT_LABELS: Record<ParcelMoney['movements'][number]['kind'], string> = {
   payment: 'Paid by the sender',
   fees: 'Fees to Hayon',
+  service_fee: 'Service fee to Hayon',
+  cover_fee: 'Cover fee to Hayon',
   earning: 'Earned by the driver',
   cancellation_share: 'Driver’s cancellation share',
   cover_claim: 'Cover paid to the sender',

@@ -18,6 +18,7 @@ export const ledgerAccountEnum = pgEnum('ledger_account', [
 ]);
 export const ledgerEntryKindEnum = pgEnum('ledger_entry_kind', [
   'payment',
+  // Release 1.0 wrote both fees as one row of this kind.
   'fees',
   'earning',
   'cancellation_share',
@@ -28,6 +29,8 @@ export const ledgerEntryKindEnum = pgEnum('ledger_entry_kind', [
   'payout_paid',
   'payout_returned',
   'forfeit',
+  'service_fee',
+  'cover_fee',
 ]);
 
 /** One movement of money between two accounts. A trigger refuses updates and deletions. */

@@ -6,6 +6,7 @@ import {
   pgEnum,
   pgTable,
   text,
+  timestamp,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -82,7 +83,7 @@ export const paymentOperations = pgTable(
     retryCount: integer().notNull().default(0),
     retryAt: createInstantColumn().notNull(),
     createdAt: createInstantColumn().notNull(),
-    settledAt: createInstantColumn(),
+    finalizedAt: timestamp('settled_at', { withTimezone: true }),
   },
   (table) => [
     index().on(table.paymentId),
@@ -93,3 +94,8 @@ export const paymentOperations = pgTable(
   ],
 );
 export type PaymentOperationRow = typeof paymentOperations.$inferSelect;
+export type CardOperation = PaymentOperationRow & {
+  kind: 'authorize' | 'capture' | 'refund';
+  paymentId: string;
+};
+export type PayoutOperation = PaymentOperationRow & { kind: 'payout'; payoutId: string };

@@ -27,6 +27,8 @@ export type AuthorizeOutcome =
   | { status: 'declined'; reason: string }
   | { status: 'action_required'; actionUrl: string };
 
+export type FinalOutcome = Exclude<AuthorizeOutcome, { status: 'unknown' | 'action_required' }>;
+
 export abstract class PaymentGateway {
   abstract authorize(request: AuthorizeRequest): Promise<AuthorizeOutcome>;
   abstract capture(request: AuthorizationChangeRequest): Promise<GatewayOutcome>;

@@ -16,7 +16,7 @@ export class AccountDeletionRepository {
   /** Locks each unfinished parcel that the user sends, carries or has offered on. */
   async lockUnfinishedParcels(userId: string): Promise<void> {
     const offeredIds = (await this.listOpenOffers(userId)).map((offer) => offer.parcelId);
-    await this.database.executor
+    await this.database.transaction
       .select({ id: parcels.id })
       .from(parcels)
       .where(

@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 
 import { Database } from '../../database/database.js';
 import type { PendingDeletionRow } from '../../database/schema/deletions.js';
@@ -19,7 +19,7 @@ import { UserPhotosRepository } from './user-photos.repository.js';
  * that parcel is finished, and the payout account when no money is owed any more.
  */
 @Injectable()
-export class ErasureService {
+export class ErasureService implements OnModuleInit {
   constructor(
     private readonly repository: AccountDeletionRepository,
     private readonly personalData: PersonalDataRepository,
@@ -28,15 +28,18 @@ export class ErasureService {
     private readonly users: UsersRepository,
     private readonly walletClosure: WalletClosureService,
     private readonly database: Database,
-    parcelStatus: ParcelStatusService,
+    private readonly parcelStatus: ParcelStatusService,
     deadlines: DeadlinesService,
   ) {
-    parcelStatus.transitionListeners.addListener(({ parcel }) => this.eraseEvidence(parcel));
     deadlines.registerDeadline({
       name: 'finish_account_deletion',
       findOverdueIds: () => repository.listPendingUserIds(),
       processOverdue: (userId) => this.finishErasure(userId),
     });
+  }
+
+  onModuleInit(): void {
+    this.parcelStatus.transitionListeners.addListener(({ parcel }) => this.eraseEvidence(parcel));
   }
 
   async startErasure(deletion: PendingDeletionRow): Promise<void> {

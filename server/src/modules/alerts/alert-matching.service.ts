@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addSeconds } from 'date-fns';
 
 import { type CalendarDate, toCalendarDate } from '../../common/calendar.js';
@@ -25,7 +25,7 @@ const DAILY_PUSH_LIMIT = 10;
 const MATCHING_TIMEOUT_SECONDS = 30;
 
 @Injectable()
-export class AlertMatchingService {
+export class AlertMatchingService implements OnModuleInit {
   private readonly matchings: JobQueue<{ parcelId: string }>;
 
   constructor(
@@ -34,8 +34,8 @@ export class AlertMatchingService {
     private readonly notifications: NotificationsService,
     private readonly database: Database,
     private readonly clock: Clock,
-    parcelStatus: ParcelStatusService,
-    posting: PostingService,
+    private readonly parcelStatus: ParcelStatusService,
+    private readonly posting: PostingService,
     jobs: JobsService,
     deadlines: DeadlinesService,
   ) {
@@ -48,12 +48,15 @@ export class AlertMatchingService {
       findOverdueIds: (now) => repository.findOverdueParcelIds(now),
       processOverdue: (parcelId) => this.matchParcel(parcelId),
     });
-    posting.termsChangeListeners.addListener((parcel) => this.enqueueMatching(parcel.id));
-    parcelStatus.transitionListeners.addListener(async ({ event }) => {
+  }
+
+  onModuleInit(): void {
+    this.posting.termsChangeListeners.addListener((parcel) => this.enqueueMatching(parcel.id));
+    this.parcelStatus.transitionListeners.addListener(async ({ event }) => {
       if (event.status === 'published') {
         await this.enqueueMatching(event.parcelId);
       } else if (event.previousStatus === 'published') {
-        await repository.deleteMatches(event.parcelId);
+        await this.repository.deleteMatches(event.parcelId);
       }
     });
   }

@@ -33,13 +33,7 @@ export class CancellationService {
     private readonly notifications: NotificationsService,
     private readonly database: Database,
     private readonly clock: Clock,
-  ) {
-    operations.settlementListeners.addListener(async ({ kind, status, paymentId }) => {
-      if (kind === 'capture' && status === 'refused' && paymentId) {
-        await this.handleRefusedCapture(paymentId);
-      }
-    });
-  }
+  ) {}
 
   async getPreview(userId: string, parcelId: string): Promise<CancellationPreview> {
     return this.computePreview(userId, await this.parcels.getParcel(parcelId));
@@ -76,8 +70,8 @@ export class CancellationService {
     });
   }
 
-  /** Once the driver has the item, cancelling would strand it: an agent retries the capture. */
-  private async handleRefusedCapture(paymentId: string): Promise<void> {
+  /** Once the driver has the item, the delivery must go on: an agent retries the capture. */
+  async handleRefusedCapture(paymentId: string): Promise<void> {
     const { parcelId } = await this.payments.getPayment(paymentId);
     if ((await this.parcels.lockParcel(parcelId)).status === 'booked') {
       await this.cancelWithFullRefund(parcelId, { actorRole: 'system' });
@@ -93,7 +87,7 @@ export class CancellationService {
   ): Promise<void> {
     await this.parcelStatus.transitionParcel(parcel.id, { ...cause, status: 'cancelled' });
     if (hasBooking(parcel)) {
-      await this.payments.settleEscrow(parcel.id, {
+      await this.payments.releaseEscrow(parcel.id, {
         refundCents: amounts.refundCents,
         driverCredit: {
           kind: 'cancellation_share',

@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 
 import { type ConversationEvent, conversationEventEnum } from '../../database/schema/chat.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
@@ -10,20 +10,22 @@ import { MessagesService } from './messages.service.js';
 
 /** Writes each change of an offer or a booking into the conversation of its driver. */
 @Injectable()
-export class ConversationEventsService {
+export class ConversationEventsService implements OnModuleInit {
   constructor(
     private readonly conversations: ConversationsRepository,
     private readonly messages: MessagesService,
-    offerEvents: OfferEventsService,
-    parcelStatus: ParcelStatusService,
-  ) {
-    offerEvents.eventListeners.addListener(({ offer, parcel }) =>
+    private readonly offerEvents: OfferEventsService,
+    private readonly parcelStatus: ParcelStatusService,
+  ) {}
+
+  onModuleInit(): void {
+    this.offerEvents.eventListeners.addListener(({ offer, parcel }) =>
       this.appendEvent(parcel, offer.driverId, {
         event: `offer_${offer.status}`,
         priceCents: offer.priceCents,
       }),
     );
-    parcelStatus.transitionListeners.addListener(async ({ parcel }) => {
+    this.parcelStatus.transitionListeners.addListener(async ({ parcel }) => {
       // `paid_out` has no event: it concerns only the driver.
       const event = conversationEventEnum.enumValues.find((value) => value === parcel.status);
       if (event && hasBooking(parcel)) {

@@ -55,7 +55,7 @@ export const receiptSchema = z
     driver: publicUserSchema,
     quote: quoteSchema,
     entries: z.array(receiptEntrySchema),
-    netPaidCents: z.int().describe('The charges less the refunds, settled or not.'),
+    netPaidCents: z.int().describe('The charges less the refunds, approved or not.'),
   })
   .meta({ id: 'Receipt' });
 export type Receipt = z.input<typeof receiptSchema>;

@@ -8,13 +8,13 @@ import { Database } from '../../database/database.js';
 import type { OfferRow } from '../../database/schema/offers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { PaymentOperationRow } from '../../database/schema/payments.js';
+import { OperationRunner } from '../gateway/operation-runner.js';
 import { OffersRepository } from '../offers/offers.repository.js';
 import { assertRole, assertStatus } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { computeQuote } from '../parcels/rules/pricing.js';
 import { getFreeCancellationEnd } from '../parcels/rules/window.js';
-import { OperationsService } from '../payments/operations.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toPublicUser } from '../users/users.views.js';
@@ -27,7 +27,7 @@ export class CheckoutService {
     private readonly offers: OffersRepository,
     private readonly users: UsersRepository,
     private readonly payments: PaymentsService,
-    private readonly operations: OperationsService,
+    private readonly runner: OperationRunner,
     private readonly database: Database,
     private readonly config: ServerConfig,
     private readonly clock: Clock,
@@ -52,7 +52,7 @@ export class CheckoutService {
     };
   }
 
-  /** `BookingService` acts on the outcome, whether it arrives here or in a later retry. */
+  /** The runner books the parcel, whether the approval arrives here or in a later retry. */
   async payForParcel(
     senderId: string,
     parcelId: string,
@@ -63,7 +63,7 @@ export class CheckoutService {
       assertRole(parcel, senderId, 'sender');
       return this.findOrStartAuthorization(parcel, cardToken);
     });
-    return this.toPaymentResult(await this.operations.executeOperation(authorization.id));
+    return this.toPaymentResult(await this.runner.executeOperation(authorization.id));
   }
 
   /** A second tap or a retry joins the earlier attempt, so the card is never authorized twice. */

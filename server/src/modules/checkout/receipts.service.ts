@@ -23,19 +23,11 @@ export class ReceiptsService {
     const parcel = await this.parcels.getParcel(parcelId);
     assertRole(parcel, senderId, 'sender');
     assertBooking(parcel);
-    const payment = await this.payments.getActivePayment(parcelId);
     const entries = await this.listEntries(parcelId);
     return {
       parcel: toParcelSummary(parcel),
       driver: toPublicUser(await this.users.getUser(parcel.driverId)),
-      // The stored amounts, so that a change of fees never rewrites an old receipt.
-      quote: {
-        priceCents: parcel.agreedPriceCents,
-        serviceFeeCents: payment.feeCents,
-        coverFeeCents: payment.coverFeeCents,
-        coverLevelCents: parcel.coverLevelCents,
-        totalCents: payment.amountCents,
-      },
+      quote: await this.payments.getPaidQuote(parcel),
       entries,
       netPaidCents: entries.reduce(
         (sum, { kind, amountCents }) => sum + (kind === 'charge' ? amountCents : -amountCents),
@@ -53,9 +45,7 @@ export class ReceiptsService {
         continue;
       }
       entries.push(toReceiptEntry('charge', authorization));
-      // A payment is refunded once; each earlier refund is a refused attempt at the same one.
-      const operations = await this.operations.listPaymentOperations(payment.id);
-      const refund = operations.findLast(({ kind }) => kind === 'refund');
+      const refund = await this.operations.findLatestOperation(payment.id, 'refund');
       if (refund) {
         entries.push(toReceiptEntry('refund', refund));
       }

@@ -60,7 +60,7 @@ export class CompletionService {
       status: 'completed',
     });
     assertBooking(parcel);
-    await this.payments.settleEscrow(parcelId, {
+    await this.payments.releaseEscrow(parcelId, {
       refundCents,
       driverCredit: {
         kind: 'earning',

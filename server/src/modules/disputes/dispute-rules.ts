@@ -1,7 +1,7 @@
 import { createValidationError } from '../../common/errors/validation-error.js';
 import type { DisputeReason, DisputeSettlementRow } from '../../database/schema/disputes.js';
 import type { ParcelStatus } from '../../database/schema/parcels.js';
-import type { Quote } from '../parcels/rules/pricing.js';
+import type { Quote } from '../payments/quote.js';
 
 const REASONS_BY_STATUS: Partial<Record<ParcelStatus, DisputeReason[]>> = {
   picked_up: ['not_collected', 'lost', 'damaged', 'other'],

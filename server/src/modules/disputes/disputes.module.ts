@@ -7,6 +7,7 @@ import { CompletionModule } from '../completion/completion.module.js';
 import { LedgerModule } from '../ledger/ledger.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
+import { PaymentsModule } from '../payments/payments.module.js';
 import { PhotosModule } from '../photos/photos.module.js';
 import { TicketsModule } from '../tickets/tickets.module.js';
 import { UsersModule } from '../users/users.module.js';
@@ -28,6 +29,7 @@ import { SettlementsService } from './settlements.service.js';
     LedgerModule,
     NotificationsModule,
     ParcelsModule,
+    PaymentsModule,
     PhotosModule,
     TicketsModule,
     UsersModule,

@@ -2,7 +2,9 @@ import { Injectable } from '@nestjs/common';
 
 import type { ParcelEventRow, ParcelRow, ParcelStatus } from '../../database/schema/parcels.js';
 import { LedgerService } from '../ledger/ledger.service.js';
+import { hasBooking } from '../parcels/parcel-access.js';
 import { computeQuote } from '../parcels/rules/pricing.js';
+import { PaymentsService } from '../payments/payments.service.js';
 import type { EvidencePhoto, ParcelRecord } from './agent-disputes.schemas.js';
 import { ParcelRecordsRepository } from './parcel-records.repository.js';
 
@@ -11,6 +13,7 @@ import { ParcelRecordsRepository } from './parcel-records.repository.js';
 export class ParcelRecordsService {
   constructor(
     private readonly repository: ParcelRecordsRepository,
+    private readonly payments: PaymentsService,
     private readonly ledger: LedgerService,
   ) {}
 
@@ -18,8 +21,9 @@ export class ParcelRecordsService {
     const dispute = await this.repository.findDispute(parcel.id);
     const payment = await this.repository.findActivePayment(parcel.id);
     const events = await this.repository.listEvents(parcel.id);
-    const priceCents = parcel.agreedPriceCents ?? parcel.suggestedPriceCents;
-    const quote = computeQuote(priceCents, parcel.coverLevelCents);
+    const quote = hasBooking(parcel)
+      ? await this.payments.getPaidQuote(parcel)
+      : computeQuote(parcel.suggestedPriceCents, parcel.coverLevelCents);
     const amountsByStatus: Partial<Record<ParcelStatus, number>> = {
       booked: quote.totalCents,
       disputed: dispute && dispute.claimCents > 0 ? dispute.claimCents : undefined,

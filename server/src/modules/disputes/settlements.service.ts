@@ -10,18 +10,13 @@ import { CancellationService } from '../cancellation/cancellation.service.js';
 import { CompletionService } from '../completion/completion.service.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
-import { assertBooking } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
-import { computeQuote } from '../parcels/rules/pricing.js';
+import { PaymentsService } from '../payments/payments.service.js';
 import { TicketThreadsService } from '../tickets/ticket-threads.service.js';
 import { TicketsRepository } from '../tickets/tickets.repository.js';
 import { assertAgentIsNotParty } from './agent-access.js';
 import type { SettlementForm, SettlementPreview } from './agent-disputes.schemas.js';
-import {
-  computeSettlement,
-  type SettlementAmounts,
-  type SettlementTerms,
-} from './dispute-rules.js';
+import { computeSettlement, type SettlementTerms } from './dispute-rules.js';
 import { createDecisionNotification } from './disputes.notifications.js';
 import { DisputesRepository } from './disputes.repository.js';
 import type { Settlement } from './disputes.schemas.js';
@@ -42,6 +37,7 @@ export class SettlementsService {
     private readonly parcels: ParcelsRepository,
     private readonly completion: CompletionService,
     private readonly cancellation: CancellationService,
+    private readonly payments: PaymentsService,
     private readonly ledger: LedgerService,
     private readonly tickets: TicketsRepository,
     private readonly threads: TicketThreadsService,
@@ -53,7 +49,7 @@ export class SettlementsService {
 
   async previewSettlement(parcelId: string, terms: SettlementTerms): Promise<SettlementPreview> {
     const { parcel } = await this.repository.getDispute(parcelId);
-    const amounts = computeAmounts(parcel, terms);
+    const amounts = computeSettlement(await this.payments.getPaidQuote(parcel), terms);
     return { ...amounts, senderCents: amounts.refundCents + amounts.coverClaimCents };
   }
 
@@ -63,7 +59,7 @@ export class SettlementsService {
       const parcel = await this.parcels.lockParcel(parcelId);
       assertAgentIsNotParty(parcel, agentId);
       const { settlement: storedSettlement } = await this.repository.getDispute(parcelId);
-      const amounts = computeAmounts(parcel, form);
+      const amounts = computeSettlement(await this.payments.getPaidQuote(parcel), form);
       const createdAt = this.clock.now();
       const settlement = { ...amounts, parcelId, agentId, outcome, reason, createdAt };
 
@@ -119,9 +115,4 @@ export class SettlementsService {
       ]);
     }
   }
-}
-
-function computeAmounts(parcel: ParcelRow, terms: SettlementTerms): SettlementAmounts {
-  assertBooking(parcel);
-  return computeSettlement(computeQuote(parcel.agreedPriceCents, parcel.coverLevelCents), terms);
 }

@@ -3,7 +3,7 @@ import { Controller, Get, Query } from '@nestjs/common';
 import type { Page } from '../../common/pagination.js';
 import { CurrentUser, Returns } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
-import type { Quote } from '../parcels/rules/pricing.js';
+import type { Quote } from '../payments/quote.js';
 import {
   type PriceEstimate,
   priceEstimateSchema,

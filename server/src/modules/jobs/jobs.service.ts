@@ -50,6 +50,17 @@ export class JobsService {
         throw new Error(describeError(error));
       }
     };
+    return this.getQueue({ name, maxAttempts });
+  }
+
+  /** Enqueues to a queue that a higher module creates. */
+  getQueue<Payload>({
+    name,
+    maxAttempts,
+  }: {
+    name: string;
+    maxAttempts: number;
+  }): JobQueue<Payload> {
     return {
       enqueueJobs: async (payloads) => {
         if (payloads.length > 0) {

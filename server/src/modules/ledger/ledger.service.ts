@@ -13,6 +13,8 @@ import {
 const ACCOUNTS_BY_KIND: Record<LedgerEntryKind, [source: LedgerAccount, target: LedgerAccount]> = {
   payment: ['card', 'escrow'],
   fees: ['escrow', 'platform'],
+  service_fee: ['escrow', 'platform'],
+  cover_fee: ['escrow', 'platform'],
   earning: ['escrow', 'wallet'],
   cancellation_share: ['escrow', 'wallet'],
   cover_claim: ['platform', 'wallet'],
@@ -42,7 +44,7 @@ export class LedgerService {
       return;
     }
     const [sourceAccount, targetAccount] = ACCOUNTS_BY_KIND[movement.kind];
-    await this.database.executor
+    await this.database.transaction
       .insert(ledgerEntries)
       .values({ ...movement, sourceAccount, targetAccount, createdAt: this.clock.now() });
   }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { PaymentsModule } from '../payments/payments.module.js';
 import { PhotosModule } from '../photos/photos.module.js';
 import { PlacesModule } from '../places/places.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
@@ -15,7 +16,7 @@ import { ShipmentsService } from './shipments.service.js';
 import { StopsService } from './stops.service.js';
 
 @Module({
-  imports: [PhotosModule, PlacesModule, RealtimeModule, UsersModule],
+  imports: [PaymentsModule, PhotosModule, PlacesModule, RealtimeModule, UsersModule],
   controllers: [ParcelsController, ShipmentsController],
   providers: [
     ParcelsRepository,

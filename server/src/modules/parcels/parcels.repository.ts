@@ -48,7 +48,7 @@ export class ParcelsRepository {
 
   /** Each change to a parcel, its offers or its money takes this lock first, so they are serialized. */
   async lockParcel(parcelId: string): Promise<ParcelRow> {
-    const [parcel] = await this.database.executor
+    const [parcel] = await this.database.transaction
       .select()
       .from(parcels)
       .where(eq(parcels.id, parcelId))

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { type CalendarDate, toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { type Page, toPage } from '../../common/pagination.js';
+import { PaymentsService } from '../payments/payments.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toPublicUser } from '../users/users.views.js';
 import { assertRole, type BookedParcel, hasBooking } from './parcel-access.js';
@@ -10,7 +11,6 @@ import { ParcelsRepository, type ViewedParcel } from './parcels.repository.js';
 import type { StageQuery } from './parcels.schemas.js';
 import { toParcelListing, toParcelSummary } from './parcels.views.js';
 import { listAllowedActions } from './rules/allowed-actions.js';
-import { computeQuote } from './rules/pricing.js';
 import { IN_PROGRESS_STATUSES } from './rules/transitions.js';
 import type { Shipment, ShipmentSummary } from './shipments.schemas.js';
 
@@ -20,6 +20,7 @@ export class ShipmentsService {
   constructor(
     private readonly parcels: ParcelsRepository,
     private readonly users: UsersRepository,
+    private readonly payments: PaymentsService,
     private readonly clock: Clock,
   ) {}
 
@@ -50,7 +51,7 @@ export class ShipmentsService {
     return {
       driver: toPublicUser(driver),
       driverPhone: IN_PROGRESS_STATUSES.includes(parcel.status) ? driver.phone : null,
-      quote: computeQuote(parcel.agreedPriceCents, parcel.coverLevelCents),
+      quote: await this.payments.getPaidQuote(parcel),
       pickupCode: parcel.pickupCode,
       deliveryCode: parcel.deliveryCode,
     };

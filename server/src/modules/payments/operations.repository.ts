@@ -1,10 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, lte, not, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lte, not, type SQL } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
-import { type PaymentOperationRow, paymentOperations } from '../../database/schema/payments.js';
+import {
+  type CardOperation,
+  type PaymentOperationRow,
+  paymentOperations,
+  type PayoutOperation,
+} from '../../database/schema/payments.js';
 
 export type NewOperation = typeof paymentOperations.$inferInsert;
+export type Operation = CardOperation | PayoutOperation;
 
 const isPending = eq(paymentOperations.status, 'pending');
 
@@ -14,38 +20,41 @@ export class OperationsRepository {
 
   async insertOperation(operation: NewOperation): Promise<PaymentOperationRow> {
     return getOnlyRow(
-      await this.database.executor.insert(paymentOperations).values(operation).returning(),
+      await this.database.transaction.insert(paymentOperations).values(operation).returning(),
     );
   }
 
-  async getOperation(operationId: string): Promise<PaymentOperationRow> {
-    return getOnlyRow(
-      await this.database.executor
-        .select()
-        .from(paymentOperations)
-        .where(eq(paymentOperations.id, operationId)),
-    );
-  }
-
-  listPaymentOperations(paymentId: string): Promise<PaymentOperationRow[]> {
-    return this.database.executor
+  async getOperation(operationId: string): Promise<Operation> {
+    const rows = await this.database.executor
       .select()
       .from(paymentOperations)
-      .where(eq(paymentOperations.paymentId, paymentId))
-      .orderBy(paymentOperations.sequence);
+      .where(eq(paymentOperations.id, operationId));
+    return getOnlyRow(rows) as Operation;
   }
 
-  /** Returns nothing when the operation is no longer pending, so one caller settles it. */
+  /** Each earlier operation of the same `kind` is a refused attempt at this one. */
+  async findLatestOperation(
+    paymentId: string,
+    kind: CardOperation['kind'],
+  ): Promise<PaymentOperationRow | undefined> {
+    const [operation] = await this.database.executor
+      .select()
+      .from(paymentOperations)
+      .where(and(eq(paymentOperations.paymentId, paymentId), eq(paymentOperations.kind, kind)))
+      .orderBy(desc(paymentOperations.sequence));
+    return operation;
+  }
+
+  /** Returns false when the operation is no longer pending, so one caller finalizes it. */
   async updatePendingOperation(
     operationId: string,
     changes: Partial<NewOperation>,
-  ): Promise<PaymentOperationRow | undefined> {
-    const [operation] = await this.database.executor
+  ): Promise<boolean> {
+    const { rowCount } = await this.database.transaction
       .update(paymentOperations)
       .set(changes)
-      .where(and(eq(paymentOperations.id, operationId), isPending))
-      .returning();
-    return operation;
+      .where(and(eq(paymentOperations.id, operationId), isPending));
+    return rowCount === 1;
   }
 
   async findIdsToRetry(now: Date): Promise<string[]> {
@@ -67,7 +76,7 @@ export class OperationsRepository {
   }
 
   private async resolveRefusedOperations(condition: SQL): Promise<number> {
-    const { rowCount } = await this.database.executor
+    const { rowCount } = await this.database.transaction
       .update(paymentOperations)
       .set({ isResolved: true })
       .where(

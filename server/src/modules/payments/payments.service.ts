@@ -3,20 +3,27 @@ import assert from 'node:assert';
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
-import type { PaymentOperationRow, PaymentRow } from '../../database/schema/payments.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import type {
+  CardOperation,
+  PaymentOperationRow,
+  PaymentRow,
+} from '../../database/schema/payments.js';
+import type { FinalOutcome } from '../../integrations/payment/payment-gateway.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { OperationsService } from './operations.service.js';
 import { type NewPayment, type PaymentAttempt, PaymentsRepository } from './payments.repository.js';
+import type { Quote } from './quote.js';
 
 type PaymentRequest = Omit<NewPayment, 'status' | 'createdAt'>;
 
-/** How a parcel's escrow is divided. What the driver and the refund leave is the platform's. */
+/** How a parcel's escrow is divided. The driver and the refund leave both fees, or nothing. */
 interface EscrowDivision {
   refundCents: number;
-  driverCredit?: { kind: 'earning' | 'cancellation_share'; userId: string; amountCents: number };
+  driverCredit: { kind: 'earning' | 'cancellation_share'; userId: string; amountCents: number };
 }
 
-/** A card payment from authorization to refund. Callers that write hold the parcel's row lock. */
+/** A card payment from authorization to refund. */
 @Injectable()
 export class PaymentsService {
   constructor(
@@ -24,9 +31,7 @@ export class PaymentsService {
     private readonly operations: OperationsService,
     private readonly ledger: LedgerService,
     private readonly clock: Clock,
-  ) {
-    operations.settlementListeners.addListener((operation) => this.applySettlement(operation));
-  }
+  ) {}
 
   getPayment(paymentId: string): Promise<PaymentRow> {
     return this.repository.getPayment(paymentId);
@@ -35,6 +40,13 @@ export class PaymentsService {
   /** Returns the payment that booked `parcelId`. */
   getActivePayment(parcelId: string): Promise<PaymentRow> {
     return this.repository.getActivePayment(parcelId);
+  }
+
+  /** What the sender paid for a booked parcel, whatever the fees have become since. */
+  async getPaidQuote({ id, coverLevelCents }: ParcelRow): Promise<Quote> {
+    const { amountCents: totalCents, feeCents, coverFeeCents } = await this.getActivePayment(id);
+    const priceCents = totalCents - feeCents - coverFeeCents;
+    return { priceCents, serviceFeeCents: feeCents, coverFeeCents, coverLevelCents, totalCents };
   }
 
   /** Lists the attempts to pay for `parcelId`, newest first. */
@@ -81,23 +93,44 @@ export class PaymentsService {
     await this.requestRefund(payment, payment.amountCents);
   }
 
+  async recordCapture(paymentId: string): Promise<void> {
+    await this.repository.updatePayment(paymentId, { status: 'captured' });
+  }
+
+  /** A refused refund changes nothing: it waits for an agent. */
+  async applyRefundOutcome(refund: CardOperation, outcome: FinalOutcome): Promise<void> {
+    if (outcome.status !== 'approved') {
+      return;
+    }
+    const { paymentId, amountCents } = refund;
+    const { parcelId, ...payment } = await this.repository.getPayment(paymentId);
+    await this.ledger.recordMovement({ kind: 'refund_paid', paymentId, parcelId, amountCents });
+    // A partly refunded payment stays captured, and a voided one stays failed.
+    if (amountCents === payment.amountCents && payment.status !== 'failed') {
+      await this.repository.updatePayment(paymentId, { status: 'refunded' });
+    }
+  }
+
   /** Empties the escrow of a booked parcel that has reached its end. */
-  async settleEscrow(
+  async releaseEscrow(
     parcelId: string,
     { refundCents, driverCredit }: EscrowDivision,
   ): Promise<void> {
     const payment = await this.repository.getActivePayment(parcelId);
     const escrowCents = await this.ledger.getEscrowBalance(parcelId);
-    const feesCents = escrowCents - refundCents - (driverCredit?.amountCents ?? 0);
+    const feesCents = escrowCents - refundCents - driverCredit.amountCents;
     assert(
-      feesCents >= 0,
-      `The division exceeds the ${escrowCents} cents in escrow for parcel ${parcelId}.`,
+      feesCents === 0 || feesCents === payment.feeCents + payment.coverFeeCents,
+      `The division leaves ${feesCents} cents in escrow for parcel ${parcelId}, not its fees.`,
     );
 
     const references = { parcelId, paymentId: payment.id };
-    await this.ledger.recordMovement({ ...references, kind: 'fees', amountCents: feesCents });
-    if (driverCredit) {
-      await this.ledger.recordMovement({ ...references, ...driverCredit });
+    const fees = [
+      { kind: 'service_fee', amountCents: payment.feeCents },
+      { kind: 'cover_fee', amountCents: payment.coverFeeCents },
+    ] as const;
+    for (const movement of feesCents > 0 ? [...fees, driverCredit] : [driverCredit]) {
+      await this.ledger.recordMovement({ ...references, ...movement });
     }
     if (refundCents > 0) {
       await this.requestRefund(payment, refundCents);
@@ -132,32 +165,5 @@ export class PaymentsService {
       amountCents,
       subjectRef: providerRef,
     });
-  }
-
-  private async applySettlement({
-    kind,
-    status,
-    paymentId,
-    amountCents,
-  }: PaymentOperationRow): Promise<void> {
-    if (status !== 'approved' || !paymentId) {
-      return;
-    }
-    if (kind === 'capture') {
-      await this.repository.updatePayment(paymentId, { status: 'captured' });
-    }
-    if (kind === 'refund') {
-      const payment = await this.repository.getPayment(paymentId);
-      await this.ledger.recordMovement({
-        kind: 'refund_paid',
-        paymentId,
-        parcelId: payment.parcelId,
-        amountCents,
-      });
-      // A partly refunded payment stays captured, and a voided one stays failed.
-      if (amountCents === payment.amountCents && payment.status !== 'failed') {
-        await this.repository.updatePayment(paymentId, { status: 'refunded' });
-      }
-    }
   }
 }

@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 
 import { ApiError } from '../../common/errors/api-error.js';
 import { type RateLimit, RateLimiter } from '../../common/rate-limiter.js';
@@ -19,7 +19,7 @@ const TICKETS_PER_USER: RateLimit = { name: 'tickets_per_user', maxCount: 20, pe
 
 /** Each way in which a ticket starts, except a dispute. A suspended user can use them all. */
 @Injectable()
-export class TicketCreationService {
+export class TicketCreationService implements OnModuleInit {
   constructor(
     private readonly tickets: TicketsRepository,
     private readonly messages: TicketMessagesRepository,
@@ -28,9 +28,11 @@ export class TicketCreationService {
     private readonly users: UsersRepository,
     private readonly rateLimiter: RateLimiter,
     private readonly database: Database,
-    handover: HandoverService,
-  ) {
-    handover.lateEntryListeners.addListener(({ parcel, entry }) =>
+    private readonly handover: HandoverService,
+  ) {}
+
+  onModuleInit(): void {
+    this.handover.lateEntryListeners.addListener(({ parcel, entry }) =>
       this.reportLateEntry(parcel, entry),
     );
   }

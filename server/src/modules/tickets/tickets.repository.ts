@@ -128,7 +128,7 @@ export class TicketsRepository {
   }
 
   private lockTickets(condition: SQL | undefined): Promise<TicketRow[]> {
-    return this.database.executor.select().from(tickets).where(condition).for('no key update');
+    return this.database.transaction.select().from(tickets).where(condition).for('no key update');
   }
 
   private selectTickets(

@@ -19,7 +19,7 @@ export class UsersRepository {
 
   async lockUser(userId: string): Promise<UserRow> {
     return getOnlyRow(
-      await this.database.executor
+      await this.database.transaction
         .select()
         .from(users)
         .where(eq(users.id, userId))

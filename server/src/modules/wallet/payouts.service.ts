@@ -14,7 +14,7 @@ import { PayoutAccountsRepository } from './payout-accounts.repository.js';
 import { planPayout, sumCredits, type UnpaidCredit } from './payout-plan.js';
 import { PayoutsRepository } from './payouts.repository.js';
 
-/** Starts payouts. Each operation locks the user's row, so one wallet's payouts run in turn. */
+/** Starts payouts. Each operation locks the user's row, which serializes one wallet's payouts. */
 @Injectable()
 export class PayoutsService {
   constructor(

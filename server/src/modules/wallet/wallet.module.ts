@@ -9,7 +9,7 @@ import { RealtimeModule } from '../realtime/realtime.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
 import { PayoutAccountsService } from './payout-accounts.service.js';
-import { PayoutSettlementService } from './payout-settlement.service.js';
+import { PayoutOutcomesService } from './payout-outcomes.service.js';
 import { PayoutsRepository } from './payouts.repository.js';
 import { PayoutsService } from './payouts.service.js';
 import { WalletController } from './wallet.controller.js';
@@ -34,10 +34,16 @@ import { WalletClosureService } from './wallet-closure.service.js';
     WalletClosureService,
     PayoutsService,
     PayoutsRepository,
-    PayoutSettlementService,
+    PayoutOutcomesService,
     PayoutAccountsService,
     PayoutAccountsRepository,
   ],
-  exports: [WalletService, WalletClosureService, PayoutsService, PayoutAccountsRepository],
+  exports: [
+    WalletService,
+    WalletClosureService,
+    PayoutsService,
+    PayoutOutcomesService,
+    PayoutAccountsRepository,
+  ],
 })
 export class WalletModule {}

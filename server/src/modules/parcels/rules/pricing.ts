@@ -1,3 +1,5 @@
+import type { Quote } from '../../payments/quote.js';
+
 export const MIN_PRICE_CENTS = 500;
 export const MAX_PRICE_CENTS = 200_000;
 
@@ -7,14 +9,6 @@ const COVER_FEE_PERCENT = 2;
 
 const SERVICE_FEE_PERCENT = 15;
 const MIN_SERVICE_FEE_CENTS = 200;
-
-export interface Quote {
-  priceCents: number;
-  serviceFeeCents: number;
-  coverFeeCents: number;
-  coverLevelCents: number;
-  totalCents: number;
-}
 
 /** Prices both the previews and the charge, so the two cannot differ. */
 export function computeQuote(priceCents: number, coverLevelCents: number): Quote {

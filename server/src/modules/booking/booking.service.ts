@@ -1,15 +1,16 @@
 import { Injectable } from '@nestjs/common';
 
+import { Clock } from '../../common/clock.js';
 import type { OfferRow } from '../../database/schema/offers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
-import type { PaymentOperationRow } from '../../database/schema/payments.js';
+import type { CardOperation } from '../../database/schema/payments.js';
+import type { FinalOutcome } from '../../integrations/payment/payment-gateway.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { OfferEventsService } from '../offers/offer-events.service.js';
 import { ReservationsService } from '../offers/reservations.service.js';
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
-import { OperationsService } from '../payments/operations.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
-import { createBookingNotifications, createVoidNotification } from './checkout.notifications.js';
+import { createBookingNotifications, createVoidNotification } from './booking.notifications.js';
 
 /** Acts on each authorization's final outcome: an approval either books the parcel or is voided. */
 @Injectable()
@@ -20,32 +21,30 @@ export class BookingService {
     private readonly reservations: ReservationsService,
     private readonly parcelStatus: ParcelStatusService,
     private readonly notifications: NotificationsService,
-    operations: OperationsService,
-  ) {
-    operations.settlementListeners.addListener((operation) => this.applySettlement(operation));
-  }
+    private readonly clock: Clock,
+  ) {}
 
-  private async applySettlement(operation: PaymentOperationRow): Promise<void> {
-    const { kind, status, paymentId, providerRef } = operation;
-    if (kind !== 'authorize' || !paymentId) {
-      return;
-    }
+  async applyAuthorizationOutcome(
+    authorization: CardOperation,
+    outcome: FinalOutcome,
+  ): Promise<void> {
+    const { paymentId } = authorization;
     const { offerId } = await this.payments.getPayment(paymentId);
     const { offer, parcel } = await this.offerEvents.lockOffer(offerId);
     // Read under the lock: the sender may have abandoned this attempt for another card.
     const payment = await this.payments.getPayment(paymentId);
-    const isAwaited = payment.status === 'pending' && offer.status === 'accepted';
+    const isCurrentAttempt = payment.status === 'pending' && offer.status === 'accepted';
 
-    if (!providerRef) {
+    if (outcome.status !== 'approved') {
       await this.payments.failPayment(paymentId);
-      if (isAwaited && status === 'declined') {
+      if (isCurrentAttempt && outcome.status === 'declined') {
         await this.reservations.recordCardDecline(offer);
       }
-    } else if (isAwaited) {
-      await this.payments.acceptAuthorization(paymentId, providerRef);
-      await this.bookParcel(parcel, offer, operation);
+    } else if (isCurrentAttempt) {
+      await this.payments.acceptAuthorization(paymentId, outcome.providerRef);
+      await this.bookParcel(parcel, offer, authorization);
     } else {
-      await this.payments.voidAuthorization(paymentId, providerRef);
+      await this.payments.voidAuthorization(paymentId, outcome.providerRef);
       await this.notifications.sendNotifications([
         createVoidNotification(parcel, payment.amountCents),
       ]);
@@ -55,7 +54,7 @@ export class BookingService {
   private async bookParcel(
     parcel: ParcelRow,
     offer: OfferRow,
-    authorization: PaymentOperationRow,
+    authorization: CardOperation,
   ): Promise<void> {
     await this.reservations.recordPayment(offer);
     await this.parcelStatus.transitionParcel(parcel.id, {
@@ -71,13 +70,9 @@ export class BookingService {
     await this.notifications.sendNotifications(
       createBookingNotifications(parcel, offer, {
         totalCents: authorization.amountCents,
-        isDelayed: isSettledByRetry(authorization),
+        // A first call that died with its process leaves `retryCount` at 0, and `retryAt` passes.
+        isDelayed: authorization.retryCount > 0 || authorization.retryAt <= this.clock.now(),
       }),
     );
   }
-}
-
-/** A first call that died with its process leaves `retryCount` at 0, and `retryAt` passes. */
-function isSettledByRetry({ retryCount, retryAt, settledAt }: PaymentOperationRow): boolean {
-  return retryCount > 0 || (settledAt !== null && settledAt >= retryAt);
 }

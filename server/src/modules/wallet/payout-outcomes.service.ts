@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
 
-import type { PaymentOperationRow } from '../../database/schema/payments.js';
+import type { PayoutOperation } from '../../database/schema/payments.js';
 import type { PayoutRow } from '../../database/schema/payouts.js';
+import type { FinalOutcome } from '../../integrations/payment/payment-gateway.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
-import { OperationsService } from '../payments/operations.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
@@ -17,7 +17,7 @@ import {
 
 /** Acts on the gateway's final answer to each payout. */
 @Injectable()
-export class PayoutSettlementService {
+export class PayoutOutcomesService {
   constructor(
     private readonly repository: PayoutsRepository,
     private readonly accounts: PayoutAccountsRepository,
@@ -26,18 +26,12 @@ export class PayoutSettlementService {
     private readonly parcelStatus: ParcelStatusService,
     private readonly notifications: NotificationsService,
     private readonly realtime: RealtimeService,
-    operations: OperationsService,
-  ) {
-    operations.settlementListeners.addListener((operation) => this.applySettlement(operation));
-  }
+  ) {}
 
-  private async applySettlement(operation: PaymentOperationRow): Promise<void> {
-    if (!operation.payoutId) {
-      return;
-    }
+  async applyPayoutOutcome(operation: PayoutOperation, outcome: FinalOutcome): Promise<void> {
     const payout = await this.repository.updatePayout(operation.payoutId, {
-      status: operation.status === 'approved' ? 'paid' : 'failed',
-      providerRef: operation.providerRef,
+      status: outcome.status === 'approved' ? 'paid' : 'failed',
+      providerRef: outcome.status === 'approved' ? outcome.providerRef : null,
     });
     if (payout.status === 'paid') {
       await this.completePayout(payout);
