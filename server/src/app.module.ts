@@ -20,6 +20,7 @@ import { ParcelsModule } from './modules/parcels/parcels.module.js';
 import { PhotosModule } from './modules/photos/photos.module.js';
 import { PlacesModule } from './modules/places/places.module.js';
 import { ReviewsModule } from './modules/reviews/reviews.module.js';
+import { RoutingModule } from './modules/routing/routing.module.js';
 import { SearchModule } from './modules/search/search.module.js';
 import { TicketsModule } from './modules/tickets/tickets.module.js';
 import { TrackingModule } from './modules/tracking/tracking.module.js';
@@ -49,6 +50,7 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
     PhotosModule,
     PlacesModule,
     ReviewsModule,
+    RoutingModule,
     SearchModule,
     TicketsModule,
     TrackingModule,

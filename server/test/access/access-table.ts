@@ -63,6 +63,7 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
 
   // Finding parcels
   getParcel: ['booked', 401, 200, 200, 200, 200],
+  getRoute: ['accounts', 401, 200, 200, 200, 200],
   searchParcelsAlongRoute: ['offered', 401, 200, 200, 200, 200],
   searchParcelsNearby: ['offered', 401, 200, 200, 200, 200],
   planTrip: ['offered', 401, 200, 200, 200, 200],

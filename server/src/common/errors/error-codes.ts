@@ -27,6 +27,8 @@ export const ERROR_STATUSES = {
   photo_too_large: 413,
 
   route_too_short: 400,
+  outside_france: 400,
+  no_road: 400,
   alert_limit_reached: 409,
   vehicle_missing: 409,
 
@@ -66,6 +68,8 @@ export const FIELD_ERROR_CODES = [
   'invalid_email',
   'invalid_phone',
   'unknown_place',
+  'outside_france',
+  'no_road',
   'date_in_past',
   'date_too_far',
   'date_outside_window',

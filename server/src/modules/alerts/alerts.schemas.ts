@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { textSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
-import { coordinatesSchema, corridorKmSchema, weekdaySchema } from '../search/search.schemas.js';
+import { coordinatesSchema } from '../routing/routing.schemas.js';
+import { corridorKmSchema, weekdaySchema } from '../search/search.schemas.js';
 
 const routeEndSchema = coordinatesSchema
   .extend({ label: textSchema.min(1).max(200) })

@@ -3,7 +3,7 @@ import type { PlaceRow } from './places.repository.js';
 import type { QueryTerm } from './query-terms.js';
 
 /** INSEE codes of Paris, Lyon and Marseille, where each postcode designates a district. */
-const CITIES_WITH_DISTRICTS = new Set(['75056', '69123', '13055']);
+export const CITIES_WITH_DISTRICTS = new Set(['75056', '69123', '13055']);
 
 export function hasDistricts({ id }: PlaceRow): boolean {
   return CITIES_WITH_DISTRICTS.has(id);

@@ -3,16 +3,11 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { parcelSummarySchema, sizeClassSchema } from '../parcels/parcels.schemas.js';
+import { coordinatesSchema, latitudeSchema, longitudeSchema, toArray, toNumber } from '../routing/routing.schemas.js';
 
-const latitudeSchema = z.number().min(-90).max(90);
-const longitudeSchema = z.number().min(-180).max(180);
 export const MAX_CORRIDOR_KM = 50;
 export const corridorKmSchema = z.int().min(1).max(MAX_CORRIDOR_KM);
 export const weekdaySchema = z.int().min(1).max(7).describe('ISO weekday: 1 is Monday.');
-
-export const coordinatesSchema = z
-  .object({ latitude: latitudeSchema, longitude: longitudeSchema })
-  .meta({ id: 'Coordinates' });
 
 const searchSortSchema = z.enum(['detour', 'price']).meta({
   id: 'SearchSort',
@@ -61,13 +56,3 @@ export const searchResultsSchema = createPageSchema(searchResultSchema)
   })
   .meta({ id: 'SearchResults' });
 export type SearchResults = z.input<typeof searchResultsSchema>;
-
-/** A query parameter that occurs once is parsed as a string rather than an array. */
-function toArray(value: unknown): unknown[] {
-  return Array.isArray(value) ? value : [value];
-}
-
-/** Unlike `z.coerce`, this does not read an empty parameter as 0. */
-function toNumber(value: unknown): unknown {
-  return typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
-}

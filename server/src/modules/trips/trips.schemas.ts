@@ -6,7 +6,7 @@ import { createPageSchema } from '../../common/pagination.js';
 import { handoverActionSchema } from '../handover/handover.schemas.js';
 import { offerFormSchema } from '../offers/offers.schemas.js';
 import { parcelSummarySchema } from '../parcels/parcels.schemas.js';
-import { coordinatesSchema } from '../search/search.schemas.js';
+import { coordinatesSchema } from '../routing/routing.schemas.js';
 import { MAX_TRIP_PARCEL_COUNT } from './trip-planner.js';
 
 export const tripFormSchema = z

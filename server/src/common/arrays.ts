@@ -1,0 +1,13 @@
+/** Returns `items[index]`, for an `index` that is known to be in range. */
+export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
+  const item = items[index];
+  if (item === undefined) {
+    throw new RangeError(`index ${index} is outside an array of length ${items.length}.`);
+  }
+  return item;
+}
+
+/** `[a, b, c]` gives `[[a, b], [b, c]]`. */
+export function listAdjacentPairs<Item>(items: Item[]): [Item, Item][] {
+  return items.slice(1).map((item, index) => [getItem(items, index), item]);
+}

@@ -1,0 +1,102 @@
+import FlatQueue from 'flatqueue';
+
+import { getItem } from '../../common/arrays.js';
+import type { Leg } from './network/link-cost.js';
+import type { RoadGraph, RoadLink, RoadNode } from './network/road-graph.js';
+import { findDirectLeg, getRoadAccess, type Position, type RoadAccess } from './road-access.js';
+
+/** A leg with the nodes and links that it follows, in order. A direct leg has neither. */
+export interface TracedLeg extends Leg {
+  nodes: RoadNode[];
+  links: RoadLink[];
+}
+
+const UNREACHABLE: Leg = { distanceKm: Infinity, durationMinutes: Infinity };
+
+/**
+ * The fastest legs between one position and all others, in either direction. Building it runs
+ * Dijkstra's algorithm once; each lookup then takes microseconds. Path-finding packages answer for
+ * one pair at a time, which is too slow for the thousands of detours in a search.
+ */
+export class LegTable {
+  private readonly durationsMinutes: Float64Array;
+  private readonly distancesKm: Float64Array;
+  private readonly incomingLinks: (RoadLink | undefined)[];
+
+  constructor(
+    private readonly graph: RoadGraph,
+    private readonly source: RoadAccess,
+  ) {
+    this.durationsMinutes = new Float64Array(graph.nodes.length).fill(Infinity);
+    this.distancesKm = new Float64Array(graph.nodes.length);
+    this.incomingLinks = new Array<RoadLink | undefined>(graph.nodes.length);
+    this.visitNodes();
+  }
+
+  /** Joining a position takes most of the time: pass its `RoadAccess` to read several tables. */
+  getLeg(target: Position | RoadAccess): Leg {
+    const access = 'links' in target ? target : getRoadAccess(this.graph, target);
+    const { distanceKm, durationMinutes } = this.findFastestLeg(access);
+    return { distanceKm, durationMinutes };
+  }
+
+  traceLeg(position: Position): TracedLeg {
+    const { lastNode, ...leg } = this.findFastestLeg(getRoadAccess(this.graph, position));
+    if (!lastNode) {
+      return { ...leg, nodes: [], links: [] };
+    }
+    const links: RoadLink[] = [];
+    let link = this.incomingLinks[lastNode.index];
+    while (link) {
+      links.unshift(link);
+      link = this.incomingLinks[link.startIndex];
+    }
+    const nodes = links.map(({ startIndex }) => getItem(this.graph.nodes, startIndex));
+    return { ...leg, nodes: [...nodes, lastNode], links };
+  }
+
+  private findFastestLeg(target: RoadAccess): Leg & { lastNode?: RoadNode } {
+    let fastestLeg: Leg & { lastNode?: RoadNode } = findDirectLeg(this.source, target) ?? UNREACHABLE;
+    for (const link of target.links) {
+      const durationMinutes = this.getDurationMinutes(link.node.index) + link.durationMinutes;
+      if (durationMinutes < fastestLeg.durationMinutes) {
+        const distanceKm = this.getDistanceKm(link.node.index) + link.distanceKm;
+        fastestLeg = { distanceKm, durationMinutes, lastNode: link.node };
+      }
+    }
+    return fastestLeg;
+  }
+
+  private visitNodes(): void {
+    const queue = new FlatQueue<number>();
+    const isVisited = new Uint8Array(this.graph.nodes.length);
+    for (const { node, distanceKm, durationMinutes } of this.source.links) {
+      this.durationsMinutes[node.index] = durationMinutes;
+      this.distancesKm[node.index] = distanceKm;
+      queue.push(node.index, durationMinutes);
+    }
+    for (let index = queue.pop(); index !== undefined; index = queue.pop()) {
+      if (isVisited[index]) {
+        continue;
+      }
+      isVisited[index] = 1;
+      for (const link of getItem(this.graph.nodes, index).links) {
+        const durationMinutes = this.getDurationMinutes(index) + link.durationMinutes;
+        if (durationMinutes < this.getDurationMinutes(link.endIndex)) {
+          this.durationsMinutes[link.endIndex] = durationMinutes;
+          this.distancesKm[link.endIndex] = this.getDistanceKm(index) + link.distanceKm;
+          this.incomingLinks[link.endIndex] = link;
+          queue.push(link.endIndex, durationMinutes);
+        }
+      }
+    }
+  }
+
+  private getDurationMinutes(nodeIndex: number): number {
+    return this.durationsMinutes[nodeIndex] ?? Infinity;
+  }
+
+  private getDistanceKm(nodeIndex: number): number {
+    return this.distancesKm[nodeIndex] ?? Infinity;
+  }
+}

@@ -1,0 +1,48 @@
+import type { RoadClass } from './road-table.js';
+
+export interface Leg {
+  distanceKm: number;
+  durationMinutes: number;
+}
+
+export type LinkClass = RoadClass | 'local';
+
+interface LinkProfile {
+  /** The length of the road divided by the straight line between its towns. */
+  circuity: number;
+  speedKmh: number;
+  /** The share of driving time added where `urbanDensity` is 1. */
+  urbanDelay: number;
+}
+
+const LINK_PROFILES: Record<LinkClass, LinkProfile> = {
+  motorway: { circuity: 1.04, speedKmh: 110, urbanDelay: 0.5 },
+  expressway: { circuity: 1.05, speedKmh: 95, urbanDelay: 0.5 },
+  main: { circuity: 1.08, speedKmh: 74, urbanDelay: 1 },
+  mountain: { circuity: 1.35, speedKmh: 55, urbanDelay: 1 },
+  local: { circuity: 1.18, speedKmh: 60, urbanDelay: 1.2 },
+  // The speed includes boarding.
+  ferry: { circuity: 1.05, speedKmh: 28, urbanDelay: 0 },
+};
+
+/** `urbanDensity` is 0 in open country, and 1 where a million people live within 5 km. */
+export function computeLinkCost(linkClass: LinkClass, straightKm: number, urbanDensity: number): Leg {
+  const { circuity, speedKmh, urbanDelay } = LINK_PROFILES[linkClass];
+  const distanceKm = straightKm * circuity;
+  return {
+    distanceKm,
+    durationMinutes: (distanceKm / speedKmh) * 60 * (1 + urbanDelay * urbanDensity),
+  };
+}
+
+export function sumLegs(legs: Leg[]): Leg {
+  return {
+    distanceKm: legs.reduce((total, leg) => total + leg.distanceKm, 0),
+    durationMinutes: legs.reduce((total, leg) => total + leg.durationMinutes, 0),
+  };
+}
+
+/** Rounds to 100 m and to the minute, for a response. */
+export function roundLeg({ distanceKm, durationMinutes }: Leg): Leg {
+  return { distanceKm: Math.round(distanceKm * 10) / 10, durationMinutes: Math.round(durationMinutes) };
+}

@@ -1,0 +1,84 @@
+import {
+  type Coordinates,
+  measureDistanceKm,
+  type PlanePoint,
+  projectCoordinates,
+} from '../../common/coordinates.js';
+import { crossesBarrier, isOnRoadlessIsland } from './network/barriers.js';
+import { computeLinkCost, type Leg } from './network/link-cost.js';
+import { MAX_LOCAL_LINK_KM, type RoadGraph, type RoadNode } from './network/road-graph.js';
+
+export type Position = Coordinates | PlanePoint;
+
+/** The local link between a position and a node near it. */
+export interface AccessLink extends Leg {
+  node: RoadNode;
+}
+
+/** A position, joined to the graph. */
+export interface RoadAccess {
+  point: PlanePoint;
+  links: AccessLink[];
+}
+
+export type AccessErrorCode = 'outside_france' | 'no_road';
+
+const ACCESS_LINK_COUNT = 4;
+/** The last radius covers the country, so that any position in it is joined to some node. */
+const SEARCH_RADII_KM = [3, 6, 12, 24, MAX_LOCAL_LINK_KM, 1500];
+/** No point of France is further than this from the centre of a town. */
+const MAX_TOWN_DISTANCE_KM = 18;
+/** Lambert-93 is undefined at the poles. */
+const MAX_LATITUDE = 89;
+
+export function findAccessError(graph: RoadGraph, coordinates: Coordinates): AccessErrorCode | undefined {
+  if (Math.abs(coordinates.latitude) > MAX_LATITUDE) {
+    return 'outside_france';
+  }
+  const point = projectCoordinates(coordinates);
+  if (isOnRoadlessIsland(point)) {
+    return 'no_road';
+  }
+  const isNearTown = graph.townIndex.listWithin(point, MAX_TOWN_DISTANCE_KM).length > 0;
+  return isNearTown ? undefined : 'outside_france';
+}
+
+/** Joins `position` to the nearest nodes on its side of any barrier. */
+export function getRoadAccess(graph: RoadGraph, position: Position): RoadAccess {
+  const point = 'xKm' in position ? position : projectCoordinates(position);
+  let nodes: RoadNode[] = [];
+  for (const radiusKm of SEARCH_RADII_KM) {
+    nodes = graph.nodeIndex
+      .listWithin(point, radiusKm)
+      .filter((node) => !crossesBarrier(point, node, node.barriers));
+    if (nodes.length >= (radiusKm < MAX_LOCAL_LINK_KM ? ACCESS_LINK_COUNT : 1)) {
+      break;
+    }
+  }
+  const links = nodes
+    .map((node) => createAccessLink(point, node))
+    .sort((first, second) => first.distanceKm - second.distanceKm)
+    .slice(0, ACCESS_LINK_COUNT);
+  return { point, links };
+}
+
+/** Two positions beside the same node are also joined directly, as streets join them in a town. */
+export function findDirectLeg(start: RoadAccess, end: RoadAccess): Leg | undefined {
+  const sharedNodes = start.links
+    .map((link) => link.node)
+    .filter((node) => end.links.some((link) => link.node === node));
+  if (
+    sharedNodes.length === 0 ||
+    sharedNodes.some((node) => crossesBarrier(start.point, end.point, node.barriers))
+  ) {
+    return undefined;
+  }
+  const urbanDensity = Math.max(...sharedNodes.map((node) => node.urbanDensity));
+  return computeLinkCost('local', measureDistanceKm(start.point, end.point), urbanDensity);
+}
+
+function createAccessLink(point: PlanePoint, node: RoadNode): AccessLink {
+  const straightKm = measureDistanceKm(point, node);
+  const { distanceKm, durationMinutes } = computeLinkCost('local', straightKm, node.urbanDensity);
+  return { node, distanceKm, durationMinutes };
+}

@@ -1,0 +1,101 @@
+import { createHash } from 'node:crypto';
+
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+
+import { getItem, listAdjacentPairs } from '../../common/arrays.js';
+import type { Coordinates } from '../../common/coordinates.js';
+import { ApiError } from '../../common/errors/api-error.js';
+import { LegTable } from './leg-table.js';
+import { type Leg, sumLegs } from './network/link-cost.js';
+import { buildRoadGraph, type RoadGraph } from './network/road-graph.js';
+import { readRoads, type Road } from './network/road-table.js';
+import { type AccessErrorCode, findAccessError, getRoadAccess, type Position, type RoadAccess } from './road-access.js';
+import { listFerryNames, listMainRoadNames } from './road-names.js';
+import { RoutingRepository } from './routing.repository.js';
+import type { Route } from './routing.schemas.js';
+
+/** The graph depends on bundled data alone, so all applications in a process share one. */
+let sharedGraph: RoadGraph | undefined;
+
+/** Routes, distances and driving times on the bundled road network. Results are not rounded. */
+@Injectable()
+export class RoutingService implements OnModuleInit {
+  constructor(private readonly repository: RoutingRepository) {}
+
+  async onModuleInit(): Promise<void> {
+    if (!sharedGraph) {
+      const towns = await this.repository.listTowns();
+      sharedGraph = buildRoadGraph(towns, await readRoads(towns));
+    }
+  }
+
+  /** The fastest route through `waypoints`, in order. Throws `outside_france` or `no_road`. */
+  getRoute(waypoints: Coordinates[]): Route & { legs: Leg[] } {
+    this.assertReachable(waypoints);
+    const positions = waypoints.map(({ latitude, longitude }) => ({ latitude, longitude }));
+    const legs = listAdjacentPairs(positions).map(([start, end]) => {
+      const leg = this.getLegTable(start).traceLeg(end);
+      return { ...leg, path: [...leg.nodes.map((node) => node.coordinates), end] };
+    });
+    const links = legs.flatMap((leg) => leg.links);
+    return {
+      ...sumLegs(legs),
+      legs: legs.map(({ distanceKm, durationMinutes }) => ({ distanceKm, durationMinutes })),
+      path: removeRepeatedPositions([getItem(positions, 0), ...legs.flatMap((leg) => leg.path)]),
+      roadNames: listMainRoadNames(links),
+      ferryNames: listFerryNames(links),
+    };
+  }
+
+  /** Never throws: a stored position that has no road is joined to the nearest one. */
+  getLeg(from: Position, to: Position): Leg {
+    return this.getLegTable(from).getLeg(to);
+  }
+
+  /** For many legs that share one end. It costs as much as a single `getLeg`. */
+  getLegTable(position: Position): LegTable {
+    return new LegTable(this.graph, this.getAccess(position));
+  }
+
+  getAccess(position: Position): RoadAccess {
+    return getRoadAccess(this.graph, position);
+  }
+
+  /** A hash that changes whenever a route can: with the table, a town's position or a speed. */
+  computeNetworkVersion(): string {
+    const durations = this.graph.nodes.flatMap(({ links }) => links.map((link) => link.durationMinutes));
+    return createHash('sha256').update(Float32Array.from(durations)).digest('hex');
+  }
+
+  findAccessError(coordinates: Coordinates): AccessErrorCode | undefined {
+    return findAccessError(this.graph, coordinates);
+  }
+
+  listRoads(): Road[] {
+    return this.graph.roads;
+  }
+
+  private assertReachable(waypoints: Coordinates[]): void {
+    waypoints.forEach((waypoint, index) => {
+      const errorCode = this.findAccessError(waypoint);
+      if (errorCode) {
+        throw new ApiError(errorCode, `The waypoint at index ${index} is off the road network.`);
+      }
+    });
+  }
+
+  private get graph(): RoadGraph {
+    if (!sharedGraph) {
+      throw new Error('RoutingService was used before onModuleInit built the graph.');
+    }
+    return sharedGraph;
+  }
+}
+
+/** A waypoint at the centre of a town coincides with that town's node. */
+function removeRepeatedPositions(path: Coordinates[]): Coordinates[] {
+  return path.filter(
+    ({ latitude, longitude }, index) =>
+      latitude !== path[index - 1]?.latitude || longitude !== path[index - 1]?.longitude,
+  );
+}
