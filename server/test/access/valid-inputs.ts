@@ -68,7 +68,12 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   editParcel: buildParcelInput,
 
   getRoute: () => ({
-    query: { originLatitude: 45.76, originLongitude: 4.84, destinationLatitude: 48.86, destinationLongitude: 2.35 },
+    query: {
+      originLatitude: 45.76,
+      originLongitude: 4.84,
+      destinationLatitude: 48.86,
+      destinationLongitude: 2.35,
+    },
   }),
   searchParcelsAlongRoute: async () => ({ query: toRouteQuery(await buildAlertForm()) }),
   searchParcelsNearby: () => ({ query: { latitude: 46.3, longitude: 4.8, radiusKm: 30 } }),

@@ -26,7 +26,9 @@ it('has no gap over 60 km on a road, which would reveal a wrong town', () => {
     .listRoads()
     .filter((road) => road.roadClass !== 'ferry')
     .flatMap((road) => listAdjacentPairs(road.towns))
-    .filter(([start, end]) => measureDistanceKm(projectCoordinates(start), projectCoordinates(end)) > 60);
+    .filter(
+      ([start, end]) => measureDistanceKm(projectCoordinates(start), projectCoordinates(end)) > 60,
+    );
   expect(gaps).toEqual([]);
 });
 

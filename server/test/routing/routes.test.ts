@@ -51,10 +51,15 @@ async function getRoute(...parameters: Parameters<typeof requestRoute>) {
   return (await requestRoute(...parameters).expect(200)).body;
 }
 
-function measureDistanceToPathKm(path: { latitude: number; longitude: number }[], name: PositionName) {
+function measureDistanceToPathKm(
+  path: { latitude: number; longitude: number }[],
+  name: PositionName,
+) {
   const [latitude, longitude] = POSITIONS[name];
   const point = projectCoordinates({ latitude, longitude });
-  return Math.min(...path.map((position) => measureDistanceKm(projectCoordinates(position), point)));
+  return Math.min(
+    ...path.map((position) => measureDistanceKm(projectCoordinates(position), point)),
+  );
 }
 
 describe('a route', () => {

@@ -56,7 +56,8 @@ export class LegTable {
   }
 
   private findFastestLeg(target: RoadAccess): Leg & { lastNode?: RoadNode } {
-    let fastestLeg: Leg & { lastNode?: RoadNode } = findDirectLeg(this.source, target) ?? UNREACHABLE;
+    let fastestLeg: Leg & { lastNode?: RoadNode } =
+      findDirectLeg(this.source, target) ?? UNREACHABLE;
     for (const link of target.links) {
       const durationMinutes = this.getDurationMinutes(link.node.index) + link.durationMinutes;
       if (durationMinutes < fastestLeg.durationMinutes) {

@@ -31,7 +31,10 @@ const MAX_TOWN_DISTANCE_KM = 18;
 /** Lambert-93 is undefined at the poles. */
 const MAX_LATITUDE = 89;
 
-export function findAccessError(graph: RoadGraph, coordinates: Coordinates): AccessErrorCode | undefined {
+export function findAccessError(
+  graph: RoadGraph,
+  coordinates: Coordinates,
+): AccessErrorCode | undefined {
   if (Math.abs(coordinates.latitude) > MAX_LATITUDE) {
     return 'outside_france';
   }
@@ -48,7 +51,7 @@ export function getRoadAccess(graph: RoadGraph, position: Position): RoadAccess 
   const point = 'xKm' in position ? position : projectCoordinates(position);
   let nodes: RoadNode[] = [];
   for (const radiusKm of SEARCH_RADII_KM) {
-    nodes = graph.nodeIndex
+    nodes = graph.centerIndex
       .listWithin(point, radiusKm)
       .filter((node) => !crossesBarrier(point, node, node.barriers));
     if (nodes.length >= (radiusKm < MAX_LOCAL_LINK_KM ? ACCESS_LINK_COUNT : 1)) {

@@ -2,7 +2,13 @@ import { Controller, Get, Query } from '@nestjs/common';
 
 import { Returns } from '../../common/route.decorators.js';
 import { roundLeg } from './network/link-cost.js';
-import { type Route, routeSchema, toWaypoints, type WaypointsQuery, waypointsQuerySchema } from './routing.schemas.js';
+import {
+  type Route,
+  routeSchema,
+  toWaypoints,
+  type WaypointsQuery,
+  waypointsQuerySchema,
+} from './routing.schemas.js';
 import { RoutingService } from './routing.service.js';
 
 @Controller('route')

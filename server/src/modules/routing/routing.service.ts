@@ -9,7 +9,13 @@ import { LegTable } from './leg-table.js';
 import { type Leg, sumLegs } from './network/link-cost.js';
 import { buildRoadGraph, type RoadGraph } from './network/road-graph.js';
 import { readRoads, type Road } from './network/road-table.js';
-import { type AccessErrorCode, findAccessError, getRoadAccess, type Position, type RoadAccess } from './road-access.js';
+import {
+  type AccessErrorCode,
+  findAccessError,
+  getRoadAccess,
+  type Position,
+  type RoadAccess,
+} from './road-access.js';
 import { listFerryNames, listMainRoadNames } from './road-names.js';
 import { RoutingRepository } from './routing.repository.js';
 import type { Route } from './routing.schemas.js';
@@ -63,7 +69,9 @@ export class RoutingService implements OnModuleInit {
 
   /** A hash that changes whenever a route can: with the table, a town's position or a speed. */
   computeNetworkVersion(): string {
-    const durations = this.graph.nodes.flatMap(({ links }) => links.map((link) => link.durationMinutes));
+    const durations = this.graph.nodes.flatMap(({ links }) =>
+      links.map((link) => link.durationMinutes),
+    );
     return createHash('sha256').update(Float32Array.from(durations)).digest('hex');
   }
 

@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { parcelSummarySchema, sizeClassSchema } from '../parcels/parcels.schemas.js';
-import { coordinatesSchema, latitudeSchema, longitudeSchema, toArray, toNumber } from '../routing/routing.schemas.js';
+import {
+  coordinatesSchema,
+  latitudeSchema,
+  longitudeSchema,
+  toArray,
+  toNumber,
+} from '../routing/routing.schemas.js';
 
 export const MAX_CORRIDOR_KM = 50;
 export const corridorKmSchema = z.int().min(1).max(MAX_CORRIDOR_KM);

@@ -8,7 +8,8 @@ import { listAdjacentPairs } from '../../../common/arrays.js';
 /** Model-written lines of `latitude longitude` points. Only a road of the table crosses one. */
 const BARRIER_LINES = {
   'Somme bay': '50.3 1.3, 50.23 1.56, 50.195 1.66',
-  'Seine estuary': '49.7 -0.6, 49.44 0.1, 49.44 0.35, 49.47 0.47, 49.48 0.53, 49.44 0.6, 49.52 0.73',
+  'Seine estuary':
+    '49.7 -0.6, 49.44 0.1, 49.44 0.35, 49.47 0.47, 49.48 0.53, 49.44 0.6, 49.52 0.73',
   'Veys bay': '49.7 -0.6, 49.35 -1.15',
   'Mont-Saint-Michel bay': '49.3 -2.6, 48.75 -1.7, 48.65 -1.42',
   'Saint-Brieuc bay': '49.3 -2.6, 48.53 -2.69',
@@ -32,6 +33,9 @@ const BARRIER_LINES = {
   'Lake Geneva': '46.22 6.16, 46.4 6.33, 46.46 6.6, 46.4 6.9',
   'Jura crest': '46.14 5.88, 46.27 5.94, 46.37 6.02, 46.48 6.15',
   'Vosges crest': '47.82 6.85, 47.93 6.92, 48.04 7.01, 48.2 7.11, 48.4 7.26',
+  'Chaîne des Puys': '45.88 2.96, 45.77 2.96, 45.53 2.81',
+  'Monts du Forez': '45.78 3.72, 45.65 3.81, 45.5 3.9',
+  Cévennes: '44.6 4.02, 44.42 3.74, 44.12 3.58',
   Aravis: '45.78 6.39, 45.87 6.47, 45.99 6.58',
   'Giffre and Chablais': '45.97 6.7, 46.03 6.86, 46.15 6.8',
   'Mont Blanc and Beaufortain': '45.9 7.05, 45.83 6.86, 45.7 6.7, 45.61 6.56',

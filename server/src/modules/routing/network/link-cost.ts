@@ -22,11 +22,18 @@ const LINK_PROFILES: Record<LinkClass, LinkProfile> = {
   mountain: { circuity: 1.35, speedKmh: 55, urbanDelay: 1 },
   local: { circuity: 1.18, speedKmh: 60, urbanDelay: 1.2 },
   // The speed includes boarding.
-  ferry: { circuity: 1.05, speedKmh: 28, urbanDelay: 0 },
+  ferry: { circuity: 1.05, speedKmh: 33, urbanDelay: 0 },
 };
 
+/** From an interchange to the centre of its town. */
+export const EXIT_COST: Leg = { distanceKm: 1.5, durationMinutes: 3 };
+
 /** `urbanDensity` is 0 in open country, and 1 where a million people live within 5 km. */
-export function computeLinkCost(linkClass: LinkClass, straightKm: number, urbanDensity: number): Leg {
+export function computeLinkCost(
+  linkClass: LinkClass,
+  straightKm: number,
+  urbanDensity: number,
+): Leg {
   const { circuity, speedKmh, urbanDelay } = LINK_PROFILES[linkClass];
   const distanceKm = straightKm * circuity;
   return {
@@ -44,5 +51,8 @@ export function sumLegs(legs: Leg[]): Leg {
 
 /** Rounds to 100 m and to the minute, for a response. */
 export function roundLeg({ distanceKm, durationMinutes }: Leg): Leg {
-  return { distanceKm: Math.round(distanceKm * 10) / 10, durationMinutes: Math.round(durationMinutes) };
+  return {
+    distanceKm: Math.round(distanceKm * 10) / 10,
+    durationMinutes: Math.round(durationMinutes),
+  };
 }

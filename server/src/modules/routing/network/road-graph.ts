@@ -7,10 +7,15 @@ import {
   type PlanePoint,
   projectCoordinates,
 } from '../../../common/coordinates.js';
-import { crossesBarrier, isOnRoadlessIsland, listNearbyBarriers, type Segment } from './barriers.js';
-import { computeLinkCost, type Leg } from './link-cost.js';
+import {
+  crossesBarrier,
+  isOnRoadlessIsland,
+  listNearbyBarriers,
+  type Segment,
+} from './barriers.js';
+import { computeLinkCost, EXIT_COST, type Leg } from './link-cost.js';
 import { PointIndex } from './point-index.js';
-import type { Road, Town } from './road-table.js';
+import type { Road, RoadClass, Town } from './road-table.js';
 
 export interface RoadNode extends PlanePoint {
   index: number;
@@ -24,7 +29,7 @@ export interface RoadNode extends PlanePoint {
 export interface RoadLink extends Leg {
   startIndex: number;
   endIndex: number;
-  /** Null for a local link. */
+  /** Null for a local link or an exit. */
   road: Road | null;
 }
 
@@ -32,12 +37,15 @@ export interface RoadLink extends Leg {
 export interface RoadGraph {
   roads: Road[];
   nodes: RoadNode[];
-  nodeIndex: PointIndex<RoadNode>;
+  /** The nodes at the centre of a town. The others are interchanges. */
+  centerIndex: PointIndex<RoadNode>;
   /** Every town of the gazetteer, whether or not it is a node. */
   townIndex: PointIndex<PlanePoint>;
 }
 
 export const MAX_LOCAL_LINK_KM = 48;
+/** These roads serve a town by an interchange, so stopping there costs a detour. */
+const BYPASSING_CLASSES: RoadClass[] = ['motorway', 'expressway'];
 const MIN_NODE_POPULATION = 2000;
 const URBAN_RADIUS_KM = 5;
 const FULL_DENSITY_POPULATION = 1_000_000;
@@ -51,29 +59,34 @@ export function buildRoadGraph(towns: Town[], roads: Road[]): RoadGraph {
     }),
   );
 
+  const nodes: RoadNode[] = [];
+  const centerNodes = new Map<string, RoadNode>();
+  const interchangeNodes = new Map<string, RoadNode>();
   // Towns at one position share a node, because a triangulation omits duplicate points.
-  const nodesByPosition = new Map<string, RoadNode>();
-  const addNode = ({ latitude, longitude }: Town): RoadNode => {
+  const getNode = (layer: Map<string, RoadNode>, { latitude, longitude }: Coordinates): RoadNode => {
     const key = `${latitude} ${longitude}`;
-    const node =
-      nodesByPosition.get(key) ??
-      createNode(nodesByPosition.size, { latitude, longitude }, townIndex);
-    nodesByPosition.set(key, node);
+    const node = layer.get(key) ?? createNode(nodes.length, { latitude, longitude }, townIndex);
+    layer.set(key, node);
+    nodes[node.index] = node;
     return node;
   };
 
   for (const road of roads) {
-    for (const [start, end] of listAdjacentPairs(road.towns.map(addNode))) {
-      linkNodes(start, end, road);
+    const layer = BYPASSING_CLASSES.includes(road.roadClass) ? interchangeNodes : centerNodes;
+    for (const [start, end] of listAdjacentPairs(road.towns)) {
+      linkTowns(getNode(layer, start), getNode(layer, end), road);
     }
   }
-  centers
-    .filter((town) => town.population >= MIN_NODE_POPULATION)
-    .filter((town) => !isOnRoadlessIsland(projectCoordinates(town)))
-    .forEach(addNode);
-  const nodes = [...nodesByPosition.values()];
-  addLocalLinks(nodes);
-  return { roads, nodes, nodeIndex: new PointIndex(nodes), townIndex };
+  for (const interchange of interchangeNodes.values()) {
+    linkNodes(interchange, getNode(centerNodes, interchange.coordinates), EXIT_COST, null);
+  }
+  for (const town of centers) {
+    if (town.population >= MIN_NODE_POPULATION && !isOnRoadlessIsland(projectCoordinates(town))) {
+      getNode(centerNodes, town);
+    }
+  }
+  addLocalLinks([...centerNodes.values()]);
+  return { roads, nodes, centerIndex: new PointIndex([...centerNodes.values()]), townIndex };
 }
 
 function createNode(
@@ -110,20 +123,22 @@ function addLocalLinks(nodes: RoadNode[]): void {
       measureDistanceKm(start, end) <= MAX_LOCAL_LINK_KM &&
       !crossesBarrier(start, end, start.barriers)
     ) {
-      linkNodes(start, end, null);
+      linkTowns(start, end, null);
     }
   });
 }
 
-function linkNodes(start: RoadNode, end: RoadNode, road: Road | null): void {
-  const { distanceKm, durationMinutes } = computeLinkCost(
+function linkTowns(start: RoadNode, end: RoadNode, road: Road | null): void {
+  const cost = computeLinkCost(
     road?.roadClass ?? 'local',
     measureDistanceKm(start, end),
     (start.urbanDensity + end.urbanDensity) / 2,
   );
-  const addLink = (from: RoadNode, to: RoadNode): void => {
-    from.links.push({ startIndex: from.index, endIndex: to.index, distanceKm, durationMinutes, road });
-  };
-  addLink(start, end);
-  addLink(end, start);
+  linkNodes(start, end, cost, road);
+}
+
+function linkNodes(start: RoadNode, end: RoadNode, cost: Leg, road: Road | null): void {
+  const { distanceKm, durationMinutes } = cost;
+  start.links.push({ startIndex: start.index, endIndex: end.index, distanceKm, durationMinutes, road });
+  end.links.push({ startIndex: end.index, endIndex: start.index, distanceKm, durationMinutes, road });
 }

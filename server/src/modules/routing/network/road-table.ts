@@ -9,7 +9,7 @@ export interface Town extends Coordinates {
   name: string;
   departmentCode: string;
   population: number;
-  /** False for a former commune and for a city that has districts, whose people other rows count. */
+  /** False where other rows count the same people: a locality, or a city that has districts. */
   isPopulationCenter: boolean;
 }
 
