@@ -45,7 +45,7 @@ export interface RoadGraph {
 
 export const MAX_LOCAL_LINK_KM = 48;
 /** These roads serve a town by an interchange, so stopping there costs a detour. */
-const BYPASSING_CLASSES: RoadClass[] = ['motorway', 'expressway'];
+const BYPASSING_CLASSES: RoadClass[] = ['motorway', 'hill_motorway', 'expressway'];
 const MIN_NODE_POPULATION = 2000;
 const URBAN_RADIUS_KM = 5;
 const FULL_DENSITY_POPULATION = 1_000_000;
@@ -63,7 +63,10 @@ export function buildRoadGraph(towns: Town[], roads: Road[]): RoadGraph {
   const centerNodes = new Map<string, RoadNode>();
   const interchangeNodes = new Map<string, RoadNode>();
   // Towns at one position share a node, because a triangulation omits duplicate points.
-  const getNode = (layer: Map<string, RoadNode>, { latitude, longitude }: Coordinates): RoadNode => {
+  const getNode = (
+    layer: Map<string, RoadNode>,
+    { latitude, longitude }: Coordinates,
+  ): RoadNode => {
     const key = `${latitude} ${longitude}`;
     const node = layer.get(key) ?? createNode(nodes.length, { latitude, longitude }, townIndex);
     layer.set(key, node);
@@ -139,6 +142,18 @@ function linkTowns(start: RoadNode, end: RoadNode, road: Road | null): void {
 
 function linkNodes(start: RoadNode, end: RoadNode, cost: Leg, road: Road | null): void {
   const { distanceKm, durationMinutes } = cost;
-  start.links.push({ startIndex: start.index, endIndex: end.index, distanceKm, durationMinutes, road });
-  end.links.push({ startIndex: end.index, endIndex: start.index, distanceKm, durationMinutes, road });
+  start.links.push({
+    startIndex: start.index,
+    endIndex: end.index,
+    distanceKm,
+    durationMinutes,
+    road,
+  });
+  end.links.push({
+    startIndex: end.index,
+    endIndex: start.index,
+    distanceKm,
+    durationMinutes,
+    road,
+  });
 }

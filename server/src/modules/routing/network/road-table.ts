@@ -15,7 +15,15 @@ export interface Town extends Coordinates {
 
 const rowSchema = z.object({
   name: z.string().min(1),
-  class: z.enum(['motorway', 'expressway', 'main', 'mountain', 'ferry']),
+  class: z.enum([
+    'motorway',
+    'hill_motorway',
+    'expressway',
+    'national',
+    'regional',
+    'mountain',
+    'ferry',
+  ]),
   towns: z.string().min(1),
 });
 export type RoadClass = z.output<typeof rowSchema>['class'];
