@@ -16,6 +16,7 @@ const NARROW_SCREEN_WIDTH = 360;
 
 interface ParcelCardLayoutProps {
   photoId: string | null;
+  preset: ParcelSummary['preset'];
   title: string;
   route: string;
   detail: string;
@@ -27,6 +28,7 @@ interface ParcelCardLayoutProps {
 /** The card's layout alone, for a draft, which lacks most of a parcel's fields. */
 export function ParcelCardLayout({
   photoId,
+  preset,
   title,
   route,
   detail,
@@ -41,6 +43,7 @@ export function ParcelCardLayout({
       <Row gap="md" align="flex-start">
         <ParcelThumbnail
           photoId={photoId}
+          preset={preset}
           size={width / fontScale < NARROW_SCREEN_WIDTH ? 64 : 96}
         />
         <Column grow gap="sm">
@@ -97,6 +100,7 @@ export function ParcelCard({
   return (
     <ParcelCardLayout
       photoId={parcel.photoId}
+      preset={parcel.preset}
       title={parcel.title}
       route={formatRoute(parcel.pickupTown, parcel.dropTown)}
       detail={

@@ -7,7 +7,7 @@ import { Column, Row } from '../Stack';
 import { ParcelThumbnail } from './ParcelThumbnail';
 
 interface ParcelLineProps extends PropsWithChildren {
-  parcel: Pick<ParcelSummary, 'photoId' | 'title' | 'pickupTown' | 'dropTown'>;
+  parcel: Pick<ParcelSummary, 'photoId' | 'preset' | 'title' | 'pickupTown' | 'dropTown'>;
   /** Defaults to the two towns. */
   detail?: string;
 }
@@ -16,7 +16,7 @@ interface ParcelLineProps extends PropsWithChildren {
 export function ParcelLine({ parcel, detail, children }: ParcelLineProps): ReactNode {
   return (
     <Row gap="md">
-      <ParcelThumbnail photoId={parcel.photoId} size={52} />
+      <ParcelThumbnail photoId={parcel.photoId} preset={parcel.preset} size={52} />
       <Column grow>
         <AppText variant="subheading" numberOfLines={2}>
           {parcel.title}

@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ItemPreset } from '@api/types.gen';
 import { RADII } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+import { ItemArtwork } from '../artwork/ItemArtwork';
 import { Icon } from '../Icon';
 import { Photo } from '../photo/Photo';
 
-/** The tinted tile shows when there is no photo, and until it loads. */
-export function ParcelThumbnail({
-  photoId,
-  size,
-}: {
+interface ParcelThumbnailProps {
   photoId: string | null;
+  /** Drawn when there is no photo. */
+  preset?: ItemPreset | null;
   size: number;
-}): ReactNode {
+}
+
+/** The tinted tile shows when there is no picture, and until a photo loads. */
+export function ParcelThumbnail({ photoId, preset, size }: ParcelThumbnailProps): ReactNode {
   const { accent } = useTheme();
   return (
     <View
@@ -21,6 +24,7 @@ export function ParcelThumbnail({
       style={[styles.tile, { width: size, height: size, backgroundColor: accent.tint }]}
     >
       <Icon name="package" size={size * 0.4} color="accent" />
+      {preset && !photoId && <ItemArtwork preset={preset} style={StyleSheet.absoluteFill} />}
       {photoId && <Photo photoId={photoId} style={StyleSheet.absoluteFill} />}
     </View>
   );

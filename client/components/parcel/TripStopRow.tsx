@@ -35,7 +35,11 @@ export function TripStopRow({
       <Row align="flex-start">
         <Touchable onPress={onPress} style={styles.stop}>
           {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && (
-            <ParcelThumbnail photoId={parcel.photoId} size={SIZES.touchTarget} />
+            <ParcelThumbnail
+              photoId={parcel.photoId}
+              preset={parcel.preset}
+              size={SIZES.touchTarget}
+            />
           )}
           <Column grow>
             <Row gap="sm" align="flex-start">

@@ -27,6 +27,7 @@ export const posting = {
     suitcase: 'Suitcase',
   },
   item: {
+    count: { one: '%{count} item', other: '%{count} items' },
     photosHint: 'Up to %{limit} photos',
     photoPending: "A photo hasn't been uploaded yet",
     photoPendingHint: 'Wait for it, try it again or remove it.',

@@ -29,6 +29,7 @@ export const posting: typeof english = {
     suitcase: 'Valise',
   },
   item: {
+    count: { one: '%{count} objet', other: '%{count} objets' },
     photosHint: 'Jusqu’à %{limit} photos',
     photoPending: 'Une photo n’est pas encore envoyée',
     photoPendingHint: 'Patientez, réessayez ou retirez-la.',

@@ -29,7 +29,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
       <ThreadCard
         image={
           <View style={styles.image}>
-            <ParcelThumbnail photoId={parcel.photoId} size={54} />
+            <ParcelThumbnail photoId={parcel.photoId} preset={parcel.preset} size={54} />
             <View style={[styles.avatar, { backgroundColor: card }]}>
               <Avatar
                 user={counterpart}

@@ -35,7 +35,7 @@ export function ParcelBanner({ conversation }: { conversation: Conversation }): 
       onPress={() => openParcel(parcel.id, parcelRole)}
       style={[styles.banner, { borderColor: border }]}
     >
-      <ParcelThumbnail photoId={parcel.photoId} size={SIZES.touchTarget} />
+      <ParcelThumbnail photoId={parcel.photoId} preset={parcel.preset} size={SIZES.touchTarget} />
       <Column grow>
         <Row gap="xs">
           <AppText variant="label" numberOfLines={1}>

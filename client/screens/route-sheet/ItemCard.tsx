@@ -5,16 +5,17 @@ import type { RouteSheet } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { ItemList } from '@/components/parcel/ItemList';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
+import { describeLoad } from '@/domain/parcel-load';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatDimensions } from '@/lib/formatters';
 
 export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   const t = useTranslation();
-  const { formatQuantity } = useFormatters();
+  const formatters = useFormatters();
   const navigation = useNavigation();
   const { photoId, photoIds, description, fragile, urgent } = sheet;
   const isUndelivered = sheet.status === 'booked' || sheet.status === 'picked_up';
@@ -27,10 +28,7 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
         photoId ? () => navigation.navigate('PhotoViewer', { photoId, photoIds }) : undefined
       }
     >
-      <ParcelLine
-        parcel={sheet}
-        detail={`${formatDimensions(sheet)} · ${formatQuantity(sheet.weightKg, 'kg')}`}
-      >
+      <ParcelLine parcel={sheet} detail={describeLoad(sheet, t, formatters)}>
         {isUndelivered && (
           <Column align="flex-end">
             <Price cents={sheet.agreedPriceCents} color="accent" />
@@ -40,6 +38,7 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
           </Column>
         )}
       </ParcelLine>
+      {isUndelivered && <ItemList parcel={sheet} />}
       {isUndelivered && (fragile || urgent) && (
         <Row wrap gap="xs">
           {urgent && <Badge tone="error" icon="zap" label={t('common.parcel.urgent')} />}

@@ -43,6 +43,7 @@ export function DraftCard({ draft: { id, content } }: { draft: Draft }): ReactNo
     <View>
       <ParcelCardLayout
         photoId={content.photoIds[0] ?? null}
+        preset={content.items?.find((item) => item.preset)?.preset ?? null}
         title={title}
         route={describeRoute(content, t)}
         detail={describeStepPosition(content.step, t)}

@@ -18,7 +18,7 @@ export function TicketLine({ ticket, children }: PropsWithChildren<{ ticket: Tic
   return (
     <Row gap="md">
       {parcel ? (
-        <ParcelThumbnail photoId={parcel.photoId} size={SIZES.touchTarget} />
+        <ParcelThumbnail photoId={parcel.photoId} preset={parcel.preset} size={SIZES.touchTarget} />
       ) : (
         <IconDisc icon={getTicketIcon(ticket)} />
       )}

@@ -10,7 +10,7 @@ export function ItemCard({ parcel }: { parcel: AgentParcel }): ReactNode {
   const { nextHandover } = parcel;
   return (
     <Card
-      title="Item"
+      title={parcel.itemCount > 1 ? `${parcel.itemCount} items` : 'Item'}
       action={
         <div className="flex gap-1.5">
           {parcel.fragile && <Badge tone="warning">Fragile</Badge>}
@@ -20,11 +20,22 @@ export function ItemCard({ parcel }: { parcel: AgentParcel }): ReactNode {
       }
     >
       {parcel.description && <p className="user-text">{parcel.description}</p>}
+      <ul>
+        {parcel.items.map((item, index) => (
+          <li key={index} className="user-text">
+            <span className="font-semibold">
+              {item.quantity} × {item.name}
+            </span>{' '}
+            <span className="text-muted">
+              · {item.lengthCm} × {item.widthCm} × {item.heightCm} cm · {item.weightKg} kg
+            </span>
+          </li>
+        ))}
+      </ul>
       <DetailList>
-        <Detail label="Dimensions">
-          {parcel.lengthCm} × {parcel.widthCm} × {parcel.heightCm} cm
-        </Detail>
-        <Detail label="Weight">{parcel.weightKg} kg</Detail>
+        <Detail label="Reference">{parcel.reference}</Detail>
+        <Detail label="Total volume">{parcel.volumeM3.toFixed(2)} m³</Detail>
+        <Detail label="Total weight">{parcel.weightKg} kg</Detail>
         <Detail label="Window">
           {formatDate(parcel.windowStart)} to {formatDate(parcel.windowEnd)}
         </Detail>
