@@ -8,6 +8,8 @@ import { pino } from 'pino';
 import { runCommand } from '../src/commands/run-command.js';
 import { JobRunner } from '../src/modules/jobs/job-runner.js';
 import { prepareDatabase } from '../src/prepare-database.js';
+import { restoreRecordedRelease } from '../test/upgrade/recorded-release.js';
+import manifest from '../test/upgrade/release-1.0/manifest.json' with { type: 'json' };
 import { createMissingDatabase, dropDatabase, getLocalDatabaseUrl } from './local-database.js';
 import { seedEmptyDatabase } from './seed/seed-database.js';
 import { startLocalServer } from './start-local-server.js';
@@ -15,11 +17,18 @@ import { startLocalServer } from './start-local-server.js';
 // The server of the acceptance and end-to-end tests. Its data is deleted when it is stopped.
 await runCommand(async () => {
   const { values } = parseArgs({
-    options: { port: { type: 'string', default: '0' }, seed: { type: 'boolean' } },
+    options: {
+      port: { type: 'string', default: '0' },
+      seed: { type: 'boolean' },
+      upgrade: { type: 'boolean' },
+    },
   });
   const databaseUrl = getLocalDatabaseUrl(`hayon_test_app_${process.pid}`);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'hayon-photos-'));
   await createMissingDatabase(databaseUrl);
+  if (values.upgrade) {
+    await restoreRecordedRelease(databaseUrl, photoDirectory);
+  }
   await prepareDatabase(databaseUrl);
   const server = await startLocalServer({
     databaseUrl,
@@ -27,6 +36,9 @@ await runCommand(async () => {
     logger: pino({ level: 'warn' }, process.stderr),
     address: { host: '127.0.0.1', port: Number(values.port) },
   });
+  if (values.upgrade) {
+    server.clock.setTime(new Date(manifest.recordedAt));
+  }
   if (values.seed) {
     await seedEmptyDatabase(server);
   }

@@ -7,18 +7,21 @@ declare global {
 
 /** Tests set the server's clock, so each Jest worker has a server and a database of its own. */
 export default async function startServers({ maxWorkers }: { maxWorkers: number }) {
-  globalThis.serverProcesses = [];
-  await Promise.all(Array.from({ length: maxWorkers }, (_, index) => startServer(index + 1)));
+  globalThis.serverProcesses = Array.from({ length: maxWorkers }, () => spawnServer());
+  const urls = await Promise.all(globalThis.serverProcesses.map(waitForServerUrl));
+  urls.forEach((url, index) => (process.env[`API_URL_${index + 1}`] = url));
 }
 
-async function startServer(workerId: number) {
-  const serverProcess = spawn(process.execPath, ['dist-dev/dev/temporary-main.js'], {
+export function spawnServer(...flags: string[]) {
+  return spawn(process.execPath, ['dist-dev/dev/temporary-main.js', ...flags], {
     cwd: 'server',
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  globalThis.serverProcesses.push(serverProcess);
-  process.env[`API_URL_${workerId}`] = await new Promise<string>((resolve, reject) => {
-    createInterface(serverProcess.stdout).on(
+}
+
+export function waitForServerUrl(serverProcess: ChildProcess) {
+  return new Promise<string>((resolve, reject) => {
+    createInterface(serverProcess.stdout!).on(
       'line',
       (line) => line.startsWith('Listening on ') && resolve(line.replace('Listening on ', '')),
     );

@@ -21,6 +21,7 @@ beforeEach(async () => {
 
 /** A phone that runs the whole app against the real server. Its storage outlives a restart. */
 export class TestPhone {
+  apiUrl = API_URL;
   readonly push = new FakePushService('granted');
   readonly files = new Map<string, string>();
   readonly secrets = new Map<string, string>();
@@ -36,7 +37,7 @@ export class TestPhone {
 
   launchApp(overlay?: ReactNode) {
     render(
-      <App apiUrl={API_URL} deviceServices={this.createServices()}>
+      <App apiUrl={this.apiUrl} deviceServices={this.createServices()}>
         {overlay}
       </App>,
     );

@@ -29,12 +29,21 @@ class StoppedClock extends AdjustableClock {
 /** The server of the current test file. */
 export let server: LocalServer & { photoDirectory: string; logLines: string[] };
 
+interface TestServerOptions {
+  startTime?: Date;
+  createStorage?: (databaseUrl: string, photoDirectory: string) => Promise<void>;
+}
+
 /** Gives the calling file a server on a database of its own. Jobs run only when a test asks. */
-export function useTestServer() {
+export function useTestServer({
+  startTime = START_TIME,
+  createStorage = (databaseUrl) =>
+    createMissingDatabase(databaseUrl, inject('templateDatabaseName')),
+}: TestServerOptions = {}) {
   beforeAll(async () => {
     const databaseUrl = getLocalDatabaseUrl(`hayon_test_${randomBytes(6).toString('hex')}`);
-    await createMissingDatabase(databaseUrl, inject('templateDatabaseName'));
     const photoDirectory = await mkdtemp(path.join(tmpdir(), 'hayon-photos-'));
+    await createStorage(databaseUrl, photoDirectory);
     const logLines: string[] = [];
     const logger = createLogger(logLines);
     const localServer = await startLocalServer({
@@ -43,12 +52,12 @@ export function useTestServer() {
       logger,
       clock: new StoppedClock(),
     });
-    localServer.clock.setTime(START_TIME);
+    localServer.clock.setTime(startTime);
     server = { ...localServer, photoDirectory, logLines };
   });
 
   beforeEach(() => {
-    server.clock.setTime(START_TIME);
+    server.clock.setTime(startTime);
     server.logLines.length = 0;
     onTestFailed(() =>
       console.error(server.logLines.filter((line) => !line.includes('"level":30')).join('')),
