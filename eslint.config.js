@@ -64,6 +64,11 @@ const NATIVE_ONLY_IMPORTS = {
   group: [
     'react-native-maps',
     '@react-native-community/*',
+    'expo-camera',
+    'expo-image-manipulator',
+    'expo-image-picker',
+    'expo-location',
+    'expo-task-manager',
     'expo-notifications',
     'expo-secure-store',
     'expo-file-system',
@@ -131,6 +136,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['admin/**'],
+    settings: { 'import/resolver': { typescript: { project: 'admin/tsconfig.json' } } },
+  },
+  {
     files: ['client/**'],
     ignores: [...TEST_FILES, 'client/platform/**'],
     rules: {
@@ -142,7 +151,12 @@ module.exports = defineConfig([
   },
   {
     files: ['client/**'],
-    ignores: [...TEST_FILES, 'client/constants/**', 'client/components/artwork/**'],
+    ignores: [
+      ...TEST_FILES,
+      'client/constants/**',
+      'client/components/artwork/**',
+      '**/*-artwork.tsx',
+    ],
     rules: {
       'no-restricted-syntax': [
         'error',

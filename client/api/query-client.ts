@@ -6,7 +6,7 @@ const STALE_TIME_MS = 10_000;
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // The persisted cache does the evicting. A query that sets `gcTime` is never persisted.
+      // The persisted cache does the evicting.
       queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: false },
       // Offline, a write fails at once instead of waiting to run when the user has moved on.
       mutations: { networkMode: 'always', gcTime: 0 },

@@ -5,8 +5,9 @@ import { clearPastDate, DEFAULT_RADIUS_KM, DEFAULT_SEARCH, type Search } from '@
 import { createSearchQueryOptions } from '@/domain/search-query';
 import { getToday } from '@/lib/calendar';
 import { createRequiredContext } from '@/lib/create-required-context';
-import { readDevicePosition } from '@/lib/device-position';
 import { readUserValue, writeUserValue } from '@/offline/user-storage';
+import { useDeviceServices } from '@/platform/device-services';
+import type { LocationService } from '@/platform/location-service';
 
 const STORAGE_KEY = 'search';
 
@@ -19,6 +20,7 @@ export { useSearch };
 /** The one search that the map and the list show. It is remembered until sign-out. */
 export function SearchProvider({ children }: PropsWithChildren): ReactNode {
   const queryClient = useQueryClient();
+  const { location } = useDeviceServices();
   const [search, setSearch] = useState<Search>();
 
   useEffect(() => {
@@ -27,13 +29,13 @@ export function SearchProvider({ children }: PropsWithChildren): ReactNode {
       const initialSearch = storedSearch ? clearPastDate(storedSearch, getToday()) : DEFAULT_SEARCH;
       setSearch(initialSearch);
       if (!storedSearch || storedSearch.area.kind === 'nearMe') {
-        const centeredSearch = await centerSearchOnDevice(initialSearch, queryClient);
+        const centeredSearch = await centerSearchOnDevice(initialSearch, location, queryClient);
         // A search that the user made in the meantime takes precedence.
         setSearch((current) => (current === initialSearch ? centeredSearch : current));
       }
     }
     void restoreSearch();
-  }, [queryClient]);
+  }, [location, queryClient]);
 
   useEffect(() => {
     if (search && search !== DEFAULT_SEARCH) {
@@ -52,8 +54,12 @@ export function SearchProvider({ children }: PropsWithChildren): ReactNode {
  * Returns `search` unchanged unless parcels were loaded around the device, so that a launch never
  * replaces cached results with an offline or empty screen.
  */
-async function centerSearchOnDevice(search: Search, queryClient: QueryClient): Promise<Search> {
-  const { position } = await readDevicePosition();
+async function centerSearchOnDevice(
+  search: Search,
+  location: LocationService,
+  queryClient: QueryClient,
+): Promise<Search> {
+  const { position } = await location.readPosition();
   if (!position) {
     return search;
   }

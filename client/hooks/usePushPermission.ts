@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { useDeviceServices } from '@/platform/device-services';
 import type { PushPermission } from '@/platform/push-service';
 
@@ -18,7 +19,7 @@ export function usePushPermission(): PushPermissionControl {
     queryKey: QUERY_KEY,
     queryFn: push.getPermission,
     networkMode: 'always',
-    gcTime: 0,
+    ...UNCACHED_QUERY,
     // The user may be coming back from the system's Settings.
     refetchOnWindowFocus: 'always',
   });

@@ -3,9 +3,6 @@ import { getErrorBody } from '@/api/errors';
 import { computeBackoffMs } from '@/lib/backoff';
 import { readUserValue, writeUserValue } from './user-storage';
 
-/** Stored with the items, so that a later release can migrate them. */
-const FORMAT_VERSION = 1;
-
 /** Refusals that say nothing about the item itself. */
 const RETRYABLE_CODES: ErrorCode[] = [
   'internal_error',
@@ -156,7 +153,7 @@ export class PersistedQueue<Payload> {
     const write = this.lastWrite.then(async () => {
       if (this.isRunning) {
         const items = computeItems(this.items);
-        await writeUserValue(this.storageKey, { version: FORMAT_VERSION, items });
+        await writeUserValue(this.storageKey, { items });
         this.items = items;
         this.listeners.forEach((listener) => listener());
       }

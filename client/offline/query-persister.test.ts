@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createQueryClient } from '@/api/query-client';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { QueryPersister } from './query-persister';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -39,8 +40,10 @@ it('restores a query as invalidated', async () => {
   });
 });
 
-it('does not store a query that sets gcTime', async () => {
-  await (await startQueryClient()).query({ queryKey: ['quote'], queryFn: () => 86, gcTime: 0 });
+it('does not store a query whose meta.isPersisted is false', async () => {
+  await (
+    await startQueryClient()
+  ).query({ queryKey: ['quote'], queryFn: () => 86, ...UNCACHED_QUERY });
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 

@@ -21,7 +21,7 @@ const ESSENTIAL_OPERATIONS = [
   'listConversations',
 ];
 
-interface StoredQuery {
+export interface StoredQuery {
   queryKey: QueryKey;
   data: unknown;
   updatedAt: number;
@@ -47,7 +47,7 @@ export class QueryPersister {
       if (
         event.type === 'updated' &&
         event.action.type === 'success' &&
-        event.query.gcTime === Infinity
+        event.query.meta?.isPersisted !== false
       ) {
         this.storeQuery(event.query);
       }

@@ -3,6 +3,8 @@ import type { HostInstance } from 'react-native';
 
 import type { CalendarDate, Locale } from '@api/types.gen';
 import { createRequiredContext } from '@/lib/create-required-context';
+import type { CameraService } from './camera-service';
+import type { LocationService } from './location-service';
 import type { MapViewProps } from './map-view';
 import type { PushService } from './push-service';
 
@@ -43,6 +45,8 @@ export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
   secureStorage: SecureStorage;
   fileStorage: FileStorage;
+  camera: CameraService;
+  location: LocationService;
   push: PushService;
   /** `null` means that the phone does not know yet. */
   addReachabilityListener: (listener: (isReachable: boolean | null) => void) => RemoveListener;

@@ -3,6 +3,7 @@ import { endSession } from '@api/sdk.gen';
 import type { SignInResult } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
 import { addTokenRejectionListener } from '@/api/http';
+import { migrateStorage } from '@/offline/migrations/migrate-storage';
 import { QueryPersister } from '@/offline/query-persister';
 import {
   deleteUserValues,
@@ -41,6 +42,8 @@ export class SessionStore {
   };
 
   async restoreSession(): Promise<void> {
+    // With a full disk the version cannot be written, and the migration runs again at the next launch.
+    await migrateStorage().catch(() => undefined);
     const token = await this.readToken(TOKEN_KEY);
     if (token) {
       this.activateSession(await openSession(token, this.device.fileStorage));

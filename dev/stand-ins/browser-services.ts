@@ -1,4 +1,6 @@
 import type { DeviceServices, FileStorage } from '@/platform/device-services';
+import { nativeCameraService } from '@/platform/native/native-camera-service';
+import { nativeLocationService } from '@/platform/native/native-location-service';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { FakePushService } from './fake-push-service';
 import { PreviewMapView } from './map/PreviewMapView';
@@ -29,6 +31,8 @@ export const browserServices: DeviceServices = {
   MapView: PreviewMapView,
   DatePicker: BrowserDatePicker,
   fileStorage,
+  camera: nativeCameraService,
+  location: nativeLocationService,
   push: new FakePushService(
     localStorage.getItem('push-permission') === 'denied' ? 'denied' : 'granted',
   ),

@@ -4,7 +4,7 @@ import { createBookedParcel, getShipment } from '../support/api';
 import { enterHandover, openDelivery, submitCode } from '../support/handover-interactions';
 import { launchApp } from '../support/test-phone';
 
-it('locks pickup for 15 minutes after 5 wrong codes, and the parcel stays booked', async () => {
+async function enterFiveWrongCodes() {
   const parcel = await createBookedParcel();
   const wrongCode = parcel.codes.delivery;
   launchApp(parcel.driver);
@@ -15,9 +15,17 @@ it('locks pickup for 15 minutes after 5 wrong codes, and the parcel stays booked
     await screen.findByText(warning);
     await submitCode('pickup', wrongCode);
   }
+  await screen.findByText('Too many wrong codes');
+  return parcel;
+}
 
-  expect(await screen.findByText('Too many wrong codes')).toBeOnTheScreen();
+it('locks pickup for 15 minutes after 5 wrong codes', async () => {
+  await enterFiveWrongCodes();
   expect(screen.getByText(/^(15:00|14:\d\d)$/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Pickup code')).toBeNull();
+});
+
+it('keeps the parcel booked after 5 wrong codes', async () => {
+  const parcel = await enterFiveWrongCodes();
   expect((await getShipment(parcel)).status).toBe('booked');
 });

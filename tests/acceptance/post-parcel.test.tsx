@@ -6,18 +6,18 @@ import { openWizard } from '../support/posting-interactions';
 import { searchRoute } from '../support/search-interactions';
 import { launchApp, uninstallApp } from '../support/test-phone';
 
-/** No other test posts from Brest, so the parcel is alone on its route. */
-async function postSofaFromBrest() {
+/** No other test posts from Finistère, so each parcel is alone on its route. */
+async function postSofa(title: string, pickupAddress: string) {
   await openWizard();
   await addGalleryPhoto();
-  await typeText('Title', 'Corduroy sofa');
+  await typeText('Title', title);
   await typeText('Length', '120');
   await typeText('Width', '80');
   await typeText('Height', '75');
   await typeText('Weight', '38');
   await pressControl('Next');
 
-  await pickPlace('Pickup', '14 Rue de Siam, Brest');
+  await pickPlace('Pickup', pickupAddress);
   await pickPlace('Drop-off', '7 Rue de Paris, Auxerre');
   await pressControl('Next');
 
@@ -31,16 +31,21 @@ async function postSofaFromBrest() {
   await pressControl('See my shipments');
 }
 
-it("shows a posted 120 cm sofa as published with size L, and on another user's map", async () => {
+it('shows a posted 120 cm sofa as published with size L', async () => {
   launchApp(await createUser());
-  await postSofaFromBrest();
+  await postSofa('Corduroy sofa', '14 Rue de Siam, Brest');
 
   expect(await screen.findByText('Published · 1')).toBeOnTheScreen();
   const card = screen.getByRole('button', { name: /Corduroy sofa/ });
   expect(within(card).getByLabelText('Size L')).toBeOnTheScreen();
+});
+
+it("shows a posted parcel on another user's map", async () => {
+  launchApp(await createUser());
+  await postSofa('Velvet sofa', '3 Rue Kéréon, Quimper');
 
   await uninstallApp();
   launchApp(await createUser());
-  await searchRoute('Brest', 'Auxerre');
-  expect(await screen.findByRole('button', { name: /^Corduroy sofa, 60/ })).toBeOnTheScreen();
+  await searchRoute('Quimper', 'Auxerre');
+  expect(await screen.findByRole('button', { name: /^Velvet sofa, 60/ })).toBeOnTheScreen();
 });

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { useCameraPermissions } from 'expo-camera';
 import { Linking } from 'react-native';
 
 import {
@@ -11,11 +10,6 @@ import {
 import { enterHandover, openDelivery, submitCode } from '../support/handover-interactions';
 import { pressControl } from '../support/interactions';
 import { launchApp } from '../support/test-phone';
-
-const cameraPermissions = jest.mocked(useCameraPermissions) as jest.Mock;
-const useGrantedPermission = cameraPermissions.getMockImplementation();
-
-afterEach(() => void cameraPermissions.mockImplementation(useGrantedPermission));
 
 it('records a delivery with its photo', async () => {
   const parcel = await createPickedUpParcel();
@@ -32,9 +26,8 @@ it('records a delivery with its photo', async () => {
 });
 
 it('takes the photo from the gallery when the camera is denied', async () => {
-  cameraPermissions.mockReturnValue([{ granted: false, canAskAgain: false }, jest.fn(), jest.fn()]);
   const parcel = await createBookedParcel();
-  launchApp(parcel.driver);
+  launchApp(parcel.driver).camera.permission = 'blocked';
   await openDelivery();
   await pressControl('Picked up');
 

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import * as Location from 'expo-location';
 
 import { createParcelBetween } from '../support/alerts';
 import { createUser } from '../support/api';
 import { openTab, pickPlace, pressControl, setSwitch } from '../support/interactions';
 import { searchRoute } from '../support/search-interactions';
-import { launchApp } from '../support/test-phone';
+import { TestPhone } from '../support/test-phone';
 
 // No other test file publishes in the south-west.
 beforeAll(async () => {
@@ -22,10 +21,10 @@ beforeAll(async () => {
   await createParcelBetween(['Villeurbanne', 'Grenoble'], { title: 'Pair of skis' });
 });
 
-beforeEach(() => jest.clearAllMocks());
-
-async function openFindList() {
-  const phone = launchApp(await createUser());
+async function openFindList(permission: TestPhone['location']['permission'] = 'undetermined') {
+  const phone = new TestPhone(await createUser());
+  phone.location.permission = permission;
+  phone.launchApp();
   await openTab('Parcels');
   return phone;
 }
@@ -36,28 +35,20 @@ async function listTitles() {
   );
 }
 
-function createPermission(granted: boolean) {
-  return { granted } as Location.LocationPermissionResponse;
-}
-
 it('starts on all of France with no permission prompt', async () => {
-  await openFindList();
+  const phone = await openFindList();
   await screen.findByText(/^All of France · \d+/);
-  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(phone.location.permission).toBe('undetermined');
 });
 
 it('starts near the user when the location permission is already granted', async () => {
-  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValueOnce(createPermission(true));
-  await openFindList();
+  await openFindList('granted');
   await screen.findByText(/^Within 50 km · /);
   expect(await screen.findByText('Pair of skis')).toBeOnTheScreen();
 });
 
 it('searches around a typed town when the location permission is denied', async () => {
-  jest
-    .mocked(Location.requestForegroundPermissionsAsync)
-    .mockResolvedValueOnce(createPermission(false));
-  await openFindList();
+  await openFindList('denied');
   await pressControl('Near me');
   await screen.findByText(/Type a town instead/);
   await pickPlace('Town', 'Agen');

@@ -8,6 +8,8 @@ import { App } from '@/App';
 import type { DeviceServices } from '@/platform/device-services';
 import { FakePushService } from '../../dev/stand-ins/fake-push-service';
 import { API_URL } from './api';
+import { FakeCamera } from './fake-camera';
+import { FakeLocation } from './fake-location';
 import { phoneNetwork } from './phone-network';
 import { TestMapView } from './TestMapView';
 
@@ -23,6 +25,8 @@ beforeEach(async () => {
 export class TestPhone {
   apiUrl = API_URL;
   readonly push = new FakePushService('granted');
+  readonly camera = new FakeCamera();
+  readonly location = new FakeLocation();
   readonly files = new Map<string, string>();
   readonly secrets = new Map<string, string>();
   private reachabilityListener?: (isReachable: boolean | null) => void;
@@ -73,6 +77,8 @@ export class TestPhone {
     return {
       MapView: TestMapView,
       DatePicker: ({ onSelect }) => <TextInput aria-label="Date picker" onChangeText={onSelect} />,
+      camera: this.camera,
+      location: this.location,
       push: this.push,
       secureStorage: {
         readSecret: async (key) => this.secrets.get(key) ?? null,

@@ -10,6 +10,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { FieldMessage } from '../form/Field';
 import { IconButton } from '../IconButton';
 import { PhotoSourceSheet } from '../photo/PhotoSourceSheet';
+import { usePhotoSources } from '../photo/usePhotoSources';
 import { Column, Row } from '../Stack';
 import { useMessageDraft } from './useMessageDraft';
 
@@ -33,6 +34,7 @@ export function MessageComposer({ threadId, maxLength, onSend }: MessageComposer
   const theme = useTheme();
   const [text, setText] = useMessageDraft(threadId);
   const [photoUri, setPhotoUri] = useState<string>();
+  const photoSources = usePhotoSources(`thread/${threadId}`, setPhotoUri);
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const [isSending, setIsSending] = useState(false);
   const body = text.trim();
@@ -100,7 +102,7 @@ export function MessageComposer({ threadId, maxLength, onSend }: MessageComposer
       {isPickingPhoto && (
         <PhotoSourceSheet
           maxCount={1}
-          onPick={setPhotoUri}
+          sources={photoSources}
           onClose={() => setIsPickingPhoto(false)}
         />
       )}

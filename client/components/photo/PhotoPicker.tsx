@@ -13,6 +13,7 @@ import { Row } from '../Stack';
 import { Touchable } from '../Touchable';
 import { Photo } from './Photo';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { usePhotoSources } from './usePhotoSources';
 import type { PhotoUpload, PhotoUploads } from './usePhotoUploads';
 
 interface PhotoPickerProps {
@@ -25,6 +26,7 @@ export function PhotoPicker({ photos, maxCount, hint }: PhotoPickerProps): React
   const t = useTranslation();
   const { accent } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const photoSources = usePhotoSources(photos.purpose, photos.addPhoto);
   const remainingCount = maxCount - photos.uploads.length;
   return (
     <Row wrap gap="sm">
@@ -54,7 +56,7 @@ export function PhotoPicker({ photos, maxCount, hint }: PhotoPickerProps): React
       {isSheetOpen && (
         <PhotoSourceSheet
           maxCount={remainingCount}
-          onPick={photos.addPhoto}
+          sources={photoSources}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -12,6 +12,7 @@ export type PhotoUpload =
   | { key: string; status: 'uploaded'; localUri?: string; photoId: string };
 
 export interface PhotoUploads {
+  purpose: PhotoPurpose;
   uploads: PhotoUpload[];
   /** The photos that have reached the server, in order. */
   photoIds: string[];
@@ -53,6 +54,7 @@ export function usePhotoUploads(
     upload.status === 'uploaded' ? upload.photoId : [],
   );
   return {
+    purpose,
     uploads,
     photoIds,
     isIncomplete: photoIds.length < uploads.length,

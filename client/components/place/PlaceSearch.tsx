@@ -4,6 +4,7 @@ import { useDebounce } from 'use-debounce';
 
 import { searchPlacesOptions } from '@api/@tanstack/react-query.gen';
 import type { Place } from '@api/types.gen';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
@@ -51,7 +52,7 @@ function PlaceSearchBody({ townsOnly, onSelect, onClose }: PlaceSearchProps): Re
     ...searchPlacesOptions({ query: { q: searchText, townsOnly } }),
     enabled: isSearching,
     placeholderData: keepPreviousData,
-    gcTime: 0,
+    ...UNCACHED_QUERY,
   });
   const places = isSearching
     ? query.data?.items

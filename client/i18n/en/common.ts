@@ -78,6 +78,10 @@ export const common = {
     position: 'Photo %{position} of %{total}',
     uploading: 'Uploading photo',
     retry: 'Retry',
+    unreadable: {
+      one: "We couldn't read one photo. Try another.",
+      other: "We couldn't read %{count} photos. Try others.",
+    },
     cameraDenied: 'Hayon has no access to your camera',
     cameraDeniedHint: 'Allow it in Settings, or choose a photo from your gallery.',
   },

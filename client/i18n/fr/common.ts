@@ -81,6 +81,10 @@ export const common: typeof english = {
     position: 'Photo %{position} sur %{total}',
     uploading: 'Envoi de la photo',
     retry: 'Réessayer',
+    unreadable: {
+      one: 'Une photo est illisible. Essayez-en une autre.',
+      other: '%{count} photos sont illisibles. Essayez-en d’autres.',
+    },
     cameraDenied: 'Hayon n’a pas accès à l’appareil photo',
     cameraDeniedHint: 'Autorisez-le dans les réglages, ou choisissez une photo dans votre galerie.',
   },

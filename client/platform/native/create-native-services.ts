@@ -2,7 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { AccessibilityInfo, Appearance, BackHandler } from 'react-native';
 
 import type { DeviceServices } from '../device-services';
+import { nativeCameraService } from './native-camera-service';
 import { nativeFileStorage } from './native-file-storage';
+import { nativeLocationService } from './native-location-service';
 import { nativePushService } from './native-push-service';
 import { nativeSecureStorage } from './native-secure-storage';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -19,6 +21,8 @@ export function createNativeServices(apiUrl: string): DeviceServices {
     MapView: NativeMapView,
     DatePicker: NativeDatePicker,
     fileStorage: nativeFileStorage,
+    camera: nativeCameraService,
+    location: nativeLocationService,
     push: nativePushService,
     secureStorage: nativeSecureStorage,
     addReachabilityListener: (listener) =>

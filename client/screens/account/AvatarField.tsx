@@ -4,6 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { PhotoSourceSheet } from '@/components/photo/PhotoSourceSheet';
+import { usePhotoSources } from '@/components/photo/usePhotoSources';
 import { Row } from '@/components/Stack';
 import { Avatar } from '@/components/user/Avatar';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -14,6 +15,7 @@ export function AvatarField({
   uploadPhotoMutation,
 }: ProfileFormState): ReactNode {
   const t = useTranslation();
+  const photoSources = usePhotoSources('avatar', uploadPhotoMutation.mutate);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const displayName = useWatch({ control, name: 'displayName' });
   const { field } = useController({ control, name: 'photoId' });
@@ -44,7 +46,7 @@ export function AvatarField({
       {isSheetOpen && (
         <PhotoSourceSheet
           maxCount={1}
-          onPick={uploadPhotoMutation.mutate}
+          sources={photoSources}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

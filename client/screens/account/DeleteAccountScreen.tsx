@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getDeletionPreviewOptions } from '@api/@tanstack/react-query.gen';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -11,7 +12,7 @@ import { DeletionSummary } from './DeletionSummary';
 
 export function DeleteAccountScreen(): ReactNode {
   const t = useTranslation();
-  const query = useQuery({ ...getDeletionPreviewOptions(), gcTime: 0 });
+  const query = useQuery({ ...getDeletionPreviewOptions(), ...UNCACHED_QUERY });
   return (
     <Screen header={<ScreenHeader title={t('account.menu.deleteAccount')} />}>
       <QueryView query={query}>

@@ -5,6 +5,7 @@ import { getCancellationPreviewOptions } from '@api/@tanstack/react-query.gen';
 import { cancelParcel } from '@api/sdk.gen';
 import type { CancellationForm } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { ResultView } from '@/components/ResultView';
@@ -22,7 +23,7 @@ import { CancelledView } from './CancelledView';
 export function CancellationScreen({ route, navigation }: ScreenProps<'Cancellation'>): ReactNode {
   const t = useTranslation();
   const path = { parcelId: route.params.parcelId };
-  const query = useQuery({ ...getCancellationPreviewOptions({ path }), gcTime: 0 });
+  const query = useQuery({ ...getCancellationPreviewOptions({ path }), ...UNCACHED_QUERY });
   const cancelMutation = useApiMutation({
     changes: [{ resource: 'parcel', id: path.parcelId }, 'search'],
     mutationFn: (body: CancellationForm) => cancelParcel({ path, body }),

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { getCheckoutOptions } from '@api/@tanstack/react-query.gen';
 import type { Checkout } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -18,7 +19,7 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
   const t = useTranslation();
   const query = useQuery({
     ...getCheckoutOptions({ path: { parcelId: route.params.parcelId } }),
-    gcTime: 0,
+    ...UNCACHED_QUERY,
     // The phone's clock can be wrong, so the server is asked when the countdown ends.
     refetchInterval: ({ state }) =>
       state.data && !state.error ? getDelayToDeadline(state.data) : false,

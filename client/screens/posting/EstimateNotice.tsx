@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { estimatePriceOptions } from '@api/@tanstack/react-query.gen';
 import type { EstimatePriceData } from '@api/types.gen';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { Notice } from '@/components/Notice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -18,7 +19,7 @@ export function EstimateNotice({ parcel, onEstimate }: EstimateNoticeProps): Rea
   const { formatEuros, formatNumber } = useFormatters();
   const { data: estimate, isFetching } = useQuery({
     ...estimatePriceOptions({ query: parcel }),
-    gcTime: 0,
+    ...UNCACHED_QUERY,
   });
 
   const typicalPriceCents = estimate?.typicalPriceCents;

@@ -6,6 +6,7 @@ import {
   getParcelContentOptions,
   getShipmentOptions,
 } from '@api/@tanstack/react-query.gen';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { QueryFallback, type QueryStatus } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
@@ -17,7 +18,7 @@ import { EditParcelFlow } from './EditParcelFlow';
 import { NewParcelFlow } from './NewParcelFlow';
 
 /** A form takes its initial values once, so they are neither cached nor refetched. */
-const FETCH_ONCE = { gcTime: 0, staleTime: 'static' } as const;
+const FETCH_ONCE = { ...UNCACHED_QUERY, staleTime: 'static' } as const;
 
 export function PostParcelScreen({ route: { params } }: ScreenProps<'PostParcel'>): ReactNode {
   if (!params) {

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 
 import { listCoverQuotesOptions } from '@api/@tanstack/react-query.gen';
 import type { Quote } from '@api/types.gen';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { PriceInput } from '@/components/form/PriceInput';
@@ -32,7 +33,7 @@ export function PriceStep({ form }: { form: WizardForm }): ReactNode {
   const quotesQuery = useQuery({
     ...listCoverQuotesOptions({ query: { priceCents: priceCents ?? PRICE_LIMITS.minimum } }),
     placeholderData: keepPreviousData,
-    gcTime: 0,
+    ...UNCACHED_QUERY,
   });
   const quotes = quotesQuery.data?.items ?? [];
   const cover = useController({ control: form.control, name: 'coverLevelCents' }).field;

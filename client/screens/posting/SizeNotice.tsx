@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { estimateSizeOptions } from '@api/@tanstack/react-query.gen';
 import type { EstimateSizeData } from '@api/types.gen';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { Notice } from '@/components/Notice';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -15,7 +16,7 @@ export function SizeNotice({
   const { data: estimate, isPaused } = useQuery({
     ...estimateSizeOptions({ query: measurements }),
     placeholderData: keepPreviousData,
-    gcTime: 0,
+    ...UNCACHED_QUERY,
   });
   // Offline, the previous estimate would describe other measurements.
   if (!estimate || isPaused) {

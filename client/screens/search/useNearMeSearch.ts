@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { useSearch } from '@/contexts/SearchContext';
-import { type LocationFailure, requestDevicePosition } from '@/lib/device-position';
+import { useDeviceServices } from '@/platform/device-services';
+import type { LocationFailure } from '@/platform/location-service';
 
 export interface NearMeSearch {
   /** Resolves with whether the device was located. */
@@ -12,12 +13,13 @@ export interface NearMeSearch {
 
 export function useNearMeSearch(): NearMeSearch {
   const { updateSearch } = useSearch();
+  const { location } = useDeviceServices();
   const [isLocating, setIsLocating] = useState(false);
   const [failure, setFailure] = useState<LocationFailure>();
 
   async function searchNearMe(radiusKm: number): Promise<boolean> {
     setIsLocating(true);
-    const result = await requestDevicePosition();
+    const result = await location.requestPosition();
     setIsLocating(false);
     setFailure(result.failure);
     if (result.position) {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { getDisputeTermsOptions } from '@api/@tanstack/react-query.gen';
 import type { DisputeTerms } from '@api/types.gen';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
@@ -20,7 +21,7 @@ export function ReportProblemScreen({
 }: ScreenProps<'ReportProblem'>): ReactNode {
   const t = useTranslation();
   const { parcelId } = route.params;
-  const query = useQuery({ ...getDisputeTermsOptions({ path: { parcelId } }), gcTime: 0 });
+  const query = useQuery({ ...getDisputeTermsOptions({ path: { parcelId } }), ...UNCACHED_QUERY });
 
   function renderBody(terms: DisputeTerms): ReactNode {
     if (terms.reasons.length > 0) {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { planTrip, sendTripOffers } from '@api/sdk.gen';
 import type { CalendarDate, ParcelSummary, Vehicle } from '@api/types.gen';
+import { UNCACHED_QUERY } from '@/api/query-meta';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -31,7 +32,7 @@ export function TripPlanView({ trip, vehicle, onEdit, onSent }: TripPlanViewProp
     placeholderData: keepPreviousData,
     // No refresh in the background: the offers that go out must be the ones that the driver saw.
     staleTime: 'static',
-    gcTime: 0,
+    ...UNCACHED_QUERY,
   });
   const parcels = (planQuery.data?.stops ?? [])
     .filter((stop) => stop.action === 'pickup')

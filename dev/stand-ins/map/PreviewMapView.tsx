@@ -15,9 +15,6 @@ import { drawOverlays, drawTerrain } from './draw-layers';
 import { type Rectangle, ScreenProjection } from './screen-projection';
 import { usePreviewCamera } from './usePreviewCamera';
 
-/** A finite time keeps the base map, which is not JSON, out of the persisted cache. */
-const BASE_MAP_CACHE_TIME_MS = 60_000;
-
 /** Stands in for Google's map in a browser, with a canvas under the app's own markers. */
 export function PreviewMapView(props: MapViewProps): ReactNode {
   const { padding, markers, isInteractive, onLoad, onFailure } = props;
@@ -29,7 +26,7 @@ export function PreviewMapView(props: MapViewProps): ReactNode {
     queryKey: ['previewBaseMap'],
     queryFn: loadBaseMap,
     staleTime: 'static',
-    gcTime: BASE_MAP_CACHE_TIME_MS,
+    meta: { isPersisted: false },
   });
 
   useEffect(() => {

@@ -109,7 +109,11 @@ export function CodeForm({ sheet, action, entry, onSubmit }: CodeFormProps): Rea
       />
       {refusal && <Notice tone="error" icon="alert-circle" message={describeRefusal(refusal, t)} />}
       <Field label={t(`handover.${action}.photo`)} hint={t('handover.photo.hint')}>
-        <HandoverPhoto uri={photoUri} onChange={(uri) => setNewPhoto({ uri })} />
+        <HandoverPhoto
+          fieldId={`${action}/${sheet.id}`}
+          uri={photoUri}
+          onChange={(uri) => setNewPhoto({ uri })}
+        />
       </Field>
     </ScreenBody>
   );

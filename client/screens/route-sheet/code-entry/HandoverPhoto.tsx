@@ -1,5 +1,4 @@
 import { focusManager } from '@tanstack/react-query';
-import { useCameraPermissions } from 'expo-camera';
 import { Image } from 'expo-image';
 import { openSettings } from 'expo-linking';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -8,21 +7,24 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { usePhotoSources } from '@/components/photo/usePhotoSources';
 import { Spinner } from '@/components/Spinner';
 import { Column } from '@/components/Stack';
 import { RADII, SPACING } from '@/constants/layout';
-import { useToast } from '@/contexts/ToastContext';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
-import { pickGalleryPhotos } from '@/lib/photos';
+import type { CameraPermission } from '@/platform/camera-service';
+import { useDeviceServices } from '@/platform/device-services';
 import { Viewfinder } from './Viewfinder';
 
 interface HandoverPhotoProps {
+  /** Identifies the parcel and the handover. */
+  fieldId: string;
   uri: string | undefined;
   onChange: (uri: string | undefined) => void;
 }
 
-export function HandoverPhoto({ uri, onChange }: HandoverPhotoProps): ReactNode {
+export function HandoverPhoto({ fieldId, uri, onChange }: HandoverPhotoProps): ReactNode {
   const t = useTranslation();
   const { subtle } = useTheme();
   return (
@@ -48,59 +50,65 @@ export function HandoverPhoto({ uri, onChange }: HandoverPhotoProps): ReactNode 
           </Column>
         </>
       ) : (
-        <PhotoSource onPhoto={onChange} />
+        <PhotoSource fieldId={fieldId} onPhoto={onChange} />
       )}
     </Column>
   );
 }
 
 /** The camera, or the gallery when the camera is denied or does not work. */
-function PhotoSource({ onPhoto }: { onPhoto: (uri: string) => void }): ReactNode {
+function PhotoSource({
+  fieldId,
+  onPhoto,
+}: {
+  fieldId: string;
+  onPhoto: (uri: string) => void;
+}): ReactNode {
   const t = useTranslation();
-  const showToast = useToast();
-  const [permission, requestPermission, readPermission] = useCameraPermissions({ request: true });
+  const { camera } = useDeviceServices();
+  const { pickPhotos } = usePhotoSources(fieldId, onPhoto);
+  const [permission, setPermission] = useState<CameraPermission>();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
-  // The user may be coming back from Settings.
-  useEffect(
-    () => focusManager.subscribe((isFocused) => isFocused && readPermission()),
-    [readPermission],
-  );
-
-  function pickFromGallery(): void {
-    pickGalleryPhotos(1).then(
-      ([uri]) => uri && onPhoto(uri),
-      () => showToast({ tone: 'error', title: t('errors.photo_unreadable') }),
+  useEffect(() => {
+    void camera.requestPermission().then(setPermission);
+    // The user may be coming back from Settings.
+    return focusManager.subscribe(
+      (isFocused) => isFocused && camera.getPermission().then(setPermission),
     );
-  }
+  }, [camera]);
 
   if (!permission) {
     return <Spinner />;
   }
-  if (permission.granted && !hasCameraFailed) {
+  if (permission === 'granted' && !hasCameraFailed) {
     return <Viewfinder onPhoto={onPhoto} onFailure={() => setHasCameraFailed(true)} />;
   }
-  const permissionAction = permission.canAskAgain
-    ? { label: t('handover.photo.allowCamera'), onPress: requestPermission }
-    : { label: t('common.openSettings'), onPress: openSettings };
+  const permissionAction =
+    permission === 'denied'
+      ? {
+          label: t('handover.photo.allowCamera'),
+          onPress: () => camera.requestPermission().then(setPermission),
+        }
+      : { label: t('common.openSettings'), onPress: openSettings };
   const retryAction = { label: t('common.retry'), onPress: () => setHasCameraFailed(false) };
   return (
     <Column gap="md" align="center" style={styles.fallback}>
       <Icon name="camera-off" size={28} color="muted" />
       <AppText variant="label" align="center">
-        {t(permission.granted ? 'handover.photo.cameraFailed' : 'common.photos.cameraDenied')}
+        {t(permission === 'granted' ? 'handover.photo.cameraFailed' : 'common.photos.cameraDenied')}
       </AppText>
       <Column gap="xs">
         <Button
           isCompact
           icon="image"
           label={t('common.photos.choose')}
-          onPress={pickFromGallery}
+          onPress={() => pickPhotos(1)}
         />
         <Button
           isCompact
           variant="text"
-          {...(permission.granted ? retryAction : permissionAction)}
+          {...(permission === 'granted' ? retryAction : permissionAction)}
         />
       </Column>
     </Column>

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { CameraView } from 'expo-camera';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +9,8 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
-import { resizePhoto } from '@/lib/photos';
+import type { CameraPreviewHandle } from '@/platform/camera-service';
+import { useDeviceServices } from '@/platform/device-services';
 
 interface ViewfinderProps {
   /** Receives the local URI of the resized photo. */
@@ -26,24 +26,18 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
 function ActiveViewfinder({ onPhoto, onFailure }: ViewfinderProps): ReactNode {
   const t = useTranslation();
   const { accent } = useTheme();
-  const camera = useRef<CameraView>(null);
+  const { camera } = useDeviceServices();
+  const previewRef = useRef<CameraPreviewHandle>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'capturing'>('starting');
 
   function takePhoto(): void {
     setStatus('capturing');
-    camera.current?.takePictureAsync().then(resizePhoto).then(onPhoto, onFailure);
+    previewRef.current?.capturePhoto().then(onPhoto, onFailure);
   }
 
   return (
     <>
-      <CameraView
-        ref={camera}
-        facing="back"
-        flash="auto"
-        onCameraReady={() => setStatus('ready')}
-        onMountError={onFailure}
-        style={StyleSheet.absoluteFill}
-      />
+      <camera.Preview ref={previewRef} onReady={() => setStatus('ready')} onFailure={onFailure} />
       <Touchable
         aria-label={t('common.photos.take')}
         aria-busy={status === 'capturing'}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { LocationFailure } from '@/lib/device-position';
+import type { LocationFailure } from '@/platform/location-service';
 
 export function LocationFailureNotice({ failure }: { failure: LocationFailure }): ReactNode {
   const t = useTranslation();

@@ -1,26 +1,16 @@
 import * as Location from 'expo-location';
 
 import type { Coordinates } from '@api/types.gen';
+import type { LocationService, PositionResult } from '../location-service';
 
 const MAX_POSITION_AGE_MS = 5 * 60 * 1000;
 /** expo-location has no timeout of its own, and indoors a fix may never come. */
 const POSITION_TIMEOUT_MS = 15_000;
 
-export type LocationFailure = 'denied' | 'unavailable';
-
-type PositionResult =
-  | { position: Coordinates; failure?: undefined }
-  | { position?: undefined; failure: LocationFailure };
-
-/** Shows the system's permission prompt when the user has not answered it yet. */
-export function requestDevicePosition(): Promise<PositionResult> {
-  return readPosition(Location.requestForegroundPermissionsAsync);
-}
-
-/** Never shows a prompt. */
-export function readDevicePosition(): Promise<PositionResult> {
-  return readPosition(Location.getForegroundPermissionsAsync);
-}
+export const nativeLocationService: LocationService = {
+  requestPosition: () => readPosition(Location.requestForegroundPermissionsAsync),
+  readPosition: () => readPosition(Location.getForegroundPermissionsAsync),
+};
 
 async function readPosition(
   getPermission: () => Promise<{ granted: boolean }>,
@@ -53,7 +43,6 @@ function readCurrentLocation(): Promise<Location.LocationObject> {
   });
 }
 
-/** Rounds to 0.01°, about 1 km, so that the user's exact position never leaves the phone. */
 function roundPosition({ latitude, longitude }: Coordinates): Coordinates {
   return { latitude: Number(latitude.toFixed(2)), longitude: Number(longitude.toFixed(2)) };
 }

@@ -1,0 +1,108 @@
+import type * as Api from '@api/types.gen';
+import type * as V1 from './version-1-responses';
+
+// Each function gives a neutral value to the fields that version 1 did not store. The first
+// refetch replaces them.
+
+export function upgradeAccount(account: V1.Account): Api.Account {
+  return {
+    ...account,
+    ...upgradeUser(account),
+  };
+}
+
+export function upgradeRouteSheet(sheet: V1.RouteSheet): Api.RouteSheet {
+  const { access } = sheet;
+  return {
+    ...sheet,
+    ...upgradeParcelSummary(sheet),
+    ...toSingleItem(sheet),
+    sender: upgradeUser(sheet.sender),
+    access: access && {
+      ...access,
+      pickup: upgradeStop(access.pickup),
+      drop: upgradeStop(access.drop),
+    },
+    events: sheet.events.map(upgradeEvent),
+  };
+}
+
+export function upgradeShipment(shipment: V1.Shipment): Api.Shipment {
+  return {
+    ...shipment,
+    ...upgradeShipmentSummary(shipment),
+    ...toSingleItem(shipment),
+    copyParcelId: null,
+    pickup: upgradeStop(shipment.pickup),
+    drop: upgradeStop(shipment.drop),
+    booking: shipment.booking && upgradeBooking(shipment.booking),
+    events: shipment.events.map(upgradeEvent),
+  };
+}
+
+export function upgradeShipmentSummary(shipment: V1.ShipmentSummary): Api.ShipmentSummary {
+  return {
+    ...shipment,
+    ...upgradeParcelSummary(shipment),
+  };
+}
+
+export function upgradeDelivery(delivery: V1.Delivery): Api.Delivery {
+  return {
+    ...delivery,
+    offer: upgradeOffer(delivery.offer),
+    parcel: upgradeParcelSummary(delivery.parcel),
+  };
+}
+
+function upgradeBooking(booking: V1.Booking): Api.Booking {
+  return {
+    ...booking,
+    driver: upgradeUser(booking.driver),
+  };
+}
+
+function upgradeParcelSummary(parcel: V1.ParcelSummary): Api.ParcelSummary {
+  return {
+    ...parcel,
+    reference: '',
+    version: 1,
+    preset: null,
+    itemCount: 1,
+  };
+}
+
+function upgradeOffer(offer: V1.Offer): Api.Offer {
+  return {
+    ...offer,
+  };
+}
+
+function upgradeStop(stop: V1.PrivateStop): Api.PrivateStop {
+  return {
+    ...stop,
+    hours: [],
+  };
+}
+
+function upgradeUser(user: V1.PublicUser): Api.PublicUser {
+  return {
+    ...user,
+  };
+}
+
+function upgradeEvent(event: V1.ParcelEvent): Api.ParcelEvent {
+  return {
+    ...event,
+  };
+}
+
+function toSingleItem(
+  parcel: V1.Shipment | V1.RouteSheet,
+): Pick<Api.Shipment, 'items' | 'volumeM3'> {
+  const { title, lengthCm, widthCm, heightCm, weightKg } = parcel;
+  return {
+    items: [{ name: title, preset: null, lengthCm, widthCm, heightCm, weightKg, quantity: 1 }],
+    volumeM3: (lengthCm * widthCm * heightCm) / 1_000_000,
+  };
+}

@@ -1,0 +1,46 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+import type { StoredQuery } from '../query-persister';
+import { deleteUserValues, listUserKeys, readUserValue, writeUserValue } from '../user-storage';
+import {
+  upgradeAccount,
+  upgradeDelivery,
+  upgradeRouteSheet,
+  upgradeShipment,
+  upgradeShipmentSummary,
+} from './version-2-responses';
+
+/** Route sheets, the sender's codes, and what leads to them offline. */
+const UPGRADES_BY_OPERATION: Record<string, (data: never) => unknown> = {
+  getAccount: upgradeAccount,
+  getRouteSheet: upgradeRouteSheet,
+  getShipment: upgradeShipment,
+  listDeliveries: (data) => upgradePages(data, upgradeDelivery),
+  listShipments: (data) => upgradePages(data, upgradeShipmentSummary),
+};
+
+/** Drops every other cached response. Queues and message drafts have the same format in both versions. */
+export async function migrateToVersion2(): Promise<void> {
+  for (const key of await listUserKeys('query/')) {
+    await upgradeQuery(key).catch(() => deleteUserValues([key]));
+  }
+}
+
+async function upgradeQuery(key: string): Promise<void> {
+  const stored = await readUserValue<StoredQuery & { queryKey: [{ _id: string }] }>(key);
+  const upgradeData = stored && UPGRADES_BY_OPERATION[stored.queryKey[0]._id];
+  if (!upgradeData) {
+    return deleteUserValues([key]);
+  }
+  await writeUserValue(key, { ...stored, data: upgradeData(stored.data as never) });
+}
+
+function upgradePages<Item>(
+  data: InfiniteData<{ items: Item[] }>,
+  upgradeItem: (item: Item) => unknown,
+): InfiniteData<unknown> {
+  return {
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, items: page.items.map(upgradeItem) })),
+  };
+}
