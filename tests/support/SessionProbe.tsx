@@ -1,19 +1,27 @@
-import { useIsFetching, useIsMutating } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
 
-import { useSocketEvent } from '@/hooks/useSocketEvent';
+import { phoneNetwork } from './phone-network';
+
+let sessionQueryClient: QueryClient | undefined;
 
 /** Pass it to `launchApp` to use `waitUntilIdle`. */
 export function SessionProbe() {
-  const [isConnected, setIsConnected] = useState(false);
-  useSocketEvent('session.ready', () => setIsConnected(true));
-  const requestCount = useIsFetching() + useIsMutating();
-  return isConnected && requestCount === 0 ? <View testID="idle-session" /> : null;
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    sessionQueryClient = queryClient;
+  }, [queryClient]);
+  return null;
 }
 
 /** Waits until the socket is connected and no request is in flight. */
 export function waitUntilIdle() {
-  return screen.findByTestId('idle-session', { includeHiddenElements: true });
+  return waitFor(() =>
+    expect({
+      hasSocketAnswered: phoneNetwork.hasSocketAnswered,
+      readCount: sessionQueryClient?.isFetching(),
+      writeCount: sessionQueryClient?.isMutating(),
+    }).toEqual({ hasSocketAnswered: true, readCount: 0, writeCount: 0 }),
+  );
 }

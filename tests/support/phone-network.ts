@@ -7,6 +7,7 @@ import { client } from '@api/client.gen';
 export const phoneNetwork = {
   isConnected: true,
   sockets: new Set<WebSocket>(),
+  hasSocketAnswered: false,
   /** Each request sent, as `POST /parcels`. */
   requests: [] as string[],
 };
@@ -26,6 +27,7 @@ class PhoneWebSocket extends WebSocket {
   constructor(url: string) {
     super(url);
     phoneNetwork.sockets.add(this);
+    this.once('message', () => (phoneNetwork.hasSocketAnswered = true));
     this.once('close', () => phoneNetwork.sockets.delete(this));
     if (!phoneNetwork.isConnected) {
       queueMicrotask(() => this.terminate());
@@ -55,6 +57,7 @@ afterEach(() => {
   const unmatchedPattern = droppedReplyPattern;
   droppedReplyPattern = undefined;
   phoneNetwork.requests.length = 0;
+  phoneNetwork.hasSocketAnswered = false;
   if (unmatchedPattern) {
     throw new Error(`No successful request matched dropNextReply(${unmatchedPattern}).`);
   }
