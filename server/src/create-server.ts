@@ -1,19 +1,14 @@
-import {
-  type DynamicModule,
-  StandardSchemaSerializerInterceptor,
-  StandardSchemaValidationPipe,
-} from '@nestjs/common';
+import { type DynamicModule, StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { NestFactory, Reflector } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { WsAdapter } from '@nestjs/platform-ws';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
-import type { z } from 'zod';
 
 import { AppModule } from './app.module.js';
 import { ErrorFilter } from './common/errors/error.filter.js';
-import { convertZodIssues } from './common/errors/validation-error.js';
 import { createNestLogger, createRequestLogger } from './common/logging.js';
+import { RequestValidationPipe } from './common/request-validation.pipe.js';
 import { DependenciesModule, type ServerDependencies } from './dependencies.module.js';
 
 const MAX_JSON_BODY_BYTES = 100_000;
@@ -44,10 +39,6 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   app.useWebSocketAdapter(new WsAdapter(app, { maxConcurrentMessages: 1 }));
   app.useGlobalFilters(new ErrorFilter());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
-  app.useGlobalPipes(
-    new StandardSchemaValidationPipe({
-      exceptionFactory: (issues) => convertZodIssues(issues as z.core.$ZodIssue[]),
-    }),
-  );
+  app.useGlobalPipes(new RequestValidationPipe());
   return app;
 }

@@ -2,13 +2,14 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { SystemClock } from '../common/clock.js';
 import { emailSchema } from '../common/field-schemas.js';
-import { databaseEnvironmentSchema, parseEnvironment } from '../config/environment.js';
-import { Database } from '../database/database.js';
 import { reasonFormSchema } from '../modules/audit/audit.schemas.js';
-import { setAgentRole } from '../modules/back-office/agent-role.js';
+import {
+  AGENT_ROLES_PROVIDERS,
+  AgentRolesService,
+} from '../modules/back-office/agent-roles.service.js';
 import { profileFormSchema } from '../modules/users/users.schemas.js';
+import { runInCommandContext } from './command.module.js';
 import { runCommand } from './run-command.js';
 
 const USAGE = 'Usage: npm run agents:grant -- EMAIL [--name NAME] [--reason REASON] [--revoke]';
@@ -34,13 +35,8 @@ function parseArguments(): z.output<typeof argumentsSchema> {
 
 await runCommand(async () => {
   const { email, name: displayName, reason, revoke } = parseArguments();
-  const { DATABASE_URL } = parseEnvironment(databaseEnvironmentSchema, process.env);
-  const database = new Database(DATABASE_URL);
-  try {
-    const change = { email, isAgent: !revoke, displayName, reason };
-    await setAgentRole(database, new SystemClock(), change);
-    console.log(revoke ? `${email} is no longer an agent.` : `${email} is now an agent.`);
-  } finally {
-    await database.close();
-  }
+  await runInCommandContext(AGENT_ROLES_PROVIDERS, (context) =>
+    context.get(AgentRolesService).setAgentRole({ email, isAgent: !revoke, displayName, reason }),
+  );
+  console.log(revoke ? `${email} is no longer an agent.` : `${email} is now an agent.`);
 });

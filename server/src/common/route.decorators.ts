@@ -24,7 +24,7 @@ export interface Session {
 export type AuthenticatedRequest = Request & { session: Session };
 
 export const ROUTE_AUDIENCE = 'routeAudience';
-export type RouteAudience = 'anyone' | 'agent';
+export type RouteAudience = 'anyone' | 'user' | 'agent';
 
 /** Opens a route to callers without a session. Every other route requires one. */
 export function Public(): ClassDecorator & MethodDecorator {
@@ -59,7 +59,7 @@ export function IdParam(name: string): ParameterDecorator {
   return Param(name, { schema: idSchema });
 }
 
-function getSession(context: ExecutionContext): Session {
+export function getSession(context: ExecutionContext): Session {
   return context.switchToHttp().getRequest<AuthenticatedRequest>().session;
 }
 

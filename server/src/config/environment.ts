@@ -1,6 +1,17 @@
 import { z } from 'zod';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const httpUrlSchema = z.url({ protocol: /^https?$/, abort: true });
+
+const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+/** Sign-in codes and the gateway's secret must not cross a network unencrypted. */
+function isEncryptedOrLoopback(url: string): boolean {
+  const { protocol, hostname, searchParams } = new URL(url);
+  // Without `requireTLS`, an smtp: connection stays unencrypted when STARTTLS is not offered.
+  const requiresStartTls = protocol === 'smtp:' && searchParams.get('requireTLS') === 'true';
+  const isEncrypted = ['https:', 'smtps:'].includes(protocol) || requiresStartTls;
+  return isEncrypted || LOOPBACK_HOST_PATTERN.test(hostname);
+}
 
 export const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.string() });
 
@@ -9,10 +20,15 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: httpUrlSchema,
   HMAC_SECRET: z.string().min(32),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, abort: true })
+    .refine(isEncryptedOrLoopback, 'must use smtps:// or ?requireTLS=true, except on loopback'),
   MAIL_FROM: z.string(),
   PHOTO_DIRECTORY: z.string(),
-  PAYMENT_GATEWAY_URL: httpUrlSchema,
+  PAYMENT_GATEWAY_URL: httpUrlSchema.refine(
+    isEncryptedOrLoopback,
+    'must use https://, except on loopback',
+  ),
   PAYMENT_GATEWAY_SECRET: z.string(),
   PUSH_RELAY_URL: httpUrlSchema.optional(),
   IOS_BUNDLE_ID: z.string().default('app.hayon'),

@@ -3,7 +3,10 @@ import { readFileSync } from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
-import { setAgentRole } from '../../src/modules/back-office/agent-role.js';
+import {
+  AgentRolesService,
+  type RoleChange,
+} from '../../src/modules/back-office/agent-roles.service.js';
 import { getAsAgent } from '../support/back-office.js';
 import { server, useTestServer } from '../support/test-server.js';
 import { createAgent } from '../support/tickets.js';
@@ -28,8 +31,8 @@ it.each(AGENT_ROUTES)('refuses $method $path to a non-agent', async ({ method, p
 });
 
 describe('setAgentRole', () => {
-  function changeRole(change: Parameters<typeof setAgentRole>[2]) {
-    return setAgentRole(server.database, server.clock, change);
+  function changeRole(change: RoleChange) {
+    return server.app.get(AgentRolesService).setAgentRole(change);
   }
 
   it('grants the role under the given name', async () => {

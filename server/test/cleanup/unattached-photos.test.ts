@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDays } from 'date-fns';
+import { getTableName } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { expect, it } from 'vitest';
 
+import { PHOTO_REFERENCES } from '../../src/database/photo-references.js';
 import { CleanupService } from '../../src/modules/cleanup/cleanup.service.js';
 import { createDisputedParcel } from '../support/disputes.js';
 import { PARTIAL_CONTENT } from '../support/drafts.js';
@@ -61,4 +64,15 @@ it('keeps a photo that any one photo column refers to', async () => {
   for (const [column, photoId] of photoIdsByColumn) {
     expect((await sender.get(`/photos/${photoId}`)).status, column).toBe(200);
   }
+});
+
+it('lists each photo column of the database in PHOTO_REFERENCES', async () => {
+  const { rows } = await server.database.pool.query<{ name: string }>(`
+    select table_name || '.' || column_name as name from information_schema.columns
+    where table_schema = 'public' and column_name like '%photo%'`);
+  const listedNames = PHOTO_REFERENCES.filter(({ column }) => column.dataType !== 'json').map(
+    ({ column }) => `${getTableName(column.table)}.${toSnakeCase(column.name)}`,
+  );
+
+  expect(listedNames.sort()).toEqual(rows.map(({ name }) => name).sort());
 });

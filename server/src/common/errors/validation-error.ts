@@ -14,8 +14,13 @@ export function createValidationError(fieldErrors: FieldError[]): ApiError {
   });
 }
 
-export function convertZodIssues(issues: readonly z.core.$ZodIssue[]): ApiError {
-  return createValidationError(issues.slice(0, MAX_FIELD_ERROR_COUNT).map(toFieldError));
+/** Parses part of a request, or throws `validation_failed` with an error for each refused field. */
+export function parseRequestValue<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+  const { success, data, error } = schema.safeParse(value, { reportInput: true });
+  if (!success) {
+    throw createValidationError(error.issues.slice(0, MAX_FIELD_ERROR_COUNT).map(toFieldError));
+  }
+  return data;
 }
 
 function toFieldError(issue: z.core.$ZodIssue): FieldError {
@@ -34,7 +39,7 @@ function toFieldError(issue: z.core.$ZodIssue): FieldError {
         limit: Number(issue.maximum),
       };
     case 'invalid_type':
-      return { field, code: issue.message.endsWith('undefined') ? 'required' : 'invalid' };
+      return { field, code: issue.input === undefined ? 'required' : 'invalid' };
     default:
       // A schema selects a specific code by using it as its error message.
       return { field, code: FIELD_ERROR_CODES.find((code) => code === issue.message) ?? 'invalid' };

@@ -161,6 +161,10 @@ export type SizeClass = ParcelRow['sizeClass'];
 export const hasParty = (userId: string) =>
   or(eq(parcels.senderId, userId), eq(parcels.driverId, userId));
 
+/** `parcelId` names a parcel that `userId` sends or carries. */
+export const isParcelOfParty = (parcelId: Column, userId: string) =>
+  sql`${parcelId} = any(array(select ${parcels.id} from ${parcels} where ${hasParty(userId)}))`;
+
 export const createParcelIdColumn = () => uuid().references(() => parcels.id);
 
 /** One row for each status change. */

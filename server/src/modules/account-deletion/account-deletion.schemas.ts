@@ -6,7 +6,7 @@ export const deletionPreviewSchema = z
   .object({
     blockingParcels: z
       .array(z.object({ parcel: parcelSummarySchema, role: partyRoleSchema }))
-      .describe('Parcels under way. Deletion is refused while there is one.'),
+      .describe('Undelivered bookings. Deletion is refused while there is one.'),
     openParcelCount: z.int().describe('Published parcels that deletion cancels.'),
     openOfferCount: z.int().describe('Offers that deletion withdraws.'),
     owedCents: z.int().describe('The balance, pending payouts and earnings to come.'),

@@ -112,7 +112,7 @@ function assertDeletable(
 ): void {
   if (blockingParcels.length > 0) {
     const parcelIds = blockingParcels.map((parcel) => parcel.id);
-    throw new ApiError('deletion_blocked', `Parcels under way: ${parcelIds.join(', ')}.`);
+    throw new ApiError('deletion_blocked', `Undelivered bookings: ${parcelIds.join(', ')}.`);
   }
   if (amounts.forfeitedCents > forfeitedCents) {
     throw new ApiError(

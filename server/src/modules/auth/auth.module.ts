@@ -2,12 +2,15 @@ import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 
 import { UsersModule } from '../users/users.module.js';
+import { AgentGuard } from './agent.guard.js';
 import { AuthController } from './auth.controller.js';
 import { AuthGuard } from './auth.guard.js';
+import { PresenceRepository } from './presence.repository.js';
 import { SessionsRepository } from './sessions.repository.js';
 import { SessionsService } from './sessions.service.js';
 import { SignInService } from './sign-in.service.js';
 import { SignInCodesRepository } from './sign-in-codes.repository.js';
+import { WriteLimitGuard } from './write-limit.guard.js';
 
 @Module({
   imports: [UsersModule],
@@ -17,8 +20,12 @@ import { SignInCodesRepository } from './sign-in-codes.repository.js';
     SignInCodesRepository,
     SessionsService,
     SessionsRepository,
+    PresenceRepository,
+    // Guards run in this order, and the others read the session that the first one sets.
     { provide: APP_GUARD, useClass: AuthGuard },
+    { provide: APP_GUARD, useClass: AgentGuard },
+    { provide: APP_GUARD, useClass: WriteLimitGuard },
   ],
-  exports: [SessionsService, UsersModule],
+  exports: [SessionsService, PresenceRepository, UsersModule],
 })
 export class AuthModule {}

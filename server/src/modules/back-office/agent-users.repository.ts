@@ -32,11 +32,6 @@ export class AgentUsersRepository {
       .orderBy(desc(users.sequence))
       .limit(query.limit + 1);
   }
-
-  async findUserByEmail(email: string): Promise<UserRow | undefined> {
-    const [user] = await this.database.executor.select().from(users).where(eq(users.email, email));
-    return user;
-  }
 }
 
 function matchesSearch(text: string): SQL | undefined {

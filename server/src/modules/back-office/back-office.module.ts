@@ -14,6 +14,7 @@ import { WalletModule } from '../wallet/wallet.module.js';
 import { AgentParcelsController } from './agent-parcels.controller.js';
 import { AgentParcelsRepository } from './agent-parcels.repository.js';
 import { AgentParcelsService } from './agent-parcels.service.js';
+import { AgentRolesService } from './agent-roles.service.js';
 import { AgentUsersController } from './agent-users.controller.js';
 import { AgentUsersRepository } from './agent-users.repository.js';
 import { AgentUsersService } from './agent-users.service.js';
@@ -47,6 +48,7 @@ import { RefusedOperationsService } from './refused-operations.service.js';
   providers: [
     AgentParcelsRepository,
     AgentParcelsService,
+    AgentRolesService,
     AgentUsersRepository,
     AgentUsersService,
     OverviewRepository,

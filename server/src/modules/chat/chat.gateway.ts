@@ -9,14 +9,13 @@ import {
 import type { WebSocket } from 'ws';
 
 import { toApiError } from '../../common/errors/error.filter.js';
-import { convertZodIssues } from '../../common/errors/validation-error.js';
+import { parseRequestValue } from '../../common/errors/validation-error.js';
 import { SocketErrorFilter } from '../realtime/socket-error.filter.js';
 import { SOCKET_OPTIONS } from '../realtime/socket-protocol.js';
 import { SocketRegistry } from '../realtime/socket-registry.js';
 import {
   type IdentifiedPayload,
   identifiedPayloadSchema,
-  type MessageForm,
   messageFormSchema,
   messageSchema,
   type ReadPosition,
@@ -40,7 +39,10 @@ export class ChatGateway {
   ): Promise<WsResponse<object>> {
     const authorId = this.registry.getUserId(socket);
     try {
-      const message = await this.messages.sendMessage(authorId, parseMessageForm(payload));
+      const message = await this.messages.sendMessage(
+        authorId,
+        parseRequestValue(messageFormSchema, payload),
+      );
       return { event: 'message.ack', data: messageSchema.parse(message) };
     } catch (error) {
       return {
@@ -57,12 +59,4 @@ export class ChatGateway {
   ): Promise<void> {
     return this.messages.markMessagesRead(this.registry.getUserId(socket), position);
   }
-}
-
-function parseMessageForm(payload: IdentifiedPayload): MessageForm {
-  const { data: form, error } = messageFormSchema.safeParse(payload);
-  if (error) {
-    throw convertZodIssues(error.issues);
-  }
-  return form;
 }

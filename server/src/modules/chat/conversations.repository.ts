@@ -14,7 +14,7 @@ import {
 } from '../../database/schema/chat.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
-import { hasOpenSocket } from '../realtime/presence.repository.js';
+import { hasOpenSocket } from '../auth/presence.repository.js';
 import { selectRelationship } from '../users/interaction-conditions.js';
 import type { RestrictionContext } from './chat-restriction.js';
 import { isUnreadBy } from './messages.repository.js';

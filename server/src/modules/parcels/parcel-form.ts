@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { convertZodIssues } from '../../common/errors/validation-error.js';
+import { parseRequestValue } from '../../common/errors/validation-error.js';
 import type { ParcelItem } from '../../database/schema/parcel-items.js';
 import type { ParcelRow, Stop } from '../../database/schema/parcels.js';
 import { itemFormSchema, type ParcelForm, type StopForm } from './parcel-form.schemas.js';
@@ -16,14 +16,8 @@ export function parseParcelValues(form: ParcelForm): ParcelValues {
   if (items) {
     return { ...values, items };
   }
-  const result = itemFormSchema.safeParse(
-    { name: form.title, lengthCm, widthCm, heightCm, weightKg },
-    { reportInput: true },
-  );
-  if (!result.success) {
-    throw convertZodIssues(result.error.issues);
-  }
-  return { ...values, items: [result.data] };
+  const item = { name: form.title, lengthCm, widthCm, heightCm, weightKg };
+  return { ...values, items: [parseRequestValue(itemFormSchema, item)] };
 }
 
 export function toParcelValues(parcel: ParcelRow): ParcelValues {

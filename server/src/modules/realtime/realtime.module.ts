@@ -1,14 +1,13 @@
 import { Module } from '@nestjs/common';
 
 import { AuthModule } from '../auth/auth.module.js';
-import { PresenceRepository } from './presence.repository.js';
 import { RealtimeGateway } from './realtime.gateway.js';
 import { RealtimeService } from './realtime.service.js';
 import { SocketRegistry } from './socket-registry.js';
 
 @Module({
   imports: [AuthModule],
-  providers: [RealtimeGateway, RealtimeService, SocketRegistry, PresenceRepository],
+  providers: [RealtimeGateway, RealtimeService, SocketRegistry],
   exports: [RealtimeService, SocketRegistry],
 })
 export class RealtimeModule {}

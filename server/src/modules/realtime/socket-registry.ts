@@ -6,7 +6,7 @@ import type { WebSocket } from 'ws';
 import { ApiError } from '../../common/errors/api-error.js';
 import { describeError } from '../../common/errors/describe-error.js';
 import type { Session } from '../../common/route.decorators.js';
-import { PresenceRepository } from './presence.repository.js';
+import { PresenceRepository } from '../auth/presence.repository.js';
 import { CLOSE_CODES } from './socket-protocol.js';
 
 const HEARTBEAT_INTERVAL_MS = 20_000;

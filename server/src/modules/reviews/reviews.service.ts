@@ -52,10 +52,7 @@ export class ReviewsService {
           `User ${authorId} has already reviewed parcel ${parcelId}.`,
         );
       }
-      await this.users.updateUser(targetId, {
-        ratingSum: target.ratingSum + stars,
-        ratingCount: target.ratingCount + 1,
-      });
+      await this.users.addRating(targetId, stars);
       await this.realtime.publishChange({ resource: 'account', id: targetId }, [targetId]);
     });
   }

@@ -17,6 +17,11 @@ export class UsersRepository {
     return user;
   }
 
+  async findUserByEmail(email: string): Promise<UserRow | undefined> {
+    const [user] = await this.database.executor.select().from(users).where(eq(users.email, email));
+    return user;
+  }
+
   async lockUser(userId: string): Promise<UserRow> {
     return getOnlyRow(
       await this.database.transaction
@@ -38,6 +43,7 @@ export class UsersRepository {
     );
   }
 
+  /** For this module. Other modules call a named command. */
   async updateUser(userId: string, changes: Partial<typeof users.$inferInsert>): Promise<UserRow> {
     return getOnlyRow(
       await this.database.executor
@@ -46,6 +52,23 @@ export class UsersRepository {
         .where(eq(users.id, userId))
         .returning(),
     );
+  }
+
+  async setAgentRole(
+    userId: string,
+    role: { isAgent: boolean; displayName?: string },
+  ): Promise<void> {
+    await this.updateUser(userId, role);
+  }
+
+  async addRating(userId: string, stars: number): Promise<void> {
+    await this.database.executor
+      .update(users)
+      .set({
+        ratingSum: sql`${users.ratingSum} + ${stars}`,
+        ratingCount: sql`${users.ratingCount} + 1`,
+      })
+      .where(eq(users.id, userId));
   }
 
   async recordCompletedDelivery(
