@@ -1,6 +1,9 @@
 import { applyMigrations } from './database/apply-migrations.js';
 import { Database } from './database/database.js';
+import { routeStoredParcels } from './modules/parcels/route-stored-parcels.js';
 import { GazetteerService } from './modules/places/gazetteer/gazetteer.service.js';
+import { RoutingRepository } from './modules/routing/routing.repository.js';
+import { RoutingService } from './modules/routing/routing.service.js';
 
 /** Makes the database at `databaseUrl` ready for this release. A second run changes nothing. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
@@ -8,6 +11,9 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
   try {
     await applyMigrations(database);
     await new GazetteerService(database).loadBundledGazetteer();
+    const routing = new RoutingService(new RoutingRepository(database));
+    await routing.onModuleInit();
+    await routeStoredParcels(database, routing);
   } finally {
     await database.close();
   }

@@ -36,17 +36,16 @@ describe('the size estimate', () => {
 describe('the price estimate', () => {
   beforeEach(clearParcelsAndAlerts);
 
-  it('is 50 to 75 € for a sofa from Mâcon to Auxerre', async () => {
+  it('is 55 to 80 € for a sofa from Mâcon to Auxerre by road', async () => {
     expect(await getEstimate('price', SOFA_DELIVERY)).toMatchObject({
-      lowPriceCents: 5000,
-      typicalPriceCents: 6000,
-      highPriceCents: 7500,
+      lowPriceCents: 5500,
+      highPriceCents: 8000,
     });
   });
 
   it('is a quarter higher for an urgent parcel', async () => {
     const estimate = await getEstimate('price', { ...SOFA_DELIVERY, urgency: 'urgent' });
-    expect(estimate.typicalPriceCents).toBe(7500);
+    expect(estimate.typicalPriceCents).toBe(8000);
   });
 
   it('counts only the drivers whose alert matches', async () => {

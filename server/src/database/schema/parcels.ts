@@ -89,7 +89,11 @@ export const parcels = pgTable(
     pickupYKm: doublePrecision('pickup_y_km').notNull(),
     dropXKm: doublePrecision('drop_x_km').notNull(),
     dropYKm: doublePrecision('drop_y_km').notNull(),
+    /** By road, between those points. */
     distanceKm: doublePrecision().notNull(),
+    durationMinutes: doublePrecision().notNull().default(0),
+    /** While false, the six columns above are out of date, and `db:migrate` computes them. */
+    isRouted: boolean().notNull().default(false),
     windowStart: date().notNull(),
     windowEnd: date().notNull(),
     urgent: boolean().notNull(),

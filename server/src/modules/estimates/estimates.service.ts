@@ -1,16 +1,12 @@
 import { Injectable } from '@nestjs/common';
 
-import {
-  measureDistanceKm,
-  type PlanePoint,
-  projectCoordinates,
-  roundCoordinates,
-} from '../../common/coordinates.js';
+import { type PlanePoint, projectCoordinates, roundCoordinates } from '../../common/coordinates.js';
 import { createValidationError } from '../../common/errors/validation-error.js';
 import { AlertMatchingService } from '../alerts/alert-matching.service.js';
 import { canCarryItem, computeVolumeM3, deriveSizeClass } from '../parcels/rules/item-size.js';
 import { computeQuote, COVER_LEVELS_CENTS } from '../parcels/rules/pricing.js';
 import { PlacesService } from '../places/places.service.js';
+import { RoutingService } from '../routing/routing.service.js';
 import { DEFAULT_VEHICLES } from '../users/vehicles.js';
 import type { PriceEstimate, PriceQuery, SizeEstimate, SizeQuery } from './estimates.schemas.js';
 import { computePriceRange } from './price-range.js';
@@ -21,6 +17,7 @@ import type { Quote } from '../payments/quote.js';
 export class EstimatesService {
   constructor(
     private readonly places: PlacesService,
+    private readonly routing: RoutingService,
     private readonly alertMatching: AlertMatchingService,
   ) {}
 
@@ -33,7 +30,7 @@ export class EstimatesService {
   async estimatePrice(senderId: string, query: PriceQuery): Promise<PriceEstimate> {
     const pickup = await this.locatePlace('pickupPlaceId', query.pickupPlaceId);
     const drop = await this.locatePlace('dropPlaceId', query.dropPlaceId);
-    const distanceKm = Math.round(measureDistanceKm(pickup, drop));
+    const distanceKm = Math.round(this.routing.getLeg(pickup, drop).distanceKm);
     const urgent = query.urgency === 'urgent';
     return {
       distanceKm,
@@ -60,6 +57,10 @@ export class EstimatesService {
     const place = await this.places.findPlace(placeId);
     if (!place) {
       throw createValidationError([{ field: fieldName, code: 'unknown_place' }]);
+    }
+    const accessErrorCode = this.routing.findAccessError(place);
+    if (accessErrorCode) {
+      throw createValidationError([{ field: fieldName, code: accessErrorCode }]);
     }
     return projectCoordinates(roundCoordinates(place));
   }

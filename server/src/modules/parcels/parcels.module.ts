@@ -4,6 +4,7 @@ import { PaymentsModule } from '../payments/payments.module.js';
 import { PhotosModule } from '../photos/photos.module.js';
 import { PlacesModule } from '../places/places.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
+import { RoutingModule } from '../routing/routing.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { ParcelCommandsService } from './parcel-commands.service.js';
 import { ParcelStatusService } from './parcel-status.service.js';
@@ -16,7 +17,7 @@ import { ShipmentsService } from './shipments.service.js';
 import { StopsService } from './stops.service.js';
 
 @Module({
-  imports: [PaymentsModule, PhotosModule, PlacesModule, RealtimeModule, UsersModule],
+  imports: [PaymentsModule, PhotosModule, PlacesModule, RealtimeModule, RoutingModule, UsersModule],
   controllers: [ParcelsController, ShipmentsController],
   providers: [
     ParcelsRepository,

@@ -26,6 +26,7 @@ export function toParcelSummary(parcel: ParcelRow): ParcelSummary {
     pickupTown: parcel.pickup.townName,
     dropTown: parcel.drop.townName,
     distanceKm: Math.round(parcel.distanceKm),
+    durationMinutes: Math.round(parcel.durationMinutes),
     windowStart: parcel.windowStart,
     windowEnd: parcel.windowEnd,
     suggestedPriceCents: parcel.suggestedPriceCents,

@@ -5,11 +5,6 @@ import { Injectable } from '@nestjs/common';
 
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import {
-  measureDistanceKm,
-  projectCoordinates,
-  roundCoordinates,
-} from '../../common/coordinates.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { createValidationError } from '../../common/errors/validation-error.js';
 import { Listeners } from '../../common/listeners.js';
@@ -17,6 +12,7 @@ import { assertExpected } from '../../common/preconditions.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { PhotosService } from '../photos/photos.service.js';
+import { RoutingService } from '../routing/routing.service.js';
 import { UsersService } from '../users/users.service.js';
 import { assertRole, assertStatus } from './parcel-access.js';
 import {
@@ -29,6 +25,7 @@ import type { NewParcel, ParcelEdit } from './parcel-form.schemas.js';
 import { ParcelStatusService } from './parcel-status.service.js';
 import { type ParcelColumns, ParcelWritesRepository } from './parcel-writes.repository.js';
 import { ParcelsRepository } from './parcels.repository.js';
+import { computeRoadColumns } from './road-columns.js';
 import { generateHandoverCodes } from './rules/handover-codes.js';
 import { deriveSizeClass, findWeightError, measureItems } from './rules/item-size.js';
 import { findStopError } from './rules/stops.js';
@@ -47,6 +44,7 @@ export class PostingService {
     private readonly writes: ParcelWritesRepository,
     private readonly parcelStatus: ParcelStatusService,
     private readonly stops: StopsService,
+    private readonly routing: RoutingService,
     private readonly photos: PhotosService,
     private readonly users: UsersService,
     private readonly database: Database,
@@ -141,19 +139,13 @@ export class PostingService {
     }
     await this.photos.attachPhotos(values.photoIds, { ownerId: senderId, purpose: 'parcel' });
 
-    const pickupPoint = projectCoordinates(roundCoordinates(pickup));
-    const dropPoint = projectCoordinates(roundCoordinates(drop));
     return {
       ...values,
       ...size,
       pickup,
       drop,
       sizeClass: deriveSizeClass(size),
-      pickupXKm: pickupPoint.xKm,
-      pickupYKm: pickupPoint.yKm,
-      dropXKm: dropPoint.xKm,
-      dropYKm: dropPoint.yKm,
-      distanceKm: measureDistanceKm(pickupPoint, dropPoint),
+      ...computeRoadColumns({ pickup, drop }, this.routing),
     };
   }
 }

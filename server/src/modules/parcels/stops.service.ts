@@ -5,13 +5,17 @@ import { Injectable } from '@nestjs/common';
 import { createValidationError } from '../../common/errors/validation-error.js';
 import type { Stop } from '../../database/schema/parcels.js';
 import { PlacesService } from '../places/places.service.js';
+import { RoutingService } from '../routing/routing.service.js';
 import { toStopForm } from './parcel-form.js';
 import type { StopForm } from './parcel-form.schemas.js';
 import { isPinInRange, MAX_PIN_DISTANCE_KM } from './rules/stops.js';
 
 @Injectable()
 export class StopsService {
-  constructor(private readonly places: PlacesService) {}
+  constructor(
+    private readonly places: PlacesService,
+    private readonly routing: RoutingService,
+  ) {}
 
   /**
    * Adds the gazetteer's town and position to `form`. Errors name the fields under `fieldName`.
@@ -34,6 +38,10 @@ export class StopsService {
       throw createValidationError([
         { field: `${fieldName}.pin`, code: 'pin_too_far', limit: MAX_PIN_DISTANCE_KM },
       ]);
+    }
+    const accessErrorCode = this.routing.findAccessError(pin ?? place);
+    if (accessErrorCode) {
+      throw createValidationError([{ field: `${fieldName}.placeId`, code: accessErrorCode }]);
     }
     const [postcode = null, ...otherPostcodes] = place.postcodes;
     const { latitude, longitude } = pin ?? place;

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 
 import { getItem, listAdjacentPairs } from '../../common/arrays.js';
 import type { Coordinates } from '../../common/coordinates.js';
@@ -26,6 +27,9 @@ let sharedGraph: RoadGraph | undefined;
 /** Routes, distances and driving times on the bundled road network. Results are not rounded. */
 @Injectable()
 export class RoutingService implements OnModuleInit {
+  /** One request reads the same table for its route and for its detours. Each takes 150 kB. */
+  private readonly recentTables = new LRUCache<string, LegTable>({ max: 32 });
+
   constructor(private readonly repository: RoutingRepository) {}
 
   async onModuleInit(): Promise<void> {
@@ -60,7 +64,11 @@ export class RoutingService implements OnModuleInit {
 
   /** For many legs that share one end. It costs as much as a single `getLeg`. */
   getLegTable(position: Position): LegTable {
-    return new LegTable(this.graph, this.getAccess(position));
+    const access = this.getAccess(position);
+    const key = `${access.point.xKm} ${access.point.yKm}`;
+    const table = this.recentTables.get(key) ?? new LegTable(this.graph, access);
+    this.recentTables.set(key, table);
+    return table;
   }
 
   getAccess(position: Position): RoadAccess {
