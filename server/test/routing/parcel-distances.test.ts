@@ -10,7 +10,7 @@ import { createUser } from '../support/users.js';
 
 useTestServer();
 
-const ILE_D_YEU_ID = '85113';
+const BELLE_ILE_PORT_ID = '56152';
 /** Mâcon and Auxerre, the ends of a test parcel, are 191 km apart in a straight line. */
 const ROAD_FIGURES = {
   distanceKm: expect.toSatisfy((distanceKm: number) => distanceKm > 215 && distanceKm < 240),
@@ -41,7 +41,7 @@ it('refuses a drop-off on an island without a road, under its field', async () =
 
   const response = await sender.post('/parcels', {
     ...form,
-    drop: { ...form.drop, placeId: ILE_D_YEU_ID },
+    drop: { ...form.drop, placeId: BELLE_ILE_PORT_ID },
   });
 
   expect(response.body.fieldErrors).toEqual([{ field: 'drop.placeId', code: 'no_road' }]);
@@ -53,7 +53,7 @@ it('refuses to estimate a price to such an island', async () => {
     widthCm: 80,
     heightCm: 75,
     pickupPlaceId: PLACE_IDS.macon,
-    dropPlaceId: ILE_D_YEU_ID,
+    dropPlaceId: BELLE_ILE_PORT_ID,
     windowStart: '2027-03-12',
     urgency: 'standard',
   });
