@@ -69,6 +69,8 @@ function upgradeParcelSummary(parcel: V1.ParcelSummary): Api.ParcelSummary {
     version: 1,
     preset: null,
     itemCount: 1,
+    // 60 km/h along the straight line that version 1 measured.
+    durationMinutes: parcel.distanceKm,
   };
 }
 
