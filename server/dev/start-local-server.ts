@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 
 import { createServer } from '../src/create-server.js';
@@ -15,6 +16,8 @@ import { SmtpInbox } from './smtp-inbox.js';
 
 interface LocalServerOptions extends Partial<Omit<StandIns, 'inbox'>> {
   databaseUrl: string;
+  /** None by default, so that a debugger can pause a transaction. */
+  databaseTimeouts?: PoolConfig;
   photoDirectory: string;
   logger: Logger;
   /** Defaults to a free port on loopback. */
@@ -46,7 +49,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     corsOrigins: [/^http:\/\/(localhost|[\d.]+):\d+$/],
     trustedProxyCount: 0,
   };
-  const database = new Database(options.databaseUrl);
+  const database = new Database(options.databaseUrl, options.databaseTimeouts);
   const app = await createServer({
     ...standIns,
     config,

@@ -1,19 +1,23 @@
 import { type DynamicModule, StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { NestFactory, Reflector } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { WsAdapter } from '@nestjs/platform-ws';
+import compression from 'compression';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 
 import { AppModule } from './app.module.js';
+import { ConcurrencyInterceptor } from './common/concurrency.interceptor.js';
 import { ErrorFilter } from './common/errors/error.filter.js';
 import { createNestLogger, createRequestLogger } from './common/logging.js';
 import { RequestValidationPipe } from './common/request-validation.pipe.js';
 import { DependenciesModule, type ServerDependencies } from './dependencies.module.js';
+import { SocketAdapter } from './modules/realtime/socket.adapter.js';
 
 const MAX_JSON_BODY_BYTES = 100_000;
 /** Longer than a proxy's idle timeout, or the proxy reuses connections that we have just closed. */
 const KEEP_ALIVE_TIMEOUT_MS = 120_000;
+/** Ends a stalled upload, which holds one of the upload slots. */
+const REQUEST_TIMEOUT_MS = 90_000;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 interface ServerOptions extends ServerDependencies {
@@ -30,15 +34,18 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
     { logger: createNestLogger(logger), bodyParser: false, abortOnError: false },
   );
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);
-  app.use(createRequestLogger(logger), helmet());
+  app.use(createRequestLogger(logger), helmet(), compression());
   app.enableCors({ origin: config.corsOrigins, maxAge: PREFLIGHT_MAX_AGE_SECONDS });
   app.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });
-  // One frame of a socket at a time: messages keep their order, and no client can take the pool.
-  app.useWebSocketAdapter(new WsAdapter(app, { maxConcurrentMessages: 1 }));
+  app.useWebSocketAdapter(new SocketAdapter(app));
   app.useGlobalFilters(new ErrorFilter());
-  app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
+  app.useGlobalInterceptors(
+    new ConcurrencyInterceptor(app.get(Reflector)),
+    new StandardSchemaSerializerInterceptor(app.get(Reflector)),
+  );
   app.useGlobalPipes(new RequestValidationPipe());
   return app;
 }

@@ -9,7 +9,7 @@ import { SystemClock } from './common/clock.js';
 import { parseEnvironment, serverEnvironmentSchema } from './config/environment.js';
 import { createServer } from './create-server.js';
 import { assertMigrated } from './database/apply-migrations.js';
-import { Database } from './database/database.js';
+import { Database, SERVER_TIMEOUTS } from './database/database.js';
 import { SmtpMailer } from './integrations/mail/smtp-mailer.js';
 import { HttpPaymentGateway } from './integrations/payment/http-payment-gateway.js';
 import { DiskPhotoStorage } from './integrations/photo-storage/disk-photo-storage.js';
@@ -23,8 +23,10 @@ const BACK_OFFICE_DIRECTORY = path.join(import.meta.dirname, '../../admin/dist')
 await runCommand(async () => {
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
   const logger = pino({ level: environment.LOG_LEVEL });
-  const database = new Database(environment.DATABASE_URL);
+  const database = new Database(environment.DATABASE_URL, SERVER_TIMEOUTS);
   await assertMigrated(database);
+  const photoStorage = new DiskPhotoStorage(environment.PHOTO_DIRECTORY);
+  await photoStorage.assertWritable();
   const paymentGateway = new HttpPaymentGateway(
     environment.PAYMENT_GATEWAY_URL,
     environment.PAYMENT_GATEWAY_SECRET,
@@ -47,7 +49,7 @@ await runCommand(async () => {
     paymentGateway,
     clock: new SystemClock(),
     mailer: new SmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
-    photoStorage: new DiskPhotoStorage(environment.PHOTO_DIRECTORY),
+    photoStorage,
     pushSender: relayUrl
       ? new RelayPushSender(
           relayUrl,

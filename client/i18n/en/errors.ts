@@ -23,6 +23,7 @@ export const errors: Record<ErrorCode, string> = {
   mail_unavailable: "We can't send e-mails right now. Please try again in a moment.",
   photo_unreadable: "We couldn't read that photo. Try another one.",
   photo_not_found: 'A photo is no longer available. Please add it again.',
+  photo_storage_unavailable: "We can't save photos right now. Please try again in a moment.",
   photo_too_large: 'That photo is too large. Try a smaller one.',
   outside_france: 'Hayon covers mainland France and Corsica. Choose a place there.',
   no_road: 'No road leads to this island. Choose its port on the mainland.',

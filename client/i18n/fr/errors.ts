@@ -23,6 +23,8 @@ export const errors: typeof english.errors = {
   mail_unavailable: 'L’envoi d’e-mails est indisponible. Réessayez dans un instant.',
   photo_unreadable: 'Cette photo est illisible. Essayez-en une autre.',
   photo_not_found: 'Une photo n’est plus disponible. Ajoutez-la de nouveau.',
+  photo_storage_unavailable:
+    'Impossible d’enregistrer des photos pour le moment. Réessayez dans un instant.',
   photo_too_large: 'Cette photo est trop grande. Essayez-en une plus petite.',
   outside_france: 'Hayon couvre la France métropolitaine. Choisissez un lieu qui s’y trouve.',
   no_road: 'Aucune route ne mène à cette île. Choisissez son port sur le continent.',

@@ -14,7 +14,7 @@ const NETWORK_ERROR_CODES = [
 const CONNECTION_SQLSTATE_PATTERN = /^(08|53300|57P)/;
 /** `pg` gives its own errors no code. */
 const DRIVER_MESSAGE_PATTERN =
-  /^Connection terminated|^timeout exceeded when trying to connect$|is not queryable$/;
+  /^Connection terminated|^Query read timeout$|^timeout exceeded when trying to connect$|is not queryable$/;
 
 /** Whether `error`, or one of its causes, is a failure to open or to keep a connection. */
 export function isConnectionError(error: unknown): boolean {

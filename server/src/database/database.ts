@@ -6,13 +6,22 @@ import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
+import { isConnectionError } from './connection-error.js';
+import { isDeadlock } from './lock-errors.js';
+
 type Executor = PgDatabase<NodePgQueryResultHKT>;
 
-const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 20_000;
+/** Each of the three job runners keeps one of these connections, to listen on. */
+const POOL_SIZE = 13;
 const KEEP_ALIVE_DELAY_MS = 10_000;
-const DEADLOCK_SQLSTATE = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
+
+/** Make a server answer 503 when PostgreSQL is silent or a row stays locked. Commands have none. */
+export const SERVER_TIMEOUTS: pg.PoolConfig = {
+  connectionTimeoutMillis: 8000,
+  lock_timeout: 5000,
+  query_timeout: 8000,
+};
 
 export class Database {
   readonly pool: pg.Pool;
@@ -21,11 +30,14 @@ export class Database {
   private readonly currentTransaction = new AsyncLocalStorage<Executor>();
   private readonly logger = new Logger(Database.name);
 
-  constructor(readonly url: string) {
+  constructor(
+    readonly url: string,
+    timeouts: pg.PoolConfig = {},
+  ) {
     this.pool = new pg.Pool({
       connectionString: url,
       max: POOL_SIZE,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      ...timeouts,
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
       // Compiling a search query takes longer than running it.
@@ -69,31 +81,60 @@ export class Database {
     }
   }
 
+  /** Runs `operation` under an advisory lock, or does nothing when any process holds that lock. */
+  async runUnlessLocked(lockName: string, operation: () => Promise<void>): Promise<void> {
+    await this.runOnClient(async (client) => {
+      const { rowCount } = await client.query('select where pg_try_advisory_lock(hashtext($1))', [
+        lockName,
+      ]);
+      if (rowCount === 1) {
+        await operation().finally(() => client.query('select pg_advisory_unlock_all()'));
+      }
+    });
+  }
+
   async close(): Promise<void> {
     await this.pool.end();
   }
 
-  /** Takes the client itself: on a pool, Drizzle never releases a client whose `begin` fails. */
-  private async attemptTransaction<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const client = await this.pool.connect();
-    const executor = this.executorsByClient.get(client) ?? createExecutor(client);
-    this.executorsByClient.set(client, executor);
-    try {
+  private attemptTransaction<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return this.runOnClient(async (client) => {
       // `executor` outlives the transaction, so each connection builds a prepared query only once.
-      return await executor.transaction(() => this.currentTransaction.run(executor, operation));
-    } finally {
+      const executor = this.executorsByClient.get(client) ?? createExecutor(client);
+      this.executorsByClient.set(client, executor);
+      await client.query('begin');
+      try {
+        const result = await this.currentTransaction.run(executor, operation);
+        await client.query('commit');
+        return result;
+      } catch (error) {
+        // Closing a failed connection rolls back, without a second wait for its timeout.
+        if (!isConnectionError(error)) {
+          await client.query('rollback');
+        }
+        throw error;
+      }
+    });
+  }
+
+  /** Closes the connection after a connection error, since a query may still be running on it. */
+  private async runOnClient<Result>(
+    operation: (client: pg.PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.pool.connect();
+    try {
+      const result = await operation(client);
       client.release();
+      return result;
+    } catch (error) {
+      client.release(isConnectionError(error));
+      throw error;
     }
   }
 }
 
 function createExecutor(client: pg.Pool | pg.PoolClient): Executor {
   return drizzle(client, { casing: 'snake_case' });
-}
-
-function isDeadlock(error: unknown): boolean {
-  const cause = error instanceof Error ? error.cause : undefined;
-  return cause instanceof pg.DatabaseError && cause.code === DEADLOCK_SQLSTATE;
 }
 
 /** Returns the row of a statement that always yields exactly one. */

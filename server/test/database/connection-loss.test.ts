@@ -23,6 +23,6 @@ it('is not ready when the connection is lost', async () => {
 it('releases a connection that is lost before its transaction begins', async () => {
   const { database } = server;
   closeNextConnection();
-  await expect(database.runInTransaction(() => Promise.resolve())).rejects.toThrow('begin');
+  await expect(database.runInTransaction(() => Promise.resolve())).rejects.toThrow('not queryable');
   expect(database.pool.idleCount).toBe(database.pool.totalCount);
 });

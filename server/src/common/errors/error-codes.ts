@@ -25,6 +25,7 @@ export const ERROR_STATUSES = {
   photo_unreadable: 400,
   photo_not_found: 400,
   photo_too_large: 413,
+  photo_storage_unavailable: 503,
 
   route_too_short: 400,
   outside_france: 400,

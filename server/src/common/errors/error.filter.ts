@@ -3,6 +3,7 @@ import type { Response } from 'express';
 import { z } from 'zod';
 
 import { isConnectionError } from '../../database/connection-error.js';
+import { isLockTimeout } from '../../database/lock-errors.js';
 import { ApiError } from './api-error.js';
 import { describeError } from './describe-error.js';
 
@@ -11,6 +12,7 @@ const logger = new Logger('ErrorFilter');
 /** What Express, its body parsers and Nest's router throw for a bad request. */
 const clientErrorSchema = z.object({
   status: z.int().min(400).max(499),
+  limit: z.number().optional(),
   cause: z.object({ limit: z.number().optional() }).optional(),
 });
 
@@ -23,6 +25,10 @@ export function toApiError(error: unknown): ApiError {
     logger.warn(describeError(error));
     return new ApiError('service_unavailable', 'The connection to PostgreSQL failed.');
   }
+  if (isLockTimeout(error)) {
+    logger.warn(describeError(error));
+    return new ApiError('service_unavailable', 'A row stayed locked past lock_timeout.');
+  }
   const clientError = clientErrorSchema.safeParse(error).data;
   if (!clientError) {
     logger.error(describeError(error));
@@ -34,7 +40,7 @@ export function toApiError(error: unknown): ApiError {
     case 413:
       return new ApiError(
         'payload_too_large',
-        `The body exceeds ${clientError.cause?.limit} bytes.`,
+        `The body exceeds ${clientError.limit ?? clientError.cause?.limit} bytes.`,
       );
     default:
       return new ApiError('malformed_request', 'The URL or the body cannot be parsed.');

@@ -1,5 +1,6 @@
-import { Body, Controller, Delete, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Post } from '@nestjs/common';
 
+import { ClientNetwork } from '../../common/client-network.js';
 import {
   CurrentSession,
   Public,
@@ -30,7 +31,7 @@ export class AuthController {
   @ReturnsNothing()
   requestSignInCode(
     @Body({ schema: codeRequestSchema }) request: CodeRequest,
-    @Ip() ipAddress: string,
+    @ClientNetwork() ipAddress: string,
   ): Promise<void> {
     return this.signIn.sendCode(request, ipAddress);
   }
@@ -40,7 +41,7 @@ export class AuthController {
   @Returns(signInResultSchema)
   verifySignInCode(
     @Body({ schema: codeVerificationSchema }) verification: CodeVerification,
-    @Ip() ipAddress: string,
+    @ClientNetwork() ipAddress: string,
   ): Promise<SignInResult> {
     return this.signIn.verifyCode(verification, ipAddress);
   }

@@ -1,39 +1,83 @@
 import { Injectable, Logger } from '@nestjs/common';
 
+import { splitIntoBatches } from '../../common/batches.js';
 import { Clock } from '../../common/clock.js';
 import { describeError } from '../../common/errors/describe-error.js';
+import { Database } from '../../database/database.js';
 
-interface Deadline {
+interface DeadlineQuery {
   name: string;
   findOverdueIds: (now: Date) => Promise<string[]>;
+}
+
+interface Deadline extends DeadlineQuery {
   /** Must lock its row and check again: a user or another process may have acted meanwhile. */
   processOverdue: (id: string) => Promise<unknown>;
+}
+
+/** For rows that fall due by the thousand, at midnight for example. */
+interface BatchDeadline extends DeadlineQuery {
+  batchSize: number;
+  /** Must lock its rows and check again. */
+  processBatch: (ids: string[]) => Promise<unknown>;
 }
 
 /** Deadlines are timestamps on rows, so none is lost while no server is running. */
 @Injectable()
 export class DeadlinesService {
   private readonly logger = new Logger(DeadlinesService.name);
-  private readonly deadlines: Deadline[] = [];
+  private readonly deadlines: BatchDeadline[] = [];
+  private isStopped = false;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+  ) {}
 
-  registerDeadline(deadline: Deadline): void {
+  registerDeadline({ processOverdue, ...query }: Deadline): void {
+    this.registerBatchDeadline({
+      ...query,
+      batchSize: 1,
+      processBatch: (ids) => Promise.all(ids.map((id) => processOverdue(id))),
+    });
+  }
+
+  registerBatchDeadline(deadline: BatchDeadline): void {
     this.deadlines.push(deadline);
   }
 
-  /** A failing query or row does not hold back the deadlines and rows after it. */
+  /** A failing query or batch does not delay the deadlines and batches after it. */
   async processDeadlines(): Promise<void> {
     for (const deadline of this.deadlines) {
-      const ids = await deadline.findOverdueIds(this.clock.now()).catch((error: unknown) => {
+      await this.processDeadline(deadline).catch((error: unknown) => {
         this.logger.error(`Deadline ${deadline.name} failed: ${describeError(error)}`);
-        return [];
       });
-      for (const id of ids) {
-        await deadline.processOverdue(id).catch((error: unknown) => {
-          this.logger.error(`Deadline ${deadline.name} failed for ${id}: ${describeError(error)}`);
-        });
+    }
+  }
+
+  /** Ends processing after the current batch. The remaining rows stay due. */
+  stopProcessing(): void {
+    this.isStopped = true;
+  }
+
+  /** Skips a deadline that an earlier run, on any process, is still processing. */
+  private async processDeadline(deadline: BatchDeadline): Promise<void> {
+    const ids = this.isStopped ? [] : await deadline.findOverdueIds(this.clock.now());
+    if (ids.length > 0) {
+      await this.database.runUnlessLocked(deadline.name, () => this.processBatches(deadline, ids));
+    }
+  }
+
+  private async processBatches(deadline: BatchDeadline, ids: string[]): Promise<void> {
+    for (const batch of splitIntoBatches(ids, deadline.batchSize)) {
+      if (this.isStopped) {
+        return;
       }
+      await deadline.processBatch(batch).catch((error: unknown) => {
+        this.logger.error(
+          `Deadline ${deadline.name} failed for ${batch.join(', ')}: ${describeError(error)}`,
+        );
+      });
     }
   }
 }

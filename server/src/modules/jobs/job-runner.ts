@@ -1,30 +1,29 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import {
   Logger as WorkerLogger,
+  parseCrontab,
   run,
   type Runner,
   type RunnerOptions,
   runOnce,
+  type TaskList,
 } from 'graphile-worker';
 
 import { describeError } from '../../common/errors/describe-error.js';
 import { isConnectionError } from '../../database/connection-error.js';
 import { Database } from '../../database/database.js';
 import { DeadlinesService } from './deadlines.service.js';
-import { JobsService } from './jobs.service.js';
-
-/** Jobs mostly wait on the network, so many run at once and a slow one delays no other. */
-const JOB_CONCURRENCY = 20;
+import { CONCURRENCY_BY_RUNNER, JobsService, type RunnerName } from './jobs.service.js';
 
 @Injectable()
 export class JobRunner implements OnModuleDestroy {
   private readonly logger = new Logger(JobRunner.name);
-  private runner?: Runner;
+  private runners: Runner[] = [];
 
   constructor(
     private readonly database: Database,
     private readonly jobs: JobsService,
-    deadlines: DeadlinesService,
+    private readonly deadlines: DeadlinesService,
   ) {
     jobs.createSchedule({
       name: 'process_deadlines',
@@ -36,20 +35,22 @@ export class JobRunner implements OnModuleDestroy {
   /** Runs jobs as they arrive, and processes deadlines each minute, until shutdown. */
   async startWorker(): Promise<void> {
     process.on('unhandledRejection', this.handleRejection);
-    this.runner = await run({
-      ...this.createRunnerOptions(),
-      concurrency: JOB_CONCURRENCY,
-      crontab: this.jobs.crontabLines.join('\n'),
-    });
+    this.runners = [
+      await this.startRunner('interactive', this.jobs.crontabLines),
+      await this.startRunner('payments'),
+      await this.startRunner('background'),
+    ];
   }
 
   /** Runs each job that is ready, and the jobs that those enqueue, then returns. */
   async runReadyJobs(): Promise<void> {
-    await runOnce(this.createRunnerOptions());
+    const { interactive, payments, background } = this.jobs.taskLists;
+    await runOnce(this.createRunnerOptions({ ...interactive, ...payments, ...background }));
   }
 
   async onModuleDestroy(): Promise<void> {
-    await this.runner?.stop();
+    this.deadlines.stopProcessing();
+    await Promise.all(this.runners.map((runner) => runner.stop()));
     process.off('unhandledRejection', this.handleRejection);
   }
 
@@ -64,10 +65,18 @@ export class JobRunner implements OnModuleDestroy {
     this.logger.warn(`Cannot record the result of a job: ${describeError(reason)}`);
   };
 
-  private createRunnerOptions(): RunnerOptions {
+  private startRunner(name: RunnerName, crontabLines: string[] = []): Promise<Runner> {
+    return run({
+      ...this.createRunnerOptions(this.jobs.taskLists[name]),
+      concurrency: CONCURRENCY_BY_RUNNER[name],
+      parsedCronItems: parseCrontab(crontabLines.join('\n')),
+    });
+  }
+
+  private createRunnerOptions(taskList: TaskList): RunnerOptions {
     return {
       pgPool: this.database.pool,
-      taskList: this.jobs.taskList,
+      taskList,
       noHandleSignals: true,
       logger: new WorkerLogger(() => (level: string, message) => {
         if (level === 'error') {

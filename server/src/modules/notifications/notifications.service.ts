@@ -41,6 +41,7 @@ export class NotificationsService {
     );
     this.mailQueue = jobs.createQueue({
       name: 'send_mail',
+      runner: 'background',
       handleJob: (reference) => this.sendMail(reference),
     });
   }

@@ -9,6 +9,8 @@ import { NotificationsRepository } from './notifications.repository.js';
 
 /** One parcel can match thousands of alerts, and a job for each push would take seconds. */
 const BATCH_SIZE = 100;
+/** From this many recipients, pushes wait behind those that answer one person's action. */
+const MIN_BULK_COUNT = 10;
 /** A push that still fails after this many retries is discarded. */
 const MAX_RETRY_COUNT = 2;
 
@@ -36,7 +38,10 @@ export class PushesService {
 
   enqueuePushes(notificationIds: string[]): Promise<void> {
     const batches = splitIntoBatches(notificationIds, BATCH_SIZE);
-    return this.batchQueue.enqueueJobs(batches.map((batch) => ({ notificationIds: batch })));
+    return this.batchQueue.enqueueJobs(
+      batches.map((batch) => ({ notificationIds: batch })),
+      { priority: notificationIds.length >= MIN_BULK_COUNT ? 'low' : 'normal' },
+    );
   }
 
   /** Sends the pushes concurrently, so that a slow or failing one delays no other. */

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { ApiError } from '../../common/errors/api-error.js';
@@ -6,6 +7,10 @@ import type { PhotoSize } from './photos.schemas.js';
 const MAX_PIXEL_COUNT = 50_000_000;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_SIDE_PIXELS: Record<PhotoSize, number> = { full: 1600, thumbnail: 400 };
+
+// Decoding a progressive 50-megapixel JPEG takes 300 MB and a thread that file reads also need.
+const limitDecoding = pLimit(1);
+sharp.cache(false);
 
 /** Re-encodes `upload` as upright JPEGs with no metadata, which could hold a GPS position. */
 export async function encodePhoto(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
@@ -21,7 +26,7 @@ export async function encodePhoto(upload: Buffer): Promise<Record<PhotoSize, Buf
       `${width} × ${height} exceeds ${MAX_PIXEL_COUNT} pixels.`,
     );
   }
-  const full = await resizeImage(upload, 'full').catch(throwUnreadable);
+  const full = await limitDecoding(() => resizeImage(upload, 'full')).catch(throwUnreadable);
   return { full, thumbnail: await resizeImage(full, 'thumbnail') };
 }
 

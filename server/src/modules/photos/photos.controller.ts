@@ -1,6 +1,16 @@
-import { Body, Controller, Get, Header, Post, Query, StreamableFile } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Get,
+  Header,
+  Post,
+  Query,
+  StreamableFile,
+  UseInterceptors,
+} from '@nestjs/common';
 import { ApiBody, ApiConsumes, ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 
+import { LimitedAs } from '../../common/concurrency.interceptor.js';
 import { CurrentUser, IdParam, Returns } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { throwUnreadable } from './encode-photo.js';
@@ -13,6 +23,7 @@ import {
   uploadPhotoQuerySchema,
 } from './photos.schemas.js';
 import { PhotosService } from './photos.service.js';
+import { UploadBodyInterceptor } from './upload-body.interceptor.js';
 
 const BINARY_CONTENT = { schema: { type: 'string', format: 'binary' } };
 
@@ -21,6 +32,8 @@ export class PhotosController {
   constructor(private readonly photos: PhotosService) {}
 
   @Post()
+  @LimitedAs('upload')
+  @UseInterceptors(UploadBodyInterceptor)
   @ApiConsumes('application/octet-stream')
   @ApiBody(BINARY_CONTENT)
   @Returns(uploadedPhotoSchema)

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { secondsInDay } from 'date-fns/constants';
 
 import { Clock } from '../../common/clock.js';
 import { ApiError, createNotFoundError } from '../../common/errors/api-error.js';
+import { describeError } from '../../common/errors/describe-error.js';
 import { type RateLimit, RateLimiter } from '../../common/rate-limiter.js';
 import type { PhotoPurpose } from '../../database/schema/photos.js';
 import type { UserRow } from '../../database/schema/users.js';
@@ -31,6 +32,7 @@ interface Attachment {
 
 @Injectable()
 export class PhotosService {
+  private readonly logger = new Logger(PhotosService.name);
   private readonly fileDeletions: JobQueue<{ photoId: string }>;
 
   constructor(
@@ -42,18 +44,15 @@ export class PhotosService {
   ) {
     this.fileDeletions = jobs.createQueue({
       name: 'delete_photo_files',
-      handleJob: ({ photoId }) =>
-        Promise.all(PHOTO_SIZES.map((size) => storage.deleteFile(toFileName(photoId, size)))),
+      runner: 'background',
+      handleJob: ({ photoId }) => this.deleteFiles(photoId),
     });
   }
 
   async storePhoto(ownerId: string, purpose: PhotoPurpose, upload: Buffer): Promise<string> {
     await this.rateLimiter.consumePoint(PHOTOS_PER_USER, ownerId);
     const id = randomUUID();
-    const images = await encodePhoto(upload);
-    await Promise.all(
-      PHOTO_SIZES.map((size) => this.storage.writeFile(toFileName(id, size), images[size])),
-    );
+    await this.writeFiles(id, await encodePhoto(upload));
     await this.repository.insertPhoto({ id, ownerId, purpose, createdAt: this.clock.now() });
     return id;
   }
@@ -90,14 +89,38 @@ export class PhotosService {
     }
   }
 
-  readPhoto(photoId: string, size: PhotoSize): Promise<Buffer> {
-    return this.storage.readFile(toFileName(photoId, size));
+  async readPhoto(photoId: string, size: PhotoSize): Promise<Buffer> {
+    const image = await this.storage.readFile(toFileName(photoId, size));
+    if (!image) {
+      throw createNotFoundError('Photo', photoId);
+    }
+    return image;
   }
 
   /** Deletes the rows in the caller's transaction, and the files after it commits. */
   async deletePhotos(photoIds: string[]): Promise<void> {
     await this.repository.deletePhotos(photoIds);
     await this.fileDeletions.enqueueJobs(photoIds.map((photoId) => ({ photoId })));
+  }
+
+  /** Writes every size or none. */
+  private async writeFiles(photoId: string, images: Record<PhotoSize, Buffer>): Promise<void> {
+    try {
+      for (const size of PHOTO_SIZES) {
+        await this.storage.writeFile(toFileName(photoId, size), images[size]);
+      }
+    } catch (error) {
+      this.logger.error(`Cannot store photo ${photoId}: ${describeError(error)}`);
+      // The same fault can prevent the deletion, but then no file was created.
+      await this.deleteFiles(photoId).catch(() => undefined);
+      throw new ApiError('photo_storage_unavailable', 'The photo storage refused the write.');
+    }
+  }
+
+  private async deleteFiles(photoId: string): Promise<void> {
+    await Promise.all(
+      PHOTO_SIZES.map((size) => this.storage.deleteFile(toFileName(photoId, size))),
+    );
   }
 }
 

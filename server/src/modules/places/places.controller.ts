@@ -1,5 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
 
+import { LimitedAs } from '../../common/concurrency.interceptor.js';
 import type { Page } from '../../common/pagination.js';
 import { Returns } from '../../common/route.decorators.js';
 import {
@@ -10,6 +11,7 @@ import {
 } from './places.schemas.js';
 import { PlacesService } from './places.service.js';
 
+@LimitedAs('computation')
 @Controller('places')
 export class PlacesController {
   constructor(private readonly places: PlacesService) {}

@@ -1,6 +1,11 @@
 import type { WebSocket } from 'ws';
 
-export const SOCKET_OPTIONS = { path: '/socket', maxPayload: 16_000 };
+export const SOCKET_OPTIONS = {
+  path: '/socket',
+  maxPayload: 16_000,
+  // Yields to the event loop after each frame, so that a burst of frames delays no request.
+  allowSynchronousEvents: false,
+};
 
 export const CLOSE_CODES = {
   /** Events may have been missed: reconnect and fetch again. */

@@ -1,0 +1,72 @@
+import {
+  type CallHandler,
+  type ExecutionContext,
+  Injectable,
+  type NestInterceptor,
+} from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import pLimit, { type LimitFunction } from 'p-limit';
+import { from, lastValueFrom, type Observable } from 'rxjs';
+
+import { ApiError } from './errors/api-error.js';
+import type { AuthenticatedRequest } from './route.decorators.js';
+
+/** How many requests of one user a process runs at once, and how many more may wait. */
+const CONCURRENCY_LIMITS = {
+  /** The queue holds the app's launch, which fetches every route sheet and shipment ahead. */
+  standard: { runningCount: 4, queuedCount: 200 },
+  /** Searches, plans and documents, which keep the process busy. */
+  computation: { runningCount: 1, queuedCount: 20 },
+  /** Counted apart, so that a slow upload does not delay its user's other requests. */
+  upload: { runningCount: 2, queuedCount: 20 },
+};
+type RequestKind = keyof typeof CONCURRENCY_LIMITS;
+
+/** Counts a route against another limit than `standard`. */
+export const LimitedAs = Reflector.createDecorator<RequestKind>();
+
+/** Stops one account from occupying the process or its database connections. */
+@Injectable()
+export class ConcurrencyInterceptor implements NestInterceptor {
+  private readonly queues = new Map<string, { limit: LimitFunction; requestCount: number }>();
+
+  constructor(private readonly reflector: Reflector) {}
+
+  intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
+    const { session } = context.switchToHttp().getRequest<Partial<AuthenticatedRequest>>();
+    if (!session) {
+      return next.handle();
+    }
+    const kind: RequestKind =
+      this.reflector.getAllAndOverride(LimitedAs, [context.getHandler(), context.getClass()]) ??
+      'standard';
+    return from(this.runWithinLimit(kind, session.user.id, () => lastValueFrom(next.handle())));
+  }
+
+  private async runWithinLimit(
+    kind: RequestKind,
+    userId: string,
+    handleRequest: () => Promise<unknown>,
+  ): Promise<unknown> {
+    const { runningCount, queuedCount } = CONCURRENCY_LIMITS[kind];
+    const key = `${kind} ${userId}`;
+    const queue = this.queues.get(key) ?? { limit: pLimit(runningCount), requestCount: 0 };
+    if (queue.requestCount >= runningCount + queuedCount) {
+      throw new ApiError(
+        'rate_limited',
+        `A user can have ${runningCount + queuedCount} ${kind} requests in progress.`,
+        { retryAfterSeconds: 1 },
+      );
+    }
+    this.queues.set(key, queue);
+    queue.requestCount += 1;
+    try {
+      return await queue.limit(handleRequest);
+    } finally {
+      queue.requestCount -= 1;
+      if (queue.requestCount === 0) {
+        this.queues.delete(key);
+      }
+    }
+  }
+}
