@@ -9,11 +9,9 @@ import {
 import { prepareDatabase } from '../prepare-database.js';
 import { runCommand } from './run-command.js';
 
-function printProgress({ filePath, rowCount, skippedRowCount }: FileProgress): void {
+function printProgress({ filePath, rowCount, skippedRowCount, skipReasons }: FileProgress): void {
   const skippedNote =
-    skippedRowCount > 0
-      ? `, ${skippedRowCount} skipped (empty nom_voie, or code_insee not in metropolitan France)`
-      : '';
+    skippedRowCount > 0 ? `, ${skippedRowCount} skipped (${skipReasons.join('; ')})` : '';
   console.log(`${path.basename(filePath)}: ${rowCount} rows read${skippedNote}`);
 }
 

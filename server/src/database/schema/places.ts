@@ -13,7 +13,7 @@ export const LARGE_TOWN_MIN_POPULATION = 20_000;
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
-/** The gazetteer. A row is a street or, when `streetName` is null, a town or a district. */
+/** The gazetteer. A row is a street or, when `streetName` is null, a town, a district or a locality. */
 export const places = pgTable(
   'places',
   {
@@ -22,13 +22,19 @@ export const places = pgTable(
     /** INSEE code of the commune that contains the place: that of Paris for all its districts. */
     communeCode: text().notNull(),
     streetName: text(),
+    /** A named part of the town that is not a commune, such as La Défense in Puteaux. */
+    localityName: text(),
     townName: text().notNull(),
+    /** Whether another commune has the same `townName`. */
+    isNameShared: boolean().notNull().default(false),
     postcodes: text().array().notNull(),
     /** For a street, the population of its commune. */
     population: integer().notNull(),
     latitude: doublePrecision().notNull(),
     longitude: doublePrecision().notNull(),
     isApproximate: boolean().notNull(),
+    /** The bundled data only estimates this position, so the town's imported streets replace it. */
+    isBundledEstimate: boolean().notNull().default(false),
     /** The normalized words of a street's name, or of a town's name and its postcodes. */
     words: tsvector().notNull(),
   },

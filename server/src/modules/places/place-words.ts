@@ -56,11 +56,11 @@ const STREET_TYPES = new Set(
 
 const STOP_WORDS = new Set('a au aux d de des du en et l la le les sous sur'.split(' '));
 
-/** Lowercases `text` and removes its accents and ligatures. */
+/** Lowercases `text` and removes its accents, ligatures and invisible characters. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '')
+    .replace(/[\p{Mark}\p{Format}]/gu, '')
     .toLowerCase()
     .replaceAll('œ', 'oe')
     .replaceAll('æ', 'ae');
@@ -84,6 +84,10 @@ export function expandAbbreviation(word: string): string {
 
 export function isNumber(word: string): boolean {
   return /^\d+$/.test(word);
+}
+
+export function isPostcode(word: string): boolean {
+  return /^\d{5}$/.test(word);
 }
 
 export function isStreetType(word: string): boolean {

@@ -1,10 +1,9 @@
 import { Controller, Get, Query } from '@nestjs/common';
 
 import { LimitedAs } from '../../common/concurrency.interceptor.js';
-import type { Page } from '../../common/pagination.js';
 import { Returns } from '../../common/route.decorators.js';
 import {
-  type Place,
+  type PlacePage,
   placePageSchema,
   type PlaceQuery,
   placeQuerySchema,
@@ -18,7 +17,7 @@ export class PlacesController {
 
   @Get()
   @Returns(placePageSchema)
-  async searchPlaces(@Query({ schema: placeQuerySchema }) query: PlaceQuery): Promise<Page<Place>> {
-    return { items: await this.places.searchPlaces(query), nextCursor: null };
+  searchPlaces(@Query({ schema: placeQuerySchema }) query: PlaceQuery): Promise<PlacePage> {
+    return this.places.searchPlaces(query);
   }
 }

@@ -3,13 +3,14 @@ import { and, desc, eq, gte, inArray, isNotNull, isNull, like, type SQL, sql } f
 
 import { Database } from '../../database/database.js';
 import { LARGE_TOWN_MIN_POPULATION, places, placeWords } from '../../database/schema/places.js';
-import { isGenericWord, isStopWord } from './place-words.js';
+import { isGenericWord, isPostcode, isStopWord } from './place-words.js';
 import { isSelectiveTerm, type QueryTerm } from './query-terms.js';
 
 export type PlaceRow = typeof places.$inferSelect;
 
 /** Rows that each query hands to the ranking. */
 const CANDIDATE_LIMIT = 25;
+const POSTCODE_CANDIDATE_LIMIT = 3;
 
 const isTown = isNull(places.streetName);
 const isStreet = isNotNull(places.streetName);
@@ -65,6 +66,20 @@ export class PlacesRepository {
       .where(and(isTown, matchAny(words.filter((word) => !isGenericWord(word)))))
       .orderBy(untypedWordCount, desc(places.population))
       .limit(CANDIDATE_LIMIT);
+  }
+
+  /** Finds the largest towns that have a postcode of the query. */
+  async findTownsByPostcode(terms: QueryTerm[]): Promise<PlaceRow[]> {
+    const postcodes = terms.map((term) => term.word).filter(isPostcode);
+    if (postcodes.length === 0) {
+      return [];
+    }
+    return this.database.executor
+      .select()
+      .from(places)
+      .where(and(isTown, matchAny(postcodes)))
+      .orderBy(desc(places.population))
+      .limit(POSTCODE_CANDIDATE_LIMIT);
   }
 
   /** Finds the streets of the given communes that match any selective term. */

@@ -18,7 +18,10 @@ const placeSchema = z
       .nullable()
       .describe('The number typed in the query, kept for a town too.'),
     streetName: z.string().nullable().describe('Null for a town.'),
+    localityName: z.string().nullable().describe('A part of the town, such as La Défense.'),
     townName: z.string(),
+    townLabel: z.string().describe('With the department if the name is shared: `Valence (82)`.'),
+    areaCode: z.string().describe('The typed postcode, else the main one, else the department.'),
     postcodes: z.array(z.string()).describe("A town's main postcode comes first."),
     latitude: z.number(),
     longitude: z.number(),
@@ -27,7 +30,12 @@ const placeSchema = z
   .meta({ id: 'Place' });
 export type Place = z.input<typeof placeSchema>;
 
-export const placePageSchema = createPageSchema(placeSchema).meta({ id: 'PlacePage' });
+export const placePageSchema = createPageSchema(placeSchema)
+  .extend({
+    hasMoreMatches: z.boolean().describe('Whether places that match as well were left out.'),
+  })
+  .meta({ id: 'PlacePage' });
+export type PlacePage = z.input<typeof placePageSchema>;
 
 /** Unlike `z.stringbool`, this keeps the parameter a boolean in the OpenAPI document. */
 function parseBoolean(value: unknown): unknown {

@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
 
-import { parseAddress } from './address-parser.js';
-import { formatPlaceLabel } from './place-label.js';
+import { parseAddress, type ParsedAddress } from './address-parser.js';
+import { formatPlaceLabel, formatTownLabel, getAreaCode } from './place-label.js';
 import { rankPlaces } from './place-ranking.js';
 import { isStreetType } from './place-words.js';
 import { type PlaceRow, PlacesRepository } from './places.repository.js';
-import type { Place, PlaceQuery } from './places.schemas.js';
+import type { Place, PlacePage, PlaceQuery } from './places.schemas.js';
 import {
   buildQueryTerms,
   isSelectiveTerm,
@@ -25,14 +25,15 @@ export class PlacesService {
 
   async findPlace(id: string): Promise<Place | undefined> {
     const place = await this.repository.findPlace(id);
-    return place && toPlace(place, null);
+    return place && toPlace(place, { houseNumber: null, words: [] });
   }
 
-  async searchPlaces({ q, townsOnly }: PlaceQuery): Promise<Place[]> {
-    const { houseNumber, words } = parseAddress(q);
+  async searchPlaces({ q, townsOnly }: PlaceQuery): Promise<PlacePage> {
+    const address = parseAddress(q);
+    const { words } = address;
     const lastWord = words.at(-1);
     if (lastWord === undefined) {
-      return [];
+      return { items: [], nextCursor: null, hasMoreMatches: false };
     }
 
     const placeCounts = await this.repository.countPlacesByWord(
@@ -43,9 +44,15 @@ export class PlacesService {
     const towns = await this.findTowns(terms);
     const streets = townsOnly ? [] : await this.findStreets(terms, towns, placeCounts);
 
-    return rankPlaces([...towns, ...streets], terms)
-      .slice(0, MAX_RESULT_COUNT)
-      .map((place) => toPlace(place, houseNumber));
+    const ranking = rankPlaces([...towns, ...streets], terms);
+    const bestScore = ranking[0]?.textScore ?? 0;
+    return {
+      items: ranking.slice(0, MAX_RESULT_COUNT).map(({ place }) => toPlace(place, address)),
+      nextCursor: null,
+      hasMoreMatches: ranking
+        .slice(MAX_RESULT_COUNT)
+        .some(({ textScore }) => textScore >= bestScore),
+    };
   }
 
   private async findTowns(terms: QueryTerm[]): Promise<PlaceRow[]> {
@@ -56,8 +63,9 @@ export class PlacesService {
         ? this.repository.findTownsByLastTerm(terms.slice(0, streetTypeIndex))
         : [],
       this.repository.findTownsByExactWords(terms),
+      this.repository.findTownsByPostcode(terms),
     ]);
-    return rankPlaces(mergeResults(results), terms);
+    return rankPlaces(mergeResults(results), terms).map(({ place }) => place);
   }
 
   private async findStreets(
@@ -85,13 +93,17 @@ function mergeResults(results: PlaceRow[][]): PlaceRow[] {
   return [...new Map(results.flat().map((place) => [place.id, place])).values()];
 }
 
-function toPlace(place: PlaceRow, houseNumber: string | null): Place {
+function toPlace(place: PlaceRow, { houseNumber, words }: ParsedAddress): Place {
+  const areaCode = words.find((word) => place.postcodes.includes(word)) ?? getAreaCode(place);
   return {
     id: place.id,
-    label: formatPlaceLabel(place, houseNumber),
+    label: formatPlaceLabel(place, houseNumber, areaCode),
     houseNumber,
     streetName: place.streetName,
+    localityName: place.localityName,
     townName: place.townName,
+    townLabel: formatTownLabel(place),
+    areaCode,
     postcodes: place.postcodes,
     latitude: place.latitude,
     longitude: place.longitude,

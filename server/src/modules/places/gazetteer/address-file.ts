@@ -15,6 +15,10 @@ export interface AddressRow {
 
 const REQUIRED_COLUMNS = ['nom_voie', 'code_postal', 'code_insee', 'lon', 'lat'] as const;
 
+/** The box around metropolitan France, in degrees. */
+const DEGREE_RANGES = { lat: [41, 51.5], lon: [-5.5, 10] } as const;
+const OVERSEAS_CODE_PATTERN = /^9[78]/;
+
 type Column = (typeof REQUIRED_COLUMNS)[number];
 type CsvRecord = Record<Column, string>;
 
@@ -24,6 +28,7 @@ export async function* readAddressFile(filePath: string): AsyncGenerator<Address
     bom: true,
     delimiter: ';',
     record_delimiter: ['\r\n', '\n', '\r'],
+    ltrim: true,
     relax_quotes: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
@@ -76,14 +81,15 @@ function parseRecord(record: CsvRecord, lineNumber: number): AddressRow {
     return code.padStart(5, '0');
   };
 
-  const parseDegrees = (column: Column, limit: number): number | null => {
+  const parseDegrees = (column: 'lat' | 'lon'): number | null => {
     const text = record[column].trim();
     if (text === '') {
       return null;
     }
     const degrees = Number(text.replace(',', '.'));
-    if (Number.isNaN(degrees) || Math.abs(degrees) > limit) {
-      throw createError(column, `degrees from -${limit} to ${limit}`);
+    const [min, max] = DEGREE_RANGES[column];
+    if (!(degrees >= min && degrees <= max)) {
+      throw createError(column, `degrees from ${min} to ${max}, in metropolitan France`);
     }
     return degrees;
   };
@@ -92,10 +98,13 @@ function parseRecord(record: CsvRecord, lineNumber: number): AddressRow {
     .normalize('NFC')
     .replace(/[\s\p{Control}]+/gu, ' ')
     .trim();
-  const latitude = parseDegrees('lat', 90);
-  const longitude = parseDegrees('lon', 180);
+  const inseeCode = parseCode('code_insee') ?? '';
+  // The import skips an overseas row, so its position is no error.
+  const isOverseas = OVERSEAS_CODE_PATTERN.test(inseeCode);
+  const latitude = isOverseas ? null : parseDegrees('lat');
+  const longitude = isOverseas ? null : parseDegrees('lon');
   return {
-    inseeCode: parseCode('code_insee') ?? '',
+    inseeCode,
     streetName: streetName.charAt(0).toUpperCase() + streetName.slice(1),
     postcode: parseCode('code_postal'),
     position: latitude === null || longitude === null ? null : { latitude, longitude },

@@ -1,22 +1,26 @@
 import { getNameWords } from '../place-words.js';
 import type { PlaceRow } from '../places.repository.js';
-import {
-  type EtalabCommune,
-  readCommunes,
-  readIntercommunalities,
-  readLocalities,
-} from './bundled-sources.js';
+import { type EtalabCommune, readCommunes, readIntercommunalities } from './bundled-sources.js';
+import { readLocalities } from './geonames.js';
+import { groupByKeys } from './group-by-keys.js';
+import { LocalityIndex } from './locality-index.js';
+import { buildLocalityPlaces } from './locality-places.js';
 import starterStreets from './starter-streets.json' with { type: 'json' };
-import { LocalityIndex, locateCommunes, type TownPosition } from './town-positions.js';
+import { findPlausiblePosition, locateCommunes, type TownPosition } from './town-positions.js';
 
-export type BundledPlace = Omit<PlaceRow, 'words'> & { words: string[] };
+export type BundledPlace = Omit<PlaceRow, 'words' | 'isBundledEstimate'> & { words: string[] };
 
-/** Builds every commune, district and former commune of metropolitan France, and the starter streets. */
+/** Builds the communes, districts, former communes and localities of metropolitan France, and the starter streets. */
 export async function buildBundledPlaces(): Promise<BundledPlace[]> {
   const entries = await readCommunes();
-  const localities = new LocalityIndex(await readLocalities());
+  const localities = await readLocalities();
+  const localityIndex = new LocalityIndex(localities);
   const currentEntries = entries.filter((entry) => entry.type === 'commune-actuelle');
-  const positions = locateCommunes(currentEntries, await readIntercommunalities(), localities);
+  const positions = locateCommunes(currentEntries, await readIntercommunalities(), localityIndex);
+  const getNameKey = (entry: EtalabCommune): string => getNameWords(entry.nom).join(' ');
+  const entriesByName = groupByKeys(currentEntries, (entry) => [getNameKey(entry)]);
+  const isNameShared = (entry: EtalabCommune): boolean =>
+    entriesByName.get(getNameKey(entry))?.some((namesake) => namesake !== entry) ?? false;
 
   const communes = new Map<string, BundledPlace>();
   for (const entry of currentEntries) {
@@ -24,7 +28,7 @@ export async function buildBundledPlaces(): Promise<BundledPlace[]> {
     if (!position) {
       throw new Error(`Commune ${entry.code} has no position in the bundled data`);
     }
-    communes.set(entry.code, buildCommune(entry, position));
+    communes.set(entry.code, buildCommune(entry, position, isNameShared(entry)));
   }
 
   const subdivisions = entries.flatMap((entry) => {
@@ -32,7 +36,8 @@ export async function buildBundledPlaces(): Promise<BundledPlace[]> {
     if (!commune || commune.townName === entry.nom) {
       return [];
     }
-    return buildSubdivision(entry, commune, localities.findByName(entry));
+    const position = findPlausiblePosition(localityIndex.listNamesakes(entry), []);
+    return { ...buildSubdivision(entry, commune, position), isNameShared: isNameShared(entry) };
   });
 
   const streets = starterStreets.flatMap(({ inseeCode, streetNames }) => {
@@ -43,7 +48,12 @@ export async function buildBundledPlaces(): Promise<BundledPlace[]> {
     return streetNames.map((streetName) => buildStarterStreet(streetName, commune));
   });
 
-  return [...communes.values(), ...subdivisions, ...streets];
+  return [
+    ...communes.values(),
+    ...subdivisions,
+    ...buildLocalityPlaces(localities, entries, communes),
+    ...streets,
+  ];
 }
 
 /** Spellings of one name share an id, so an import corrects a street instead of duplicating it. */
@@ -51,14 +61,20 @@ export function buildStreetId(townId: string, words: string[]): string {
   return [townId, ...words].join('-');
 }
 
-function buildCommune(entry: EtalabCommune, position: TownPosition): BundledPlace {
+function buildCommune(
+  entry: EtalabCommune,
+  position: TownPosition,
+  isNameShared: boolean,
+): BundledPlace {
   const postcodes = sortMainPostcodeFirst(entry.codesPostaux ?? []);
   return {
     ...position,
     id: entry.code,
     communeCode: entry.code,
     streetName: null,
+    localityName: null,
     townName: entry.nom,
+    isNameShared,
     postcodes,
     population: entry.population ?? 0,
     words: [...getNameWords(entry.nom), ...postcodes],

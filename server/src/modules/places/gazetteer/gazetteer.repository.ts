@@ -1,13 +1,17 @@
-import { sql } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../../../database/database.js';
-import { gazetteerVersions } from '../../../database/schema/places.js';
+import { gazetteerVersions, places } from '../../../database/schema/places.js';
+import type { PlaceRow } from '../places.repository.js';
 import type { BundledPlace } from './bundled-places.js';
 import type { StreetTotals } from './street-batch.js';
 
 const MEAN_POSITION = sql`
   round(sum("latitudeSum") / nullif(sum("positionCount"), 0), 6) as latitude,
   round(sum("longitudeSum") / nullif(sum("positionCount"), 0), 6) as longitude`;
+
+/** A street's id starts with the INSEE code of its town or district. */
+const STREET_TOWN_ID = sql`left(street.id, 5)`;
 
 /** Bulk writes to the gazetteer. Each method expects the caller's transaction. */
 export class GazetteerRepository {
@@ -28,26 +32,36 @@ export class GazetteerRepository {
     await this.database.executor.insert(gazetteerVersions).values({ version });
   }
 
-  /** Keeps what an import supplied: its streets, and its positions over approximate ones. */
+  listTowns(): Promise<PlaceRow[]> {
+    return this.database.executor.select().from(places).where(isNull(places.streetName));
+  }
+
+  /** Replaces the towns, and keeps the streets that are already there. */
   async upsertBundledPlaces(bundledPlaces: BundledPlace[]): Promise<void> {
     await this.database.executor.execute(sql`
-      insert into places (id, commune_code, street_name, town_name, postcodes, population,
-                          latitude, longitude, is_approximate, words)
-      select id, "communeCode", "streetName", "townName", postcodes, population,
-             latitude, longitude, "isApproximate", array_to_tsvector(words)
+      insert into places (id, commune_code, street_name, locality_name, town_name, is_name_shared,
+                          postcodes, population, latitude, longitude, is_approximate,
+                          is_bundled_estimate, words)
+      select id, "communeCode", "streetName", "localityName", "townName", "isNameShared",
+             postcodes, population, latitude, longitude, "isApproximate",
+             "isApproximate" and "streetName" is null, array_to_tsvector(words)
       from json_to_recordset(${JSON.stringify(bundledPlaces)}) as bundled (
-        id text, "communeCode" text, "streetName" text, "townName" text, postcodes text[],
-        population integer, latitude float8, longitude float8, "isApproximate" boolean, words text[]
+        id text, "communeCode" text, "streetName" text, "localityName" text, "townName" text,
+        "isNameShared" boolean, postcodes text[], population integer, latitude float8,
+        longitude float8, "isApproximate" boolean, words text[]
       )
       on conflict (id) do update set
         commune_code = excluded.commune_code,
+        locality_name = excluded.locality_name,
         town_name = excluded.town_name,
+        is_name_shared = excluded.is_name_shared,
         postcodes = excluded.postcodes,
         population = excluded.population,
         words = excluded.words,
-        latitude = case when excluded.is_approximate then places.latitude else excluded.latitude end,
-        longitude = case when excluded.is_approximate then places.longitude else excluded.longitude end,
-        is_approximate = places.is_approximate and excluded.is_approximate
+        latitude = excluded.latitude,
+        longitude = excluded.longitude,
+        is_approximate = excluded.is_approximate,
+        is_bundled_estimate = excluded.is_bundled_estimate
       where places.street_name is null`);
   }
 
@@ -65,22 +79,45 @@ export class GazetteerRepository {
       select * from json_populate_recordset(null::staged_streets, ${JSON.stringify(totals)})`);
   }
 
-  /** Moves each approximately positioned town to the mean of its addresses. Returns their count. */
+  /** Moves each town with an estimated position to the mean of its imported streets. Returns their count. */
   async correctTownPositions(): Promise<number> {
     const { rowCount } = await this.database.executor.execute(sql`
-      update places
-      set latitude = staged.latitude, longitude = staged.longitude, is_approximate = false
-      from (select "townId", ${MEAN_POSITION} from staged_streets group by "townId") as staged
-      where places.id = staged."townId" and places.is_approximate and staged.latitude is not null`);
+      update places as town
+      set latitude = mean.latitude, longitude = mean.longitude, is_approximate = false
+      from (
+        select ${STREET_TOWN_ID} as town_id,
+               round(avg(latitude::numeric), 6)::float8 as latitude,
+               round(avg(longitude::numeric), 6)::float8 as longitude
+        from places as street
+        where street_name is not null and not is_approximate
+        group by town_id
+      ) as mean
+      where town.id = mean.town_id and town.is_bundled_estimate
+        and (town.latitude, town.longitude, town.is_approximate) <> (mean.latitude, mean.longitude, false)`);
     return rowCount ?? 0;
+  }
+
+  /** Gives each street its town's name, and its position too if the street has none of its own. */
+  async copyTownsToStreets(): Promise<void> {
+    await this.database.executor.execute(sql`
+      update places as street
+      set town_name = town.town_name,
+          is_name_shared = town.is_name_shared,
+          latitude = case when street.is_approximate then town.latitude else street.latitude end,
+          longitude = case when street.is_approximate then town.longitude else street.longitude end
+      from places as town
+      where street.street_name is not null and town.id = ${STREET_TOWN_ID} and (
+        (street.town_name, street.is_name_shared) <> (town.town_name, town.is_name_shared)
+        or street.is_approximate and (street.latitude, street.longitude) <> (town.latitude, town.longitude)
+      )`);
   }
 
   /** Returns the number of streets that were added or changed. */
   async upsertStagedStreets(): Promise<number> {
     const { rowCount } = await this.database.executor.execute(sql`
-      insert into places (id, commune_code, street_name, town_name, postcodes, population,
-                          latitude, longitude, is_approximate, words)
-      select street.id, town.commune_code, street.name, town.town_name,
+      insert into places (id, commune_code, street_name, town_name, is_name_shared, postcodes,
+                          population, latitude, longitude, is_approximate, words)
+      select street.id, town.commune_code, street.name, town.town_name, town.is_name_shared,
              coalesce(street.postcodes, town.postcodes), commune.population,
              coalesce(street.latitude, town.latitude), coalesce(street.longitude, town.longitude),
              street.latitude is null, array_to_tsvector(street.words)

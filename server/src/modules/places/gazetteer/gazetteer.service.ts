@@ -1,15 +1,17 @@
 import type { Database } from '../../../database/database.js';
-import { readAddressFile } from './address-file.js';
+import { type AddressRow, readAddressFile } from './address-file.js';
 import { buildBundledPlaces } from './bundled-places.js';
 import { computeBundledVersion, readCommunes } from './bundled-sources.js';
 import { GazetteerRepository } from './gazetteer.repository.js';
 import { StreetBatch } from './street-batch.js';
+import { listTownCorrections, type TownCorrection } from './town-corrections.js';
 
 export interface FileProgress {
   filePath: string;
   rowCount: number;
-  /** Rows with no street name, or whose INSEE code is not a commune of metropolitan France. */
   skippedRowCount: number;
+  /** Each reason for which a row was skipped. */
+  skipReasons: string[];
 }
 
 interface ImportResult {
@@ -29,19 +31,28 @@ export class GazetteerService {
     this.repository = new GazetteerRepository(database);
   }
 
-  /** Loads the bundled towns and starter streets, unless this version of them is already loaded. */
-  async loadBundledGazetteer(): Promise<void> {
+  /**
+   * Loads the bundled towns and starter streets, unless this version of them is already loaded.
+   * Returns how the towns of the previous version have changed.
+   */
+  async loadBundledGazetteer(): Promise<TownCorrection[]> {
     const version = await computeBundledVersion();
     if ((await this.repository.findLoadedVersion()) === version) {
-      return;
+      return [];
     }
 
     const bundledPlaces = await buildBundledPlaces();
-    await this.database.runInTransaction(async () => {
+    return this.database.runInTransaction(async () => {
       await this.repository.lockGazetteer();
+      const previousTowns = await this.repository.listTowns();
       await this.repository.upsertBundledPlaces(bundledPlaces);
       await this.repository.refreshDictionary();
+      await this.repository.correctTownPositions();
+      await this.repository.copyTownsToStreets();
       await this.repository.saveLoadedVersion(version);
+      return previousTowns.length === 0
+        ? []
+        : listTownCorrections(previousTowns, await this.repository.listTowns());
     });
   }
 
@@ -54,11 +65,14 @@ export class GazetteerService {
     return this.database.runInTransaction(async () => {
       await this.repository.lockGazetteer();
       await this.repository.createStagingTable();
+      const results: FileProgress[] = [];
       for (const filePath of filePaths) {
-        await this.stageFile(filePath, townIds, onProgress);
+        results.push(await this.stageFile(filePath, townIds, onProgress));
       }
-      const correctedTownCount = await this.repository.correctTownPositions();
+      assertSomeRowStaged(results);
       const changedStreetCount = await this.repository.upsertStagedStreets();
+      const correctedTownCount = await this.repository.correctTownPositions();
+      await this.repository.copyTownsToStreets();
       await this.repository.hideSupersededStreets();
       await this.repository.refreshDictionary();
       return { changedStreetCount, correctedTownCount };
@@ -69,13 +83,16 @@ export class GazetteerService {
     filePath: string,
     townIds: Map<string, string>,
     onProgress?: ProgressListener,
-  ): Promise<void> {
+  ): Promise<FileProgress> {
     const batch = new StreetBatch();
+    const skipReasons = new Set<string>();
     let rowCount = 0;
     let skippedRowCount = 0;
-    const flushBatch = async (): Promise<void> => {
+    const flushBatch = async (): Promise<FileProgress> => {
       await this.repository.stageStreets(batch.drainTotals());
-      onProgress?.({ filePath, rowCount, skippedRowCount });
+      const progress = { filePath, rowCount, skippedRowCount, skipReasons: [...skipReasons] };
+      onProgress?.(progress);
+      return progress;
     };
 
     for await (const address of readAddressFile(filePath)) {
@@ -84,12 +101,28 @@ export class GazetteerService {
       rowCount += 1;
       if (!isAdded) {
         skippedRowCount += 1;
+        skipReasons.add(getSkipReason(address, townId));
       }
       if (batch.size >= STREET_BATCH_SIZE) {
         await flushBatch();
       }
     }
-    await flushBatch();
+    return flushBatch();
+  }
+}
+
+function getSkipReason({ inseeCode, streetName }: AddressRow, townId: string | undefined): string {
+  if (townId === undefined) {
+    return `code_insee is ${inseeCode === '' ? 'empty' : 'not a commune of metropolitan France'}`;
+  }
+  return `nom_voie ${streetName === '' ? 'is empty' : 'has no Latin letter or digit'}`;
+}
+
+/** One file may be skipped whole, since the national export has one for each overseas department. */
+function assertSomeRowStaged(results: FileProgress[]): void {
+  const reasons = new Set(results.flatMap((result) => result.skipReasons));
+  if (reasons.size > 0 && results.every((result) => result.skippedRowCount === result.rowCount)) {
+    throw new Error(`Every row was skipped: ${[...reasons].join('; ')}.`);
   }
 }
 

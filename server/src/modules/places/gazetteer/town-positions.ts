@@ -1,118 +1,107 @@
-import { getNameWords } from '../place-words.js';
-import type { EtalabCommune, GeoNamesLocality } from './bundled-sources.js';
+import {
+  type Coordinates,
+  measureDistanceKm,
+  projectCoordinates,
+} from '../../../common/coordinates.js';
+import type { EtalabCommune } from './bundled-sources.js';
+import { groupByKeys } from './group-by-keys.js';
+import type { LocalityIndex } from './locality-index.js';
+import supplementaryPositions from './supplementary-positions.json' with { type: 'json' };
 
-export interface TownPosition {
-  latitude: number;
-  longitude: number;
+export interface TownPosition extends Coordinates {
   isApproximate: boolean;
 }
 
-/** Looks up GeoNames positions by INSEE code and by name. */
-export class LocalityIndex {
-  private readonly byInseeCode: Map<string, GeoNamesLocality[]>;
-  private readonly byNameKey: Map<string, GeoNamesLocality[]>;
+/** GeoNames gives a few communes the position of a distant hamlet of the same name. */
+const MAX_NEIGHBOUR_DISTANCE_KM = 15;
 
-  constructor(localities: GeoNamesLocality[]) {
-    const largestFirst = localities.toSorted(
-      (first, second) => second.population - first.population,
-    );
-    this.byInseeCode = groupByKeys(largestFirst, (locality) => [locality.inseeCode]);
-    this.byNameKey = groupByKeys(largestFirst, (locality) => [
-      buildNameKey(locality.departmentCode, locality.name),
-    ]);
-  }
-
-  /** A commune can contain several localities: its namesake is preferred, then the largest. */
-  findByCode(commune: EtalabCommune): TownPosition | undefined {
-    const codes = [commune.code, ...(commune.anciensCodes ?? [])];
-    const localities = codes.flatMap((code) => this.byInseeCode.get(code) ?? []);
-    const namesake = this.listNamesakes(commune).find((locality) => localities.includes(locality));
-    return toPosition(namesake ?? localities[0]);
-  }
-
-  findByName(commune: EtalabCommune): TownPosition | undefined {
-    return toPosition(this.listNamesakes(commune)[0]);
-  }
-
-  private listNamesakes(commune: EtalabCommune): GeoNamesLocality[] {
-    return this.byNameKey.get(buildNameKey(commune.departement, commune.nom)) ?? [];
-  }
-}
+const SUPPLEMENTARY_POSITIONS = new Map(
+  supplementaryPositions.map(({ code, lat, lon }) => [
+    code,
+    { latitude: lat, longitude: lon, isApproximate: true },
+  ]),
+);
 
 /**
- * Returns the position of each commune by INSEE code. One that GeoNames lacks is positioned at the
- * mean of the communes that share its postcode, else its intercommunality, else its department.
+ * Returns the position of each commune by INSEE code. One that no source locates is positioned at
+ * the mean of the communes that share its postcode, else its intercommunality, else its department.
  */
 export function locateCommunes(
   communes: EtalabCommune[],
   intercommunalities: string[][],
   localities: LocalityIndex,
-): Map<string, TownPosition> {
-  const exactPositions = new Map(
-    communes.map((commune) => [
-      commune.code,
-      localities.findByCode(commune) ?? localities.findByName(commune),
-    ]),
-  );
+): Map<string, TownPosition | undefined> {
   const byPostcode = groupByKeys(communes, (commune) => commune.codesPostaux ?? []);
   const byDepartment = groupByKeys(communes, (commune) => [commune.departement]);
   const intercommunalitiesByMember = groupByKeys(intercommunalities, (memberCodes) => memberCodes);
 
   const listCodes = (group: EtalabCommune[] = []): string[] => group.map((commune) => commune.code);
-  const estimatePosition = (codes: string[] = []): TownPosition | undefined =>
-    averagePositions(codes.flatMap((code) => exactPositions.get(code) ?? []));
+  const listPostcodeMembers = ({ codesPostaux = [] }: EtalabCommune): string[] =>
+    codesPostaux.flatMap((postcode) => listCodes(byPostcode.get(postcode)));
+  const listIntercommunalityMembers = ({ code }: EtalabCommune): string[] =>
+    intercommunalitiesByMember.get(code)?.flat() ?? [];
+  const mapCommunes = <Value>(getValue: (commune: EtalabCommune) => Value): Map<string, Value> =>
+    new Map(communes.map((commune) => [commune.code, getValue(commune)]));
 
-  const positions = new Map<string, TownPosition>();
-  for (const { code, codesPostaux = [], departement } of communes) {
-    const position =
-      exactPositions.get(code) ??
-      estimatePosition(codesPostaux.flatMap((postcode) => listCodes(byPostcode.get(postcode)))) ??
-      estimatePosition(intercommunalitiesByMember.get(code)?.flat()) ??
-      estimatePosition(listCodes(byDepartment.get(departement)));
-    if (position) {
-      positions.set(code, position);
-    }
-  }
-  return positions;
-}
+  const firstCandidates = mapCommunes((commune) => localities.listCandidates(commune)[0]);
+  const knownPositions = mapCommunes((commune) => {
+    const listNeighbours = (codes: string[]): Coordinates[] =>
+      codes
+        .filter((code) => code !== commune.code)
+        .flatMap((code) => firstCandidates.get(code) ?? []);
+    const postcodeNeighbours = listNeighbours(listPostcodeMembers(commune));
+    // A commune with a postcode of its own, such as an island, may be far from every other.
+    const neighbours =
+      postcodeNeighbours.length === 0
+        ? []
+        : [...postcodeNeighbours, ...listNeighbours(listIntercommunalityMembers(commune))];
+    return (
+      findPlausiblePosition(localities.listCandidates(commune), neighbours) ??
+      SUPPLEMENTARY_POSITIONS.get(commune.code)
+    );
+  });
 
-/** Gives GeoNames' `Lyon 02` and Etalab's `Lyon 2e Arrondissement` the same key. */
-function buildNameKey(departmentCode: string, name: string): string {
-  const words = getNameWords(name).filter((word) => word !== 'arrondissement');
-  return [departmentCode, ...words.map((word) => word.replace(/^0/, ''))].join(' ');
-}
-
-function toPosition(locality: GeoNamesLocality | undefined): TownPosition | undefined {
-  return (
-    locality && { latitude: locality.latitude, longitude: locality.longitude, isApproximate: false }
+  const estimatePosition = (codes: string[]): TownPosition | undefined =>
+    averagePositions(codes.flatMap((code) => knownPositions.get(code) ?? []));
+  return mapCommunes(
+    (commune) =>
+      knownPositions.get(commune.code) ??
+      estimatePosition(listPostcodeMembers(commune)) ??
+      estimatePosition(listIntercommunalityMembers(commune)) ??
+      estimatePosition(listCodes(byDepartment.get(commune.departement))),
   );
+}
+
+/** Returns the first of `candidates` that is near one of `neighbours`, or the first if there are none. */
+export function findPlausiblePosition(
+  candidates: Coordinates[],
+  neighbours: Coordinates[],
+): TownPosition | undefined {
+  const match = candidates.find(
+    (candidate) =>
+      neighbours.length === 0 ||
+      neighbours.some(
+        (neighbour) => measureSeparationKm(candidate, neighbour) <= MAX_NEIGHBOUR_DISTANCE_KM,
+      ),
+  );
+  return match && { latitude: match.latitude, longitude: match.longitude, isApproximate: false };
+}
+
+export function measureSeparationKm(first: Coordinates, second: Coordinates): number {
+  return measureDistanceKm(projectCoordinates(first), projectCoordinates(second));
 }
 
 function averagePositions(positions: TownPosition[]): TownPosition | undefined {
   if (positions.length === 0) {
     return undefined;
   }
-  const averageAxis = (axis: 'latitude' | 'longitude'): number =>
-    Number(
-      (positions.reduce((total, position) => total + position[axis], 0) / positions.length).toFixed(
-        5,
-      ),
-    );
+  const averageAxis = (axis: keyof Coordinates): number => {
+    const total = positions.reduce((sum, position) => sum + position[axis], 0);
+    return Number((total / positions.length).toFixed(5));
+  };
   return {
     latitude: averageAxis('latitude'),
     longitude: averageAxis('longitude'),
     isApproximate: true,
   };
-}
-
-function groupByKeys<Item>(items: Item[], getKeys: (item: Item) => string[]): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    for (const key of getKeys(item)) {
-      const group = groups.get(key) ?? [];
-      group.push(item);
-      groups.set(key, group);
-    }
-  }
-  return groups;
 }
