@@ -1,8 +1,5 @@
-/** "Karim B." gives "KB". */
+/** "Karim B." gives "KB". A word with no letter, such as an emoji, has no initial. */
 export function getInitials(displayName: string): string {
-  const words = displayName.trim().split(/\s+/, 2);
-  return words
-    .map((word) => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
+  const initials = displayName.split(/\s+/).flatMap((word) => /\p{Letter}/u.exec(word)?.[0] ?? []);
+  return initials.slice(0, 2).join('').toUpperCase() || '?';
 }

@@ -11,6 +11,9 @@ it.each([
   ['60 €', 6000],
   ['€60', 6000],
   ['60,', 6000],
+  ['12€50', 1250],
+  ['1 200 euros 05', 120_005],
+  ['\u202D１２\u200B', 1200],
 ])('reads "%s" as %i cents', (text, value) => {
   expect(parseCents(text)).toEqual({ value });
 });

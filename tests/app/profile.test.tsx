@@ -26,7 +26,7 @@ async function getStoredAccount({ client }: TestUser) {
 it('sets up a professional profile with a photo', async () => {
   const user = await startSetup();
   await pressControl('Professional', 'radio');
-  await typeText('Company ID', '123 456 789');
+  await typeText('Company ID', '123 456 782');
   await addGalleryPhoto();
   await screen.findByText('Change photo');
 
@@ -35,7 +35,7 @@ it('sets up a professional profile with a photo', async () => {
   expect(await getStoredAccount(user)).toMatchObject({
     displayName: 'Camille R.',
     phone: '+33639981234',
-    companyId: '123 456 789',
+    companyId: '123456782',
     photoId: expect.any(String),
     vehicle: null,
   });

@@ -14,17 +14,18 @@ interface PlaceRowProps {
 }
 
 export function PlaceRow({ place, icon, onPress }: PlaceRowProps): ReactNode {
-  const { label, houseNumber, streetName, townName, postcodes } = place;
+  const { label, houseNumber, streetName, localityName, townName, areaCode } = place;
+  const nameInTown = streetName ? `${houseNumber ?? ''} ${streetName}`.trim() : localityName;
   return (
     <Touchable aria-label={label} onPress={onPress}>
       <Row gap="md">
         <IconDisc icon={icon} />
         <Column grow>
           <AppText weight="medium">
-            {streetName ? `${houseNumber ?? ''} ${streetName}`.trim() : townName}
+{nameInTown ?? townName}
           </AppText>
           <AppText variant="small" color="muted">
-            {[streetName && townName, postcodes[0]].filter(Boolean).join(' · ')}
+            {nameInTown ? `${townName} · ${areaCode}` : areaCode}
           </AppText>
         </Column>
       </Row>

@@ -9,6 +9,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
 import { TextBox } from '../form/TextBox';
+import { Notice } from '../Notice';
 import { Overlay } from '../Overlay';
 import { QueryFallback } from '../QueryView';
 import { Screen } from '../Screen';
@@ -99,6 +100,9 @@ function PlaceSearchBody({ townsOnly, onSelect, onClose }: PlaceSearchProps): Re
           onPress={() => selectPlace(place)}
         />
       ))}
+      {isSearching && query.data?.hasMoreMatches && (
+        <Notice tone="neutral" icon="search" message={t('common.places.moreMatches')} />
+      )}
     </ScreenBody>
   );
 }

@@ -15,8 +15,8 @@ export function TownField({ value, onChange, ...fieldProps }: TownFieldProps): R
       {...fieldProps}
       townsOnly
       valueText={value?.label}
-      onSelect={({ townName, latitude, longitude }) =>
-        onChange({ label: townName, latitude, longitude })
+      onSelect={({ townLabel, latitude, longitude }) =>
+        onChange({ label: townLabel, latitude, longitude })
       }
     />
   );

@@ -91,6 +91,7 @@ export const common = {
     recent: 'Recent',
     prompt: 'Where to?',
     promptHint: 'Start typing to search anywhere in mainland France and Corsica.',
+    moreMatches: 'More places match. Add the name or the postcode.',
     noResult: 'No place found',
     noResultHint: 'Check the spelling, or try the town or its postcode.',
   },

@@ -94,6 +94,7 @@ export const common: typeof english = {
     recent: 'Récents',
     prompt: 'Quel endroit ?',
     promptHint: 'Saisissez quelques lettres pour chercher partout en France métropolitaine.',
+    moreMatches: 'D’autres lieux correspondent. Ajoutez le nom ou le code postal.',
     noResult: 'Aucun lieu trouvé',
     noResultHint: 'Vérifiez l’orthographe, ou essayez la ville ou son code postal.',
   },

@@ -90,6 +90,7 @@ function upgradeStop(stop: V1.PrivateStop): Api.PrivateStop {
 function upgradeUser(user: V1.PublicUser): Api.PublicUser {
   return {
     ...user,
+    hasProBadge: false,
   };
 }
 

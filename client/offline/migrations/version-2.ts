@@ -21,6 +21,8 @@ const UPGRADES_BY_OPERATION: Record<string, (data: never) => unknown> = {
 
 /** Drops every other cached response. Queues and message drafts have the same format in both versions. */
 export async function migrateToVersion2(): Promise<void> {
+  // They hold positions that the gazetteer has since corrected.
+  await deleteUserValues(['recent-places']);
   for (const key of await listUserKeys('query/')) {
     await upgradeQuery(key).catch(() => deleteUserValues([key]));
   }

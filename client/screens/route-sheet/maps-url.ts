@@ -7,8 +7,9 @@ type Address = Pick<
   'addressLine' | 'postcode' | 'townName' | 'latitude' | 'longitude' | 'isApproximate'
 >;
 
+/** Formats `82400 Valence`, or `Valence (82)` when the postcode is unknown. */
 export function formatTown({ postcode, townName }: Address): string {
-  return postcode ? `${postcode} ${townName}` : townName;
+  return postcode ? `${postcode} ${townName.replace(/ \(\w{2}\)$/, '')}` : townName;
 }
 
 /**

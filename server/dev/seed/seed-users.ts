@@ -29,7 +29,7 @@ export async function seedUsers(seeder: Seeder): Promise<SeedUsers> {
     sender: await seeder.createUser('Camille R.'),
     driver: await seeder.createUser('Karim B.', {
       accountType: 'professional',
-      companyId: '123 456 782 00010',
+      companyId: '12345678200010',
       vehicle: smallVan,
     }),
     agent: await seeder.server.app.get(UsersRepository).updateUser(agent.id, { isAgent: true }),

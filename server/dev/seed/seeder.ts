@@ -95,7 +95,7 @@ export class Seeder {
   }
 
   async findTown(name: string): Promise<Place> {
-    const [town] = await this.server.app
+    const { items: [town] } = await this.server.app
       .get(PlacesService)
       .searchPlaces({ q: name, townsOnly: true });
     assert(town, `The gazetteer has no town named ${name}.`);

@@ -1,34 +1,54 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { domainToASCII } from 'node:url';
+
 import { z } from 'zod';
 
-/** Trimmed user text. PostgreSQL can store neither NUL nor a lone surrogate. */
-export const textSchema = z
-  .string()
-  .overwrite((text) => text.replaceAll('\0', '').toWellFormed())
-  .trim();
+import { parseCompanyId } from './company-id.js';
+import { parsePhoneNumber } from './phone-number.js';
+import { normalizeIdentifier, normalizeProse } from './typed-text.js';
+
+export const textSchema = z.string().overwrite(normalizeProse);
+
+/** Text that is shown on one line, such as a name or a title. */
+export const lineSchema = textSchema.overwrite((text) => text.replace(/\s+/g, ' '));
+
+const identifierSchema = z.string().overwrite(normalizeIdentifier);
 
 export const idSchema = z.uuid().toLowerCase();
 
 export const centsSchema = z.int32().min(0);
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email('invalid_email'));
+/** The output has its domain in Punycode, as SMTP needs it. */
+export const emailSchema = identifierSchema
+  .toLowerCase()
+  .overwrite((text) =>
+    text
+      .replace(/^(mailto:|<)|>$/g, '')
+      .replace(/(?<=@)[\p{Letter}\d.-]{1,253}$/u, (domain) => domainToASCII(domain)),
+  )
+  .max(254)
+  .pipe(z.email('invalid_email'));
 
-/** A phone number as typed, French unless it has a country prefix; the output is E.164. */
-export const phoneSchema = z
-  .string()
-  .max(30)
-  .transform((text, context) => {
-    const phoneNumber = parsePhoneNumberFromString(text, 'FR');
-    if (!phoneNumber?.isValid()) {
-      context.addIssue('invalid_phone');
-      return z.NEVER;
-    }
-    return String(phoneNumber.number);
-  });
+export const phoneSchema = identifierSchema.max(30).transform((text, context) => {
+  const phoneNumber = parsePhoneNumber(text);
+  if (phoneNumber === undefined) {
+    context.addIssue('invalid_phone');
+    return z.NEVER;
+  }
+  return phoneNumber;
+});
+
+/** An empty field gives null. */
+export const companyIdSchema = identifierSchema.max(30).transform((text, context) => {
+  const companyId = text === '' ? null : parseCompanyId(text);
+  if (companyId === undefined) {
+    context.addIssue('invalid_company_id');
+    return z.NEVER;
+  }
+  return companyId;
+});
 
 export function createCodeSchema(digitCount: number): z.ZodString {
-  return z
-    .string()
+  return identifierSchema
     .overwrite((code) => code.replace(/[\s-]/g, ''))
     .length(digitCount)
     .regex(/^\d*$/);

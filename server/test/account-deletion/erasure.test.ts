@@ -20,7 +20,7 @@ import { setPayoutAccount } from '../support/wallets.js';
 
 useTestServer();
 
-const PROFILE = { displayName: 'Ysaline Q.', phone: '+33639987001', companyId: 'SIREN-770001' };
+const PROFILE = { displayName: 'Ysaline Q.', phone: '+33639987001', companyId: '35600000049837' };
 const PICKUP = {
   addressLine: '91 impasse des Grillons',
   contactName: 'Barnabé Voisin',

@@ -84,3 +84,10 @@ it.each([
   const sender = await createUser(columns);
   expect((await sender.post('/parcels', buildParcelForm())).body.code).toBe(expectedCode);
 });
+
+it('shows the department of a town whose name is shared', async () => {
+  const pickup = { placeId: '82186', addressLine: '1 place Nationale' };
+  const { body } = await (await createUser()).post('/parcels', buildParcelForm({ pickup }));
+
+  expect(body.pickupTown).toBe('Valence (82)');
+});

@@ -39,7 +39,8 @@ function findPlace(id: string) {
 }
 
 async function searchLabels(q: string) {
-  return (await server.app.get(PlacesService).searchPlaces({ q })).map((place) => place.label);
+  const { items } = await server.app.get(PlacesService).searchPlaces({ q });
+  return items.map((place) => place.label);
 }
 
 describe('address import', () => {
@@ -122,6 +123,19 @@ describe('address import', () => {
     expect(await findPlace('80829')).toMatchObject({ latitude: 49.8, isApproximate: false });
   });
 
+  it("corrects a village's position that an earlier import set", async () => {
+    await importFile(buildCsv('1;Rue du Lavoir;21290;21063;2.00;44.00'));
+    await importFile(buildCsv('1;Rue du Lavoir;21290;21063;4.95;47.70'));
+
+    expect(await findPlace('21063')).toMatchObject({ latitude: 47.7, longitude: 4.95 });
+  });
+
+  it('skips a line of only spaces', async () => {
+    const result = await importFile(buildCsv('  \t ', '1;Rue des Charmes;37400;37003;0.98;47.40'));
+
+    expect(result.changedStreetCount).toBe(1);
+  });
+
   it('keeps a corrected position when the bundled gazetteer is reloaded', async () => {
     await importFile(buildCsv('1;Rue Basse;70120;70450;5.73;47.75'));
     await server.database.executor.delete(gazetteerVersions);
@@ -152,7 +166,7 @@ describe('address import', () => {
 
     await createGazetteer().importAddressFiles([filePath], onProgress);
 
-    expect(onProgress).toHaveBeenLastCalledWith({ filePath, rowCount: 2, skippedRowCount: 1 });
+    expect(onProgress).toHaveBeenLastCalledWith({ filePath, rowCount: 2, skippedRowCount: 1, skipReasons: ['code_insee is not a commune of metropolitan France'] });
   });
 });
 
@@ -167,6 +181,20 @@ describe('address import of a wrong file', () => {
     await expect(importFile(buildCsv('1;Rue des Lilas;37400;37003;0.98;6703000'))).rejects.toThrow(
       'line 2: lat is "6703000"',
     );
+  });
+
+  it.each(['0;0', '47.40;0.98'])('refuses the position %s, outside France', async (position) => {
+    await expect(importFile(buildCsv(`1;Rue des Lilas;37400;37003;${position}`))).rejects.toThrow(
+      /line 2: lat is .* in metropolitan France/,
+    );
+  });
+
+  it.each([
+    ['1;;37400;37003;0.98;47.40', 'nom_voie is empty'],
+    ['1;Улица;37400;37003;0.98;47.40', 'nom_voie has no Latin letter or digit'],
+    ['1;Rue des Lilas;37400;;0.98;47.40', 'code_insee is empty'],
+  ])('names the cause when the only row, %s, is skipped', async (row, cause) => {
+    await expect(importFile(buildCsv(row))).rejects.toThrow(`Every row was skipped: ${cause}.`);
   });
 
   it('refuses text that is not UTF-8', async () => {

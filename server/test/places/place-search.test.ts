@@ -40,8 +40,54 @@ describe('town search', () => {
     ['Paris XVII', 'Paris 17e (75017)'],
     ['paris 1', 'Paris 1er (75001)'],
     ['75017', 'Paris 17e (75017)'],
+    ['75 011', 'Paris 11e (75011)'],
+    ['Isola 2000', 'Isola (06420)'],
+    ['Courchevel 1850', 'Courchevel (73600)'],
+    ['vienne isère', 'Vienne (38200)'],
+    ['Valence, Tarn-et-Garonne', 'Valence (82400)'],
+    ['06160 Juan-les-Pins', 'Juan-les-Pins, Antibes (06160)'],
+    ['La Défense', 'La Défense, Puteaux (92800)'],
+    ['Lomme', 'Lomme (59)'],
+    ['Saint-Étienne-en-Dévoluy', 'Saint-Étienne-en-Dévoluy, Dévoluy (05250)'],
+    ['93380 Pierrefitte-sur-Seine', 'Pierrefitte-sur-Seine (93380)'],
+    ['Lieu-dit Les Granges, 71250 Cluny', 'Cluny (71250)'],
   ])('lists first for "%s" the town %s', async (query, expectedLabel) => {
     expect(await getFirstLabel(query)).toBe(expectedLabel);
+  });
+
+  it.each([
+    ['92800 Paris La Défense', 'Puteaux'],
+    ['1 cours Valmy, 92800 Paris La Défense', 'Puteaux'],
+    ['34300 Le Cap', 'Agde'],
+  ])('prefers the exact postcode of "%s" to a partial name', async (query, townName) => {
+    expect((await searchPlaces(query))[0]).toMatchObject({ townName });
+  });
+
+  it('gives every result the typed postcode', async () => {
+    expect(await searchPlaces('69003')).toMatchObject([{ areaCode: '69003' }, { areaCode: '69003' }]);
+  });
+
+  it.each([
+    ['51300', true],
+    ['Sainte-Colombe', true],
+    ['51300 Vitry-le-François', false],
+  ])('answers "%s" with hasMoreMatches %s', async (q, hasMoreMatches) => {
+    expect((await user.get('/places').query({ q })).body).toMatchObject({ hasMoreMatches });
+  });
+
+  it('adds the department to a name that several towns have', async () => {
+    expect((await searchPlaces('82400 Valence'))[0].townLabel).toBe('Valence (82)');
+  });
+
+  it.each([
+    ['Paris 16e', 48.86, 2.28],
+    ["L'Île-d'Yeu", 46.73, -2.35],
+    ['Île-de-Sein', 48.04, -4.85],
+  ])('locates %s', async (query, latitude, longitude) => {
+    expect((await searchPlaces(query))[0]).toMatchObject({
+      latitude: expect.closeTo(latitude),
+      longitude: expect.closeTo(longitude),
+    });
   });
 
   it('completes an unfinished name', async () => {
@@ -92,7 +138,10 @@ describe('town search', () => {
       label: 'Mâcon (71000)',
       houseNumber: null,
       streetName: null,
+      localityName: null,
       townName: 'Mâcon',
+      townLabel: 'Mâcon',
+      areaCode: '71000',
       postcodes: ['71000'],
       latitude: expect.closeTo(46.31),
       longitude: expect.closeTo(4.83),
@@ -137,6 +186,9 @@ describe('address search', () => {
     '14 rue Carnto Mâcon',
     '14 rue CarnotMâcon',
     'Mâcon, 14 rue Carnot',
+    'rue Carnot 14, 71000 Mâcon',
+    '14 rue Carnot, 71000 Mâcon, 06 39 98 12 34',
+    'n°14 rue Carnot 71 000 Mâcon tél. +33 6 39 98 12 34 camille@example.com',
     'Camille Roux, 14 rue Carnot, 71000 Mâcon, France',
   ])('finds the street and keeps the house number of "%s"', async (query) => {
     expect(await getFirstLabel(query)).toBe('14 Rue Carnot, Mâcon (71000)');

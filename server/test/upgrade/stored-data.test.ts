@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { server } from '../support/test-server.js';
 import { createClient } from '../support/users.js';
@@ -64,4 +64,24 @@ it('lists a published parcel in a search', async () => {
     .get('/search/nearby')
     .query({ latitude: 46.43, longitude: 4.66, radiusKm: 5 });
   expect(body.items).toMatchObject([{ id: manifest.parcelIds.published }]);
+});
+
+describe('a town whose position is corrected', () => {
+  const PARIS_16 = { latitude: expect.closeTo(48.86), longitude: expect.closeTo(2.28) };
+
+  it('moves the stop of an open parcel', async () => {
+    const sender = getRecordedUser('sender');
+    const { body } = await sender.get(`/shipments/${manifest.parcelIds.acrossParis}`);
+    expect(body.pickup).toMatchObject(PARIS_16);
+  });
+
+  it('moves the end of an alert', async () => {
+    const { body } = await getRecordedUser('driver').get('/alerts');
+    expect(body.items[0].origin).toMatchObject(PARIS_16);
+  });
+
+  it('leaves another town that had the same point', async () => {
+    const { body } = await getRecordedUser('driver').get('/alerts');
+    expect(body.items[1].destination).toMatchObject({ label: 'Paris', longitude: 2.3488 });
+  });
 });

@@ -44,18 +44,41 @@ describe('display name', () => {
     expect(body.displayName).toBe(expectedName);
   });
 
-  it('refuses a blank name', async () => {
-    const { body } = await updateProfile(await createUser(), { displayName: '   ' });
+  it('refuses a name that poses as Hayon', async () => {
+    const { body } = await updateProfile(await createUser(), { displayName: 'Hayon support' });
+
+    expect(body.fieldErrors).toEqual([{ field: 'displayName', code: 'reserved_name' }]);
+  });
+
+  it.each(['   ', '\u3164\u3164'])('refuses the blank name %j', async (displayName) => {
+    const { body } = await updateProfile(await createUser(), { displayName });
 
     expect(body.fieldErrors).toEqual([{ field: 'displayName', code: 'too_short', limit: 2 }]);
   });
 });
 
 describe('company ID', () => {
+  it('is refused under its field when invalid', async () => {
+    const changes = { accountType: 'professional', companyId: 'pas de siret' };
+    const { body } = await updateProfile(await createUser(), changes);
+
+    expect(body.fieldErrors).toEqual([{ field: 'companyId', code: 'invalid_company_id' }]);
+  });
+
   it.each([
-    ['professional', '123 456 789', '123 456 789'],
+    ['123 456 782', true],
+    ['pas de siret', false],
+    [null, false],
+  ])('stored as %s sets hasProBadge to %s', async (companyId, hasProBadge) => {
+    const user = await createUser({ accountType: 'professional', companyId });
+
+    expect((await user.get(`/users/${user.id}`)).body).toMatchObject({ hasProBadge });
+  });
+
+  it.each([
+    ['professional', '123 456 782', '123456782'],
     ['professional', '', null],
-    ['individual', '123 456 789', null],
+    ['individual', '123 456 782', null],
   ])('of type %s stores "%s" as %s', async (accountType, companyId, expectedId) => {
     const { body } = await updateProfile(await createUser(), { accountType, companyId });
 

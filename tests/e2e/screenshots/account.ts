@@ -26,7 +26,7 @@ test('profile setup @main', async ({ app, page }) => {
   await app.pressControl('common.photos.add');
   await app.chooseGalleryPhoto();
   await app.pressControl('account.profile.accountTypes.professional');
-  await app.typeText('account.profile.companyId', '123 456 789');
+  await app.typeText('account.profile.companyId', '123 456 782');
   await captureWithText(app, 'account.profile.changePhoto', 'profile-setup-professional');
 
   await app.pressControl('common.vehicles.small_van');
@@ -38,6 +38,7 @@ test('account @main', async ({ app }) => {
   const driver = await createUser({
     displayName: 'Karim B.',
     accountType: 'professional',
+    companyId: '123 456 782',
     vehicle: { type: 'small_van', maxLengthCm: 200, maxVolumeM3: 2.5, maxLoadKg: 500 },
   });
   await createReviewedParcel({ stars: 5 }, { driver });

@@ -10,7 +10,7 @@ import { TextField } from '../ui/Field';
 import { ErrorNotice } from '../ui/Notice';
 
 const emailFormSchema = z.object({
-  email: z.string().trim().pipe(z.email('Enter a full e-mail address.')),
+  email: z.string().trim().includes('@', 'Enter a full e-mail address.'),
 });
 
 interface EmailFormProps {

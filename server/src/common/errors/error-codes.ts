@@ -67,6 +67,8 @@ export const FIELD_ERROR_CODES = [
   'too_short',
   'too_long',
   'invalid_email',
+  'invalid_company_id',
+  'reserved_name',
   'invalid_phone',
   'unknown_place',
   'outside_france',

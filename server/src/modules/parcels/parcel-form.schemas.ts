@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   calendarDateSchema,
   idSchema,
+  lineSchema,
   phoneSchema,
   textSchema,
 } from '../../common/field-schemas.js';
@@ -56,12 +57,12 @@ export const pinSchema = z
 export const stopFormSchema = z
   .object({
     placeId: placeIdSchema,
-    addressLine: textSchema.min(2).max(MAX_TEXT_LENGTHS.addressLine),
+    addressLine: lineSchema.min(2).max(MAX_TEXT_LENGTHS.addressLine),
     pin: pinSchema.nullable().default(null),
     floor: z.int().min(0).max(50).default(0),
     hasLift: z.boolean().default(false),
     hasCarryingHelp: z.boolean().default(false),
-    contactName: textSchema.max(MAX_TEXT_LENGTHS.contactName).nullable().default(null),
+    contactName: lineSchema.max(MAX_TEXT_LENGTHS.contactName).nullable().default(null),
     contactPhone: phoneSchema.nullable().default(null),
     instructions: textSchema.max(MAX_TEXT_LENGTHS.instructions).nullable().default(null),
     hours: doorHoursSchema.default([]),
@@ -70,7 +71,7 @@ export const stopFormSchema = z
 export type StopForm = z.output<typeof stopFormSchema>;
 
 export const parcelFormSchema = z.object({
-  title: textSchema.min(3).max(MAX_TEXT_LENGTHS.title),
+  title: lineSchema.min(3).max(MAX_TEXT_LENGTHS.title),
   description: textSchema.max(MAX_TEXT_LENGTHS.description).nullable().default(null),
   photoIds: photoIdsSchema.default([]),
   items: z

@@ -47,7 +47,7 @@ export class StopsService {
     const { latitude, longitude } = pin ?? place;
     return {
       ...fields,
-      townName: place.townName,
+      townName: place.townLabel,
       postcode: otherPostcodes.length === 0 ? postcode : null,
       latitude,
       longitude,

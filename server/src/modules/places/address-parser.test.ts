@@ -11,12 +11,15 @@ describe('parseAddress', () => {
     ['14BIS rue Carnot', '14 bis'],
     ['14-16 rue Carnot', '14-16'],
     ['14 r Carnot', '14'],
+    ['12/14 rue Carnot Mâcon', '12/14'],
+    ['rue Carnot 12, 71000 Mâcon', '12'],
+    ['rue de Lyon 12 bis Mâcon', '12 bis'],
     ['Mâcon, 14 rue Carnot', '14'],
   ])('reads the house number of "%s" as %s', (query, expectedNumber) => {
     expect(parseAddress(query).houseNumber).toBe(expectedNumber);
   });
 
-  it.each(['rue du 8 Mai 1945', '71000 Mâcon', '2ème Avenue', 'Lyon 2'])(
+  it.each(['rue du 8 Mai 1945', '71000 Mâcon', '2ème Avenue', 'Lyon 2', 'rue du 8 Mai 1945, Mâcon', 'Route Nationale 7, Orange', 'rue Mercière Lyon 2 69002'])(
     'finds no house number in "%s"',
     (query) => {
       expect(parseAddress(query).houseNumber).toBeNull();

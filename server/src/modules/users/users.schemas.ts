@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { idSchema, phoneSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
+import { companyIdSchema, idSchema, lineSchema, phoneSchema, timestampSchema } from '../../common/field-schemas.js';
 import { localeSchema } from '../../common/locale.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { accountTypeEnum, VEHICLE_TYPES } from '../../database/schema/users.js';
+import { isReservedName } from './reserved-names.js';
 
 const accountTypeSchema = z.enum(accountTypeEnum.enumValues).meta({ id: 'AccountType' });
 const vehicleTypeSchema = z.enum(VEHICLE_TYPES).meta({ id: 'VehicleType' });
@@ -21,12 +22,12 @@ export const vehiclePageSchema = createPageSchema(vehicleSchema).meta({ id: 'Veh
 
 export const profileFormSchema = z
   .object({
-    displayName: textSchema
-      .overwrite((name) => name.replace(/\s+/g, ' '))
+    displayName: lineSchema
       .min(2)
-      .max(40),
+      .max(40)
+      .refine((name) => !isReservedName(name), 'reserved_name'),
     accountType: accountTypeSchema,
-    companyId: textSchema.max(30).nullable().default(null),
+    companyId: companyIdSchema.nullable().default(null),
     phone: phoneSchema,
     photoId: idSchema.nullable().default(null),
     vehicle: vehicleSchema.nullable().optional().describe('Omit it to keep the current vehicle.'),
@@ -49,6 +50,7 @@ export const publicUserSchema = z
     displayName: z.string().nullable().describe('Null before Profile setup and after deletion.'),
     photoId: z.string().nullable(),
     accountType: accountTypeSchema,
+    hasProBadge: z.boolean().describe('A professional with a valid company ID.'),
     vehicleType: vehicleTypeSchema.nullable(),
     ratingAvg: z.number().nullable(),
     ratingCount: z.int(),

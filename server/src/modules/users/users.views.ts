@@ -1,3 +1,4 @@
+import { parseCompanyId } from '../../common/company-id.js';
 import type { UserRow } from '../../database/schema/users.js';
 import type { Account, PublicUser } from './users.schemas.js';
 
@@ -7,6 +8,8 @@ export function toPublicUser(user: UserRow): PublicUser {
     displayName: user.displayName,
     photoId: user.photoId,
     accountType: user.accountType,
+    // Only a professional has a `companyId`, but release 1.0 stored it unchecked.
+    hasProBadge: parseCompanyId(user.companyId ?? '') !== undefined,
     vehicleType: user.vehicle?.type ?? null,
     ratingAvg:
       user.ratingCount === 0 ? null : Math.round((user.ratingSum / user.ratingCount) * 10) / 10,
