@@ -21,9 +21,7 @@ export function PlaceRow({ place, icon, onPress }: PlaceRowProps): ReactNode {
       <Row gap="md">
         <IconDisc icon={icon} />
         <Column grow>
-          <AppText weight="medium">
-{nameInTown ?? townName}
-          </AppText>
+          <AppText weight="medium">{nameInTown ?? townName}</AppText>
           <AppText variant="small" color="muted">
             {nameInTown ? `${townName} · ${areaCode}` : areaCode}
           </AppText>

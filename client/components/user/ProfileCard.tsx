@@ -33,9 +33,7 @@ export function ProfileCard({
           <AppText role="heading" variant="heading" align="center">
             {user.displayName}
           </AppText>
-          {user.hasProBadge && (
-            <Badge tone="driver" label={t('common.user.professional')} />
-          )}
+          {user.hasProBadge && <Badge tone="driver" label={t('common.user.professional')} />}
         </Row>
       </Column>
       {children}

@@ -45,9 +45,7 @@ export function UserSummary({ user, tone, detail, hasChevron }: UserSummaryProps
           <AppText variant="subheading" numberOfLines={1}>
             {getUserName(user, t)}
           </AppText>
-          {user.hasProBadge && (
-            <Badge tone="driver" label={t('common.user.professional')} />
-          )}
+          {user.hasProBadge && <Badge tone="driver" label={t('common.user.professional')} />}
         </Row>
         <Row gap="xs">
           {rating && <Star />}

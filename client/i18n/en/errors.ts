@@ -62,7 +62,8 @@ export const fieldErrors: Record<
   too_short: 'Use at least %{limit} characters.',
   too_long: 'Use at most %{limit} characters.',
   invalid_email: 'Enter an e-mail address, like camille@example.com.',
-  invalid_company_id: 'Check the number: a SIREN has 9 digits, a SIRET 14, and a VAT number starts with FR.',
+  invalid_company_id:
+    'Check the number: a SIREN has 9 digits, a SIRET 14, and a VAT number starts with FR.',
   reserved_name: 'People could take this name for Hayon’s. Use your own.',
   invalid_phone: 'Enter a phone number, like 06 39 98 12 34.',
   outside_france: 'Choose a place in mainland France or Corsica.',

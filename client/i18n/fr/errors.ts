@@ -60,7 +60,8 @@ export const fieldErrors: typeof english.fieldErrors = {
   too_short: '%{limit} caractères minimum.',
   too_long: '%{limit} caractères maximum.',
   invalid_email: 'Saisissez une adresse e-mail, comme camille@example.com.',
-  invalid_company_id: 'Vérifiez le numéro : un SIREN a 9 chiffres, un SIRET 14, et un numéro de TVA commence par FR.',
+  invalid_company_id:
+    'Vérifiez le numéro : un SIREN a 9 chiffres, un SIRET 14, et un numéro de TVA commence par FR.',
   reserved_name: 'Ce nom pourrait passer pour celui de Hayon. Utilisez le vôtre.',
   invalid_phone: 'Saisissez un numéro, comme 06 39 98 12 34.',
   outside_france: 'Choisissez un lieu en France métropolitaine.',

@@ -1,7 +1,12 @@
 import { suggestAddressLine } from './address-line';
 
 it("uses the gazetteer's spelling of a known street", () => {
-  const street = { houseNumber: '14', streetName: 'Rue Carnot', localityName: null, townName: 'Mâcon' };
+  const street = {
+    houseNumber: '14',
+    streetName: 'Rue Carnot',
+    localityName: null,
+    townName: 'Mâcon',
+  };
   expect(suggestAddressLine(street, '14 r carnot macon')).toBe('14 Rue Carnot');
 });
 

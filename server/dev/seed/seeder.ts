@@ -95,9 +95,9 @@ export class Seeder {
   }
 
   async findTown(name: string): Promise<Place> {
-    const { items: [town] } = await this.server.app
-      .get(PlacesService)
-      .searchPlaces({ q: name, townsOnly: true });
+    const {
+      items: [town],
+    } = await this.server.app.get(PlacesService).searchPlaces({ q: name, townsOnly: true });
     assert(town, `The gazetteer has no town named ${name}.`);
     return town;
   }

@@ -6,7 +6,10 @@ const COMPANY_ID_PATTERN = /^(?:FR(?<vatKey>[\dA-Z]{2})(?=\d{9}$))?(?<siren>\d{9
 
 /** Returns a valid SIREN, SIRET or French VAT number without its separators. */
 export function parseCompanyId(text: string): string | undefined {
-  const companyId = text.toUpperCase().replace(/[\s.-]/g, '').replace(LABEL_PATTERN, '');
+  const companyId = text
+    .toUpperCase()
+    .replace(/[\s.-]/g, '')
+    .replace(LABEL_PATTERN, '');
   const { vatKey, siren, site } = COMPANY_ID_PATTERN.exec(companyId)?.groups ?? {};
   const isValid =
     siren !== undefined &&

@@ -166,7 +166,12 @@ describe('address import', () => {
 
     await createGazetteer().importAddressFiles([filePath], onProgress);
 
-    expect(onProgress).toHaveBeenLastCalledWith({ filePath, rowCount: 2, skippedRowCount: 1, skipReasons: ['code_insee is not a commune of metropolitan France'] });
+    expect(onProgress).toHaveBeenLastCalledWith({
+      filePath,
+      rowCount: 2,
+      skippedRowCount: 1,
+      skipReasons: ['code_insee is not a commune of metropolitan France'],
+    });
   });
 });
 

@@ -64,7 +64,10 @@ describe('town search', () => {
   });
 
   it('gives every result the typed postcode', async () => {
-    expect(await searchPlaces('69003')).toMatchObject([{ areaCode: '69003' }, { areaCode: '69003' }]);
+    expect(await searchPlaces('69003')).toMatchObject([
+      { areaCode: '69003' },
+      { areaCode: '69003' },
+    ]);
   });
 
   it.each([

@@ -44,7 +44,11 @@ test('shipment with offers @main', async ({ app }) => {
   await createReview({ client: sender.client, path, body: { stars: 5 } });
   const parcel = await createOfferedParcel({ driver });
   await sendOffer(
-    await createUser({ displayName: 'Julie M.', accountType: 'professional', companyId: '123456782' }),
+    await createUser({
+      displayName: 'Julie M.',
+      accountType: 'professional',
+      companyId: '123456782',
+    }),
     parcel,
     {
       priceCents: 7000,

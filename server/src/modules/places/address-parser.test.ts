@@ -19,12 +19,17 @@ describe('parseAddress', () => {
     expect(parseAddress(query).houseNumber).toBe(expectedNumber);
   });
 
-  it.each(['rue du 8 Mai 1945', '71000 Mâcon', '2ème Avenue', 'Lyon 2', 'rue du 8 Mai 1945, Mâcon', 'Route Nationale 7, Orange', 'rue Mercière Lyon 2 69002'])(
-    'finds no house number in "%s"',
-    (query) => {
-      expect(parseAddress(query).houseNumber).toBeNull();
-    },
-  );
+  it.each([
+    'rue du 8 Mai 1945',
+    '71000 Mâcon',
+    '2ème Avenue',
+    'Lyon 2',
+    'rue du 8 Mai 1945, Mâcon',
+    'Route Nationale 7, Orange',
+    'rue Mercière Lyon 2 69002',
+  ])('finds no house number in "%s"', (query) => {
+    expect(parseAddress(query).houseNumber).toBeNull();
+  });
 
   it('keeps only the street, postcode and town of a postal address', () => {
     const { words } = parseAddress(

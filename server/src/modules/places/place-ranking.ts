@@ -15,8 +15,10 @@ interface RankedPlace {
 /** Terms may name a street that the gazetteer lacks. Its town then gets this share of their weight. */
 const UNKNOWN_STREET_SCORE = 0.6;
 const SCORE_PER_POPULATION_MAGNITUDE = 0.1;
-/** Lets "lomme" find Lomme before Lommerange, although a former commune has no population. */
-const WHOLE_WORDS_BONUS = 0.3;
+/** Added to each population, so that a former commune, which has none, ranks like a village. */
+const BASE_POPULATION = 500;
+/** Lets "lomme" find Lomme before a larger town whose name it only begins or resembles. */
+const WHOLE_WORDS_BONUS = 0.15;
 const MIN_SHARE_OF_BEST_SCORE = 0.6;
 
 /** Sorts `candidates` by how well they match `terms`, and drops those far behind the best. */
@@ -24,14 +26,17 @@ export function rankPlaces(candidates: PlaceRow[], terms: QueryTerm[]): RankedPl
   const segmentations = listSegmentations(terms);
   const bonusFactor = Math.min(sumTermWeights(terms), 1);
   const postcodesById = new Map(candidates.map((place) => [place.id, place.postcodes]));
+  const typedPostcode = terms
+    .map((term) => term.word)
+    .find((word) => candidates.some((place) => place.postcodes.includes(word)));
 
   const scoredPlaces = candidates
-    .filter((place) => !isUnrequestedDistrict(place, terms) && !isUnrequestedLocality(place, terms))
+    .filter((place) => !isUnrequestedDistrict(place, terms) && !isUnrequestedLocality(place, terms, typedPostcode))
     .flatMap((place) => {
       const communePostcodes = postcodesById.get(place.communeCode) ?? [];
       const textScore = scorePlace(place, communePostcodes, segmentations);
       const bonus =
-        SCORE_PER_POPULATION_MAGNITUDE * Math.log10(place.population + 1) +
+        SCORE_PER_POPULATION_MAGNITUDE * Math.log10(place.population + BASE_POPULATION) +
         (startsWithTypedWords(place, terms) ? WHOLE_WORDS_BONUS : 0);
       return textScore > 0 ? { place, textScore, score: textScore + bonusFactor * bonus } : [];
     })
@@ -44,11 +49,19 @@ export function rankPlaces(candidates: PlaceRow[], terms: QueryTerm[]): RankedPl
   return scoredPlaces.filter(({ textScore }) => textScore >= minTextScore);
 }
 
-/** A locality shares the postcodes of its commune, so it is listed only when its name is typed. */
-function isUnrequestedLocality({ localityName }: PlaceRow, terms: QueryTerm[]): boolean {
+/** A locality is listed only by its whole name. It can span communes, so another's postcode excludes it. */
+function isUnrequestedLocality(
+  { localityName, postcodes }: PlaceRow,
+  terms: QueryTerm[],
+  typedPostcode: string | undefined,
+): boolean {
+  if (localityName === null) {
+    return false;
+  }
   const isTyped = (word: string): boolean =>
     terms.some((term) => term.word === word || (term.prefix && word.startsWith(term.prefix)));
-  return !getNameWords(localityName ?? '').every((word) => isStopWord(word) || isTyped(word));
+  const isNameTyped = getNameWords(localityName).every((word) => isStopWord(word) || isTyped(word));
+  return !isNameTyped || (typedPostcode !== undefined && !postcodes.includes(typedPostcode));
 }
 
 /** Whether `place` is a town whose name starts with `terms`, with no completion or correction. */

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { companyIdSchema, idSchema, lineSchema, phoneSchema, timestampSchema } from '../../common/field-schemas.js';
+import {
+  companyIdSchema,
+  idSchema,
+  lineSchema,
+  phoneSchema,
+  timestampSchema,
+} from '../../common/field-schemas.js';
 import { localeSchema } from '../../common/locale.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { accountTypeEnum, VEHICLE_TYPES } from '../../database/schema/users.js';

@@ -7,6 +7,7 @@ import { groupByKeys } from './group-by-keys.js';
 import { buildNameKey } from './locality-index.js';
 import { findPlausiblePosition, measureSeparationKm } from './town-positions.js';
 
+const ACCENT_INSENSITIVE_COLLATOR = new Intl.Collator('fr', { sensitivity: 'case' });
 const HYPHENATED_NAME_PATTERN = /^\p{Lu}[\p{Script=Latin}' ]*(-[\p{Script=Latin}']+)+$/u;
 
 /**
@@ -19,21 +20,23 @@ export function buildLocalityPlaces(
   communes: Map<string, BundledPlace>,
 ): BundledPlace[] {
   const usedNameKeys = new Set(entries.map((entry) => buildNameKey(entry.departement, entry.nom)));
+  const vocabulary = new Set([...usedNameKeys].flatMap((nameKey) => nameKey.split(' ')));
   const entriesByCode = groupByKeys(
     entries.filter((entry) => entry.type === 'commune-actuelle'),
     ({ code, anciensCodes = [] }) => [code, ...anciensCodes],
   );
+  const communesByDepartment = groupByKeys([...communes.values()], (commune) => [getDepartmentCode(commune)]);
 
   const places: BundledPlace[] = [];
   for (const locality of localities) {
     const entry = entriesByCode.get(locality.inseeCode ?? '')?.[0];
-    for (const name of listNames(locality, entry)) {
+    for (const name of listNames(locality, entry, vocabulary)) {
       const nameKey = buildNameKey(locality.departmentCode, name);
       if (usedNameKeys.has(nameKey)) {
         continue;
       }
       usedNameKeys.add(nameKey);
-      const commune = entry ? communes.get(entry.code) : estimateCommune(locality, communes);
+      const commune = entry ? communes.get(entry.code) : estimateCommune(locality, communesByDepartment.get(locality.departmentCode) ?? []);
       if (commune && !isPartOfName(name, commune.townName)) {
         places.push(buildLocalityPlace(name, locality, commune));
       }
@@ -42,13 +45,20 @@ export function buildLocalityPlaces(
   return places;
 }
 
-/** After a merger, GeoNames keeps the earlier name of a locality among its alternate names. */
-function listNames({ name, alternateNames }: Locality, entry?: EtalabCommune): string[] {
+/**
+ * After a merger, GeoNames keeps the earlier name of a locality among its alternate names. Those
+ * with a word outside `vocabulary`, the words of French town names, are foreign spellings.
+ */
+function listNames(
+  { name, alternateNames }: Locality,
+  entry: EtalabCommune | undefined,
+  vocabulary: Set<string>,
+): string[] {
   const isMerged = entry?.anciensCodes?.some((code) => code.startsWith(entry.departement));
+  const isFrenchName = (text: string): boolean =>
+    HYPHENATED_NAME_PATTERN.test(text) && getNameWords(text).every((word) => vocabulary.has(word));
   const otherNames = alternateNames.filter(
-    (otherName) =>
-      otherName.normalize('NFD').replace(/\p{Mark}/gu, '') === name ||
-      (isMerged && HYPHENATED_NAME_PATTERN.test(otherName)),
+    (text) => ACCENT_INSENSITIVE_COLLATOR.compare(text, name) === 0 || (isMerged && isFrenchName(text)),
   );
   // Of several spellings, the greatest in code point order has the accents.
   return [name, ...otherNames].sort().reverse();
@@ -60,12 +70,8 @@ function isPartOfName(name: string, townName: string): boolean {
 }
 
 /** Returns the nearest commune, allowing for a populous one reaching further from its centre. */
-function estimateCommune(
-  locality: Locality,
-  communes: Map<string, BundledPlace>,
-): BundledPlace | undefined {
-  return [...communes.values()]
-    .filter((commune) => getDepartmentCode(commune) === locality.departmentCode)
+function estimateCommune(locality: Locality, communes: BundledPlace[]): BundledPlace | undefined {
+  return communes
     .map((commune) => ({
       commune,
       score: Math.sqrt(commune.population) / measureSeparationKm(locality, commune) ** 2,

@@ -13,7 +13,7 @@ export interface TownPosition extends Coordinates {
 }
 
 /** GeoNames gives a few communes the position of a distant hamlet of the same name. */
-const MAX_NEIGHBOUR_DISTANCE_KM = 15;
+const MAX_NEIGHBOUR_DISTANCE_KM = 20;
 
 const SUPPLEMENTARY_POSITIONS = new Map(
   supplementaryPositions.map(({ code, lat, lon }) => [
@@ -39,26 +39,28 @@ export function locateCommunes(
   const listPostcodeMembers = ({ codesPostaux = [] }: EtalabCommune): string[] =>
     codesPostaux.flatMap((postcode) => listCodes(byPostcode.get(postcode)));
   const listIntercommunalityMembers = ({ code }: EtalabCommune): string[] =>
-    intercommunalitiesByMember.get(code)?.flat() ?? [];
+    intercommunalitiesByMember.get(code)?.[0] ?? [];
   const mapCommunes = <Value>(getValue: (commune: EtalabCommune) => Value): Map<string, Value> =>
     new Map(communes.map((commune) => [commune.code, getValue(commune)]));
 
-  const firstCandidates = mapCommunes((commune) => localities.listCandidates(commune)[0]);
-  const knownPositions = mapCommunes((commune) => {
-    const listNeighbours = (codes: string[]): Coordinates[] =>
+  const candidatesByCode = mapCommunes((commune) => localities.listCandidates(commune));
+  /** Returns none for a commune with a postcode of its own: an island is far from every other. */
+  function listNeighbours(commune: EtalabCommune): Coordinates[] {
+    const locateOthers = (codes: string[]): Coordinates[] =>
       codes
-        .filter((code) => code !== commune.code)
-        .flatMap((code) => firstCandidates.get(code) ?? []);
-    const postcodeNeighbours = listNeighbours(listPostcodeMembers(commune));
-    // A commune with a postcode of its own, such as an island, may be far from every other.
-    const neighbours =
-      postcodeNeighbours.length === 0
-        ? []
-        : [...postcodeNeighbours, ...listNeighbours(listIntercommunalityMembers(commune))];
-    return (
-      findPlausiblePosition(localities.listCandidates(commune), neighbours) ??
-      SUPPLEMENTARY_POSITIONS.get(commune.code)
-    );
+        .map((code) => (code === commune.code ? undefined : candidatesByCode.get(code)?.[0]))
+        .filter((position) => position !== undefined);
+    const postcodeNeighbours = locateOthers(listPostcodeMembers(commune));
+    return postcodeNeighbours.length === 0
+      ? []
+      : [...postcodeNeighbours, ...locateOthers(listIntercommunalityMembers(commune))];
+  }
+
+  const knownPositions = mapCommunes((commune) => {
+    const candidates = candidatesByCode.get(commune.code) ?? [];
+    const position =
+      candidates.length > 0 ? findPlausiblePosition(candidates, listNeighbours(commune)) : undefined;
+    return position ?? SUPPLEMENTARY_POSITIONS.get(commune.code);
   });
 
   const estimatePosition = (codes: string[]): TownPosition | undefined =>
