@@ -31,7 +31,10 @@ export function rankPlaces(candidates: PlaceRow[], terms: QueryTerm[]): RankedPl
     .find((word) => candidates.some((place) => place.postcodes.includes(word)));
 
   const scoredPlaces = candidates
-    .filter((place) => !isUnrequestedDistrict(place, terms) && !isUnrequestedLocality(place, terms, typedPostcode))
+    .filter(
+      (place) =>
+        !isUnrequestedDistrict(place, terms) && !isUnrequestedLocality(place, terms, typedPostcode),
+    )
     .flatMap((place) => {
       const communePostcodes = postcodesById.get(place.communeCode) ?? [];
       const textScore = scorePlace(place, communePostcodes, segmentations);

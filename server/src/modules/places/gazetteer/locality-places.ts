@@ -25,7 +25,9 @@ export function buildLocalityPlaces(
     entries.filter((entry) => entry.type === 'commune-actuelle'),
     ({ code, anciensCodes = [] }) => [code, ...anciensCodes],
   );
-  const communesByDepartment = groupByKeys([...communes.values()], (commune) => [getDepartmentCode(commune)]);
+  const communesByDepartment = groupByKeys([...communes.values()], (commune) => [
+    getDepartmentCode(commune),
+  ]);
 
   const places: BundledPlace[] = [];
   for (const locality of localities) {
@@ -36,7 +38,9 @@ export function buildLocalityPlaces(
         continue;
       }
       usedNameKeys.add(nameKey);
-      const commune = entry ? communes.get(entry.code) : estimateCommune(locality, communesByDepartment.get(locality.departmentCode) ?? []);
+      const commune = entry
+        ? communes.get(entry.code)
+        : estimateCommune(locality, communesByDepartment.get(locality.departmentCode) ?? []);
       if (commune && !isPartOfName(name, commune.townName)) {
         places.push(buildLocalityPlace(name, locality, commune));
       }
@@ -58,7 +62,8 @@ function listNames(
   const isFrenchName = (text: string): boolean =>
     HYPHENATED_NAME_PATTERN.test(text) && getNameWords(text).every((word) => vocabulary.has(word));
   const otherNames = alternateNames.filter(
-    (text) => ACCENT_INSENSITIVE_COLLATOR.compare(text, name) === 0 || (isMerged && isFrenchName(text)),
+    (text) =>
+      ACCENT_INSENSITIVE_COLLATOR.compare(text, name) === 0 || (isMerged && isFrenchName(text)),
   );
   // Of several spellings, the greatest in code point order has the accents.
   return [name, ...otherNames].sort().reverse();

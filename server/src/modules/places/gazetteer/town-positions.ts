@@ -59,7 +59,9 @@ export function locateCommunes(
   const knownPositions = mapCommunes((commune) => {
     const candidates = candidatesByCode.get(commune.code) ?? [];
     const position =
-      candidates.length > 0 ? findPlausiblePosition(candidates, listNeighbours(commune)) : undefined;
+      candidates.length > 0
+        ? findPlausiblePosition(candidates, listNeighbours(commune))
+        : undefined;
     return position ?? SUPPLEMENTARY_POSITIONS.get(commune.code);
   });
 
