@@ -21,7 +21,7 @@ const MODULE_ORDER = [
     'tracking',
   ],
   ...['estimates', 'booking', 'completion', 'cancellation', 'gateway', 'checkout', 'trips'],
-  ...['disputes', 'back-office', 'account-deletion', 'cleanup'],
+  ...['disputes', 'back-office', 'marketplace', 'account-deletion', 'cleanup'],
 ];
 
 const PRODUCTION_IMPORT_PATTERNS = [

@@ -5,6 +5,7 @@ import { AuditLogPage } from './pages/AuditLogPage';
 import { CrashPage } from './pages/CrashPage';
 import { DisputePage } from './pages/DisputePage';
 import { DisputesPage } from './pages/DisputesPage';
+import { MarketplacePage } from './pages/MarketplacePage';
 import { NotFoundPage } from './pages/NotFoundPage';
 import { OverviewPage } from './pages/OverviewPage';
 import { ParcelPage } from './pages/ParcelPage';
@@ -31,6 +32,7 @@ export const router = createBrowserRouter(
         { path: 'payments', Component: PaymentsPage },
         { path: 'users', Component: UsersPage },
         { path: 'users/:userId', Component: UserPage },
+        { path: 'marketplace', Component: MarketplacePage },
         { path: 'audit-log', Component: AuditLogPage },
         { path: '*', Component: NotFoundPage },
       ],

@@ -14,6 +14,7 @@ import { DraftsModule } from './modules/drafts/drafts.module.js';
 import { EstimatesModule } from './modules/estimates/estimates.module.js';
 import { HandoverModule } from './modules/handover/handover.module.js';
 import { HealthModule } from './modules/health/health.module.js';
+import { MarketplaceModule } from './modules/marketplace/marketplace.module.js';
 import { NotificationsModule } from './modules/notifications/notifications.module.js';
 import { OffersModule } from './modules/offers/offers.module.js';
 import { ParcelsModule } from './modules/parcels/parcels.module.js';
@@ -44,6 +45,7 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
     EstimatesModule,
     HandoverModule,
     HealthModule,
+    MarketplaceModule,
     NotificationsModule,
     OffersModule,
     ParcelsModule,

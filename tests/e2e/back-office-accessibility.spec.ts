@@ -18,6 +18,7 @@ const PAGE_FACTORIES: Record<string, () => string | Promise<string>> = {
   payments: () => createRefusedPayout().then(() => 'payments'),
   users: () => 'users',
   user: async () => `users/${(await createUser()).id}`,
+  marketplace: () => 'marketplace?period=custom',
   'audit log': () => 'audit-log',
 };
 

@@ -22,6 +22,19 @@ export function formatDate(value: Timestamp | CalendarDate): string {
   });
 }
 
+/** "Mar 2027". */
+export function formatMonth(date: CalendarDate): string {
+  return formatInParis(new Date(date), { month: 'short', year: 'numeric' });
+}
+
+export function getToday(): CalendarDate {
+  return formatInParis(new Date(), { dateStyle: 'short' }).split('/').reverse().join('-');
+}
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString(LOCALE);
+}
+
 export function formatDateTime(timestamp: Timestamp): string {
   return `${formatDate(timestamp)}, ${formatInParis(new Date(timestamp), { timeStyle: 'short' })}`;
 }

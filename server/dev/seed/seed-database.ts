@@ -1,5 +1,6 @@
 import { minutesInDay } from 'date-fns/constants';
 
+import { marketplaceDays } from '../../src/database/schema/marketplace.js';
 import { users } from '../../src/database/schema/users.js';
 import { DueWorkService } from '../due-work.service.js';
 import type { LocalServer } from '../start-local-server.js';
@@ -23,5 +24,7 @@ export async function seedEmptyDatabase(server: LocalServer): Promise<void> {
   await seedSupportCases(seeder, seededUsers);
   await seedCurrentActivity(seeder, seededUsers);
   seeder.setMinutesAgo(0);
+  // The seed moves the clock back and forth, so the days that it stored are incomplete.
+  await server.database.executor.delete(marketplaceDays);
   await server.app.get(DueWorkService).processDueWork();
 }

@@ -127,6 +127,8 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   getDispute: ['disputed', 401, 404, 200, 200, 404],
 
   // Back office
+  getMarketplace: ['accounts', 401, 403, 403, 403, 200],
+  exportDriverEarnings: ['accounts', 401, 403, 403, 403, 200],
   getOverview: ['accounts', 401, 403, 403, 403, 200],
   listAuditEntries: ['accounts', 401, 403, 403, 403, 200],
   listAgentTickets: ['ticket', 401, 403, 403, 403, 200],

@@ -67,6 +67,8 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   publishParcel: buildParcelInput,
   editParcel: buildParcelInput,
 
+  getMarketplace: () => ({ query: { startDate: '2027-03-01', endDate: '2027-03-08' } }),
+  exportDriverEarnings: () => ({ query: { year: 2027 } }),
   getRoute: () => ({
     query: {
       originLatitude: 45.76,

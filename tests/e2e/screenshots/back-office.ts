@@ -135,6 +135,14 @@ test('back office lists', async ({ office, page }) => {
   }
 });
 
+test('marketplace', async ({ office, page }) => {
+  await page.setViewportSize({ width: 1440, height: 1480 });
+  await office.openPage('marketplace');
+  await office.captureScreen('marketplace');
+  await page.goto('marketplace?period=custom&startDate=2020-01-01&endDate=2020-12-31');
+  await office.captureScreen('marketplace-empty');
+});
+
 test('back office states', async ({ office, page }) => {
   await office.openPage('payments?kind=refund');
   await office.captureScreen('empty');

@@ -22,6 +22,7 @@ export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
   retry_operation: 'Retried a payment',
   suspend_user: 'Suspended an account',
   reinstate_user: 'Reinstated an account',
+  export_earnings: 'Downloaded drivers’ earnings',
   grant_agent: 'Granted the agent role',
   revoke_agent: 'Revoked the agent role',
 };

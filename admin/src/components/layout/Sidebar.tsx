@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import {
+  ChartColumn,
   CreditCard,
   Inbox,
   LayoutGrid,
@@ -42,6 +43,7 @@ export function Sidebar({ agent }: { agent: Account }): ReactNode {
         <SidebarLink to="/parcels" icon={Package} label="Parcels" />
         <SidebarLink to="/payments" icon={CreditCard} label="Payments" count={refusalCount} />
         <SidebarLink to="/users" icon={Users} label="Users" />
+        <SidebarLink to="/marketplace" icon={ChartColumn} label="Marketplace" />
         <SidebarLink to="/audit-log" icon={List} label="Audit log" />
       </nav>
       <div className="flex min-w-0 items-center gap-3">

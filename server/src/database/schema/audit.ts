@@ -19,6 +19,7 @@ export const auditActionEnum = pgEnum('audit_action', [
   'reinstate_user',
   'grant_agent',
   'revoke_agent',
+  'export_earnings',
 ]);
 
 /** One action of an agent, with the user, the parcel and the ticket that it concerned. */

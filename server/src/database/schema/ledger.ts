@@ -50,6 +50,7 @@ export const ledgerEntries = pgTable(
     createdAt: createInstantColumn().notNull(),
   },
   (table) => [
+    index().on(table.createdAt),
     index().on(table.parcelId),
     index().on(table.userId, table.sequence),
     check('ledger_entries_positive_amount', sql`${table.amountCents} > 0`),

@@ -31,6 +31,7 @@ export const offers = pgTable(
     createdAt: createInstantColumn().notNull(),
   },
   (table) => [
+    index().on(table.createdAt),
     index().on(table.parcelId, table.sequence),
     index().on(table.driverId, table.sequence),
     index()

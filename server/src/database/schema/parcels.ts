@@ -114,6 +114,7 @@ export const parcels = pgTable(
     createdAt: createInstantColumn().notNull(),
   },
   (table) => [
+    index().on(table.createdAt),
     index().on(table.senderId, table.sequence),
     index().on(table.driverId, table.sequence),
     index().on(table.status, table.sequence),
@@ -187,7 +188,7 @@ export const parcelEvents = pgTable(
     deviceTime: createInstantColumn(),
     createdAt: createInstantColumn().notNull(),
   },
-  (table) => [index().on(table.parcelId)],
+  (table) => [index().on(table.parcelId), index().on(table.createdAt)],
 );
 export type ParcelEventRow = typeof parcelEvents.$inferSelect;
 export type ActorRole = ParcelEventRow['actorRole'];

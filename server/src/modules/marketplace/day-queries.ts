@@ -1,0 +1,98 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import {
+  addCalendarDays,
+  type CalendarDate,
+  getDayStart,
+  MARKET_TIME_ZONE,
+} from '../../common/calendar.js';
+import type { LedgerAccount, LedgerEntryKind } from '../../database/schema/ledger.js';
+
+/*
+ * Each figure counts events on the day that they happen, so a day's totals never change once it is
+ * over. The same queries fill the marketplace tables and compute the days that are not stored yet.
+ */
+
+/** Both days are included. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+export const FIRST_OFFER_LIMITS_MINUTES = [15, 60, 3 * 60, 12 * 60, 24 * 60, 48 * 60];
+const NO_OFFER_DELAY = sql`interval '48 hours'`;
+const FEE_KINDS: LedgerEntryKind[] = ['fees', 'service_fee', 'cover_fee'];
+const OWED_ACCOUNTS: LedgerAccount[] = ['wallet', 'payouts_due', 'refunds_due'];
+
+/** Selects the columns of `marketplace_days`, in order. */
+export function selectDays(range: DateRange): SQL {
+  return sql`
+    with events as (
+      select ${selectDate(sql`created_at`)} as date,
+             count(*) filter (where status = 'published') as published_count,
+             count(*) filter (where status = 'booked') as booked_count,
+             count(*) filter (where status = 'disputed') as dispute_count
+      from parcel_events where ${isInRange(sql`created_at`, range)} group by 1
+    ), first_offers as (
+      select ${selectDate(sql`offers.created_at`)} as date,
+             width_bucket(extract(epoch from offers.created_at - parcels.created_at) / 60,
+                          ${sql.param(FIRST_OFFER_LIMITS_MINUTES)}::numeric[]) as bucket,
+             count(*)::integer as parcel_count
+      from offers join parcels on parcels.id = offers.parcel_id
+      where ${isInRange(sql`offers.created_at`, range)} and not exists (
+        select from offers as earlier
+        where earlier.parcel_id = offers.parcel_id and earlier.sequence < offers.sequence)
+      group by 1, 2
+    ), money as (
+      select ${selectDate(sql`created_at`)} as date,
+             sum(amount_cents) filter (where kind in ${FEE_KINDS}) as fee_cents,
+             ${sumChange(['escrow'])} as escrow_change_cents,
+             ${sumChange(OWED_ACCOUNTS)} as owed_change_cents
+      from ledger_entries where ${isInRange(sql`created_at`, range)} group by 1
+    ), days as (
+      select generate_series(${range.startDate}::timestamp, ${range.endDate}, '1 day')::date as date
+    )
+    select date, coalesce(published_count, 0), coalesce(booked_count, 0), coalesce(dispute_count, 0),
+           array(select coalesce(parcel_count, 0)
+                 from generate_series(0, ${FIRST_OFFER_LIMITS_MINUTES.length}::integer) as index
+                 left join first_offers on first_offers.date = days.date and bucket = index
+                 order by index),
+           coalesce(fee_cents, 0), coalesce(escrow_change_cents, 0), coalesce(owed_change_cents, 0)
+    from days left join events using (date) left join money using (date)`;
+}
+
+/** Selects the columns of `marketplace_routes`, in order, as they stand at `now`. */
+export function selectRoutes(range: DateRange, now: Date): SQL {
+  const dueAt = sql`parcels.created_at + ${NO_OFFER_DELAY}`;
+  const [start, end] = getBounds(range);
+  return sql`
+    select ${selectDate(dueAt)}, left(origin.commune_code, 2), left(destination.commune_code, 2),
+           count(*)::integer
+    from parcels
+    join places as origin on origin.id = parcels.pickup ->> 'placeId'
+    join places as destination on destination.id = parcels.drop ->> 'placeId'
+    where parcels.created_at >= ${start}::timestamptz - ${NO_OFFER_DELAY}
+      and parcels.created_at < ${end < now ? end : now}::timestamptz - ${NO_OFFER_DELAY}
+      and not exists (select from offers where parcel_id = parcels.id and created_at <= ${dueAt})
+      and not exists (
+        select from parcel_events
+        where parcel_id = parcels.id and status = 'cancelled' and created_at <= ${dueAt})
+    group by 1, 2, 3`;
+}
+
+export function isInRange(instant: SQL, range: DateRange): SQL {
+  const [start, end] = getBounds(range);
+  return sql`${instant} >= ${start} and ${instant} < ${end}`;
+}
+
+export function selectDate(instant: SQL): SQL {
+  return sql`((${instant}) at time zone ${MARKET_TIME_ZONE})::date`;
+}
+
+function getBounds({ startDate, endDate }: DateRange): [start: Date, end: Date] {
+  return [getDayStart(startDate), getDayStart(addCalendarDays(endDate, 1))];
+}
+
+function sumChange(accounts: LedgerAccount[]): SQL {
+  return sql`sum(amount_cents * ((target_account in ${accounts})::integer - (source_account in ${accounts})::integer))`;
+}

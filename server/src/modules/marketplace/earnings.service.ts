@@ -1,0 +1,39 @@
+import { Injectable, type StreamableFile } from '@nestjs/common';
+
+import { createCsvFile } from '../../common/csv.js';
+import { AuditService } from '../audit/audit.service.js';
+import { EarningsRepository } from './earnings.repository.js';
+
+// prettier-ignore
+const HEADERS = ['User ID', 'Name', 'E-mail', 'Company ID', 'Deliveries', 'Q1 (€)', 'Q2 (€)', 'Q3 (€)', 'Q4 (€)', 'Total (€)'];
+
+@Injectable()
+export class EarningsService {
+  constructor(
+    private readonly repository: EarningsRepository,
+    private readonly audit: AuditService,
+  ) {}
+
+  /** The file holds every driver's e-mail and income, so each export is audited. */
+  async exportYearlyEarnings(agentId: string, year: number): Promise<StreamableFile> {
+    const drivers = await this.repository.listYearlyEarnings(year);
+    await this.audit.recordAction({
+      agentId,
+      action: 'export_earnings',
+      reason: null,
+      details: { year },
+    });
+    const rows = drivers.map(
+      ({ userId, displayName, email, companyId, deliveryCount, quarterCents }) => [
+        userId,
+        displayName,
+        email,
+        companyId,
+        deliveryCount,
+        ...quarterCents.map((cents) => ({ cents })),
+        { cents: quarterCents.reduce((total, cents) => total + cents, 0) },
+      ],
+    );
+    return createCsvFile(`driver-earnings-${year}.csv`, [HEADERS, ...rows]);
+  }
+}
