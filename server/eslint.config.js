@@ -10,6 +10,7 @@ const MODULE_ORDER = [
   ...['parcels'],
   ...[
     'drafts',
+    'addresses',
     'search',
     'alerts',
     'offers',

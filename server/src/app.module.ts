@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
 import { AccountDeletionModule } from './modules/account-deletion/account-deletion.module.js';
+import { AddressesModule } from './modules/addresses/addresses.module.js';
 import { AlertsModule } from './modules/alerts/alerts.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
 import { BackOfficeModule } from './modules/back-office/back-office.module.js';
@@ -42,6 +43,7 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
     CompletionModule,
     DisputesModule,
     DraftsModule,
+    AddressesModule,
     EstimatesModule,
     HandoverModule,
     HealthModule,

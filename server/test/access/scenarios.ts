@@ -8,6 +8,7 @@ import { openConversation } from '../support/chat.js';
 import { reportProblem } from '../support/disputes.js';
 import { PARTIAL_CONTENT } from '../support/drafts.js';
 import {
+  buildParcelForm,
   createOfferedParcel,
   payForParcel,
   PLACE_IDS,
@@ -143,6 +144,12 @@ export const SCENARIO_FACTORIES = {
   draft: async () => {
     const scenario = { ...(await createAccounts()), draftId: randomUUID() };
     await scenario.sender.put(`/drafts/${scenario.draftId}`, PARTIAL_CONTENT).expect(200);
+    return scenario;
+  },
+  address: async () => {
+    const scenario = { ...(await createAccounts()), addressId: randomUUID() };
+    const stop = buildParcelForm().pickup;
+    await scenario.sender.put(`/saved-addresses/${scenario.addressId}`, { stop }).expect(200);
     return scenario;
   },
   ticket: async () => {

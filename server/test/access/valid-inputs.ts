@@ -64,6 +64,11 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   }),
   listCoverQuotes: () => ({ query: { priceCents: 6000 } }),
   saveDraft: () => ({ body: { ...structuredClone(PARTIAL_CONTENT), title: SPECIAL_TEXT } }),
+  saveAddress: () => ({ body: { name: 'Shop', stop: buildParcelForm().pickup } }),
+  validateStops: () => {
+    const { pickup, drop } = buildParcelForm();
+    return { body: { pickup, drop } };
+  },
   publishParcel: buildParcelInput,
   editParcel: buildParcelInput,
 

@@ -23,6 +23,12 @@ it('refuses the same address at both ends, however it is typed', async () => {
   expect(fieldErrors).toEqual([{ field: 'drop.addressLine', code: 'same_address' }]);
 });
 
+it('validates the stops before the rest of the form is filled in', async () => {
+  const sender = await createUser();
+  const { body } = await sender.post('/parcels/validate-stops', { pickup: PICKUP, drop: PICKUP });
+  expect(body.fieldErrors).toEqual([{ field: 'drop.addressLine', code: 'same_address' }]);
+});
+
 it('accepts two addresses in one street', async () => {
   const shipment = await postParcel({ drop: { ...PICKUP, addressLine: '140 rue Carnot' } });
   expect(shipment.status).toBe('published');

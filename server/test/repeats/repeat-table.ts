@@ -26,6 +26,7 @@ export const REPEAT_TABLE: Record<string, RepeatRule> = {
   deleteAccount: 'state',
   deleteAlert: 'state',
   deleteDraft: 'state',
+  deleteSavedAddress: 'state',
   editParcel: 'state',
   endSession: { exception: 'The token no longer works, and the app reads that 401 as success.' },
   markTicketRead: 'state',
@@ -44,6 +45,7 @@ export const REPEAT_TABLE: Record<string, RepeatRule> = {
   requestSignInCode: { exception: 'Each request e-mails a new code, within a rate limit.' },
   retryOperation: 'state',
   revokeTrackingLink: 'state',
+  saveAddress: 'state',
   saveDraft: 'state',
   sendTripOffers: 'state',
   setPayoutAccount: 'state',
@@ -60,6 +62,7 @@ export const REPEAT_TABLE: Record<string, RepeatRule> = {
   uploadPhoto: {
     exception: 'Each upload gets its own id. Only one is attached, and clean-up deletes the other.',
   },
+  validateStops: 'state',
   verifySignInCode: { exception: 'The code is single-use.' },
   withdrawOffer: 'state',
 };

@@ -34,6 +34,7 @@ export const ERROR_STATUSES = {
   vehicle_missing: 409,
 
   draft_limit_reached: 409,
+  address_limit_reached: 409,
 
   own_parcel: 403,
   parcel_unavailable: 409,
@@ -79,6 +80,7 @@ export const FIELD_ERROR_CODES = [
   'window_reversed',
   'urgent_window_too_long',
   'same_address',
+  'address_already_saved',
   'pin_too_far',
   'hours_outside_window',
   'load_too_heavy',

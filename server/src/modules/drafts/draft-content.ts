@@ -1,6 +1,6 @@
 import type { ParcelItem } from '../../database/schema/parcel-items.js';
 import type { Stop } from '../../database/schema/parcels.js';
-import { toStopForm } from '../parcels/parcel-form.js';
+import { getApproximatePosition, toStopForm } from '../parcels/parcel-form.js';
 import type { Place } from '../places/places.schemas.js';
 import type { DraftStop } from './drafts.schemas.js';
 
@@ -19,13 +19,11 @@ export function toTypedMeasurements(
 
 /** `place` is undefined when the gazetteer no longer has `stop.placeId`. */
 export function toDraftStop(stop: Stop, place: Place | undefined): DraftStop {
-  const allowsPin = stop.isApproximate || stop.isPinned;
-  const { latitude, longitude } = place ?? stop;
   return {
     ...toStopForm(stop),
     placeLabel: place?.label ?? stop.townName,
     townName: stop.townName,
-    approximatePosition: allowsPin ? { latitude, longitude } : null,
+    approximatePosition: getApproximatePosition(stop, place),
     floor: String(stop.floor),
     contactName: stop.contactName ?? '',
     contactPhone: stop.contactPhone ?? '',

@@ -31,7 +31,7 @@ const draftItemSchema = typedMeasurementsSchema
   })
   .meta({ id: 'DraftItem' });
 
-export const draftStopSchema = z
+const draftStopSchema = z
   .object({
     placeId: typedTextSchema,
     placeLabel: typedTextSchema,

@@ -110,3 +110,8 @@ export const parcelEditSchema = parcelFormSchema
   .extend({ expectedFormVersion: z.int().optional() })
   .meta({ id: 'ParcelForm' });
 export type ParcelEdit = z.output<typeof parcelEditSchema>;
+
+export const stopsFormSchema = parcelFormSchema
+  .pick({ pickup: true, drop: true })
+  .meta({ id: 'StopsForm' });
+export type StopsForm = z.output<typeof stopsFormSchema>;

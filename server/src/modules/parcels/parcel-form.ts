@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { Coordinates } from '../../common/coordinates.js';
 import { parseRequestValue } from '../../common/errors/validation-error.js';
 import type { ParcelItem } from '../../database/schema/parcel-items.js';
 import type { ParcelRow, Stop } from '../../database/schema/parcels.js';
@@ -50,6 +51,12 @@ export function toStopForm(stop: Stop): StopForm {
     instructions: stop.instructions,
     hours: stop.hours,
   };
+}
+
+/** The position near which the sender can set a pin, or null when the place's own is exact. */
+export function getApproximatePosition(stop: Stop, place?: Coordinates): Coordinates | null {
+  const { latitude, longitude } = place ?? stop;
+  return stop.isApproximate || stop.isPinned ? { latitude, longitude } : null;
 }
 
 /** The terms are what a driver's offer is based on: everything but the price and the cover. */

@@ -28,6 +28,12 @@ import { StopsService } from './stops.service.js';
     ShipmentsService,
     StopsService,
   ],
-  exports: [ParcelsRepository, ParcelCommandsService, ParcelStatusService, PostingService],
+  exports: [
+    ParcelsRepository,
+    ParcelCommandsService,
+    ParcelStatusService,
+    PostingService,
+    StopsService,
+  ],
 })
 export class ParcelsModule {}

@@ -28,7 +28,7 @@ import { ParcelsRepository } from './parcels.repository.js';
 import { computeRoadColumns } from './road-columns.js';
 import { generateHandoverCodes } from './rules/handover-codes.js';
 import { deriveSizeClass, findWeightError, measureItems } from './rules/item-size.js';
-import { findStopError } from './rules/stops.js';
+import { findHoursError } from './rules/stops.js';
 import { findWindowError } from './rules/window.js';
 import { StopsService } from './stops.service.js';
 
@@ -124,8 +124,7 @@ export class PostingService {
     currentParcel?: ParcelRow,
   ): Promise<FormColumns> {
     const size = measureItems(values.items);
-    const pickup = await this.stops.resolveStop('pickup', values.pickup, currentParcel?.pickup);
-    const drop = await this.stops.resolveStop('drop', values.drop, currentParcel?.drop);
+    const { pickup, drop } = await this.stops.resolveStops(values, currentParcel);
 
     const today = toCalendarDate(this.clock.now());
     const currentStart = currentParcel?.windowStart;
@@ -133,7 +132,7 @@ export class PostingService {
     const fieldError =
       findWeightError(size) ??
       findWindowError(values, today, earliestStart) ??
-      findStopError({ ...values, pickup, drop }, today);
+      findHoursError({ ...values, pickup, drop }, today);
     if (fieldError) {
       throw createValidationError([fieldError]);
     }

@@ -8,7 +8,9 @@ import { PlacesService } from '../places/places.service.js';
 import { RoutingService } from '../routing/routing.service.js';
 import { toStopForm } from './parcel-form.js';
 import type { StopForm } from './parcel-form.schemas.js';
-import { isPinInRange, MAX_PIN_DISTANCE_KM } from './rules/stops.js';
+import { isPinInRange, isSameAddress, MAX_PIN_DISTANCE_KM } from './rules/stops.js';
+
+type StopPair<Value> = Record<'pickup' | 'drop', Value>;
 
 @Injectable()
 export class StopsService {
@@ -16,6 +18,19 @@ export class StopsService {
     private readonly places: PlacesService,
     private readonly routing: RoutingService,
   ) {}
+
+  /** Resolves both ends of a parcel, and refuses a pair between which nothing can be carried. */
+  async resolveStops(
+    forms: StopPair<StopForm>,
+    currentStops?: StopPair<Stop>,
+  ): Promise<StopPair<Stop>> {
+    const pickup = await this.resolveStop('pickup', forms.pickup, currentStops?.pickup);
+    const drop = await this.resolveStop('drop', forms.drop, currentStops?.drop);
+    if (isSameAddress(pickup, drop)) {
+      throw createValidationError([{ field: 'drop.addressLine', code: 'same_address' }]);
+    }
+    return { pickup, drop };
+  }
 
   /**
    * Adds the gazetteer's town and position to `form`. Errors name the fields under `fieldName`.

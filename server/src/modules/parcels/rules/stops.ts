@@ -18,24 +18,21 @@ export function isPinInRange(pin: Coordinates, place: Coordinates): boolean {
   return distanceKm <= MAX_PIN_DISTANCE_KM;
 }
 
-/** Finds what would leave a driver no trip to make, or no day on which to make it. */
-export function findStopError(
+export function isSameAddress(first: Stop, second: Stop): boolean {
+  return (
+    first.townName === second.townName &&
+    ADDRESS_COLLATOR.compare(first.addressLine, second.addressLine) === 0
+  );
+}
+
+/** Finds a door at which nobody is present on any remaining day of the window. */
+export function findHoursError(
   parcel: Pick<ParcelRow, 'pickup' | 'drop' | 'windowStart' | 'windowEnd'>,
   today: CalendarDate,
 ): FieldError | undefined {
-  if (isSameAddress(parcel.pickup, parcel.drop)) {
-    return { field: 'drop.addressLine', code: 'same_address' };
-  }
   const firstDate = parcel.windowStart > today ? parcel.windowStart : today;
   const closedStopName = (['pickup', 'drop'] as const).find(
     (stopName) => !isDoorOpenBetween(parcel[stopName].hours, firstDate, parcel.windowEnd),
   );
   return closedStopName && { field: `${closedStopName}.hours`, code: 'hours_outside_window' };
-}
-
-function isSameAddress(first: Stop, second: Stop): boolean {
-  return (
-    first.townName === second.townName &&
-    ADDRESS_COLLATOR.compare(first.addressLine, second.addressLine) === 0
-  );
 }
