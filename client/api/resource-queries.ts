@@ -5,7 +5,8 @@ import type { ResourceChange } from '@api/types.gen';
 import { describeQueryKey } from './query-client';
 
 /** What the server reports over the socket, and what only the user's own writes change. */
-export type Resource = ResourceChange['resource'] | 'alert' | 'draft' | 'search' | 'settings';
+export type Resource =
+  ResourceChange['resource'] | 'address' | 'alert' | 'draft' | 'search' | 'settings';
 
 /** Every instance of a resource, or the one with this `id`. */
 export type Change = Resource | { resource: Resource; id: string };
@@ -21,6 +22,7 @@ export const QUERIES_BY_RESOURCE: Record<Resource, (keyof typeof sdk)[]> = {
     'listConversations',
     'listReviews',
   ],
+  address: ['listSavedAddresses'],
   alert: ['listAlerts'],
   draft: ['getDraft', 'listDrafts'],
   parcel: [

@@ -22,6 +22,8 @@ export interface ButtonProps {
   isCompact?: boolean;
   isBusy?: boolean;
   disabled?: boolean;
+  /** Ignores presses but keeps its appearance, for a moment too short to show as busy. */
+  isInert?: boolean;
   /** In a `Row`, shares the width with its siblings. */
   grow?: boolean;
   accessibilityLabel?: string;
@@ -36,6 +38,7 @@ export function Button({
   isCompact,
   isBusy,
   disabled,
+  isInert,
   grow,
   accessibilityLabel,
 }: ButtonProps): ReactNode {
@@ -54,8 +57,8 @@ export function Button({
   return (
     <Touchable
       onPress={() => onPress()}
-      disabled={disabled || isBusy}
-      aria-busy={isBusy}
+      disabled={disabled || isBusy || isInert}
+      aria-busy={isBusy || isInert}
       aria-label={accessibilityLabel ?? label}
       style={[styles.button, isCompact && styles.compact, grow && styles.grow, surfaceStyle]}
     >

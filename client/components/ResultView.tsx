@@ -7,6 +7,7 @@ import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
+import { Illustration, type IllustrationName } from './artwork/Illustration';
 import { IconDisc } from './IconDisc';
 import { Column } from './Stack';
 
@@ -18,19 +19,29 @@ export const HAPTICS_BY_TONE = {
 
 interface ResultViewProps extends PropsWithChildren {
   tone: keyof typeof HAPTICS_BY_TONE;
-  icon: IconName;
+  icon?: IconName;
+  /** Replaces `icon` for a milestone. */
+  illustration?: IllustrationName;
   title: string;
   message: string;
 }
 
 /** The outcome of a task, centred in a `ScreenBody`. `children` add details, such as amounts. */
-export function ResultView({ tone, icon, title, message, children }: ResultViewProps): ReactNode {
+export function ResultView({
+  tone,
+  icon,
+  illustration,
+  title,
+  message,
+  children,
+}: ResultViewProps): ReactNode {
   useAnnouncement(title);
   useEffect(() => void Haptics.notificationAsync(HAPTICS_BY_TONE[tone]), [tone]);
   return (
     <Column gap="xxl" justify="center" style={styles.container}>
       <Animated.View entering={ZoomIn} style={styles.icon}>
-        <IconDisc icon={icon} tone={tone} size={96} />
+        {illustration && <Illustration name={illustration} />}
+        {icon && <IconDisc icon={icon} tone={tone} size={96} />}
       </Animated.View>
       <Column gap="sm" style={styles.texts}>
         <AppText role="heading" variant="title" align="center">

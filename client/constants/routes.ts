@@ -26,7 +26,7 @@ export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   PhotoViewer: { photoId: string; photoIds: string[] };
 
-  PostParcel: { source: 'draft' | 'edit' | 'new_dates'; id: string } | undefined;
+  PostParcel: { source: 'draft' | 'similar' | 'edit' | 'new_dates'; id: string } | undefined;
   Shipment: { parcelId: string };
   Checkout: { parcelId: string };
   Receipt: { parcelId: string };
@@ -49,6 +49,8 @@ export type StackRoutes = {
   PayoutAccount: undefined;
   EditProfile: undefined;
   Vehicle: undefined;
+  SavedAddresses: undefined;
+  SavedAddress: { addressId: string } | undefined;
   PublicProfile: { userId: string };
   NotificationSettings: undefined;
   Preferences: undefined;

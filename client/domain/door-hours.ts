@@ -1,6 +1,10 @@
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+
 import { TimeSlotSchema } from '@api/schemas.gen';
-import type { DoorHours, TimeSlot } from '@api/types.gen';
+import type { CalendarDate, DoorHours, TimeSlot } from '@api/types.gen';
 import type { Translate } from '@/i18n/translate';
+import { addCalendarDays } from '@/lib/calendar';
 import { type Weekday, WEEKDAYS } from './weekdays';
 
 export const TIME_SLOTS = TimeSlotSchema.enum;
@@ -16,9 +20,37 @@ export function getWeekdaySlots(hours: DoorHours, weekday: Weekday): TimeSlot[] 
   return hours.find((entry) => entry.weekday === weekday)?.slots ?? [];
 }
 
-/** "Weekday evenings, Saturday mornings". A response cached by release 1.0 has no `hours`. */
-export function formatDoorHours(hours: DoorHours | undefined, t: Translate): string {
-  if (!hours?.length) {
+/** Returns `hours` in order, with `toggledSlot` of `toggledWeekday` added or removed. */
+export function toggleSlot(
+  hours: DoorHours,
+  toggledWeekday: Weekday,
+  toggledSlot: TimeSlot,
+): DoorHours {
+  return WEEKDAYS.map((weekday) => ({
+    weekday,
+    slots: TIME_SLOTS.filter((slot) => {
+      const isListed = getWeekdaySlots(hours, weekday).includes(slot);
+      return weekday === toggledWeekday && slot === toggledSlot ? !isListed : isListed;
+    }),
+  })).filter(({ slots }) => slots.length > 0);
+}
+
+/** Whether someone is at the door on a day from `start` to `end`, both included. */
+export function isDoorOpenBetween(
+  hours: DoorHours,
+  start: CalendarDate,
+  end: CalendarDate,
+): boolean {
+  const firstWeekDates = WEEKDAYS.map((_, index) => addCalendarDays(start, index));
+  const weekdays = firstWeekDates
+    .filter((date) => date <= end)
+    .map((date) => getISODay(parseISO(date)));
+  return hours.length === 0 || hours.some(({ weekday }) => weekdays.includes(weekday));
+}
+
+/** "Weekday evenings, Saturday mornings". */
+export function formatDoorHours(hours: DoorHours, t: Translate): string {
+  if (hours.length === 0) {
     return t('doorHours.anyTime');
   }
   const slotsByKey = new Map(hours.map(({ slots }) => [slots.join(), slots]));

@@ -7,11 +7,6 @@ export type Measurements = Pick<ParcelItem, 'lengthCm' | 'widthCm' | 'heightCm' 
 /** Volumes show two decimals, so a smaller one would read as zero. */
 const MIN_SHOWN_VOLUME_M3 = 0.01;
 
-/** False for a response cached by release 1.0, which has no `itemCount`. */
-export function hasSeveralItems({ itemCount }: Pick<ParcelDetail, 'itemCount'>): boolean {
-  return itemCount > 1;
-}
-
 /** "120 × 80 × 75 cm · 38 kg". */
 export function describeUnit(unit: Measurements, { formatQuantity }: Formatters): string {
   return `${formatDimensions(unit)} · ${formatQuantity(unit.weightKg, 'kg')}`;
@@ -27,7 +22,7 @@ export function describeLoad(
   t: Translate,
   formatters: Formatters,
 ): string {
-  if (!hasSeveralItems(parcel)) {
+  if (parcel.itemCount === 1) {
     return describeUnit(parcel, formatters);
   }
   return [

@@ -15,6 +15,8 @@ import { CheckoutScreen } from '@/screens/checkout/CheckoutScreen';
 import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen';
 import { ParcelDetailScreen } from '@/screens/parcel-detail/ParcelDetailScreen';
 import { PostParcelScreen } from '@/screens/posting/PostParcelScreen';
+import { SavedAddressesScreen } from '@/screens/posting/saved-addresses/SavedAddressesScreen';
+import { SavedAddressScreen } from '@/screens/posting/saved-addresses/SavedAddressScreen';
 import { PublicProfileScreen } from '@/screens/reviews/PublicProfileScreen';
 import { ReviewScreen } from '@/screens/reviews/ReviewScreen';
 import { CodeEntryScreen } from '@/screens/route-sheet/CodeEntryScreen';
@@ -42,6 +44,8 @@ export function MainStack(): ReactNode {
         screenLayout={({ children }) => <RoleContext value="sender">{children}</RoleContext>}
       >
         <Stack.Screen name="PostParcel" component={PostParcelScreen} options={SLIDE_UP} />
+        <Stack.Screen name="SavedAddresses" component={SavedAddressesScreen} />
+        <Stack.Screen name="SavedAddress" component={SavedAddressScreen} />
         <Stack.Screen name="Shipment" component={ShipmentScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="Receipt" component={ReceiptScreen} />

@@ -49,6 +49,8 @@ export interface MapViewProps {
   /** Drawn in the sender's colour. */
   parcelLine?: Coordinates[];
   isInteractive: boolean;
+  /** Defaults to `MAX_ZOOM`. */
+  maxZoom?: number;
   /** Called once the map has come to rest after the user panned or zoomed. */
   onUserMove?: (camera: MapCamera) => void;
   /** Called for a tap outside every marker. */

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
+import { editParcel } from '@api/sdk.gen';
 import { addCalendarDays, getToday } from '@/lib/calendar';
 import {
   createOfferedParcel,
@@ -62,5 +63,31 @@ it('proposes the coming week for a parcel whose dates have passed', async () => 
   expect(await getShipment(parcel)).toMatchObject({
     windowStart: getToday(),
     windowEnd: addCalendarDays(getToday(), 6),
+  });
+});
+
+describe('when another device has changed the parcel', () => {
+  async function saveStaleEdit() {
+    const parcel = await createPublishedParcel();
+    const { sender, path, form } = parcel;
+    await openShipment(parcel);
+    await chooseMenuAction('Edit parcel');
+    await typeText('Weight', '45');
+    await editParcel({ client: sender.client, path, body: { ...form, title: 'Green sofa' } });
+    await pressControl('Save');
+    await screen.findByText(/^This parcel was changed on another device/);
+    return parcel;
+  }
+
+  it('shows the change instead of saving', async () => {
+    await saveStaleEdit();
+    expect(screen.getByText('Title: Two-seat sofa → Green sofa')).toBeOnTheScreen();
+  });
+
+  it('saves what was typed on the second attempt', async () => {
+    const parcel = await saveStaleEdit();
+    await pressControl('Save');
+    await screen.findByText('Changes saved');
+    expect((await getShipment(parcel)).weightKg).toBe(45);
   });
 });

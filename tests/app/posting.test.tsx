@@ -1,11 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { getShipment, listShipments } from '@api/sdk.gen';
-import { createUser, type TestUser } from '../support/api';
-import { pressControl, typeText } from '../support/interactions';
+import { addCalendarDays, getToday } from '@/lib/calendar';
+import { createUser } from '../support/api';
+import { pickDate, pickPlace, pressControl, typeText } from '../support/interactions';
+import { dropNextReply, phoneNetwork } from '../support/phone-network';
 import {
   advanceToPriceStep,
   fillItemStep,
+  getPublishedShipment,
   openWizard,
   pickAddresses,
 } from '../support/posting-interactions';
@@ -18,20 +20,12 @@ async function startPosting() {
   return { sender, phone };
 }
 
-async function getPublishedShipment({ client }: TestUser) {
-  await screen.findByText('Your parcel is published');
-  const [summary] = (await listShipments({ client })).data.items;
-  return (await getShipment({ client, path: { parcelId: summary!.id } })).data;
-}
-
-async function publishWithPickupContact(phoneNumber: string) {
+async function typePickupContact(phoneNumber: string) {
   await fillItemStep();
   await pickAddresses();
   fireEvent.press(screen.getAllByText('Add a contact or instructions')[0]!);
   await typeText('Contact name', 'Odile');
   await typeText('Contact phone', phoneNumber);
-  await advanceToPriceStep();
-  await pressControl('Publish');
 }
 
 it('stays on a step that has an invalid field', async () => {
@@ -68,16 +62,19 @@ it("returns to the previous step on Android's back button", async () => {
 
 it('publishes a contact at its own end only', async () => {
   const { sender } = await startPosting();
-  await publishWithPickupContact('06.39.98.44.55');
+  await typePickupContact('06.39.98.44.55');
+  await advanceToPriceStep();
+  await pressControl('Publish');
   expect(await getPublishedShipment(sender)).toMatchObject({
     pickup: { contactName: 'Odile', contactPhone: '+33639984455' },
     drop: { contactName: null, contactPhone: null },
   });
 });
 
-it('returns to the step of a field that the server refuses', async () => {
+it('stays on the addresses when a phone number is invalid', async () => {
   await startPosting();
-  await publishWithPickupContact('06 39');
+  await typePickupContact('06 39');
+  await pressControl('Next');
   expect(await screen.findByText(/^Enter a phone number/)).toBeOnTheScreen();
 });
 
@@ -97,4 +94,74 @@ it('blocks publishing offline and keeps the form for a retry', async () => {
     title: 'Sofa',
     suggestedPriceCents: 6250,
   });
+});
+
+it('reports the publication when its reply is lost', async () => {
+  await startPosting();
+  await fillItemStep();
+  await pickAddresses();
+  await advanceToPriceStep();
+  dropNextReply(/^POST \/parcels$/);
+  await pressControl('Publish');
+  expect(await screen.findByText('Your parcel is published')).toBeOnTheScreen();
+});
+
+it('does not publish on a double tap on Next', async () => {
+  await startPosting();
+  await fillItemStep();
+  await pickAddresses();
+  await pressControl('Next');
+  await screen.findByText('When can it travel?');
+  const nextButton = await screen.findByRole('button', { name: 'Next', disabled: false });
+  await act(async () => fireEvent.press(nextButton));
+  fireEvent.press(screen.getByLabelText('Publish'));
+
+  await screen.findByText('You would pay');
+  expect(phoneNetwork.requests).not.toContain('POST /parcels');
+});
+
+describe('when the drop-off changes', () => {
+  async function changeDropOffToBrest(typedPrice?: string) {
+    await startPosting();
+    await fillItemStep();
+    await pickAddresses();
+    await advanceToPriceStep();
+    if (typedPrice) {
+      await typeText('Suggested price', typedPrice);
+    }
+    await pressControl('Back');
+    await screen.findByText('When can it travel?');
+    await pressControl('Back');
+    await pickPlace('Drop-off', '14 Rue de Siam, Brest');
+    await advanceToPriceStep();
+    await screen.findByText(/^Estimate: \d+–\d+\s€\.$/);
+    return Number(screen.getByLabelText('Suggested price').props.value);
+  }
+
+  it('moves an untouched price to the new estimate', async () => {
+    expect(await changeDropOffToBrest()).toBeGreaterThan(90);
+  });
+
+  it('keeps a typed price', async () => {
+    expect(await changeDropOffToBrest('42')).toBe(42);
+  });
+});
+
+it('stays on the addresses when both ends are the same', async () => {
+  await startPosting();
+  await fillItemStep();
+  await pickPlace('Pickup', '14 Rue Carnot, Mâcon');
+  await pickPlace('Drop-off', '14 Rue Carnot, Mâcon');
+  await pressControl('Next');
+  expect(await screen.findByText('This is also the pickup address.')).toBeOnTheScreen();
+});
+
+it('stays on the dates when the first day has passed', async () => {
+  await startPosting();
+  await fillItemStep();
+  await pickAddresses();
+  await pressControl('Next');
+  await pickDate('First day', addCalendarDays(getToday(), -1));
+  await pressControl('Next');
+  expect(await screen.findByText('This date has passed.')).toBeOnTheScreen();
 });

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { getShipment, listShipments } from '@api/sdk.gen';
+import type { TestUser } from './api';
 import { openParcelsView, pickPlace, pressControl } from './interactions';
 
 export async function openWizard() {
@@ -23,4 +25,10 @@ export async function advanceToPriceStep() {
   await screen.findByText('When can it travel?');
   await pressControl('Next');
   await screen.findByText('You would pay');
+}
+
+export async function getPublishedShipment({ client }: TestUser) {
+  await screen.findByText('Your parcel is published');
+  const [summary] = (await listShipments({ client })).data.items;
+  return (await getShipment({ client, path: { parcelId: summary!.id } })).data;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ParcelDetail } from '@api/types.gen';
 import { SIZES } from '@/constants/layout';
-import { describeUnit, hasSeveralItems } from '@/domain/parcel-load';
+import { describeUnit } from '@/domain/parcel-load';
 import { useFormatters } from '@/hooks/useFormatters';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Stack';
@@ -15,7 +15,7 @@ export function ItemList({
   parcel: Pick<ParcelDetail, 'items' | 'itemCount'>;
 }): ReactNode {
   const formatters = useFormatters();
-  if (!hasSeveralItems(parcel)) {
+  if (parcel.itemCount === 1) {
     return null;
   }
   return (

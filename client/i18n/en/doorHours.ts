@@ -26,5 +26,7 @@ export const doorHours = {
     days: '%{days} %{slots}',
   },
   title: 'When is someone there?',
+  labels: { pickup: 'Pickup hours', drop: 'Drop-off hours', stop: 'Hours' },
+  subtitles: { pickup: 'Pickup in %{town}', drop: 'Drop-off in %{town}', stop: '%{town}' },
   presets: { anyTime: 'Any time', evenings: 'Evenings', weekends: 'Weekends' },
 };

@@ -12,6 +12,7 @@ import { notifications } from './notifications';
 import { parcelDetail } from './parcelDetail';
 import { posting } from './posting';
 import { reviews } from './reviews';
+import { savedAddresses } from './savedAddresses';
 import { search } from './search';
 import { shipment } from './shipment';
 import { shipments } from './shipments';
@@ -37,6 +38,7 @@ export const en = {
   parcelDetail,
   posting,
   reviews,
+  savedAddresses,
   search,
   shipment,
   shipments,

@@ -1,6 +1,10 @@
 export const shipments = {
   drafts: 'Drafts',
   finished: 'Finished',
+  reference: 'Reference %{reference}',
+  sendSimilar: 'Send another like this',
+  postedAgain: 'You have posted this parcel again.',
+  openCopy: 'See the new shipment',
   empty: {
     title: 'Nothing sent yet',
     message:
@@ -8,6 +12,7 @@ export const shipments = {
     action: 'Send my first parcel',
   },
   draft: {
+    onPhone: 'On this phone',
     untitled: 'Untitled parcel',
     from: 'From %{town}',
     to: 'To %{town}',

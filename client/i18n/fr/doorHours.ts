@@ -28,5 +28,7 @@ export const doorHours: typeof english.doorHours = {
     days: '%{days} %{slots}',
   },
   title: 'Quand y a-t-il quelqu’un ?',
+  labels: { pickup: 'Horaires d’enlèvement', drop: 'Horaires de livraison', stop: 'Horaires' },
+  subtitles: { pickup: 'Enlèvement · %{town}', drop: 'Livraison · %{town}', stop: '%{town}' },
   presets: { anyTime: 'À toute heure', evenings: 'Le soir', weekends: 'Le week-end' },
 };

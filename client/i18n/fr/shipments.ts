@@ -3,6 +3,10 @@ import type { shipments as english } from '../en/shipments';
 export const shipments: typeof english = {
   drafts: 'Brouillons',
   finished: 'Historique',
+  reference: 'Référence %{reference}',
+  sendSimilar: 'Envoyer un colis similaire',
+  postedAgain: 'Vous avez republié ce colis.',
+  openCopy: 'Voir le nouvel envoi',
   empty: {
     title: 'Aucun envoi pour le moment',
     message:
@@ -10,6 +14,7 @@ export const shipments: typeof english = {
     action: 'Envoyer mon premier colis',
   },
   draft: {
+    onPhone: 'Sur ce téléphone',
     untitled: 'Colis sans titre',
     from: 'Depuis %{town}',
     to: 'Vers %{town}',

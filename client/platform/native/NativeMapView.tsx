@@ -46,6 +46,7 @@ function GoogleMap({
   markers,
   areaOutline,
   isInteractive,
+  maxZoom = MAX_ZOOM,
   onUserMove,
   onPress,
   onLoad,
@@ -88,7 +89,7 @@ function GoogleMap({
       // Android dereferences a null map when the padding changes before it is ready.
       mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
       minZoomLevel={MIN_ZOOM}
-      maxZoomLevel={MAX_ZOOM}
+      maxZoomLevel={maxZoom}
       liteMode={isLiteMode}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

@@ -53,6 +53,11 @@ export function AccountScreen(): ReactNode {
             onPress={() => navigation.navigate('Vehicle')}
           />
           <ListRow
+            icon="bookmark"
+            label={t('savedAddresses.title')}
+            onPress={() => navigation.navigate('SavedAddresses')}
+          />
+          <ListRow
             icon="star"
             label={t('account.menu.ratings')}
             onPress={() => navigation.navigate('PublicProfile', { userId: account.id })}

@@ -16,6 +16,7 @@ import {
   MAX_URGENT_DAY_COUNT,
 } from './date-window';
 import type { WizardForm } from './parcel-form';
+import { DoorHoursField } from './stops/DoorHoursField';
 
 const WINDOW_PRESETS = [
   { name: 'week', dayCount: 7 },
@@ -23,7 +24,7 @@ const WINDOW_PRESETS = [
   { name: 'month', dayCount: 30 },
 ] as const;
 
-export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNode {
+export function DatesStep({ form: { control, clearErrors } }: { form: WizardForm }): ReactNode {
   const t = useTranslation();
   const start = useController({ control, name: 'windowStart' });
   const end = useController({ control, name: 'windowEnd' });
@@ -41,6 +42,7 @@ export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNod
     start.field.onChange(nextWindow.windowStart);
     end.field.onChange(nextWindow.windowEnd);
     urgent.field.onChange(nextWindow.urgent);
+    clearErrors(['pickup.hours', 'drop.hours']);
   }
 
   return (
@@ -77,6 +79,8 @@ export function DatesStep({ form: { control } }: { form: WizardForm }): ReactNod
         error={end.fieldState.error?.message}
         onChange={(windowEnd) => changeWindow({ windowEnd })}
       />
+      <DoorHoursField path="pickup" />
+      <DoorHoursField path="drop" />
       <Card padding="md">
         <SwitchRow
           label={t('common.parcel.urgent')}

@@ -6,13 +6,12 @@ import { Sheet } from '@/components/Sheet';
 import { useTranslation } from '@/hooks/useTranslation';
 
 interface LeaveSheetProps {
-  isSaving: boolean;
   onSave: () => void;
   onDiscard: () => void;
   onClose: () => void;
 }
 
-export function LeaveSheet({ isSaving, onSave, onDiscard, onClose }: LeaveSheetProps): ReactNode {
+export function LeaveSheet({ onSave, onDiscard, onClose }: LeaveSheetProps): ReactNode {
   const t = useTranslation();
   return (
     <Sheet
@@ -20,7 +19,7 @@ export function LeaveSheet({ isSaving, onSave, onDiscard, onClose }: LeaveSheetP
       onClose={onClose}
       footer={
         <>
-          <Button label={t('posting.leave.save')} isBusy={isSaving} onPress={onSave} />
+          <Button label={t('posting.leave.save')} onPress={onSave} />
           <Button variant="subtle" label={t('common.unsaved.stay')} onPress={onClose} />
           <Button
             variant="text"

@@ -1,82 +1,105 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useRef, useState } from 'react';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 
-import { publishParcel, saveDraft } from '@api/sdk.gen';
-import type { Draft, DraftContent, ParcelForm } from '@api/types.gen';
+import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { useToast } from '@/contexts/ToastContext';
-import { useApiMutation } from '@/hooks/useApiMutation';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { LocalDraft } from '@/offline/local-drafts';
 import { LeaveSheet } from './LeaveSheet';
-import { createEmptyContent } from './parcel-form';
 import { ParcelWizard } from './ParcelWizard';
 import { PublishedResult } from './PublishedResult';
+import { useNewParcel } from './useNewParcel';
 import { useParcelWizard } from './useParcelWizard';
 
+export interface NewParcelFlowProps {
+  draft: LocalDraft;
+  /** `restored` is a form that the app closed on before it was saved. */
+  origin: 'new' | 'draft' | 'restored';
+}
+
 /** Fills in a new parcel or a resumed draft, then publishes it or saves it for later. */
-export function NewParcelFlow({ draft }: { draft?: Draft }): ReactNode {
+export function NewParcelFlow({ draft, origin }: NewParcelFlowProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const openShipments = useOpenParcelsView('shipments');
-  const showToast = useToast();
-  const wizard = useParcelWizard(draft?.content ?? createEmptyContent());
-  // The draft and its parcel share one id, so a repeated request creates nothing twice.
-  const [id] = useState(() => draft?.id ?? randomUUID());
+  const wizard = useParcelWizard(draft.content);
+  const newParcel = useNewParcel(wizard, draft);
+  const { shipment, conflict, isSaving, isPublishing } = newParcel;
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const isDraftSaved = useRef(false);
+  const isPublishedElsewhere = conflict?.kind === 'published';
+  const hasUnsavedChanges = wizard.hasChanges || origin === 'restored';
 
-  const publishMutation = useApiMutation({
-    changes: [{ resource: 'parcel', id }, 'draft', 'search'],
-    mutationFn: (form: ParcelForm) => publishParcel({ body: { ...form, id } }),
-    onError: wizard.showError,
-  });
-  const saveDraftMutation = useApiMutation({
-    changes: ['draft'],
-    mutationFn: (body: DraftContent) => saveDraft({ path: { draftId: id }, body }),
-    onSuccess: () => {
-      isDraftSaved.current = true;
-      showToast({ tone: 'success', title: t('posting.draftSaved') });
-      openShipments();
-    },
-    onError: wizard.showError,
-  });
-  const submitDraft = (): void => wizard.submitDraft(saveDraftMutation.mutate);
-
-  usePreventRemove(wizard.hasChanges && !publishMutation.isSuccess, ({ data: { action } }) =>
-    isDraftSaved.current ? navigation.dispatch(action) : setBlockedAction(action),
+  usePreventRemove(hasUnsavedChanges && !shipment, ({ data: { action } }) =>
+    newParcel.isFinished() ? navigation.dispatch(action) : setBlockedAction(action),
   );
 
-  if (publishMutation.isSuccess) {
-    return <PublishedResult shipment={publishMutation.data.data} onDone={openShipments} />;
+  async function startAnotherParcel(): Promise<void> {
+    await newParcel.saveLocalDraft();
+    navigation.dispatch(StackActions.replace('PostParcel'));
+  }
+
+  function renderNotice(): ReactNode {
+    if (isPublishedElsewhere) {
+      return (
+        <Button
+          variant="outline"
+          label={t('posting.conflicts.openPublished')}
+          onPress={() => navigation.navigate('Shipment', { parcelId: draft.id })}
+        />
+      );
+    }
+    if (origin === 'new' || wizard.step !== draft.content.step) {
+      return null;
+    }
+    return origin === 'draft' ? (
+      <Notice tone="neutral" icon="edit-3" message={t('posting.draftResumed')} />
+    ) : (
+      <Notice
+        icon="rotate-ccw"
+        message={t('posting.restored')}
+        action={{ label: t('posting.startAnother'), onPress: startAnotherParcel }}
+      />
+    );
+  }
+
+  if (shipment) {
+    return <PublishedResult shipment={shipment} onDone={openShipments} />;
   }
   return (
     <>
       <ParcelWizard
         wizard={wizard}
         title={t('posting.title')}
-        notice={
-          wizard.step === draft?.content.step && (
-            <Notice tone="neutral" icon="edit-3" message={t('posting.draftResumed')} />
-          )
-        }
+        offlineHint={t('posting.offlineHint')}
+        conflict={conflict}
+        notice={renderNotice()}
         headerButton={{
           label: t('posting.saveDraft'),
-          disabled: saveDraftMutation.isPending || publishMutation.isPending,
-          onPress: submitDraft,
+          isBusy: isSaving,
+          disabled: isPublishing,
+          onPress: newParcel.saveForm,
         }}
         submitButton={{
-          label: t('posting.publish'),
-          isBusy: publishMutation.isPending,
-          onPress: () => wizard.submitParcel(publishMutation.mutate),
+          label: t(isPublishedElsewhere ? 'posting.conflicts.publishSecond' : 'posting.publish'),
+          isBusy: isPublishing,
+          onPress: newParcel.publishForm,
         }}
       />
       {blockedAction && (
         <LeaveSheet
-          isSaving={saveDraftMutation.isPending}
-          onSave={submitDraft}
-          onDiscard={() => navigation.dispatch(blockedAction)}
+          onSave={() => {
+            setBlockedAction(undefined);
+            newParcel.saveForm();
+          }}
+          onDiscard={() =>
+            newParcel.revertLocalDraft().then(() => navigation.dispatch(blockedAction))
+          }
           onClose={() => setBlockedAction(undefined)}
         />
       )}

@@ -1,11 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import {
-  getDraftOptions,
-  getParcelContentOptions,
-  getShipmentOptions,
-} from '@api/@tanstack/react-query.gen';
+import { getParcelContentOptions, getShipmentOptions } from '@api/@tanstack/react-query.gen';
 import { UNCACHED_QUERY } from '@/api/query-meta';
 import { QueryFallback, type QueryStatus } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -15,33 +11,34 @@ import type { ScreenProps } from '@/constants/routes';
 import { useTranslation } from '@/hooks/useTranslation';
 import { createDefaultWindow } from './date-window';
 import { EditParcelFlow } from './EditParcelFlow';
+import { loadInitialDraft } from './load-initial-draft';
 import { NewParcelFlow } from './NewParcelFlow';
 
 /** A form takes its initial values once, so they are neither cached nor refetched. */
 const FETCH_ONCE = { ...UNCACHED_QUERY, staleTime: 'static' } as const;
 
-export function PostParcelScreen({ route: { params } }: ScreenProps<'PostParcel'>): ReactNode {
-  if (!params) {
-    return <NewParcelFlow />;
+export function PostParcelScreen({ route }: ScreenProps<'PostParcel'>): ReactNode {
+  const { params } = route;
+  if (params?.source === 'edit' || params?.source === 'new_dates') {
+    const needsNewDates = params.source === 'new_dates';
+    return <ParcelLoader key={params.id} parcelId={params.id} needsNewDates={needsNewDates} />;
   }
-  return params.source === 'draft' ? (
-    <DraftLoader key={params.id} draftId={params.id} />
-  ) : (
-    <ParcelLoader
-      key={params.id}
-      parcelId={params.id}
-      needsNewDates={params.source === 'new_dates'}
-    />
-  );
+  return <DraftLoader key={params?.id} route={route} />;
 }
 
-function DraftLoader({ draftId }: { draftId: string }): ReactNode {
+function DraftLoader({ route }: Pick<ScreenProps<'PostParcel'>, 'route'>): ReactNode {
   const t = useTranslation();
-  const query = useQuery({ ...getDraftOptions({ path: { draftId } }), ...FETCH_ONCE });
+  const query = useQuery({
+    ...FETCH_ONCE,
+    queryKey: [{ _id: 'loadInitialDraft' }, route.key, route.params],
+    queryFn: () => loadInitialDraft(route.params),
+    // A new form and a draft kept on the phone open offline.
+    networkMode: 'offlineFirst',
+  });
   if (!query.data) {
     return <FallbackScreen title={t('posting.title')} query={query} />;
   }
-  return <NewParcelFlow draft={query.data} />;
+  return <NewParcelFlow {...query.data} />;
 }
 
 interface ParcelLoaderProps {
@@ -64,9 +61,8 @@ function ParcelLoader({ parcelId, needsNewDates }: ParcelLoaderProps): ReactNode
   return (
     <EditParcelFlow
       shipment={shipmentQuery.data}
-      content={
-        needsNewDates ? { ...content, ...createDefaultWindow(content), step: 'dates' } : content
-      }
+      publishedContent={content}
+      initialChanges={needsNewDates ? { ...createDefaultWindow(content), step: 'dates' } : {}}
     />
   );
 }

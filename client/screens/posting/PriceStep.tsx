@@ -17,7 +17,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { CoverOptions } from './CoverOptions';
 import { EstimateNotice } from './EstimateNotice';
 import { PARCEL_LIMITS, type WizardForm } from './parcel-form';
-import { useMeasurements } from './useMeasurements';
 
 const PRICE_LIMITS = PARCEL_LIMITS.suggestedPriceCents;
 
@@ -25,8 +24,6 @@ export function PriceStep({ form }: { form: WizardForm }): ReactNode {
   const t = useTranslation();
   const { createCentsField } = useFieldSchemas();
   const { field, fieldState } = useController({ control: form.control, name: 'suggestedPrice' });
-  const measurements = useMeasurements(form.control);
-  const { pickup, drop, windowStart, urgent } = form.getValues();
   const priceCents = createCentsField(PRICE_LIMITS).safeParse(field.value).data;
 
   // The surcharges are the same at any price, so they show while the price is invalid too.
@@ -40,10 +37,9 @@ export function PriceStep({ form }: { form: WizardForm }): ReactNode {
   const quote = quotes.find(({ coverLevelCents }) => coverLevelCents === cover.value);
   const isQuoteCurrent = priceCents !== undefined && !quotesQuery.isPaused;
 
-  function prefillPrice(typicalPriceCents: number): void {
-    if (field.value === '') {
-      field.onChange(String(typicalPriceCents / 100));
-    }
+  function changePrice(text: string): void {
+    form.setValue('isPriceEstimated', false);
+    field.onChange(text);
   }
 
   return (
@@ -51,22 +47,11 @@ export function PriceStep({ form }: { form: WizardForm }): ReactNode {
       <PriceInput
         label={t('posting.price.label')}
         value={field.value}
-        onChange={field.onChange}
+        onChange={changePrice}
         limits={PRICE_LIMITS}
         error={fieldState.error?.message}
       />
-      {measurements && windowStart && (
-        <EstimateNotice
-          parcel={{
-            ...measurements,
-            pickupPlaceId: pickup.placeId,
-            dropPlaceId: drop.placeId,
-            windowStart,
-            urgency: urgent ? 'urgent' : 'standard',
-          }}
-          onEstimate={prefillPrice}
-        />
-      )}
+      <EstimateNotice form={form} />
       <CoverOptions quotes={quotes} selectedLevelCents={cover.value} onSelect={cover.onChange} />
       {quote && isQuoteCurrent && <TotalCard quote={quote} />}
       <AppText variant="small" color="muted" align="center">

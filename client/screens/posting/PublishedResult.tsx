@@ -4,6 +4,7 @@ import type { Shipment } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
+import { ParcelReference } from '@/components/parcel/ParcelReference';
 import { ResultView } from '@/components/ResultView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
@@ -22,11 +23,12 @@ export function PublishedResult({ shipment, onDone }: PublishedResultProps): Rea
       <ScreenBody footer={<Button label={t('posting.published.openShipments')} onPress={onDone} />}>
         <ResultView
           tone="success"
-          icon="check"
+          illustration="published"
           title={t('posting.published.title')}
           message={t('posting.published.message')}
         >
           <ParcelCard parcel={shipment} badge={getStatusBadge(shipment.status, t)} />
+          <ParcelReference reference={shipment.reference} />
           <PushPermissionNotice reason="offers" />
         </ResultView>
       </ScreenBody>

@@ -1,16 +1,24 @@
 import type { ReactNode } from 'react';
-import { type FieldPathByValue, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 
 import { SwitchRow } from '@/components/form/SwitchRow';
-import type { TypedValues, WizardForm } from './parcel-form';
 
-interface SwitchFieldProps {
-  control: WizardForm['control'];
-  name: FieldPathByValue<TypedValues, boolean>;
+interface SwitchFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, boolean>;
   label: string;
 }
 
-export function SwitchField({ control, name, label }: SwitchFieldProps): ReactNode {
+export function SwitchField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: SwitchFieldProps<Values, Output>): ReactNode {
   const { value, onChange } = useController({ control, name }).field;
   return <SwitchRow label={label} value={value} onChange={onChange} />;
 }

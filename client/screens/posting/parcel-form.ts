@@ -1,103 +1,70 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { ParcelFormSchema, StopFormSchema } from '@api/schemas.gen';
-import type { DraftContent, DraftStop, ParcelForm, StopName } from '@api/types.gen';
+import { ParcelFormSchema } from '@api/schemas.gen';
+import type { CalendarDate, DraftContent, ParcelForm, StopName } from '@api/types.gen';
+import type { Measurements } from '@/domain/parcel-load';
 import type { Translate } from '@/i18n/translate';
+import { getToday } from '@/lib/calendar';
 import type { FieldSchemas } from '@/lib/field-schemas';
-import { createDefaultWindow } from './date-window';
+import { createItemSchema, MAX_TOTAL_WEIGHT_KG, measureLoad } from './items/item-form';
+import { createStopSchema, type TypedStop } from './stops/stop-form';
 
 /** What the user types. The step and the photos are state of their own. */
-export type TypedValues = Omit<DraftContent, 'step' | 'photoIds'>;
+export type TypedValues = Omit<
+  Required<DraftContent>,
+  'step' | 'photoIds' | StopName | keyof Measurements
+> &
+  Record<StopName, TypedStop>;
 export type ParsedValues = Omit<ParcelForm, 'photoIds'>;
 export type WizardForm = UseFormReturn<TypedValues, unknown, ParsedValues>;
 
-export interface StopProps {
-  form: WizardForm;
-  stopName: StopName;
-}
-
-export const MEASUREMENT_FIELDS = ['lengthCm', 'widthCm', 'heightCm', 'weightKg'] as const;
-
 export const PARCEL_LIMITS = ParcelFormSchema.properties;
-const STOP_LIMITS = StopFormSchema.properties;
+export const STOP_NAMES: StopName[] = ['pickup', 'drop'];
 
-const EMPTY_STOP: DraftStop = {
-  placeId: '',
-  placeLabel: '',
-  townName: '',
-  addressLine: '',
-  floor: '0',
-  hasLift: false,
-  hasCarryingHelp: false,
-  contactName: '',
-  contactPhone: '',
-  instructions: '',
-};
-
-export function createEmptyContent(): DraftContent {
-  return {
-    step: 'item',
-    title: '',
-    description: '',
-    photoIds: [],
-    lengthCm: '',
-    widthCm: '',
-    heightCm: '',
-    weightKg: '',
-    fragile: false,
-    pickup: EMPTY_STOP,
-    drop: EMPTY_STOP,
-    ...createDefaultWindow({ urgent: false }),
-    suggestedPrice: '',
-    coverLevelCents: PARCEL_LIMITS.coverLevelCents.enum[0],
-  };
-}
-
+/** `publishedStart` is the first day of an edited parcel, which stays valid once it has passed. */
 export function createParcelSchema(
-  { createTextField, createIntegerField, createDecimalField, createCentsField }: FieldSchemas,
+  fieldSchemas: FieldSchemas,
   t: Translate,
+  publishedStart?: CalendarDate,
 ): z.ZodType<ParsedValues, TypedValues> {
-  const createOptionalField = (limits: { maxLength: number }): z.ZodType<string | null, string> =>
-    createTextField(limits).transform((text) => text || null);
-  const dateSchema = z
-    .string()
-    .nullable()
-    .pipe(z.string(t('fieldErrors.required')));
-  const stopSchema = z
-    .object({
-      placeId: z.string().min(1, t('fieldErrors.unknown_place')),
-      placeLabel: z.string(),
-      townName: z.string(),
-      addressLine: createTextField(STOP_LIMITS.addressLine),
-      floor: createIntegerField(STOP_LIMITS.floor),
-      hasLift: z.boolean(),
-      hasCarryingHelp: z.boolean(),
-      contactName: createOptionalField(STOP_LIMITS.contactName),
-      contactPhone: createOptionalField(STOP_LIMITS.contactPhone),
-      instructions: createOptionalField(STOP_LIMITS.instructions),
-    })
-    .transform(({ placeLabel: _placeLabel, townName: _townName, ...stop }) => stop);
+  const { createTextField, createCentsField } = fieldSchemas;
+  const stopSchema = createStopSchema(fieldSchemas, t);
+  const createDateField = (validPastDate?: CalendarDate): z.ZodType<string, string | null> =>
+    z
+      .string()
+      .nullable()
+      .pipe(z.string(t('fieldErrors.required')))
+      .refine(
+        (date) => date >= getToday() || date === validPastDate,
+        t('fieldErrors.date_in_past'),
+      );
 
   return z
     .object({
       title: createTextField(PARCEL_LIMITS.title),
-      description: createOptionalField(PARCEL_LIMITS.description),
-      lengthCm: createIntegerField(PARCEL_LIMITS.lengthCm),
-      widthCm: createIntegerField(PARCEL_LIMITS.widthCm),
-      heightCm: createIntegerField(PARCEL_LIMITS.heightCm),
-      weightKg: createDecimalField(PARCEL_LIMITS.weightKg),
+      description: createTextField(PARCEL_LIMITS.description).transform((text) => text || null),
+      items: z
+        .array(createItemSchema(fieldSchemas))
+        .refine((items) => measureLoad(items).weightKg <= MAX_TOTAL_WEIGHT_KG, {
+          when: ({ issues }) => issues.length === 0,
+        }),
       fragile: z.boolean(),
       pickup: stopSchema,
       drop: stopSchema,
-      windowStart: dateSchema,
-      windowEnd: dateSchema,
+      windowStart: createDateField(publishedStart),
+      windowEnd: createDateField(),
       urgent: z.boolean(),
       suggestedPrice: createCentsField(PARCEL_LIMITS.suggestedPriceCents),
+      isPriceEstimated: z.boolean(),
       coverLevelCents: z.literal(PARCEL_LIMITS.coverLevelCents.enum),
     })
-    .transform(({ suggestedPrice, ...values }) => ({
-      ...values,
-      suggestedPriceCents: suggestedPrice,
-    }));
+    .transform(({ items, suggestedPrice, isPriceEstimated: _isPriceEstimated, ...values }) => {
+      const defaultName = items.length === 1 ? values.title : t('posting.item.unnamed');
+      return {
+        ...values,
+        items: items.map((item) => ({ ...item, name: item.name || defaultName })),
+        suggestedPriceCents: suggestedPrice,
+      };
+    });
 }

@@ -4,7 +4,7 @@ import type { Translate } from '@/i18n/translate';
 export const STEPS: PostingStep[] = ['item', 'addresses', 'dates', 'price'];
 
 export const STEP_FIELDS = {
-  item: ['title', 'lengthCm', 'widthCm', 'heightCm', 'weightKg', 'fragile', 'description'],
+  item: ['items', 'title', 'fragile', 'description'],
   addresses: ['pickup', 'drop'],
   dates: ['windowStart', 'windowEnd', 'urgent'],
   price: ['suggestedPrice', 'coverLevelCents'],
@@ -12,8 +12,14 @@ export const STEP_FIELDS = {
 
 /** Returns the first step that shows one of `fieldPaths`, such as `pickup.contactPhone`. */
 export function findStepOfFields(fieldPaths: string[]): PostingStep | undefined {
-  const fieldNames = fieldPaths.map((path) => path.split('.')[0]);
-  return STEPS.find((step) => STEP_FIELDS[step].some((name) => fieldNames.includes(name)));
+  return STEPS.find((step) => fieldPaths.some((path) => isShownInStep(path, step)));
+}
+
+function isShownInStep(fieldPath: string, step: PostingStep): boolean {
+  const [fieldName, nestedName] = fieldPath.split('.');
+  return nestedName === 'hours'
+    ? step === 'dates'
+    : STEP_FIELDS[step].some((name) => name === fieldName);
 }
 
 /** "Step 2 of 4". */

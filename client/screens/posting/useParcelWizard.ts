@@ -2,13 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { type FieldPath, useForm, useFormState } from 'react-hook-form';
 
-import type { DraftContent, ParcelForm, PostingStep } from '@api/types.gen';
+import type { CalendarDate, DraftContent, ParcelForm, PostingStep } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
 import { type PhotoUploads, usePhotoUploads } from '@/components/photo/usePhotoUploads';
 import { useToast } from '@/contexts/ToastContext';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
+import { toDraftContent, toTypedValues } from './draft-content';
 import {
   createParcelSchema,
   type ParsedValues,
@@ -24,6 +25,8 @@ export interface Wizard {
   setStep: (step: PostingStep) => void;
   hasPhotoChanges: boolean;
   hasChanges: boolean;
+  /** The form as typed, with the photos that are uploaded. */
+  getContent: () => DraftContent;
   /** Calls `onReady` with the form as typed, unless that would lose a photo. */
   submitDraft: (onReady: (content: DraftContent) => void) => void;
   /** Calls `onValid` with the request body, or opens the first step that has an error. */
@@ -32,12 +35,16 @@ export interface Wizard {
   showError: (error: unknown) => void;
 }
 
-/** The state of the four steps, for a new parcel and for an edit. */
-export function useParcelWizard(initialContent: DraftContent): Wizard {
-  const { step: initialStep, photoIds: initialPhotoIds, ...defaultValues } = initialContent;
+/** The state of the four steps, for a new parcel and, with `publishedStart`, for an edit. */
+export function useParcelWizard(
+  initialContent: DraftContent,
+  publishedStart?: CalendarDate,
+): Wizard {
+  const { step: initialStep, photoIds: initialPhotoIds } = initialContent;
+  const defaultValues = toTypedValues(initialContent);
   const t = useTranslation();
   const showToast = useToast();
-  const resolver = zodResolver(createParcelSchema(useFieldSchemas(), t));
+  const resolver = zodResolver(createParcelSchema(useFieldSchemas(), t, publishedStart));
   const form = useForm<TypedValues, unknown, ParsedValues>({ defaultValues, resolver });
   const { isDirty } = useFormState({ control: form.control });
   const showFormError = useFormErrorHandler(form);
@@ -48,6 +55,10 @@ export function useParcelWizard(initialContent: DraftContent): Wizard {
 
   function openStepOfFields(fieldPaths: string[]): void {
     setStep((currentStep) => findStepOfFields(fieldPaths) ?? currentStep);
+  }
+
+  function getContent(): DraftContent {
+    return toDraftContent({ ...form.getValues(), step, photoIds: photos.photoIds });
   }
 
   function validatePhotos(): boolean {
@@ -69,9 +80,10 @@ export function useParcelWizard(initialContent: DraftContent): Wizard {
     setStep,
     hasPhotoChanges,
     hasChanges: isDirty || hasPhotoChanges,
+    getContent,
     submitDraft: (onReady) => {
       if (validatePhotos()) {
-        onReady({ ...form.getValues(), step, photoIds: photos.photoIds });
+        onReady(getContent());
       }
     },
     submitParcel: (onValid) => {

@@ -34,6 +34,11 @@ export function ShipmentMenu({ shipment }: { shipment: Shipment }): ReactNode {
           },
           shareAction,
           {
+            icon: 'copy',
+            label: t('shipments.sendSimilar'),
+            onPress: () => navigation.navigate('PostParcel', { source: 'similar', id: parcelId }),
+          },
+          {
             icon: 'life-buoy',
             label: t('shipment.menu.help'),
             onPress: () => navigation.navigate('NewTicket', { parcelId }),

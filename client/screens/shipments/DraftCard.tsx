@@ -13,18 +13,33 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Translate } from '@/i18n/translate';
 import { formatRoute } from '@/lib/formatters';
+import { deleteLocalDraft, type LocalDraft } from '@/offline/local-drafts';
 import { describeStepPosition } from '../posting/steps';
 
-export function DraftCard({ draft: { id, content } }: { draft: Draft }): ReactNode {
+interface DraftCardProps {
+  draft: Draft | LocalDraft;
+  onDeleted: () => void;
+}
+
+export function DraftCard({ draft, onDeleted }: DraftCardProps): ReactNode {
+  const { id, version, content } = draft;
+  const isLocal = 'isSaved' in draft;
   const t = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
   const title = content.title || t('shipments.draft.untitled');
+
+  async function finishDeletion(): Promise<void> {
+    await deleteLocalDraft(id);
+    showToast({ tone: 'success', title: t('shipments.draft.deleted') });
+    onDeleted();
+  }
+
   const deleteMutation = useApiMutation({
     changes: ['draft'],
     mutationFn: () => deleteDraft({ path: { draftId: id } }),
-    onSuccess: () => showToast({ tone: 'success', title: t('shipments.draft.deleted') }),
+    onSuccess: finishDeletion,
   });
 
   async function confirmDeletion(): Promise<void> {
@@ -35,7 +50,8 @@ export function DraftCard({ draft: { id, content } }: { draft: Draft }): ReactNo
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteMutation.mutate();
+      const isOnServer = !isLocal || version !== undefined;
+      return isOnServer ? deleteMutation.mutate() : finishDeletion();
     }
   }
 
@@ -47,7 +63,11 @@ export function DraftCard({ draft: { id, content } }: { draft: Draft }): ReactNo
         title={title}
         route={describeRoute(content, t)}
         detail={describeStepPosition(content.step, t)}
-        badges={[{ label: t('common.continue'), icon: 'edit-3' }]}
+        badges={[
+          isLocal
+            ? { label: t('shipments.draft.onPhone'), icon: 'smartphone' }
+            : { label: t('common.continue'), icon: 'edit-3' },
+        ]}
         onPress={() => navigation.navigate('PostParcel', { source: 'draft', id })}
       />
       {/* A sibling of the card, since a screen reader cannot reach a button inside a button. */}

@@ -12,12 +12,27 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { DraftCard } from './DraftCard';
 import type { ShipmentRow } from './shipment-rows';
 import { describeNextAction } from './shipment-summary';
+import { useLocalDrafts } from './useLocalDrafts';
 import { useShipmentRows } from './useShipmentRows';
 
 export function ShipmentsView(): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const { rows, query } = useShipmentRows();
+  const { localDrafts, reloadLocalDrafts } = useLocalDrafts();
+  const { rows, query } = useShipmentRows(localDrafts);
+
+  function renderRow(row: ShipmentRow): ReactElement {
+    switch (row.type) {
+      case 'heading':
+        return <GroupHeading title={row.title} />;
+      case 'shipment':
+        return <ShipmentCard shipment={row.shipment} />;
+      case 'draft':
+        // The list recycles rows; the key keeps one draft's pending deletion from reaching another.
+        return <DraftCard key={row.key} draft={row.draft} onDeleted={reloadLocalDrafts} />;
+    }
+  }
+
   return (
     <PagedList
       query={query}
@@ -40,18 +55,6 @@ export function ShipmentsView(): ReactNode {
       }
     />
   );
-}
-
-function renderRow(row: ShipmentRow): ReactElement {
-  switch (row.type) {
-    case 'heading':
-      return <GroupHeading title={row.title} />;
-    case 'shipment':
-      return <ShipmentCard shipment={row.shipment} />;
-    case 'draft':
-      // The list recycles rows; the key keeps one draft's pending deletion from reaching another.
-      return <DraftCard key={row.key} draft={row.draft} />;
-  }
 }
 
 function ShipmentCard({ shipment }: { shipment: ShipmentSummary }): ReactNode {

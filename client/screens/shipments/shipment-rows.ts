@@ -1,10 +1,11 @@
 import type { Draft, ParcelStatus, ShipmentSummary } from '@api/types.gen';
 import type { Translate } from '@/i18n/translate';
+import type { LocalDraft } from '@/offline/local-drafts';
 
 export type ShipmentRow = { key: string } & (
   | { type: 'heading'; title: string }
   | { type: 'shipment'; shipment: ShipmentSummary }
-  | { type: 'draft'; draft: Draft }
+  | { type: 'draft'; draft: Draft | LocalDraft }
 );
 
 /** The statuses nearest to the end come first, as they need the sender soonest. */
@@ -23,8 +24,14 @@ export function buildActiveRows(shipments: ShipmentSummary[], t: Translate): Shi
   });
 }
 
-export function buildDraftRows(drafts: Draft[], t: Translate): ShipmentRow[] {
-  const rows = drafts.map((draft): ShipmentRow => ({
+/** A draft that has a copy on the phone shows that copy, which holds the latest changes. */
+export function buildDraftRows(
+  drafts: Draft[],
+  localDrafts: LocalDraft[],
+  t: Translate,
+): ShipmentRow[] {
+  const otherDrafts = drafts.filter((draft) => !localDrafts.some(({ id }) => id === draft.id));
+  const rows = [...localDrafts, ...otherDrafts].map((draft): ShipmentRow => ({
     type: 'draft',
     key: `draft-${draft.id}`,
     draft,

@@ -7,6 +7,7 @@ import {
 import type { PagedList } from '@/components/PagedList';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { LocalDraft } from '@/offline/local-drafts';
 import {
   buildActiveRows,
   buildDraftRows,
@@ -23,7 +24,7 @@ interface ShipmentRows {
 }
 
 /** Joins the active shipments, the drafts and the finished shipments into one paged list. */
-export function useShipmentRows(): ShipmentRows {
+export function useShipmentRows(localDrafts: LocalDraft[]): ShipmentRows {
   const t = useTranslation();
   const active = usePagedQuery(
     listShipmentsInfiniteOptions({ query: { stage: 'active', limit: GROUPED_PAGE_SIZE } }),
@@ -38,9 +39,13 @@ export function useShipmentRows(): ShipmentRows {
   const refetch = (): Promise<unknown> => Promise.all(queries.map((query) => query.refetch()));
   const query = { error, fetchStatus, hasNextPage, isFetchingNextPage, fetchNextPage, refetch };
 
+  // The app can close between publishing a form and removing it from the phone.
+  const unpublishedDrafts = localDrafts.filter(
+    (draft) => !active.items?.some(({ id }) => id === draft.id),
+  );
   const rows = [
     ...buildActiveRows(active.items ?? [], t),
-    ...buildDraftRows(drafts.items ?? [], t),
+    ...buildDraftRows(drafts.items ?? [], unpublishedDrafts, t),
     ...buildFinishedRows(finished.items ?? [], t),
   ];
   // Offline, only some lists may be cached. Those show, but "nothing sent yet" needs all three.

@@ -1,6 +1,7 @@
 import { expect, type Route } from '@playwright/test';
 
-import { createOfferedParcel, createUser } from '../../support/api';
+import { editParcel } from '@api/sdk.gen';
+import { createOfferedParcel, createPublishedParcel, createUser } from '../../support/api';
 import { type Preview, test } from '../support/preview';
 
 async function openWizard(app: Preview) {
@@ -35,6 +36,13 @@ test('post a parcel @main', async ({ app, page }) => {
 
   await app.pressControl('posting.next');
   await expect(app.getText(app.t('posting.headings.dates'))).toBeVisible();
+  await page.getByRole('button', { name: app.t('doorHours.labels.pickup') }).click();
+  await app.pressControl('doorHours.presets.evenings');
+  await page.getByRole('checkbox').nth(15).click();
+  await page.getByRole('checkbox').nth(17).click();
+  await page.getByRole('checkbox').nth(20).click();
+  await app.captureScreen('post-3-hours');
+  await app.pressControl('common.done');
   await app.captureScreen('post-3-dates');
 
   await app.pressControl('posting.next');
@@ -109,4 +117,31 @@ test('place search', async ({ app, page }) => {
   await app.typeText('common.places.searchAddress', 'zzyzx');
   await expect(app.getText(app.t('common.places.noResult'))).toBeVisible();
   await app.captureScreen('place-search-no-result');
+});
+
+test('restored form', async ({ app, page }) => {
+  await openWizard(app);
+  await app.pressControl('posting.presets.bike');
+  await page.goto('/');
+  await app.pressControl('common.tabs.Parcels');
+  await app.pressControl('common.parcelViews.shipments');
+  await expect(app.getText(app.t('shipments.draft.onPhone'))).toBeVisible();
+  await app.captureScreen('shipments-local-draft');
+
+  await app.pressControl('common.sendParcel');
+  await expect(app.getText(app.t('posting.restored'))).toBeVisible();
+  await app.captureScreen('post-restored');
+});
+
+test('edit a parcel that another device has changed', async ({ app }) => {
+  const { sender, parcelId, path, form } = await createPublishedParcel();
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await app.pressControl('common.moreActions');
+  await app.pressControl('shipment.menu.edit');
+  await app.typeText('posting.item.weight', '45');
+  const body = { ...form, title: 'Green velvet sofa', suggestedPriceCents: 7500 };
+  await editParcel({ client: sender.client, path, body });
+  await app.pressControl('common.save');
+  await expect(app.getText(app.t('posting.conflicts.parcelChanged'))).toBeVisible();
+  await app.captureScreen('post-edit-conflict');
 });

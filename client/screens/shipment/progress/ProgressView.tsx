@@ -14,6 +14,7 @@ import { DriverCard } from './DriverCard';
 import { HandoverCodes } from './HandoverCodes';
 import { hasProgressActions, ProgressActions } from './ProgressActions';
 import { RefundNotice } from './RefundNotice';
+import { SendAgainLinks } from './SendAgainLinks';
 import { ShipmentDetailsCard } from './ShipmentDetailsCard';
 import { ShipmentTimeline } from './ShipmentTimeline';
 
@@ -44,6 +45,7 @@ export function ProgressView({ shipment, onRefresh }: ProgressViewProps): ReactN
       {hasDispute(shipment) && <DisputeCard parcelId={parcelId} />}
       {booking && <HandoverCodes status={status} booking={booking} />}
       {isCompleted && !hasDispute(shipment) && <Co2Card savedKg={shipment.co2SavedKg} />}
+      <SendAgainLinks shipment={shipment} />
       <ShipmentTimeline shipment={shipment} />
       {booking && <DriverCard parcelId={parcelId} booking={booking} />}
       <ShipmentDetailsCard shipment={shipment} />

@@ -1,41 +1,28 @@
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { TextField } from '@/components/form/TextField';
-import { IconDisc } from '@/components/IconDisc';
 import { Column, Row } from '@/components/Stack';
 import { WrappingCell } from '@/components/WrappingCell';
-import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
+import { SwitchField } from '../SwitchField';
 import { ContactFields } from './ContactFields';
-import type { StopProps } from './parcel-form';
-import { SwitchField } from './SwitchField';
+import { PinField } from './PinField';
+import type { StopProps, StopValues } from './stop-form';
 
-/** The details of one end, once its place is chosen. */
-export function StopCard({ form, stopName }: StopProps): ReactNode {
+/** The street, access, pin and contact of a stop. `children` follow its switches. */
+export function StopFields({ path, children }: PropsWithChildren<StopProps>): ReactNode {
   const t = useTranslation();
-  const { control } = form;
-  const townName = useWatch({ control, name: `${stopName}.townName` });
-  const floor = useWatch({ control, name: `${stopName}.floor` });
-  if (!townName) {
-    return null;
-  }
+  const { control } = useFormContext<StopValues>();
+  const floor = useWatch({ control, name: `${path}.floor` });
   return (
-    <Card style={{ paddingBottom: SPACING.xs }}>
-      <Row gap="sm">
-        <IconDisc icon={stopName === 'pickup' ? 'package' : 'flag'} size={32} />
-        <AppText grow role="heading" variant="subheading">
-          {`${t(`posting.addresses.${stopName}`)} · ${townName}`}
-        </AppText>
-      </Row>
+    <>
       <Row wrap gap="sm" align="flex-start">
         <WrappingCell minWidth={180}>
           <TextField
             control={control}
-            name={`${stopName}.addressLine`}
+            name={`${path}.addressLine`}
             label={t('posting.addresses.addressLine')}
             autoComplete="street-address"
             autoCorrect={false}
@@ -45,7 +32,7 @@ export function StopCard({ form, stopName }: StopProps): ReactNode {
         <WrappingCell minWidth={56}>
           <TextField
             control={control}
-            name={`${stopName}.floor`}
+            name={`${path}.floor`}
             label={t('posting.addresses.floor')}
             inputMode="numeric"
             selectTextOnFocus
@@ -57,18 +44,20 @@ export function StopCard({ form, stopName }: StopProps): ReactNode {
         {Number(floor) > 0 && (
           <SwitchField
             control={control}
-            name={`${stopName}.hasLift`}
+            name={`${path}.hasLift`}
             label={t('posting.addresses.lift')}
           />
         )}
         <SwitchField
           control={control}
-          name={`${stopName}.hasCarryingHelp`}
+          name={`${path}.hasCarryingHelp`}
           label={t('posting.addresses.carryingHelp')}
         />
+        {children}
         <Divider />
-        <ContactFields form={form} stopName={stopName} />
+        <PinField path={path} />
+        <ContactFields path={path} />
       </Column>
-    </Card>
+    </>
   );
 }

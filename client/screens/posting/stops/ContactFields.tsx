@@ -1,18 +1,23 @@
 import { type ReactNode, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import type { DraftStop } from '@api/types.gen';
 import { TextField } from '@/components/form/TextField';
 import { ListRow } from '@/components/ListRow';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { StopProps } from './parcel-form';
+import type { StopProps, StopValues, TypedStop } from './stop-form';
 
 /** Most senders are at the door themselves, so these fields start collapsed unless filled in. */
-export function ContactFields({ form, stopName }: StopProps): ReactNode {
+export function ContactFields({ path }: StopProps): ReactNode {
   const t = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(() => hasContact(form.getValues(stopName)));
+  const form = useFormContext<StopValues>();
+  const isFilledIn = hasContact(useWatch({ control: form.control, name: path }));
+  const [isExpanded, setIsExpanded] = useState(isFilledIn);
+  if (isFilledIn && !isExpanded) {
+    setIsExpanded(true);
+  }
   if (!isExpanded) {
     return (
       <ListRow
@@ -27,7 +32,7 @@ export function ContactFields({ form, stopName }: StopProps): ReactNode {
     <Column gap="md" style={styles.fields}>
       <TextField
         control={form.control}
-        name={`${stopName}.contactName`}
+        name={`${path}.contactName`}
         label={t('posting.addresses.contactName')}
         hint={t('posting.addresses.contactHint')}
         isOptional
@@ -36,22 +41,22 @@ export function ContactFields({ form, stopName }: StopProps): ReactNode {
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus(`${stopName}.contactPhone`)}
+        onSubmitEditing={() => form.setFocus(`${path}.contactPhone`)}
       />
       <TextField
         control={form.control}
-        name={`${stopName}.contactPhone`}
+        name={`${path}.contactPhone`}
         label={t('posting.addresses.contactPhone')}
         isOptional
         inputMode="tel"
         autoComplete="tel"
         returnKeyType="done"
         // Only the API validates the number. When it refuses one, focus scrolls the error into view.
-        autoFocus={form.getFieldState(`${stopName}.contactPhone`).invalid}
+        autoFocus={form.getFieldState(`${path}.contactPhone`).invalid}
       />
       <TextField
         control={form.control}
-        name={`${stopName}.instructions`}
+        name={`${path}.instructions`}
         label={t('posting.addresses.instructions')}
         placeholder={t('posting.addresses.instructionsPlaceholder')}
         isOptional
@@ -61,7 +66,7 @@ export function ContactFields({ form, stopName }: StopProps): ReactNode {
   );
 }
 
-function hasContact({ contactName, contactPhone, instructions }: DraftStop): boolean {
+function hasContact({ contactName, contactPhone, instructions }: TypedStop): boolean {
   return [contactName, contactPhone, instructions].some(Boolean);
 }
 

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+
+import { validateStops } from '@api/sdk.gen';
+import type { PostingStep } from '@api/types.gen';
+import { getErrorBody } from '@/api/errors';
+import { isDoorOpenBetween } from '@/domain/door-hours';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useTranslation } from '@/hooks/useTranslation';
+import { STOP_NAMES, type WizardForm } from './parcel-form';
+import { STEP_FIELDS } from './steps';
+import { createStopSchema } from './stops/stop-form';
+
+const SERVER_VALIDATION_TIMEOUT_MS = 3000;
+
+interface StepValidation {
+  /** Shows each error under its field, and resolves to false when there is one. */
+  validateStep: (step: PostingStep) => Promise<boolean>;
+  isValidating: boolean;
+}
+
+export function useStepValidation(form: WizardForm): StepValidation {
+  const t = useTranslation();
+  const isOnline = useIsOnline();
+  const stopSchema = createStopSchema(useFieldSchemas(), t);
+  const showFormError = useFormErrorHandler(form);
+  const [isValidating, setIsValidating] = useState(false);
+
+  /** Only the API knows phone numbers and roads. With no answer, publishing validates them later. */
+  async function validateAddresses(): Promise<boolean> {
+    const { pickup, drop } = form.getValues();
+    setIsValidating(true);
+    const error = await validateStops({
+      body: { pickup: stopSchema.parse(pickup), drop: stopSchema.parse(drop) },
+      timeout: SERVER_VALIDATION_TIMEOUT_MS,
+    }).then(
+      () => undefined,
+      (reason: unknown) => reason,
+    );
+    setIsValidating(false);
+    const isRefused = getErrorBody(error)?.fieldErrors !== undefined;
+    if (isRefused) {
+      showFormError(error);
+    }
+    return !isRefused;
+  }
+
+  function validateHours(): boolean {
+    const { windowStart, windowEnd, ...stops } = form.getValues();
+    const closedStopNames = STOP_NAMES.filter(
+      (name) =>
+        windowStart && windowEnd && !isDoorOpenBetween(stops[name].hours, windowStart, windowEnd),
+    );
+    for (const name of closedStopNames) {
+      form.setError(`${name}.hours`, { message: t('fieldErrors.hours_outside_window') });
+    }
+    return closedStopNames.length === 0;
+  }
+
+  async function validateStep(step: PostingStep): Promise<boolean> {
+    if (!(await form.trigger(STEP_FIELDS[step], { shouldFocus: true }))) {
+      return false;
+    }
+    if (step === 'addresses' && isOnline) {
+      return validateAddresses();
+    }
+    return step !== 'dates' || validateHours();
+  }
+
+  return { validateStep, isValidating };
+}
