@@ -4,6 +4,7 @@ import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { Clock } from '../../common/clock.js';
 import { roundCoordinates } from '../../common/coordinates.js';
 import { Database } from '../../database/database.js';
+import { savedAddresses } from '../../database/schema/addresses.js';
 import { alertMatches, alertPushCounts, alerts } from '../../database/schema/alerts.js';
 import { conversations } from '../../database/schema/chat.js';
 import { drafts } from '../../database/schema/drafts.js';
@@ -23,6 +24,7 @@ const PRIVATE_TABLES = [
   alertPushCounts,
   mutedNotificationGroups,
   notifications,
+  savedAddresses,
 ];
 
 /** A table that holds personal data must be handled here. Each method is safe to repeat. */

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { textSchema } from '../../common/field-schemas.js';
+import { lineSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { pinSchema, stopFormSchema } from '../parcels/parcel-form.schemas.js';
 import { privateStopSchema } from '../parcels/parcels.schemas.js';
 
 export const savedAddressFormSchema = z
   .object({
-    name: textSchema.max(40).nullable().default(null),
+    name: lineSchema.max(40).nullable().default(null),
     stop: stopFormSchema,
     expectedVersion: z.int().optional(),
   })
