@@ -14,6 +14,8 @@ const MODULE_ORDER = [
     'search',
     'alerts',
     'offers',
+    'scheduling',
+    'reminders',
     'handover',
     'chat',
     'wallet',

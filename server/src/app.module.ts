@@ -21,8 +21,10 @@ import { OffersModule } from './modules/offers/offers.module.js';
 import { ParcelsModule } from './modules/parcels/parcels.module.js';
 import { PhotosModule } from './modules/photos/photos.module.js';
 import { PlacesModule } from './modules/places/places.module.js';
+import { RemindersModule } from './modules/reminders/reminders.module.js';
 import { ReviewsModule } from './modules/reviews/reviews.module.js';
 import { RoutingModule } from './modules/routing/routing.module.js';
+import { SchedulingModule } from './modules/scheduling/scheduling.module.js';
 import { SearchModule } from './modules/search/search.module.js';
 import { TicketsModule } from './modules/tickets/tickets.module.js';
 import { TrackingModule } from './modules/tracking/tracking.module.js';
@@ -53,8 +55,10 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
     ParcelsModule,
     PhotosModule,
     PlacesModule,
+    RemindersModule,
     ReviewsModule,
     RoutingModule,
+    SchedulingModule,
     SearchModule,
     TicketsModule,
     TrackingModule,

@@ -12,6 +12,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { PhotoButton } from '../photo/PhotoButton';
 import { Column, Row } from '../Stack';
+import { LinkedText } from './LinkedText';
 
 export type MessageStatus = 'pending' | 'sent' | 'read' | 'failed';
 
@@ -71,7 +72,7 @@ export function MessageBubble({
             color={isOwn ? 'onSolid' : 'text'}
             aria-label={isOwn ? t('chat.ownPreview', { text }) : undefined}
           >
-            {text}
+            <LinkedText text={text} />
           </AppText>
         </View>
       ) : null}

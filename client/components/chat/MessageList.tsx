@@ -17,6 +17,8 @@ interface MessageListProps<Item> {
   messages: Item[];
   renderMessage: (message: Item) => ReactNode;
   onLoadOlder: () => void;
+  /** Reports whether the list is near enough to its end to show a new message. */
+  onFollowChange?: (isFollowing: boolean) => void;
   /** Shown above the oldest message. */
   header?: ReactNode;
 }
@@ -27,6 +29,7 @@ export function MessageList<Item extends { id: string; sentAt: Timestamp }>({
   messages,
   renderMessage,
   onLoadOlder,
+  onFollowChange,
   header,
 }: MessageListProps<Item>): ReactNode {
   const { formatRelativeDay } = useFormatters();
@@ -59,6 +62,9 @@ export function MessageList<Item extends { id: string; sentAt: Timestamp }>({
           {renderMessage(item)}
         </View>
       )}
+      onScroll={({ nativeEvent }) =>
+        onFollowChange?.(nativeEvent.contentOffset.y <= SCROLL_ANCHOR.autoscrollToTopThreshold)
+      }
       initialNumToRender={20}
       onEndReached={() => onLoadOlder()}
       ListFooterComponent={<View>{header}</View>}

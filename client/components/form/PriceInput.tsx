@@ -13,6 +13,8 @@ import { Column, Row } from '../Stack';
 import { FieldMessage } from './Field';
 
 const STEP_CENTS = 500;
+/** A longer amount fits between the two buttons only in a smaller type. */
+const MAX_LARGE_AMOUNT_LENGTH = 4;
 
 interface PriceInputProps {
   label: string;
@@ -38,6 +40,8 @@ export function PriceInput({
   const { formatEuros } = useFormatters();
   const { accent } = useTheme();
   const stepCount = (parseCents(value).value ?? 0) / STEP_CENTS;
+  const variant = value.length > MAX_LARGE_AMOUNT_LENGTH ? 'hero' : 'amount';
+  const { fontSize, fontFamily, letterSpacing } = TEXT_VARIANTS[variant];
 
   function setStepCount(nextStepCount: number): void {
     const cents = Math.min(Math.max(nextStepCount * STEP_CENTS, limits.minimum), limits.maximum);
@@ -57,7 +61,13 @@ export function PriceInput({
         <Row gap="xs" style={styles.shrinkable}>
           {/* An input does not size itself to its text, so an invisible copy does. */}
           <View style={styles.shrinkable}>
-            <AppText variant="amount" numberOfLines={1} aria-hidden style={styles.sizer}>
+            <AppText
+              variant={variant}
+              allowFontScaling={false}
+              numberOfLines={1}
+              aria-hidden
+              style={styles.sizer}
+            >
               {value || '0'}
             </AppText>
             <TextInput
@@ -69,10 +79,14 @@ export function PriceInput({
               inputAccessoryViewButtonLabel={t('common.done')}
               selectTextOnFocus
               allowFontScaling={false}
-              style={[StyleSheet.absoluteFill, styles.input, { color: accent.text }]}
+              style={[
+                StyleSheet.absoluteFill,
+                styles.input,
+                { color: accent.text, fontSize, fontFamily, letterSpacing },
+              ]}
             />
           </View>
-          <AppText variant="amount" color="accent">
+          <AppText variant={variant} allowFontScaling={false} color="accent">
             €
           </AppText>
         </Row>
@@ -88,11 +102,14 @@ export function PriceInput({
   );
 }
 
-const { fontSize, fontFamily, letterSpacing } = TEXT_VARIANTS.amount;
-
 const styles = StyleSheet.create({
-  row: { width: '100%', maxWidth: 310, alignSelf: 'center' },
+  row: {
+    width: '100%',
+    maxWidth: 310,
+    minHeight: TEXT_VARIANTS.amount.lineHeight,
+    alignSelf: 'center',
+  },
   shrinkable: { flexShrink: 1 },
   sizer: { opacity: 0, minWidth: 44, paddingHorizontal: SPACING.xs },
-  input: { fontSize, fontFamily, letterSpacing, width: '100%', padding: 0, textAlign: 'center' },
+  input: { width: '100%', padding: 0, textAlign: 'center' },
 });

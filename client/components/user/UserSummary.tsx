@@ -42,7 +42,7 @@ export function UserSummary({ user, tone, detail, hasChevron }: UserSummaryProps
       <Avatar user={user} tone={tone} />
       <Column grow>
         <Row wrap style={styles.name}>
-          <AppText variant="subheading" numberOfLines={1}>
+          <AppText variant="subheading" numberOfLines={2}>
             {getUserName(user, t)}
           </AppText>
           {user.hasProBadge && <Badge tone="driver" label={t('common.user.professional')} />}

@@ -77,7 +77,7 @@ export const account = {
     unblock: 'Unblock',
     question: 'Block %{name}?',
     consequence:
-      "You won't be able to message each other or offer on each other's parcels. A delivery that is already booked goes ahead.",
+      "You won't be able to message each other or offer on each other's parcels. A delivery that is already booked goes ahead, and its chat stays open until it is over.",
     blocked: 'You have blocked %{name}',
     unblocked: '%{name} is no longer blocked',
     introduction: "These people can't message you or offer on your parcels.",

@@ -21,6 +21,7 @@ export const cancellation = {
   refund: 'Your refund',
   reasonTitle: 'Why are you cancelling?',
   reasons: {
+    dateUnsuitable: 'The date no longer works',
     plansChanged: 'My plans changed',
     otherTransport: 'I found another way to send it',
     noSuitableOffer: 'No offer suited me',

@@ -7,6 +7,7 @@ export const deliveries = {
   },
   groups: {
     attention: 'Needs attention · %{total}',
+    agenda: 'Coming days',
     inTransit: 'Under way · %{total}',
     booked: 'Booked · %{total}',
     offers: 'Offers · %{total}',
@@ -21,6 +22,8 @@ export const deliveries = {
     expired: 'Offer expired',
     codeRefused: 'Code refused',
     codeQueued: 'Saved, not checked yet',
+    toAnswer: 'Proposal to answer',
+    missedPickup: 'Pickup missed',
     toPickUp: 'To pick up',
     toDeliver: 'To deliver',
     awaitingConfirmation: 'Awaiting confirmation',

@@ -9,10 +9,12 @@ import { doorHours } from './doorHours';
 import { errors, fieldErrors } from './errors';
 import { handover } from './handover';
 import { notifications } from './notifications';
+import { offers } from './offers';
 import { parcelDetail } from './parcelDetail';
 import { posting } from './posting';
 import { reviews } from './reviews';
 import { savedAddresses } from './savedAddresses';
+import { schedule } from './schedule';
 import { search } from './search';
 import { shipment } from './shipment';
 import { shipments } from './shipments';
@@ -35,10 +37,12 @@ export const en = {
   fieldErrors,
   handover,
   notifications,
+  offers,
   parcelDetail,
   posting,
   reviews,
   savedAddresses,
+  schedule,
   search,
   shipment,
   shipments,

@@ -31,7 +31,6 @@ export const parcelDetail = {
     open: 'Offer to deliver',
     price: 'Your price',
     priceHint: 'You receive all of it',
-    pickupDate: 'Pickup date',
     send: 'Send offer',
     sent: 'Offer sent',
   },
@@ -39,10 +38,6 @@ export const parcelDetail = {
     pending: {
       title: 'You offered %{price} for %{date}.',
       message: "We'll tell you as soon as the sender answers.",
-    },
-    outdated: {
-      title: 'Your offer was for %{date}.',
-      message: 'Withdraw it to offer another day.',
     },
     accepted: {
       title: 'Your offer of %{price} is accepted.',

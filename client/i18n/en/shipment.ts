@@ -73,6 +73,9 @@ export const shipment = {
     pickupHint: 'Hand the item over only to the driver who shows this code.',
     delivery: 'Delivery code',
     deliveryHint: "Give it in person, once you've checked the item.",
+    pickupContactHint: '%{name} hands it over, only to the driver who shows this code.',
+    deliveryContactHint: '%{name} gives it to the driver, after checking the item.',
+    contact: 'Your contact',
     deliveryLater: 'Keep it secret until drop-off',
     deliveryDone: 'No longer needed',
   },
@@ -95,6 +98,12 @@ export const shipment = {
   },
   review: 'Rate your driver',
   postAgain: 'Post again',
+  republish: {
+    action: 'Publish again',
+    edit: 'Change it first',
+    done: 'Your parcel is back on the map',
+    outdated: 'The dates no longer work. Change them first.',
+  },
   refundNotice: 'Your refund is on the receipt.',
   receipt: {
     title: 'Receipt',

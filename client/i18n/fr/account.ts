@@ -80,7 +80,7 @@ export const account: typeof english = {
     unblock: 'Débloquer',
     question: 'Bloquer %{name} ?',
     consequence:
-      'Vous ne pourrez plus échanger de messages ni d’offres. Une livraison déjà réservée est maintenue.',
+      'Vous ne pourrez plus échanger de messages ni d’offres. Une livraison déjà réservée est maintenue, et sa discussion reste ouverte jusqu’à la fin.',
     blocked: 'Vous avez bloqué %{name}',
     unblocked: 'Vous avez débloqué %{name}',
     introduction: 'Ces personnes ne peuvent ni vous écrire ni faire d’offre sur vos colis.',

@@ -29,6 +29,7 @@ export const cancellation: typeof english = {
   refund: 'Remboursement',
   reasonTitle: 'Pourquoi annulez-vous ?',
   reasons: {
+    dateUnsuitable: 'La date ne convient plus',
     plansChanged: 'Mes projets ont changé',
     otherTransport: 'J’ai trouvé une autre solution',
     noSuitableOffer: 'Aucune offre ne me convient',

@@ -9,6 +9,7 @@ export const deliveries: typeof english = {
   },
   groups: {
     attention: 'À vérifier · %{total}',
+    agenda: 'Prochains jours',
     inTransit: 'En route · %{total}',
     booked: 'Réservations · %{total}',
     offers: 'Offres · %{total}',
@@ -23,6 +24,8 @@ export const deliveries: typeof english = {
     expired: 'Offre expirée',
     codeRefused: 'Code refusé',
     codeQueued: 'Enregistré, non vérifié',
+    toAnswer: 'Proposition reçue',
+    missedPickup: 'Enlèvement manqué',
     toPickUp: 'À récupérer',
     toDeliver: 'À livrer',
     awaitingConfirmation: 'Confirmation attendue',

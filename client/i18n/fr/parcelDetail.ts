@@ -33,7 +33,6 @@ export const parcelDetail: typeof english = {
     open: 'Faire une offre',
     price: 'Votre prix',
     priceHint: 'Vous en recevez la totalité',
-    pickupDate: 'Date d’enlèvement',
     send: 'Envoyer l’offre',
     sent: 'Offre envoyée',
   },
@@ -41,10 +40,6 @@ export const parcelDetail: typeof english = {
     pending: {
       title: 'Vous avez proposé %{price} pour le %{date}.',
       message: 'Nous vous prévenons dès que l’expéditeur répond.',
-    },
-    outdated: {
-      title: 'Votre offre valait pour le %{date}.',
-      message: 'Retirez-la pour proposer un autre jour.',
     },
     accepted: {
       title: 'Votre offre de %{price} est acceptée.',

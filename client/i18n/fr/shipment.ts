@@ -78,6 +78,9 @@ export const shipment: typeof english = {
     pickupHint: 'Ne remettez l’objet qu’au conducteur qui présente ce code.',
     delivery: 'Code de livraison',
     deliveryHint: 'Donnez-le en personne, après avoir vérifié l’objet.',
+    pickupContactHint: '%{name} ne remet l’objet qu’au conducteur qui présente ce code.',
+    deliveryContactHint: '%{name} le donne au conducteur, après avoir vérifié l’objet.',
+    contact: 'Votre contact',
     deliveryLater: 'À garder secret jusqu’à l’arrivée',
     deliveryDone: 'Désormais inutile',
   },
@@ -100,6 +103,12 @@ export const shipment: typeof english = {
   },
   review: 'Noter votre conducteur',
   postAgain: 'Republier',
+  republish: {
+    action: 'Republier',
+    edit: 'Le modifier d’abord',
+    done: 'Votre colis est de retour sur la carte',
+    outdated: 'Les dates ne conviennent plus. Modifiez-les d’abord.',
+  },
   refundNotice: 'Votre remboursement figure sur le reçu.',
   receipt: {
     title: 'Reçu',

@@ -11,12 +11,14 @@ import {
 import type { Conversation, Message } from '@api/types.gen';
 import { refreshQueries } from '@/api/refresh-queries';
 import { URL_PREFIX } from '@/constants/linking';
+import { useSession } from '@/contexts/SessionContext';
 import { getUserName } from '@/domain/user-name';
 import { useAccount } from '@/hooks/useAccount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { useTranslation } from '@/hooks/useTranslation';
 import { cacheMessage, cacheReadReceipt, prefetchNewMessages } from '@/offline/chat-cache';
+import { confirmReadPosition, resendReadPositions } from '@/offline/read-positions';
 import { useBanner } from './useBanner';
 
 /** A message and its read receipt then cost one request for the list, and not two. */
@@ -27,6 +29,7 @@ const OFFLINE_CONVERSATION_COUNT = 15;
 /** Keeps conversations current, and the latest ones readable offline without having been opened. */
 export function useChatUpdates(): void {
   useCacheUpdates();
+  useReadPositionDelivery();
   useMessagePrefetch();
   useMessageBanners();
 }
@@ -45,6 +48,17 @@ function useCacheUpdates(): void {
   useSocketEvent('message.read', (receipt) => {
     cacheReadReceipt(queryClient, receipt);
     void refreshList();
+  });
+}
+
+function useReadPositionDelivery(): void {
+  const { socket } = useSession();
+  const account = useAccount();
+  useSocketEvent('session.ready', () => void resendReadPositions(socket));
+  useSocketEvent('message.read', (receipt) => {
+    if (receipt.readerId === account.id) {
+      void confirmReadPosition(receipt);
+    }
   });
 }
 

@@ -4,6 +4,8 @@ import type * as V1 from './version-1-responses';
 // Each function gives a neutral value to the fields that version 1 did not store. The first
 // refetch replaces them.
 
+const DAY_ONLY_SCHEDULE = { pickupSlot: null, deliveryDate: null, deliverySlot: null };
+
 export function upgradeAccount(account: V1.Account): Api.Account {
   return {
     ...account,
@@ -17,6 +19,7 @@ export function upgradeRouteSheet(sheet: V1.RouteSheet): Api.RouteSheet {
     ...sheet,
     ...upgradeParcelSummary(sheet),
     ...toSingleItem(sheet),
+    ...DAY_ONLY_SCHEDULE,
     sender: upgradeUser(sheet.sender),
     access: access && {
       ...access,
@@ -44,6 +47,8 @@ export function upgradeShipmentSummary(shipment: V1.ShipmentSummary): Api.Shipme
   return {
     ...shipment,
     ...upgradeParcelSummary(shipment),
+    ...DAY_ONLY_SCHEDULE,
+    hasProposalToAnswer: false,
   };
 }
 
@@ -51,6 +56,8 @@ export function upgradeDelivery(delivery: V1.Delivery): Api.Delivery {
   return {
     ...delivery,
     offer: upgradeOffer(delivery.offer),
+    schedule: { ...DAY_ONLY_SCHEDULE, pickupDate: delivery.offer.pickupDate },
+    hasProposalToAnswer: false,
     parcel: upgradeParcelSummary(delivery.parcel),
   };
 }
@@ -77,6 +84,10 @@ function upgradeParcelSummary(parcel: V1.ParcelSummary): Api.ParcelSummary {
 function upgradeOffer(offer: V1.Offer): Api.Offer {
   return {
     ...offer,
+    ...DAY_ONLY_SCHEDULE,
+    version: 1,
+    priceProposal: null,
+    remainingProposalCount: 0,
   };
 }
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -18,17 +18,20 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { NewDateSuggestion } from './NewDateSuggestion';
 import { RefundCard } from './RefundCard';
 
 const REASONS_BY_POLICY = {
   unbooked: ['plansChanged', 'otherTransport', 'noSuitableOffer'],
-  early: ['plansChanged', 'otherTransport', 'driverUnreachable'],
-  late: ['plansChanged', 'otherTransport', 'driverUnreachable'],
+  early: ['dateUnsuitable', 'plansChanged', 'otherTransport', 'driverUnreachable'],
+  late: ['dateUnsuitable', 'plansChanged', 'otherTransport', 'driverUnreachable'],
   no_show: ['driverAbsent', 'driverUnreachable', 'plansChanged'],
-  by_driver: ['tripCancelled', 'itemTooLarge', 'senderUnreachable'],
+  by_driver: ['dateUnsuitable', 'tripCancelled', 'itemTooLarge', 'senderUnreachable'],
 } as const satisfies Record<CancellationPolicy, string[]>;
 
 type Reason = (typeof REASONS_BY_POLICY)[CancellationPolicy][number] | 'other';
+
+const TIMING_REASONS: Reason[] = ['dateUnsuitable', 'driverAbsent', 'tripCancelled'];
 
 interface CancellationFormViewProps {
   preview: CancellationPreview;
@@ -97,13 +100,18 @@ export function CancellationFormView({
       </AppText>
       <Column role="radiogroup" gap="sm">
         {reasons.map((reason) => (
-          <OptionCard
-            key={reason}
-            icon={reason === selectedReason ? 'check-circle' : 'circle'}
-            label={t(`cancellation.reasons.${reason}`)}
-            isSelected={reason === selectedReason}
-            onPress={() => setSelectedReason(reason)}
-          />
+          <Fragment key={reason}>
+            {' '}
+            <OptionCard
+              icon={reason === selectedReason ? 'check-circle' : 'circle'}
+              label={t(`cancellation.reasons.${reason}`)}
+              isSelected={reason === selectedReason}
+              onPress={() => setSelectedReason(reason)}
+            />
+            {reason === selectedReason && TIMING_REASONS.includes(reason) && (
+              <NewDateSuggestion parcel={preview.parcel} />
+            )}
+          </Fragment>
         ))}
       </Column>
       {selectedReason === 'other' && (

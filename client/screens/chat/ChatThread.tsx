@@ -1,27 +1,29 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { type FlatList, StyleSheet } from 'react-native';
 
 import { listMessagesInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import { MessageFormSchema } from '@api/schemas.gen';
 import type { Conversation } from '@api/types.gen';
+import { Button } from '@/components/Button';
 import { type ComposedMessage, MessageComposer } from '@/components/chat/MessageComposer';
 import { MessageList } from '@/components/chat/MessageList';
 import { ThreadBody } from '@/components/chat/ThreadBody';
 import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
 import { QueryFallback } from '@/components/QueryView';
 import { ScreenBody } from '@/components/ScreenBody';
-import { Spinner } from '@/components/Spinner';
 import { Column } from '@/components/Stack';
+import { BlockNotice } from '@/components/user/BlockNotice';
 import { SPACING } from '@/constants/layout';
 import { getUserName } from '@/domain/user-name';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ChatMessage } from './ChatMessage';
-import { EventBadge } from './EventBadge';
 import { QuickReplies } from './QuickReplies';
 import { RestrictionNotice } from './RestrictionNotice';
 import { buildThreadItems, type ThreadItem } from './thread-items';
+import { ThreadEvent } from './ThreadEvent';
+import { ThreadStart } from './ThreadStart';
+import { useAgreement } from './useAgreement';
 import { useQueuedMessages } from './useQueuedMessages';
 import { useReadReceipts } from './useReadReceipts';
 import { useSendMessage } from './useSendMessage';
@@ -36,10 +38,17 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
   const queuedMessages = useQueuedMessages(conversationId);
   const items = buildThreadItems(messages, queuedMessages, counterpart.id);
   const sendMessage = useSendMessage(conversationId);
-  useReadReceipts(conversation, messages);
+  const agreement = useAgreement(conversation);
+  const [isEndVisible, setIsEndVisible] = useState(true);
+  const unseenCount = useReadReceipts(conversation, messages, isEndVisible);
+
+  function scrollToEnd(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setIsEndVisible(true);
+  }
 
   function handleSend(message: ComposedMessage): Promise<void> {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    scrollToEnd();
     return sendMessage(message);
   }
 
@@ -76,22 +85,44 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
           ref={listRef}
           messages={items}
           renderMessage={(item) =>
-            item.kind === 'event' ? <EventBadge item={item} /> : <ChatMessage item={item} />
+            item.kind === 'event' ? (
+              <ThreadEvent item={item} conversation={conversation} agreement={agreement} />
+            ) : (
+              <ChatMessage item={item} />
+            )
           }
+          onFollowChange={setIsEndVisible}
           onLoadOlder={loadOlderMessages}
           header={
             <Column style={styles.header}>
-              {query.isFetchingNextPage && <Spinner />}
-              {!query.hasNextPage && (
-                <Notice icon="shield" tone="neutral" message={t('chat.safetyNote')} />
-              )}
+              <ThreadStart query={query} />
             </Column>
           }
         />
       )}
-      {!restriction && <QuickReplies conversation={conversation} onSend={handleSend} />}
+      {unseenCount > 0 && !isEndVisible && (
+        <Column align="center" style={styles.notice}>
+          <Button
+            isCompact
+            icon="arrow-down"
+            label={t('chat.newMessages', { count: unseenCount })}
+            onPress={scrollToEnd}
+          />
+        </Column>
+      )}
+      {!restriction && conversation.isCounterpartBlocked && (
+        <Column style={styles.notice}>
+          <BlockNotice user={counterpart} message={t('chat.blockedDuringBooking')} />
+        </Column>
+      )}
+      {!restriction && (
+        <QuickReplies conversation={conversation} agreement={agreement} onSend={handleSend} />
+      )}
     </ThreadBody>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  header: { paddingVertical: SPACING.sm },
+  notice: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});

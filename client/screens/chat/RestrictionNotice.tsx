@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { ChatRestriction, Conversation } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
+import { BlockNotice } from '@/components/user/BlockNotice';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useUnblockUser } from '@/hooks/useUnblockUser';
 
 interface RestrictionNoticeProps {
   conversation: Conversation;
@@ -18,11 +18,9 @@ export function RestrictionNotice({
 }: RestrictionNoticeProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const unblockMutation = useUnblockUser(conversation.counterpart);
 
   if (restriction === 'user_blocked' && conversation.isCounterpartBlocked) {
-    const action = { label: t('account.blocks.unblock'), onPress: unblockMutation.mutate };
-    return <Notice icon="slash" tone="neutral" message={t('chat.blocked')} action={action} />;
+    return <BlockNotice user={conversation.counterpart} message={t('chat.blocked')} />;
   }
   if (restriction === 'account_suspended') {
     const action = {

@@ -49,7 +49,7 @@ export function ThreadCard({
         {image}
         <Column grow>
           <Row gap="sm">
-            <AppText variant="subheading" numberOfLines={1} grow>
+            <AppText variant="subheading" numberOfLines={2} grow>
               {name}
             </AppText>
             <AppText variant="caption" weight={weight} color={isUnread ? 'accent' : 'muted'}>

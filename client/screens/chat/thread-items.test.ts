@@ -14,6 +14,7 @@ function buildMessage(clientId: string, changes: Partial<Message> = {}): Message
     photoId: null,
     event: null,
     priceCents: null,
+    details: {},
     sentAt: SENT_AT,
     readAt: null,
     ...changes,
@@ -47,4 +48,34 @@ it.each([
     'counterpart',
   );
   expect(items[1]).toMatchObject({ isContinued });
+});
+
+it('keeps a refused message before the ones that were stored after it', () => {
+  const refusedItem = {
+    ...buildQueueItem('refused'),
+    refusal: { code: 'user_blocked', message: '' },
+  } as const;
+  const messages = [
+    buildMessage('newer', { sentAt: '2027-03-09T09:00:00Z' }),
+    buildMessage('older'),
+  ];
+
+  const items = buildThreadItems(messages, [refusedItem], 'counterpart');
+
+  expect(items.map(({ id }) => id)).toEqual(['newer', 'refused', 'older']);
+});
+
+it("gives a proposal's card the status of its latest event", () => {
+  const proposal = { id: 'proposal', offerId: 'offer', priceCents: 5000, previousPriceCents: 6000 };
+  const messages = (['declined', 'open'] as const).map((status) =>
+    buildMessage(status, {
+      event: `price_proposal_${status}`,
+      details: { priceProposal: { ...proposal, status } },
+    }),
+  );
+
+  expect(buildThreadItems(messages, [], 'counterpart')[1]).toMatchObject({
+    event: 'price_proposal_open',
+    details: { priceProposal: { status: 'declined' } },
+  });
 });

@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { ConversationEvent, Message, Timestamp } from '@api/types.gen';
+import type { ConversationEvent, EventDetails, Message, Timestamp } from '@api/types.gen';
 import type { MessageStatus } from '@/components/chat/MessageBubble';
 import type { QueuedMessage } from '@/offline/message-queue';
 import type { QueueItem } from '@/offline/persisted-queue';
@@ -14,6 +14,8 @@ export interface EventItem {
   sentAt: Timestamp;
   event: ConversationEvent;
   priceCents: number;
+  /** A proposal has its current status. */
+  details: EventDetails;
 }
 
 export interface BubbleItem {
@@ -38,21 +40,44 @@ export function buildThreadItems(
   queueItems: QueueItem<QueuedMessage>[],
   counterpartId: string,
 ): ThreadItem[] {
-  const storedItems = messages.map((message) => toStoredItem(message, counterpartId));
+  const storedItems = messages.map((message) => toStoredItem(message, messages, counterpartId));
   // After a lost acknowledgement, a message is both stored and still queued.
   const unsentItems = queueItems
     .filter(({ id }) => !storedItems.some((item) => item.id === id))
     .map(toUnsentItem);
-  const items = [...unsentItems.reverse(), ...storedItems];
+  const items = unsentItems.reduce(insertUnsentItem, storedItems);
   return items.map((item, index) =>
     item.kind === 'bubble' ? { ...item, isContinued: isContinuedBy(item, items[index - 1]) } : item,
   );
 }
 
-function toStoredItem(message: Message, counterpartId: string): ThreadItem {
+/** A pending message will be stored last. A refused one stays where it was written. */
+function insertUnsentItem(items: ThreadItem[], unsentItem: BubbleItem): ThreadItem[] {
+  const newerItems =
+    unsentItem.status === 'failed' ? items.filter(({ sentAt }) => sentAt > unsentItem.sentAt) : [];
+  return [...newerItems, unsentItem, ...items.filter((item) => !newerItems.includes(item))];
+}
+
+/** Replaces a proposal with its copy in the newest of `messages` that concerns it. */
+function getCurrentDetails(
+  { schedule, priceProposal, scheduleProposal }: EventDetails,
+  messages: Message[],
+): EventDetails {
+  const proposalId = (priceProposal ?? scheduleProposal)?.id;
+  if (!proposalId) {
+    return { schedule };
+  }
+  const newestEvent = messages.find(
+    ({ details }) => (details.priceProposal ?? details.scheduleProposal)?.id === proposalId,
+  );
+  return { ...newestEvent?.details, schedule };
+}
+
+function toStoredItem(message: Message, messages: Message[], counterpartId: string): ThreadItem {
   const { id, sentAt, event, body, photoId } = message;
   if (event) {
-    return { kind: 'event', id, sentAt, event, priceCents: message.priceCents ?? 0 };
+    const details = getCurrentDetails(message.details, messages);
+    return { kind: 'event', id, sentAt, event, priceCents: message.priceCents ?? 0, details };
   }
   if (message.authorId === counterpartId) {
     return { kind: 'bubble', id, sentAt, isOwn: false, body, photoId };

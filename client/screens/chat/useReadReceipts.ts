@@ -1,27 +1,35 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Conversation, Message } from '@api/types.gen';
 import { useSession } from '@/contexts/SessionContext';
+import { reportReadPosition } from '@/offline/read-positions';
 
-/** Marks `messages` (newest first) as read for as long as the screen has the focus. */
+/**
+ * Marks `messages` (newest first) as read while the end of the thread is on the screen, and returns
+ * how many the user has not seen yet.
+ */
 export function useReadReceipts(
   { id: conversationId, counterpart }: Conversation,
   messages: Message[],
-): void {
+  isEndVisible: boolean,
+): number {
   const { socket } = useSession();
   const isFocused = useIsFocused();
-  const sequence = messages.find(
-    ({ authorId, readAt }) => authorId === counterpart.id && !readAt,
-  )?.sequence;
+  const [seenSequence, setSeenSequence] = useState(0);
+  const unseenMessages = messages.filter(
+    ({ authorId, readAt, sequence }) =>
+      authorId === counterpart.id && !readAt && sequence > seenSequence,
+  );
+  if (isFocused && isEndVisible && unseenMessages[0]) {
+    setSeenSequence(unseenMessages[0].sequence);
+  }
 
   useEffect(() => {
-    if (!isFocused || sequence === undefined) {
-      return;
+    if (seenSequence > 0) {
+      void reportReadPosition(socket, { conversationId, sequence: seenSequence });
     }
-    const sendReadPosition = (): boolean =>
-      socket.sendFrame('message.read', { conversationId, sequence });
-    sendReadPosition();
-    return socket.addListener('session.ready', sendReadPosition);
-  }, [conversationId, isFocused, sequence, socket]);
+  }, [conversationId, seenSequence, socket]);
+
+  return unseenMessages.length;
 }

@@ -14,18 +14,19 @@ interface DeliveryCardProps {
 }
 
 export function DeliveryCard({
-  delivery: { offer, parcel, isBooked },
+  delivery: { offer, parcel, schedule, isBooked },
   step,
 }: DeliveryCardProps): ReactNode {
   const t = useTranslation();
   const { formatRelativeDay, formatQuantity } = useFormatters();
   const openParcel = useOpenParcel();
   const { tone, icon } = APPEARANCES_BY_STEP[step];
+  const nextDate = (parcel.status === 'picked_up' && schedule.deliveryDate) || schedule.pickupDate;
   return (
     <ParcelCard
       parcel={parcel}
       priceCents={offer.priceCents}
-      detail={`${formatRelativeDay(offer.pickupDate)} · ${formatQuantity(parcel.weightKg, 'kg')}`}
+      detail={`${formatRelativeDay(nextDate)} · ${formatQuantity(parcel.weightKg, 'kg')}`}
       badge={{ tone, icon, label: t(`deliveries.steps.${step}`) }}
       onPress={() => openParcel(parcel.id, isBooked ? 'driver' : 'visitor')}
     />

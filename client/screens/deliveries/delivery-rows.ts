@@ -4,7 +4,7 @@ import { findParcelEntries } from '@/domain/handover-progress';
 import type { BadgeProps } from '@/domain/status-badge';
 import { type DeliveryStep, getDeliveryStep } from './delivery-step';
 
-type Group = 'attention' | 'inTransit' | 'booked' | 'offers' | 'delivered' | 'history';
+type Group = 'attention' | 'agenda' | 'inTransit' | 'booked' | 'offers' | 'delivered' | 'history';
 
 export const APPEARANCES_BY_STEP: Record<
   DeliveryStep,
@@ -12,6 +12,8 @@ export const APPEARANCES_BY_STEP: Record<
 > = {
   codeRefused: { group: 'attention', tone: 'error', icon: 'alert-circle' },
   disputed: { group: 'attention', tone: 'warning' },
+  toAnswer: { group: 'attention', tone: 'warning', icon: 'repeat' },
+  missedPickup: { group: 'attention', tone: 'warning', icon: 'clock' },
   codeQueued: { group: 'inTransit', tone: 'warning', icon: 'clock' },
   toDeliver: { group: 'inTransit', tone: 'inTransit', icon: 'truck' },
   toPickUp: { group: 'booked', tone: 'driver', icon: 'map-pin' },
@@ -32,7 +34,7 @@ export type DeliveryRow = { key: string } & (
   | { type: 'day'; day: DeliveryDay }
 );
 
-/** Lays out My deliveries: what needs attention, then the stops to drive, then the other groups. */
+/** Lays out My deliveries: what needs attention, then the agenda, then the other groups. */
 export function listDeliveryRows(
   deliveries: Delivery[],
   days: DeliveryDay[],
@@ -47,15 +49,20 @@ export function listDeliveryRows(
 
   function listGroupRows(group: Group): DeliveryRow[] {
     const rows = deliveryRows.filter(({ step }) => APPEARANCES_BY_STEP[step].group === group);
-    return rows.length === 0
-      ? []
-      : [{ type: 'heading', key: group, group, count: rows.length }, ...rows];
+    return addHeading(group, rows);
   }
 
-  // After the next day, the two stops of a single parcel would only repeat its card.
-  const dayRows = days
-    .filter((day, index) => index === 0 || day.stops.length > 2)
-    .map((day): DeliveryRow => ({ type: 'day', key: day.date, day }));
+  const dayRows = days.map((day): DeliveryRow => ({ type: 'day', key: day.date, day }));
   const otherGroups: Group[] = ['inTransit', 'booked', 'offers', 'delivered', 'history'];
-  return [...listGroupRows('attention'), ...dayRows, ...otherGroups.flatMap(listGroupRows)];
+  return [
+    ...listGroupRows('attention'),
+    ...addHeading('agenda', dayRows),
+    ...otherGroups.flatMap(listGroupRows),
+  ];
+}
+
+function addHeading(group: Group, rows: DeliveryRow[]): DeliveryRow[] {
+  return rows.length === 0
+    ? []
+    : [{ type: 'heading', key: group, group, count: rows.length }, ...rows];
 }

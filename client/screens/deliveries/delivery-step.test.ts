@@ -1,10 +1,14 @@
 import type { ParcelStatus } from '@api/types.gen';
 import { getDeliveryStep } from './delivery-step';
 
+jest.useFakeTimers({ now: new Date('2027-03-08T09:00:00+01:00') });
+
 function buildBooking(status: ParcelStatus) {
   return {
     offer: { status: 'accepted' },
     parcel: { status },
+    schedule: { pickupDate: '2027-03-08' },
+    hasProposalToAnswer: false,
     isBooked: true,
     canReview: false,
   } as const;
@@ -40,4 +44,16 @@ it('puts a refused code before an unsent one', () => {
   const pickup = { refusal: { code: 'wrong_handover_code', message: '' } } as const;
 
   expect(getDeliveryStep(buildBooking('booked'), { pickup, delivery: {} })).toBe('codeRefused');
+});
+
+it('reports a pickup whose day has passed', () => {
+  const delivery = { ...buildBooking('booked'), schedule: { pickupDate: '2027-03-07' } };
+
+  expect(getDeliveryStep(delivery, {})).toBe('missedPickup');
+});
+
+it("asks for an answer to the sender's proposal", () => {
+  expect(getDeliveryStep({ ...buildBooking('booked'), hasProposalToAnswer: true }, {})).toBe(
+    'toAnswer',
+  );
 });

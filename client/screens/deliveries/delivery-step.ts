@@ -1,11 +1,14 @@
-import type { OfferStatus, ParcelStatus } from '@api/types.gen';
+import type { CalendarDate, OfferStatus, ParcelStatus } from '@api/types.gen';
 import type { EntryStates } from '@/domain/handover-progress';
+import { isPickupMissed } from '@/domain/missed-pickup';
 
 /** Where an offer or a booking stands, from its driver's point of view. */
 export type DeliveryStep =
   | OfferStatus
   | 'codeRefused'
   | 'codeQueued'
+  | 'toAnswer'
+  | 'missedPickup'
   | 'toPickUp'
   | 'toDeliver'
   | 'awaitingConfirmation'
@@ -17,16 +20,18 @@ export type DeliveryStep =
 interface DeliveryState {
   offer: { status: OfferStatus };
   parcel: { status: ParcelStatus };
+  schedule: { pickupDate: CalendarDate };
+  hasProposalToAnswer: boolean;
   isBooked: boolean;
   canReview: boolean;
 }
 
 export function getDeliveryStep(
-  { offer, parcel, isBooked, canReview }: DeliveryState,
+  { offer, parcel, schedule, hasProposalToAnswer, isBooked, canReview }: DeliveryState,
   entries: EntryStates,
 ): DeliveryStep {
   if (!isBooked) {
-    return offer.status;
+    return hasProposalToAnswer ? 'toAnswer' : offer.status;
   }
   if (entries.pickup?.refusal || entries.delivery?.refusal) {
     return 'codeRefused';
@@ -34,12 +39,15 @@ export function getDeliveryStep(
   if (entries.pickup || entries.delivery) {
     return 'codeQueued';
   }
+  if (hasProposalToAnswer) {
+    return 'toAnswer';
+  }
   switch (parcel.status) {
     case 'draft':
     case 'published':
       return offer.status;
     case 'booked':
-      return 'toPickUp';
+      return isPickupMissed({ ...parcel, ...schedule }) ? 'missedPickup' : 'toPickUp';
     case 'picked_up':
       return 'toDeliver';
     case 'delivered':

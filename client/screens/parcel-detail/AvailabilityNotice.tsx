@@ -2,15 +2,13 @@ import type { ReactNode } from 'react';
 
 import type { Offer, ParcelDetail } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
-import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
+import { BlockNotice } from '@/components/user/BlockNotice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getToday } from '@/lib/calendar';
 import { getParcelAvailability } from './parcel-availability';
+import { PendingOfferCard } from './PendingOfferCard';
 
-const APPEARANCES_BY_OFFER_STATE = {
-  pending: { icon: 'clock', tone: 'driver' },
-  outdated: { icon: 'alert-triangle', tone: 'warning' },
+const APPEARANCES_BY_OFFER_STATUS = {
   accepted: { icon: 'check-circle', tone: 'success' },
   declined: { icon: 'info', tone: 'neutral' },
   expired: { icon: 'info', tone: 'neutral' },
@@ -23,6 +21,9 @@ interface AvailabilityNoticeProps {
 
 export function AvailabilityNotice({ parcel, ownOffer }: AvailabilityNoticeProps): ReactNode {
   const t = useTranslation();
+  if (parcel.isSenderBlocked && parcel.viewerRole === 'visitor') {
+    return <BlockNotice user={parcel.sender} message={t('chat.blocked')} />;
+  }
   switch (getParcelAvailability(parcel)) {
     case 'own':
       return (
@@ -46,7 +47,7 @@ export function AvailabilityNotice({ parcel, ownOffer }: AvailabilityNoticeProps
       );
     case 'open':
     case 'offered':
-      return ownOffer && <OwnOfferNotice offer={ownOffer} />;
+      return ownOffer && <OwnOfferNotice parcel={parcel} offer={ownOffer} />;
     case 'reserved':
       return (
         <Notice
@@ -61,26 +62,21 @@ export function AvailabilityNotice({ parcel, ownOffer }: AvailabilityNoticeProps
   }
 }
 
-function OwnOfferNotice({
-  offer: { status, priceCents, pickupDate },
-}: {
-  offer: Offer;
-}): ReactNode {
+function OwnOfferNotice({ parcel, offer }: { parcel: ParcelDetail; offer: Offer }): ReactNode {
   const t = useTranslation();
-  const { formatEuros, formatDate } = useFormatters();
+  const { formatEuros } = useFormatters();
+  const { status, priceCents } = offer;
   if (status === 'withdrawn') {
     return null;
   }
-  const state = status === 'pending' && pickupDate < getToday() ? 'outdated' : status;
-  const terms = { price: formatEuros(priceCents), date: formatDate(pickupDate) };
+  if (status === 'pending') {
+    return <PendingOfferCard parcel={parcel} offer={offer} />;
+  }
   return (
-    <>
-      <Notice
-        {...APPEARANCES_BY_OFFER_STATE[state]}
-        title={t(`parcelDetail.ownOffer.${state}.title`, terms)}
-        message={t(`parcelDetail.ownOffer.${state}.message`)}
-      />
-      {state === 'pending' && <PushPermissionNotice reason="offers" />}
-    </>
+    <Notice
+      {...APPEARANCES_BY_OFFER_STATUS[status]}
+      title={t(`parcelDetail.ownOffer.${status}.title`, { price: formatEuros(priceCents) })}
+      message={t(`parcelDetail.ownOffer.${status}.message`)}
+    />
   );
 }

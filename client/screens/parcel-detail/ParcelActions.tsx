@@ -1,6 +1,8 @@
+import { usePrefetchQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { getScheduleOptionsOptions } from '@api/@tanstack/react-query.gen';
 import type { Offer, ParcelDetail } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -44,7 +46,7 @@ export function ParcelActions({ parcel, ownOffer }: ParcelActionsProps): ReactNo
         />
       );
     case 'open':
-      return <OfferActions parcel={parcel} />;
+      return <OfferActions parcel={parcel} ownOffer={ownOffer} />;
     case 'offered':
       return (
         <Row wrap gap="sm">
@@ -63,9 +65,15 @@ export function ParcelActions({ parcel, ownOffer }: ParcelActionsProps): ReactNo
   }
 }
 
-function OfferActions({ parcel }: { parcel: ParcelDetail }): ReactNode {
+function OfferActions({ parcel, ownOffer }: ParcelActionsProps): ReactNode {
   const t = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  usePrefetchQuery(
+    getScheduleOptionsOptions({
+      path: { parcelId: parcel.id },
+      query: { date: ownOffer?.pickupDate },
+    }),
+  );
   return (
     <Row wrap gap="sm">
       <Column accessible style={styles.price}>
@@ -76,7 +84,13 @@ function OfferActions({ parcel }: { parcel: ParcelDetail }): ReactNode {
       </Column>
       <MessageButton parcel={parcel} />
       <Button grow label={t('parcelDetail.offer.open')} onPress={() => setIsSheetOpen(true)} />
-      {isSheetOpen && <OfferSheet parcel={parcel} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <OfferSheet
+          parcel={parcel}
+          previousOffer={ownOffer}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Row>
   );
 }

@@ -31,7 +31,7 @@ export function ParcelDetailScreen({ route }: ScreenProps<'ParcelDetail'>): Reac
   const ownOffer = offerQuery.data?.offer ?? undefined;
   const backgroundColor = isDark ? page : card;
 
-  if (!parcel) {
+  if (!parcel || offerQuery.isLoading) {
     return (
       <Screen header={<ScreenHeader title={t('parcelDetail.title')} />}>
         <ScreenBody>

@@ -3,6 +3,8 @@ import { type ReactNode, useState } from 'react';
 
 import type { RouteSheet } from '@api/types.gen';
 import { ActionMenu } from '@/components/ActionMenu';
+import { ProposeScheduleSheet } from '@/components/schedule/ProposeScheduleSheet';
+import { useBookingSchedule } from '@/components/schedule/useBookingSchedule';
 import { useTranslation } from '@/hooks/useTranslation';
 import { DriverHelpSheet } from './DriverHelpSheet';
 import { useParcelEntries } from './useParcelEntries';
@@ -11,6 +13,8 @@ export function RouteSheetMenu({ sheet }: { sheet: RouteSheet }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const [isProposalOpen, setIsProposalOpen] = useState(false);
+  const booking = useBookingSchedule(sheet);
   const parcelId = sheet.id;
   const pickupEntry = useParcelEntries(parcelId).pickup;
   // With an unsent pickup the driver holds the item, although the server does not know yet.
@@ -20,6 +24,11 @@ export function RouteSheetMenu({ sheet }: { sheet: RouteSheet }): ReactNode {
     <>
       <ActionMenu
         actions={[
+          booking?.canPropose === true && {
+            icon: 'calendar',
+            label: t('schedule.propose.action'),
+            onPress: () => setIsProposalOpen(true),
+          },
           {
             icon: 'life-buoy',
             label: t('handover.sheet.help'),
@@ -34,6 +43,13 @@ export function RouteSheetMenu({ sheet }: { sheet: RouteSheet }): ReactNode {
             },
         ]}
       />
+      {isProposalOpen && booking && (
+        <ProposeScheduleSheet
+          parcelId={parcelId}
+          schedule={booking.schedule}
+          onClose={() => setIsProposalOpen(false)}
+        />
+      )}
       {isHelpOpen && <DriverHelpSheet parcelId={parcelId} onClose={() => setIsHelpOpen(false)} />}
     </>
   );

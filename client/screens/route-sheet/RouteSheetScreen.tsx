@@ -19,6 +19,7 @@ import { EntryNotice } from './EntryNotice';
 import { ItemCard } from './ItemCard';
 import { OutcomeSummary } from './OutcomeSummary';
 import { RouteSheetMenu } from './RouteSheetMenu';
+import { ScheduleNotice } from './ScheduleNotice';
 import { SenderCard } from './SenderCard';
 import { StopCard } from './StopCard';
 import { useParcelEntries } from './useParcelEntries';
@@ -72,6 +73,7 @@ function RouteSheetBody({ sheet, onRefresh }: RouteSheetBodyProps): ReactNode {
   return (
     <ScreenBody footer={footer} onRefresh={onRefresh}>
       <EntryNotice sheet={sheet} entries={entries} />
+      <ScheduleNotice sheet={sheet} />
       <OutcomeSummary sheet={sheet} />
       <ItemCard sheet={sheet} />
       {HANDOVER_ACTIONS.map((action) => (

@@ -11,6 +11,7 @@ import type { HandoverEntry } from '@/domain/handover-progress';
 import { findHandoverEvent, STOP_NAMES_BY_ACTION } from '@/domain/handover-progress';
 import type { BadgeProps } from '@/domain/status-badge';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatTown } from './maps-url';
 import { PickupCode } from './PickupCode';
@@ -26,6 +27,7 @@ interface StopCardProps {
 export function StopCard({ sheet, action, entry, isNext }: StopCardProps): ReactNode {
   const t = useTranslation();
   const { formatQuantity, formatRelativeDay, formatTime } = useFormatters();
+  const { formatTimedAppointment } = useScheduleFormatters();
   const { access } = sheet;
   const stopName = STOP_NAMES_BY_ACTION[action];
   const event = findHandoverEvent(sheet, action);
@@ -43,13 +45,13 @@ export function StopCard({ sheet, action, entry, isNext }: StopCardProps): React
       const time = formatTime(unsentEntry.payload.deviceTime);
       return { tone: 'warning', icon: 'clock', caption: t('handover.queued.savedAt', { time }) };
     }
+    const agreedDate = sheet[`${action}Date`];
     const distance = formatQuantity(sheet.distanceKm, 'km');
     return {
       tone: isNext ? 'driver' : 'neutral',
-      caption:
-        action === 'pickup'
-          ? formatRelativeDay(sheet.pickupDate)
-          : t('handover.sheet.further', { distance }),
+      caption: agreedDate
+        ? formatTimedAppointment(agreedDate, sheet[`${action}Slot`])
+        : t('handover.sheet.further', { distance }),
     };
   }
 

@@ -26,6 +26,8 @@ export function StopDirections({ sheet, stop, isNext }: StopDirectionsProps): Re
   const { formatDateRange } = useFormatters();
   const openMaps = useOpenMaps();
   const callPhone = useCallPhone();
+  // An agreed new date outside the listed window replaces it.
+  const isInWindow = sheet.pickupDate >= sheet.windowStart && sheet.pickupDate <= sheet.windowEnd;
   const hasOwnContact = Boolean(stop.contactName || stop.contactPhone);
   const name = hasOwnContact ? stop.contactName : sheet.sender.displayName;
   const phone = hasOwnContact ? stop.contactPhone : sheet.access?.senderPhone;
@@ -33,7 +35,7 @@ export function StopDirections({ sheet, stop, isNext }: StopDirectionsProps): Re
   return (
     <>
       <Column gap="xs">
-        {isNext && (
+        {isNext && isInWindow && (
           <Direction icon="calendar">
             {t('handover.sheet.window', {
               dates: formatDateRange(sheet.windowStart, sheet.windowEnd),

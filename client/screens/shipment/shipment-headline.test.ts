@@ -3,6 +3,8 @@ import { TRANSLATORS } from '@/i18n/translate';
 import { createFormatters } from '@/lib/formatters';
 import { getShipmentHeadline } from './shipment-headline';
 
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-08T09:00:00+01:00') }));
+
 function getHeadline(
   status: ParcelStatus,
   actorRole: ActorRole = 'sender',
@@ -43,4 +45,10 @@ it('explains a cancellation that a refused capture caused', () => {
 
 it.each(['completed', 'cancelled'] as const)('names a dispute that ended as %s', (status) => {
   expect(getHeadline(status, 'agent', 'disputed').title).toBe('Problem settled');
+});
+
+it('says that no pickup is recorded once its day has passed', () => {
+  jest.setSystemTime(new Date('2027-03-13T00:00:00+01:00'));
+
+  expect(getHeadline('booked').title).toBe('No pickup recorded');
 });

@@ -1,4 +1,5 @@
 import type { Shipment } from '@api/types.gen';
+import { isPickupMissed } from '@/domain/missed-pickup';
 import { hasDispute } from '@/domain/parcel-history';
 import type { Translate } from '@/i18n/translate';
 import type { Formatters } from '@/lib/formatters';
@@ -24,6 +25,12 @@ export function getShipmentHeadline(
     case 'published':
       return { title: t('shipment.offers.emptyTitle'), message: t('shipment.offers.emptyMessage') };
     case 'booked':
+      if (pickupDate && isPickupMissed(shipment)) {
+        return {
+          title: t('schedule.missed.title'),
+          message: t('schedule.missed.planned', { appointment: formatDate(pickupDate) }),
+        };
+      }
       return {
         title: t('shipment.headline.booked', { name: driverName }),
         message:

@@ -2,10 +2,13 @@ import { TRANSLATORS } from '@/i18n/translate';
 import { createFormatters } from '@/lib/formatters';
 import { describeNextAction, type ShipmentState } from './shipment-summary';
 
+jest.useFakeTimers({ now: new Date('2027-03-08T09:00:00+01:00') });
+
 const PUBLISHED_SHIPMENT: ShipmentState = {
   status: 'published',
   allowedActions: [],
   pendingOfferCount: 0,
+  hasProposalToAnswer: false,
   pickupDate: null,
   completionDeadlineAt: null,
 };
@@ -21,6 +24,8 @@ it.each<[string, Partial<ShipmentState>]>([
   ['Pay to book', { allowedActions: ['pay'] }],
   ['Choose new dates', { allowedActions: ['choose_new_dates'] }],
   ['Get it ready', { status: 'booked' }],
+  ['Pickup missed', { status: 'booked', pickupDate: '2027-03-07' }],
+  ['New date proposed', { status: 'booked', hasProposalToAnswer: true }],
   ['Have your code ready', { status: 'picked_up' }],
   ['Confirm delivery', { status: 'delivered' }],
   ['Support is on it', { status: 'disputed' }],

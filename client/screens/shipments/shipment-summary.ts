@@ -1,4 +1,5 @@
 import type { ShipmentSummary } from '@api/types.gen';
+import { isPickupMissed } from '@/domain/missed-pickup';
 import type { BadgeProps } from '@/domain/status-badge';
 import { getStatusBadge } from '@/domain/status-badge';
 import type { Translate } from '@/i18n/translate';
@@ -6,7 +7,12 @@ import type { Formatters } from '@/lib/formatters';
 
 export type ShipmentState = Pick<
   ShipmentSummary,
-  'status' | 'allowedActions' | 'pendingOfferCount' | 'pickupDate' | 'completionDeadlineAt'
+  | 'status'
+  | 'allowedActions'
+  | 'pendingOfferCount'
+  | 'pickupDate'
+  | 'completionDeadlineAt'
+  | 'hasProposalToAnswer'
 >;
 
 interface NextAction {
@@ -21,19 +27,14 @@ export function describeNextAction(
   t: Translate,
   { formatDate, formatTime }: Formatters,
 ): NextAction {
-  const { status, pickupDate, completionDeadlineAt: deadline } = shipment;
+  const { status, completionDeadlineAt: deadline } = shipment;
   switch (status) {
     case 'draft':
       return { badge: getStatusBadge(status, t) };
     case 'published':
       return describePublishedShipment(shipment, t);
     case 'booked':
-      return {
-        badge: { label: t('shipments.nextActions.prepare'), tone: 'driver', icon: 'package' },
-        detail: pickupDate
-          ? t('shipments.details.pickup', { day: formatDate(pickupDate) })
-          : undefined,
-      };
+      return describeBooking(shipment, t, formatDate);
     case 'picked_up':
       return {
         badge: { label: t('shipments.nextActions.keepCode'), tone: 'inTransit', icon: 'key' },
@@ -86,6 +87,27 @@ function describePublishedShipment(
   }
   const label = t('shipments.nextActions.offers', { count: pendingOfferCount });
   return { badge: { label, tone: 'sender' } };
+}
+
+function describeBooking(
+  shipment: ShipmentState,
+  t: Translate,
+  formatDate: Formatters['formatDate'],
+): NextAction {
+  const { pickupDate, hasProposalToAnswer } = shipment;
+  const isMissed = isPickupMissed(shipment);
+  const detailKey = isMissed ? 'shipments.details.missedPickup' : 'shipments.details.pickup';
+  const detail = pickupDate ? t(detailKey, { day: formatDate(pickupDate) }) : undefined;
+  if (hasProposalToAnswer) {
+    return { badge: createWarningBadge(t('shipments.nextActions.answerProposal')), detail };
+  }
+  if (isMissed) {
+    return { badge: createWarningBadge(t('shipments.nextActions.missedPickup')), detail };
+  }
+  return {
+    badge: { label: t('shipments.nextActions.prepare'), tone: 'driver', icon: 'package' },
+    detail,
+  };
 }
 
 function createWarningBadge(label: string): BadgeProps {

@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
+import { addDays, differenceInCalendarDays, formatISO, parseISO, setHours } from 'date-fns';
 
 /** A day as `YYYY-MM-DD`. Two of them compare correctly as strings. */
 export type CalendarDate = string;
@@ -16,6 +16,11 @@ export function toCalendarDate(instant: Date): CalendarDate {
 /** Returns the instant at which `date` begins in Paris. */
 export function getDayStart(date: CalendarDate): Date {
   return new Date(parseISO(date, IN_MARKET_TIME_ZONE).getTime());
+}
+
+/** Returns the instant at which clocks in Paris show `hour` on `date`. */
+export function getHourStart(date: CalendarDate, hour: number): Date {
+  return new Date(setHours(getDayStart(date), hour, IN_MARKET_TIME_ZONE).getTime());
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -84,6 +84,17 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   acceptOffer: ['offered', 401, 403, 200, 403, 403],
   declineOffer: ['offered', 401, 403, 200, 403, 403],
   withdrawOffer: ['offered', 401, 403, 403, 200, 403],
+  updateOffer: ['offered', 401, 403, 403, 200, 403],
+  proposePrice: ['offered', 401, 403, 200, 403, 403],
+  answerPriceProposal: ['priceProposed', 401, 403, 403, 200, 403],
+  republishParcel: ['cancelled', 401, 403, 200, 403, 403],
+
+  // Scheduling
+  getScheduleOptions: ['booked', 401, 403, 200, 200, 403],
+  getBookingSchedule: ['scheduleProposed', 401, 403, 200, 200, 403],
+  proposeSchedule: ['booked', 401, 403, 200, 200, 403],
+  answerScheduleProposal: ['scheduleProposed', 401, 403, 403, 200, 403],
+  withdrawScheduleProposal: ['scheduleProposed', 401, 403, 200, 403, 403],
 
   // Chat
   listConversations: ['offered', 401, 200, 200, 200, 200],

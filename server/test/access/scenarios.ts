@@ -15,6 +15,7 @@ import {
   submitHandover,
 } from '../support/parcels.js';
 import { cancelParcel, getLatestOperation } from '../support/payments.js';
+import { createPriceProposal, createScheduleProposal } from '../support/proposals.js';
 import { createAlert } from '../support/routes.js';
 import { runJobs, server } from '../support/test-server.js';
 import { createTicket } from '../support/tickets.js';
@@ -107,7 +108,18 @@ async function createDelivered() {
 export const SCENARIO_FACTORIES = {
   accounts: createAccounts,
   offered: createOffered,
+  priceProposed: async () => {
+    const scenario = await createOffered();
+    return { ...scenario, proposalId: await createPriceProposal(scenario) };
+  },
   reserved: createReserved,
+  scheduleProposed: async () => {
+    const scenario = await createBooked();
+    return {
+      ...scenario,
+      proposalId: await createScheduleProposal(scenario.sender, scenario.parcelId),
+    };
+  },
   booked: createBooked,
   pickedUp: createPickedUp,
   delivered: createDelivered,

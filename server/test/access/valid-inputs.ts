@@ -92,6 +92,14 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   updateAlert: buildAlertInput,
 
   createOffer: () => ({ body: buildOffer() }),
+  acceptOffer: () => ({ body: { expectedVersion: 1 } }),
+  updateOffer: () => ({ body: buildOffer() }),
+  proposePrice: () => ({ body: { priceCents: 5000 } }),
+  answerPriceProposal: () => ({ body: { status: 'accepted' } }),
+  proposeSchedule: () => ({
+    body: { pickupDate: buildParcelForm().windowEnd, note: SPECIAL_TEXT },
+  }),
+  answerScheduleProposal: () => ({ body: { status: 'accepted' } }),
   sendTripOffers: ({ parcelId }) => ({ body: { offers: [{ ...buildOffer(), parcelId }] } }),
   openConversation: ({ parcelId, driver }) => ({ body: { parcelId, driverId: driver.id } }),
   payForParcel: () => ({ body: { cardToken: createGatewayToken() } }),

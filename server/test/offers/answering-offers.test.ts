@@ -99,8 +99,8 @@ describe('expiry', () => {
   it.each([
     ['2027-03-15T23:59:00+01:00', 'pending'],
     ['2027-03-16T00:00:00+01:00', 'expired'],
-  ])('at %s leaves an offer for 12–15 March %s', async (instant, expectedStatus) => {
-    const parcel = await createOfferedParcel();
+  ])('at %s leaves an offer for the last day, 15 March, %s', async (instant, expectedStatus) => {
+    const parcel = await createOfferedParcel({ form: { windowStart: '2027-03-15' } });
 
     await advanceClockTo(instant);
 

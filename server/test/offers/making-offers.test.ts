@@ -70,7 +70,10 @@ it("refuses an offer on the driver's own parcel", async () => {
 it('keeps one of two simultaneous offers from a driver', async () => {
   const [driver, parcel] = [await createUser(), await createPublishedParcel()];
 
-  const responses = await Promise.all([sendOffer(driver, parcel), sendOffer(driver, parcel)]);
+  const responses = await Promise.all([
+    sendOffer(driver, parcel),
+    sendOffer(driver, parcel, { priceCents: 7000 }),
+  ]);
 
   expect(responses.map(({ body }) => body.code ?? body.status).sort()).toEqual([
     'offer_already_pending',
@@ -110,6 +113,15 @@ it("refuses an offer on a suspended sender's parcel", async () => {
     .updateParcel(parcel.parcelId, { isSenderSuspended: true });
 
   expect((await sendOffer(await createUser(), parcel)).body.code).toBe('parcel_unavailable');
+});
+
+it('refuses a 51st pending offer', async () => {
+  const parcel = await createPublishedParcel();
+  for (let index = 0; index < 50; index += 1) {
+    await sendOffer(await createUser(), parcel).expect(200);
+  }
+
+  expect((await sendOffer(await createUser(), parcel)).body.code).toBe('offer_limit_reached');
 });
 
 it('lets a driver withdraw a pending offer', async () => {

@@ -7,6 +7,8 @@ export type RepeatRule = 'state' | 'clientId' | { exception: string };
 /** One row for each write of openapi.json. Its scenario and caller come from the access table. */
 export const REPEAT_TABLE: Record<string, RepeatRule> = {
   acceptOffer: 'state',
+  answerPriceProposal: 'state',
+  answerScheduleProposal: 'state',
   answerTicket: 'clientId',
   assignTicket: 'state',
   blockUser: 'state',
@@ -34,6 +36,8 @@ export const REPEAT_TABLE: Record<string, RepeatRule> = {
   openDispute: 'state',
   payForParcel: 'state',
   planTrip: 'state',
+  proposePrice: 'state',
+  proposeSchedule: 'state',
   publishParcel: 'state',
   registerDeviceToken: 'state',
   reinstateUser: 'state',
@@ -41,6 +45,7 @@ export const REPEAT_TABLE: Record<string, RepeatRule> = {
   reportListing: 'clientId',
   reportProblem: 'state',
   reportUser: 'clientId',
+  republishParcel: 'state',
   requestDriverHelp: 'clientId',
   requestSignInCode: { exception: 'Each request e-mails a new code, within a rate limit.' },
   retryOperation: 'state',
@@ -57,6 +62,7 @@ export const REPEAT_TABLE: Record<string, RepeatRule> = {
   updateAlert: 'state',
   updateLocale: 'state',
   updateNotificationSettings: 'state',
+  updateOffer: 'state',
   updateProfile: 'state',
   updateVehicle: 'state',
   uploadPhoto: {
@@ -65,4 +71,5 @@ export const REPEAT_TABLE: Record<string, RepeatRule> = {
   validateStops: 'state',
   verifySignInCode: { exception: 'The code is single-use.' },
   withdrawOffer: 'state',
+  withdrawScheduleProposal: 'state',
 };

@@ -8,6 +8,7 @@ import {
   submitHandover,
   type TestBooking,
 } from '../support/parcels.js';
+import { rescheduleBooking } from '../support/proposals.js';
 import { server, useTestServer } from '../support/test-server.js';
 import { createClient, createUser, uploadPhoto } from '../support/users.js';
 
@@ -33,6 +34,24 @@ async function createParcelWithPhoto() {
   const sender = await createUser();
   return createBookedParcel({ sender, form: { photoIds: [await uploadPhoto(sender, 'parcel')] } });
 }
+
+describe('the schedule on the page', () => {
+  it('follows a new delivery day and slot', async () => {
+    const parcel = await createBookedParcel();
+    await rescheduleBooking(parcel, { pickupDate: '2027-03-20', deliverySlot: 'evening' });
+
+    expect(await readPageText(await createLink(parcel))).toContain(
+      'Saturday 20 March, 18:00–21:00',
+    );
+  });
+
+  it('says that a missed pickup is overdue', async () => {
+    const path = await createLink(await createBookedParcel(), 'pickup');
+    server.clock.setTime(new Date('2027-03-13T00:00:00+01:00'));
+
+    expect(await readPageText(path)).toContain('The pickup is overdue');
+  });
+});
 
 describe('a tracking link', () => {
   it('stays the same when it is shared again', async () => {

@@ -52,7 +52,7 @@ test('parcel detail of an item that is too long and has no photo', async ({ app 
   await app.openApp(await createVanDriver(), `parcels/${parcelId}`);
   await app.captureScreen('parcel-detail-too-long');
   await app.pressControl('parcelDetail.offer.open');
-  await app.pickDate('parcelDetail.offer.pickupDate', form.windowEnd);
+  await app.pickDate('schedule.otherDay', form.windowEnd);
   await app.typeText('parcelDetail.offer.price', '3');
   await app.pressControl('parcelDetail.offer.send');
   await app.captureScreen('parcel-detail-offer-error');

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { AgentParcel } from '@api/types.gen';
 import { formatDate } from '@/lib/format';
+import { formatAppointment } from '@/lib/format-schedule';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Detail, DetailList } from '../ui/DetailList';
@@ -40,7 +41,14 @@ export function ItemCard({ parcel }: { parcel: AgentParcel }): ReactNode {
           {formatDate(parcel.windowStart)} to {formatDate(parcel.windowEnd)}
         </Detail>
         {parcel.pickupDate && (
-          <Detail label="Agreed pickup">{formatDate(parcel.pickupDate)}</Detail>
+          <Detail label="Agreed pickup">
+            {formatAppointment(parcel.pickupDate, parcel.pickupSlot)}
+          </Detail>
+        )}
+        {parcel.deliveryDate && (
+          <Detail label="Agreed delivery">
+            {formatAppointment(parcel.deliveryDate, parcel.deliverySlot)}
+          </Detail>
         )}
         {nextHandover && (
           <Detail label={`Wrong ${nextHandover.action} codes`}>

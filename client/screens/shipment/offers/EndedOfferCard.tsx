@@ -23,7 +23,7 @@ export function EndedOfferCard({ offer }: { offer: ReceivedOffer }): ReactNode {
       <Row gap="md">
         <Avatar user={driver} />
         <Column grow gap="xs">
-          <AppText variant="subheading" numberOfLines={1}>
+          <AppText variant="subheading" numberOfLines={2}>
             {getUserName(driver, t)}
           </AppText>
           <Row wrap gap="sm">

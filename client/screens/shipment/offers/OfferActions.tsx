@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 
 import { acceptOffer, declineOffer } from '@api/sdk.gen';
 import type { ReceivedOffer } from '@api/types.gen';
+import { getErrorBody } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { OfferChangeNotice } from '@/components/offer/OfferChangeNotice';
 import { Row } from '@/components/Stack';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToast } from '@/contexts/ToastContext';
@@ -33,7 +35,8 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
   const openCheckout = (): void => navigation.navigate('Checkout', { parcelId });
   const acceptMutation = useApiMutation({
     changes: [{ resource: 'parcel', id: parcelId }],
-    mutationFn: () => acceptOffer({ path: { offerId } }),
+    mutationFn: (seenOffer: ReceivedOffer) =>
+      acceptOffer({ path: { offerId }, body: { expectedVersion: seenOffer.version } }),
     onSuccess: openCheckout,
   });
   const declineMutation = useApiMutation({
@@ -54,7 +57,7 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
         confirmLabel: t('shipment.offers.acceptAndPay'),
       }));
     if (isConfirmed) {
-      acceptMutation.mutate();
+      acceptMutation.mutate(offer);
     }
   }
 
@@ -70,35 +73,41 @@ export function OfferActions({ offer, otherOfferCount }: OfferActionsProps): Rea
     }
   }
 
+  const isConflict = getErrorBody(acceptMutation.error)?.code === 'conflict';
   return (
-    <Row wrap gap="sm">
-      <IconButton
-        variant="subtle"
-        icon="message-circle"
-        label={t('shipment.messageDriver', { name })}
-        onPress={() => openChat({ parcelId, driverId: driver.id })}
-      />
-      <Button
-        grow
-        variant="subtle"
-        label={t('shipment.offers.decline')}
-        accessibilityLabel={t('shipment.offers.declineFrom', { name })}
-        isBusy={declineMutation.isPending}
-        disabled={acceptMutation.isPending}
-        onPress={confirmDecline}
-      />
-      {offer.status === 'accepted' ? (
-        <Button grow label={t('shipment.offers.pay')} onPress={openCheckout} />
-      ) : (
+    <>
+      {isConflict && acceptMutation.variables && (
+        <OfferChangeNotice before={acceptMutation.variables} after={offer} />
+      )}
+      <Row wrap gap="sm">
+        <IconButton
+          variant="subtle"
+          icon="message-circle"
+          label={t('shipment.messageDriver', { name })}
+          onPress={() => openChat({ parcelId, driverId: driver.id })}
+        />
         <Button
           grow
-          label={t('shipment.offers.accept')}
-          accessibilityLabel={t('shipment.offers.acceptFrom', { name })}
-          isBusy={acceptMutation.isPending}
-          disabled={declineMutation.isPending}
-          onPress={confirmAcceptance}
+          variant="subtle"
+          label={t('shipment.offers.decline')}
+          accessibilityLabel={t('shipment.offers.declineFrom', { name })}
+          isBusy={declineMutation.isPending}
+          disabled={acceptMutation.isPending}
+          onPress={confirmDecline}
         />
-      )}
-    </Row>
+        {offer.status === 'accepted' ? (
+          <Button grow label={t('shipment.offers.pay')} onPress={openCheckout} />
+        ) : (
+          <Button
+            grow
+            label={t('shipment.offers.accept')}
+            accessibilityLabel={t('shipment.offers.acceptFrom', { name })}
+            isBusy={acceptMutation.isPending}
+            disabled={declineMutation.isPending}
+            onPress={confirmAcceptance}
+          />
+        )}
+      </Row>
+    </>
   );
 }

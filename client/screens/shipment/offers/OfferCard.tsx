@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ReceivedOffer } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { IconLabel } from '@/components/IconLabel';
 import { ReservationNotice } from '@/components/payment/ReservationNotice';
 import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
@@ -11,9 +12,10 @@ import { UserSummary } from '@/components/user/UserSummary';
 import { WrappingCell } from '@/components/WrappingCell';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { IconLabel } from '../IconLabel';
 import { OfferActions } from './OfferActions';
+import { PriceProposalNotice, ProposePriceButton } from './PriceNegotiation';
 
 interface OfferCardProps {
   offer: ReceivedOffer;
@@ -23,7 +25,9 @@ interface OfferCardProps {
 /** A pending offer, or the accepted one while it waits for payment. */
 export function OfferCard({ offer, otherOfferCount }: OfferCardProps): ReactNode {
   const t = useTranslation();
-  const { formatEuros, formatRelativeDay } = useFormatters();
+  const { formatEuros } = useFormatters();
+  const { formatAppointment, formatDelivery } = useScheduleFormatters();
+  const deliveryText = formatDelivery(offer);
   const { driver, paymentDeadlineAt } = offer;
   const experience =
     driver.deliveryCount > 0
@@ -43,13 +47,16 @@ export function OfferCard({ offer, otherOfferCount }: OfferCardProps): ReactNode
         </Column>
       </Row>
       <Row wrap style={styles.facts}>
-        <IconLabel icon="calendar" label={formatRelativeDay(offer.pickupDate)} />
+        <IconLabel icon="calendar" label={formatAppointment(offer.pickupDate, offer.pickupSlot)} />
+        {deliveryText && <IconLabel icon="flag" label={deliveryText} />}
         {driver.vehicleType && (
           <IconLabel icon="truck" label={t(`common.vehicles.${driver.vehicleType}`)} />
         )}
       </Row>
       {paymentDeadlineAt && <ReservationNotice deadline={paymentDeadlineAt} />}
+      <PriceProposalNotice offer={offer} />
       <OfferActions offer={offer} otherOfferCount={otherOfferCount} />
+      <ProposePriceButton offer={offer} />
     </Card>
   );
 }

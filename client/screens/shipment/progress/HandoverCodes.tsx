@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Booking, ParcelStatus } from '@api/types.gen';
+import type { Booking, PrivateStop, Shipment } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { GradientCard } from '@/components/GradientCard';
@@ -12,14 +12,27 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 /** Only the next code is prominent, so that the delivery code is not given away at pickup. */
 export function HandoverCodes({
-  status,
+  shipment: { status, pickup, drop },
   booking,
 }: {
-  status: ParcelStatus;
+  shipment: Shipment;
   booking: Booking;
 }): ReactNode {
   const t = useTranslation();
   const delivery = { label: t('shipment.codes.delivery'), code: booking.deliveryCode };
+
+  /** A door with its own contact is one where the sender will not be. */
+  function getHint(
+    { contactName, contactPhone }: PrivateStop,
+    action: 'pickup' | 'delivery',
+  ): string {
+    return contactName || contactPhone
+      ? t(`shipment.codes.${action}ContactHint`, {
+          name: contactName || t('shipment.codes.contact'),
+        })
+      : t(`shipment.codes.${action}Hint`);
+  }
+
   switch (status) {
     case 'booked':
       return (
@@ -27,13 +40,13 @@ export function HandoverCodes({
           <ProminentCode
             label={t('shipment.codes.pickup')}
             code={booking.pickupCode}
-            hint={t('shipment.codes.pickupHint')}
+            hint={getHint(pickup, 'pickup')}
           />
           <CompactCode {...delivery} hint={t('shipment.codes.deliveryLater')} />
         </>
       );
     case 'picked_up':
-      return <ProminentCode {...delivery} hint={t('shipment.codes.deliveryHint')} />;
+      return <ProminentCode {...delivery} hint={getHint(drop, 'delivery')} />;
     case 'delivered':
       return <CompactCode {...delivery} hint={t('shipment.codes.deliveryDone')} />;
     default:

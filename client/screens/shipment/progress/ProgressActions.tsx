@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 
 import { confirmDelivery, copyParcelToDraft } from '@api/sdk.gen';
 import type { ParcelAction, Shipment } from '@api/types.gen';
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { Row } from '@/components/Stack';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import { canRepublish, RepublishButton } from './RepublishButton';
 
 const FOOTER_ACTIONS: ParcelAction[] = ['report_problem', 'review', 'post_again'];
 
@@ -27,7 +28,14 @@ export function ProgressActions({ shipment, driverName }: ProgressActionsProps):
   const navigation = useNavigation();
   const { id: parcelId, allowedActions } = shipment;
   if (allowedActions.includes('post_again')) {
-    return <PostAgainButton parcelId={parcelId} />;
+    return canRepublish(shipment) ? (
+      <>
+        <RepublishButton parcelId={parcelId} />
+        <PostAgainButton parcelId={parcelId} variant="text" label={t('shipment.republish.edit')} />
+      </>
+    ) : (
+      <PostAgainButton parcelId={parcelId} icon="repeat" label={t('shipment.postAgain')} />
+    );
   }
   if (allowedActions.includes('review')) {
     return (
@@ -88,8 +96,11 @@ function ConfirmDeliveryButton({ shipment, driverName }: ProgressActionsProps): 
   );
 }
 
-function PostAgainButton({ parcelId }: { parcelId: string }): ReactNode {
-  const t = useTranslation();
+interface PostAgainButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'variant'> {
+  parcelId: string;
+}
+
+function PostAgainButton({ parcelId, ...buttonProps }: PostAgainButtonProps): ReactNode {
   const navigation = useNavigation();
   const copyMutation = useApiMutation({
     changes: ['draft'],
@@ -97,12 +108,5 @@ function PostAgainButton({ parcelId }: { parcelId: string }): ReactNode {
     onSuccess: ({ data: draft }) =>
       navigation.navigate('PostParcel', { source: 'draft', id: draft.id }),
   });
-  return (
-    <Button
-      icon="repeat"
-      label={t('shipment.postAgain')}
-      isBusy={copyMutation.isPending}
-      onPress={copyMutation.mutate}
-    />
-  );
+  return <Button {...buttonProps} isBusy={copyMutation.isPending} onPress={copyMutation.mutate} />;
 }

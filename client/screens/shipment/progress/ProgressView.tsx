@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 
 import type { Shipment } from '@api/types.gen';
-import { Headline } from '@/components/Headings';
 import { ScreenBody } from '@/components/ScreenBody';
 import { DisputeCard } from '@/components/support/DisputeCard';
 import { hasDispute } from '@/domain/parcel-history';
 import { getUserName } from '@/domain/user-name';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getShipmentHeadline } from '../shipment-headline';
 import { Co2Card } from './Co2Card';
 import { DriverCard } from './DriverCard';
 import { HandoverCodes } from './HandoverCodes';
 import { hasProgressActions, ProgressActions } from './ProgressActions';
+import { ProgressHeadline } from './ProgressHeadline';
 import { RefundNotice } from './RefundNotice';
 import { SendAgainLinks } from './SendAgainLinks';
+import { ScheduleCard } from './ScheduleCard';
 import { ShipmentDetailsCard } from './ShipmentDetailsCard';
 import { ShipmentTimeline } from './ShipmentTimeline';
 
@@ -26,11 +25,9 @@ interface ProgressViewProps {
 /** A shipment from its booking or cancellation on. */
 export function ProgressView({ shipment, onRefresh }: ProgressViewProps): ReactNode {
   const t = useTranslation();
-  const formatters = useFormatters();
   const { id: parcelId, status, booking } = shipment;
   const isCompleted = status === 'completed' || status === 'paid_out';
   const driverName = booking ? getUserName(booking.driver, t) : '';
-  const headline = getShipmentHeadline(shipment, driverName, t, formatters);
   return (
     <ScreenBody
       onRefresh={onRefresh}
@@ -40,10 +37,11 @@ export function ProgressView({ shipment, onRefresh }: ProgressViewProps): ReactN
         )
       }
     >
-      <Headline {...headline} />
+      <ProgressHeadline shipment={shipment} driverName={driverName} />
       <RefundNotice shipment={shipment} />
       {hasDispute(shipment) && <DisputeCard parcelId={parcelId} />}
-      {booking && <HandoverCodes status={status} booking={booking} />}
+      {booking && <HandoverCodes shipment={shipment} booking={booking} />}
+      <ScheduleCard shipment={shipment} />
       {isCompleted && !hasDispute(shipment) && <Co2Card savedKg={shipment.co2SavedKg} />}
       <SendAgainLinks shipment={shipment} />
       <ShipmentTimeline shipment={shipment} />

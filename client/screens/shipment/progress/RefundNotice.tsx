@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 
 import type { Shipment } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
+import { ProposeScheduleButton } from '@/components/schedule/ProposeScheduleButton';
+import { isPickupMissed } from '@/domain/missed-pickup';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getToday } from '@/lib/calendar';
 
-/** Leads to the refund that a cancellation made, or to the one that a missed pickup allows. */
+/** Leads to the refund that a cancellation made, or to a refund or a new date after a missed pickup. */
 export function RefundNotice({ shipment }: { shipment: Shipment }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const { id: parcelId, status, booking, pickupDate } = shipment;
+  const { id: parcelId, status, booking } = shipment;
   if (status === 'cancelled' && booking) {
     return (
       <Notice
@@ -23,18 +24,21 @@ export function RefundNotice({ shipment }: { shipment: Shipment }): ReactNode {
       />
     );
   }
-  if (status === 'booked' && pickupDate && pickupDate < getToday()) {
+  if (isPickupMissed(shipment)) {
     return (
-      <Notice
-        tone="warning"
-        icon="clock"
-        title={t('shipment.noShow.title')}
-        message={t('shipment.noShow.message')}
-        action={{
-          label: t('shipment.menu.cancel'),
-          onPress: () => navigation.navigate('Cancellation', { parcelId }),
-        }}
-      />
+      <>
+        <Notice
+          tone="warning"
+          icon="clock"
+          title={t('shipment.noShow.title')}
+          message={t('shipment.noShow.message')}
+          action={{
+            label: t('shipment.menu.cancel'),
+            onPress: () => navigation.navigate('Cancellation', { parcelId }),
+          }}
+        />
+        <ProposeScheduleButton parcel={shipment} />
+      </>
     );
   }
   return null;

@@ -4,6 +4,7 @@ import type { PrivateStop, Shipment } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { IconLabel } from '@/components/IconLabel';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { Column } from '@/components/Stack';
 import { TimelineStep } from '@/components/Timeline';
@@ -11,7 +12,6 @@ import { describeStopAccess } from '@/domain/stop-access';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDimensions } from '@/lib/formatters';
-import { IconLabel } from '../IconLabel';
 
 export function ShipmentDetailsCard({ shipment }: { shipment: Shipment }): ReactNode {
   const t = useTranslation();

@@ -3,6 +3,7 @@ import {
   bigint,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgSequence,
   pgTable,
@@ -14,6 +15,8 @@ import {
 import { createIdColumn, createInstantColumn } from './columns.js';
 import { createParcelIdColumn } from './parcels.js';
 import { photos } from './photos.js';
+import type { PriceProposal, ScheduleProposal } from './proposals.js';
+import type { Schedule } from './schedule.js';
 import { createUserIdColumn } from './users.js';
 
 export const conversationEventEnum = pgEnum('conversation_event', [
@@ -28,7 +31,25 @@ export const conversationEventEnum = pgEnum('conversation_event', [
   'completed',
   'cancelled',
   'disputed',
+  'offer_updated',
+  'price_proposal_open',
+  'price_proposal_accepted',
+  'price_proposal_declined',
+  'price_proposal_withdrawn',
+  'price_proposal_lapsed',
+  'schedule_proposal_open',
+  'schedule_proposal_accepted',
+  'schedule_proposal_declined',
+  'schedule_proposal_withdrawn',
+  'schedule_proposal_lapsed',
 ]);
+
+/** What an event is about, as it was at that instant. A later change is another event. */
+export interface EventDetails {
+  schedule?: Schedule;
+  priceProposal?: PriceProposal;
+  scheduleProposal?: ScheduleProposal;
+}
 
 export const messageSequence = pgSequence('message_sequence');
 export const NEXT_MESSAGE_SEQUENCE = sql`nextval('message_sequence')`;
@@ -51,7 +72,7 @@ export const conversations = pgTable(
 );
 export type ConversationRow = typeof conversations.$inferSelect;
 
-/** What a user wrote or, when `event` is set, an offer or status change, which has no author. */
+/** What a user wrote or, when `event` is set, an offer, proposal or status change, which has no author. */
 export const messages = pgTable(
   'messages',
   {
@@ -68,6 +89,7 @@ export const messages = pgTable(
     photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     event: conversationEventEnum(),
     priceCents: integer(),
+    details: jsonb().$type<EventDetails>().notNull().default({}),
     sentAt: createInstantColumn().notNull(),
     readAt: createInstantColumn(),
     /** When an unread message that was delivered only to a socket is also pushed. */

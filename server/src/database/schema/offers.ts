@@ -1,8 +1,19 @@
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgEnum, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 import { createParcelIdColumn } from './parcels.js';
+import type { PriceProposal } from './proposals.js';
+import { createScheduleColumns } from './schedule.js';
 import { createUserIdColumn } from './users.js';
 
 export const offerStatusEnum = pgEnum('offer_status', [
@@ -22,7 +33,12 @@ export const offers = pgTable(
     driverId: createUserIdColumn().notNull(),
     priceCents: integer().notNull(),
     pickupDate: date().notNull(),
+    ...createScheduleColumns(),
     status: offerStatusEnum().notNull(),
+    /** Incremented when the price or the schedule changes. */
+    version: integer().notNull().default(1),
+    /** Oldest first. Only the last can be open. */
+    priceProposals: jsonb().$type<PriceProposal[]>().notNull().default([]),
     /** Set while the offer is accepted and not yet paid for. */
     paymentDeadlineAt: createInstantColumn(),
     cardDeclineCount: integer().notNull().default(0),
@@ -37,6 +53,9 @@ export const offers = pgTable(
     index()
       .on(table.paymentDeadlineAt)
       .where(sql`${table.paymentDeadlineAt} is not null`),
+    index()
+      .on(table.pickupDate)
+      .where(sql`${table.status} = 'pending'`),
     uniqueIndex('offers_one_accepted_per_parcel')
       .on(table.parcelId)
       .where(sql`${table.status} = 'accepted'`),

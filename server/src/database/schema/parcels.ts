@@ -19,6 +19,7 @@ import { selectCellId, selectHeading, selectReverseHeading } from '../grid.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 import type { DoorHours } from './door-hours.js';
 import type { ParcelItem } from './parcel-items.js';
+import { createScheduleColumns } from './schedule.js';
 import { createUserIdColumn } from './users.js';
 
 export const parcelStatusEnum = pgEnum('parcel_status', [
@@ -104,6 +105,7 @@ export const parcels = pgTable(
     driverId: createUserIdColumn(),
     agreedPriceCents: integer(),
     pickupDate: date(),
+    ...createScheduleColumns(),
     pickupCode: char({ length: 4 }).notNull(),
     deliveryCode: char({ length: 4 }).notNull(),
     /** Set at delivery: when the parcel completes unless its sender acts first. */

@@ -72,7 +72,8 @@ export class AgentParcelsRepository {
 export function isOverdueParcel(today: CalendarDate): SQL<boolean> {
   return sql`(
     (${parcels.status} = 'booked' and ${parcels.pickupDate} < ${today})
-    or (${parcels.status} = 'picked_up' and ${parcels.windowEnd} < ${today}))`;
+    or (${parcels.status} = 'picked_up'
+      and coalesce(${parcels.deliveryDate}, ${parcels.windowEnd}) < ${today}))`;
 }
 
 /** A union lets each way of matching use its own index, where an `or` would read every parcel. */

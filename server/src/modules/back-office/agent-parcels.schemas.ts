@@ -11,6 +11,7 @@ import {
   parcelSummarySchema,
   privateStopSchema,
 } from '../parcels/parcels.schemas.js';
+import { scheduleSchema } from '../parcels/schedule.schemas.js';
 import { accountSchema } from '../users/users.schemas.js';
 import { AGENT_PARCEL_ACTIONS } from './agent-rules.js';
 
@@ -36,6 +37,7 @@ const agentParcelSummarySchema = parcelSummarySchema
     sender: userReferenceSchema,
     driver: userReferenceSchema.nullable(),
     agreedPriceCents: z.int().nullable(),
+    ...scheduleSchema.shape,
     pickupDate: calendarDateSchema.nullable(),
     isOverdue: z.boolean(),
   })

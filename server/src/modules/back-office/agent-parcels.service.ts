@@ -71,6 +71,16 @@ function toAgentParcelSummary({
   driver,
   isOverdue,
 }: JoinedParcel): AgentParcelSummary {
-  const { agreedPriceCents, pickupDate } = parcel;
-  return { ...toParcelSummary(parcel), sender, driver, agreedPriceCents, pickupDate, isOverdue };
+  const { agreedPriceCents, pickupDate, pickupSlot, deliveryDate, deliverySlot } = parcel;
+  return {
+    ...toParcelSummary(parcel),
+    sender,
+    driver,
+    agreedPriceCents,
+    pickupDate,
+    pickupSlot,
+    deliveryDate,
+    deliverySlot,
+    isOverdue,
+  };
 }

@@ -9,6 +9,7 @@ import { NotificationsService } from '../notifications/notifications.service.js'
 import { OfferEventsService } from '../offers/offer-events.service.js';
 import { ReservationsService } from '../offers/reservations.service.js';
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
+import { getSchedule } from '../parcels/rules/schedule.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { createBookingNotifications, createVoidNotification } from './booking.notifications.js';
 
@@ -64,7 +65,7 @@ export class BookingService {
       changes: {
         driverId: offer.driverId,
         agreedPriceCents: offer.priceCents,
-        pickupDate: offer.pickupDate,
+        ...getSchedule(offer),
       },
     });
     await this.notifications.sendNotifications(

@@ -6,9 +6,11 @@ import { OffersModule } from '../offers/offers.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
 import { PhotosModule } from '../photos/photos.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
+import { SchedulingModule } from '../scheduling/scheduling.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { ChatGateway } from './chat.gateway.js';
 import { ConversationEventsService } from './conversation-events.service.js';
+import { ConversationUpdatesService } from './conversation-updates.service.js';
 import { ConversationsController } from './conversations.controller.js';
 import { ConversationsRepository } from './conversations.repository.js';
 import { ConversationsService } from './conversations.service.js';
@@ -25,12 +27,14 @@ import { MessagesService } from './messages.service.js';
     ParcelsModule,
     PhotosModule,
     RealtimeModule,
+    SchedulingModule,
     UsersModule,
   ],
   controllers: [ConversationsController],
   providers: [
     ChatGateway,
     ConversationEventsService,
+    ConversationUpdatesService,
     ConversationsRepository,
     ConversationsService,
     MessagePushesRepository,

@@ -4,9 +4,23 @@ import { errorBodySchema } from '../../common/errors/api-error.js';
 import { idSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { conversationEventEnum } from '../../database/schema/chat.js';
+import { priceProposalSchema } from '../offers/offers.schemas.js';
 import { parcelSummarySchema, partyRoleSchema } from '../parcels/parcels.schemas.js';
+import { scheduleSchema } from '../parcels/schedule.schemas.js';
+import { scheduleProposalSchema } from '../scheduling/scheduling.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 import { CHAT_RESTRICTIONS } from './chat-restriction.js';
+
+const eventDetailsSchema = z
+  .object({
+    schedule: scheduleSchema.optional(),
+    priceProposal: priceProposalSchema.optional(),
+    scheduleProposal: scheduleProposalSchema.optional(),
+  })
+  .meta({
+    id: 'EventDetails',
+    description: "As they were at the event. A proposal's latest event holds its current status.",
+  });
 
 /** Also the payload of `message.ack` and `message.new`. */
 export const messageSchema = z
@@ -19,7 +33,8 @@ export const messageSchema = z
     body: z.string(),
     photoId: z.string().nullable(),
     event: z.enum(conversationEventEnum.enumValues).meta({ id: 'ConversationEvent' }).nullable(),
-    priceCents: z.int().nullable().describe('The offered or agreed price, for an event.'),
+    priceCents: z.int().nullable().describe('The offered, proposed or agreed price, for an event.'),
+    details: eventDetailsSchema,
     sentAt: timestampSchema,
     readAt: timestampSchema.nullable(),
   })

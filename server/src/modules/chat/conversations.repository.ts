@@ -87,6 +87,26 @@ export class ConversationsRepository {
     return conversation;
   }
 
+  async listDriverIds(parcelId: string): Promise<string[]> {
+    const rows = await this.database.executor
+      .select({ id: conversations.driverId })
+      .from(conversations)
+      .where(eq(conversations.parcelId, parcelId));
+    return rows.map((row) => row.id);
+  }
+
+  /** Lists each user who has a conversation with `userId`. */
+  async listCounterpartIds(userId: string): Promise<string[]> {
+    const { executor } = this.database;
+    const { senderId, driverId } = conversations;
+    const rows = await executor
+      .select({ id: driverId })
+      .from(conversations)
+      .where(eq(senderId, userId))
+      .union(executor.select({ id: senderId }).from(conversations).where(eq(driverId, userId)));
+    return rows.map((row) => row.id);
+  }
+
   async getContext(conversationId: string, viewerId: string): Promise<ConversationContext> {
     const [row] = await this.contextQuery.execute({ conversationId, viewerId });
     return row ?? throwConversationNotFound(conversationId);

@@ -22,6 +22,7 @@ const EMPTY_CONTENT = {
   photoId: null,
   event: null,
   priceCents: null,
+  details: {},
   pushDueAt: null,
 };
 
@@ -120,6 +121,7 @@ export class MessagesRepository {
         photoId: sql.placeholder('photoId'),
         event: sql.placeholder('event'),
         priceCents: sql.placeholder('priceCents'),
+        details: sql.placeholder('details'),
         sentAt: sql.placeholder('sentAt'),
         // Wrapped, because the column's own encoder rejects null.
         pushDueAt: sql`${sql.placeholder('pushDueAt')}`,

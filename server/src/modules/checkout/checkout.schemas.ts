@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
+import { textSchema, timestampSchema } from '../../common/field-schemas.js';
 import { parcelSummarySchema, quoteSchema } from '../parcels/parcels.schemas.js';
+import { scheduleSchema } from '../parcels/schedule.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 
 export const checkoutSchema = z
   .object({
     parcel: parcelSummarySchema,
     driver: publicUserSchema,
-    pickupDate: calendarDateSchema,
+    ...scheduleSchema.shape,
     quote: quoteSchema,
     paymentDeadlineAt: timestampSchema,
     freeCancellationEndsAt: timestampSchema,

@@ -14,6 +14,7 @@ import { assertRole, assertStatus } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { computeQuote } from '../parcels/rules/pricing.js';
+import { getSchedule } from '../parcels/rules/schedule.js';
 import { getFreeCancellationEnd } from '../parcels/rules/window.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { UsersRepository } from '../users/users.repository.js';
@@ -41,7 +42,7 @@ export class CheckoutService {
     return {
       parcel: toParcelSummary(parcel),
       driver: toPublicUser(await this.users.getUser(offer.driverId)),
-      pickupDate: offer.pickupDate,
+      ...getSchedule(offer),
       quote: computeQuote(offer.priceCents, parcel.coverLevelCents),
       paymentDeadlineAt: offer.paymentDeadlineAt,
       freeCancellationEndsAt: getFreeCancellationEnd(parcel.windowStart),

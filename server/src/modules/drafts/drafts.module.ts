@@ -8,10 +8,12 @@ import { DraftsController } from './drafts.controller.js';
 import { DraftsRepository } from './drafts.repository.js';
 import { DraftsService } from './drafts.service.js';
 import { ParcelCopiesService } from './parcel-copies.service.js';
+import { RepublishingController } from './republishing.controller.js';
+import { RepublishingService } from './republishing.service.js';
 
 @Module({
   imports: [ParcelsModule, PhotosModule, PlacesModule, UsersModule],
-  controllers: [DraftsController],
-  providers: [DraftsRepository, DraftsService, ParcelCopiesService],
+  controllers: [DraftsController, RepublishingController],
+  providers: [DraftsRepository, DraftsService, ParcelCopiesService, RepublishingService],
 })
 export class DraftsModule {}

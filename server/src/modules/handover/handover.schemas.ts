@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import {
-  calendarDateSchema,
   createCodeSchema,
   idSchema,
   timestampInputSchema,
@@ -15,6 +14,7 @@ import {
   privateStopSchema,
 } from '../parcels/parcels.schemas.js';
 import { HANDOVER_CODE_LENGTH } from '../parcels/rules/handover-codes.js';
+import { scheduleSchema } from '../parcels/schedule.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 
 export const handoverActionSchema = z
@@ -37,7 +37,7 @@ export const routeSheetSchema = parcelListingSchema
   .extend({
     sender: publicUserSchema,
     agreedPriceCents: z.int(),
-    pickupDate: calendarDateSchema,
+    ...scheduleSchema.shape,
     access: z
       .object({
         pickup: privateStopSchema,

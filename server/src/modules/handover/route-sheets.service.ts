@@ -6,6 +6,7 @@ import { assertBooking, assertRole } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelListing } from '../parcels/parcels.views.js';
 import { listAllowedActions } from '../parcels/rules/allowed-actions.js';
+import { getSchedule } from '../parcels/rules/schedule.js';
 import { IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
 import { toPublicUser } from '../users/users.views.js';
 import { isCodeBlocked } from './code-lock.js';
@@ -36,7 +37,7 @@ export class RouteSheetsService {
       ...toParcelListing(parcel),
       sender: toPublicUser(sender),
       agreedPriceCents: parcel.agreedPriceCents,
-      pickupDate: parcel.pickupDate,
+      ...getSchedule(parcel),
       access: IN_PROGRESS_STATUSES.includes(status)
         ? { pickup, drop, pickupCode, senderPhone: sender.phone }
         : null,

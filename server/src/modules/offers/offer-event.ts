@@ -1,17 +1,19 @@
 import type { OfferRow } from '../../database/schema/offers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 
-/** Each thing that can happen to an offer, and the status that it leaves. */
+/** Each event type, and the offer's status after it. */
 export const STATUS_BY_OFFER_EVENT = {
   created: 'pending',
+  updated: 'pending',
   accepted: 'accepted',
   declined: 'declined',
   other_accepted: 'declined',
   withdrawn: 'withdrawn',
-  window_ended: 'expired',
+  date_passed: 'expired',
   parcel_edited: 'expired',
   parcel_cancelled: 'expired',
   payment_overdue: 'expired',
+  party_unavailable: 'expired',
 } as const satisfies Record<string, OfferRow['status']>;
 
 export type OfferEventType = keyof typeof STATUS_BY_OFFER_EVENT;

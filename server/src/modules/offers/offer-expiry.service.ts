@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
@@ -12,30 +12,32 @@ import { OffersRepository } from './offers.repository.js';
 
 /** Ends the offers that time or a change to their parcel has made obsolete. */
 @Injectable()
-export class OfferExpiryService {
+export class OfferExpiryService implements OnModuleInit {
   constructor(
     private readonly repository: OffersRepository,
     private readonly events: OfferEventsService,
     private readonly database: Database,
     private readonly clock: Clock,
-    deadlines: DeadlinesService,
-    posting: PostingService,
-    parcelStatus: ParcelStatusService,
-  ) {
-    deadlines.registerDeadline({
+    private readonly deadlines: DeadlinesService,
+    private readonly posting: PostingService,
+    private readonly parcelStatus: ParcelStatusService,
+  ) {}
+
+  onModuleInit(): void {
+    this.deadlines.registerDeadline({
       name: 'expire_unpaid_offer',
-      findOverdueIds: (now) => repository.findUnpaidOfferIds(now),
+      findOverdueIds: (now) => this.repository.findUnpaidOfferIds(now),
       processOverdue: (offerId) => this.expireUnpaidOffer(offerId),
     });
-    deadlines.registerDeadline({
-      name: 'expire_offer_past_window',
-      findOverdueIds: (now) => repository.findOfferIdsPastWindow(toCalendarDate(now)),
-      processOverdue: (offerId) => this.expireOfferPastWindow(offerId),
+    this.deadlines.registerDeadline({
+      name: 'expire_outdated_offer',
+      findOverdueIds: (now) => this.repository.findOutdatedOfferIds(toCalendarDate(now)),
+      processOverdue: (offerId) => this.expireOutdatedOffer(offerId),
     });
-    posting.termsChangeListeners.addListener((parcel) =>
+    this.posting.termsChangeListeners.addListener((parcel) =>
       this.expireOpenOffers(parcel, 'parcel_edited'),
     );
-    parcelStatus.transitionListeners.addListener(async ({ parcel, event }) => {
+    this.parcelStatus.transitionListeners.addListener(async ({ parcel, event }) => {
       if (event.previousStatus === 'published' && event.status === 'cancelled') {
         await this.expireOpenOffers(parcel, 'parcel_cancelled');
       }
@@ -51,11 +53,11 @@ export class OfferExpiryService {
     });
   }
 
-  private expireOfferPastWindow(offerId: string): Promise<void> {
+  private expireOutdatedOffer(offerId: string): Promise<void> {
     return this.database.runInTransaction(async () => {
       const { offer, parcel } = await this.events.lockOffer(offerId);
-      if (offer.status === 'pending' && parcel.windowEnd < toCalendarDate(this.clock.now())) {
-        await this.events.applyEvent({ type: 'window_ended', offer, parcel });
+      if (offer.status === 'pending' && offer.pickupDate < toCalendarDate(this.clock.now())) {
+        await this.events.applyEvent({ type: 'date_passed', offer, parcel });
       }
     });
   }
@@ -68,8 +70,6 @@ export class OfferExpiryService {
     const openOffers = acceptedOffer
       ? [acceptedOffer]
       : await this.repository.listPendingOffers(parcel.id);
-    for (const offer of openOffers) {
-      await this.events.applyEvent({ type, offer, parcel });
-    }
+    await this.events.applyEventToOffers(type, openOffers, parcel);
   }
 }

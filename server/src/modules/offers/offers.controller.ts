@@ -1,14 +1,17 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 
 import { type Page, type PageQuery, pageQuerySchema } from '../../common/pagination.js';
 import { CurrentUser, IdParam, Returns } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { type StageQuery, stageQuerySchema } from '../parcels/parcels.schemas.js';
-import { OffersRepository } from './offers.repository.js';
+import { OfferListsService } from './offer-lists.service.js';
 import {
   type Delivery,
   deliveryPageSchema,
   type Offer,
+  type OfferAcceptance,
+  offerAcceptanceSchema,
   type OfferForm,
   offerFormSchema,
   offerSchema,
@@ -18,22 +21,23 @@ import {
   receivedOfferPageSchema,
 } from './offers.schemas.js';
 import { OffersService } from './offers.service.js';
+import { toOffer } from './offers.views.js';
 
 @Controller()
 export class OffersController {
   constructor(
     private readonly offers: OffersService,
-    private readonly repository: OffersRepository,
+    private readonly lists: OfferListsService,
   ) {}
 
   @Post('parcels/:parcelId/offers')
   @Returns(offerSchema)
-  createOffer(
+  async createOffer(
     @CurrentUser() user: UserRow,
     @IdParam('parcelId') parcelId: string,
     @Body({ schema: offerFormSchema }) form: OfferForm,
   ): Promise<Offer> {
-    return this.offers.createOffer(user.id, parcelId, form);
+    return toOffer(await this.offers.createOffer(user.id, parcelId, form));
   }
 
   @Get('parcels/:parcelId/offers')
@@ -43,34 +47,45 @@ export class OffersController {
     @IdParam('parcelId') parcelId: string,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<ReceivedOffer>> {
-    return this.offers.listReceivedOffers(user.id, parcelId, query);
+    return this.lists.listReceivedOffers(user.id, parcelId, query);
   }
 
   @Get('parcels/:parcelId/own-offer')
   @Returns(ownOfferSchema)
-  async getOwnOffer(
+  getOwnOffer(
     @CurrentUser() user: UserRow,
     @IdParam('parcelId') parcelId: string,
   ): Promise<OwnOffer> {
-    return { offer: (await this.repository.findLatestOffer(parcelId, user.id)) ?? null };
+    return this.lists.getOwnOffer(user.id, parcelId);
   }
 
   @Post('offers/:offerId/accept')
   @Returns(offerSchema)
-  acceptOffer(@CurrentUser() user: UserRow, @IdParam('offerId') offerId: string): Promise<Offer> {
-    return this.offers.acceptOffer(user.id, offerId);
+  @ApiBody({ required: false })
+  async acceptOffer(
+    @CurrentUser() user: UserRow,
+    @IdParam('offerId') offerId: string,
+    @Body({ schema: offerAcceptanceSchema.optional() }) acceptance?: OfferAcceptance,
+  ): Promise<Offer> {
+    return toOffer(await this.offers.acceptOffer(user.id, offerId, acceptance?.expectedVersion));
   }
 
   @Post('offers/:offerId/decline')
   @Returns(offerSchema)
-  declineOffer(@CurrentUser() user: UserRow, @IdParam('offerId') offerId: string): Promise<Offer> {
-    return this.offers.declineOffer(user.id, offerId);
+  async declineOffer(
+    @CurrentUser() user: UserRow,
+    @IdParam('offerId') offerId: string,
+  ): Promise<Offer> {
+    return toOffer(await this.offers.declineOffer(user.id, offerId));
   }
 
   @Post('offers/:offerId/withdraw')
   @Returns(offerSchema)
-  withdrawOffer(@CurrentUser() user: UserRow, @IdParam('offerId') offerId: string): Promise<Offer> {
-    return this.offers.withdrawOffer(user.id, offerId);
+  async withdrawOffer(
+    @CurrentUser() user: UserRow,
+    @IdParam('offerId') offerId: string,
+  ): Promise<Offer> {
+    return toOffer(await this.offers.withdrawOffer(user.id, offerId));
   }
 
   @Get('deliveries')
@@ -79,6 +94,6 @@ export class OffersController {
     @CurrentUser() user: UserRow,
     @Query({ schema: stageQuerySchema }) query: StageQuery,
   ): Promise<Page<Delivery>> {
-    return this.offers.listDeliveries(user.id, query);
+    return this.lists.listDeliveries(user.id, query);
   }
 }

@@ -1,6 +1,7 @@
 import { formatEuros } from '../../common/locale.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Notification } from '../notifications/notification.js';
+import { formatSchedule } from '../parcels/schedule-texts.js';
 import type { OfferEvent } from './offer-event.js';
 
 type Texts = Notification['texts'];
@@ -16,6 +17,17 @@ function createSenderTexts({ type, offer, parcel: { title } }: OfferEvent): Text
         fr: {
           title: `Nouvelle offre\u00A0: ${formatEuros(offer.priceCents, 'fr')}`,
           body: `Un conducteur peut transporter «\u00A0${title}\u00A0».`,
+        },
+      };
+    case 'updated':
+      return {
+        en: {
+          title: `Offer changed: ${formatEuros(offer.priceCents, 'en')}`,
+          body: `“${title}”. ${formatSchedule(offer, 'en')}`,
+        },
+        fr: {
+          title: `Offre modifiée\u00A0: ${formatEuros(offer.priceCents, 'fr')}`,
+          body: `«\u00A0${title}\u00A0». ${formatSchedule(offer, 'fr')}`,
         },
       };
     case 'withdrawn':
@@ -42,7 +54,9 @@ function createSenderTexts({ type, offer, parcel: { title } }: OfferEvent): Text
 function createDriverTexts({ type, parcel: { title } }: OfferEvent): Texts | undefined {
   switch (type) {
     case 'created':
+    case 'updated':
     case 'withdrawn':
+    case 'party_unavailable':
       return undefined;
     case 'accepted':
       return {
@@ -67,10 +81,13 @@ function createDriverTexts({ type, parcel: { title } }: OfferEvent): Texts | und
           body: `L’expéditeur n’a pas retenu votre offre pour «\u00A0${title}\u00A0».`,
         },
       };
-    case 'window_ended':
+    case 'date_passed':
       return {
-        en: { title: 'Offer expired', body: `The dates for “${title}” have passed.` },
-        fr: { title: 'Offre expirée', body: `Les dates de «\u00A0${title}\u00A0» sont passées.` },
+        en: { title: 'Offer expired', body: `The day you offered for “${title}” has passed.` },
+        fr: {
+          title: 'Offre expirée',
+          body: `Le jour que vous proposiez pour «\u00A0${title}\u00A0» est passé.`,
+        },
       };
     case 'parcel_edited':
       return {

@@ -1,5 +1,20 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, lt, lte, not, notInArray, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  lt,
+  lte,
+  ne,
+  not,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { CalendarDate } from '../../common/calendar.js';
 import { createNotFoundError } from '../../common/errors/api-error.js';
@@ -9,10 +24,24 @@ import { type OfferRow, offers } from '../../database/schema/offers.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
 import type { StageQuery } from '../parcels/parcels.schemas.js';
+import { selectHasProposalToAnswer } from '../parcels/proposal-state.js';
 import { selectIsReviewClosed } from '../parcels/review-state.js';
 import { FINISHED_STATUSES } from '../parcels/rules/transitions.js';
+import { canInteractWith } from '../users/interaction-conditions.js';
+import type { OfferWithParcel } from './offer-event.js';
 
 export type OfferColumns = typeof offers.$inferInsert;
+
+interface DriverOffer extends OfferWithParcel {
+  sequence: number;
+  isReviewClosed: boolean;
+  hasProposalToAnswer: boolean;
+}
+
+/** A pending offer is hidden for as long as a block or a suspension prevents its acceptance. */
+function isVisibleTo(userId: string, counterpartId: Column): SQL | undefined {
+  return or(ne(offers.status, 'pending'), canInteractWith(userId, counterpartId));
+}
 
 @Injectable()
 export class OffersRepository {
@@ -30,6 +59,14 @@ export class OffersRepository {
         .where(eq(offers.id, offerId))
         .returning(),
     );
+  }
+
+  updateOffers(offerIds: string[], changes: Partial<OfferColumns>): Promise<OfferRow[]> {
+    return this.database.executor
+      .update(offers)
+      .set(changes)
+      .where(inArray(offers.id, offerIds))
+      .returning();
   }
 
   async getOffer(offerId: string): Promise<OfferRow> {
@@ -60,39 +97,54 @@ export class OffersRepository {
     return this.selectOffers(eq(offers.parcelId, parcelId), eq(offers.status, 'pending'));
   }
 
-  listOffersDeclinedFor(acceptedOffer: OfferRow): Promise<OfferRow[]> {
-    return this.selectOffers(
-      eq(offers.parcelId, acceptedOffer.parcelId),
-      eq(offers.declinedForOfferId, acceptedOffer.id),
-    );
+  /** Lists the drivers who were declined because `offer` was accepted. */
+  listDeclinedDriverIds({ offer, parcel }: OfferWithParcel): Promise<string[]> {
+    return this.selectDriverIds(parcel, eq(offers.declinedForOfferId, offer.id));
+  }
+
+  /** Lists the drivers whose offer ended although neither they nor the sender refused it. */
+  async listEarlierBidderIds(parcel: ParcelRow): Promise<string[]> {
+    const isUnrefused = or(eq(offers.status, 'expired'), isNotNull(offers.declinedForOfferId));
+    const driverIds = await this.selectDriverIds(parcel, isUnrefused);
+    return driverIds.filter((driverId) => driverId !== parcel.driverId);
   }
 
   listParcelOffers(
-    parcelId: string,
+    parcel: ParcelRow,
     query: PageQuery,
   ): Promise<{ sequence: number; offer: OfferRow; driver: UserRow }[]> {
     return this.database.executor
       .select({ sequence: offers.sequence, offer: offers, driver: users })
       .from(offers)
       .innerJoin(users, eq(users.id, offers.driverId))
-      .where(and(eq(offers.parcelId, parcelId), isBeforeCursor(offers.sequence, query)))
+      .where(
+        and(
+          eq(offers.parcelId, parcel.id),
+          isVisibleTo(parcel.senderId, offers.driverId),
+          isBeforeCursor(offers.sequence, query),
+        ),
+      )
       .orderBy(desc(offers.sequence))
       .limit(query.limit + 1);
   }
 
-  listDriverOffers(
-    driverId: string,
-    query: StageQuery,
-  ): Promise<{ sequence: number; offer: OfferRow; parcel: ParcelRow; isReviewClosed: boolean }[]> {
+  listDriverOffers(driverId: string, query: StageQuery): Promise<DriverOffer[]> {
     const isActive = sql`(${inArray(offers.status, ['pending', 'accepted'])} and ${notInArray(parcels.status, FINISHED_STATUSES)})`;
     const isReviewClosed = selectIsReviewClosed(driverId);
     return this.database.executor
-      .select({ sequence: offers.sequence, offer: offers, parcel: parcels, isReviewClosed })
+      .select({
+        sequence: offers.sequence,
+        offer: offers,
+        parcel: parcels,
+        isReviewClosed,
+        hasProposalToAnswer: selectHasProposalToAnswer(driverId),
+      })
       .from(offers)
       .innerJoin(parcels, eq(parcels.id, offers.parcelId))
       .where(
         and(
           eq(offers.driverId, driverId),
+          isVisibleTo(driverId, parcels.senderId),
           query.stage === 'active' ? isActive : not(isActive),
           isBeforeCursor(offers.sequence, query),
         ),
@@ -105,13 +157,26 @@ export class OffersRepository {
     return (await this.selectOffers(lte(offers.paymentDeadlineAt, now))).map((offer) => offer.id);
   }
 
-  async findOfferIdsPastWindow(today: CalendarDate): Promise<string[]> {
+  async findOutdatedOfferIds(today: CalendarDate): Promise<string[]> {
+    const rows = await this.selectOffers(
+      eq(offers.status, 'pending'),
+      lt(offers.pickupDate, today),
+    );
+    return rows.map((offer) => offer.id);
+  }
+
+  private async selectDriverIds(parcel: ParcelRow, condition: SQL | undefined): Promise<string[]> {
     const rows = await this.database.executor
-      .select({ id: offers.id })
+      .selectDistinct({ driverId: offers.driverId })
       .from(offers)
-      .innerJoin(parcels, eq(parcels.id, offers.parcelId))
-      .where(and(eq(offers.status, 'pending'), lt(parcels.windowEnd, today)));
-    return rows.map((row) => row.id);
+      .where(
+        and(
+          eq(offers.parcelId, parcel.id),
+          canInteractWith(parcel.senderId, offers.driverId),
+          condition,
+        ),
+      );
+    return rows.map((row) => row.driverId);
   }
 
   private selectOffers(...conditions: SQL[]): Promise<OfferRow[]> {

@@ -1,24 +1,69 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, timestampSchema } from '../../common/field-schemas.js';
+import { idSchema, timestampSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { offerStatusEnum } from '../../database/schema/offers.js';
 import { priceCentsSchema } from '../parcels/parcel-form.schemas.js';
 import { parcelSummarySchema, quoteSchema } from '../parcels/parcels.schemas.js';
+import {
+  proposalStatusSchema,
+  scheduleRequestSchema,
+  scheduleSchema,
+} from '../parcels/schedule.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 
-export const offerFormSchema = z
-  .object({ priceCents: priceCentsSchema, pickupDate: calendarDateSchema })
+const offerVersionSchema = z
+  .int()
+  .optional()
+  .describe('The version of the offer that the user saw.');
+
+export const offerFormSchema = scheduleRequestSchema
+  .extend({
+    priceCents: priceCentsSchema,
+    expectedVersion: z.int().optional().describe('The version of the parcel that the driver saw.'),
+  })
   .meta({ id: 'OfferForm' });
 export type OfferForm = z.output<typeof offerFormSchema>;
+
+export const offerUpdateSchema = scheduleRequestSchema
+  .extend({ priceCents: priceCentsSchema, expectedVersion: offerVersionSchema })
+  .meta({ id: 'OfferUpdate' });
+export type OfferUpdate = z.output<typeof offerUpdateSchema>;
+
+export const offerAcceptanceSchema = z
+  .object({ expectedVersion: offerVersionSchema })
+  .meta({ id: 'OfferAcceptance' });
+export type OfferAcceptance = z.output<typeof offerAcceptanceSchema>;
+
+export const priceProposalFormSchema = z
+  .object({
+    priceCents: priceCentsSchema,
+    clientId: idSchema.optional(),
+    expectedVersion: offerVersionSchema,
+  })
+  .meta({ id: 'PriceProposalForm' });
+export type PriceProposalForm = z.output<typeof priceProposalFormSchema>;
+
+export const priceProposalSchema = z
+  .object({
+    id: z.string(),
+    offerId: z.string(),
+    status: proposalStatusSchema,
+    priceCents: z.int(),
+    previousPriceCents: z.int(),
+  })
+  .meta({ id: 'PriceProposal' });
 
 export const offerSchema = z
   .object({
     id: z.string(),
     parcelId: z.string(),
     status: z.enum(offerStatusEnum.enumValues).meta({ id: 'OfferStatus' }),
+    version: z.int(),
     priceCents: z.int(),
-    pickupDate: calendarDateSchema,
+    ...scheduleSchema.shape,
+    priceProposal: priceProposalSchema.nullable().describe("The sender's latest."),
+    remainingProposalCount: z.int().describe('How many more prices the sender can propose.'),
     paymentDeadlineAt: timestampSchema.nullable(),
     createdAt: timestampSchema,
   })
@@ -42,6 +87,8 @@ const deliverySchema = z
   .object({
     offer: offerSchema,
     parcel: parcelSummarySchema,
+    schedule: scheduleSchema.describe("The booking's, which can move, or else the offer's."),
+    hasProposalToAnswer: z.boolean().describe('The sender has proposed a price or a date.'),
     isBooked: z.boolean(),
     canReview: z.boolean(),
   })

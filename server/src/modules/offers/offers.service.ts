@@ -3,25 +3,24 @@ import { Injectable } from '@nestjs/common';
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
-import { createValidationError } from '../../common/errors/validation-error.js';
-import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
+import { assertExpected } from '../../common/preconditions.js';
 import { Database } from '../../database/database.js';
 import type { OfferRow } from '../../database/schema/offers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { assertRole } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
-import type { StageQuery } from '../parcels/parcels.schemas.js';
-import { toParcelSummary } from '../parcels/parcels.views.js';
-import { computeQuote } from '../parcels/rules/pricing.js';
-import { COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
 import { isOpenForOffers } from '../parcels/rules/window.js';
 import { InteractionPolicyService } from '../users/interaction-policy.service.js';
 import { UsersService } from '../users/users.service.js';
-import { toPublicUser } from '../users/users.views.js';
+import { assertOfferDriver, assertOfferStatus, assertUnbooked } from './offer-access.js';
 import { OfferEventsService } from './offer-events.service.js';
+import { hasRequestedTerms, resolveOfferTerms } from './offer-terms.js';
 import { OffersRepository } from './offers.repository.js';
-import type { Delivery, OfferForm, ReceivedOffer } from './offers.schemas.js';
+import type { OfferForm } from './offers.schemas.js';
 import { ReservationsService } from './reservations.service.js';
+
+/** Bounds the work that accepting, editing or cancelling does under the parcel's lock. */
+const MAX_PENDING_OFFER_COUNT = 50;
 
 @Injectable()
 export class OffersService {
@@ -40,27 +39,43 @@ export class OffersService {
     return this.database.runInTransaction(async () => {
       const parcel = await this.parcels.lockParcel(parcelId);
       await this.users.lockActiveUser(driverId);
+      const latestOffer = await this.repository.findLatestOffer(parcelId, driverId);
+      if (latestOffer && isActive(latestOffer, parcel) && hasRequestedTerms(latestOffer, form)) {
+        return latestOffer;
+      }
       await this.assertCanOffer(driverId, parcel);
-      this.assertPickupDate(form, parcel);
+      assertExpected('version', form.expectedVersion, parcel.version);
+
+      const createdAt = this.clock.now();
       const offer = await this.repository.insertOffer({
-        ...form,
+        ...resolveOfferTerms(parcel, form, createdAt),
         parcelId,
         driverId,
         status: 'pending',
-        createdAt: this.clock.now(),
+        createdAt,
       });
-      await this.events.publishEvent({ type: 'created', offer, parcel });
+      await this.events.publishEvents('created', [offer], parcel);
       return offer;
     });
   }
 
-  acceptOffer(senderId: string, offerId: string): Promise<OfferRow> {
+  acceptOffer(senderId: string, offerId: string, expectedVersion?: number): Promise<OfferRow> {
     return this.database.runInTransaction(async () => {
       const { offer, parcel } = await this.events.lockOffer(offerId);
       assertRole(parcel, senderId, 'sender');
+      if (offer.status === 'accepted') {
+        return offer;
+      }
+      if (offer.pickupDate < toCalendarDate(this.clock.now())) {
+        throw new ApiError(
+          'offer_date_passed',
+          `The pickupDate ${offer.pickupDate} of offer ${offerId} has passed.`,
+        );
+      }
       assertOfferStatus(offer, ['pending']);
       this.assertOpen(parcel);
       await this.policy.assertCanInteract(senderId, offer.driverId, 'offer_unavailable');
+      assertExpected('version', expectedVersion, offer.version);
       return this.reservations.reserveOffer({ offer, parcel });
     });
   }
@@ -69,7 +84,10 @@ export class OffersService {
     return this.database.runInTransaction(async () => {
       const { offer, parcel } = await this.events.lockOffer(offerId);
       assertRole(parcel, senderId, 'sender');
-      assertUnbooked(offer, parcel);
+      if (offer.status === 'declined') {
+        return offer;
+      }
+      assertUnbooked({ offer, parcel });
       return this.events.applyEvent({ type: 'declined', offer, parcel });
     });
   }
@@ -77,39 +95,12 @@ export class OffersService {
   withdrawOffer(driverId: string, offerId: string): Promise<OfferRow> {
     return this.database.runInTransaction(async () => {
       const { offer, parcel } = await this.events.lockOffer(offerId);
-      if (offer.driverId !== driverId) {
-        throw new ApiError('forbidden', `User ${driverId} did not make offer ${offerId}.`);
+      assertOfferDriver(offer, driverId);
+      if (offer.status === 'withdrawn') {
+        return offer;
       }
-      assertUnbooked(offer, parcel);
+      assertUnbooked({ offer, parcel });
       return this.events.applyEvent({ type: 'withdrawn', offer, parcel });
-    });
-  }
-
-  async listReceivedOffers(
-    senderId: string,
-    parcelId: string,
-    query: PageQuery,
-  ): Promise<Page<ReceivedOffer>> {
-    const parcel = await this.parcels.getParcel(parcelId);
-    assertRole(parcel, senderId, 'sender');
-    const rows = await this.repository.listParcelOffers(parcelId, query);
-    return toPage(rows, query, ({ offer, driver }) => ({
-      ...offer,
-      driver: toPublicUser(driver),
-      quote: computeQuote(offer.priceCents, parcel.coverLevelCents),
-    }));
-  }
-
-  async listDeliveries(driverId: string, query: StageQuery): Promise<Page<Delivery>> {
-    const rows = await this.repository.listDriverOffers(driverId, query);
-    return toPage(rows, query, ({ offer, parcel, isReviewClosed }) => {
-      const isBooked = offer.status === 'accepted' && parcel.driverId === driverId;
-      return {
-        offer,
-        parcel: toParcelSummary(parcel),
-        isBooked,
-        canReview: isBooked && COMPLETED_STATUSES.includes(parcel.status) && !isReviewClosed,
-      };
     });
   }
 
@@ -122,10 +113,17 @@ export class OffersService {
     if (await this.repository.findAcceptedOffer(parcel.id)) {
       throw new ApiError('parcel_reserved', `Parcel ${parcel.id} has an accepted offer.`);
     }
-    if ((await this.repository.findLatestOffer(parcel.id, driverId))?.status === 'pending') {
+    const pendingOffers = await this.repository.listPendingOffers(parcel.id);
+    if (pendingOffers.some((offer) => offer.driverId === driverId)) {
       throw new ApiError(
         'offer_already_pending',
         `The caller has a pending offer on parcel ${parcel.id}.`,
+      );
+    }
+    if (pendingOffers.length >= MAX_PENDING_OFFER_COUNT) {
+      throw new ApiError(
+        'offer_limit_reached',
+        `Parcel ${parcel.id} already has ${MAX_PENDING_OFFER_COUNT} pending offers.`,
       );
     }
   }
@@ -135,24 +133,8 @@ export class OffersService {
       throw new ApiError('parcel_unavailable', `Parcel ${parcel.id} is not open for offers.`);
     }
   }
-
-  private assertPickupDate({ pickupDate }: OfferForm, parcel: ParcelRow): void {
-    if (pickupDate < toCalendarDate(this.clock.now())) {
-      throw createValidationError([{ field: 'pickupDate', code: 'date_in_past' }]);
-    }
-    if (pickupDate < parcel.windowStart || pickupDate > parcel.windowEnd) {
-      throw createValidationError([{ field: 'pickupDate', code: 'date_outside_window' }]);
-    }
-  }
 }
 
-function assertOfferStatus(offer: OfferRow, expectedStatuses: OfferRow['status'][]): void {
-  if (!expectedStatuses.includes(offer.status)) {
-    throw new ApiError('offer_unavailable', `Offer ${offer.id} is ${offer.status}.`);
-  }
-}
-
-/** Either side can end an offer until it is paid for; after that it takes a cancellation. */
-function assertUnbooked(offer: OfferRow, parcel: ParcelRow): void {
-  assertOfferStatus(offer, parcel.status === 'published' ? ['pending', 'accepted'] : []);
+function isActive({ status }: OfferRow, parcel: ParcelRow): boolean {
+  return status === 'pending' || (status === 'accepted' && parcel.status !== 'cancelled');
 }

@@ -1,16 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { addMinutes } from 'date-fns';
+import { addMinutes, min } from 'date-fns';
 
-import { toCalendarDate } from '../../common/calendar.js';
+import { addCalendarDays, getDayStart } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import { ApiError } from '../../common/errors/api-error.js';
 import type { OfferRow } from '../../database/schema/offers.js';
 import type { OfferWithParcel } from './offer-event.js';
 import { OfferEventsService } from './offer-events.service.js';
 import { OffersRepository } from './offers.repository.js';
 
 const RESERVATION_MINUTES = 30;
-/** Without a limit, a sender could hold a driver for ever by retrying a bad card. */
+/** Without a limit, a sender could hold a driver indefinitely by retrying a bad card. */
 const MAX_EXTENDING_DECLINES = 5;
 
 /** An accepted offer while it waits for payment. Callers hold the parcel's row lock. */
@@ -23,30 +22,27 @@ export class ReservationsService {
   ) {}
 
   async reserveOffer({ offer, parcel }: OfferWithParcel): Promise<OfferRow> {
-    if (offer.pickupDate < toCalendarDate(this.clock.now())) {
-      throw new ApiError(
-        'offer_date_passed',
-        `The pickupDate ${offer.pickupDate} of offer ${offer.id} has passed.`,
-      );
-    }
     const acceptedOffer = await this.events.applyEvent(
       { type: 'accepted', offer, parcel },
-      { paymentDeadlineAt: this.computePaymentDeadline() },
+      { paymentDeadlineAt: this.computePaymentDeadline(offer) },
     );
-    for (const otherOffer of await this.repository.listPendingOffers(parcel.id)) {
-      await this.events.applyEvent(
-        { type: 'other_accepted', offer: otherOffer, parcel },
-        { declinedForOfferId: offer.id },
-      );
-    }
+    const otherOffers = await this.repository.listPendingOffers(parcel.id);
+    await this.events.applyEventToOffers('other_accepted', otherOffers, parcel, {
+      declinedForOfferId: offer.id,
+    });
     return acceptedOffer;
+  }
+
+  /** Ends a reservation that a block or a suspension prevents from becoming a booking. */
+  async endReservation({ offer, parcel }: OfferWithParcel): Promise<void> {
+    await this.events.applyEvent({ type: 'party_unavailable', offer, parcel });
   }
 
   async recordCardDecline(offer: OfferRow): Promise<void> {
     const cardDeclineCount = offer.cardDeclineCount + 1;
     const paymentDeadlineAt =
       cardDeclineCount <= MAX_EXTENDING_DECLINES
-        ? this.computePaymentDeadline()
+        ? this.computePaymentDeadline(offer)
         : offer.paymentDeadlineAt;
     await this.repository.updateOffer(offer.id, { cardDeclineCount, paymentDeadlineAt });
   }
@@ -55,7 +51,9 @@ export class ReservationsService {
     await this.repository.updateOffer(offer.id, { paymentDeadlineAt: null });
   }
 
-  private computePaymentDeadline(): Date {
-    return addMinutes(this.clock.now(), RESERVATION_MINUTES);
+  /** Never after the pickup day, so that a payment cannot book a day that has passed. */
+  private computePaymentDeadline({ pickupDate }: OfferRow): Date {
+    const pickupDayEnd = getDayStart(addCalendarDays(pickupDate, 1));
+    return min([addMinutes(this.clock.now(), RESERVATION_MINUTES), pickupDayEnd]);
   }
 }

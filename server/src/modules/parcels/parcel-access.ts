@@ -23,6 +23,10 @@ export function getPartyRole(parcel: ParcelRow, userId: string): PartyRole {
   return role;
 }
 
+export function assertParty(parcel: ParcelRow, userId: string): void {
+  getPartyRole(parcel, userId);
+}
+
 export function assertStatus(parcel: ParcelRow, expectedStatuses: ParcelStatus[]): void {
   if (!expectedStatuses.includes(parcel.status)) {
     throw new ApiError(

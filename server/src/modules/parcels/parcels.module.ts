@@ -34,6 +34,7 @@ import { StopsService } from './stops.service.js';
     ParcelStatusService,
     PostingService,
     StopsService,
+    ShipmentsService,
   ],
 })
 export class ParcelsModule {}

@@ -12,9 +12,10 @@ import {
   parcels,
 } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
-import { selectRelationship } from '../users/interaction-conditions.js';
+import { canInteractWith, selectRelationship } from '../users/interaction-conditions.js';
 import { findInteractionRestriction, type Relationship } from '../users/interaction-policy.js';
 import type { StageQuery } from './parcels.schemas.js';
+import { selectHasProposalToAnswer } from './proposal-state.js';
 import { selectIsReviewClosed } from './review-state.js';
 import type { ActionContext } from './rules/allowed-actions.js';
 import { FINISHED_STATUSES } from './rules/transitions.js';
@@ -25,6 +26,7 @@ export interface ViewedParcel extends ActionContext {
   parcel: ParcelRow;
   sender: UserRow;
   pendingOfferCount: number;
+  hasProposalToAnswer: boolean;
   /** Between the viewer and the sender. */
   relationship: Relationship;
 }
@@ -93,12 +95,13 @@ export class ParcelsRepository {
         sequence: parcels.sequence,
         parcel: parcels,
         sender: users,
-        pendingOfferCount:
-          sql`(select count(*) ${parcelOffers} and ${offers.status} = 'pending')`.mapWith(Number),
+        pendingOfferCount: sql`(select count(*) ${parcelOffers} and ${offers.status} = 'pending'
+          and ${canInteractWith(parcels.senderId, offers.driverId)})`.mapWith(Number),
         hasAcceptedOffer: sql<boolean>`exists (select ${parcelOffers} and ${offers.status} = 'accepted')`,
         hasOwnOffer: sql<boolean>`exists (
           select ${parcelOffers} and ${offers.driverId} = ${viewerId}
             and ${offers.status} in ('pending', 'accepted'))`,
+        hasProposalToAnswer: selectHasProposalToAnswer(viewerId),
         isReviewClosed: selectIsReviewClosed(viewerId),
         relationship: selectRelationship(viewerId, parcels.senderId),
       })

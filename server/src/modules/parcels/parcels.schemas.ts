@@ -110,6 +110,7 @@ export const parcelDetailSchema = parcelListingSchema
     drop: publicStopSchema,
     sender: publicUserSchema,
     viewerRole: z.enum(VIEWER_ROLES).meta({ id: 'ViewerRole' }),
+    isSenderBlocked: z.boolean().describe('The viewer has blocked the sender.'),
     fitsVehicle: z.boolean().nullable().describe('Null when the viewer has no vehicle.'),
     allowedActions: allowedActionsSchema,
   })

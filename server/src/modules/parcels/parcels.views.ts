@@ -60,6 +60,7 @@ export function toParcelDetail(
     drop: parcel.drop,
     sender: toPublicUser(sender),
     viewerRole: getViewerRole(parcel, viewer.id),
+    isSenderBlocked: viewedParcel.relationship.isCounterpartBlocked,
     fitsVehicle: viewer.vehicle && canCarryItem(viewer.vehicle, parcel),
     allowedActions: listAllowedActions(viewedParcel, today),
   };

@@ -11,12 +11,15 @@ import {
   privateStopSchema,
   quoteSchema,
 } from './parcels.schemas.js';
+import { scheduleSchema } from './schedule.schemas.js';
 
 const shipmentSummarySchema = parcelSummarySchema
   .extend({
     pendingOfferCount: z.int(),
     agreedPriceCents: z.int().nullable(),
+    ...scheduleSchema.shape,
     pickupDate: calendarDateSchema.nullable(),
+    hasProposalToAnswer: z.boolean().describe('The driver has proposed a new date.'),
     completionDeadlineAt: timestampSchema.nullable(),
     allowedActions: allowedActionsSchema,
   })

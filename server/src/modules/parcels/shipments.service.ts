@@ -65,6 +65,10 @@ function toShipmentSummary(viewedParcel: ViewedParcel, today: CalendarDate): Shi
     pendingOfferCount,
     agreedPriceCents: parcel.agreedPriceCents,
     pickupDate: parcel.pickupDate,
+    pickupSlot: parcel.pickupSlot,
+    deliveryDate: parcel.deliveryDate,
+    deliverySlot: parcel.deliverySlot,
+    hasProposalToAnswer: viewedParcel.hasProposalToAnswer,
     completionDeadlineAt: parcel.completionDeadlineAt,
     allowedActions: listAllowedActions(viewedParcel, today),
   };

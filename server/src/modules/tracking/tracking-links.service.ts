@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
 
+import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { computeHmac, hashToken } from '../../common/secrets.js';
 import { ServerConfig } from '../../config/server-config.js';
@@ -26,6 +27,7 @@ export interface TrackedDelivery {
   parcel: BookedParcel;
   driver: PublicUser;
   pickedUpAt: Date | undefined;
+  isPickupMissed: boolean;
 }
 
 @Injectable()
@@ -77,6 +79,8 @@ export class TrackingLinksService {
       parcel,
       driver: toPublicUser(await this.users.getUser(parcel.driverId)),
       pickedUpAt: events.find((event) => event.status === 'picked_up')?.createdAt,
+      isPickupMissed:
+        parcel.status === 'booked' && parcel.pickupDate < toCalendarDate(this.clock.now()),
     };
   }
 

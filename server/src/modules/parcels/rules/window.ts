@@ -10,7 +10,7 @@ import type { FieldError } from '../../../common/errors/api-error.js';
 import type { ParcelRow } from '../../../database/schema/parcels.js';
 
 export const MAX_URGENT_WINDOW_DAYS = 2;
-const MAX_DAYS_AHEAD = 365;
+export const MAX_DAYS_AHEAD = 365;
 const FREE_CANCELLATION_NOTICE_HOURS = 24;
 
 type Window = Pick<ParcelRow, 'windowStart' | 'windowEnd' | 'urgent'>;

@@ -1,5 +1,6 @@
-import { getDayStart, MARKET_TIME_ZONE } from '../../../common/calendar.js';
+import { MARKET_TIME_ZONE } from '../../../common/calendar.js';
 import type { Locale } from '../../../common/locale.js';
+import { formatAppointment } from '../../parcels/schedule-texts.js';
 import type { TrackedDelivery } from '../tracking-links.service.js';
 import { renderDeliveryTemplate, renderEndedTemplate } from './templates.js';
 import { PAGE_TEXTS } from './texts.js';
@@ -28,7 +29,9 @@ export function renderDeliveryPage(
   return renderDeliveryTemplate({
     locale,
     texts,
-    heading: texts.headings[stopName][pickedUpAt ? 'pickedUp' : 'booked'],
+    heading: delivery.isPickupMissed
+      ? texts.missedPickup
+      : texts.headings[stopName][pickedUpAt ? 'pickedUp' : 'booked'],
     code: code && { ...texts.codes[stopName], digits: [...code] },
     item: {
       title: parcel.title,
@@ -56,7 +59,7 @@ function findPendingCode({ stopName, parcel, pickedUpAt }: TrackedDelivery): str
 }
 
 function listProgressSteps(
-  { parcel, pickedUpAt }: TrackedDelivery,
+  { parcel, pickedUpAt, isPickupMissed }: TrackedDelivery,
   locale: Locale,
 ): ProgressStep[] {
   const texts = PAGE_TEXTS[locale];
@@ -69,14 +72,21 @@ function listProgressSteps(
       title: `${texts.pickup} · ${parcel.pickup.townName}`,
       detail: isPickedUp
         ? `${texts.collectedOn} ${formatDate(pickedUpAt, DAY_AND_TIME_FORMAT)}`
-        : `${texts.plannedFor} ${formatDate(getDayStart(parcel.pickupDate), DAY_FORMAT)}`,
+        : `${isPickupMissed ? texts.wasPlannedFor : texts.plannedFor} ${formatAppointment(parcel.pickupDate, parcel.pickupSlot, locale)}`,
       isDone: isPickedUp,
       isCurrent: !isPickedUp,
     },
     {
       title: `${texts.delivery} · ${parcel.drop.townName}`,
-      detail: `${texts.expectedBy} ${formatDate(getDayStart(parcel.windowEnd), DAY_FORMAT)}`,
+      detail: isPickupMissed ? undefined : describeDelivery(parcel, locale),
       isCurrent: isPickedUp,
     },
   ];
+}
+
+function describeDelivery(parcel: TrackedDelivery['parcel'], locale: Locale): string {
+  const { deliveryPlannedFor, expectedBy } = PAGE_TEXTS[locale];
+  return parcel.deliveryDate
+    ? `${deliveryPlannedFor} ${formatAppointment(parcel.deliveryDate, parcel.deliverySlot, locale)}`
+    : `${expectedBy} ${formatAppointment(parcel.windowEnd, null, locale)}`;
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Stack';
 import type { IconName } from '@/constants/icons';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Stack';
 
 export function IconLabel({ icon, label }: { icon: IconName; label: string }): ReactNode {
   return (

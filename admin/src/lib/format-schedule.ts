@@ -1,0 +1,21 @@
+import { TimeSlotSchema } from '@api/schemas.gen';
+import type { CalendarDate, Schedule, TimeSlot } from '@api/types.gen';
+import { formatDate } from './format';
+
+export function formatAppointment(date: CalendarDate, slot: TimeSlot | null): string {
+  if (!slot) {
+    return formatDate(date);
+  }
+  const { startHour, endHour } = TimeSlotSchema['x-limits'][slot];
+  return `${formatDate(date)}, ${startHour}:00–${endHour}:00`;
+}
+
+export function formatSchedule({
+  pickupDate,
+  pickupSlot,
+  deliveryDate,
+  deliverySlot,
+}: Schedule): string {
+  const pickup = formatAppointment(pickupDate, pickupSlot);
+  return deliveryDate ? `${pickup} → ${formatAppointment(deliveryDate, deliverySlot)}` : pickup;
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+
+import type { OfferForm, ParcelSummary, Schedule } from '@api/types.gen';
+import { getErrorBody } from '@/api/errors';
+import { useToast } from '@/contexts/ToastContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSeenValue } from '@/hooks/useSeenValue';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatRoute } from '@/lib/formatters';
+import { Button } from '../Button';
+import { ScheduleFields } from '../schedule/ScheduleFields';
+import { findScheduleError, useScheduleField } from '../schedule/useScheduleField';
+import { Sheet } from '../Sheet';
+import { PriceField, usePriceForm } from './PriceField';
+
+interface OfferTermsSheetProps<Subject> {
+  parcel: ParcelSummary;
+  /** What the request's `expectedVersion` refers to: the parcel, or the offer that is changed. */
+  subject: Subject;
+  renderConflict: (before: Subject, after: Subject) => ReactNode;
+  initialPriceCents: number;
+  initialSchedule?: Schedule;
+  texts: { title: string; submit: string; success: string };
+  sendTerms: (terms: OfferForm) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** A driver's price and schedule, for a new offer or a change to one. */
+export function OfferTermsSheet<Subject extends { version: number }>({
+  parcel,
+  subject,
+  renderConflict,
+  initialPriceCents,
+  initialSchedule,
+  texts,
+  sendTerms,
+  onClose,
+}: OfferTermsSheetProps<Subject>): ReactNode {
+  const t = useTranslation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const form = usePriceForm(initialPriceCents);
+  const handleFormError = useFormErrorHandler(form);
+  const scheduleField = useScheduleField(parcel.id, initialSchedule);
+  const { pickup, delivery } = scheduleField.selection ?? {};
+  const sendMutation = useApiMutation({
+    changes: [{ resource: 'parcel', id: parcel.id }],
+    mutationFn: sendTerms,
+    onSuccess: () => {
+      showToast({ tone: 'success', title: texts.success });
+      onClose();
+    },
+    onError: (error) => {
+      if (getErrorBody(error)?.code !== 'conflict' && !findScheduleError(error)) {
+        handleFormError(error);
+      }
+    },
+  });
+  const { initial, seen } = useSeenValue(subject, sendMutation.error);
+
+  function submitTerms({ priceCents }: { priceCents: number }): void {
+    if (!pickup || !delivery) {
+      showToast({ tone: 'error', title: t('common.offline.title') });
+      return;
+    }
+    sendMutation.mutate({
+      priceCents,
+      pickupDate: pickup.date,
+      pickupSlot: pickup.slot,
+      deliveryDate: delivery.date,
+      deliverySlot: delivery.slot,
+      expectedVersion: seen.version,
+    });
+  }
+
+  return (
+    <Sheet
+      title={texts.title}
+      subtitle={`${parcel.title} · ${formatRoute(parcel.pickupTown, parcel.dropTown)}`}
+      onClose={onClose}
+      footer={
+        <Button
+          label={texts.submit}
+          disabled={!pickup && isOnline}
+          isBusy={sendMutation.isPending}
+          onPress={form.handleSubmit(submitTerms)}
+        />
+      }
+    >
+      {seen !== initial && renderConflict(initial, seen)}
+      <PriceField
+        form={form}
+        label={t('parcelDetail.offer.price')}
+        hint={t('parcelDetail.offer.priceHint')}
+      />
+      <ScheduleFields field={scheduleField} error={findScheduleError(sendMutation.error)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CalendarDate, ScheduleProposal, TimeSlot } from '@api/types.gen';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { IconLabel } from '../IconLabel';
+import { Column, Row } from '../Stack';
+
+/** The first handover that a proposal moves. */
+export function getMovedAction({
+  schedule,
+  previousSchedule,
+}: ScheduleProposal): 'pickup' | 'delivery' {
+  const isSamePickup =
+    schedule.pickupDate === previousSchedule.pickupDate &&
+    schedule.pickupSlot === previousSchedule.pickupSlot;
+  return isSamePickup ? 'delivery' : 'pickup';
+}
+
+/** The booked and the proposed time, side by side. */
+export function ScheduleComparison({ proposal }: { proposal: ScheduleProposal }): ReactNode {
+  const t = useTranslation();
+  const { formatDelivery } = useScheduleFormatters();
+  const { schedule, previousSchedule } = proposal;
+  const action = getMovedAction(proposal);
+  const deliveryText =
+    action === 'pickup' ? formatDelivery(schedule) : t('schedule.proposal.deliveryOnly');
+  const isReplacing = proposal.status === 'open' || proposal.status === 'accepted';
+  return (
+    <>
+      <Row gap="md">
+        <AppointmentColumn
+          kind="booked"
+          date={previousSchedule[`${action}Date`]}
+          slot={previousSchedule[`${action}Slot`]}
+          isStruck={isReplacing}
+        />
+        <Icon name="arrow-right" size={18} color="muted" />
+        <AppointmentColumn
+          kind="proposed"
+          date={schedule[`${action}Date`]}
+          slot={schedule[`${action}Slot`]}
+          isStruck={!isReplacing}
+        />
+      </Row>
+      {deliveryText && <IconLabel icon="flag" label={deliveryText} />}
+    </>
+  );
+}
+
+interface AppointmentColumnProps {
+  kind: 'booked' | 'proposed';
+  date: CalendarDate | null;
+  slot: TimeSlot | null;
+  isStruck: boolean;
+}
+
+function AppointmentColumn({ kind, date, slot, isStruck }: AppointmentColumnProps): ReactNode {
+  const t = useTranslation();
+  const { formatDate } = useFormatters();
+  const { formatSlotHours } = useScheduleFormatters();
+  const color = isStruck ? 'muted' : 'text';
+  return (
+    <Column grow accessible>
+      <AppText variant="caption" weight="semibold" color={isStruck ? 'muted' : 'accent'}>
+        {t(`schedule.proposal.${kind}`)}
+      </AppText>
+      <AppText variant="subheading" color={color} style={isStruck && styles.struck}>
+        {date ? formatDate(date) : t('doorHours.anyTime')}
+      </AppText>
+      {slot && (
+        <AppText variant="small" color={color}>
+          {t('schedule.slotHours', {
+            slot: t(`doorHours.slots.${slot}`),
+            hours: formatSlotHours(slot),
+          })}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });

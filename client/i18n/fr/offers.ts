@@ -1,0 +1,55 @@
+import type { offers as english } from '../en/offers';
+
+export const offers: typeof english = {
+  parcelChanged: 'L’expéditeur a modifié ce colis. Vérifiez avant d’envoyer votre offre.',
+  offerChanged: 'Cette offre vient de changer.',
+  fields: {
+    title: 'Objet',
+    route: 'Trajet',
+    dates: 'Dates',
+    weight: 'Poids',
+    dimensions: 'Taille',
+    description: 'Description',
+    pickupHours: 'Horaires au départ',
+    dropHours: 'Horaires à l’arrivée',
+    pickupAccess: 'Au départ',
+    dropAccess: 'À l’arrivée',
+    price: 'Prix',
+    schedule: 'Enlèvement',
+  },
+  change: { action: 'Modifier mon offre', save: 'Enregistrer', saved: 'Offre modifiée' },
+  propose: {
+    action: 'Proposer un prix',
+    actionTo: 'Proposer un prix à %{name}',
+    subtitle: '%{name} demande %{price}',
+    price: 'Votre prix',
+    hint: {
+      one: 'Hors frais. C’est votre dernière proposition sur cette offre.',
+      other: 'Hors frais. Il vous reste %{count} propositions sur cette offre.',
+    },
+    send: 'Envoyer la proposition',
+    sent: 'Proposition envoyée',
+  },
+  proposal: {
+    own: 'Vous proposez',
+    from: '%{name} propose',
+    previousPrice: 'au lieu de %{price}',
+    accept: 'Accepter %{price}',
+    keep: 'Rester à %{price}',
+    counter: 'Autre prix',
+    waiting: 'En attendant la réponse de %{name}, vous pouvez toujours accepter %{price}.',
+    book: 'Voir l’offre',
+    answered: { accepted: 'Prix accepté', declined: 'Votre prix est maintenu' },
+    statuses: {
+      accepted: 'Acceptée',
+      declined: 'Refusée',
+      withdrawn: 'Retirée',
+      lapsed: 'Expirée',
+    },
+    outcomes: {
+      open: 'Vous avez proposé %{price}. Réponse attendue.',
+      accepted: 'Votre proposition de %{price} a été acceptée.',
+      declined: 'Votre proposition de %{price} a été refusée.',
+    },
+  },
+};

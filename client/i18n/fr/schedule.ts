@@ -1,0 +1,75 @@
+import type { schedule as english } from '../en/schedule';
+
+export const schedule: typeof english = {
+  pickup: 'Enlèvement',
+  delivery: 'Livraison',
+  pickupTime: 'Créneau d’enlèvement',
+  deliveryTime: 'Créneau de livraison',
+  notAgreed: 'Horaire à convenir',
+  otherDay: 'Un autre jour',
+  slotHours: '%{slot}, %{hours}',
+  appointment: {
+    morning: '%{day}, le matin',
+    afternoon: '%{day}, l’après-midi',
+    evening: '%{day}, le soir',
+  },
+  timedAppointment: '%{day}, de %{startHour} h à %{endHour} h',
+  deliveredOn: 'livré %{appointment}',
+  deliveredThatDay: {
+    morning: 'livré le matin même',
+    afternoon: 'livré l’après-midi même',
+    evening: 'livré le soir même',
+  },
+  deliveryOn: 'Livraison %{appointment}',
+  deliveryThatDay: {
+    morning: 'Livraison le matin même',
+    afternoon: 'Livraison l’après-midi même',
+    evening: 'Livraison le soir même',
+  },
+  byRoad: '%{duration} de route',
+  change: 'Modifier',
+  changeDelivery: 'Modifier la livraison',
+  unavailable: { door_closed: 'Personne', passed: 'Passé', too_early: 'Trop tôt' },
+  noSlot: 'Il ne reste aucun créneau à ces dates. Demandez-en d’autres à l’expéditeur.',
+  propose: {
+    action: 'Proposer une autre date',
+    subtitle: 'La réservation reste valable en attendant la réponse.',
+    note: 'Un mot d’explication',
+    send: 'Envoyer la proposition',
+    sent: 'Proposition envoyée',
+  },
+  proposal: {
+    headline: '%{name} propose une autre date',
+    standing: 'Sans réponse de votre part, la réservation ne change pas.',
+    booked: 'Prévu',
+    proposed: 'Proposé',
+    deliveryOnly: 'Seule la livraison change',
+    accept: 'Accepter',
+    acceptLabel: 'Accepter la nouvelle date',
+    keep: 'Garder %{day}',
+    keepDate: 'Ne rien changer',
+    withdraw: 'Retirer ma proposition',
+    waiting: 'La réservation ne change pas tant que %{name} n’a pas accepté.',
+    answered: { accepted: 'Nouvelle date confirmée', declined: 'La date prévue est maintenue' },
+    withdrawn: 'Proposition retirée',
+  },
+  freeCancellation: {
+    sender: {
+      until: 'Avec cette date, vous pouvez annuler sans frais jusqu’au %{deadline}.',
+      ended: 'Avec cette date, le conducteur garde 20 % si vous annulez.',
+    },
+    driver: {
+      until: 'Avec cette date, l’expéditeur peut annuler sans frais jusqu’au %{deadline}.',
+      ended: 'Avec cette date, vous gardez 20 % si l’expéditeur annule.',
+    },
+  },
+  missed: {
+    title: 'Aucun enlèvement enregistré',
+    planned: 'Il était prévu %{appointment}.',
+    driver: 'Si vous avez l’objet, saisissez son code. Sinon, convenez d’un autre jour.',
+  },
+  beforeCancelling: {
+    title: 'Et un autre jour ?',
+    message: 'Proposez-en un : la réservation est conservée, au même prix.',
+  },
+};

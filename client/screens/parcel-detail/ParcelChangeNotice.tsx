@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import type { ParcelDetail } from '@api/types.gen';
+import { ConflictNotice, type FieldChange } from '@/components/ConflictNotice';
+import { formatDoorHours } from '@/domain/door-hours';
+import { describeStopAccess } from '@/domain/stop-access';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { TextKey } from '@/i18n/translate';
+import { formatDimensions, formatRoute } from '@/lib/formatters';
+
+/** The terms that the sender changed while the driver was writing an offer. */
+export function ParcelChangeNotice({
+  before,
+  after,
+}: {
+  before: ParcelDetail;
+  after: ParcelDetail;
+}): ReactNode {
+  const t = useTranslation();
+  const { formatDateRange, formatQuantity } = useFormatters();
+
+  function compareField(
+    labelKey: TextKey,
+    formatField: (parcel: ParcelDetail) => string,
+  ): FieldChange {
+    return { label: t(labelKey), before: formatField(before), after: formatField(after) };
+  }
+
+  return (
+    <ConflictNotice
+      title={t('offers.parcelChanged')}
+      changes={[
+        compareField('offers.fields.title', ({ title }) => title),
+        compareField('offers.fields.route', ({ pickupTown, dropTown }) =>
+          formatRoute(pickupTown, dropTown),
+        ),
+        compareField('offers.fields.dates', ({ windowStart, windowEnd }) =>
+          formatDateRange(windowStart, windowEnd),
+        ),
+        compareField('offers.fields.weight', ({ weightKg }) => formatQuantity(weightKg, 'kg')),
+        compareField('offers.fields.dimensions', formatDimensions),
+        compareField('offers.fields.pickupHours', ({ pickup }) => formatDoorHours(pickup.hours, t)),
+        compareField('offers.fields.dropHours', ({ drop }) => formatDoorHours(drop.hours, t)),
+        compareField('offers.fields.pickupAccess', ({ pickup }) => describeStopAccess(pickup, t)),
+        compareField('offers.fields.dropAccess', ({ drop }) => describeStopAccess(drop, t)),
+        compareField('offers.fields.description', ({ description }) => description ?? ''),
+      ]}
+    />
+  );
+}

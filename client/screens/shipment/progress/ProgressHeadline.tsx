@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import type { Shipment } from '@api/types.gen';
+import { Headline } from '@/components/Headings';
+import { ScheduleProposalCard } from '@/components/schedule/ScheduleProposalCard';
+import { useBookingSchedule } from '@/components/schedule/useBookingSchedule';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+import { getShipmentHeadline } from '../shipment-headline';
+
+interface ProgressHeadlineProps {
+  shipment: Shipment;
+  driverName: string;
+}
+
+/** Where the shipment stands, followed by an open proposal. The driver's takes the headline. */
+export function ProgressHeadline({ shipment, driverName }: ProgressHeadlineProps): ReactNode {
+  const t = useTranslation();
+  const formatters = useFormatters();
+  const booking = useBookingSchedule(shipment);
+  const proposal = booking?.openProposal;
+  const driver = shipment.booking?.driver;
+  const headline = getShipmentHeadline(shipment, driverName, t, formatters);
+  if (!proposal || !driver) {
+    return <Headline {...headline} />;
+  }
+
+  const isFromDriver = proposal.proposerId === driver.id;
+  return (
+    <>
+      {isFromDriver ? (
+        <Headline
+          title={t('schedule.proposal.headline', { name: driverName })}
+          message={t('schedule.proposal.standing')}
+        />
+      ) : (
+        <Headline {...headline} />
+      )}
+      <ScheduleProposalCard
+        proposal={proposal}
+        counterpart={driver}
+        booking={booking}
+        isHeadingHidden={isFromDriver}
+      />
+    </>
+  );
+}

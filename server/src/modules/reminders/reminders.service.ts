@@ -1,0 +1,72 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+
+import { type CalendarDate, toCalendarDate } from '../../common/calendar.js';
+import { Clock } from '../../common/clock.js';
+import { Database } from '../../database/database.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import type { ReminderKind } from '../../database/schema/reminders.js';
+import { DeadlinesService } from '../jobs/deadlines.service.js';
+import type { Notification } from '../notifications/notification.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
+import { hasBooking } from '../parcels/parcel-access.js';
+import { ParcelsRepository } from '../parcels/parcels.repository.js';
+import { isOpenForOffers } from '../parcels/rules/window.js';
+import { createLapseReminder, createNoOfferReminder } from './listing-reminders.notifications.js';
+import {
+  createMissedPickupReminders,
+  createPickupReminders,
+} from './pickup-reminders.notifications.js';
+import { isQuietTime } from './reminder-times.js';
+import { RemindersRepository } from './reminders.repository.js';
+
+@Injectable()
+export class RemindersService implements OnModuleInit {
+  constructor(
+    private readonly repository: RemindersRepository,
+    private readonly parcels: ParcelsRepository,
+    private readonly notifications: NotificationsService,
+    private readonly deadlines: DeadlinesService,
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    this.deadlines.registerDeadline({
+      name: 'send_reminders',
+      findOverdueIds: async (now) =>
+        isQuietTime(now) ? [] : this.repository.findParcelIdsWithDueReminder(now),
+      processOverdue: (parcelId) => this.sendDueReminders(parcelId),
+    });
+  }
+
+  private sendDueReminders(parcelId: string): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      const parcel = await this.parcels.lockParcel(parcelId);
+      const now = this.clock.now();
+      const reminders = await this.repository.claimDueReminders(parcelId, now);
+      await this.notifications.sendNotifications(
+        reminders.flatMap(({ kind }) => createNotifications(kind, parcel, toCalendarDate(now))),
+      );
+    });
+  }
+}
+
+/** Returns none for a reminder that an outage has delayed until it is obsolete. */
+function createNotifications(
+  kind: ReminderKind,
+  parcel: ParcelRow,
+  today: CalendarDate,
+): Notification[] {
+  switch (kind) {
+    case 'no_offer':
+      return isOpenForOffers(parcel, today) ? [createNoOfferReminder(parcel)] : [];
+    case 'listing_lapsed':
+      return parcel.isSenderSuspended ? [] : [createLapseReminder(parcel)];
+    case 'pickup_eve':
+      return hasBooking(parcel) && parcel.pickupDate >= today
+        ? createPickupReminders(parcel, today)
+        : [];
+    case 'missed_pickup':
+      return hasBooking(parcel) ? createMissedPickupReminders(parcel) : [];
+  }
+}

@@ -1,0 +1,218 @@
+import { screen } from '@testing-library/react-native';
+
+import * as api from '@api/sdk.gen';
+import { addCalendarDays, getToday } from '@/lib/calendar';
+import { createFormatters } from '@/lib/formatters';
+import {
+  createBookedParcel,
+  createOfferedParcel,
+  createPickedUpParcel,
+  createPublishedParcel,
+  createUser,
+  getShipment,
+  sendOffer,
+  type TestUser,
+} from '../support/api';
+import { openConversation } from '../support/chat';
+import { chooseMenuAction, pressControl, typeText } from '../support/interactions';
+import { dropNextReply } from '../support/phone-network';
+import { proposePrice, proposeSchedule, PURCHASE_FORM } from '../support/proposals';
+import { openShipment } from '../support/shipment-interactions';
+import { launchAppAt } from '../support/test-phone';
+
+const { formatDate } = createFormatters('en');
+
+function chooseDay(daysFromToday: number) {
+  return pressControl(formatDate(addCalendarDays(getToday(), daysFromToday), 'weekday'), 'radio');
+}
+
+async function getOffer({ client }: TestUser, parcelId: string) {
+  return (await api.getOwnOffer({ client, path: { parcelId } })).data.offer;
+}
+
+async function openChat(user: TestUser, parcel: { driver: TestUser; parcelId: string }) {
+  launchAppAt(user, `hayon://conversations/${await openConversation(parcel)}`);
+}
+
+async function openOfferSheet(driver: TestUser, parcelId: string) {
+  launchAppAt(driver, `hayon://parcels/${parcelId}`);
+  await pressControl('Offer to deliver');
+}
+
+describe('the offer sheet', () => {
+  it('offers a later delivery', async () => {
+    const [{ parcelId }, driver] = [
+      await createPublishedParcel({ form: PURCHASE_FORM }),
+      await createUser(),
+    ];
+    await openOfferSheet(driver, parcelId);
+
+    await pressControl('Change the delivery');
+    await chooseDay(8);
+    await pressControl('Send offer');
+
+    await screen.findByText('Offer sent');
+    expect((await getOffer(driver, parcelId))?.deliveryDate).toBe(addCalendarDays(getToday(), 8));
+  });
+
+  it("keeps the day of the driver's previous offer", async () => {
+    const [parcel, driver] = [await createPublishedParcel(), await createUser()];
+    const { id: offerId } = await sendOffer(driver, parcel, { pickupDate: parcel.form.windowEnd });
+    await api.declineOffer({ client: parcel.sender.client, path: { offerId } });
+    await openOfferSheet(driver, parcel.parcelId);
+
+    await pressControl('Send offer');
+
+    await screen.findByText('Offer sent');
+    expect(await getOffer(driver, parcel.parcelId)).toMatchObject({
+      status: 'pending',
+      pickupDate: parcel.form.windowEnd,
+    });
+  });
+
+  describe('after the sender has changed the weight', () => {
+    async function sendStaleOffer() {
+      const [{ sender, parcelId, path, form }, driver] = [
+        await createPublishedParcel(),
+        await createUser(),
+      ];
+      await openOfferSheet(driver, parcelId);
+      await typeText('Your price', '72');
+      await api.editParcel({ client: sender.client, path, body: { ...form, weightKg: 300 } });
+      await pressControl('Send offer');
+      await screen.findByLabelText(/Weight.*38\skg.*300\skg/);
+      return { driver, parcelId };
+    }
+
+    it('shows the change and sends nothing', async () => {
+      const { driver, parcelId } = await sendStaleOffer();
+
+      expect(await getOffer(driver, parcelId)).toBeNull();
+    });
+
+    it('sends the typed price at the second tap', async () => {
+      const { driver, parcelId } = await sendStaleOffer();
+
+      await pressControl('Send offer');
+
+      await screen.findByText('Offer sent');
+      expect((await getOffer(driver, parcelId))?.priceCents).toBe(7200);
+    });
+  });
+});
+
+describe('a price proposal in the chat', () => {
+  it('is made by the sender', async () => {
+    const parcel = await createOfferedParcel();
+    await openChat(parcel.sender, parcel);
+
+    await pressControl('Propose a price');
+    await typeText('Your price', '48,50');
+    await pressControl('Send proposal');
+
+    expect(await screen.findByText(/^Until Karim B. answers/)).toBeOnTheScreen();
+    expect(screen.getByText(/^48.50\s€$/)).toBeOnTheScreen();
+  });
+
+  it('is answered with another price', async () => {
+    const parcel = await createOfferedParcel();
+    await proposePrice(parcel);
+    await openChat(parcel.driver, parcel);
+
+    await pressControl('Another price');
+    await typeText('Your price', '55');
+    await pressControl('Save changes');
+
+    await screen.findByText('Declined');
+    expect((await getOffer(parcel.driver, parcel.parcelId))?.priceCents).toBe(5500);
+  });
+
+  it("lapses when the sender accepts the driver's price", async () => {
+    const parcel = await createOfferedParcel();
+    await proposePrice(parcel);
+    await openChat(parcel.driver, parcel);
+    await screen.findByText('Another price');
+
+    await api.acceptOffer({ client: parcel.sender.client, path: { offerId: parcel.offerId } });
+
+    await screen.findByText('Lapsed');
+    expect(screen.queryByText('Another price')).toBeNull();
+  });
+});
+
+it('shows the sender a price that changed during the confirmation', async () => {
+  const parcel = await createOfferedParcel();
+  await sendOffer(await createUser(), parcel);
+  await openShipment(parcel);
+  await pressControl('Accept the offer from Karim B.');
+  const body = { priceCents: 9000, pickupDate: parcel.form.windowStart };
+  await api.updateOffer({ client: parcel.driver.client, path: { offerId: parcel.offerId }, body });
+
+  await pressControl('Accept and go to checkout');
+
+  expect(await screen.findByLabelText(/Price.*60\s€.*90\s€/)).toBeOnTheScreen();
+});
+
+describe('a new date', () => {
+  it('states what it does to free cancellation before it is accepted', async () => {
+    const parcel = await createBookedParcel();
+    await proposeSchedule(parcel.driver, parcel.parcelId, {
+      pickupDate: addCalendarDays(getToday(), 1),
+    });
+
+    await openShipment(parcel);
+
+    expect(await screen.findByText(/the driver keeps 20\s% if you cancel/)).toBeOnTheScreen();
+  });
+
+  it('is accepted in the chat although the reply is lost', async () => {
+    const parcel = await createBookedParcel();
+    await proposeSchedule(parcel.sender, parcel.parcelId);
+    await openChat(parcel.driver, parcel);
+    dropNextReply(/^POST .*answer$/);
+
+    await pressControl('Accept the new date');
+
+    expect(await screen.findByText('New date agreed')).toBeOnTheScreen();
+  });
+
+  it('is suggested before a cancellation for timing', async () => {
+    await openShipment(await createBookedParcel());
+    await chooseMenuAction('Cancel shipment');
+
+    await pressControl('The date no longer works', 'radio');
+
+    expect(await screen.findByText('Would another day work?')).toBeOnTheScreen();
+  });
+
+  it('concerns only the delivery after the pickup', async () => {
+    const parcel = await createPickedUpParcel();
+    await openShipment(parcel);
+
+    await pressControl('Propose a new date');
+    await chooseDay(5);
+    await pressControl('Send proposal');
+
+    expect(await screen.findByText('Only the delivery moves')).toBeOnTheScreen();
+  });
+});
+
+it('publishes again in one tap after the driver cancels, although the reply is lost', async () => {
+  const parcel = await createBookedParcel();
+  const body = { expectedRefundCents: 8600, reason: 'My van broke down.' };
+  await api.cancelParcel({ client: parcel.driver.client, path: parcel.path, body });
+  await openShipment(parcel);
+  dropNextReply(/^POST .*republish$/);
+
+  await pressControl('Publish again');
+
+  await screen.findByText('Waiting for offers');
+  expect((await getShipment(parcel)).copyParcelId).not.toBeNull();
+});
+
+it('tells a remote buyer who hands the item over', async () => {
+  await openShipment(await createBookedParcel({ form: PURCHASE_FORM }));
+
+  await screen.findByText(/^Paul hands it over, only to the driver/);
+  expect(screen.queryByText(/^Hand the item over/)).toBeNull();
+});
