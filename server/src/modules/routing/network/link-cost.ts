@@ -16,11 +16,11 @@ interface LinkProfile {
 }
 
 const LINK_PROFILES: Record<LinkClass, LinkProfile> = {
-  motorway: { circuity: 1.03, speedKmh: 102, urbanDelay: 0.25 },
-  hill_motorway: { circuity: 1.07, speedKmh: 102, urbanDelay: 0.25 },
-  expressway: { circuity: 1.04, speedKmh: 81, urbanDelay: 0.25 },
-  national: { circuity: 1.06, speedKmh: 78, urbanDelay: 1 },
-  regional: { circuity: 1.1, speedKmh: 64, urbanDelay: 1 },
+  motorway: { circuity: 1.03, speedKmh: 102, urbanDelay: 0.15 },
+  hill_motorway: { circuity: 1.07, speedKmh: 102, urbanDelay: 0.15 },
+  expressway: { circuity: 1.04, speedKmh: 81, urbanDelay: 0.15 },
+  national: { circuity: 1.06, speedKmh: 80, urbanDelay: 1 },
+  regional: { circuity: 1.1, speedKmh: 62, urbanDelay: 1 },
   mountain: { circuity: 1.3, speedKmh: 56, urbanDelay: 1 },
   local: { circuity: 1.17, speedKmh: 56, urbanDelay: 1.2 },
   // The speed includes boarding.
