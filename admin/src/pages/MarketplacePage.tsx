@@ -1,10 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 
 import { getMarketplaceOptions } from '@api/@tanstack/react-query.gen';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { EarningsExportCard } from '@/components/marketplace/EarningsExportCard';
-import { MarketplaceCharts } from '@/components/marketplace/MarketplaceCharts';
 import { MarketplaceTotals, TOTALS_GRID_CLASSES } from '@/components/marketplace/MarketplaceTotals';
 import { NoOfferRoutesCard } from '@/components/marketplace/NoOfferRoutesCard';
 import { PeriodForm } from '@/components/marketplace/PeriodForm';
@@ -13,6 +12,11 @@ import { SegmentedFilter } from '@/components/table/Filters';
 import { QueryView } from '@/components/ui/QueryView';
 
 const TOTAL_COUNT = 8;
+
+// Only this page needs the chart library, so it is a chunk of its own.
+const MarketplaceCharts = lazy(async () => ({
+  default: (await import('@/components/marketplace/MarketplaceCharts')).MarketplaceCharts,
+}));
 
 export function MarketplacePage(): ReactNode {
   const { period, isCustom, setCustomPeriod } = usePeriod();
@@ -48,7 +52,13 @@ export function MarketplacePage(): ReactNode {
           >
             <MarketplaceTotals marketplace={marketplace} />
             <div className="grid items-start gap-4 md:grid-cols-2">
-              <MarketplaceCharts marketplace={marketplace} />
+              <Suspense
+                fallback={
+                  <div aria-busy className="col-span-full h-150 rounded-2xl border bg-card" />
+                }
+              >
+                <MarketplaceCharts marketplace={marketplace} />
+              </Suspense>
               <div className="min-w-0 md:row-span-2">
                 <NoOfferRoutesCard routes={marketplace.noOfferRoutes} />
               </div>

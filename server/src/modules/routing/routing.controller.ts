@@ -1,5 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
 
+import { LimitedAs } from '../../common/concurrency.interceptor.js';
 import { Returns } from '../../common/route.decorators.js';
 import { roundLeg } from './network/link-cost.js';
 import {
@@ -16,6 +17,7 @@ export class RoutingController {
   constructor(private readonly routing: RoutingService) {}
 
   @Get()
+  @LimitedAs('computation')
   @Returns(routeSchema)
   getRoute(@Query({ schema: waypointsQuerySchema }) query: WaypointsQuery): Route {
     const route = this.routing.getRoute(toWaypoints(query));
