@@ -1,7 +1,7 @@
-import { isAxiosError } from 'axios';
-
 import type { ErrorBody } from '@api/types.gen';
 import { isNetworkError, isOutcomeUnknown } from '@shared/unanswered-writes';
+import { isAxiosError } from 'axios';
+
 import type { Translate } from '@/i18n/translate';
 
 /** A refusal in the API's error shape that did not come in an HTTP response. */
@@ -21,6 +21,11 @@ export function getErrorBody(error: unknown): ErrorBody | undefined {
   }
   const body = isAxiosError<ErrorBody | undefined>(error) ? error.response?.data : undefined;
   return body?.code ? body : undefined;
+}
+
+/** `FreshCodePrompt` handles this refusal, so it is not shown as a failure. */
+export function isFreshCodeRequired(error: unknown): boolean {
+  return getErrorBody(error)?.code === 'fresh_code_required';
 }
 
 /** Puts any failure into the user's words. */

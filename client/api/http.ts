@@ -1,4 +1,6 @@
 import { client } from '@api/client.gen';
+import type { ErrorBody } from '@api/types.gen';
+
 import { getErrorBody, RefusalError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -27,12 +29,16 @@ export function resolveApiUrl(pathOrUrl: string): string {
 }
 
 /** Calls `listener` when the API rejects `token`. Returns a function that stops listening. */
-export function addTokenRejectionListener(token: string, listener: () => void): () => void {
+export function addTokenRejectionListener(
+  token: string,
+  listener: (body: ErrorBody) => void,
+): () => void {
   const { response } = client.instance.interceptors;
   const interceptorId = response.use(undefined, (error) => {
     const isCurrentToken = error.config?.headers.Authorization === `Bearer ${token}`;
-    if (isCurrentToken && getErrorBody(error)?.code === 'unauthenticated') {
-      listener();
+    const body = getErrorBody(error);
+    if (isCurrentToken && body?.code === 'unauthenticated') {
+      listener(body);
     }
     throw error;
   });

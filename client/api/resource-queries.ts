@@ -1,7 +1,7 @@
-import type { QueryKey } from '@tanstack/react-query';
-
 import type * as sdk from '@api/sdk.gen';
 import type { ResourceChange } from '@api/types.gen';
+import type { QueryKey } from '@tanstack/react-query';
+
 import { describeQueryKey } from './query-client';
 
 /** What the server reports over the socket, and what only the user's own writes change. */
@@ -61,7 +61,7 @@ export const QUERIES_BY_RESOURCE: Record<Resource, (keyof typeof sdk)[]> = {
     'listTrackingLinks',
   ],
   search: ['listAlerts', 'planTrip', 'searchParcelsAlongRoute', 'searchParcelsNearby'],
-  settings: ['getNotificationSettings'],
+  settings: ['getNotificationSettings', 'listSessions'],
   ticket: ['getTicket', 'listTicketMessages', 'listTickets'],
   wallet: ['getDeletionPreview', 'getWallet', 'listWalletEntries'],
 };

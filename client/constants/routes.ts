@@ -1,7 +1,6 @@
+import type { HandoverAction } from '@api/types.gen';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-
-import type { HandoverAction } from '@api/types.gen';
 
 export interface NamedPosition {
   label: string;
@@ -21,7 +20,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Welcome: undefined;
-  SignInCode: { email: string };
+  SignInCode: { email: string; isJustSent: boolean };
   ProfileSetup: undefined;
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   PhotoViewer: { photoId: string; photoIds: string[] };
@@ -54,6 +53,8 @@ export type StackRoutes = {
   PublicProfile: { userId: string };
   NotificationSettings: undefined;
   Preferences: undefined;
+  ChangeEmail: undefined;
+  Devices: undefined;
   BlockedUsers: undefined;
   Credits: undefined;
   DeleteAccount: undefined;

@@ -1,7 +1,8 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { describeWriteError, getErrorBody } from '@/api/errors';
+import { describeWriteError, getErrorBody, isFreshCodeRequired } from '@/api/errors';
 import { useToast } from '@/contexts/ToastContext';
+
 import { useFormatters } from './useFormatters';
 import { useTranslation } from './useTranslation';
 
@@ -25,7 +26,7 @@ export function useFormErrorHandler<Values extends FieldValues>(
       const message = t(`fieldErrors.${code}`, { limit: formatLimit(limit ?? 0) });
       form.setError(field as FieldPath<Values>, { message }, { shouldFocus: true });
     }
-    if (fieldErrors.length === 0) {
+    if (fieldErrors.length === 0 && !isFreshCodeRequired(error)) {
       showToast({ tone: 'error', title: describeWriteError(error, t) });
     }
   };

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 
 import { RoleContext } from '@/contexts/role-context';
 import { BlockedUsersScreen } from '@/screens/account/BlockedUsersScreen';
+import { ChangeEmailScreen } from '@/screens/account/ChangeEmailScreen';
 import { CreditsScreen } from '@/screens/account/CreditsScreen';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
+import { DevicesScreen } from '@/screens/account/DevicesScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { PreferencesScreen } from '@/screens/account/PreferencesScreen';
 import { VehicleScreen } from '@/screens/account/VehicleScreen';
@@ -30,6 +32,7 @@ import { TicketScreen } from '@/screens/support/TicketScreen';
 import { FillTripScreen } from '@/screens/trips/FillTripScreen';
 import { PayoutAccountScreen } from '@/screens/wallet/PayoutAccountScreen';
 import { WalletScreen } from '@/screens/wallet/WalletScreen';
+
 import { HomeTabs } from './HomeTabs';
 import { Stack, STACK_OPTIONS } from './stack';
 
@@ -74,6 +77,8 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="PublicProfile" component={PublicProfileScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="Preferences" component={PreferencesScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

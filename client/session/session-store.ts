@@ -1,6 +1,7 @@
 import { getAccountQueryKey } from '@api/@tanstack/react-query.gen';
 import { endSession } from '@api/sdk.gen';
 import type { SignInResult } from '@api/types.gen';
+
 import { getErrorBody } from '@/api/errors';
 import { addTokenRejectionListener } from '@/api/http';
 import { migrateStorage } from '@/offline/migrations/migrate-storage';
@@ -12,6 +13,7 @@ import {
   writeUserValue,
 } from '@/offline/user-storage';
 import type { DeviceServices } from '@/platform/device-services';
+
 import { openSession, type Session } from './open-session';
 
 const TOKEN_KEY = 'session-token';
@@ -21,7 +23,7 @@ const OWNER_KEY = 'owner-id';
 
 export type SessionState =
   | { status: 'loading' }
-  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedOut'; hasExpired: boolean; isAccountDeleted?: boolean }
   | { status: 'signedIn'; session: Session };
 
 /** Who is signed in on this phone, and what happens to their data when that changes. */
@@ -77,6 +79,14 @@ export class SessionStore {
     void this.revokeSignedOutToken();
   }
 
+  /** Follows a deletion, which has already ended the session on the server. */
+  async eraseDeletedAccount(): Promise<void> {
+    this.closeSession();
+    await this.device.secureStorage.deleteSecret(TOKEN_KEY);
+    await this.eraseUserData();
+    this.setState({ status: 'signedOut', hasExpired: false, isAccountDeleted: true });
+  }
+
   async revokeSignedOutToken(): Promise<void> {
     const token = await this.readToken(SIGNED_OUT_TOKEN_KEY);
     if (!token) {
@@ -107,7 +117,8 @@ export class SessionStore {
   private activateSession(session: Session): void {
     this.removeRejectionListener = addTokenRejectionListener(
       session.token,
-      () => void this.expireSession(),
+      ({ isAccountDeleted }) =>
+        void (isAccountDeleted ? this.eraseDeletedAccount() : this.expireSession()),
     );
     this.setState({ status: 'signedIn', session });
   }

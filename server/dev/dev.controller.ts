@@ -1,4 +1,5 @@
 import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { TOTP } from 'otpauth';
 import { z } from 'zod';
 
 import { Public } from '../src/common/route.decorators.js';
@@ -15,7 +16,10 @@ import { SmtpInbox } from './smtp-inbox.js';
 const clockSettingSchema = z.object({ now: z.coerce.date() });
 type ClockSetting = z.output<typeof clockSettingSchema>;
 
-const testLoginSchema = codeRequestSchema.extend({ isAgent: z.boolean().optional() });
+const testLoginSchema = codeRequestSchema.extend({
+  isAgent: z.boolean().optional(),
+  deviceName: z.string().default('Test login'),
+});
 type TestLogin = z.output<typeof testLoginSchema>;
 
 @Public()
@@ -40,6 +44,12 @@ export class DevController {
     return this.pushSender.listPushes(userId);
   }
 
+  /** Stands in for an authenticator app that holds the Base32 `key`. */
+  @Get('authenticator-code')
+  getAuthenticatorCode(@Query('key') key: string): string {
+    return new TOTP({ secret: key }).generate({ timestamp: this.clock.now().getTime() });
+  }
+
   @Post('clock')
   @HttpCode(200)
   async setClock(
@@ -50,13 +60,16 @@ export class DevController {
     return setting;
   }
 
-  /** Serves the one-tap test logins. */
+  /** Serves the one-tap test logins, which need no second factor. */
   @Post('sessions')
   @HttpCode(200)
   async startSession(
-    @Body({ schema: testLoginSchema }) { email, locale, isAgent }: TestLogin,
+    @Body({ schema: testLoginSchema }) { email, locale, isAgent, deviceName }: TestLogin,
   ): Promise<SignInResult> {
-    const { token, user } = await this.sessions.startSession(email, locale);
+    const { token, user } = await this.sessions.startSession(email, locale, {
+      deviceName,
+      hasSecondFactor: true,
+    });
     return {
       token,
       user: isAgent ? toAccount(await this.users.updateUser(user.id, { isAgent })) : user,

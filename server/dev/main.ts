@@ -7,6 +7,7 @@ import { prepareDatabase } from '../src/prepare-database.js';
 import { createMissingDatabase, getLocalDatabaseUrl } from './local-database.js';
 import { seedEmptyDatabase } from './seed/seed-database.js';
 import { startLocalServer } from './start-local-server.js';
+import { printAuthenticatorCode } from './test-authenticator.js';
 
 const devEnvironmentSchema = serverEnvironmentSchema
   .pick({ PORT: true, PUBLIC_URL: true })
@@ -27,7 +28,10 @@ await runCommand(async () => {
     publicUrl,
   });
   await seedEmptyDatabase(server);
-  server.inbox.onMail = ({ to, subject }) => console.log(`E-mail to ${to}: ${subject}`);
+  server.inbox.onMail = ({ to, subject }) => {
+    console.log(`E-mail to ${to}: ${subject}`);
+    void printAuthenticatorCode(server, to);
+  };
   await server.app.get(JobRunner).startWorker();
   console.log(`API: http://localhost:${port}`);
 });

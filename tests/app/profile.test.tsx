@@ -1,6 +1,6 @@
+import { getAccount, updateProfile } from '@api/sdk.gen';
 import { screen } from '@testing-library/react-native';
 
-import { getAccount } from '@api/sdk.gen';
 import { launchAccountRow } from '../support/account-interactions';
 import { createEmail, createUser, LARGE_VAN, signInUser, type TestUser } from '../support/api';
 import { addGalleryPhoto, pressControl, typeText } from '../support/interactions';
@@ -68,7 +68,45 @@ it('changes only the name when only the name is edited', async () => {
   await pressControl('Save');
   await screen.findByText('Alexandra P.');
 
-  expect(await getStoredAccount(user)).toEqual({ ...accountBefore, displayName: 'Alexandra P.' });
+  expect(await getStoredAccount(user)).toEqual({
+    ...accountBefore,
+    displayName: 'Alexandra P.',
+    profileVersion: accountBefore.profileVersion + 1,
+  });
+});
+
+describe('saving a profile that another device has changed', () => {
+  async function saveAfterOtherDevice() {
+    const user = await createUser();
+    await launchAccountRow(user, 'Profile');
+    await typeText('Display name', 'Alexandra P.');
+    await updateProfile({
+      client: user.client,
+      body: { displayName: 'Alex P.', accountType: 'individual', phone: '06 39 98 77 77' },
+    });
+    await screen.findByDisplayValue(/77.77$/);
+    await pressControl('Save');
+    await screen.findByText(/^Your profile was changed on another device/);
+    return user;
+  }
+
+  it('shows the change', async () => {
+    await saveAfterOtherDevice();
+
+    expect(screen.getByLabelText(/^Phone number.*00.00.*77.77/)).toBeOnTheScreen();
+  });
+
+  it('keeps both changes after a second save', async () => {
+    const user = await saveAfterOtherDevice();
+
+    await pressControl('Save');
+    await screen.findByText('Alexandra P.');
+
+    expect(await getStoredAccount(user)).toMatchObject({
+      displayName: 'Alexandra P.',
+      phone: '+33639987777',
+    });
+  });
 });
 
 it('asks before discarding a change of vehicle', async () => {

@@ -1,10 +1,11 @@
+import { endSession } from '@api/sdk.gen';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { endSession } from '@api/sdk.gen';
 import { createEmail, createUser, readSignInCode, signInUser } from '../support/api';
 import { createConversation } from '../support/chat';
 import { launchChat, submitMessage } from '../support/chat-interactions';
 import { openTab, pressControl, typeText } from '../support/interactions';
+import { dropNextReply } from '../support/phone-network';
 import { launchApp } from '../support/test-phone';
 
 async function requestCode(email: string) {
@@ -49,8 +50,27 @@ it('gives the wait time for a repeated request', async () => {
   ).toBeOnTheScreen();
 });
 
+it('offers the code screen only for the e-mail that was refused', async () => {
+  launchApp();
+  await receiveCode(createEmail());
+  await pressControl('Back');
+  await pressControl('Get my code');
+  await screen.findByText('I already have a code');
+  await typeText('E-mail', createEmail());
+  await waitFor(() => expect(screen.queryByText('I already have a code')).toBeNull());
+});
+
+it('opens the code screen when the reply to the request is lost', async () => {
+  launchApp();
+  dropNextReply(/^POST \/auth\/code$/);
+  await requestCode(createEmail());
+  expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+});
+
 it('keeps the typed e-mail when offline', async () => {
-  launchApp().setAirplaneMode(true);
+  const phone = launchApp();
+  await screen.findByLabelText('E-mail');
+  phone.setAirplaneMode(true);
   await requestCode('camille@example.com');
   await screen.findByText("You're offline");
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('camille@example.com');

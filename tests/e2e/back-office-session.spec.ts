@@ -1,11 +1,11 @@
+import { endSession, getAccount } from '@api/sdk.gen';
 import { expect } from '@playwright/test';
 
-import { endSession, getAccount } from '@api/sdk.gen';
-import { createUser, readSignInCode } from '../support/api';
+import { createUser, devApi, readSignInCode } from '../support/api';
 import { createAgent } from '../support/support-api';
 import { test } from './support/back-office';
 
-test('opens the requested page after a sign-in by e-mail code', async ({ office, page }) => {
+test('opens the requested page after both codes', async ({ office, page }) => {
   const { email } = await createAgent();
   await page.goto('disputes');
 
@@ -14,6 +14,13 @@ test('opens the requested page after a sign-in by e-mail code', async ({ office,
   await page.getByRole('heading', { name: 'Check your inbox' }).waitFor();
   await office.typeText('Code', await readSignInCode(email));
   await office.pressButton('Sign in');
+  const key = (await page.getByRole('code').innerText()).replaceAll(' ', '');
+  const { data: code } = await devApi.get('/authenticator-code', {
+    params: { key },
+    responseType: 'text',
+  });
+  await office.typeText('Authenticator code', code);
+  await office.pressButton('Continue');
 
   await expect(page.getByRole('heading', { name: 'Disputes' })).toBeVisible();
 });

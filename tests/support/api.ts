@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import axios from 'axios';
-
 import { createClient } from '@api/client';
 import * as api from '@api/sdk.gen';
 import type {
@@ -13,6 +11,8 @@ import type {
   ProfileForm,
   SignInResult,
 } from '@api/types.gen';
+import axios from 'axios';
+
 import { addCalendarDays, getToday } from '@/lib/calendar';
 
 /** The server of this Jest worker, or else the one of the Playwright run. */
@@ -66,6 +66,14 @@ export async function createUser(profile: Partial<ProfileForm> = {}) {
     ...profile,
   };
   await api.updateProfile({ client: user.client, body });
+  return user;
+}
+
+/** Creates a user who signed in two days ago, so that a sensitive change needs a fresh code. */
+export async function createUserWithOldSession() {
+  await setServerClock(new Date(Date.now() - 2 * 24 * 3600 * 1000));
+  const user = await createUser();
+  await resetServerClock();
   return user;
 }
 

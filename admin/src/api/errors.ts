@@ -1,6 +1,6 @@
+import type { ErrorBody, ErrorCode } from '@api/types.gen';
 import { isAxiosError } from 'axios';
 
-import type { ErrorBody, ErrorCode } from '@api/types.gen';
 import { formatDuration } from '@/lib/format';
 
 const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
@@ -15,6 +15,7 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   sign_in_code_expired: 'This code has expired. Ask for a new one.',
   user_deleted: 'This account has been deleted.',
   validation_failed: 'Something you entered was not accepted. Check it and try again.',
+  wrong_second_factor: 'That code isn’t right, or was already used. Try the next one.',
   wrong_sign_in_code: 'That code isn’t right. Check it and try again.',
 };
 

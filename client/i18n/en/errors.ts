@@ -14,11 +14,14 @@ export const errors: Record<ErrorCode, string> = {
   service_unavailable: 'Hayon is briefly unavailable. Please try again in a moment.',
   wrong_sign_in_code: "That code wasn't right.",
   sign_in_code_expired: 'That code no longer works. Ask for a new one.',
+  fresh_code_required: "Confirm that it's you first.",
+  email_taken: 'This e-mail already belongs to another account.',
   profile_incomplete: 'Finish your profile first.',
   account_suspended: 'Your account is suspended. Contact support to find out more.',
   user_blocked: "You and this person can't contact each other.",
   user_deleted: 'This person has deleted their account.',
   deletion_blocked: "Your account can't be deleted while a delivery is under way.",
+  deletion_on_hold: "Your account can't be deleted so soon after a change of payout account.",
   balance_outstanding: 'You still have money in your wallet.',
   mail_unavailable: "We can't send e-mails right now. Please try again in a moment.",
   photo_unreadable: "We couldn't read that photo. Try another one.",
@@ -55,6 +58,8 @@ export const errors: Record<ErrorCode, string> = {
   handover_after_cancellation:
     'This delivery was cancelled before your code arrived. Support will contact you.',
   agent_only: 'Only Hayon support can do this.',
+  second_factor_required: 'Enter the code from your authenticator app first.',
+  wrong_second_factor: "That code wasn't right.",
   agent_is_party: "You can't decide on a delivery that you're part of.",
   dispute_already_settled: 'This problem has already been settled.',
 };
@@ -73,6 +78,7 @@ export const fieldErrors: Record<
   invalid_company_id:
     'Check the number: a SIREN has 9 digits, a SIRET 14, and a VAT number starts with FR.',
   reserved_name: 'People could take this name for Hayon’s. Use your own.',
+  same_email: 'You already use this address.',
   invalid_phone: 'Enter a phone number, like 06 39 98 12 34.',
   outside_france: 'Choose a place in mainland France or Corsica.',
   no_road: 'No road leads to this island. Choose its port on the mainland.',

@@ -8,6 +8,7 @@ export const signIn = {
   haveCode: 'I already have a code',
   codeTitle: 'Check your e-mail',
   codeSentTo: 'Enter the six-digit code that we sent to %{email}.',
+  codeReceivedAt: 'Enter the latest six-digit code that you received at %{email}.',
   code: 'Sign-in code',
   submit: 'Sign in',
   resend: 'Send a new code',

@@ -12,6 +12,7 @@ export const account: typeof english = {
     preferences: 'Langue et apparence',
     support: 'Assistance',
     replyCount: { one: '%{count} réponse', other: '%{count} réponses' },
+    devices: 'Appareils',
     blockedUsers: 'Personnes bloquées',
     credits: 'Sources des données',
     deleteAccount: 'Supprimer le compte',
@@ -39,6 +40,11 @@ export const account: typeof english = {
     accountTypes: { individual: 'Particulier', professional: 'Professionnel' },
     companyId: 'Numéro d’entreprise',
     companyIdHint: 'Votre SIREN, SIRET ou numéro de TVA.',
+    changeEmail: 'Changer d’e-mail',
+    photo: 'Photo',
+    photoChanged: 'Modifiée',
+    conflict:
+      'Votre profil a été modifié sur un autre appareil. Vérifiez-le, puis enregistrez de nouveau.',
     emailHint: 'Il sert à vous connecter. Les autres membres ne le voient jamais.',
     saved: 'Profil enregistré',
   },
@@ -52,6 +58,40 @@ export const account: typeof english = {
     maxVolumeM3: 'Volume',
     maxLoadKg: 'Charge',
     saved: 'Véhicule enregistré',
+  },
+  email: {
+    heading: 'Votre nouvel e-mail',
+    introduction:
+      'Vous vous connectez pour l’instant avec %{email}. Nous enverrons un code à la nouvelle adresse.',
+    newEmail: 'Nouvel e-mail',
+    requestCode: 'Recevoir un code',
+    confirm: 'Changer mon e-mail',
+    useAnother: 'Utiliser une autre adresse',
+    changed: 'E-mail modifié',
+  },
+  freshCode: {
+    title: 'Confirmez que c’est bien vous',
+    reason: 'Cela protège votre compte et vos gains.',
+    code: 'Code de confirmation',
+    confirm: 'Confirmer',
+  },
+  devices: {
+    introduction:
+      'Votre compte est ouvert sur ces appareils. Si l’un d’eux n’est pas à vous, déconnectez les autres.',
+    current: 'Cet appareil',
+    unnamed: 'Appareil sans nom',
+    activeNow: 'Actif en ce moment',
+    lastUsed: 'Utilisé vers le %{date}',
+    signedInOn: 'Connecté le %{date}',
+    noOthers: 'Votre compte n’est ouvert nulle part ailleurs.',
+    signOutOthers: 'Déconnecter les autres appareils',
+    question: {
+      one: 'Déconnecter l’autre appareil ?',
+      other: 'Déconnecter %{count} autres appareils ?',
+    },
+    consequence: 'Il leur faudra un nouveau code, envoyé à votre e-mail, pour se reconnecter.',
+    confirm: 'Déconnecter',
+    done: 'Autres appareils déconnectés',
   },
   signOut: {
     action: 'Se déconnecter',
@@ -141,6 +181,10 @@ export const account: typeof english = {
       other:
         'On compte sur vous pour %{count} livraisons en cours. Revenez lorsqu’elles seront effectuées ou annulées.',
     },
+    onHold:
+      'Votre compte bancaire vient de changer. Pour protéger votre argent, la suppression sera possible à partir du %{date}.',
+    onHoldAdvice: 'Ce changement ne vient pas de vous ?',
+    checkDevices: 'Vérifier vos appareils',
     roles: { sender: 'Vous l’envoyez', driver: 'Vous le livrez' },
   },
 };

@@ -14,11 +14,15 @@ export const errors: typeof english.errors = {
   service_unavailable: 'Hayon est momentanément indisponible. Réessayez dans un instant.',
   wrong_sign_in_code: 'Ce code est incorrect.',
   sign_in_code_expired: 'Ce code n’est plus valable. Demandez-en un nouveau.',
+  fresh_code_required: 'Confirmez d’abord que c’est bien vous.',
+  email_taken: 'Cet e-mail appartient déjà à un autre compte.',
   profile_incomplete: 'Complétez d’abord votre profil.',
   account_suspended: 'Votre compte est suspendu. Contactez l’assistance pour en savoir plus.',
   user_blocked: 'Vous ne pouvez plus échanger avec cette personne.',
   user_deleted: 'Cette personne a supprimé son compte.',
   deletion_blocked: 'Impossible de supprimer votre compte pendant une livraison.',
+  deletion_on_hold:
+    'Un compte ne peut pas être supprimé juste après un changement de compte bancaire.',
   balance_outstanding: 'Il reste de l’argent dans votre porte-monnaie.',
   mail_unavailable: 'L’envoi d’e-mails est indisponible. Réessayez dans un instant.',
   photo_unreadable: 'Cette photo est illisible. Essayez-en une autre.',
@@ -56,6 +60,8 @@ export const errors: typeof english.errors = {
   handover_after_cancellation:
     'La livraison a été annulée avant l’arrivée de votre code. L’assistance va vous contacter.',
   agent_only: 'Cette action est réservée à l’assistance Hayon.',
+  second_factor_required: 'Saisissez d’abord le code de votre application d’authentification.',
+  wrong_second_factor: 'Ce code est incorrect.',
   agent_is_party: 'Vous ne pouvez pas trancher une livraison qui vous concerne.',
   dispute_already_settled: 'Ce litige a déjà été tranché.',
 };
@@ -71,6 +77,7 @@ export const fieldErrors: typeof english.fieldErrors = {
   invalid_company_id:
     'Vérifiez le numéro : un SIREN a 9 chiffres, un SIRET 14, et un numéro de TVA commence par FR.',
   reserved_name: 'Ce nom pourrait passer pour celui de Hayon. Utilisez le vôtre.',
+  same_email: 'Vous utilisez déjà cette adresse.',
   invalid_phone: 'Saisissez un numéro, comme 06 39 98 12 34.',
   outside_france: 'Choisissez un lieu en France métropolitaine.',
   no_road: 'Aucune route ne mène à cette île. Choisissez son port sur le continent.',

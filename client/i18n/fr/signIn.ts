@@ -11,6 +11,7 @@ export const signIn: typeof english = {
   haveCode: 'J’ai déjà un code',
   codeTitle: 'Consultez vos e-mails',
   codeSentTo: 'Saisissez le code à six chiffres envoyé à %{email}.',
+  codeReceivedAt: 'Saisissez le dernier code à six chiffres reçu à %{email}.',
   code: 'Code de connexion',
   submit: 'Se connecter',
   resend: 'Renvoyer un code',

@@ -1,4 +1,5 @@
 import type * as Api from '@api/types.gen';
+
 import type * as V1 from './version-1-responses';
 
 // Each function gives a neutral value to the fields that version 1 did not store. The first
@@ -10,6 +11,7 @@ export function upgradeAccount(account: V1.Account): Api.Account {
   return {
     ...account,
     ...upgradeUser(account),
+    profileVersion: 1,
   };
 }
 

@@ -1,8 +1,8 @@
+import { getWalletOptions } from '@api/@tanstack/react-query.gen';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getWalletOptions } from '@api/@tanstack/react-query.gen';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ListCard, ListRow } from '@/components/ListRow';
@@ -14,6 +14,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAnsweredTickets } from '@/hooks/useAnsweredTickets';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+
 import { useSignOut } from './useSignOut';
 
 export function AccountScreen(): ReactNode {
@@ -77,6 +78,11 @@ export function AccountScreen(): ReactNode {
           <SupportRow />
         </ListCard>
         <ListCard>
+          <ListRow
+            icon="smartphone"
+            label={t('account.menu.devices')}
+            onPress={() => navigation.navigate('Devices')}
+          />
           <ListRow
             icon="slash"
             label={t('account.menu.blockedUsers')}

@@ -1,22 +1,30 @@
+import { deleteAccount } from '@api/sdk.gen';
+import type { DeletionPreview } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
-import type { DeletionPreview } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FactRow } from '@/components/FactRow';
 import { Headline } from '@/components/Headings';
 import { ScreenBody } from '@/components/ScreenBody';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
+import { useSessionContext } from '@/contexts/SessionContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+
 import { MoneyOwedNotice } from './MoneyOwedNotice';
-import { useAccountDeletion } from './useAccountDeletion';
 
 export function DeletionSummary({ preview }: { preview: DeletionPreview }): ReactNode {
   const t = useTranslation();
   const askConfirmation = useConfirmation();
-  const deletion = useAccountDeletion();
   const { openParcelCount, openOfferCount, forfeitedCents } = preview;
+  const { store } = useSessionContext();
+  const deleteMutation = useApiMutation({
+    changes: ['wallet'],
+    mutationFn: (query: { forfeitedCents: number }) => deleteAccount({ query }),
+    onSuccess: () => store.eraseDeletedAccount(),
+  });
   const amount = useFormatters().formatEuros(forfeitedCents);
   const isForfeiting = forfeitedCents > 0;
 
@@ -37,7 +45,7 @@ export function DeletionSummary({ preview }: { preview: DeletionPreview }): Reac
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate(forfeitedCents);
+      deleteMutation.mutate({ forfeitedCents });
     }
   }
 
@@ -50,7 +58,7 @@ export function DeletionSummary({ preview }: { preview: DeletionPreview }): Reac
           label={t(isForfeiting ? 'account.deletion.forfeitAction' : 'account.deletion.action', {
             amount,
           })}
-          isBusy={deletion.isPending}
+          isBusy={deleteMutation.isPending}
           onPress={confirmDeletion}
         />
       }

@@ -1,8 +1,8 @@
+import { updateProfile } from '@api/sdk.gen';
+import type { ProfileForm } from '@api/types.gen';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { updateProfile } from '@api/sdk.gen';
-import type { ProfileForm } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
@@ -14,15 +14,18 @@ import { useToast } from '@/contexts/ToastContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
+import { useSeenValue } from '@/hooks/useSeenValue';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+
+import { ProfileConflictNotice } from './ProfileConflictNotice';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
   const t = useTranslation();
   const showToast = useToast();
-  const { email } = useAccount();
+  const account = useAccount();
   const { form, uploadPhotoMutation } = useProfileForm();
   const { isDirty } = useFormState({ control: form.control });
   const markSaved = useUnsavedChangesGuard(isDirty || uploadPhotoMutation.isPending);
@@ -37,24 +40,38 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     },
     onError: useFormErrorHandler(form),
   });
+  const { initial, seen } = useSeenValue(account, updateProfileMutation.error);
+  const submitForm = form.handleSubmit((profile) =>
+    updateProfileMutation.mutate({ ...profile, expectedVersion: seen.profileVersion }),
+  );
 
   return (
     <Screen isForm header={<ScreenHeader title={t('account.menu.profile')} />}>
       <ScreenBody
         gap="lg"
         footer={
-          <Button
-            label={t('common.save')}
-            isBusy={updateProfileMutation.isPending}
-            disabled={uploadPhotoMutation.isPending}
-            onPress={form.handleSubmit((profile) => updateProfileMutation.mutate(profile))}
-          />
+          <>
+            {seen !== initial && <ProfileConflictNotice before={initial} after={seen} />}
+            <Button
+              label={t('common.save')}
+              isBusy={updateProfileMutation.isPending}
+              disabled={uploadPhotoMutation.isPending}
+              onPress={submitForm}
+            />
+          </>
         }
       >
         <ProfileFields form={form} uploadPhotoMutation={uploadPhotoMutation} />
         <Field label={t('signIn.email')} hint={t('account.profile.emailHint')}>
-          <AppText>{email}</AppText>
+          <AppText>{account.email}</AppText>
         </Field>
+        <Button
+          isCompact
+          variant="subtle"
+          icon="mail"
+          label={t('account.profile.changeEmail')}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
       </ScreenBody>
     </Screen>
   );

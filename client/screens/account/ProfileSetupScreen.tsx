@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-
 import { listDefaultVehiclesOptions } from '@api/@tanstack/react-query.gen';
 import { updateProfile } from '@api/sdk.gen';
 import type { ProfileForm } from '@api/types.gen';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
@@ -16,6 +16,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
+
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 import { useSignOut } from './useSignOut';
@@ -25,7 +26,7 @@ import { VehicleFields } from './VehicleFields';
 /** Saving completes the profile, and the root navigator then replaces this screen with Home. */
 export function ProfileSetupScreen(): ReactNode {
   const t = useTranslation();
-  const { email } = useAccount();
+  const { email, profileVersion } = useAccount();
   const signOut = useSignOut();
   const { form, uploadPhotoMutation } = useProfileForm();
   const vehicleForm = useVehicleForm();
@@ -38,7 +39,7 @@ export function ProfileSetupScreen(): ReactNode {
   });
   const submitForms = form.handleSubmit((profile) =>
     vehicleForm.handleSubmit(({ vehicle }) =>
-      updateProfileMutation.mutate({ ...profile, vehicle }),
+      updateProfileMutation.mutate({ ...profile, vehicle, expectedVersion: profileVersion }),
     )(),
   );
 

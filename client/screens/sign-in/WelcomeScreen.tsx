@@ -1,11 +1,13 @@
+import { requestSignInCode } from '@api/sdk.gen';
+import type { CodeRequest } from '@api/types.gen';
 import { useIsFocused } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { requestSignInCode } from '@api/sdk.gen';
 import { describeError, getErrorBody } from '@/api/errors';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -20,6 +22,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
+
 import { WelcomeHero } from './WelcomeHero';
 
 /** Keeps the error and the button, both under the field, above the keyboard. */
@@ -33,14 +36,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const form = useForm({ defaultValues: { email: '' } });
+  const typedEmail = useWatch({ control: form.control, name: 'email' }).trim();
 
-  const openCodeScreen = (): void =>
-    navigation.navigate('SignInCode', { email: form.getValues('email').trim() });
   const requestCodeMutation = useApiMutation({
     changes: [],
-    retry: false,
-    mutationFn: (email: string) => requestSignInCode({ body: { email, locale } }),
-    onSuccess: openCodeScreen,
+    mutationFn: (body: CodeRequest) => requestSignInCode({ body }),
+    onSuccess: (_, { email }) => navigation.navigate('SignInCode', { email, isJustSent: true }),
     onError: (error) => {
       const message = getErrorBody(error)?.fieldErrors
         ? t('fieldErrors.invalid_email')
@@ -51,9 +52,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const submitEmail = form.handleSubmit(({ email }) => {
     // The return key stays active during the request, and a second request would be rate-limited.
     if (!requestCodeMutation.isPending) {
-      requestCodeMutation.mutate(email);
+      requestCodeMutation.mutate({ email: email.trim(), locale, clientId: randomUUID() });
     }
   });
+  const mayHaveCode =
+    getErrorBody(requestCodeMutation.error)?.code === 'rate_limited' &&
+    requestCodeMutation.variables?.email === typedEmail;
 
   return (
     <KeyboardAwareScrollView
@@ -68,6 +72,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       <Column gap="lg" style={[styles.form, { paddingBottom: bottomInset + SPACING.lg }]}>
         {state.status === 'signedOut' && state.hasExpired && (
           <Notice tone="warning" icon="log-out" message={t('errors.unauthenticated')} />
+        )}
+        {state.status === 'signedOut' && state.isAccountDeleted && (
+          <Notice tone="success" icon="check-circle" message={t('account.deletion.done')} />
         )}
         <TextField
           control={form.control}
@@ -86,8 +93,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           isBusy={requestCodeMutation.isPending}
           onPress={submitEmail}
         />
-        {getErrorBody(requestCodeMutation.error)?.code === 'rate_limited' ? (
-          <Button variant="text" isCompact label={t('signIn.haveCode')} onPress={openCodeScreen} />
+        {mayHaveCode ? (
+          <Button
+            variant="text"
+            isCompact
+            label={t('signIn.haveCode')}
+            onPress={() =>
+              navigation.navigate('SignInCode', { email: typedEmail, isJustSent: false })
+            }
+          />
         ) : (
           <AppText variant="small" color="muted" align="center">
             {t('signIn.explanation')}

@@ -1,3 +1,6 @@
+import { getWalletOptions } from '@api/@tanstack/react-query.gen';
+import { setPayoutAccount } from '@api/sdk.gen';
+import type { Wallet } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -5,12 +8,10 @@ import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
-import { getWalletOptions } from '@api/@tanstack/react-query.gen';
-import { setPayoutAccount } from '@api/sdk.gen';
-import type { Wallet } from '@api/types.gen';
 import { createBankAccountToken } from '@/api/payment-tokens';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { FreshCodePrompt } from '@/components/email-code/FreshCodePrompt';
 import { TextField } from '@/components/form/TextField';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
@@ -22,8 +23,10 @@ import { Row } from '@/components/Stack';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+
 import { findIbanError, formatIban, normalizeIban } from './iban';
 
 /** A SEPA transfer carries at most 70 characters of the beneficiary's name. */
@@ -75,6 +78,7 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
       showToast({ tone: 'success', title: t('wallet.account.saved') });
       navigation.goBack();
     },
+    onError: useFormErrorHandler(form),
   });
   const submitForm = form.handleSubmit((bankAccount) => {
     // The return key stays active while saving, and a second token would count as a replacement.
@@ -137,6 +141,7 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
           {t('wallet.account.privacy')}
         </AppText>
       </Row>
+      <FreshCodePrompt mutation={updateAccountMutation} />
     </ScreenBody>
   );
 }

@@ -12,19 +12,25 @@ import { ApiResponse, ApiSecurity } from '@nestjs/swagger';
 import type { Request } from 'express';
 import type { z } from 'zod';
 
+import type { SessionRow } from '../database/schema/auth.js';
 import type { UserRow } from '../database/schema/users.js';
 import { errorBodySchema } from './errors/api-error.js';
 import { idSchema } from './field-schemas.js';
 
-export interface Session {
-  id: string;
+export interface Session extends Pick<SessionRow, 'id' | 'freshUntil' | 'hasSecondFactor'> {
   user: UserRow;
+}
+
+/** An agent's session has an agent's access only once it has passed the second factor. */
+export function hasAgentAccess({ user, hasSecondFactor }: Session): boolean {
+  return user.isAgent && hasSecondFactor;
 }
 
 export type AuthenticatedRequest = Request & { session: Session };
 
 export const ROUTE_AUDIENCE = 'routeAudience';
-export type RouteAudience = 'anyone' | 'user' | 'agent';
+export type RouteAudience =
+  'anyone' | 'user_or_deleted_user' | 'user' | 'unverified_agent' | 'agent';
 
 /** Opens a route to callers without a session. Every other route requires one. */
 export function Public(): ClassDecorator & MethodDecorator {
@@ -33,6 +39,16 @@ export function Public(): ClassDecorator & MethodDecorator {
 
 export function AgentOnly(): ClassDecorator & MethodDecorator {
   return SetMetadata(ROUTE_AUDIENCE, 'agent');
+}
+
+/** For the routes through which an agent passes the second factor. */
+export function AllowsUnverifiedAgent(): ClassDecorator & MethodDecorator {
+  return SetMetadata(ROUTE_AUDIENCE, 'unverified_agent');
+}
+
+/** Accepts the token of a deleted account, so that a repeated deletion succeeds. */
+export function AllowsDeletedUser(): MethodDecorator {
+  return SetMetadata(ROUTE_AUDIENCE, 'user_or_deleted_user');
 }
 
 function ApiErrorResponse(): MethodDecorator {

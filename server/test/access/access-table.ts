@@ -22,6 +22,12 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
 
   // The caller's account
   endSession: ['accounts', 401, 204, 204, 204, 204],
+  listSessions: ['accounts', 401, 200, 200, 200, 200],
+  endOtherSessions: ['accounts', 401, 204, 204, 204, 204],
+  requestFreshCode: ['accounts', 401, 204, 204, 204, 204],
+  verifyFreshCode: ['accounts', 401, 204, 204, 204, 204],
+  requestEmailChange: ['accounts', 401, 204, 204, 204, 204],
+  changeEmail: ['accounts', 401, 401, 200, 401, 401],
   getAccount: ['booked', 401, 200, 200, 200, 200],
   updateProfile: ['accounts', 401, 200, 200, 200, 200],
   updateVehicle: ['accounts', 401, 200, 200, 200, 200],
@@ -144,6 +150,8 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   // Back office
   getMarketplace: ['accounts', 401, 403, 403, 403, 200],
   exportDriverEarnings: ['accounts', 401, 403, 403, 403, 200],
+  getSecondFactor: ['accounts', 401, 403, 403, 403, 200],
+  verifySecondFactor: ['accounts', 401, 403, 403, 403, 204],
   getOverview: ['accounts', 401, 403, 403, 403, 200],
   listAuditEntries: ['accounts', 401, 403, 403, 403, 200],
   listAgentTickets: ['ticket', 401, 403, 403, 403, 200],

@@ -5,7 +5,7 @@ import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import { buildParcelForm, PLACE_IDS } from '../support/parcels.js';
 import { buildAlertForm, toRouteQuery } from '../support/routes.js';
 import { server } from '../support/test-server.js';
-import { createImage } from '../support/users.js';
+import { createImage, readEmailedCode } from '../support/users.js';
 import type { OperationInput } from './operations.js';
 import { PRIVATE_VALUES, type Scenario, VEHICLE } from './scenarios.js';
 
@@ -35,7 +35,15 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   verifySignInCode: async ({ anonymous }) => {
     const email = `${randomUUID()}@example.com`;
     await anonymous.post('/auth/code', { email }).expect(204);
-    return { body: { email, code: server.inbox.listMails(email)[0]!.subject.slice(0, 6) } };
+    return { body: { email, code: readEmailedCode(email) } };
+  },
+  verifyFreshCode: () => ({ body: { code: '123456' } }),
+  verifySecondFactor: () => ({ body: { code: '123456' } }),
+  requestEmailChange: () => ({ body: { email: `${randomUUID()}@example.com` } }),
+  changeEmail: async ({ sender }) => {
+    const email = `${randomUUID()}@example.com`;
+    await sender.post('/me/email/code', { email }).expect(204);
+    return { body: { email, code: readEmailedCode(email) } };
   },
   updateProfile: () => ({
     body: {

@@ -1,7 +1,9 @@
 import { expect, it } from 'vitest';
 
+import { CLOSE_CODES } from '../../src/modules/realtime/socket-protocol.js';
+import { connectUser } from '../support/sockets.js';
 import { advanceClock, useTestServer } from '../support/test-server.js';
-import { createClient, createUser } from '../support/users.js';
+import { createClient, createUser, signInAgain } from '../support/users.js';
 
 useTestServer();
 
@@ -32,4 +34,32 @@ it('keeps a session that is used', async () => {
   await user.get('/me');
   await advanceClock({ hours: 100 * 24 });
   expect((await user.get('/me')).status).toBe(200);
+});
+
+it("lists the caller's devices, with the current one first", async () => {
+  const user = await createUser();
+  const phone = await signInAgain(user, 'Pixel 8');
+
+  expect((await phone.get('/auth/sessions')).body.items).toMatchObject([
+    { deviceName: 'Pixel 8', isCurrent: true },
+    { deviceName: null, isCurrent: false },
+  ]);
+});
+
+it('signs out every device but the caller', async () => {
+  const thief = await createUser();
+  const owner = await signInAgain(thief);
+
+  await owner.delete('/auth/other-sessions').expect(204);
+
+  expect([(await thief.get('/me')).status, (await owner.get('/me')).status]).toEqual([401, 200]);
+});
+
+it('closes the socket of a device that another one signs out', async () => {
+  const thief = await createUser();
+  const { closeCode } = await connectUser(thief);
+
+  await (await signInAgain(thief)).delete('/auth/other-sessions').expect(204);
+
+  expect(await closeCode).toBe(CLOSE_CODES.unauthenticated);
 });

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import supertest from 'supertest';
 
+import { sessions } from '../../src/database/schema/auth.js';
 import type { PhotoPurpose } from '../../src/database/schema/photos.js';
 import type { UserRow } from '../../src/database/schema/users.js';
 import { SessionsService } from '../../src/modules/auth/sessions.service.js';
@@ -27,14 +29,30 @@ export function createClient(token?: string, serverUrl = server.url) {
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
-/** Creates a signed-in user with a complete profile. */
+/** Creates a signed-in user with a complete profile, whose session never needs a further code. */
 export async function createUser(columns: Partial<Omit<UserRow, 'email'>> = {}) {
   const email = `${randomUUID()}@example.com`;
   const { token, user } = await server.app.get(SessionsService).startSession(email, 'en');
+  await server.database.executor
+    .update(sessions)
+    .set({ hasSecondFactor: true, freshUntil: new Date('2100-01-01') })
+    .where(eq(sessions.userId, user.id));
   await server.app
     .get(UsersRepository)
     .updateUser(user.id, { displayName: 'Alex P.', phone: '+33639980000', ...columns });
   return { id: user.id, email, token, ...createClient(token) };
+}
+
+/** Opens another session for `user`, as a sign-in with an e-mailed code does. */
+export async function signInAgain(user: TestUser, deviceName?: string) {
+  const { token } = await server.app
+    .get(SessionsService)
+    .startSession(user.email, 'en', { deviceName });
+  return { ...user, token, ...createClient(token) };
+}
+
+export function readEmailedCode(email: string) {
+  return server.inbox.listMails(email)[0]!.subject.slice(0, 6);
 }
 
 export function createImage(width = 8, height = 6) {

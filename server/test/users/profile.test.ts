@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildParcelForm } from '../support/parcels.js';
+import { connectUser } from '../support/sockets.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser, uploadPhoto } from '../support/users.js';
 
@@ -162,5 +163,27 @@ describe('access', () => {
     const [user, visitor] = [await createUser(), await createUser()];
 
     expect((await visitor.get(`/users/${user.id}`).expect(200)).body).not.toHaveProperty(field);
+  });
+});
+
+describe('a profile that another device has changed', () => {
+  const form = { accountType: 'individual', phone: '0639980000', expectedVersion: 1 };
+
+  it('refuses a save that expects the earlier version', async () => {
+    const user = await createUser();
+    await user.put('/me/profile', { ...form, displayName: 'Camille R.' }).expect(200);
+
+    const { body } = await user.put('/me/profile', { ...form, displayName: 'Cam' });
+
+    expect(body.code).toBe('conflict');
+  });
+
+  it('is announced to the open app', async () => {
+    const user = await createUser();
+    const { waitForPayload } = await connectUser(user);
+
+    await user.put('/me/profile', { ...form, displayName: 'Camille R.' }).expect(200);
+
+    expect(await waitForPayload('resource.changed')).toEqual({ resource: 'account', id: user.id });
   });
 });

@@ -1,5 +1,6 @@
 import * as api from '@api/sdk.gen';
-import { createBookedParcel, createUser } from '../../support/api';
+
+import { createBookedParcel, createUser, readSignInCode } from '../../support/api';
 import { openConversation, sendMessage } from '../../support/chat';
 import {
   answerTicket,
@@ -26,6 +27,20 @@ test('back office sign-in', async ({ office, page }) => {
 
   await office.openPage('', user);
   await office.captureScreen('not-an-agent');
+});
+
+test('back office second factor', async ({ office, page }) => {
+  const { email } = await createAgent();
+  await page.goto('./');
+  await office.typeText('E-mail', email);
+  await office.pressButton('Send me a code');
+  await page.getByRole('heading', { name: 'Check your inbox' }).waitFor();
+  await office.typeText('Code', await readSignInCode(email));
+  await office.pressButton('Sign in');
+  await office.typeText('Authenticator code', '000000');
+  await office.pressButton('Continue');
+  await page.getByRole('alert').waitFor();
+  await office.captureScreen('second-factor-enrolment');
 });
 
 test('back office dispute @main', async ({ office, page }) => {

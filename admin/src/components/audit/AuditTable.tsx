@@ -1,11 +1,12 @@
+import { listAuditEntriesOptions } from '@api/@tanstack/react-query.gen';
+import type { AuditAction, AuditEntry, ListAuditEntriesData } from '@api/types.gen';
 import { List } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
-import { listAuditEntriesOptions } from '@api/@tanstack/react-query.gen';
-import type { AuditAction, AuditEntry, ListAuditEntriesData } from '@api/types.gen';
 import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatCents, formatDateTime, formatIdentifier } from '@/lib/format';
+
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { UserLink } from '../users/UserLink';
@@ -25,6 +26,8 @@ export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
   export_earnings: 'Downloaded drivers’ earnings',
   grant_agent: 'Granted the agent role',
   revoke_agent: 'Revoked the agent role',
+  enrol_second_factor: 'Set up an authenticator app',
+  reset_second_factor: 'Reset an authenticator app',
 };
 
 const COLUMNS: Column<AuditEntry>[] = [

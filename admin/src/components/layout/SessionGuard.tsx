@@ -1,10 +1,12 @@
+import { getAccountOptions, getSecondFactorOptions } from '@api/@tanstack/react-query.gen';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getAccountOptions } from '@api/@tanstack/react-query.gen';
 import { useSession } from '@/api/session';
 import { NoAccessPage } from '@/pages/NoAccessPage';
+import { SecondFactorPage } from '@/pages/SecondFactorPage';
 import { SignInPage } from '@/pages/SignInPage';
+
 import { QueryView } from '../ui/QueryView';
 import { Brand } from './Brand';
 import { Layout } from './Layout';
@@ -18,21 +20,35 @@ export function SessionGuard(): ReactNode {
 function AgentGuard(): ReactNode {
   const accountQuery = useQuery(getAccountOptions());
   return (
-    <QueryView
-      query={accountQuery}
-      skeleton={
-        <div className="grid min-h-dvh place-items-center">
-          <Brand />
-        </div>
-      }
-    >
+    <QueryView query={accountQuery} skeleton={<SplashScreen />}>
       {(account) =>
         account.isAgent ? (
-          <Layout agent={account} isDisconnected={accountQuery.isError} />
+          <SecondFactorGuard>
+            <Layout agent={account} isDisconnected={accountQuery.isError} />
+          </SecondFactorGuard>
         ) : (
           <NoAccessPage account={account} />
         )
       }
     </QueryView>
+  );
+}
+
+function SecondFactorGuard({ children }: { children: ReactNode }): ReactNode {
+  const query = useQuery({ ...getSecondFactorOptions(), refetchInterval: false });
+  return (
+    <QueryView query={query} skeleton={<SplashScreen />}>
+      {({ isVerified, enrolment }) =>
+        isVerified ? children : <SecondFactorPage enrolment={enrolment} />
+      }
+    </QueryView>
+  );
+}
+
+function SplashScreen(): ReactNode {
+  return (
+    <div className="grid min-h-dvh place-items-center">
+      <Brand />
+    </div>
   );
 }

@@ -22,6 +22,10 @@ export const errorBodySchema = z
     fieldErrors: z.array(fieldErrorSchema).optional(),
     retryAfterSeconds: z.int().optional(),
     remainingAttemptCount: z.int().optional(),
+    isAccountDeleted: z
+      .boolean()
+      .optional()
+      .describe('With unauthenticated: why the session ended.'),
   })
   .meta({ id: 'ErrorBody' });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -14,11 +14,14 @@ export const ERROR_STATUSES = {
 
   wrong_sign_in_code: 401,
   sign_in_code_expired: 401,
+  fresh_code_required: 403,
+  email_taken: 409,
   profile_incomplete: 403,
   account_suspended: 403,
   user_blocked: 403,
   user_deleted: 409,
   deletion_blocked: 409,
+  deletion_on_hold: 409,
   balance_outstanding: 409,
   mail_unavailable: 503,
 
@@ -59,6 +62,8 @@ export const ERROR_STATUSES = {
   handover_after_cancellation: 409,
 
   agent_only: 403,
+  second_factor_required: 403,
+  wrong_second_factor: 422,
   agent_is_party: 403,
   dispute_already_settled: 409,
 } as const;
@@ -76,6 +81,7 @@ export const FIELD_ERROR_CODES = [
   'invalid_email',
   'invalid_company_id',
   'reserved_name',
+  'same_email',
   'invalid_phone',
   'unknown_place',
   'outside_france',

@@ -20,6 +20,8 @@ export const auditActionEnum = pgEnum('audit_action', [
   'grant_agent',
   'revoke_agent',
   'export_earnings',
+  'enrol_second_factor',
+  'reset_second_factor',
 ]);
 
 /** One action of an agent, with the user, the parcel and the ticket that it concerned. */

@@ -38,6 +38,8 @@ export const users = pgTable(
     photoId: uuid(),
     accountType: accountTypeEnum().notNull().default('individual'),
     companyId: text(),
+    /** Increases with each change of the five profile columns above. */
+    profileVersion: integer().notNull().default(1),
     vehicle: jsonb().$type<Vehicle>(),
     locale: localeEnum().notNull(),
     isAgent: boolean().notNull().default(false),

@@ -1,6 +1,11 @@
 import { Controller, Delete, Get, Query } from '@nestjs/common';
 
-import { CurrentUser, Returns, ReturnsNothing } from '../../common/route.decorators.js';
+import {
+  AllowsDeletedUser,
+  CurrentUser,
+  Returns,
+  ReturnsNothing,
+} from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import {
   type DeletionPreview,
@@ -21,6 +26,7 @@ export class AccountDeletionController {
   }
 
   @Delete()
+  @AllowsDeletedUser()
   @ReturnsNothing()
   deleteAccount(
     @CurrentUser() user: UserRow,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { timestampSchema } from '../../common/field-schemas.js';
 import { parcelSummarySchema, partyRoleSchema } from '../parcels/parcels.schemas.js';
 
 export const deletionPreviewSchema = z
@@ -12,6 +13,9 @@ export const deletionPreviewSchema = z
     owedCents: z.int().describe('The balance, pending payouts and earnings to come.'),
     claimedCents: z.int().describe("The user's cover claims that await a decision."),
     payoutAccountLast4: z.string().nullable().describe('Null without a working payout account.'),
+    holdEndsAt: timestampSchema
+      .nullable()
+      .describe('After a change of payout account, deletion is refused until then.'),
     forfeitedCents: z.int().describe('What the user gives up for lack of a payout account.'),
   })
   .meta({ id: 'DeletionPreview' });

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
+import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
@@ -8,6 +9,7 @@ import { SessionsService } from '../auth/sessions.service.js';
 import { CancellationService } from '../cancellation/cancellation.service.js';
 import { OffersService } from '../offers/offers.service.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
+import { UsersRepository } from '../users/users.repository.js';
 import { UsersService } from '../users/users.service.js';
 import { WalletService } from '../wallet/wallet.service.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
@@ -25,11 +27,13 @@ export class AccountDeletionService {
     private readonly repository: AccountDeletionRepository,
     private readonly erasure: ErasureService,
     private readonly users: UsersService,
+    private readonly userRows: UsersRepository,
     private readonly sessions: SessionsService,
     private readonly offers: OffersService,
     private readonly cancellation: CancellationService,
     private readonly wallet: WalletService,
     private readonly database: Database,
+    private readonly clock: Clock,
   ) {}
 
   async getPreview(user: UserRow): Promise<DeletionPreview> {
@@ -53,6 +57,9 @@ export class AccountDeletionService {
   deleteAccount(userId: string, forfeitedCents: number): Promise<void> {
     return this.database.runInTransaction(async () => {
       const user = await this.lockUserAndParcels(userId);
+      if (user.deletedAt) {
+        return;
+      }
       const amounts = await this.computeAmounts(user);
       assertDeletable(
         await this.repository.listUndeliveredBookings(userId),
@@ -70,7 +77,7 @@ export class AccountDeletionService {
         await this.offers.withdrawOffer(userId, offer.id);
       }
       await this.users.anonymizeUser(user);
-      await this.sessions.endUserSessions(userId);
+      await this.sessions.endDeletedUserSessions(userId);
       await this.erasure.startErasure({
         userId,
         isForfeiting: amounts.payoutAccountLast4 === null,
@@ -84,7 +91,7 @@ export class AccountDeletionService {
    */
   private async lockUserAndParcels(userId: string): Promise<UserRow> {
     await this.repository.lockUnfinishedParcels(userId);
-    const user = await this.users.lockExistingUser(userId);
+    const user = await this.userRows.lockUser(userId);
     // Until their row was locked, the user could still post a parcel or make an offer.
     await this.repository.lockUnfinishedParcels(userId);
     return user;
@@ -96,7 +103,9 @@ export class AccountDeletionService {
     const claimedCents = await this.repository.sumOpenClaims(user.id);
     const workingAccount =
       wallet.withholdingReason === 'payout_refused' ? null : wallet.payoutAccount;
+    const usableFrom = wallet.payoutAccount?.usableFrom;
     return {
+      holdEndsAt: usableFrom && usableFrom > this.clock.now() ? usableFrom : null,
       owedCents,
       claimedCents,
       payoutAccountLast4: workingAccount?.last4 ?? null,
@@ -113,6 +122,13 @@ function assertDeletable(
   if (blockingParcels.length > 0) {
     const parcelIds = blockingParcels.map((parcel) => parcel.id);
     throw new ApiError('deletion_blocked', `Undelivered bookings: ${parcelIds.join(', ')}.`);
+  }
+  // A thief could otherwise replace the payout account and leave its owner no way to undo that.
+  if (amounts.holdEndsAt) {
+    throw new ApiError(
+      'deletion_on_hold',
+      `The payout account is on hold until ${amounts.holdEndsAt.toISOString()}.`,
+    );
   }
   if (amounts.forfeitedCents > forfeitedCents) {
     throw new ApiError(

@@ -11,12 +11,16 @@ export class AgentGuard implements CanActivate {
   constructor(private readonly reflector: Reflector) {}
 
   canActivate(context: ExecutionContext): boolean {
-    if (getRouteAudience(this.reflector, context) !== 'agent') {
+    const audience = getRouteAudience(this.reflector, context);
+    if (audience !== 'agent' && audience !== 'unverified_agent') {
       return true;
     }
-    const { user } = getSession(context);
+    const { user, hasSecondFactor } = getSession(context);
     if (!user.isAgent) {
       throw new ApiError('agent_only', `User ${user.id} is not an agent.`);
+    }
+    if (audience === 'agent' && !hasSecondFactor) {
+      throw new ApiError('second_factor_required', 'The session has not passed the second factor.');
     }
     return true;
   }

@@ -14,10 +14,13 @@ export class AuthGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    if (getRouteAudience(this.reflector, context) !== 'anyone') {
+    const audience = getRouteAudience(this.reflector, context);
+    if (audience !== 'anyone') {
       const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
       const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-      request.session = await this.sessions.authenticateToken(token);
+      request.session = await this.sessions.authenticateToken(token, {
+        allowsDeletedUser: audience === 'user_or_deleted_user',
+      });
     }
     return true;
   }

@@ -1,55 +1,84 @@
 import { Injectable } from '@nestjs/common';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Session } from '../../common/route.decorators.js';
 import { Database } from '../../database/database.js';
-import { sessions } from '../../database/schema/auth.js';
+import { type PreparedQuery, prepareQuery } from '../../database/prepared-query.js';
+import { type SessionRow, sessions } from '../../database/schema/auth.js';
 import { users } from '../../database/schema/users.js';
 
 /** Carries the id of each deleted session, so that the process holding its socket closes it. */
 export const SESSION_ENDED_CHANNEL = 'session_ended';
 
+const MAX_LISTED_SESSION_COUNT = 100;
+
+export type SessionColumns = typeof sessions.$inferInsert;
+type StoredSession = Session & Pick<SessionRow, 'lastUsedAt'>;
+
 @Injectable()
 export class SessionsRepository {
-  private readonly sessionQuery;
+  private readonly sessionQuery: PreparedQuery<StoredSession>;
 
   constructor(private readonly database: Database) {
+    const { id, lastUsedAt, freshUntil, hasSecondFactor } = sessions;
     // Every request runs this query, so it is built and planned once.
-    this.sessionQuery = database.executor
-      .select({ id: sessions.id, lastUsedAt: sessions.lastUsedAt, user: users })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-      .prepare('find_session');
+    this.sessionQuery = prepareQuery(database, (executor) =>
+      executor
+        .select({ id, lastUsedAt, freshUntil, hasSecondFactor, user: users })
+        .from(sessions)
+        .innerJoin(users, eq(users.id, sessions.userId))
+        .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+        .prepare('find_session'),
+    );
   }
 
-  async insertSession(session: typeof sessions.$inferInsert): Promise<void> {
+  async insertSession(session: SessionColumns): Promise<void> {
     await this.database.executor.insert(sessions).values(session);
   }
 
-  async findSession(tokenHash: string): Promise<(Session & { lastUsedAt: Date }) | undefined> {
+  async findSession(tokenHash: string): Promise<StoredSession | undefined> {
     const [session] = await this.sessionQuery.execute({ tokenHash });
     return session;
   }
 
-  async setLastUsedAt(sessionId: string, lastUsedAt: Date): Promise<void> {
-    await this.database.executor
-      .update(sessions)
-      .set({ lastUsedAt })
-      .where(eq(sessions.id, sessionId));
+  /** Lists the sessions of the user of `current`: that one, then the most recently used. */
+  listUserSessions(current: Session, lastUsedAfter: Date): Promise<SessionRow[]> {
+    return this.database.executor
+      .select()
+      .from(sessions)
+      .where(and(eq(sessions.userId, current.user.id), gt(sessions.lastUsedAt, lastUsedAfter)))
+      .orderBy(desc(eq(sessions.id, current.id)), desc(sessions.lastUsedAt))
+      .limit(MAX_LISTED_SESSION_COUNT);
   }
 
-  deleteSession(sessionId: string): Promise<void> {
-    return this.deleteSessions(eq(sessions.id, sessionId));
+  async updateSession(sessionId: string, changes: Partial<SessionColumns>): Promise<void> {
+    await this.database.executor.update(sessions).set(changes).where(eq(sessions.id, sessionId));
   }
 
-  deleteUserSessions(userId: string): Promise<void> {
+  async deleteSession(sessionId: string): Promise<void> {
+    await this.deleteSessions(eq(sessions.id, sessionId));
+  }
+
+  async deleteOtherSessions({ id, user }: Session): Promise<void> {
+    await this.deleteSessions(eq(sessions.userId, user.id), ne(sessions.id, id));
+  }
+
+  deleteUserSessions(userId: string): Promise<SessionRow[]> {
     return this.deleteSessions(eq(sessions.userId, userId));
   }
 
-  private async deleteSessions(condition: SQL): Promise<void> {
-    await this.database.executor.execute(sql`
-      with ended as (delete from ${sessions} where ${condition} returning id)
-      select pg_notify(${SESSION_ENDED_CHANNEL}, id::text) from ended`);
+  private deleteSessions(...conditions: SQL[]): Promise<SessionRow[]> {
+    return this.database.runInTransaction(async () => {
+      const { executor } = this.database;
+      const rows = await executor
+        .delete(sessions)
+        .where(and(...conditions))
+        .returning();
+      const ids = sql.param(rows.map((row) => row.id));
+      await executor.execute(
+        sql`select pg_notify(${SESSION_ENDED_CHANNEL}, id) from unnest(${ids}::text[]) as id`,
+      );
+      return rows;
+    });
   }
 }

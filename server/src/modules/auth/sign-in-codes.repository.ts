@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lt, lte, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
 import { type SignInCodeRow, signInCodes } from '../../database/schema/auth.js';
@@ -29,12 +29,15 @@ export class SignInCodesRepository {
     return rowCount === 1;
   }
 
-  /** Counts one guess in a single statement, so parallel guesses cannot exceed the limit. */
-  async incrementGuessCount(emailHmac: string): Promise<SignInCodeRow | undefined> {
+  /** Counts one guess in a single statement, unless the code has had `maxCount` already. */
+  async incrementGuessCount(
+    emailHmac: string,
+    maxCount: number,
+  ): Promise<SignInCodeRow | undefined> {
     const [code] = await this.database.executor
       .update(signInCodes)
       .set({ guessCount: sql`${signInCodes.guessCount} + 1` })
-      .where(eq(signInCodes.emailHmac, emailHmac))
+      .where(and(eq(signInCodes.emailHmac, emailHmac), lt(signInCodes.guessCount, maxCount)))
       .returning();
     return code;
   }

@@ -4,7 +4,9 @@ import { Database } from '../../database/database.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { AuditRepository } from '../audit/audit.repository.js';
 import { AuditService } from '../audit/audit.service.js';
+import { SessionsRepository } from '../auth/sessions.repository.js';
 import { UsersRepository } from '../users/users.repository.js';
+import { SecondFactorsRepository } from './second-factors.repository.js';
 
 export interface RoleChange {
   email: string;
@@ -19,6 +21,8 @@ export interface RoleChange {
 export class AgentRolesService {
   constructor(
     private readonly users: UsersRepository,
+    private readonly secondFactors: SecondFactorsRepository,
+    private readonly sessions: SessionsRepository,
     private readonly audit: AuditService,
     private readonly database: Database,
   ) {}
@@ -39,6 +43,22 @@ export class AgentRolesService {
     });
   }
 
+  /** Also ends the agent's sessions, in case their lost phone holds one. */
+  resetSecondFactor(email: string, reason: string | null): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      const { id: userId } = await this.getUserByEmail(email);
+      await this.users.lockUser(userId);
+      await this.secondFactors.deleteFactor(userId);
+      await this.sessions.deleteUserSessions(userId);
+      await this.audit.recordAction({
+        agentId: null,
+        action: 'reset_second_factor',
+        reason,
+        userId,
+      });
+    });
+  }
+
   /** The account must exist, so that a mistyped address never receives the role. */
   private async getUserByEmail(email: string): Promise<UserRow> {
     const user = await this.users.findUserByEmail(email);
@@ -53,5 +73,7 @@ export const AGENT_ROLES_PROVIDERS = [
   AgentRolesService,
   AuditRepository,
   AuditService,
+  SecondFactorsRepository,
+  SessionsRepository,
   UsersRepository,
 ];

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
 import { AuditModule } from '../audit/audit.module.js';
+import { AuthModule } from '../auth/auth.module.js';
 import { CancellationModule } from '../cancellation/cancellation.module.js';
 import { DisputesModule } from '../disputes/disputes.module.js';
 import { HandoverModule } from '../handover/handover.module.js';
@@ -24,10 +25,14 @@ import { ParcelActionsService } from './parcel-actions.service.js';
 import { RefusedOperationsController } from './refused-operations.controller.js';
 import { RefusedOperationsRepository } from './refused-operations.repository.js';
 import { RefusedOperationsService } from './refused-operations.service.js';
+import { SecondFactorController } from './second-factor.controller.js';
+import { SecondFactorService } from './second-factor.service.js';
+import { SecondFactorsRepository } from './second-factors.repository.js';
 
 @Module({
   imports: [
     AuditModule,
+    AuthModule,
     CancellationModule,
     DisputesModule,
     HandoverModule,
@@ -44,6 +49,7 @@ import { RefusedOperationsService } from './refused-operations.service.js';
     AgentUsersController,
     OverviewController,
     RefusedOperationsController,
+    SecondFactorController,
   ],
   providers: [
     AgentParcelsRepository,
@@ -55,6 +61,8 @@ import { RefusedOperationsService } from './refused-operations.service.js';
     ParcelActionsService,
     RefusedOperationsRepository,
     RefusedOperationsService,
+    SecondFactorService,
+    SecondFactorsRepository,
   ],
 })
 export class BackOfficeModule {}

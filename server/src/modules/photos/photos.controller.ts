@@ -11,7 +11,13 @@ import {
 import { ApiBody, ApiConsumes, ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 
 import { LimitedAs } from '../../common/concurrency.interceptor.js';
-import { CurrentUser, IdParam, Returns } from '../../common/route.decorators.js';
+import {
+  CurrentSession,
+  CurrentUser,
+  IdParam,
+  Returns,
+  type Session,
+} from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { throwUnreadable } from './encode-photo.js';
 import {
@@ -54,11 +60,11 @@ export class PhotosController {
   @ApiProduces('image/jpeg')
   @ApiOkResponse(BINARY_CONTENT)
   async getPhoto(
-    @CurrentUser() user: UserRow,
+    @CurrentSession() session: Session,
     @IdParam('photoId') photoId: string,
     @Query({ schema: photoQuerySchema }) query: PhotoQuery,
   ): Promise<StreamableFile> {
-    await this.photos.assertCanRead(user, photoId);
+    await this.photos.assertCanRead(session, photoId);
     return new StreamableFile(await this.photos.readPhoto(photoId, query.size), {
       type: 'image/jpeg',
     });

@@ -7,8 +7,8 @@ import { Clock } from '../../common/clock.js';
 import { ApiError, createNotFoundError } from '../../common/errors/api-error.js';
 import { describeError } from '../../common/errors/describe-error.js';
 import { type RateLimit, RateLimiter } from '../../common/rate-limiter.js';
+import { hasAgentAccess, type Session } from '../../common/route.decorators.js';
 import type { PhotoPurpose } from '../../database/schema/photos.js';
-import type { UserRow } from '../../database/schema/users.js';
 import { PhotoStorage } from '../../integrations/photo-storage/photo-storage.js';
 import { type JobQueue, JobsService } from '../jobs/jobs.service.js';
 import { encodePhoto } from './encode-photo.js';
@@ -81,10 +81,14 @@ export class PhotosService {
     }
   }
 
-  async assertCanRead(user: UserRow, photoId: string): Promise<void> {
+  async assertCanRead(session: Session, photoId: string): Promise<void> {
+    const { user } = session;
     const [photo] = await this.repository.findPhotos([photoId]);
     const isParty = photo?.ownerId === user.id || photo?.readerId === user.id;
-    if (!photo || !(isParty || user.isAgent || PURPOSES_VISIBLE_TO_ALL.includes(photo.purpose))) {
+    if (
+      !photo ||
+      !(isParty || hasAgentAccess(session) || PURPOSES_VISIBLE_TO_ALL.includes(photo.purpose))
+    ) {
       throw createNotFoundError('Photo', photoId);
     }
   }

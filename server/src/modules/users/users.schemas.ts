@@ -37,6 +37,7 @@ export const profileFormSchema = z
     phone: phoneSchema,
     photoId: idSchema.nullable().default(null),
     vehicle: vehicleSchema.nullable().optional().describe('Omit it to keep the current vehicle.'),
+    expectedVersion: z.int().optional().describe('The profileVersion that the user saw.'),
   })
   .meta({ id: 'ProfileForm' });
 export type ProfileForm = z.output<typeof profileFormSchema>;
@@ -83,6 +84,7 @@ export const accountSchema = publicUserSchema
     email: z.string().nullable(),
     phone: z.string().nullable(),
     companyId: z.string().nullable(),
+    profileVersion: z.int(),
     vehicle: vehicleSchema.nullable(),
     locale: localeSchema,
     isAgent: z.boolean(),

@@ -4,15 +4,18 @@ import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { Listeners } from '../../common/listeners.js';
 import type { Locale } from '../../common/locale.js';
+import { assertExpected } from '../../common/preconditions.js';
 import { computeHmac } from '../../common/secrets.js';
 import { ServerConfig } from '../../config/server-config.js';
 import { Database } from '../../database/database.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { BlocksRepository } from './blocks.repository.js';
-import { UsersRepository } from './users.repository.js';
+import { type UserColumns, UsersRepository } from './users.repository.js';
 import type { LocaleForm, ProfileForm, PublicProfile, VehicleForm } from './users.schemas.js';
 import { isProfileComplete, toPublicUser } from './users.views.js';
+
+const PROFILE_COLUMNS = ['displayName', 'phone', 'photoId', 'accountType', 'companyId'] as const;
 
 const ANONYMOUS_COLUMNS: Partial<Omit<UserRow, 'sequence'>> = {
   email: null,
@@ -31,6 +34,8 @@ const ANONYMOUS_COLUMNS: Partial<Omit<UserRow, 'sequence'>> = {
 export class UsersService {
   /** Emits each user who has just been suspended, reinstated or deleted. */
   readonly statusListeners = new Listeners<UserRow>();
+  /** Emits each user who has saved their profile, vehicle, language or e-mail. */
+  readonly accountListeners = new Listeners<UserRow>();
 
   constructor(
     private readonly repository: UsersRepository,
@@ -60,26 +65,42 @@ export class UsersService {
     return { ...toPublicUser(user), isBlocked: isCounterpartBlocked };
   }
 
-  updateProfile(userId: string, form: ProfileForm): Promise<UserRow> {
+  updateProfile(userId: string, { expectedVersion, ...form }: ProfileForm): Promise<UserRow> {
+    const companyId = form.accountType === 'professional' && form.companyId ? form.companyId : null;
+    const profile = { ...form, companyId };
     return this.database.runInTransaction(async () => {
-      const { photoId: previousPhotoId } = await this.lockExistingUser(userId);
-      if (previousPhotoId && previousPhotoId !== form.photoId) {
-        await this.photos.deletePhotos([previousPhotoId]);
+      const user = await this.lockExistingUser(userId);
+      const hasChanged = PROFILE_COLUMNS.some((column) => user[column] !== profile[column]);
+      if (hasChanged) {
+        assertExpected('profileVersion', expectedVersion, user.profileVersion);
+      }
+      if (user.photoId && user.photoId !== form.photoId) {
+        await this.photos.deletePhotos([user.photoId]);
       }
       await this.photos.attachPhotos(form.photoId ? [form.photoId] : [], {
         ownerId: userId,
         purpose: 'avatar',
       });
-      const companyId =
-        form.accountType === 'professional' && form.companyId ? form.companyId : null;
-      return this.repository.updateUser(userId, { ...form, companyId });
+      const profileVersion = user.profileVersion + (hasChanged ? 1 : 0);
+      return this.updateAccount(userId, { ...profile, profileVersion });
     });
+  }
+
+  /** The caller has proven that the user owns `email`. */
+  async setEmail(userId: string, email: string): Promise<UserRow> {
+    const isTaken =
+      (await this.repository.findUserByEmail(email)) !== undefined ||
+      (await this.repository.isEmailSuspended(computeHmac(this.config.hmacSecret, email)));
+    if (isTaken) {
+      throw new ApiError('email_taken', 'The email belongs to another account.');
+    }
+    return this.updateAccount(userId, { email });
   }
 
   updateSettings(userId: string, form: VehicleForm | LocaleForm): Promise<UserRow> {
     return this.database.runInTransaction(async () => {
       await this.lockExistingUser(userId);
-      return this.repository.updateUser(userId, form);
+      return this.updateAccount(userId, form);
     });
   }
 
@@ -120,6 +141,12 @@ export class UsersService {
     if (!isProfileComplete(user)) {
       throw new ApiError('profile_incomplete', `User ${userId} has no displayName or phone.`);
     }
+    return user;
+  }
+
+  private async updateAccount(userId: string, changes: Partial<UserColumns>): Promise<UserRow> {
+    const user = await this.repository.updateUser(userId, changes);
+    await this.accountListeners.emitEvent(user);
     return user;
   }
 }

@@ -25,12 +25,21 @@ export function isProfileComplete(user: UserRow): boolean {
   return user.displayName !== null && user.phone !== null;
 }
 
+/** Only deletion removes a user's e-mail. */
+export function getUserEmail(user: UserRow): string {
+  if (user.email === null) {
+    throw new Error(`User ${user.id} is deleted and has no email.`);
+  }
+  return user.email;
+}
+
 export function toAccount(user: UserRow): Account {
   return {
     ...toPublicUser(user),
     email: user.email,
     phone: user.phone,
     companyId: user.companyId,
+    profileVersion: user.profileVersion,
     vehicle: user.vehicle,
     locale: user.locale,
     isAgent: user.isAgent,

@@ -1,8 +1,9 @@
-import { Body, Controller, Get, Post, Put, Query } from '@nestjs/common';
+import { Body, Controller, Get, Post, Put, Query, UseGuards } from '@nestjs/common';
 
 import { type Page, type PageQuery, pageQuerySchema } from '../../common/pagination.js';
 import { CurrentUser, Returns, ReturnsNothing } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
+import { FreshSessionGuard } from '../auth/fresh-session.guard.js';
 import { PayoutAccountsService } from './payout-accounts.service.js';
 import { PayoutsService } from './payouts.service.js';
 import {
@@ -41,6 +42,7 @@ export class WalletController {
   }
 
   @Put('payout-account')
+  @UseGuards(FreshSessionGuard)
   @ReturnsNothing()
   setPayoutAccount(
     @CurrentUser() user: UserRow,
