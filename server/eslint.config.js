@@ -13,6 +13,7 @@ const MODULE_ORDER = [
     'addresses',
     'search',
     'alerts',
+    'invitations',
     'offers',
     'scheduling',
     'reminders',

@@ -14,6 +14,7 @@ import { DisputesModule } from './modules/disputes/disputes.module.js';
 import { DraftsModule } from './modules/drafts/drafts.module.js';
 import { EstimatesModule } from './modules/estimates/estimates.module.js';
 import { HandoverModule } from './modules/handover/handover.module.js';
+import { InvitationsModule } from './modules/invitations/invitations.module.js';
 import { HealthModule } from './modules/health/health.module.js';
 import { MarketplaceModule } from './modules/marketplace/marketplace.module.js';
 import { NotificationsModule } from './modules/notifications/notifications.module.js';
@@ -36,6 +37,7 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
   imports: [
     AccountDeletionModule,
     AlertsModule,
+    InvitationsModule,
     AuthModule,
     BackOfficeModule,
     CancellationModule,

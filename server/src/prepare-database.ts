@@ -2,6 +2,7 @@ import { applyMigrations } from './database/apply-migrations.js';
 import { Database } from './database/database.js';
 import { correctStoredAlerts } from './modules/alerts/correct-stored-alerts.js';
 import { correctStoredStops } from './modules/parcels/correct-stored-stops.js';
+import { routeStoredAlerts } from './modules/alerts/alert-routes.js';
 import { routeStoredParcels } from './modules/parcels/route-stored-parcels.js';
 import { GazetteerService } from './modules/places/gazetteer/gazetteer.service.js';
 import { RoutingRepository } from './modules/routing/routing.repository.js';
@@ -20,6 +21,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
     const routing = new RoutingService(new RoutingRepository(database));
     await routing.onModuleInit();
     await routeStoredParcels(database, routing);
+    await routeStoredAlerts(database, routing);
   } finally {
     await database.close();
   }

@@ -31,6 +31,11 @@ export const errors: Record<ErrorCode, string> = {
   outside_france: 'Hayon covers mainland France and Corsica. Choose a place there.',
   no_road: 'No road leads to this island. Choose its port on the mainland.',
   route_too_short: 'Choose two places at least 1 km apart.',
+  alert_exists: 'You already have an alert for this trip.',
+  driver_unavailable: 'This driver can no longer be invited for this parcel.',
+  invitation_limit_reached: "You've invited 10 drivers, the most for one parcel.",
+  driver_invitation_limit_reached:
+    'This driver has had many invitations today. Try again tomorrow.',
   alert_limit_reached: 'You have as many alerts as you can. Delete one to add another.',
   vehicle_missing: 'Add your vehicle first.',
   draft_limit_reached: 'You can keep up to 50 drafts. Delete one to save another.',

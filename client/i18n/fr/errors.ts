@@ -33,6 +33,11 @@ export const errors: typeof english.errors = {
   outside_france: 'Hayon couvre la France métropolitaine. Choisissez un lieu qui s’y trouve.',
   no_road: 'Aucune route ne mène à cette île. Choisissez son port sur le continent.',
   route_too_short: 'Choisissez deux lieux distants d’au moins 1 km.',
+  alert_exists: 'Vous avez déjà une alerte pour ce trajet.',
+  driver_unavailable: 'Ce conducteur ne peut plus être invité pour ce colis.',
+  invitation_limit_reached: 'Vous avez invité 10 conducteurs, le maximum pour un colis.',
+  driver_invitation_limit_reached:
+    'Ce conducteur a reçu beaucoup d’invitations aujourd’hui. Réessayez demain.',
   alert_limit_reached: 'Vous avez atteint le maximum d’alertes. Supprimez-en une pour continuer.',
   vehicle_missing: 'Ajoutez d’abord votre véhicule.',
   draft_limit_reached: 'Vous pouvez garder 50 brouillons. Supprimez-en un pour continuer.',

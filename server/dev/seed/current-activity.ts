@@ -121,7 +121,7 @@ async function seedAlerts(seeder: Seeder, driver: UserRow): Promise<void> {
     return { label, latitude, longitude };
   }
   for (const { towns, weekdays, ...settings } of DRIVER_ALERTS) {
-    await seeder.server.app.get(AlertsService).createAlert(driver.id, {
+    await seeder.server.app.get(AlertsService).createAlert(driver, {
       ...settings,
       weekdays: [...weekdays],
       origin: await locateTown(towns[0]),

@@ -11,3 +11,15 @@ export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
 export function listAdjacentPairs<Item>(items: Item[]): [Item, Item][] {
   return items.slice(1).map((item, index) => [getItem(items, index), item]);
 }
+
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}

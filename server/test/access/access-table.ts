@@ -80,7 +80,11 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   listAlerts: ['alert', 401, 200, 200, 200, 200],
   createAlert: ['accounts', 401, 200, 200, 200, 200],
   updateAlert: ['alert', 401, 404, 200, 404, 404],
-  deleteAlert: ['alert', 401, 404, 204, 404, 404],
+  deleteAlert: ['alert', 401, 204, 204, 204, 204],
+  listMatchingDrivers: ['invitable', 401, 403, 200, 403, 403],
+  inviteDriver: ['invitable', 401, 403, 204, 403, 403],
+  listInvitations: ['invited', 401, 200, 200, 200, 200],
+  dismissInvitation: ['invited', 401, 204, 204, 204, 204],
 
   // Offers
   createOffer: ['offered', 401, 200, 403, 409, 200],

@@ -78,6 +78,13 @@ async function createOffered() {
   return { ...accounts, ...parcel, codes, conversationId, stopName: 'drop' };
 }
 
+/** The stranger has a visible alert along the parcel's route. */
+async function createInvitable() {
+  const scenario = await createOffered();
+  await createAlert({ isVisibleToSenders: true }, scenario.stranger);
+  return scenario;
+}
+
 async function createReserved() {
   const scenario = await createOffered();
   await scenario.sender.post(`/offers/${scenario.offerId}/accept`).expect(200);
@@ -152,6 +159,13 @@ export const SCENARIO_FACTORIES = {
   alert: async () => {
     const scenario = await createAccounts();
     return { ...scenario, alertId: (await createAlert({}, scenario.sender)).alert.id };
+  },
+  invitable: createInvitable,
+  invited: async () => {
+    const scenario = await createInvitable();
+    const { sender, stranger, parcelId } = scenario;
+    await sender.post(`/parcels/${parcelId}/invitations`, { driverId: stranger.id }).expect(204);
+    return scenario;
   },
   draft: async () => {
     const scenario = { ...(await createAccounts()), draftId: randomUUID() };

@@ -99,6 +99,7 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   createAlert: buildAlertInput,
   updateAlert: buildAlertInput,
 
+  inviteDriver: ({ stranger }) => ({ body: { driverId: stranger.id } }),
   createOffer: () => ({ body: buildOffer() }),
   acceptOffer: () => ({ body: { expectedVersion: 1 } }),
   updateOffer: () => ({ body: buildOffer() }),

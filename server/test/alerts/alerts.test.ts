@@ -1,16 +1,18 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import {
   buildAlertForm,
+  clearParcelsAndAlerts,
   createAlert,
   getTown,
   listItemIds,
   publishParcelBetween,
 } from '../support/routes.js';
-import { useTestServer } from '../support/test-server.js';
+import { advanceClockTo, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
+beforeEach(clearParcelsAndAlerts);
 
 async function listAlerts(driver: TestUser) {
   return (await driver.get('/alerts').expect(200)).body;
@@ -25,21 +27,15 @@ describe('alerts', () => {
     expect(listItemIds(await listAlerts(driver))).toEqual([second.id, first.id]);
   });
 
-  it('states the corridor with its allowance for bends', async () => {
-    const { alert } = await createAlert({ corridorKm: 20 });
-
-    expect(alert.effectiveCorridorKm).toBe(30);
-  });
-
   it('counts the open parcels that match each alert', async () => {
-    await publishParcelBetween('macon', 'auxerre');
+    await publishParcelBetween('dijon', 'auxerre');
     const { driver } = await createAlert({ corridorKm: 5 });
-    await createAlert({ corridorKm: 20 }, driver);
+    await createAlert({ corridorKm: 50 }, driver);
 
     expect((await listAlerts(driver)).items).toMatchObject([{ matchCount: 1 }, { matchCount: 0 }]);
   });
 
-  it("counts only the parcels that start on an alert's weekdays", async () => {
+  it("counts only the parcels that are available on an alert's weekdays", async () => {
     const monday = '2027-03-15';
     await publishParcelBetween('macon', 'auxerre', { windowStart: monday, windowEnd: monday });
     const { driver } = await createAlert({ weekdays: [2] });
@@ -53,9 +49,7 @@ describe('alerts', () => {
 
     await driver.put(`/alerts/${alert.id}`, { ...alert, corridorKm: 10, weekdays: [5] });
 
-    expect((await listAlerts(driver)).items).toMatchObject([
-      { corridorKm: 10, effectiveCorridorKm: 15, weekdays: [5] },
-    ]);
+    expect((await listAlerts(driver)).items).toMatchObject([{ corridorKm: 10, weekdays: [5] }]);
   });
 
   it('deletes an alert', async () => {
@@ -66,15 +60,71 @@ describe('alerts', () => {
     expect((await listAlerts(driver)).items).toEqual([]);
   });
 
-  it.each(['put', 'delete'] as const)(
-    "answers 404 to %s on another user's alert",
-    async (method) => {
-      const { alert } = await createAlert();
-      const stranger = await createUser();
+  it("answers 404 to an edit of another user's alert", async () => {
+    const { alert } = await createAlert();
+    const stranger = await createUser();
 
-      expect((await stranger[method](`/alerts/${alert.id}`, alert)).status).toBe(404);
-    },
-  );
+    expect((await stranger.put(`/alerts/${alert.id}`, alert)).status).toBe(404);
+  });
+
+  it('keeps an alert that another user deletes', async () => {
+    const { driver, alert } = await createAlert();
+
+    await (await createUser()).delete(`/alerts/${alert.id}`);
+
+    expect(listItemIds(await listAlerts(driver))).toEqual([alert.id]);
+  });
+
+  it('refuses an edit that would duplicate another alert', async () => {
+    const { driver } = await createAlert({ weekdays: [1] });
+    const { alert } = await createAlert({ weekdays: [5] }, driver);
+
+    const { body } = await driver.put(`/alerts/${alert.id}`, { ...alert, weekdays: [1] });
+
+    expect(body.code).toBe('alert_exists');
+  });
+
+  it('keeps the settings that an edit omits', async () => {
+    const settings = {
+      stops: [await getTown('dijon')],
+      fitsVehicle: true,
+      isVisibleToSenders: true,
+    };
+    const { driver, alert } = await createAlert(settings);
+
+    const form = await buildAlertForm({ stops: undefined, active: false });
+    const { body } = await driver.put(`/alerts/${alert.id}`, form);
+
+    expect(body).toMatchObject(settings);
+  });
+
+  it('refuses a date that has passed', async () => {
+    const driver = await createUser();
+
+    const { body } = await driver.post('/alerts', await buildAlertForm({ date: '2027-03-07' }));
+
+    expect(body.fieldErrors).toEqual([{ field: 'date', code: 'date_in_past' }]);
+  });
+
+  it.each([
+    ['2027-03-12T23:59:00+01:00', 1],
+    ['2027-03-13T00:00:00+01:00', 0],
+  ])('at %s lists %i alert for 12 March', async (instant, expectedCount) => {
+    const { driver } = await createAlert({ date: '2027-03-12' });
+
+    await advanceClockTo(instant);
+
+    expect((await listAlerts(driver)).items).toHaveLength(expectedCount);
+  });
+
+  it('refuses a route that leaves France', async () => {
+    const driver = await createUser();
+    const destination = { label: 'Berlin', latitude: 52.52, longitude: 13.4 };
+
+    const { body } = await driver.post('/alerts', await buildAlertForm({ destination }));
+
+    expect(body.code).toBe('outside_france');
+  });
 
   it('returns the existing alert when the same trip is saved again', async () => {
     const { driver, alert: first } = await createAlert({ weekdays: [1, 5] });

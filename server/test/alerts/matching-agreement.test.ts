@@ -1,14 +1,16 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 
+import { listAdjacentPairs } from '../../src/common/arrays.js';
 import {
   measureDistanceKm,
   type PlanePoint,
   projectCoordinates,
 } from '../../src/common/coordinates.js';
 import type { ParcelRow } from '../../src/database/schema/parcels.js';
-import { AlertMatchingRepository } from '../../src/modules/alerts/alert-matching.repository.js';
-import type { AlertForm } from '../../src/modules/alerts/alerts.schemas.js';
+import { AlertMatchingService } from '../../src/modules/alerts/alert-matching.service.js';
+import { RoutingService } from '../../src/modules/routing/routing.service.js';
+import { getParcelEnds } from '../../src/modules/search/corridor.js';
 import { createPublishedParcel } from '../support/parcels.js';
 import {
   clearParcelsAndAlerts,
@@ -21,9 +23,6 @@ import { server, useTestServer } from '../support/test-server.js';
 
 useTestServer();
 
-/** 15 March 2027 is a Monday. */
-const DAY_BEFORE_MONDAY = 14;
-
 /** Uniform over the range, whereas `fc.double` mostly yields values near zero. */
 function createRangeArbitrary(min: number, max: number) {
   return fc
@@ -31,42 +30,41 @@ function createRangeArbitrary(min: number, max: number) {
     .map((step) => min + ((max - min) * step) / 1_000_000);
 }
 
-const alertArbitrary = fc
-  .record({
-    latitude: createRangeArbitrary(45.5, 47.5),
-    longitude: createRangeArbitrary(1, 4),
-    lengthDegrees: fc.oneof(createRangeArbitrary(0.02, 0.3), createRangeArbitrary(0.3, 2.5)),
-    bearing: createRangeArbitrary(0, 2 * Math.PI),
-    corridorKm: fc.integer({ min: 1, max: 50 }),
-    weekdays: fc.oneof(fc.constant<number[]>([]), fc.subarray([1, 2, 3, 4, 5, 6, 7])),
-  })
-  .map(({ latitude, longitude, lengthDegrees, bearing, corridorKm, weekdays }) => ({
-    origin: { label: 'Origin', latitude, longitude },
-    destination: {
-      label: 'Destination',
-      latitude: latitude + lengthDegrees * Math.cos(bearing),
-      longitude: longitude + lengthDegrees * Math.sin(bearing),
-    },
-    corridorKm,
-    weekdays,
-    active: true,
-  }));
-
-/** A point of the route, often one of its ends, displaced by a multiple of corridorKm. */
-const offsetArbitrary = fc.record({
-  fraction: fc.oneof(fc.constantFrom(0, 1), createRangeArbitrary(0, 1)),
-  x: createRangeArbitrary(-1.4, 1.4),
-  y: createRangeArbitrary(-1.4, 1.4),
+/** Inland, so that every waypoint is in France. */
+const waypointArbitrary = fc.record({
+  label: fc.constant('Waypoint'),
+  latitude: createRangeArbitrary(44.2, 49),
+  longitude: createRangeArbitrary(0.3, 5.3),
 });
 
-const parcelsArbitrary = fc.array(
-  fc.record({
-    pickup: offsetArbitrary,
-    drop: offsetArbitrary,
-    weekday: fc.integer({ min: 1, max: 7 }),
-  }),
-  { minLength: 20, maxLength: 20 },
-);
+const alertArbitrary = fc
+  .record({
+    origin: waypointArbitrary,
+    stops: fc.oneof(fc.constant([]), fc.array(waypointArbitrary, { maxLength: 3 })),
+    destination: waypointArbitrary,
+    corridorKm: fc.integer({ min: 1, max: 50 }),
+    isShort: fc.boolean(),
+  })
+  .map(({ origin, stops, destination, corridorKm, isShort }) => ({
+    origin,
+    stops: [...stops],
+    destination: isShort ? { ...origin, longitude: origin.longitude + 0.2 } : destination,
+    corridorKm,
+  }));
+
+/** A point of either line, often one of its ends, displaced by a multiple of corridorKm. */
+const offsetArbitrary = fc.record({
+  lineIndex: fc.constantFrom(0, 1),
+  fraction: fc.oneof(fc.constantFrom(0, 1), createRangeArbitrary(0, 1), createRangeArbitrary(0, 1)),
+  x: createRangeArbitrary(-1.2, 1.2),
+  y: createRangeArbitrary(-1.2, 1.2),
+});
+type Offset = typeof offsetArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+const parcelsArbitrary = fc.array(fc.tuple(offsetArbitrary, offsetArbitrary), {
+  minLength: 20,
+  maxLength: 20,
+});
 
 function interpolatePoint(start: PlanePoint, end: PlanePoint, fraction: number) {
   return {
@@ -75,87 +73,108 @@ function interpolatePoint(start: PlanePoint, end: PlanePoint, fraction: number) 
   };
 }
 
-function resolveOffset(alert: AlertForm, offset: { fraction: number; x: number; y: number }) {
-  const point = interpolatePoint(
-    projectCoordinates(alert.origin),
-    projectCoordinates(alert.destination),
-    offset.fraction,
-  );
-  return [point.xKm + offset.x * alert.corridorKm, point.yKm + offset.y * alert.corridorKm];
+function resolveOffset(lines: PlanePoint[][], corridorKm: number, offset: Offset) {
+  const segments = listAdjacentPairs(lines[offset.lineIndex]!);
+  const progress = offset.fraction * segments.length;
+  const index = Math.min(Math.floor(progress), segments.length - 1);
+  const point = interpolatePoint(...segments[index]!, progress - index);
+  return [point.xKm + offset.x * corridorKm, point.yKm + offset.y * corridorKm];
 }
 
-/** The matching rule from distances alone: it tries 5,001 points of the segment. */
-function matchesByBruteForce(alert: AlertForm, parcel: ParcelRow) {
-  const origin = projectCoordinates(alert.origin);
-  const destination = projectCoordinates(alert.destination);
-  const pickup = { xKm: parcel.pickupXKm, yKm: parcel.pickupYKm };
-  const drop = { xKm: parcel.dropXKm, yKm: parcel.dropYKm };
-  const lengthKm = measureDistanceKm(origin, destination);
-  const limitKm = alert.corridorKm + Math.min(alert.corridorKm / 2, 0.03 * lengthKm);
-  const samples = Array.from({ length: 5001 }, (_, index) =>
-    interpolatePoint(origin, destination, index / 5000),
-  );
-  const isNear = (point: PlanePoint) =>
-    samples.some((sample) => measureDistanceKm(sample, point) <= limitKm);
-  // Grows with a point's projection on the segment, from -1 at the origin to 1 at the destination.
-  const measureProgress = (point: PlanePoint) => {
-    const difference =
-      measureDistanceKm(origin, point) ** 2 - measureDistanceKm(destination, point) ** 2;
-    return Math.max(-1, Math.min(difference / lengthKm ** 2, 1));
-  };
-  const weekday = new Date(parcel.windowStart).getUTCDay() || 7;
-  return (
-    isNear(pickup) &&
-    isNear(drop) &&
-    measureProgress(drop) > measureProgress(pickup) &&
-    (alert.weekdays.length === 0 || alert.weekdays.includes(weekday))
-  );
+/** The nearest points of `line`, found from distances alone by the law of cosines. */
+function listNearestPoints(line: PlanePoint[], point: PlanePoint) {
+  let lineKm = 0;
+  const feet = listAdjacentPairs(line).map(([start, end]) => {
+    const lengthKm = measureDistanceKm(start, end);
+    const difference = measureDistanceKm(start, point) ** 2 - measureDistanceKm(end, point) ** 2;
+    const fraction = Math.max(0, Math.min((difference / lengthKm ** 2 + 1) / 2, 1));
+    const alongKm = lineKm + fraction * lengthKm;
+    lineKm += lengthKm;
+    return {
+      alongKm,
+      distanceKm: measureDistanceKm(interpolatePoint(start, end, fraction), point),
+    };
+  });
+  const minDistanceKm = Math.min(...feet.map(({ distanceKm }) => distanceKm));
+  return feet.filter(({ distanceKm }) => distanceKm < minDistanceKm + 1e-10);
 }
 
-async function listAlertedParcelIds(parcels: ParcelRow[]) {
-  const repository = server.app.get(AlertMatchingRepository);
-  const userIdLists = await Promise.all(
-    parcels.map((parcel) => repository.insertNewMatches(parcel)),
+function matchesByBruteForce(line: PlanePoint[], corridorKm: number, parcel: ParcelRow) {
+  const [pickupsKm, dropsKm] = Object.values(getParcelEnds(parcel)).map((point) =>
+    listNearestPoints(line, point)
+      .filter(({ distanceKm }) => distanceKm <= corridorKm)
+      .map(({ alongKm }) => alongKm),
   );
-  return parcels.filter((_, index) => userIdLists[index]!.length > 0).map((parcel) => parcel.id);
+  return Math.max(...dropsKm!) > Math.min(...pickupsKm!);
 }
 
-it('selects the same parcels by route search, alert matching and brute force', async () => {
+/** The ids of the parcels that each method matched, over every generated case. */
+const ids = { search: [], alert: [], straight: [], road: [] } as Record<
+  'search' | 'alert' | 'straight' | 'road',
+  string[]
+>;
+
+beforeAll(async () => {
   const { parcelId: templateId } = await createPublishedParcel();
-  let matchCount = 0;
-
-  const property = fc.asyncProperty(alertArbitrary, parcelsArbitrary, async (alert, cases) => {
+  const cases = fc.sample(fc.tuple(alertArbitrary, parcelsArbitrary), {
+    seed: 20270308,
+    numRuns: 50,
+  });
+  for (const [form, offsetPairs] of cases) {
     await clearParcelsAndAlerts();
-    const { driver } = await createAlert(alert);
+    const { driver, alert } = await createAlert(form);
+    const waypoints = [form.origin, ...form.stops, form.destination];
+    const straightLine = waypoints.map(projectCoordinates);
+    const roadLine = server.app
+      .get(RoutingService)
+      .getRoute(waypoints)
+      .path.map(projectCoordinates);
     const parcels = await insertParcelCopies(
       templateId,
-      cases.map(({ pickup, drop, weekday }) => {
-        const [pickupXKm, pickupYKm] = resolveOffset(alert, pickup);
-        const [dropXKm, dropYKm] = resolveOffset(alert, drop);
-        const day = `2027-03-${DAY_BEFORE_MONDAY + weekday}`;
-        return {
-          pickupXKm,
-          pickupYKm,
-          dropXKm,
-          dropYKm,
-          windowStart: day,
-          windowEnd: day,
-          status: 'published',
-        };
+      offsetPairs.map((offsets) => {
+        const [pickupXKm, pickupYKm, dropXKm, dropYKm] = offsets.flatMap((offset) =>
+          resolveOffset([straightLine, roadLine], form.corridorKm, offset),
+        );
+        return { pickupXKm, pickupYKm, dropXKm, dropYKm, status: 'published' };
       }),
     );
 
-    const expectedIds = parcels
-      .filter((parcel) => matchesByBruteForce(alert, parcel))
-      .map((parcel) => parcel.id);
-    const { body: results } = await driver.get('/search/route').query(toRouteQuery(alert));
+    const { body: results } = await driver
+      .get('/search/route')
+      .query(toRouteQuery(alert))
+      .expect(200);
+    ids.search.push(...listItemIds(results));
+    for (const parcel of parcels) {
+      const matching = server.app.get(AlertMatchingService);
+      if ((await matching.countAlertedDrivers({ ...parcel, ...getParcelEnds(parcel) })) > 0) {
+        ids.alert.push(parcel.id);
+      }
+      if (matchesByBruteForce(straightLine, form.corridorKm, parcel)) {
+        ids.straight.push(parcel.id);
+      }
+      if (matchesByBruteForce(roadLine, form.corridorKm, parcel)) {
+        ids.road.push(parcel.id);
+      }
+    }
+  }
+});
 
-    expect(new Set(listItemIds(results))).toEqual(new Set(expectedIds));
-    expect(await listAlertedParcelIds(parcels)).toEqual(expectedIds);
-    matchCount += expectedIds.length;
-  });
-  await fc.assert(property, { seed: 20270308, numRuns: 50, endOnFailure: true });
+it('finds by route search what brute force finds along either line', () => {
+  expect(new Set(ids.search)).toEqual(new Set([...ids.straight, ...ids.road]));
+});
 
-  // Guards against generators under which all three agree only by matching nothing.
-  expect(matchCount).toBeGreaterThan(100);
+it('matches with an alert what its route search finds', () => {
+  expect(new Set(ids.alert)).toEqual(new Set(ids.search));
+});
+
+it('finds every parcel along the straight segment', () => {
+  expect(ids.straight.filter((id) => !ids.search.includes(id))).toEqual([]);
+});
+
+// Guards against generators under which the methods agree only because one line decides.
+it.each([
+  ['straight', 'road'],
+  ['road', 'straight'],
+] as const)('generates parcels along the %s line and not the %s one', (line, otherLine) => {
+  expect(ids[line].filter((id) => !ids[otherLine].includes(id)).length).toBeGreaterThan(20);
 });

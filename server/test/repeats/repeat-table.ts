@@ -28,6 +28,8 @@ export const REPEAT_TABLE: Record<string, RepeatRule> = {
   declineOffer: 'state',
   deleteAccount: 'state',
   deleteAlert: 'state',
+  dismissInvitation: 'state',
+  inviteDriver: 'state',
   deleteDraft: 'state',
   deleteSavedAddress: 'state',
   editParcel: 'state',

@@ -1,9 +1,14 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { ParcelWritesRepository } from '../../src/modules/parcels/parcel-writes.repository.js';
-import { createBookedParcel, createPublishedParcel } from '../support/parcels.js';
+import {
+  createBookedParcel,
+  createPublishedParcel,
+  createReservedParcel,
+} from '../support/parcels.js';
 import {
   buildAlertForm,
+  CAR,
   clearParcelsAndAlerts,
   getTown,
   insertParcelCopies,
@@ -43,10 +48,6 @@ describe('route search', () => {
     await publishParcelBetween(pickup, drop);
 
     expect(await searchIds()).toEqual([]);
-  });
-
-  it('reports the corridor with its allowance for bends', async () => {
-    expect((await searchRoute()).effectiveCorridorKm).toBe(30);
   });
 
   it('returns positions rounded to 0.01°', async () => {
@@ -93,6 +94,24 @@ describe('route search visibility', () => {
     const { sender } = await createPublishedParcel();
 
     expect(await searchIds({}, sender)).toEqual([]);
+  });
+
+  it('marks a parcel that is held for a driver', async () => {
+    await createPublishedParcel();
+    await createReservedParcel();
+
+    expect((await searchRoute()).items).toMatchObject([
+      { isReserved: true },
+      { isReserved: false },
+    ]);
+  });
+
+  it('leaves out the parcel of a sender who has blocked the viewer', async () => {
+    const { sender } = await createPublishedParcel();
+    const driver = await createUser();
+    await sender.put(`/me/blocked-users/${driver.id}`);
+
+    expect(await searchIds({}, driver)).toEqual([]);
   });
 
   it('leaves out a booked parcel', async () => {
@@ -149,6 +168,33 @@ describe('route search filters and sorts', () => {
     const { parcelId } = await createPublishedParcel({ form: { lengthCm: 220 } });
 
     expect(await searchIds({ sizeClasses })).toEqual([parcelId]);
+  });
+
+  it.each([{ lengthCm: 151, heightCm: 10 }, { heightCm: 90 }, { weightKg: 201 }])(
+    'keeps a parcel that fits a car, and not one with %j',
+    async (form) => {
+      await createPublishedParcel({ form });
+      const { parcelId } = await createPublishedParcel();
+      const driver = await createUser({ vehicle: CAR });
+
+      expect(await searchIds({ fitsVehicle: true }, driver)).toEqual([parcelId]);
+    },
+  );
+
+  it('keeps the parcels that can be picked up on a weekday', async () => {
+    await createPublishedParcel({ form: { windowStart: '2027-03-13', windowEnd: '2027-03-18' } });
+    const { parcelId } = await createPublishedParcel({
+      form: { windowStart: '2027-03-13', windowEnd: '2027-03-19' },
+    });
+
+    expect(await searchIds({ weekdays: [5] })).toEqual([parcelId]);
+  });
+
+  it('leaves out a parcel whose only such weekday has passed', async () => {
+    await createPublishedParcel({ form: { windowStart: '2027-03-08', windowEnd: '2027-03-14' } });
+    server.clock.setTime(new Date('2027-03-13T09:00:00+01:00'));
+
+    expect(await searchIds({ weekdays: [5] })).toEqual([]);
   });
 
   it('keeps the parcels whose window includes the date', async () => {

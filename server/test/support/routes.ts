@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import type { Coordinates } from '../../src/common/coordinates.js';
 import { alerts } from '../../src/database/schema/alerts.js';
 import { type ParcelRow, parcels } from '../../src/database/schema/parcels.js';
 import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.js';
@@ -8,8 +9,23 @@ import { createPublishedParcel, PLACE_IDS } from './parcels.js';
 import { server } from './test-server.js';
 import { createUser, type TestUser } from './users.js';
 
-const TOWN_IDS = { ...PLACE_IDS, bordeaux: '33063', dijon: '21231', sens: '89387' };
-type TownName = keyof typeof TOWN_IDS;
+const TOWN_IDS = {
+  ...PLACE_IDS,
+  avignon: '84007',
+  barcelonnette: '04019',
+  bordeaux: '33063',
+  bourges: '18033',
+  carcassonne: '11069',
+  clermont: '63113',
+  dijon: '21231',
+  nice: '06088',
+  nimes: '30189',
+  paris16: '75116',
+  paris20: '75120',
+  sens: '89387',
+  toulouse: '31555',
+};
+export type TownName = keyof typeof TOWN_IDS;
 
 /** Returns the town's position in the gazetteer, as one end of a route. */
 export async function getTown(townName: TownName) {
@@ -54,6 +70,7 @@ export async function clearParcelsAndAlerts() {
 export async function buildAlertForm(changes: object = {}) {
   return {
     origin: await getTown('lyon'),
+    stops: [] as Coordinates[],
     destination: await getTown('paris'),
     corridorKm: 20,
     weekdays: [] as number[],
@@ -68,8 +85,18 @@ export async function createAlert(changes: object = {}, existingDriver?: TestUse
   return { driver, alert };
 }
 
+export const CAR = { type: 'car', maxLengthCm: 150, maxVolumeM3: 0.8, maxLoadKg: 200 } as const;
+
+/** A driver with a car, whom senders can find through an alert from Lyon to Paris. */
+export async function createVisibleDriver(changes: object = {}) {
+  const driver = await createUser({ displayName: 'Karim B.', vehicle: CAR });
+  await createAlert({ isVisibleToSenders: true, ...changes }, driver);
+  return driver;
+}
+
 export function toRouteQuery({
   origin,
+  stops,
   destination,
   corridorKm,
   weekdays,
@@ -79,6 +106,7 @@ export function toRouteQuery({
     originLongitude: origin.longitude,
     destinationLatitude: destination.latitude,
     destinationLongitude: destination.longitude,
+    stops: stops.map(({ latitude, longitude }) => `${latitude},${longitude}`),
     corridorKm,
     weekdays,
   };

@@ -34,6 +34,10 @@ export const ERROR_STATUSES = {
   outside_france: 400,
   no_road: 400,
   alert_limit_reached: 409,
+  alert_exists: 409,
+  driver_unavailable: 409,
+  invitation_limit_reached: 409,
+  driver_invitation_limit_reached: 409,
   vehicle_missing: 409,
 
   draft_limit_reached: 409,

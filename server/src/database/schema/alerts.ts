@@ -1,45 +1,37 @@
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
-  doublePrecision,
   index,
   integer,
   jsonb,
   pgTable,
   primaryKey,
+  text,
   uuid,
 } from 'drizzle-orm/pg-core';
 
 import type { Coordinates } from '../../common/coordinates.js';
+import { createLineColumn } from './binary-columns.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 import { createParcelIdColumn } from './parcels.js';
 import { createUserIdColumn } from './users.js';
 
-interface RouteEnd extends Coordinates {
+export interface RouteEnd extends Coordinates {
   label: string;
 }
 
-type BoundsColumns = Record<
-  'originXKm' | 'originYKm' | 'destinationXKm' | 'destinationYKm' | 'effectiveCorridorKm',
-  Column
->;
+/** What senders can learn of a route: the gazetteer's towns at its ends, and the drive between them. */
+export interface PublicRoute {
+  origin: RouteEnd;
+  destination: RouteEnd;
+  /** Null for a route with stops, which does not follow the road between the two towns. */
+  leg: StoredLeg | null;
+}
 
-/** The box around an alert's corridor. A query must use these expressions for the index to apply. */
-export function selectAlertBounds(
-  table: BoundsColumns,
-): Record<'minXKm' | 'maxXKm' | 'minYKm' | 'maxYKm', SQL> {
-  const { originXKm, originYKm, destinationXKm, destinationYKm, effectiveCorridorKm } = table;
-  const selectMin = (start: Column, end: Column): SQL =>
-    sql`(least(${start}, ${end}) - ${effectiveCorridorKm})`;
-  const selectMax = (start: Column, end: Column): SQL =>
-    sql`(greatest(${start}, ${end}) + ${effectiveCorridorKm})`;
-  return {
-    minXKm: selectMin(originXKm, destinationXKm),
-    maxXKm: selectMax(originXKm, destinationXKm),
-    minYKm: selectMin(originYKm, destinationYKm),
-    maxYKm: selectMax(originYKm, destinationYKm),
-  };
+interface StoredLeg {
+  distanceKm: number;
+  durationMinutes: number;
 }
 
 export const alerts = pgTable(
@@ -49,45 +41,43 @@ export const alerts = pgTable(
     sequence: createSequenceColumn(),
     userId: createUserIdColumn().notNull(),
     active: boolean().notNull(),
-    corridorKm: integer().notNull(),
-    /** The next ten columns are the `Corridor` that `origin`, `destination` and `corridorKm` imply. */
-    originXKm: doublePrecision('origin_x_km').notNull(),
-    originYKm: doublePrecision('origin_y_km').notNull(),
-    destinationXKm: doublePrecision('destination_x_km').notNull(),
-    destinationYKm: doublePrecision('destination_y_km').notNull(),
-    directionX: doublePrecision().notNull(),
-    directionY: doublePrecision().notNull(),
-    originAlongKm: doublePrecision().notNull(),
-    destinationAlongKm: doublePrecision().notNull(),
-    acrossKm: doublePrecision().notNull(),
-    effectiveCorridorKm: doublePrecision().notNull(),
-    weekdays: integer().array().notNull(),
     origin: jsonb().$type<RouteEnd>().notNull(),
+    stops: jsonb().$type<RouteEnd[]>().notNull().default([]),
     destination: jsonb().$type<RouteEnd>().notNull(),
+    corridorKm: integer().notNull(),
+    weekdays: integer().array().notNull(),
+    /** Set for a single trip, which has no `weekdays`. The alert is deleted after that day. */
+    date: date(),
+    fitsVehicle: boolean().notNull().default(false),
+    /** Null while the alert is hidden from senders. */
+    publicRoute: jsonb().$type<PublicRoute>(),
+    /** The next four columns are derived from the route, on the network of `networkVersion`. */
+    roadLine: createLineColumn()
+      .notNull()
+      .default(sql`''`),
+    straightLine: createLineColumn()
+      .notNull()
+      .default(sql`''`),
+    legs: jsonb().$type<StoredLeg[]>().notNull().default([]),
+    cellIds: integer().array().notNull().default([]),
+    networkVersion: text(),
+    /** 18:00 on the eve of the next driving day. Null when there is none, or the alert is paused. */
+    nextSummaryAt: createInstantColumn(),
+    /** When the last summary that covered this trip was pushed. */
+    lastSummaryAt: createInstantColumn(),
   },
   (table) => [
     index().on(table.userId, table.sequence),
-    // The first six columns narrow a matching; the others let it apply the rule without the table.
-    index('alerts_matching_index')
-      .on(
-        table.directionY,
-        table.directionX,
-        selectAlertBounds(table).minYKm,
-        selectAlertBounds(table).maxYKm,
-        selectAlertBounds(table).minXKm,
-        selectAlertBounds(table).maxXKm,
-        table.originXKm,
-        table.originYKm,
-        table.destinationXKm,
-        table.destinationYKm,
-        table.originAlongKm,
-        table.destinationAlongKm,
-        table.acrossKm,
-        table.effectiveCorridorKm,
-        table.userId,
-        table.weekdays,
-      )
+    index('alerts_cells_index')
+      .using('gin', table.cellIds)
       .where(sql`${table.active}`),
+    index('alerts_visible_index')
+      .on(table.sequence)
+      .where(sql`${table.publicRoute} is not null`),
+    index().on(table.nextSummaryAt, table.userId),
+    index()
+      .on(table.date)
+      .where(sql`${table.date} is not null`),
   ],
 );
 export type AlertRow = typeof alerts.$inferSelect;
@@ -98,12 +88,18 @@ export const pendingAlertMatchings = pgTable('pending_alert_matchings', {
   deadlineAt: createInstantColumn().notNull(),
 });
 
-/** The users whom a published parcel has matched, so that an edit does not notify them again. */
+/** When the terms of a published parcel last changed, which makes it new to the evening summary. */
+export const listingEdits = pgTable('listing_edits', {
+  parcelId: createParcelIdColumn().primaryKey(),
+  editedAt: createInstantColumn().notNull(),
+});
+
+/** The users who were pushed a published parcel, so that no edit or summary repeats it. */
 export const alertMatches = pgTable(
   'alert_matches',
   // No foreign keys: one parcel adds thousands of rows, which are deleted when it leaves the search.
   { parcelId: uuid().notNull(), userId: uuid().notNull() },
-  (table) => [primaryKey({ columns: [table.parcelId, table.userId] })],
+  (table) => [primaryKey({ columns: [table.parcelId, table.userId] }), index().on(table.userId)],
 );
 
 /** How many alert pushes each user was sent on `day`, the last day on which they had one. */

@@ -15,7 +15,9 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { selectCellId, selectHeading, selectReverseHeading } from '../grid.js';
+import { selectParcelCellId } from '../grid.js';
+import { selectSearchEntry } from '../search-entry.js';
+import { createBytesColumn } from './binary-columns.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 import type { DoorHours } from './door-hours.js';
 import type { ParcelItem } from './parcel-items.js';
@@ -100,6 +102,9 @@ export const parcels = pgTable(
     urgent: boolean().notNull(),
     suggestedPriceCents: integer().notNull(),
     coverLevelCents: integer().notNull(),
+    pickupCellId: integer().generatedAlwaysAs(selectParcelCellId('pickup')),
+    dropCellId: integer().generatedAlwaysAs(selectParcelCellId('drop')),
+    searchEntry: createBytesColumn().generatedAlwaysAs(selectSearchEntry()),
     /** Copies the sender's suspension, so that the search index needs no join. */
     isSenderSuspended: boolean().notNull().default(false),
     driverId: createUserIdColumn(),
@@ -124,23 +129,16 @@ export const parcels = pgTable(
       .on(table.sequence)
       .where(sql`${table.driverId} is not null`),
     index('parcels_title_search_index').using('gin', table.title.op('gin_trgm_ops')),
-    // The first five columns narrow a search; the others let it filter and sort without the table.
+    // The two cells narrow a search; the other columns spare it from reading the table.
     index('parcels_search_index')
       .on(
-        selectCellId(table.pickupXKm, table.pickupYKm),
-        table.dropYKm,
-        table.dropXKm,
-        selectHeading(table),
-        selectReverseHeading(table),
-        table.suggestedPriceCents,
-        table.distanceKm,
-        table.pickupYKm,
-        table.pickupXKm,
-        table.sequence,
-        table.senderId,
-        table.windowStart,
+        table.pickupCellId,
+        table.dropCellId,
         table.windowEnd,
+        table.windowStart,
         table.sizeClass,
+        table.senderId,
+        table.searchEntry,
       )
       .where(isListedParcel(table)),
     // A wide radius sorted by price reads from the highest price down, until its results are full.

@@ -8,6 +8,7 @@ import { savedAddresses } from '../../database/schema/addresses.js';
 import { alertMatches, alertPushCounts, alerts } from '../../database/schema/alerts.js';
 import { conversations } from '../../database/schema/chat.js';
 import { drafts } from '../../database/schema/drafts.js';
+import { invitations } from '../../database/schema/invitations.js';
 import { mutedNotificationGroups, notifications } from '../../database/schema/notifications.js';
 import { parcels, type Stop } from '../../database/schema/parcels.js';
 import { paymentOperations } from '../../database/schema/payments.js';
@@ -40,6 +41,7 @@ export class PersonalDataRepository {
     for (const table of PRIVATE_TABLES) {
       await executor.delete(table).where(eq(table.userId, userId));
     }
+    await executor.delete(invitations).where(eq(invitations.driverId, userId));
     await executor.delete(drafts).where(eq(drafts.senderId, userId));
     await executor
       .delete(userBlocks)

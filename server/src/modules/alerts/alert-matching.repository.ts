@@ -1,20 +1,31 @@
 import { Injectable } from '@nestjs/common';
-import { and, countDistinct, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { getISODay, parseISO } from 'date-fns';
+import { and, between, eq, gte, isNull, lte, or, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '../../common/calendar.js';
-import { Database, getOnlyRow } from '../../database/database.js';
+import { Database } from '../../database/database.js';
 import {
   alertMatches,
-  alertPushCounts,
   alerts,
+  listingEdits,
   pendingAlertMatchings,
 } from '../../database/schema/alerts.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
-import { isAlongCorridor, type ParcelEnds, startsOnWeekday } from '../search/corridor-rule.js';
+import type { Vehicle } from '../../database/schema/users.js';
+import type { ParcelSize } from '../parcels/rules/item-size.js';
+import type { RouteCorridor } from '../search/corridor.js';
+import type { ParcelEnds } from '../search/corridor-rule.js';
 import { canInteractWith } from '../users/interaction-conditions.js';
-import { isCandidateAlert } from './alert-candidates.js';
+import { CORRIDOR_COLUMNS, isCandidateAlert, REQUIRED_VEHICLE } from './alert-conditions.js';
 
-type MatchedParcel = ParcelEnds & Pick<ParcelRow, 'senderId' | 'windowStart'>;
+export type MatchedParcel = ParcelEnds &
+  ParcelSize &
+  Pick<ParcelRow, 'senderId' | 'windowStart' | 'windowEnd'>;
+
+export interface CandidateAlert extends RouteCorridor {
+  userId: string;
+  vehicle: Vehicle | null;
+}
 
 @Injectable()
 export class AlertMatchingRepository {
@@ -43,64 +54,43 @@ export class AlertMatchingRepository {
     return rows.map((row) => row.parcelId);
   }
 
-  async countMatchingUsers(parcel: MatchedParcel): Promise<number> {
-    const rows = await this.database.executor
-      .select({ userCount: countDistinct(alerts.userId) })
-      .from(alerts)
-      .where(this.matchesParcel(parcel));
-    return getOnlyRow(rows).userCount;
-  }
-
-  /** Records the users with a matching alert, and returns those who were not yet recorded. */
-  async insertNewMatches(parcel: ParcelRow): Promise<string[]> {
-    const matches = this.database.executor
-      .selectDistinct({ parcelId: sql`${parcel.id}::uuid`.as('parcel_id'), userId: alerts.userId })
-      .from(alerts)
-      .where(this.matchesParcel(parcel));
-    const rows = await this.database.executor
-      .insert(alertMatches)
-      .select(matches)
-      .onConflictDoNothing()
-      .returning({ userId: alertMatches.userId });
-    return rows.map((row) => row.userId);
-  }
-
-  async deleteMatches(parcelId: string): Promise<void> {
-    await this.database.executor.delete(alertMatches).where(eq(alertMatches.parcelId, parcelId));
-  }
-
-  /**
-   * Counts one push for each user who is under `dailyLimit`, and returns those users. Rows are
-   * locked in the order of their ids, so concurrent matchings wait rather than deadlock.
-   */
-  async reservePushes(
-    userIds: string[],
-    today: CalendarDate,
-    dailyLimit: number,
-  ): Promise<string[]> {
-    const { day, pushCount, userId } = alertPushCounts;
-    const countToday = sql`case when ${day} < ${today} then 0 else ${pushCount} end`;
-    const rows = await this.database.executor
-      .insert(alertPushCounts)
-      .select(
-        sql`select id, ${today}::date, 1 from unnest(${sql.param(userIds)}::uuid[]) as id order by id`,
-      )
-      .onConflictDoUpdate({
-        target: userId,
-        set: { day: sql`greatest(${day}, ${today})`, pushCount: sql`${countToday} + 1` },
-        setWhere: sql`${countToday} < ${dailyLimit}`,
-      })
-      .returning({ userId });
-    return rows.map((row) => row.userId);
-  }
-
-  private matchesParcel(parcel: MatchedParcel): SQL | undefined {
-    return and(
-      eq(alerts.active, true),
-      isCandidateAlert(parcel),
-      isAlongCorridor(alerts, parcel),
-      startsOnWeekday(alerts.weekdays, parcel.windowStart),
-      canInteractWith(parcel.senderId, alerts.userId),
+  /** A weekly alert needs the window to start on one of its days; a dated one, to include its date. */
+  listCandidateAlerts(parcel: MatchedParcel, today: CalendarDate): Promise<CandidateAlert[]> {
+    const { userId, legs, weekdays, date } = alerts;
+    const startWeekday = getISODay(parseISO(parcel.windowStart));
+    const matchesDays = or(
+      and(isNull(date), sql`(cardinality(${weekdays}) = 0 or ${startWeekday} = any(${weekdays}))`),
+      and(between(date, parcel.windowStart, parcel.windowEnd), gte(date, today)),
     );
+    return this.database.executor
+      .select({ ...CORRIDOR_COLUMNS, legs, userId, vehicle: REQUIRED_VEHICLE })
+      .from(alerts)
+      .where(and(isCandidateAlert(parcel), matchesDays, canInteractWith(parcel.senderId, userId)));
+  }
+
+  async listNotifiedUserIds(parcelId: string): Promise<string[]> {
+    const rows = await this.database.executor
+      .select({ userId: alertMatches.userId })
+      .from(alertMatches)
+      .where(eq(alertMatches.parcelId, parcelId));
+    return rows.map((row) => row.userId);
+  }
+
+  async insertMatches(parcelId: string, userIds: string[]): Promise<void> {
+    await this.database.executor
+      .insert(alertMatches)
+      .select(sql`select ${parcelId}::uuid, unnest(${sql.param(userIds)}::uuid[])`);
+  }
+
+  async saveListingEdit(parcelId: string, editedAt: Date): Promise<void> {
+    await this.database.executor
+      .insert(listingEdits)
+      .values({ parcelId, editedAt })
+      .onConflictDoUpdate({ target: listingEdits.parcelId, set: { editedAt } });
+  }
+
+  async deleteListingRecords(parcelId: string): Promise<void> {
+    await this.database.executor.delete(alertMatches).where(eq(alertMatches.parcelId, parcelId));
+    await this.database.executor.delete(listingEdits).where(eq(listingEdits.parcelId, parcelId));
   }
 }

@@ -1,9 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addSeconds } from 'date-fns';
 
-import { type CalendarDate, toCalendarDate } from '../../common/calendar.js';
+import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import type { PlanePoint } from '../../common/coordinates.js';
 import { Database } from '../../database/database.js';
 import { DeadlinesService } from '../jobs/deadlines.service.js';
 import { type JobQueue, JobsService } from '../jobs/jobs.service.js';
@@ -11,71 +10,77 @@ import { NotificationsService } from '../notifications/notifications.service.js'
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { PostingService } from '../parcels/posting.service.js';
-import { AlertMatchingRepository } from './alert-matching.repository.js';
+import { canCarryItem } from '../parcels/rules/item-size.js';
+import type { Leg } from '../routing/network/link-cost.js';
+import { getParcelEnds } from '../search/corridor.js';
+import { isAlongCorridor, type ParcelEnds } from '../search/corridor-rule.js';
+import { DetoursService } from '../search/detours.service.js';
+import {
+  AlertMatchingRepository,
+  type CandidateAlert,
+  type MatchedParcel,
+} from './alert-matching.repository.js';
+import { AlertPushQuotaRepository } from './alert-push-quota.repository.js';
 import { createAlertMatchNotification } from './alerts.notifications.js';
 
-interface PlannedParcel {
-  pickup: PlanePoint;
-  drop: PlanePoint;
-  windowStart: CalendarDate;
-  excludedUserId: string;
-}
-
-const DAILY_PUSH_LIMIT = 10;
 const MATCHING_TIMEOUT_SECONDS = 30;
 
+/** Pushes a parcel to the drivers whose alerts match it, when it is published or edited. */
 @Injectable()
 export class AlertMatchingService implements OnModuleInit {
-  private readonly matchings: JobQueue<{ parcelId: string }>;
+  private readonly matchingQueue: JobQueue<{ parcelId: string }>;
 
   constructor(
     private readonly repository: AlertMatchingRepository,
+    private readonly pushQuota: AlertPushQuotaRepository,
     private readonly parcels: ParcelsRepository,
-    private readonly notifications: NotificationsService,
-    private readonly database: Database,
-    private readonly clock: Clock,
     private readonly parcelStatus: ParcelStatusService,
     private readonly posting: PostingService,
+    private readonly detours: DetoursService,
+    private readonly notifications: NotificationsService,
+    private readonly deadlines: DeadlinesService,
+    private readonly database: Database,
+    private readonly clock: Clock,
     jobs: JobsService,
-    deadlines: DeadlinesService,
   ) {
-    this.matchings = jobs.createQueue({
+    this.matchingQueue = jobs.createQueue({
       name: 'match_alerts',
       handleJob: ({ parcelId }) => this.matchParcel(parcelId),
-    });
-    deadlines.registerDeadline({
-      name: 'alert_matching',
-      findOverdueIds: (now) => repository.findOverdueParcelIds(now),
-      processOverdue: (parcelId) => this.matchParcel(parcelId),
     });
   }
 
   onModuleInit(): void {
-    this.posting.termsChangeListeners.addListener((parcel) => this.enqueueMatching(parcel.id));
+    this.deadlines.registerDeadline({
+      name: 'alert_matching',
+      findOverdueIds: (now) => this.repository.findOverdueParcelIds(now),
+      processOverdue: (parcelId) => this.matchParcel(parcelId),
+    });
+    this.posting.termsChangeListeners.addListener(async (parcel) => {
+      await this.repository.saveListingEdit(parcel.id, this.clock.now());
+      await this.enqueueMatching(parcel.id);
+    });
     this.parcelStatus.transitionListeners.addListener(async ({ event }) => {
       if (event.status === 'published') {
         await this.enqueueMatching(event.parcelId);
       } else if (event.previousStatus === 'published') {
-        await this.repository.deleteMatches(event.parcelId);
+        await this.repository.deleteListingRecords(event.parcelId);
       }
     });
   }
 
   /** Counts the drivers whose alerts a parcel would match if it were published. */
-  countAlertedDrivers({
-    pickup,
-    drop,
-    windowStart,
-    excludedUserId,
-  }: PlannedParcel): Promise<number> {
-    return this.repository.countMatchingUsers({
-      pickupXKm: pickup.xKm,
-      pickupYKm: pickup.yKm,
-      dropXKm: drop.xKm,
-      dropYKm: drop.yKm,
-      windowStart,
-      senderId: excludedUserId,
-    });
+  async countAlertedDrivers(parcel: MatchedParcel): Promise<number> {
+    const alerts = await this.listMatchingAlerts(parcel);
+    return new Set(alerts.map((alert) => alert.userId)).size;
+  }
+
+  private async listMatchingAlerts(parcel: MatchedParcel): Promise<CandidateAlert[]> {
+    const today = toCalendarDate(this.clock.now());
+    const candidates = await this.repository.listCandidateAlerts(parcel, today);
+    return candidates.filter(
+      (alert) =>
+        isAlongCorridor(alert, parcel) && (!alert.vehicle || canCarryItem(alert.vehicle, parcel)),
+    );
   }
 
   private async enqueueMatching(parcelId: string): Promise<void> {
@@ -83,7 +88,7 @@ export class AlertMatchingService implements OnModuleInit {
       parcelId,
       addSeconds(this.clock.now(), MATCHING_TIMEOUT_SECONDS),
     );
-    await this.matchings.enqueueJobs([{ parcelId }]);
+    await this.matchingQueue.enqueueJobs([{ parcelId }]);
   }
 
   /** One transaction reserves the daily quota and enqueues the pushes, so a repeat sends nothing. */
@@ -97,12 +102,37 @@ export class AlertMatchingService implements OnModuleInit {
       if (parcel.status !== 'published' || parcel.isSenderSuspended || parcel.windowEnd < today) {
         return;
       }
-      const matchedUserIds = await this.repository.insertNewMatches(parcel);
-      const userIds = await this.repository.reservePushes(matchedUserIds, today, DAILY_PUSH_LIMIT);
-      const notification = createAlertMatchNotification(parcel);
+      const ends = getParcelEnds(parcel);
+      const alerts = await this.listMatchingAlerts({ ...parcel, ...ends });
+      const notifiedUserIds = new Set(await this.repository.listNotifiedUserIds(parcelId));
+      const recipientIds = await this.pushQuota.reservePushes(
+        alerts.map((alert) => alert.userId).filter((userId) => !notifiedUserIds.has(userId)),
+        today,
+      );
+      await this.repository.insertMatches(parcelId, [...recipientIds]);
+      const detoursByUserId = this.computeShortestDetours(
+        ends,
+        alerts.filter((alert) => recipientIds.has(alert.userId)),
+      );
       await this.notifications.sendNotifications(
-        userIds.map((userId) => ({ ...notification, userId })),
+        [...detoursByUserId].map(([userId, detour]) =>
+          createAlertMatchNotification(userId, parcel, detour),
+        ),
       );
     });
+  }
+
+  private computeShortestDetours(parcel: ParcelEnds, alerts: CandidateAlert[]): Map<string, Leg> {
+    const computeDetour = this.detours.createParcelCalculator(parcel);
+    const detoursByUserId = new Map<string, Leg>();
+    for (const alert of alerts) {
+      const detour = computeDetour(alert);
+      if (
+        detour.durationMinutes < (detoursByUserId.get(alert.userId)?.durationMinutes ?? Infinity)
+      ) {
+        detoursByUserId.set(alert.userId, detour);
+      }
+    }
+    return detoursByUserId;
   }
 }

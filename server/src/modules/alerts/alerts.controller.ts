@@ -20,7 +20,7 @@ export class AlertsController {
   @Get()
   @Returns(alertPageSchema)
   async listAlerts(@CurrentUser() user: UserRow): Promise<Page<Alert>> {
-    return { items: await this.alerts.listAlerts(user.id), nextCursor: null };
+    return { items: await this.alerts.listAlerts(user), nextCursor: null };
   }
 
   @Post()
@@ -29,7 +29,7 @@ export class AlertsController {
     @CurrentUser() user: UserRow,
     @Body({ schema: alertFormSchema }) form: AlertForm,
   ): Promise<Alert> {
-    return this.alerts.createAlert(user.id, form);
+    return this.alerts.createAlert(user, form);
   }
 
   @Put(':alertId')
@@ -39,7 +39,7 @@ export class AlertsController {
     @IdParam('alertId') alertId: string,
     @Body({ schema: alertFormSchema }) form: AlertForm,
   ): Promise<Alert> {
-    return this.alerts.updateAlert(user.id, alertId, form);
+    return this.alerts.updateAlert(user, alertId, form);
   }
 
   @Delete(':alertId')

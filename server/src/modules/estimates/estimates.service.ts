@@ -41,10 +41,13 @@ export class EstimatesService {
         urgent,
       }),
       alertedDriverCount: await this.alertMatching.countAlertedDrivers({
+        ...query,
         pickup,
         drop,
-        windowStart: query.windowStart,
-        excludedUserId: senderId,
+        senderId,
+        windowEnd: query.windowStart,
+        volumeM3: getVolumeM3(query),
+        weightKg: 0,
       }),
     };
   }

@@ -8,6 +8,7 @@ export type AppPath =
   | `route-sheets/${string}`
   | `conversations/${string}`
   | `tickets/${string}`
+  | 'alerts'
   | 'wallet';
 
 /** Each module builds its own in a `*.notifications.ts` file. */

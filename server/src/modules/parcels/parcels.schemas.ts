@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { calendarDateSchema, timestampSchema } from '../../common/field-schemas.js';
 import { pageQuerySchema } from '../../common/pagination.js';
 import { actorRoleEnum, parcelStatusEnum, sizeClassEnum } from '../../database/schema/parcels.js';
+import { coordinatesSchema } from '../routing/routing.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 import { itemPresetSchema } from './parcel-form.schemas.js';
 import { PARCEL_ACTIONS, PARTY_ROLES, VIEWER_ROLES } from './rules/allowed-actions.js';
@@ -108,6 +109,8 @@ export const parcelDetailSchema = parcelListingSchema
   .extend({
     pickup: publicStopSchema,
     drop: publicStopSchema,
+    pickupPosition: coordinatesSchema,
+    dropPosition: coordinatesSchema,
     sender: publicUserSchema,
     viewerRole: z.enum(VIEWER_ROLES).meta({ id: 'ViewerRole' }),
     isSenderBlocked: z.boolean().describe('The viewer has blocked the sender.'),

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../../common/calendar.js';
+import { roundCoordinates } from '../../common/coordinates.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { toPublicUser } from '../users/users.views.js';
@@ -8,8 +9,9 @@ import { getViewerRole, listAllowedActions } from './rules/allowed-actions.js';
 import { canCarryItem, countItems } from './rules/item-size.js';
 import { formatReference } from './rules/reference.js';
 import { CO2_SAVED_PER_DELIVERY_KG } from './rules/transitions.js';
+import type { SummaryRow } from './summary-columns.js';
 
-export function toParcelSummary(parcel: ParcelRow): ParcelSummary {
+export function toParcelSummary(parcel: SummaryRow): ParcelSummary {
   return {
     id: parcel.id,
     reference: formatReference(parcel),
@@ -58,6 +60,8 @@ export function toParcelDetail(
     // The response schema keeps only the public fields of each stop.
     pickup: parcel.pickup,
     drop: parcel.drop,
+    pickupPosition: roundCoordinates(parcel.pickup),
+    dropPosition: roundCoordinates(parcel.drop),
     sender: toPublicUser(sender),
     viewerRole: getViewerRole(parcel, viewer.id),
     isSenderBlocked: viewedParcel.relationship.isCounterpartBlocked,

@@ -91,7 +91,7 @@ export class RoutingService implements OnModuleInit {
     return this.graph.roads;
   }
 
-  private assertReachable(waypoints: Coordinates[]): void {
+  assertReachable(waypoints: Coordinates[]): void {
     waypoints.forEach((waypoint, index) => {
       const errorCode = this.findAccessError(waypoint);
       if (errorCode) {

@@ -1,98 +1,92 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { PlanePoint } from '../../common/coordinates.js';
 
-import type { ParcelRow } from '../../database/schema/parcels.js';
-import type { Corridor } from './corridor.js';
+/* The one matching rule, for searches, alerts, estimates and the planner. */
 
-/*
- * The one matching rule. A route search passes a corridor's values and the columns of `parcels`;
- * alert matching passes the columns of `alerts` and a parcel's values.
+/** The points within `corridorKm` of either line, in Lambert-93 kilometres. */
+export interface Corridor {
+  roadLine: PlanePoint[];
+  /** The origin, the stops and the destination. */
+  straightLine: PlanePoint[];
+  corridorKm: number;
+}
+
+export interface ParcelEnds {
+  pickup: PlanePoint;
+  drop: PlanePoint;
+}
+
+/**
+ * Where a line is nearest to a point, as a segment's index plus a fraction of that segment. The two
+ * differ when the line doubles back on itself, as it can after a stop.
  */
-
-export type ParcelEnds = Pick<ParcelRow, 'pickupXKm' | 'pickupYKm' | 'dropXKm' | 'dropYKm'>;
-
-type Operand = number | SQLWrapper;
-/** Each value is given either as itself or as a column. */
-export type Operands<Values> = { [Key in keyof Values]: Values[Key] | SQLWrapper };
-
-interface Vector {
-  x: SQL;
-  y: SQL;
+interface Projection {
+  firstProgress: number;
+  lastProgress: number;
 }
 
-/** Both ends lie in the corridor, and the drop-off is further along the route than the pickup. */
-export function isAlongCorridor(corridor: Operands<Corridor>, parcel: Operands<ParcelEnds>): SQL {
-  const { origin, destination, pickup, drop } = toStops(corridor, parcel);
-  const direction = toVector(corridor.directionX, corridor.directionY);
-  const originAlong = toFloat(corridor.originAlongKm);
-  const destinationAlong = toFloat(corridor.destinationAlongKm);
-  const maxDistance = toFloat(corridor.effectiveCorridorKm);
+/** Squared distances that differ by less, in km², differ only by rounding. */
+const TOLERANCE = 1e-9;
 
-  const projectAlong = ({ x, y }: Vector): SQL =>
-    sql`(${x} * ${direction.x} + ${y} * ${direction.y})`;
-  const projectAcross = ({ x, y }: Vector): SQL =>
-    sql`(${x} * ${direction.y} - ${y} * ${direction.x})`;
-  const isNearLine = (point: Vector): SQL =>
-    sql`abs(${projectAcross(point)} - ${toFloat(corridor.acrossKm)}) <= ${maxDistance}`;
-  const isNearEnd = (point: Vector, end: Vector): SQL =>
-    sql`${selectDistanceKm(point, end)} <= ${maxDistance}`;
-
-  // A point beyond an end of the segment projects onto that end, and its distance is measured from it.
-  return sql`(
-    ${isNearLine(drop)} and ${isNearLine(pickup)}
-    and least(${projectAlong(drop)}, ${destinationAlong})
-      > greatest(${projectAlong(pickup)}, ${originAlong})
-    and (${projectAlong(pickup)} >= ${originAlong} or ${isNearEnd(pickup, origin)})
-    and (${projectAlong(drop)} <= ${destinationAlong} or ${isNearEnd(drop, destination)})
-  )`;
+/** Both ends lie within `corridorKm` of the same line, and the drop-off is further along it. */
+export function isAlongCorridor(corridor: Corridor, parcel: ParcelEnds): boolean {
+  return (
+    isAlongLine(corridor.straightLine, corridor.corridorKm, parcel) ||
+    isAlongLine(corridor.roadLine, corridor.corridorKm, parcel)
+  );
 }
 
-/** `weekdays` holds ISO numbers, and is empty for every day. */
-export function startsOnWeekday(
-  weekdays: number[] | SQLWrapper,
-  windowStart: string | SQLWrapper,
-): SQL {
-  const weekdayArray = toIntegerArray(weekdays);
-  return sql`(cardinality(${weekdayArray}) = 0 or date_part('isodow', ${windowStart}::date)::integer = any(${weekdayArray}))`;
+function isAlongLine(line: PlanePoint[], corridorKm: number, parcel: ParcelEnds): boolean {
+  const pickup = projectOntoLine(parcel.pickup, line, corridorKm);
+  if (!pickup) {
+    return false;
+  }
+  const drop = projectOntoLine(parcel.drop, line, corridorKm);
+  return drop !== undefined && drop.lastProgress > pickup.firstProgress;
 }
 
-/** Origin → pickup → drop-off → destination, less origin → destination, in straight lines. */
-export function selectDetourKm(
-  corridor: Corridor,
-  parcel: Operands<ParcelEnds & Pick<ParcelRow, 'distanceKm'>>,
-): SQL<number> {
-  const { origin, destination, pickup, drop } = toStops(corridor, parcel);
-  const legs = [
-    selectDistanceKm(origin, pickup),
-    toFloat(parcel.distanceKm),
-    selectDistanceKm(drop, destination),
-  ];
-  return sql`${sql.join(legs, sql` + `)} - ${toFloat(corridor.destinationAlongKm - corridor.originAlongKm)}`;
+/** Returns undefined when `point` is more than `maxDistanceKm` from `line`. */
+function projectOntoLine(
+  point: PlanePoint,
+  line: PlanePoint[],
+  maxDistanceKm: number,
+): Projection | undefined {
+  let minSquaredDistance = Infinity;
+  let firstProgress = 0;
+  let lastProgress = 0;
+  for (let index = 0; index < line.length - 1; index += 1) {
+    const start = line[index] as PlanePoint;
+    const end = line[index + 1] as PlanePoint;
+    const { fraction, squaredDistance } = projectOntoSegment(point, start, end);
+    if (squaredDistance < minSquaredDistance - TOLERANCE) {
+      minSquaredDistance = squaredDistance;
+      firstProgress = index + fraction;
+    }
+    if (squaredDistance < minSquaredDistance + TOLERANCE) {
+      lastProgress = index + fraction;
+    }
+  }
+  return minSquaredDistance <= maxDistanceKm * maxDistanceKm
+    ? { firstProgress, lastProgress }
+    : undefined;
 }
 
-export function selectDistanceKm(start: Vector, end: Vector): SQL<number> {
-  return sql`(point(${start.x}, ${start.y}) <-> point(${end.x}, ${end.y}))`;
-}
-
-export function toVector(x: Operand, y: Operand): Vector {
-  return { x: toFloat(x), y: toFloat(y) };
-}
-
-export function toIntegerArray(operand: number[] | SQLWrapper): SQL {
-  return sql`${Array.isArray(operand) ? `{${operand.join()}}` : operand}::integer[]`;
-}
-
-function toStops(
-  corridor: Operands<Corridor>,
-  parcel: Operands<ParcelEnds>,
-): Record<'origin' | 'pickup' | 'drop' | 'destination', Vector> {
-  return {
-    origin: toVector(corridor.originXKm, corridor.originYKm),
-    pickup: toVector(parcel.pickupXKm, parcel.pickupYKm),
-    drop: toVector(parcel.dropXKm, parcel.dropYKm),
-    destination: toVector(corridor.destinationXKm, corridor.destinationYKm),
-  };
-}
-
-function toFloat(operand: Operand): SQL {
-  return sql`${operand}::float8`;
+/** Finds the point of the segment that is nearest to `point`. */
+export function projectOntoSegment(
+  point: PlanePoint,
+  start: PlanePoint,
+  end: PlanePoint,
+): { fraction: number; squaredDistance: number } {
+  const segmentX = end.xKm - start.xKm;
+  const segmentY = end.yKm - start.yKm;
+  const offsetX = point.xKm - start.xKm;
+  const offsetY = point.yKm - start.yKm;
+  const dotProduct = offsetX * segmentX + offsetY * segmentY;
+  const squaredLength = segmentX * segmentX + segmentY * segmentY;
+  let fraction = 0;
+  if (dotProduct > 0) {
+    fraction = dotProduct < squaredLength ? dotProduct / squaredLength : 1;
+  }
+  const distanceX = offsetX - fraction * segmentX;
+  const distanceY = offsetY - fraction * segmentY;
+  return { fraction, squaredDistance: distanceX * distanceX + distanceY * distanceY };
 }

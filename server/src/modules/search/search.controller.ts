@@ -11,7 +11,6 @@ import {
   searchResultsSchema,
 } from './search.schemas.js';
 import { SearchService } from './search.service.js';
-import { toSearchResults } from './search.views.js';
 
 @Controller('search')
 export class SearchController {
@@ -19,19 +18,19 @@ export class SearchController {
 
   @Get('route')
   @Returns(searchResultsSchema)
-  async searchParcelsAlongRoute(
+  searchParcelsAlongRoute(
     @CurrentUser() user: UserRow,
     @Query({ schema: routeQuerySchema }) query: RouteQuery,
   ): Promise<SearchResults> {
-    return toSearchResults(await this.search.findParcelsAlongRoute(user.id, query));
+    return this.search.searchAlongRoute(user, query);
   }
 
   @Get('nearby')
   @Returns(searchResultsSchema)
-  async searchParcelsNearby(
+  searchParcelsNearby(
     @CurrentUser() user: UserRow,
     @Query({ schema: nearbyQuerySchema }) query: NearbyQuery,
   ): Promise<SearchResults> {
-    return toSearchResults(await this.search.findParcelsNearby(user.id, query));
+    return this.search.searchNearby(user, query);
   }
 }

@@ -9,33 +9,38 @@ import {
   longitudeSchema,
   toArray,
   toNumber,
+  routeSchema,
+  waypointsQuerySchema,
 } from '../routing/routing.schemas.js';
 
-export const MAX_CORRIDOR_KM = 50;
+const MAX_CORRIDOR_KM = 50;
 export const corridorKmSchema = z.int().min(1).max(MAX_CORRIDOR_KM);
 export const weekdaySchema = z.int().min(1).max(7).describe('ISO weekday: 1 is Monday.');
 
 const searchSortSchema = z.enum(['detour', 'price']).meta({
   id: 'SearchSort',
-  description: 'Shortest detour (nearest pickup in a radius search) or highest price first.',
+  description:
+    'Shortest detour in minutes (nearest pickup in a radius search) or highest price first.',
 });
 export type SearchSort = z.output<typeof searchSortSchema>;
 
 const filtersSchema = z.object({
   sizeClasses: z.preprocess(toArray, z.array(sizeClassSchema).max(4)).optional(),
   date: calendarDateSchema.optional(),
+  fitsVehicle: z
+    .preprocess(toBoolean, z.boolean())
+    .optional()
+    .describe("Keeps the parcels that fit the user's vehicle, if they have one."),
   sort: searchSortSchema.default('detour'),
 });
 
 export const routeQuerySchema = filtersSchema.extend({
-  originLatitude: z.preprocess(toNumber, latitudeSchema),
-  originLongitude: z.preprocess(toNumber, longitudeSchema),
-  destinationLatitude: z.preprocess(toNumber, latitudeSchema),
-  destinationLongitude: z.preprocess(toNumber, longitudeSchema),
+  ...waypointsQuerySchema.shape,
   corridorKm: z.preprocess(toNumber, corridorKmSchema),
   weekdays: z
     .preprocess((value) => toArray(value).map(toNumber), z.array(weekdaySchema).max(7))
-    .optional(),
+    .optional()
+    .describe('Keeps the parcels that can be picked up on one of these days.'),
 });
 export type RouteQuery = z.output<typeof routeQuerySchema>;
 
@@ -50,15 +55,27 @@ const searchResultSchema = parcelSummarySchema
   .extend({
     pickupPosition: coordinatesSchema,
     dropPosition: coordinatesSchema,
+    isReserved: z.boolean().describe('Held for a driver whose offer the sender is paying for.'),
+    detourMinutes: z.int().nullable().describe('Null in a radius search.'),
     detourKm: z.number().nullable().describe('Null in a radius search.'),
     pickupDistanceKm: z.number().nullable().describe('Null in a route search.'),
   })
   .meta({ id: 'SearchResult' });
+export type SearchResult = z.input<typeof searchResultSchema>;
 
 export const searchResultsSchema = createPageSchema(searchResultSchema)
   .extend({
     isTruncated: z.boolean().describe('More parcels match than the 200 returned.'),
-    effectiveCorridorKm: z.number().nullable().describe('corridorKm plus the allowance for bends.'),
+    effectiveCorridorKm: z.number().nullable().describe('Equals corridorKm.'),
+    route: routeSchema.nullable().describe('Null in a radius search.'),
+    corridorOutline: z
+      .array(coordinatesSchema)
+      .nullable()
+      .describe('Encloses the positions within corridorKm of the road.'),
   })
   .meta({ id: 'SearchResults' });
 export type SearchResults = z.input<typeof searchResultsSchema>;
+
+function toBoolean(value: unknown): unknown {
+  return value === 'true' || value === 'false' ? value === 'true' : value;
+}

@@ -2,82 +2,116 @@ import { Injectable } from '@nestjs/common';
 
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import { type Corridor, createCorridor, projectSearchPosition } from './corridor.js';
-import {
-  type ParcelMatch,
-  type SearchOptions,
-  SearchRepository,
-  type WeeklyRoute,
-} from './search.repository.js';
-import type { NearbyQuery, RouteQuery } from './search.schemas.js';
+import type { Coordinates } from '../../common/coordinates.js';
+import type { ParcelRow } from '../../database/schema/parcels.js';
+import type { UserRow } from '../../database/schema/users.js';
+import type { SearchEntry } from '../../database/search-entry.js';
+import { roundLeg } from '../routing/network/link-cost.js';
+import { toWaypoints } from '../routing/routing.schemas.js';
+import { RoutingService } from '../routing/routing.service.js';
+import { projectSearchPosition } from './corridor.js';
+import { type Match, MAX_RESULT_COUNT, rankMatches } from './ranking.js';
+import { RouteSearchService } from './route-search.service.js';
+import { type RadiusQuery, SearchRepository } from './search.repository.js';
+import type { NearbyQuery, RouteQuery, SearchResults } from './search.schemas.js';
+import { type ResultPage, toNearbyResults, toRouteResults } from './search.views.js';
+import type { ParcelFilters, SearchFilters } from './search-conditions.js';
 
-export interface Matches {
-  matches: ParcelMatch[];
-  isTruncated: boolean;
-  /** Null in a radius search. */
-  corridor: Corridor | null;
+interface TripQuery extends ParcelFilters {
+  waypoints: Coordinates[];
+  corridorKm: number;
+  maxDetourMinutes: number;
 }
 
-const MAX_RESULT_COUNT = 200;
 /** When the nearest pickups fill the results, the rest of a larger radius need not be read. */
-const INNER_RADII_KM = [50, 250];
+const INNER_RADII_KM = [3, 20, 100];
 
 @Injectable()
 export class SearchService {
   constructor(
     private readonly repository: SearchRepository,
+    private readonly routeSearch: RouteSearchService,
+    private readonly routing: RoutingService,
     private readonly clock: Clock,
   ) {}
 
-  async findParcelsAlongRoute(viewerId: string, query: RouteQuery): Promise<Matches> {
-    const corridor = createCorridor(
-      { latitude: query.originLatitude, longitude: query.originLongitude },
-      { latitude: query.destinationLatitude, longitude: query.destinationLongitude },
+  async searchAlongRoute(viewer: UserRow, query: RouteQuery): Promise<SearchResults> {
+    const { route, matches } = await this.routeSearch.findMatches(
+      toWaypoints(query),
       query.corridorKm,
+      this.createFilters(viewer, query),
     );
-    const matches = await this.repository.findAlongRoute(
-      corridor,
-      this.createOptions(viewerId, query),
-    );
-    return truncateMatches(matches, corridor);
+    const bestMatches = rankMatches(matches, query.sort, 'durationMinutes');
+    const page = await this.loadPage(bestMatches, matches.length);
+    return toRouteResults(page, route, query.corridorKm);
   }
 
-  async findParcelsNearby(viewerId: string, query: NearbyQuery): Promise<Matches> {
+  /** The radius is a straight line, as the map draws it. Each result's distance is by road. */
+  async searchNearby(viewer: UserRow, query: NearbyQuery): Promise<SearchResults> {
     const center = projectSearchPosition(query);
-    const options = this.createOptions(viewerId, query);
-    const innerRadiiKm = query.sort === 'detour' ? INNER_RADII_KM : [];
-    for (const innerRadiusKm of innerRadiiKm.filter((radiusKm) => radiusKm < query.radiusKm)) {
-      const nearestMatches = await this.repository.findWithinRadius(center, innerRadiusKm, options);
-      if (nearestMatches.length > MAX_RESULT_COUNT) {
-        return truncateMatches(nearestMatches, null);
-      }
-    }
-    return truncateMatches(
-      await this.repository.findWithinRadius(center, query.radiusKm, options),
-      null,
-    );
-  }
-
-  /** Returns, for each route, the number of parcels that its search would list. */
-  countParcelsAlongRoutes(viewerId: string, routes: WeeklyRoute[]): Promise<number[]> {
-    const today = toCalendarDate(this.clock.now());
-    return this.repository.countAlongRoutes(routes, { viewerId, today }, MAX_RESULT_COUNT);
-  }
-
-  private createOptions(viewerId: string, query: RouteQuery | NearbyQuery): SearchOptions {
-    return {
+    const entries = await this.listNearbyEntries({
       ...query,
+      center,
+      filters: this.createFilters(viewer, query),
+      limit: MAX_RESULT_COUNT + 1,
+    });
+    const table = this.routing.getLegTable(center);
+    const matches = entries.map((entry) => ({
+      entry,
+      extraLeg: roundLeg(table.getLeg(entry.pickup)),
+    }));
+    const bestMatches = rankMatches(matches, query.sort, 'distanceKm');
+    return toNearbyResults(await this.loadPage(bestMatches, matches.length));
+  }
+
+  /** Lists a trip's candidates: the parcels with the shortest detours, and the best paid. */
+  async listParcelsAlongRoute(viewerId: string, query: TripQuery): Promise<ParcelRow[]> {
+    const { waypoints, corridorKm, maxDetourMinutes, ...filters } = query;
+    const { matches } = await this.routeSearch.findMatches(waypoints, corridorKm, {
+      ...filters,
       viewerId,
       today: toCalendarDate(this.clock.now()),
-      limit: MAX_RESULT_COUNT + 1,
+    });
+    const reachableMatches = matches.filter(
+      ({ extraLeg }) => extraLeg.durationMinutes <= maxDetourMinutes,
+    );
+    const bestMatches = [
+      ...rankMatches(reachableMatches, 'detour', 'durationMinutes'),
+      ...rankMatches(reachableMatches, 'price', 'durationMinutes'),
+    ];
+    return this.repository.listParcels(bestMatches.map(({ entry }) => entry.sequence));
+  }
+
+  private async listNearbyEntries(query: RadiusQuery): Promise<SearchEntry[]> {
+    const innerRadiiKm = query.sort === 'detour' ? INNER_RADII_KM : [];
+    for (const radiusKm of innerRadiiKm.filter((radiusKm) => radiusKm < query.radiusKm)) {
+      const nearestEntries = await this.repository.listWithinRadius({ ...query, radiusKm });
+      if (nearestEntries.length === query.limit) {
+        return nearestEntries;
+      }
+    }
+    return this.repository.listWithinRadius(query);
+  }
+
+  private async loadPage(bestMatches: Match[], matchCount: number): Promise<ResultPage> {
+    const sequences = bestMatches.map(({ entry }) => entry.sequence);
+    const rows = await this.repository.listResultRows(sequences);
+    const rowsBySequence = new Map(rows.map((row) => [row.sequence, row]));
+    return {
+      results: bestMatches.flatMap(({ entry, extraLeg }) => {
+        const row = rowsBySequence.get(entry.sequence);
+        return row ? { row, extraLeg } : [];
+      }),
+      isTruncated: matchCount > bestMatches.length,
     };
   }
-}
 
-function truncateMatches(matches: ParcelMatch[], corridor: Corridor | null): Matches {
-  return {
-    matches: matches.slice(0, MAX_RESULT_COUNT),
-    isTruncated: matches.length > MAX_RESULT_COUNT,
-    corridor,
-  };
+  private createFilters(viewer: UserRow, query: RouteQuery | NearbyQuery): SearchFilters {
+    return {
+      ...query,
+      viewerId: viewer.id,
+      today: toCalendarDate(this.clock.now()),
+      vehicle: query.fitsVehicle ? viewer.vehicle : null,
+    };
+  }
 }

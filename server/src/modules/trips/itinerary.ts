@@ -1,7 +1,8 @@
 import { measureDistanceKm, type PlanePoint } from '../../common/coordinates.js';
 import type { HandoverAction } from '../../database/schema/handovers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
-import type { ParcelEnds } from '../search/corridor-rule.js';
+
+type ParcelEnds = Pick<ParcelRow, 'pickupXKm' | 'pickupYKm' | 'dropXKm' | 'dropYKm'>;
 
 export type TripParcel = ParcelEnds &
   Pick<

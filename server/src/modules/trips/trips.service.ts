@@ -77,27 +77,18 @@ export class TripsService {
     { origin, destination, date, excludedParcelIds }: TripForm,
     corridorKm: number,
   ): Promise<ParcelRow[]> {
-    const query = {
-      originLatitude: origin.latitude,
-      originLongitude: origin.longitude,
-      destinationLatitude: destination.latitude,
-      destinationLongitude: destination.longitude,
+    const parcels = await this.search.listParcelsAlongRoute(driverId, {
+      waypoints: [origin, destination],
       corridorKm,
       date,
-    };
-    const nearest = await this.search.findParcelsAlongRoute(driverId, { ...query, sort: 'detour' });
-    // On a busy route the nearest parcels fill the results, and the best paid would be missed.
-    const bestPaid = nearest.isTruncated
-      ? (await this.search.findParcelsAlongRoute(driverId, { ...query, sort: 'price' })).matches
-      : [];
-    const parcelsById = new Map(
-      [...nearest.matches, ...bestPaid].map(({ parcel }) => [parcel.id, parcel]),
+      maxDetourMinutes: Infinity,
+    });
+    const unofferableIds = await this.repository.listUnofferableIds(
+      driverId,
+      parcels.map(({ id }) => id),
     );
-    const unofferableIds = await this.repository.listUnofferableIds(driverId, [
-      ...parcelsById.keys(),
-    ]);
     const skippedIds = new Set([...excludedParcelIds, ...unofferableIds]);
-    return [...parcelsById.values()].filter((parcel) => !skippedIds.has(parcel.id));
+    return parcels.filter((parcel) => !skippedIds.has(parcel.id));
   }
 }
 

@@ -30,10 +30,15 @@ export function canInteractWith(
   isCounterpartInactive: SQLWrapper = isInactiveUser(counterpartId),
 ): SQL {
   return sql`(${counterpartId} <> ${userId} and not ${isCounterpartInactive}
-    and ${counterpartId} <> all(array(
-      select block.blocked_id from user_blocks as block where block.blocker_id = ${userId}
-      union all
-      select block.blocker_id from user_blocks as block where block.blocked_id = ${userId})))`;
+    and ${counterpartId} <> all(${selectBlockedCounterpartIds(userId)}))`;
+}
+
+/** The users whom `userId` has blocked, and those who have blocked `userId`. */
+export function selectBlockedCounterpartIds(userId: UserId): SQL<string[]> {
+  return sql`array(
+    select block.blocked_id from user_blocks as block where block.blocker_id = ${userId}
+    union all
+    select block.blocker_id from user_blocks as block where block.blocked_id = ${userId})`;
 }
 
 export function isSuspendedUser(userId: UserId): SQL<boolean> {

@@ -9,7 +9,7 @@ export const MAX_WEIGHT_KG = 500;
 type Dimensions = Pick<ParcelRow, 'lengthCm' | 'widthCm' | 'heightCm'>;
 
 /** The dimensions of a parcel's longest item, with its total weight and volume. */
-type ParcelSize = Dimensions & Pick<ParcelRow, 'weightKg' | 'volumeM3'>;
+export type ParcelSize = Dimensions & Pick<ParcelRow, 'weightKg' | 'volumeM3'>;
 
 function getLongestSideCm({ lengthCm, widthCm, heightCm }: Dimensions): number {
   return Math.max(lengthCm, widthCm, heightCm);
