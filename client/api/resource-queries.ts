@@ -6,7 +6,7 @@ import { describeQueryKey } from './query-client';
 
 /** What the server reports over the socket, and what only the user's own writes change. */
 export type Resource =
-  ResourceChange['resource'] | 'address' | 'alert' | 'draft' | 'search' | 'settings';
+  ResourceChange['resource'] | 'address' | 'alert' | 'draft' | 'invitation' | 'search' | 'settings';
 
 /** Every instance of a resource, or the one with this `id`. */
 export type Change = Resource | { resource: Resource; id: string };
@@ -33,10 +33,15 @@ export const QUERIES_BY_RESOURCE: Record<Resource, (keyof typeof sdk)[]> = {
     'listBlockedUsers',
     'listConversations',
     'listDeliveries',
+    'listInvitations',
+    'listMatchingDrivers',
     'listReceivedOffers',
     'listShipments',
+    'searchParcelsAlongRoute',
+    'searchParcelsNearby',
   ],
   draft: ['getDraft', 'listDrafts'],
+  invitation: ['listInvitations', 'listMatchingDrivers'],
   parcel: [
     'getBookingSchedule',
     'getCancellationPreview',
@@ -56,6 +61,8 @@ export const QUERIES_BY_RESOURCE: Record<Resource, (keyof typeof sdk)[]> = {
     'listConversations',
     'listDeliveries',
     'listDeliveryDays',
+    'listInvitations',
+    'listMatchingDrivers',
     'listReceivedOffers',
     'listShipments',
     'listTrackingLinks',

@@ -10,6 +10,7 @@ export const LINKING = {
   config: {
     initialRouteName: 'Home',
     screens: {
+      Home: { screens: { Alerts: 'alerts' } },
       ParcelDetail: 'parcels/:parcelId',
       Shipment: 'shipments/:parcelId',
       RouteSheet: 'route-sheets/:parcelId',

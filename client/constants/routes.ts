@@ -31,11 +31,16 @@ export type StackRoutes = {
   Receipt: { parcelId: string };
   ReportProblem: { parcelId: string };
 
-  AlertForm: { alertId: string } | undefined;
-  ParcelDetail: { parcelId: string; detourKm?: number };
+  AlertForm: { alertId: string; isReturnTrip?: boolean } | undefined;
+  ParcelDetail: { parcelId: string; detour?: { minutes: number; km: number } };
   RouteSheet: { parcelId: string };
   CodeEntry: { parcelId: string; action: HandoverAction };
-  FillTrip: { origin: NamedPosition; destination: NamedPosition };
+  FillTrip: {
+    origin: NamedPosition;
+    destination: NamedPosition;
+    stops?: NamedPosition[];
+    date?: string | null;
+  };
 
   Cancellation: { parcelId: string };
   Review: { parcelId: string };

@@ -1,7 +1,14 @@
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { focusManager, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
-import { clearPastDate, DEFAULT_RADIUS_KM, DEFAULT_SEARCH, type Search } from '@/domain/search';
+import {
+  clearPastDate,
+  DEFAULT_RADIUS_KM,
+  DEFAULT_SEARCH,
+  isSamePosition,
+  markPositionOutdated,
+  type Search,
+} from '@/domain/search';
 import { createSearchQueryOptions } from '@/domain/search-query';
 import { getToday } from '@/lib/calendar';
 import { createRequiredContext } from '@/lib/create-required-context';
@@ -23,19 +30,31 @@ export function SearchProvider({ children }: PropsWithChildren): ReactNode {
   const { location } = useDeviceServices();
   const [search, setSearch] = useState<Search>();
 
+  const followDevice = useEffectEvent(async (previousSearch: Search) => {
+    const centeredSearch = await centerSearchOnDevice(previousSearch, location, queryClient);
+    // A search that the user made in the meantime takes precedence.
+    setSearch((current) => (current === previousSearch ? centeredSearch : current));
+  });
+
   useEffect(() => {
     async function restoreSearch(): Promise<void> {
       const storedSearch = await readUserValue<Search>(STORAGE_KEY);
-      const initialSearch = storedSearch ? clearPastDate(storedSearch, getToday()) : DEFAULT_SEARCH;
+      const initialSearch = storedSearch
+        ? markPositionOutdated(clearPastDate(storedSearch, getToday()))
+        : DEFAULT_SEARCH;
       setSearch(initialSearch);
       if (!storedSearch || storedSearch.area.kind === 'nearMe') {
-        const centeredSearch = await centerSearchOnDevice(initialSearch, location, queryClient);
-        // A search that the user made in the meantime takes precedence.
-        setSearch((current) => (current === initialSearch ? centeredSearch : current));
+        await followDevice(initialSearch);
       }
     }
     void restoreSearch();
-  }, [location, queryClient]);
+  }, []);
+
+  useEffect(() => {
+    if (search?.area.kind === 'nearMe') {
+      return focusManager.subscribe((isFocused) => isFocused && void followDevice(search));
+    }
+  }, [search]);
 
   useEffect(() => {
     if (search && search !== DEFAULT_SEARCH) {
@@ -51,22 +70,26 @@ export function SearchProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 /**
- * Returns `search` unchanged unless parcels were loaded around the device, so that a launch never
- * replaces cached results with an offline or empty screen.
+ * Moves `search` to the device's position once the parcels there have loaded, so that cached results
+ * stay readable offline. A first launch moves only if there are some.
  */
 async function centerSearchOnDevice(
   search: Search,
   location: LocationService,
   queryClient: QueryClient,
 ): Promise<Search> {
+  const { area } = search;
   const { position } = await location.readPosition();
   if (!position) {
-    return search;
+    return markPositionOutdated(search);
   }
-  const radiusKm = search.area.kind === 'nearMe' ? search.area.radiusKm : DEFAULT_RADIUS_KM;
+  const radiusKm = area.kind === 'nearMe' ? area.radiusKm : DEFAULT_RADIUS_KM;
   const nearbySearch: Search = { ...search, area: { kind: 'nearMe', center: position, radiusKm } };
+  if (area.kind === 'nearMe' && isSamePosition(area.center, position)) {
+    return area.isOutdated ? nearbySearch : search;
+  }
   return queryClient.fetchQuery(createSearchQueryOptions(nearbySearch)).then(
-    ({ items }) => (items.length > 0 ? nearbySearch : search),
-    () => search,
+    ({ items }) => (items.length > 0 || area.kind === 'nearMe' ? nearbySearch : search),
+    () => markPositionOutdated(search),
   );
 }

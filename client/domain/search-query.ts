@@ -5,7 +5,7 @@ import {
   searchParcelsNearbyQueryKey,
 } from '@api/@tanstack/react-query.gen';
 import { searchParcelsAlongRoute, searchParcelsNearby } from '@api/sdk.gen';
-import type { SearchResults } from '@api/types.gen';
+import type { Coordinates, GetRouteData, SearchResults } from '@api/types.gen';
 import { canSortByDistance, MAX_RADIUS_KM, type Search } from './search';
 
 /** Contains mainland France and Corsica. */
@@ -16,23 +16,39 @@ interface SearchQueryOptions {
   queryFn: (context: { signal: AbortSignal }) => Promise<SearchResults>;
 }
 
+export function toWaypointsQuery({
+  origin,
+  stops,
+  destination,
+}: {
+  origin: Coordinates;
+  stops: Coordinates[];
+  destination: Coordinates;
+}): GetRouteData['query'] {
+  return {
+    originLatitude: origin.latitude,
+    originLongitude: origin.longitude,
+    destinationLatitude: destination.latitude,
+    destinationLongitude: destination.longitude,
+    stops: stops.length > 0 ? stops.map((stop) => `${stop.latitude},${stop.longitude}`) : undefined,
+  };
+}
+
 /** Chooses the route or the radius operation, which return the same shape. */
 export function createSearchQueryOptions(search: Search): SearchQueryOptions {
   const { area } = search;
   const filters = {
     sizeClasses: search.sizeClasses.length > 0 ? search.sizeClasses : undefined,
     date: search.date ?? undefined,
+    fitsVehicle: search.fitsVehicle || undefined,
     sort: canSortByDistance(area) ? search.sort : 'price',
   };
 
   if (area.kind === 'route') {
-    const { origin, destination, corridorKm, weekdays } = area.route;
+    const { corridorKm, weekdays } = area.route;
     const query = {
       ...filters,
-      originLatitude: origin.latitude,
-      originLongitude: origin.longitude,
-      destinationLatitude: destination.latitude,
-      destinationLongitude: destination.longitude,
+      ...toWaypointsQuery(area.route),
       corridorKm,
       weekdays: weekdays.length > 0 ? weekdays : undefined,
     };

@@ -4,13 +4,14 @@ import {
   createReturnRoute,
   DEFAULT_SEARCH,
   hasFilters,
-  hasSameEnds,
+  hasSameWaypoints,
   type Route,
   type Search,
 } from './search';
 
 const FRIDAY_ROUTE: Route = {
   origin: { label: 'Lyon', latitude: 45.75, longitude: 4.85 },
+  stops: [],
   destination: { label: 'Paris', latitude: 48.85, longitude: 2.35 },
   corridorKm: 20,
   weekdays: [5],
@@ -22,7 +23,9 @@ it("counts an alert's weekdays as a filter", () => {
 });
 
 it('clears every filter and keeps the route', () => {
-  expect(clearFilters({ ...ALERT_SEARCH, sizeClasses: ['S'], date: '2027-03-12' })).toEqual({
+  expect(
+    clearFilters({ ...ALERT_SEARCH, sizeClasses: ['S'], date: '2027-03-12', fitsVehicle: true }),
+  ).toEqual({
     ...DEFAULT_SEARCH,
     area: { kind: 'route', route: { ...FRIDAY_ROUTE, weekdays: [] } },
   });
@@ -36,5 +39,14 @@ it.each([
 });
 
 it('distinguishes a route from its return route', () => {
-  expect(hasSameEnds(FRIDAY_ROUTE, createReturnRoute(FRIDAY_ROUTE))).toBe(false);
+  expect(hasSameWaypoints(FRIDAY_ROUTE, createReturnRoute(FRIDAY_ROUTE))).toBe(false);
+});
+
+it('visits the stops of a return route in reverse order', () => {
+  const macon = { label: 'Mâcon', latitude: 46.31, longitude: 4.83 };
+  const dijon = { label: 'Dijon', latitude: 47.32, longitude: 5.04 };
+  expect(createReturnRoute({ ...FRIDAY_ROUTE, stops: [macon, dijon] }).stops).toEqual([
+    dijon,
+    macon,
+  ]);
 });

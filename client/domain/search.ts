@@ -1,20 +1,24 @@
 import type {
-  AlertForm,
+  Alert,
   CalendarDate,
   Coordinates,
+  Place,
+  Route as Road,
   RouteEnd,
   SearchSort,
   SizeClass,
 } from '@api/types.gen';
+import { formatDuration } from '@/lib/formatters';
 
 /** What a route search and an alert have in common. */
-export type Route = Omit<AlertForm, 'active'>;
+export type Route = Pick<Alert, 'origin' | 'stops' | 'destination' | 'corridorKm' | 'weekdays'>;
 
 export type SearchArea =
   | { kind: 'country' }
   | { kind: 'route'; route: Route }
   | { kind: 'town'; center: RouteEnd; radiusKm: number }
-  | { kind: 'nearMe'; center: Coordinates; radiusKm: number }
+  /** `isOutdated` is set while the device is not known to be still at `center`. */
+  | { kind: 'nearMe'; center: Coordinates; radiusKm: number; isOutdated?: boolean }
   | { kind: 'viewport'; center: Coordinates; radiusKm: number };
 
 export interface Search {
@@ -22,6 +26,7 @@ export interface Search {
   /** Empty means every size. */
   sizeClasses: SizeClass[];
   date: CalendarDate | null;
+  fitsVehicle: boolean;
   sort: SearchSort;
 }
 
@@ -34,6 +39,7 @@ export const DEFAULT_SEARCH: Search = {
   area: { kind: 'country' },
   sizeClasses: [],
   date: null,
+  fitsVehicle: false,
   sort: 'detour',
 };
 
@@ -42,12 +48,18 @@ export function canSortByDistance({ kind }: SearchArea): boolean {
   return kind !== 'country' && kind !== 'viewport';
 }
 
-export function hasFilters({ area, sizeClasses, date }: Search): boolean {
-  return sizeClasses.length > 0 || date !== null || getWeekdays(area).length > 0;
+export function hasFilters({ area, sizeClasses, date, fitsVehicle }: Search): boolean {
+  return sizeClasses.length > 0 || date !== null || fitsVehicle || getWeekdays(area).length > 0;
 }
 
 export function clearFilters(search: Search): Search {
-  return { ...search, area: clearWeekdays(search.area), sizeClasses: [], date: null };
+  return {
+    ...search,
+    area: clearWeekdays(search.area),
+    sizeClasses: [],
+    date: null,
+    fitsVehicle: false,
+  };
 }
 
 /** A search has weekdays only when it was opened from an alert. */
@@ -63,20 +75,50 @@ export function clearPastDate(search: Search, today: CalendarDate): Search {
   return search.date !== null && search.date < today ? { ...search, date: null } : search;
 }
 
-export function toRoute({ origin, destination, corridorKm, weekdays }: Route): Route {
-  return { origin, destination, corridorKm, weekdays };
+export function markPositionOutdated(search: Search): Search {
+  const { area } = search;
+  return area.kind === 'nearMe' && !area.isOutdated
+    ? { ...search, area: { ...area, isOutdated: true } }
+    : search;
 }
 
-/** The way back is rarely on the same weekdays, so it starts with every day. */
-export function createReturnRoute({ origin, destination, corridorKm }: Route): Route {
-  return { origin: destination, destination: origin, corridorKm, weekdays: [] };
+export function toRoute({ origin, stops, destination, corridorKm, weekdays }: Route): Route {
+  return { origin, stops, destination, corridorKm, weekdays };
 }
 
-export function hasSameEnds(first: Route, second: Route): boolean {
-  return (
-    isSamePosition(first.origin, second.origin) &&
-    isSamePosition(first.destination, second.destination)
-  );
+export function toRouteEnd({ townName, latitude, longitude }: Place): RouteEnd {
+  return { label: townName, latitude, longitude };
+}
+
+export function createReturnRoute(route: Route): Route {
+  const { origin, stops, destination } = route;
+  return {
+    ...toRoute(route),
+    origin: destination,
+    stops: [...stops].reverse(),
+    destination: origin,
+  };
+}
+
+export function listWaypoints({ origin, stops, destination }: Route): RouteEnd[] {
+  return [origin, ...stops, destination];
+}
+
+export function hasLength(route: Route): boolean {
+  return listWaypoints(route).some((waypoint) => !isSamePosition(waypoint, route.origin));
+}
+
+export function hasSameWaypoints(first: Route, second: Route): boolean {
+  const formatWaypoints = (route: Route): string =>
+    listWaypoints(route)
+      .flatMap(({ latitude, longitude }) => [latitude, longitude])
+      .join();
+  return formatWaypoints(first) === formatWaypoints(second);
+}
+
+/** "A61, A9, A7 · 5 h 20". */
+export function describeRoad({ roadNames, durationMinutes }: Road): string {
+  return [roadNames.join(', '), formatDuration(durationMinutes)].filter(Boolean).join(' · ');
 }
 
 export function isSamePosition(first: Coordinates, second: Coordinates): boolean {

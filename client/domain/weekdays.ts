@@ -18,13 +18,21 @@ export function getWeekdayName(weekday: Weekday, t: Translate): string {
   return t(`alerts.weekdays.${WEEKDAY_KEYS[weekday]}`);
 }
 
-/** "Tue, Fri". An empty list means every day. */
+/** "Fridays", "Weekdays" or "Tue, Fri". An empty list means every day. */
 export function describeWeekdays(weekdays: number[], t: Translate): string {
   if (weekdays.length === 0 || weekdays.length === WEEKDAYS.length) {
     return t('alerts.everyDay');
   }
-  return WEEKDAYS.filter((weekday) => weekdays.includes(weekday))
-    .map((weekday) => getWeekdayName(weekday, t).slice(0, 3))
+  if (weekdays.join() === '1,2,3,4,5') {
+    return t('alerts.workingDays');
+  }
+  const selectedDays = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
+  return selectedDays
+    .map((weekday) =>
+      selectedDays.length === 1
+        ? t(`alerts.everyWeekday.${WEEKDAY_KEYS[weekday]}`)
+        : getWeekdayName(weekday, t).slice(0, 3),
+    )
     .join(', ');
 }
 

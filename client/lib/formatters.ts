@@ -113,6 +113,6 @@ export function formatDimensions(item: {
   return `${item.lengthCm} × ${item.widthCm} × ${item.heightCm}${NO_BREAK_SPACE}cm`;
 }
 
-export function formatRoute(origin: string, destination: string): string {
-  return `${origin} → ${destination}`;
+export function formatRoute(...townNames: string[]): string {
+  return townNames.join(' → ');
 }

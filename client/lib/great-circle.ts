@@ -20,19 +20,6 @@ export function measureDistanceKm(start: Coordinates, end: Coordinates): number 
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }
 
-/** The initial bearing from `start` to `end`, in degrees clockwise from north. */
-export function measureBearing(start: Coordinates, end: Coordinates): number {
-  const startLatitude = toRadians(start.latitude);
-  const longitudeDelta = toRadians(end.longitude - start.longitude);
-  return toDegrees(
-    Math.atan2(
-      Math.sin(longitudeDelta),
-      Math.cos(startLatitude) * Math.tan(toRadians(end.latitude)) -
-        Math.sin(startLatitude) * Math.cos(longitudeDelta),
-    ),
-  );
-}
-
 /** The position `distanceKm` from `start`, along the initial `bearing` in degrees. */
 export function offsetPosition(
   start: Coordinates,

@@ -2,12 +2,14 @@ import { type DynamicModule, Module } from '@nestjs/common';
 
 import { AuthModule } from '../src/modules/auth/auth.module.js';
 import { JobsModule } from '../src/modules/jobs/jobs.module.js';
+import { RoutingModule } from '../src/modules/routing/routing.module.js';
 import { FakePaymentGateway } from '../test/support/fake-payment-gateway.js';
 import { AdjustableClock } from './adjustable-clock.js';
 import { DevController } from './dev.controller.js';
 import { DueWorkService } from './due-work.service.js';
 import { FakeGatewayController } from './fake-gateway.controller.js';
 import { FakePushSender } from './fake-push-sender.js';
+import { RoadsController } from './roads.controller.js';
 import { SmtpInbox } from './smtp-inbox.js';
 import { TownsController } from './towns.controller.js';
 
@@ -20,8 +22,8 @@ export interface StandIns {
 
 /** The routes under `/dev`. */
 @Module({
-  imports: [AuthModule, JobsModule],
-  controllers: [DevController, FakeGatewayController, TownsController],
+  imports: [AuthModule, JobsModule, RoutingModule],
+  controllers: [DevController, FakeGatewayController, RoadsController, TownsController],
   providers: [DueWorkService],
 })
 export class DevModule {

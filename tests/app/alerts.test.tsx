@@ -1,12 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { listAlerts } from '@api/sdk.gen';
+import { listAlerts, updateNotificationSettings } from '@api/sdk.gen';
 import type { AlertForm } from '@api/types.gen';
+import { addCalendarDays, getToday } from '@/lib/calendar';
 import { createAlert, createMaximumAlerts, createParcelBetween } from '../support/alerts';
 import { createUser, type TestUser } from '../support/api';
 import { openTab, pickPlace, pressControl, setSwitch } from '../support/interactions';
-import { searchRoute } from '../support/search-interactions';
-import { launchApp, TestPhone } from '../support/test-phone';
+import { addStop, searchRoute } from '../support/search-interactions';
+import { launchApp, launchAppAt, TestPhone } from '../support/test-phone';
 
 async function openAlerts(driver: TestUser) {
   launchApp(driver);
@@ -70,10 +71,38 @@ it('edits a paused alert without resuming it', async () => {
   ]);
 });
 
-it('states the effective corridor in the form', async () => {
-  await openAlertsWithOneAlert({ corridorKm: 5 });
+it('names the roads in the form', async () => {
+  await openAlertsWithOneAlert();
   await chooseAction('Edit alert');
-  expect(await screen.findByText(/up to 7\.5\skm each side/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^A11, A85 · \d\sh/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['a stop', () => addStop('Cholet'), { stops: [{ label: 'Cholet' }] }],
+  ['one date', () => pressControl('One date'), { date: addCalendarDays(getToday(), 1) }],
+  ['the vehicle filter', () => setSwitch('Fits my vehicle', true), { fitsVehicle: true }],
+  ['its visibility', () => setSwitch('Let senders find me', true), { isVisibleToSenders: true }],
+])('saves an alert with %s', async (_, editForm, expectedSettings) => {
+  const driver = await openAlertsWithOneAlert();
+  await chooseAction('Edit alert');
+  await editForm();
+  await pressControl('Save alert');
+  await screen.findByText('Alert saved');
+  expect(await listSavedAlerts(driver)).toMatchObject([expectedSettings]);
+});
+
+it('says that alerts are muted until they are unmuted', async () => {
+  const driver = await createUser();
+  await updateNotificationSettings({ client: driver.client, body: { mutedGroups: ['alerts'] } });
+  await openAlerts(driver);
+  await screen.findByText('Your alerts are muted.');
+  await pressControl(/Unmute alerts/);
+  await waitFor(() => expect(screen.queryByText('Your alerts are muted.')).not.toBeOnTheScreen());
+});
+
+it('opens Alerts from the evening summary', async () => {
+  launchAppAt(await createUser(), 'hayon://alerts');
+  expect(await screen.findByText('Save your usual trips to be alerted.')).toBeOnTheScreen();
 });
 
 it('refuses a route from a town to itself', async () => {
@@ -84,10 +113,13 @@ it('refuses a route from a town to itself', async () => {
   expect(await screen.findByText('Choose two places at least 1 km apart.')).toBeOnTheScreen();
 });
 
-it('adds the return trip', async () => {
-  await openAlertsWithOneAlert();
+it('asks for the days of the return trip', async () => {
+  const driver = await openAlertsWithOneAlert();
   await chooseAction('Add the return trip');
-  expect(await screen.findByLabelText('Alert for Tours → Nantes')).toBeOnTheScreen();
+  await pressControl('Sunday', 'checkbox');
+  await pressControl('Save alert');
+  await screen.findByLabelText('Alert for Tours → Nantes');
+  expect(await listSavedAlerts(driver)).toMatchObject([{ weekdays: [7] }, { weekdays: [] }]);
 });
 
 it('shows the empty state once the last alert is deleted', async () => {
@@ -101,7 +133,7 @@ it("opens an alert's matches in the list", async () => {
   await createParcelBetween(['Angers', 'Saumur'], { title: 'Rocking chair' });
   await openAlertsWithOneAlert();
   await pressControl('1 parcel on this route');
-  await screen.findByText('Along your route · 1 parcel');
+  await screen.findByText(/^A11, A85 · .* · 1 parcel$/);
   expect(await screen.findByText('Rocking chair')).toBeOnTheScreen();
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { measureDistanceKm } from '@/lib/great-circle';
 import { createParcelBetween, findTown } from '../support/alerts';
@@ -47,15 +47,47 @@ it("draws the selected parcel's line from its pickup to its drop-off", async () 
   await createParcelBetween(['Metz', 'Nancy'], { title: 'Wall clock' });
   const driver = await openRouteMap('Metz', 'Nancy');
   await pressControl(/^Wall clock, /);
+  await waitFor(() => expect(getMapProps().parcelLine).toBeDefined());
   const line = getMapProps().parcelLine!;
   expect(measureDistanceKm(line[0]!, await findTown(driver, 'Metz'))).toBeLessThan(1);
   expect(measureDistanceKm(line.at(-1)!, await findTown(driver, 'Nancy'))).toBeLessThan(1);
 });
 
-it('draws a 20 km Lyon → Paris corridor at its effective 30 km', async () => {
+it('draws a 20 km Lyon → Paris corridor with no allowance', async () => {
   const lyon = await findTown(await openRouteMap('Lyon', 'Paris'), 'Lyon');
   const distancesKm = getMapProps().areaOutline!.map((vertex) => measureDistanceKm(lyon, vertex));
-  expect(Math.min(...distancesKm)).toBeCloseTo(30);
+  expect(Math.min(...distancesKm)).toBeCloseTo(20, 0);
+});
+
+it('names the A61, A9 and A7 from Toulouse to Lyon', async () => {
+  await openRouteMap('Toulouse', 'Lyon');
+  expect(screen.getByText(/^A61, A9, A7 · \d\sh/)).toBeOnTheScreen();
+});
+
+it('draws the road from Toulouse to Lyon through Narbonne', async () => {
+  const narbonne = await findTown(await openRouteMap('Toulouse', 'Lyon'), 'Narbonne');
+  const distancesKm = getMapProps().routeLine!.map((vertex) => measureDistanceKm(narbonne, vertex));
+  expect(Math.min(...distancesKm)).toBeLessThan(10);
+});
+
+it('says that a route to Corsica takes a ferry', async () => {
+  await openRouteMap('Cannes', 'Bastia');
+  expect(screen.getByText(/^Ferry: .* – .*\.$/)).toBeOnTheScreen();
+});
+
+it('keeps a tapped marker mounted while its parcel is selected', async () => {
+  await createParcelBetween(['Troyes', 'Chaumont'], { title: 'Rocking horse' });
+  await openRouteMap('Troyes', 'Chaumont');
+  const markerIds = getMapProps().markers.map(({ id }) => id);
+  await pressControl(/^Rocking horse, /);
+  await screen.findByText('Rocking horse');
+  expect(getMapProps().markers.map(({ id }) => id)).toEqual(expect.arrayContaining(markerIds));
+});
+
+it('starts a parcel from the map', async () => {
+  launchApp(await createUser());
+  await pressControl('Send a parcel');
+  expect(await screen.findByText('What are you sending?')).toBeOnTheScreen();
 });
 
 it('searches the area that the user has moved to', async () => {

@@ -1,10 +1,17 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { RefreshControl } from 'react-native';
 
-import { createParcelBetween } from '../support/alerts';
+import { client } from '@api/client.gen';
+import { acceptOffer, createOffer } from '@api/sdk.gen';
+import { createCarDriver, createParcelBetween } from '../support/alerts';
 import { createUser } from '../support/api';
 import { openTab, pickPlace, pressControl, setSwitch } from '../support/interactions';
-import { searchRoute } from '../support/search-interactions';
-import { TestPhone } from '../support/test-phone';
+import { addStop, searchRoute } from '../support/search-interactions';
+import { launchApp, TestPhone } from '../support/test-phone';
+
+const BREST = { latitude: 48.39, longitude: -4.49 };
 
 // No other test file publishes in the south-west.
 beforeAll(async () => {
@@ -101,4 +108,86 @@ it('shows the last search on the map and in the list after an offline restart', 
   expect(await screen.findByRole('button', { name: /^Wine crate, 20/ })).toBeOnTheScreen();
   await openTab('Parcels');
   expect(await listTitles()).toEqual(['Wine crate', 'Garden bench']);
+});
+
+it('states a detour in minutes and kilometres', async () => {
+  await createParcelBetween(['Nérac', 'Moissac'], { title: 'Barrel' });
+  await openFindList();
+  await searchRoute('Langon', 'Montauban');
+  await screen.findByText('Barrel');
+  expect(screen.getByText(/^\+\d+\smin · \d+\skm$/)).toBeOnTheScreen();
+});
+
+it('finds the parcels along a stop', async () => {
+  await createParcelBetween(['Tarbes', 'Saint-Gaudens'], { title: 'Sledge' });
+  await openFindList();
+  await searchRoute('Bordeaux', 'Toulouse');
+  await pressControl(/^Change the search/);
+  await addStop('Tarbes');
+  await pressControl('Show parcels');
+  expect(await screen.findByText('Sledge')).toBeOnTheScreen();
+});
+
+it('filters by what fits the vehicle', async () => {
+  await createParcelBetween(['Dax', 'Bayonne'], { title: 'Stool' });
+  await createParcelBetween(['Dax', 'Bayonne'], { title: 'Surfboard', lengthCm: 240 });
+  launchApp(await createCarDriver());
+  await openTab('Parcels');
+  await searchRoute('Dax', 'Bayonne');
+  await pressControl('Any size');
+  await setSwitch('Fits my vehicle', true);
+  await pressControl('Apply');
+  await screen.findByText(/ · 1 parcel$/);
+  expect(await screen.findByText(/^(Stool|Surfboard)$/)).toHaveTextContent('Stool');
+});
+
+it('marks a parcel that is held for another driver', async () => {
+  const { sender, path, form } = await createParcelBetween(['Albi', 'Castres']);
+  const body = { priceCents: 6000, pickupDate: form.windowStart };
+  const { data: offer } = await createOffer({ client: (await createUser()).client, path, body });
+  await acceptOffer({ client: sender.client, path: { offerId: offer.id } });
+  await openFindList();
+  await searchRoute('Albi', 'Castres');
+  expect(await screen.findByText('Held for a driver')).toBeOnTheScreen();
+});
+
+it('says that cached results are old when the search answers 500', async () => {
+  await openFindList();
+  await searchRoute('Bordeaux', 'Toulouse');
+  await listTitles();
+  const interceptorId = client.instance.interceptors.response.use((response) => {
+    const failure = { ...response, status: 500, data: { code: 'internal_error' } };
+    throw new AxiosError('Failed', AxiosError.ERR_BAD_RESPONSE, response.config, null, failure);
+  });
+  screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+  const notice = await screen
+    .findByText("We couldn't refresh this search.")
+    .finally(() => client.instance.interceptors.response.eject(interceptorId));
+  expect(notice).toBeOnTheScreen();
+});
+
+describe('Near me, after the device has moved to Brest', () => {
+  async function moveToBrest() {
+    const phone = await openFindList('granted');
+    await screen.findByText(/^Within 50 km · [1-9]/);
+    phone.location.position = BREST;
+    return phone;
+  }
+
+  it('searches Brest when the app restarts', async () => {
+    (await moveToBrest()).restartApp();
+    expect(await screen.findByText('Within 50 km · 0 parcels')).toBeOnTheScreen();
+  });
+
+  it('searches Brest when the app returns to the foreground', async () => {
+    await moveToBrest();
+    focusManager.setFocused(false);
+    focusManager.setFocused(true);
+    expect(await screen.findByText('Within 50 km · 0 parcels')).toBeOnTheScreen();
+  });
+
+  it('says that the cached results are around the last position while offline', async () => {
+    (await moveToBrest()).restartOffline();
+    expect(await screen.findByText('Near your last position')).toBeOnTheScreen();
+  });
 });

@@ -27,6 +27,24 @@ export async function createAlert(
   return (await api.createAlert({ client: driver.client, body })).data;
 }
 
+export async function createCarDriver(displayName = 'Karim B.') {
+  const driver = await createUser({ displayName });
+  const vehicle = { type: 'estate', maxLengthCm: 190, maxVolumeM3: 1.5, maxLoadKg: 350 } as const;
+  await api.updateVehicle({ client: driver.client, body: { vehicle } });
+  return driver;
+}
+
+/** A driver whom the senders of parcels between `towns` can find and invite. */
+export async function createVisibleDriver(
+  displayName: string,
+  towns: [string, string],
+  changes: Partial<AlertForm> = {},
+) {
+  const driver = await createCarDriver(displayName);
+  await createAlert(driver, towns, { isVisibleToSenders: true, ...changes });
+  return driver;
+}
+
 export async function createMaximumAlerts(driver: TestUser) {
   for (let corridorKm = 1; corridorKm <= 20; corridorKm++) {
     await createAlert(driver, ['Lyon', corridorKm % 2 ? 'Grenoble' : 'Paris'], { corridorKm });

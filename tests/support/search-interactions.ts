@@ -1,13 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openTab, pickPlace, pressControl } from './interactions';
+import { openTab, pickPlace, pressControl, typeText } from './interactions';
 
 export async function searchRoute(origin: string, destination: string) {
   await pressControl(/^Change the search/);
   await pickPlace('From', origin);
   await pickPlace('To', destination);
   await pressControl('Show parcels');
-  await screen.findByText(/^Along your route · /);
+  await screen.findByText(/\d\s(min|h|h\s\d\d) · \d+\+? parcels?$/);
+}
+
+export async function addStop(townName: string) {
+  await pressControl('Add a stop');
+  await typeText(/town or postcode$/i, townName);
+  fireEvent.press((await screen.findAllByRole('button', { name: new RegExp(townName) }))[0]!);
 }
 
 /** Saves an alert with the form's default corridor of 20 km. */

@@ -58,7 +58,7 @@ export function ParcelCardLayout({
                 </AppText>
               )}
             </Row>
-            <AppText variant="small" weight="medium" numberOfLines={2}>
+            <AppText variant="small" weight="medium">
               {route}
             </AppText>
             <AppText variant="small" color="muted">

@@ -7,6 +7,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 import { DistanceStepper } from './DistanceStepper';
+import { StopFields } from './StopFields';
 import { TownField } from './TownField';
 import type { RouteForm } from './useRouteForm';
 
@@ -16,15 +17,17 @@ export function RouteFields({ form: { control } }: { form: RouteForm }): ReactNo
   const t = useTranslation();
   const origin = useController({ control, name: 'origin' });
   const destination = useController({ control, name: 'destination' });
+  const stops = useController({ control, name: 'stops' });
   const corridor = useController({ control, name: 'corridorKm' });
 
   function swapEnds(): void {
     origin.field.onChange(destination.field.value);
     destination.field.onChange(origin.field.value);
+    stops.field.onChange([...stops.field.value].reverse());
   }
 
   return (
-    <Column gap="lg">
+    <Column gap="md">
       <Row gap="sm">
         <Column grow gap="md">
           <TownField
@@ -49,6 +52,7 @@ export function RouteFields({ form: { control } }: { form: RouteForm }): ReactNo
           />
         </Column>
       </Row>
+      <StopFields stops={stops.field.value} onChange={stops.field.onChange} />
       <DistanceStepper
         label={t('search.form.corridor')}
         hint={t('search.form.corridorHint')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { RouteEnd } from '@api/types.gen';
+import { toRouteEnd } from '@/domain/search';
 import type { FieldProps } from '../form/Field';
 import { PlaceField } from '../place/PlaceField';
 
@@ -15,9 +16,7 @@ export function TownField({ value, onChange, ...fieldProps }: TownFieldProps): R
       {...fieldProps}
       townsOnly
       valueText={value?.label}
-      onSelect={({ townLabel, latitude, longitude }) =>
-        onChange({ label: townLabel, latitude, longitude })
-      }
+      onSelect={(place) => onChange(toRouteEnd(place))}
     />
   );
 }

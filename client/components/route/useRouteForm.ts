@@ -3,7 +3,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { RouteEnd } from '@api/types.gen';
-import { DEFAULT_CORRIDOR_KM, isSamePosition, type Route } from '@/domain/search';
+import { DEFAULT_CORRIDOR_KM, hasLength, type Route } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
 
 interface RouteFormValues extends Omit<Route, 'origin' | 'destination'> {
@@ -15,6 +15,7 @@ export type RouteForm = UseFormReturn<RouteFormValues, unknown, Route>;
 
 const EMPTY_VALUES: RouteFormValues = {
   origin: null,
+  stops: [],
   destination: null,
   corridorKm: DEFAULT_CORRIDOR_KM,
   weekdays: [],
@@ -29,11 +30,12 @@ export function useRouteForm(initialRoute?: Route): RouteForm {
   const schema = z
     .object({
       origin: routeEndSchema,
+      stops: z.array(z.custom<RouteEnd>()),
       destination: routeEndSchema,
       corridorKm: z.number(),
       weekdays: z.array(z.number()),
     })
-    .refine(({ origin, destination }) => !isSamePosition(origin, destination), {
+    .refine(hasLength, {
       path: ['destination'],
       error: t('errors.route_too_short'),
     });

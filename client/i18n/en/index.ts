@@ -8,6 +8,7 @@ import { deliveries } from './deliveries';
 import { doorHours } from './doorHours';
 import { errors, fieldErrors } from './errors';
 import { handover } from './handover';
+import { invitations } from './invitations';
 import { notifications } from './notifications';
 import { offers } from './offers';
 import { parcelDetail } from './parcelDetail';
@@ -36,6 +37,7 @@ export const en = {
   errors,
   fieldErrors,
   handover,
+  invitations,
   notifications,
   offers,
   parcelDetail,

@@ -1,8 +1,8 @@
 export const parcelDetail = {
   title: 'Parcel',
-  detour: '+%{distance} detour',
   addressesHidden: 'Exact addresses appear once booked',
-  distanceAndSaving: '%{distance} · saves %{saving} of CO₂',
+  saving: 'Saves an estimated %{saving} of CO₂',
+  shipmentCount: { one: '%{count} shipment', other: '%{count} shipments' },
   description: 'From the sender',
   suggested: 'Suggested',
   findOthers: 'Find other parcels',

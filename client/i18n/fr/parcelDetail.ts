@@ -2,9 +2,9 @@ import type { parcelDetail as english } from '../en/parcelDetail';
 
 export const parcelDetail: typeof english = {
   title: 'Colis',
-  detour: '+%{distance} de détour',
   addressesHidden: 'Adresses exactes après réservation',
-  distanceAndSaving: '%{distance} · %{saving} de CO₂ évités',
+  saving: 'Environ %{saving} de CO₂ évités',
+  shipmentCount: { one: '%{count} envoi', other: '%{count} envois' },
   description: 'Le mot de l’expéditeur',
   suggested: 'Suggéré',
   findOthers: 'Voir d’autres colis',

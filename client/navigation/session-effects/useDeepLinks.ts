@@ -1,11 +1,14 @@
 import {
   getStateFromPath,
   NavigationContainerRefContext,
+  type NavigationState,
+  type PartialState,
   StackActions,
 } from '@react-navigation/native';
 import { use } from 'react';
 
 import { LINKING, URL_PREFIX } from '@/constants/linking';
+import type { StackRoutes } from '@/constants/routes';
 
 interface DeepLinks {
   isUrlShowing: (url: string) => boolean;
@@ -13,8 +16,8 @@ interface DeepLinks {
   openUrl: (url: string) => void;
 }
 
-function parseUrl(url: string): { name: string; params?: object } | undefined {
-  return getStateFromPath(url.replace(URL_PREFIX, ''), LINKING.config)?.routes.at(-1);
+function parseUrl(url: string): PartialState<NavigationState>['routes'][number] | undefined {
+  return getStateFromPath<StackRoutes>(url.replace(URL_PREFIX, ''), LINKING.config)?.routes.at(-1);
 }
 
 export function useDeepLinks(): DeepLinks {
@@ -32,7 +35,10 @@ export function useDeepLinks(): DeepLinks {
 
   function openUrl(url: string): void {
     const route = parseUrl(url);
-    if (route && !isUrlShowing(url)) {
+    const tab = route?.state?.routes.at(-1);
+    if (tab) {
+      navigation?.dispatch(StackActions.popTo('Home', { screen: tab.name }));
+    } else if (route && !isUrlShowing(url)) {
       // `navigate` would reuse a current screen of the same name, with the other subject's state.
       navigation?.dispatch(StackActions.push(route.name, route.params));
     }

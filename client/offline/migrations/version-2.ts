@@ -1,5 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
+import type { Search } from '@/domain/search';
 import type { StoredQuery } from '../query-persister';
 import { deleteUserValues, listUserKeys, readUserValue, writeUserValue } from '../user-storage';
 import {
@@ -23,8 +24,22 @@ const UPGRADES_BY_OPERATION: Record<string, (data: never) => unknown> = {
 export async function migrateToVersion2(): Promise<void> {
   // They hold positions that the gazetteer has since corrected.
   await deleteUserValues(['recent-places']);
+  await upgradeSearch();
   for (const key of await listUserKeys('query/')) {
     await upgradeQuery(key).catch(() => deleteUserValues([key]));
+  }
+}
+
+/** Version 1 had no vehicle filter, and its routes had no stops. */
+async function upgradeSearch(): Promise<void> {
+  const search = await readUserValue<Search>('search');
+  if (search) {
+    const { area } = search;
+    await writeUserValue('search', {
+      ...search,
+      area: area.kind === 'route' ? { ...area, route: { ...area.route, stops: [] } } : area,
+      fitsVehicle: false,
+    });
   }
 }
 

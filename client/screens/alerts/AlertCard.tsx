@@ -5,6 +5,7 @@ import { updateAlert } from '@api/sdk.gen';
 import type { Alert } from '@api/types.gen';
 import { ActionSheet } from '@/components/ActionMenu';
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Toggle } from '@/components/form/SwitchRow';
@@ -16,14 +17,13 @@ import { Touchable } from '@/components/Touchable';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useSearch } from '@/contexts/SearchContext';
 import { toRoute } from '@/domain/search';
-import { describeWeekdays, WEEKDAYS } from '@/domain/weekdays';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
+import { AlertDays } from './AlertDays';
 import { describeMatchCount } from './describe-match-count';
 import { useAlertActions } from './useAlertActions';
-import { WeekdayDisc } from './WeekdayDisc';
 
 interface AlertCardProps {
   alert: Alert;
@@ -32,7 +32,7 @@ interface AlertCardProps {
 
 export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNode {
   const t = useTranslation();
-  const { origin, destination, weekdays } = alert;
+  const { origin, stops, destination } = alert;
   const updateAlertMutation = useApiMutation({
     changes: ['alert'],
     mutationFn: (active: boolean) =>
@@ -52,6 +52,11 @@ export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNod
             <AppText variant="subheading" color={townColor}>
               {origin.label}
             </AppText>
+            {stops.length > 0 && (
+              <AppText variant="small" color="muted">
+                {t('search.via', { towns: stops.map(({ label }) => label).join(', ') })}
+              </AppText>
+            )}
           </TimelineStep>
           <TimelineStep marker={isActive ? 'dot' : 'upcoming'}>
             <AppText variant="subheading" color={townColor}>
@@ -73,25 +78,17 @@ export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNod
         </Column>
       </Row>
       <Row wrap gap="sm" justify="space-between">
-        <Row
-          accessible
-          role="img"
-          aria-label={describeWeekdays(weekdays, t)}
-          style={styles.weekdays}
-        >
-          {WEEKDAYS.map((weekday) => (
-            <WeekdayDisc
-              key={weekday}
-              variant="summary"
-              weekday={weekday}
-              isSelected={weekdays.length === 0 || weekdays.includes(weekday)}
-            />
-          ))}
-        </Row>
+        <AlertDays alert={alert} />
         <AppText variant="small" color="muted">
           {t('alerts.corridor', { km: alert.corridorKm })}
         </AppText>
       </Row>
+      {(alert.fitsVehicle || alert.isVisibleToSenders) && (
+        <Row wrap gap="xs">
+          {alert.fitsVehicle && <Badge icon="truck" label={t('search.vehicle.label')} />}
+          {alert.isVisibleToSenders && <Badge icon="eye" label={t('alerts.visible')} />}
+        </Row>
+      )}
       <AlertCardFooter alert={alert} canAddReturnTrip={canAddReturnTrip} />
     </Card>
   );
@@ -105,8 +102,14 @@ function AlertCardFooter({ alert, canAddReturnTrip }: AlertCardProps): ReactNode
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function openMatches(): void {
-    // With no filters, the list has the number of parcels that the card states.
-    updateSearch({ area: { kind: 'route', route: toRoute(alert) }, sizeClasses: [], date: null });
+    const { date, fitsVehicle } = alert;
+    // With the alert's filters and no other, the list has the number of parcels that the card states.
+    updateSearch({
+      area: { kind: 'route', route: toRoute(alert) },
+      sizeClasses: [],
+      date,
+      fitsVehicle,
+    });
     openResultList();
   }
 
@@ -135,7 +138,6 @@ function AlertCardFooter({ alert, canAddReturnTrip }: AlertCardProps): ReactNode
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg, paddingBottom: 0 },
-  weekdays: { gap: 2 },
   footer: { marginRight: -SPACING.sm },
   matches: {
     flex: 1,

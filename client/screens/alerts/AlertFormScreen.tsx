@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { listAlertsOptions } from '@api/@tanstack/react-query.gen';
@@ -13,22 +13,32 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/constants/routes';
-import { type Route, toRoute } from '@/domain/search';
+import { createReturnRoute, type Route, toRoute } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { AlertSwitches } from './AlertSwitches';
 import { CorridorPreview } from './CorridorPreview';
-import { useSaveAlert } from './useSaveAlert';
-import { WeekdaysField } from './WeekdaysField';
+import { DrivingDaysFields } from './DrivingDaysFields';
+import { type AlertOptions, useSaveAlert } from './useSaveAlert';
 
 export function AlertFormScreen({ route }: ScreenProps<'AlertForm'>): ReactNode {
   const t = useTranslation();
   const alertId = route.params?.alertId;
+  const isReturnTrip = route.params?.isReturnTrip;
   const query = useQuery({ ...listAlertsOptions(), enabled: alertId !== undefined });
   return (
-    <Screen isForm header={<ScreenHeader title={t(alertId ? 'alerts.edit' : 'alerts.new')} />}>
+    <Screen
+      isForm
+      header={<ScreenHeader title={t(alertId && !isReturnTrip ? 'alerts.edit' : 'alerts.new')} />}
+    >
       {alertId ? (
         <QueryView query={query}>
-          {({ items }) => <AlertFormBody editedAlert={items.find(({ id }) => id === alertId)} />}
+          {({ items }) => (
+            <AlertFormBody
+              sourceAlert={items.find(({ id }) => id === alertId)}
+              isReturnTrip={isReturnTrip}
+            />
+          )}
         </QueryView>
       ) : (
         <AlertFormBody />
@@ -37,20 +47,38 @@ export function AlertFormScreen({ route }: ScreenProps<'AlertForm'>): ReactNode 
   );
 }
 
-function AlertFormBody({ editedAlert }: { editedAlert?: Alert }): ReactNode {
+interface AlertFormBodyProps {
+  /** The alert to edit or, with `isReturnTrip`, the one whose way back to add. */
+  sourceAlert?: Alert;
+  isReturnTrip?: boolean;
+}
+
+function AlertFormBody({ sourceAlert, isReturnTrip }: AlertFormBodyProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const form = useRouteForm(editedAlert && toRoute(editedAlert));
-  const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
-  const saveAlertMutation = useSaveAlert(editedAlert);
+  const form = useRouteForm(
+    sourceAlert && (isReturnTrip ? createReturnRoute(sourceAlert) : toRoute(sourceAlert)),
+  );
+  const [editedOptions, setOptions] = useState<AlertOptions>();
+  const options = editedOptions ?? {
+    date: sourceAlert?.date ?? null,
+    fitsVehicle: sourceAlert?.fitsVehicle ?? false,
+    isVisibleToSenders: sourceAlert?.isVisibleToSenders ?? false,
+  };
+  const { isDirty } = useFormState({ control: form.control });
+  const markSaved = useUnsavedChangesGuard(isDirty || editedOptions !== undefined);
+  const saveAlertMutation = useSaveAlert(isReturnTrip ? undefined : sourceAlert);
 
   function saveAlert(route: Route): void {
-    saveAlertMutation.mutate(route, {
-      onSuccess: () => {
-        markSaved();
-        navigation.goBack();
+    saveAlertMutation.mutate(
+      { ...route, ...options },
+      {
+        onSuccess: () => {
+          markSaved();
+          navigation.goBack();
+        },
       },
-    });
+    );
   }
 
   return (
@@ -65,8 +93,13 @@ function AlertFormBody({ editedAlert }: { editedAlert?: Alert }): ReactNode {
       }
     >
       <RouteFields form={form} />
-      <CorridorPreview form={form} />
-      <WeekdaysField form={form} />
+      <CorridorPreview form={form} options={options} />
+      <DrivingDaysFields
+        form={form}
+        date={options.date}
+        onDateChange={(date) => setOptions({ ...options, date })}
+      />
+      <AlertSwitches options={options} onChange={setOptions} />
     </ScreenBody>
   );
 }

@@ -12,9 +12,10 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { TabHeader } from '@/components/ScreenHeader';
-import { createReturnRoute, hasSameEnds } from '@/domain/search';
+import { createReturnRoute, hasSameWaypoints } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AlertCard } from './AlertCard';
+import { useAlertsMute } from './useAlertsMute';
 
 /** The server enforces this; the screen only says so before the user fills in a form. */
 const MAX_ALERT_COUNT = 20;
@@ -24,6 +25,7 @@ export function AlertsScreen(): ReactNode {
   const navigation = useNavigation();
   // Match counts change with no socket event, so stale ones reload on each focus.
   const query = useQuery({ ...listAlertsOptions(), subscribed: useIsFocused() });
+  const { isMuted, unmuteAlerts } = useAlertsMute();
   const isLimitReached = (query.data?.items.length ?? 0) >= MAX_ALERT_COUNT;
 
   function openForm(): void {
@@ -48,6 +50,15 @@ export function AlertsScreen(): ReactNode {
         {({ items: alerts }) => (
           <ScreenBody onRefresh={query.refetch}>
             <PushPermissionNotice reason="alerts" />
+            {isMuted && (
+              <Notice
+                icon="bell-off"
+                tone="warning"
+                title={t('alerts.muted.title')}
+                message={t('alerts.muted.message')}
+                action={{ label: t('alerts.muted.action'), onPress: unmuteAlerts }}
+              />
+            )}
             {isLimitReached && (
               <Notice
                 icon="info"
@@ -79,5 +90,5 @@ export function AlertsScreen(): ReactNode {
 }
 
 function hasReturnTrip(alert: Alert, alerts: Alert[]): boolean {
-  return alerts.some((otherAlert) => hasSameEnds(otherAlert, createReturnRoute(alert)));
+  return alerts.some((otherAlert) => hasSameWaypoints(otherAlert, createReturnRoute(alert)));
 }

@@ -1,91 +1,96 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { describeError } from '@/api/errors';
 import { AppText } from '@/components/AppText';
-import { Illustration } from '@/components/artwork/Illustration';
 import { Card } from '@/components/Card';
-import { createAreaOverlay, listAreaPositions } from '@/components/map/area-overlay';
-import { fitCamera } from '@/components/map/camera';
-import { MapCanvas } from '@/components/map/MapCanvas';
+import { RouteMap } from '@/components/map/RouteMap';
+import { listWaypointStops } from '@/components/map/stop-markers';
+import { FerryNotice } from '@/components/route/FerryNotice';
 import type { RouteForm } from '@/components/route/useRouteForm';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
-import { DEFAULT_SEARCH, isSamePosition, type SearchArea } from '@/domain/search';
+import {
+  DEFAULT_SEARCH,
+  describeRoad,
+  hasLength,
+  listWaypoints,
+  type SearchArea,
+} from '@/domain/search';
 import { createSearchQueryOptions } from '@/domain/search-query';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeMatchCount } from './describe-match-count';
+import type { AlertOptions } from './useSaveAlert';
 
-const MAP_HEIGHT = 176;
-const NO_PADDING = { top: 0, bottom: 0 };
+interface CorridorPreviewProps {
+  form: RouteForm;
+  options: AlertOptions;
+}
 
-/** Runs the form's route as a search, which gives the effective corridor and today's matches. */
-export function CorridorPreview({ form: { control } }: { form: RouteForm }): ReactNode {
+/** Runs the form's route as a search, which gives its road, its corridor and today's matches. */
+export function CorridorPreview({
+  form: { control },
+  options: { date, fitsVehicle },
+}: CorridorPreviewProps): ReactNode {
   const t = useTranslation();
-  const { formatQuantity } = useFormatters();
-  const width = useWindowDimensions().width - 2 * SPACING.lg;
-  const [origin, destination, corridorKm, weekdays] = useWatch({
+  const [origin, stops, destination, corridorKm, weekdays] = useWatch({
     control,
-    name: ['origin', 'destination', 'corridorKm', 'weekdays'],
+    name: ['origin', 'stops', 'destination', 'corridorKm', 'weekdays'],
   });
+  const route = origin &&
+    destination && { origin, stops, destination, corridorKm, weekdays: date ? [] : weekdays };
   const area: SearchArea =
-    origin && destination && !isSamePosition(origin, destination)
-      ? { kind: 'route', route: { origin, destination, corridorKm, weekdays } }
-      : { kind: 'country' };
+    route && hasLength(route) ? { kind: 'route', route } : { kind: 'country' };
   const hasRoute = area.kind === 'route';
   const query = useQuery({
-    ...createSearchQueryOptions({ ...DEFAULT_SEARCH, area }),
+    ...createSearchQueryOptions({ ...DEFAULT_SEARCH, area, date, fitsVehicle }),
     enabled: hasRoute,
     placeholderData: keepPreviousData,
   });
   // Offline, the previous route's figures would stay on screen indefinitely.
   const results = hasRoute && !query.isPaused ? query.data : undefined;
 
+  function describeStatus(): string {
+    if (!hasRoute) {
+      return t('alerts.form.previewPrompt');
+    }
+    if (query.isPaused) {
+      return t('common.offline.unavailable');
+    }
+    return query.error ? describeError(query.error, t) : t('search.map.searching');
+  }
+
   return (
-    <Card style={styles.card}>
-      <View aria-hidden style={styles.map}>
-        <MapCanvas
-          {...createAreaOverlay(area, results?.effectiveCorridorKm)}
-          isInteractive={false}
-          camera={fitCamera(listAreaPositions(area), {
-            width,
-            height: MAP_HEIGHT,
-            margin: SPACING.lg,
-            bottomInset: 0,
-          })}
-          padding={NO_PADDING}
-          renderFallback={() => (
-            <Column grow align="center" justify="center">
-              <Illustration name="deliveries" />
-            </Column>
-          )}
+    <>
+      <Card style={styles.card}>
+        <RouteMap
+          path={results?.route?.path ?? []}
+          stops={hasRoute ? listWaypointStops(listWaypoints(area.route)) : []}
+          corridorOutline={results?.corridorOutline ?? undefined}
         />
-      </View>
-      {!hasRoute && (
-        <AppText variant="small" color="muted" style={styles.caption}>
-          {t('alerts.form.previewPrompt')}
-        </AppText>
-      )}
-      {results && (
-        <Column style={styles.caption}>
-          <AppText variant="label" color="accent">
-            {describeMatchCount(results.items.length, t)}
+        {results?.route ? (
+          <Column style={styles.caption}>
+            <AppText variant="label" color="accent">
+              {describeMatchCount(results.items.length, t)}
+            </AppText>
+            <AppText variant="small" color="muted">
+              {describeRoad(results.route)}
+            </AppText>
+          </Column>
+        ) : (
+          <AppText variant="small" color="muted" style={styles.caption}>
+            {describeStatus()}
           </AppText>
-          <AppText variant="small" color="muted">
-            {t('alerts.form.effectiveCorridor', {
-              distance: formatQuantity(results.effectiveCorridorKm ?? corridorKm, 'km'),
-            })}
-          </AppText>
-        </Column>
-      )}
-    </Card>
+        )}
+      </Card>
+      <FerryNotice ferryNames={results?.route?.ferryNames ?? []} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
-  map: { height: MAP_HEIGHT, pointerEvents: 'none' },
   caption: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -11,6 +11,9 @@ import { getWeekdayName, toggleWeekday, WEEKDAYS } from '@/domain/weekdays';
 import { useTranslation } from '@/hooks/useTranslation';
 import { WeekdayDisc } from './WeekdayDisc';
 
+/** Seven 44-point discs do not fit a 320-point screen, so each target extends beyond its disc. */
+const HIT_SLOP = { left: 3, right: 3 };
+
 export function WeekdaysField({ form: { control } }: { form: RouteForm }): ReactNode {
   const t = useTranslation();
   const { value: weekdays, onChange } = useController({ control, name: 'weekdays' }).field;
@@ -19,7 +22,7 @@ export function WeekdaysField({ form: { control } }: { form: RouteForm }): React
       label={t('alerts.form.weekdays')}
       hint={t(weekdays.length > 0 ? 'alerts.form.weekdaysHint' : 'alerts.form.everyDayHint')}
     >
-      <Row style={styles.row}>
+      <Row justify="space-between">
         {WEEKDAYS.map((weekday) => (
           <Touchable
             key={weekday}
@@ -27,6 +30,7 @@ export function WeekdaysField({ form: { control } }: { form: RouteForm }): React
             aria-label={getWeekdayName(weekday, t)}
             aria-checked={weekdays.includes(weekday)}
             onPress={() => onChange(toggleWeekday(weekdays, weekday))}
+            hitSlop={HIT_SLOP}
             style={styles.touchTarget}
           >
             <WeekdayDisc
@@ -42,12 +46,5 @@ export function WeekdaysField({ form: { control } }: { form: RouteForm }): React
 }
 
 const styles = StyleSheet.create({
-  // Seven 44-point targets need part of the margins of a 320-point screen.
-  row: { marginHorizontal: -10 },
-  touchTarget: {
-    flex: 1,
-    height: SIZES.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  touchTarget: { height: SIZES.touchTarget, justifyContent: 'center' },
 });

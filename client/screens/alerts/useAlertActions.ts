@@ -5,19 +5,16 @@ import type { Alert } from '@api/types.gen';
 import type { MenuAction } from '@/components/ActionMenu';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToast } from '@/contexts/ToastContext';
-import { createReturnRoute } from '@/domain/search';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
-import { useSaveAlert } from './useSaveAlert';
 
 export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuAction | false)[] {
   const t = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
   const askConfirmation = useConfirmation();
-  const { id: alertId, origin, destination } = alert;
-  const saveAlertMutation = useSaveAlert();
+  const { id: alertId, origin, stops, destination, date } = alert;
   const deleteAlertMutation = useApiMutation({
     changes: ['alert'],
     mutationFn: () => deleteAlert({ path: { alertId } }),
@@ -47,12 +44,12 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
     {
       icon: 'layers',
       label: t('search.fillTrip'),
-      onPress: () => navigation.navigate('FillTrip', { origin, destination }),
+      onPress: () => navigation.navigate('FillTrip', { origin, stops, destination, date }),
     },
     canAddReturnTrip && {
       icon: 'repeat',
       label: t('alerts.addReturnTrip'),
-      onPress: () => saveAlertMutation.mutate(createReturnRoute(alert)),
+      onPress: () => navigation.navigate('AlertForm', { alertId, isReturnTrip: true }),
     },
     { icon: 'trash-2', label: t('alerts.delete'), isDestructive: true, onPress: confirmDeletion },
   ];

@@ -5,29 +5,36 @@ import type { Alert } from '@api/types.gen';
 import { useToast } from '@/contexts/ToastContext';
 import type { Route } from '@/domain/search';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFormatters } from '@/hooks/useFormatters';
 import { usePushPermission } from '@/hooks/usePushPermission';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
 
+/** What an alert has beyond its route. */
+export type AlertOptions = Pick<Alert, 'date' | 'fitsVehicle' | 'isVisibleToSenders'>;
+type AlertValues = Route & Partial<AlertOptions>;
+
 /** Saves a route as a new alert, or into `editedAlert`. */
-export function useSaveAlert(editedAlert?: Alert): UseMutationResult<unknown, Error, Route> {
+export function useSaveAlert(editedAlert?: Alert): UseMutationResult<unknown, Error, AlertValues> {
   const t = useTranslation();
+  const { formatDate } = useFormatters();
   const showToast = useToast();
   const { permission, requestPermission } = usePushPermission();
-  return useApiMutation<unknown, Route>({
+  return useApiMutation<unknown, AlertValues>({
     changes: ['alert'],
-    mutationFn: (route) =>
+    mutationFn: (values) =>
       editedAlert
         ? updateAlert({
             path: { alertId: editedAlert.id },
-            body: { ...route, active: editedAlert.active },
+            body: { ...values, active: editedAlert.active },
           })
-        : createAlert({ body: { ...route, active: true } }),
-    onSuccess: (_, { origin, destination }) => {
+        : createAlert({ body: { ...values, active: true } }),
+    onSuccess: (_, { origin, destination, date }) => {
+      const route = formatRoute(origin.label, destination.label);
       showToast({
         tone: 'success',
         title: t('alerts.saved'),
-        message: formatRoute(origin.label, destination.label),
+        message: date ? `${route} · ${formatDate(date)}` : route,
       });
       // The user has just asked to be alerted, so the system's prompt needs no explanation.
       if (permission === 'undetermined') {

@@ -15,6 +15,8 @@ import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useQueueItems } from '@/offline/useQueueItems';
+import { InvitationList } from '../invitations/InvitationList';
+import { useInvitations } from '../invitations/useInvitations';
 import { type DeliveryRow, listDeliveryRows } from './delivery-rows';
 import { DeliveryCard } from './DeliveryCard';
 import { DeliveryDayCard } from './DeliveryDayCard';
@@ -28,6 +30,8 @@ export function DeliveriesView(): ReactNode {
   const { query: finishedQuery, items: finishedDeliveries = [] } = usePagedQuery(
     listDeliveriesInfiniteOptions({ query: { stage: 'finished' } }),
   );
+  const invitationsQuery = useInvitations();
+  const invitations = invitationsQuery.data?.items ?? [];
   const rows = listDeliveryRows(
     [...(activeDeliveries ?? []), ...finishedDeliveries],
     daysQuery.data?.items ?? [],
@@ -44,12 +48,18 @@ export function DeliveriesView(): ReactNode {
         isFetchingNextPage: finishedQuery.isFetchingNextPage,
         fetchNextPage: finishedQuery.fetchNextPage,
         refetch: () =>
-          Promise.all([daysQuery.refetch(), activeQuery.refetch(), finishedQuery.refetch()]),
+          Promise.all([
+            daysQuery.refetch(),
+            activeQuery.refetch(),
+            finishedQuery.refetch(),
+            invitationsQuery.refetch(),
+          ]),
       }}
       items={isLoaded ? rows : undefined}
       getItemKey={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={(row) => <DeliveryListRow row={row} />}
+      header={invitations.length > 0 && <InvitationList invitations={invitations} />}
       emptyState={
         <EmptyState
           illustration="deliveries"

@@ -14,15 +14,17 @@ import { SPACING } from '@/constants/layout';
 import type { ScreenProps } from '@/constants/routes';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
+import { InvitationNotice } from '../invitations/InvitationNotice';
 import { AvailabilityNotice } from './AvailabilityNotice';
 import { ParcelActions } from './ParcelActions';
 import { ParcelFacts } from './ParcelFacts';
 import { ParcelHeading } from './ParcelHeading';
 import { ParcelHero } from './ParcelHero';
+import { ParcelRouteCard } from './ParcelRouteCard';
 
 export function ParcelDetailScreen({ route }: ScreenProps<'ParcelDetail'>): ReactNode {
   const t = useTranslation();
-  const { parcelId, detourKm } = route.params;
+  const { parcelId, detour } = route.params;
   const { page, card, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const parcelQuery = useQuery(getParcelOptions({ path: { parcelId } }));
@@ -50,8 +52,10 @@ export function ParcelDetailScreen({ route }: ScreenProps<'ParcelDetail'>): Reac
         onRefresh={() => Promise.all([parcelQuery.refetch(), offerQuery.refetch()])}
       >
         <ParcelHero parcel={parcel} />
-        <ParcelHeading parcel={parcel} detourKm={detourKm} />
+        <ParcelHeading parcel={parcel} detour={detour} />
         <AvailabilityNotice parcel={parcel} ownOffer={ownOffer} />
+        {parcel.allowedActions.includes('offer') && <InvitationNotice parcelId={parcelId} />}
+        <ParcelRouteCard parcel={parcel} isFromRouteSearch={detour !== undefined} />
         <ParcelFacts parcel={parcel} />
       </ScreenBody>
       {/* Keeps the status bar readable over any photo. */}

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { ParcelDetail, PublicStop } from '@api/types.gen';
+import type { ParcelDetail } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { FactRow } from '@/components/FactRow';
-import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/Stack';
-import { TimelineStep } from '@/components/Timeline';
+import { ItemList } from '@/components/parcel/ItemList';
+import { Column } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
-import { describeStopAccess } from '@/domain/stop-access';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { VehicleFit } from './VehicleFit';
@@ -17,42 +14,29 @@ import { VehicleFit } from './VehicleFit';
 export function ParcelFacts({ parcel }: { parcel: ParcelDetail }): ReactNode {
   const t = useTranslation();
   const { formatDateRange, formatQuantity } = useFormatters();
+  const { shipmentCount } = parcel.sender;
   return (
     <>
-      <Card>
-        <Column>
-          <TimelineStep marker="ring" line="solid">
-            <StopSummary stop={parcel.pickup} />
-          </TimelineStep>
-          <TimelineStep marker="dot">
-            <StopSummary stop={parcel.drop} />
-          </TimelineStep>
-        </Column>
-        {parcel.status === 'published' && (
-          <>
-            <Divider />
-            <Row gap="md">
-              <Icon name="lock" size={14} color="muted" />
-              <AppText grow variant="small" color="muted">
-                {t('parcelDetail.addressesHidden')}
-              </AppText>
-            </Row>
-          </>
-        )}
-      </Card>
+      <ItemList parcel={parcel} />
       <Column gap="md">
         <FactRow
           icon="calendar"
           title={formatDateRange(parcel.windowStart, parcel.windowEnd, 'long')}
-          detail={t('parcelDetail.distanceAndSaving', {
-            distance: formatQuantity(parcel.distanceKm, 'km'),
-            saving: formatQuantity(parcel.co2SavedKg, 'kg'),
-          })}
+          detail={t('parcelDetail.saving', { saving: formatQuantity(parcel.co2SavedKg, 'kg') })}
         />
         {parcel.viewerRole === 'visitor' && parcel.status === 'published' && (
           <VehicleFit fitsVehicle={parcel.fitsVehicle} />
         )}
-        <UserSummary user={parcel.sender} tone="sender" hasChevron />
+        <UserSummary
+          user={parcel.sender}
+          tone="sender"
+          detail={
+            shipmentCount > 0
+              ? t('parcelDetail.shipmentCount', { count: shipmentCount })
+              : undefined
+          }
+          hasChevron
+        />
       </Column>
       {parcel.description ? (
         <>
@@ -65,18 +49,6 @@ export function ParcelFacts({ parcel }: { parcel: ParcelDetail }): ReactNode {
           </Column>
         </>
       ) : null}
-    </>
-  );
-}
-
-function StopSummary({ stop }: { stop: PublicStop }): ReactNode {
-  const t = useTranslation();
-  return (
-    <>
-      <AppText variant="subheading">{stop.townName}</AppText>
-      <AppText variant="small" color="muted">
-        {describeStopAccess(stop, t)}
-      </AppText>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ParcelDetail } from '@api/types.gen';
+import { ItemArtwork } from '@/components/artwork/ItemArtwork';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { OfflineStrip } from '@/components/OfflineStrip';
@@ -16,7 +17,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { ParcelMenu } from './ParcelMenu';
 
 /** Shares of the window's height. */
-const HEIGHT_RATIOS = { photos: 0.27, placeholder: 0.2 };
+const HEIGHT_RATIOS = { picture: 0.22, placeholder: 0.16 };
 
 /** The parcel's photos, edge to edge, under the back button and the menu. */
 export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
@@ -24,10 +25,11 @@ export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
   const { accent } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { photoIds } = parcel;
+  const { photoIds, preset } = parcel;
   const hasPhotos = photoIds.length > 0;
   const height = Math.round(
-    insets.top + useWindowDimensions().height * HEIGHT_RATIOS[hasPhotos ? 'photos' : 'placeholder'],
+    insets.top +
+      useWindowDimensions().height * HEIGHT_RATIOS[hasPhotos || preset ? 'picture' : 'placeholder'],
   );
 
   return (
@@ -41,7 +43,7 @@ export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
         />
         {parcel.viewerRole !== 'sender' && <ParcelMenu parcel={parcel} />}
       </Row>
-      {hasPhotos ? (
+      {hasPhotos && (
         <PhotoPager
           photoIds={photoIds}
           height={height}
@@ -49,7 +51,11 @@ export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
             <PhotoButton photoId={photoId} photoIds={photoIds} size="full" style={styles.photo} />
           )}
         />
-      ) : (
+      )}
+      {!hasPhotos && preset && (
+        <ItemArtwork preset={preset} style={{ height, paddingTop: insets.top }} />
+      )}
+      {!hasPhotos && !preset && (
         <Column
           align="center"
           justify="center"

@@ -6,14 +6,23 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconDisc } from '@/components/IconDisc';
 import { Column, Row } from '@/components/Stack';
+import { useSearch } from '@/contexts/SearchContext';
 import type { Route } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export function FillTripCard({ route: { origin, destination } }: { route: Route }): ReactNode {
+export function FillTripCard({
+  route: { origin, stops, destination },
+}: {
+  route: Route;
+}): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
+  const { date } = useSearch().search;
   return (
-    <Card padding="md" onPress={() => navigation.navigate('FillTrip', { origin, destination })}>
+    <Card
+      padding="md"
+      onPress={() => navigation.navigate('FillTrip', { origin, stops, destination, date })}
+    >
       <Row gap="md">
         <IconDisc icon="layers" size={36} />
         <Column grow>

@@ -10,19 +10,20 @@ import { useSearch } from '@/contexts/SearchContext';
 import { SearchControls } from './controls/SearchControls';
 import { FillTripCard } from './FillTripCard';
 import { ResultCard } from './ResultCard';
-import { TruncationNotice } from './TruncationNotice';
 import { useEmptyResults } from './useEmptyResults';
+import { useResultNotices } from './useResultNotices';
 import { useSearchResults } from './useSearchResults';
 
 export function FindView(): ReactNode {
   const { search } = useSearch();
   const query = useSearchResults();
   const results = query.data;
-  const canFillTrip = search.area.kind === 'route' && Boolean(results?.items.length);
-  const header = (canFillTrip || results?.isTruncated) && (
+  const notices = useResultNotices(query);
+  const route = search.area.kind === 'route' && results?.items.length ? search.area.route : null;
+  const header = (route || notices.length > 0) && (
     <>
-      {results?.isTruncated && <TruncationNotice resultCount={results.items.length} />}
-      {search.area.kind === 'route' && <FillTripCard route={search.area.route} />}
+      {notices}
+      {route && <FillTripCard route={route} />}
     </>
   );
   return (

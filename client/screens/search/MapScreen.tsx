@@ -3,22 +3,26 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SearchResult } from '@api/types.gen';
-import { createAreaOverlay } from '@/components/map/area-overlay';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { OfflineStrip } from '@/components/OfflineStrip';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useSearch } from '@/contexts/SearchContext';
 import type { SearchArea } from '@/domain/search';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useParcelRoute } from '@/hooks/useParcelRoute';
 import { ATTRIBUTION_HEIGHT } from '@/platform/map-view';
 import { SearchControls } from './controls/SearchControls';
+import { createAreaOverlay } from './map/area-overlay';
+import { FloatingSurface } from './map/FloatingSurface';
 import { MapFailure } from './map/MapFailure';
 import { ResultsPanel } from './map/ResultsPanel';
 import { SearchAreaButton } from './map/SearchAreaButton';
 import { SelectionPanel } from './map/SelectionPanel';
+import { SendParcelButton } from './map/SendParcelButton';
 import { useMapCamera } from './map/useMapCamera';
 import { useParcelMarkers } from './map/useParcelMarkers';
+import { useResultNotices } from './useResultNotices';
 import { useSearchResults } from './useSearchResults';
 
 /** The search bar and the row of chips, with the spaces above each, at the default text size. */
@@ -34,19 +38,21 @@ export function MapScreen(): ReactNode {
   const { area } = useSearch().search;
   const query = useSearchResults();
   const parcels = query.data?.items ?? [];
-  const camera = useMapCamera(area, visibleSize);
+  const notices = useResultNotices(query);
+  const camera = useMapCamera(area, query.data?.corridorOutline ?? undefined, visibleSize);
   // A selection ends with the area that it was made in.
   const [selection, setSelection] = useState<{ area: SearchArea; parcelId: string }>();
   const selectedParcel = parcels.find(
     ({ id }) => selection?.area === area && id === selection.parcelId,
   );
+  const parcelRoute = useParcelRoute(selectedParcel);
 
   function selectParcel(parcel: SearchResult): void {
     setSelection({ area, parcelId: parcel.id });
     camera.panToParcel(parcel);
   }
 
-  const areaOverlay = createAreaOverlay(area, query.data?.effectiveCorridorKm);
+  const areaOverlay = createAreaOverlay(area, query.data);
   const parcelMarkers = useParcelMarkers({
     parcels,
     selectedParcel,
@@ -62,6 +68,11 @@ export function MapScreen(): ReactNode {
         <View style={styles.offlineStrip}>
           <OfflineStrip />
         </View>
+        {notices.map((notice) => (
+          <FloatingSurface key={notice.key} shape="card">
+            {notice}
+          </FloatingSurface>
+        ))}
         {camera.hasUserMoved && !selectedParcel && (
           <SearchAreaButton camera={camera.currentCamera} size={visibleSize} />
         )}
@@ -72,12 +83,19 @@ export function MapScreen(): ReactNode {
         camera={camera.requestedCamera}
         padding={padding}
         markers={[...areaOverlay.markers, ...parcelMarkers]}
-        parcelLine={selectedParcel && [selectedParcel.pickupPosition, selectedParcel.dropPosition]}
+        parcelLine={parcelRoute?.path}
         onUserMove={camera.recordUserMove}
         onPress={() => setSelection(undefined)}
         renderFallback={(reloadMap) => <MapFailure topInset={padding.top} onRetry={reloadMap} />}
       >
-        <Column gap="sm" style={[styles.panel, { bottom: padding.bottom + ATTRIBUTION_HEIGHT }]}>
+        <Row
+          gap="sm"
+          style={[
+            styles.panel,
+            styles.bottomPanel,
+            { bottom: padding.bottom + ATTRIBUTION_HEIGHT },
+          ]}
+        >
           {selectedParcel ? (
             <SelectionPanel
               parcels={parcels}
@@ -87,7 +105,10 @@ export function MapScreen(): ReactNode {
           ) : (
             <ResultsPanel query={query} />
           )}
-        </Column>
+          <View style={styles.sendButton}>
+            <SendParcelButton />
+          </View>
+        </Row>
       </MapCanvas>
     </Column>
   );
@@ -97,5 +118,8 @@ const styles = StyleSheet.create({
   panel: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, pointerEvents: 'box-none' },
   // It precedes the map, so that screen readers reach the search first.
   topPanel: { zIndex: 1 },
+  // The send button shares the last row when it fits, and otherwise floats above it.
+  bottomPanel: { flexWrap: 'wrap-reverse' },
+  sendButton: { marginLeft: 'auto' },
   offlineStrip: { borderRadius: RADII.button, overflow: 'hidden' },
 });

@@ -5,20 +5,21 @@ import type { SearchResult } from '@api/types.gen';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
 import { useSearch } from '@/contexts/SearchContext';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeDistance } from './search-texts';
+import { getResultBadge } from './search-texts';
 
 export function ResultCard({ parcel }: { parcel: SearchResult }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const { area } = useSearch().search;
+  const { detourMinutes: minutes, detourKm: km } = parcel;
   return (
     <ParcelCard
       parcel={parcel}
-      badge={{ label: describeDistance(parcel, area, t), tone: 'driver' }}
+      badge={getResultBadge(parcel, area, t)}
       onPress={() =>
         navigation.navigate('ParcelDetail', {
           parcelId: parcel.id,
-          detourKm: parcel.detourKm ?? undefined,
+          detour: minutes === null || km === null ? undefined : { minutes, km },
         })
       }
     />

@@ -2,6 +2,7 @@ import type { ButtonProps } from '@/components/Button';
 import { useSearch } from '@/contexts/SearchContext';
 import { clearFilters, hasFilters } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useAlertsMute } from '../alerts/useAlertsMute';
 import { useSearchAlert } from './useSearchAlert';
 
 interface EmptyResults {
@@ -16,6 +17,7 @@ export function useEmptyResults(): EmptyResults {
   const t = useTranslation();
   const { search, updateSearch } = useSearch();
   const { isSaved, isSaving, saveAlert, openAlerts } = useSearchAlert();
+  const { isMuted, unmuteAlerts } = useAlertsMute();
 
   if (hasFilters(search)) {
     return {
@@ -27,6 +29,14 @@ export function useEmptyResults(): EmptyResults {
         label: t('search.filteredOut.clear'),
         onPress: () => updateSearch(clearFilters(search)),
       },
+    };
+  }
+  if (isSaved && isMuted) {
+    return {
+      illustration: 'alerts',
+      title: t('search.empty.mutedTitle'),
+      message: t('alerts.muted.message'),
+      action: { icon: 'bell', label: t('alerts.muted.action'), onPress: unmuteAlerts },
     };
   }
   if (isSaved) {

@@ -15,19 +15,24 @@ interface Town extends Coordinates {
   population: number;
 }
 
-/** Natural Earth's shapes and the gazetteer's towns, in Web Mercator at zoom 0. */
+/** Natural Earth's shapes, the road network and the gazetteer's towns, in Web Mercator at zoom 0. */
 export interface BaseMap {
   land: Path2D;
   france: Path2D;
   borders: Path2D;
   rivers: Path2D;
   lakes: Path2D;
+  motorways: Path2D;
+  mainRoads: Path2D;
   /** Largest first. */
   towns: (Town & WorldPoint)[];
 }
 
 export async function createBaseMap(): Promise<BaseMap> {
-  const { data: towns } = await axios.get<Town[]>(resolveApiUrl('/dev/towns'));
+  const [{ data: towns }, { data: roads }] = await Promise.all([
+    axios.get<Town[]>(resolveApiUrl('/dev/towns')),
+    axios.get<Record<'motorways' | 'mainRoads', GeoJSON.Position[][]>>(resolveApiUrl('/dev/roads')),
+  ]);
   const countries = feature(world, world.objects.countries).features;
   const borders = mesh(world, world.objects.countries, (first, second) => first !== second);
   return {
@@ -36,6 +41,8 @@ export async function createBaseMap(): Promise<BaseMap> {
     borders: createPath(borders.coordinates),
     rivers: createPath(feature(europe, europe.objects.rivers).features.flatMap(listLines)),
     lakes: createPath(feature(europe, europe.objects.lakes).features.flatMap(listLines)),
+    motorways: createPath(roads.motorways),
+    mainRoads: createPath(roads.mainRoads),
     towns: towns.map((town) => ({ ...town, ...projectPosition(town) })),
   };
 }

@@ -32,6 +32,9 @@ export function drawTerrain({ context, projection, colors }: Drawing, baseMap: B
   strokePath(context, baseMap.rivers, colors.water, (zoom - 3) / 2 / scale);
   strokePath(context, baseMap.borders, colors.border, 1 / scale);
   fillPath(context, baseMap.lakes, colors.water);
+  const roadWidth = clampNumber((zoom - 2.5) / 1.6, 1, 5) / scale;
+  strokePath(context, baseMap.mainRoads, colors.road, roadWidth / 2.5);
+  strokePath(context, baseMap.motorways, colors.road, roadWidth);
   context.restore();
 }
 

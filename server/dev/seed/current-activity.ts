@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import type { ParcelRow } from '../../src/database/schema/parcels.js';
 import type { UserRow } from '../../src/database/schema/users.js';
-import { AlertsService } from '../../src/modules/alerts/alerts.service.js';
 import { CancellationService } from '../../src/modules/cancellation/cancellation.service.js';
 import { ConversationsService } from '../../src/modules/chat/conversations.service.js';
 import { MessagesService } from '../../src/modules/chat/messages.service.js';
@@ -10,13 +9,7 @@ import { ParcelCopiesService } from '../../src/modules/drafts/parcel-copies.serv
 import type { SeedUsers } from './seed-users.js';
 import type { Seeder } from './seeder.js';
 
-const DRIVER_ALERTS = [
-  { towns: ['Lyon', 'Grenoble'], corridorKm: 10, weekdays: [6, 7], active: false },
-  { towns: ['Paris', 'Lyon'], corridorKm: 20, weekdays: [1, 3, 6], active: true },
-  { towns: ['Lyon', 'Paris'], corridorKm: 20, weekdays: [], active: true },
-] as const;
-
-/** Gives the test sender and driver a parcel in each status, with chats and alerts. */
+/** Gives the test sender and driver a parcel in each status, with chats. */
 export async function seedCurrentActivity(
   seeder: Seeder,
   { sender, driver, otherDriver }: SeedUsers,
@@ -85,8 +78,6 @@ export async function seedCurrentActivity(
   });
   await seeder.sendOffer(driver, offered);
   await seeder.sendOffer(otherDriver, offered, 7000);
-
-  await seedAlerts(seeder, driver);
 }
 
 /** The driver writes first, and the two parties then alternate. */
@@ -110,22 +101,5 @@ async function seedChat(
       body,
     });
     await messages.markMessagesRead(authorId, { conversationId, sequence });
-  }
-}
-
-async function seedAlerts(seeder: Seeder, driver: UserRow): Promise<void> {
-  async function locateTown(
-    label: string,
-  ): Promise<{ label: string; latitude: number; longitude: number }> {
-    const { latitude, longitude } = await seeder.findTown(label);
-    return { label, latitude, longitude };
-  }
-  for (const { towns, weekdays, ...settings } of DRIVER_ALERTS) {
-    await seeder.server.app.get(AlertsService).createAlert(driver, {
-      ...settings,
-      weekdays: [...weekdays],
-      origin: await locateTown(towns[0]),
-      destination: await locateTown(towns[1]),
-    });
   }
 }

@@ -25,7 +25,7 @@ const ROUTES = [
   ['Marseille', 'Paris'], ['Toulon', 'Grenoble'], ['Nice', 'Marseille'], ['Ajaccio', 'Bastia'],
   ['Clermont-Ferrand', 'Lyon'], ['Dijon', 'Paris'], ['Besançon', 'Lyon'], ['Mulhouse', 'Dijon'],
   ['Strasbourg', 'Paris'], ['Colmar', 'Nancy'], ['Metz', 'Strasbourg'], ['Nancy', 'Lyon'],
-  ['Troyes', 'Orléans'], ['Brive-la-Gaillarde', 'Bordeaux'],
+  ['Troyes', 'Orléans'], ['Brive-la-Gaillarde', 'Bordeaux'], ['Carcassonne', 'Nîmes'], ['Barcelonnette', 'Nice'],
 ] as const;
 
 /** Publishes parcels all over France, a dozen of them along Lyon → Paris. */

@@ -4,6 +4,7 @@ import { marketplaceDays } from '../../src/database/schema/marketplace.js';
 import { users } from '../../src/database/schema/users.js';
 import { DueWorkService } from '../due-work.service.js';
 import type { LocalServer } from '../start-local-server.js';
+import { seedAlerts } from './alerts.js';
 import { seedCurrentActivity } from './current-activity.js';
 import { seedOpenParcels } from './open-parcels.js';
 import { seedPastDeliveries } from './past-deliveries.js';
@@ -23,6 +24,7 @@ export async function seedEmptyDatabase(server: LocalServer): Promise<void> {
   await seedOpenParcels(seeder, seededUsers.otherSenders);
   await seedSupportCases(seeder, seededUsers);
   await seedCurrentActivity(seeder, seededUsers);
+  await seedAlerts(seeder, seededUsers);
   seeder.setMinutesAgo(0);
   // The seed moves the clock back and forth, so the days that it stored are incomplete.
   await server.database.executor.delete(marketplaceDays);

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { updateNotificationSettings } from '@api/sdk.gen';
+import { addCalendarDays, getToday } from '@/lib/calendar';
 import { createAlert, createMaximumAlerts } from '../../support/alerts';
 import { createUser } from '../../support/api';
 import { test } from '../support/preview';
@@ -11,7 +13,12 @@ test('alerts @main', async ({ app }) => {
     weekdays: [6, 7],
     active: false,
   });
-  await createAlert(driver, ['Dijon', 'Paris'], { weekdays: [2, 5] });
+  await createAlert(driver, ['Dijon', 'Paris'], {
+    date: addCalendarDays(getToday(), 5),
+    stops: [{ label: 'Troyes', latitude: 48.3, longitude: 4.08 }],
+    fitsVehicle: true,
+    isVisibleToSenders: true,
+  });
   await createAlert(driver, ['Lyon', 'Paris']);
   await app.openApp(driver);
   await app.pressControl('common.tabs.Alerts');
@@ -22,8 +29,27 @@ test('alerts @main', async ({ app }) => {
 
   await app.pressControl('alerts.edit');
   await app.page.getByRole('checkbox', { name: app.t('alerts.weekdays.saturday') }).click();
-  await expect(app.getText(/30\skm/)).toBeVisible();
+  await expect(app.getText(/^A6 · /)).toBeVisible();
+  await app.page
+    .getByRole('button', { name: `${app.t('search.form.origin')}:` })
+    .scrollIntoViewIfNeeded();
   await app.captureScreen('alerts-form');
+
+  await app.page.getByRole('switch', { name: app.t('alerts.form.visible') }).click();
+  await app.getText(app.t('alerts.form.vehicleMissing')).scrollIntoViewIfNeeded();
+  await app.captureScreen('alerts-form-options');
+
+  await app.pressControl('alerts.form.once');
+  await app.captureScreen('alerts-form-one-date');
+});
+
+test('muted alerts', async ({ app }) => {
+  const driver = await createUser();
+  await createAlert(driver, ['Lyon', 'Paris']);
+  await updateNotificationSettings({ client: driver.client, body: { mutedGroups: ['alerts'] } });
+  await app.openApp(driver, 'alerts');
+  await expect(app.getText(app.t('alerts.muted.action'))).toBeVisible();
+  await app.captureScreen('alerts-muted');
 });
 
 test('no alerts', async ({ app }) => {

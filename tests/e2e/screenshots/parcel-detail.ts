@@ -67,3 +67,11 @@ test('parcel detail of a parcel that someone else has', async ({ app }) => {
   await app.pressControl('common.moreActions');
   await app.captureScreen('parcel-detail-menu');
 });
+
+test('parcel detail when the map has failed', async ({ app, page }) => {
+  await page.route('**/dev/towns', (route) => route.abort());
+  const { parcelId } = await createPublishedParcel();
+  await app.openApp(await createVanDriver(), `parcels/${parcelId}`);
+  await expect(page.getByText(app.t('search.map.failedTitle')).last()).toBeVisible();
+  await app.captureScreen('parcel-detail-map-failed');
+});

@@ -28,7 +28,7 @@ test('map and list along a route @main', async ({ app, page }) => {
   await openMap(app);
   await app.captureScreen('map-france');
 
-  await searchRoute(app, 'Lyon', 'Paris');
+  await searchRoute(app, 'Toulouse', 'Lyon');
   await app.captureScreen('map-route');
 
   await page.getByRole('button', { name: /€$/ }).first().click();
@@ -37,8 +37,45 @@ test('map and list along a route @main', async ({ app, page }) => {
   await app.pressControl('common.tabs.Parcels');
   await app.captureScreen('find-by-detour');
 
+  await app.getText(/^Carcassonne/).click();
+  await app.captureScreen('parcel-detail-along-route');
+  await app.pressControl('common.back');
+
   await openSearchSheet(app);
+  await app.pressControl('search.form.addStop');
+  await app.typeText('common.places.searchTown', 'Clermont-Ferrand');
+  await page.getByRole('button', { name: 'Clermont-Ferrand' }).first().click();
   await app.captureScreen('search-route');
+
+  await app.pressControl('search.form.submit');
+  await app.pressControl('common.tabs.Map');
+  await app.captureScreen('map-route-with-stop');
+});
+
+test('a ferry and a large detour', async ({ app }) => {
+  await openMap(app);
+  await searchRoute(app, 'Grenoble', 'Bastia');
+  await app.captureScreen('map-ferry');
+
+  await app.pressControl('common.tabs.Parcels');
+  await searchRoute(app, 'Lyon', 'Nice');
+  await app.getText(/^Barcelonnette/).scrollIntoViewIfNeeded();
+  await app.captureScreen('find-large-detour');
+});
+
+test('long town names, and a search that fails', async ({ app, page }) => {
+  const towns = ['Saint-Remy-en-Bouzemont', 'Châlons-en-Champagne'] satisfies [string, string];
+  await createParcelBetween(towns);
+  await openMap(app);
+  await searchRoute(app, ...towns);
+  await expect(app.getText(app.t('search.map.list'))).toBeVisible();
+  await page.route('**/search/route*', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await app.pressControl('common.tabs.Parcels');
+  await expect(app.getText(app.t('search.outdated.message'))).toBeVisible();
+  await app.captureScreen('find-outdated-long-names');
 });
 
 test('map near me', async ({ app, page, context }) => {

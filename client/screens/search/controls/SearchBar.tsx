@@ -24,7 +24,7 @@ interface SearchBarProps {
 export function SearchBar({ results, isOverMap, onPress }: SearchBarProps): ReactNode {
   const t = useTranslation();
   const { isSaved, isSaving, saveAlert, openAlerts } = useSearchAlert();
-  const { title, scope } = describeArea(useSearch().search.area, t);
+  const { title, scope } = describeArea(useSearch().search.area, results, t);
   const summary = results ? `${scope} · ${describeResultCount(results, t)}` : scope;
   return (
     <Card style={[styles.bar, isOverMap && styles.floating]}>
@@ -35,9 +35,7 @@ export function SearchBar({ results, isOverMap, onPress }: SearchBarProps): Reac
       >
         <Icon name="search" color="accent" />
         <Column grow>
-          <AppText variant="subheading" numberOfLines={1}>
-            {title}
-          </AppText>
+          <AppText variant="subheading">{title}</AppText>
           <AppText variant="caption" color="muted">
             {summary}
           </AppText>

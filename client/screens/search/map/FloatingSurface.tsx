@@ -19,7 +19,7 @@ export function FloatingSurface({
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADII.card },
+  card: { width: '100%', borderRadius: RADII.card },
   pill: {
     maxWidth: '100%',
     alignSelf: 'center',

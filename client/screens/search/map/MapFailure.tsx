@@ -6,6 +6,7 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
+import { SendParcelButton } from './SendParcelButton';
 
 export function MapFailure({
   topInset,
@@ -29,6 +30,7 @@ export function MapFailure({
             <Button variant="text" label={t('common.retry')} onPress={onRetry} />
           </Column>
         </EmptyState>
+        <SendParcelButton />
       </ScreenBody>
     </Column>
   );

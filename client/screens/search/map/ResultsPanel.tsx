@@ -16,7 +16,6 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { useSearch } from '@/contexts/SearchContext';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
-import { TruncationNotice } from '../TruncationNotice';
 import { useEmptyResults } from '../useEmptyResults';
 import { FloatingSurface } from './FloatingSurface';
 
@@ -26,7 +25,7 @@ export function ResultsPanel({ query }: { query: UseQueryResult<SearchResults> }
   const { data: results, error, isPaused, refetch } = query;
 
   if (results) {
-    return results.items.length > 0 ? <ResultActions results={results} /> : <EmptyResultsCard />;
+    return results.items.length > 0 ? <ResultActions /> : <EmptyResultsCard />;
   }
   if (error || isPaused) {
     const isOffline = isPaused || isNetworkError(error);
@@ -53,47 +52,42 @@ export function ResultsPanel({ query }: { query: UseQueryResult<SearchResults> }
   );
 }
 
-function ResultActions({ results }: { results: SearchResults }): ReactNode {
+function ResultActions(): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const openResultList = useOpenParcelsView('find');
-  const { area } = useSearch().search;
+  const { area, date } = useSearch().search;
   return (
-    <>
-      {results.isTruncated && (
-        <FloatingSurface shape="card">
-          <TruncationNotice resultCount={results.items.length} />
-        </FloatingSurface>
-      )}
-      <Row wrap gap="sm" justify="center" style={styles.actions}>
+    <Row wrap gap="sm" style={styles.actions}>
+      <FloatingSurface shape="pill">
+        <Button
+          grow
+          isCompact
+          variant="surface"
+          icon="list"
+          label={t('search.map.list')}
+          onPress={openResultList}
+        />
+      </FloatingSurface>
+      {area.kind === 'route' && (
         <FloatingSurface shape="pill">
           <Button
             grow
             isCompact
-            variant="surface"
-            icon="list"
-            label={t('search.map.list')}
-            onPress={openResultList}
+            icon="layers"
+            label={t('search.fillTrip')}
+            onPress={() =>
+              navigation.navigate('FillTrip', {
+                origin: area.route.origin,
+                stops: area.route.stops,
+                destination: area.route.destination,
+                date,
+              })
+            }
           />
         </FloatingSurface>
-        {area.kind === 'route' && (
-          <FloatingSurface shape="pill">
-            <Button
-              grow
-              isCompact
-              icon="layers"
-              label={t('search.fillTrip')}
-              onPress={() =>
-                navigation.navigate('FillTrip', {
-                  origin: area.route.origin,
-                  destination: area.route.destination,
-                })
-              }
-            />
-          </FloatingSurface>
-        )}
-      </Row>
-    </>
+      )}
+    </Row>
   );
 }
 
@@ -127,5 +121,5 @@ function MessageCard({ title, message, action }: MessageCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   progress: { minHeight: SIZES.touchTarget, flexShrink: 1, paddingHorizontal: SPACING.lg },
-  actions: { pointerEvents: 'box-none' },
+  actions: { maxWidth: '100%', pointerEvents: 'box-none' },
 });

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { SearchResult } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { Column } from '@/components/Stack';
 import { isSamePosition } from '@/domain/search';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -34,7 +36,7 @@ export function SelectionPanel({
   }
 
   return (
-    <>
+    <Column gap="sm" style={styles.panel}>
       {parcelCount > 1 && (
         <FloatingSurface shape="pill">
           <IconButton
@@ -55,6 +57,8 @@ export function SelectionPanel({
       <FloatingSurface shape="card">
         <ResultCard parcel={selectedParcel} />
       </FloatingSurface>
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ panel: { width: '100%', pointerEvents: 'box-none' } });

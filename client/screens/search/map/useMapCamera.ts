@@ -1,16 +1,16 @@
 import { useState } from 'react';
 
-import type { SearchResult } from '@api/types.gen';
-import { listAreaPositions } from '@/components/map/area-overlay';
+import type { Coordinates, SearchResult } from '@api/types.gen';
 import { fitCamera, revealParcel } from '@/components/map/camera';
 import type { SearchArea } from '@/domain/search';
 import type { MapCamera, Size } from '@/platform/map-view';
+import { listAreaPositions } from './area-overlay';
 
 const AREA_MARGIN = 24;
 /** Half the width of the widest price marker. */
 const MARKER_MARGIN = 44;
-/** What the selected parcel's card covers at the bottom of the map. */
-const CARD_HEIGHT = 200;
+/** What the selected parcel's card and the button above it cover at the bottom of the map. */
+const CARD_HEIGHT = 232;
 /** The share of the map that a fitted camera keeps clear for the buttons and the card. */
 const BOTTOM_INSET_RATIO = 0.25;
 /** A larger jump would leave the user with no landmark from the previous view. */
@@ -24,6 +24,7 @@ interface CameraState {
   /** True when the user has moved the map since the search. */
   hasUserMoved: boolean;
   area: SearchArea;
+  isFittedToCorridor: boolean;
 }
 
 interface MapCameraControl extends Pick<CameraState, 'requestedCamera' | 'hasUserMoved'> {
@@ -33,12 +34,20 @@ interface MapCameraControl extends Pick<CameraState, 'requestedCamera' | 'hasUse
   panToParcel: (parcel: SearchResult) => void;
 }
 
-/** Fits the camera to each new `area`. `size` is the part of the map that its padding leaves. */
-export function useMapCamera(area: SearchArea, size: Size): MapCameraControl {
+/**
+ * Fits the camera to each new `area`, and again to a route's corridor when it has loaded. `size` is
+ * the part of the map that its padding leaves.
+ */
+export function useMapCamera(
+  area: SearchArea,
+  corridorOutline: Coordinates[] | undefined,
+  size: Size,
+): MapCameraControl {
   const viewport = { ...size, margin: AREA_MARGIN, bottomInset: size.height * BOTTOM_INSET_RATIO };
   const fittedState = {
     area,
-    requestedCamera: fitCamera(listAreaPositions(area), viewport),
+    requestedCamera: fitCamera(corridorOutline ?? listAreaPositions(area), viewport),
+    isFittedToCorridor: corridorOutline !== undefined,
     hasUserMoved: false,
   };
   const [state, setState] = useState<CameraState>(fittedState);
@@ -47,6 +56,8 @@ export function useMapCamera(area: SearchArea, size: Size): MapCameraControl {
   if (state.area !== area) {
     // "Search this area" leaves the map where the user put it.
     setState(area.kind === 'viewport' ? { ...state, area, hasUserMoved: false } : fittedState);
+  } else if (corridorOutline && !state.isFittedToCorridor && !state.hasUserMoved) {
+    setState(fittedState);
   }
 
   function requestCamera(requestedCamera: MapCamera): void {

@@ -5,6 +5,7 @@ import type { Shipment } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useTranslation } from '@/hooks/useTranslation';
+import { DriversToInvite } from '../../invitations/DriversToInvite';
 
 export function NoOffersState({
   shipment: { id, allowedActions },
@@ -28,7 +29,7 @@ export function NoOffersState({
       </EmptyState>
     );
   }
-  return (
+  const waitingState = (
     <EmptyState
       illustration="deliveries"
       title={t('shipment.offers.emptyTitle')}
@@ -44,4 +45,5 @@ export function NoOffersState({
       )}
     </EmptyState>
   );
+  return <DriversToInvite parcelId={id} emptyState={waitingState} />;
 }

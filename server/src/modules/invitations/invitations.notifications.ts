@@ -2,10 +2,7 @@ import { formatEuros } from '../../common/locale.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Notification } from '../notifications/notification.js';
 
-export function createInvitationNotification(
-  driverId: string,
-  parcel: ParcelRow,
-): Notification {
+export function createInvitationNotification(driverId: string, parcel: ParcelRow): Notification {
   const summary = `${parcel.title} · ${parcel.pickup.townName} → ${parcel.drop.townName}`;
   return {
     userId: driverId,

@@ -56,13 +56,8 @@ export class InvitationsService {
       }
       await this.assertCanInvite(senderId, parcelId, driverId);
       await this.repository.insertInvitation(parcelId, driverId, this.clock.now());
-      await this.notifications.sendNotifications([
-        createInvitationNotification(driverId, parcel),
-      ]);
-      await this.realtime.publishChange({ resource: 'parcel', id: parcelId }, [
-        driverId,
-        senderId,
-      ]);
+      await this.notifications.sendNotifications([createInvitationNotification(driverId, parcel)]);
+      await this.realtime.publishChange({ resource: 'parcel', id: parcelId }, [driverId, senderId]);
     });
   }
 

@@ -1,5 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
 
+import { LimitedAs } from '../../common/concurrency.interceptor.js';
 import { CurrentUser, Returns } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import {
@@ -17,6 +18,7 @@ export class SearchController {
   constructor(private readonly search: SearchService) {}
 
   @Get('route')
+  @LimitedAs('computation')
   @Returns(searchResultsSchema)
   searchParcelsAlongRoute(
     @CurrentUser() user: UserRow,
@@ -26,6 +28,7 @@ export class SearchController {
   }
 
   @Get('nearby')
+  @LimitedAs('computation')
   @Returns(searchResultsSchema)
   searchParcelsNearby(
     @CurrentUser() user: UserRow,

@@ -1,0 +1,89 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ParcelDetail, PublicStop } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { Icon } from '@/components/Icon';
+import { RouteMap } from '@/components/map/RouteMap';
+import { listWaypointStops } from '@/components/map/stop-markers';
+import { FerryNotice } from '@/components/route/FerryNotice';
+import { Column, Row } from '@/components/Stack';
+import { TimelineStep } from '@/components/Timeline';
+import { SPACING } from '@/constants/layout';
+import { useSearch } from '@/contexts/SearchContext';
+import { formatDoorHours } from '@/domain/door-hours';
+import { createSearchQueryOptions } from '@/domain/search-query';
+import { describeStopAccess } from '@/domain/stop-access';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useParcelRoute } from '@/hooks/useParcelRoute';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatDuration } from '@/lib/formatters';
+
+interface ParcelRouteCardProps {
+  parcel: ParcelDetail;
+  /** Draws the searched road under the parcel's own. */
+  isFromRouteSearch: boolean;
+}
+
+export function ParcelRouteCard({ parcel, isFromRouteSearch }: ParcelRouteCardProps): ReactNode {
+  const t = useTranslation();
+  const { formatQuantity } = useFormatters();
+  const route = useParcelRoute(parcel);
+  const searchQuery = useQuery({ ...createSearchQueryOptions(useSearch().search), enabled: false });
+  return (
+    <Card style={styles.card}>
+      <RouteMap
+        height={148}
+        path={route?.path ?? []}
+        stops={listWaypointStops([parcel.pickupPosition, parcel.dropPosition])}
+        contextPath={isFromRouteSearch ? searchQuery.data?.route?.path : undefined}
+        caption={`${formatQuantity(Math.max(1, parcel.distanceKm), 'km')} · ${formatDuration(parcel.durationMinutes)}`}
+      />
+      <Column gap="md" style={styles.stops}>
+        <Column>
+          <TimelineStep marker="ring" line="solid">
+            <StopSummary stop={parcel.pickup} />
+          </TimelineStep>
+          <TimelineStep marker="dot">
+            <StopSummary stop={parcel.drop} />
+          </TimelineStep>
+        </Column>
+        <FerryNotice ferryNames={route?.ferryNames ?? []} />
+        {parcel.status === 'published' && (
+          <>
+            <Divider />
+            <Row gap="md">
+              <Icon name="lock" size={14} color="muted" />
+              <AppText grow variant="small" color="muted">
+                {t('parcelDetail.addressesHidden')}
+              </AppText>
+            </Row>
+          </>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+function StopSummary({ stop }: { stop: PublicStop }): ReactNode {
+  const t = useTranslation();
+  return (
+    <>
+      <AppText variant="subheading">{stop.townName}</AppText>
+      <AppText variant="small" color="muted">
+        {formatDoorHours(stop.hours, t)}
+      </AppText>
+      <AppText variant="small" color="muted">
+        {describeStopAccess(stop, t)}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  stops: { padding: SPACING.lg },
+});

@@ -1,0 +1,43 @@
+import type { Coordinates, SearchResults } from '@api/types.gen';
+import { COUNTRY_CORNERS } from '@/components/map/camera';
+import { createCircleOutline } from '@/components/map/shapes';
+import { createStopMarkers, listWaypointStops } from '@/components/map/stop-markers';
+import { listWaypoints, type SearchArea } from '@/domain/search';
+import type { MapViewProps } from '@/platform/map-view';
+
+type AreaOverlay = Pick<MapViewProps, 'markers' | 'areaOutline' | 'routeLine'>;
+
+/** A route's road and corridor come with its `results`. */
+export function createAreaOverlay(area: SearchArea, results?: SearchResults): AreaOverlay {
+  switch (area.kind) {
+    case 'route':
+      return {
+        markers: createStopMarkers(listWaypointStops(listWaypoints(area.route))),
+        routeLine: results?.route?.path,
+        areaOutline: results?.corridorOutline ?? undefined,
+      };
+    case 'town':
+    case 'nearMe':
+      return {
+        markers: createStopMarkers([{ position: area.center, kind: 'origin' }]),
+        areaOutline: createCircleOutline(area.center, area.radiusKm),
+      };
+    case 'country':
+    case 'viewport':
+      return { markers: [] };
+  }
+}
+
+/** The positions that a camera must show for all of `area` to be visible. */
+export function listAreaPositions(area: SearchArea): Coordinates[] {
+  switch (area.kind) {
+    case 'country':
+      return COUNTRY_CORNERS;
+    case 'route':
+      return listWaypoints(area.route).flatMap((waypoint) =>
+        createCircleOutline(waypoint, area.route.corridorKm),
+      );
+    default:
+      return createCircleOutline(area.center, area.radiusKm);
+  }
+}
