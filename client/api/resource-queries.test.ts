@@ -10,9 +10,11 @@ import { type Change, isAffectedBy, isSubjectOf, QUERIES_BY_RESOURCE } from './r
 const UNMAPPED_READS = [
   'estimatePrice',
   'estimateSize',
+  'getCorridor',
   'getHealth',
   'getPhoto',
   'getReadiness',
+  'getRoute',
   'listCoverQuotes',
   'listDefaultVehicles',
   'listMessages',

@@ -86,8 +86,8 @@ export function toRoute({ origin, stops, destination, corridorKm, weekdays }: Ro
   return { origin, stops, destination, corridorKm, weekdays };
 }
 
-export function toRouteEnd({ townName, latitude, longitude }: Place): RouteEnd {
-  return { label: townName, latitude, longitude };
+export function toRouteEnd({ townLabel, latitude, longitude }: Place): RouteEnd {
+  return { label: townLabel, latitude, longitude };
 }
 
 export function createReturnRoute(route: Route): Route {

@@ -1,20 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 
 import { getRouteOptions } from '@api/@tanstack/react-query.gen';
 import type { Route, SearchResult } from '@api/types.gen';
 import { toWaypointsQuery } from '@/domain/search-query';
 
-/** Only fills the key of the disabled query. */
-const NO_POSITION = { latitude: 0, longitude: 0 };
-
 /** The road between a parcel's public positions, once it has loaded. */
 export function useParcelRoute(
   parcel: Pick<SearchResult, 'pickupPosition' | 'dropPosition'> | undefined,
 ): Route | undefined {
-  const query = toWaypointsQuery({
-    origin: parcel?.pickupPosition ?? NO_POSITION,
-    stops: [],
-    destination: parcel?.dropPosition ?? NO_POSITION,
+  const routes = parcel
+    ? [{ origin: parcel.pickupPosition, stops: [], destination: parcel.dropPosition }]
+    : [];
+  const [query] = useQueries({
+    queries: routes.map((route) => getRouteOptions({ query: toWaypointsQuery(route) })),
   });
-  return useQuery({ ...getRouteOptions({ query }), enabled: parcel !== undefined }).data;
+  return query?.data;
 }

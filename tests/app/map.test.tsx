@@ -55,6 +55,7 @@ it("draws the selected parcel's line from its pickup to its drop-off", async () 
 
 it('draws a 20 km Lyon → Paris corridor with no allowance', async () => {
   const lyon = await findTown(await openRouteMap('Lyon', 'Paris'), 'Lyon');
+  await waitFor(() => expect(getMapProps().areaOutline).toBeDefined());
   const distancesKm = getMapProps().areaOutline!.map((vertex) => measureDistanceKm(lyon, vertex));
   expect(Math.min(...distancesKm)).toBeCloseTo(20, 0);
 });

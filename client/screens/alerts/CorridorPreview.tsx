@@ -20,6 +20,7 @@ import {
   type SearchArea,
 } from '@/domain/search';
 import { createSearchQueryOptions } from '@/domain/search-query';
+import { useCorridorOutline } from '@/hooks/useCorridorOutline';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeMatchCount } from './describe-match-count';
 import type { AlertOptions } from './useSaveAlert';
@@ -49,6 +50,7 @@ export function CorridorPreview({
     enabled: hasRoute,
     placeholderData: keepPreviousData,
   });
+  const corridorOutline = useCorridorOutline(area);
   // Offline, the previous route's figures would stay on screen indefinitely.
   const results = hasRoute && !query.isPaused ? query.data : undefined;
 
@@ -68,7 +70,7 @@ export function CorridorPreview({
         <RouteMap
           path={results?.route?.path ?? []}
           stops={hasRoute ? listWaypointStops(listWaypoints(area.route)) : []}
-          corridorOutline={results?.corridorOutline ?? undefined}
+          corridorOutline={corridorOutline}
         />
         {results?.route ? (
           <Column style={styles.caption}>

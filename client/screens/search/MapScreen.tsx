@@ -10,6 +10,7 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useSearch } from '@/contexts/SearchContext';
 import type { SearchArea } from '@/domain/search';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useCorridorOutline } from '@/hooks/useCorridorOutline';
 import { useParcelRoute } from '@/hooks/useParcelRoute';
 import { ATTRIBUTION_HEIGHT } from '@/platform/map-view';
 import { SearchControls } from './controls/SearchControls';
@@ -39,7 +40,8 @@ export function MapScreen(): ReactNode {
   const query = useSearchResults();
   const parcels = query.data?.items ?? [];
   const notices = useResultNotices(query);
-  const camera = useMapCamera(area, query.data?.corridorOutline ?? undefined, visibleSize);
+  const corridorOutline = useCorridorOutline(area);
+  const camera = useMapCamera(area, corridorOutline, visibleSize);
   // A selection ends with the area that it was made in.
   const [selection, setSelection] = useState<{ area: SearchArea; parcelId: string }>();
   const selectedParcel = parcels.find(
@@ -52,7 +54,7 @@ export function MapScreen(): ReactNode {
     camera.panToParcel(parcel);
   }
 
-  const areaOverlay = createAreaOverlay(area, query.data);
+  const areaOverlay = createAreaOverlay(area, corridorOutline);
   const parcelMarkers = useParcelMarkers({
     parcels,
     selectedParcel,
@@ -83,6 +85,7 @@ export function MapScreen(): ReactNode {
         camera={camera.requestedCamera}
         padding={padding}
         markers={[...areaOverlay.markers, ...parcelMarkers]}
+        routeLine={query.data?.route?.path}
         parcelLine={parcelRoute?.path}
         onUserMove={camera.recordUserMove}
         onPress={() => setSelection(undefined)}

@@ -75,6 +75,7 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   getParcel: ['booked', 401, 200, 200, 200, 200],
   getRoute: ['accounts', 401, 200, 200, 200, 200],
   searchParcelsAlongRoute: ['offered', 401, 200, 200, 200, 200],
+  getCorridor: ['accounts', 401, 200, 200, 200, 200],
   searchParcelsNearby: ['offered', 401, 200, 200, 200, 200],
   planTrip: ['offered', 401, 200, 200, 200, 200],
   listAlerts: ['alert', 401, 200, 200, 200, 200],

@@ -91,6 +91,7 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
     },
   }),
   searchParcelsAlongRoute: async () => ({ query: toRouteQuery(await buildAlertForm()) }),
+  getCorridor: async () => ({ query: toRouteQuery(await buildAlertForm()) }),
   searchParcelsNearby: () => ({ query: { latitude: 46.3, longitude: 4.8, radiusKm: 30 } }),
   planTrip: async () => {
     const { origin, destination } = await buildAlertForm();

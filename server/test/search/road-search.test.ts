@@ -50,10 +50,14 @@ describe('a search along the road', () => {
   });
 
   it('outlines the corridor at corridorKm from the origin, with no allowance', async () => {
-    const { corridorOutline } = await searchThrough(['lyon', 'paris']);
+    const driver = await createUser();
+
+    const { body } = await driver
+      .get('/search/corridor')
+      .query(toRouteQuery(await buildAlertForm()));
 
     const lyon = projectCoordinates(await getTown('lyon'));
-    const points = corridorOutline.map(projectCoordinates) as (typeof lyon)[];
+    const points = body.outline.map(projectCoordinates) as (typeof lyon)[];
     expect(Math.min(...points.map((point) => measureDistanceKm(lyon, point)))).toBeCloseTo(20, 0);
   });
 });

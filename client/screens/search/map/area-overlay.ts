@@ -1,20 +1,18 @@
-import type { Coordinates, SearchResults } from '@api/types.gen';
+import type { Coordinates } from '@api/types.gen';
 import { COUNTRY_CORNERS } from '@/components/map/camera';
 import { createCircleOutline } from '@/components/map/shapes';
 import { createStopMarkers, listWaypointStops } from '@/components/map/stop-markers';
 import { listWaypoints, type SearchArea } from '@/domain/search';
 import type { MapViewProps } from '@/platform/map-view';
 
-type AreaOverlay = Pick<MapViewProps, 'markers' | 'areaOutline' | 'routeLine'>;
+type AreaOverlay = Pick<MapViewProps, 'markers' | 'areaOutline'>;
 
-/** A route's road and corridor come with its `results`. */
-export function createAreaOverlay(area: SearchArea, results?: SearchResults): AreaOverlay {
+export function createAreaOverlay(area: SearchArea, corridorOutline?: Coordinates[]): AreaOverlay {
   switch (area.kind) {
     case 'route':
       return {
         markers: createStopMarkers(listWaypointStops(listWaypoints(area.route))),
-        routeLine: results?.route?.path,
-        areaOutline: results?.corridorOutline ?? undefined,
+        areaOutline: corridorOutline,
       };
     case 'town':
     case 'nearMe':

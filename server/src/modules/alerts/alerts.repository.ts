@@ -5,6 +5,7 @@ import type { CalendarDate } from '../../common/calendar.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import { type AlertRow, alerts, type RouteEnd } from '../../database/schema/alerts.js';
 import { places } from '../../database/schema/places.js';
+import { formatTownLabel } from '../places/place-label.js';
 
 export type AlertColumns = Omit<AlertRow, 'id' | 'sequence' | 'userId'>;
 
@@ -67,7 +68,7 @@ export class AlertsRepository {
   /** Returns the nearby town that `label` names, or else the nearest one. */
   async getTown({ label, latitude, longitude }: RouteEnd): Promise<RouteEnd> {
     const rows = await this.database.executor
-      .select({ label: places.townName, latitude: places.latitude, longitude: places.longitude })
+      .select()
       .from(places)
       .where(
         and(
@@ -81,10 +82,11 @@ export class AlertsRepository {
         ),
       )
       .orderBy(
-        desc(eq(places.townName, label)),
+        desc(sql`${places.townName} = split_part(${label}, ' (', 1)`),
         sql`point(${places.longitude}, ${places.latitude}) <-> point(${longitude}, ${latitude})`,
       )
       .limit(1);
-    return getOnlyRow(rows);
+    const town = getOnlyRow(rows);
+    return { label: formatTownLabel(town), latitude: town.latitude, longitude: town.longitude };
   }
 }

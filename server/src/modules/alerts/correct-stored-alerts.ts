@@ -14,7 +14,7 @@ export async function correctStoredAlerts(
     const clauses = buildCorrectionClauses(corrections, alerts[endName], 'label');
     await database.executor
       .update(alerts)
-      .set({ [endName]: clauses.value })
+      .set({ [endName]: clauses.value, networkVersion: null })
       .from(clauses.source)
       .where(clauses.condition);
   }

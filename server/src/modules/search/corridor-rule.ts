@@ -56,6 +56,9 @@ function projectOntoLine(
   for (let index = 0; index < line.length - 1; index += 1) {
     const start = line[index] as PlanePoint;
     const end = line[index + 1] as PlanePoint;
+    if (isBeyondBounds(point, start, end, maxDistanceKm)) {
+      continue;
+    }
     const { fraction, squaredDistance } = projectOntoSegment(point, start, end);
     if (squaredDistance < minSquaredDistance - TOLERANCE) {
       minSquaredDistance = squaredDistance;
@@ -68,6 +71,26 @@ function projectOntoLine(
   return minSquaredDistance <= maxDistanceKm * maxDistanceKm
     ? { firstProgress, lastProgress }
     : undefined;
+}
+
+/** A quick test that excludes most segments of a long road. */
+function isBeyondBounds(
+  point: PlanePoint,
+  start: PlanePoint,
+  end: PlanePoint,
+  marginKm: number,
+): boolean {
+  return (
+    isBeyondRange(point.yKm, start.yKm, end.yKm, marginKm) ||
+    isBeyondRange(point.xKm, start.xKm, end.xKm, marginKm)
+  );
+}
+
+function isBeyondRange(value: number, start: number, end: number, margin: number): boolean {
+  return (
+    (value - start > margin && value - end > margin) ||
+    (start - value > margin && end - value > margin)
+  );
 }
 
 /** Finds the point of the segment that is nearest to `point`. */

@@ -4,6 +4,10 @@ import { LimitedAs } from '../../common/concurrency.interceptor.js';
 import { CurrentUser, Returns } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import {
+  type CorridorOutline,
+  type CorridorQuery,
+  corridorQuerySchema,
+  corridorSchema,
   type NearbyQuery,
   nearbyQuerySchema,
   type RouteQuery,
@@ -25,6 +29,14 @@ export class SearchController {
     @Query({ schema: routeQuerySchema }) query: RouteQuery,
   ): Promise<SearchResults> {
     return this.search.searchAlongRoute(user, query);
+  }
+
+  /** Apart from the results, because it is slow to compute and no filter changes it. */
+  @Get('corridor')
+  @LimitedAs('computation')
+  @Returns(corridorSchema)
+  getCorridor(@Query({ schema: corridorQuerySchema }) query: CorridorQuery): CorridorOutline {
+    return this.search.getCorridor(query);
   }
 
   @Get('nearby')

@@ -34,9 +34,22 @@ const filtersSchema = z.object({
   sort: searchSortSchema.default('detour'),
 });
 
-export const routeQuerySchema = filtersSchema.extend({
-  ...waypointsQuerySchema.shape,
+export const corridorQuerySchema = waypointsQuerySchema.extend({
   corridorKm: z.preprocess(toNumber, corridorKmSchema),
+});
+export type CorridorQuery = z.output<typeof corridorQuerySchema>;
+
+export const corridorSchema = z
+  .object({
+    outline: z
+      .array(coordinatesSchema)
+      .describe('Encloses the positions within corridorKm of the road.'),
+  })
+  .meta({ id: 'Corridor' });
+export type CorridorOutline = z.input<typeof corridorSchema>;
+
+export const routeQuerySchema = filtersSchema.extend({
+  ...corridorQuerySchema.shape,
   weekdays: z
     .preprocess((value) => toArray(value).map(toNumber), z.array(weekdaySchema).max(7))
     .optional()
@@ -68,10 +81,6 @@ export const searchResultsSchema = createPageSchema(searchResultSchema)
     isTruncated: z.boolean().describe('More parcels match than the 200 returned.'),
     effectiveCorridorKm: z.number().nullable().describe('Equals corridorKm.'),
     route: routeSchema.nullable().describe('Null in a radius search.'),
-    corridorOutline: z
-      .array(coordinatesSchema)
-      .nullable()
-      .describe('Encloses the positions within corridorKm of the road.'),
   })
   .meta({ id: 'SearchResults' });
 export type SearchResults = z.input<typeof searchResultsSchema>;

@@ -9,11 +9,18 @@ import type { SearchEntry } from '../../database/search-entry.js';
 import { roundLeg } from '../routing/network/link-cost.js';
 import { toWaypoints } from '../routing/routing.schemas.js';
 import { RoutingService } from '../routing/routing.service.js';
-import { projectSearchPosition } from './corridor.js';
+import { assertRouteLength, projectSearchPosition } from './corridor.js';
+import { createCorridorOutline } from './corridor-outline.js';
 import { type Match, MAX_RESULT_COUNT, rankMatches } from './ranking.js';
 import { RouteSearchService } from './route-search.service.js';
 import { type RadiusQuery, SearchRepository } from './search.repository.js';
-import type { NearbyQuery, RouteQuery, SearchResults } from './search.schemas.js';
+import type {
+  CorridorOutline,
+  CorridorQuery,
+  NearbyQuery,
+  RouteQuery,
+  SearchResults,
+} from './search.schemas.js';
 import { type ResultPage, toNearbyResults, toRouteResults } from './search.views.js';
 import type { ParcelFilters, SearchFilters } from './search-conditions.js';
 
@@ -44,6 +51,14 @@ export class SearchService {
     const bestMatches = rankMatches(matches, query.sort, 'durationMinutes');
     const page = await this.loadPage(bestMatches, matches.length);
     return toRouteResults(page, route, query.corridorKm);
+  }
+
+  getCorridor(query: CorridorQuery): CorridorOutline {
+    const waypoints = toWaypoints(query);
+    assertRouteLength(waypoints);
+    return {
+      outline: createCorridorOutline(this.routing.getRoute(waypoints).path, query.corridorKm),
+    };
   }
 
   /** The radius is a straight line, as the map draws it. Each result's distance is by road. */
