@@ -111,7 +111,7 @@ it('shows the last search on the map and in the list after an offline restart', 
 });
 
 it('states a detour in minutes and kilometres', async () => {
-  await createParcelBetween(['Nérac', 'Moissac'], { title: 'Barrel' });
+  await createParcelBetween(['Nérac', 'Montauban'], { title: 'Barrel' });
   await openFindList();
   await searchRoute('Langon', 'Montauban');
   await screen.findByText('Barrel');
