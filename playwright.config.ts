@@ -13,7 +13,9 @@ const PHONE = {
   isMobile: true,
   hasTouch: true,
   locale: 'en-GB',
-};
+  // In a browser, Reanimated's exit animations can remove a node twice, which throws.
+  contextOptions: { reducedMotion: 'reduce' },
+} as const;
 const SCREENSHOTS = { testMatch: 'screenshots/*.ts' };
 
 export default defineConfig({

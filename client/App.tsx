@@ -6,7 +6,6 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -21,7 +20,8 @@ import { SessionProvider } from './contexts/SessionContext';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { RootNavigator } from './navigation/RootNavigator';
 import { type DeviceServices, DeviceServicesContext } from './platform/device-services';
-import { CrashScreen } from './screens/app/CrashScreen';
+import { CrashBoundary } from './screens/app/CrashBoundary';
+import { VersionBoundary } from './screens/app/VersionBoundary';
 
 // NavigationRoot hides it, once the fonts, the preferences and the session have loaded.
 void SplashScreen.preventAutoHideAsync();
@@ -52,22 +52,24 @@ export function App({ apiUrl, deviceServices, children }: AppProps): ReactNode {
         <KeyboardProvider>
           <DeviceServicesContext value={deviceServices}>
             <PreferencesProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen} onError={SplashScreen.hide}>
-                <ToastProvider>
-                  <SessionProvider apiUrl={apiUrl}>
-                    <NavigationRoot>
-                      <ConfirmationProvider>
-                        <OverlayHost>
-                          <RootNavigator />
-                          <ConfirmationSheet />
-                          {children}
-                        </OverlayHost>
-                      </ConfirmationProvider>
-                    </NavigationRoot>
-                    <CheckingBanner />
-                  </SessionProvider>
-                </ToastProvider>
-              </ErrorBoundary>
+              <CrashBoundary>
+                <VersionBoundary>
+                  <ToastProvider>
+                    <SessionProvider apiUrl={apiUrl}>
+                      <NavigationRoot>
+                        <ConfirmationProvider>
+                          <OverlayHost>
+                            <RootNavigator />
+                            <ConfirmationSheet />
+                            {children}
+                          </OverlayHost>
+                        </ConfirmationProvider>
+                      </NavigationRoot>
+                      <CheckingBanner />
+                    </SessionProvider>
+                  </ToastProvider>
+                </VersionBoundary>
+              </CrashBoundary>
             </PreferencesProvider>
           </DeviceServicesContext>
         </KeyboardProvider>

@@ -3,6 +3,8 @@ import { resolve } from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
 
+import packageJson from '../package.json';
+
 // Expo loads the .env file of this directory, but `expo run` compiles with the root's.
 const ENV_FILE = resolve(__dirname, '../.env');
 if (existsSync(ENV_FILE)) {
@@ -13,7 +15,7 @@ const config: ExpoConfig = {
   name: 'Hayon',
   slug: 'hayon',
   scheme: 'hayon',
-  version: '1.0.0',
+  version: packageJson.version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
   web: { favicon: '../assets/icon.png' },

@@ -5,7 +5,7 @@ import tseslint from 'typescript-eslint';
 
 /** A module imports only modules that come before it here. docs/architecture.md explains the layers. */
 const MODULE_ORDER = [
-  ...['health', 'jobs', 'places', 'routing', 'photos', 'ledger', 'payments'],
+  ...['health', 'app-support', 'jobs', 'places', 'routing', 'photos', 'ledger', 'payments'],
   ...['users', 'auth', 'realtime', 'notifications', 'audit'],
   ...['parcels'],
   ...[

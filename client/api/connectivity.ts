@@ -48,6 +48,8 @@ export function watchConnectivity(
     }
     probeIfOffline();
   });
+  // `focusManager` outlives an Activity that Android recreates, and no change event follows.
+  focusManager.setFocused(AppState.currentState !== 'background');
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state !== 'background');
     probeIfOffline();

@@ -5,8 +5,12 @@ import { getErrorBody, RefusalError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
-export function configureApi(apiUrl: string): void {
-  client.setConfig({ baseURL: apiUrl.replace(/\/$/, ''), timeout: REQUEST_TIMEOUT_MS });
+export function configureApi(apiUrl: string, appVersion: string): void {
+  client.setConfig({
+    baseURL: apiUrl.replace(/\/$/, ''),
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: { 'X-App-Version': appVersion },
+  });
 }
 
 export function setSessionToken(token: string | undefined): void {
@@ -39,6 +43,18 @@ export function addTokenRejectionListener(
     const body = getErrorBody(error);
     if (isCurrentToken && body?.code === 'unauthenticated') {
       listener(body);
+    }
+    throw error;
+  });
+  return () => response.eject(interceptorId);
+}
+
+/** Calls `listener` when the API refuses this version of the app. Returns a function that stops listening. */
+export function addVersionRejectionListener(listener: () => void): () => void {
+  const { response } = client.instance.interceptors;
+  const interceptorId = response.use(undefined, (error) => {
+    if (getErrorBody(error)?.code === 'update_required') {
+      listener();
     }
     throw error;
   });

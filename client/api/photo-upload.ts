@@ -5,14 +5,19 @@ import { RefusalError } from './errors';
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Uploads the file at `uri` and returns its photo id. */
-export async function uploadPhotoFile(uri: string, purpose: PhotoPurpose): Promise<string> {
+export async function uploadPhotoFile(
+  uri: string,
+  purpose: PhotoPurpose,
+  signal?: AbortSignal,
+): Promise<string> {
   const bytes = await readFileBytes(uri).catch((error: Error) => {
     // As a refusal, a missing file cannot block a queue for ever.
     throw new RefusalError({ code: 'photo_unreadable', message: error.message });
   });
   // The generated type asks for a Blob, which React Native cannot build from bytes.
   const body = bytes as unknown as Blob;
-  return (await uploadPhoto({ query: { purpose }, body, timeout: UPLOAD_TIMEOUT_MS })).data.id;
+  return (await uploadPhoto({ query: { purpose }, body, signal, timeout: UPLOAD_TIMEOUT_MS })).data
+    .id;
 }
 
 async function readFileBytes(uri: string): Promise<ArrayBuffer> {

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 
 import type { Role } from '@/constants/colors';
 import { useTheme } from '@/hooks/useTheme';
@@ -34,5 +34,8 @@ export function useConfirmation(): (confirmation: Confirmation) => Promise<boole
 
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode {
   const state = useState<OpenConfirmation>();
+  const [confirmation] = state;
+  // A confirmation that another replaces counts as declined. An answered one is already resolved.
+  useEffect(() => () => confirmation?.resolve(false), [confirmation]);
   return <ConfirmationContext value={state}>{children}</ConfirmationContext>;
 }

@@ -10,7 +10,9 @@ import {
 import { watchConnectivity } from '@/api/connectivity';
 import { configureApi } from '@/api/http';
 import { createQueryClient } from '@/api/query-client';
+import { watchServerTime } from '@/api/server-time';
 import { createRequiredContext } from '@/lib/create-required-context';
+import { sendStoredCrashReport } from '@/offline/crash-reports';
 import { useDeviceServices } from '@/platform/device-services';
 import type { Session } from '@/session/open-session';
 import { type SessionState, SessionStore } from '@/session/session-store';
@@ -40,13 +42,16 @@ export function SessionProvider({
   const state = useSyncExternalStore(store.subscribe, store.getState);
 
   useEffect(() => {
-    configureApi(apiUrl);
+    configureApi(apiUrl, device.application.version);
+    const stopWatchingTime = watchServerTime();
     const stopWatching = watchConnectivity(device.addReachabilityListener);
     const stopRevoking = onlineManager.subscribe(
       (isOnline) => isOnline && store.revokeSignedOutToken(),
     );
     void store.restoreSession();
+    void sendStoredCrashReport();
     return () => {
+      stopWatchingTime();
       stopWatching();
       stopRevoking();
       store.closeSession();

@@ -2,8 +2,10 @@ import type { IconName } from '@/constants/icons';
 import { createRequiredContext } from '@/lib/create-required-context';
 
 export interface Toast {
-  /** Omit it for news, such as a notification, which has no haptic. */
+  /** Omit it for the banner of a notification, which has no haptic. */
   tone?: 'success' | 'warning' | 'error';
+  /** A banner replaces an earlier one with the same subject, instead of waiting behind it. */
+  subject?: string;
   icon?: IconName;
   title: string;
   message?: string;
@@ -11,3 +13,6 @@ export interface Toast {
 }
 
 export const [ToastContext, useToast] = createRequiredContext<(toast: Toast) => void>('Toast');
+
+export const [BannerDismissalContext, useBannerDismissal] =
+  createRequiredContext<() => void>('BannerDismissal');

@@ -59,3 +59,18 @@ export function getNextHandoverAction(
   }
   return allowedActions.includes('deliver') && needsEntry('delivery') ? 'delivery' : undefined;
 }
+
+export function isAcceptingCodes({ allowedActions }: Pick<RouteSheet, 'allowedActions'>): boolean {
+  return allowedActions.includes('pick_up') || allowedActions.includes('deliver');
+}
+
+/** A refused code needs no answer once support has recorded its handover, or its driver has cancelled. */
+export function isRefusalObsolete(
+  sheet: Pick<RouteSheet, 'events'>,
+  action: HandoverAction,
+): boolean {
+  return (
+    findHandoverEvent(sheet, action) !== undefined ||
+    sheet.events.some(({ status, actorRole }) => status === 'cancelled' && actorRole === 'driver')
+  );
+}

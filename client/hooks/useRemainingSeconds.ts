@@ -1,5 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
+import type { Timestamp } from '@api/types.gen';
+import { getServerTime } from '@/api/server-time';
+
 const TICK_INTERVAL_MS = 250;
 
 function subscribeToTicks(onTick: () => void): () => void {
@@ -7,9 +10,18 @@ function subscribeToTicks(onTick: () => void): () => void {
   return () => clearInterval(timer);
 }
 
+/** A `Timestamp` comes from the server's clock, and a number from the phone's `Date.now()`. */
+type Deadline = Timestamp | number;
+
+function getRemainingMs(deadline: Deadline): number {
+  return typeof deadline === 'number'
+    ? deadline - Date.now()
+    : Date.parse(deadline) - getServerTime();
+}
+
 /** Counts down to `deadline`, re-rendering each second. It is 0 after it, or with no deadline. */
-export function useRemainingSeconds(deadline: string | number | null | undefined): number {
+export function useRemainingSeconds(deadline: Deadline | null | undefined): number {
   return useSyncExternalStore(subscribeToTicks, () =>
-    deadline ? Math.max(0, Math.ceil((new Date(deadline).getTime() - Date.now()) / 1000)) : 0,
+    deadline ? Math.max(0, Math.ceil(getRemainingMs(deadline) / 1000)) : 0,
   );
 }

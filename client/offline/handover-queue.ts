@@ -16,27 +16,19 @@ export function createHandoverQueue({
 }: QueueDependencies): PersistedQueue<QueuedHandover> {
   return new PersistedQueue<QueuedHandover>({
     name: 'handovers',
-    sendItem: async (handover, saveHandover) => {
+    getOrderingKey: ({ parcelId }) => parcelId,
+    sendItem: async (handover, { savePayload, signal }) => {
       const { parcelId, clientId, action, code, deviceTime, photoFileName } = handover;
       let { photoId } = handover;
       if (!photoId) {
-        photoId = await uploadPhotoFile(fileStorage.getFileUri(photoFileName), 'handover');
-        await saveHandover({ ...handover, photoId });
+        photoId = await uploadPhotoFile(fileStorage.getFileUri(photoFileName), 'handover', signal);
+        await savePayload({ ...handover, photoId });
       }
       await submitEntry(queryClient, parcelId, { clientId, action, code, deviceTime, photoId });
     },
     releaseItem: ({ photoFileName }) => fileStorage.deleteFile(photoFileName),
-    isBlockedBy: (later, refused) => later.parcelId === refused.parcelId,
+    isBlockedByRefusal: true,
   });
-}
-
-/** Removes a refused entry, and sends whatever was waiting behind it. */
-export async function discardEntry(
-  queue: PersistedQueue<QueuedHandover>,
-  entryId: string,
-): Promise<void> {
-  await queue.removeItem(entryId);
-  queue.sendNow();
 }
 
 /** Leaves the cached route sheet current whatever the outcome, since a refusal can start a lock. */

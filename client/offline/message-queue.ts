@@ -22,17 +22,21 @@ export function createMessageQueue({
 }: QueueDependencies): PersistedQueue<QueuedMessage> {
   return new PersistedQueue<QueuedMessage>({
     name: 'messages',
-    sendItem: async (message, saveMessage) => {
+    getOrderingKey: ({ form }) => form.conversationId,
+    sendItem: async (message, { savePayload, signal }) => {
       let { form } = message;
       if (message.photoFileName && !form.photoId) {
         const photoId = await uploadPhotoFile(
           fileStorage.getFileUri(message.photoFileName),
           'chat',
+          signal,
         );
         form = { ...form, photoId };
-        await saveMessage({ ...message, form });
+        await savePayload({ ...message, form });
       }
-      cacheMessage(queryClient, await sendMessageFrame(socket, form));
+      if (!signal.aborted) {
+        cacheMessage(queryClient, await sendMessageFrame(socket, form));
+      }
     },
     releaseItem: async ({ photoFileName }) => {
       if (photoFileName) {

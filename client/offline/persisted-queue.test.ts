@@ -14,8 +14,15 @@ beforeEach(async () => {
 afterEach(() => jest.clearAllTimers());
 
 /** Starts a queue, adds each of `payloads` with itself as its id, and lets the first attempts end. */
-async function startQueue(options: Omit<QueueOptions, 'name'>, payloads: string[] = []) {
-  const queue = new PersistedQueue<string>({ name: 'test', ...options });
+async function startQueue(
+  options: Pick<QueueOptions, 'sendItem'> & Partial<QueueOptions>,
+  payloads: string[] = [],
+) {
+  const queue = new PersistedQueue<string>({
+    name: 'test',
+    getOrderingKey: () => 'thread',
+    ...options,
+  });
   await queue.start();
   for (const payload of payloads) {
     await queue.addItem(payload, payload);
@@ -99,14 +106,14 @@ it('retries an item that was rate limited', async () => {
 
 it('sends a corrected item before the item that its refusal blocked', async () => {
   const sendItem = jest.fn().mockRejectedValueOnce(createRefusal('wrong_handover_code'));
-  const queue = await startQueue({ sendItem, isBlockedBy: () => true }, ['pickup', 'delivery']);
+  const queue = await startQueue({ sendItem, isBlockedByRefusal: true }, ['pickup', 'delivery']);
   await queue.retryItem('pickup', 'corrected pickup');
   await jest.advanceTimersByTimeAsync(0);
   expect(listSentPayloads(sendItem)).toEqual(['pickup', 'corrected pickup', 'delivery']);
 });
 
 it('keeps the progress that a failed attempt saved', async () => {
-  const sendItem: QueueOptions['sendItem'] = async (_, savePayload) => {
+  const sendItem: QueueOptions['sendItem'] = async (_, { savePayload }) => {
     await savePayload('uploaded');
     throw new Error('Network error');
   };
@@ -124,4 +131,31 @@ it('rejects an item that it cannot store', async () => {
   const queue = await startQueue({ sendItem: jest.fn() });
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
   await expect(queue.addItem('first', 'first')).rejects.toThrow('Disk full');
+});
+
+it('sends an item while one with another ordering key keeps failing', async () => {
+  const sendItem = async (payload: string) => {
+    if (payload === 'photo') {
+      throw createRefusal('internal_error');
+    }
+  };
+  const queue = await startQueue({ sendItem, getOrderingKey: (payload) => payload }, [
+    'photo',
+    'text',
+  ]);
+  expect(queue.getItems()).toMatchObject([{ id: 'photo' }]);
+});
+
+it('sends the next item as soon as a failing one is removed', async () => {
+  const sendItem = createFailingSender();
+  const queue = await startQueue({ sendItem }, ['first', 'second']);
+  await queue.removeItem('first');
+  expect(listSentPayloads(sendItem)).toContain('second');
+});
+
+it('aborts the attempt in flight when its item is removed', async () => {
+  const sendItem = jest.fn().mockReturnValue(new Promise(jest.fn()));
+  const queue = await startQueue({ sendItem }, ['first']);
+  await queue.removeItem('first');
+  expect(sendItem.mock.lastCall[1].signal.aborted).toBe(true);
 });

@@ -1,6 +1,6 @@
 import type { ErrorBody, ErrorCode } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
-import { computeBackoffMs } from '@/lib/backoff';
+import { RetryingTask } from './retrying-task';
 import { readUserValue, writeUserValue } from './user-storage';
 
 /** Refusals that say nothing about the item itself. */
@@ -9,6 +9,7 @@ const RETRYABLE_CODES: ErrorCode[] = [
   'rate_limited',
   'service_unavailable',
   'unauthenticated',
+  'update_required',
 ];
 
 export interface QueueItem<Payload> {
@@ -18,24 +19,32 @@ export interface QueueItem<Payload> {
   refusal?: ErrorBody;
 }
 
-interface QueueOptions<Payload> {
-  name: string;
-  /** Must be idempotent. `savePayload` stores progress, such as the id of an uploaded photo. */
-  sendItem: (payload: Payload, savePayload: (payload: Payload) => Promise<void>) => Promise<void>;
-  /** Runs once an item has left the queue, sent or discarded. */
-  releaseItem?: (payload: Payload) => Promise<void>;
-  /** Whether `later` must wait while `refused` is unresolved. */
-  isBlockedBy?: (later: Payload, refused: Payload) => boolean;
+interface SendContext<Payload> {
+  /** Stores progress, such as the id of an uploaded photo. */
+  savePayload: (payload: Payload) => Promise<void>;
+  /** Aborted when the user removes the item. */
+  signal: AbortSignal;
 }
 
-/** Sends items one at a time and in order, with backoff, across restarts of the app. */
+interface QueueOptions<Payload> {
+  name: string;
+  /** Items with the same key go out in order. They never wait for an item with another key. */
+  getOrderingKey: (payload: Payload) => string;
+  /** Must be idempotent. */
+  sendItem: (payload: Payload, context: SendContext<Payload>) => Promise<void>;
+  /** Runs once an item has left the queue, sent or discarded. */
+  releaseItem?: (payload: Payload) => Promise<void>;
+  /** Whether an item waits behind a refused one with the same ordering key. */
+  isBlockedByRefusal?: boolean;
+}
+
+/** Sends items with backoff, across restarts of the app. */
 export class PersistedQueue<Payload> {
   private items: QueueItem<Payload>[] = [];
   private isRunning = false;
-  private isSending = false;
-  private failureCount = 0;
-  private retryTimer?: ReturnType<typeof setTimeout>;
   private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly tasksByOrderingKey = new Map<string, RetryingTask>();
+  private readonly attemptsByItemId = new Map<string, AbortController>();
   private readonly listeners = new Set<() => void>();
   private readonly storageKey: string;
 
@@ -53,7 +62,7 @@ export class PersistedQueue<Payload> {
   /** Stops sending and storing. What is already stored stays there. */
   stop(): void {
     this.isRunning = false;
-    clearTimeout(this.retryTimer);
+    this.tasksByOrderingKey.forEach((task) => task.stop());
   }
 
   readonly getItems = (): QueueItem<Payload>[] => this.items;
@@ -75,69 +84,68 @@ export class PersistedQueue<Payload> {
     this.sendNow();
   }
 
+  /** An item that has already reached the server takes effect all the same. */
   async removeItem(id: string): Promise<void> {
-    const removedItem = this.items.find((item) => item.id === id);
-    await this.updateItems((items) => items.filter((item) => item.id !== id));
-    if (removedItem && this.isRunning) {
-      await this.options.releaseItem?.(removedItem.payload);
-    }
+    this.attemptsByItemId.get(id)?.abort();
+    await this.deleteItem(id);
+    this.sendNow();
   }
 
-  /** Skips the rest of the backoff, for example when the connection is back. */
+  /** Skips the rest of each backoff, for example when the connection is back. */
   sendNow(): void {
-    this.failureCount = 0;
-    void this.sendItems();
+    for (const { payload } of this.items) {
+      const orderingKey = this.options.getOrderingKey(payload);
+      const task =
+        this.tasksByOrderingKey.get(orderingKey) ??
+        new RetryingTask(() => this.sendItems(orderingKey));
+      this.tasksByOrderingKey.set(orderingKey, task);
+      task.runNow();
+    }
   }
 
-  private async sendItems(): Promise<void> {
-    if (this.isSending) {
-      return;
+  private async sendItems(orderingKey: string): Promise<void> {
+    let item = this.findNextItem(orderingKey);
+    while (item && this.isRunning) {
+      await this.sendItem(item);
+      item = this.findNextItem(orderingKey);
     }
-    this.isSending = true;
-    clearTimeout(this.retryTimer);
-    try {
-      for (let item = this.findNextItem(); item && this.isRunning; item = this.findNextItem()) {
-        await this.sendItem(item);
-        this.failureCount = 0;
-      }
-    } catch {
-      if (this.isRunning) {
-        this.retryTimer = setTimeout(
-          () => void this.sendItems(),
-          computeBackoffMs(this.failureCount),
-        );
-        this.failureCount += 1;
-      }
-    }
-    this.isSending = false;
   }
 
   /** Rejects when the item should be tried again later. */
   private async sendItem({ id, payload }: QueueItem<Payload>): Promise<void> {
+    const attempt = new AbortController();
+    this.attemptsByItemId.set(id, attempt);
     try {
-      await this.options.sendItem(payload, (nextPayload) =>
-        this.changeItem(id, { payload: nextPayload }),
-      );
+      await this.options.sendItem(payload, {
+        savePayload: (nextPayload) => this.changeItem(id, { payload: nextPayload }),
+        signal: attempt.signal,
+      });
     } catch (error) {
       const refusal = getErrorBody(error);
       if (!refusal || RETRYABLE_CODES.includes(refusal.code)) {
         throw error;
       }
       return this.changeItem(id, { refusal });
+    } finally {
+      this.attemptsByItemId.delete(id);
     }
-    await this.removeItem(id);
+    await this.deleteItem(id);
   }
 
-  private findNextItem(): QueueItem<Payload> | undefined {
-    return this.items.find((item, index) => {
-      const earlierRefusals = this.items.slice(0, index).filter(({ refusal }) => refusal);
-      return (
-        !item.refusal &&
-        !earlierRefusals.some((refused) =>
-          this.options.isBlockedBy?.(item.payload, refused.payload),
-        )
-      );
-    });
+  private findNextItem(orderingKey: string): QueueItem<Payload> | undefined {
+    const items = this.items.filter(
+      ({ payload }) => this.options.getOrderingKey(payload) === orderingKey,
+    );
+    const candidates = this.options.isBlockedByRefusal ? items.slice(0, 1) : items;
+    return candidates.find(({ refusal }) => !refusal);
+  }
+
+  private async deleteItem(id: string): Promise<void> {
+    const deletedItem = this.items.find((item) => item.id === id);
+    await this.updateItems((items) => items.filter((item) => item.id !== id));
+    if (deletedItem && this.isRunning) {
+      await this.options.releaseItem?.(deletedItem.payload);
+    }
   }
 
   private changeItem(id: string, changes: Partial<QueueItem<Payload>>): Promise<void> {

@@ -39,8 +39,19 @@ export interface FileStorage {
   deleteAllFiles: () => Promise<void>;
 }
 
+export interface ApplicationService {
+  version: string;
+  /** The app's page in the store from which it was installed. */
+  storeUrl: string;
+  /** Receives each uncaught JavaScript error. A fatal one ends the app once `listener` settles. */
+  addErrorListener: (
+    listener: (error: unknown, isFatal: boolean) => Promise<void>,
+  ) => RemoveListener;
+}
+
 /** What only a phone can do. Each entry point hands an implementation to `App`. */
 export interface DeviceServices {
+  application: ApplicationService;
   MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   secureStorage: SecureStorage;

@@ -16,6 +16,18 @@
       #root {
         display: flex;
       }
+      /* A desktop window shows the app at a phone's width. */
+      @media (min-width: 600px) {
+        body {
+          background: #d1d5db;
+        }
+        #root {
+          width: 390px;
+          margin: auto;
+          overflow: hidden;
+          box-shadow: 0 0 48px rgb(17 24 39 / 25%);
+        }
+      }
       /* A phone draws no focus outline, and its switches are larger than react-native-web's. */
       input,
       textarea {
@@ -47,5 +59,11 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // react-native-web takes the window's width from here.
+      Object.defineProperty(visualViewport, 'width', {
+        get: () => document.getElementById('root').clientWidth / visualViewport.scale,
+      });
+    </script>
   </body>
 </html>

@@ -1,6 +1,7 @@
 import type { DeviceServices, FileStorage } from '@/platform/device-services';
 import { nativeCameraService } from '@/platform/native/native-camera-service';
 import { nativeLocationService } from '@/platform/native/native-location-service';
+import packageJson from '../../package.json';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { FakePushService } from './fake-push-service';
 import { PreviewMapView } from './map/PreviewMapView';
@@ -28,6 +29,17 @@ const fileStorage: FileStorage = {
 };
 
 export const browserServices: DeviceServices = {
+  application: {
+    version: packageJson.version,
+    storeUrl: location.origin,
+    addErrorListener: (listener) => {
+      const subscription = new AbortController();
+      addEventListener('error', ({ error }) => listener(error, false), {
+        signal: subscription.signal,
+      });
+      return () => subscription.abort();
+    },
+  },
   MapView: PreviewMapView,
   DatePicker: BrowserDatePicker,
   fileStorage,

@@ -31,10 +31,28 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
   });
 }
 
-async function runOnCluster(
+export function getDatabaseComment(databaseUrl: string): Promise<string | null | undefined> {
+  return runOnCluster(databaseUrl, async (client, databaseName) => {
+    const { rows } = await client.query<{ comment: string | null }>(
+      "select shobj_description(oid, 'pg_database') as comment from pg_database where datname = $1",
+      [databaseName],
+    );
+    return rows[0]?.comment;
+  });
+}
+
+export function setDatabaseComment(databaseUrl: string, comment: string): Promise<void> {
+  return runOnCluster(databaseUrl, async (client, databaseName) => {
+    await client.query(
+      `comment on database ${pg.escapeIdentifier(databaseName)} is ${pg.escapeLiteral(comment)}`,
+    );
+  });
+}
+
+async function runOnCluster<Result>(
   databaseUrl: string,
-  operation: (client: pg.Client, databaseName: string) => Promise<void>,
-): Promise<void> {
+  operation: (client: pg.Client, databaseName: string) => Promise<Result>,
+): Promise<Result> {
   const url = new URL(databaseUrl);
   const databaseName = decodeURIComponent(url.pathname.slice(1));
   url.pathname = 'postgres';
@@ -45,7 +63,7 @@ async function runOnCluster(
     );
   });
   try {
-    await operation(client, databaseName);
+    return await operation(client, databaseName);
   } finally {
     await client.end();
   }

@@ -3,10 +3,9 @@ import { pino } from 'pino';
 import { runCommand } from '../src/commands/run-command.js';
 import { parseEnvironment, serverEnvironmentSchema } from '../src/config/environment.js';
 import { JobRunner } from '../src/modules/jobs/job-runner.js';
-import { prepareDatabase } from '../src/prepare-database.js';
-import { createMissingDatabase, getLocalDatabaseUrl } from './local-database.js';
+import { getLocalDatabaseUrl } from './local-database.js';
 import { seedEmptyDatabase } from './seed/seed-database.js';
-import { startLocalServer } from './start-local-server.js';
+import { startSeededServer } from './start-seeded-server.js';
 import { printAuthenticatorCode } from './test-authenticator.js';
 
 const devEnvironmentSchema = serverEnvironmentSchema
@@ -15,19 +14,15 @@ const devEnvironmentSchema = serverEnvironmentSchema
 
 await runCommand(async () => {
   const { PORT: port, PUBLIC_URL: publicUrl } = parseEnvironment(devEnvironmentSchema, process.env);
-  const databaseUrl = getLocalDatabaseUrl();
-  await createMissingDatabase(databaseUrl);
-  await prepareDatabase(databaseUrl);
-
-  const server = await startLocalServer({
-    databaseUrl,
+  const options = {
+    databaseUrl: getLocalDatabaseUrl(),
     photoDirectory: 'storage/photos',
     logger: pino({ level: process.env.LOG_LEVEL ?? 'warn' }),
     // Every interface, so that a phone on the same network can connect.
     address: { host: '0.0.0.0', port },
     publicUrl,
-  });
-  await seedEmptyDatabase(server);
+  };
+  const server = await startSeededServer(options, seedEmptyDatabase);
   server.inbox.onMail = ({ to, subject }) => {
     console.log(`E-mail to ${to}: ${subject}`);
     void printAuthenticatorCode(server, to);

@@ -14,7 +14,7 @@ import { DevModule, type StandIns } from './dev.module.js';
 import { FakePushSender } from './fake-push-sender.js';
 import { SmtpInbox } from './smtp-inbox.js';
 
-interface LocalServerOptions extends Partial<Omit<StandIns, 'inbox'>> {
+export interface LocalServerOptions extends Partial<Omit<StandIns, 'inbox'>> {
   databaseUrl: string;
   /** None by default, so that a debugger can pause a transaction. */
   databaseTimeouts?: PoolConfig;
@@ -46,6 +46,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     publicUrl: '',
     hmacSecret: 'development-only-secret',
     paymentTokenUrl: '/dev/gateway/tokens',
+    minimumAppVersion: '1.0.0',
     corsOrigins: [/^http:\/\/(localhost|[\d.]+):\d+$/],
     trustedProxyCount: 0,
   };

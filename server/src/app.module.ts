@@ -3,6 +3,7 @@ import { Module } from '@nestjs/common';
 import { AccountDeletionModule } from './modules/account-deletion/account-deletion.module.js';
 import { AddressesModule } from './modules/addresses/addresses.module.js';
 import { AlertsModule } from './modules/alerts/alerts.module.js';
+import { AppSupportModule } from './modules/app-support/app-support.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
 import { BackOfficeModule } from './modules/back-office/back-office.module.js';
 import { CancellationModule } from './modules/cancellation/cancellation.module.js';
@@ -38,6 +39,7 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
     AccountDeletionModule,
     AlertsModule,
     InvitationsModule,
+    AppSupportModule,
     AuthModule,
     BackOfficeModule,
     CancellationModule,

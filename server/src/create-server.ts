@@ -38,7 +38,11 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(logger), helmet(), compression());
-  app.enableCors({ origin: config.corsOrigins, maxAge: PREFLIGHT_MAX_AGE_SECONDS });
+  app.enableCors({
+    origin: config.corsOrigins,
+    exposedHeaders: ['X-Server-Time'],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
   app.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });
   app.useWebSocketAdapter(new SocketAdapter(app));
   app.useGlobalFilters(new ErrorFilter());

@@ -41,6 +41,7 @@ await runCommand(async () => {
       publicUrl: environment.PUBLIC_URL,
       hmacSecret: environment.HMAC_SECRET,
       paymentTokenUrl: paymentGateway.tokenUrl,
+      minimumAppVersion: environment.MINIMUM_APP_VERSION,
       corsOrigins: environment.CORS_ORIGINS,
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     },

@@ -86,7 +86,7 @@ async function runSteps(steps: Step[]) {
 }
 
 it('stores each message exactly once and in order, whatever the faults', async () => {
-  configureApi(API_URL);
+  configureApi(API_URL, '2.0.0');
   const stepLists = fc.array(fc.constantFrom('send', ...STEPS), { minLength: 10, maxLength: 20 });
   await fc.assert(
     fc.asyncProperty(stepLists, async (steps) => {

@@ -3,12 +3,16 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { useEffect } from 'react';
 
 import { client } from '@api/client.gen';
-import { reportProblem } from '@api/sdk.gen';
+import { cancelParcel, reportProblem } from '@api/sdk.gen';
 import type { HandoverForm, ParcelStatus } from '@api/types.gen';
+import { createFormatters } from '@/lib/formatters';
 import {
   createBookedParcel,
   createPickedUpParcel,
   getShipment,
+  resetServerClock,
+  setServerClock,
+  submitHandover,
   type TestUser,
 } from '../support/api';
 import { enterHandover, openDelivery, submitCode } from '../support/handover-interactions';
@@ -192,4 +196,86 @@ it('keeps a route sheet when 3 MB of newer results force an eviction', async () 
   await openDelivery();
 
   expect(await screen.findByText(booking.codes.pickup)).toBeOnTheScreen();
+});
+
+it('announces each of two refused codes', async () => {
+  const sofa = await createBookedParcel();
+  const bike = await createBookedParcel({ driver: sofa.driver, form: { title: 'Road bike' } });
+  const phone = await startOffline(sofa.driver, [sofa, bike]);
+  await openDelivery();
+  await queueHandover('pickup', sofa.codes.delivery);
+  await pressControl('Back');
+  await openDelivery('Road bike');
+  await queueHandover('pickup', bike.codes.delivery);
+
+  phone.setAirplaneMode(false);
+  await waitFor(async () =>
+    expect((await readStoredText()).match(/wrong_handover_code/g)).toHaveLength(2),
+  );
+  const firstMessage = (await screen.findByText(/wasn't accepted/)).props.children;
+  await pressControl('Later');
+
+  const otherTitle = firstMessage.includes('Road bike') ? 'Two-seat sofa' : 'Road bike';
+  expect(await screen.findByText(new RegExp(`“${otherTitle}” wasn't accepted`))).toBeOnTheScreen();
+});
+
+it('forgets a mistyped code once its driver has cancelled the delivery', async () => {
+  const { driver, path, codes } = await createBookedParcel();
+  const phone = launchApp(driver);
+  await openDelivery();
+  await enterHandover('pickup', codes.delivery);
+  await screen.findByText(/4 tries left/);
+
+  await cancelParcel({
+    client: driver.client,
+    path,
+    body: { expectedRefundCents: 8600, reason: 'My van broke down.' },
+  });
+
+  await waitFor(() => expect(phone.files.size).toBe(0));
+});
+
+it('lets the driver delete a code that is not sent yet', async () => {
+  const booking = await createBookedParcel();
+  const phone = await startOffline(booking.driver, [booking]);
+  await openDelivery();
+  await queueHandover('pickup', booking.codes.pickup);
+
+  await pressControl(/Delete code and photo/);
+  await pressControl('Delete');
+
+  await waitFor(() => expect(phone.files.size).toBe(0));
+});
+
+describe("when the server's time differs from the phone's", () => {
+  const HOUR_MS = 60 * 60 * 1000;
+  afterEach(resetServerClock);
+
+  it('shows a late handover at the time of its entry, and when it was received', async () => {
+    const booking = await createBookedParcel();
+    const phone = await startOffline(booking.driver, [booking]);
+    await openDelivery();
+    await queueHandover('pickup', booking.codes.pickup);
+
+    await setServerClock(new Date(Date.now() + 5 * HOUR_MS));
+    phone.setAirplaneMode(false);
+
+    await waitFor(() => expect(acceptedEntries).toHaveLength(1));
+    const entryTime = createFormatters('en').formatTime(acceptedEntries[0]!.deviceTime);
+    expect(await screen.findByText(new RegExp(`${entryTime} \\(received `))).toBeOnTheScreen();
+  });
+
+  it('counts a lock down from 15 minutes on a phone that is an hour fast', async () => {
+    const booking = await createBookedParcel();
+    await setServerClock(new Date(Date.now() - HOUR_MS));
+    const wrongCodes = { ...booking.codes, pickup: booking.codes.delivery };
+    for (let index = 0; index < 5; index += 1) {
+      await expect(submitHandover({ ...booking, codes: wrongCodes }, 'pickup')).rejects.toThrow();
+    }
+    launchApp(booking.driver);
+
+    await openDelivery();
+
+    expect(await screen.findByText(/Try again in 1[345]:\d\d/)).toBeOnTheScreen();
+  });
 });

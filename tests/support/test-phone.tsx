@@ -29,6 +29,9 @@ export class TestPhone {
   readonly location = new FakeLocation();
   readonly files = new Map<string, string>();
   readonly secrets = new Map<string, string>();
+  appVersion = '2.0.0';
+  /** Receives what the phone would report as an uncaught error. */
+  errorListener?: (error: unknown, isFatal: boolean) => Promise<void>;
   private reachabilityListener?: (isReachable: boolean | null) => void;
   private backListeners: (() => void)[] = [];
 
@@ -75,6 +78,14 @@ export class TestPhone {
 
   private createServices(): DeviceServices {
     return {
+      application: {
+        version: this.appVersion,
+        storeUrl: 'https://store.example/hayon',
+        addErrorListener: (listener) => {
+          this.errorListener = listener;
+          return () => (this.errorListener = undefined);
+        },
+      },
       MapView: TestMapView,
       DatePicker: ({ onSelect }) => <TextInput aria-label="Date picker" onChangeText={onSelect} />,
       camera: this.camera,

@@ -47,6 +47,13 @@ export const common = {
   fieldLabel: '%{label}:',
   fieldChange: '%{label} was %{before}, and is now %{after}',
   loadFailed: "That didn't load",
+  receivedAt: '%{time} (received %{receiptTime})',
+  update: {
+    title: 'Time to update Hayon',
+    message:
+      'This version no longer works. Your parcels, and any codes or messages waiting to be sent, are safe.',
+    action: 'Update Hayon',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Sorry about that. Your parcels and messages are safe.',

@@ -8,6 +8,7 @@ export const errors: Record<ErrorCode, string> = {
   not_found: 'This is no longer available.',
   action_not_allowed: "That's no longer possible, as things have just changed.",
   conflict: 'This has just changed. Check it, then try again.',
+  update_required: 'Update Hayon to continue.',
   payload_too_large: "That's too large to send.",
   rate_limited: 'Too many tries. Please wait %{wait}.',
   internal_error: 'Something went wrong on our side. Please try again.',

@@ -54,7 +54,8 @@ export const handover = {
     title: 'Saved, not checked yet',
     message:
       "Your code, photo and time are safe on this phone. Open Hayon once you have signal, and we'll check the code.",
-    notice: "We'll check the code as soon as you have signal.",
+    notice: "Open Hayon once you have signal, and we'll check the code.",
+    discardMessage: "This step won't be recorded until you enter the code and take a photo again.",
     savedAt: 'Saved at %{time}',
   },
   refusal: {

@@ -50,6 +50,13 @@ export const common: typeof english = {
   fieldLabel: '%{label} :',
   fieldChange: '%{label} : %{after}, au lieu de %{before}',
   loadFailed: 'Le chargement a échoué',
+  receivedAt: '%{time} (reçu : %{receiptTime})',
+  update: {
+    title: 'Une mise à jour vous attend',
+    message:
+      'Cette version ne fonctionne plus. Vos colis, ainsi que vos codes et messages en attente, sont conservés.',
+    action: 'Mettre à jour Hayon',
+  },
   crash: {
     title: 'Un problème est survenu',
     message: 'Désolés. Vos colis et vos messages sont en sécurité.',

@@ -8,6 +8,7 @@ export const errors: typeof english.errors = {
   not_found: 'Ce contenu n’est plus disponible.',
   action_not_allowed: 'Ce n’est plus possible : la situation vient de changer.',
   conflict: 'Quelque chose vient de changer. Vérifiez, puis réessayez.',
+  update_required: 'Mettez Hayon à jour pour continuer.',
   payload_too_large: 'Cet envoi est trop volumineux.',
   rate_limited: 'Trop de tentatives. Patientez %{wait}.',
   internal_error: 'Un problème est survenu de notre côté. Réessayez.',

@@ -57,7 +57,8 @@ export const handover: typeof english = {
     title: 'Enregistré, pas encore vérifié',
     message:
       'Le code, la photo et l’heure sont conservés sur ce téléphone. Ouvrez Hayon au retour du réseau : nous vérifierons le code.',
-    notice: 'Nous vérifierons le code dès le retour du réseau.',
+    notice: 'Ouvrez Hayon au retour du réseau : nous vérifierons le code.',
+    discardMessage: 'Pour valider cette étape, il faudra ressaisir le code et reprendre une photo.',
     savedAt: 'Enregistré à %{time}',
   },
   refusal: {

@@ -18,7 +18,13 @@ export function useBanner(): (banner: Omit<Banner, 'id'>) => void {
   const { isUrlShowing, openUrl } = useDeepLinks();
   return ({ group, title, body, url }) => {
     if (!isUrlShowing(url)) {
-      showToast({ icon: ICONS_BY_GROUP[group], title, message: body, onPress: () => openUrl(url) });
+      showToast({
+        icon: ICONS_BY_GROUP[group],
+        subject: url,
+        title,
+        message: body,
+        onPress: () => openUrl(url),
+      });
     }
   };
 }

@@ -1,6 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { registerDeviceToken } from '@api/sdk.gen';
+import { refreshResources } from '@/api/refresh-queries';
+import { useBannerDismissal } from '@/contexts/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePushPermission } from '@/hooks/usePushPermission';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
@@ -9,10 +12,23 @@ import { useBanner } from './useBanner';
 import { useDeepLinks } from './useDeepLinks';
 
 export function useNotifications(): void {
-  const showBanner = useBanner();
-  useSocketEvent('notification.new', showBanner);
+  useNotificationBanners();
   useDeviceRegistration();
   usePushTaps();
+}
+
+function useNotificationBanners(): void {
+  const queryClient = useQueryClient();
+  const showBanner = useBanner();
+  const dismissBanners = useBannerDismissal();
+  useSocketEvent('notification.new', (banner) => {
+    showBanner(banner);
+    if (banner.group === 'alerts') {
+      void refreshResources(queryClient, ['search']);
+    }
+  });
+  // This unmounts at sign-out.
+  useEffect(() => dismissBanners, [dismissBanners]);
 }
 
 function useDeviceRegistration(): void {

@@ -7,7 +7,7 @@ beforeEach(() => AsyncStorage.clear());
 
 function storeResponse(operationId: string, data: unknown) {
   return writeUserValue(`query/${operationId}`, {
-    queryKey: [{ _id: operationId }],
+    queryKey: [{ _id: operationId, tags: ['Handover'] }],
     data,
     updatedAt: 1,
   });
@@ -23,7 +23,9 @@ it('keeps the code of a route sheet that version 1 cached', async () => {
   const access = { pickupCode: '4821', pickup: {}, drop: {} };
   await storeResponse('getRouteSheet', { access, sender: {}, events: [] });
   await migrateStorage();
-  expect(await readUserValue('query/getRouteSheet')).toMatchObject({ data: { access } });
+  expect(await readUserValue('query/[{"_id":"getRouteSheet"}]')).toMatchObject({
+    data: { access },
+  });
 });
 
 it('drops a response that it cannot upgrade', async () => {

@@ -110,6 +110,7 @@ function upgradeUser(user: V1.PublicUser): Api.PublicUser {
 function upgradeEvent(event: V1.ParcelEvent): Api.ParcelEvent {
   return {
     ...event,
+    occurredAt: event.createdAt,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import { hashKey, type InfiniteData } from '@tanstack/react-query';
 
 import type { Search } from '@/domain/search';
 import type { StoredQuery } from '../query-persister';
@@ -44,12 +44,20 @@ async function upgradeSearch(): Promise<void> {
 }
 
 async function upgradeQuery(key: string): Promise<void> {
-  const stored = await readUserValue<StoredQuery & { queryKey: [{ _id: string }] }>(key);
+  const stored = await readUserValue<
+    StoredQuery & { queryKey: [{ _id: string; tags?: string[] }] }
+  >(key);
   const upgradeData = stored && UPGRADES_BY_OPERATION[stored.queryKey[0]._id];
   if (!upgradeData) {
     return deleteUserValues([key]);
   }
-  await writeUserValue(key, { ...stored, data: upgradeData(stored.data as never) });
+  // The keys of version 1 held their controller's tags.
+  const queryKey = [{ ...stored.queryKey[0], tags: undefined }];
+  const newKey = `query/${hashKey(queryKey)}`;
+  await writeUserValue(newKey, { ...stored, queryKey, data: upgradeData(stored.data as never) });
+  if (newKey !== key) {
+    await deleteUserValues([key]);
+  }
 }
 
 function upgradePages<Item>(

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AccessibilityInfo, Appearance, BackHandler } from 'react-native';
 
 import type { DeviceServices } from '../device-services';
+import { nativeApplicationService } from './native-application-service';
 import { nativeCameraService } from './native-camera-service';
 import { nativeFileStorage } from './native-file-storage';
 import { nativeLocationService } from './native-location-service';
@@ -18,6 +19,7 @@ export function createNativeServices(apiUrl: string): DeviceServices {
   });
 
   return {
+    application: nativeApplicationService,
     MapView: NativeMapView,
     DatePicker: NativeDatePicker,
     fileStorage: nativeFileStorage,

@@ -13,7 +13,9 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/constants/routes';
 import { useToast } from '@/contexts/ToastContext';
+import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useVehicleForm } from './useVehicleForm';
@@ -22,7 +24,13 @@ import { VehicleFields } from './VehicleFields';
 export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode {
   const t = useTranslation();
   const showToast = useToast();
-  const defaultsQuery = useQuery(listDefaultVehiclesOptions());
+  const { vehicle: savedVehicle } = useAccount();
+  const isOnline = useIsOnline();
+  const defaultsQuery = useQuery({
+    ...listDefaultVehiclesOptions(),
+    placeholderData:
+      savedVehicle && !isOnline ? { items: [savedVehicle], nextCursor: null } : undefined,
+  });
   const form = useVehicleForm();
   const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
 

@@ -5,6 +5,7 @@ import { getCheckoutOptions } from '@api/@tanstack/react-query.gen';
 import type { Checkout } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
 import { UNCACHED_QUERY } from '@/api/query-meta';
+import { getServerTime } from '@/api/server-time';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -42,5 +43,5 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
 }
 
 function getDelayToDeadline({ paymentDeadlineAt }: Checkout): number {
-  return Math.max(Date.parse(paymentDeadlineAt) - Date.now(), MIN_REFETCH_DELAY_MS);
+  return Math.max(Date.parse(paymentDeadlineAt) - getServerTime(), MIN_REFETCH_DELAY_MS);
 }

@@ -7,7 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/constants/routes';
-import { findHandoverEvent } from '@/domain/handover-progress';
+import { findHandoverEvent, isAcceptingCodes } from '@/domain/handover-progress';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -47,8 +47,6 @@ function CodeEntry({ sheet, action }: { sheet: RouteSheet; action: HandoverActio
   const [checkDeadline, setCheckDeadline] = useState<number>();
   const isAwaitingCheck = useRemainingSeconds(checkDeadline) > 0 && isOnline;
   const lockSeconds = useRemainingSeconds(sheet.codeLockedUntil);
-  const acceptsCodes =
-    sheet.allowedActions.includes('pick_up') || sheet.allowedActions.includes('deliver');
 
   if (findHandoverEvent(sheet, action)) {
     return <AcceptedResult sheet={sheet} action={action} />;
@@ -56,7 +54,7 @@ function CodeEntry({ sheet, action }: { sheet: RouteSheet; action: HandoverActio
   if (entry && !entry.refusal && !isAwaitingCheck) {
     return <QueuedResult />;
   }
-  if (!acceptsCodes) {
+  if (!isAcceptingCodes(sheet)) {
     return <ClosedResult entry={entry} />;
   }
   if (sheet.isCodeBlocked) {

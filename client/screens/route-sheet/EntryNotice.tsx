@@ -8,6 +8,7 @@ import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
 import { describeRefusal } from './describe-refusal';
+import { QueuedEntryNotice } from './QueuedEntryNotice';
 
 interface EntryNoticeProps {
   sheet: RouteSheet;
@@ -60,13 +61,6 @@ export function EntryNotice({ sheet, entries }: EntryNoticeProps): ReactNode {
       />
     );
   }
-  return (
-    entry && (
-      <Notice
-        icon="upload-cloud"
-        title={`${t('handover.queued.title')}.`}
-        message={t('handover.queued.notice')}
-      />
-    )
-  );
+  const lastEntry = entries.delivery ?? entries.pickup;
+  return lastEntry && <QueuedEntryNotice entryId={lastEntry.id} />;
 }

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/Stack';
 import type { HandoverEntry } from '@/domain/handover-progress';
 import { findHandoverEvent, STOP_NAMES_BY_ACTION } from '@/domain/handover-progress';
 import type { BadgeProps } from '@/domain/status-badge';
+import { useEventTimeFormatter } from '@/hooks/useEventTimeFormatter';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -28,6 +29,7 @@ export function StopCard({ sheet, action, entry, isNext }: StopCardProps): React
   const t = useTranslation();
   const { formatQuantity, formatRelativeDay, formatTime } = useFormatters();
   const { formatTimedAppointment } = useScheduleFormatters();
+  const formatEventTime = useEventTimeFormatter();
   const { access } = sheet;
   const stopName = STOP_NAMES_BY_ACTION[action];
   const event = findHandoverEvent(sheet, action);
@@ -38,7 +40,7 @@ export function StopCard({ sheet, action, entry, isNext }: StopCardProps): React
       return {
         tone: 'success',
         icon: 'check',
-        caption: `${formatRelativeDay(event.createdAt)}, ${formatTime(event.createdAt)}`,
+        caption: formatEventTime(event),
       };
     }
     if (unsentEntry) {

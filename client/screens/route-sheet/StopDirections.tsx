@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import type { IconName } from '@/constants/icons';
+import { formatDoorHours } from '@/domain/door-hours';
 import { describeStopAccess } from '@/domain/stop-access';
 import { useCallPhone } from '@/hooks/useCallPhone';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -41,6 +42,9 @@ export function StopDirections({ sheet, stop, isNext }: StopDirectionsProps): Re
               dates: formatDateRange(sheet.windowStart, sheet.windowEnd),
             })}
           </Direction>
+        )}
+        {stop.hours.length > 0 && (
+          <Direction icon="clock">{formatDoorHours(stop.hours, t)}</Direction>
         )}
         <Direction icon="home">{describeStopAccess(stop, t)}</Direction>
         {stop.instructions ? <Direction icon="info">{stop.instructions}</Direction> : null}

@@ -22,6 +22,7 @@ function getHeadline(
       reason: null,
       photoId: null,
       createdAt: '2027-03-12T16:20:00',
+      occurredAt: '2027-03-12T16:20:00',
     })),
   };
   return getShipmentHeadline(shipment, 'Karim B.', TRANSLATORS.en, createFormatters('en'));

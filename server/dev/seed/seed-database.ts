@@ -1,7 +1,6 @@
 import { minutesInDay } from 'date-fns/constants';
 
 import { marketplaceDays } from '../../src/database/schema/marketplace.js';
-import { users } from '../../src/database/schema/users.js';
 import { DueWorkService } from '../due-work.service.js';
 import type { LocalServer } from '../start-local-server.js';
 import { seedAlerts } from './alerts.js';
@@ -14,9 +13,6 @@ import { seedSupportCases } from './support-cases.js';
 
 /** Fills a database that has no user yet, with dates relative to today. */
 export async function seedEmptyDatabase(server: LocalServer): Promise<void> {
-  if ((await server.database.executor.$count(users)) > 0) {
-    return;
-  }
   const seeder = new Seeder(server);
   seeder.setMinutesAgo(90 * minutesInDay);
   const seededUsers = await seedUsers(seeder);

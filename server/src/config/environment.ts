@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { appVersionSchema } from '../common/app-version.js';
+
 const httpUrlSchema = z.url({ protocol: /^https?$/, abort: true });
 
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -31,6 +33,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   ),
   PAYMENT_GATEWAY_SECRET: z.string(),
   PUSH_RELAY_URL: httpUrlSchema.optional(),
+  MINIMUM_APP_VERSION: appVersionSchema.default('1.0.0'),
   IOS_BUNDLE_ID: z.string().default('app.hayon'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   CORS_ORIGINS: z

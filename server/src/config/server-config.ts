@@ -5,6 +5,7 @@ export abstract class ServerConfig {
   abstract readonly hmacSecret: string;
   /** Where the app posts card numbers and IBANs: absolute, or relative to the API's URL. */
   abstract readonly paymentTokenUrl: string;
+  abstract readonly minimumAppVersion: string;
   abstract readonly corsOrigins: (string | RegExp)[];
   abstract readonly trustedProxyCount: number;
 }

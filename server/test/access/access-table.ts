@@ -17,6 +17,7 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   // Public
   getHealth: ['accounts', 200, 200, 200, 200, 200],
   getReadiness: ['accounts', 200, 200, 200, 200, 200],
+  reportCrash: ['accounts', 204, 204, 204, 204, 204],
   requestSignInCode: ['accounts', 204, 204, 204, 204, 204],
   verifySignInCode: ['accounts', 200, 200, 200, 200, 200],
 

@@ -31,6 +31,15 @@ const buildPickupInput = () => ({ body: { action: 'pickup', reason: SPECIAL_TEXT
 
 /** An operation that needs only path parameters has no entry. */
 const INPUT_FACTORIES: Record<string, InputFactory> = {
+  reportCrash: () => ({
+    body: {
+      errorName: 'TypeError',
+      frames: ['Card:1:20'],
+      appVersion: '2.0.0',
+      platform: 'ios',
+      isFatal: true,
+    },
+  }),
   requestSignInCode: () => ({ body: { email: `${randomUUID()}@example.com` } }),
   verifySignInCode: async ({ anonymous }) => {
     const email = `${randomUUID()}@example.com`;

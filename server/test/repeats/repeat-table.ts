@@ -46,6 +46,7 @@ export const REPEAT_TABLE: Record<string, RepeatRule> = {
   registerDeviceToken: 'state',
   reinstateUser: 'state',
   replyToTicket: 'clientId',
+  reportCrash: { exception: 'It stores nothing: each report is one line of the log.' },
   reportListing: 'clientId',
   reportProblem: 'state',
   reportUser: 'clientId',

@@ -89,11 +89,13 @@ export class Preview {
     await expect(
       this.page.getByRole('progressbar', { name: this.t('common.loading') }),
     ).toHaveCount(0);
-    await this.page.waitForFunction(() =>
-      [...document.querySelectorAll('[data-expoimage]')]
+    await this.page.waitForFunction(() => {
+      // A lazy image outside the viewport would never complete.
+      document.querySelectorAll('img').forEach((image) => (image.loading = 'eager'));
+      return [...document.querySelectorAll('[data-expoimage]')]
         .filter((frame) => frame.checkVisibility())
-        .every((frame) => frame.querySelector('img')?.complete ?? !navigator.onLine),
-    );
+        .every((frame) => frame.querySelector('img')?.complete ?? !navigator.onLine);
+    });
     await expect
       .poll(async () => (await takeScreenshot()).equals(await takeScreenshot()))
       .toBe(true);

@@ -16,7 +16,6 @@ import type { HandoverEntry } from '@/domain/handover-progress';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
-import { discardEntry } from '@/offline/handover-queue';
 import { SendProofButton } from './SendProofButton';
 
 export function AcceptedResult({
@@ -114,7 +113,7 @@ export function ClosedResult({ entry }: { entry?: HandoverEntry }): ReactNode {
   async function dismissEntry(): Promise<void> {
     navigation.goBack();
     if (entry) {
-      await discardEntry(handoverQueue, entry.id);
+      await handoverQueue.removeItem(entry.id);
     }
   }
 

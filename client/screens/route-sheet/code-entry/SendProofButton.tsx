@@ -11,7 +11,6 @@ import type { HandoverEntry } from '@/domain/handover-progress';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { discardEntry } from '@/offline/handover-queue';
 import { useDeviceServices } from '@/platform/device-services';
 
 /** An entry refused because of a dispute is the driver's evidence, so it opens a ticket. */
@@ -42,7 +41,7 @@ export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode 
     mutationFn: sendProof,
     onSuccess: async (ticketId) => {
       navigation.dispatch(StackActions.replace('Ticket', { ticketId }));
-      await discardEntry(handoverQueue, entry.id);
+      await handoverQueue.removeItem(entry.id);
     },
   });
   return (

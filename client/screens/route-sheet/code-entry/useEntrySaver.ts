@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { HandoverAction, RouteSheet } from '@api/types.gen';
+import { getServerTime } from '@/api/server-time';
 import { useSession } from '@/contexts/SessionContext';
 import { findParcelEntries } from '@/domain/handover-progress';
 import { useDeviceServices } from '@/platform/device-services';
@@ -33,7 +34,7 @@ export function useEntrySaver(
       action,
       clientId,
       code,
-      deviceTime: new Date().toISOString(),
+      deviceTime: new Date(getServerTime()).toISOString(),
       photoFileName: `${clientId}.jpg`,
     };
     await fileStorage.saveFile(handover.photoFileName, photoUri);

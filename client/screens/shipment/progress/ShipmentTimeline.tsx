@@ -8,6 +8,7 @@ import { PhotoButton } from '@/components/photo/PhotoButton';
 import { Column, Row } from '@/components/Stack';
 import { TimelineStep } from '@/components/Timeline';
 import { RADII, SIZES } from '@/constants/layout';
+import { useEventTimeFormatter } from '@/hooks/useEventTimeFormatter';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -19,7 +20,8 @@ const UPCOMING_STATUSES: Partial<Record<ParcelStatus, ParcelStatus[]>> = {
 
 export function ShipmentTimeline({ shipment }: { shipment: Shipment }): ReactNode {
   const t = useTranslation();
-  const { formatExactEuros, formatRelativeDay, formatTime } = useFormatters();
+  const { formatExactEuros } = useFormatters();
+  const formatEventTime = useEventTimeFormatter();
   const { booking } = shipment;
   const hiddenStatuses: ParcelStatus[] = booking ? ['published', 'paid_out'] : [];
   const events = shipment.events.filter(({ status }) => !hiddenStatuses.includes(status));
@@ -27,14 +29,13 @@ export function ShipmentTimeline({ shipment }: { shipment: Shipment }): ReactNod
   const lastEventLine = upcomingStatuses.length > 0 ? 'upcoming' : undefined;
   const photoIds = events.flatMap(({ photoId }) => photoId ?? []);
 
-  function describeEvent({ status, createdAt }: ParcelEvent): string {
+  function describeEvent(event: ParcelEvent): string {
     const detailsByStatus: Partial<Record<ParcelStatus, string | null>> = {
       booked: booking && t('shipment.paid', { total: formatExactEuros(booking.quote.totalCents) }),
       picked_up: shipment.pickupTown,
       delivered: shipment.dropTown,
     };
-    const time = `${formatRelativeDay(createdAt)}, ${formatTime(createdAt)}`;
-    return [time, detailsByStatus[status]].filter(Boolean).join(' · ');
+    return [formatEventTime(event), detailsByStatus[event.status]].filter(Boolean).join(' · ');
   }
 
   return (

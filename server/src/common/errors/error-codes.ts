@@ -8,6 +8,7 @@ export const ERROR_STATUSES = {
   action_not_allowed: 409,
   conflict: 409,
   payload_too_large: 413,
+  update_required: 426,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,

@@ -82,6 +82,7 @@ const evidencePhotoSchema = z
 export type EvidencePhoto = z.input<typeof evidencePhotoSchema>;
 
 const historyEventSchema = parcelEventSchema
+  .omit({ occurredAt: true })
   .extend({
     actorName: z.string().nullable(),
     deviceTime: timestampSchema.nullable().describe("The time on the driver's phone."),

@@ -19,6 +19,7 @@ import { selectHasProposalToAnswer } from './proposal-state.js';
 import { selectIsReviewClosed } from './review-state.js';
 import type { ActionContext } from './rules/allowed-actions.js';
 import { FINISHED_STATUSES } from './rules/transitions.js';
+import { addOccurrenceTimes } from './rules/event-times.js';
 
 /** A parcel with the facts that decide what one viewer sees and may do. */
 export interface ViewedParcel extends ActionContext {
@@ -58,12 +59,13 @@ export class ParcelsRepository {
     return parcel ?? throwParcelNotFound(parcelId);
   }
 
-  listEvents(parcelId: string): Promise<ParcelEventRow[]> {
-    return this.database.executor
+  async listEvents(parcelId: string): Promise<(ParcelEventRow & { occurredAt: Date })[]> {
+    const events = await this.database.executor
       .select()
       .from(parcelEvents)
       .where(eq(parcelEvents.parcelId, parcelId))
       .orderBy(parcelEvents.sequence);
+    return addOccurrenceTimes(events);
   }
 
   async getViewedParcel(parcelId: string, viewerId: string): Promise<ViewedParcel> {

@@ -127,5 +127,9 @@ export const parcelEventSchema = z
     reason: z.string().nullable(),
     photoId: z.string().nullable(),
     createdAt: timestampSchema,
+    occurredAt: timestampSchema,
   })
-  .meta({ id: 'ParcelEvent' });
+  .meta({
+    id: 'ParcelEvent',
+    description: 'A handover entered offline has an occurredAt before its createdAt.',
+  });

@@ -78,9 +78,9 @@ export class TrackingLinksService {
       stopName: link.stopName,
       parcel,
       driver: toPublicUser(await this.users.getUser(parcel.driverId)),
-      pickedUpAt: events.find((event) => event.status === 'picked_up')?.createdAt,
       isPickupMissed:
         parcel.status === 'booked' && parcel.pickupDate < toCalendarDate(this.clock.now()),
+      pickedUpAt: events.find((event) => event.status === 'picked_up')?.occurredAt,
     };
   }
 

@@ -1,0 +1,25 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
+
+import type { ParcelEvent } from '@api/types.gen';
+import { useFormatters } from './useFormatters';
+import { useTranslation } from './useTranslation';
+
+const MIN_SHOWN_DELAY_MINUTES = 5;
+
+/** "Today, 10:56", or "Today, 10:56 (received 15:57)" for a handover that waited for a signal. */
+export function useEventTimeFormatter(): (event: ParcelEvent) => string {
+  const t = useTranslation();
+  const { formatDateTime, formatRelativeDay, formatTime } = useFormatters();
+
+  return ({ occurredAt, createdAt }) => {
+    const time = `${formatRelativeDay(occurredAt)}, ${formatTime(occurredAt)}`;
+    if (differenceInMinutes(createdAt, occurredAt) < MIN_SHOWN_DELAY_MINUTES) {
+      return time;
+    }
+    const receiptTime = isSameDay(createdAt, occurredAt)
+      ? formatTime(createdAt)
+      : formatDateTime(createdAt);
+    return t('common.receivedAt', { time, receiptTime });
+  };
+}
