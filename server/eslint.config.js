@@ -20,12 +20,14 @@ const MODULE_ORDER = [
     'handover',
     'chat',
     'wallet',
+    'invoices',
+    'statements',
     'reviews',
     'tickets',
     'tracking',
   ],
   ...['estimates', 'booking', 'completion', 'cancellation', 'gateway', 'checkout', 'trips'],
-  ...['disputes', 'back-office', 'marketplace', 'account-deletion', 'cleanup'],
+  ...['disputes', 'back-office', 'marketplace', 'account-deletion', 'cleanup', 'legal'],
 ];
 
 const PRODUCTION_IMPORT_PATTERNS = [

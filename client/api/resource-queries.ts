@@ -63,14 +63,15 @@ export const QUERIES_BY_RESOURCE: Record<Resource, (keyof typeof sdk)[]> = {
     'listDeliveryDays',
     'listInvitations',
     'listMatchingDrivers',
+    'listInvoices',
     'listReceivedOffers',
     'listShipments',
     'listTrackingLinks',
   ],
   search: ['listAlerts', 'planTrip', 'searchParcelsAlongRoute', 'searchParcelsNearby'],
-  settings: ['getNotificationSettings', 'listSessions'],
+  settings: ['getBillingDetails', 'getNotificationSettings', 'listSessions'],
   ticket: ['getTicket', 'listTicketMessages', 'listTickets'],
-  wallet: ['getDeletionPreview', 'getWallet', 'listWalletEntries'],
+  wallet: ['getDeletionPreview', 'getWallet', 'getYearlyEarnings', 'listWalletEntries'],
 };
 
 /** True unless the query shows another resource, or another instance of this one. */

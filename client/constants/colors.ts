@@ -16,6 +16,7 @@ export interface Palette {
   muted: string;
   border: string;
   inputBorder: string;
+  chartBar: string;
   tones: Record<Tone, ToneColors>;
 }
 
@@ -31,6 +32,7 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
     muted: '#4B5563',
     border: '#E5E7EB',
     inputBorder: '#D1D5DB',
+    chartBar: '#93C5FD',
     tones: {
       driver: { text: '#1E40AF', tint: '#DBEAFE', solid: '#1E40AF' },
       sender: LIGHT_GREEN,
@@ -49,6 +51,7 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
     muted: '#B0B7C3',
     border: '#374151',
     inputBorder: '#4B5563',
+    chartBar: '#2563EB',
     tones: {
       driver: { text: '#93C5FD', tint: '#1E3A8A', solid: '#2563EB' },
       sender: DARK_GREEN,

@@ -50,6 +50,9 @@ export type StackRoutes = {
   Ticket: { ticketId: string };
 
   Wallet: undefined;
+  Statements: undefined;
+  Invoices: undefined;
+  BillingDetails: undefined;
   PayoutAccount: undefined;
   EditProfile: undefined;
   Vehicle: undefined;
@@ -61,6 +64,7 @@ export type StackRoutes = {
   ChangeEmail: undefined;
   Devices: undefined;
   BlockedUsers: undefined;
+  Legal: undefined;
   Credits: undefined;
   DeleteAccount: undefined;
 };

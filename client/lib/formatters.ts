@@ -10,8 +10,14 @@ import { addCalendarDays, toCalendarDate } from './calendar';
 const NO_BREAK_SPACE = '\u00A0';
 const DATE_FNS_LOCALES = { en: enGB, fr };
 
-/** "12 Mar", "Fri 12 March", "Fri 12" and "March 2027". */
-const DATE_PATTERNS = { short: 'd MMM', long: 'EEE d MMMM', weekday: 'EEE d', month: 'LLLL yyyy' };
+/** "12 Mar", "Fri 12 March", "Fri 12", "March 2027" and "12 Mar 2027". */
+const DATE_PATTERNS = {
+  short: 'd MMM',
+  long: 'EEE d MMMM',
+  weekday: 'EEE d',
+  month: 'LLLL yyyy',
+  withYear: 'd MMM yyyy',
+};
 
 export interface Formatters {
   formatNumber: (value: number, fractionDigitCount?: number) => string;
@@ -24,6 +30,8 @@ export interface Formatters {
   formatDateRange: (start: CalendarDate, end: CalendarDate, style?: 'short' | 'long') => string;
   /** "Today", "Tomorrow", "Yesterday" or "Fri 12 March". */
   formatRelativeDay: (date: CalendarDate | Timestamp) => string;
+  /** "2027-03" gives "March", capitalized in French too. */
+  formatMonthName: (month: string) => string;
   formatTime: (instant: Timestamp) => string;
   /** "Fri 12 March, 09:12". */
   formatDateTime: (instant: Timestamp) => string;
@@ -76,6 +84,8 @@ export function createFormatters(locale: Locale): Formatters {
       };
       return namesByDate[toCalendarDate(parseISO(date))] ?? applyPattern(date, DATE_PATTERNS.long);
     },
+    formatMonthName: (month) =>
+      applyPattern(month, 'LLLL').replace(/^./, (letter) => letter.toUpperCase()),
     formatTime: (instant) => applyPattern(instant, 'HH:mm'),
     formatDateTime: (instant) => applyPattern(instant, `${DATE_PATTERNS.long}, HH:mm`),
   };

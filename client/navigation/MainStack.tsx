@@ -7,6 +7,7 @@ import { CreditsScreen } from '@/screens/account/CreditsScreen';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { DevicesScreen } from '@/screens/account/DevicesScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+import { LegalScreen } from '@/screens/account/LegalScreen';
 import { PreferencesScreen } from '@/screens/account/PreferencesScreen';
 import { VehicleScreen } from '@/screens/account/VehicleScreen';
 import { AlertFormScreen } from '@/screens/alerts/AlertFormScreen';
@@ -14,6 +15,8 @@ import { PhotoViewerScreen } from '@/screens/app/PhotoViewerScreen';
 import { CancellationScreen } from '@/screens/cancellation/CancellationScreen';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { CheckoutScreen } from '@/screens/checkout/CheckoutScreen';
+import { BillingDetailsScreen } from '@/screens/invoices/BillingDetailsScreen';
+import { InvoicesScreen } from '@/screens/invoices/InvoicesScreen';
 import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen';
 import { ParcelDetailScreen } from '@/screens/parcel-detail/ParcelDetailScreen';
 import { PostParcelScreen } from '@/screens/posting/PostParcelScreen';
@@ -25,6 +28,7 @@ import { CodeEntryScreen } from '@/screens/route-sheet/CodeEntryScreen';
 import { RouteSheetScreen } from '@/screens/route-sheet/RouteSheetScreen';
 import { ReceiptScreen } from '@/screens/shipment/ReceiptScreen';
 import { ShipmentScreen } from '@/screens/shipment/ShipmentScreen';
+import { StatementsScreen } from '@/screens/statements/StatementsScreen';
 import { NewTicketScreen } from '@/screens/support/NewTicketScreen';
 import { ReportProblemScreen } from '@/screens/support/ReportProblemScreen';
 import { SupportScreen } from '@/screens/support/SupportScreen';
@@ -71,6 +75,9 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="NewTicket" component={NewTicketScreen} />
       <Stack.Screen name="Ticket" component={TicketScreen} />
       <Stack.Screen name="Wallet" component={WalletScreen} />
+      <Stack.Screen name="Statements" component={StatementsScreen} />
+      <Stack.Screen name="Invoices" component={InvoicesScreen} />
+      <Stack.Screen name="BillingDetails" component={BillingDetailsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
@@ -80,6 +87,7 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>

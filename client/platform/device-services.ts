@@ -35,7 +35,7 @@ export interface FileStorage {
   saveFile: (fileName: string, sourceUri: string) => Promise<void>;
   getFileUri: (fileName: string) => string;
   deleteFile: (fileName: string) => Promise<void>;
-  /** Also empties the caches of taken, picked and downloaded photos. */
+  /** Also empties the caches of taken, picked and downloaded photos, and of shared files. */
   deleteAllFiles: () => Promise<void>;
 }
 
@@ -49,6 +49,12 @@ export interface ApplicationService {
   ) => RemoveListener;
 }
 
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
 /** What only a phone can do. Each entry point hands an implementation to `App`. */
 export interface DeviceServices {
   application: ApplicationService;
@@ -56,6 +62,8 @@ export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
   secureStorage: SecureStorage;
   fileStorage: FileStorage;
+  /** Opens the system's share sheet, from which the user can view, save or send the file. */
+  shareFile: (file: SharedFile) => Promise<void>;
   camera: CameraService;
   location: LocationService;
   push: PushService;

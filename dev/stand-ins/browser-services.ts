@@ -43,6 +43,10 @@ export const browserServices: DeviceServices = {
   MapView: PreviewMapView,
   DatePicker: BrowserDatePicker,
   fileStorage,
+  shareFile: async ({ fileName, mimeType, bytes }) => {
+    const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  },
   camera: nativeCameraService,
   location: nativeLocationService,
   push: new FakePushService(

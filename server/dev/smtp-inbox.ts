@@ -14,9 +14,14 @@ export class SmtpInbox {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData: (stream, { envelope }, acknowledge) => {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream).then(({ subject = '', text = '', html, attachments: parts }) => {
         const to = envelope.rcptTo.map(({ address }) => address).join(', ');
-        const mail = { to, subject, text, html: html || '' };
+        const attachments = parts.map(({ filename = '', contentType, content }) => ({
+          filename,
+          contentType,
+          content,
+        }));
+        const mail = { to, subject, text, html: html || '', attachments };
         this.mails.unshift(mail);
         this.onMail?.(mail);
         acknowledge();

@@ -12,6 +12,7 @@ import { FakePaymentGateway } from '../test/support/fake-payment-gateway.js';
 import { AdjustableClock } from './adjustable-clock.js';
 import { DevModule, type StandIns } from './dev.module.js';
 import { FakePushSender } from './fake-push-sender.js';
+import { SAMPLE_OPERATOR } from './sample-operator.js';
 import { SmtpInbox } from './smtp-inbox.js';
 
 export interface LocalServerOptions extends Partial<Omit<StandIns, 'inbox'>> {
@@ -45,6 +46,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
   const config = {
     publicUrl: '',
     hmacSecret: 'development-only-secret',
+    operator: SAMPLE_OPERATOR,
     paymentTokenUrl: '/dev/gateway/tokens',
     minimumAppVersion: '1.0.0',
     corsOrigins: [/^http:\/\/(localhost|[\d.]+):\d+$/],

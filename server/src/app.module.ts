@@ -17,6 +17,8 @@ import { EstimatesModule } from './modules/estimates/estimates.module.js';
 import { HandoverModule } from './modules/handover/handover.module.js';
 import { InvitationsModule } from './modules/invitations/invitations.module.js';
 import { HealthModule } from './modules/health/health.module.js';
+import { InvoicesModule } from './modules/invoices/invoices.module.js';
+import { LegalModule } from './modules/legal/legal.module.js';
 import { MarketplaceModule } from './modules/marketplace/marketplace.module.js';
 import { NotificationsModule } from './modules/notifications/notifications.module.js';
 import { OffersModule } from './modules/offers/offers.module.js';
@@ -28,6 +30,7 @@ import { ReviewsModule } from './modules/reviews/reviews.module.js';
 import { RoutingModule } from './modules/routing/routing.module.js';
 import { SchedulingModule } from './modules/scheduling/scheduling.module.js';
 import { SearchModule } from './modules/search/search.module.js';
+import { StatementsModule } from './modules/statements/statements.module.js';
 import { TicketsModule } from './modules/tickets/tickets.module.js';
 import { TrackingModule } from './modules/tracking/tracking.module.js';
 import { TripsModule } from './modules/trips/trips.module.js';
@@ -53,6 +56,8 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
     EstimatesModule,
     HandoverModule,
     HealthModule,
+    InvoicesModule,
+    LegalModule,
     MarketplaceModule,
     NotificationsModule,
     OffersModule,
@@ -64,6 +69,7 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
     RoutingModule,
     SchedulingModule,
     SearchModule,
+    StatementsModule,
     TicketsModule,
     TrackingModule,
     TripsModule,

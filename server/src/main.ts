@@ -7,6 +7,7 @@ import { createBackOfficeRouter } from './back-office-router.js';
 import { runCommand } from './commands/run-command.js';
 import { SystemClock } from './common/clock.js';
 import { parseEnvironment, serverEnvironmentSchema } from './config/environment.js';
+import { toOperator } from './config/operator.js';
 import { createServer } from './create-server.js';
 import { assertMigrated } from './database/apply-migrations.js';
 import { Database, SERVER_TIMEOUTS } from './database/database.js';
@@ -40,6 +41,7 @@ await runCommand(async () => {
     config: {
       publicUrl: environment.PUBLIC_URL,
       hmacSecret: environment.HMAC_SECRET,
+      operator: toOperator(environment),
       paymentTokenUrl: paymentGateway.tokenUrl,
       minimumAppVersion: environment.MINIMUM_APP_VERSION,
       corsOrigins: environment.CORS_ORIGINS,

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
 import { App } from '@/App';
-import type { DeviceServices } from '@/platform/device-services';
+import type { DeviceServices, SharedFile } from '@/platform/device-services';
 import { FakePushService } from '../../dev/stand-ins/fake-push-service';
 import { API_URL } from './api';
 import { FakeCamera } from './fake-camera';
@@ -28,6 +28,7 @@ export class TestPhone {
   readonly camera = new FakeCamera();
   readonly location = new FakeLocation();
   readonly files = new Map<string, string>();
+  readonly sharedFiles: SharedFile[] = [];
   readonly secrets = new Map<string, string>();
   appVersion = '2.0.0';
   /** Receives what the phone would report as an uncaught error. */
@@ -102,6 +103,7 @@ export class TestPhone {
         deleteFile: async (fileName) => void this.files.delete(fileName),
         deleteAllFiles: async () => this.files.clear(),
       },
+      shareFile: async (file) => void this.sharedFiles.push(file),
       addReachabilityListener: (listener) => {
         this.reachabilityListener = listener;
         return () => (this.reachabilityListener = undefined);

@@ -150,7 +150,8 @@ export const account = {
       other: '%{count} offers will be withdrawn.',
     },
     kept: 'Messages and payments stay',
-    keptHint: 'They show “Deleted user” in place of your name.',
+    keptHint:
+      'They show “Deleted user” in place of your name. The law makes us keep your invoices as they are.',
     owed: 'We still owe you %{amount}.',
     claimed: 'Your claim for %{amount} is still open.',
     owedWithAccount:

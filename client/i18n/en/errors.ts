@@ -83,6 +83,7 @@ export const fieldErrors: Record<
   invalid_email: 'Enter an e-mail address, like camille@example.com.',
   invalid_company_id:
     'Check the number: a SIREN has 9 digits, a SIRET 14, and a VAT number starts with FR.',
+  invalid_vat_number: 'Enter a French VAT number: FR and 11 characters.',
   reserved_name: 'People could take this name for Hayon’s. Use your own.',
   same_email: 'You already use this address.',
   invalid_phone: 'Enter a phone number, like 06 39 98 12 34.',

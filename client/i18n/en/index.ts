@@ -9,6 +9,9 @@ import { doorHours } from './doorHours';
 import { errors, fieldErrors } from './errors';
 import { handover } from './handover';
 import { invitations } from './invitations';
+import { help } from './help';
+import { invoices } from './invoices';
+import { legal } from './legal';
 import { notifications } from './notifications';
 import { offers } from './offers';
 import { parcelDetail } from './parcelDetail';
@@ -20,6 +23,7 @@ import { search } from './search';
 import { shipment } from './shipment';
 import { shipments } from './shipments';
 import { signIn } from './signIn';
+import { statements } from './statements';
 import { support } from './support';
 import { tracking } from './tracking';
 import { trips } from './trips';
@@ -38,6 +42,9 @@ export const en = {
   fieldErrors,
   handover,
   invitations,
+  help,
+  invoices,
+  legal,
   notifications,
   offers,
   parcelDetail,
@@ -49,6 +56,7 @@ export const en = {
   shipment,
   shipments,
   signIn,
+  statements,
   support,
   tracking,
   trips,

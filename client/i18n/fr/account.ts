@@ -159,7 +159,8 @@ export const account: typeof english = {
       other: '%{count} offres seront retirées.',
     },
     kept: 'Les messages et les paiements restent',
-    keptHint: 'Ils affichent « Utilisateur supprimé » à la place de votre nom.',
+    keptHint:
+      'Ils affichent « Utilisateur supprimé » à la place de votre nom. La loi nous oblige à conserver vos factures telles quelles.',
     owed: 'Nous vous devons encore %{amount}.',
     claimed: 'Votre demande d’indemnisation de %{amount} est en cours.',
     owedWithAccount:

@@ -82,6 +82,7 @@ export const fieldErrors: typeof english.fieldErrors = {
   invalid_email: 'Saisissez une adresse e-mail, comme camille@example.com.',
   invalid_company_id:
     'Vérifiez le numéro : un SIREN a 9 chiffres, un SIRET 14, et un numéro de TVA commence par FR.',
+  invalid_vat_number: 'Saisissez un numéro de TVA français : FR suivi de 11 caractères.',
   reserved_name: 'Ce nom pourrait passer pour celui de Hayon. Utilisez le vôtre.',
   same_email: 'Vous utilisez déjà cette adresse.',
   invalid_phone: 'Saisissez un numéro, comme 06 39 98 12 34.',

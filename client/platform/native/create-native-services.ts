@@ -4,7 +4,7 @@ import { AccessibilityInfo, Appearance, BackHandler } from 'react-native';
 import type { DeviceServices } from '../device-services';
 import { nativeApplicationService } from './native-application-service';
 import { nativeCameraService } from './native-camera-service';
-import { nativeFileStorage } from './native-file-storage';
+import { nativeFileStorage, shareFile } from './native-file-storage';
 import { nativeLocationService } from './native-location-service';
 import { nativePushService } from './native-push-service';
 import { nativeSecureStorage } from './native-secure-storage';
@@ -23,6 +23,7 @@ export function createNativeServices(apiUrl: string): DeviceServices {
     MapView: NativeMapView,
     DatePicker: NativeDatePicker,
     fileStorage: nativeFileStorage,
+    shareFile,
     camera: nativeCameraService,
     location: nativeLocationService,
     push: nativePushService,

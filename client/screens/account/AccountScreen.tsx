@@ -43,6 +43,11 @@ export function AccountScreen(): ReactNode {
         <ListCard>
           <WalletRow />
           <ListRow
+            icon="file-text"
+            label={t('invoices.title')}
+            onPress={() => navigation.navigate('Invoices')}
+          />
+          <ListRow
             icon="user"
             label={t('account.menu.profile')}
             onPress={() => navigation.navigate('EditProfile')}
@@ -87,6 +92,11 @@ export function AccountScreen(): ReactNode {
             icon="slash"
             label={t('account.menu.blockedUsers')}
             onPress={() => navigation.navigate('BlockedUsers')}
+          />
+          <ListRow
+            icon="book-open"
+            label={t('legal.title')}
+            onPress={() => navigation.navigate('Legal')}
           />
           <ListRow
             icon="info"

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Quote } from '@api/types.gen';
 import { OptionCard } from '@/components/form/OptionCard';
 import { SectionHeading } from '@/components/Headings';
+import { LegalLink } from '@/components/LegalLink';
 import { Column, Row } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -54,6 +55,7 @@ export function CoverOptions({
           </View>
         ))}
       </Row>
+      <LegalLink page="cover" />
     </Column>
   );
 }

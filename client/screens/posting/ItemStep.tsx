@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { TextField } from '@/components/form/TextField';
+import { LegalLink } from '@/components/LegalLink';
 import { PhotoPicker } from '@/components/photo/PhotoPicker';
 import type { PhotoUploads } from '@/components/photo/usePhotoUploads';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -40,6 +41,7 @@ export function ItemStep({ form, photos }: { form: WizardForm; photos: PhotoUplo
         isOptional
         multiline
       />
+      <LegalLink page="prohibited-items" />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { ParcelInvoices } from '@/components/invoice/ParcelInvoices';
 import { Notice } from '@/components/Notice';
 import { QuoteCard } from '@/components/payment/QuoteCard';
 import { QueryView } from '@/components/QueryView';
@@ -48,6 +49,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
               <Notice tone="neutral" icon="info" message={t('shipment.receipt.refundDelay')} />
             )}
 
+            <ParcelInvoices parcelId={parcelId} />
             <Button
               isCompact
               variant="text"

@@ -23,6 +23,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 
+import { TermsNotice } from './TermsNotice';
 import { WelcomeHero } from './WelcomeHero';
 
 /** Keeps the error and the button, both under the field, above the keyboard. */
@@ -107,6 +108,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             {t('signIn.explanation')}
           </AppText>
         )}
+        <TermsNotice />
       </Column>
     </KeyboardAwareScrollView>
   );

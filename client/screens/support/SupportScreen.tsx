@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { listTicketsInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { GradientCard } from '@/components/GradientCard';
 import { GroupHeading } from '@/components/Headings';
 import { PagedList } from '@/components/PagedList';
@@ -13,6 +12,7 @@ import { Column } from '@/components/Stack';
 import type { ScreenProps } from '@/constants/routes';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
+import { HelpTopics } from './HelpTopics';
 import { TicketCard } from './TicketCard';
 
 export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode {
@@ -22,6 +22,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode
 
   const listHeader = (
     <Column gap="xl">
+      <HelpTopics />
       <GradientCard>
         <Column gap="xs">
           <AppText variant="title" color="onSolid">
@@ -38,7 +39,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode
           onPress={openNewTicket}
         />
       </GradientCard>
-      <GroupHeading title={t('support.yourRequests')} />
+      {tickets?.length !== 0 && <GroupHeading title={t('support.yourRequests')} />}
     </Column>
   );
 
@@ -49,16 +50,8 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode
         items={tickets}
         getItemKey={(ticket) => ticket.id}
         renderItem={(ticket) => <TicketCard ticket={ticket} />}
-        header={tickets?.length ? listHeader : undefined}
-        emptyState={
-          <EmptyState
-            illustration="support"
-            title={t('support.intro.title')}
-            message={t('support.intro.message')}
-          >
-            <Button icon="edit-3" label={t('support.contact')} onPress={openNewTicket} />
-          </EmptyState>
-        }
+        header={listHeader}
+        emptyState={null}
       />
     </Screen>
   );

@@ -51,16 +51,21 @@ export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
           message={t('wallet.upcoming', { count: wallet.upcomingDeliveryCount })}
         />
       )}
-      {wallet.payoutAccount && (
-        <ListCard>
+      <ListCard>
+        <ListRow
+          icon="bar-chart-2"
+          label={t('statements.title')}
+          onPress={() => navigation.navigate('Statements')}
+        />
+        {wallet.payoutAccount && (
           <ListRow
             icon="credit-card"
             label={t('wallet.account.title')}
             detail={t('wallet.account.maskedNumber', { last4: wallet.payoutAccount.last4 })}
             onPress={openPayoutAccount}
           />
-        </ListCard>
-      )}
+        )}
+      </ListCard>
     </>
   );
 }

@@ -1,12 +1,12 @@
 import path from 'node:path';
 
-import { databaseEnvironmentSchema, parseEnvironment } from '../config/environment.js';
 import { Database } from '../database/database.js';
 import {
   type FileProgress,
   GazetteerService,
 } from '../modules/places/gazetteer/gazetteer.service.js';
 import { prepareDatabase } from '../prepare-database.js';
+import { runInCommandContext } from './command.module.js';
 import { runCommand } from './run-command.js';
 
 function printProgress({ filePath, rowCount, skippedRowCount, skipReasons }: FileProgress): void {
@@ -20,18 +20,11 @@ await runCommand(async () => {
   if (filePaths.length === 0) {
     throw new Error('Usage: npm run places:import -- FILE...');
   }
-  const { DATABASE_URL } = parseEnvironment(databaseEnvironmentSchema, process.env);
-  await prepareDatabase(DATABASE_URL);
-  const database = new Database(DATABASE_URL);
-  try {
-    const result = await new GazetteerService(database).importAddressFiles(
-      filePaths,
-      printProgress,
-    );
-    console.log(
-      `${result.changedStreetCount} streets added or changed, ${result.correctedTownCount} town positions corrected.`,
-    );
-  } finally {
-    await database.close();
-  }
+  const result = await runInCommandContext([GazetteerService], async (context) => {
+    await prepareDatabase(context.get(Database).url);
+    return context.get(GazetteerService).importAddressFiles(filePaths, printProgress);
+  });
+  console.log(
+    `${result.changedStreetCount} streets added or changed, ${result.correctedTownCount} town positions corrected.`,
+  );
 });

@@ -1,6 +1,9 @@
+import type { Locale, LocalizedText } from './locale.js';
+
 /** La Poste has more establishments than the Luhn checksum allows, so its SIRETs have their own. */
 const LA_POSTE_SIREN = '356000000';
 
+const VAT_LABEL: LocalizedText = { en: 'VAT no.', fr: 'N° de TVA' };
 const LABEL_PATTERN = /^(SIREN|SIRET|TVA|VAT):?/;
 const COMPANY_ID_PATTERN = /^(?:FR(?<vatKey>[\dA-Z]{2})(?=\d{9}$))?(?<siren>\d{9})(?<site>\d{5})?$/;
 
@@ -18,6 +21,12 @@ export function parseCompanyId(text: string): string | undefined {
     (site === undefined || hasSiretChecksum(companyId)) &&
     (vatKey === undefined || isVatKeyOf(vatKey, siren));
   return isValid ? companyId : undefined;
+}
+
+/** Prefixes a result of `parseCompanyId` with its kind. */
+export function formatCompanyId(companyId: string, locale: Locale): string {
+  const registryLabel = companyId.length === 9 ? 'SIREN' : 'SIRET';
+  return `${/^\d/.test(companyId) ? registryLabel : VAT_LABEL[locale]} ${companyId}`;
 }
 
 function hasSiretChecksum(siret: string): boolean {

@@ -8,7 +8,7 @@ import {
   SerializeOptions,
   SetMetadata,
 } from '@nestjs/common';
-import { ApiResponse, ApiSecurity } from '@nestjs/swagger';
+import { ApiProduces, ApiResponse, ApiSecurity } from '@nestjs/swagger';
 import type { Request } from 'express';
 import type { z } from 'zod';
 
@@ -64,6 +64,15 @@ export function Returns(schema: z.ZodType): MethodDecorator {
     SerializeOptions({ schema }),
     ApiResponse({ status: 200, standardSchema: schema }),
     ApiErrorResponse(),
+  );
+}
+
+/** Documents the response as a private file of one of `contentTypes`. */
+export function ReturnsFile(...contentTypes: string[]): MethodDecorator {
+  return applyDecorators(
+    Header('Cache-Control', 'no-store'),
+    ApiProduces(...contentTypes),
+    ApiResponse({ status: 200, schema: { type: 'string', format: 'binary' } }),
   );
 }
 

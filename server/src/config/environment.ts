@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { appVersionSchema } from '../common/app-version.js';
+import { operatorEnvironmentSchema } from './operator.js';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, abort: true });
 
@@ -41,6 +42,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     .transform((origins) => origins.split(',').map((origin) => origin.trim()))
     .default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+  ...operatorEnvironmentSchema.shape,
 });
 
 /** Parses `variables`, or throws an error that names each missing or invalid one. */

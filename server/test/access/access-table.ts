@@ -139,6 +139,14 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   setPayoutAccount: ['accounts', 401, 204, 204, 204, 204],
   createPayout: ['completed', 401, 409, 409, 200, 409],
 
+  // Documents
+  listInvoices: ['booked', 401, 200, 200, 200, 200],
+  getInvoice: ['invoiced', 401, 404, 200, 404, 404],
+  getBillingDetails: ['accounts', 401, 200, 200, 200, 200],
+  updateBillingDetails: ['accounts', 401, 204, 204, 204, 204],
+  getYearlyEarnings: ['completed', 401, 200, 200, 200, 200],
+  getStatement: ['completed', 401, 200, 200, 200, 200],
+
   // Support
   listTickets: ['ticket', 401, 200, 200, 200, 200],
   createTicket: ['offered', 401, 403, 200, 200, 403],

@@ -98,6 +98,11 @@ async function createBooked() {
   return scenario;
 }
 
+async function createInvoiced() {
+  const scenario = await createBooked();
+  return { ...scenario, invoiceId: (await scenario.sender.get('/invoices')).body.items[0].id };
+}
+
 async function createPickedUp() {
   const scenario = await createBooked();
   const photoId = await uploadPhoto(scenario.driver, 'handover');
@@ -128,6 +133,7 @@ export const SCENARIO_FACTORIES = {
     };
   },
   booked: createBooked,
+  invoiced: createInvoiced,
   pickedUp: createPickedUp,
   delivered: createDelivered,
   codeLocked: async () => {

@@ -134,6 +134,10 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   }),
   createReview: () => ({ body: { stars: 5, text: SPECIAL_TEXT } }),
   setPayoutAccount: () => ({ body: { accountToken: createGatewayToken(), last4: '0189' } }),
+  updateBillingDetails: () => ({
+    body: { name: SPECIAL_TEXT, addressLine: SPECIAL_TEXT, postcode: '71000', town: 'Mâcon' },
+  }),
+  getStatement: () => ({ path: { period: '2027' } }),
 
   createTicket: ({ parcelId }) => ({ body: { topic: 'other', parcelId, body: SPECIAL_TEXT } }),
   replyToTicket: buildMessageInput,

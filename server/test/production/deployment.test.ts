@@ -61,6 +61,18 @@ describe('start-up', () => {
   PHOTO_DIRECTORY: missing
   PAYMENT_GATEWAY_URL: missing
   PAYMENT_GATEWAY_SECRET: missing
+  OPERATOR_NAME: missing
+  OPERATOR_LEGAL_FORM: missing
+  OPERATOR_ADDRESS: missing
+  OPERATOR_REGISTRATION: missing
+  OPERATOR_VAT_NUMBER: missing
+  OPERATOR_EMAIL: missing
+  OPERATOR_PHONE: missing
+  OPERATOR_DIRECTOR: missing
+  OPERATOR_HOST: missing
+  OPERATOR_MEDIATOR: missing
+  OPERATOR_INSURER: missing
+  OPERATOR_PAYMENT_PROVIDER: missing
 `,
     });
   });

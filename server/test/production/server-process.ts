@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 
 import { vi } from 'vitest';
 
+import { SAMPLE_OPERATOR_VARIABLES } from '../../dev/sample-operator.js';
 import { SmtpInbox } from '../../dev/smtp-inbox.js';
 import { startGatewayServer } from '../support/gateway-server.js';
 import { RelayServer } from '../support/relay-server.js';
@@ -23,6 +24,7 @@ export async function startOutsideServices() {
     relay,
     gateway: gatewayServer.gateway,
     variables: {
+      ...SAMPLE_OPERATOR_VARIABLES,
       HOST: '127.0.0.1',
       PORT: '0',
       PUBLIC_URL: 'https://hayon.example',

@@ -67,6 +67,7 @@ export const REPEAT_TABLE: Record<string, RepeatRule> = {
   unblockUser: 'state',
   unlockCode: 'state',
   updateAlert: 'state',
+  updateBillingDetails: 'state',
   updateLocale: 'state',
   updateNotificationSettings: 'state',
   updateOffer: 'state',

@@ -85,6 +85,7 @@ export const FIELD_ERROR_CODES = [
   'too_long',
   'invalid_email',
   'invalid_company_id',
+  'invalid_vat_number',
   'reserved_name',
   'same_email',
   'invalid_phone',

@@ -42,6 +42,9 @@ export const users = pgTable(
     profileVersion: integer().notNull().default(1),
     vehicle: jsonb().$type<Vehicle>(),
     locale: localeEnum().notNull(),
+    /** The terms that the latest sign-in accepted. */
+    termsVersion: text(),
+    termsAcceptedAt: createInstantColumn(),
     isAgent: boolean().notNull().default(false),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),

@@ -1,8 +1,11 @@
+import type { GeneratedFile } from '../../common/generated-file.js';
+
 export interface Mail {
   to: string;
   subject: string;
   text: string;
   html: string;
+  attachments?: GeneratedFile[];
 }
 
 export abstract class Mailer {

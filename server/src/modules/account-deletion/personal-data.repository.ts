@@ -9,6 +9,7 @@ import { alertMatches, alertPushCounts, alerts } from '../../database/schema/ale
 import { conversations } from '../../database/schema/chat.js';
 import { drafts } from '../../database/schema/drafts.js';
 import { invitations } from '../../database/schema/invitations.js';
+import { billingDetails } from '../../database/schema/invoices.js';
 import { mutedNotificationGroups, notifications } from '../../database/schema/notifications.js';
 import { parcels, type Stop } from '../../database/schema/parcels.js';
 import { paymentOperations } from '../../database/schema/payments.js';
@@ -23,6 +24,7 @@ const PRIVATE_TABLES = [
   alerts,
   alertMatches,
   alertPushCounts,
+  billingDetails,
   mutedNotificationGroups,
   notifications,
   savedAddresses,

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { InvoicesModule } from '../invoices/invoices.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { OffersModule } from '../offers/offers.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
@@ -7,7 +8,7 @@ import { PaymentsModule } from '../payments/payments.module.js';
 import { BookingService } from './booking.service.js';
 
 @Module({
-  imports: [NotificationsModule, OffersModule, ParcelsModule, PaymentsModule],
+  imports: [InvoicesModule, NotificationsModule, OffersModule, ParcelsModule, PaymentsModule],
   providers: [BookingService],
   exports: [BookingService],
 })

@@ -1,19 +1,24 @@
 import { formatEuros } from '../../common/locale.js';
 import type { OfferRow } from '../../database/schema/offers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
-import type { Notification } from '../notifications/notification.js';
+import type { AttachmentReference, Notification } from '../notifications/notification.js';
 import { getDriverRecipient, getSenderRecipient } from '../parcels/parcels.notifications.js';
 
 export function createBookingNotifications(
   parcel: ParcelRow,
   offer: OfferRow,
-  { totalCents, isDelayed }: { totalCents: number; isDelayed: boolean },
+  {
+    totalCents,
+    isDelayed,
+    invoice,
+  }: { totalCents: number; isDelayed: boolean; invoice: AttachmentReference },
 ): Notification[] {
   const { id, title } = parcel;
   return [
     {
       ...getSenderRecipient(parcel),
       isEmailed: true,
+      attachment: invoice,
       // After a delay, the sender may have left the checkout screen.
       isEmailOnly: !isDelayed,
       texts: {

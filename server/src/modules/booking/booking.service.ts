@@ -5,6 +5,7 @@ import type { OfferRow } from '../../database/schema/offers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { CardOperation } from '../../database/schema/payments.js';
 import type { FinalOutcome } from '../../integrations/payment/payment-gateway.js';
+import { InvoicesService } from '../invoices/invoices.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { OfferEventsService } from '../offers/offer-events.service.js';
 import { ReservationsService } from '../offers/reservations.service.js';
@@ -21,6 +22,7 @@ export class BookingService {
     private readonly offerEvents: OfferEventsService,
     private readonly reservations: ReservationsService,
     private readonly parcelStatus: ParcelStatusService,
+    private readonly invoices: InvoicesService,
     private readonly notifications: NotificationsService,
     private readonly clock: Clock,
   ) {}
@@ -68,11 +70,13 @@ export class BookingService {
         ...getSchedule(offer),
       },
     });
+    const invoice = await this.invoices.issueInvoice(parcel);
     await this.notifications.sendNotifications(
       createBookingNotifications(parcel, offer, {
         totalCents: authorization.amountCents,
         // A first call that died with its process leaves `retryCount` at 0, and `retryAt` passes.
         isDelayed: authorization.retryCount > 0 || authorization.retryAt <= this.clock.now(),
+        invoice: this.invoices.createAttachment(invoice.id),
       }),
     );
   }

@@ -2,7 +2,7 @@ import { toCalendarDate } from '../../common/calendar.js';
 import type { BookedParcel } from '../parcels/parcel-access.js';
 import { getFreeCancellationEnd } from '../parcels/rules/window.js';
 
-const LATE_DRIVER_SHARE_PERCENT = 20;
+export const LATE_DRIVER_SHARE_PERCENT = 20;
 
 export const CANCELLATION_POLICIES = ['unbooked', 'early', 'late', 'no_show', 'by_driver'] as const;
 export type CancellationPolicy = (typeof CANCELLATION_POLICIES)[number];

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { InvoicesModule } from '../invoices/invoices.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
@@ -7,7 +8,7 @@ import { CancellationController } from './cancellation.controller.js';
 import { CancellationService } from './cancellation.service.js';
 
 @Module({
-  imports: [NotificationsModule, ParcelsModule, PaymentsModule],
+  imports: [InvoicesModule, NotificationsModule, ParcelsModule, PaymentsModule],
   controllers: [CancellationController],
   providers: [CancellationService],
   exports: [CancellationService],

@@ -4,6 +4,7 @@ import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
+import { InvoicesService } from '../invoices/invoices.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { getPartyRole, hasBooking } from '../parcels/parcel-access.js';
 import { ParcelStatusService, type TransitionCause } from '../parcels/parcel-status.service.js';
@@ -30,6 +31,7 @@ export class CancellationService {
     private readonly parcelStatus: ParcelStatusService,
     private readonly payments: PaymentsService,
     private readonly operations: OperationsService,
+    private readonly invoices: InvoicesService,
     private readonly notifications: NotificationsService,
     private readonly database: Database,
     private readonly clock: Clock,
@@ -95,6 +97,8 @@ export class CancellationService {
           amountCents: amounts.driverShareCents,
         },
       });
+      // Hayon keeps no fee, even when the driver keeps a share.
+      await this.invoices.issueCreditNote(parcel);
     }
     // A dispute's decision has its own notification.
     if (parcel.status !== 'disputed') {

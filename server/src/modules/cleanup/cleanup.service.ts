@@ -12,11 +12,11 @@ import { ExpiredRowsRepository } from './expired-rows.repository.js';
 import { PhotoReferencesRepository } from './photo-references.repository.js';
 
 /** Outlasts the retries of an e-mail, even across an outage of a weekend. */
-const NOTIFICATION_RETENTION_DAYS = 3;
+export const NOTIFICATION_RETENTION_DAYS = 3;
 /** Gives an operator time to read the error. */
 const FAILED_JOB_RETENTION_DAYS = 14;
 /** A phone's offline queue can attach a photo many days after uploading it. */
-const UNATTACHED_PHOTO_RETENTION_DAYS = 30;
+export const UNATTACHED_PHOTO_RETENTION_DAYS = 30;
 const PHOTO_BATCH_SIZE = 1000;
 
 @Injectable()

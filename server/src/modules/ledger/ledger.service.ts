@@ -10,7 +10,10 @@ import {
   type LedgerEntryKind,
 } from '../../database/schema/ledger.js';
 
-const ACCOUNTS_BY_KIND: Record<LedgerEntryKind, [source: LedgerAccount, target: LedgerAccount]> = {
+export const ACCOUNTS_BY_KIND: Record<
+  LedgerEntryKind,
+  [source: LedgerAccount, target: LedgerAccount]
+> = {
   payment: ['card', 'escrow'],
   fees: ['escrow', 'platform'],
   service_fee: ['escrow', 'platform'],

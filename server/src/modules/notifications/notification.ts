@@ -11,6 +11,12 @@ export type AppPath =
   | 'alerts'
   | 'wallet';
 
+/** A file that is generated when its e-mail is sent. */
+export interface AttachmentReference {
+  sourceName: string;
+  fileId: string;
+}
+
 /** Each module builds its own in a `*.notifications.ts` file. */
 export interface Notification {
   userId: string;
@@ -19,6 +25,7 @@ export interface Notification {
   texts: Record<Locale, { title: string; body: string }>;
   /** E-mails record bookings and money, so muting a group does not stop them. */
   isEmailed?: boolean;
+  attachment?: AttachmentReference;
   /** Skips the banner and the push, for the record of something that the user has just done. */
   isEmailOnly?: boolean;
   /** Skips the banner, for an event that an open app already shows. */

@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
+import type { GeneratedFile } from '../../common/generated-file.js';
+import type { Locale } from '../../common/locale.js';
 import type { NotificationRow } from '../../database/schema/notifications.js';
 import { Mailer } from '../../integrations/mail/mailer.js';
 import { renderMail } from '../../integrations/mail/render-mail.js';
 import { type JobQueue, JobsService } from '../jobs/jobs.service.js';
 import { RealtimeService, type SocketEvent } from '../realtime/realtime.service.js';
-import type { Notification } from './notification.js';
+import type { AttachmentReference, Notification } from './notification.js';
 import { NotificationsRepository } from './notifications.repository.js';
 import { bannerSchema } from './notifications.schemas.js';
 import { PushesService } from './pushes.service.js';
@@ -17,16 +19,27 @@ interface NotificationReference {
   notificationId: string;
 }
 
+interface MailJob extends NotificationReference {
+  attachment?: AttachmentReference;
+}
+
+type AttachmentSource = (
+  user: { id: string; locale: Locale },
+  fileId: string,
+) => Promise<GeneratedFile>;
+
 interface RenderedNotification extends NotificationRow {
   hasBanner: boolean;
   isPushed: boolean;
   isEmailed: boolean;
+  attachment?: AttachmentReference;
 }
 
 @Injectable()
 export class NotificationsService {
   private readonly bannerEvent: SocketEvent<NotificationReference>;
-  private readonly mailQueue: JobQueue<NotificationReference>;
+  private readonly mailQueue: JobQueue<MailJob>;
+  private readonly attachmentSources = new Map<string, AttachmentSource>();
 
   constructor(
     private readonly repository: NotificationsRepository,
@@ -46,6 +59,15 @@ export class NotificationsService {
     });
   }
 
+  /** Registers a kind of attachment, and returns the function that refers to one file of that kind. */
+  createAttachmentSource(
+    sourceName: string,
+    generateFile: AttachmentSource,
+  ): (fileId: string) => AttachmentReference {
+    this.attachmentSources.set(sourceName, generateFile);
+    return (fileId) => ({ sourceName, fileId });
+  }
+
   /** Sends each notification as a banner, a push and an optional e-mail, after the caller commits. */
   async sendNotifications(notifications: Notification[]): Promise<void> {
     const rows = notifications.length > 0 ? await this.renderNotifications(notifications) : [];
@@ -63,7 +85,11 @@ export class NotificationsService {
         .map((row) => ({ userId: row.userId, reference: toReference(row) })),
     );
     await this.pushes.enqueuePushes(rows.filter((row) => row.isPushed).map((row) => row.id));
-    await this.mailQueue.enqueueJobs(rows.filter((row) => row.isEmailed).map(toReference));
+    await this.mailQueue.enqueueJobs(
+      rows
+        .filter((row) => row.isEmailed)
+        .map((row) => ({ ...toReference(row), attachment: row.attachment })),
+    );
   }
 
   private async renderNotifications(
@@ -90,6 +116,7 @@ export class NotificationsService {
         hasBanner: isPushed && !notification.isPushOnly,
         isPushed,
         isEmailed: isEmailed || isEmailOnly,
+        attachment: notification.attachment,
       };
     });
   }
@@ -99,13 +126,19 @@ export class NotificationsService {
     return row && bannerSchema.parse(row.notification);
   }
 
-  private async sendMail({ notificationId }: NotificationReference): Promise<void> {
+  private async sendMail({ notificationId, attachment }: MailJob): Promise<void> {
     const row = await this.repository.findNotification(notificationId);
-    if (row?.email) {
-      const { title, body } = row.notification;
-      await this.mailer.sendMail(
-        renderMail({ to: row.email, locale: row.locale, subject: title, heading: title, body }),
-      );
+    if (!row?.email) {
+      return;
     }
+    const {
+      locale,
+      notification: { userId, title, body },
+    } = row;
+    const generateFile = attachment && this.attachmentSources.get(attachment.sourceName);
+    await this.mailer.sendMail({
+      ...renderMail({ to: row.email, locale, subject: title, heading: title, body }),
+      attachments: generateFile && [await generateFile({ id: userId, locale }, attachment.fileId)],
+    });
   }
 }

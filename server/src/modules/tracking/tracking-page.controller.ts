@@ -3,7 +3,7 @@ import { ApiExcludeController } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 
 import { ApiError } from '../../common/errors/api-error.js';
-import { type Locale, localeSchema } from '../../common/locale.js';
+import { selectPageLocale } from '../../common/locale.js';
 import { Public } from '../../common/route.decorators.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { renderDeliveryPage, renderEndedPage } from './page/render-page.js';
@@ -35,7 +35,7 @@ export class TrackingPageController {
     @Res({ passthrough: true }) response: Response,
   ): Promise<string> {
     response.set(PRIVACY_HEADERS);
-    const locale = selectLocale(request);
+    const locale = selectPageLocale(request);
     const delivery = await this.links.findTrackedDelivery(token);
     if (!delivery) {
       response.status(HttpStatus.GONE);
@@ -57,9 +57,4 @@ export class TrackingPageController {
     const thumbnail = await this.photos.readPhoto(photoId, 'thumbnail');
     return new StreamableFile(thumbnail, { type: 'image/jpeg' });
   }
-}
-
-/** The `lang` parameter overrides the browser's `Accept-Language`. */
-function selectLocale(request: Request): Locale {
-  return localeSchema.catch('en').parse(request.query.lang ?? request.acceptsLanguages('fr', 'en'));
 }

@@ -40,7 +40,10 @@ export class UsersRepository {
       await this.database.executor
         .insert(users)
         .values(user)
-        .onConflictDoUpdate({ target: users.email, set: { email: user.email } })
+        .onConflictDoUpdate({
+          target: users.email,
+          set: { termsVersion: user.termsVersion, termsAcceptedAt: user.termsAcceptedAt },
+        })
         .returning(),
     );
   }

@@ -12,6 +12,7 @@ import type { UserRow } from '../../database/schema/users.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { BlocksRepository } from './blocks.repository.js';
 import { type UserColumns, UsersRepository } from './users.repository.js';
+import { TERMS_VERSION } from './terms-version.js';
 import type { LocaleForm, ProfileForm, PublicProfile, VehicleForm } from './users.schemas.js';
 import { isProfileComplete, toPublicUser } from './users.views.js';
 
@@ -46,6 +47,7 @@ export class UsersService {
     private readonly clock: Clock,
   ) {}
 
+  /** For a sign-in, which accepts the current terms. */
   async findOrCreateUser(email: string, locale: Locale): Promise<UserRow> {
     const now = this.clock.now();
     const isSuspended = await this.repository.isEmailSuspended(
@@ -54,6 +56,8 @@ export class UsersService {
     return this.repository.upsertUser({
       email,
       locale,
+      termsVersion: TERMS_VERSION,
+      termsAcceptedAt: now,
       createdAt: now,
       suspendedAt: isSuspended ? now : null,
     });

@@ -7,8 +7,8 @@ export const COVER_LEVELS_CENTS = [15_000, 50_000, 100_000, 250_000, 500_000] as
 const BASE_COVER_CENTS = COVER_LEVELS_CENTS[0];
 const COVER_FEE_PERCENT = 2;
 
-const SERVICE_FEE_PERCENT = 15;
-const MIN_SERVICE_FEE_CENTS = 200;
+export const SERVICE_FEE_PERCENT = 15;
+export const MIN_SERVICE_FEE_CENTS = 200;
 
 /** Prices both the previews and the charge, so the two cannot differ. */
 export function computeQuote(priceCents: number, coverLevelCents: number): Quote {

@@ -11,7 +11,7 @@ import type { ParcelRow } from '../../../database/schema/parcels.js';
 
 export const MAX_URGENT_WINDOW_DAYS = 2;
 export const MAX_DAYS_AHEAD = 365;
-const FREE_CANCELLATION_NOTICE_HOURS = 24;
+export const FREE_CANCELLATION_NOTICE_HOURS = 24;
 
 type Window = Pick<ParcelRow, 'windowStart' | 'windowEnd' | 'urgent'>;
 

@@ -1,4 +1,6 @@
-import type { Database } from '../../../database/database.js';
+import { Injectable } from '@nestjs/common';
+
+import { Database } from '../../../database/database.js';
 import { type AddressRow, readAddressFile } from './address-file.js';
 import { buildBundledPlaces } from './bundled-places.js';
 import { computeBundledVersion, readCommunes } from './bundled-sources.js';
@@ -23,7 +25,8 @@ type ProgressListener = (progress: FileProgress) => void;
 
 const STREET_BATCH_SIZE = 10_000;
 
-/** Writes the gazetteer. Only commands use it, so it is not a provider of the application. */
+/** Writes the gazetteer. Only commands use it, so `AppModule` does not provide it. */
+@Injectable()
 export class GazetteerService {
   private readonly repository: GazetteerRepository;
 

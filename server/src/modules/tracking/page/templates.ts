@@ -1,19 +1,11 @@
 import Handlebars from 'handlebars';
 
+import { LOGO_SVG } from '../../../common/logo.js';
 import { PAGE_STYLES } from './styles.js';
 
 const handlebars = Handlebars.create();
 
-handlebars.registerPartial(
-  'logo',
-  `<svg width="36" height="36" viewBox="0 0 96 96" aria-hidden="true">
-    <rect width="96" height="96" rx="22" fill="#1E40AF"/>
-    <path d="M48 15c-16 0-28 12-28 27 0 18 20 33 26 38a3 3 0 0 0 4 0c6-5 26-20 26-38 0-15-12-27-28-27z" fill="#FFFFFF"/>
-    <path d="M48 27l14 7.5L48 42l-14-7.5z" fill="#34D399"/>
-    <path d="M33 37l13.8 7.4v15L33 52z" fill="#1E40AF"/>
-    <path d="M63 37l-13.8 7.4v15L63 52z" fill="#3B82F6"/>
-  </svg>`,
-);
+handlebars.registerPartial('logo', LOGO_SVG);
 
 handlebars.registerPartial(
   'parcelTile',

@@ -1,0 +1,23 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { listInvoicesOptions } from '@api/@tanstack/react-query.gen';
+import { useTranslation } from '@/hooks/useTranslation';
+import { Notice } from '../Notice';
+import { InvoiceCard } from './InvoiceCard';
+
+export function ParcelInvoices({ parcelId }: { parcelId: string }): ReactNode {
+  const t = useTranslation();
+  const { data, isError, refetch } = useQuery(listInvoicesOptions({ query: { parcelId } }));
+  if (!data && isError) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="file-text"
+        message={t('invoices.loadFailed')}
+        action={{ label: t('common.retry'), onPress: () => void refetch() }}
+      />
+    );
+  }
+  return data?.items.map((invoice) => <InvoiceCard key={invoice.id} invoice={invoice} />);
+}

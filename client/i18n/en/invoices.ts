@@ -1,0 +1,19 @@
+export const invoices = {
+  title: 'Invoices',
+  kinds: { invoice: 'Invoice %{number}', credit_note: 'Credit note %{number}' },
+  empty: 'No invoices yet',
+  emptyHint: 'Each time you book a delivery, the invoice for the service fee appears here.',
+  loadFailed: "We couldn't load your invoice.",
+  billing: {
+    title: 'Billing details',
+    introduction: 'These appear on your next invoices. One that has been issued cannot change.',
+    companyName: 'Company name',
+    fullName: 'Full name',
+    addressLine: 'Number and street',
+    postcode: 'Postcode',
+    town: 'Town',
+    vatNumber: 'VAT number',
+    vatNumberHint: 'The company ID on your profile is printed too.',
+    saved: 'Billing details saved',
+  },
+};

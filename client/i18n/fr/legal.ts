@@ -1,0 +1,15 @@
+import type { legal as english } from '../en/legal';
+
+export const legal: typeof english = {
+  title: 'Conditions et confidentialité',
+  pages: {
+    terms: 'Conditions d’utilisation',
+    privacy: 'Confidentialité',
+    cover: 'Ce que couvre la garantie',
+    'prohibited-items': 'Objets interdits',
+    'delete-account': 'Supprimer votre compte',
+    notice: 'Mentions légales',
+  },
+  acceptance: 'En vous connectant, vous acceptez nos conditions.',
+  noBrowser: 'Impossible d’ouvrir cette page',
+};

@@ -1,0 +1,64 @@
+import { createRequire } from 'node:module';
+
+import { type Font, openSync } from 'fontkit';
+
+export type FontWeight = 'regular' | 'bold';
+
+/** A part of a text that one font can print. */
+export interface FontRun {
+  text: string;
+  font: Font;
+  isFallback: boolean;
+}
+
+const BRAND_FONT_FILES: Record<FontWeight, string> = {
+  regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+  bold: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+};
+
+/** Inter has Latin, Greek and Cyrillic. DejaVu adds Arabic and Hebrew, and Unifont the rest. */
+const FALLBACK_FONT_FILES = [
+  'dejavu-fonts-ttf/ttf/DejaVuSans.ttf',
+  '@fontsource/unifontex/files/unifontex-latin-400-normal.woff',
+];
+
+const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+
+const require = createRequire(import.meta.url);
+const fontsByFile = new Map<string, Font>();
+
+/** Splits a line of text by the first font that has each character. */
+export function splitIntoFontRuns(line: string, weight: FontWeight): FontRun[] {
+  const brandFont = loadFont(BRAND_FONT_FILES[weight]);
+  const runs: FontRun[] = [];
+  for (const character of line.replace(INVISIBLE_PATTERN, '')) {
+    const font = selectFont(character.codePointAt(0) ?? 0, brandFont);
+    const lastRun = runs.at(-1);
+    const runBeforeSpace = lastRun?.text === ' ' ? runs.at(-2) : undefined;
+    if (lastRun?.font === font) {
+      lastRun.text += character;
+    } else if (runBeforeSpace?.font === font) {
+      // The words of a right-to-left name are ordered correctly only within one run.
+      runs.pop();
+      runBeforeSpace.text += ` ${character}`;
+    } else {
+      runs.push({ text: character, font, isFallback: font !== brandFont });
+    }
+  }
+  return runs;
+}
+
+function selectFont(codePoint: number, brandFont: Font): Font {
+  if (brandFont.hasGlyphForCodePoint(codePoint)) {
+    return brandFont;
+  }
+  const file = FALLBACK_FONT_FILES.find((name) => loadFont(name).hasGlyphForCodePoint(codePoint));
+  return file ? loadFont(file) : brandFont;
+}
+
+/** Opens each font at its first use: most documents need no fallback. */
+function loadFont(file: string): Font {
+  const font = fontsByFile.get(file) ?? (openSync(require.resolve(file)) as Font);
+  fontsByFile.set(file, font);
+  return font;
+}

@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+import { LegalController } from './legal.controller.js';
+
+@Module({ controllers: [LegalController] })
+export class LegalModule {}

@@ -1,0 +1,55 @@
+import { formatISO, lastDayOfMonth, parseISO } from 'date-fns';
+
+import type { CalendarDate } from '../../common/calendar.js';
+import type { LedgerEntryKind } from '../../database/schema/ledger.js';
+
+/** Every kind of ledger entry that credits or debits a wallet. */
+export const KINDS_BY_CATEGORY = {
+  earnings: ['earning', 'cancellation_share'],
+  transfers: ['payout_requested', 'payout_returned'],
+  // A cover claim compensates a loss, so it does not count as earned.
+  other: ['cover_claim', 'forfeit'],
+} as const satisfies Record<string, LedgerEntryKind[]>;
+
+type Category = keyof typeof KINDS_BY_CATEGORY;
+export type StatementLineKind = (typeof KINDS_BY_CATEGORY)[Category][number];
+
+export interface StatementLine {
+  date: CalendarDate;
+  kind: StatementLineKind;
+  /** Negative when it leaves the wallet. */
+  amountCents: number;
+  parcel: { reference: string; title: string; pickupTown: string; dropTown: string } | null;
+}
+
+export interface DateRange {
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
+}
+
+export interface Statement extends DateRange {
+  period: string;
+  openingBalanceCents: number;
+  lines: StatementLine[];
+}
+
+/** `period` is a year, `2027`, or a month, `2027-03`. */
+export function getPeriodDates(period: string): DateRange {
+  const [year, month] = period.split('-');
+  const lastDay = lastDayOfMonth(parseISO(`${year}-${month ?? '12'}`));
+  return {
+    firstDate: `${year}-${month ?? '01'}-01`,
+    lastDate: formatISO(lastDay, { representation: 'date' }),
+  };
+}
+
+export function isInCategory({ kind }: StatementLine, category: Category): boolean {
+  return KINDS_BY_CATEGORY[category].some((member) => member === kind);
+}
+
+/** Sums the lines of `category`, or else every line. */
+export function sumLines(lines: StatementLine[], category?: Category): number {
+  return lines
+    .filter((line) => category === undefined || isInCategory(line, category))
+    .reduce((totalCents, line) => totalCents + line.amountCents, 0);
+}
