@@ -10,6 +10,7 @@ import { seedPastDeliveries } from './past-deliveries.js';
 import { seedUsers } from './seed-users.js';
 import { Seeder } from './seeder.js';
 import { seedSupportCases } from './support-cases.js';
+import { seedAgreements } from './agreements.js';
 
 /** Fills a database that has no user yet, with dates relative to today. */
 export async function seedEmptyDatabase(server: LocalServer): Promise<void> {
@@ -19,6 +20,7 @@ export async function seedEmptyDatabase(server: LocalServer): Promise<void> {
   await seedPastDeliveries(seeder, seededUsers);
   await seedOpenParcels(seeder, seededUsers.otherSenders);
   await seedSupportCases(seeder, seededUsers);
+  await seedAgreements(seeder, seededUsers);
   await seedCurrentActivity(seeder, seededUsers);
   await seedAlerts(seeder, seededUsers);
   seeder.setMinutesAgo(0);

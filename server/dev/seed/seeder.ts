@@ -41,6 +41,7 @@ export interface Listing extends Partial<Pick<ParcelForm, 'urgent' | 'coverLevel
   title: ItemTitle;
   towns: readonly [pickup: string, drop: string];
   euros: number;
+  pickup?: Partial<ParcelForm['pickup']>;
   /** The first and last day of the window, counted from today. */
   dayOffsets?: [number, number];
 }
@@ -104,7 +105,7 @@ export class Seeder {
 
   async publishParcel(
     sender: UserRow,
-    { title, towns, euros, dayOffsets = [0, 3], ...form }: Listing,
+    { title, towns, euros, pickup, dayOffsets = [0, 3], ...form }: Listing,
   ): Promise<ParcelRow> {
     const today = toCalendarDate(this.server.clock.now());
     return this.server.app.get(PostingService).publishParcel(
@@ -112,7 +113,7 @@ export class Seeder {
       parcelFormSchema.parse({
         ...ITEMS_BY_TITLE[title],
         photoIds: [await this.uploadPhoto(sender.id, 'parcel', title)],
-        pickup: await this.buildStop(towns[0]),
+        pickup: { ...(await this.buildStop(towns[0])), ...pickup },
         drop: await this.buildStop(towns[1]),
         windowStart: addCalendarDays(today, dayOffsets[0]),
         windowEnd: addCalendarDays(today, dayOffsets[1]),

@@ -32,6 +32,24 @@ it('expires an offer once its pickup day has passed', async () => {
   expect(await getOfferStatus(parcel)).toBe('expired');
 });
 
+it('records each expiry of a batch in its own conversation', async () => {
+  const [first, second] = [
+    await createOfferedParcel(),
+    await createOfferedParcel({ form: { suggestedPriceCents: 7000 } }),
+  ];
+  await sendOffer(first.driver, second, { priceCents: 8000 }).expect(200);
+
+  await advanceClockTo('2027-03-13T00:00:00+01:00');
+
+  const { items } = (await first.driver.get('/conversations')).body;
+  expect(items).toContainEqual(
+    expect.objectContaining({
+      parcel: expect.objectContaining({ id: second.parcelId }),
+      lastMessage: expect.objectContaining({ event: 'offer_expired', priceCents: 8000 }),
+    }),
+  );
+});
+
 it('refuses a payment at 00:05 for a pickup on the day before', async () => {
   const parcel = await createOfferedParcel();
   await advanceClockTo('2027-03-12T23:55:00+01:00');

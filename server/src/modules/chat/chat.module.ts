@@ -18,6 +18,7 @@ import { MessagePushesRepository } from './message-pushes.repository.js';
 import { MessagePushesService } from './message-pushes.service.js';
 import { MessagesRepository } from './messages.repository.js';
 import { MessagesService } from './messages.service.js';
+import { ConversationEventsRepository } from './conversation-events.repository.js';
 
 @Module({
   imports: [
@@ -33,6 +34,7 @@ import { MessagesService } from './messages.service.js';
   controllers: [ConversationsController],
   providers: [
     ChatGateway,
+    ConversationEventsRepository,
     ConversationEventsService,
     ConversationUpdatesService,
     ConversationsRepository,

@@ -12,7 +12,7 @@ import {
 } from '../../database/schema/chat.js';
 import type { ReadPosition } from './chat.schemas.js';
 
-export type MessageColumns = typeof messages.$inferInsert;
+export type MessageColumns = Omit<typeof messages.$inferInsert, 'event' | 'priceCents' | 'details'>;
 
 const EMPTY_CONTENT = {
   authorId: null,
@@ -20,9 +20,6 @@ const EMPTY_CONTENT = {
   clientId: null,
   body: '',
   photoId: null,
-  event: null,
-  priceCents: null,
-  details: {},
   pushDueAt: null,
 };
 
@@ -119,9 +116,6 @@ export class MessagesRepository {
         clientId: sql.placeholder('clientId'),
         body: sql.placeholder('body'),
         photoId: sql.placeholder('photoId'),
-        event: sql.placeholder('event'),
-        priceCents: sql.placeholder('priceCents'),
-        details: sql.placeholder('details'),
         sentAt: sql.placeholder('sentAt'),
         // Wrapped, because the column's own encoder rejects null.
         pushDueAt: sql`${sql.placeholder('pushDueAt')}`,

@@ -74,11 +74,18 @@ export class MessagesService {
     return this.database.runInTransaction(async () => {
       const sentAt = this.clock.now();
       const message = await this.repository.insertMessage({ ...content, conversationId, sentAt });
-      await this.newMessageEvent.publishTo(
-        [senderId, driverId].map((userId) => ({ userId, reference: { messageId: message.id } })),
-      );
+      await this.publishMessages([{ messageId: message.id, userIds: [senderId, driverId] }]);
       return message;
     });
+  }
+
+  /** Sends each message to the sockets of its `userIds`, once the caller's transaction commits. */
+  publishMessages(messages: { messageId: string; userIds: string[] }[]): Promise<void> {
+    return this.newMessageEvent.publishTo(
+      messages.flatMap(({ messageId, userIds }) =>
+        userIds.map((userId) => ({ userId, reference: { messageId } })),
+      ),
+    );
   }
 
   async markMessagesRead(readerId: string, position: ReadPosition): Promise<void> {

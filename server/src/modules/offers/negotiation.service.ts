@@ -64,7 +64,7 @@ export class NegotiationService {
         findOpenPriceProposal(offer)?.priceCents === priceCents ? 'accepted' : 'declined';
       await this.proposalEvents.closeOpenProposal({ offer, parcel }, answer);
       const changedOffer = await this.saveTerms(offer, terms);
-      await this.offerEvents.publishEvents('updated', [changedOffer], parcel);
+      await this.offerEvents.publishEvents([{ type: 'updated', offer: changedOffer, parcel }]);
       return changedOffer;
     });
   }

@@ -17,7 +17,7 @@ import {
   STATUS_BY_OFFER_EVENT,
 } from './offer-event.js';
 import { createOfferNotifications, createReopeningNotification } from './offers.notifications.js';
-import { type OfferColumns, OffersRepository } from './offers.repository.js';
+import { OffersRepository } from './offers.repository.js';
 import { PriceProposalEventsService } from './price-proposal-events.service.js';
 
 /** Changes an offer's status and notifies its parties. Callers hold the parcel's row lock. */
@@ -43,9 +43,11 @@ export class OfferEventsService {
 
   async applyEvent(
     { type, offer, parcel }: OfferEvent,
-    changes?: Partial<OfferColumns>,
+    changes?: Partial<OfferRow>,
   ): Promise<OfferRow> {
-    const changedOffer = getOnlyRow(await this.applyEventToOffers(type, [offer], parcel, changes));
+    const changedOffer = getOnlyRow(
+      await this.applyEventToOffers(type, [{ offer, parcel }], changes),
+    );
     const isParcelReopened =
       offer.status === 'accepted' && isOpenForOffers(parcel, toCalendarDate(this.clock.now()));
     if (isParcelReopened) {
@@ -57,36 +59,38 @@ export class OfferEventsService {
     return changedOffer;
   }
 
+  /** Apart from open price proposals, the number of statements does not depend on `subjects`. */
   async applyEventToOffers(
     type: OfferEventType,
-    offers: OfferRow[],
-    parcel: ParcelRow,
-    changes?: Partial<OfferColumns>,
+    subjects: OfferWithParcel[],
+    changes?: Partial<OfferRow>,
   ): Promise<OfferRow[]> {
-    if (offers.length === 0) {
+    if (subjects.length === 0) {
       return [];
     }
-    for (const offer of offers) {
-      await this.proposalEvents.closeOpenProposal({ offer, parcel }, 'lapsed');
+    const columns = { status: STATUS_BY_OFFER_EVENT[type], paymentDeadlineAt: null, ...changes };
+    const events: OfferEvent[] = [];
+    for (const subject of subjects) {
+      const offer = await this.proposalEvents.closeOpenProposal(subject, 'lapsed');
+      events.push({ type, offer: { ...offer, ...columns }, parcel: subject.parcel });
     }
-    const changedOffers = await this.repository.updateOffers(
-      offers.map(({ id }) => id),
-      { status: STATUS_BY_OFFER_EVENT[type], paymentDeadlineAt: null, ...changes },
+    await this.repository.updateOffers(
+      subjects.map(({ offer }) => offer.id),
+      columns,
     );
-    await this.publishEvents(type, changedOffers, parcel);
-    return changedOffers;
+    await this.publishEvents(events);
+    return events.map(({ offer }) => offer);
   }
 
-  async publishEvents(type: OfferEventType, offers: OfferRow[], parcel: ParcelRow): Promise<void> {
-    const events = offers.map((offer) => ({ type, offer, parcel }));
-    for (const event of events) {
-      await this.eventListeners.emitEvent(event);
-    }
+  async publishEvents(events: OfferEvent[]): Promise<void> {
+    await this.eventListeners.emitEvents(events);
     await this.notifications.sendNotifications(events.flatMap(createOfferNotifications));
-    await this.realtime.publishChange({ resource: 'parcel', id: parcel.id }, [
-      parcel.senderId,
-      ...offers.map(({ driverId }) => driverId),
-    ]);
+    await this.realtime.publishChanges(
+      events.map(({ offer, parcel }) => ({
+        change: { resource: 'parcel', id: parcel.id },
+        userIds: [parcel.senderId, offer.driverId],
+      })),
+    );
   }
 
   /** Tells `driverIds` that they can offer on `parcel` again. */

@@ -9,6 +9,9 @@ import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { PostingService } from '../parcels/posting.service.js';
 import { OfferEventsService } from './offer-events.service.js';
 import { OffersRepository } from './offers.repository.js';
+import { ParcelsRepository } from '../parcels/parcels.repository.js';
+
+const PARCELS_PER_BATCH = 100;
 
 /** Ends the offers that time or a change to their parcel has made obsolete. */
 @Injectable()
@@ -16,6 +19,7 @@ export class OfferExpiryService implements OnModuleInit {
   constructor(
     private readonly repository: OffersRepository,
     private readonly events: OfferEventsService,
+    private readonly parcels: ParcelsRepository,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly deadlines: DeadlinesService,
@@ -29,10 +33,11 @@ export class OfferExpiryService implements OnModuleInit {
       findOverdueIds: (now) => this.repository.findUnpaidOfferIds(now),
       processOverdue: (offerId) => this.expireUnpaidOffer(offerId),
     });
-    this.deadlines.registerDeadline({
-      name: 'expire_outdated_offer',
-      findOverdueIds: (now) => this.repository.findOutdatedOfferIds(toCalendarDate(now)),
-      processOverdue: (offerId) => this.expireOutdatedOffer(offerId),
+    this.deadlines.registerBatchDeadline({
+      name: 'expire_outdated_offers',
+      batchSize: PARCELS_PER_BATCH,
+      findOverdueIds: (now) => this.repository.findParcelIdsWithOutdatedOffer(toCalendarDate(now)),
+      processBatch: (parcelIds) => this.expireOutdatedOffers(parcelIds),
     });
     this.posting.termsChangeListeners.addListener((parcel) =>
       this.expireOpenOffers(parcel, 'parcel_edited'),
@@ -53,12 +58,17 @@ export class OfferExpiryService implements OnModuleInit {
     });
   }
 
-  private expireOutdatedOffer(offerId: string): Promise<void> {
+  private expireOutdatedOffers(parcelIds: string[]): Promise<void> {
     return this.database.runInTransaction(async () => {
-      const { offer, parcel } = await this.events.lockOffer(offerId);
-      if (offer.status === 'pending' && offer.pickupDate < toCalendarDate(this.clock.now())) {
-        await this.events.applyEvent({ type: 'date_passed', offer, parcel });
-      }
+      const parcels = await this.parcels.lockParcels(parcelIds);
+      const offers = await this.repository.listOutdatedOffers(
+        parcelIds,
+        toCalendarDate(this.clock.now()),
+      );
+      const subjects = parcels.flatMap((parcel) =>
+        offers.filter(({ parcelId }) => parcelId === parcel.id).map((offer) => ({ offer, parcel })),
+      );
+      await this.events.applyEventToOffers('date_passed', subjects);
     });
   }
 
@@ -70,6 +80,9 @@ export class OfferExpiryService implements OnModuleInit {
     const openOffers = acceptedOffer
       ? [acceptedOffer]
       : await this.repository.listPendingOffers(parcel.id);
-    await this.events.applyEventToOffers(type, openOffers, parcel);
+    await this.events.applyEventToOffers(
+      type,
+      openOffers.map((offer) => ({ offer, parcel })),
+    );
   }
 }

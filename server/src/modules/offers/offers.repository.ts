@@ -6,7 +6,6 @@ import {
   eq,
   inArray,
   isNotNull,
-  lt,
   lte,
   ne,
   not,
@@ -30,7 +29,7 @@ import { FINISHED_STATUSES } from '../parcels/rules/transitions.js';
 import { canInteractWith } from '../users/interaction-conditions.js';
 import type { OfferWithParcel } from './offer-event.js';
 
-export type OfferColumns = typeof offers.$inferInsert;
+type OfferColumns = typeof offers.$inferInsert;
 
 interface DriverOffer extends OfferWithParcel {
   sequence: number;
@@ -41,6 +40,10 @@ interface DriverOffer extends OfferWithParcel {
 /** A pending offer is hidden for as long as a block or a suspension prevents its acceptance. */
 function isVisibleTo(userId: string, counterpartId: Column): SQL | undefined {
   return or(ne(offers.status, 'pending'), canInteractWith(userId, counterpartId));
+}
+
+function isOutdated(today: CalendarDate): SQL {
+  return sql`${offers.status} = 'pending' and ${offers.pickupDate} < ${today}`;
 }
 
 @Injectable()
@@ -61,12 +64,8 @@ export class OffersRepository {
     );
   }
 
-  updateOffers(offerIds: string[], changes: Partial<OfferColumns>): Promise<OfferRow[]> {
-    return this.database.executor
-      .update(offers)
-      .set(changes)
-      .where(inArray(offers.id, offerIds))
-      .returning();
+  async updateOffers(offerIds: string[], changes: Partial<OfferColumns>): Promise<void> {
+    await this.database.executor.update(offers).set(changes).where(inArray(offers.id, offerIds));
   }
 
   async getOffer(offerId: string): Promise<OfferRow> {
@@ -157,12 +156,16 @@ export class OffersRepository {
     return (await this.selectOffers(lte(offers.paymentDeadlineAt, now))).map((offer) => offer.id);
   }
 
-  async findOutdatedOfferIds(today: CalendarDate): Promise<string[]> {
-    const rows = await this.selectOffers(
-      eq(offers.status, 'pending'),
-      lt(offers.pickupDate, today),
-    );
-    return rows.map((offer) => offer.id);
+  async findParcelIdsWithOutdatedOffer(today: CalendarDate): Promise<string[]> {
+    const rows = await this.database.executor
+      .selectDistinct({ parcelId: offers.parcelId })
+      .from(offers)
+      .where(isOutdated(today));
+    return rows.map((row) => row.parcelId);
+  }
+
+  listOutdatedOffers(parcelIds: string[], today: CalendarDate): Promise<OfferRow[]> {
+    return this.selectOffers(inArray(offers.parcelId, parcelIds), isOutdated(today));
   }
 
   private async selectDriverIds(parcel: ParcelRow, condition: SQL | undefined): Promise<string[]> {

@@ -54,7 +54,7 @@ export class OffersService {
         status: 'pending',
         createdAt,
       });
-      await this.events.publishEvents('created', [offer], parcel);
+      await this.events.publishEvents([{ type: 'created', offer, parcel }]);
       return offer;
     });
   }

@@ -27,9 +27,13 @@ export class ReservationsService {
       { paymentDeadlineAt: this.computePaymentDeadline(offer) },
     );
     const otherOffers = await this.repository.listPendingOffers(parcel.id);
-    await this.events.applyEventToOffers('other_accepted', otherOffers, parcel, {
-      declinedForOfferId: offer.id,
-    });
+    await this.events.applyEventToOffers(
+      'other_accepted',
+      otherOffers.map((otherOffer) => ({ offer: otherOffer, parcel })),
+      {
+        declinedForOfferId: offer.id,
+      },
+    );
     return acceptedOffer;
   }
 

@@ -59,6 +59,16 @@ export class ParcelsRepository {
     return parcel ?? throwParcelNotFound(parcelId);
   }
 
+  /** Locks in the order of the ids, so that two batches cannot deadlock. */
+  lockParcels(parcelIds: string[]): Promise<ParcelRow[]> {
+    return this.database.transaction
+      .select()
+      .from(parcels)
+      .where(inArray(parcels.id, parcelIds))
+      .orderBy(parcels.id)
+      .for('no key update');
+  }
+
   async listEvents(parcelId: string): Promise<(ParcelEventRow & { occurredAt: Date })[]> {
     const events = await this.database.executor
       .select()

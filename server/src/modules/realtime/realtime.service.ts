@@ -75,8 +75,14 @@ export class RealtimeService implements OnModuleInit, OnModuleDestroy {
 
   /** Tells the open apps of `userIds` to fetch a resource again. */
   publishChange(change: ResourceChange, userIds: string[]): Promise<void> {
+    return this.publishChanges([{ change, userIds }]);
+  }
+
+  publishChanges(changes: { change: ResourceChange; userIds: string[] }[]): Promise<void> {
     return this.resourceChangeEvent.publishTo(
-      userIds.map((userId) => ({ userId, reference: change })),
+      changes.flatMap(({ change, userIds }) =>
+        userIds.map((userId) => ({ userId, reference: change })),
+      ),
     );
   }
 

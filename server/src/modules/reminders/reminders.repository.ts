@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
 import { type ReminderKind, type ReminderRow, reminders } from '../../database/schema/reminders.js';
@@ -30,11 +30,11 @@ export class RemindersRepository {
     return rows.map((row) => row.parcelId);
   }
 
-  /** Deletes the parcel's due reminders, and returns them to one caller only. */
-  claimDueReminders(parcelId: string, now: Date): Promise<ReminderRow[]> {
+  /** Deletes the parcels' due reminders, and returns them to one caller only. */
+  claimDueReminders(parcelIds: string[], now: Date): Promise<ReminderRow[]> {
     return this.database.executor
       .delete(reminders)
-      .where(and(eq(reminders.parcelId, parcelId), lte(reminders.dueAt, now)))
+      .where(and(inArray(reminders.parcelId, parcelIds), lte(reminders.dueAt, now)))
       .returning();
   }
 }

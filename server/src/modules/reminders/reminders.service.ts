@@ -19,6 +19,8 @@ import {
 import { isQuietTime } from './reminder-times.js';
 import { RemindersRepository } from './reminders.repository.js';
 
+const PARCELS_PER_BATCH = 100;
+
 @Injectable()
 export class RemindersService implements OnModuleInit {
   constructor(
@@ -31,21 +33,27 @@ export class RemindersService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.deadlines.registerDeadline({
+    this.deadlines.registerBatchDeadline({
       name: 'send_reminders',
+      batchSize: PARCELS_PER_BATCH,
       findOverdueIds: async (now) =>
         isQuietTime(now) ? [] : this.repository.findParcelIdsWithDueReminder(now),
-      processOverdue: (parcelId) => this.sendDueReminders(parcelId),
+      processBatch: (parcelIds) => this.sendDueReminders(parcelIds),
     });
   }
 
-  private sendDueReminders(parcelId: string): Promise<void> {
+  private sendDueReminders(parcelIds: string[]): Promise<void> {
     return this.database.runInTransaction(async () => {
-      const parcel = await this.parcels.lockParcel(parcelId);
+      const parcels = await this.parcels.lockParcels(parcelIds);
       const now = this.clock.now();
-      const reminders = await this.repository.claimDueReminders(parcelId, now);
+      const today = toCalendarDate(now);
+      const reminders = await this.repository.claimDueReminders(parcelIds, now);
       await this.notifications.sendNotifications(
-        reminders.flatMap(({ kind }) => createNotifications(kind, parcel, toCalendarDate(now))),
+        parcels.flatMap((parcel) =>
+          reminders
+            .filter(({ parcelId }) => parcelId === parcel.id)
+            .flatMap(({ kind }) => createNotifications(kind, parcel, today)),
+        ),
       );
     });
   }

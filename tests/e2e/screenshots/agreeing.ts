@@ -1,0 +1,123 @@
+import { expect } from '@playwright/test';
+
+import * as api from '@api/sdk.gen';
+import { addCalendarDays, getToday } from '@/lib/calendar';
+import {
+  createBookedParcel,
+  createOfferedParcel,
+  createPublishedParcel,
+  createUser,
+  signInUser,
+} from '../../support/api';
+import { createConversation, openConversation, sendMessage } from '../../support/chat';
+import { proposePrice, proposeSchedule, PURCHASE_FORM } from '../../support/proposals';
+import { test } from '../support/preview';
+
+test('offer with slots @main', async ({ app }) => {
+  const { sender, parcelId, path, form } = await createPublishedParcel({ form: PURCHASE_FORM });
+  await app.openApp(await createUser(), `parcels/${parcelId}`);
+  await app.pressControl('parcelDetail.offer.open');
+  await app.captureScreen('offer-slots');
+
+  await app.typeText('parcelDetail.offer.price', '1 999,99');
+  await app.captureScreen('offer-long-price');
+  await app.pressControl('schedule.changeDelivery');
+  await app.captureScreen('offer-later-delivery');
+
+  await api.editParcel({ client: sender.client, path, body: { ...form, weightKg: 300 } });
+  await app.pressControl('parcelDetail.offer.send');
+  await expect(app.getText(app.t('offers.parcelChanged'))).toBeInViewport();
+  await app.captureScreen('offer-parcel-changed');
+});
+
+test('price proposals @main', async ({ app }) => {
+  const parcel = await createOfferedParcel({
+    form: { ...PURCHASE_FORM, suggestedPriceCents: 8000 },
+  });
+  const { sender, driver, parcelId } = parcel;
+  const conversationId = await openConversation(parcel);
+  await api.answerPriceProposal({
+    client: driver.client,
+    path: await proposePrice(parcel, 6000),
+    body: { status: 'declined' },
+  });
+  await sendMessage(
+    sender,
+    conversationId,
+    "It's a little over my budget. See https://example.test/sofa",
+  );
+  await proposePrice(parcel, 6800);
+
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await app.captureScreen('shipment-price-proposed');
+  await app.pressControl('offers.propose.actionTo', { name: 'Karim B.' });
+  await app.captureScreen('shipment-propose-price');
+
+  await app.openApp(driver, `conversations/${conversationId}`);
+  await expect(app.getText(app.t('offers.proposal.counter'))).toBeVisible();
+  await app.captureScreen('chat-price-proposal');
+});
+
+test('date proposals @main', async ({ app }) => {
+  const parcel = await createBookedParcel({ form: PURCHASE_FORM });
+  const { sender, driver, parcelId } = parcel;
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await app.captureScreen('shipment-schedule');
+  await app.pressControl('common.moreActions');
+  await app.pressControl('shipment.menu.cancel');
+  await app.page.getByRole('radio').first().click();
+  await app.captureScreen('cancellation-new-date');
+  await app.pressControl('schedule.propose.action');
+  await app.captureScreen('shipment-propose-date');
+
+  const { id: proposalId } = await proposeSchedule(sender, parcelId, {
+    pickupDate: addCalendarDays(getToday(), 5),
+  });
+  await api.answerScheduleProposal({
+    client: driver.client,
+    path: { proposalId },
+    body: { status: 'accepted' },
+  });
+  await proposeSchedule(driver, parcelId, { note: 'My meeting moved, sorry. Same price.' });
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await expect(app.getText(app.t('schedule.proposal.standing'))).toBeVisible();
+  await app.captureScreen('shipment-date-proposed');
+
+  await app.openApp(driver, `conversations/${await openConversation(parcel)}`);
+  await expect(app.getText(app.t('schedule.proposal.withdraw'))).toBeVisible();
+  await app.captureScreen('chat-date-proposal');
+});
+
+test('missed pickup and a driver who cancelled', async ({ app }) => {
+  const sender = await signInUser('camille@hayon.test');
+  for (const [stage, title, screenName] of [
+    ['active', 'Bedside lamp', 'shipment-missed-pickup'],
+    ['finished', 'Folk guitar', 'shipment-driver-cancelled'],
+  ] as const) {
+    const { data } = await api.listShipments({ client: sender.client, query: { stage } });
+    await app.openApp(sender, `shipments/${data.items.find((item) => item.title === title)!.id}`);
+    await app.captureScreen(screenName);
+  }
+});
+
+test('chat with a new message below', async ({ app }) => {
+  const { sender, driver, conversationId } = await createConversation();
+  for (let index = 1; index <= 25; index += 1) {
+    await sendMessage(index % 2 === 0 ? sender : driver, conversationId, `Message ${index}`);
+  }
+  await app.openApp(driver, `conversations/${conversationId}`);
+  await app.getText(/^Message 8$/).scrollIntoViewIfNeeded();
+  await app.captureScreen('chat-scrolled');
+  await sendMessage(sender, conversationId, 'Are you still there?');
+  await expect(app.getText(app.t('chat.newMessages', { count: 1 }))).toBeVisible();
+  await app.captureScreen('chat-new-message');
+});
+
+test('conversation with a deleted user @main', async ({ app }) => {
+  const { sender, driver, conversationId } = await createConversation();
+  await sendMessage(sender, conversationId, 'Hello');
+  await api.deleteAccount({ client: sender.client });
+  await app.openApp(driver);
+  await app.pressControl('common.tabs.Messages');
+  await app.captureScreen('messages-deleted-user');
+});
