@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import type { OfferForm, ParcelSummary, Schedule } from '@api/types.gen';
-import { getErrorBody } from '@/api/errors';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
@@ -11,9 +10,10 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
 import { Button } from '../Button';
 import { ScheduleFields } from '../schedule/ScheduleFields';
-import { findScheduleError, useScheduleField } from '../schedule/useScheduleField';
+import { useScheduleField } from '../schedule/useScheduleField';
 import { Sheet } from '../Sheet';
 import { PriceField, usePriceForm } from './PriceField';
+import { FieldMessage } from '../form/Field';
 
 interface OfferTermsSheetProps<Subject> {
   parcel: ParcelSummary;
@@ -53,7 +53,7 @@ export function OfferTermsSheet<Subject extends { version: number }>({
       onClose();
     },
     onError: (error) => {
-      if (getErrorBody(error)?.code !== 'conflict' && !findScheduleError(error)) {
+      if (!scheduleField.handleError(error)) {
         handleFormError(error);
       }
     },
@@ -81,12 +81,15 @@ export function OfferTermsSheet<Subject extends { version: number }>({
       subtitle={`${parcel.title} · ${formatRoute(parcel.pickupTown, parcel.dropTown)}`}
       onClose={onClose}
       footer={
-        <Button
-          label={texts.submit}
-          disabled={!pickup && isOnline}
-          isBusy={sendMutation.isPending}
-          onPress={form.handleSubmit(submitTerms)}
-        />
+        <>
+          <FieldMessage error={scheduleField.error} />
+          <Button
+            label={texts.submit}
+            disabled={!pickup && isOnline}
+            isBusy={sendMutation.isPending}
+            onPress={form.handleSubmit(submitTerms)}
+          />
+        </>
       }
     >
       {seen !== initial && renderConflict(initial, seen)}
@@ -95,7 +98,7 @@ export function OfferTermsSheet<Subject extends { version: number }>({
         label={t('parcelDetail.offer.price')}
         hint={t('parcelDetail.offer.priceHint')}
       />
-      <ScheduleFields field={scheduleField} error={findScheduleError(sendMutation.error)} />
+      <ScheduleFields field={scheduleField} />
     </Sheet>
   );
 }

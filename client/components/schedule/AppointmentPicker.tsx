@@ -33,7 +33,7 @@ export function AppointmentPicker({
   const slots = days.find(({ date }) => date === value.date)?.slots ?? [];
 
   return (
-    <Field label={label}>
+    <Field label={`${label} · ${formatDate(value.date)}`}>
       <Column gap="sm">
         <Row wrap gap="sm" align="stretch" role="radiogroup" aria-label={label}>
           {days.map((day) => (

@@ -15,7 +15,8 @@ import { Sheet } from '../Sheet';
 import { FreeCancellationNote } from './FreeCancellationNote';
 import type { ScheduleSelection } from './schedule-selection';
 import { ScheduleFields } from './ScheduleFields';
-import { findScheduleError, useScheduleField } from './useScheduleField';
+import { useScheduleField } from './useScheduleField';
+import { FieldMessage } from '../form/Field';
 
 interface ProposeScheduleSheetProps {
   parcelId: string;
@@ -46,7 +47,7 @@ export function ProposeScheduleSheet({
       onProposed?.();
     },
     onError: (error) => {
-      if (!findScheduleError(error)) {
+      if (!scheduleField.handleError(error)) {
         handleFormError(error);
       }
     },
@@ -74,6 +75,7 @@ export function ProposeScheduleSheet({
             {selection.pickup && (
               <FreeCancellationNote endsAt={selection.pickup.freeCancellationEndsAt} />
             )}
+            <FieldMessage error={scheduleField.error} />
             <Button
               label={t('schedule.propose.send')}
               isBusy={proposeMutation.isPending}
@@ -83,7 +85,7 @@ export function ProposeScheduleSheet({
         )
       }
     >
-      <ScheduleFields field={scheduleField} error={findScheduleError(proposeMutation.error)} />
+      <ScheduleFields field={scheduleField} />
       {selection && (
         <TextField
           control={form.control}

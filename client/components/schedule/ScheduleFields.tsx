@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import type { FieldError } from '@api/types.gen';
 import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDuration } from '@/lib/formatters';
@@ -8,7 +7,6 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { FactRow } from '../FactRow';
 import { DateField } from '../form/DateField';
-import { FieldMessage } from '../form/Field';
 import { Notice } from '../Notice';
 import { QueryFallback } from '../QueryView';
 import { AppointmentPicker } from './AppointmentPicker';
@@ -16,13 +14,11 @@ import type { ScheduleField } from './useScheduleField';
 
 interface ScheduleFieldsProps {
   field: ScheduleField;
-  error?: FieldError;
 }
 
 /** The pickup's day and slot. The delivery stays folded until the user asks to change it. */
 export function ScheduleFields({
   field: { query, selection, changeSchedule },
-  error,
 }: ScheduleFieldsProps): ReactNode {
   const t = useTranslation();
   const { formatDelivery } = useScheduleFormatters();
@@ -54,7 +50,6 @@ export function ScheduleFields({
           onSlotChange={(pickupSlot) => changeSchedule({ pickupSlot })}
         />
       )}
-      <FieldMessage error={error && t(`fieldErrors.${error.code}`, { limit: error.limit ?? 0 })} />
       {pickup && hasOtherDays && (
         <DateField
           label={t('schedule.otherDay')}

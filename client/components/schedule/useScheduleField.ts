@@ -2,9 +2,10 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useState } from 'react';
 
 import { getScheduleOptionsOptions } from '@api/@tanstack/react-query.gen';
-import type { FieldError, Schedule, ScheduleOptions } from '@api/types.gen';
+import type { Schedule, ScheduleOptions } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
 import { type ScheduleSelection, selectSchedule } from './schedule-selection';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const SCHEDULE_FIELDS = ['pickupDate', 'pickupSlot', 'deliveryDate', 'deliverySlot'];
 
@@ -13,6 +14,10 @@ export interface ScheduleField {
   /** Undefined while the options load, and when no slot is left. */
   selection: ScheduleSelection | undefined;
   changeSchedule: (changes: Partial<Schedule>) => void;
+  /** Why the server refused the current selection. */
+  error: string | undefined;
+  /** Returns false for an error that is not about the schedule. */
+  handleError: (writeError: unknown) => boolean;
 }
 
 /** The state of `ScheduleFields`. It starts from what is still possible of `initialSchedule`. */
@@ -20,6 +25,8 @@ export function useScheduleField(
   parcelId: string,
   initialSchedule: Partial<Schedule> = {},
 ): ScheduleField {
+  const t = useTranslation();
+  const [error, setError] = useState<string>();
   const [preference, setPreference] = useState(initialSchedule);
   const [includedDate, setIncludedDate] = useState(initialSchedule.pickupDate);
   const query = useQuery({
@@ -32,6 +39,7 @@ export function useScheduleField(
     const { pickupDate, pickupSlot } = changes;
     // A new pickup resets the delivery to the earliest one.
     const delivery = pickupDate || pickupSlot ? undefined : selection?.delivery;
+    setError(undefined);
     setPreference({
       pickupDate: selection?.pickup?.date,
       pickupSlot: preference.pickupSlot,
@@ -44,9 +52,13 @@ export function useScheduleField(
     }
   }
 
-  return { query, selection, changeSchedule };
-}
+  function handleError(writeError: unknown): boolean {
+    const fieldError = getErrorBody(writeError)?.fieldErrors?.find(({ field }) =>
+      SCHEDULE_FIELDS.includes(field),
+    );
+    setError(fieldError && t(`fieldErrors.${fieldError.code}`, { limit: fieldError.limit ?? 0 }));
+    return fieldError !== undefined;
+  }
 
-export function findScheduleError(error: unknown): FieldError | undefined {
-  return getErrorBody(error)?.fieldErrors?.find(({ field }) => SCHEDULE_FIELDS.includes(field));
+  return { query, selection, changeSchedule, error, handleError };
 }

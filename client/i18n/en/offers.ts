@@ -45,7 +45,7 @@ export const offers = {
       lapsed: 'Lapsed',
     },
     outcomes: {
-      open: 'You proposed %{price}. Waiting for an answer.',
+      open: 'You proposed %{price}. No answer yet.',
       accepted: 'Your proposal of %{price} was accepted.',
       declined: 'Your proposal of %{price} was declined.',
     },

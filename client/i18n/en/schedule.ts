@@ -20,9 +20,9 @@ export const schedule = {
   },
   deliveryOn: 'Delivery %{appointment}',
   deliveryThatDay: {
-    morning: 'Delivery the same morning',
-    afternoon: 'Delivery the same afternoon',
-    evening: 'Delivery the same evening',
+    morning: 'Delivery that morning',
+    afternoon: 'Delivery that afternoon',
+    evening: 'Delivery that evening',
   },
   byRoad: '%{duration} by road',
   change: 'Change',

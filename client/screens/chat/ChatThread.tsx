@@ -4,7 +4,7 @@ import { type FlatList, StyleSheet } from 'react-native';
 import { listMessagesInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import { MessageFormSchema } from '@api/schemas.gen';
 import type { Conversation } from '@api/types.gen';
-import { Button } from '@/components/Button';
+import { NewMessageButton } from './NewMessageButton';
 import { type ComposedMessage, MessageComposer } from '@/components/chat/MessageComposer';
 import { MessageList } from '@/components/chat/MessageList';
 import { ThreadBody } from '@/components/chat/ThreadBody';
@@ -78,38 +78,33 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
 
   return (
     <ThreadBody footer={footer}>
-      {items.length === 0 ? (
-        <ScreenBody>{query.data ? emptyState : <QueryFallback query={query} />}</ScreenBody>
-      ) : (
-        <MessageList
-          ref={listRef}
-          messages={items}
-          renderMessage={(item) =>
-            item.kind === 'event' ? (
-              <ThreadEvent item={item} conversation={conversation} agreement={agreement} />
-            ) : (
-              <ChatMessage item={item} />
-            )
-          }
-          onFollowChange={setIsEndVisible}
-          onLoadOlder={loadOlderMessages}
-          header={
-            <Column style={styles.header}>
-              <ThreadStart query={query} />
-            </Column>
-          }
-        />
-      )}
-      {unseenCount > 0 && !isEndVisible && (
-        <Column align="center" style={styles.notice}>
-          <Button
-            isCompact
-            icon="arrow-down"
-            label={t('chat.newMessages', { count: unseenCount })}
-            onPress={scrollToEnd}
+      <Column grow>
+        {items.length === 0 ? (
+          <ScreenBody>{query.data ? emptyState : <QueryFallback query={query} />}</ScreenBody>
+        ) : (
+          <MessageList
+            ref={listRef}
+            messages={items}
+            renderMessage={(item) =>
+              item.kind === 'event' ? (
+                <ThreadEvent item={item} conversation={conversation} agreement={agreement} />
+              ) : (
+                <ChatMessage item={item} />
+              )
+            }
+            onFollowChange={setIsEndVisible}
+            onLoadOlder={loadOlderMessages}
+            header={
+              <Column style={styles.header}>
+                <ThreadStart query={query} />
+              </Column>
+            }
           />
-        </Column>
-      )}
+        )}
+        {unseenCount > 0 && !isEndVisible && (
+          <NewMessageButton count={unseenCount} onPress={scrollToEnd} />
+        )}
+      </Column>
       {!restriction && conversation.isCounterpartBlocked && (
         <Column style={styles.notice}>
           <BlockNotice user={counterpart} message={t('chat.blockedDuringBooking')} />
