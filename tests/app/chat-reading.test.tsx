@@ -97,6 +97,21 @@ it('sends a double-tapped quick reply once', async () => {
   );
 });
 
+it('does not send a pending message that was deleted', async () => {
+  const { sender, driver, conversationId, url } = await createConversation();
+  const phone = await launchChat(driver, url);
+  phone.setAirplaneMode(true);
+  await submitMessage('Deleted');
+
+  await pressControl('Delete');
+  await submitMessage('Kept');
+  phone.setAirplaneMode(false);
+
+  await waitFor(async () =>
+    expect(await listStoredMessages(sender, conversationId)).toMatchObject([{ body: 'Kept' }]),
+  );
+});
+
 it('dials a phone number in a message', async () => {
   const { sender, driver, conversationId, url } = await createConversation();
   await sendMessage(sender, conversationId, 'Call Paul on 06 39 98 12 34.');

@@ -12,11 +12,15 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { QueuedMessage } from '@/offline/message-queue';
 import { useDeviceServices } from '@/platform/device-services';
 import type { BubbleItem } from './thread-items';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 export function ChatMessage({ item }: { item: BubbleItem }): ReactNode {
   const { fileStorage } = useDeviceServices();
+  const isOnline = useIsOnline();
   const { queueItem, isContinued } = item;
   const photoFileName = queueItem?.payload.photoFileName;
+  // Online, a text is acknowledged too quickly for a button to be of use.
+  const isRemovable = item.status === 'pending' && (!isOnline || photoFileName !== undefined);
   return (
     <Column>
       <MessageBubble
@@ -27,6 +31,11 @@ export function ChatMessage({ item }: { item: BubbleItem }): ReactNode {
         sentAt={isContinued || queueItem ? undefined : item.sentAt}
         status={isContinued ? undefined : item.status}
       />
+      {isRemovable && (
+        <Row justify="flex-end">
+          <DeleteButton clientId={item.id} />
+        </Row>
+      )}
       {queueItem?.refusal && (
         <RefusalDetails message={queueItem.payload} refusal={queueItem.refusal} />
       )}
@@ -61,15 +70,23 @@ function RefusalDetails({
         {reason}
       </AppText>
       <Row wrap justify="flex-end">
-        <Button
-          label={t('common.delete')}
-          variant="text"
-          tone="error"
-          isCompact
-          onPress={() => messageQueue.removeItem(clientId)}
-        />
+        <DeleteButton clientId={clientId} />
         <Button label={t('common.retry')} variant="text" isCompact onPress={retryMessage} />
       </Row>
     </Column>
+  );
+}
+
+function DeleteButton({ clientId }: { clientId: string }): ReactNode {
+  const t = useTranslation();
+  const { messageQueue } = useSession();
+  return (
+    <Button
+      label={t('common.delete')}
+      variant="text"
+      tone="error"
+      isCompact
+      onPress={() => messageQueue.removeItem(clientId)}
+    />
   );
 }
