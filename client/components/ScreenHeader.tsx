@@ -6,7 +6,7 @@ import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 
 interface HeaderProps {
   title: string;
@@ -15,12 +15,13 @@ interface HeaderProps {
 }
 
 interface ScreenHeaderProps extends HeaderProps {
+  subtitle?: string;
   /** Shows a cross in place of the back arrow, for a task that slid up from the bottom. */
   isClosable?: boolean;
   onBack?: () => void;
 }
 
-export function ScreenHeader({ title, action, isClosable, onBack }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, action, isClosable, onBack }: ScreenHeaderProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const [actionWidth, setActionWidth] = useState<number>(SIZES.touchTarget);
@@ -34,6 +35,7 @@ export function ScreenHeader({ title, action, isClosable, onBack }: ScreenHeader
           onPress={onBack ?? navigation.goBack}
         />
       </Row>
+      <Column align="center" style={styles.titles}>
       <AppText
         role="heading"
         variant="subheading"
@@ -42,6 +44,8 @@ export function ScreenHeader({ title, action, isClosable, onBack }: ScreenHeader
       >
         {title}
       </AppText>
+{subtitle ? <AppText selectable variant="caption" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>{subtitle}</AppText> : null}
+</Column>
       <Row justify="flex-end" style={styles.actionSide}>
         <Row
           onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}
@@ -67,6 +71,7 @@ export function TabHeader({ title, action }: HeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  titles: { flexShrink: 1 },
   screenHeader: { minHeight: SIZES.header, paddingHorizontal: SPACING.sm },
   backSide: { flexGrow: 1, flexShrink: 1000, minWidth: SIZES.touchTarget },
   // No `flexBasis`: a phone wraps a button to its parent's width, where a browser lets it overflow.

@@ -6,7 +6,7 @@ import { openWizard } from '../support/posting-interactions';
 import { searchRoute } from '../support/search-interactions';
 import { launchApp, uninstallApp } from '../support/test-phone';
 
-/** No other test posts from Finistère, so each parcel is alone on its route. */
+/** No other test posts from Brittany, so each parcel is alone on its route. */
 async function postSofa(title: string, pickupAddress: string) {
   await openWizard();
   await addGalleryPhoto();
@@ -42,10 +42,10 @@ it('shows a posted 120 cm sofa as published with size L', async () => {
 
 it("shows a posted parcel on another user's map", async () => {
   launchApp(await createUser());
-  await postSofa('Velvet sofa', '3 Rue Kéréon, Quimper');
+  await postSofa('Velvet sofa', '3 Rue Le Bastard, Rennes');
 
   await uninstallApp();
   launchApp(await createUser());
-  await searchRoute('Quimper', 'Auxerre');
+  await searchRoute('Rennes', 'Auxerre');
   expect(await screen.findByRole('button', { name: /^Velvet sofa, 60/ })).toBeOnTheScreen();
 });

@@ -4,11 +4,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 
-import { listSavedAddresses, saveAddress } from '@api/sdk.gen';
+import { cancelParcel, listSavedAddresses, saveAddress } from '@api/sdk.gen';
 import type { StopForm } from '@api/types.gen';
 import { launchAccountRow } from '../support/account-interactions';
-import { createCompletedParcel, createUser, PLACE_IDS, type TestUser } from '../support/api';
-import { pickPlace, pressControl, setSwitch, typeText } from '../support/interactions';
+import { createCompletedParcel, createPublishedParcel, createUser, PLACE_IDS, type TestUser } from '../support/api';
+import { openParcelsView, pickPlace, pressControl, setSwitch, typeText } from '../support/interactions';
 import {
   advanceToPriceStep,
   fillItemStep,
@@ -221,4 +221,26 @@ it('sends another parcel like a past one, to a new drop-off', async () => {
     pickup: { addressLine: '14 rue Carnot' },
     dropTown: 'Brest',
   });
+});
+
+it('links a cancelled shipment to the copy that was posted again', async () => {
+  const parcel = await createPublishedParcel({ sender });
+  const body = { reason: 'Postponed', expectedRefundCents: 0 };
+  await cancelParcel({ client: sender.client, path: parcel.path, body });
+  const phone = await openShipment(parcel);
+  await pressControl('Post again');
+  await pressControl('Next');
+  await pressControl('Publish');
+  await pressControl('See my shipments');
+  phone.push.tapPush(`hayon://shipments/${parcel.parcelId}`);
+  expect(await screen.findByRole('button', { name: 'See the new shipment' })).toBeOnTheScreen();
+});
+
+it('searches a long list of shipments', async () => {
+  const titles = ['Oak table', 'Armchair', 'Bike', 'Fridge', 'Mirror', 'Piano'];
+  await Promise.all(titles.map((title) => createPublishedParcel({ sender, form: { title } })));
+  launchApp(sender);
+  await openParcelsView('My shipments');
+  await typeText('Title, town or reference', 'oak');
+  expect(await screen.findByRole('button', { name: /^HY-\d+/ })).toHaveTextContent(/Oak table/);
 });

@@ -23,7 +23,7 @@ export function ParcelsPage(): ReactNode {
       <PageHeader title="Parcels" description="Every listing and delivery, newest first." />
       <Card isFullBleed>
         <FilterBar>
-          <SearchFilter placeholder="Title, name, e-mail or parcel ID" />
+          <SearchFilter placeholder="Reference, title, name or e-mail" />
           <SelectFilter filter={STATUS_FILTER} defaultLabel="Any status" />
         </FilterBar>
         <ParcelsTable filters={{ q: searchText, status: getFilter(STATUS_FILTER) }} />

@@ -5,6 +5,12 @@ export const shipments = {
   sendSimilar: 'Send another like this',
   postedAgain: 'You have posted this parcel again.',
   openCopy: 'See the new shipment',
+  search: {
+    label: 'Title, town or reference',
+    clear: 'Clear the search',
+    noResult: 'No shipment found',
+    noResultHint: 'Try a word of the title, a town, or a reference like HY-10042.',
+  },
   empty: {
     title: 'Nothing sent yet',
     message:

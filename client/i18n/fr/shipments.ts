@@ -7,6 +7,12 @@ export const shipments: typeof english = {
   sendSimilar: 'Envoyer un colis similaire',
   postedAgain: 'Vous avez republié ce colis.',
   openCopy: 'Voir le nouvel envoi',
+  search: {
+    label: 'Titre, ville ou référence',
+    clear: 'Effacer la recherche',
+    noResult: 'Aucun envoi trouvé',
+    noResultHint: 'Essayez un mot du titre, une ville ou une référence comme HY-10042.',
+  },
   empty: {
     title: 'Aucun envoi pour le moment',
     message:

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { Shipment } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
-import { ParcelReference } from '@/components/parcel/ParcelReference';
 import { ResultView } from '@/components/ResultView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
@@ -28,7 +28,9 @@ export function PublishedResult({ shipment, onDone }: PublishedResultProps): Rea
           message={t('posting.published.message')}
         >
           <ParcelCard parcel={shipment} badge={getStatusBadge(shipment.status, t)} />
-          <ParcelReference reference={shipment.reference} />
+          <AppText selectable variant="small" color="muted" align="center">
+{t('shipments.reference', { reference: shipment.reference })}
+</AppText>
           <PushPermissionNotice reason="offers" />
         </ResultView>
       </ScreenBody>

@@ -33,6 +33,7 @@ export function RouteSheetScreen({ route }: ScreenProps<'RouteSheet'>): ReactNod
       header={
         <ScreenHeader
           title={t('handover.sheet.title')}
+          subtitle={query.data?.reference}
           action={query.data && <RouteSheetMenu sheet={query.data} />}
         />
       }

@@ -20,6 +20,7 @@ export function ShipmentScreen({ route }: ScreenProps<'Shipment'>): ReactNode {
       header={
         <ScreenHeader
           title={t('shipment.title')}
+          subtitle={query.data?.reference}
           action={query.data && <ShipmentMenu shipment={query.data} />}
         />
       }

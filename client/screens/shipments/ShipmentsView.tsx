@@ -1,25 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
-import type { ShipmentSummary } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { TextBox } from '@/components/form/TextBox';
 import { GroupHeading } from '@/components/Headings';
+import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
-import { ParcelCard } from '@/components/parcel/ParcelCard';
-import { useFormatters } from '@/hooks/useFormatters';
+import { Column, Row } from '@/components/Stack';
+import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { DraftCard } from './DraftCard';
 import type { ShipmentRow } from './shipment-rows';
-import { describeNextAction } from './shipment-summary';
+import { ShipmentCard } from './ShipmentCard';
+import { ShipmentSearchResults } from './ShipmentSearchResults';
 import { useLocalDrafts } from './useLocalDrafts';
 import { useShipmentRows } from './useShipmentRows';
+
+/** A shorter list is quicker to read than to search. */
+const MIN_SEARCHABLE_SHIPMENT_COUNT = 6;
+const TYPING_DEBOUNCE_MS = 200;
+const MAX_SEARCH_LENGTH = 200;
 
 export function ShipmentsView(): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const { localDrafts, reloadLocalDrafts } = useLocalDrafts();
   const { rows, query } = useShipmentRows(localDrafts);
+  const [typedText, setTypedText] = useState('');
+  const [searchText] = useDebounce(typedText.trim(), TYPING_DEBOUNCE_MS);
+  const shipmentCount = rows?.filter((row) => row.type === 'shipment').length ?? 0;
 
   function renderRow(row: ShipmentRow): ReactElement {
     switch (row.type) {
@@ -34,6 +46,27 @@ export function ShipmentsView(): ReactNode {
   }
 
   return (
+    <>
+      {shipmentCount >= MIN_SEARCHABLE_SHIPMENT_COUNT && (
+        <Row gap="xs" style={styles.searchBar}>
+          <Column grow>
+            <TextBox
+              icon="search"
+              aria-label={t('shipments.search.label')}
+              placeholder={t('shipments.search.label')}
+              value={typedText}
+              onChangeText={setTypedText}
+              maxLength={MAX_SEARCH_LENGTH}
+              autoCorrect={false}
+              returnKeyType="search"
+            />
+          </Column>
+          {typedText !== '' && (
+            <IconButton icon="x" label={t('shipments.search.clear')} onPress={() => setTypedText('')} />
+          )}
+        </Row>
+      )}
+      {searchText ? <ShipmentSearchResults searchText={searchText} /> :
     <PagedList
       query={query}
       items={rows}
@@ -53,20 +86,11 @@ export function ShipmentsView(): ReactNode {
           />
         </EmptyState>
       }
-    />
+    />}
+</>
   );
 }
 
-function ShipmentCard({ shipment }: { shipment: ShipmentSummary }): ReactNode {
-  const navigation = useNavigation();
-  const { badge, detail } = describeNextAction(shipment, useTranslation(), useFormatters());
-  return (
-    <ParcelCard
-      parcel={shipment}
-      priceCents={shipment.agreedPriceCents ?? undefined}
-      badge={badge}
-      detail={detail}
-      onPress={() => navigation.navigate('Shipment', { parcelId: shipment.id })}
-    />
-  );
-}
+const styles = StyleSheet.create({
+  searchBar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+});

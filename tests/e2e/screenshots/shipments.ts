@@ -37,6 +37,7 @@ async function createSenderWithShipments(page: Page) {
   await createBookedParcel(await buildOptions('bike', 'Road bike', 4500));
   await createReservedParcel(await buildOptions('dresser', 'Chest of drawers', 5500));
   await createCompletedParcel(await buildOptions('table', 'Oak table', 7000));
+  await createCompletedParcel(await buildOptions('dresser', 'Oak sideboard', 6500));
 
   const { client } = sender;
   const { data: content } = await getParcelContent({ client, path });
@@ -57,6 +58,10 @@ test('my shipments @main', async ({ app, page }) => {
   await page.mouse.wheel(0, 3000);
   await expect(app.getText('Oak table')).toBeVisible();
   await app.captureScreen('shipments-drafts');
+
+  await app.typeText('shipments.search.label', 'oak');
+  await expect(app.getText(/^HY-/)).toBeVisible();
+  await app.captureScreen('shipments-search');
 });
 
 test('no shipments', async ({ app }) => {

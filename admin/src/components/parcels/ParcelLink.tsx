@@ -15,7 +15,7 @@ interface ParcelLinkProps {
 export function ParcelLink({
   parcel,
   to = `/parcels/${parcel.id}`,
-  subtitle = formatRoute(parcel),
+  subtitle = `${parcel.reference} · ${formatRoute(parcel)}`,
 }: ParcelLinkProps): ReactNode {
   const image = parcel.photoId ? (
     <Photo photoId={parcel.photoId} alt="" className="size-11 rounded-lg object-cover" />

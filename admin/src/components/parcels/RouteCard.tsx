@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import type { AgentParcel, PrivateStop } from '@api/types.gen';
 import { Card } from '../ui/Card';
 
+const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
 export function RouteCard({ parcel }: { parcel: AgentParcel }): ReactNode {
   return (
     <Card title="Route" action={<span className="text-muted">{parcel.distanceKm} km</span>}>
@@ -36,11 +38,16 @@ function Stop({
           {stop.addressLine}, {[stop.postcode, stop.townName].filter(Boolean).join(' ')}
         </p>
         <p>{describeAccess(stop)}</p>
+        {stop.hours.length > 0 && <p>Hours: {describeHours(stop)}</p>}
         {contact && <p>Contact: {contact}</p>}
         {stop.instructions && <p>“{stop.instructions}”</p>}
       </div>
     </div>
   );
+}
+
+function describeHours({ hours }: PrivateStop): string {
+  return hours.map(({ weekday, slots }) => `${WEEKDAY_NAMES[weekday - 1]} ${slots.join(', ')}`).join(' · ');
 }
 
 function describeAccess({ floor, hasLift, hasCarryingHelp }: PrivateStop): string {

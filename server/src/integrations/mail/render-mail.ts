@@ -10,10 +10,13 @@ interface MailContent {
   heading: string;
   body: string;
   code?: string;
+  parcelReference?: string;
 }
 
+const REFERENCE_LABELS: Record<Locale, string> = { en: 'Parcel reference', fr: 'Référence du colis' };
+
 /** Handlebars escapes each value, so users' text stays text. */
-const renderHtml = Handlebars.compile<MailContent & { footer: string }>(`<!doctype html>
+const renderHtml = Handlebars.compile<MailContent & { reference?: string; footer: string }>(`<!doctype html>
 <html lang="{{locale}}">
   <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>
   <body style="margin:0;padding:24px 16px;background:#F9FAFB;color:#111827;font-family:Inter,Helvetica,Arial,sans-serif">
@@ -25,6 +28,9 @@ const renderHtml = Handlebars.compile<MailContent & { footer: string }>(`<!docty
         <p style="margin:0 0 16px;padding:16px;border-radius:12px;background:#DBEAFE;color:#1E40AF;font-size:32px;font-weight:700;letter-spacing:8px;text-align:center">{{code}}</p>
         {{/if}}
         <p style="margin:0;font-size:16px;line-height:24px;white-space:pre-line">{{body}}</p>
+        {{#if reference}}
+        <p style="margin:16px 0 0;color:#4B5563;font-size:14px">{{reference}}</p>
+        {{/if}}
       </div>
     </div>
     <p style="color:#4B5563;font-size:12px;text-align:center">{{footer}}</p>
@@ -33,11 +39,13 @@ const renderHtml = Handlebars.compile<MailContent & { footer: string }>(`<!docty
 
 /** Lays `content` out in the brand's look, with a plain-text part. */
 export function renderMail(content: MailContent): Mail {
-  const footer = TAGLINE[content.locale];
+  const { locale, parcelReference } = content;
+  const footer = TAGLINE[locale];
+  const reference = parcelReference && `${REFERENCE_LABELS[locale]} ${parcelReference}`;
   return {
     to: content.to,
     subject: content.subject,
-    text: [content.heading, content.code, content.body, footer].filter(Boolean).join('\n\n'),
-    html: renderHtml({ ...content, footer }),
+    text: [content.heading, content.code, content.body, reference, footer].filter(Boolean).join('\n\n'),
+    html: renderHtml({ ...content, reference, footer }),
   };
 }

@@ -10,6 +10,7 @@ import { Database } from '../../database/database.js';
 import { containsText, matchesFilter } from '../../database/list-conditions.js';
 import { hasParty, type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
+import { parseReference } from '../parcels/rules/reference.js';
 import { selectMatchingUserIds } from '../tickets/ticket-search.js';
 import type { AgentParcelQuery } from './agent-parcels.schemas.js';
 
@@ -81,7 +82,9 @@ function matchesSearch(text: string, filter: SQL | undefined, limit: number): SQ
   if (idSchema.safeParse(text).success) {
     return and(filter, eq(parcels.id, text));
   }
+  const sequence = parseReference(text);
   const subqueries = [
+    ...(sequence === undefined ? [] : [eq(parcels.sequence, sequence)]),
     containsText([parcels.title], text),
     inArray(parcels.senderId, selectMatchingUserIds(text)),
     and(isNotNull(parcels.driverId), inArray(parcels.driverId, selectMatchingUserIds(text))),

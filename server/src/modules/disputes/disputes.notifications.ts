@@ -3,11 +3,14 @@ import type { DisputeSettlementRow } from '../../database/schema/disputes.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { TicketRow } from '../../database/schema/tickets.js';
 import type { Notification } from '../notifications/notification.js';
+import { formatReference } from '../parcels/rules/reference.js';
 import { getTicketRecipient } from '../tickets/tickets.notifications.js';
 
-export function createOpeningNotification({ title }: ParcelRow, ticket: TicketRow): Notification {
+export function createOpeningNotification(parcel: ParcelRow, ticket: TicketRow): Notification {
+  const { title } = parcel;
   return {
     ...getTicketRecipient(ticket),
+    parcelReference: formatReference(parcel),
     isEmailed: true,
     texts: {
       en: {
@@ -23,10 +26,11 @@ export function createOpeningNotification({ title }: ParcelRow, ticket: TicketRo
 }
 
 export function createDecisionNotification(
-  { title, senderId }: ParcelRow,
+  parcel: ParcelRow,
   ticket: TicketRow,
   settlement: DisputeSettlementRow,
 ): Notification {
+  const { title, senderId } = parcel;
   const sentences =
     ticket.userId === senderId
       ? describeSenderAmounts(settlement)
@@ -35,6 +39,7 @@ export function createDecisionNotification(
     `${sentences.map((sentence) => sentence[locale]).join(' ')}\n\n${settlement.reason}`;
   return {
     ...getTicketRecipient(ticket),
+    parcelReference: formatReference(parcel),
     isEmailed: true,
     texts: {
       en: { title: `Our decision on “${title}”`, body: formatBody('en') },

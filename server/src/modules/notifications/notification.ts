@@ -23,6 +23,8 @@ export interface Notification {
   group: NotificationGroup;
   path: AppPath;
   texts: Record<Locale, { title: string; body: string }>;
+  /** Printed in the e-mail. */
+  parcelReference?: string;
   /** E-mails record bookings and money, so muting a group does not stop them. */
   isEmailed?: boolean;
   attachment?: AttachmentReference;

@@ -21,6 +21,7 @@ interface NotificationReference {
 
 interface MailJob extends NotificationReference {
   attachment?: AttachmentReference;
+  parcelReference?: string;
 }
 
 type AttachmentSource = (
@@ -32,6 +33,7 @@ interface RenderedNotification extends NotificationRow {
   hasBanner: boolean;
   isPushed: boolean;
   isEmailed: boolean;
+  parcelReference?: string;
   attachment?: AttachmentReference;
 }
 
@@ -88,7 +90,7 @@ export class NotificationsService {
     await this.mailQueue.enqueueJobs(
       rows
         .filter((row) => row.isEmailed)
-        .map((row) => ({ ...toReference(row), attachment: row.attachment })),
+        .map((row) => ({ ...toReference(row), attachment: row.attachment, parcelReference: row.parcelReference })),
     );
   }
 
@@ -113,6 +115,7 @@ export class NotificationsService {
         ...texts[recipient.locale],
         url: `hayon://${path}`,
         createdAt: this.clock.now(),
+        parcelReference: notification.parcelReference,
         hasBanner: isPushed && !notification.isPushOnly,
         isPushed,
         isEmailed: isEmailed || isEmailOnly,
@@ -126,7 +129,7 @@ export class NotificationsService {
     return row && bannerSchema.parse(row.notification);
   }
 
-  private async sendMail({ notificationId, attachment }: MailJob): Promise<void> {
+  private async sendMail({ notificationId, attachment, parcelReference }: MailJob): Promise<void> {
     const row = await this.repository.findNotification(notificationId);
     if (!row?.email) {
       return;
@@ -137,7 +140,7 @@ export class NotificationsService {
     } = row;
     const generateFile = attachment && this.attachmentSources.get(attachment.sourceName);
     await this.mailer.sendMail({
-      ...renderMail({ to: row.email, locale, subject: title, heading: title, body }),
+      ...renderMail({ to: row.email, locale, subject: title, heading: title, body, parcelReference }),
       attachments: generateFile && [await generateFile({ id: userId, locale }, attachment.fileId)],
     });
   }

@@ -14,12 +14,13 @@ import {
 import { type UserRow, users } from '../../database/schema/users.js';
 import { canInteractWith, selectRelationship } from '../users/interaction-conditions.js';
 import { findInteractionRestriction, type Relationship } from '../users/interaction-policy.js';
-import type { StageQuery } from './parcels.schemas.js';
 import { selectHasProposalToAnswer } from './proposal-state.js';
 import { selectIsReviewClosed } from './review-state.js';
 import type { ActionContext } from './rules/allowed-actions.js';
 import { FINISHED_STATUSES } from './rules/transitions.js';
 import { addOccurrenceTimes } from './rules/event-times.js';
+import { matchesShipmentSearch } from './shipment-search.js';
+import type { ShipmentQuery } from './shipments.schemas.js';
 
 /** A parcel with the facts that decide what one viewer sees and may do. */
 export interface ViewedParcel extends ActionContext {
@@ -83,14 +84,14 @@ export class ParcelsRepository {
     return viewedParcel ?? throwParcelNotFound(parcelId);
   }
 
-  listSentParcels(senderId: string, query: StageQuery): Promise<ViewedParcel[]> {
+  listSentParcels(senderId: string, query: ShipmentQuery): Promise<ViewedParcel[]> {
     const isInStage =
       query.stage === 'finished'
         ? inArray(parcels.status, FINISHED_STATUSES)
         : notInArray(parcels.status, FINISHED_STATUSES);
     const condition = and(
       eq(parcels.senderId, senderId),
-      isInStage,
+      query.q ? matchesShipmentSearch(query.q) : isInStage,
       isBeforeCursor(parcels.sequence, query),
     );
     return this.selectViewedParcels(senderId, condition, query.limit + 1);

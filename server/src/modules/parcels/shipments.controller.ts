@@ -3,10 +3,11 @@ import { Controller, Get, Query } from '@nestjs/common';
 import type { Page } from '../../common/pagination.js';
 import { CurrentUser, IdParam, Returns } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
-import { type StageQuery, stageQuerySchema } from './parcels.schemas.js';
 import {
   type Shipment,
   shipmentPageSchema,
+  type ShipmentQuery,
+  shipmentQuerySchema,
   shipmentSchema,
   type ShipmentSummary,
 } from './shipments.schemas.js';
@@ -20,7 +21,7 @@ export class ShipmentsController {
   @Returns(shipmentPageSchema)
   listShipments(
     @CurrentUser() user: UserRow,
-    @Query({ schema: stageQuerySchema }) query: StageQuery,
+    @Query({ schema: shipmentQuerySchema }) query: ShipmentQuery,
   ): Promise<Page<ShipmentSummary>> {
     return this.shipments.listShipments(user.id, query);
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, timestampSchema } from '../../common/field-schemas.js';
+import { calendarDateSchema, lineSchema, timestampSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 import {
@@ -10,8 +10,14 @@ import {
   parcelSummarySchema,
   privateStopSchema,
   quoteSchema,
+  stageQuerySchema,
 } from './parcels.schemas.js';
 import { scheduleSchema } from './schedule.schemas.js';
+
+export const shipmentQuerySchema = stageQuerySchema.extend({
+  q: lineSchema.max(200).optional().describe('A title, town or reference. Searches both stages.'),
+});
+export type ShipmentQuery = z.output<typeof shipmentQuerySchema>;
 
 const shipmentSummarySchema = parcelSummarySchema
   .extend({

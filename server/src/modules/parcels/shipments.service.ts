@@ -8,11 +8,10 @@ import { UsersRepository } from '../users/users.repository.js';
 import { toPublicUser } from '../users/users.views.js';
 import { assertRole, type BookedParcel, hasBooking } from './parcel-access.js';
 import { ParcelsRepository, type ViewedParcel } from './parcels.repository.js';
-import type { StageQuery } from './parcels.schemas.js';
 import { toParcelListing, toParcelSummary } from './parcels.views.js';
 import { listAllowedActions } from './rules/allowed-actions.js';
 import { IN_PROGRESS_STATUSES } from './rules/transitions.js';
-import type { Shipment, ShipmentSummary } from './shipments.schemas.js';
+import type { Shipment, ShipmentQuery, ShipmentSummary } from './shipments.schemas.js';
 
 /** Parcels as their sender sees them. */
 @Injectable()
@@ -24,7 +23,7 @@ export class ShipmentsService {
     private readonly clock: Clock,
   ) {}
 
-  async listShipments(senderId: string, query: StageQuery): Promise<Page<ShipmentSummary>> {
+  async listShipments(senderId: string, query: ShipmentQuery): Promise<Page<ShipmentSummary>> {
     const today = toCalendarDate(this.clock.now());
     const rows = await this.parcels.listSentParcels(senderId, query);
     return toPage(rows, query, (row) => toShipmentSummary(row, today));

@@ -1,0 +1,21 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+
+import { parcels } from '../../database/schema/parcels.js';
+import { parseReference } from './rules/reference.js';
+
+/** `text` is the parcel's reference, or each of its words occurs in the title or a town. */
+export function matchesShipmentSearch(text: string): SQL | undefined {
+  const sequence = parseReference(text);
+  if (sequence !== undefined) {
+    return eq(parcels.sequence, sequence);
+  }
+  const searchedText = foldText(
+    sql`concat_ws(' ', ${parcels.title}, ${parcels.pickup}->>'townName', ${parcels.drop}->>'townName')`,
+  );
+  const words = text.split(/[\s\p{Punctuation}]+/u);
+  return and(...words.map((word) => sql`strpos(${searchedText}, ${foldText(sql`${word}`)}) > 0`));
+}
+
+function foldText(text: SQL): SQL {
+  return sql`lower(regexp_replace(normalize(${text}, NFD), '[\\u0300-\\u036f]', '', 'g'))`;
+}
