@@ -1,12 +1,11 @@
-import type * as sdk from '@api/sdk.gen';
-import type { ResourceChange } from '@api/types.gen';
 import type { QueryKey } from '@tanstack/react-query';
 
+import type * as sdk from '@api/sdk.gen';
+import type { ResourceChange } from '@api/types.gen';
 import { describeQueryKey } from './query-client';
 
 /** What the server reports over the socket, and what only the user's own writes change. */
-export type Resource =
-  ResourceChange['resource'] | 'address' | 'alert' | 'draft' | 'invitation' | 'search' | 'settings';
+export type Resource = ResourceChange['resource'] | 'alert' | 'invitation' | 'search' | 'settings';
 
 /** Every instance of a resource, or the one with this `id`. */
 export type Change = Resource | { resource: Resource; id: string };

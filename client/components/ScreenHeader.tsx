@@ -21,7 +21,13 @@ interface ScreenHeaderProps extends HeaderProps {
   onBack?: () => void;
 }
 
-export function ScreenHeader({ title, subtitle, action, isClosable, onBack }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  subtitle,
+  action,
+  isClosable,
+  onBack,
+}: ScreenHeaderProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const [actionWidth, setActionWidth] = useState<number>(SIZES.touchTarget);
@@ -36,16 +42,25 @@ export function ScreenHeader({ title, subtitle, action, isClosable, onBack }: Sc
         />
       </Row>
       <Column align="center" style={styles.titles}>
-      <AppText
-        role="heading"
-        variant="subheading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-      >
-        {title}
-      </AppText>
-{subtitle ? <AppText selectable variant="caption" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>{subtitle}</AppText> : null}
-</Column>
+        <AppText
+          role="heading"
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            selectable
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
       <Row justify="flex-end" style={styles.actionSide}>
         <Row
           onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}

@@ -7,8 +7,20 @@ import { format } from 'date-fns/format';
 import { cancelParcel, listSavedAddresses, saveAddress } from '@api/sdk.gen';
 import type { StopForm } from '@api/types.gen';
 import { launchAccountRow } from '../support/account-interactions';
-import { createCompletedParcel, createPublishedParcel, createUser, PLACE_IDS, type TestUser } from '../support/api';
-import { openParcelsView, pickPlace, pressControl, setSwitch, typeText } from '../support/interactions';
+import {
+  createCompletedParcel,
+  createPublishedParcel,
+  createUser,
+  PLACE_IDS,
+  type TestUser,
+} from '../support/api';
+import {
+  openParcelsView,
+  pickPlace,
+  pressControl,
+  setSwitch,
+  typeText,
+} from '../support/interactions';
 import {
   advanceToPriceStep,
   fillItemStep,

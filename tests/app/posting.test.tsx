@@ -45,6 +45,17 @@ it('clears the errors of the fields that a preset fills in', async () => {
   expect(screen.queryAllByText('Please fill this in.')).toHaveLength(0);
 });
 
+it('keeps nothing on the phone once the form is emptied again', async () => {
+  await startPosting();
+  await typeText('Title', 'Piano');
+  await screen.findByDisplayValue('Piano');
+  await typeText('Title', '');
+  await pressControl('Close');
+  await pressControl('Send a parcel');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  expect(screen.queryByText('We kept what you had typed.')).not.toBeOnTheScreen();
+});
+
 it('keeps a typed title when a preset is chosen', async () => {
   await startPosting();
   await typeText('Title', 'Peugeot racer');

@@ -32,6 +32,7 @@ async function postSofa(app: Preview) {
   await app.pressControl('posting.next');
   await expect(app.getText(app.t('posting.headings.dates'))).toBeVisible();
   await app.pressControl('posting.next');
+  await app.typeText('posting.price.label', '60');
   await app.page.getByRole('radio', { name: '+17' }).click();
   await app.pressControl('posting.publish');
   await app.pressControl('posting.published.openShipments');

@@ -6,6 +6,8 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { DateField } from '@/components/form/DateField';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Stack';
+import { WrappingCell } from '@/components/WrappingCell';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getToday } from '@/lib/calendar';
 import {
@@ -63,22 +65,30 @@ export function DatesStep({ form: { control, clearErrors } }: { form: WizardForm
           );
         })}
       </ChipRow>
-      <DateField
-        label={t('posting.dates.firstDay')}
-        value={dateWindow.windowStart}
-        error={start.fieldState.error?.message}
-        onChange={(windowStart) => changeWindow({ windowStart })}
-      />
-      <DateField
-        label={t('posting.dates.lastDay')}
-        value={dateWindow.windowEnd}
-        minimumDate={
-          dateWindow.windowStart && dateWindow.windowStart > today ? dateWindow.windowStart : today
-        }
-        maximumDate={latestEnd && latestEnd >= today ? latestEnd : undefined}
-        error={end.fieldState.error?.message}
-        onChange={(windowEnd) => changeWindow({ windowEnd })}
-      />
+      <Row wrap gap="sm" align="flex-start">
+        <WrappingCell minWidth={170}>
+          <DateField
+            label={t('posting.dates.firstDay')}
+            value={dateWindow.windowStart}
+            error={start.fieldState.error?.message}
+            onChange={(windowStart) => changeWindow({ windowStart })}
+          />
+        </WrappingCell>
+        <WrappingCell minWidth={170}>
+          <DateField
+            label={t('posting.dates.lastDay')}
+            value={dateWindow.windowEnd}
+            minimumDate={
+              dateWindow.windowStart && dateWindow.windowStart > today
+                ? dateWindow.windowStart
+                : today
+            }
+            maximumDate={latestEnd && latestEnd >= today ? latestEnd : undefined}
+            error={end.fieldState.error?.message}
+            onChange={(windowEnd) => changeWindow({ windowEnd })}
+          />
+        </WrappingCell>
+      </Row>
       <DoorHoursField path="pickup" />
       <DoorHoursField path="drop" />
       <Card padding="md">

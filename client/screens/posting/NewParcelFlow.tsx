@@ -29,7 +29,7 @@ export function NewParcelFlow({ draft, origin }: NewParcelFlowProps): ReactNode 
   const navigation = useNavigation();
   const openShipments = useOpenParcelsView('shipments');
   const wizard = useParcelWizard(draft.content);
-  const newParcel = useNewParcel(wizard, draft);
+  const newParcel = useNewParcel(wizard, draft, origin === 'restored');
   const { shipment, conflict, isSaving, isPublishing } = newParcel;
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isPublishedElsewhere = conflict?.kind === 'published';

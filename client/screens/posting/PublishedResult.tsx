@@ -29,8 +29,8 @@ export function PublishedResult({ shipment, onDone }: PublishedResultProps): Rea
         >
           <ParcelCard parcel={shipment} badge={getStatusBadge(shipment.status, t)} />
           <AppText selectable variant="small" color="muted" align="center">
-{t('shipments.reference', { reference: shipment.reference })}
-</AppText>
+            {t('shipments.reference', { reference: shipment.reference })}
+          </AppText>
           <PushPermissionNotice reason="offers" />
         </ResultView>
       </ScreenBody>

@@ -13,33 +13,46 @@ export interface LocalDraftControls {
   isFinished: () => boolean;
 }
 
-/** Writes the form to the phone as it is typed, so that it outlives the app. */
-export function useLocalDraft(wizard: Wizard, draft: LocalDraft): LocalDraftControls {
-  const { form, hasChanges, step } = wizard;
+/**
+ * Writes the form to the phone as it is typed, so that it outlives the app. `isFromPhone` means
+ * that `draft` was read from there, so it stays even when the form has no changes.
+ */
+export function useLocalDraft(
+  wizard: Wizard,
+  draft: LocalDraft,
+  isFromPhone: boolean,
+): LocalDraftControls {
+  const { form, step } = wizard;
+  const shouldKeep = wizard.hasChanges || isFromPhone;
   const { subscribe } = form;
   const photoKey = wizard.photos.photoIds.join();
   const isFinished = useRef(false);
 
+  function storeDraft(nextDraft: LocalDraft | undefined): Promise<void> {
+    return nextDraft ? writeLocalDraft(nextDraft) : deleteLocalDraft(draft.id);
+  }
+
   const writeChanges = useEffectEvent(() => {
-    if (hasChanges && !isFinished.current) {
-      void writeLocalDraft({ ...draft, content: wizard.getContent() });
+    if (!isFinished.current) {
+      void storeDraft(shouldKeep ? { ...draft, content: wizard.getContent() } : undefined);
     }
   });
-  useEffect(() => writeChanges(), [draft, hasChanges, photoKey, step]);
+  useEffect(() => writeChanges(), [draft, shouldKeep, photoKey, step]);
   useEffect(
     () => subscribe({ formState: { values: true }, callback: () => writeChanges() }),
     [subscribe],
   );
 
-  function finishWith(finalDraft: LocalDraft | undefined): Promise<void> {
+  function storeFinalDraft(finalDraft: LocalDraft | undefined): Promise<void> {
     isFinished.current = true;
-    return finalDraft ? writeLocalDraft(finalDraft) : deleteLocalDraft(draft.id);
+    return storeDraft(finalDraft);
   }
 
   return {
-    saveLocalDraft: () => finishWith({ ...draft, content: wizard.getContent(), isSaved: true }),
-    revertLocalDraft: () => finishWith(draft.isSaved ? draft : undefined),
-    removeLocalDraft: () => finishWith(undefined),
+    saveLocalDraft: () =>
+      storeFinalDraft({ ...draft, content: wizard.getContent(), isSaved: true }),
+    revertLocalDraft: () => storeFinalDraft(draft.isSaved ? draft : undefined),
+    removeLocalDraft: () => storeFinalDraft(undefined),
     isFinished: () => isFinished.current,
   };
 }

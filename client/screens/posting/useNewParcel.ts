@@ -25,13 +25,17 @@ interface NewParcel extends LocalDraftControls {
 }
 
 /** The writes of a form that is not published yet. */
-export function useNewParcel(wizard: Wizard, initialDraft: LocalDraft): NewParcel {
+export function useNewParcel(
+  wizard: Wizard,
+  initialDraft: LocalDraft,
+  isRestored: boolean,
+): NewParcel {
   const t = useTranslation();
   const showToast = useToast();
   const openShipments = useOpenParcelsView('shipments');
   const [draft, setDraft] = useState(initialDraft);
   const [conflict, setConflict] = useState<ContentConflict>();
-  const localDraft = useLocalDraft(wizard, draft);
+  const localDraft = useLocalDraft(wizard, draft, isRestored || draft.isSaved);
   const { id, version } = draft;
 
   /** Another device has published this draft, so the form continues as a separate parcel. */

@@ -62,32 +62,39 @@ export function ShipmentsView(): ReactNode {
             />
           </Column>
           {typedText !== '' && (
-            <IconButton icon="x" label={t('shipments.search.clear')} onPress={() => setTypedText('')} />
+            <IconButton
+              icon="x"
+              label={t('shipments.search.clear')}
+              onPress={() => setTypedText('')}
+            />
           )}
         </Row>
       )}
-      {searchText ? <ShipmentSearchResults searchText={searchText} /> :
-    <PagedList
-      query={query}
-      items={rows}
-      getItemKey={(row) => row.key}
-      getItemType={(row) => row.type}
-      renderItem={renderRow}
-      emptyState={
-        <EmptyState
-          illustration="parcels"
-          title={t('shipments.empty.title')}
-          message={t('shipments.empty.message')}
-        >
-          <Button
-            icon="plus"
-            label={t('shipments.empty.action')}
-            onPress={() => navigation.navigate('PostParcel')}
-          />
-        </EmptyState>
-      }
-    />}
-</>
+      {searchText ? (
+        <ShipmentSearchResults searchText={searchText} />
+      ) : (
+        <PagedList
+          query={query}
+          items={rows}
+          getItemKey={(row) => row.key}
+          getItemType={(row) => row.type}
+          renderItem={renderRow}
+          emptyState={
+            <EmptyState
+              illustration="parcels"
+              title={t('shipments.empty.title')}
+              message={t('shipments.empty.message')}
+            >
+              <Button
+                icon="plus"
+                label={t('shipments.empty.action')}
+                onPress={() => navigation.navigate('PostParcel')}
+              />
+            </EmptyState>
+          }
+        />
+      )}
+    </>
   );
 }
 

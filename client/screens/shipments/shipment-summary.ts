@@ -65,7 +65,9 @@ export function describeNextAction(
         ? { badge: { label: t('shipments.nextActions.review'), tone: 'sender', icon: 'star' } }
         : { badge: getStatusBadge(status, t) };
     case 'cancelled':
-      return { badge: getStatusBadge(status, t), detail: t('shipments.details.postAgain') };
+      return shipment.allowedActions.includes('post_again')
+        ? { badge: getStatusBadge(status, t), detail: t('shipments.details.postAgain') }
+        : { badge: getStatusBadge(status, t) };
   }
 }
 

@@ -7,6 +7,7 @@ import { seedAlerts } from './alerts.js';
 import { seedCurrentActivity } from './current-activity.js';
 import { seedOpenParcels } from './open-parcels.js';
 import { seedPastDeliveries } from './past-deliveries.js';
+import { seedReturningSender } from './returning-sender.js';
 import { seedUsers } from './seed-users.js';
 import { Seeder } from './seeder.js';
 import { seedSupportCases } from './support-cases.js';
@@ -21,6 +22,7 @@ export async function seedEmptyDatabase(server: LocalServer): Promise<void> {
   await seedOpenParcels(seeder, seededUsers.otherSenders);
   await seedSupportCases(seeder, seededUsers);
   await seedAgreements(seeder, seededUsers);
+  await seedReturningSender(seeder, seededUsers.sender);
   await seedCurrentActivity(seeder, seededUsers);
   await seedAlerts(seeder, seededUsers);
   seeder.setMinutesAgo(0);

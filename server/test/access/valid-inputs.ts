@@ -86,7 +86,7 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
     const { pickup, drop } = buildParcelForm();
     return { body: { pickup, drop } };
   },
-  publishParcel: buildParcelInput,
+  publishParcel: () => ({ body: { ...buildParcelInput().body, id: randomUUID() } }),
   editParcel: buildParcelInput,
 
   getMarketplace: () => ({ query: { startDate: '2027-03-01', endDate: '2027-03-08' } }),

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
-import { Database } from '../../src/database/database.js';
+import { parcels } from '../../src/database/schema/parcels.js';
 import { places } from '../../src/database/schema/places.js';
 import {
   createBookedParcel,
@@ -65,12 +65,22 @@ describe('an edit', () => {
     expect((await editParcel(parcel, changes).expect(200)).body.version).toBe(2);
   });
 
+  it('of the price keeps the offers of a title that was stored without normalization', async () => {
+    const parcel = await createOfferedParcel();
+    const title = 'Two-seat  sofa';
+    await server.database.executor
+      .update(parcels)
+      .set({ title })
+      .where(eq(parcels.id, parcel.parcelId));
+    const { body } = await editParcel(parcel, { title, suggestedPriceCents: 7000 });
+    expect(body.pendingOfferCount).toBe(1);
+  });
+
   it('of the price keeps the offers after an import has moved a place', async () => {
     const drop = { placeId: '89387', addressLine: '2 rue Thénard' };
     const parcel = await createOfferedParcel({ form: { drop } });
-    await server.app
-      .get(Database)
-      .executor.update(places)
+    await server.database.executor
+      .update(places)
       .set({ latitude: sql`${places.latitude} + 0.002` })
       .where(eq(places.id, drop.placeId));
     const { body } = await editParcel(parcel, { suggestedPriceCents: 7000 });

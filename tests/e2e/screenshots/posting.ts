@@ -18,10 +18,13 @@ async function addPhoto(app: Preview) {
 test('post a parcel @main', async ({ app, page }) => {
   await openWizard(app);
   await app.pressControl('posting.presets.sofa');
+  await expect(app.getText(app.t('posting.item.fits.estate'))).toBeVisible();
+  await app.captureScreen('post-1-item');
+
   const upload = page.waitForResponse(/\/photos\?/);
   await addPhoto(app);
   await upload;
-  await app.captureScreen('post-1-item');
+  await app.captureScreen('post-1-photo');
 
   await app.pressControl('posting.next');
   await app.pickPlace('posting.addresses.pickup', '14 Rue Carnot, Mâcon');
@@ -46,6 +49,7 @@ test('post a parcel @main', async ({ app, page }) => {
   await app.captureScreen('post-3-dates');
 
   await app.pressControl('posting.next');
+  await app.typeText('posting.price.label', '60');
   await page.getByRole('radio', { name: '+17' }).click();
   await expect(app.getText(/^86/)).toBeVisible();
   await app.captureScreen('post-4-price');

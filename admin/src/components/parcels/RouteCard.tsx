@@ -47,7 +47,9 @@ function Stop({
 }
 
 function describeHours({ hours }: PrivateStop): string {
-  return hours.map(({ weekday, slots }) => `${WEEKDAY_NAMES[weekday - 1]} ${slots.join(', ')}`).join(' · ');
+  return hours
+    .map(({ weekday, slots }) => `${WEEKDAY_NAMES[weekday - 1]} ${slots.join(', ')}`)
+    .join(' · ');
 }
 
 function describeAccess({ floor, hasLift, hasCarryingHelp }: PrivateStop): string {

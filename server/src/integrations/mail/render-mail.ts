@@ -13,10 +13,15 @@ interface MailContent {
   parcelReference?: string;
 }
 
-const REFERENCE_LABELS: Record<Locale, string> = { en: 'Parcel reference', fr: 'Référence du colis' };
+const REFERENCE_LABELS: Record<Locale, string> = {
+  en: 'Parcel reference',
+  fr: 'Référence du colis',
+};
 
 /** Handlebars escapes each value, so users' text stays text. */
-const renderHtml = Handlebars.compile<MailContent & { reference?: string; footer: string }>(`<!doctype html>
+const renderHtml = Handlebars.compile<
+  MailContent & { reference?: string; footer: string }
+>(`<!doctype html>
 <html lang="{{locale}}">
   <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>
   <body style="margin:0;padding:24px 16px;background:#F9FAFB;color:#111827;font-family:Inter,Helvetica,Arial,sans-serif">
@@ -45,7 +50,9 @@ export function renderMail(content: MailContent): Mail {
   return {
     to: content.to,
     subject: content.subject,
-    text: [content.heading, content.code, content.body, reference, footer].filter(Boolean).join('\n\n'),
+    text: [content.heading, content.code, content.body, reference, footer]
+      .filter(Boolean)
+      .join('\n\n'),
     html: renderHtml({ ...content, reference, footer }),
   };
 }

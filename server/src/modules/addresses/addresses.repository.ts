@@ -32,9 +32,11 @@ export class AddressesRepository {
     return row;
   }
 
-  async deleteAddress(userId: string, addressId: string): Promise<void> {
-    await this.database.executor
+  /** Returns false when the user has no such address. */
+  async deleteAddress(userId: string, addressId: string): Promise<boolean> {
+    const { rowCount } = await this.database.executor
       .delete(savedAddresses)
       .where(and(eq(savedAddresses.id, addressId), eq(savedAddresses.userId, userId)));
+    return rowCount === 1;
   }
 }

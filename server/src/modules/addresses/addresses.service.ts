@@ -11,6 +11,7 @@ import { getApproximatePosition, toStopForm } from '../parcels/parcel-form.js';
 import { isSameAddress } from '../parcels/rules/stops.js';
 import { StopsService } from '../parcels/stops.service.js';
 import { PlacesService } from '../places/places.service.js';
+import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersService } from '../users/users.service.js';
 import { AddressesRepository } from './addresses.repository.js';
 import type { SavedAddress, SavedAddressForm } from './addresses.schemas.js';
@@ -24,6 +25,7 @@ export class AddressesService {
     private readonly stops: StopsService,
     private readonly places: PlacesService,
     private readonly users: UsersService,
+    private readonly realtime: RealtimeService,
     private readonly database: Database,
   ) {}
 
@@ -66,12 +68,15 @@ export class AddressesService {
       if (!savedRow) {
         throw createNotFoundError('Saved address', addressId);
       }
+      await this.realtime.publishChange({ resource: 'address', id: addressId }, [userId]);
       return toSavedAddress(savedRow);
     });
   }
 
-  deleteAddress(userId: string, addressId: string): Promise<void> {
-    return this.repository.deleteAddress(userId, addressId);
+  async deleteAddress(userId: string, addressId: string): Promise<void> {
+    if (await this.repository.deleteAddress(userId, addressId)) {
+      await this.realtime.publishChange({ resource: 'address', id: addressId }, [userId]);
+    }
   }
 }
 

@@ -13,7 +13,7 @@ export function createBookingNotifications(
     invoice,
   }: { totalCents: number; isDelayed: boolean; invoice: AttachmentReference },
 ): Notification[] {
-  const { id, title } = parcel;
+  const { title } = parcel;
   return [
     {
       ...getSenderRecipient(parcel),
@@ -33,7 +33,7 @@ export function createBookingNotifications(
       },
     },
     {
-      ...getDriverRecipient({ id, driverId: offer.driverId }),
+      ...getDriverRecipient({ ...parcel, driverId: offer.driverId }),
       isEmailed: true,
       texts: {
         en: {

@@ -27,7 +27,7 @@ export class ConversationUpdatesService implements OnModuleInit {
         await this.publishParcelChange(parcel);
       }
     });
-    this.posting.termsChangeListeners.addListener((parcel) => this.publishParcelChange(parcel));
+    this.posting.editListeners.addListener((parcel) => this.publishParcelChange(parcel));
     this.blocks.blockListeners.addListener(async ({ blockerId, blockedId }) => {
       // A user who has never dealt with the blocker learns nothing of the block.
       if ((await this.repository.listCounterpartIds(blockerId)).includes(blockedId)) {

@@ -13,6 +13,7 @@ import type { ParcelRow } from '../../database/schema/parcels.js';
 import { ParcelCommandsService } from '../parcels/parcel-commands.service.js';
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { PhotosService } from '../photos/photos.service.js';
+import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersService } from '../users/users.service.js';
 import { DraftsRepository } from './drafts.repository.js';
 import {
@@ -34,6 +35,7 @@ export class DraftsService implements OnModuleInit {
     private readonly parcelCommands: ParcelCommandsService,
     private readonly photos: PhotosService,
     private readonly users: UsersService,
+    private readonly realtime: RealtimeService,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -93,7 +95,9 @@ export class DraftsService implements OnModuleInit {
   }
 
   async deleteDraft(senderId: string, draftId: string): Promise<void> {
-    await this.repository.deleteDraft(senderId, draftId);
+    if (await this.repository.deleteDraft(senderId, draftId)) {
+      await this.publishDraftChange(senderId, draftId);
+    }
   }
 
   private async createDraft(values: Omit<DraftValues, 'version'>): Promise<Draft> {
@@ -110,14 +114,22 @@ export class DraftsService implements OnModuleInit {
     const { id, senderId, content } = values;
     await this.photos.attachPhotos(content.photoIds, { ownerId: senderId, purpose: 'parcel' });
     const draft = await this.repository.upsertDraft({ ...values, updatedAt: this.clock.now() });
+    await this.publishDraftChange(senderId, id);
     return toDraft(draft ?? throwDraftNotFound(id));
   }
 
   private async removePublishedDraft({ id, senderId }: ParcelRow): Promise<void> {
     const draft = await this.repository.deleteDraft(senderId, id);
+    if (draft) {
+      await this.publishDraftChange(senderId, id);
+    }
     if (draft?.originalParcelId) {
       await this.parcelCommands.linkCopy(draft.originalParcelId, id);
     }
+  }
+
+  private publishDraftChange(senderId: string, draftId: string): Promise<void> {
+    return this.realtime.publishChange({ resource: 'draft', id: draftId }, [senderId]);
   }
 }
 

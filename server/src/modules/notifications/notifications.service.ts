@@ -90,7 +90,11 @@ export class NotificationsService {
     await this.mailQueue.enqueueJobs(
       rows
         .filter((row) => row.isEmailed)
-        .map((row) => ({ ...toReference(row), attachment: row.attachment, parcelReference: row.parcelReference })),
+        .map((row) => ({
+          ...toReference(row),
+          attachment: row.attachment,
+          parcelReference: row.parcelReference,
+        })),
     );
   }
 
@@ -140,7 +144,14 @@ export class NotificationsService {
     } = row;
     const generateFile = attachment && this.attachmentSources.get(attachment.sourceName);
     await this.mailer.sendMail({
-      ...renderMail({ to: row.email, locale, subject: title, heading: title, body, parcelReference }),
+      ...renderMail({
+        to: row.email,
+        locale,
+        subject: title,
+        heading: title,
+        body,
+        parcelReference,
+      }),
       attachments: generateFile && [await generateFile({ id: userId, locale }, attachment.fileId)],
     });
   }

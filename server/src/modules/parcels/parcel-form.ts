@@ -4,7 +4,12 @@ import type { Coordinates } from '../../common/coordinates.js';
 import { parseRequestValue } from '../../common/errors/validation-error.js';
 import type { ParcelItem } from '../../database/schema/parcel-items.js';
 import type { ParcelRow, Stop } from '../../database/schema/parcels.js';
-import { itemFormSchema, type ParcelForm, type StopForm } from './parcel-form.schemas.js';
+import {
+  itemFormSchema,
+  type ParcelForm,
+  parcelFormSchema,
+  type StopForm,
+} from './parcel-form.schemas.js';
 
 type SingleItemField = 'lengthCm' | 'widthCm' | 'heightCm' | 'weightKg';
 
@@ -36,6 +41,12 @@ export function toParcelValues(parcel: ParcelRow): ParcelValues {
     suggestedPriceCents: parcel.suggestedPriceCents,
     coverLevelCents: parcel.coverLevelCents as ParcelValues['coverLevelCents'],
   };
+}
+
+/** Stored texts can predate a rule of normalization, which an unchanged form now goes through. */
+export function normalizeValues(values: ParcelValues): ParcelValues {
+  const { data: form } = parcelFormSchema.safeParse(values);
+  return form ? parseParcelValues(form) : values;
 }
 
 export function toStopForm(stop: Stop): StopForm {

@@ -12,11 +12,13 @@ import { assertExpected } from '../../common/preconditions.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { PhotosService } from '../photos/photos.service.js';
+import { RealtimeService } from '../realtime/realtime.service.js';
 import { RoutingService } from '../routing/routing.service.js';
 import { UsersService } from '../users/users.service.js';
 import { assertRole, assertStatus } from './parcel-access.js';
 import {
   hasSameTerms,
+  normalizeValues,
   type ParcelValues,
   parseParcelValues,
   toParcelValues,
@@ -36,6 +38,7 @@ type FormColumns = Omit<ParcelColumns, 'senderId' | 'pickupCode' | 'deliveryCode
 
 @Injectable()
 export class PostingService {
+  readonly editListeners = new Listeners<ParcelRow>();
   /** Emits a published parcel whose items, addresses or dates have been edited. */
   readonly termsChangeListeners = new Listeners<ParcelRow>();
 
@@ -47,6 +50,7 @@ export class PostingService {
     private readonly routing: RoutingService,
     private readonly photos: PhotosService,
     private readonly users: UsersService,
+    private readonly realtime: RealtimeService,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -89,7 +93,7 @@ export class PostingService {
       const values = parseParcelValues(form);
       const parcel = await this.repository.lockParcel(parcelId);
       assertRole(parcel, senderId, 'sender');
-      const currentValues = toParcelValues(parcel);
+      const currentValues = normalizeValues(toParcelValues(parcel));
       if (isDeepStrictEqual(currentValues, values)) {
         return parcel;
       }
@@ -106,6 +110,8 @@ export class PostingService {
       if (hasNewTerms) {
         await this.termsChangeListeners.emitEvent(editedParcel);
       }
+      await this.editListeners.emitEvent(editedParcel);
+      await this.realtime.publishChange({ resource: 'parcel', id: parcelId }, [senderId]);
       return editedParcel;
     });
   }
