@@ -1,11 +1,16 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
 import { SPACING, type Spacing } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useTheme } from '@/hooks/useTheme';
+
 import { Column } from './Stack';
 
 /** Room under the focused field for its error. */
@@ -16,6 +21,7 @@ interface ScreenBodyProps extends PropsWithChildren {
   footer?: ReactNode;
   gap?: Spacing;
   onRefresh?: () => Promise<unknown>;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Scrolling content with the screen margin. */
@@ -23,6 +29,7 @@ export function ScreenBody({
   footer,
   gap = 'md',
   onRefresh,
+  scrollViewRef,
   children,
 }: ScreenBodyProps): ReactNode {
   const { card, border } = useTheme();
@@ -32,6 +39,7 @@ export function ScreenBody({
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

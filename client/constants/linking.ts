@@ -15,6 +15,7 @@ export const LINKING = {
       Shipment: 'shipments/:parcelId',
       RouteSheet: 'route-sheets/:parcelId',
       Chat: 'conversations/:conversationId',
+      Support: 'support',
       Ticket: 'tickets/:ticketId',
       Wallet: 'wallet',
     },

@@ -1,10 +1,15 @@
+import { getDispute } from '@api/sdk.gen';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getDispute } from '@api/sdk.gen';
 import { createDeliveredParcel } from '../support/api';
 import { addGalleryPhoto, pressControl, typeText } from '../support/interactions';
 import { openShipment } from '../support/shipment-interactions';
-import { createDisputedParcel, DECISION_REASON, settleWithSplit } from '../support/support-api';
+import {
+  createDisputedParcel,
+  createLostParcel,
+  DECISION_REASON,
+  settleWithSplit,
+} from '../support/support-api';
 import { launchAppAt } from '../support/test-phone';
 
 async function describeDamage(claimText: string) {
@@ -56,4 +61,19 @@ it('shows the driver their share in their thread', async () => {
   await screen.findByText('Tell us what happened.');
   await settleWithSplit(parcelId);
   expect(await screen.findByLabelText('To your wallet: 40.00 €')).toBeOnTheScreen();
+});
+
+it('tells the sender that their claim was refused', async () => {
+  const parcel = await createDisputedParcel();
+  await settleWithSplit(parcel.parcelId, 0);
+  await openShipment(parcel);
+  expect(await screen.findByText(/^Your claim for 300\s€ was refused/)).toBeOnTheScreen();
+});
+
+it('lets the sender claim in a dispute that support opened', async () => {
+  await openShipment(await createLostParcel());
+  await pressControl('Claim on your cover');
+  await typeText('Amount you claim', '450');
+  await pressControl('Send my claim');
+  expect(await screen.findByLabelText(/^Amount claimed: 450.00/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
+import { getAgentParcel, getWallet } from '@api/sdk.gen';
 import { expect } from '@playwright/test';
 
-import { getAgentParcel, getWallet } from '@api/sdk.gen';
 import type { TestUser } from '../support/api';
 import { createAgent, createDisputedParcel, settleWithSplit } from '../support/support-api';
 import { test } from './support/back-office';
@@ -62,6 +62,16 @@ test('shows what each party receives before the confirmation', async ({ office, 
   await office.openPage(`disputes/${(await createDisputedParcel()).parcelId}`);
 
   await office.fillDecision('Split', { Refund: '20', 'Cover claim': '300' });
+
+  const amounts = page.getByRole('region', { name: 'Decision' }).getByRole('definition');
+  await expect(amounts).toHaveText(['320.00 €', '40.00 €']);
+});
+
+test('keeps the outcome and the amounts across a reload', async ({ office, page }) => {
+  await office.openPage(`disputes/${(await createDisputedParcel()).parcelId}`);
+  await office.fillDecision('Split', { Refund: '20', 'Cover claim': '300' });
+
+  await page.reload();
 
   const amounts = page.getByRole('region', { name: 'Decision' }).getByRole('definition');
   await expect(amounts).toHaveText(['320.00 €', '40.00 €']);

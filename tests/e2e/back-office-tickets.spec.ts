@@ -1,8 +1,8 @@
+import { getTicket, replyToTicket } from '@api/sdk.gen';
 import { expect } from '@playwright/test';
 
-import { getTicket } from '@api/sdk.gen';
 import { createPublishedParcel, createUser } from '../support/api';
-import { createTicket } from '../support/support-api';
+import { answerTicket, createAgent, createTicket } from '../support/support-api';
 import { test } from './support/back-office';
 
 const REPLY = 'Your card is charged when you book.';
@@ -40,6 +40,60 @@ test('keeps an unsent reply across a reload', async ({ office, page }) => {
   await page.reload();
 
   await expect(page.getByRole('textbox')).toHaveValue(REPLY);
+});
+
+test('stores a reply once when it is sent again after a reload', async ({ office, page }) => {
+  const { ticketId, readTicket } = await createQuestion();
+  await office.openPage(`tickets/${ticketId}`);
+  await page.getByRole('log').waitFor();
+  await office.typeText('Reply to', REPLY);
+  // The request reaches the server, and the page gets no answer.
+  await page.route('**/messages', (route) => route.fetch(), { times: 1 });
+  await office.pressButton('Send reply');
+  await expect.poll(readTicket).toMatchObject({ status: 'answered' });
+
+  await page.reload();
+  await office.pressButton('Send reply');
+  await page.getByText('Reply sent', { exact: true }).waitFor();
+
+  expect((await readTicket()).unreadCount).toBe(1);
+});
+
+test('holds a reply back when another agent has answered meanwhile', async ({ office, page }) => {
+  const { ticketId } = await createQuestion();
+  await office.openPage(`tickets/${ticketId}`);
+  await office.typeText('Reply to', REPLY);
+  await answerTicket(await createAgent(), ticketId, 'At booking.');
+
+  await office.pressButton('Send reply');
+
+  await expect(page.getByText('Not sent: a new message arrived')).toBeVisible();
+});
+
+test('does not close a ticket whose user wrote while the dialog was open', async ({
+  office,
+  page,
+}) => {
+  const { user, ticketId } = await createQuestion();
+  await office.openPage(`tickets/${ticketId}`);
+  await page.route('**/close', async (route) => {
+    await replyToTicket({ client: user.client, path: { ticketId }, body: { body: 'Wait!' } });
+    await route.continue();
+  });
+
+  await office.runAction('Close ticket', 'Answered by phone.');
+
+  await expect(page.getByRole('region', { name: 'Notifications' })).toContainText('Not closed');
+});
+
+test('returns to the filtered list by the breadcrumb', async ({ office, page }) => {
+  await createQuestion();
+  await office.openPage('tickets?status=all&topic=payment');
+  await page.getByRole('link', { name: 'Payment question' }).first().click();
+
+  await page.getByRole('navigation', { name: 'Breadcrumb' }).getByRole('link').click();
+
+  await expect(page).toHaveURL('tickets?status=all&topic=payment');
 });
 
 test('lists a ticket under "Assigned to me" once the agent takes it', async ({ office, page }) => {

@@ -1,7 +1,9 @@
 import * as api from '@api/sdk.gen';
 import type { TicketForm } from '@api/types.gen';
+
 import {
   createDeliveredParcel,
+  createPickedUpParcel,
   createUser,
   devApi,
   type ParcelOptions,
@@ -42,11 +44,22 @@ export async function createDisputedParcel(options?: ParcelOptions) {
   return parcel;
 }
 
-/** A new agent refunds 20 € of the price and approves a cover claim of 300 €. */
-export async function settleWithSplit(parcelId: string) {
+/** A picked-up parcel that an agent has disputed as lost, so that it has no claim. */
+export async function createLostParcel() {
+  const parcel = await createPickedUpParcel();
+  await api.openDispute({
+    client: (await createAgent()).client,
+    path: parcel.path,
+    body: { disputeReason: 'lost', reason: 'We have had no news of this parcel for a week.' },
+  });
+  return parcel;
+}
+
+/** A new agent refunds 20 € of the price and approves a cover claim, of 300 € by default. */
+export async function settleWithSplit(parcelId: string, coverClaimCents = 30_000) {
   await api.settleDispute({
     client: (await createAgent()).client,
     path: { parcelId },
-    body: { outcome: 'split', refundCents: 2000, coverClaimCents: 30_000, reason: DECISION_REASON },
+    body: { outcome: 'split', refundCents: 2000, coverClaimCents, reason: DECISION_REASON },
   });
 }

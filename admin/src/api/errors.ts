@@ -23,6 +23,10 @@ export function getErrorBody(error: unknown): Partial<ErrorBody> | undefined {
   return isAxiosError<Partial<ErrorBody>>(error) ? error.response?.data : undefined;
 }
 
+export function isConflict(error: unknown): boolean {
+  return getErrorBody(error)?.code === 'conflict';
+}
+
 /** Puts any failure into the agent's words. */
 export function describeError(error: unknown): string {
   if (isAxiosError(error) && !error.response) {

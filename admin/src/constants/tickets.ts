@@ -1,4 +1,10 @@
-import type { AgentTicketSummary, TicketKind, TicketReason, TicketTopic } from '@api/types.gen';
+import type {
+  AgentTicketSummary,
+  ReportOutcome,
+  TicketKind,
+  TicketReason,
+  TicketTopic,
+} from '@api/types.gen';
 
 export const TICKET_TOPIC_LABELS: Record<TicketTopic, string> = {
   payment: 'Payment',
@@ -14,6 +20,13 @@ export const TICKET_KIND_LABELS: Record<TicketKind, string> = {
   user_report: 'User reported',
   code_after_cancellation: 'Code after cancellation',
   dispute: 'Dispute thread',
+  agent_message: 'Started by support',
+  suspension: 'Suspension',
+};
+
+export const REPORT_OUTCOME_LABELS: Record<NonNullable<ReportOutcome>, string> = {
+  action_taken: 'It broke our rules, and we acted',
+  no_breach: 'Nothing broke our rules',
 };
 
 const TICKET_REASON_LABELS: Record<NonNullable<TicketReason>, string> = {

@@ -1,8 +1,8 @@
+import { REPEAT_UNANSWERED_WRITE } from '@shared/unanswered-writes';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { HttpStatusCode, isAxiosError } from 'axios';
 
-import { REPEAT_UNANSWERED_WRITE } from '@shared/unanswered-writes';
-import { describeError } from '@/api/errors';
+import { describeError, isConflict } from '@/api/errors';
 import { useToast } from '@/components/ui/Toast';
 
 interface ActionOptions<Variables> {
@@ -10,6 +10,8 @@ interface ActionOptions<Variables> {
   mutationFn: (variables: Variables) => Promise<unknown>;
   successMessage: string;
   onSuccess?: () => void;
+  /** Replaces the toast for a request whose precondition no longer holds. */
+  onConflict?: () => void;
 }
 
 /** A write that confirms its success with a toast. The caller shows `error` beside its form. */
@@ -17,6 +19,7 @@ export function useAction<Variables = void>({
   mutationFn,
   successMessage,
   onSuccess,
+  onConflict,
 }: ActionOptions<Variables>): UseMutationResult<unknown, Error, Variables> {
   const showToast = useToast();
   return useMutation({
@@ -27,8 +30,10 @@ export function useAction<Variables = void>({
       onSuccess?.();
     },
     onError: (error) => {
-      // The refresh after a conflict usually removes the form, and its error with it.
-      if (isAxiosError(error) && error.status === HttpStatusCode.Conflict) {
+      if (onConflict && isConflict(error)) {
+        onConflict();
+      } else if (isAxiosError(error) && error.status === HttpStatusCode.Conflict) {
+        // The refresh after a 409 usually removes the form, and its error with it.
         showToast({ message: describeError(error), isError: true });
       }
     },

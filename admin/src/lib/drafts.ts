@@ -1,16 +1,20 @@
-/** Unsent text survives navigation, a reload and an expired session, until the tab closes. */
-export function readDraft(draftId: string): string {
-  return sessionStorage.getItem(draftId) ?? '';
+/** An unsent form survives navigation, a reload and an expired session, until the tab closes. */
+export function readDraft<Values extends object>(draftId: string): Partial<Values> {
+  return JSON.parse(sessionStorage.getItem(toKey(draftId)) ?? '{}');
 }
 
-export function saveDraft(draftId: string, text: string): void {
-  sessionStorage.setItem(draftId, text);
+export function saveDraft(draftId: string, values: object): void {
+  sessionStorage.setItem(toKey(draftId), JSON.stringify(values));
 }
 
 export function deleteDraft(draftId: string): void {
-  sessionStorage.removeItem(draftId);
+  sessionStorage.removeItem(toKey(draftId));
 }
 
 export function clearDrafts(): void {
   sessionStorage.clear();
+}
+
+function toKey(draftId: string): string {
+  return `draft:${draftId}`;
 }

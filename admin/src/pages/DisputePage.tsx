@@ -1,15 +1,20 @@
+import {
+  getAgentDisputeOptions,
+  listDisputeChatMessagesQueryKey,
+} from '@api/@tanstack/react-query.gen';
+import { listDisputeChatMessages } from '@api/sdk.gen';
+import type { AgentDispute, DisputeParty } from '@api/types.gen';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
-import { getAgentDisputeOptions } from '@api/@tanstack/react-query.gen';
-import type { AgentDispute, DisputeParty } from '@api/types.gen';
 import { DecisionCard } from '@/components/disputes/DecisionCard';
 import { DisputeStatusBadge } from '@/components/disputes/DisputeStatusBadge';
-import { PartiesChat } from '@/components/disputes/PartiesChat';
 import { Statement } from '@/components/disputes/Statement';
+import { useUnreadRoles } from '@/components/disputes/useUnreadRoles';
 import { DetailLayout, DetailSkeleton } from '@/components/layout/DetailLayout';
 import { PageHeader } from '@/components/layout/PageHeader';
+import { PartiesChat } from '@/components/messages/PartiesChat';
 import { EvidenceCard } from '@/components/parcels/EvidenceCard';
 import { HistoryTable } from '@/components/parcels/HistoryTable';
 import { MoneyCard } from '@/components/parcels/MoneyCard';
@@ -34,9 +39,11 @@ export function DisputePage(): ReactNode {
 
 function DisputeDetail({ dispute }: { dispute: AgentDispute }): ReactNode {
   const { parcel, sender, driver } = dispute;
+  const unreadRoles = useUnreadRoles(dispute);
   const threadTabs = (['sender', 'driver'] as const).map((role) => ({
     id: role,
     label: `Thread with ${role}`,
+    isUnread: unreadRoles.includes(role),
     content: <TicketThread ticketId={dispute[role].ticketId} user={dispute[role]} canReply />,
   }));
   return (
@@ -69,13 +76,24 @@ function DisputeDetail({ dispute }: { dispute: AgentDispute }): ReactNode {
         <TabsCard
           tabs={[
             { id: 'history', label: 'History', content: <HistoryTable events={dispute.history} /> },
-            { id: 'chat', label: 'Their chat', content: <PartiesChat dispute={dispute} /> },
+            { id: 'chat', label: 'Their chat', content: <DisputeChat dispute={dispute} /> },
             // An agent who is a party must not read the other's thread, and has their own in the app.
             ...(dispute.isCallerParty ? [] : threadTabs),
           ]}
         />
       </DetailLayout>
     </>
+  );
+}
+
+function DisputeChat({ dispute }: { dispute: AgentDispute }): ReactNode {
+  const path = { parcelId: dispute.parcelId };
+  return (
+    <PartiesChat
+      parties={dispute}
+      queryKey={listDisputeChatMessagesQueryKey({ path })}
+      fetchPage={(cursor) => listDisputeChatMessages({ path, query: { cursor } })}
+    />
   );
 }
 

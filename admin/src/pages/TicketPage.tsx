@@ -1,17 +1,17 @@
+import { getAgentTicketOptions } from '@api/@tanstack/react-query.gen';
+import type { AgentTicket } from '@api/types.gen';
 import { useQuery } from '@tanstack/react-query';
-import { Check } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
-import { getAgentTicketOptions } from '@api/@tanstack/react-query.gen';
-import { closeTicket } from '@api/sdk.gen';
-import type { AgentTicket } from '@api/types.gen';
 import { AuditTable } from '@/components/audit/AuditTable';
 import { DisputeLink } from '@/components/disputes/DisputeLink';
 import { DetailLayout, DetailSkeleton } from '@/components/layout/DetailLayout';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { ParcelCard } from '@/components/parcels/ParcelCard';
 import { AssignmentCard } from '@/components/tickets/AssignmentCard';
+import { CloseTicketAction } from '@/components/tickets/CloseTicketAction';
+import { ReportedChat } from '@/components/tickets/ReportedChat';
 import { TicketsTable } from '@/components/tickets/TicketsTable';
 import { TicketStatusBadge } from '@/components/tickets/TicketStatusBadge';
 import { TicketThread } from '@/components/tickets/TicketThread';
@@ -19,8 +19,7 @@ import { Card } from '@/components/ui/Card';
 import { DetailList } from '@/components/ui/DetailList';
 import { OwnCaseNotice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
-import { ReasonDialog } from '@/components/ui/ReasonDialog';
-import { TabsCard } from '@/components/ui/TabsCard';
+import { type Tab, TabsCard } from '@/components/ui/TabsCard';
 import { ContactDetails } from '@/components/users/ContactDetails';
 import { UserSummary } from '@/components/users/UserSummary';
 import { getTicketTitle } from '@/constants/tickets';
@@ -42,7 +41,7 @@ export function TicketPage(): ReactNode {
             badges={<TicketStatusBadge ticket={ticket} />}
             actions={
               !ticket.isCallerParty &&
-              ticket.status !== 'closed' && <CloseAction ticketId={ticketId} />
+              ticket.status !== 'closed' && <CloseTicketAction ticket={ticket} />
             }
           />
           {ticket.isCallerParty && <OwnCaseNotice />}
@@ -60,6 +59,7 @@ export function TicketPage(): ReactNode {
                     />
                   ),
                 },
+                ...listChatTabs(ticket),
                 {
                   id: 'tickets',
                   label: 'All their tickets',
@@ -79,17 +79,10 @@ export function TicketPage(): ReactNode {
   );
 }
 
-function CloseAction({ ticketId }: { ticketId: string }): ReactNode {
-  return (
-    <ReasonDialog
-      label="Close ticket"
-      icon={Check}
-      title="Close this ticket?"
-      consequence="It leaves the queue, and opens again if the user writes back."
-      successMessage="Ticket closed"
-      onConfirm={(body) => closeTicket({ path: { ticketId }, body })}
-    />
-  );
+function listChatTabs(ticket: AgentTicket): Tab[] {
+  return ticket.reportedChat
+    ? [{ id: 'chat', label: 'Reported chat', content: <ReportedChat ticket={ticket} /> }]
+    : [];
 }
 
 function TicketCards({ ticket }: { ticket: AgentTicket }): ReactNode {

@@ -1,8 +1,8 @@
+import { getAgentUserOptions } from '@api/@tanstack/react-query.gen';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
-import { getAgentUserOptions } from '@api/@tanstack/react-query.gen';
 import { AuditTable } from '@/components/audit/AuditTable';
 import { DisputesTable } from '@/components/disputes/DisputesTable';
 import { DetailLayout, DetailSkeleton } from '@/components/layout/DetailLayout';
@@ -11,11 +11,13 @@ import { PageHeader } from '@/components/layout/PageHeader';
 import { ParcelsTable } from '@/components/parcels/ParcelsTable';
 import { RefusedOperationsTable } from '@/components/payments/RefusedOperationsTable';
 import { TicketsTable } from '@/components/tickets/TicketsTable';
+import { OwnCaseNotice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { TabsCard } from '@/components/ui/TabsCard';
 import { AccountCards } from '@/components/users/AccountCards';
 import { SuspensionAction } from '@/components/users/SuspensionAction';
 import { UserBadges } from '@/components/users/UserBadges';
+import { WriteToUserAction } from '@/components/users/WriteToUserAction';
 import { formatUserName } from '@/lib/format';
 
 export function UserPage(): ReactNode {
@@ -34,8 +36,17 @@ export function UserPage(): ReactNode {
               itemLabel: user.email ?? formatUserName(user),
             }}
             badges={<UserBadges user={user} />}
-            actions={user.id !== agent.id && !user.isDeleted && <SuspensionAction user={user} />}
+            actions={
+              user.id !== agent.id &&
+              !user.isDeleted && (
+                <>
+                  <WriteToUserAction user={user} />
+                  {!user.isCallerParty && <SuspensionAction user={user} />}
+                </>
+              )
+            }
           />
+          {user.isCallerParty && <OwnCaseNotice />}
           <DetailLayout aside={<AccountCards user={user} />}>
             <TabsCard
               tabs={[

@@ -1,14 +1,16 @@
+import { getDisputeOptions } from '@api/@tanstack/react-query.gen';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getDisputeOptions } from '@api/@tanstack/react-query.gen';
 import { useTranslation } from '@/hooks/useTranslation';
+
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Notice } from '../Notice';
 import { Spinner } from '../Spinner';
+import { AddClaimButton } from './AddClaimButton';
 import { DisputeDecision } from './DisputeDecision';
 import { ReportedProblem } from './ReportedProblem';
 
@@ -41,7 +43,7 @@ export function DisputeCard({ parcelId }: { parcelId: string }): ReactNode {
     <Card gap="lg">
       {settlement ? (
         <>
-          <DisputeDecision settlement={settlement} viewerRole={viewerRole}>
+          <DisputeDecision dispute={dispute} settlement={settlement}>
             <Notice tone="neutral" icon="message-square" message={settlement.reason} />
           </DisputeDecision>
           <Divider />
@@ -55,6 +57,7 @@ export function DisputeCard({ parcelId }: { parcelId: string }): ReactNode {
         />
       )}
       <ReportedProblem dispute={dispute} />
+      {dispute.claimableCents > 0 && <AddClaimButton dispute={dispute} />}
       <Button
         variant="subtle"
         icon="life-buoy"

@@ -1,9 +1,10 @@
+import type { Dispute, Settlement } from '@api/types.gen';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import type { Dispute, Settlement } from '@api/types.gen';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { TextKey } from '@/i18n/translate';
+
 import { AmountRow } from '../AmountRow';
 import { AppText } from '../AppText';
 import { IconDisc } from '../IconDisc';
@@ -25,17 +26,17 @@ const AMOUNTS_BY_ROLE: Record<Dispute['viewerRole'], { name: AmountName; labelKe
 
 interface DisputeDecisionProps extends PropsWithChildren {
   settlement: Settlement;
-  viewerRole: Dispute['viewerRole'];
+  dispute: Dispute;
 }
 
 /** The outcome and its amounts, as one party sees them. `children` go between the two. */
 export function DisputeDecision({
   settlement,
-  viewerRole,
+  dispute: { viewerRole, claimCents },
   children,
 }: DisputeDecisionProps): ReactNode {
   const t = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatEuros } = useFormatters();
   return (
     <Column gap="md">
       <Row gap="md">
@@ -50,6 +51,16 @@ export function DisputeDecision({
         </Column>
       </Row>
       {children}
+      {settlement.coverClaimCents < claimCents && (
+        <AppText variant="small">
+          {t(
+            settlement.coverClaimCents > 0
+              ? 'support.dispute.claimReduced'
+              : 'support.dispute.claimRefused',
+            { amount: formatEuros(claimCents) },
+          )}
+        </AppText>
+      )}
       <Column gap="sm">
         {AMOUNTS_BY_ROLE[viewerRole]
           .filter(({ name }) => settlement[name] > 0)

@@ -1,24 +1,29 @@
-import type { ReactNode } from 'react';
-
 import { ReportReasonSchema } from '@api/schemas.gen';
 import { reportListing, reportUser } from '@api/sdk.gen';
 import type { ReportForm } from '@api/types.gen';
+import type { ReactNode } from 'react';
+
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useClientId } from '@/hooks/useClientId';
 import { useTranslation } from '@/hooks/useTranslation';
+
 import { ReasonSheet } from './ReasonSheet';
 
 const USER_REASONS = ReportReasonSchema.enum.filter((reason) => reason !== 'prohibited_item');
 
 interface ReportSheetProps {
   subject: { parcelId: string } | { userId: string };
+  /** The chat from which the report is made. Agents can read it. */
+  conversationId?: string;
   onClose: () => void;
 }
 
-export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
+export function ReportSheet({ subject, conversationId, onClose }: ReportSheetProps): ReactNode {
   const t = useTranslation();
   const showToast = useToast();
   const isListing = 'parcelId' in subject;
+  const { getClientId } = useClientId();
   const reportMutation = useApiMutation({
     changes: ['ticket'],
     mutationFn: (body: ReportForm) =>
@@ -39,7 +44,9 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps): ReactNode {
       reasons={isListing ? ReportReasonSchema.enum : USER_REASONS}
       submitLabel={t('support.report.send')}
       isBusy={reportMutation.isPending}
-      onSubmit={reportMutation.mutate}
+      onSubmit={(form) =>
+        reportMutation.mutate({ ...form, conversationId, clientId: getClientId(form) })
+      }
       onClose={onClose}
     />
   );

@@ -1,20 +1,27 @@
+import type { PublicUser } from '@api/types.gen';
 import { type ReactNode, useState } from 'react';
 
-import type { PublicUser } from '@api/types.gen';
 import { useBlockUser } from '@/hooks/useBlockUser';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnblockUser } from '@/hooks/useUnblockUser';
+
 import { ActionMenu, type MenuAction } from '../ActionMenu';
 import { ReportSheet } from '../support/ReportSheet';
 
 interface UserMenuProps {
   user: PublicUser;
   isBlocked: boolean;
+  conversationId?: string;
   /** Listed before "Report" and "Block". */
   leadingActions?: MenuAction[];
 }
 
-export function UserMenu({ user, isBlocked, leadingActions = [] }: UserMenuProps): ReactNode {
+export function UserMenu({
+  user,
+  isBlocked,
+  conversationId,
+  leadingActions = [],
+}: UserMenuProps): ReactNode {
   const t = useTranslation();
   const blockUser = useBlockUser(user);
   const unblockMutation = useUnblockUser(user);
@@ -41,7 +48,11 @@ export function UserMenu({ user, isBlocked, leadingActions = [] }: UserMenuProps
         ]}
       />
       {isReportOpen && (
-        <ReportSheet subject={{ userId: user.id }} onClose={() => setIsReportOpen(false)} />
+        <ReportSheet
+          subject={{ userId: user.id }}
+          conversationId={conversationId}
+          onClose={() => setIsReportOpen(false)}
+        />
       )}
     </>
   );

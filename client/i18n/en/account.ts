@@ -16,6 +16,7 @@ export const account = {
     deleteAccount: 'Delete account',
   },
   suspension: {
+    contest: 'See why, or contest it',
     title: 'Your account is suspended.',
     message:
       "You can finish deliveries under way, but you can't post, make offers or start a chat.",

@@ -22,6 +22,8 @@ export const support = {
     listing_report: 'Reported listing',
     user_report: 'Reported user',
     code_after_cancellation: 'Code after a cancellation',
+    agent_message: 'Message from support',
+    suspension: 'Account suspension',
     dispute: 'Delivery problem',
   },
   reasons: {
@@ -59,6 +61,13 @@ export const support = {
     waiting: "A person will answer here, and we'll notify you.",
     closedTitle: 'This request is closed.',
     closed: 'Reply to reopen it.',
+    reportOutcomes: {
+      action_taken: 'This broke our rules, and we have acted on it.',
+      no_breach: 'We found nothing that breaks our rules.',
+    },
+    contestTitle: 'Do you disagree?',
+    contest: 'Reply here, and a person will review the suspension.',
+    reopenReport: 'Reply if there is more to tell us.',
     yourSideTitle: 'Tell us what happened.',
     yourSide: 'Photos help. Only our team reads this thread.',
     lateCode:
@@ -79,7 +88,7 @@ export const support = {
   report: {
     listingTitle: 'Report this parcel',
     userTitle: 'Report this user',
-    subtitle: "They won't know that it came from you.",
+    subtitle: "They won't know that it came from you. Our team can read your chat with them.",
     send: 'Send report',
     sentTitle: 'Thanks for telling us',
     sent: 'Our team will look into it.',
@@ -124,6 +133,11 @@ export const support = {
       other: 'Another problem',
     },
     claimed: 'Amount claimed',
+    addClaim: 'Claim on your cover',
+    sendClaim: 'Send my claim',
+    claimSent: 'Claim sent',
+    claimRefused: 'Your claim for %{amount} was refused.',
+    claimReduced: 'Your claim for %{amount} was accepted in part.',
     decidedOn: 'Our decision · %{date}',
     outcomes: {
       sender: { pay: 'The driver is paid', split: 'Partly refunded', refund: 'Fully refunded' },

@@ -18,6 +18,7 @@ export const account: typeof english = {
     deleteAccount: 'Supprimer le compte',
   },
   suspension: {
+    contest: 'Voir le motif ou contester',
     title: 'Votre compte est suspendu.',
     message:
       'Vous pouvez terminer vos livraisons en cours, mais pas publier, faire une offre ni démarrer une conversation.',

@@ -24,6 +24,8 @@ export const support: typeof english = {
     listing_report: 'Annonce signalée',
     user_report: 'Membre signalé',
     code_after_cancellation: 'Code après annulation',
+    agent_message: 'Message de l’assistance',
+    suspension: 'Suspension du compte',
     dispute: 'Problème de livraison',
   },
   reasons: {
@@ -62,6 +64,13 @@ export const support: typeof english = {
     waiting: 'Une personne vous répondra ici et nous vous préviendrons.',
     closedTitle: 'Cette demande est fermée.',
     closed: 'Répondez pour la rouvrir.',
+    reportOutcomes: {
+      action_taken: 'Cela enfreignait nos règles : nous avons pris des mesures.',
+      no_breach: 'Nous n’avons rien trouvé de contraire à nos règles.',
+    },
+    contestTitle: 'Vous n’êtes pas d’accord ?',
+    contest: 'Répondez ici : une personne réexaminera la suspension.',
+    reopenReport: 'Répondez si vous avez autre chose à nous dire.',
     yourSideTitle: 'Donnez-nous votre version.',
     yourSide: 'Les photos nous aident. Seule notre équipe lit cet échange.',
     lateCode:
@@ -84,7 +93,8 @@ export const support: typeof english = {
   report: {
     listingTitle: 'Signaler cette annonce',
     userTitle: 'Signaler ce membre',
-    subtitle: 'La personne ne saura pas que cela vient de vous.',
+    subtitle:
+      'La personne ne saura pas que cela vient de vous. Notre équipe pourra lire votre conversation.',
     send: 'Signaler',
     sentTitle: 'Merci de votre signalement',
     sent: 'Notre équipe va l’examiner.',
@@ -129,6 +139,11 @@ export const support: typeof english = {
       other: 'Un autre problème',
     },
     claimed: 'Montant demandé',
+    addClaim: 'Faire jouer ma garantie',
+    sendClaim: 'Envoyer ma demande',
+    claimSent: 'Demande envoyée',
+    claimRefused: 'Votre demande de %{amount} a été refusée.',
+    claimReduced: 'Votre demande de %{amount} a été acceptée en partie.',
     decidedOn: 'Notre décision · %{date}',
     outcomes: {
       sender: {

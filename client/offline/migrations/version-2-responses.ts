@@ -58,6 +58,7 @@ export function upgradeDelivery(delivery: V1.Delivery): Api.Delivery {
   return {
     ...delivery,
     offer: upgradeOffer(delivery.offer),
+    earningCents: delivery.offer.priceCents,
     schedule: { ...DAY_ONLY_SCHEDULE, pickupDate: delivery.offer.pickupDate },
     hasProposalToAnswer: false,
     parcel: upgradeParcelSummary(delivery.parcel),

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ListCard, ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ProfileCard } from '@/components/user/ProfileCard';
@@ -15,6 +14,7 @@ import { useAnsweredTickets } from '@/hooks/useAnsweredTickets';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 
+import { SuspensionNotice } from './SuspensionNotice';
 import { useSignOut } from './useSignOut';
 
 export function AccountScreen(): ReactNode {
@@ -27,18 +27,7 @@ export function AccountScreen(): ReactNode {
   return (
     <Screen>
       <ScreenBody onRefresh={() => queryClient.invalidateQueries()}>
-        {account.isSuspended && (
-          <Notice
-            tone="error"
-            icon="alert-octagon"
-            title={t('account.suspension.title')}
-            message={t('account.suspension.message')}
-            action={{
-              label: t('common.contactSupport'),
-              onPress: () => navigation.navigate('NewTicket'),
-            }}
-          />
-        )}
+        {account.isSuspended && <SuspensionNotice />}
         <ProfileCard user={account} />
         <ListCard>
           <WalletRow />

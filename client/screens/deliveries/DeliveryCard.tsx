@@ -1,10 +1,11 @@
+import type { Delivery } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
-import type { Delivery } from '@api/types.gen';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenParcel } from '@/hooks/useOpenParcel';
 import { useTranslation } from '@/hooks/useTranslation';
+
 import { APPEARANCES_BY_STEP } from './delivery-rows';
 import type { DeliveryStep } from './delivery-step';
 
@@ -14,7 +15,7 @@ interface DeliveryCardProps {
 }
 
 export function DeliveryCard({
-  delivery: { offer, parcel, schedule, isBooked },
+  delivery: { earningCents, parcel, schedule, isBooked },
   step,
 }: DeliveryCardProps): ReactNode {
   const t = useTranslation();
@@ -25,7 +26,7 @@ export function DeliveryCard({
   return (
     <ParcelCard
       parcel={parcel}
-      priceCents={offer.priceCents}
+      priceCents={earningCents}
       detail={`${formatRelativeDay(nextDate)} · ${formatQuantity(parcel.weightKg, 'kg')}`}
       badge={{ tone, icon, label: t(`deliveries.steps.${step}`) }}
       onPress={() => openParcel(parcel.id, isBooked ? 'driver' : 'visitor')}

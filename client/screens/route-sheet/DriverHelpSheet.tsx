@@ -1,11 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-
 import { HelpReasonSchema } from '@api/schemas.gen';
 import { requestDriverHelp } from '@api/sdk.gen';
 import type { HelpRequestForm } from '@api/types.gen';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
 import { ReasonSheet } from '@/components/support/ReasonSheet';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useClientId } from '@/hooks/useClientId';
 import { useTranslation } from '@/hooks/useTranslation';
 
 interface DriverHelpSheetProps {
@@ -16,6 +17,7 @@ interface DriverHelpSheetProps {
 export function DriverHelpSheet({ parcelId, onClose }: DriverHelpSheetProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
+  const { getClientId } = useClientId();
   const requestHelpMutation = useApiMutation({
     changes: ['ticket'],
     mutationFn: (body: HelpRequestForm) => requestDriverHelp({ path: { parcelId }, body }),
@@ -32,7 +34,7 @@ export function DriverHelpSheet({ parcelId, onClose }: DriverHelpSheetProps): Re
       getAdvice={(reason) => t(`support.driverHelp.advice.${reason}`)}
       submitLabel={t('support.driverHelp.send')}
       isBusy={requestHelpMutation.isPending}
-      onSubmit={requestHelpMutation.mutate}
+      onSubmit={(form) => requestHelpMutation.mutate({ ...form, clientId: getClientId(form) })}
       onClose={onClose}
     />
   );

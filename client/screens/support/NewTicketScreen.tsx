@@ -1,11 +1,11 @@
+import { TicketFormSchema, TicketTopicSchema } from '@api/schemas.gen';
+import { createTicket } from '@api/sdk.gen';
+import type { TicketForm } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { TicketFormSchema, TicketTopicSchema } from '@api/schemas.gen';
-import { createTicket } from '@api/sdk.gen';
-import type { TicketForm } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
@@ -14,15 +14,16 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/constants/routes';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useClientId } from '@/hooks/useClientId';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+
 import { DisputeShortcut } from './DisputeShortcut';
 import { OptionsField } from './OptionsField';
 import { ParcelField } from './ParcelField';
 import { TOPIC_ICONS } from './ticket-icons';
-import { useClientId } from './useClientId';
 
 export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>): ReactNode {
   const t = useTranslation();

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { type FieldErrors, useFormState } from 'react-hook-form';
-
 import { ProblemFormSchema } from '@api/schemas.gen';
 import { reportProblem } from '@api/sdk.gen';
 import type { DisputeReason, DisputeTerms, ProblemForm } from '@api/types.gen';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
+import { type FieldErrors, useFormState } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
 import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
@@ -21,6 +22,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+
 import { OptionsField } from './OptionsField';
 import { useProblemForm } from './useProblemForm';
 
@@ -41,6 +43,7 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
   const navigation = useNavigation<ScreenProps<'ReportProblem'>['navigation']>();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const photos = usePhotoUploads('claim');
   const form = useProblemForm(terms);
   const { control } = form;
@@ -77,21 +80,24 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
     }
   }
 
-  /** A radio group takes no focus, so its error can be scrolled out of sight. */
-  function warnOfMissingReason(errors: FieldErrors): void {
+  /** Focus reveals neither a radio group's error nor the one under the last field. */
+  function revealFirstError(errors: FieldErrors): void {
     if (errors.reason) {
       showToast({ tone: 'warning', title: t('support.problem.reasonMissing') });
+    } else if (!errors.description) {
+      scrollViewRef.current?.scrollToEnd();
     }
   }
 
   return (
     <ScreenBody
       gap="xl"
+      scrollViewRef={scrollViewRef}
       footer={
         <Button
           label={t('support.problem.send')}
           isBusy={reportMutation.isPending}
-          onPress={form.handleSubmit(submitReport, warnOfMissingReason)}
+          onPress={form.handleSubmit(submitReport, revealFirstError)}
         />
       }
     >

@@ -1,9 +1,10 @@
+import type { Dispute, Ticket } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
-import type { Dispute, Ticket } from '@api/types.gen';
 import { Card } from '@/components/Card';
 import { FactRow } from '@/components/FactRow';
 import { Notice } from '@/components/Notice';
+import { AddClaimButton } from '@/components/support/AddClaimButton';
 import { TICKET_REASON_ICONS } from '@/components/support/ReasonSheet';
 import { ReportedProblem } from '@/components/support/ReportedProblem';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -19,9 +20,12 @@ export function TicketOrigin({ ticket, dispute }: TicketOriginProps): ReactNode 
   const t = useTranslation();
   const { formatDateTime } = useFormatters();
   if (dispute) {
+    // Every other thread starts with the description as its first message.
+    const isOtherPartysReport = dispute.openerRole === 'sender' && dispute.viewerRole === 'driver';
     return (
       <Card>
-        <ReportedProblem dispute={dispute} hasDescription={dispute.description !== ticket.body} />
+        <ReportedProblem dispute={dispute} hasDescription={isOtherPartysReport} />
+        {dispute.claimableCents > 0 && <AddClaimButton dispute={dispute} />}
       </Card>
     );
   }

@@ -1,14 +1,32 @@
+import type { Ticket } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
-import type { Ticket } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** Says what happens next. An answered ticket needs nothing: the answer says it. */
+/** Says what happens next. An ordinary answer says that itself. */
 export function TicketStatusNotice({ ticket }: { ticket: Ticket }): ReactNode {
   const t = useTranslation();
   if (ticket.status === 'answered') {
-    return null;
+    return (
+      ticket.kind === 'suspension' && (
+        <Notice
+          icon="edit-3"
+          title={t('support.thread.contestTitle')}
+          message={t('support.thread.contest')}
+        />
+      )
+    );
+  }
+  if (ticket.status === 'closed' && ticket.reportOutcome) {
+    return (
+      <Notice
+        tone={ticket.reportOutcome === 'action_taken' ? 'success' : 'neutral'}
+        icon="shield"
+        title={t(`support.thread.reportOutcomes.${ticket.reportOutcome}`)}
+        message={t('support.thread.reopenReport')}
+      />
+    );
   }
   if (ticket.status === 'closed') {
     return (

@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-
 import { getDisputeOptions } from '@api/@tanstack/react-query.gen';
 import { TicketReplyFormSchema } from '@api/schemas.gen';
 import { replyToTicket } from '@api/sdk.gen';
 import type { Ticket, TicketMessage } from '@api/types.gen';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { uploadPhotoFile } from '@/api/photo-upload';
 import { Card } from '@/components/Card';
 import { MessageBubble } from '@/components/chat/MessageBubble';
@@ -16,10 +16,11 @@ import { Column } from '@/components/Stack';
 import { DisputeDecision } from '@/components/support/DisputeDecision';
 import { SPACING } from '@/constants/layout';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useClientId } from '@/hooks/useClientId';
 import { useTranslation } from '@/hooks/useTranslation';
+
 import { TicketOrigin } from './TicketOrigin';
 import { TicketStatusNotice } from './TicketStatusNotice';
-import { useClientId } from './useClientId';
 import { useTicketReadMark } from './useTicketReadMark';
 
 interface TicketThreadProps {
@@ -37,10 +38,6 @@ export function TicketThread({ ticket, messages, onLoadOlder }: TicketThreadProp
     ...getDisputeOptions({ path: { parcelId: disputedParcelId ?? '' } }),
     enabled: disputedParcelId !== undefined,
   });
-  // A settlement posts its reason as a message; its amounts are shown under that message.
-  const decisionMessage = messages.find(
-    ({ isFromAgent, body }) => isFromAgent && body === dispute?.settlement?.reason,
-  );
 
   const { getClientId, resetClientId } = useClientId();
   const replyMutation = useApiMutation({
@@ -68,9 +65,9 @@ export function TicketThread({ ticket, messages, onLoadOlder }: TicketThreadProp
           photoId={photoId}
           sentAt={sentAt}
         />
-        {message === decisionMessage && dispute?.settlement && (
+        {message.kind === 'dispute_decision' && dispute?.settlement && (
           <Card>
-            <DisputeDecision settlement={dispute.settlement} viewerRole={dispute.viewerRole} />
+            <DisputeDecision dispute={dispute} settlement={dispute.settlement} />
           </Card>
         )}
         {isNewest && <TicketStatusNotice ticket={ticket} />}

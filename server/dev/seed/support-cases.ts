@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DisputesService } from '../../src/modules/disputes/disputes.service.js';
+import { DisputeOpeningService } from '../../src/modules/disputes/dispute-opening.service.js';
 import { TicketCreationService } from '../../src/modules/tickets/ticket-creation.service.js';
 import type { SeedUsers } from './seed-users.js';
 import { pickCyclically, type Seeder } from './seeder.js';
@@ -29,7 +29,7 @@ export async function seedSupportCases(
   });
   await seeder.carryParcel(driver, parcel, 'delivered');
   seeder.advanceMinutes(31);
-  await app.get(DisputesService).reportProblem(sender.id, parcel.id, {
+  await app.get(DisputeOpeningService).reportProblem(sender.id, parcel.id, {
     reason: 'damaged',
     description: 'The left armrest is torn. It was intact when the chair was loaded.',
     photoIds: [await seeder.uploadPhoto(sender.id, 'claim', parcel.title)],

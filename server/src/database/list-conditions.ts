@@ -1,4 +1,4 @@
-import { asc, type Column, desc, eq, gt, ilike, lt, or, type SQL } from 'drizzle-orm';
+import { asc, type Column, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { textSchema } from '../common/field-schemas.js';
@@ -32,12 +32,4 @@ export function matchesFilter<FilteredColumn extends Column>(
   value: FilteredColumn['_']['data'] | undefined,
 ): SQL | undefined {
   return value === undefined ? undefined : eq(column, value);
-}
-
-/** Whether one of `columns` contains `text`, ignoring case. `%` and `_` are plain characters. */
-export function containsText(columns: Column[], text: string): SQL | undefined {
-  // One or two letters match only at the start, where a trigram index can still find them.
-  const prefix = /^[\p{Letter}\d]{1,2}$/u.test(text) ? '' : '%';
-  const pattern = `${prefix}${text.replace(/[\\%_]/g, '\\$&')}%`;
-  return or(...columns.map((column) => ilike(column, pattern)));
 }

@@ -159,6 +159,7 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   reportUser: ['accounts', 401, 200, 409, 200, 200],
   getDisputeTerms: ['delivered', 401, 403, 200, 403, 403],
   reportProblem: ['delivered', 401, 403, 200, 403, 403],
+  addClaim: ['disputedWithoutClaim', 401, 403, 200, 403, 403],
   getDispute: ['disputed', 401, 404, 200, 200, 404],
 
   // Back office
@@ -171,6 +172,8 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   listAgentTickets: ['ticket', 401, 403, 403, 403, 200],
   getAgentTicket: ['ticket', 401, 403, 403, 403, 200],
   listAgentTicketMessages: ['ticket', 401, 403, 403, 403, 200],
+  listReportedChatMessages: ['report', 401, 403, 403, 403, 200],
+  startTicket: ['accounts', 401, 403, 403, 403, 200],
   answerTicket: ['ticket', 401, 403, 403, 403, 204],
   assignTicket: ['ticket', 401, 403, 403, 403, 204],
   closeTicket: ['ticket', 401, 403, 403, 403, 204],

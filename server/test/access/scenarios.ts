@@ -154,6 +154,11 @@ export const SCENARIO_FACTORIES = {
     await reportProblem(scenario).expect(200);
     return scenario;
   },
+  disputedWithoutClaim: async () => {
+    const scenario = await createDelivered();
+    await reportProblem(scenario, { claimCents: 0 }).expect(200);
+    return scenario;
+  },
   /** The gateway has refused the refund. */
   cancelled: async () => {
     const scenario = await createBooked();
@@ -187,6 +192,12 @@ export const SCENARIO_FACTORIES = {
   ticket: async () => {
     const scenario = await createAccounts();
     return { ...scenario, ...(await createTicket({}, scenario.sender)) };
+  },
+  report: async () => {
+    const scenario = await createOffered();
+    const path = `/users/${scenario.driver.id}/reports`;
+    const { body } = await scenario.sender.post(path, { reason: 'abuse' }).expect(200);
+    return { ...scenario, ticketId: body.id };
   },
   suspended: async () => {
     const scenario = await createAccounts();

@@ -145,7 +145,9 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   reportListing: buildReportInput,
   reportUser: buildReportInput,
   reportProblem: () => ({ body: { reason: 'damaged', description: SPECIAL_TEXT } }),
+  addClaim: () => ({ body: { claimCents: 5000 } }),
 
+  startTicket: ({ userId }) => ({ body: { userId, topic: 'other', body: SPECIAL_TEXT } }),
   answerTicket: buildMessageInput,
   closeTicket: buildReasonInput,
   previewSettlement: () => ({ query: { outcome: 'split', refundCents: 1000 } }),

@@ -94,7 +94,8 @@ describe("a sender's report", () => {
     ['completed', createCompletedParcel],
     ['already disputed', createDisputedParcel],
   ])('is refused for a parcel that is %s', async (_, createParcel) => {
-    expect((await reportProblem(await createParcel())).body.code).toBe('action_not_allowed');
+    const { body } = await reportProblem(await createParcel(), { description: 'A leg is broken.' });
+    expect(body.code).toBe('action_not_allowed');
   });
 
   it('is refused from the driver', async () => {

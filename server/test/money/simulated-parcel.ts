@@ -6,7 +6,7 @@ import { ParcelActionsService } from '../../src/modules/back-office/parcel-actio
 import { CancellationService } from '../../src/modules/cancellation/cancellation.service.js';
 import { CheckoutService } from '../../src/modules/checkout/checkout.service.js';
 import { CompletionService } from '../../src/modules/completion/completion.service.js';
-import { DisputesService } from '../../src/modules/disputes/disputes.service.js';
+import { DisputeOpeningService } from '../../src/modules/disputes/dispute-opening.service.js';
 import { SettlementsService } from '../../src/modules/disputes/settlements.service.js';
 import { HandoverService } from '../../src/modules/handover/handover.service.js';
 import { OffersRepository } from '../../src/modules/offers/offers.repository.js';
@@ -116,7 +116,9 @@ export class SimulatedParcel {
   async cancelParcel(role: keyof Actors) {
     const callerId = this.getCallerId(role);
     if (role === 'agent') {
-      await server.app.get(ParcelActionsService).cancelParcel(callerId, this.id, REASON);
+      await server.app
+        .get(ParcelActionsService)
+        .cancelParcel(callerId, this.id, { reason: REASON });
       return;
     }
     const cancellation = server.app.get(CancellationService);
@@ -126,7 +128,7 @@ export class SimulatedParcel {
   }
 
   async openDispute(role: 'sender' | 'agent') {
-    const disputes = server.app.get(DisputesService);
+    const disputes = server.app.get(DisputeOpeningService);
     const callerId = this.getCallerId(role);
     if (role === 'agent') {
       await disputes.openAsAgent(callerId, this.id, { disputeReason: 'other', reason: REASON });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { server } from '../support/test-server.js';
 import { createClient } from '../support/users.js';
@@ -6,6 +6,14 @@ import responses from './release-1.0/responses.json' with { type: 'json' };
 import { getRecordedUser, manifest, useUpgradedServer } from './upgraded-server.js';
 
 useUpgradedServer();
+
+// The upgrade's one step for an agent: enrolling an authenticator app, on their old session.
+beforeAll(async () => {
+  const agent = getRecordedUser('agent');
+  const { enrolment } = (await agent.get('/agent/second-factor').expect(200)).body;
+  const { text: code } = await agent.get(`/dev/authenticator-code?key=${enrolment.key}`);
+  await agent.post('/agent/second-factor/verify', { code }).expect(204);
+});
 
 /** Fields that today's rules and gazetteer compute, so their values may differ from those of 1.0. */
 const COMPUTED_FIELDS = new Set([
@@ -52,6 +60,13 @@ it.each([
 ])('shows its code on the %s tracking link', async (_stopName, path, code) => {
   const { text } = await createClient().get(path).expect(200);
   expect(text.replace(/<[^>]*>/g, '')).toContain(code);
+});
+
+it('marks the decision in both threads of a settled dispute', async () => {
+  const { rowCount } = await server.database.pool.query(
+    `select distinct ticket_id from ticket_messages where kind = 'dispute_decision'`,
+  );
+  expect(rowCount).toBe(2);
 });
 
 it('still finds an imported street', async () => {

@@ -1,6 +1,6 @@
+import { suspendUser } from '@api/sdk.gen';
 import { expect } from '@playwright/test';
 
-import { suspendUser } from '@api/sdk.gen';
 import {
   createCompletedParcel,
   createEmail,
@@ -14,7 +14,7 @@ import { createReviewedParcel, setPayoutAccount } from '../../support/wallets';
 import { captureWithText, openAccountTab, pressRow } from '../support/account';
 import { test } from '../support/preview';
 
-test('profile setup @main', async ({ app, page }) => {
+test('profile setup @main', async ({ app }) => {
   await app.openApp(await signInUser(createEmail()));
   await captureWithText(app, 'account.setup.vehicle', 'profile-setup');
 
@@ -72,6 +72,9 @@ test('suspended account', async ({ app }) => {
   });
   await openAccountTab(app, user);
   await captureWithText(app, 'account.suspension.title', 'account-suspended');
+
+  await pressRow(app, 'account.suspension.contest');
+  await captureWithText(app, 'support.thread.contestTitle', 'account-suspension-thread');
 });
 
 test('deletion allowed', async ({ app }) => {

@@ -1,6 +1,6 @@
 import * as api from '@api/sdk.gen';
 
-import { createBookedParcel, createUser, readSignInCode } from '../../support/api';
+import { createBookedParcel, createUser, readSignInCode, uploadPhoto } from '../../support/api';
 import { openConversation, sendMessage } from '../../support/chat';
 import {
   answerTicket,
@@ -97,6 +97,56 @@ test('back office ticket', async ({ office }) => {
   await office.runAction('Close ticket', 'Answered by phone.');
   await office.selectTab('Agent actions');
   await office.captureScreen('ticket-closed');
+});
+
+test('back office moderation: unread thread and refused claim', async ({ office, page }) => {
+  const { driver, parcelId, path } = await createDisputedParcel();
+  const { ticketId } = (await api.getDispute({ client: driver.client, path })).data;
+  await api.replyToTicket({
+    client: driver.client,
+    path: { ticketId },
+    body: { body: 'It was already torn.', photoId: await uploadPhoto(driver, 'claim') },
+  });
+  await office.openPage(`disputes/${parcelId}`);
+  await office.fillDecision('Pay the driver', {});
+  await page.getByRole('tab', { name: 'unread' }).waitFor();
+  await office.captureScreen('dispute-unread');
+
+  await office.selectTab('Thread with driver');
+  await page.getByText('It was already torn.').waitFor();
+  await office.pressButton('Settle dispute');
+  await page.getByText('is refused').waitFor();
+  await office.captureScreen('dispute-claim-refused');
+});
+
+test('back office moderation: report', async ({ office, page }) => {
+  const parcel = await createBookedParcel();
+  const conversationId = await openConversation(parcel);
+  await sendMessage(parcel.driver, conversationId, 'Cancel this and pay me 50 € in cash instead.');
+  const { data: ticket } = await api.reportUser({
+    client: parcel.sender.client,
+    path: { userId: parcel.driver.id },
+    body: { reason: 'outside_payment', body: 'He asks for cash.', conversationId },
+  });
+  await office.openPage(`tickets/${ticket.id}`);
+  await office.typeText('Reply to', 'Thank you, we are looking into it.');
+  await answerTicket(await createAgent(), ticket.id, 'Please keep the booking: we will call him.');
+  await office.pressButton('Send reply');
+  await page.getByText('we will call him').waitFor();
+  await office.captureScreen('ticket-conflict');
+
+  await office.selectTab('Reported chat');
+  await office.captureScreen('ticket-reported-chat');
+
+  await office.pressButton('Close ticket');
+  await office.captureScreen('ticket-report-outcome');
+
+  await page.goto(`users/${parcel.driver.id}`);
+  await office.pressButton('Write to user');
+  await office.typeText('Message', 'Payments must go through Hayon.');
+  await office.captureScreen('user-message');
+  await office.pressButton('Send message');
+  await page.getByRole('heading', { name: 'Started by support' }).waitFor();
 });
 
 test('back office parcel', async ({ office, page }) => {

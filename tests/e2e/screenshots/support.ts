@@ -1,6 +1,6 @@
+import { closeTicket, reportListing } from '@api/sdk.gen';
 import { expect } from '@playwright/test';
 
-import { closeTicket } from '@api/sdk.gen';
 import {
   createBookedParcel,
   createDeliveredParcel,
@@ -11,6 +11,7 @@ import {
   answerTicket,
   createAgent,
   createDisputedParcel,
+  createLostParcel,
   createTicket,
   DECISION_REASON,
   settleWithSplit,
@@ -92,7 +93,7 @@ test('report a problem @main', async ({ app }) => {
   await expect(app.page.getByLabel(app.t('common.photos.uploading'))).toBeHidden();
   await app.typeText('support.problem.claim', '1500');
   await app.pressControl('support.problem.send');
-  await app.getText(/1.000\s€/).scrollIntoViewIfNeeded();
+  await expect(app.getText(/1.000\s€/)).toBeInViewport({ ratio: 1 });
   await app.captureScreen('problem-claim-too-high');
 
   await app.typeText('support.problem.claim', '300');
@@ -109,6 +110,38 @@ test('report a problem @main', async ({ app }) => {
   await app.openApp(sender, `shipments/${parcelId}`);
   await expect(app.getText(DECISION_REASON)).toBeVisible();
   await app.captureScreen('problem-settled-sender');
+});
+
+test('a claim in a dispute that support opened', async ({ app }) => {
+  const { sender, parcelId } = await createLostParcel();
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await app.pressControl('support.dispute.addClaim');
+  await app.typeText('support.problem.claim', '450');
+  await app.captureScreen('problem-add-claim');
+
+  await app.pressControl('support.dispute.sendClaim');
+  await expect(app.getText(app.t('support.dispute.claimSent'))).toBeVisible();
+  await settleWithSplit(parcelId);
+  await expect(app.getText(DECISION_REASON)).toBeVisible();
+  await app.captureScreen('problem-claim-reduced');
+});
+
+test('the outcome of a report', async ({ app }) => {
+  const user = await createUser();
+  const { path } = await createPublishedParcel();
+  const { data: ticket } = await reportListing({
+    client: user.client,
+    path,
+    body: { reason: 'prohibited_item', body: 'The photo shows gas bottles.' },
+  });
+  await closeTicket({
+    client: (await createAgent()).client,
+    path: { ticketId: ticket.id },
+    body: { reason: 'Taken down.', reportOutcome: 'action_taken' },
+  });
+  await app.openApp(user, `tickets/${ticket.id}`);
+  await expect(app.getText(app.t('support.thread.reportOutcomes.action_taken'))).toBeVisible();
+  await app.captureScreen('support-report-outcome');
 });
 
 test("the driver's side of a dispute", async ({ app }) => {

@@ -15,6 +15,8 @@ export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
   assign_ticket: 'Took a ticket',
   answer_ticket: 'Answered a ticket',
   close_ticket: 'Closed a ticket',
+  start_ticket: 'Wrote to a user',
+  read_chat: 'Read a chat',
   open_dispute: 'Opened a dispute',
   settle_dispute: 'Settled a dispute',
   cancel_parcel: 'Cancelled a parcel',

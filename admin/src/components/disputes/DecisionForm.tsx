@@ -1,24 +1,27 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ChangeEvent, type ReactNode, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
-
-import { SettlementOutcomeSchema } from '@api/schemas.gen';
 import { settleDispute } from '@api/sdk.gen';
 import type { AgentDispute, SettlementForm } from '@api/types.gen';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { isConflict } from '@/api/errors';
 import { useAction } from '@/hooks/useAction';
 import { deleteDraft, readDraft, saveDraft } from '@/lib/drafts';
-import { amountSchema, reasonFormSchema } from '@/lib/field-schemas';
 import { formatCents, formatUserName } from '@/lib/format';
+
+import { useLastReadMessageId } from '../tickets/useTicketMessages';
 import { Amount } from '../ui/Amount';
 import { Button } from '../ui/Button';
 import { Detail, DetailList } from '../ui/DetailList';
 import { Dialog, DialogActions } from '../ui/Dialog';
 import { TextAreaField, TextField } from '../ui/Field';
-import { ErrorNotice } from '../ui/Notice';
+import { ErrorNotice, Notice } from '../ui/Notice';
+import { ClaimWarning } from './ClaimWarning';
+import { decisionSchema, termsSchema } from './decision-schemas';
 import { OutcomeField } from './OutcomeField';
 import { SettlementAmounts } from './SettlementAmounts';
 import { useSettlementPreview } from './useSettlementPreview';
+import { useUnreadRoles } from './useUnreadRoles';
 
 const AMOUNT_FIELD_PROPS = {
   unit: '€',
@@ -27,45 +30,46 @@ const AMOUNT_FIELD_PROPS = {
   placeholder: '0.00',
 } as const;
 
-const termsSchema = z
-  .object({
-    outcome: z.enum(SettlementOutcomeSchema.enum, 'Choose an outcome.'),
-    refundCents: amountSchema,
-    coverClaimCents: amountSchema,
-  })
-  .refine(({ outcome, refundCents }) => outcome !== 'split' || refundCents > 0, {
-    path: ['refundCents'],
-    error: 'Enter the refund.',
-  });
-
-const decisionSchema = termsSchema.and(reasonFormSchema);
-
 export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode {
   const { parcelId, sender, driver, money } = dispute;
   const [unconfirmedDecision, setUnconfirmedDecision] = useState<SettlementForm>();
   const form = useForm({
     resolver: zodResolver(decisionSchema),
-    defaultValues: { refundCents: '', coverClaimCents: '', reason: readDraft(parcelId) },
+    defaultValues: { refundCents: '', coverClaimCents: '', reason: '', ...readDraft(parcelId) },
   });
   const { errors } = form.formState;
   const values = useWatch({ control: form.control });
   const preview = useSettlementPreview(parcelId, termsSchema.safeParse(values).data);
+  const unreadRoles = useUnreadRoles(dispute);
+  const preconditions = {
+    expectedClaimCents: dispute.claimCents,
+    expectedSenderMessageId: useLastReadMessageId(sender.ticketId),
+    expectedDriverMessageId: useLastReadMessageId(driver.ticketId),
+  };
   const settlement = useAction({
     mutationFn: (body: SettlementForm) => settleDispute({ path: { parcelId }, body }),
     successMessage: 'Dispute settled',
     onSuccess: () => deleteDraft(parcelId),
+    onConflict: () => setUnconfirmedDecision(undefined),
   });
   const requestConfirmation = form.handleSubmit((decision) => {
-    if (!preview.isError) {
-      setUnconfirmedDecision(decision);
+    if (!preview.isError && unreadRoles.length === 0) {
+      settlement.reset();
+      setUnconfirmedDecision({ ...decision, ...preconditions });
     }
   });
 
   return (
-    <form className="flex flex-col gap-3" onSubmit={requestConfirmation}>
+    <form
+      className="flex flex-col gap-3"
+      onChange={() => saveDraft(parcelId, form.getValues())}
+      onSubmit={requestConfirmation}
+    >
       <OutcomeField
         error={errors.outcome?.message}
-        {...form.register('outcome', { onChange: () => form.resetField('refundCents') })}
+        {...form.register('outcome', {
+          onChange: () => form.resetField('refundCents', { defaultValue: '' }),
+        })}
       />
       <div className="grid auto-cols-fr grid-flow-col gap-3">
         {values.outcome === 'split' && (
@@ -88,10 +92,7 @@ export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode 
       <TextAreaField
         label="Reason, sent to both"
         error={errors.reason?.message}
-        {...form.register('reason', {
-          onChange: ({ target }: ChangeEvent<HTMLTextAreaElement>) =>
-            saveDraft(parcelId, target.value),
-        })}
+        {...form.register('reason')}
       />
       <div aria-live="polite" aria-atomic>
         <DetailList>
@@ -104,6 +105,14 @@ export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode 
         </DetailList>
       </div>
       <ErrorNotice error={preview.requestError} />
+      {unreadRoles.map((role) => (
+        <Notice key={role} tone="warning">
+          Read the thread with the {role} before you settle.
+        </Notice>
+      ))}
+      {isConflict(settlement.error) && (
+        <Notice tone="warning">Not settled: a message or a claim arrived in the meantime.</Notice>
+      )}
       {/* The trigger only submits the form: the dialog opens once the decision is valid. */}
       <Dialog
         open={unconfirmedDecision !== undefined}
@@ -119,6 +128,7 @@ export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode 
         <div className="rounded-xl bg-page p-4">
           <SettlementAmounts dispute={dispute} amounts={preview.amounts} />
         </div>
+        <ClaimWarning dispute={dispute} grantedCents={unconfirmedDecision?.coverClaimCents ?? 0} />
         <ErrorNotice error={settlement.error} />
         <DialogActions>
           <Button

@@ -1,7 +1,8 @@
+import type { AgentDispute, Settlement } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
-import type { AgentDispute, Settlement } from '@api/types.gen';
 import { formatUserName } from '@/lib/format';
+
 import { Amount } from '../ui/Amount';
 import { Detail, DetailList } from '../ui/DetailList';
 
@@ -17,6 +18,11 @@ export function SettlementAmounts({ dispute, amounts }: SettlementAmountsProps):
       <Detail label={`Card refund to ${senderName}`}>
         <Amount cents={amounts?.refundCents} />
       </Detail>
+      {dispute.claimCents > 0 && (
+        <Detail label="Amount claimed">
+          <Amount cents={dispute.claimCents} />
+        </Detail>
+      )}
       <Detail label={`Cover claim to ${senderName}`}>
         <Amount cents={amounts?.coverClaimCents} />
       </Detail>

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import type { Account } from '@api/types.gen';
+import { type ReactNode, useEffect } from 'react';
 import { Outlet, ScrollRestoration, useLocation, useOutletContext } from 'react-router';
 
-import type { Account } from '@api/types.gen';
+import { saveLastSearch } from '@/lib/last-search';
+
 import { Notice } from '../ui/Notice';
 import { Sidebar } from './Sidebar';
 
@@ -12,7 +14,9 @@ export function Layout({
   agent: Account;
   isDisconnected: boolean;
 }): ReactNode {
-  const { pathname } = useLocation();
+  const { pathname, search } = useLocation();
+  useEffect(() => saveLastSearch(pathname, search), [pathname, search]);
+
   return (
     <div className="min-h-dvh lg:flex">
       <Sidebar agent={agent} />

@@ -1,6 +1,8 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Link } from 'react-router';
 
+import { readLastSearch } from '@/lib/last-search';
+
 interface PageHeaderProps {
   title: string;
   description?: string;
@@ -29,7 +31,10 @@ export function PageHeader({
       <div className="flex min-w-0 flex-col gap-0.5 wrap-anywhere">
         {breadcrumb && (
           <nav aria-label="Breadcrumb" className="flex gap-1.5 text-muted">
-            <Link to={breadcrumb.listPath} className="text-link shrink-0">
+            <Link
+              to={breadcrumb.listPath + readLastSearch(breadcrumb.listPath)}
+              className="text-link shrink-0"
+            >
               {breadcrumb.listLabel}
             </Link>
             <span aria-hidden>/</span>

@@ -1,4 +1,3 @@
-import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { MessageSquare } from 'lucide-react';
 import type { ReactNode } from 'react';
 
@@ -6,30 +5,19 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorNotice } from '../ui/Notice';
 import { QueryView } from '../ui/QueryView';
+import type { MessagesQuery } from './useMessagePages';
 
 interface MessageListProps<Message> {
-  queryKey: QueryKey;
-  /** The pages, and the items of each, are newest first. */
-  fetchPage: (
-    cursor?: string,
-  ) => Promise<{ data: { items: Message[]; nextCursor: string | null } }>;
+  query: MessagesQuery<Message>;
   emptyMessage: string;
   renderMessage: (message: Message) => ReactNode;
 }
 
 export function MessageList<Message extends { id: string }>({
-  queryKey,
-  fetchPage,
+  query,
   emptyMessage,
   renderMessage,
 }: MessageListProps<Message>): ReactNode {
-  const query = useInfiniteQuery({
-    queryKey,
-    queryFn: async ({ pageParam }) => (await fetchPage(pageParam || undefined)).data,
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-  });
-
   return (
     <QueryView query={query}>
       {({ pages }) => {

@@ -1,7 +1,8 @@
+import type { EvidenceKind, EvidencePhoto } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
-import type { EvidenceKind, EvidencePhoto } from '@api/types.gen';
 import { formatDateTime } from '@/lib/format';
+
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { Card } from '../ui/Card';
 
@@ -10,6 +11,8 @@ const KIND_LABELS: Record<EvidenceKind, string> = {
   pickup: 'Pickup',
   delivery: 'Delivery',
   claim: 'Claim',
+  sender_thread: 'Sender’s',
+  driver_thread: 'Driver’s',
 };
 
 interface EvidenceCardProps {

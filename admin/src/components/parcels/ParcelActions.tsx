@@ -1,13 +1,13 @@
+import { cancelParcelAsAgent, completeHandover, openDispute, unlockCode } from '@api/sdk.gen';
+import type { AgentParcel, DisputeReason, HandoverAction } from '@api/types.gen';
 import { Ban, LockOpen, PackageCheck, TriangleAlert } from 'lucide-react';
 import { Fragment, type ReactNode, useState } from 'react';
 
-import { cancelParcelAsAgent, completeHandover, openDispute, unlockCode } from '@api/sdk.gen';
-import type { AgentParcel, DisputeReason, HandoverAction } from '@api/types.gen';
 import { DISPUTE_REASON_LABELS } from '@/constants/disputes';
 import { formatCents } from '@/lib/format';
-import { Field } from '../ui/Field';
+
 import { ReasonDialog } from '../ui/ReasonDialog';
-import { Select } from '../ui/Select';
+import { SelectField } from '../ui/SelectField';
 
 const HISTORY_HINT =
   'Kept in the audit log and in the parcel’s history, which the sender can read.';
@@ -29,14 +29,6 @@ const HANDOVER_TEXTS = {
   },
 };
 
-/** The problems that a parcel can have while it is under way. */
-const DISPUTE_REASON_OPTIONS = {
-  lost: DISPUTE_REASON_LABELS.lost,
-  not_collected: DISPUTE_REASON_LABELS.not_collected,
-  damaged: DISPUTE_REASON_LABELS.damaged,
-  other: DISPUTE_REASON_LABELS.other,
-};
-
 interface HandoverProps {
   parcelId: string;
   action: HandoverAction;
@@ -45,17 +37,19 @@ interface HandoverProps {
 export function ParcelActions({ parcel }: { parcel: AgentParcel }): ReactNode {
   const { id, allowedActions, nextHandover } = parcel;
   return (
-    // A status change closes an open dialog, which would otherwise confirm a different action.
-    <Fragment key={parcel.status}>
-      {nextHandover && allowedActions.includes('unlock_code') && (
-        <UnlockCodeAction parcelId={id} action={nextHandover.action} />
-      )}
-      {nextHandover && allowedActions.includes('complete_handover') && (
-        <CompleteHandoverAction parcelId={id} action={nextHandover.action} />
-      )}
-      {allowedActions.includes('open_dispute') && <OpenDisputeAction parcelId={id} />}
+    <>
+      {/* A status change closes an open dialog, which would otherwise confirm another handover. */}
+      <Fragment key={parcel.status}>
+        {nextHandover && allowedActions.includes('unlock_code') && (
+          <UnlockCodeAction parcelId={id} action={nextHandover.action} />
+        )}
+        {nextHandover && allowedActions.includes('complete_handover') && (
+          <CompleteHandoverAction parcelId={id} action={nextHandover.action} />
+        )}
+      </Fragment>
+      {allowedActions.includes('open_dispute') && <OpenDisputeAction parcel={parcel} />}
       {allowedActions.includes('cancel_parcel') && <CancelAction parcel={parcel} />}
-    </Fragment>
+    </>
   );
 }
 
@@ -83,8 +77,12 @@ function CompleteHandoverAction({ parcelId, action }: HandoverProps): ReactNode 
   );
 }
 
-function OpenDisputeAction({ parcelId }: { parcelId: string }): ReactNode {
-  const [disputeReason, setDisputeReason] = useState<DisputeReason>('lost');
+function OpenDisputeAction({ parcel }: { parcel: AgentParcel }): ReactNode {
+  const { id: parcelId, disputeReasons } = parcel;
+  const options = Object.fromEntries(
+    disputeReasons.map((reason) => [reason, DISPUTE_REASON_LABELS[reason]]),
+  );
+  const [disputeReason, setDisputeReason] = useState(disputeReasons[0]);
   return (
     <ReasonDialog
       label="Open a dispute"
@@ -97,16 +95,12 @@ function OpenDisputeAction({ parcelId }: { parcelId: string }): ReactNode {
         openDispute({ path: { parcelId }, body: { disputeReason, reason } })
       }
     >
-      <Field label="Problem">
-        {(controlProps) => (
-          <Select
-            {...controlProps}
-            options={DISPUTE_REASON_OPTIONS}
-            value={disputeReason}
-            onChange={({ target }) => setDisputeReason(target.value as DisputeReason)}
-          />
-        )}
-      </Field>
+      <SelectField<DisputeReason>
+        label="Problem"
+        options={options}
+        value={disputeReason}
+        onChange={setDisputeReason}
+      />
     </ReasonDialog>
   );
 }
@@ -132,7 +126,13 @@ function CancelAction({ parcel }: { parcel: AgentParcel }): ReactNode {
       isDestructive
       icon={Ban}
       reasonHint={HISTORY_HINT}
-      onConfirm={(body) => cancelParcelAsAgent({ path: { parcelId: parcel.id }, body })}
+      precondition={{
+        value: parcel.status,
+        conflictMessage: 'This parcel has just been booked, so it was not taken down.',
+      }}
+      onConfirm={({ reason }, expectedStatus) =>
+        cancelParcelAsAgent({ path: { parcelId: parcel.id }, body: { reason, expectedStatus } })
+      }
     />
   );
 }

@@ -1,22 +1,26 @@
+import { assignTicket } from '@api/sdk.gen';
+import type { AgentTicket } from '@api/types.gen';
 import { UserPlus } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { assignTicket } from '@api/sdk.gen';
-import type { AgentTicket } from '@api/types.gen';
-import { TICKET_TOPIC_LABELS } from '@/constants/tickets';
+import { isConflict } from '@/api/errors';
+import { REPORT_OUTCOME_LABELS, TICKET_TOPIC_LABELS } from '@/constants/tickets';
 import { useAction } from '@/hooks/useAction';
 import { formatDateTime, formatUserName } from '@/lib/format';
+
 import { useCurrentAgent } from '../layout/Layout';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Detail, DetailList } from '../ui/DetailList';
-import { ErrorNotice } from '../ui/Notice';
+import { ErrorNotice, Notice } from '../ui/Notice';
 
 export function AssignmentCard({ ticket }: { ticket: AgentTicket }): ReactNode {
   const agent = useCurrentAgent();
   const assignment = useAction({
-    mutationFn: () => assignTicket({ path: { ticketId: ticket.id } }),
+    mutationFn: (expectedAssignee: string) =>
+      assignTicket({ path: { ticketId: ticket.id }, query: { expectedAssignee } }),
     successMessage: 'Assigned to you',
+    onConflict: () => undefined,
   });
   const canAssign = !ticket.isCallerParty && ticket.assignee?.id !== agent.id;
 
@@ -28,11 +32,24 @@ export function AssignmentCard({ ticket }: { ticket: AgentTicket }): ReactNode {
         <Detail label="Agent">
           {ticket.assignee ? formatUserName(ticket.assignee) : 'Unassigned'}
         </Detail>
+        {ticket.reportOutcome && (
+          <Detail label="Outcome">{REPORT_OUTCOME_LABELS[ticket.reportOutcome]}</Detail>
+        )}
       </DetailList>
-      <ErrorNotice error={assignment.error} />
+      {isConflict(assignment.error) && ticket.assignee ? (
+        <Notice tone="warning">
+          {formatUserName(ticket.assignee)} has just taken this ticket.
+        </Notice>
+      ) : (
+        <ErrorNotice error={assignment.error} />
+      )}
       {canAssign && (
-        <Button icon={UserPlus} isBusy={assignment.isPending} onClick={() => assignment.mutate()}>
-          Assign to me
+        <Button
+          icon={UserPlus}
+          isBusy={assignment.isPending}
+          onClick={() => assignment.mutate(ticket.assignee?.id ?? 'none')}
+        >
+          {ticket.assignee ? 'Take over' : 'Assign to me'}
         </Button>
       )}
     </Card>

@@ -1,54 +1,58 @@
+import { answerTicket } from '@api/sdk.gen';
+import type { Account, TicketAnswerForm } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Send } from 'lucide-react';
-import { type ChangeEvent, type KeyboardEvent, type ReactNode, useState } from 'react';
+import { type ChangeEvent, type KeyboardEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
-import { TicketAnswerFormSchema } from '@api/schemas.gen';
-import { answerTicket } from '@api/sdk.gen';
-import type { Account } from '@api/types.gen';
+import { isConflict } from '@/api/errors';
 import { useAction } from '@/hooks/useAction';
 import { deleteDraft, readDraft, saveDraft } from '@/lib/drafts';
+import { messageFormSchema } from '@/lib/field-schemas';
 import { formatUserName } from '@/lib/format';
+
 import { Button } from '../ui/Button';
 import { TextAreaField } from '../ui/Field';
-import { ErrorNotice } from '../ui/Notice';
-
-const { maxLength } = TicketAnswerFormSchema.properties.body;
-
-const replySchema = z.object({
-  body: z
-    .string()
-    .trim()
-    .min(1, 'Write a reply first.')
-    .max(maxLength, `Use at most ${maxLength} characters.`),
-});
+import { ErrorNotice, Notice } from '../ui/Notice';
+import { useLastReadMessageId } from './useTicketMessages';
 
 export function ReplyForm({ ticketId, user }: { ticketId: string; user: Account }): ReactNode {
-  // One id for each version of the text, so that sending it again stores no second message.
-  const [clientId, setClientId] = useState(() => crypto.randomUUID());
+  const lastReadMessageId = useLastReadMessageId(ticketId);
   const form = useForm({
-    resolver: zodResolver(replySchema),
-    defaultValues: { body: readDraft(ticketId) },
+    resolver: zodResolver(messageFormSchema),
+    defaultValues: { body: readDraft<TicketAnswerForm>(ticketId).body ?? '' },
   });
   const reply = useAction({
-    mutationFn: (body: string) => answerTicket({ path: { ticketId }, body: { body, clientId } }),
+    mutationFn: (body: TicketAnswerForm) => answerTicket({ path: { ticketId }, body }),
     successMessage: 'Reply sent',
     onSuccess: () => {
       deleteDraft(ticketId);
       form.reset({ body: '' });
     },
+    onConflict: () =>
+      saveDraft(ticketId, { ...readDraft(ticketId), expectedLastMessageId: undefined }),
   });
 
+  /**
+   * The draft is the whole request. Its `clientId` names this version of the text, so that a resend
+   * after a reload stores nothing, and its precondition is the thread at the first keystroke.
+   */
+  function buildRequest(body: string): TicketAnswerForm {
+    return { expectedLastMessageId: lastReadMessageId, ...readDraft(ticketId), body };
+  }
+
   function handleChange({ target }: ChangeEvent<HTMLTextAreaElement>): void {
-    saveDraft(ticketId, target.value);
-    setClientId(crypto.randomUUID());
+    if (target.value === '') {
+      deleteDraft(ticketId);
+    } else {
+      saveDraft(ticketId, { ...buildRequest(target.value), clientId: crypto.randomUUID() });
+    }
   }
 
   return (
     <form
       className="flex flex-col gap-3 border-t p-4"
-      onSubmit={form.handleSubmit(({ body }) => reply.mutate(body))}
+      onSubmit={form.handleSubmit(({ body }) => reply.mutate(buildRequest(body)))}
     >
       <TextAreaField
         label={`Reply to ${formatUserName(user)}`}
@@ -59,7 +63,13 @@ export function ReplyForm({ ticketId, user }: { ticketId: string; user: Account 
         onKeyDown={submitOnShortcut}
         {...form.register('body', { onChange: handleChange })}
       />
-      <ErrorNotice error={reply.error} />
+      {isConflict(reply.error) ? (
+        <Notice tone="warning">
+          Not sent: a new message arrived while you were writing. Read it, then send again.
+        </Notice>
+      ) : (
+        <ErrorNotice error={reply.error} />
+      )}
       <div className="flex items-center justify-between gap-4">
         <p className="text-xs text-muted">Ctrl + Enter or Cmd + Enter sends.</p>
         <Button type="submit" variant="primary" icon={Send} isBusy={reply.isPending}>

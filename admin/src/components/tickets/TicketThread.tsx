@@ -1,12 +1,13 @@
+import type { Account } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
-import { listAgentTicketMessagesQueryKey } from '@api/@tanstack/react-query.gen';
-import { listAgentTicketMessages } from '@api/sdk.gen';
-import type { Account } from '@api/types.gen';
 import { formatUserName } from '@/lib/format';
+
 import { MessageBubble } from '../messages/MessageBubble';
 import { MessageList } from '../messages/MessageList';
+import { Notice } from '../ui/Notice';
 import { ReplyForm } from './ReplyForm';
+import { useTicketMessages } from './useTicketMessages';
 
 interface TicketThreadProps {
   ticketId: string;
@@ -15,12 +16,12 @@ interface TicketThreadProps {
 }
 
 export function TicketThread({ ticketId, user, canReply }: TicketThreadProps): ReactNode {
-  const path = { ticketId };
+  const query = useTicketMessages(ticketId);
+  const isUserDeleted = user.email === null;
   return (
     <>
       <MessageList
-        queryKey={listAgentTicketMessagesQueryKey({ path })}
-        fetchPage={(cursor) => listAgentTicketMessages({ path, query: { cursor } })}
+        query={query}
         emptyMessage="Nobody has written in this thread yet."
         renderMessage={(message) =>
           message.isFromAgent ? (
@@ -34,7 +35,14 @@ export function TicketThread({ ticketId, user, canReply }: TicketThreadProps): R
           )
         }
       />
-      {canReply && <ReplyForm ticketId={ticketId} user={user} />}
+      {isUserDeleted && (
+        <div className="border-t p-4">
+          <Notice tone="neutral">
+            This user has deleted their account, so no reply can reach them.
+          </Notice>
+        </div>
+      )}
+      {canReply && !isUserDeleted && query.data && <ReplyForm ticketId={ticketId} user={user} />}
     </>
   );
 }

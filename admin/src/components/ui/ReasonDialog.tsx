@@ -1,17 +1,19 @@
+import type { ReasonForm } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { LucideIcon } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { ReasonForm } from '@api/types.gen';
 import { useAction } from '@/hooks/useAction';
 import { reasonFormSchema } from '@/lib/field-schemas';
+
 import { Button } from './Button';
 import { Dialog, DialogActions } from './Dialog';
 import { TextAreaField } from './Field';
 import { ErrorNotice } from './Notice';
+import { useToast } from './Toast';
 
-interface ReasonDialogProps {
+interface ReasonDialogProps<Precondition> {
   /** Labels the button that opens the dialog, and the one that confirms. */
   label: string;
   icon: LucideIcon;
@@ -20,13 +22,15 @@ interface ReasonDialogProps {
   reasonHint?: string;
   successMessage: string;
   isDestructive?: boolean;
-  onConfirm: (form: ReasonForm) => Promise<unknown>;
+  /** What the agent sees. `onConfirm` gets it as it was when the dialog opened. */
+  precondition?: { value: Precondition; conflictMessage: string };
+  onConfirm: (form: ReasonForm, precondition: Precondition | undefined) => Promise<unknown>;
   /** Further fields, above the reason. */
   children?: ReactNode;
 }
 
 /** A button for an audited action. It states the consequence and asks for a reason first. */
-export function ReasonDialog({
+export function ReasonDialog<Precondition>({
   label,
   icon,
   title,
@@ -34,24 +38,41 @@ export function ReasonDialog({
   reasonHint = 'Kept in the audit log. Only agents can read it.',
   successMessage,
   isDestructive = false,
+  precondition,
   onConfirm,
   children,
-}: ReasonDialogProps): ReactNode {
+}: ReasonDialogProps<Precondition>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const [seenPrecondition, setSeenPrecondition] = useState(precondition);
+  const showToast = useToast();
   const form = useForm({ resolver: zodResolver(reasonFormSchema), defaultValues: { reason: '' } });
   const action = useAction({
-    mutationFn: onConfirm,
+    mutationFn: (values: ReasonForm) => onConfirm(values, seenPrecondition?.value),
     successMessage,
     onSuccess: () => {
       setIsOpen(false);
       form.reset();
     },
+    onConflict:
+      seenPrecondition &&
+      (() => {
+        setIsOpen(false);
+        showToast({ message: seenPrecondition.conflictMessage, isError: true });
+      }),
   });
+
+  function handleOpenChange(isOpening: boolean): void {
+    setIsOpen(isOpening);
+    if (isOpening && !action.isPending) {
+      setSeenPrecondition(precondition);
+      action.reset();
+    }
+  }
 
   return (
     <Dialog
       open={isOpen}
-      onOpenChange={setIsOpen}
+      onOpenChange={handleOpenChange}
       title={title}
       description={consequence}
       trigger={

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useSearchParams } from 'react-router';
 
 import { useUrlFilters } from '@/hooks/useUrlFilters';
+
 import { Card } from './Card';
 
-interface Tab {
+export interface Tab {
   id: string;
   label: string;
+  isUnread?: boolean;
   content: ReactNode;
 }
 
@@ -21,13 +23,20 @@ export function TabsCard({ tabs }: { tabs: [Tab, ...Tab[]] }): ReactNode {
     <Card isFullBleed>
       <Tabs.Root value={selectedTab.id} onValueChange={(tabId) => setFilter('tab', tabId)}>
         <Tabs.List className="flex overflow-x-auto border-b px-2">
-          {tabs.map(({ id, label }) => (
+          {tabs.map(({ id, label, isUnread }) => (
             <Tabs.Trigger
               key={id}
               value={id}
               className="min-h-11 grow border-b-2 border-transparent px-3 font-semibold whitespace-nowrap text-muted -outline-offset-4 hover:text-foreground aria-selected:border-primary aria-selected:text-primary"
             >
               {label}
+              {isUnread && (
+                <span
+                  role="img"
+                  aria-label="(unread)"
+                  className="ml-1.5 inline-block size-2 rounded-full bg-danger-button"
+                />
+              )}
             </Tabs.Trigger>
           ))}
         </Tabs.List>

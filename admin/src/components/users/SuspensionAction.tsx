@@ -1,9 +1,10 @@
+import { reinstateUser, suspendUser } from '@api/sdk.gen';
+import type { Account } from '@api/types.gen';
 import { Ban, UserCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { reinstateUser, suspendUser } from '@api/sdk.gen';
-import type { Account } from '@api/types.gen';
 import { formatUserName } from '@/lib/format';
+
 import { ReasonDialog } from '../ui/ReasonDialog';
 
 export function SuspensionAction({ user }: { user: Account }): ReactNode {
@@ -26,6 +27,7 @@ export function SuspensionAction({ user }: { user: Account }): ReactNode {
       icon={Ban}
       title={`Suspend ${formatUserName(user)}?`}
       consequence="They can no longer post, offer or start a chat, and their open parcels leave the search. They can still finish deliveries under way and write to support."
+      reasonHint="E-mailed to the user, who can answer to contest it. Do not name a reporter."
       successMessage="Account suspended"
       onConfirm={(body) => suspendUser({ path, body })}
     />

@@ -9,6 +9,8 @@ export const auditActionEnum = pgEnum('audit_action', [
   'assign_ticket',
   'answer_ticket',
   'close_ticket',
+  'start_ticket',
+  'read_chat',
   'open_dispute',
   'settle_dispute',
   'cancel_parcel',

@@ -18,6 +18,7 @@ import {
 import { selectParcelCellId } from '../grid.js';
 import { selectSearchEntry } from '../search-entry.js';
 import { createBytesColumn } from './binary-columns.js';
+import { buildTrigramKey } from '../search-text.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 import type { DoorHours } from './door-hours.js';
 import type { ParcelItem } from './parcel-items.js';
@@ -107,6 +108,8 @@ export const parcels = pgTable(
     searchEntry: createBytesColumn().generatedAlwaysAs(selectSearchEntry()),
     /** Copies the sender's suspension, so that the search index needs no join. */
     isSenderSuspended: boolean().notNull().default(false),
+    /** An agent cancelled it outside a dispute. Only its parties and agents can read it. */
+    isTakenDown: boolean().notNull().default(false),
     driverId: createUserIdColumn(),
     agreedPriceCents: integer(),
     pickupDate: date(),
@@ -128,7 +131,10 @@ export const parcels = pgTable(
     index('parcels_with_driver_index')
       .on(table.sequence)
       .where(sql`${table.driverId} is not null`),
-    index('parcels_title_search_index').using('gin', table.title.op('gin_trgm_ops')),
+    index('parcels_title_search_index').using('gin', buildTrigramKey(table.title)),
+    index('parcels_taken_down_index')
+      .on(table.senderId)
+      .where(sql`${table.isTakenDown}`),
     // The two cells narrow a search; the other columns spare it from reading the table.
     index('parcels_search_index')
       .on(

@@ -10,6 +10,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { foldText } from '../search-text.js';
+import { conversations } from './chat.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 import { createParcelIdColumn } from './parcels.js';
 import { createUserIdColumn } from './users.js';
@@ -23,6 +25,14 @@ export const ticketKindEnum = pgEnum('ticket_kind', [
   'user_report',
   'code_after_cancellation',
   'dispute',
+  'agent_message',
+  'suspension',
+]);
+export const reportOutcomeEnum = pgEnum('report_outcome', ['action_taken', 'no_breach']);
+export const ticketMessageKindEnum = pgEnum('ticket_message_kind', [
+  'text',
+  'dispute_report',
+  'dispute_decision',
 ]);
 export const ticketReasonEnum = pgEnum('ticket_reason', [
   'nobody_there',
@@ -47,6 +57,10 @@ export const tickets = pgTable(
     userId: createUserIdColumn().notNull(),
     parcelId: createParcelIdColumn(),
     reportedUserId: createUserIdColumn(),
+    /** For a report: the chat between its two users, which agents may read. */
+    conversationId: uuid().references(() => conversations.id),
+    /** For a report: what its author was told when it was closed. */
+    reportOutcome: reportOutcomeEnum(),
     kind: ticketKindEnum().notNull(),
     topic: ticketTopicEnum().notNull(),
     /** Set for a driver's help request and for a report. */
@@ -65,9 +79,10 @@ export const tickets = pgTable(
   ],
 );
 export type TicketRow = typeof tickets.$inferSelect;
+export type ReportOutcome = NonNullable<TicketRow['reportOutcome']>;
 
 /** A query must use this expression for `ticket_messages_words_index` to apply. */
-export const selectMessageWords = (body: Column) => sql`to_tsvector('simple', ${body})`;
+export const selectMessageWords = (body: Column) => sql`to_tsvector('simple', ${foldText(body)})`;
 
 export const ticketMessages = pgTable(
   'ticket_messages',
@@ -80,6 +95,7 @@ export const ticketMessages = pgTable(
     authorId: createUserIdColumn().notNull(),
     isFromAgent: boolean().notNull(),
     clientId: uuid(),
+    kind: ticketMessageKindEnum().notNull().default('text'),
     /** Empty for a photo sent alone. */
     body: text().notNull(),
     photoId: uuid(),

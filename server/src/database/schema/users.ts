@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { LOCALES } from '../../common/locale.js';
+import { buildTrigramKey } from '../search-text.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 
 export const accountTypeEnum = pgEnum('account_type', ['individual', 'professional']);
@@ -64,9 +65,9 @@ export const users = pgTable(
       .where(sql`${table.suspendedAt} is not null or ${table.deletedAt} is not null`),
     index('users_search_index').using(
       'gin',
-      table.displayName.op('gin_trgm_ops'),
-      table.email.op('gin_trgm_ops'),
-      table.phone.op('gin_trgm_ops'),
+      buildTrigramKey(table.displayName),
+      buildTrigramKey(table.email),
+      buildTrigramKey(table.phone),
     ),
   ],
 );

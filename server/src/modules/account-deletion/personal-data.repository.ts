@@ -69,7 +69,7 @@ export class PersonalDataRepository {
       .where(
         and(
           eq(tickets.userId, userId),
-          inArray(tickets.kind, ['question', 'driver_help']),
+          inArray(tickets.kind, ['question', 'driver_help', 'agent_message', 'suspension']),
           ne(tickets.status, 'closed'),
         ),
       );

@@ -1,18 +1,24 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { isBeforeCursor } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import { matchesFilter } from '../../database/list-conditions.js';
 import { auditEntries } from '../../database/schema/audit.js';
-import { parcels } from '../../database/schema/parcels.js';
+import { isParcelOfParty, parcels } from '../../database/schema/parcels.js';
 import { tickets } from '../../database/schema/tickets.js';
 import { users } from '../../database/schema/users.js';
 import type { AuditEntry, AuditQuery } from './audit.schemas.js';
 import { isTicketVisibleTo } from './ticket-visibility.js';
 
 export type NewAuditEntry = typeof auditEntries.$inferInsert;
+
+export interface ParcelEntry extends Required<Pick<NewAuditEntry, 'action' | 'details'>> {
+  agentId: string;
+  parcelId: string;
+  reason: string;
+}
 
 const agents = alias(users, 'agents');
 
@@ -22,6 +28,17 @@ export class AuditRepository {
 
   async insertEntry(entry: NewAuditEntry): Promise<void> {
     await this.database.executor.insert(auditEntries).values(entry);
+  }
+
+  async hasParcelEntry(entry: ParcelEntry): Promise<boolean> {
+    const isSameEntry = and(
+      eq(auditEntries.parcelId, entry.parcelId),
+      eq(auditEntries.agentId, entry.agentId),
+      eq(auditEntries.action, entry.action),
+      eq(auditEntries.reason, entry.reason),
+      eq(auditEntries.details, entry.details),
+    );
+    return (await this.database.executor.$count(auditEntries, isSameEntry)) > 0;
   }
 
   listEntries(agentId: string, query: AuditQuery): Promise<(AuditEntry & { sequence: number })[]> {
@@ -48,7 +65,7 @@ export class AuditRepository {
           isTicketVisibleTo(agentId, auditEntries.ticketId),
           matchesFilter(auditEntries.action, query.action),
           matchesFilter(auditEntries.agentId, query.agentId),
-          matchesFilter(auditEntries.userId, query.userId),
+          query.userId ? concernsUser(query.userId) : undefined,
           matchesFilter(auditEntries.parcelId, query.parcelId),
           matchesFilter(auditEntries.ticketId, query.ticketId),
           isBeforeCursor(auditEntries.sequence, query),
@@ -57,4 +74,8 @@ export class AuditRepository {
       .orderBy(desc(auditEntries.sequence))
       .limit(query.limit + 1);
   }
+}
+
+function concernsUser(userId: string): SQL | undefined {
+  return or(eq(auditEntries.userId, userId), isParcelOfParty(auditEntries.parcelId, userId));
 }

@@ -54,19 +54,18 @@ export interface EmailChangeNotice {
   locale: Locale;
 }
 
-export function createEmailChangeMail({
-  previousEmail,
-  newEmail,
-  locale,
-}: EmailChangeNotice): Mail {
+export function createEmailChangeMail(
+  { previousEmail, newEmail, locale }: EmailChangeNotice,
+  supportEmail: string,
+): Mail {
   const { heading, body } = {
     en: {
       heading: 'Your Hayon e-mail has changed',
-      body: `You now sign in with ${newEmail}, and we no longer write to this address.\n\nIf it wasn't you, write to support from the app straight away.`,
+      body: `You now sign in with ${newEmail}, and we no longer write to this address.\n\nIf it wasn't you, write to ${supportEmail} straight away.`,
     },
     fr: {
       heading: 'Votre e-mail Hayon a changé',
-      body: `Vous vous connectez désormais avec ${newEmail}, et nous n’écrirons plus à cette adresse.\n\nSi ce n’était pas vous, écrivez sans attendre à l’assistance depuis l’application.`,
+      body: `Vous vous connectez désormais avec ${newEmail}, et nous n’écrirons plus à cette adresse.\n\nSi ce n’était pas vous, écrivez sans attendre à ${supportEmail}.`,
     },
   }[locale];
   return renderMail({ to: previousEmail, locale, subject: heading, heading, body });

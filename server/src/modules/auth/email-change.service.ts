@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiError } from '../../common/errors/api-error.js';
 import { createValidationError } from '../../common/errors/validation-error.js';
 import type { Session } from '../../common/route.decorators.js';
+import { ServerConfig } from '../../config/server-config.js';
 import { Database } from '../../database/database.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { Mailer } from '../../integrations/mail/mailer.js';
@@ -22,12 +23,13 @@ export class EmailChangeService {
     private readonly codes: EmailCodesService,
     private readonly users: UsersService,
     private readonly database: Database,
+    config: ServerConfig,
     mailer: Mailer,
     jobs: JobsService,
   ) {
     this.notices = jobs.createQueue({
       name: 'send_email_change_notice',
-      handleJob: (notice) => mailer.sendMail(createEmailChangeMail(notice)),
+      handleJob: (notice) => mailer.sendMail(createEmailChangeMail(notice, config.operator.email)),
     });
   }
 

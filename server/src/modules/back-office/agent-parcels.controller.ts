@@ -9,8 +9,9 @@ import {
   ReturnsNothing,
 } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
-import { type ReasonForm, reasonFormSchema } from '../audit/audit.schemas.js';
 import {
+  type AgentCancellationForm,
+  agentCancellationFormSchema,
   type AgentHandoverForm,
   agentHandoverFormSchema,
   type AgentParcel,
@@ -53,9 +54,9 @@ export class AgentParcelsController {
   cancelParcelAsAgent(
     @CurrentUser() agent: UserRow,
     @IdParam('parcelId') parcelId: string,
-    @Body({ schema: reasonFormSchema }) { reason }: ReasonForm,
+    @Body({ schema: agentCancellationFormSchema }) form: AgentCancellationForm,
   ): Promise<void> {
-    return this.actions.cancelParcel(agent.id, parcelId, reason);
+    return this.actions.cancelParcel(agent.id, parcelId, form);
   }
 
   @Post(':parcelId/handovers')

@@ -7,11 +7,12 @@ import { createNotFoundError } from '../../common/errors/api-error.js';
 import { idSchema } from '../../common/field-schemas.js';
 import { isBeforeCursor } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
-import { containsText, matchesFilter } from '../../database/list-conditions.js';
+import { matchesFilter } from '../../database/list-conditions.js';
 import { hasParty, type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
+import { containsText } from '../../database/search-text.js';
 import { parseReference } from '../parcels/rules/reference.js';
-import { selectMatchingUserIds } from '../tickets/ticket-search.js';
+import { selectMatchingUserIds } from '../users/user-search.js';
 import type { AgentParcelQuery } from './agent-parcels.schemas.js';
 
 export interface JoinedParcel {

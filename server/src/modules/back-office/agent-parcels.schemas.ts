@@ -4,6 +4,7 @@ import { calendarDateSchema, idSchema, textSchema } from '../../common/field-sch
 import { createPageSchema, pageQuerySchema } from '../../common/pagination.js';
 import { reasonFormSchema, userReferenceSchema } from '../audit/audit.schemas.js';
 import { parcelRecordSchema } from '../disputes/agent-disputes.schemas.js';
+import { disputeReasonSchema } from '../disputes/disputes.schemas.js';
 import { handoverActionSchema } from '../handover/handover.schemas.js';
 import {
   parcelListingSchema,
@@ -19,12 +20,18 @@ export const agentParcelQuerySchema = pageQuerySchema.extend({
   q: textSchema
     .max(200)
     .optional()
-    .describe("A parcel's id, or part of its title or of a party's name or e-mail."),
+    .describe("A parcel's id, or part of its title or of a party's name, e-mail or phone."),
   status: z.enum([...parcelStatusSchema.options, 'overdue']).optional(),
   userId: idSchema.optional().describe('The sender or the driver.'),
 });
 
 export type AgentParcelQuery = z.output<typeof agentParcelQuerySchema>;
+
+export const agentCancellationFormSchema = reasonFormSchema
+  .extend({ expectedStatus: parcelStatusSchema.optional() })
+  .meta({ id: 'AgentCancellationForm' });
+
+export type AgentCancellationForm = z.output<typeof agentCancellationFormSchema>;
 
 export const agentHandoverFormSchema = reasonFormSchema
   .extend({ action: handoverActionSchema })
@@ -66,6 +73,7 @@ export const agentParcelSchema = agentParcelSummarySchema
     drop: privateStopSchema,
     nextHandover: nextHandoverSchema.nullable(),
     allowedActions: z.array(z.enum(AGENT_PARCEL_ACTIONS).meta({ id: 'AgentParcelAction' })),
+    disputeReasons: z.array(disputeReasonSchema).describe('The choices for open_dispute.'),
     isCallerParty: z.boolean().describe('If true, the calling agent cannot act on this parcel.'),
   })
   .meta({ id: 'AgentParcel' });

@@ -4,6 +4,7 @@ import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { type Page, toPage } from '../../common/pagination.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
+import { listDisputeReasons } from '../disputes/dispute-rules.js';
 import { ParcelRecordsService } from '../disputes/parcel-records.service.js';
 import { findLockError } from '../handover/code-lock.js';
 import { HandoverRepository } from '../handover/handover.repository.js';
@@ -43,13 +44,14 @@ export class AgentParcelsService {
     return {
       ...toAgentParcelSummary(row),
       ...toParcelListing(parcel),
-      ...(await this.records.getRecord(parcel)),
+      ...(await this.records.getRecord(agentId, parcel)),
       sender: toAccount(sender),
       driver: driver && toAccount(driver),
       pickup: parcel.pickup,
       drop: parcel.drop,
       nextHandover,
       allowedActions: isCallerParty ? [] : listAgentActions(parcel.status, isCodeLocked),
+      disputeReasons: listDisputeReasons(parcel.status),
       isCallerParty,
     };
   }

@@ -1,4 +1,3 @@
-import { ApiError } from '../../common/errors/api-error.js';
 import type { HandoverAction } from '../../database/schema/handovers.js';
 import type { ParcelStatus } from '../../database/schema/parcels.js';
 
@@ -26,10 +25,4 @@ export const NEXT_HANDOVER_BY_STATUS: Partial<Record<ParcelStatus, HandoverActio
 export function listAgentActions(status: ParcelStatus, isCodeLocked: boolean): AgentParcelAction[] {
   const actions = ACTIONS_BY_STATUS[status] ?? [];
   return isCodeLocked ? ['unlock_code', ...actions] : actions;
-}
-
-export function assertOtherUser(agentId: string, userId: string): void {
-  if (agentId === userId) {
-    throw new ApiError('agent_is_party', `Agent ${agentId} cannot act on their own account.`);
-  }
 }

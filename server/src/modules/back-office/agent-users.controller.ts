@@ -19,11 +19,15 @@ import {
   type AgentUserSummary,
 } from './agent-users.schemas.js';
 import { AgentUsersService } from './agent-users.service.js';
+import { SuspensionsService } from './suspensions.service.js';
 
 @AgentOnly()
 @Controller('agent/users')
 export class AgentUsersController {
-  constructor(private readonly users: AgentUsersService) {}
+  constructor(
+    private readonly users: AgentUsersService,
+    private readonly suspensions: SuspensionsService,
+  ) {}
 
   @Get()
   @Returns(agentUserPageSchema)
@@ -35,8 +39,11 @@ export class AgentUsersController {
 
   @Get(':userId')
   @Returns(agentUserSchema)
-  getAgentUser(@IdParam('userId') userId: string): Promise<AgentUser> {
-    return this.users.getUser(userId);
+  getAgentUser(
+    @CurrentUser() agent: UserRow,
+    @IdParam('userId') userId: string,
+  ): Promise<AgentUser> {
+    return this.users.getUser(agent.id, userId);
   }
 
   @Post(':userId/suspend')
@@ -46,7 +53,7 @@ export class AgentUsersController {
     @IdParam('userId') userId: string,
     @Body({ schema: reasonFormSchema }) { reason }: ReasonForm,
   ): Promise<void> {
-    return this.users.setSuspension(agent.id, userId, { isSuspended: true, reason });
+    return this.suspensions.setSuspension(agent.id, userId, { isSuspended: true, reason });
   }
 
   @Post(':userId/reinstate')
@@ -56,6 +63,6 @@ export class AgentUsersController {
     @IdParam('userId') userId: string,
     @Body({ schema: reasonFormSchema }) { reason }: ReasonForm,
   ): Promise<void> {
-    return this.users.setSuspension(agent.id, userId, { isSuspended: false, reason });
+    return this.suspensions.setSuspension(agent.id, userId, { isSuspended: false, reason });
   }
 }

@@ -1,11 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 
-import { idSchema, phoneSchema } from '../../common/field-schemas.js';
+import { idSchema } from '../../common/field-schemas.js';
 import { isBeforeCursor } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
-import { containsText } from '../../database/list-conditions.js';
+import { disputes } from '../../database/schema/disputes.js';
+import { hasParty, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
+import { IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
+import { matchesUserSearch } from '../users/user-search.js';
 import type { AgentUserQuery } from './agent-users.schemas.js';
 
 const GROUP_CONDITIONS = {
@@ -32,16 +35,19 @@ export class AgentUsersRepository {
       .orderBy(desc(users.sequence))
       .limit(query.limit + 1);
   }
+
+  /** Whether the two users are the parties of a booking in progress, or of any dispute. */
+  async hasSharedCase(firstUserId: string, secondUserId: string): Promise<boolean> {
+    const isDisputed = sql`exists (select from ${disputes} where ${eq(disputes.parcelId, parcels.id)})`;
+    const isSharedCase = and(
+      hasParty(firstUserId),
+      hasParty(secondUserId),
+      or(inArray(parcels.status, IN_PROGRESS_STATUSES), isDisputed),
+    );
+    return (await this.database.executor.$count(parcels, isSharedCase)) > 0;
+  }
 }
 
 function matchesSearch(text: string): SQL | undefined {
-  if (idSchema.safeParse(text).success) {
-    return eq(users.id, text);
-  }
-  // Phone numbers are stored as E.164, whichever way they were typed.
-  const phone = phoneSchema.safeParse(text).data ?? text;
-  return or(
-    containsText([users.displayName, users.email], text),
-    containsText([users.phone], phone),
-  );
+  return idSchema.safeParse(text).success ? eq(users.id, text) : matchesUserSearch(text);
 }

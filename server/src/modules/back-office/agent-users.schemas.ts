@@ -8,7 +8,7 @@ export const agentUserQuerySchema = pageQuerySchema.extend({
   q: textSchema
     .max(200)
     .optional()
-    .describe("A user's id or phone number, or part of their name or e-mail."),
+    .describe("A user's id, or part of their name, e-mail or phone number."),
   group: z.enum(['professionals', 'agents', 'suspended']).optional(),
 });
 
@@ -26,6 +26,9 @@ export const agentUserPageSchema = createPageSchema(agentUserSummarySchema).meta
 
 export const agentUserSchema = agentUserSummarySchema
   .extend({
+    isCallerParty: z
+      .boolean()
+      .describe('If true, the calling agent cannot suspend or reinstate this user.'),
     walletBalanceCents: z.int(),
     payoutAccount: z
       .object({ last4: z.string(), usableFrom: timestampSchema, isRefused: z.boolean() })

@@ -10,6 +10,7 @@ import { NotificationsModule } from '../notifications/notifications.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
+import { TicketsModule } from '../tickets/tickets.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { WalletModule } from '../wallet/wallet.module.js';
 import { AgentParcelsController } from './agent-parcels.controller.js';
@@ -28,6 +29,7 @@ import { RefusedOperationsService } from './refused-operations.service.js';
 import { SecondFactorController } from './second-factor.controller.js';
 import { SecondFactorService } from './second-factor.service.js';
 import { SecondFactorsRepository } from './second-factors.repository.js';
+import { SuspensionsService } from './suspensions.service.js';
 
 @Module({
   imports: [
@@ -41,6 +43,7 @@ import { SecondFactorsRepository } from './second-factors.repository.js';
     ParcelsModule,
     PaymentsModule,
     RealtimeModule,
+    TicketsModule,
     UsersModule,
     WalletModule,
   ],
@@ -63,6 +66,7 @@ import { SecondFactorsRepository } from './second-factors.repository.js';
     RefusedOperationsService,
     SecondFactorService,
     SecondFactorsRepository,
+    SuspensionsService,
   ],
 })
 export class BackOfficeModule {}

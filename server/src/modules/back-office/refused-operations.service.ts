@@ -2,12 +2,12 @@ import { Injectable } from '@nestjs/common';
 
 import { type Page, toPage } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
+import { assertOtherUser } from '../audit/agent-impartiality.js';
 import { AuditService } from '../audit/audit.service.js';
 import { assertAgentIsNotParty } from '../disputes/agent-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { OperationsService } from '../payments/operations.service.js';
 import { PayoutsService } from '../wallet/payouts.service.js';
-import { assertOtherUser } from './agent-rules.js';
 import { RefusedOperationsRepository } from './refused-operations.repository.js';
 import type { RefusedOperation, RefusedOperationQuery } from './refused-operations.schemas.js';
 

@@ -27,8 +27,8 @@ import {
   settlementQuerySchema,
 } from './agent-disputes.schemas.js';
 import { AgentDisputesService } from './agent-disputes.service.js';
+import { DisputeOpeningService } from './dispute-opening.service.js';
 import { type Settlement, settlementSchema } from './disputes.schemas.js';
-import { DisputesService } from './disputes.service.js';
 import { SettlementsService } from './settlements.service.js';
 
 @AgentOnly()
@@ -36,7 +36,7 @@ import { SettlementsService } from './settlements.service.js';
 export class AgentDisputesController {
   constructor(
     private readonly agentDisputes: AgentDisputesService,
-    private readonly disputes: DisputesService,
+    private readonly opening: DisputeOpeningService,
     private readonly settlements: SettlementsService,
   ) {}
 
@@ -64,16 +64,17 @@ export class AgentDisputesController {
     @IdParam('parcelId') parcelId: string,
     @Body({ schema: agentDisputeFormSchema }) form: AgentDisputeForm,
   ): Promise<void> {
-    return this.disputes.openAsAgent(agent.id, parcelId, form);
+    return this.opening.openAsAgent(agent.id, parcelId, form);
   }
 
   @Get(':parcelId/chat-messages')
   @Returns(messagePageSchema)
   listDisputeChatMessages(
+    @CurrentUser() agent: UserRow,
     @IdParam('parcelId') parcelId: string,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<Message>> {
-    return this.agentDisputes.listChatMessages(parcelId, query);
+    return this.agentDisputes.listChatMessages(agent.id, parcelId, query);
   }
 
   @Get(':parcelId/settlement-preview')

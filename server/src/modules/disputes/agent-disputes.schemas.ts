@@ -12,6 +12,7 @@ import {
   parcelSummarySchema,
   quoteSchema,
 } from '../parcels/parcels.schemas.js';
+import { expectedMessageIdSchema } from '../tickets/agent-tickets.schemas.js';
 import { accountSchema } from '../users/users.schemas.js';
 import {
   disputeReasonSchema,
@@ -37,6 +38,9 @@ export const settlementFormSchema = reasonFormSchema
     outcome: settlementOutcomeSchema,
     refundCents: centsSchema.optional().describe('Required for a split, and otherwise ignored.'),
     coverClaimCents: centsSchema.default(0),
+    expectedClaimCents: centsSchema.optional().describe("The sender's claim, as the agent saw it."),
+    expectedSenderMessageId: expectedMessageIdSchema,
+    expectedDriverMessageId: expectedMessageIdSchema,
   })
   .meta({ id: 'SettlementForm', description: 'Both parties read `reason`.' });
 export type SettlementForm = z.output<typeof settlementFormSchema>;
@@ -68,6 +72,10 @@ const disputePartySchema = accountSchema
   .extend({
     earlierDisputeCount: z.int(),
     ticketId: z.string().describe("This party's thread with support."),
+    lastMessageId: z
+      .string()
+      .nullable()
+      .describe('The newest message of kind text in that thread.'),
   })
   .meta({ id: 'DisputeParty' });
 export type DisputeParty = z.input<typeof disputePartySchema>;
@@ -75,7 +83,9 @@ export type DisputeParty = z.input<typeof disputePartySchema>;
 const evidencePhotoSchema = z
   .object({
     photoId: z.string(),
-    kind: z.enum(['listing', 'pickup', 'delivery', 'claim']).meta({ id: 'EvidenceKind' }),
+    kind: z
+      .enum(['listing', 'pickup', 'delivery', 'claim', 'sender_thread', 'driver_thread'])
+      .meta({ id: 'EvidenceKind' }),
     uploadedAt: timestampSchema,
   })
   .meta({ id: 'EvidencePhoto' });

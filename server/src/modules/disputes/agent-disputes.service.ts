@@ -3,10 +3,12 @@ import { Injectable } from '@nestjs/common';
 import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
 import type { DisputeRow } from '../../database/schema/disputes.js';
 import type { UserRow } from '../../database/schema/users.js';
+import { AuditService } from '../audit/audit.service.js';
 import type { Message } from '../chat/chat.schemas.js';
 import { ConversationsService } from '../chat/conversations.service.js';
 import { toParcelListing, toParcelSummary } from '../parcels/parcels.views.js';
 import { getViewerRole } from '../parcels/rules/allowed-actions.js';
+import { TicketThreadsService } from '../tickets/ticket-threads.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toAccount } from '../users/users.views.js';
 import type {
@@ -25,7 +27,9 @@ export class AgentDisputesService {
     private readonly repository: DisputesRepository,
     private readonly records: ParcelRecordsService,
     private readonly conversations: ConversationsService,
+    private readonly threads: TicketThreadsService,
     private readonly users: UsersRepository,
+    private readonly audit: AuditService,
   ) {}
 
   async listDisputes(query: AgentDisputeQuery): Promise<Page<AgentDisputeSummary>> {
@@ -44,7 +48,7 @@ export class AgentDisputesService {
       await this.repository.getDispute(parcelId);
     return {
       ...dispute,
-      ...(await this.records.getRecord(parcel)),
+      ...(await this.records.getRecord(agentId, parcel)),
       settlement,
       parcel: toParcelListing(parcel),
       sender: await this.getParty(dispute, sender),
@@ -54,16 +58,23 @@ export class AgentDisputesService {
     };
   }
 
-  async listChatMessages(parcelId: string, query: PageQuery): Promise<Page<Message>> {
+  async listChatMessages(
+    agentId: string,
+    parcelId: string,
+    query: PageQuery,
+  ): Promise<Page<Message>> {
     const { driver } = await this.repository.getDispute(parcelId);
+    await this.audit.recordAction({ agentId, action: 'read_chat', reason: null, parcelId });
     return this.conversations.listMessagesForAgent(parcelId, driver.id, query);
   }
 
   private async getParty(dispute: DisputeRow, user: UserRow): Promise<DisputeParty> {
+    const ticketId = await this.repository.getTicketId(dispute.parcelId, user.id);
     return {
       ...toAccount(user),
       earlierDisputeCount: await this.repository.countEarlierDisputes(user.id, dispute),
-      ticketId: await this.repository.getTicketId(dispute.parcelId, user.id),
+      ticketId,
+      lastMessageId: await this.threads.findLastMessageId(ticketId),
     };
   }
 }

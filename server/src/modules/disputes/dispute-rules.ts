@@ -1,5 +1,9 @@
 import { createValidationError } from '../../common/errors/validation-error.js';
-import type { DisputeReason, DisputeSettlementRow } from '../../database/schema/disputes.js';
+import type {
+  DisputeReason,
+  DisputeRow,
+  DisputeSettlementRow,
+} from '../../database/schema/disputes.js';
 import type { ParcelStatus } from '../../database/schema/parcels.js';
 import type { Quote } from '../payments/quote.js';
 
@@ -11,6 +15,11 @@ const REASONS_BY_STATUS: Partial<Record<ParcelStatus, DisputeReason[]>> = {
 /** Empty for a status in which a parcel cannot be disputed. */
 export function listDisputeReasons(status: ParcelStatus): DisputeReason[] {
   return REASONS_BY_STATUS[status] ?? [];
+}
+
+/** A dispute that support opened has no claim, so the sender can add one until it is settled. */
+export function canAddClaim({ status, claimCents }: DisputeRow): boolean {
+  return status === 'open' && claimCents === 0;
 }
 
 export interface SettlementTerms {

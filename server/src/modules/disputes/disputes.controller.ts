@@ -1,8 +1,11 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Body, Controller, Get, Post, Put } from '@nestjs/common';
 
 import { CurrentUser, IdParam, Returns } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
+import { DisputeOpeningService } from './dispute-opening.service.js';
 import {
+  type ClaimForm,
+  claimFormSchema,
   type Dispute,
   disputeSchema,
   type DisputeTerms,
@@ -14,7 +17,10 @@ import { DisputesService } from './disputes.service.js';
 
 @Controller('parcels/:parcelId')
 export class DisputesController {
-  constructor(private readonly disputes: DisputesService) {}
+  constructor(
+    private readonly disputes: DisputesService,
+    private readonly opening: DisputeOpeningService,
+  ) {}
 
   @Get('dispute-terms')
   @Returns(disputeTermsSchema)
@@ -27,12 +33,23 @@ export class DisputesController {
 
   @Post('dispute')
   @Returns(disputeSchema)
-  reportProblem(
+  async reportProblem(
     @CurrentUser() user: UserRow,
     @IdParam('parcelId') parcelId: string,
     @Body({ schema: problemFormSchema }) form: ProblemForm,
   ): Promise<Dispute> {
-    return this.disputes.reportProblem(user.id, parcelId, form);
+    await this.opening.reportProblem(user.id, parcelId, form);
+    return this.disputes.getDispute(user.id, parcelId);
+  }
+
+  @Put('dispute/claim')
+  @Returns(disputeSchema)
+  addClaim(
+    @CurrentUser() user: UserRow,
+    @IdParam('parcelId') parcelId: string,
+    @Body({ schema: claimFormSchema }) { claimCents }: ClaimForm,
+  ): Promise<Dispute> {
+    return this.disputes.addClaim(user.id, parcelId, claimCents);
   }
 
   @Get('dispute')

@@ -9,10 +9,12 @@ import { NotificationsModule } from '../notifications/notifications.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
 import { PhotosModule } from '../photos/photos.module.js';
+import { RealtimeModule } from '../realtime/realtime.module.js';
 import { TicketsModule } from '../tickets/tickets.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AgentDisputesController } from './agent-disputes.controller.js';
 import { AgentDisputesService } from './agent-disputes.service.js';
+import { DisputeOpeningService } from './dispute-opening.service.js';
 import { DisputesController } from './disputes.controller.js';
 import { DisputesRepository } from './disputes.repository.js';
 import { DisputesService } from './disputes.service.js';
@@ -31,6 +33,7 @@ import { SettlementsService } from './settlements.service.js';
     ParcelsModule,
     PaymentsModule,
     PhotosModule,
+    RealtimeModule,
     TicketsModule,
     UsersModule,
   ],
@@ -38,6 +41,7 @@ import { SettlementsService } from './settlements.service.js';
   providers: [
     AgentDisputesService,
     DisputesRepository,
+    DisputeOpeningService,
     DisputesService,
     ParcelRecordsRepository,
     ParcelRecordsService,

@@ -6,6 +6,9 @@ import type { Notification } from '../notifications/notification.js';
 import { formatReference } from '../parcels/rules/reference.js';
 import { getTicketRecipient } from '../tickets/tickets.notifications.js';
 
+/** A settlement, with the amount that the sender had claimed. */
+export type Decision = DisputeSettlementRow & { claimCents: number };
+
 export function createOpeningNotification(parcel: ParcelRow, ticket: TicketRow): Notification {
   const { title } = parcel;
   return {
@@ -28,7 +31,7 @@ export function createOpeningNotification(parcel: ParcelRow, ticket: TicketRow):
 export function createDecisionNotification(
   parcel: ParcelRow,
   ticket: TicketRow,
-  settlement: DisputeSettlementRow,
+  settlement: Decision,
 ): Notification {
   const { title, senderId } = parcel;
   const sentences =
@@ -51,7 +54,8 @@ export function createDecisionNotification(
 function describeSenderAmounts({
   refundCents,
   coverClaimCents,
-}: DisputeSettlementRow): LocalizedText[] {
+  claimCents,
+}: Decision): LocalizedText[] {
   const refundSentence =
     refundCents > 0
       ? {
@@ -63,7 +67,15 @@ function describeSenderAmounts({
     en: `Your cover pays ${formatEuros(coverClaimCents, 'en')} into your wallet.`,
     fr: `Votre garantie verse ${formatEuros(coverClaimCents, 'fr')} dans votre porte-monnaie.`,
   };
-  return coverClaimCents > 0 ? [refundSentence, coverSentence] : [refundSentence];
+  const refusalSentence = {
+    en: `Your claim for ${formatEuros(claimCents, 'en')} is ${coverClaimCents > 0 ? 'accepted in part' : 'refused'}.`,
+    fr: `Votre demande de ${formatEuros(claimCents, 'fr')} est ${coverClaimCents > 0 ? 'acceptée en partie' : 'refusée'}.`,
+  };
+  return [
+    refundSentence,
+    ...(coverClaimCents < claimCents ? [refusalSentence] : []),
+    ...(coverClaimCents > 0 ? [coverSentence] : []),
+  ];
 }
 
 function describeDriverAmount({ driverCents }: DisputeSettlementRow): LocalizedText {

@@ -1,15 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { and, asc, count, eq, lt, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, lt, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
-import {
-  buildSortOrder,
-  containsText,
-  isPastCursor,
-  matchesFilter,
-} from '../../database/list-conditions.js';
+import { buildSortOrder, isPastCursor, matchesFilter } from '../../database/list-conditions.js';
 import {
   type DisputeRow,
   disputes,
@@ -19,6 +14,8 @@ import {
 import { hasParty, type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { tickets } from '../../database/schema/tickets.js';
 import { type UserRow, users } from '../../database/schema/users.js';
+import { containsText } from '../../database/search-text.js';
+import { matchesUserSearch } from '../users/user-search.js';
 import type { AgentDisputeQuery } from './agent-disputes.schemas.js';
 
 interface JoinedDispute {
@@ -38,6 +35,21 @@ export class DisputesRepository {
 
   async insertDispute(dispute: typeof disputes.$inferInsert): Promise<void> {
     await this.database.executor.insert(disputes).values(dispute);
+  }
+
+  async setClaim(parcelId: string, claimCents: number): Promise<void> {
+    await this.database.executor
+      .update(disputes)
+      .set({ claimCents })
+      .where(eq(disputes.parcelId, parcelId));
+  }
+
+  async findDispute(parcelId: string): Promise<DisputeRow | undefined> {
+    const [dispute] = await this.database.executor
+      .select()
+      .from(disputes)
+      .where(eq(disputes.parcelId, parcelId));
+    return dispute;
   }
 
   async insertSettlement(settlement: DisputeSettlementRow): Promise<void> {
@@ -120,8 +132,9 @@ export class DisputesRepository {
 
 /** Disputes are few, so filtering their joined rows costs less than searching every user and parcel. */
 function matchesSearch(text: string): SQL | undefined {
-  return containsText(
-    [parcels.title, users.displayName, users.email, drivers.displayName, drivers.email],
-    text,
+  return or(
+    containsText([parcels.title], text),
+    matchesUserSearch(text),
+    matchesUserSearch(text, drivers),
   );
 }

@@ -42,6 +42,11 @@ export const problemFormSchema = z
   .meta({ id: 'ProblemForm' });
 export type ProblemForm = z.output<typeof problemFormSchema>;
 
+export const claimFormSchema = z
+  .object({ claimCents: centsSchema.min(1) })
+  .meta({ id: 'ClaimForm' });
+export type ClaimForm = z.output<typeof claimFormSchema>;
+
 export const settlementAmountsSchema = z.object({
   refundCents: z.int().describe("To the sender's card."),
   coverClaimCents: z.int().describe("To the sender's wallet."),
@@ -69,6 +74,7 @@ export const disputeSchema = disputeSummarySchema
   .extend({
     photoIds: z.array(z.string()),
     viewerRole: z.enum(['sender', 'driver']),
+    claimableCents: z.int().describe('The most that the caller can still claim; 0 if they cannot.'),
     ticketId: z.string().describe("The caller's own thread with support."),
   })
   .meta({ id: 'Dispute', description: 'For the driver, claimCents and coverClaimCents are 0.' });

@@ -1,41 +1,24 @@
 import { Injectable } from '@nestjs/common';
 
-import { Clock } from '../../common/clock.js';
-import { createNotFoundError } from '../../common/errors/api-error.js';
-import { createValidationError } from '../../common/errors/validation-error.js';
+import { ApiError, createNotFoundError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
-import type { TicketRow } from '../../database/schema/tickets.js';
-import { AuditService } from '../audit/audit.service.js';
-import { NotificationsService } from '../notifications/notifications.service.js';
-import { assertBooking, assertRole, type BookedParcel } from '../parcels/parcel-access.js';
-import { ParcelStatusService, type TransitionCause } from '../parcels/parcel-status.service.js';
+import { assertRole } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { getViewerRole } from '../parcels/rules/allowed-actions.js';
-import { PhotosService } from '../photos/photos.service.js';
-import { TicketThreadsService } from '../tickets/ticket-threads.service.js';
-import { UsersService } from '../users/users.service.js';
-import { assertAgentIsNotParty } from './agent-access.js';
-import type { AgentDisputeForm } from './agent-disputes.schemas.js';
-import { assertAtMost, listDisputeReasons } from './dispute-rules.js';
-import { createOpeningNotification } from './disputes.notifications.js';
+import { RealtimeService } from '../realtime/realtime.service.js';
+import { assertAtMost, canAddClaim, listDisputeReasons } from './dispute-rules.js';
 import { DisputesRepository } from './disputes.repository.js';
-import type { Dispute, DisputeTerms, ProblemForm } from './disputes.schemas.js';
+import type { Dispute, DisputeTerms } from './disputes.schemas.js';
 
-/** Opens disputes, and shows them to their parties. */
+/** Disputes as their parties see them. */
 @Injectable()
 export class DisputesService {
   constructor(
     private readonly repository: DisputesRepository,
     private readonly parcels: ParcelsRepository,
-    private readonly parcelStatus: ParcelStatusService,
-    private readonly users: UsersService,
-    private readonly threads: TicketThreadsService,
-    private readonly photos: PhotosService,
-    private readonly notifications: NotificationsService,
-    private readonly audit: AuditService,
+    private readonly realtime: RealtimeService,
     private readonly database: Database,
-    private readonly clock: Clock,
   ) {}
 
   async getTerms(senderId: string, parcelId: string): Promise<DisputeTerms> {
@@ -55,89 +38,28 @@ export class DisputesService {
       throw createNotFoundError('Dispute of parcel', parcelId);
     }
     const ticketId = await this.repository.getTicketId(parcelId, userId);
-    const view = { ...dispute, settlement, viewerRole, ticketId };
+    const claimableCents = canAddClaim(dispute) ? parcel.coverLevelCents : 0;
+    const view = { ...dispute, settlement, viewerRole, ticketId, claimableCents };
     return viewerRole === 'driver' ? hideCoverClaim(view) : view;
   }
 
-  reportProblem(senderId: string, parcelId: string, form: ProblemForm): Promise<Dispute> {
+  addClaim(senderId: string, parcelId: string, claimCents: number): Promise<Dispute> {
     return this.database.runInTransaction(async () => {
-      const parcel = await this.parcels.lockParcel(parcelId);
-      assertRole(parcel, senderId, 'sender');
-      assertBooking(parcel);
-      await this.users.lockExistingUser(senderId);
-      assertAtMost('claimCents', form.claimCents, parcel.coverLevelCents);
-      await this.photos.attachPhotos(form.photoIds, {
-        ownerId: senderId,
-        purpose: 'claim',
-        readerId: parcel.driverId,
-      });
-      const tickets = await this.startDispute(parcel, form, {
-        actorRole: 'sender',
-        actorId: senderId,
-      });
-      await this.threads.addMessage(tickets.sender, senderId, { body: form.description });
-      await this.notifications.sendNotifications([
-        createOpeningNotification(parcel, tickets.driver),
-      ]);
+      assertRole(await this.parcels.lockParcel(parcelId), senderId, 'sender');
+      const { dispute, parcel } = await this.repository.getDispute(parcelId);
+      if (dispute.claimCents !== claimCents) {
+        if (!canAddClaim(dispute)) {
+          throw new ApiError(
+            'action_not_allowed',
+            `The dispute of parcel ${parcelId} is settled or already has a claim.`,
+          );
+        }
+        assertAtMost('claimCents', claimCents, parcel.coverLevelCents);
+        await this.repository.setClaim(parcelId, claimCents);
+        await this.realtime.publishChange({ resource: 'parcel', id: parcelId }, [senderId]);
+      }
       return this.getDispute(senderId, parcelId);
     });
-  }
-
-  /** Disputes a picked-up parcel whose parties cannot finish it, so that it can be settled. */
-  openAsAgent(
-    agentId: string,
-    parcelId: string,
-    { reason, disputeReason }: AgentDisputeForm,
-  ): Promise<void> {
-    return this.database.runInTransaction(async () => {
-      const parcel = await this.parcels.lockParcel(parcelId);
-      assertAgentIsNotParty(parcel, agentId);
-      assertBooking(parcel);
-      const tickets = await this.startDispute(
-        parcel,
-        { reason: disputeReason, description: reason, photoIds: [], claimCents: 0 },
-        { actorRole: 'agent', actorId: agentId, reason },
-      );
-      for (const ticket of [tickets.sender, tickets.driver]) {
-        await this.threads.addMessage(ticket, agentId, { body: reason });
-        await this.notifications.sendNotifications([createOpeningNotification(parcel, ticket)]);
-      }
-      await this.audit.recordAction({
-        agentId,
-        action: 'open_dispute',
-        reason,
-        parcelId,
-        details: { disputeReason },
-      });
-    });
-  }
-
-  /** Each party gets a thread of their own, so that neither reads what the other tells support. */
-  private async startDispute(
-    { id: parcelId, status, senderId, driverId }: BookedParcel,
-    problem: ProblemForm,
-    cause: TransitionCause,
-  ): Promise<Record<'sender' | 'driver', TicketRow>> {
-    await this.parcelStatus.transitionParcel(parcelId, {
-      ...cause,
-      status: 'disputed',
-      changes: { completionDeadlineAt: null },
-    });
-    if (!listDisputeReasons(status).includes(problem.reason)) {
-      throw createValidationError([{ field: 'reason', code: 'invalid' }]);
-    }
-    await this.repository.insertDispute({
-      ...problem,
-      parcelId,
-      status: 'open',
-      openerRole: cause.actorRole,
-      createdAt: this.clock.now(),
-    });
-    const subject = { kind: 'dispute', topic: 'damage', parcelId } as const;
-    return {
-      sender: await this.threads.openTicket({ ...subject, userId: senderId }),
-      driver: await this.threads.openTicket({ ...subject, userId: driverId }),
-    };
   }
 }
 
@@ -146,6 +68,7 @@ function hideCoverClaim({ settlement, ...dispute }: Dispute): Dispute {
   return {
     ...dispute,
     claimCents: 0,
+    claimableCents: 0,
     settlement: settlement && { ...settlement, coverClaimCents: 0 },
   };
 }

@@ -6,6 +6,7 @@ import { hasBooking } from '../parcels/parcel-access.js';
 import { computeQuote } from '../parcels/rules/pricing.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import type { EvidencePhoto, ParcelRecord } from './agent-disputes.schemas.js';
+import { DisputesRepository } from './disputes.repository.js';
 import { ParcelRecordsRepository } from './parcel-records.repository.js';
 
 /** Gathers a parcel's photos, history and money for an agent. */
@@ -13,14 +14,18 @@ import { ParcelRecordsRepository } from './parcel-records.repository.js';
 export class ParcelRecordsService {
   constructor(
     private readonly repository: ParcelRecordsRepository,
+    private readonly disputes: DisputesRepository,
     private readonly payments: PaymentsService,
     private readonly ledger: LedgerService,
   ) {}
 
-  async getRecord(parcel: ParcelRow): Promise<ParcelRecord> {
-    const dispute = await this.repository.findDispute(parcel.id);
+  async getRecord(agentId: string, parcel: ParcelRow): Promise<ParcelRecord> {
+    const dispute = await this.disputes.findDispute(parcel.id);
     const payment = await this.repository.findActivePayment(parcel.id);
     const events = await this.repository.listEvents(parcel.id);
+    const ticketPhotos = await this.repository.listTicketPhotos(agentId, parcel.id);
+    const listTicketPhotoIds = (userId: string | null): string[] =>
+      ticketPhotos.filter(({ authorId }) => authorId === userId).map(({ photoId }) => photoId);
     const quote = hasBooking(parcel)
       ? await this.payments.getPaidQuote(parcel)
       : computeQuote(parcel.suggestedPriceCents, parcel.coverLevelCents);
@@ -34,6 +39,8 @@ export class ParcelRecordsService {
         { kind: 'pickup', photoIds: listEventPhotoIds(events, 'picked_up') },
         { kind: 'delivery', photoIds: listEventPhotoIds(events, 'delivered') },
         { kind: 'claim', photoIds: dispute?.photoIds ?? [] },
+        { kind: 'sender_thread', photoIds: listTicketPhotoIds(parcel.senderId) },
+        { kind: 'driver_thread', photoIds: listTicketPhotoIds(parcel.driverId) },
       ]),
       history: events.map((event) => ({
         ...event,

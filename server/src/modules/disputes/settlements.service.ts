@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
+import { assertExpected } from '../../common/preconditions.js';
 import { Database } from '../../database/database.js';
 import type { DisputeSettlementRow } from '../../database/schema/disputes.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
@@ -17,7 +18,7 @@ import { TicketsRepository } from '../tickets/tickets.repository.js';
 import { assertAgentIsNotParty } from './agent-access.js';
 import type { SettlementForm, SettlementPreview } from './agent-disputes.schemas.js';
 import { computeSettlement, type SettlementTerms } from './dispute-rules.js';
-import { createDecisionNotification } from './disputes.notifications.js';
+import { createDecisionNotification, type Decision } from './disputes.notifications.js';
 import { DisputesRepository } from './disputes.repository.js';
 import type { Settlement } from './disputes.schemas.js';
 
@@ -58,7 +59,7 @@ export class SettlementsService {
     return this.database.runInTransaction(async () => {
       const parcel = await this.parcels.lockParcel(parcelId);
       assertAgentIsNotParty(parcel, agentId);
-      const { settlement: storedSettlement } = await this.repository.getDispute(parcelId);
+      const { dispute, settlement: storedSettlement } = await this.repository.getDispute(parcelId);
       const amounts = computeSettlement(await this.payments.getPaidQuote(parcel), form);
       const createdAt = this.clock.now();
       const settlement = { ...amounts, parcelId, agentId, outcome, reason, createdAt };
@@ -72,9 +73,11 @@ export class SettlementsService {
           `The dispute of parcel ${parcelId} was settled with outcome ${storedSettlement.outcome}.`,
         );
       }
+      assertExpected('claimCents', form.expectedClaimCents, dispute.claimCents);
+      await this.assertThreadsRead(parcel, form);
       await this.repository.insertSettlement(settlement);
       await this.applySettlement(parcel, settlement);
-      await this.sendDecision(parcel, settlement);
+      await this.sendDecision(parcel, { ...settlement, claimCents: dispute.claimCents });
       await this.audit.recordAction({
         agentId,
         action: 'settle_dispute',
@@ -84,6 +87,14 @@ export class SettlementsService {
       });
       return settlement;
     });
+  }
+
+  private async assertThreadsRead(parcel: ParcelRow, form: SettlementForm): Promise<void> {
+    for (const { id, userId } of await this.tickets.lockDisputeTickets(parcel.id)) {
+      const expectedId =
+        userId === parcel.senderId ? form.expectedSenderMessageId : form.expectedDriverMessageId;
+      await this.threads.assertThreadRead(id, expectedId);
+    }
   }
 
   private async applySettlement(
@@ -106,12 +117,15 @@ export class SettlementsService {
     });
   }
 
-  private async sendDecision(parcel: ParcelRow, settlement: DisputeSettlementRow): Promise<void> {
+  private async sendDecision(parcel: ParcelRow, decision: Decision): Promise<void> {
     for (const ticket of await this.tickets.lockDisputeTickets(parcel.id)) {
-      await this.threads.addMessage(ticket, settlement.agentId, { body: settlement.reason });
+      await this.threads.addMessage(ticket, decision.agentId, {
+        kind: 'dispute_decision',
+        body: decision.reason,
+      });
       await this.threads.setStatus(ticket.id, 'closed');
       await this.notifications.sendNotifications([
-        createDecisionNotification(parcel, ticket, settlement),
+        createDecisionNotification(parcel, ticket, decision),
       ]);
     }
   }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
+import type { ParcelEventRow } from '../../database/schema/parcels.js';
 import { assertBooking, assertRole } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelListing } from '../parcels/parcels.views.js';
@@ -44,8 +45,14 @@ export class RouteSheetsService {
       codeLockedUntil: lock.lockedUntil && lock.lockedUntil > now ? lock.lockedUntil : null,
       isCodeBlocked: isCodeBlocked(lock),
       completionDeadlineAt: parcel.completionDeadlineAt,
-      events: await this.parcels.listEvents(parcelId),
+      events: (await this.parcels.listEvents(parcelId)).map(hideAgentReason),
       allowedActions: listAllowedActions(viewedParcel, toCalendarDate(now)),
     };
   }
+}
+
+/** An agent's reason is written for the sender, except in a dispute, where both parties read it. */
+function hideAgentReason<Event extends ParcelEventRow>(event: Event): Event {
+  const isDisputeEvent = event.status === 'disputed' || event.previousStatus === 'disputed';
+  return event.actorRole === 'agent' && !isDisputeEvent ? { ...event, reason: null } : event;
 }

@@ -9,6 +9,7 @@ export type AppPath =
   | `conversations/${string}`
   | `tickets/${string}`
   | 'alerts'
+  | 'support'
   | 'wallet';
 
 /** A file that is generated when its e-mail is sent. */

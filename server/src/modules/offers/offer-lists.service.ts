@@ -50,18 +50,23 @@ export class OfferListsService {
 
   async listDeliveries(driverId: string, query: StageQuery): Promise<Page<Delivery>> {
     const rows = await this.repository.listDriverOffers(driverId, query);
-    return toPage(rows, query, ({ offer, parcel, isReviewClosed, hasProposalToAnswer }) => {
-      const isBooked = offer.status === 'accepted' && hasBooking(parcel);
-      return {
-        offer: toOffer(offer),
-        parcel: toParcelSummary(parcel),
-        schedule: getSchedule(isBooked ? parcel : offer),
-        hasProposalToAnswer: isBooked
-          ? hasProposalToAnswer
-          : findOpenPriceProposal(offer) !== undefined,
-        isBooked,
-        canReview: isBooked && COMPLETED_STATUSES.includes(parcel.status) && !isReviewClosed,
-      };
-    });
+    return toPage(
+      rows,
+      query,
+      ({ offer, parcel, earningCents, isReviewClosed, hasProposalToAnswer }) => {
+        const isBooked = offer.status === 'accepted' && hasBooking(parcel);
+        return {
+          offer: toOffer(offer),
+          parcel: toParcelSummary(parcel),
+          schedule: getSchedule(isBooked ? parcel : offer),
+          hasProposalToAnswer: isBooked
+            ? hasProposalToAnswer
+            : findOpenPriceProposal(offer) !== undefined,
+          earningCents,
+          isBooked,
+          canReview: isBooked && COMPLETED_STATUSES.includes(parcel.status) && !isReviewClosed,
+        };
+      },
+    );
   }
 }

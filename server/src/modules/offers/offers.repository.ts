@@ -19,6 +19,7 @@ import type { CalendarDate } from '../../common/calendar.js';
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
+import { disputeSettlements } from '../../database/schema/disputes.js';
 import { type OfferRow, offers } from '../../database/schema/offers.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
@@ -33,6 +34,7 @@ type OfferColumns = typeof offers.$inferInsert;
 
 interface DriverOffer extends OfferWithParcel {
   sequence: number;
+  earningCents: number;
   isReviewClosed: boolean;
   hasProposalToAnswer: boolean;
 }
@@ -136,10 +138,15 @@ export class OffersRepository {
         offer: offers,
         parcel: parcels,
         isReviewClosed,
+        earningCents: sql<number>`coalesce(${disputeSettlements.driverCents}, ${offers.priceCents})`,
         hasProposalToAnswer: selectHasProposalToAnswer(driverId),
       })
       .from(offers)
       .innerJoin(parcels, eq(parcels.id, offers.parcelId))
+      .leftJoin(
+        disputeSettlements,
+        and(eq(disputeSettlements.parcelId, parcels.id), eq(offers.status, 'accepted')),
+      )
       .where(
         and(
           eq(offers.driverId, driverId),

@@ -89,6 +89,9 @@ const deliverySchema = z
     parcel: parcelSummarySchema,
     schedule: scheduleSchema.describe("The booking's, which can move, or else the offer's."),
     hasProposalToAnswer: z.boolean().describe('The sender has proposed a price or a date.'),
+    earningCents: z
+      .int()
+      .describe("The offer's price, or the driver's share of a settled dispute."),
     isBooked: z.boolean(),
     canReview: z.boolean(),
   })

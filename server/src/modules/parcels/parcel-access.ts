@@ -1,4 +1,4 @@
-import { ApiError } from '../../common/errors/api-error.js';
+import { ApiError, createNotFoundError } from '../../common/errors/api-error.js';
 import type { ParcelRow, ParcelStatus } from '../../database/schema/parcels.js';
 import { getViewerRole, type PartyRole } from './rules/allowed-actions.js';
 
@@ -7,6 +7,13 @@ export type BookedParcel = ParcelRow & {
   agreedPriceCents: number;
   pickupDate: string;
 };
+
+/** A listing that was taken down no longer exists for anyone but its parties. */
+export function assertReadable(parcel: ParcelRow, userId: string): void {
+  if (parcel.isTakenDown && getViewerRole(parcel, userId) === 'visitor') {
+    throw createNotFoundError('Parcel', parcel.id);
+  }
+}
 
 export function assertRole(parcel: ParcelRow, userId: string, role: PartyRole): void {
   if (getViewerRole(parcel, userId) !== role) {

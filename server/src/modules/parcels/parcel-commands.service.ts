@@ -33,6 +33,10 @@ export class ParcelCommandsService {
     await this.writes.updateParcel(parcelId, schedule);
   }
 
+  async markTakenDown(parcelId: string): Promise<void> {
+    await this.writes.updateParcel(parcelId, { isTakenDown: true });
+  }
+
   setSenderSuspension(senderId: string, isSenderSuspended: boolean): Promise<void> {
     return this.writes.updateSentParcels(senderId, { isSenderSuspended });
   }

@@ -2,8 +2,17 @@ import { Body, Controller, Get, Post, Put } from '@nestjs/common';
 
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import { CurrentUser, IdParam, Returns, ReturnsNothing } from '../../common/route.decorators.js';
+import {
+  CurrentSession,
+  CurrentUser,
+  hasAgentAccess,
+  IdParam,
+  Returns,
+  ReturnsNothing,
+  type Session,
+} from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
+import { assertReadable } from './parcel-access.js';
 import {
   type NewParcel,
   newParcelSchema,
@@ -50,10 +59,14 @@ export class ParcelsController {
   @Get(':parcelId')
   @Returns(parcelDetailSchema)
   async getParcel(
-    @CurrentUser() user: UserRow,
+    @CurrentSession() session: Session,
     @IdParam('parcelId') parcelId: string,
   ): Promise<ParcelDetail> {
+    const { user } = session;
     const viewedParcel = await this.repository.getViewedParcel(parcelId, user.id);
+    if (!hasAgentAccess(session)) {
+      assertReadable(viewedParcel.parcel, user.id);
+    }
     return toParcelDetail(viewedParcel, user, toCalendarDate(this.clock.now()));
   }
 

@@ -8,14 +8,13 @@ import { ApiError, createNotFoundError } from '../../common/errors/api-error.js'
 import { describeError } from '../../common/errors/describe-error.js';
 import { type RateLimit, RateLimiter } from '../../common/rate-limiter.js';
 import { hasAgentAccess, type Session } from '../../common/route.decorators.js';
-import type { PhotoPurpose } from '../../database/schema/photos.js';
+import type { PhotoPurpose, PhotoRow } from '../../database/schema/photos.js';
 import { PhotoStorage } from '../../integrations/photo-storage/photo-storage.js';
 import { type JobQueue, JobsService } from '../jobs/jobs.service.js';
 import { encodePhoto } from './encode-photo.js';
 import { PhotosRepository } from './photos.repository.js';
 import { PHOTO_SIZES, type PhotoSize } from './photos.schemas.js';
 
-const PURPOSES_VISIBLE_TO_ALL: PhotoPurpose[] = ['avatar', 'parcel'];
 /** The limit on writes alone would let one account fill the disk. */
 const PHOTOS_PER_USER: RateLimit = {
   name: 'photos_per_user',
@@ -82,13 +81,8 @@ export class PhotosService {
   }
 
   async assertCanRead(session: Session, photoId: string): Promise<void> {
-    const { user } = session;
     const [photo] = await this.repository.findPhotos([photoId]);
-    const isParty = photo?.ownerId === user.id || photo?.readerId === user.id;
-    if (
-      !photo ||
-      !(isParty || hasAgentAccess(session) || PURPOSES_VISIBLE_TO_ALL.includes(photo.purpose))
-    ) {
+    if (!photo || !(await this.canRead(session, photo))) {
       throw createNotFoundError('Photo', photoId);
     }
   }
@@ -125,6 +119,15 @@ export class PhotosService {
     await Promise.all(
       PHOTO_SIZES.map((size) => this.storage.deleteFile(toFileName(photoId, size))),
     );
+  }
+
+  private async canRead(session: Session, photo: PhotoRow): Promise<boolean> {
+    const userId = session.user.id;
+    const isParty = photo.ownerId === userId || photo.readerId === userId;
+    if (isParty || hasAgentAccess(session) || photo.purpose === 'avatar') {
+      return true;
+    }
+    return photo.purpose === 'parcel' && !(await this.repository.isTakenDownFor(photo, userId));
   }
 }
 

@@ -33,25 +33,32 @@ export class ReviewsService {
       parcel: toParcelSummary(parcel),
       target: toPublicUser(await this.users.getUser(targetId)),
       targetRole: targetId === parcel.senderId ? 'sender' : 'driver',
-      givenStars: await this.repository.findGivenStars(parcelId, authorId),
+      givenStars: (await this.repository.findGivenReview(parcelId, authorId))?.stars ?? null,
     };
   }
 
-  createReview(authorId: string, parcelId: string, { stars, text }: ReviewForm): Promise<void> {
+  createReview(authorId: string, parcelId: string, form: ReviewForm): Promise<void> {
+    const { stars } = form;
+    const text = form.text || null;
     return this.database.runInTransaction(async () => {
       const targetId = getTargetId(await this.parcels.lockParcel(parcelId), authorId);
-      const target = await this.users.lockUser(targetId);
-      if (target.deletedAt) {
-        throw new ApiError('user_deleted', `User ${targetId} has been deleted.`);
+      const givenReview = await this.repository.findGivenReview(parcelId, authorId);
+      if (givenReview?.stars === stars && givenReview.text === text) {
+        return;
       }
-
-      const review = { parcelId, authorId, targetId, stars, text: text || null };
-      if (!(await this.repository.insertReview({ ...review, createdAt: this.clock.now() }))) {
+      if (givenReview) {
         throw new ApiError(
           'action_not_allowed',
           `User ${authorId} has already reviewed parcel ${parcelId}.`,
         );
       }
+      const target = await this.users.lockUser(targetId);
+      if (target.deletedAt) {
+        throw new ApiError('user_deleted', `User ${targetId} has been deleted.`);
+      }
+
+      const createdAt = this.clock.now();
+      await this.repository.insertReview({ parcelId, authorId, targetId, stars, text, createdAt });
       await this.users.addRating(targetId, stars);
       await this.realtime.publishChange({ resource: 'account', id: targetId }, [targetId]);
     });

@@ -9,24 +9,34 @@ import {
   ReturnsNothing,
 } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
-import { type ReasonForm, reasonFormSchema } from '../audit/audit.schemas.js';
+import { type Message, messagePageSchema } from '../chat/chat.schemas.js';
 import {
   type AgentTicket,
+  type AgentTicketForm,
+  agentTicketFormSchema,
   agentTicketPageSchema,
   type AgentTicketQuery,
   agentTicketQuerySchema,
   agentTicketSchema,
   type AgentTicketSummary,
+  type AssignmentQuery,
+  assignmentQuerySchema,
   type TicketAnswerForm,
   ticketAnswerFormSchema,
+  type TicketClosingForm,
+  ticketClosingFormSchema,
 } from './agent-tickets.schemas.js';
 import { AgentTicketsService } from './agent-tickets.service.js';
+import { ReportsService } from './reports.service.js';
 import { type TicketMessage, ticketMessagePageSchema } from './tickets.schemas.js';
 
 @AgentOnly()
 @Controller('agent/tickets')
 export class AgentTicketsController {
-  constructor(private readonly tickets: AgentTicketsService) {}
+  constructor(
+    private readonly tickets: AgentTicketsService,
+    private readonly reports: ReportsService,
+  ) {}
 
   @Get()
   @Returns(agentTicketPageSchema)
@@ -35,6 +45,15 @@ export class AgentTicketsController {
     @Query({ schema: agentTicketQuerySchema }) query: AgentTicketQuery,
   ): Promise<Page<AgentTicketSummary>> {
     return this.tickets.listTickets(agent.id, query);
+  }
+
+  @Post()
+  @Returns(agentTicketSchema)
+  async startTicket(
+    @CurrentUser() agent: UserRow,
+    @Body({ schema: agentTicketFormSchema }) form: AgentTicketForm,
+  ): Promise<AgentTicket> {
+    return this.tickets.getTicket(agent.id, await this.tickets.startTicket(agent.id, form));
   }
 
   @Get(':ticketId')
@@ -56,6 +75,16 @@ export class AgentTicketsController {
     return this.tickets.listMessages(agent.id, ticketId, query);
   }
 
+  @Get(':ticketId/chat-messages')
+  @Returns(messagePageSchema)
+  listReportedChatMessages(
+    @CurrentUser() agent: UserRow,
+    @IdParam('ticketId') ticketId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Message>> {
+    return this.reports.listChatMessages(agent.id, ticketId, query);
+  }
+
   @Post(':ticketId/messages')
   @ReturnsNothing()
   answerTicket(
@@ -71,8 +100,9 @@ export class AgentTicketsController {
   assignTicket(
     @CurrentUser() agent: UserRow,
     @IdParam('ticketId') ticketId: string,
+    @Query({ schema: assignmentQuerySchema }) { expectedAssignee }: AssignmentQuery,
   ): Promise<void> {
-    return this.tickets.assignTicket(agent.id, ticketId);
+    return this.tickets.assignTicket(agent.id, ticketId, expectedAssignee);
   }
 
   @Post(':ticketId/close')
@@ -80,8 +110,8 @@ export class AgentTicketsController {
   closeTicket(
     @CurrentUser() agent: UserRow,
     @IdParam('ticketId') ticketId: string,
-    @Body({ schema: reasonFormSchema }) { reason }: ReasonForm,
+    @Body({ schema: ticketClosingFormSchema }) form: TicketClosingForm,
   ): Promise<void> {
-    return this.tickets.closeTicket(agent.id, ticketId, reason);
+    return this.tickets.closeTicket(agent.id, ticketId, form);
   }
 }

@@ -2,21 +2,30 @@ import { Injectable } from '@nestjs/common';
 
 import { ApiError } from '../../common/errors/api-error.js';
 import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
+import { assertExpected } from '../../common/preconditions.js';
 import { Database } from '../../database/database.js';
 import type { TicketRow } from '../../database/schema/tickets.js';
+import type { UserRow } from '../../database/schema/users.js';
+import { assertOtherUser } from '../audit/agent-impartiality.js';
 import { AuditService } from '../audit/audit.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toAccount } from '../users/users.views.js';
 import type {
   AgentTicket,
+  AgentTicketForm,
   AgentTicketQuery,
   AgentTicketSummary,
   TicketAnswerForm,
+  TicketClosingForm,
 } from './agent-tickets.schemas.js';
+import { ReportsService } from './reports.service.js';
 import { TicketThreadsService } from './ticket-threads.service.js';
-import { createAnswerNotification } from './tickets.notifications.js';
-import { TicketsRepository } from './tickets.repository.js';
+import {
+  createAnswerNotification,
+  createFirstMessageNotification,
+} from './tickets.notifications.js';
+import { type JoinedTicket, TicketsRepository } from './tickets.repository.js';
 import type { TicketMessage } from './tickets.schemas.js';
 import { toAgentTicketSummary } from './tickets.views.js';
 
@@ -25,6 +34,7 @@ export class AgentTicketsService {
   constructor(
     private readonly repository: TicketsRepository,
     private readonly threads: TicketThreadsService,
+    private readonly reports: ReportsService,
     private readonly users: UsersRepository,
     private readonly notifications: NotificationsService,
     private readonly audit: AuditService,
@@ -38,11 +48,10 @@ export class AgentTicketsService {
 
   async getTicket(agentId: string, ticketId: string): Promise<AgentTicket> {
     const row = await this.repository.getVisibleTicket(agentId, ticketId);
-    const { reportedUserId } = row.ticket;
     return {
       ...toAgentTicketSummary(row),
       user: toAccount(row.user),
-      reportedUser: reportedUserId ? toAccount(await this.users.getUser(reportedUserId)) : null,
+      ...(await this.reports.getDetails(row)),
       isCallerParty: row.ticket.userId === agentId,
     };
   }
@@ -56,10 +65,31 @@ export class AgentTicketsService {
     return this.threads.listMessages(ticket.id, query);
   }
 
-  assignTicket(agentId: string, ticketId: string): Promise<void> {
+  /** Starts a thread with a user, and returns its id. */
+  startTicket(agentId: string, { userId, topic, ...content }: AgentTicketForm): Promise<string> {
     return this.database.runInTransaction(async () => {
-      const ticket = await this.lockTicket(agentId, ticketId);
+      assertCanWriteTo(agentId, await this.users.getUser(userId));
+      // Without this lock, two simultaneous copies of a request would each open a ticket.
+      await this.users.lockUser(userId);
+      const repeatedTicketId = await this.threads.findRepeatedTicketId(agentId, content.clientId);
+      if (repeatedTicketId) {
+        return repeatedTicketId;
+      }
+      const ticket = await this.threads.openTicket({ userId, kind: 'agent_message', topic });
+      await this.threads.addMessage(ticket, agentId, content);
+      await this.notifications.sendNotifications([
+        createFirstMessageNotification(ticket, content.body),
+      ]);
+      await this.recordAction(agentId, 'start_ticket', ticket, content.body);
+      return ticket.id;
+    });
+  }
+
+  assignTicket(agentId: string, ticketId: string, expectedAssignee?: string): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      const { ticket } = await this.lockTicket(agentId, ticketId);
       if (ticket.assigneeId !== agentId) {
+        assertExpected('assignee', expectedAssignee, ticket.assigneeId ?? 'none');
         await this.repository.updateTicket(ticketId, { assigneeId: agentId });
         await this.recordAction(agentId, 'assign_ticket', ticket, null);
       }
@@ -67,40 +97,52 @@ export class AgentTicketsService {
   }
 
   answerTicket(agentId: string, ticketId: string, form: TicketAnswerForm): Promise<void> {
+    const { expectedLastMessageId, ...content } = form;
     return this.database.runInTransaction(async () => {
-      const ticket = await this.lockTicket(agentId, ticketId);
-      const isNew = await this.threads.addMessage(ticket, agentId, form);
-      if (isNew) {
-        await this.notifications.sendNotifications([createAnswerNotification(ticket, form.body)]);
-        await this.recordAction(agentId, 'answer_ticket', ticket, form.body);
+      const { ticket, user } = await this.lockTicket(agentId, ticketId);
+      if (await this.threads.findRepeatedTicketId(agentId, content.clientId)) {
+        return;
       }
+      assertCanWriteTo(agentId, user);
+      await this.threads.assertThreadRead(ticketId, expectedLastMessageId);
+      await this.threads.addMessage(ticket, agentId, content);
+      await this.notifications.sendNotifications([createAnswerNotification(ticket, content.body)]);
+      await this.recordAction(agentId, 'answer_ticket', ticket, content.body);
     });
   }
 
-  closeTicket(agentId: string, ticketId: string, reason: string): Promise<void> {
+  closeTicket(agentId: string, ticketId: string, form: TicketClosingForm): Promise<void> {
     return this.database.runInTransaction(async () => {
-      const ticket = await this.lockTicket(agentId, ticketId);
-      if (ticket.status !== 'closed') {
+      const row = await this.lockTicket(agentId, ticketId);
+      if (row.ticket.status !== 'closed') {
+        await this.threads.assertThreadRead(ticketId, form.expectedLastMessageId);
         await this.threads.setStatus(ticketId, 'closed');
-        await this.recordAction(agentId, 'close_ticket', ticket, reason);
+        await this.reports.sendOutcome(row, form.reportOutcome);
+        await this.recordAction(agentId, 'close_ticket', row.ticket, form.reason);
       }
     });
   }
 
-  private async lockTicket(agentId: string, ticketId: string): Promise<TicketRow> {
-    const { ticket } = await this.repository.getVisibleTicket(agentId, ticketId);
-    if (ticket.userId === agentId) {
-      throw new ApiError('agent_is_party', `Agent ${agentId} is the user of ticket ${ticketId}.`);
-    }
-    return this.repository.lockTicket(ticketId);
+  private async lockTicket(agentId: string, ticketId: string): Promise<JoinedTicket> {
+    await this.repository.lockTicket(ticketId);
+    const row = await this.repository.getVisibleTicket(agentId, ticketId);
+    assertOtherUser(agentId, row.user.id);
+    return row;
   }
 
   private recordAction(
     agentId: string,
-    action: 'assign_ticket' | 'answer_ticket' | 'close_ticket',
+    action: 'start_ticket' | 'assign_ticket' | 'answer_ticket' | 'close_ticket',
     { id: ticketId, userId, parcelId }: TicketRow,
     reason: string | null,
   ): Promise<void> {
     return this.audit.recordAction({ agentId, action, reason, ticketId, userId, parcelId });
+  }
+}
+
+function assertCanWriteTo(agentId: string, user: UserRow): void {
+  assertOtherUser(agentId, user.id);
+  if (user.deletedAt) {
+    throw new ApiError('user_deleted', `User ${user.id} is deleted.`);
   }
 }

@@ -5,10 +5,10 @@ import { type RateLimit, RateLimiter } from '../../common/rate-limiter.js';
 import { Database } from '../../database/database.js';
 import type { HandoverEntryRow } from '../../database/schema/handovers.js';
 import { HandoverService } from '../handover/handover.service.js';
-import { assertRole, type BookedParcel } from '../parcels/parcel-access.js';
+import { assertReadable, assertRole, type BookedParcel } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { UsersRepository } from '../users/users.repository.js';
-import { TicketMessagesRepository } from './ticket-messages.repository.js';
+import { ReportedChatsRepository } from './reported-chats.repository.js';
 import { type MessageContent, TicketThreadsService } from './ticket-threads.service.js';
 import { TicketsRepository, type TicketSubject } from './tickets.repository.js';
 import type { HelpRequestForm, ReportForm, Ticket, TicketForm } from './tickets.schemas.js';
@@ -17,12 +17,17 @@ import { toTicket } from './tickets.views.js';
 /** People read every ticket, so one account must not be able to flood the queue. */
 const TICKETS_PER_USER: RateLimit = { name: 'tickets_per_user', maxCount: 20, periodSeconds: 3600 };
 
-/** Each way in which a ticket starts, except a dispute. A suspended user can use them all. */
+interface ReportSubject extends Pick<TicketSubject, 'userId' | 'kind'> {
+  reportedUserId: string;
+  parcelId?: string;
+}
+
+/** Each way in which a user starts a ticket, except a dispute. A suspended user can use them all. */
 @Injectable()
 export class TicketCreationService implements OnModuleInit {
   constructor(
     private readonly tickets: TicketsRepository,
-    private readonly messages: TicketMessagesRepository,
+    private readonly chats: ReportedChatsRepository,
     private readonly threads: TicketThreadsService,
     private readonly parcels: ParcelsRepository,
     private readonly users: UsersRepository,
@@ -53,42 +58,42 @@ export class TicketCreationService implements OnModuleInit {
   async requestDriverHelp(
     userId: string,
     parcelId: string,
-    { reason, body }: HelpRequestForm,
+    { reason, ...content }: HelpRequestForm,
   ): Promise<Ticket> {
     assertRole(await this.parcels.getParcel(parcelId), userId, 'driver');
     return this.createTicket(
       { userId, kind: 'driver_help', topic: 'other', reason, parcelId },
-      { body },
+      content,
     );
   }
 
-  async reportListing(
-    userId: string,
-    parcelId: string,
-    { reason, body }: ReportForm,
-  ): Promise<Ticket> {
-    const { senderId: reportedUserId } = await this.parcels.getParcel(parcelId);
+  async reportListing(userId: string, parcelId: string, form: ReportForm): Promise<Ticket> {
+    const parcel = await this.parcels.getParcel(parcelId);
+    assertReadable(parcel, userId);
+    const reportedUserId = parcel.senderId;
     if (reportedUserId === userId) {
       throw new ApiError('own_parcel', `User ${userId} is the sender of parcel ${parcelId}.`);
     }
-    return this.createTicket(
-      { userId, kind: 'listing_report', topic: 'other', reason, parcelId, reportedUserId },
-      { body },
-    );
+    return this.createReport({ userId, kind: 'listing_report', reportedUserId, parcelId }, form);
   }
 
-  async reportUser(
-    userId: string,
-    reportedUserId: string,
-    { reason, body }: ReportForm,
-  ): Promise<Ticket> {
+  async reportUser(userId: string, reportedUserId: string, form: ReportForm): Promise<Ticket> {
     const reportedUser = await this.users.getUser(reportedUserId);
     if (reportedUser.id === userId) {
       throw new ApiError('action_not_allowed', `User ${userId} cannot report themselves.`);
     }
+    return this.createReport({ userId, kind: 'user_report', reportedUserId }, form);
+  }
+
+  private async createReport(subject: ReportSubject, form: ReportForm): Promise<Ticket> {
+    const { reason, clientId, body } = form;
+    const conversationId = await this.chats.findConversationId(
+      [subject.userId, subject.reportedUserId],
+      { conversationId: form.conversationId, parcelId: subject.parcelId },
+    );
     return this.createTicket(
-      { userId, kind: 'user_report', topic: 'other', reason, reportedUserId },
-      { body },
+      { ...subject, topic: 'other', reason, conversationId },
+      { clientId, body },
     );
   }
 
@@ -113,10 +118,9 @@ export class TicketCreationService implements OnModuleInit {
     return this.database.runInTransaction(async () => {
       // Without this lock, two simultaneous copies of a request would each open a ticket.
       await this.users.lockUser(userId);
-      const sentMessage =
-        content.clientId && (await this.messages.findMessage(userId, content.clientId));
-      if (sentMessage) {
-        return sentMessage.ticketId;
+      const repeatedTicketId = await this.threads.findRepeatedTicketId(userId, content.clientId);
+      if (repeatedTicketId) {
+        return repeatedTicketId;
       }
       const existingTicket =
         kind === 'question' ? undefined : await this.tickets.lockUnclosedTicket(subject);

@@ -29,6 +29,16 @@ export class TicketMessagesRepository {
     return message;
   }
 
+  async findLastTextId(ticketId: string): Promise<string | null> {
+    const [message] = await this.database.executor
+      .select({ id: ticketMessages.id })
+      .from(ticketMessages)
+      .where(and(eq(ticketMessages.ticketId, ticketId), eq(ticketMessages.kind, 'text')))
+      .orderBy(desc(ticketMessages.sequence))
+      .limit(1);
+    return message?.id ?? null;
+  }
+
   listMessages(
     ticketId: string,
     query: PageQuery,

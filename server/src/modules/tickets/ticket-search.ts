@@ -1,31 +1,50 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 
-import { containsText } from '../../database/list-conditions.js';
+import { matchesFilter } from '../../database/list-conditions.js';
 import { parcels } from '../../database/schema/parcels.js';
 import { selectMessageWords, ticketMessages, tickets } from '../../database/schema/tickets.js';
-import { users } from '../../database/schema/users.js';
+import { containsText, foldText } from '../../database/search-text.js';
+import { selectMatchingUserIds } from '../users/user-search.js';
+import type { AgentTicketQuery } from './agent-tickets.schemas.js';
 
-const TICKET_NUMBER_PATTERN = /^#?(\d{1,15})$/;
+/** `42` and `#42`, and the app's `No. 42` and `Nº 42`. A phone number starts with 0 or is longer. */
+const TICKET_NUMBER_PATTERN = /^(?:#|n[oº°]\.?)?\s*([1-9]\d{0,7})$/i;
 
-export function selectMatchingUserIds(text: string): SQL {
-  return sql`(select ${users.id} from ${users} where ${containsText([users.displayName, users.email], text)})`;
+/** A number finds its ticket whatever the filters are. */
+export function matchesTicketQuery(agentId: string, query: AgentTicketQuery): SQL | undefined {
+  const ticketNumber = parseTicketNumber(query.q);
+  if (ticketNumber) {
+    return eq(tickets.sequence, ticketNumber);
+  }
+  return and(
+    matchesFilter(tickets.status, query.status),
+    matchesFilter(tickets.topic, query.topic),
+    matchesFilter(tickets.kind, query.kind),
+    matchesFilter(tickets.userId, query.userId),
+    matchesFilter(tickets.reportedUserId, query.reportedUserId),
+    matchesFilter(tickets.parcelId, query.parcelId),
+    query.assignee === 'me' ? eq(tickets.assigneeId, agentId) : undefined,
+    query.assignee === 'none' ? isNull(tickets.assigneeId) : undefined,
+    query.q ? matchesTicketSearch(query.q) : undefined,
+  );
+}
+
+function parseTicketNumber(text = ''): number | undefined {
+  const digits = TICKET_NUMBER_PATTERN.exec(text)?.[1];
+  return digits ? Number(digits) : undefined;
 }
 
 function selectMatchingParcelIds(text: string): SQL {
   return sql`(select ${parcels.id} from ${parcels} where ${containsText([parcels.title], text)})`;
 }
 
-/** Finds a ticket by its number, or else by its user, its parcel's title or the words of a message. */
-export function matchesTicketSearch(text: string): SQL {
-  const ticketNumber = TICKET_NUMBER_PATTERN.exec(text)?.[1];
-  if (ticketNumber) {
-    return eq(tickets.sequence, Number(ticketNumber));
-  }
+/** Finds a ticket by its user, its parcel's title or the words of a message. */
+function matchesTicketSearch(text: string): SQL {
   // A union lets each branch use its own index, which an `or` would not. `is true` makes the
   // planner hash the matches once, where a join would compare each of them with each ticket.
   return sql`${tickets.id} in (
     select ${ticketMessages.ticketId} from ${ticketMessages}
-    where ${selectMessageWords(ticketMessages.body)} @@ plainto_tsquery('simple', ${text})
+    where ${selectMessageWords(ticketMessages.body)} @@ plainto_tsquery('simple', ${foldText(sql`${text}`)})
     union all
     select ${tickets.id} from ${tickets} where ${tickets.userId} in ${selectMatchingUserIds(text)}
     union all

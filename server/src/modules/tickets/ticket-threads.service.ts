@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
 import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
+import { assertExpected } from '../../common/preconditions.js';
 import type { TicketRow } from '../../database/schema/tickets.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import {
@@ -11,7 +12,7 @@ import {
 import { TicketsRepository, type TicketSubject } from './tickets.repository.js';
 import type { TicketMessage } from './tickets.schemas.js';
 
-export type MessageContent = Pick<TicketMessageColumns, 'clientId' | 'body' | 'photoId'>;
+export type MessageContent = Pick<TicketMessageColumns, 'clientId' | 'kind' | 'body' | 'photoId'>;
 
 /** The writes that users, agents and disputes share. Callers check access and lock the ticket. */
 @Injectable()
@@ -66,6 +67,24 @@ export class TicketThreadsService {
       await this.tickets.updateTicket(ticketId, { status, statusChangedAt: this.clock.now() });
     }
     await this.publishChange(ticket);
+  }
+
+  /** Returns the ticket that holds the author's message with `clientId`, for a repeated request. */
+  async findRepeatedTicketId(
+    authorId: string,
+    clientId?: string | null,
+  ): Promise<string | undefined> {
+    return clientId ? (await this.messages.findMessage(authorId, clientId))?.ticketId : undefined;
+  }
+
+  /** Ignores a dispute's report and decision, which agents read on the dispute itself. */
+  findLastMessageId(ticketId: string): Promise<string | null> {
+    return this.messages.findLastTextId(ticketId);
+  }
+
+  /** Throws `conflict` when the thread has a message that the agent has not read. */
+  async assertThreadRead(ticketId: string, expectedId: string | null | undefined): Promise<void> {
+    assertExpected('lastMessageId', expectedId, await this.findLastMessageId(ticketId));
   }
 
   async listMessages(ticketId: string, query: PageQuery): Promise<Page<TicketMessage>> {

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
@@ -12,14 +12,14 @@ import { ticketMessages, type TicketRow, tickets } from '../../database/schema/t
 import { type UserRow, users } from '../../database/schema/users.js';
 import { isTicketVisibleTo } from '../audit/ticket-visibility.js';
 import type { AgentTicketQuery } from './agent-tickets.schemas.js';
-import { matchesTicketSearch } from './ticket-search.js';
+import { matchesTicketQuery } from './ticket-search.js';
 
 type TicketColumns = typeof tickets.$inferInsert;
 
 /** Who a ticket is with and what it is about. */
 export type TicketSubject = Pick<
   TicketColumns,
-  'userId' | 'kind' | 'topic' | 'reason' | 'parcelId' | 'reportedUserId'
+  'userId' | 'kind' | 'topic' | 'reason' | 'parcelId' | 'reportedUserId' | 'conversationId'
 >;
 
 /** A ticket with the rows that it refers to and a summary of its thread. */
@@ -60,6 +60,7 @@ export class TicketsRepository {
         matchesFilter(tickets.reason, subject.reason ?? undefined),
         matchesFilter(tickets.parcelId, subject.parcelId ?? undefined),
         matchesFilter(tickets.reportedUserId, subject.reportedUserId ?? undefined),
+        matchesFilter(tickets.conversationId, subject.conversationId ?? undefined),
         ne(tickets.status, 'closed'),
       ),
     );
@@ -110,15 +111,7 @@ export class TicketsRepository {
     const rows = await this.selectTickets(
       and(
         isTicketVisibleTo(agentId),
-        matchesFilter(tickets.status, query.status),
-        matchesFilter(tickets.topic, query.topic),
-        matchesFilter(tickets.kind, query.kind),
-        matchesFilter(tickets.userId, query.userId),
-        matchesFilter(tickets.reportedUserId, query.reportedUserId),
-        matchesFilter(tickets.parcelId, query.parcelId),
-        query.assignee === 'me' ? eq(tickets.assigneeId, agentId) : undefined,
-        query.assignee === 'none' ? isNull(tickets.assigneeId) : undefined,
-        query.q ? matchesTicketSearch(query.q) : undefined,
+        matchesTicketQuery(agentId, query),
         isPastCursor(tickets.sequence, query),
       ),
       buildSortOrder(tickets.sequence, query),

@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { idSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import {
+  reportOutcomeEnum,
   ticketKindEnum,
+  ticketMessageKindEnum,
   ticketReasonEnum,
   ticketStatusEnum,
   ticketTopicEnum,
@@ -13,6 +15,9 @@ import { parcelDetailSchema, parcelSummarySchema } from '../parcels/parcels.sche
 export const ticketTopicSchema = z.enum(ticketTopicEnum.enumValues).meta({ id: 'TicketTopic' });
 export const ticketStatusSchema = z.enum(ticketStatusEnum.enumValues).meta({ id: 'TicketStatus' });
 export const ticketKindSchema = z.enum(ticketKindEnum.enumValues).meta({ id: 'TicketKind' });
+export const reportOutcomeSchema = z
+  .enum(reportOutcomeEnum.enumValues)
+  .meta({ id: 'ReportOutcome' });
 const ticketReasonSchema = z.enum(ticketReasonEnum.enumValues).meta({ id: 'TicketReason' });
 
 export const messageBodySchema = textSchema.max(2000);
@@ -32,6 +37,7 @@ export type TicketForm = z.output<typeof ticketFormSchema>;
 
 export const helpRequestFormSchema = z
   .object({
+    clientId: clientIdSchema,
     reason: ticketReasonSchema
       .extract(['nobody_there', 'item_not_as_described', 'no_code', 'other'])
       .meta({ id: 'HelpReason' }),
@@ -42,6 +48,12 @@ export type HelpRequestForm = z.output<typeof helpRequestFormSchema>;
 
 export const reportFormSchema = z
   .object({
+    clientId: clientIdSchema,
+    conversationId: idSchema
+      .optional()
+      .describe(
+        'The chat that agents may read. Defaults to the latest one with the reported user.',
+      ),
     reason: ticketReasonSchema
       .extract(['prohibited_item', 'scam', 'outside_payment', 'abuse', 'other'])
       .meta({ id: 'ReportReason' }),
@@ -71,6 +83,7 @@ export const ticketSummarySchema = z.object({
   topic: ticketTopicSchema,
   reason: ticketReasonSchema.nullable(),
   status: ticketStatusSchema,
+  reportOutcome: reportOutcomeSchema.nullable(),
   parcel: parcelSummarySchema.nullable(),
   userRole: parcelDetailSchema.shape.viewerRole
     .nullable()
@@ -92,6 +105,7 @@ export const ticketPageSchema = createPageSchema(ticketSchema).meta({ id: 'Ticke
 export const ticketMessageSchema = z
   .object({
     id: z.string(),
+    kind: z.enum(ticketMessageKindEnum.enumValues).meta({ id: 'TicketMessageKind' }),
     isFromAgent: z.boolean(),
     authorName: z.string().nullable(),
     body: z.string(),

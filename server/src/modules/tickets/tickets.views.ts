@@ -13,6 +13,7 @@ function toTicketSummary(row: JoinedTicket): TicketSummary {
     topic: ticket.topic,
     reason: ticket.reason,
     status: ticket.status,
+    reportOutcome: ticket.reportOutcome,
     parcel: parcel && toParcelSummary(parcel),
     userRole: parcel && getViewerRole(parcel, ticket.userId),
     body: row.firstMessageBody,
