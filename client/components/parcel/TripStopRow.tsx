@@ -1,65 +1,84 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { TripStop } from '@api/types.gen';
-import { SIZES, SPACING } from '@/constants/layout';
-import { useTranslation } from '@/hooks/useTranslation';
+import type { IconName } from '@/constants/icons';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
-import { TimelineStep } from '../Timeline';
 import { Touchable } from '../Touchable';
-import { ParcelThumbnail } from './ParcelThumbnail';
 
-const MIN_WIDTH_FOR_THUMBNAIL = 340;
+const TIME_WIDTH = 42;
+const MARKER_SIZE = 24;
+/** With less than this for the time, the marker and the texts, the controls move below them. */
+const MIN_STOP_WIDTH = 190;
 
 interface TripStopRowProps extends PropsWithChildren {
-  stop: TripStop & { addressLine?: string };
-  /** Follows the town, such as a price or a badge. */
-  detail?: ReactNode;
-  isLast?: boolean;
-  onPress: () => void;
+  time: string | null;
+  isLate?: boolean;
+  /** The stop's number on the map, or an icon for a stop without one. */
+  marker: number | IconName;
+  title: string;
+  /** Lines under the title. Empty ones are left out. */
+  details: string[];
+  onPress?: () => void;
 }
 
-/** One stop of a trip. `children` is a control at the end of the row. */
-export function TripStopRow({
-  stop: { action, townName, addressLine, parcel },
-  detail,
-  isLast,
-  onPress,
-  children,
-}: TripStopRowProps): ReactNode {
-  const t = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+/** One timed stop of a trip. `children` are badges or controls at the end of the row. */
+export function TripStopRow({ time, isLate, marker, title, details, onPress, children }: TripStopRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const stopStyle = [styles.stop, { flexBasis: MIN_STOP_WIDTH * fontScale }];
+  const content = (
+    <>
+      <AppText variant="label" color={isLate ? 'warning' : 'text'} isTabular style={{ minWidth: TIME_WIDTH * fontScale }}>
+        {time}
+      </AppText>
+      <StopMarker marker={marker} />
+      <Column grow>
+        <AppText variant="subheading">{title}</AppText>
+        {details.filter(Boolean).map((detail) => (
+          <AppText key={detail} variant="small" color="muted" numberOfLines={2}>
+            {detail}
+          </AppText>
+        ))}
+      </Column>
+    </>
+  );
   return (
-    <TimelineStep marker={action === 'pickup' ? 'ring' : 'dot'} line={isLast ? undefined : 'solid'}>
-      <Row align="flex-start">
-        <Touchable onPress={onPress} style={styles.stop}>
-          {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && (
-            <ParcelThumbnail
-              photoId={parcel.photoId}
-              preset={parcel.preset}
-              size={SIZES.touchTarget}
-            />
-          )}
-          <Column grow>
-            <Row gap="sm" align="flex-start">
-              <AppText grow variant="subheading">
-                {townName}
-              </AppText>
-              {detail}
-            </Row>
-            {addressLine ? <AppText variant="small">{addressLine}</AppText> : null}
-            <AppText variant="small" color="muted" numberOfLines={2}>
-              {t(`trips.stops.${action}`, { title: parcel.title })}
-            </AppText>
-          </Column>
+    <Row wrap justify="flex-end" style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={stopStyle}>
+          {content}
         </Touchable>
-        {children}
-      </Row>
-    </TimelineStep>
+      ) : (
+        <Row accessible style={stopStyle}>
+          {content}
+        </Row>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+function StopMarker({ marker }: Pick<TripStopRowProps, 'marker'>): ReactNode {
+  const { accent, subtle } = useTheme();
+  const isNumber = typeof marker === 'number';
+  return (
+    <Column align="center" justify="center" style={[styles.marker, { backgroundColor: isNumber ? accent.solid : subtle }]}>
+      {isNumber ? (
+        <AppText variant="caption" weight="bold" color="onSolid" allowFontScaling={false}>
+          {marker}
+        </AppText>
+      ) : (
+        <Icon name={marker} size={13} color="muted" />
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  stop: { flex: 1, minHeight: SIZES.touchTarget, flexDirection: 'row', gap: SPACING.md },
+  row: { columnGap: SPACING.xs },
+  stop: { flexGrow: 1, flexShrink: 1, minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: RADII.pill },
 });

@@ -33,7 +33,6 @@ export const deliveries = {
     cancelled: 'Cancelled',
   },
   day: {
-    summary: '%{stopCount} stops · about %{distance}',
     done: 'Done',
     saved: 'Saved',
     next: 'Next',

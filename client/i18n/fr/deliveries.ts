@@ -35,7 +35,6 @@ export const deliveries: typeof english = {
     cancelled: 'Annulée',
   },
   day: {
-    summary: '%{stopCount} arrêts · environ %{distance}',
     done: 'Fait',
     saved: 'Enregistré',
     next: 'Prochain',

@@ -2,7 +2,7 @@ import type { trips as english } from '../en/trips';
 
 export const trips: typeof english = {
   title: 'Remplir mon trajet',
-  stops: { pickup: 'Récupérer · %{title}', delivery: 'Livrer · %{title}' },
+  stops: { pickup: 'Récupérer · %{title}', delivery: 'Livrer · %{title}', expected: 'Prévu de %{startHour} h à %{endHour} h' },
   noVehicle: {
     title: 'Que conduisez-vous ?',
     message: 'Il nous faut votre véhicule pour savoir quels colis y tiennent ensemble.',
@@ -14,27 +14,57 @@ export const trips: typeof english = {
       'Nous choisissons les colis qui rapportent le plus et tiennent ensemble dans votre véhicule.',
     reverse: 'Inverser le trajet',
     date: 'Jour du trajet',
+    departure: 'Départ à',
     detour: 'Détour maximal',
-    detourHint: 'Pour l’ensemble des arrêts.',
+    detourHint: 'Le temps de route en plus, pour tous les nouveaux colis.',
     vehicle: 'Véhicule',
     submit: 'Préparer mon trajet',
   },
   plan: {
     summary: { one: '%{count} colis · +%{detour}', other: '%{count} colis · +%{detour}' },
-    peakLoad:
-      '%{vehicle}, au plus chargé : %{volume} sur %{maxVolume} · %{weight} sur %{maxWeight}',
-    leave: 'Départ : %{place}',
-    arrive: 'Arrivée : %{place}',
+    peakLoad: '%{vehicle}, au plus chargé : %{load} sur %{limit}',
+    peakLoadWithBookings: {
+      one: '%{vehicle}, au plus chargé : %{load} sur %{limit}, réservation comprise',
+      other: '%{vehicle}, au plus chargé : %{load} sur %{limit}, réservations comprises',
+    },
+    leave: 'Départ',
+    arrive: 'Arrivée',
+    booked: 'Réservé',
     remove: 'Retirer %{title}',
     restore: { one: 'Remettre le colis retiré', other: 'Remettre les %{count} colis retirés' },
-    note: 'Les offres partent au prix suggéré par chaque expéditeur. Distances estimées à vol d’oiseau.',
+    note: 'Horaires estimés, remises comprises, hors trafic et pauses.',
     send: { one: 'Envoyer %{count} offre', other: 'Envoyer %{count} offres' },
+  },
+  price: {
+    edit: 'Modifier votre prix pour %{title}, %{price}',
+    label: 'Votre prix',
+    hint: 'L’expéditeur suggère %{price}. Votre prix vous revient en entier.',
+    save: 'Valider ce prix',
+  },
+  notices: {
+    late: '%{town} : vous arriveriez après l’heure convenue.',
+    changeDeparture: 'Modifier mon départ',
+    pendingOffers: {
+      one: 'Vous avez une offre en attente ce jour-là. Si elle aboutit, la place ou le temps pourraient manquer.',
+      other: 'Vous avez %{count} offres en attente ce jour-là. Si elles aboutissent, la place ou le temps pourraient manquer.',
+    },
+    otherBookings: {
+      one: 'Une de vos réservations n’a pas d’arrêt sur ce trajet. Sa place est gardée.',
+      other: '%{count} de vos réservations n’ont pas d’arrêt sur ce trajet. Leur place est gardée.',
+    },
+    parcelChanged: '« %{title} » a changé : aucune offre n’est partie, et votre trajet a été recalculé.',
   },
   nothingFits: {
     title: 'Aucun colis pour ce trajet',
-    message:
-      'Essayez un autre jour ou un plus grand détour. De nouveaux colis peuvent arriver à tout moment.',
+    titleWithBookings: 'Aucun colis à ajouter à vos réservations',
+    message: 'Essayez un autre jour, une autre heure ou un plus grand détour. De nouveaux colis peuvent arriver à tout moment.',
     action: 'Modifier le trajet',
+  },
+  day: {
+    summary: { one: '%{count} arrêt', other: '%{count} arrêts · environ %{distance}' },
+    nextStop: 'Prochain arrêt',
+    nextStopOn: 'Prochain arrêt · %{day}',
+    truncated: 'Ces journées couvrent vos 100 premières réservations. Les autres figurent plus bas.',
   },
   outcomes: {
     title: { one: '%{count} offre envoyée', other: '%{count} offres envoyées' },
@@ -43,7 +73,7 @@ export const trips: typeof english = {
     noneMessage: 'La situation a changé entre-temps.',
     sent: 'Envoyée',
     notSent: 'Échec',
-    dateUnavailable: 'Plus disponible ce jour-là.',
+    dateUnavailable: 'Plus disponible à ce moment-là.',
     openDeliveries: 'Voir mes livraisons',
   },
 };

@@ -1,72 +1,78 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { DeliveryDay, DeliveryStop } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import { TripStopRow } from '@/components/parcel/TripStopRow';
+import { RouteMap } from '@/components/map/RouteMap';
+import { DeliveryStopRow } from '@/components/parcel/DeliveryStopRow';
 import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
+import { SPACING } from '@/constants/layout';
 import { useSession } from '@/contexts/SessionContext';
-import { findParcelEntries } from '@/domain/handover-progress';
+import { isStopQueued, listRemainingStops } from '@/domain/day-progress';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getToday } from '@/lib/calendar';
 import { useQueueItems } from '@/offline/useQueueItems';
 
-/** A day's booked parcels as one list of stops, in driving order. */
+/** A day's booked parcels as one list of timed stops, in driving order, under their map. */
 export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
   const t = useTranslation();
   const { formatQuantity, formatRelativeDay } = useFormatters();
   const navigation = useNavigation();
   const entries = useQueueItems(useSession().handoverQueue);
-
-  function isDoneOrQueued({ isDone, parcel, action }: DeliveryStop): boolean {
-    const entry = findParcelEntries(entries, parcel.id)[action];
-    return isDone || (entry !== undefined && !entry.refusal);
-  }
-
-  const nextStop = day.stops.find((stop) => !isDoneOrQueued(stop));
+  const [nextStop] = day.date <= getToday() ? listRemainingStops(day.stops, entries) : [];
 
   function renderBadge(stop: DeliveryStop): ReactNode {
     if (stop.isDone) {
       return <Badge tone="success" icon="check" label={t('deliveries.day.done')} />;
     }
-    if (isDoneOrQueued(stop)) {
+    if (isStopQueued(stop, entries)) {
       return <Badge tone="warning" icon="clock" label={t('deliveries.day.saved')} />;
     }
     return stop === nextStop && <Badge tone="driver" label={t('deliveries.day.next')} />;
   }
 
   return (
-    <Card>
-      <Row wrap gap="sm" justify="space-between">
-        <Column style={{ maxWidth: '100%' }}>
+    <Card style={styles.card}>
+      <Row wrap gap="sm" justify="space-between" style={styles.section}>
+        <Column style={styles.heading}>
           <AppText role="heading" variant="heading">
             {formatRelativeDay(day.date)}
           </AppText>
           <AppText variant="small" color="muted">
-            {t('deliveries.day.summary', {
-              stopCount: day.stops.length,
-              distance: formatQuantity(day.distanceKm, 'km'),
-            })}
+            {t('trips.day.summary', { count: day.stops.length, distance: formatQuantity(day.distanceKm, 'km') })}
           </AppText>
         </Column>
-        <Price cents={day.earningsCents} color="accent" />
+        {day.earningsCents > 0 && <Price cents={day.earningsCents} color="accent" />}
       </Row>
-      <Divider />
-      <Column>
-        {day.stops.map((stop) => (
-          <TripStopRow
+      {day.path.length > 1 ? (
+        <RouteMap path={day.path} stops={day.stops.map(({ position }, index) => ({ position, number: index + 1 }))} />
+      ) : (
+        <Divider />
+      )}
+      <Column gap="md" style={styles.section}>
+        {day.stops.map((stop, index) => (
+          <DeliveryStopRow
             key={`${stop.parcel.id}/${stop.action}`}
             stop={stop}
-            detail={renderBadge(stop)}
-            isLast={stop === day.stops.at(-1)}
+            number={index + 1}
             onPress={() => navigation.navigate('RouteSheet', { parcelId: stop.parcel.id })}
-          />
+          >
+            {renderBadge(stop)}
+          </DeliveryStopRow>
         ))}
       </Column>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 0 },
+  section: { paddingHorizontal: SPACING.lg },
+  heading: { maxWidth: '100%' },
+});

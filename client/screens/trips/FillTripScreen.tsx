@@ -1,6 +1,7 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import { TripFormSchema } from '@api/schemas.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -11,11 +12,11 @@ import { useAccount } from '@/hooks/useAccount';
 import { useTranslation } from '@/hooks/useTranslation';
 import { addCalendarDays, getToday } from '@/lib/calendar';
 import { OfferOutcomesView } from './OfferOutcomesView';
-import type { ParcelOutcome, Trip } from './trip';
+import type { EditedPrices, ParcelOutcome, Trip } from './trip';
 import { TripFormView } from './TripFormView';
 import { TripPlanView } from './TripPlanView';
 
-const DEFAULT_DETOUR_KM = 25;
+const DEFAULT_DETOUR_MINUTES = 30;
 
 export function FillTripScreen({ route, navigation }: ScreenProps<'FillTrip'>): ReactNode {
   const t = useTranslation();
@@ -23,9 +24,12 @@ export function FillTripScreen({ route, navigation }: ScreenProps<'FillTrip'>): 
   const isFocused = useIsFocused();
   const [trip, setTrip] = useState<Trip>(() => ({
     ...route.params,
-    date: addCalendarDays(getToday(), 1),
-    maxDetourKm: DEFAULT_DETOUR_KM,
+    stops: route.params.stops ?? [],
+    date: route.params.date ?? addCalendarDays(getToday(), 1),
+    departureTime: TripFormSchema.properties.departureTime.default,
+    maxDetourMinutes: DEFAULT_DETOUR_MINUTES,
   }));
+  const [prices, setPrices] = useState<EditedPrices>({});
   const [isPlanShown, setIsPlanShown] = useState(false);
   const [outcomes, setOutcomes] = useState<ParcelOutcome[]>();
 
@@ -57,6 +61,8 @@ export function FillTripScreen({ route, navigation }: ScreenProps<'FillTrip'>): 
       <TripPlanView
         trip={trip}
         vehicle={vehicle}
+        prices={prices}
+        onChangePrices={setPrices}
         onEdit={() => setIsPlanShown(false)}
         onSent={setOutcomes}
       />

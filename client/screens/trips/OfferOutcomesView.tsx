@@ -44,16 +44,16 @@ export function OfferOutcomesView({ outcomes }: { outcomes: ParcelOutcome[] }): 
   );
 }
 
-function OutcomeRow({ parcel, refusal }: ParcelOutcome): ReactNode {
+function OutcomeRow({ parcel, priceCents, refusal }: ParcelOutcome): ReactNode {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
-  // The price comes from the parcel, so the date is the only field that can be refused.
+  // The price was validated when it was typed, so only the day or a slot can be refused.
   const reason =
     refusal &&
     (refusal.fieldErrors ? t('trips.outcomes.dateUnavailable') : describeErrorBody(refusal, t));
   return (
     <Column accessible style={styles.row}>
-      <ParcelLine parcel={parcel} detail={reason ?? formatEuros(parcel.suggestedPriceCents)}>
+      <ParcelLine parcel={parcel} detail={reason ?? formatEuros(priceCents)}>
         <Badge
           tone={refusal ? 'warning' : 'success'}
           label={t(refusal ? 'trips.outcomes.notSent' : 'trips.outcomes.sent')}

@@ -1,81 +1,98 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { TripStop } from '@api/types.gen';
+import type { ParcelSummary, PlannedStop, TripPlan } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { TripStopRow } from '@/components/parcel/TripStopRow';
-import { Column } from '@/components/Stack';
-import { TimelineStep } from '@/components/Timeline';
-import { SPACING } from '@/constants/layout';
+import { Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Trip } from './trip';
+import { PlanPriceSheet } from './PlanPriceSheet';
+import { type EditedPrices, getOfferPriceCents, type Trip } from './trip';
 
 interface PlanStopsProps {
   trip: Trip;
-  stops: TripStop[];
-  canRemove: boolean;
+  plan: TripPlan;
+  prices: EditedPrices;
+  isEditable: boolean;
+  onChangePrices: (prices: EditedPrices) => void;
   onRemove: (parcelId: string) => void;
 }
 
-export function PlanStops({ trip, stops, canRemove, onRemove }: PlanStopsProps): ReactNode {
+export function PlanStops({ trip, plan, prices, isEditable, onChangePrices, onRemove }: PlanStopsProps): ReactNode {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
   const navigation = useNavigation();
+  const [editedParcel, setEditedParcel] = useState<ParcelSummary>();
 
-  function renderStop(stop: TripStop): ReactNode {
-    const { id: parcelId, title, suggestedPriceCents } = stop.parcel;
-    const isPickup = stop.action === 'pickup';
+  function renderControls({ parcel, action, isBooked }: PlannedStop): ReactNode {
+    if (isBooked) {
+      return <Badge tone="driver" label={t('trips.plan.booked')} />;
+    }
+    const price = formatEuros(getOfferPriceCents(parcel, prices));
     return (
-      <TripStopRow
-        key={`${parcelId}/${stop.action}`}
-        stop={stop}
-        onPress={() => navigation.navigate('ParcelDetail', { parcelId })}
-        detail={
-          isPickup && (
+      action === 'pickup' && (
+        <Row style={styles.controls}>
+          <Touchable
+            aria-label={t('trips.price.edit', { title: parcel.title, price })}
+            disabled={!isEditable}
+            onPress={() => setEditedParcel(parcel)}
+            style={styles.price}
+          >
             <AppText variant="subheading" color="accent" isTabular>
-              {formatEuros(suggestedPriceCents)}
+              {price}
             </AppText>
-          )
-        }
-      >
-        {isPickup && (
-          <Column style={styles.removeButton}>
-            <IconButton
-              icon="x"
-              label={t('trips.plan.remove', { title })}
-              disabled={!canRemove}
-              onPress={() => onRemove(parcelId)}
-            />
-          </Column>
-        )}
-      </TripStopRow>
+            <Icon name="edit-2" size={15} color="muted" />
+          </Touchable>
+          <IconButton
+            icon="x"
+            label={t('trips.plan.remove', { title: parcel.title })}
+            disabled={!isEditable}
+            onPress={() => onRemove(parcel.id)}
+          />
+        </Row>
+      )
     );
   }
 
   return (
     <Card>
-      <Column>
-        <TimelineStep marker="ring" line="solid">
-          <AppText variant="small" color="muted">
-            {t('trips.plan.leave', { place: trip.origin.label })}
-          </AppText>
-        </TimelineStep>
-        {stops.map(renderStop)}
-        <TimelineStep marker="dot">
-          <AppText variant="small" color="muted">
-            {t('trips.plan.arrive', { place: trip.destination.label })}
-          </AppText>
-        </TimelineStep>
-      </Column>
+      <TripStopRow time={plan.departureTime} marker="navigation" title={trip.origin.label} details={[t('trips.plan.leave')]} />
+      {plan.stops.map((stop, index) => (
+        <TripStopRow
+          key={`${stop.parcel.id}/${stop.action}`}
+          time={stop.time}
+          isLate={stop.isLate}
+          marker={index + 1}
+          title={stop.townName}
+          details={[t(`trips.stops.${stop.action}`, { title: stop.parcel.title })]}
+          onPress={() => navigation.navigate(stop.isBooked ? 'RouteSheet' : 'ParcelDetail', { parcelId: stop.parcel.id })}
+        >
+          {renderControls(stop)}
+        </TripStopRow>
+      ))}
+      <TripStopRow time={plan.arrivalTime} marker="flag" title={trip.destination.label} details={[t('trips.plan.arrive')]} />
+      {editedParcel && (
+        <PlanPriceSheet
+          parcel={editedParcel}
+          priceCents={getOfferPriceCents(editedParcel, prices)}
+          onChange={(priceCents) => onChangePrices({ ...prices, [editedParcel.id]: priceCents })}
+          onClose={() => setEditedParcel(undefined)}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // Aligns the cross with the price and the card's edge, and keeps its whole touch target.
-  removeButton: { marginTop: -SPACING.md + 1, marginRight: -SPACING.md },
+  // Aligns the cross with the card's edge, and keeps its whole touch target.
+  controls: { marginRight: -SPACING.md },
+  price: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -4,65 +4,81 @@ import { StyleSheet, View } from 'react-native';
 import type { TripPlan, Vehicle } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { GradientCard } from '@/components/GradientCard';
+import { RouteMap } from '@/components/map/RouteMap';
+import { listWaypointStops } from '@/components/map/stop-markers';
 import { Column, Row } from '@/components/Stack';
 import { FIXED_COLORS, PALETTES } from '@/constants/colors';
-import { RADII } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatRoute } from '@/lib/formatters';
-import type { Trip } from './trip';
+import { formatDuration } from '@/lib/formatters';
+import { type EditedPrices, getOfferPriceCents, type Trip } from './trip';
 
 interface PlanSummaryProps {
   trip: Trip;
   vehicle: Vehicle;
   plan: TripPlan;
-  parcelCount: number;
+  prices: EditedPrices;
 }
 
-export function PlanSummary({ trip, vehicle, plan, parcelCount }: PlanSummaryProps): ReactNode {
+/** The map and the totals of the whole trip, bookings included. */
+export function PlanSummary({ trip, vehicle, plan, prices }: PlanSummaryProps): ReactNode {
   const t = useTranslation();
   const { formatDate, formatEuros, formatNumber, formatQuantity } = useFormatters();
-  const loadRatio = Math.max(
-    plan.peakVolumeM3 / vehicle.maxVolumeM3,
-    plan.peakWeightKg / vehicle.maxLoadKg,
-  );
+  const { booked } = plan;
+  const earningsCents = plan.parcels.reduce((total, parcel) => total + getOfferPriceCents(parcel, prices), booked.earningsCents);
+  const bookingCount = booked.parcelCount + plan.otherBookingCount;
+  const volumeRatio = plan.peakVolumeM3 / vehicle.maxVolumeM3;
+  const weightRatio = plan.peakWeightKg / vehicle.maxLoadKg;
+  const loadPercent = 100 * Math.min(1, Math.max(volumeRatio, weightRatio));
+  const nearestLimit =
+    volumeRatio >= weightRatio
+      ? { load: formatNumber(plan.peakVolumeM3), limit: formatQuantity(vehicle.maxVolumeM3, 'm³') }
+      : { load: formatNumber(plan.peakWeightKg), limit: formatQuantity(vehicle.maxLoadKg, 'kg') };
+
   return (
-    <GradientCard>
-      <Column>
-        <AppText variant="small" color="onSolid">
-          {`${formatRoute(trip.origin.label, trip.destination.label)} · ${formatDate(trip.date)}`}
-        </AppText>
+    <View style={styles.frame}>
+      <RouteMap
+        path={plan.path}
+        height={184}
+        caption={formatDate(trip.date)}
+        stops={[
+          ...listWaypointStops([trip.origin, ...trip.stops, trip.destination]),
+          ...plan.stops.map(({ position }, index) => ({ position, number: index + 1 })),
+        ]}
+      />
+      <GradientCard style={styles.totals}>
         <Row wrap align="baseline" justify="space-between">
-          <AppText variant="amount" color="onSolid" isTabular>
-            {formatEuros(plan.earningsCents)}
+          <AppText variant="hero" color="onSolid" isTabular>
+            {formatEuros(earningsCents)}
           </AppText>
           <AppText variant="subheading" color="onSolid">
             {t('trips.plan.summary', {
-              count: parcelCount,
-              detour: formatQuantity(Math.round(plan.detourKm), 'km'),
+              count: plan.parcels.length + booked.parcelCount,
+              detour: formatDuration(plan.detourMinutes + booked.detourMinutes),
             })}
           </AppText>
         </Row>
-      </Column>
-      <Column gap="sm">
-        <View style={styles.loadTrack}>
-          <View style={[styles.loadBar, { width: `${loadRatio * 100}%` }]} />
-        </View>
-        <AppText variant="caption" color="onSolid">
-          {t('trips.plan.peakLoad', {
-            vehicle: t(`common.vehicles.${vehicle.type}`),
-            volume: formatNumber(plan.peakVolumeM3),
-            maxVolume: formatQuantity(vehicle.maxVolumeM3, 'm³'),
-            weight: formatNumber(plan.peakWeightKg),
-            maxWeight: formatQuantity(vehicle.maxLoadKg, 'kg'),
-          })}
-        </AppText>
-      </Column>
-    </GradientCard>
+        <Column gap="sm">
+          <View style={styles.loadTrack}>
+            <View style={[styles.loadBar, { width: `${loadPercent}%` }]} />
+          </View>
+          <AppText variant="caption" color="onSolid">
+            {t(bookingCount > 0 ? 'trips.plan.peakLoadWithBookings' : 'trips.plan.peakLoad', {
+              ...nearestLimit,
+              vehicle: t(`common.vehicles.${vehicle.type}`),
+              count: bookingCount,
+            })}
+          </AppText>
+        </Column>
+      </GradientCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { borderRadius: RADII.card, overflow: 'hidden' },
+  totals: { borderRadius: 0, padding: SPACING.lg, paddingTop: SPACING.md, gap: SPACING.sm },
   loadTrack: {
     height: 6,
     borderRadius: RADII.pill,

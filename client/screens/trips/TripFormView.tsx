@@ -18,9 +18,11 @@ import { TimelineStep } from '@/components/Timeline';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Trip } from './trip';
+import { formatDuration } from '@/lib/formatters';
+import { DepartureField } from './DepartureField';
+import { reverseTrip, type Trip } from './trip';
 
-const DETOUR_OPTIONS_KM = [10, 25, 50, 100];
+const DETOUR_OPTIONS_MINUTES = [15, 30, 60, 120];
 
 interface TripFormViewProps {
   trip: Trip;
@@ -33,16 +35,16 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
   const t = useTranslation();
   const { formatQuantity } = useFormatters();
   const navigation = useNavigation();
-  const { origin, destination } = trip;
+  const { origin, stops, destination } = trip;
   return (
     <ScreenBody gap="xl" footer={<Button label={t('trips.form.submit')} onPress={onSubmit} />}>
       <Headline title={t('trips.form.title')} message={t('trips.form.pitch')} />
       <Card>
         <Row gap="md">
           <Column grow>
-            <TimelineStep marker="ring" line="solid">
-              <AppText variant="subheading">{origin.label}</AppText>
-            </TimelineStep>
+            {[origin, ...stops].map(({ label }, index) => (<TimelineStep key={index} marker="ring" line="solid">
+              <AppText variant={index === 0 ? 'subheading' : 'body'}>{label}</AppText>
+            </TimelineStep>))}
             <TimelineStep marker="dot">
               <AppText variant="subheading">{destination.label}</AppText>
             </TimelineStep>
@@ -51,23 +53,23 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
             icon="repeat"
             variant="tinted"
             label={t('trips.form.reverse')}
-            onPress={() => onChange({ ...trip, origin: destination, destination: origin })}
+            onPress={() => onChange(reverseTrip(trip))}
           />
         </Row>
       </Card>
-      <DateField
+      <Row wrap gap="md" align="flex-start"><Column style={styles.dateField}><DateField
         label={t('trips.form.date')}
         value={trip.date}
         onChange={(date) => onChange({ ...trip, date })}
-      />
+      /></Column><Column style={styles.timeField}><DepartureField value={trip.departureTime} onChange={(departureTime) => onChange({ ...trip, departureTime })} /></Column></Row>
       <Field label={t('trips.form.detour')} hint={t('trips.form.detourHint')}>
         <Row wrap gap="sm" role="radiogroup" aria-label={t('trips.form.detour')}>
-          {DETOUR_OPTIONS_KM.map((maxDetourKm) => (
+          {DETOUR_OPTIONS_MINUTES.map((maxDetourMinutes) => (
             <OptionCard
-              key={maxDetourKm}
-              label={formatQuantity(maxDetourKm, 'km')}
-              isSelected={maxDetourKm === trip.maxDetourKm}
-              onPress={() => onChange({ ...trip, maxDetourKm })}
+              key={maxDetourMinutes}
+              label={formatDuration(maxDetourMinutes)}
+              isSelected={maxDetourMinutes === trip.maxDetourMinutes}
+              onPress={() => onChange({ ...trip, maxDetourMinutes })}
               style={styles.option}
             />
           ))}
@@ -89,5 +91,7 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
 }
 
 const styles = StyleSheet.create({
+  dateField: { flexGrow: 3, flexBasis: 190 },
+  timeField: { flexGrow: 1, flexBasis: 130 },
   option: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
 });

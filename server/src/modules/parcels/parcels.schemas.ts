@@ -55,7 +55,7 @@ export const parcelSummarySchema = z
   .meta({ id: 'ParcelSummary' });
 export type ParcelSummary = z.input<typeof parcelSummarySchema>;
 
-const publicStopSchema = z
+export const publicStopSchema = z
   .object({
     townName: z.string(),
     floor: z.int(),

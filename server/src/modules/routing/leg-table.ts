@@ -23,14 +23,16 @@ export class LegTable {
   private readonly distancesKm: Float64Array;
   private readonly incomingLinks: (RoadLink | undefined)[];
 
+  /** No leg passes through a node whose entry in `excludedNodes` is 1. */
   constructor(
     private readonly graph: RoadGraph,
     private readonly source: RoadAccess,
+    excludedNodes: Uint8Array = new Uint8Array(graph.nodes.length),
   ) {
     this.durationsMinutes = new Float64Array(graph.nodes.length).fill(Infinity);
     this.distancesKm = new Float64Array(graph.nodes.length);
     this.incomingLinks = new Array<RoadLink | undefined>(graph.nodes.length);
-    this.visitNodes();
+    this.visitNodes(excludedNodes.slice());
   }
 
   /** Joining a position takes most of the time: pass its `RoadAccess` to read several tables. */
@@ -55,6 +57,10 @@ export class LegTable {
     return { ...leg, nodes: [...nodes, lastNode], links };
   }
 
+  getDurationMinutes(nodeIndex: number): number {
+    return this.durationsMinutes[nodeIndex] ?? Infinity;
+  }
+
   private findFastestLeg(target: RoadAccess): Leg & { lastNode?: RoadNode } {
     let fastestLeg: Leg & { lastNode?: RoadNode } =
       findDirectLeg(this.source, target) ?? UNREACHABLE;
@@ -68,9 +74,8 @@ export class LegTable {
     return fastestLeg;
   }
 
-  private visitNodes(): void {
+  private visitNodes(isVisited: Uint8Array): void {
     const queue = new FlatQueue<number>();
-    const isVisited = new Uint8Array(this.graph.nodes.length);
     for (const { node, distanceKm, durationMinutes } of this.source.links) {
       this.durationsMinutes[node.index] = durationMinutes;
       this.distancesKm[node.index] = distanceKm;
@@ -91,10 +96,6 @@ export class LegTable {
         }
       }
     }
-  }
-
-  private getDurationMinutes(nodeIndex: number): number {
-    return this.durationsMinutes[nodeIndex] ?? Infinity;
   }
 
   private getDistanceKm(nodeIndex: number): number {

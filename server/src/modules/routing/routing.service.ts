@@ -3,9 +3,10 @@ import { createHash } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 
-import { getItem, listAdjacentPairs } from '../../common/arrays.js';
+import { listAdjacentPairs } from '../../common/arrays.js';
 import type { Coordinates } from '../../common/coordinates.js';
 import { ApiError } from '../../common/errors/api-error.js';
+import { RoadLegMatrix } from './leg-matrix.js';
 import { LegTable } from './leg-table.js';
 import { type Leg, sumLegs } from './network/link-cost.js';
 import { buildRoadGraph, type RoadGraph } from './network/road-graph.js';
@@ -17,7 +18,7 @@ import {
   type Position,
   type RoadAccess,
 } from './road-access.js';
-import { listFerryNames, listMainRoadNames } from './road-names.js';
+import { buildPath, listFerryNames, listMainRoadNames } from './route-description.js';
 import { RoutingRepository } from './routing.repository.js';
 import type { Route } from './routing.schemas.js';
 
@@ -42,16 +43,12 @@ export class RoutingService implements OnModuleInit {
   /** The fastest route through `waypoints`, in order. Throws `outside_france` or `no_road`. */
   getRoute(waypoints: Coordinates[]): Route & { legs: Leg[] } {
     this.assertReachable(waypoints);
-    const positions = waypoints.map(({ latitude, longitude }) => ({ latitude, longitude }));
-    const legs = listAdjacentPairs(positions).map(([start, end]) => {
-      const leg = this.getLegTable(start).traceLeg(end);
-      return { ...leg, path: [...leg.nodes.map((node) => node.coordinates), end] };
-    });
+    const legs = listAdjacentPairs(waypoints).map(([start, end]) => this.getLegTable(start).traceLeg(end));
     const links = legs.flatMap((leg) => leg.links);
     return {
       ...sumLegs(legs),
       legs: legs.map(({ distanceKm, durationMinutes }) => ({ distanceKm, durationMinutes })),
-      path: removeRepeatedPositions([getItem(positions, 0), ...legs.flatMap((leg) => leg.path)]),
+      path: buildPath(waypoints, legs),
       roadNames: listMainRoadNames(links),
       ferryNames: listFerryNames(links),
     };
@@ -69,6 +66,11 @@ export class RoutingService implements OnModuleInit {
     const table = this.recentTables.get(key) ?? new LegTable(this.graph, access);
     this.recentTables.set(key, table);
     return table;
+  }
+
+  /** For the legs between many positions, of which only some will be visited. */
+  createLegMatrix(): RoadLegMatrix {
+    return new RoadLegMatrix(this.graph, (position) => this.getLegTable(position));
   }
 
   getAccess(position: Position): RoadAccess {
@@ -106,12 +108,4 @@ export class RoutingService implements OnModuleInit {
     }
     return sharedGraph;
   }
-}
-
-/** A waypoint at the centre of a town coincides with that town's node. */
-function removeRepeatedPositions(path: Coordinates[]): Coordinates[] {
-  return path.filter(
-    ({ latitude, longitude }, index) =>
-      latitude !== path[index - 1]?.latitude || longitude !== path[index - 1]?.longitude,
-  );
 }

@@ -1,10 +1,12 @@
 import { Body, Controller, Get, Post } from '@nestjs/common';
 
-import type { Page } from '../../common/pagination.js';
 import { CurrentUser, Returns } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
+import { DeliveryDaysService } from './delivery-days.service.js';
+import { TripOffersService } from './trip-offers.service.js';
+import { TripPlansService } from './trip-plans.service.js';
 import {
-  type DeliveryDay,
+  type DeliveryDayPage,
   deliveryDayPageSchema,
   type OfferOutcome,
   offerOutcomesSchema,
@@ -15,11 +17,10 @@ import {
   type TripPlan,
   tripPlanSchema,
 } from './trips.schemas.js';
-import { TripsService } from './trips.service.js';
 
 @Controller()
 export class TripsController {
-  constructor(private readonly trips: TripsService) {}
+  constructor(private readonly plans: TripPlansService, private readonly offers: TripOffersService, private readonly deliveryDays: DeliveryDaysService) {}
 
   @Post('trips/plan')
   @Returns(tripPlanSchema)
@@ -27,7 +28,7 @@ export class TripsController {
     @CurrentUser() user: UserRow,
     @Body({ schema: tripFormSchema }) form: TripForm,
   ): Promise<TripPlan> {
-    return this.trips.planTrip(user, form);
+    return this.plans.planTrip(user, form);
   }
 
   @Post('trips/offers')
@@ -36,12 +37,12 @@ export class TripsController {
     @CurrentUser() user: UserRow,
     @Body({ schema: tripOffersFormSchema }) form: TripOffersForm,
   ): Promise<{ outcomes: OfferOutcome[] }> {
-    return { outcomes: await this.trips.sendOffers(user.id, form) };
+    return { outcomes: await this.offers.sendOffers(user.id, form) };
   }
 
   @Get('delivery-days')
   @Returns(deliveryDayPageSchema)
-  async listDeliveryDays(@CurrentUser() user: UserRow): Promise<Page<DeliveryDay>> {
-    return { items: await this.trips.listDeliveryDays(user.id), nextCursor: null };
+  listDeliveryDays(@CurrentUser() user: UserRow): Promise<DeliveryDayPage> {
+    return this.deliveryDays.listDeliveryDays(user.id);
   }
 }

@@ -1,43 +1,67 @@
 import type { CalendarDate } from '../../common/calendar.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { BookedParcel } from '../parcels/parcel-access.js';
-import { toParcelSummary } from '../parcels/parcels.views.js';
-import { roundDistanceKm } from '../search/corridor.js';
-import { listLegs, orderStops, sumLengthKm, type TripStop } from './itinerary.js';
-import type { Plan } from './trip-planner.js';
-import type { DeliveryDay, TripPlan } from './trips.schemas.js';
+import { toParcelListing, toParcelSummary } from '../parcels/parcels.views.js';
+import type { BookedTrip } from './rules/booked-trip.js';
+import { findAgreedSlot } from './rules/booking-days.js';
+import { computeTimetable, END_BY_ACTION, getPublicPosition, type Handover, type Itinerary, listLoads, listTimedHandovers } from './rules/itinerary.js';
+import { findSlotAt, formatTimeOfDay } from './rules/time-of-day.js';
+import type { Plan } from './rules/trip-plan.js';
+import type { TripPlan, TripStopView } from './trips.schemas.js';
 
-const END_BY_ACTION = { pickup: 'pickup', delivery: 'drop' } as const;
+interface PlanContext {
+  plan: Plan<ParcelRow>;
+  bookedTrip: BookedTrip;
+  /** The trip with no parcel at all. */
+  waypoints: Itinerary<ParcelRow>;
+  date: CalendarDate;
+}
 
-export function toTripPlan({ stops, legs, earningsCents, detourKm }: Plan<ParcelRow>): TripPlan {
+export function toTripPlan({ plan, bookedTrip, waypoints, date }: PlanContext): Omit<TripPlan, 'path' | 'pendingOfferCount'> {
+  const { itinerary, timetable } = plan;
+  const { visitedParcels, unvisitedParcels } = bookedTrip;
+  const loads = listLoads(itinerary);
+  const bookedDetourMinutes = computeTimetable(bookedTrip.itinerary).drivingMinutes - computeTimetable(waypoints).drivingMinutes;
   return {
-    stops: stops.map(toPublicStop),
-    earningsCents,
-    detourKm: roundDistanceKm(detourKm),
-    peakVolumeM3: roundLoad(Math.max(...legs.map((leg) => leg.volumeM3))),
-    peakWeightKg: roundLoad(Math.max(...legs.map((leg) => leg.weightKg))),
+    stops: listTimedHandovers(itinerary).map((stop) => {
+      const bookedParcel = visitedParcels.find((parcel) => parcel === stop.parcel);
+      const slot = bookedParcel ? findAgreedSlot(bookedParcel, stop.action, date) : findSlotAt(stop.minute);
+      return { ...toTripStop(stop), slot: slot ?? null, isBooked: bookedParcel !== undefined };
+    }),
+    parcels: plan.selection.map(({ parcel }) => ({ ...toParcelListing(parcel), pickup: parcel.pickup, drop: parcel.drop })),
+    departureTime: formatTimeOfDay(itinerary.departureMinute),
+    arrivalTime: formatTimeOfDay(Math.max(...timetable.stopMinutes)),
+    earningsCents: plan.earningsCents,
+    detourMinutes: roundFigure(plan.detourMinutes, 0),
+    detourKm: roundFigure(plan.detourKm, 1),
+    peakVolumeM3: roundFigure(Math.max(...loads.map((load) => load.volumeM3)), 2),
+    peakWeightKg: roundFigure(Math.max(...loads.map((load) => load.weightKg)), 2),
+    booked: {
+      parcelCount: visitedParcels.length,
+      earningsCents: sumAgreedPrices(visitedParcels),
+      detourMinutes: roundFigure(bookedDetourMinutes, 0),
+    },
+    otherBookingCount: unvisitedParcels.length,
   };
 }
 
-export function toDeliveryDay(date: CalendarDate, parcels: BookedParcel[]): DeliveryDay {
-  const stops = orderStops(parcels);
+export function toTripStop(stop: Handover<ParcelRow> & { minute: number | null; isLate: boolean }): Omit<TripStopView, 'slot'> {
+  const { parcel, action, minute, isLate } = stop;
   return {
-    date,
-    earningsCents: parcels.reduce((sum, parcel) => sum + parcel.agreedPriceCents, 0),
-    distanceKm: Math.round(sumLengthKm(listLegs(stops, {}))),
-    stops: stops.map((stop) => ({
-      ...toPublicStop(stop),
-      addressLine: stop.parcel[END_BY_ACTION[stop.action]].addressLine,
-      isDone: stop.action === 'pickup' && stop.parcel.status === 'picked_up',
-    })),
+    action,
+    townName: parcel[END_BY_ACTION[action]].townName,
+    position: getPublicPosition(stop),
+    parcel: toParcelSummary(parcel),
+    time: minute === null ? null : formatTimeOfDay(minute),
+    isLate,
   };
 }
 
-function toPublicStop({ action, parcel }: TripStop<ParcelRow>): TripPlan['stops'][number] {
-  const { townName } = parcel[END_BY_ACTION[action]];
-  return { action, townName, parcel: toParcelSummary(parcel) };
+export function sumAgreedPrices(parcels: BookedParcel[]): number {
+  return parcels.reduce((total, parcel) => total + parcel.agreedPriceCents, 0);
 }
 
-function roundLoad(value: number): number {
-  return Math.round(value * 100) / 100;
+/** A slower road can be shorter than the fastest one; that detour shows as 0 km. */
+function roundFigure(value: number, decimalCount: number): number {
+  return Math.max(0, Number(value.toFixed(decimalCount)));
 }

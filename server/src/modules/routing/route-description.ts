@@ -1,3 +1,5 @@
+import type { Coordinates } from '../../common/coordinates.js';
+import type { TracedLeg } from './leg-table.js';
 import { sumLegs } from './network/link-cost.js';
 import type { RoadLink } from './network/road-graph.js';
 
@@ -25,4 +27,17 @@ export function listMainRoadNames(links: RoadLink[]): string[] {
 
 export function listFerryNames(links: RoadLink[]): string[] {
   return links.flatMap(({ road }) => (road?.roadClass === 'ferry' ? road.name : []));
+}
+
+/** `legs[index]` leads from `waypoints[index]` to the next waypoint. */
+export function buildPath(waypoints: Coordinates[], legs: TracedLeg[]): Coordinates[] {
+  const path = waypoints.flatMap(({ latitude, longitude }, index) => [
+    { latitude, longitude },
+    ...(legs[index]?.nodes ?? []).map((node) => node.coordinates),
+  ]);
+  // A town, its interchange and a waypoint at its centre share one position.
+  return path.filter(
+    ({ latitude, longitude }, index) =>
+      latitude !== path[index - 1]?.latitude || longitude !== path[index - 1]?.longitude,
+  );
 }

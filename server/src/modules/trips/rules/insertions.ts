@@ -1,0 +1,73 @@
+import type { Itinerary, ParcelStops, TripParcel, TripStop } from './itinerary.js';
+
+/** Gap `index` lies just before `stops[index]`. A single stop has both indexes equal. */
+export interface Insertion {
+  firstGapIndex: number;
+  lastGapIndex: number;
+  addedMinutes: number;
+}
+
+interface InsertionLimits {
+  maxAddedMinutes: number;
+  /** Whether the parcel fits in the vehicle during that gap. */
+  hasRoom: (gapIndex: number) => boolean;
+}
+
+const NO_LIMITS: InsertionLimits = { maxAddedMinutes: Infinity, hasRoom: () => true };
+
+/** Lists the ways to add `parcelStops` to `itinerary` in order, least added driving first. */
+export function listInsertions(
+  { legs, stops, hasFixedStart, hasFixedEnd }: Itinerary,
+  [first, last = first]: ParcelStops<TripParcel>,
+  { maxAddedMinutes, hasRoom }: InsertionLimits = NO_LIMITS,
+): Insertion[] {
+  const getMinutes = (stop: TripStop | undefined, otherStop: TripStop | undefined): number =>
+    stop && otherStop ? legs.getLeg(stop.pointIndex, otherStop.pointIndex).durationMinutes : 0;
+  const carryingMinutes = last === first ? 0 : (first.handover?.parcel.durationMinutes ?? 0);
+
+  const insertions: Insertion[] = [];
+  /** The earlier gaps that can take `first`, with room in every gap since. */
+  let openGaps: { gapIndex: number; addedMinutes: number }[] = [];
+  const addInsertion = (firstGapIndex: number, lastGapIndex: number, addedMinutes: number): void => {
+    if (addedMinutes <= maxAddedMinutes) {
+      insertions.push({ firstGapIndex, lastGapIndex, addedMinutes });
+    }
+  };
+
+  const maxGapIndex = hasFixedEnd ? stops.length - 1 : stops.length;
+  for (let gapIndex = hasFixedStart ? 1 : 0; gapIndex <= maxGapIndex; gapIndex += 1) {
+    if (!hasRoom(gapIndex)) {
+      openGaps = [];
+      continue;
+    }
+    const before = gapIndex > 0 ? stops[gapIndex - 1] : undefined;
+    const after = stops[gapIndex];
+    const gapMinutes = getMinutes(before, after);
+    const entryMinutes = getMinutes(before, first);
+    const exitMinutes = getMinutes(after, last);
+    addInsertion(gapIndex, gapIndex, entryMinutes + carryingMinutes + exitMinutes - gapMinutes);
+
+    for (const openGap of openGaps) {
+      const lastMinutes = getMinutes(before, last) + exitMinutes - gapMinutes;
+      addInsertion(openGap.gapIndex, gapIndex, openGap.addedMinutes + lastMinutes);
+    }
+    const addedMinutes = entryMinutes + getMinutes(after, first) - gapMinutes;
+    if (last !== first && addedMinutes <= maxAddedMinutes) {
+      openGaps.push({ gapIndex, addedMinutes });
+    }
+  }
+  return insertions.sort((one, other) => one.addedMinutes - other.addedMinutes);
+}
+
+export function insertStops<Parcel>(
+  itinerary: Itinerary<Parcel>,
+  [first, ...rest]: ParcelStops<Parcel>,
+  { firstGapIndex, lastGapIndex }: Insertion,
+): Itinerary<Parcel> {
+  const stops = itinerary.stops.toSpliced(lastGapIndex, 0, ...rest).toSpliced(firstGapIndex, 0, first);
+  return { ...itinerary, stops };
+}
+
+export function removeStops<Parcel>(itinerary: Itinerary<Parcel>, removedStops: TripStop<Parcel>[]): Itinerary<Parcel> {
+  return { ...itinerary, stops: itinerary.stops.filter((stop) => !removedStops.includes(stop)) };
+}

@@ -1,0 +1,143 @@
+import { insertStops, removeStops } from './insertions.js';
+import { listLoads, type TripParcel } from './itinerary.js';
+import { type Candidate, createPlan, isWithinLimits, listFittingInsertions, type Plan, type Trip } from './trip-plan.js';
+
+export const MAX_TRIP_PARCEL_COUNT = 12;
+/** For each score, how many of its best candidates the search considers. */
+const SHORTLIST_SIZE = 16;
+/** How many of the best-paid parcels are each tried as the first of a plan. */
+const START_COUNT = 3;
+const MAX_SWAP_ROUND_COUNT = 2;
+
+/** No score grows with `addedMinutes`. */
+type ScoreFunction = (parcel: TripParcel, addedMinutes: number, trip: Trip) => number;
+
+/** Each suits the limit that binds first: the number of parcels, the detour, or the vehicle. */
+const SCORE_FUNCTIONS: ScoreFunction[] = [
+  (parcel) => parcel.suggestedPriceCents,
+  (parcel, addedMinutes) => parcel.suggestedPriceCents / (1 + Math.max(0, addedMinutes)),
+  (parcel, addedMinutes, { capacity, maxDetourMinutes }) => {
+    const loadShare = Math.max(parcel.volumeM3 / capacity.volumeM3, parcel.weightKg / capacity.weightKg);
+    const detourShare = Math.max(0, addedMinutes) / maxDetourMinutes;
+    return parcel.suggestedPriceCents / (1 + MAX_TRIP_PARCEL_COUNT * (loadShare + detourShare));
+  },
+];
+
+/**
+ * Chooses and orders the parcels that earn the most within the trip's limits. It is a heuristic:
+ * greedy insertion from several first parcels, then swaps that improve the plan.
+ */
+export function planTrip<Parcel extends TripParcel>(trip: Trip<Parcel>, candidates: Candidate<Parcel>[]): Plan<Parcel> {
+  const emptyPlan = createPlan(trip, trip.itinerary, []);
+  const singlePlans = listBestSinglePlans(trip, emptyPlan, candidates);
+  const shortlist = singlePlans.flatMap((plan) => plan.selection);
+  let bestPlan = [emptyPlan, ...singlePlans.slice(0, START_COUNT)]
+    .flatMap((plan) => listFilledPlans(trip, plan, shortlist))
+    .reduce(selectBetterPlan);
+  for (let roundCount = 0; roundCount < MAX_SWAP_ROUND_COUNT; roundCount += 1) {
+    const swappedPlan = listSwappedPlans(trip, bestPlan, shortlist).reduce(selectBetterPlan, bestPlan);
+    if (swappedPlan === bestPlan) {
+      break;
+    }
+    bestPlan = swappedPlan;
+  }
+  return bestPlan;
+}
+
+/** Plans each candidate alone, and keeps the best by each score, in descending order of price. */
+function listBestSinglePlans<Parcel extends TripParcel>(
+  trip: Trip<Parcel>,
+  emptyPlan: Plan<Parcel>,
+  candidates: Candidate<Parcel>[],
+): Plan<Parcel>[] {
+  const loads = listLoads(trip.itinerary);
+  const options = candidates.flatMap((candidate) => {
+    const [insertion] = listFittingInsertions(trip, emptyPlan, loads, candidate);
+    return insertion ? { candidate, addedMinutes: insertion.addedMinutes } : [];
+  });
+  const plansByCandidate = new Map<Candidate<Parcel>, Plan<Parcel>>();
+  for (const computeScore of SCORE_FUNCTIONS) {
+    const ranking = options
+      .map(({ candidate, addedMinutes }) => ({ candidate, score: computeScore(candidate.parcel, addedMinutes, trip) }))
+      .sort((first, second) => second.score - first.score);
+    let planCount = 0;
+    for (const { candidate } of ranking) {
+      const plan = planCount < SHORTLIST_SIZE && addBestCandidate(trip, emptyPlan, [candidate], computeScore);
+      if (plan) {
+        plansByCandidate.set(candidate, plan);
+        planCount += 1;
+      }
+    }
+  }
+  return [...plansByCandidate.values()].sort((first, second) => second.earningsCents - first.earningsCents);
+}
+
+/** Removes each parcel separately, and fills the capacity that it frees with other candidates. */
+function listSwappedPlans<Parcel extends TripParcel>(
+  trip: Trip<Parcel>,
+  { itinerary, selection }: Plan<Parcel>,
+  candidates: Candidate<Parcel>[],
+): Plan<Parcel>[] {
+  return selection.flatMap((removed) => {
+    const isKept = (candidate: Candidate<Parcel>): boolean => candidate !== removed;
+    const plan = createPlan(trip, removeStops(itinerary, removed.stops), selection.filter(isKept));
+    // Arriving earlier can mean waiting longer, so a removal can exceed the limits.
+    return isWithinLimits(trip, plan) ? listFilledPlans(trip, plan, candidates.filter(isKept)) : [];
+  });
+}
+
+/** For each score, adds the best candidate until the plan is full or no candidate fits. */
+function listFilledPlans<Parcel extends TripParcel>(
+  trip: Trip<Parcel>,
+  startPlan: Plan<Parcel>,
+  candidates: Candidate<Parcel>[],
+): Plan<Parcel>[] {
+  return SCORE_FUNCTIONS.map((computeScore) => {
+    let plan = startPlan;
+    while (plan.selection.length < MAX_TRIP_PARCEL_COUNT) {
+      const largerPlan = addBestCandidate(trip, plan, candidates, computeScore);
+      if (!largerPlan) {
+        break;
+      }
+      plan = largerPlan;
+    }
+    return plan;
+  });
+}
+
+function addBestCandidate<Parcel extends TripParcel>(
+  trip: Trip<Parcel>,
+  plan: Plan<Parcel>,
+  candidates: Candidate<Parcel>[],
+  computeScore: ScoreFunction,
+): Plan<Parcel> | undefined {
+  const loads = listLoads(plan.itinerary);
+  let bestPlan: Plan<Parcel> | undefined;
+  let bestScore = 0;
+  for (const candidate of candidates) {
+    if (computeScore(candidate.parcel, 0, trip) <= bestScore || plan.selection.includes(candidate)) {
+      continue;
+    }
+    for (const insertion of listFittingInsertions(trip, plan, loads, candidate)) {
+      const score = computeScore(candidate.parcel, insertion.addedMinutes, trip);
+      if (score <= bestScore) {
+        break;
+      }
+      const itinerary = insertStops(plan.itinerary, candidate.stops, insertion);
+      const largerPlan = createPlan(trip, itinerary, [...plan.selection, candidate]);
+      if (isWithinLimits(trip, largerPlan)) {
+        bestPlan = largerPlan;
+        bestScore = score;
+      }
+    }
+  }
+  return bestPlan;
+}
+
+function selectBetterPlan<Parcel>(plan: Plan<Parcel>, otherPlan: Plan<Parcel>): Plan<Parcel> {
+  const isOtherBetter =
+    otherPlan.earningsCents === plan.earningsCents
+      ? otherPlan.detourMinutes < plan.detourMinutes
+      : otherPlan.earningsCents > plan.earningsCents;
+  return isOtherBetter ? otherPlan : plan;
+}
