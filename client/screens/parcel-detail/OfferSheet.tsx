@@ -4,7 +4,7 @@ import { createOffer } from '@api/sdk.gen';
 import type { Offer, ParcelDetail } from '@api/types.gen';
 import { OfferTermsSheet } from '@/components/offer/OfferTermsSheet';
 import { useTranslation } from '@/hooks/useTranslation';
-import { ParcelChangeNotice } from './ParcelChangeNotice';
+import { ParcelChangeNotice } from '@/components/offer/ParcelChangeNotice';
 
 interface OfferSheetProps {
   parcel: ParcelDetail;

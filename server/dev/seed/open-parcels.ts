@@ -1,8 +1,10 @@
+import { minutesInDay } from 'date-fns/constants';
+
+import { getItem } from '../../src/common/arrays.js';
 import { measureDistanceKm, projectCoordinates } from '../../src/common/coordinates.js';
-import type { ParcelRow } from '../../src/database/schema/parcels.js';
 import type { UserRow } from '../../src/database/schema/users.js';
 import { ITEMS_BY_TITLE, type ItemTitle } from './items.js';
-import { pickCyclically, type Seeder } from './seeder.js';
+import { type Listing, pickCyclically, type Seeder } from './seeder.js';
 
 // prettier-ignore
 const ROUTES = [
@@ -28,26 +30,37 @@ const ROUTES = [
   ['Troyes', 'Orléans'], ['Brive-la-Gaillarde', 'Bordeaux'], ['Carcassonne', 'Nîmes'], ['Barcelonnette', 'Nice'],
 ] as const;
 
-/** Publishes parcels all over France, a dozen of them along Lyon → Paris. */
-export function seedOpenParcels(seeder: Seeder, senders: UserRow[]): Promise<ParcelRow[]> {
+const AGE_DAY_COUNT = 12;
+
+/** Publishes parcels all over France during the last days, a dozen of them along Lyon → Paris. */
+export async function seedOpenParcels(seeder: Seeder, senders: UserRow[]): Promise<void> {
+  for (let daysAgo = AGE_DAY_COUNT - 1; daysAgo >= 0; daysAgo -= 1) {
+    seeder.setMinutesAgo((daysAgo + 0.25) * minutesInDay);
+    const indexes = [...ROUTES.keys()].filter((index) => index % AGE_DAY_COUNT === daysAgo);
+    await Promise.all(
+      indexes.map(async (index) =>
+        seeder.publishParcel(pickCyclically(senders, index), await buildListing(seeder, index, daysAgo)),
+      ),
+    );
+  }
+}
+
+async function buildListing(seeder: Seeder, index: number, daysAgo: number): Promise<Listing> {
+  const towns = getItem(ROUTES, index);
   const titles = Object.keys(ITEMS_BY_TITLE) as ItemTitle[];
-  return Promise.all(
-    ROUTES.map(async (towns, index) => {
-      // Shifts by one on each pass, so that the longest routes do not all get the same item.
-      const title = pickCyclically(titles, index + Math.floor(index / titles.length));
-      const distanceKm = measureDistanceKm(
-        projectCoordinates(await seeder.findTown(towns[0])),
-        projectCoordinates(await seeder.findTown(towns[1])),
-      );
-      const urgent = index % 13 === 1;
-      const firstDay = 1 + (index % 4);
-      return seeder.publishParcel(pickCyclically(senders, index), {
-        title,
-        towns,
-        urgent,
-        euros: Math.round(8 + distanceKm * 0.1 + Math.sqrt(ITEMS_BY_TITLE[title].weightKg) * 5),
-        dayOffsets: urgent ? [1, 2] : [firstDay, firstDay + 5 + (index % 9)],
-      });
-    }),
+  // Shifts by one on each pass, so that the longest routes do not all get the same item.
+  const title = pickCyclically(titles, index + Math.floor(index / titles.length));
+  const distanceKm = measureDistanceKm(
+    projectCoordinates(await seeder.findTown(towns[0])),
+    projectCoordinates(await seeder.findTown(towns[1])),
   );
+  const urgent = index % 13 === 1;
+  const firstDay = daysAgo + 1 + (urgent ? 0 : index % 4);
+  return {
+    title,
+    towns,
+    urgent,
+    euros: Math.round(8 + distanceKm * 0.1 + Math.sqrt(ITEMS_BY_TITLE[title].weightKg) * 5),
+    dayOffsets: [firstDay, firstDay + (urgent ? 1 : 5 + (index % 9))],
+  };
 }

@@ -1,5 +1,6 @@
 import { Body, Controller, Get, Post } from '@nestjs/common';
 
+import { LimitedAs } from '../../common/concurrency.interceptor.js';
 import { CurrentUser, Returns } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { DeliveryDaysService } from './delivery-days.service.js';
@@ -23,6 +24,7 @@ export class TripsController {
   constructor(private readonly plans: TripPlansService, private readonly offers: TripOffersService, private readonly deliveryDays: DeliveryDaysService) {}
 
   @Post('trips/plan')
+  @LimitedAs('computation')
   @Returns(tripPlanSchema)
   planTrip(
     @CurrentUser() user: UserRow,

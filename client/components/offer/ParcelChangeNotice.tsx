@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { ParcelDetail } from '@api/types.gen';
-import { ConflictNotice, type FieldChange } from '@/components/ConflictNotice';
+import type { PlannedParcel } from '@api/types.gen';
+import { ConflictNotice, type FieldChange } from '../ConflictNotice';
 import { formatDoorHours } from '@/domain/door-hours';
 import { describeStopAccess } from '@/domain/stop-access';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -11,27 +11,29 @@ import { formatDimensions, formatRoute } from '@/lib/formatters';
 
 /** The terms that the sender changed while the driver was writing an offer. */
 export function ParcelChangeNotice({
+  title,
   before,
   after,
 }: {
-  before: ParcelDetail;
-  after: ParcelDetail;
+  title?: string;
+  before: PlannedParcel;
+  after: PlannedParcel;
 }): ReactNode {
   const t = useTranslation();
   const { formatDateRange, formatQuantity } = useFormatters();
 
   function compareField(
     labelKey: TextKey,
-    formatField: (parcel: ParcelDetail) => string,
+    formatField: (parcel: PlannedParcel) => string,
   ): FieldChange {
     return { label: t(labelKey), before: formatField(before), after: formatField(after) };
   }
 
   return (
     <ConflictNotice
-      title={t('offers.parcelChanged')}
+      title={title ?? t('offers.parcelChanged')}
       changes={[
-        compareField('offers.fields.title', ({ title }) => title),
+        compareField('offers.fields.title', (parcel) => parcel.title),
         compareField('offers.fields.route', ({ pickupTown, dropTown }) =>
           formatRoute(pickupTown, dropTown),
         ),
