@@ -1,15 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { acceptOffer, listDeliveries } from '@api/sdk.gen';
+import { acceptOffer, editParcel, listDeliveries } from '@api/sdk.gen';
 import { addCalendarDays, getToday } from '@/lib/calendar';
+import { createFormatters } from '@/lib/formatters';
 import { createAlert } from '../support/alerts';
 import {
+  createBookedParcel,
   createOfferedParcel,
   createPublishedParcel,
   createUser,
+  PLACE_IDS,
   type TestUser,
 } from '../support/api';
-import { openTab, pickDate, pressControl } from '../support/interactions';
+import { enterHandover } from '../support/handover-interactions';
+import { openParcelsView, openTab, pickDate, pressControl, typeText } from '../support/interactions';
+import { dropNextReply } from '../support/phone-network';
 import { launchApp } from '../support/test-phone';
 
 /** Holds two of the test parcels, at 0.72 m³ each. */
@@ -18,8 +23,8 @@ const ESTATE_CAR = { type: 'estate', maxLengthCm: 190, maxVolumeM3: 1.5, maxLoad
 /** A plan draws on every open parcel, so each test travels on a day of its own. */
 let nextDayOffset = 200;
 
-async function openFillTrip(driver: TestUser) {
-  await createAlert(driver, ['Lyon', 'Paris']);
+async function openFillTrip(driver: TestUser, alertChanges: { date?: string } = {}) {
+  await createAlert(driver, ['Lyon', 'Paris'], alertChanges);
   launchApp(driver);
   await openTab('Alerts');
   await pressControl(/^Actions for Lyon/);
@@ -69,6 +74,76 @@ it('says why one offer was not sent', async () => {
 
   await screen.findByText('1 offer sent');
   expect(screen.getByText(/has just been accepted/)).toBeOnTheScreen();
+});
+
+it('offers the price that the driver typed', async () => {
+  const { driver } = await planTripAmongThreeParcels();
+  await pressControl(/^Change your price for Armchair/);
+  await typeText('Your price', '82,50');
+  await pressControl('Use this price');
+  await screen.findByText('82.50 €');
+
+  await pressControl('Send 2 offers');
+
+  await screen.findByText('2 offers sent');
+  const { items } = (await listDeliveries({ client: driver.client })).data;
+  expect(items.map(({ offer }) => offer.priceCents).sort()).toEqual([8250, 9000]);
+});
+
+it('reports the offers as sent when the reply is lost', async () => {
+  await planTripAmongThreeParcels();
+  dropNextReply(/^POST .*trips\/offers$/);
+
+  await pressControl('Send 2 offers');
+
+  expect(await screen.findByText('2 offers sent')).toBeOnTheScreen();
+});
+
+it('shows what changed in a planned parcel, instead of sending the offers', async () => {
+  const { dresser } = await planTripAmongThreeParcels();
+  const { sender, path, form } = dresser;
+  await editParcel({ client: sender.client, path, body: { ...form, weightKg: 95 } });
+
+  await pressControl('Send 2 offers');
+
+  await screen.findByText(/Oak dresser.*no offer was sent/);
+  expect(screen.getByLabelText(/Weight.*38.*95/)).toBeOnTheScreen();
+});
+
+it('warns about an offer that is pending for the same day', async () => {
+  const driver = await createUser({ vehicle: ESTATE_CAR });
+  await createOfferedParcel({ driver, form: { windowStart: addCalendarDays(getToday(), 1) } });
+  await openFillTrip(driver);
+
+  await pressControl('Plan my trip');
+
+  expect(await screen.findByText(/^You have an offer pending for that day/)).toBeOnTheScreen();
+});
+
+it('starts on the date of its route', async () => {
+  await openFillTrip(await createUser({ vehicle: ESTATE_CAR }), { date: addCalendarDays(getToday(), 9) });
+
+  const expectedDay = createFormatters('en').formatDate(addCalendarDays(getToday(), 9));
+  expect(await screen.findByRole('button', { name: `Day of the trip: ${expectedDay}` })).toBeOnTheScreen();
+});
+
+it("names the day's next stop after a handover, also when it is another parcel's", async () => {
+  const { driver, codes } = await createBookedParcel({
+    form: {
+      title: 'Road bike',
+      pickup: { placeId: PLACE_IDS.lyon, addressLine: '22 rue Mercière' },
+      drop: { placeId: PLACE_IDS.paris, addressLine: '48 rue de Charonne' },
+    },
+  });
+  await createBookedParcel({ driver });
+  launchApp(driver);
+  await openParcelsView('My deliveries');
+  await pressControl(/Pick up · Road bike/);
+
+  await enterHandover('pickup', codes.pickup);
+
+  await screen.findByRole('heading', { name: /^Next stop/ });
+  expect(screen.getByText('Pick up · Two-seat sofa')).toBeOnTheScreen();
 });
 
 it('goes back from the plan to the form', async () => {

@@ -42,6 +42,7 @@ export function ParcelChangeNotice({
         ),
         compareField('offers.fields.weight', ({ weightKg }) => formatQuantity(weightKg, 'kg')),
         compareField('offers.fields.dimensions', formatDimensions),
+        compareField('offers.fields.volume', ({ volumeM3 }) => formatQuantity(volumeM3, 'm³')),
         compareField('offers.fields.pickupHours', ({ pickup }) => formatDoorHours(pickup.hours, t)),
         compareField('offers.fields.dropHours', ({ drop }) => formatDoorHours(drop.hours, t)),
         compareField('offers.fields.pickupAccess', ({ pickup }) => describeStopAccess(pickup, t)),

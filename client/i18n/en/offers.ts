@@ -7,6 +7,7 @@ export const offers = {
     dates: 'Dates',
     weight: 'Weight',
     dimensions: 'Size',
+    volume: 'Total volume',
     description: 'Description',
     pickupHours: 'Pickup hours',
     dropHours: 'Drop-off hours',

@@ -9,6 +9,7 @@ export const offers: typeof english = {
     dates: 'Dates',
     weight: 'Poids',
     dimensions: 'Taille',
+    volume: 'Volume total',
     description: 'Description',
     pickupHours: 'Horaires au départ',
     dropHours: 'Horaires à l’arrivée',

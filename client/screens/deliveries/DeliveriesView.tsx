@@ -8,6 +8,7 @@ import {
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { GroupHeading } from '@/components/Headings';
+import { Notice } from '@/components/Notice';
 import { PagedList } from '@/components/PagedList';
 import { useSession } from '@/contexts/SessionContext';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
@@ -59,7 +60,10 @@ export function DeliveriesView(): ReactNode {
       getItemKey={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={(row) => <DeliveryListRow row={row} />}
-      header={invitations.length > 0 && <InvitationList invitations={invitations} />}
+      header={(invitations.length > 0 || daysQuery.data?.isTruncated) && (<>
+{invitations.length > 0 && <InvitationList invitations={invitations} />}
+{daysQuery.data?.isTruncated && <Notice icon="info" message={t('trips.day.truncated')} />}
+</>)}
       emptyState={
         <EmptyState
           illustration="deliveries"

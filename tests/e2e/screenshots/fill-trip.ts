@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { acceptOffer } from '@api/sdk.gen';
+import { acceptOffer, editParcel } from '@api/sdk.gen';
 import { addCalendarDays, getToday } from '@/lib/calendar';
 import { createAlert } from '../../support/alerts';
 import {
+  createBookedParcel,
   createOfferedParcel,
   createPublishedParcel,
   createUser,
@@ -26,20 +27,35 @@ async function openFillTrip(app: Preview, driver: TestUser, towns: [string, stri
 test('fill my trip @main', async ({ app, page }, { project }) => {
   const date = addCalendarDays(getToday(), DAY_OFFSETS[project.name]!);
   const form = { windowStart: date, windowEnd: date };
-  await createPublishedParcel(await buildItemOptions(page, 'sofa', { form }));
-  await createPublishedParcel(await buildItemOptions(page, 'bike', { form }));
+  const driver = await createVanDriver();
+  await createBookedParcel(await buildItemOptions(page, 'bike', { driver, form }));
+  const sofa = await createPublishedParcel(await buildItemOptions(page, 'sofa', { form }));
   const guitar = await createOfferedParcel(await buildItemOptions(page, 'guitar', { form }));
-  await openFillTrip(app, await createVanDriver(), ['Lyon', 'Paris']);
+  await openFillTrip(app, driver, ['Lyon', 'Paris']);
   await app.pickDate('trips.form.date', date);
   await app.captureScreen('fill-trip-form');
 
+  await page.getByRole('button', { name: app.t('trips.form.departure') }).click();
+  await app.captureScreen('fill-trip-departure');
+  await page.getByRole('radio', { name: '08:00' }).click();
+
   await app.pressControl('trips.form.submit');
-  await expect(app.getText(app.t('trips.plan.send', { count: 3 }))).toBeVisible();
+  await expect(app.getText(app.t('trips.plan.send', { count: 2 }))).toBeVisible();
   await app.captureScreen('fill-trip-plan');
 
+  await page.getByRole('button', { name: /Two-seat sofa, 60/ }).click();
+  await app.captureScreen('fill-trip-price');
+  await app.pressControl('trips.price.save');
+
+  await createOfferedParcel({ driver, form });
+  await editParcel({ client: sofa.sender.client, path: sofa.path, body: { ...sofa.form, weightKg: 95 } });
+  await app.pressControl('trips.plan.send', { count: 2 });
+  await expect(app.getText(app.t('trips.notices.parcelChanged', { title: sofa.form.title }))).toBeVisible();
+  await app.captureScreen('fill-trip-parcel-changed');
+
   await acceptOffer({ client: guitar.sender.client, path: { offerId: guitar.offerId } });
-  await app.pressControl('trips.plan.send', { count: 3 });
-  await expect(app.getText(app.t('trips.outcomes.title', { count: 2 }))).toBeVisible();
+  await app.pressControl('trips.plan.send', { count: 2 });
+  await expect(app.getText(app.t('trips.outcomes.title', { count: 1 }))).toBeVisible();
   await app.captureScreen('fill-trip-offers-sent');
 });
 
