@@ -7,7 +7,10 @@ import { RADII, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 /** The one prominent card of a screen. Text inside it uses the `onSolid` colour. */
-export function GradientCard({ style, children }: PropsWithChildren<{ style?: ViewStyle }>): ReactNode {
+export function GradientCard({
+  style,
+  children,
+}: PropsWithChildren<{ style?: ViewStyle }>): ReactNode {
   return (
     <LinearGradient
       colors={GRADIENTS[useTheme().role]}

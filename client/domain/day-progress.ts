@@ -7,6 +7,9 @@ export function isStopQueued({ parcel, action }: DeliveryStop, entries: Handover
   return entry !== undefined && !entry.refusal;
 }
 
-export function listRemainingStops(stops: DeliveryStop[], entries: HandoverEntry[]): DeliveryStop[] {
+export function listRemainingStops(
+  stops: DeliveryStop[],
+  entries: HandoverEntry[],
+): DeliveryStop[] {
   return stops.filter((stop) => !stop.isDone && !isStopQueued(stop, entries));
 }

@@ -13,7 +13,13 @@ import {
   type TestUser,
 } from '../support/api';
 import { enterHandover } from '../support/handover-interactions';
-import { openParcelsView, openTab, pickDate, pressControl, typeText } from '../support/interactions';
+import {
+  openParcelsView,
+  openTab,
+  pickDate,
+  pressControl,
+  typeText,
+} from '../support/interactions';
 import { dropNextReply } from '../support/phone-network';
 import { launchApp } from '../support/test-phone';
 
@@ -121,10 +127,14 @@ it('warns about an offer that is pending for the same day', async () => {
 });
 
 it('starts on the date of its route', async () => {
-  await openFillTrip(await createUser({ vehicle: ESTATE_CAR }), { date: addCalendarDays(getToday(), 9) });
+  await openFillTrip(await createUser({ vehicle: ESTATE_CAR }), {
+    date: addCalendarDays(getToday(), 9),
+  });
 
   const expectedDay = createFormatters('en').formatDate(addCalendarDays(getToday(), 9));
-  expect(await screen.findByRole('button', { name: `Day of the trip: ${expectedDay}` })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: `Day of the trip: ${expectedDay}` }),
+  ).toBeOnTheScreen();
 });
 
 it("names the day's next stop after a handover, also when it is another parcel's", async () => {

@@ -12,10 +12,17 @@ interface DeliveryStopRowProps extends PropsWithChildren {
 }
 
 /** A stop of a booked parcel, with its address and agreed hours while it remains to be done. */
-export function DeliveryStopRow({ stop, number, onPress, children }: DeliveryStopRowProps): ReactNode {
+export function DeliveryStopRow({
+  stop,
+  number,
+  onPress,
+  children,
+}: DeliveryStopRowProps): ReactNode {
   const t = useTranslation();
   const actionText = t(`trips.stops.${stop.action}`, { title: stop.parcel.title });
-  const slotText = stop.slot ? t('trips.stops.expected', TimeSlotSchema['x-limits'][stop.slot]) : '';
+  const slotText = stop.slot
+    ? t('trips.stops.expected', TimeSlotSchema['x-limits'][stop.slot])
+    : '';
   return (
     <TripStopRow
       time={stop.time}

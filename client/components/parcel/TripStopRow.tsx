@@ -26,12 +26,25 @@ interface TripStopRowProps extends PropsWithChildren {
 }
 
 /** One timed stop of a trip. `children` are badges or controls at the end of the row. */
-export function TripStopRow({ time, isLate, marker, title, details, onPress, children }: TripStopRowProps): ReactNode {
+export function TripStopRow({
+  time,
+  isLate,
+  marker,
+  title,
+  details,
+  onPress,
+  children,
+}: TripStopRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const stopStyle = [styles.stop, { flexBasis: MIN_STOP_WIDTH * fontScale }];
   const content = (
     <>
-      <AppText variant="label" color={isLate ? 'warning' : 'text'} isTabular style={{ minWidth: TIME_WIDTH * fontScale }}>
+      <AppText
+        variant="label"
+        color={isLate ? 'warning' : 'text'}
+        isTabular
+        style={{ minWidth: TIME_WIDTH * fontScale }}
+      >
         {time}
       </AppText>
       <StopMarker marker={marker} />
@@ -65,7 +78,11 @@ function StopMarker({ marker }: Pick<TripStopRowProps, 'marker'>): ReactNode {
   const { accent, subtle } = useTheme();
   const isNumber = typeof marker === 'number';
   return (
-    <Column align="center" justify="center" style={[styles.marker, { backgroundColor: isNumber ? accent.solid : subtle }]}>
+    <Column
+      align="center"
+      justify="center"
+      style={[styles.marker, { backgroundColor: isNumber ? accent.solid : subtle }]}
+    >
       {isNumber ? (
         <AppText variant="caption" weight="bold" color="onSolid" allowFontScaling={false}>
           {marker}
@@ -79,6 +96,13 @@ function StopMarker({ marker }: Pick<TripStopRowProps, 'marker'>): ReactNode {
 
 const styles = StyleSheet.create({
   row: { columnGap: SPACING.xs },
-  stop: { flexGrow: 1, flexShrink: 1, minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stop: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: RADII.pill },
 });

@@ -25,7 +25,7 @@ export const handover = {
     photo: 'Photo at pickup',
     submit: 'Picked up',
     done: 'Parcel picked up',
-    doneMessage: "We've told the sender. Next stop: %{town}. Drive safely!",
+    doneMessage: "We've told the sender. Drive safely!",
     refused: 'Pickup code refused',
     proof: 'I picked this parcel up on %{time}, with the code %{code}.',
   },

@@ -1,6 +1,10 @@
 export const trips = {
   title: 'Fill my trip',
-  stops: { pickup: 'Pick up · %{title}', delivery: 'Drop off · %{title}', expected: 'Expected %{startHour}:00–%{endHour}:00' },
+  stops: {
+    pickup: 'Pick up · %{title}',
+    delivery: 'Drop off · %{title}',
+    expected: 'Expected %{startHour}:00–%{endHour}:00',
+  },
   noVehicle: {
     title: 'What do you drive?',
     message: 'We need your vehicle to work out which parcels fit in it together.',
@@ -43,7 +47,8 @@ export const trips = {
     changeDeparture: 'Change my departure',
     pendingOffers: {
       one: 'You have an offer pending for that day. If it is booked, it may not fit with this plan.',
-      other: 'You have %{count} offers pending for that day. If they are booked, they may not fit with this plan.',
+      other:
+        'You have %{count} offers pending for that day. If they are booked, they may not fit with this plan.',
     },
     otherBookings: {
       one: 'One of your bookings has no stop on this route. We kept room for it.',
@@ -54,7 +59,8 @@ export const trips = {
   nothingFits: {
     title: 'Nothing fits this trip yet',
     titleWithBookings: 'Nothing else fits with your bookings',
-    message: 'Try another day, another time or a longer detour. New parcels can appear at any time.',
+    message:
+      'Try another day, another time or a longer detour. New parcels can appear at any time.',
     action: 'Change my trip',
   },
   day: {

@@ -27,7 +27,7 @@ export const handover: typeof english = {
     photo: 'Photo à l’enlèvement',
     submit: 'Colis récupéré',
     done: 'Le colis est à bord',
-    doneMessage: 'L’expéditeur est prévenu. Prochain arrêt : %{town}. Bonne route !',
+    doneMessage: 'L’expéditeur est prévenu. Bonne route !',
     refused: 'Code d’enlèvement refusé',
     proof: 'J’ai récupéré ce colis le %{time}, avec le code %{code}.',
   },

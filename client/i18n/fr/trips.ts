@@ -2,7 +2,11 @@ import type { trips as english } from '../en/trips';
 
 export const trips: typeof english = {
   title: 'Remplir mon trajet',
-  stops: { pickup: 'Récupérer · %{title}', delivery: 'Livrer · %{title}', expected: 'Prévu de %{startHour} h à %{endHour} h' },
+  stops: {
+    pickup: 'Récupérer · %{title}',
+    delivery: 'Livrer · %{title}',
+    expected: 'Prévu de %{startHour} h à %{endHour} h',
+  },
   noVehicle: {
     title: 'Que conduisez-vous ?',
     message: 'Il nous faut votre véhicule pour savoir quels colis y tiennent ensemble.',
@@ -46,25 +50,29 @@ export const trips: typeof english = {
     changeDeparture: 'Modifier mon départ',
     pendingOffers: {
       one: 'Vous avez une offre en attente ce jour-là. Si elle aboutit, la place ou le temps pourraient manquer.',
-      other: 'Vous avez %{count} offres en attente ce jour-là. Si elles aboutissent, la place ou le temps pourraient manquer.',
+      other:
+        'Vous avez %{count} offres en attente ce jour-là. Si elles aboutissent, la place ou le temps pourraient manquer.',
     },
     otherBookings: {
       one: 'Une de vos réservations n’a pas d’arrêt sur ce trajet. Sa place est gardée.',
       other: '%{count} de vos réservations n’ont pas d’arrêt sur ce trajet. Leur place est gardée.',
     },
-    parcelChanged: '« %{title} » a changé : aucune offre n’est partie, et votre trajet a été recalculé.',
+    parcelChanged:
+      '« %{title} » a changé : aucune offre n’est partie, et votre trajet a été recalculé.',
   },
   nothingFits: {
     title: 'Aucun colis pour ce trajet',
     titleWithBookings: 'Aucun colis à ajouter à vos réservations',
-    message: 'Essayez un autre jour, une autre heure ou un plus grand détour. De nouveaux colis peuvent arriver à tout moment.',
+    message:
+      'Essayez un autre jour, une autre heure ou un plus grand détour. De nouveaux colis peuvent arriver à tout moment.',
     action: 'Modifier le trajet',
   },
   day: {
     summary: { one: '%{count} arrêt', other: '%{count} arrêts · environ %{distance}' },
     nextStop: 'Prochain arrêt',
     nextStopOn: 'Prochain arrêt · %{day}',
-    truncated: 'Ces journées couvrent vos 100 premières réservations. Les autres figurent plus bas.',
+    truncated:
+      'Ces journées couvrent vos 100 premières réservations. Les autres figurent plus bas.',
   },
   outcomes: {
     title: { one: '%{count} offre envoyée', other: '%{count} offres envoyées' },

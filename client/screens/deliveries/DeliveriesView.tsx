@@ -60,10 +60,16 @@ export function DeliveriesView(): ReactNode {
       getItemKey={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={(row) => <DeliveryListRow row={row} />}
-      header={(invitations.length > 0 || daysQuery.data?.isTruncated) && (<>
-{invitations.length > 0 && <InvitationList invitations={invitations} />}
-{daysQuery.data?.isTruncated && <Notice icon="info" message={t('trips.day.truncated')} />}
-</>)}
+      header={
+        (invitations.length > 0 || daysQuery.data?.isTruncated) && (
+          <>
+            {invitations.length > 0 && <InvitationList invitations={invitations} />}
+            {daysQuery.data?.isTruncated && (
+              <Notice icon="info" message={t('trips.day.truncated')} />
+            )}
+          </>
+        )
+      }
       emptyState={
         <EmptyState
           illustration="deliveries"

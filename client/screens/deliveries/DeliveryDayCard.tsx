@@ -45,13 +45,19 @@ export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
             {formatRelativeDay(day.date)}
           </AppText>
           <AppText variant="small" color="muted">
-            {t('trips.day.summary', { count: day.stops.length, distance: formatQuantity(day.distanceKm, 'km') })}
+            {t('trips.day.summary', {
+              count: day.stops.length,
+              distance: formatQuantity(day.distanceKm, 'km'),
+            })}
           </AppText>
         </Column>
         {day.earningsCents > 0 && <Price cents={day.earningsCents} color="accent" />}
       </Row>
       {day.path.length > 1 ? (
-        <RouteMap path={day.path} stops={day.stops.map(({ position }, index) => ({ position, number: index + 1 }))} />
+        <RouteMap
+          path={day.path}
+          stops={day.stops.map(({ position }, index) => ({ position, number: index + 1 }))}
+        />
       ) : (
         <Divider />
       )}

@@ -52,7 +52,7 @@ function CodeEntry({ sheet, action }: { sheet: RouteSheet; action: HandoverActio
     return <AcceptedResult sheet={sheet} action={action} />;
   }
   if (entry && !entry.refusal && !isAwaitingCheck) {
-    return <QueuedResult />;
+    return <QueuedResult parcelId={sheet.id} action={action} />;
   }
   if (!isAcceptingCodes(sheet)) {
     return <ClosedResult entry={entry} />;

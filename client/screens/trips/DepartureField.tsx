@@ -31,12 +31,24 @@ export function DepartureField({ value, onChange }: DepartureFieldProps): ReactN
 
   return (
     <>
-      <PickerField icon="clock" label={label} valueText={value} placeholder={label} onPress={() => setIsOpen(true)} />
+      <PickerField
+        icon="clock"
+        label={label}
+        valueText={value}
+        placeholder={label}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           <Row wrap gap="sm" role="radiogroup" aria-label={label}>
             {DEPARTURE_TIMES.map((time) => (
-              <OptionCard key={time} label={time} isSelected={time === value} onPress={() => selectTime(time)} style={styles.option} />
+              <OptionCard
+                key={time}
+                label={time}
+                isSelected={time === value}
+                onPress={() => selectTime(time)}
+                style={styles.option}
+              />
             ))}
           </Row>
         </Sheet>

@@ -19,10 +19,17 @@ export function PlanNotices({ plan, onEdit }: { plan: TripPlan; onEdit: () => vo
         />
       )}
       {plan.pendingOfferCount > 0 && (
-        <Notice icon="clock" tone="warning" message={t('trips.notices.pendingOffers', { count: plan.pendingOfferCount })} />
+        <Notice
+          icon="clock"
+          tone="warning"
+          message={t('trips.notices.pendingOffers', { count: plan.pendingOfferCount })}
+        />
       )}
       {plan.otherBookingCount > 0 && (
-        <Notice icon="package" message={t('trips.notices.otherBookings', { count: plan.otherBookingCount })} />
+        <Notice
+          icon="package"
+          message={t('trips.notices.otherBookings', { count: plan.otherBookingCount })}
+        />
       )}
     </>
   );

@@ -15,7 +15,12 @@ interface PlanPriceSheetProps {
   onClose: () => void;
 }
 
-export function PlanPriceSheet({ parcel, priceCents, onChange, onClose }: PlanPriceSheetProps): ReactNode {
+export function PlanPriceSheet({
+  parcel,
+  priceCents,
+  onChange,
+  onClose,
+}: PlanPriceSheetProps): ReactNode {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
   const form = usePriceForm(priceCents);

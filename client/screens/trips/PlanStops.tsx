@@ -26,7 +26,14 @@ interface PlanStopsProps {
   onRemove: (parcelId: string) => void;
 }
 
-export function PlanStops({ trip, plan, prices, isEditable, onChangePrices, onRemove }: PlanStopsProps): ReactNode {
+export function PlanStops({
+  trip,
+  plan,
+  prices,
+  isEditable,
+  onChangePrices,
+  onRemove,
+}: PlanStopsProps): ReactNode {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
   const navigation = useNavigation();
@@ -64,7 +71,12 @@ export function PlanStops({ trip, plan, prices, isEditable, onChangePrices, onRe
 
   return (
     <Card>
-      <TripStopRow time={plan.departureTime} marker="navigation" title={trip.origin.label} details={[t('trips.plan.leave')]} />
+      <TripStopRow
+        time={plan.departureTime}
+        marker="navigation"
+        title={trip.origin.label}
+        details={[t('trips.plan.leave')]}
+      />
       {plan.stops.map((stop, index) => (
         <TripStopRow
           key={`${stop.parcel.id}/${stop.action}`}
@@ -73,12 +85,21 @@ export function PlanStops({ trip, plan, prices, isEditable, onChangePrices, onRe
           marker={index + 1}
           title={stop.townName}
           details={[t(`trips.stops.${stop.action}`, { title: stop.parcel.title })]}
-          onPress={() => navigation.navigate(stop.isBooked ? 'RouteSheet' : 'ParcelDetail', { parcelId: stop.parcel.id })}
+          onPress={() =>
+            navigation.navigate(stop.isBooked ? 'RouteSheet' : 'ParcelDetail', {
+              parcelId: stop.parcel.id,
+            })
+          }
         >
           {renderControls(stop)}
         </TripStopRow>
       ))}
-      <TripStopRow time={plan.arrivalTime} marker="flag" title={trip.destination.label} details={[t('trips.plan.arrive')]} />
+      <TripStopRow
+        time={plan.arrivalTime}
+        marker="flag"
+        title={trip.destination.label}
+        details={[t('trips.plan.arrive')]}
+      />
       {editedParcel && (
         <PlanPriceSheet
           parcel={editedParcel}
@@ -94,5 +115,10 @@ export function PlanStops({ trip, plan, prices, isEditable, onChangePrices, onRe
 const styles = StyleSheet.create({
   // Aligns the cross with the card's edge, and keeps its whole touch target.
   controls: { marginRight: -SPACING.md },
-  price: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  price: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
 });

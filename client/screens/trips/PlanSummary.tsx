@@ -26,7 +26,10 @@ export function PlanSummary({ trip, vehicle, plan, prices }: PlanSummaryProps): 
   const t = useTranslation();
   const { formatDate, formatEuros, formatNumber, formatQuantity } = useFormatters();
   const { booked } = plan;
-  const earningsCents = plan.parcels.reduce((total, parcel) => total + getOfferPriceCents(parcel, prices), booked.earningsCents);
+  const earningsCents = plan.parcels.reduce(
+    (total, parcel) => total + getOfferPriceCents(parcel, prices),
+    booked.earningsCents,
+  );
   const bookingCount = booked.parcelCount + plan.otherBookingCount;
   const volumeRatio = plan.peakVolumeM3 / vehicle.maxVolumeM3;
   const weightRatio = plan.peakWeightKg / vehicle.maxLoadKg;

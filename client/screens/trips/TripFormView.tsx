@@ -42,9 +42,11 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
       <Card>
         <Row gap="md">
           <Column grow>
-            {[origin, ...stops].map(({ label }, index) => (<TimelineStep key={index} marker="ring" line="solid">
-              <AppText variant={index === 0 ? 'subheading' : 'body'}>{label}</AppText>
-            </TimelineStep>))}
+            {[origin, ...stops].map(({ label }, index) => (
+              <TimelineStep key={index} marker="ring" line="solid">
+                <AppText variant={index === 0 ? 'subheading' : 'body'}>{label}</AppText>
+              </TimelineStep>
+            ))}
             <TimelineStep marker="dot">
               <AppText variant="subheading">{destination.label}</AppText>
             </TimelineStep>
@@ -57,11 +59,21 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
           />
         </Row>
       </Card>
-      <Row wrap gap="md" align="flex-start"><Column style={styles.dateField}><DateField
-        label={t('trips.form.date')}
-        value={trip.date}
-        onChange={(date) => onChange({ ...trip, date })}
-      /></Column><Column style={styles.timeField}><DepartureField value={trip.departureTime} onChange={(departureTime) => onChange({ ...trip, departureTime })} /></Column></Row>
+      <Row wrap gap="md" align="flex-start">
+        <Column style={styles.dateField}>
+          <DateField
+            label={t('trips.form.date')}
+            value={trip.date}
+            onChange={(date) => onChange({ ...trip, date })}
+          />
+        </Column>
+        <Column style={styles.timeField}>
+          <DepartureField
+            value={trip.departureTime}
+            onChange={(departureTime) => onChange({ ...trip, departureTime })}
+          />
+        </Column>
+      </Row>
       <Field label={t('trips.form.detour')} hint={t('trips.form.detourHint')}>
         <Row wrap gap="sm" role="radiogroup" aria-label={t('trips.form.detour')}>
           {DETOUR_OPTIONS_MINUTES.map((maxDetourMinutes) => (

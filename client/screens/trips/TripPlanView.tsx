@@ -26,7 +26,14 @@ interface TripPlanViewProps {
   onSent: (outcomes: ParcelOutcome[]) => void;
 }
 
-export function TripPlanView({ trip, vehicle, prices, onChangePrices, onEdit, onSent }: TripPlanViewProps): ReactNode {
+export function TripPlanView({
+  trip,
+  vehicle,
+  prices,
+  onChangePrices,
+  onEdit,
+  onSent,
+}: TripPlanViewProps): ReactNode {
   const t = useTranslation();
   const [excludedParcelIds, setExcludedParcelIds] = useState<string[]>([]);
   const body = { ...trip, excludedParcelIds };
@@ -43,7 +50,11 @@ export function TripPlanView({ trip, vehicle, prices, onChangePrices, onEdit, on
   const notices = planQuery.data && (
     <>
       {parcelChanges.map((change) => (
-        <ParcelChangeNotice key={change.before.id} title={t('trips.notices.parcelChanged', { title: change.before.title })} {...change} />
+        <ParcelChangeNotice
+          key={change.before.id}
+          title={t('trips.notices.parcelChanged', { title: change.before.title })}
+          {...change}
+        />
       ))}
       <PlanNotices plan={planQuery.data} onEdit={onEdit} />
     </>
@@ -68,7 +79,12 @@ export function TripPlanView({ trip, vehicle, prices, onChangePrices, onEdit, on
           title={t(hasBookings ? 'trips.nothingFits.titleWithBookings' : 'trips.nothingFits.title')}
           message={t('trips.nothingFits.message')}
         >
-          <Button icon="sliders" label={t('trips.nothingFits.action')} isBusy={planQuery.isFetching} onPress={onEdit} />
+          <Button
+            icon="sliders"
+            label={t('trips.nothingFits.action')}
+            isBusy={planQuery.isFetching}
+            onPress={onEdit}
+          />
           {restoreButton}
         </EmptyState>
       </ScreenBody>

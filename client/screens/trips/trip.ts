@@ -24,5 +24,10 @@ export function getOfferPriceCents(parcel: ParcelSummary, prices: EditedPrices):
 }
 
 export function reverseTrip(trip: Trip): Trip {
-  return { ...trip, origin: trip.destination, stops: [...trip.stops].reverse(), destination: trip.origin };
+  return {
+    ...trip,
+    origin: trip.destination,
+    stops: [...trip.stops].reverse(),
+    destination: trip.origin,
+  };
 }

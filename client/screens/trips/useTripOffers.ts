@@ -1,7 +1,13 @@
 import { useState } from 'react';
 
 import { getParcel, sendTripOffers } from '@api/sdk.gen';
-import type { CalendarDate, HandoverAction, PlannedParcel, TimeSlot, TripPlan } from '@api/types.gen';
+import type {
+  CalendarDate,
+  HandoverAction,
+  PlannedParcel,
+  TimeSlot,
+  TripPlan,
+} from '@api/types.gen';
 import { describeWriteError, getErrorBody } from '@/api/errors';
 import { useToast } from '@/contexts/ToastContext';
 import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
@@ -38,7 +44,9 @@ export function useTripOffers({ onSent, refetchPlan }: TripOffersOptions): {
     onSuccess: (outcomes) => onSent(outcomes),
     onError: async (error, { plan }) => {
       const isConflict = getErrorBody(error)?.code === 'conflict';
-      const [changes = []] = isConflict ? await Promise.all([fetchChanges(plan.parcels), refetchPlan()]) : [];
+      const [changes = []] = isConflict
+        ? await Promise.all([fetchChanges(plan.parcels), refetchPlan()])
+        : [];
       setParcelChanges(changes);
       if (changes.length === 0) {
         showToast({ tone: 'error', title: describeWriteError(error, t) });
@@ -50,7 +58,8 @@ export function useTripOffers({ onSent, refetchPlan }: TripOffersOptions): {
 
 async function sendOffers({ plan, date, prices }: PricedPlan): Promise<ParcelOutcome[]> {
   const findSlot = (parcelId: string, action: HandoverAction): TimeSlot | undefined =>
-    plan.stops.find((stop) => stop.parcel.id === parcelId && stop.action === action)?.slot ?? undefined;
+    plan.stops.find((stop) => stop.parcel.id === parcelId && stop.action === action)?.slot ??
+    undefined;
   const offers = plan.parcels.map((parcel) => ({
     parcelId: parcel.id,
     expectedVersion: parcel.version,
@@ -71,7 +80,10 @@ async function sendOffers({ plan, date, prices }: PricedPlan): Promise<ParcelOut
 /** A parcel that can no longer be read is left out: the new plan does not hold it either. */
 async function fetchChanges(parcels: PlannedParcel[]): Promise<ParcelChange[]> {
   const results = await Promise.allSettled(
-    parcels.map(async (before) => ({ before, after: (await getParcel({ path: { parcelId: before.id } })).data })),
+    parcels.map(async (before) => ({
+      before,
+      after: (await getParcel({ path: { parcelId: before.id } })).data,
+    })),
   );
   return results
     .flatMap((result) => (result.status === 'fulfilled' ? result.value : []))

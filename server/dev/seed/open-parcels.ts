@@ -39,7 +39,10 @@ export async function seedOpenParcels(seeder: Seeder, senders: UserRow[]): Promi
     const indexes = [...ROUTES.keys()].filter((index) => index % AGE_DAY_COUNT === daysAgo);
     await Promise.all(
       indexes.map(async (index) =>
-        seeder.publishParcel(pickCyclically(senders, index), await buildListing(seeder, index, daysAgo)),
+        seeder.publishParcel(
+          pickCyclically(senders, index),
+          await buildListing(seeder, index, daysAgo),
+        ),
       ),
     );
   }

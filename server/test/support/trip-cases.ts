@@ -3,7 +3,14 @@ import fc from 'fast-check';
 import { getItem } from '../../src/common/arrays.js';
 import type { Coordinates } from '../../src/common/coordinates.js';
 import type { LegMatrix } from '../../src/modules/routing/leg-matrix.js';
-import { computeTimetable, createHandoverStop, createWaypointStop, type Itinerary, type Load, type TripParcel } from '../../src/modules/trips/rules/itinerary.js';
+import {
+  computeTimetable,
+  createHandoverStop,
+  createWaypointStop,
+  type Itinerary,
+  type Load,
+  type TripParcel,
+} from '../../src/modules/trips/rules/itinerary.js';
 import type { Period } from '../../src/modules/trips/rules/time-of-day.js';
 import type { Candidate, Trip } from '../../src/modules/trips/rules/trip-plan.js';
 import { DEFAULT_VEHICLES } from '../../src/modules/users/vehicles.js';
@@ -60,14 +67,20 @@ export function buildTrip({ parcels, ...limits }: TripCase): [Trip, Candidate[]]
       ],
     };
   });
-  return [{ ...limits, itinerary, timetable: computeTimetable(itinerary), maxDetourKm: Infinity }, candidates];
+  return [
+    { ...limits, itinerary, timetable: computeTimetable(itinerary), maxDetourKm: Infinity },
+    candidates,
+  ];
 }
 
 const alongRouteKm = fc.integer({ min: 0, max: DESTINATION.longitude });
 const acrossRouteKm = fc.integer({ min: -30, max: 30 });
 
 /** A 400 km trip in any default vehicle, with `parcelCount` parcels within 30 km of its route. */
-export function createTripCaseArbitrary(parcelCount: number, periodOptions: Period[][] = [[]]): fc.Arbitrary<TripCase> {
+export function createTripCaseArbitrary(
+  parcelCount: number,
+  periodOptions: Period[][] = [[]],
+): fc.Arbitrary<TripCase> {
   const parcelArbitrary = fc
     .record({
       along: fc.tuple(alongRouteKm, alongRouteKm),
@@ -83,7 +96,9 @@ export function createTripCaseArbitrary(parcelCount: number, periodOptions: Peri
       drop: { longitude: Math.max(...along), latitude: across[1] },
     }));
   return fc.record({
-    capacity: fc.constantFrom(...DEFAULT_VEHICLES).map((vehicle) => ({ volumeM3: vehicle.maxVolumeM3, weightKg: vehicle.maxLoadKg })),
+    capacity: fc
+      .constantFrom(...DEFAULT_VEHICLES)
+      .map((vehicle) => ({ volumeM3: vehicle.maxVolumeM3, weightKg: vehicle.maxLoadKg })),
     maxDetourMinutes: fc.integer({ min: 10, max: 120 }),
     parcels: fc.array(parcelArbitrary, { minLength: parcelCount, maxLength: parcelCount }),
   });

@@ -1,6 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { createBookedParcel, createCompletedParcel, createDeliveredParcel, createPickedUpParcel, createReservedParcel } from '../support/parcels.js';
+import {
+  createBookedParcel,
+  createCompletedParcel,
+  createDeliveredParcel,
+  createPickedUpParcel,
+  createReservedParcel,
+} from '../support/parcels.js';
 import { buildStop, insertParcelCopies } from '../support/routes.js';
 import { advanceClockTo, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
@@ -58,26 +64,42 @@ describe('delivery days', () => {
 
   it('start from the last stop done', async () => {
     const versailles = { placeId: '78646', addressLine: '1 rue Royale' };
-    await createPickedUpParcel({ driver, form: { ...TODAY, pickup: buildStop('lyon'), drop: buildStop('paris') } });
-    await createBookedParcel({ driver, form: { ...TODAY, pickup: versailles, drop: buildStop('lyon') } });
+    await createPickedUpParcel({
+      driver,
+      form: { ...TODAY, pickup: buildStop('lyon'), drop: buildStop('paris') },
+    });
+    await createBookedParcel({
+      driver,
+      form: { ...TODAY, pickup: versailles, drop: buildStop('lyon') },
+    });
 
     const [day] = await listDays();
 
-    expect([day.stops.at(0).townName, describeStops(day).at(-1)]).toEqual(['Lyon', 'delivery Lyon']);
+    expect([day.stops.at(0).townName, describeStops(day).at(-1)]).toEqual([
+      'Lyon',
+      'delivery Lyon',
+    ]);
     expect(day.distanceKm).toBeLessThan(1000);
   });
 
   it('time the next stop from the last one done', async () => {
     await createPickedUpParcel({ driver, form: TODAY });
 
-    expect((await listDays())[0].stops).toMatchObject([{ time: '09:00' }, { time: expect.stringMatching(/^11:/) }]);
+    expect((await listDays())[0].stops).toMatchObject([
+      { time: '09:00' },
+      { time: expect.stringMatching(/^11:/) },
+    ]);
   });
 
   it('flag a stop whose agreed slot has passed', async () => {
     await createPickedUpParcel({ driver, form: TODAY });
     await advanceClockTo('2027-03-08T15:00:00+01:00');
 
-    expect((await listDays())[0].stops[1]).toMatchObject({ time: '15:00', slot: 'morning', isLate: true });
+    expect((await listDays())[0].stops[1]).toMatchObject({
+      time: '15:00',
+      slot: 'morning',
+      isLate: true,
+    });
   });
 
   it("keep a delivered parcel in the day's total", async () => {
@@ -122,7 +144,10 @@ describe('delivery days', () => {
 
   it('say when they hold only the first 100 bookings', async () => {
     const { parcelId } = await createBookedParcel({ driver });
-    await insertParcelCopies(parcelId, Array.from({ length: 100 }, () => ({})));
+    await insertParcelCopies(
+      parcelId,
+      Array.from({ length: 100 }, () => ({})),
+    );
 
     expect((await driver.get('/delivery-days')).body.isTruncated).toBe(true);
   });

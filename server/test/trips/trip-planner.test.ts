@@ -2,17 +2,33 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { listAdjacentPairs } from '../../src/common/arrays.js';
-import { getPublicPosition, type Itinerary, listTimedHandovers, type Load, type TripParcel } from '../../src/modules/trips/rules/itinerary.js';
+import {
+  getPublicPosition,
+  type Itinerary,
+  listTimedHandovers,
+  type Load,
+  type TripParcel,
+} from '../../src/modules/trips/rules/itinerary.js';
 import { addBookedStops } from '../../src/modules/trips/rules/stop-order.js';
 import { planTrip } from '../../src/modules/trips/rules/trip-planner.js';
-import { buildTrip, type CaseParcel, createTripCaseArbitrary, DEPARTURE_MINUTE, DESTINATION, measureMinutes, ORIGIN } from '../support/trip-cases.js';
+import {
+  buildTrip,
+  type CaseParcel,
+  createTripCaseArbitrary,
+  DEPARTURE_MINUTE,
+  DESTINATION,
+  measureMinutes,
+  ORIGIN,
+} from '../support/trip-cases.js';
 
 const ROUNDING_TOLERANCE = 1e-6;
 const MORNING = { startMinute: 8 * 60, endMinute: 12 * 60 };
 const AFTERNOON = { startMinute: 12 * 60, endMinute: 18 * 60 };
 
 function listActions(itinerary: Itinerary, parcel: TripParcel) {
-  return listTimedHandovers(itinerary).filter((stop) => stop.parcel === parcel).map((stop) => stop.action);
+  return listTimedHandovers(itinerary)
+    .filter((stop) => stop.parcel === parcel)
+    .map((stop) => stop.action);
 }
 
 function getPeakLoad(itinerary: Itinerary, measure: keyof Load) {
@@ -26,8 +42,12 @@ function getPeakLoad(itinerary: Itinerary, measure: keyof Load) {
 }
 
 describe('every plan', () => {
-  const anyCase = fc.integer({ min: 0, max: 40 }).chain((parcelCount) => createTripCaseArbitrary(parcelCount, [[], [], [MORNING], [AFTERNOON]]));
-  const results = fc.sample(anyCase, { seed: 7, numRuns: 150 }).map((tripCase) => ({ ...tripCase, ...planTrip(...buildTrip(tripCase)) }));
+  const anyCase = fc
+    .integer({ min: 0, max: 40 })
+    .chain((parcelCount) => createTripCaseArbitrary(parcelCount, [[], [], [MORNING], [AFTERNOON]]));
+  const results = fc
+    .sample(anyCase, { seed: 7, numRuns: 150 })
+    .map((tripCase) => ({ ...tripCase, ...planTrip(...buildTrip(tripCase)) }));
 
   it('picks each parcel up once, before delivering it', () => {
     for (const { itinerary, selection } of results) {
@@ -37,17 +57,31 @@ describe('every plan', () => {
     }
   });
 
-  it.each(['volumeM3', 'weightKg'] as const)("stays within the vehicle's %s on every leg", (measure) => {
-    for (const { itinerary, capacity } of results) {
-      expect(getPeakLoad(itinerary, measure)).toBeLessThan(capacity[measure] + ROUNDING_TOLERANCE);
-    }
-  });
+  it.each(['volumeM3', 'weightKg'] as const)(
+    "stays within the vehicle's %s on every leg",
+    (measure) => {
+      for (const { itinerary, capacity } of results) {
+        expect(getPeakLoad(itinerary, measure)).toBeLessThan(
+          capacity[measure] + ROUNDING_TOLERANCE,
+        );
+      }
+    },
+  );
 
   it('stays within the detour limit', () => {
     for (const { itinerary, maxDetourMinutes } of results) {
-      const positions = [ORIGIN, ...listTimedHandovers(itinerary).map(getPublicPosition), DESTINATION];
-      const minutes = listAdjacentPairs(positions).reduce((total, pair) => total + measureMinutes(...pair), 0);
-      expect(minutes - measureMinutes(ORIGIN, DESTINATION)).toBeLessThan(maxDetourMinutes + ROUNDING_TOLERANCE);
+      const positions = [
+        ORIGIN,
+        ...listTimedHandovers(itinerary).map(getPublicPosition),
+        DESTINATION,
+      ];
+      const minutes = listAdjacentPairs(positions).reduce(
+        (total, pair) => total + measureMinutes(...pair),
+        0,
+      );
+      expect(minutes - measureMinutes(ORIGIN, DESTINATION)).toBeLessThan(
+        maxDetourMinutes + ROUNDING_TOLERANCE,
+      );
     }
   });
 
@@ -62,7 +96,11 @@ describe('every plan', () => {
 });
 
 describe('on a straight road, in a car that holds one large parcel at a time', () => {
-  function buildParcel(pickupKm: number, dropKm: number, changes: Partial<CaseParcel> = {}): CaseParcel {
+  function buildParcel(
+    pickupKm: number,
+    dropKm: number,
+    changes: Partial<CaseParcel> = {},
+  ): CaseParcel {
     return {
       pickup: { longitude: pickupKm, latitude: 0 },
       drop: { longitude: dropKm, latitude: 0 },
@@ -75,11 +113,17 @@ describe('on a straight road, in a car that holds one large parcel at a time', (
   }
 
   function planAmong(parcels: CaseParcel[]) {
-    return planTrip(...buildTrip({ capacity: { volumeM3: 0.8, weightKg: 200 }, maxDetourMinutes: 10, parcels }));
+    return planTrip(
+      ...buildTrip({ capacity: { volumeM3: 0.8, weightKg: 200 }, maxDetourMinutes: 10, parcels }),
+    );
   }
 
   it('prefers two consecutive parcels to one that pays more than either', () => {
-    const parcels = [buildParcel(0, 400, { suggestedPriceCents: 9000 }), buildParcel(0, 150), buildParcel(200, 400)];
+    const parcels = [
+      buildParcel(0, 400, { suggestedPriceCents: 9000 }),
+      buildParcel(0, 150),
+      buildParcel(200, 400),
+    ];
 
     expect(planAmong(parcels).earningsCents).toBe(10_000);
   });
@@ -87,7 +131,10 @@ describe('on a straight road, in a car that holds one large parcel at a time', (
   it('prefers the shorter detour for equal earnings', () => {
     const offRoad = buildParcel(50, 350, { pickup: { longitude: 50, latitude: 10 } });
 
-    expect(planAmong([offRoad, buildParcel(50, 350)])).toMatchObject({ earningsCents: 5000, detourMinutes: 0 });
+    expect(planAmong([offRoad, buildParcel(50, 350)])).toMatchObject({
+      earningsCents: 5000,
+      detourMinutes: 0,
+    });
   });
 
   it('takes at most 12 small parcels', () => {
@@ -107,7 +154,10 @@ it('orders every booked parcel, with its pickup before its delivery', () => {
   fc.assert(
     fc.property(createTripCaseArbitrary(8, [[], [MORNING]]), (tripCase) => {
       const [trip, bookings] = buildTrip(tripCase);
-      const itinerary = addBookedStops(trip.itinerary, bookings.map(({ stops }) => stops));
+      const itinerary = addBookedStops(
+        trip.itinerary,
+        bookings.map(({ stops }) => stops),
+      );
       for (const { parcel } of bookings) {
         expect(listActions(itinerary, parcel)).toEqual(['pickup', 'delivery']);
       }

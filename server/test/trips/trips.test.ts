@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { RoutingService } from '../../src/modules/routing/routing.service.js';
+import { formatTimeOfDay } from '../../src/modules/trips/rules/time-of-day.js';
 import {
   createBookedParcel,
   createOfferedParcel,
@@ -14,7 +16,7 @@ import {
   insertParcelCopies,
   publishParcelBetween,
 } from '../support/routes.js';
-import { advanceClockTo, useTestServer } from '../support/test-server.js';
+import { advanceClockTo, server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 import { describeStops } from './describe-stops.js';
 
@@ -87,12 +89,15 @@ describe('a plan from Lyon to Paris', () => {
   it.each([
     ['08:00', 0],
     ['17:00', 1],
-  ])('leaving at %s, takes %i parcel whose door opens in the evening', async (departureTime, expectedCount) => {
-    const pickup = { ...buildStop('macon'), hours: [{ weekday: 5, slots: ['evening'] }] };
-    await createPublishedParcel({ form: { pickup } });
+  ])(
+    'leaving at %s, takes %i parcel whose door opens in the evening',
+    async (departureTime, expectedCount) => {
+      const pickup = { ...buildStop('macon'), hours: [{ weekday: 5, slots: ['evening'] }] };
+      await createPublishedParcel({ form: { pickup } });
 
-    expect((await requestPlan({ departureTime })).parcels).toHaveLength(expectedCount);
-  });
+      expect((await requestPlan({ departureTime })).parcels).toHaveLength(expectedCount);
+    },
+  );
 
   it('counts the volume of every item of a parcel', async () => {
     const chair = { name: 'Chair', lengthCm: 50, widthCm: 50, heightCm: 100, weightKg: 4 };
@@ -102,7 +107,10 @@ describe('a plan from Lyon to Paris', () => {
   });
 
   it("includes the stops of the day's bookings", async () => {
-    await createBookedParcel({ driver, form: { pickup: buildStop('lyon'), drop: buildStop('paris') } });
+    await createBookedParcel({
+      driver,
+      form: { pickup: buildStop('lyon'), drop: buildStop('paris') },
+    });
     await createPublishedParcel();
 
     expect((await requestPlan()).stops).toMatchObject([
@@ -118,21 +126,31 @@ describe('a plan from Lyon to Paris', () => {
     ['is on board', createPickedUpParcel, 'paris'],
     ['is booked for elsewhere that day', createBookedParcel, 'bordeaux'],
   ] as const)('keeps capacity for a parcel that %s', async (_, createParcel, dropTown) => {
-    await createParcel({ driver, form: { weightKg: 300, pickup: buildStop('lyon'), drop: buildStop(dropTown) } });
+    await createParcel({
+      driver,
+      form: { weightKg: 300, pickup: buildStop('lyon'), drop: buildStop(dropTown) },
+    });
     await createPublishedParcel({ form: { weightKg: 300 } });
 
     expect(await requestPlan()).toMatchObject({ parcels: [], peakWeightKg: 300 });
   });
 
-  it('adds no stop that would make the driver late for a booking', async () => {
-    await createBookedParcel({ driver, form: { drop: buildStop('paris') } });
-    await publishParcelBetween('lyon', 'paris');
-    const onTimePlan = await requestPlan({ departureTime: '10:30' });
+  it.each([
+    [30, 1],
+    [5, 0],
+  ])(
+    'with %i minutes to spare for a morning booking, adds %i stop before it',
+    async (spareMinutes, expectedCount) => {
+      await createBookedParcel({ driver, form: { drop: buildStop('paris') } });
+      await publishParcelBetween('lyon', 'paris');
+      const leg = server.app
+        .get(RoutingService)
+        .getLeg(await getTown('lyon'), await getTown('macon'));
+      const departureTime = formatTimeOfDay(12 * 60 - leg.durationMinutes - spareMinutes);
 
-    const tightPlan = await requestPlan({ departureTime: '11:03' });
-
-    expect([onTimePlan.parcels.length, tightPlan.parcels.length]).toEqual([1, 0]);
-  });
+      expect((await requestPlan({ departureTime })).parcels).toHaveLength(expectedCount);
+    },
+  );
 
   it("counts the driver's pending offers for that day", async () => {
     await createOfferedParcel({ driver });
@@ -209,4 +227,3 @@ describe('a plan from Lyon to Paris', () => {
     ]);
   });
 });
-

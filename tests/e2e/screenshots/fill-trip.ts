@@ -48,9 +48,15 @@ test('fill my trip @main', async ({ app, page }, { project }) => {
   await app.pressControl('trips.price.save');
 
   await createOfferedParcel({ driver, form });
-  await editParcel({ client: sofa.sender.client, path: sofa.path, body: { ...sofa.form, weightKg: 95 } });
+  await editParcel({
+    client: sofa.sender.client,
+    path: sofa.path,
+    body: { ...sofa.form, weightKg: 95 },
+  });
   await app.pressControl('trips.plan.send', { count: 2 });
-  await expect(app.getText(app.t('trips.notices.parcelChanged', { title: sofa.form.title }))).toBeVisible();
+  await expect(
+    app.getText(app.t('trips.notices.parcelChanged', { title: sofa.form.title })),
+  ).toBeVisible();
   await app.captureScreen('fill-trip-parcel-changed');
 
   await acceptOffer({ client: guitar.sender.client, path: { offerId: guitar.offerId } });

@@ -16,6 +16,7 @@ import type { HandoverEntry } from '@/domain/handover-progress';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
+import { NextStopCard } from './NextStopCard';
 import { SendProofButton } from './SendProofButton';
 
 export function AcceptedResult({
@@ -33,19 +34,20 @@ export function AcceptedResult({
         tone="success"
         icon="check"
         title={t(`handover.${action}.done`)}
-        message={t(`handover.${action}.doneMessage`, { town: sheet.dropTown, price })}
+        message={t(`handover.${action}.doneMessage`, { price })}
       >
         <Card padding="md">
           <ParcelLine parcel={sheet}>
             <Price cents={sheet.agreedPriceCents} color="accent" />
           </ParcelLine>
         </Card>
+        <NextStopCard parcelId={sheet.id} action={action} />
       </ResultView>
     </ScreenBody>
   );
 }
 
-export function QueuedResult(): ReactNode {
+export function QueuedResult(handover: { parcelId: string; action: HandoverAction }): ReactNode {
   const t = useTranslation();
   return (
     <ScreenBody footer={<DoneButton />}>
@@ -54,7 +56,9 @@ export function QueuedResult(): ReactNode {
         icon="upload-cloud"
         title={t('handover.queued.title')}
         message={t('handover.queued.message')}
-      />
+      >
+        <NextStopCard {...handover} />
+      </ResultView>
     </ScreenBody>
   );
 }

@@ -28,9 +28,12 @@ export function NextStopCard({ parcelId, action }: NextStopCardProps): ReactNode
   const navigation = useNavigation();
   const entries = useQueueItems(useSession().handoverQueue);
   const days = useQuery(listDeliveryDaysOptions()).data?.items ?? [];
-  const isOtherStop = (stop: DeliveryStop): boolean => stop.parcel.id !== parcelId || stop.action !== action;
+  const isOtherStop = (stop: DeliveryStop): boolean =>
+    stop.parcel.id !== parcelId || stop.action !== action;
   const [next] = days.flatMap((day) =>
-    listRemainingStops(day.stops, entries).filter(isOtherStop).map((stop) => ({ day, stop })),
+    listRemainingStops(day.stops, entries)
+      .filter(isOtherStop)
+      .map((stop) => ({ day, stop })),
   );
   if (!next) {
     return null;
@@ -47,7 +50,9 @@ export function NextStopCard({ parcelId, action }: NextStopCardProps): ReactNode
       <DeliveryStopRow
         stop={stop}
         number={day.stops.indexOf(stop) + 1}
-        onPress={() => navigation.dispatch(StackActions.popTo('RouteSheet', { parcelId: stop.parcel.id }))}
+        onPress={() =>
+          navigation.dispatch(StackActions.popTo('RouteSheet', { parcelId: stop.parcel.id }))
+        }
       >
         <Icon name="chevron-right" size={18} color="muted" />
       </DeliveryStopRow>

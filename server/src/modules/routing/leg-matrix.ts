@@ -67,7 +67,10 @@ export class RoadLegMatrix implements LegMatrix {
       const [startTable, endTable] = [this.getTable(start), this.getTable(end)];
       const maxMinutes = startTable.getLeg(end.access).durationMinutes + maxDetourMinutes;
       for (const { index } of this.graph.nodes) {
-        if (startTable.getDurationMinutes(index) + endTable.getDurationMinutes(index) <= maxMinutes) {
+        if (
+          startTable.getDurationMinutes(index) + endTable.getDurationMinutes(index) <=
+          maxMinutes
+        ) {
           excludedNodes[index] = 0;
         }
       }

@@ -43,7 +43,9 @@ export class RoutingService implements OnModuleInit {
   /** The fastest route through `waypoints`, in order. Throws `outside_france` or `no_road`. */
   getRoute(waypoints: Coordinates[]): Route & { legs: Leg[] } {
     this.assertReachable(waypoints);
-    const legs = listAdjacentPairs(waypoints).map(([start, end]) => this.getLegTable(start).traceLeg(end));
+    const legs = listAdjacentPairs(waypoints).map(([start, end]) =>
+      this.getLegTable(start).traceLeg(end),
+    );
     const links = legs.flatMap((leg) => leg.links);
     return {
       ...sumLegs(legs),

@@ -13,7 +13,7 @@ import {
   waypointsQuerySchema,
 } from '../routing/routing.schemas.js';
 
-const MAX_CORRIDOR_KM = 50;
+export const MAX_CORRIDOR_KM = 50;
 export const corridorKmSchema = z.int().min(1).max(MAX_CORRIDOR_KM);
 export const weekdaySchema = z.int().min(1).max(7).describe('ISO weekday: 1 is Monday.');
 

@@ -22,7 +22,10 @@ export class DeliveryDaysService {
 
   async listDeliveryDays(driverId: string): Promise<DeliveryDayPage> {
     const now = this.clock.now();
-    const { bookings, isTruncated } = await this.repository.listBookings(driverId, toCalendarDate(now));
+    const { bookings, isTruncated } = await this.repository.listBookings(
+      driverId,
+      toCalendarDate(now),
+    );
     const dates = bookings.flatMap(({ pickup, delivery }) =>
       pickup.doneAt ? [delivery.dueDate] : [pickup.dueDate, delivery.dueDate],
     );
@@ -37,7 +40,9 @@ export class DeliveryDaysService {
     const legs = this.routing.createLegMatrix();
     const stops = listDayStops(legs, bookings, date, now);
     const pointIndexes = stops.map((stop) => legs.addPoint(getPublicPosition(stop)));
-    const { distanceKm } = sumLegs(listAdjacentPairs(pointIndexes).map((pair) => legs.getLeg(...pair)));
+    const { distanceKm } = sumLegs(
+      listAdjacentPairs(pointIndexes).map((pair) => legs.getLeg(...pair)),
+    );
     const deliveries = bookings.filter(({ delivery }) => delivery.dueDate === date);
     return {
       date,

@@ -18,15 +18,23 @@ export class TripOffersService {
     await this.assertParcelsUnchanged(driverId, form);
     const outcomes: OfferOutcome[] = [];
     for (const { parcelId, ...offerForm } of form.offers) {
-      const refusal = await this.offers.createOffer(driverId, parcelId, offerForm).then(() => null, toRefusal);
+      const refusal = await this.offers
+        .createOffer(driverId, parcelId, offerForm)
+        .then(() => null, toRefusal);
       outcomes.push({ parcelId, refusal });
     }
     return outcomes;
   }
 
   /** The load and times of a plan depend on all of its parcels, so one change refuses it whole. */
-  private async assertParcelsUnchanged(driverId: string, { offers }: TripOffersForm): Promise<void> {
-    const targets = await this.repository.listOfferTargets(driverId, offers.map((offer) => offer.parcelId));
+  private async assertParcelsUnchanged(
+    driverId: string,
+    { offers }: TripOffersForm,
+  ): Promise<void> {
+    const targets = await this.repository.listOfferTargets(
+      driverId,
+      offers.map((offer) => offer.parcelId),
+    );
     // A repeat must report the offers that its first attempt sent.
     if (targets.some((target) => target.offerId !== null)) {
       return;

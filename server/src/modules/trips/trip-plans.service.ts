@@ -13,7 +13,15 @@ import { RoutingService } from '../routing/routing.service.js';
 import { MAX_CORRIDOR_KM } from '../search/search.schemas.js';
 import { SearchService } from '../search/search.service.js';
 import { addBookings } from './rules/booked-trip.js';
-import { computeTimetable, createHandoverStop, createWaypointStop, END_BY_ACTION, type Itinerary, sumLoads, type TripStop } from './rules/itinerary.js';
+import {
+  computeTimetable,
+  createHandoverStop,
+  createWaypointStop,
+  END_BY_ACTION,
+  type Itinerary,
+  sumLoads,
+  type TripStop,
+} from './rules/itinerary.js';
 import { parseTimeOfDay, toMinuteOfDay, toPeriod } from './rules/time-of-day.js';
 import type { Candidate } from './rules/trip-plan.js';
 import { planTrip } from './rules/trip-planner.js';
@@ -49,7 +57,9 @@ export class TripPlansService {
     const earliestMinute = date === today ? toMinuteOfDay(this.clock.now()) : 0;
     const waypoints: Itinerary<ParcelRow> = {
       legs,
-      stops: [form.origin, ...form.stops, form.destination].map((position) => createWaypointStop(legs, position)),
+      stops: [form.origin, ...form.stops, form.destination].map((position) =>
+        createWaypointStop(legs, position),
+      ),
       hasFixedStart: true,
       hasFixedEnd: true,
       departureMinute: Math.max(parseTimeOfDay(form.departureTime), earliestMinute),
@@ -57,7 +67,10 @@ export class TripPlansService {
     };
     const bookedTrip = addBookings(waypoints, bookings, date);
     const { itinerary } = bookedTrip;
-    legs.restrictToDetours(itinerary.stops.map((stop) => stop.pointIndex), maxDetourMinutes);
+    legs.restrictToDetours(
+      itinerary.stops.map((stop) => stop.pointIndex),
+      maxDetourMinutes,
+    );
     const plan = planTrip(
       {
         itinerary,
@@ -86,15 +99,23 @@ export class TripPlansService {
       date,
       vehicle,
     });
-    const unofferableIds = await this.repository.listUnofferableIds(driverId, parcels.map((parcel) => parcel.id));
+    const unofferableIds = await this.repository.listUnofferableIds(
+      driverId,
+      parcels.map((parcel) => parcel.id),
+    );
     const skippedIds = new Set([...form.excludedParcelIds, ...unofferableIds]);
     return parcels.filter(
-      ({ id, pickup, drop }) => !skippedIds.has(id) && isDoorOpen(pickup.hours, date) && isDoorOpen(drop.hours, date),
+      ({ id, pickup, drop }) =>
+        !skippedIds.has(id) && isDoorOpen(pickup.hours, date) && isDoorOpen(drop.hours, date),
     );
   }
 }
 
-function createCandidate(legs: LegMatrix, parcel: ParcelRow, date: CalendarDate): Candidate<ParcelRow> {
+function createCandidate(
+  legs: LegMatrix,
+  parcel: ParcelRow,
+  date: CalendarDate,
+): Candidate<ParcelRow> {
   const createStop = (action: HandoverAction): TripStop<ParcelRow> => {
     const openSlots = listOpenSlots(parcel[END_BY_ACTION[action]].hours, date);
     return createHandoverStop(legs, { parcel, action }, openSlots.map(toPeriod));

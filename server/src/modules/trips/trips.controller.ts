@@ -21,7 +21,11 @@ import {
 
 @Controller()
 export class TripsController {
-  constructor(private readonly plans: TripPlansService, private readonly offers: TripOffersService, private readonly deliveryDays: DeliveryDaysService) {}
+  constructor(
+    private readonly plans: TripPlansService,
+    private readonly offers: TripOffersService,
+    private readonly deliveryDays: DeliveryDaysService,
+  ) {}
 
   @Post('trips/plan')
   @LimitedAs('computation')

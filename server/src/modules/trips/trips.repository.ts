@@ -49,27 +49,42 @@ export class TripsRepository {
   }
 
   /** Returns the version of each parcel, and the id of the driver's open offer on it. */
-  listOfferTargets(driverId: string, parcelIds: string[]): Promise<{ parcelId: string; version: number; offerId: string | null }[]> {
+  listOfferTargets(
+    driverId: string,
+    parcelIds: string[],
+  ): Promise<{ parcelId: string; version: number; offerId: string | null }[]> {
     return this.database.executor
       .select({ parcelId: parcels.id, version: parcels.version, offerId: offers.id })
       .from(parcels)
-      .leftJoin(offers, and(eq(offers.parcelId, parcels.id), eq(offers.driverId, driverId), isOpenOffer))
+      .leftJoin(
+        offers,
+        and(eq(offers.parcelId, parcels.id), eq(offers.driverId, driverId), isOpenOffer),
+      )
       .where(inArray(parcels.id, parcelIds));
   }
 
   /** Lists the parcels that the driver has yet to deliver or delivered `today`, earliest pickup first. */
-  async listBookings(driverId: string, today: CalendarDate): Promise<{ bookings: Booking[]; isTruncated: boolean }> {
+  async listBookings(
+    driverId: string,
+    today: CalendarDate,
+  ): Promise<{ bookings: Booking[]; isTruncated: boolean }> {
     const deliveredAt = this.selectEventTime('delivered');
     const dayStart = getDayStart(today);
     // The deadline follows the delivery, so testing it first spares reading old parcels' events.
-    const mayBeDeliveredToday = or(gte(parcels.completionDeadlineAt, dayStart), eq(parcels.status, 'disputed'));
+    const mayBeDeliveredToday = or(
+      gte(parcels.completionDeadlineAt, dayStart),
+      eq(parcels.status, 'disputed'),
+    );
     const rows = await this.database.executor
       .select({ parcel: parcels, pickedUpAt: this.selectEventTime('picked_up'), deliveredAt })
       .from(parcels)
       .where(
         and(
           eq(parcels.driverId, driverId),
-          or(inArray(parcels.status, ['booked', 'picked_up']), and(mayBeDeliveredToday, gte(deliveredAt, dayStart))),
+          or(
+            inArray(parcels.status, ['booked', 'picked_up']),
+            and(mayBeDeliveredToday, gte(deliveredAt, dayStart)),
+          ),
         ),
       )
       .orderBy(parcels.pickupDate, parcels.sequence)
@@ -77,7 +92,9 @@ export class TripsRepository {
     return {
       bookings: rows
         .slice(0, MAX_BOOKING_COUNT)
-        .flatMap(({ parcel, ...times }) => (hasBooking(parcel) ? toBooking({ parcel, ...times }, today) : [])),
+        .flatMap(({ parcel, ...times }) =>
+          hasBooking(parcel) ? toBooking({ parcel, ...times }, today) : [],
+        ),
       isTruncated: rows.length > MAX_BOOKING_COUNT,
     };
   }

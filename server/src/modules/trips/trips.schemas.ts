@@ -5,7 +5,11 @@ import { calendarDateSchema, idSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { handoverActionSchema } from '../handover/handover.schemas.js';
 import { offerFormSchema } from '../offers/offers.schemas.js';
-import { parcelListingSchema, parcelSummarySchema, publicStopSchema } from '../parcels/parcels.schemas.js';
+import {
+  parcelListingSchema,
+  parcelSummarySchema,
+  publicStopSchema,
+} from '../parcels/parcels.schemas.js';
 import { timeSlotSchema } from '../parcels/rules/door-hours.js';
 import { coordinatesSchema, MAX_ROUTE_STOP_COUNT } from '../routing/routing.schemas.js';
 import { DEFAULT_DEPARTURE_TIME } from './rules/time-of-day.js';
@@ -42,7 +46,9 @@ const tripStopSchema = z
     townName: z.string(),
     position: coordinatesSchema,
     parcel: parcelSummarySchema,
-    time: timeOfDaySchema.nullable().describe('An estimate, unless done. Null if done on an earlier day.'),
+    time: timeOfDaySchema
+      .nullable()
+      .describe('An estimate, unless done. Null if done on an earlier day.'),
     slot: timeSlotSchema.nullable().describe('The agreed slot of a booking, or the one to offer.'),
     isLate: z.boolean().describe('`time` is after the agreed slot or the hours of the door.'),
   })

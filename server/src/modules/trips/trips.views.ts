@@ -4,7 +4,15 @@ import type { BookedParcel } from '../parcels/parcel-access.js';
 import { toParcelListing, toParcelSummary } from '../parcels/parcels.views.js';
 import type { BookedTrip } from './rules/booked-trip.js';
 import { findAgreedSlot } from './rules/booking-days.js';
-import { computeTimetable, END_BY_ACTION, getPublicPosition, type Handover, type Itinerary, listLoads, listTimedHandovers } from './rules/itinerary.js';
+import {
+  computeTimetable,
+  END_BY_ACTION,
+  getPublicPosition,
+  type Handover,
+  type Itinerary,
+  listLoads,
+  listTimedHandovers,
+} from './rules/itinerary.js';
 import { findSlotAt, formatTimeOfDay } from './rules/time-of-day.js';
 import type { Plan } from './rules/trip-plan.js';
 import type { TripPlan, TripStopView } from './trips.schemas.js';
@@ -17,18 +25,31 @@ interface PlanContext {
   date: CalendarDate;
 }
 
-export function toTripPlan({ plan, bookedTrip, waypoints, date }: PlanContext): Omit<TripPlan, 'path' | 'pendingOfferCount'> {
+export function toTripPlan({
+  plan,
+  bookedTrip,
+  waypoints,
+  date,
+}: PlanContext): Omit<TripPlan, 'path' | 'pendingOfferCount'> {
   const { itinerary, timetable } = plan;
   const { visitedParcels, unvisitedParcels } = bookedTrip;
   const loads = listLoads(itinerary);
-  const bookedDetourMinutes = computeTimetable(bookedTrip.itinerary).drivingMinutes - computeTimetable(waypoints).drivingMinutes;
+  const bookedDetourMinutes =
+    computeTimetable(bookedTrip.itinerary).drivingMinutes -
+    computeTimetable(waypoints).drivingMinutes;
   return {
     stops: listTimedHandovers(itinerary).map((stop) => {
       const bookedParcel = visitedParcels.find((parcel) => parcel === stop.parcel);
-      const slot = bookedParcel ? findAgreedSlot(bookedParcel, stop.action, date) : findSlotAt(stop.minute);
+      const slot = bookedParcel
+        ? findAgreedSlot(bookedParcel, stop.action, date)
+        : findSlotAt(stop.minute);
       return { ...toTripStop(stop), slot: slot ?? null, isBooked: bookedParcel !== undefined };
     }),
-    parcels: plan.selection.map(({ parcel }) => ({ ...toParcelListing(parcel), pickup: parcel.pickup, drop: parcel.drop })),
+    parcels: plan.selection.map(({ parcel }) => ({
+      ...toParcelListing(parcel),
+      pickup: parcel.pickup,
+      drop: parcel.drop,
+    })),
     departureTime: formatTimeOfDay(itinerary.departureMinute),
     arrivalTime: formatTimeOfDay(Math.max(...timetable.stopMinutes)),
     earningsCents: plan.earningsCents,
@@ -45,7 +66,9 @@ export function toTripPlan({ plan, bookedTrip, waypoints, date }: PlanContext): 
   };
 }
 
-export function toTripStop(stop: Handover<ParcelRow> & { minute: number | null; isLate: boolean }): Omit<TripStopView, 'slot'> {
+export function toTripStop(
+  stop: Handover<ParcelRow> & { minute: number | null; isLate: boolean },
+): Omit<TripStopView, 'slot'> {
   const { parcel, action, minute, isLate } = stop;
   return {
     action,

@@ -18,7 +18,11 @@ export interface BookedTrip {
 }
 
 /** Adds what the driver already carries on `date` to an itinerary of waypoints. */
-export function addBookings(waypoints: Itinerary<ParcelRow>, bookings: Booking[], date: CalendarDate): BookedTrip {
+export function addBookings(
+  waypoints: Itinerary<ParcelRow>,
+  bookings: Booking[],
+  date: CalendarDate,
+): BookedTrip {
   const visitedStops: ParcelStops<ParcelRow>[] = [];
   const visitedParcels: BookedParcel[] = [];
   const unvisitedParcels: BookedParcel[] = [];
@@ -44,5 +48,7 @@ export function addBookings(waypoints: Itinerary<ParcelRow>, bookings: Booking[]
 }
 
 function isOnTheWay(waypoints: Itinerary, stops: ParcelStops<ParcelRow>): boolean {
-  return listInsertions(waypoints, stops).some(({ addedMinutes }) => addedMinutes <= MAX_BOOKING_DETOUR_MINUTES);
+  return listInsertions(waypoints, stops).some(
+    ({ addedMinutes }) => addedMinutes <= MAX_BOOKING_DETOUR_MINUTES,
+  );
 }

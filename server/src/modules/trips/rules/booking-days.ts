@@ -22,10 +22,15 @@ export interface BookingRow {
 export const HANDOVER_ACTIONS = ['pickup', 'delivery'] as const;
 
 /** An overdue handover is today's work, and so is the delivery of a parcel on board without a date. */
-export function toBooking({ parcel, pickedUpAt, deliveredAt }: BookingRow, today: CalendarDate): Booking {
+export function toBooking(
+  { parcel, pickedUpAt, deliveredAt }: BookingRow,
+  today: CalendarDate,
+): Booking {
   const pickupDate = !pickedUpAt && parcel.pickupDate > today ? parcel.pickupDate : today;
   const deliveryDate =
-    !deliveredAt && parcel.deliveryDate && parcel.deliveryDate > pickupDate ? parcel.deliveryDate : pickupDate;
+    !deliveredAt && parcel.deliveryDate && parcel.deliveryDate > pickupDate
+      ? parcel.deliveryDate
+      : pickupDate;
   return {
     parcel,
     pickup: { dueDate: pickupDate, doneAt: pickedUpAt },
@@ -39,16 +44,26 @@ export function isCarriedOn({ pickup, delivery }: Booking, date: CalendarDate): 
 }
 
 /** Returns the stops that `booking` still needs on `date`. */
-export function findDueStops(legs: LegMatrix, booking: Booking, date: CalendarDate): ParcelStops<BookedParcel> | undefined {
+export function findDueStops(
+  legs: LegMatrix,
+  booking: Booking,
+  date: CalendarDate,
+): ParcelStops<BookedParcel> | undefined {
   const { parcel } = booking;
   const [first, last] = HANDOVER_ACTIONS.filter(
     (action) => !booking[action].doneAt && booking[action].dueDate === date,
-  ).map((action) => createHandoverStop(legs, { parcel, action }, listPeriods(parcel, action, date)));
+  ).map((action) =>
+    createHandoverStop(legs, { parcel, action }, listPeriods(parcel, action, date)),
+  );
   return first && (last ? [first, last] : [first]);
 }
 
 /** The agreed slot applies on the agreed day only. */
-export function findAgreedSlot(parcel: BookedParcel, action: HandoverAction, date: CalendarDate): BookedParcel['pickupSlot'] {
+export function findAgreedSlot(
+  parcel: BookedParcel,
+  action: HandoverAction,
+  date: CalendarDate,
+): BookedParcel['pickupSlot'] {
   return parcel[`${action}Date`] === date ? parcel[`${action}Slot`] : null;
 }
 

@@ -2,7 +2,14 @@ import { type CalendarDate, toCalendarDate } from '../../../common/calendar.js';
 import type { BookedParcel } from '../../parcels/parcel-access.js';
 import type { LegMatrix } from '../../routing/leg-matrix.js';
 import { type Booking, findDueStops, HANDOVER_ACTIONS } from './booking-days.js';
-import { computeTimetable, createWaypointStop, getPublicPosition, listTimedHandovers, sumLoads, type TimedHandover } from './itinerary.js';
+import {
+  computeTimetable,
+  createWaypointStop,
+  getPublicPosition,
+  listTimedHandovers,
+  sumLoads,
+  type TimedHandover,
+} from './itinerary.js';
 import { addBookedStops } from './stop-order.js';
 import { DEFAULT_DEPARTURE_TIME, parseTimeOfDay, toMinuteOfDay } from './time-of-day.js';
 
@@ -13,12 +20,17 @@ export interface DayStop extends Omit<TimedHandover<BookedParcel>, 'minute'> {
 }
 
 /** Lists the stops that are done, as they happened, then the others in driving order from there. */
-export function listDayStops(legs: LegMatrix, bookings: Booking[], date: CalendarDate, now: Date): DayStop[] {
+export function listDayStops(
+  legs: LegMatrix,
+  bookings: Booking[],
+  date: CalendarDate,
+  now: Date,
+): DayStop[] {
   const doneStops = listDoneStops(bookings, date);
   const lastDoneStop = doneStops.at(-1);
   const defaultMinute = parseTimeOfDay(DEFAULT_DEPARTURE_TIME);
   // The order does not depend on `now`, so that it stays the same while the driver is on the road.
-  const itinerary = addBookedStops(
+  const itinerary = addBookedStops<BookedParcel>(
     {
       legs,
       stops: lastDoneStop ? [createWaypointStop(legs, getPublicPosition(lastDoneStop))] : [],
@@ -27,7 +39,9 @@ export function listDayStops(legs: LegMatrix, bookings: Booking[], date: Calenda
       departureMinute: lastDoneStop ? (lastDoneStop.minute ?? 0) : defaultMinute,
       initialLoad: sumLoads([]),
     },
-    bookings.map((booking) => findDueStops(legs, booking, date)).filter((stops) => stops !== undefined),
+    bookings
+      .map((booking) => findDueStops(legs, booking, date))
+      .filter((stops) => stops !== undefined),
   );
 
   const hasStarted = typeof lastDoneStop?.minute === 'number';

@@ -28,7 +28,11 @@ export function listInsertions(
   const insertions: Insertion[] = [];
   /** The earlier gaps that can take `first`, with room in every gap since. */
   let openGaps: { gapIndex: number; addedMinutes: number }[] = [];
-  const addInsertion = (firstGapIndex: number, lastGapIndex: number, addedMinutes: number): void => {
+  const addInsertion = (
+    firstGapIndex: number,
+    lastGapIndex: number,
+    addedMinutes: number,
+  ): void => {
     if (addedMinutes <= maxAddedMinutes) {
       insertions.push({ firstGapIndex, lastGapIndex, addedMinutes });
     }
@@ -64,10 +68,15 @@ export function insertStops<Parcel>(
   [first, ...rest]: ParcelStops<Parcel>,
   { firstGapIndex, lastGapIndex }: Insertion,
 ): Itinerary<Parcel> {
-  const stops = itinerary.stops.toSpliced(lastGapIndex, 0, ...rest).toSpliced(firstGapIndex, 0, first);
+  const stops = itinerary.stops
+    .toSpliced(lastGapIndex, 0, ...rest)
+    .toSpliced(firstGapIndex, 0, first);
   return { ...itinerary, stops };
 }
 
-export function removeStops<Parcel>(itinerary: Itinerary<Parcel>, removedStops: TripStop<Parcel>[]): Itinerary<Parcel> {
+export function removeStops<Parcel>(
+  itinerary: Itinerary<Parcel>,
+  removedStops: TripStop<Parcel>[],
+): Itinerary<Parcel> {
   return { ...itinerary, stops: itinerary.stops.filter((stop) => !removedStops.includes(stop)) };
 }

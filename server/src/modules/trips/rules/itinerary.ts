@@ -61,7 +61,10 @@ export interface Timetable {
 export const END_BY_ACTION = { pickup: 'pickup', delivery: 'drop' } as const;
 const HANDOVER_MINUTES = 10;
 
-export function createWaypointStop<Parcel>(legs: LegMatrix, position: Coordinates): TripStop<Parcel> {
+export function createWaypointStop<Parcel>(
+  legs: LegMatrix,
+  position: Coordinates,
+): TripStop<Parcel> {
   return { pointIndex: legs.addPoint(position), handover: null, periods: [] };
 }
 
@@ -78,7 +81,13 @@ export function getPublicPosition({ parcel, action }: Handover<TripParcel>): Coo
 }
 
 export function computeTimetable({ legs, stops, departureMinute }: Itinerary<unknown>): Timetable {
-  const timetable: Timetable = { stopMinutes: [], distanceKm: 0, drivingMinutes: 0, waitingMinutes: 0, lateMinutes: 0 };
+  const timetable: Timetable = {
+    stopMinutes: [],
+    distanceKm: 0,
+    drivingMinutes: 0,
+    waitingMinutes: 0,
+    lateMinutes: 0,
+  };
   let minute = departureMinute;
   let previousStop: TripStop<unknown> | undefined;
   for (const stop of stops) {
@@ -102,7 +111,9 @@ export function listTimedHandovers<Parcel>(itinerary: Itinerary<Parcel>): TimedH
   const { stopMinutes } = computeTimetable(itinerary);
   return itinerary.stops.flatMap((stop, index) => {
     const minute = getItem(stopMinutes, index);
-    return stop.handover ? { ...stop.handover, minute, isLate: countLateMinutes(stop, minute) > 0 } : [];
+    return stop.handover
+      ? { ...stop.handover, minute, isLate: countLateMinutes(stop, minute) > 0 }
+      : [];
   });
 }
 

@@ -1,5 +1,10 @@
 import { insertStops, listInsertions, removeStops } from './insertions.js';
-import { computeTimetable, type Itinerary, type ParcelStops, type TripParcel } from './itinerary.js';
+import {
+  computeTimetable,
+  type Itinerary,
+  type ParcelStops,
+  type TripParcel,
+} from './itinerary.js';
 
 /** Keeping someone waiting for a minute counts as much as driving for two. */
 const LATENESS_WEIGHT = 2;

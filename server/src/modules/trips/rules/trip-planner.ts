@@ -1,6 +1,13 @@
 import { insertStops, removeStops } from './insertions.js';
 import { listLoads, type TripParcel } from './itinerary.js';
-import { type Candidate, createPlan, isWithinLimits, listFittingInsertions, type Plan, type Trip } from './trip-plan.js';
+import {
+  type Candidate,
+  createPlan,
+  isWithinLimits,
+  listFittingInsertions,
+  type Plan,
+  type Trip,
+} from './trip-plan.js';
 
 export const MAX_TRIP_PARCEL_COUNT = 12;
 /** For each score, how many of its best candidates the search considers. */
@@ -17,7 +24,10 @@ const SCORE_FUNCTIONS: ScoreFunction[] = [
   (parcel) => parcel.suggestedPriceCents,
   (parcel, addedMinutes) => parcel.suggestedPriceCents / (1 + Math.max(0, addedMinutes)),
   (parcel, addedMinutes, { capacity, maxDetourMinutes }) => {
-    const loadShare = Math.max(parcel.volumeM3 / capacity.volumeM3, parcel.weightKg / capacity.weightKg);
+    const loadShare = Math.max(
+      parcel.volumeM3 / capacity.volumeM3,
+      parcel.weightKg / capacity.weightKg,
+    );
     const detourShare = Math.max(0, addedMinutes) / maxDetourMinutes;
     return parcel.suggestedPriceCents / (1 + MAX_TRIP_PARCEL_COUNT * (loadShare + detourShare));
   },
@@ -27,7 +37,10 @@ const SCORE_FUNCTIONS: ScoreFunction[] = [
  * Chooses and orders the parcels that earn the most within the trip's limits. It is a heuristic:
  * greedy insertion from several first parcels, then swaps that improve the plan.
  */
-export function planTrip<Parcel extends TripParcel>(trip: Trip<Parcel>, candidates: Candidate<Parcel>[]): Plan<Parcel> {
+export function planTrip<Parcel extends TripParcel>(
+  trip: Trip<Parcel>,
+  candidates: Candidate<Parcel>[],
+): Plan<Parcel> {
   const emptyPlan = createPlan(trip, trip.itinerary, []);
   const singlePlans = listBestSinglePlans(trip, emptyPlan, candidates);
   const shortlist = singlePlans.flatMap((plan) => plan.selection);
@@ -35,7 +48,10 @@ export function planTrip<Parcel extends TripParcel>(trip: Trip<Parcel>, candidat
     .flatMap((plan) => listFilledPlans(trip, plan, shortlist))
     .reduce(selectBetterPlan);
   for (let roundCount = 0; roundCount < MAX_SWAP_ROUND_COUNT; roundCount += 1) {
-    const swappedPlan = listSwappedPlans(trip, bestPlan, shortlist).reduce(selectBetterPlan, bestPlan);
+    const swappedPlan = listSwappedPlans(trip, bestPlan, shortlist).reduce(
+      selectBetterPlan,
+      bestPlan,
+    );
     if (swappedPlan === bestPlan) {
       break;
     }
@@ -58,18 +74,24 @@ function listBestSinglePlans<Parcel extends TripParcel>(
   const plansByCandidate = new Map<Candidate<Parcel>, Plan<Parcel>>();
   for (const computeScore of SCORE_FUNCTIONS) {
     const ranking = options
-      .map(({ candidate, addedMinutes }) => ({ candidate, score: computeScore(candidate.parcel, addedMinutes, trip) }))
+      .map(({ candidate, addedMinutes }) => ({
+        candidate,
+        score: computeScore(candidate.parcel, addedMinutes, trip),
+      }))
       .sort((first, second) => second.score - first.score);
     let planCount = 0;
     for (const { candidate } of ranking) {
-      const plan = planCount < SHORTLIST_SIZE && addBestCandidate(trip, emptyPlan, [candidate], computeScore);
+      const plan =
+        planCount < SHORTLIST_SIZE && addBestCandidate(trip, emptyPlan, [candidate], computeScore);
       if (plan) {
         plansByCandidate.set(candidate, plan);
         planCount += 1;
       }
     }
   }
-  return [...plansByCandidate.values()].sort((first, second) => second.earningsCents - first.earningsCents);
+  return [...plansByCandidate.values()].sort(
+    (first, second) => second.earningsCents - first.earningsCents,
+  );
 }
 
 /** Removes each parcel separately, and fills the capacity that it frees with other candidates. */
@@ -115,7 +137,10 @@ function addBestCandidate<Parcel extends TripParcel>(
   let bestPlan: Plan<Parcel> | undefined;
   let bestScore = 0;
   for (const candidate of candidates) {
-    if (computeScore(candidate.parcel, 0, trip) <= bestScore || plan.selection.includes(candidate)) {
+    if (
+      computeScore(candidate.parcel, 0, trip) <= bestScore ||
+      plan.selection.includes(candidate)
+    ) {
       continue;
     }
     for (const insertion of listFittingInsertions(trip, plan, loads, candidate)) {
