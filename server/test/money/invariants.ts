@@ -31,7 +31,13 @@ export async function takeSnapshot(simulation: Simulation) {
       .where(or(inArray(ledgerEntries.parcelId, parcelIds), inArray(ledgerEntries.userId, userIds)))
       .orderBy(ledgerEntries.sequence),
     payments: await executor.select().from(payments).where(inArray(payments.parcelId, parcelIds)),
-    parcels: await Promise.all(simulation.parcels.map((parcel) => parcel.getRow())),
+    parcels: await Promise.all(
+      simulation.parcels.map(async (parcel) => ({
+        ...(await parcel.getRow()),
+        expectedPriceCents: parcel.negotiation.expectedPriceCents,
+        expectedPickupDate: parcel.negotiation.expectedPickupDate,
+      })),
+    ),
     users: await Promise.all(
       simulation.users.map(async (user) => ({
         ...(await user.getRow()),
@@ -44,6 +50,7 @@ export async function takeSnapshot(simulation: Simulation) {
 }
 
 export function assertInvariants(snapshot: Snapshot) {
+  assertBookingsMatchAgreements(snapshot);
   assertCardsMatchGateway(snapshot);
   assertPayoutsMatchGateway(snapshot);
   assertPaymentsAreDivided(snapshot);
@@ -134,6 +141,15 @@ function assertEscrowMatchesStatus(snapshot: Snapshot) {
     expect(computeBalance(entries, 'escrow'), `escrow of a ${status} parcel`).toBe(
       IN_PROGRESS_STATUSES.includes(status) ? getPayment(snapshot, id).amountCents : 0,
     );
+  }
+}
+
+function assertBookingsMatchAgreements(snapshot: Snapshot) {
+  for (const parcel of snapshot.parcels.filter(({ driverId }) => driverId !== null)) {
+    const { amountCents, feeCents, coverFeeCents } = getPayment(snapshot, parcel.id);
+    expect(amountCents - feeCents - coverFeeCents, 'paid price').toBe(parcel.expectedPriceCents);
+    expect(parcel.agreedPriceCents, 'agreedPriceCents').toBe(parcel.expectedPriceCents);
+    expect(parcel.pickupDate, 'pickupDate').toBe(parcel.expectedPickupDate);
   }
 }
 

@@ -22,6 +22,8 @@ const card = fc.constantFrom(
   'decline',
 );
 const priceCents = fc.integer({ min: MIN_PRICE_CENTS, max: MAX_PRICE_CENTS });
+const answer = fc.constantFrom('accepted', 'accepted', 'declined');
+const optionalAnswer = fc.option(answer, { nil: undefined, freq: 3 });
 const claimCents = fc.oneof(fc.constant(0), fc.nat(COVER_LEVELS_CENTS[0]));
 
 const parcelPlan = fc.record({
@@ -53,6 +55,15 @@ function defineCommand<const Type extends string, Fields>(
 const command = fc.oneof(
   defineCommand('advanceParcel', 40, { parcelIndex, card }),
   defineCommand('reserveParcel', 4, { parcelIndex, priceCents }),
+  defineCommand('updateOffer', 4, { parcelIndex, priceCents }),
+  defineCommand('proposePrice', 6, { parcelIndex, priceCents, answer: optionalAnswer }),
+  defineCommand('proposeSchedule', 12, {
+    parcelIndex,
+    role,
+    daysFromToday: fc.constantFrom(0, 1, 3, 12),
+    answer: optionalAnswer,
+  }),
+  defineCommand('answerProposal', 6, { parcelIndex, answer }),
   defineCommand('endOffer', 3, { parcelIndex, role }),
   defineCommand('payForParcel', 5, { parcelIndex, card }),
   defineCommand('answerChallenges', 8, {

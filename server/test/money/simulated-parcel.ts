@@ -20,6 +20,7 @@ import { createGatewayToken, type TokenBehavior } from '../support/fake-payment-
 import { buildParcelForm } from '../support/parcels.js';
 import { server } from '../support/test-server.js';
 import type { ParcelPlan } from './sequence-arbitraries.js';
+import { SimulatedNegotiation } from './simulated-negotiation.js';
 import type { SimulatedUser } from './simulated-user.js';
 
 const REASON = 'Part of a generated sequence.';
@@ -28,6 +29,8 @@ type Actors = Record<'sender' | 'driver' | 'agent', SimulatedUser>;
 
 /** Acts on one parcel through the services, which is several times as quick as through HTTP. */
 export class SimulatedParcel {
+  readonly negotiation: SimulatedNegotiation = new SimulatedNegotiation(this);
+
   private constructor(
     readonly id: string,
     readonly actors: Actors,
@@ -82,12 +85,8 @@ export class SimulatedParcel {
   }
 
   async reserveParcel(priceCents: number) {
-    const offers = server.app.get(OffersService);
-    const { windowStart } = await this.getRow();
-    const today = toCalendarDate(server.clock.now());
-    const form = { priceCents, pickupDate: today > windowStart ? today : windowStart };
-    const offer = await offers.createOffer(this.getCallerId('driver'), this.id, form);
-    await offers.acceptOffer(this.getCallerId('sender'), offer.id);
+    const { id, version } = await this.negotiation.findOrCreateOffer(priceCents);
+    await server.app.get(OffersService).acceptOffer(this.getCallerId('sender'), id, version);
   }
 
   async endOffer(role: 'sender' | 'driver') {

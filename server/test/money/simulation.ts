@@ -101,6 +101,18 @@ function dispatchParcelCommand(
       return parcel.advanceParcel(command.card);
     case 'reserveParcel':
       return parcel.reserveParcel(command.priceCents);
+    case 'updateOffer':
+      return parcel.negotiation.updateOffer(command.priceCents);
+    case 'proposePrice':
+      return parcel.negotiation.proposePrice(command.priceCents, command.answer);
+    case 'proposeSchedule':
+      return parcel.negotiation.proposeSchedule(
+        command.role,
+        command.daysFromToday,
+        command.answer,
+      );
+    case 'answerProposal':
+      return parcel.negotiation.answerProposal(command.answer);
     case 'endOffer':
       return parcel.endOffer(command.role);
     case 'payForParcel':
