@@ -115,9 +115,14 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   updateOffer: () => ({ body: buildOffer() }),
   proposePrice: () => ({ body: { priceCents: 5000 } }),
   answerPriceProposal: () => ({ body: { status: 'accepted' } }),
-  proposeSchedule: () => ({
-    body: { pickupDate: buildParcelForm().windowEnd, note: SPECIAL_TEXT },
-  }),
+  proposeSchedule: async ({ sender, parcelId }) => {
+    // A booking takes one proposal at a time, and both parties make this request.
+    const { openProposal } = (await sender.get(`/parcels/${parcelId}/schedule`).expect(200)).body;
+    if (openProposal) {
+      await sender.post(`/schedule-proposals/${openProposal.id}/withdraw`).expect(200);
+    }
+    return { body: { pickupDate: buildParcelForm().windowEnd, note: SPECIAL_TEXT } };
+  },
   answerScheduleProposal: () => ({ body: { status: 'accepted' } }),
   sendTripOffers: ({ parcelId }) => ({ body: { offers: [{ ...buildOffer(), parcelId }] } }),
   openConversation: ({ parcelId, driver }) => ({ body: { parcelId, driverId: driver.id } }),
