@@ -24,6 +24,7 @@ export class SimulatedUser {
       phone: '+33639980000',
       locale: 'en',
       isAgent,
+      termsAcceptedAt: server.clock.now(),
       createdAt: server.clock.now(),
     });
     return new SimulatedUser(id);
