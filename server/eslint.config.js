@@ -22,12 +22,14 @@ const MODULE_ORDER = [
     'wallet',
     'invoices',
     'statements',
+    'cards',
+    'chargebacks',
     'reviews',
     'tickets',
     'tracking',
   ],
   ...['estimates', 'booking', 'completion', 'cancellation', 'gateway', 'checkout', 'trips'],
-  ...['disputes', 'back-office', 'marketplace', 'account-deletion', 'cleanup', 'legal'],
+  ...['disputes', 'back-office', 'agent-payments', 'marketplace', 'account-deletion', 'cleanup', 'legal'],
 ];
 
 const PRODUCTION_IMPORT_PATTERNS = [

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { HttpStatusCode, isAxiosError } from 'axios';
 
 import { resolveApiUrl } from './http';
 
@@ -32,6 +32,14 @@ export function createBankAccountToken(
   account: { iban: string; holderName: string },
 ): Promise<PaymentToken> {
   return requestToken(tokenUrl, { type: 'bank_account', ...account });
+}
+
+/** Tells details that the gateway refused from a request that it did not answer. */
+export function findTokenFailure(error: unknown): 'rejected' | 'unavailable' | undefined {
+  if (!isAxiosError(error)) {
+    return undefined;
+  }
+  return error.status === HttpStatusCode.BadRequest ? 'rejected' : 'unavailable';
 }
 
 async function requestToken(tokenUrl: string, body: object): Promise<PaymentToken> {

@@ -5,7 +5,7 @@ import type { ResourceChange } from '@api/types.gen';
 import { describeQueryKey } from './query-client';
 
 /** What the server reports over the socket, and what only the user's own writes change. */
-export type Resource = ResourceChange['resource'] | 'alert' | 'invitation' | 'search' | 'settings';
+export type Resource = ResourceChange['resource'] | 'alert' | 'card' | 'invitation' | 'search' | 'settings';
 
 /** Every instance of a resource, or the one with this `id`. */
 export type Change = Resource | { resource: Resource; id: string };
@@ -23,6 +23,7 @@ export const QUERIES_BY_RESOURCE: Record<Resource, (keyof typeof sdk)[]> = {
   ],
   address: ['listSavedAddresses'],
   alert: ['listAlerts'],
+  card: ['listSavedCards'],
   /** Another user was blocked, unblocked, suspended, reinstated or deleted. */
   counterpart: [
     'getConversation',

@@ -54,6 +54,7 @@ export type StackRoutes = {
   Invoices: undefined;
   BillingDetails: undefined;
   PayoutAccount: undefined;
+  SavedCards: undefined;
   EditProfile: undefined;
   Vehicle: undefined;
   SavedAddresses: undefined;

@@ -39,6 +39,7 @@ import { WalletScreen } from '@/screens/wallet/WalletScreen';
 
 import { HomeTabs } from './HomeTabs';
 import { Stack, STACK_OPTIONS } from './stack';
+import { SavedCardsScreen } from '@/screens/cards/SavedCardsScreen';
 
 /** Not a native modal, which on iOS would cover our sheets and toasts. */
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
@@ -78,6 +79,7 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Statements" component={StatementsScreen} />
       <Stack.Screen name="Invoices" component={InvoicesScreen} />
       <Stack.Screen name="BillingDetails" component={BillingDetailsScreen} />
+      <Stack.Screen name="SavedCards" component={SavedCardsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />

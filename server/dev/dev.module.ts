@@ -12,6 +12,7 @@ import { FakePushSender } from './fake-push-sender.js';
 import { RoadsController } from './roads.controller.js';
 import { SmtpInbox } from './smtp-inbox.js';
 import { TownsController } from './towns.controller.js';
+import { GatewayModule } from '../src/modules/gateway/gateway.module.js';
 
 export interface StandIns {
   clock: AdjustableClock;
@@ -22,7 +23,7 @@ export interface StandIns {
 
 /** The routes under `/dev`. */
 @Module({
-  imports: [AuthModule, JobsModule, RoutingModule],
+  imports: [AuthModule, GatewayModule, JobsModule, RoutingModule],
   controllers: [DevController, FakeGatewayController, RoadsController, TownsController],
   providers: [DueWorkService],
 })

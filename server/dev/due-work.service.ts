@@ -5,6 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../src/database/database.js';
 import { DeadlinesService } from '../src/modules/jobs/deadlines.service.js';
 import { JobRunner } from '../src/modules/jobs/job-runner.js';
+import { GatewayEventsService } from '../src/modules/gateway/gateway-events.service.js';
 
 const POLL_INTERVAL_MS = 20;
 
@@ -12,6 +13,7 @@ const POLL_INTERVAL_MS = 20;
 export class DueWorkService {
   constructor(
     private readonly deadlines: DeadlinesService,
+    private readonly gatewayEvents: GatewayEventsService,
     private readonly jobRunner: JobRunner,
     private readonly database: Database,
   ) {}
@@ -19,6 +21,7 @@ export class DueWorkService {
   /** Does at once what the worker would do within a minute, and waits until it is done. */
   async processDueWork(): Promise<void> {
     await this.finishJobs();
+    await this.gatewayEvents.processEvents();
     await this.deadlines.processDeadlines();
     await this.finishJobs();
   }

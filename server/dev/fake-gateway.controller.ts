@@ -8,8 +8,12 @@ import {
   tokenRequestSchema,
   type TokenResponse,
 } from '../test/support/fake-token-endpoint.js';
+import { VERIFICATION_STATUSES } from '../src/integrations/payment/payment-gateway.js';
 
-/** What a payment provider would host: the token endpoint and the bank's 3-D Secure page. */
+const PAGE_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
+const DONE_CONTENT = '<p>Done. Close this page to return to Hayon.</p>';
+
+/** What a payment provider would host: the token endpoint, 3-D Secure and the identity check. */
 @Public()
 @Controller('dev/gateway')
 export class FakeGatewayController {
@@ -22,18 +26,39 @@ export class FakeGatewayController {
   }
 
   @Get('challenges/:challengeId')
-  @Header('Content-Security-Policy', "default-src 'none'; style-src 'unsafe-inline'")
+  @Header('Content-Security-Policy', PAGE_POLICY)
   showChallenge(
     @IdParam('challengeId') challengeId: string,
     @Query('answer') answer?: string,
   ): string {
-    if (answer) {
-      this.gateway.answerChallenge(challengeId, answer === 'approve');
+    if (!answer) {
+      const links = renderLinks({ approve: 'Approve', reject: 'Reject' });
+      return renderPage('Test bank', `<p>Confirm your payment to Hayon?</p>${links}`);
     }
-    const content = answer
-      ? '<p>Done. Close this page to return to Hayon.</p>'
-      : '<p>Confirm your payment to Hayon?</p><p><a href="?answer=approve">Approve</a></p><p><a href="?answer=reject">Reject</a></p>';
-    return `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width"><title>Test bank</title>
-      <body style="font:20px/2 sans-serif;text-align:center;padding:48px 16px"><h1>Test bank</h1>${content}`;
+    this.gateway.answerChallenge(challengeId, answer === 'approve');
+    return renderPage('Test bank', DONE_CONTENT);
   }
+
+  @Get('verifications/:userId')
+  @Header('Content-Security-Policy', PAGE_POLICY)
+  showVerification(@IdParam('userId') userId: string, @Query('answer') answer?: string): string {
+    const status = VERIFICATION_STATUSES.find((candidate) => candidate === answer);
+    if (!status) {
+      const links = renderLinks({ verified: 'Pass', pending: 'Send for review', refused: 'Fail' });
+      return renderPage('Test identity check', links);
+    }
+    this.gateway.beneficiaries.setStatus(userId, status);
+    return renderPage('Test identity check', DONE_CONTENT);
+  }
+}
+
+function renderLinks(labelsByAnswer: Record<string, string>): string {
+  return Object.entries(labelsByAnswer)
+    .map(([answer, label]) => `<p><a href="?answer=${answer}">${label}</a></p>`)
+    .join('');
+}
+
+function renderPage(title: string, content: string): string {
+  return `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width"><title>${title}</title>
+    <body style="font:20px/2 sans-serif;text-align:center;padding:48px 16px"><h1>${title}</h1>${content}`;
 }

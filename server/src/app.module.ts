@@ -2,11 +2,13 @@ import { Module } from '@nestjs/common';
 
 import { AccountDeletionModule } from './modules/account-deletion/account-deletion.module.js';
 import { AddressesModule } from './modules/addresses/addresses.module.js';
+import { AgentPaymentsModule } from './modules/agent-payments/agent-payments.module.js';
 import { AlertsModule } from './modules/alerts/alerts.module.js';
 import { AppSupportModule } from './modules/app-support/app-support.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
 import { BackOfficeModule } from './modules/back-office/back-office.module.js';
 import { CancellationModule } from './modules/cancellation/cancellation.module.js';
+import { CardsModule } from './modules/cards/cards.module.js';
 import { ChatModule } from './modules/chat/chat.module.js';
 import { CheckoutModule } from './modules/checkout/checkout.module.js';
 import { CleanupModule } from './modules/cleanup/cleanup.module.js';
@@ -40,12 +42,14 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
 @Module({
   imports: [
     AccountDeletionModule,
+    AgentPaymentsModule,
     AlertsModule,
     InvitationsModule,
     AppSupportModule,
     AuthModule,
     BackOfficeModule,
     CancellationModule,
+    CardsModule,
     ChatModule,
     CheckoutModule,
     CleanupModule,

@@ -6,6 +6,11 @@ import { createCompletedParcel, createUser, resetServerClock } from '../support/
 import { pressControl, typeText } from '../support/interactions';
 import { readStoredText } from '../support/phone-storage';
 import { setClockOffset, setPayoutAccount, TEST_IBANS } from '../support/wallets';
+import axios from 'axios';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { dropNextReply } from '../support/phone-network';
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 afterEach(resetServerClock);
 
@@ -54,4 +59,57 @@ it('shows a refused transfer with the money back in the balance', async () => {
 
   expect(await screen.findByText('Your last payout was refused.')).toBeOnTheScreen();
   expect(await screen.findByLabelText(/^Balance: 60\.00/)).toBeOnTheScreen();
+});
+
+it('can use a first account at once when the reply to saving it is lost', async () => {
+  await launchAccountRow(await createUser(), /^Wallet/);
+  dropNextReply(/^PUT .*payout-account$/);
+
+  await submitPayoutAccount(TEST_IBANS.approved);
+
+  await screen.findByText('Payout account saved');
+  expect(await screen.findByText(/^What you earn goes to/)).toBeOnTheScreen();
+});
+
+it('reports a transfer whose reply is lost', async () => {
+  const { driver } = await createCompletedParcel();
+  await setPayoutAccount(driver);
+  await launchAccountRow(driver, /^Wallet/);
+  dropNextReply(/^POST .*payouts$/);
+
+  await pressControl('Transfer now');
+
+  expect(await screen.findByText(/^Transfer of 60\.00\s€ requested/)).toBeOnTheScreen();
+});
+
+it.each(['RS35260005601001611379', 'ME25505000012345678951'])(
+  'accepts the IBAN %s',
+  async (iban) => {
+    await launchAccountRow(await createUser(), /^Wallet/);
+    await submitPayoutAccount(iban);
+    expect(await screen.findByText('Payout account saved')).toBeOnTheScreen();
+  },
+);
+
+it.each([
+  ['FR7630006000011234567890198', /^This IBAN isn't valid/],
+  [TEST_IBANS.unsupported, /can't pay into this account/],
+])('explains why the IBAN %s is refused', async (iban, expectedMessage) => {
+  await launchAccountRow(await createUser(), /^Wallet/);
+  await submitPayoutAccount(iban);
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it("offers the transfer once the driver has passed the provider's identity check", async () => {
+  jest.mocked(openAuthSessionAsync).mockImplementation(async (actionUrl, returnUrl) => {
+    await axios.get(actionUrl, { params: { answer: 'verified' } });
+    return { type: 'success', url: returnUrl! };
+  });
+  const { driver } = await createCompletedParcel();
+  await setPayoutAccount(driver, TEST_IBANS.unverified);
+  await launchAccountRow(driver, /^Wallet/);
+
+  await pressControl('Verify my identity');
+
+  expect(await screen.findByRole('button', { name: 'Transfer now' })).toBeOnTheScreen();
 });

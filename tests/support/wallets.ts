@@ -7,10 +7,15 @@ import {
   type TestUser,
 } from './api';
 
-/** What the fake gateway does with a payout to each. */
+/** What the fake gateway does with each. */
 export const TEST_IBANS = {
   approved: 'FR7630006000011234567890189',
   refused: 'FR1420041010050500013M02606',
+  unverified: 'IT60X0542811101000000123456',
+  inReview: 'ES9121000418450200051332',
+  rejected: 'NL91ABNA0417164300',
+  returning: 'LU280019400644750000',
+  unsupported: 'AE070331234567890123456',
   timedOut: 'DE89370400440532013000',
 };
 

@@ -10,6 +10,7 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   conflict: 'This changed while you were working on it. Check it, then try again.',
   dispute_already_settled: 'This dispute has already been settled. Nothing was paid twice.',
   mail_unavailable: 'We can’t send e-mails right now. Try again in a few minutes.',
+  payout_held: 'This user’s payouts are on hold. Their page says why.',
   nothing_to_pay_out: 'Nothing in this wallet can be paid out right now.',
   payout_account_missing: 'This user has no payout account. Ask them to add one.',
   sign_in_code_expired: 'This code has expired. Ask for a new one.',

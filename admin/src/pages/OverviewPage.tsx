@@ -7,6 +7,7 @@ import {
   Inbox,
   Landmark,
   type LucideIcon,
+  ShieldAlert,
   TriangleAlert,
   Undo2,
 } from 'lucide-react';
@@ -71,6 +72,13 @@ const QUEUES: Queue[] = [
     label: 'Refused payouts',
     path: '/payments?kind=payout',
     icon: Landmark,
+    tone: 'danger',
+  },
+  {
+    countName: 'openChargebackCount',
+    label: 'Open chargebacks',
+    path: '/payments?tab=chargebacks',
+    icon: ShieldAlert,
     tone: 'danger',
   },
 ];

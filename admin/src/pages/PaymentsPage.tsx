@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import { PageHeader } from '@/components/layout/PageHeader';
 import { RefusedOperationsTable } from '@/components/payments/RefusedOperationsTable';
-import { SegmentedFilter } from '@/components/table/Filters';
-import { Card } from '@/components/ui/Card';
+import { FilterBar, SegmentedFilter } from '@/components/table/Filters';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
+import { ChargebacksTable } from '@/components/payments/ChargebacksTable';
+import { TabsCard } from '@/components/ui/TabsCard';
 
 const KIND_FILTER = {
   name: 'kind',
@@ -12,18 +13,44 @@ const KIND_FILTER = {
   options: { capture: 'Captures', refund: 'Refunds', payout: 'Payouts' },
 };
 
+const STATUS_FILTER = { name: 'status', label: 'Status', options: { resolved: 'Decided' } };
+
 export function PaymentsPage(): ReactNode {
   const { getFilter } = useUrlFilters();
   return (
     <>
       <PageHeader
-        title="Refused payments"
-        description="Money that the payment provider would not move."
-        actions={<SegmentedFilter filter={KIND_FILTER} defaultLabel="All" />}
+        title="Payments"
+        description="Money that the payment provider would not move, or that a bank sent back."
       />
-      <Card isFullBleed>
-        <RefusedOperationsTable filters={{ kind: getFilter(KIND_FILTER) }} />
-      </Card>
+      <TabsCard
+        tabs={[
+          {
+            id: 'refused',
+            label: 'Refused payments',
+            content: (
+              <>
+                <FilterBar>
+                  <SegmentedFilter filter={KIND_FILTER} defaultLabel="All" />
+                </FilterBar>
+                <RefusedOperationsTable filters={{ kind: getFilter(KIND_FILTER) }} />
+              </>
+            ),
+          },
+          {
+            id: 'chargebacks',
+            label: 'Chargebacks',
+            content: (
+              <>
+                <FilterBar>
+                  <SegmentedFilter filter={STATUS_FILTER} defaultLabel="Open" />
+                </FilterBar>
+                <ChargebacksTable status={getFilter(STATUS_FILTER) ?? 'open'} />
+              </>
+            ),
+          },
+        ]}
+      />
     </>
   );
 }

@@ -35,6 +35,9 @@ export function ProfileCard({
           </AppText>
           {user.hasProBadge && <Badge tone="driver" label={t('common.user.professional')} />}
         </Row>
+        {user.isIdentityVerified && (
+          <Badge tone="success" icon="check-circle" label={t('wallet.verification.badge')} />
+        )}
       </Column>
       {children}
       <StatRow

@@ -15,6 +15,7 @@ import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
 import { Avatar } from './Avatar';
 import { Star } from './Star';
+import { VerifiedMark } from './VerifiedMark';
 
 interface UserSummaryProps {
   user: PublicUser;
@@ -45,6 +46,7 @@ export function UserSummary({ user, tone, detail, hasChevron }: UserSummaryProps
           <AppText variant="subheading" numberOfLines={2}>
             {getUserName(user, t)}
           </AppText>
+          {user.isIdentityVerified && <VerifiedMark />}
           {user.hasProBadge && <Badge tone="driver" label={t('common.user.professional')} />}
         </Row>
         <Row gap="xs">

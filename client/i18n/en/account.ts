@@ -1,6 +1,6 @@
 export const account = {
   signedInAs: 'Signed in as %{email}',
-  stats: { deliveries: { one: 'Delivery', other: 'Deliveries' }, co2Saved: 'CO₂ saved' },
+  stats: { deliveries: { one: 'Delivery', other: 'Deliveries' }, co2Saved: 'Est. CO₂ saved' },
   menu: {
     wallet: 'Wallet',
     profile: 'Profile',

@@ -18,16 +18,39 @@ export const checkout = {
     invalidExpiry: 'Check the expiry date.',
     invalidSecurityCode: 'Enter the %{digitCount} digits.',
   },
+  cards: {
+    title: 'Saved cards',
+    payWith: 'Pay with',
+    another: 'Another card',
+    save: 'Save this card for next time',
+    expires: 'Expires %{expiry}',
+    expired: 'Expired %{expiry}',
+    privacy: 'Our payment provider keeps your cards. Hayon never stores their full numbers.',
+    empty: 'No saved cards',
+    emptyHint: 'Save a card at checkout, and your next delivery is paid in one tap.',
+    remove: 'Remove',
+    removal: {
+      title: 'Remove %{name}?',
+      message: "You'll have to type it again to pay with it. Refunds still go back to it.",
+      confirm: 'Remove card',
+    },
+    removed: 'Card removed',
+  },
   terms: {
     escrow: '%{name} is paid only after delivery.',
     freeCancellation: 'Free cancellation until %{deadline}; after that 80\u00A0% is refunded.',
-    lateCancellation: 'Your dates are close, so 80\u00A0% is refunded if you cancel.',
+    lateCancellation: 'The pickup is close, so 80\u00A0% is refunded if you cancel.',
   },
   pay: 'Pay %{total}',
   declined: { title: 'Your card was declined.', message: 'Nothing was charged. Try another card.' },
   failed: {
     title: "The payment didn't go through.",
     message: 'Nothing was charged. Please try again.',
+  },
+  rejected: { title: "This card wasn't accepted.", message: 'Check its details, or try another.' },
+  unavailable: {
+    title: "Our payment provider isn't answering.",
+    message: 'Nothing was charged. Try again in a moment.',
   },
   bank: {
     title: 'Confirm with your bank',
@@ -38,12 +61,12 @@ export const checkout = {
   checking: {
     title: 'Checking your payment',
     message:
-      "Your bank is taking longer than usual. There's no need to pay again: you'll only be charged once.",
+      "This is taking longer than usual. There's no need to pay again: you'll only be charged once.",
   },
   expired: {
     title: 'This offer is no longer held',
     message:
-      "The time to pay ran out, or the driver withdrew. You won't be charged, and drivers can offer again.",
+      "The time to pay ran out, or the driver is no longer available. You won't be charged, and drivers can offer again.",
   },
   cancelled: {
     title: 'This shipment was cancelled',

@@ -87,7 +87,7 @@ export const handover = {
     awaitingConfirmation:
       '%{price} goes to your wallet when the sender confirms, or by %{deadline} if no problem is reported.',
     earned: 'You earned %{price}',
-    saved: 'And this delivery saved %{saving} of CO₂.',
+    saved: 'And this delivery saved an estimated %{saving} of CO₂.',
     openWallet: 'Open my wallet',
     cancelled: 'This delivery is cancelled.',
     cancelledBy: {

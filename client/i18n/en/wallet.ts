@@ -17,20 +17,56 @@ export const wallet = {
     accountChanged: 'Your account changed, so for your safety payouts resume on %{date}',
     paused: 'Automatic payouts are paused',
     notCaptured: "%{amount} is waiting for a sender's payment to clear",
+    chargeback: '%{amount} is on hold',
+    unverified: 'Paid out once your identity is verified',
+    onHold: 'Payouts are on hold',
   },
-  refusal: {
-    title: 'Your last payout was refused.',
-    message: 'The money is back in your balance. Transfer it again, or use another account.',
-    changeAccount: 'Change account',
+  changeAccount: 'Change account',
+  verification: { start: 'Verify my identity', badge: 'Identity verified' },
+  notices: {
+    payout_refused: {
+      title: 'Your last payout was refused.',
+      message: 'The money is back in your balance. Transfer it again, or use another account.',
+    },
+    payout_returned: {
+      title: 'Your bank returned a payout.',
+      message: 'The money is back in your balance. Check that your account is still open.',
+    },
+    verification_required: {
+      title: 'One check before we can pay you.',
+      message: 'Our payment provider asks for an ID, on its own page. Hayon never sees it.',
+    },
+    verification_pending: {
+      title: 'Your identity is being checked.',
+      message: "There's nothing more to do. We'll tell you as soon as it's done.",
+    },
+    verification_refused: {
+      title: "Your identity couldn't be verified.",
+      message: 'Your earnings stay in your wallet, and we can help.',
+    },
+    account_suspended: {
+      title: 'Your account is suspended.',
+      message: 'Your earnings stay in your wallet until our team releases them.',
+    },
+    chargeback_open: {
+      title: "A sender's bank has taken a payment back.",
+      message: "That earning waits while our team looks into it. We'll e-mail you.",
+    },
   },
   history: {
     kinds: {
       earning: 'Delivery',
       cancellation_share: 'Late cancellation',
       cover_claim: 'Cover claim',
+      credit_reversed: 'Withdrawn after a chargeback',
       payout_requested: 'Payout',
     },
-    payoutStatuses: { pending: 'On its way', paid: 'Paid', failed: 'Refused and returned' },
+    payoutStatuses: {
+      pending: 'On its way',
+      paid: 'Paid',
+      failed: 'Refused and returned',
+      returned: 'Returned by your bank',
+    },
     empty: 'No earnings yet',
     emptyHint: "Carry a parcel on a trip you're already making. The whole price is yours.",
     findParcel: 'Find a parcel',
@@ -48,7 +84,6 @@ export const wallet = {
     ibanPlaceholder: 'FR76 …',
     ibanErrors: {
       invalid: "This IBAN isn't valid. Check each character.",
-      outsideSepa: 'We can only pay into European (SEPA) accounts.',
     },
     privacy:
       'Your IBAN goes straight to our payment provider. Hayon keeps only its last four characters.',

@@ -2,7 +2,7 @@ import type { account as english } from '../en/account';
 
 export const account: typeof english = {
   signedInAs: 'Session ouverte avec %{email}',
-  stats: { deliveries: { one: 'Livraison', other: 'Livraisons' }, co2Saved: 'CO₂ évité' },
+  stats: { deliveries: { one: 'Livraison', other: 'Livraisons' }, co2Saved: 'CO₂ évité (est.)' },
   menu: {
     wallet: 'Porte-monnaie',
     profile: 'Profil',

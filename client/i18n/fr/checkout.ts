@@ -20,10 +20,31 @@ export const checkout: typeof english = {
     invalidExpiry: 'Vérifiez la date d’expiration.',
     invalidSecurityCode: 'Saisissez les %{digitCount} chiffres.',
   },
+  cards: {
+    title: 'Mes cartes',
+    payWith: 'Payer avec',
+    another: 'Une autre carte',
+    save: 'Enregistrer cette carte',
+    expires: 'Expire en %{expiry}',
+    expired: 'Expirée en %{expiry}',
+    privacy:
+      'Vos cartes sont conservées par notre prestataire de paiement. Hayon n’en garde jamais le numéro complet.',
+    empty: 'Aucune carte enregistrée',
+    emptyHint:
+      'Enregistrez votre carte au moment de payer, et réglez le prochain envoi en un geste.',
+    remove: 'Retirer',
+    removal: {
+      title: 'Retirer la carte %{name} ?',
+      message:
+        'Il faudra la ressaisir pour payer avec. Les remboursements y seront toujours versés.',
+      confirm: 'Retirer la carte',
+    },
+    removed: 'Carte retirée',
+  },
   terms: {
     escrow: '%{name} ne reçoit l’argent qu’après la livraison.',
     freeCancellation: 'Annulation gratuite jusqu’au %{deadline}, puis remboursement à 80\u00A0%.',
-    lateCancellation: 'Vos dates sont proches : une annulation est remboursée à 80\u00A0%.',
+    lateCancellation: 'L’enlèvement est proche : une annulation est remboursée à 80\u00A0%.',
   },
   pay: 'Payer %{total}',
   declined: {
@@ -34,6 +55,14 @@ export const checkout: typeof english = {
     title: 'Le paiement n’a pas abouti.',
     message: 'Rien n’a été débité. Veuillez réessayer.',
   },
+  rejected: {
+    title: 'Cette carte n’est pas acceptée.',
+    message: 'Vérifiez-la ou essayez-en une autre.',
+  },
+  unavailable: {
+    title: 'Notre prestataire de paiement ne répond pas.',
+    message: 'Rien n’a été débité. Réessayez dans un instant.',
+  },
   bank: {
     title: 'Confirmez auprès de votre banque',
     message: 'Votre banque vous demande de valider ce paiement de %{total}.',
@@ -42,12 +71,12 @@ export const checkout: typeof english = {
   },
   checking: {
     title: 'Vérification du paiement',
-    message: 'Votre banque tarde à répondre. Inutile de repayer : il n’y aura qu’un seul débit.',
+    message: 'La réponse tarde un peu. Inutile de repayer : il n’y aura qu’un seul débit.',
   },
   expired: {
     title: 'Cette offre n’est plus réservée',
     message:
-      'Le délai est écoulé ou le conducteur s’est désisté. Rien ne sera débité et les offres sont rouvertes.',
+      'Le délai est écoulé ou le conducteur n’est plus disponible. Rien ne sera débité et les offres sont rouvertes.',
   },
   cancelled: {
     title: 'Cet envoi a été annulé',

@@ -59,6 +59,11 @@ export const errors: typeof english.errors = {
   reservation_expired: 'Cette offre ne vous est plus réservée.',
   refund_changed: 'Le remboursement vient de changer. Vérifiez le nouveau montant.',
   payout_account_missing: 'Ajoutez d’abord un compte bancaire.',
+  payout_held: 'Vos virements sont suspendus. Votre porte-monnaie vous dit pourquoi.',
+  payout_account_refused:
+    'Notre prestataire de paiement n’accepte pas ce compte. Essayez-en un autre.',
+  card_expired: 'Cette carte a expiré. Utilisez-en une autre.',
+  gateway_unavailable: 'Notre prestataire de paiement ne répond pas. Réessayez dans un instant.',
   nothing_to_pay_out: 'Il n’y a rien à virer pour le moment.',
   wrong_handover_code: 'Ce code est incorrect.',
   handover_locked: 'Trop de codes incorrects. Réessayez dans %{wait}.',

@@ -90,7 +90,7 @@ export const handover: typeof english = {
     awaitingConfirmation:
       'Vous recevrez %{price} dès que l’expéditeur confirme, ou d’ici le %{deadline} si aucun problème n’est signalé.',
     earned: 'Vous avez gagné %{price}',
-    saved: 'Et cette livraison a évité %{saving} de CO₂.',
+    saved: 'Et cette livraison a évité environ %{saving} de CO₂.',
     openWallet: 'Voir mon porte-monnaie',
     cancelled: 'Cette livraison est annulée.',
     cancelledBy: {

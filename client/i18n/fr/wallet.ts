@@ -19,21 +19,60 @@ export const wallet: typeof english = {
     accountChanged: 'Votre compte a changé : par sécurité, les virements reprendront le %{date}',
     paused: 'Les virements automatiques sont en pause',
     notCaptured: '%{amount} en attente de l’encaissement du paiement d’un expéditeur',
+    chargeback: '%{amount} en attente',
+    unverified: 'Viré dès que votre identité sera vérifiée',
+    onHold: 'Les virements sont suspendus',
   },
-  refusal: {
-    title: 'Votre dernier virement a été refusé.',
-    message:
-      'La somme est revenue dans votre solde. Relancez le virement ou utilisez un autre compte.',
-    changeAccount: 'Changer de compte',
+  changeAccount: 'Changer de compte',
+  verification: { start: 'Vérifier mon identité', badge: 'Identité vérifiée' },
+  notices: {
+    payout_refused: {
+      title: 'Votre dernier virement a été refusé.',
+      message:
+        'La somme est revenue dans votre solde. Relancez le virement ou utilisez un autre compte.',
+    },
+    payout_returned: {
+      title: 'Votre banque a renvoyé un virement.',
+      message:
+        'La somme est revenue dans votre solde. Vérifiez que votre compte est toujours ouvert.',
+    },
+    verification_required: {
+      title: 'Une vérification avant de vous payer.',
+      message:
+        'Notre prestataire de paiement demande une pièce d’identité, sur sa propre page. Hayon n’y a pas accès.',
+    },
+    verification_pending: {
+      title: 'Votre identité est en cours de vérification.',
+      message: 'Vous n’avez plus rien à faire. Nous vous prévenons dès que c’est terminé.',
+    },
+    verification_refused: {
+      title: 'Votre identité n’a pas pu être vérifiée.',
+      message: 'Vos gains restent dans votre porte-monnaie, et nous pouvons vous aider.',
+    },
+    account_suspended: {
+      title: 'Votre compte est suspendu.',
+      message:
+        'Vos gains restent dans votre porte-monnaie jusqu’à ce que notre équipe les débloque.',
+    },
+    chargeback_open: {
+      title: 'La banque d’un expéditeur a repris un paiement.',
+      message: 'Ce gain reste en attente le temps que notre équipe l’examine. Nous vous écrirons.',
+    },
   },
   history: {
     kinds: {
       earning: 'Livraison',
       cancellation_share: 'Annulation tardive',
       cover_claim: 'Indemnisation',
+      credit_reversed: 'Retiré après un paiement contesté',
       payout_requested: 'Virement',
     },
-    payoutStatuses: { pending: 'En cours', paid: 'Effectué', failed: 'Refusé et recrédité' },
+    payoutStatuses: {
+      pending: 'En cours',
+      paid: 'Effectué',
+      failed: 'Refusé et recrédité',
+      returned: 'Renvoyé par votre banque',
+    },
     empty: 'Pas encore de gains',
     emptyHint: 'Emportez un colis sur un trajet déjà prévu. Le prix vous revient en entier.',
     findParcel: 'Trouver un colis',
@@ -52,7 +91,6 @@ export const wallet: typeof english = {
     ibanPlaceholder: 'FR76 …',
     ibanErrors: {
       invalid: 'Cet IBAN n’est pas valide. Vérifiez chaque caractère.',
-      outsideSepa: 'Seuls les comptes européens (SEPA) sont acceptés.',
     },
     privacy:
       'Votre IBAN est transmis directement à notre prestataire de paiement. Hayon n’en garde que les quatre derniers caractères.',

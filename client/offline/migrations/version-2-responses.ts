@@ -105,6 +105,7 @@ function upgradeUser(user: V1.PublicUser): Api.PublicUser {
   return {
     ...user,
     hasProBadge: false,
+    isIdentityVerified: false,
   };
 }
 
@@ -112,6 +113,7 @@ function upgradeEvent(event: V1.ParcelEvent): Api.ParcelEvent {
   return {
     ...event,
     occurredAt: event.createdAt,
+    reasonCode: null,
   };
 }
 

@@ -31,6 +31,7 @@ export function AccountScreen(): ReactNode {
         <ProfileCard user={account} />
         <ListCard>
           <WalletRow />
+          <ListRow icon="credit-card" label={t('checkout.cards.title')} onPress={() => navigation.navigate('SavedCards')} />
           <ListRow
             icon="file-text"
             label={t('invoices.title')}
@@ -118,7 +119,7 @@ function WalletRow(): ReactNode {
   const wallet = useQuery(getWalletOptions()).data;
   return (
     <ListRow
-      icon="credit-card"
+      icon="trending-up"
       label={t('account.menu.wallet')}
       detail={wallet && formatExactEuros(wallet.balanceCents)}
       onPress={() => navigation.navigate('Wallet')}

@@ -4,7 +4,12 @@ import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
 import { CancellationFormSchema } from '@api/schemas.gen';
-import type { CancellationPolicy, CancellationPreview } from '@api/types.gen';
+import type {
+  CancellationForm,
+  CancellationPolicy,
+  CancellationPreview,
+  CancellationReason,
+} from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FieldMessage } from '@/components/form/Field';
@@ -21,22 +26,22 @@ import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { NewDateSuggestion } from './NewDateSuggestion';
 import { RefundCard } from './RefundCard';
 
-const REASONS_BY_POLICY = {
-  unbooked: ['plansChanged', 'otherTransport', 'noSuitableOffer'],
-  early: ['dateUnsuitable', 'plansChanged', 'otherTransport', 'driverUnreachable'],
-  late: ['dateUnsuitable', 'plansChanged', 'otherTransport', 'driverUnreachable'],
-  no_show: ['driverAbsent', 'driverUnreachable', 'plansChanged'],
-  by_driver: ['dateUnsuitable', 'tripCancelled', 'itemTooLarge', 'senderUnreachable'],
-} as const satisfies Record<CancellationPolicy, string[]>;
+const REASONS_BY_POLICY: Record<CancellationPolicy, CancellationReason[]> = {
+  unbooked: ['plans_changed', 'other_transport', 'no_suitable_offer'],
+  early: ['date_unsuitable', 'plans_changed', 'other_transport', 'driver_unreachable'],
+  late: ['date_unsuitable', 'plans_changed', 'other_transport', 'driver_unreachable'],
+  no_show: ['driver_absent', 'driver_unreachable', 'plans_changed'],
+  by_driver: ['date_unsuitable', 'trip_cancelled', 'item_too_large', 'sender_unreachable'],
+};
 
-type Reason = (typeof REASONS_BY_POLICY)[CancellationPolicy][number] | 'other';
+type Reason = CancellationReason | 'other';
 
-const TIMING_REASONS: Reason[] = ['dateUnsuitable', 'driverAbsent', 'tripCancelled'];
+const TIMING_REASONS: Reason[] = ['date_unsuitable', 'driver_absent', 'trip_cancelled'];
 
 interface CancellationFormViewProps {
   preview: CancellationPreview;
   isBusy: boolean;
-  onSubmit: (reason: string) => void;
+  onSubmit: (reason: Pick<CancellationForm, 'reason' | 'reasonCode'>) => void;
 }
 
 export function CancellationFormView({
@@ -62,9 +67,9 @@ export function CancellationFormView({
 
   function submitReason(): void {
     if (selectedReason === 'other') {
-      void customForm.handleSubmit(({ reason }) => onSubmit(reason))();
+      void customForm.handleSubmit(({ reason }) => onSubmit({ reason }))();
     } else if (selectedReason) {
-      onSubmit(t(`cancellation.reasons.${selectedReason}`));
+      onSubmit({ reasonCode: selectedReason });
     } else {
       setIsReasonMissing(true);
     }

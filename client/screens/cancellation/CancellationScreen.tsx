@@ -57,7 +57,7 @@ export function CancellationScreen({ route, navigation }: ScreenProps<'Cancellat
                   preview={preview}
                   isBusy={cancelMutation.isPending}
                   onSubmit={(reason) =>
-                    cancelMutation.mutate({ reason, expectedRefundCents: preview.refundCents })
+                    cancelMutation.mutate({ ...reason, expectedRefundCents: preview.refundCents })
                   }
                 />
               )}

@@ -5,10 +5,15 @@ import { TextField } from '@/components/form/TextField';
 import { Row } from '@/components/Stack';
 import { WrappingCell } from '@/components/WrappingCell';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type CardForm, extractDigits, formatCardNumber, formatExpiry } from './card-form';
+import { extractDigits, formatCardNumber, formatExpiry } from './card-form';
+import { SwitchRow } from '@/components/form/SwitchRow';
+import type { PaymentMethod } from './usePaymentMethod';
 
-export function CardFields({ form }: { form: CardForm }): ReactNode {
+export function CardFields({ method }: { method: PaymentMethod }): ReactNode {
   const t = useTranslation();
+  const { form, savedCards, saveCard, setSaveCard } = method;
+  // With a usable card, the form appears only at the sender's request.
+  const isRequested = savedCards.some((card) => !card.isExpired);
   return (
     <Card>
       <TextField
@@ -16,6 +21,7 @@ export function CardFields({ form }: { form: CardForm }): ReactNode {
         name="number"
         label={t('checkout.card.number')}
         icon="credit-card"
+        autoFocus={isRequested}
         formatText={formatCardNumber}
         inputMode="numeric"
         autoComplete="cc-number"
@@ -52,6 +58,7 @@ export function CardFields({ form }: { form: CardForm }): ReactNode {
           />
         </WrappingCell>
       </Row>
+      <SwitchRow label={t('checkout.cards.save')} value={saveCard} onChange={setSaveCard} />
     </Card>
   );
 }

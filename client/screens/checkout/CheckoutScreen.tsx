@@ -1,18 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getCheckoutOptions } from '@api/@tanstack/react-query.gen';
+import { getCheckoutOptions, listSavedCardsOptions } from '@api/@tanstack/react-query.gen';
 import type { Checkout } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
 import { UNCACHED_QUERY } from '@/api/query-meta';
 import { getServerTime } from '@/api/server-time';
-import { QueryView } from '@/components/QueryView';
+import { QueryFallback, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/constants/routes';
 import { useTranslation } from '@/hooks/useTranslation';
 import { CheckoutEndedView } from './CheckoutResultViews';
 import { PaymentFlow } from './PaymentFlow';
+import { ScreenBody } from '@/components/ScreenBody';
 
 const MIN_REFETCH_DELAY_MS = 3000;
 
@@ -25,6 +26,7 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
     refetchInterval: ({ state }) =>
       state.data && !state.error ? getDelayToDeadline(state.data) : false,
   });
+  const cardsQuery = useQuery({ ...listSavedCardsOptions(), ...UNCACHED_QUERY });
   const isExpired = getErrorBody(query.error)?.code === 'reservation_expired';
   return (
     <Screen
@@ -35,7 +37,20 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
         <CheckoutEndedView cause="expired" />
       ) : (
         <QueryView query={query}>
-          {(checkout) => <PaymentFlow checkout={checkout} isExpired={isExpired} />}
+          {(checkout) =>
+            // If the saved cards fail to load, a card can still be typed.
+            cardsQuery.isFetched ? (
+              <PaymentFlow
+                checkout={checkout}
+                savedCards={cardsQuery.data?.items ?? []}
+                isExpired={isExpired}
+              />
+            ) : (
+              <ScreenBody>
+                <QueryFallback query={cardsQuery} />
+              </ScreenBody>
+            )
+          }
         </QueryView>
       )}
     </Screen>

@@ -1,31 +1,23 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { getShipmentOptions } from '@api/@tanstack/react-query.gen';
-import type { Checkout } from '@api/types.gen';
-import { useTranslation } from '@/hooks/useTranslation';
-import { createCardSchema, EMPTY_CARD_VALUES } from './card-form';
+import type { Checkout, SavedCard } from '@api/types.gen';
 import { BookedView, CheckoutEndedView } from './CheckoutResultViews';
 import { PaymentFormView } from './PaymentFormView';
 import { BankConfirmationView, CheckingView } from './PaymentPendingViews';
 import { usePayment } from './usePayment';
+import { usePaymentMethod } from './usePaymentMethod';
+
+interface PaymentFlowProps {
+  checkout: Checkout;
+  savedCards: SavedCard[];
+  isExpired: boolean;
+}
 
 /** Chooses the step. It owns the form, so the typed card is kept during a visit to the bank's page. */
-export function PaymentFlow({
-  checkout,
-  isExpired,
-}: {
-  checkout: Checkout;
-  isExpired: boolean;
-}): ReactNode {
-  const t = useTranslation();
-  const form = useForm({
-    resolver: zodResolver(createCardSchema(t)),
-    defaultValues: EMPTY_CARD_VALUES,
-    mode: 'onTouched',
-  });
+export function PaymentFlow({ checkout, savedCards, isExpired }: PaymentFlowProps): ReactNode {
+  const method = usePaymentMethod(savedCards);
   const payment = usePayment(checkout);
   const { result } = payment;
   // The shipment reveals a booking whose response was lost, or that a retry on the server made.
@@ -47,12 +39,8 @@ export function PaymentFlow({
   }
   if (result?.actionUrl) {
     return (
-      <BankConfirmationView
-        payment={payment}
-        actionUrl={result.actionUrl}
-        totalCents={checkout.quote.totalCents}
-      />
+      <BankConfirmationView payment={payment} actionUrl={result.actionUrl} checkout={checkout} />
     );
   }
-  return <PaymentFormView checkout={checkout} form={form} payment={payment} />;
+  return <PaymentFormView checkout={checkout} method={method} payment={payment} />;
 }

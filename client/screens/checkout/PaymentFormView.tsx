@@ -10,56 +10,51 @@ import { QuoteCard } from '@/components/payment/QuoteCard';
 import { ReservationNotice } from '@/components/payment/ReservationNotice';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Row } from '@/components/Stack';
-import { useToast } from '@/contexts/ToastContext';
 import { getLastFreeMinute } from '@/domain/free-cancellation';
 import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { CardForm } from './card-form';
 import { CardFields } from './CardFields';
 import type { Payment } from './usePayment';
+import { SavedCardOptions } from './SavedCardOptions';
+import type { PaymentMethod } from './usePaymentMethod';
 
 interface PaymentFormViewProps {
   checkout: Checkout;
-  form: CardForm;
+  method: PaymentMethod;
   payment: Payment;
 }
 
-export function PaymentFormView({ checkout, form, payment }: PaymentFormViewProps): ReactNode {
+export function PaymentFormView({ checkout, method, payment }: PaymentFormViewProps): ReactNode {
   const t = useTranslation();
   const { formatDate, formatExactEuros } = useFormatters();
-  const isOnline = useIsOnline();
-  const showToast = useToast();
-  const status = payment.isBusy ? undefined : payment.result?.status;
+  const { savedCards, selectedCard, form, saveCard } = method;
+  const status = payment.result?.status;
+  const problem = status === 'declined' || status === 'failed' ? status : payment.tokenFailure;
 
   const submitCard = form.handleSubmit((card) => {
     Keyboard.dismiss();
-    if (isOnline) {
-      payment.payWithCard(card);
-    } else {
-      showToast({ tone: 'error', title: t('common.offline.title') });
-    }
+    payment.payWithNewCard(card, saveCard);
   });
 
   return (
     <ScreenBody
       footer={
         <>
-          {(status === 'declined' || status === 'failed') && (
+          {problem && (
             <Notice
               tone="error"
               icon="alert-circle"
-              title={t(`checkout.${status}.title`)}
-              message={t(`checkout.${status}.message`)}
+              title={t(`checkout.${problem}.title`)}
+              message={t(`checkout.${problem}.message`)}
             />
           )}
           <Button
             icon="lock"
             label={t('checkout.pay', { total: formatExactEuros(checkout.quote.totalCents) })}
             isBusy={payment.isBusy}
-            onPress={submitCard}
+            onPress={selectedCard ? () => payment.payWithSavedCard(selectedCard.id) : submitCard}
           />
         </>
       }
@@ -70,8 +65,9 @@ export function PaymentFormView({ checkout, form, payment }: PaymentFormViewProp
         quote={checkout.quote}
         detail={formatDate(checkout.pickupDate)}
       />
-      <CardFields form={form} />
+      {savedCards.length > 0 && <SavedCardOptions method={method} />}
       <PaymentTerms checkout={checkout} />
+      {!selectedCard && <CardFields method={method} />}
     </ScreenBody>
   );
 }

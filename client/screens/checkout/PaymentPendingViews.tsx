@@ -7,17 +7,19 @@ import { Spinner } from '@/components/Spinner';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Payment } from './usePayment';
+import type { Checkout } from '@api/types.gen';
+import { ReservationNotice } from '@/components/payment/ReservationNotice';
 
 interface BankConfirmationViewProps {
   payment: Payment;
   actionUrl: string;
-  totalCents: number;
+  checkout: Checkout;
 }
 
 export function BankConfirmationView({
   payment,
   actionUrl,
-  totalCents,
+  checkout,
 }: BankConfirmationViewProps): ReactNode {
   const t = useTranslation();
   const { formatExactEuros } = useFormatters();
@@ -40,11 +42,12 @@ export function BankConfirmationView({
         </>
       }
     >
+      <ReservationNotice deadline={checkout.paymentDeadlineAt} />
       <ResultView
         tone="warning"
         icon="shield"
         title={t('checkout.bank.title')}
-        message={t('checkout.bank.message', { total: formatExactEuros(totalCents) })}
+        message={t('checkout.bank.message', { total: formatExactEuros(checkout.quote.totalCents) })}
       />
     </ScreenBody>
   );

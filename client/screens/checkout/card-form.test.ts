@@ -27,6 +27,10 @@ it.each([
   expect(formatExpiry(text)).toBe(expectedText);
 });
 
+it('shortens a four-digit year that is typed one key at a time', () => {
+  expect([...'08/2029'].reduce((text, key) => formatExpiry(text + key), '')).toBe('08 / 29');
+});
+
 it('converts a valid card to what the gateway takes', () => {
   expect(cardSchema.parse(VALID_CARD)).toEqual({
     number: '4242424242424242',
@@ -38,6 +42,7 @@ it('converts a valid card to what the gateway takes', () => {
 
 it.each([
   ['a mistyped digit', { number: '4242 4242 4242 4241' }, ['number']],
+  ['an unfinished year', { expiry: '08 / 202' }, ['expiry']],
   ['an expired card', { expiry: '02 / 27' }, ['expiry']],
   ['a 3-digit code for American Express', { number: '3782 822463 10005' }, ['securityCode']],
   ['every empty field at once', EMPTY_CARD_VALUES, ['number', 'expiry', 'securityCode']],

@@ -53,12 +53,20 @@ export function formatCardNumber(text: string): string {
     .join('');
 }
 
-/** Turns "829", "0829" and an autofilled "08/2029" into "08 / 29". */
+/** Turns "829", "0829" and "08/2029" into "08 / 29". */
 export function formatExpiry(text: string): string {
   const digits = extractDigits(text.replace(/^([2-9]|1(?=\/))/, '0$1'));
   const month = digits.slice(0, 2);
-  const year = digits.length === 6 ? digits.slice(4) : digits.slice(2, 4);
+  const year = formatExpiryYear(digits.slice(2));
   return year ? `${month} / ${year}` : month;
+}
+
+/** A year that starts with 20 is being typed in full, and is shortened at its fourth digit. */
+function formatExpiryYear(digits: string): string {
+  if (!digits.startsWith('20')) {
+    return digits.slice(0, 2);
+  }
+  return digits.length < 4 ? digits : digits.slice(2, 4);
 }
 
 export function extractDigits(text: string): string {

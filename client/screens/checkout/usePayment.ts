@@ -1,82 +1,134 @@
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
 import { payForParcel } from '@api/sdk.gen';
-import type { Checkout, PaymentResult } from '@api/types.gen';
-import { resolveApiUrl } from '@/api/http';
-import { type CardDetails, createCardToken } from '@/api/payment-tokens';
-import { URL_PREFIX } from '@/constants/linking';
+import type { Checkout, PaymentForm, PaymentResult } from '@api/types.gen';
+import { isOutcomeUnknown } from '@shared/unanswered-writes';
+import { describeError, getErrorBody } from '@/api/errors';
+import { type CardDetails, createCardToken, findTokenFailure } from '@/api/payment-tokens';
+import { openProviderPage, PROVIDER_RETURN_URL } from '@/api/provider-page';
+import type { Change } from '@/api/resource-queries';
+import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useTranslation } from '@/hooks/useTranslation';
 
-const CHECK_INTERVAL_MS = 3000;
-/** Matches no screen: the redirect only closes the bank's page. */
-const RETURN_URL = `${URL_PREFIX}payment-return`;
+const CHECK_INTERVAL_MS = 2000;
 const UNKNOWN_RESULT: PaymentResult = { status: 'failed', reason: 'outcome_unknown' };
+const REFUSAL_CODES = ['conflict', 'card_expired', 'not_found'];
 
 export interface Payment {
-  /** The latest attempt's result, until the sender abandons it. */
+  /** The latest attempt's result, until the sender abandons it or starts another. */
   result: PaymentResult | undefined;
+  /** Why the typed card got no token. No payment was attempted. */
+  tokenFailure: ReturnType<typeof findTokenFailure>;
   isBusy: boolean;
-  payWithCard: (card: CardDetails) => void;
+  payWithNewCard: (card: CardDetails, saveCard: boolean) => void;
+  payWithSavedCard: (savedCardId: string) => void;
   openBankPage: (actionUrl: string) => void;
   abandonAttempt: () => void;
 }
 
-/** Follows a payment from the card's token, through 3-D Secure and timeouts, to its outcome. */
-export function usePayment({ parcel, paymentTokenUrl, isPaymentPending }: Checkout): Payment {
+/** Follows a payment from the card, through 3-D Secure and timeouts, to its outcome. */
+export function usePayment({
+  parcel,
+  quote,
+  paymentTokenUrl,
+  isPaymentPending,
+}: Checkout): Payment {
+  const t = useTranslation();
+  const showToast = useToast();
   const [result, setResult] = useState(isPaymentPending ? UNKNOWN_RESULT : undefined);
+  // Replaced only by an answer, so that a double tap is one attempt.
+  const [clientId, setClientId] = useState(randomUUID);
+  const changes: Change[] = [{ resource: 'parcel', id: parcel.id }, 'card'];
 
-  /** Without `cardToken`, asks for the outcome of the latest attempt. */
-  async function requestResult(cardToken?: string): Promise<PaymentResult> {
-    const { data } = await payForParcel({ path: { parcelId: parcel.id }, body: { cardToken } });
-    setResult(data);
-    return data;
+  const showError = (error: Error): void =>
+    showToast({ tone: 'error', title: describeError(error, t) });
+
+  async function requestResult(body: PaymentForm): Promise<PaymentResult> {
+    return (await payForParcel({ path: { parcelId: parcel.id }, body })).data;
   }
 
-  const bankConfirmationMutation = useApiMutation({
-    changes: [{ resource: 'parcel', id: parcel.id }],
-    mutationFn: async (actionUrl: string) => {
-      // An ephemeral session spares iOS users a prompt about "signing in" to the bank's domain.
-      await openAuthSessionAsync(resolveApiUrl(actionUrl), RETURN_URL, {
-        preferEphemeralSession: true,
-      });
-      return requestResult();
-    },
-  });
+  const bankPageMutation = useApiMutation({ changes: [], mutationFn: openProviderPage });
 
   const payMutation = useApiMutation({
-    changes: [{ resource: 'parcel', id: parcel.id }],
-    mutationFn: async (card: CardDetails) => {
-      const { token } = await createCardToken(paymentTokenUrl, { ...card, returnUrl: RETURN_URL });
-      return requestResult(token);
+    changes,
+    mutationFn: requestResult,
+    onSuccess: (firstResult) => {
+      setResult(firstResult);
+      setClientId(randomUUID());
+      if (firstResult.actionUrl) {
+        bankPageMutation.mutate(firstResult.actionUrl);
+      }
     },
-    onSuccess: ({ actionUrl }) => {
-      if (actionUrl) {
-        bankConfirmationMutation.mutate(actionUrl);
+    onError: (error) => (isOutcomeUnknown(error) ? setResult(UNKNOWN_RESULT) : showError(error)),
+  });
+
+  function startAttempt(card: Pick<PaymentForm, 'cardToken' | 'saveCard' | 'savedCardId'>): void {
+    payMutation.mutate({ ...card, clientId, expectedTotalCents: quote.totalCents });
+  }
+
+  const tokenMutation = useApiMutation({
+    changes: [],
+    retry: false,
+    mutationFn: ({ card }: { card: CardDetails; saveCard: boolean }) =>
+      createCardToken(paymentTokenUrl, { ...card, returnUrl: PROVIDER_RETURN_URL }),
+    onSuccess: ({ token }, { saveCard }) => startAttempt({ cardToken: token, saveCard }),
+    onError: (error) => {
+      if (!findTokenFailure(error)) {
+        showError(error);
       }
     },
   });
 
-  const { mutate: checkOutcome, isPending: isChecking } = useApiMutation({
-    changes: [{ resource: 'parcel', id: parcel.id }],
-    mutationFn: () => requestResult(),
-    // The outcome stays unknown, so the next check follows.
-    onError: () => undefined,
+  const {
+    mutate: checkOutcome,
+    reset: ignoreCheck,
+    isPending: isCheckRunning,
+  } = useApiMutation({
+    changes,
+    retry: false,
+    mutationFn: requestResult,
+    onError: (error) => {
+      // The attempt had never arrived, and is refused now. After any other error, checks go on.
+      if (REFUSAL_CODES.includes(getErrorBody(error)?.code ?? '')) {
+        setResult(undefined);
+        showError(error);
+      }
+    },
   });
-  const isCheckNeeded = result?.reason === 'outcome_unknown' && !isChecking;
+  const isOpen = result?.reason === 'outcome_unknown' || result?.reason === 'action_required';
+  const attempt = payMutation.variables;
   useEffect(() => {
-    if (!isCheckNeeded) {
+    if (!isOpen || isCheckRunning) {
       return;
     }
-    const timer = setInterval(() => checkOutcome(), CHECK_INTERVAL_MS);
+    const timer = setInterval(
+      () => checkOutcome(attempt ?? {}, { onSuccess: (nextResult) => setResult(nextResult) }),
+      CHECK_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
-  }, [isCheckNeeded, checkOutcome]);
+  }, [isOpen, isCheckRunning, checkOutcome, attempt]);
+
+  function abandonAttempt(): void {
+    ignoreCheck();
+    tokenMutation.reset();
+    setResult(undefined);
+  }
 
   return {
-    result,
-    isBusy: payMutation.isPending || bankConfirmationMutation.isPending,
-    payWithCard: payMutation.mutate,
-    openBankPage: bankConfirmationMutation.mutate,
-    abandonAttempt: () => setResult(undefined),
+    result: result ?? (payMutation.isChecking ? UNKNOWN_RESULT : undefined),
+    tokenFailure: findTokenFailure(tokenMutation.error),
+    isBusy: tokenMutation.isPending || payMutation.isPending || bankPageMutation.isPending,
+    payWithNewCard: (card, saveCard) => {
+      abandonAttempt();
+      tokenMutation.mutate({ card, saveCard });
+    },
+    payWithSavedCard: (savedCardId) => {
+      abandonAttempt();
+      startAttempt({ savedCardId });
+    },
+    openBankPage: bankPageMutation.mutate,
+    abandonAttempt,
   };
 }

@@ -36,16 +36,24 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
           <ScreenBody onRefresh={query.refetch}>
             <QuoteCard parcel={parcel} quote={quote} detail={getUserName(driver, t)} />
             <Card>
-              <AppText role="heading" variant="subheading">
-                {t('shipment.receipt.history')}
-              </AppText>
+              <Row wrap justify="space-between">
+                <AppText role="heading" variant="subheading">
+                  {t('shipment.receipt.history')}
+                </AppText>
+                <AppText variant="small" color="muted">
+                  {parcel.reference}
+                </AppText>
+              </Row>
               {entries.map((entry) => (
                 <ReceiptEntryRow key={entry.id} entry={entry} />
               ))}
               <Divider />
               <AmountRow isTotal label={t('shipment.receipt.netPaid')} cents={netPaidCents} />
             </Card>
-            {entries.some(({ kind }) => kind === 'refund') && (
+            {entries.some(({ isVoid }) => isVoid) && (
+              <Notice tone="neutral" icon="info" message={t('shipment.receipt.voidDelay')} />
+            )}
+            {entries.some(({ kind, isVoid }) => kind === 'refund' && !isVoid) && (
               <Notice tone="neutral" icon="info" message={t('shipment.receipt.refundDelay')} />
             )}
 
@@ -66,11 +74,12 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
 function ReceiptEntryRow({ entry }: { entry: ReceiptEntry }): ReactNode {
   const t = useTranslation();
   const { formatDateTime, formatExactEuros } = useFormatters();
-  const isRefund = entry.kind === 'refund';
+  const isRefund = entry.kind !== 'charge';
+  const voidLabel = isRefund ? 'released' : 'reserved';
   return (
     <Row gap="md" align="flex-start">
       <Column grow gap="xs" align="flex-start">
-        <AppText>{t(`shipment.receipt.${entry.kind}`)}</AppText>
+        <AppText>{t(`shipment.receipt.${entry.isVoid ? voidLabel : entry.kind}`)}</AppText>
         <AppText variant="small" color="muted">
           {formatDateTime(entry.createdAt)}
         </AppText>

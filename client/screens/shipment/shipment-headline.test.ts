@@ -20,6 +20,7 @@ function getHeadline(
       status: eventStatus,
       actorRole,
       reason: null,
+      reasonCode: null,
       photoId: null,
       createdAt: '2027-03-12T16:20:00',
       occurredAt: '2027-03-12T16:20:00',

@@ -12,6 +12,8 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getBalanceCaption } from './balance-caption';
+import { randomUUID } from 'expo-crypto';
+import { VerifyButton } from './VerifyButton';
 
 export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
   const t = useTranslation();
@@ -22,7 +24,7 @@ export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
 
   const transferMutation = useApiMutation({
     changes: ['wallet'],
-    mutationFn: () => createPayout(),
+    mutationFn: (clientId: string) => createPayout({ body: { clientId } }),
     onSuccess: ({ data }) =>
       showToast({
         tone: 'success',
@@ -60,12 +62,13 @@ export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
           onPress={() => navigation.navigate('PayoutAccount')}
         />
       )}
+      {wallet.withholdingReason === 'verification_required' && <VerifyButton />}
       {wallet.transferableCents > 0 && (
         <Button
           variant="surface"
           label={t('wallet.transferNow')}
           isBusy={transferMutation.isPending}
-          onPress={transferMutation.mutate}
+          onPress={() => transferMutation.mutate(randomUUID())}
         />
       )}
     </GradientCard>

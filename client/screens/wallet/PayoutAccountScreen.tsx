@@ -1,6 +1,6 @@
 import { getWalletOptions } from '@api/@tanstack/react-query.gen';
 import { setPayoutAccount } from '@api/sdk.gen';
-import type { Wallet } from '@api/types.gen';
+import type { PayoutAccountForm as AccountBody, Wallet } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
-import { createBankAccountToken } from '@/api/payment-tokens';
+import { createBankAccountToken, findTokenFailure } from '@/api/payment-tokens';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FreshCodePrompt } from '@/components/email-code/FreshCodePrompt';
@@ -26,8 +26,9 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-
-import { findIbanError, formatIban, normalizeIban } from './iban';
+import { formatIban, normalizeIban } from './iban';
+import { isValidIBAN } from 'ibantools';
+import { getErrorBody } from '@/api/errors';
 
 /** A SEPA transfer carries at most 70 characters of the beneficiary's name. */
 const HOLDER_NAME_LIMITS = { minLength: 2, maxLength: 70 };
@@ -51,14 +52,8 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
   const ibanField = z
     .string()
     .overwrite(normalizeIban)
-    .superRefine((iban, context) => {
-      const error = findIbanError(iban);
-      if (error) {
-        context.addIssue(
-          t(iban === '' ? 'fieldErrors.required' : `wallet.account.ibanErrors.${error}`),
-        );
-      }
-    });
+    .min(1, t('fieldErrors.required'))
+    .refine((iban) => isValidIBAN(iban), t('wallet.account.ibanErrors.invalid'));
   const form = useForm({
     resolver: zodResolver(
       z.object({ holderName: createTextField(HOLDER_NAME_LIMITS), iban: ibanField }),
@@ -67,23 +62,44 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
   });
   const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
 
+  const handleError = useFormErrorHandler(form);
+  function showRefusal(): void {
+    form.setError('iban', { message: t('errors.payout_account_refused') }, { shouldFocus: true });
+  }
+
   const updateAccountMutation = useApiMutation({
-    changes: ['wallet'],
-    mutationFn: async (bankAccount: { iban: string; holderName: string }) => {
-      const { token, last4 } = await createBankAccountToken(wallet.paymentTokenUrl, bankAccount);
-      await setPayoutAccount({ body: { accountToken: token, last4 } });
-    },
+    changes: ['wallet', 'account'],
+    mutationFn: (body: AccountBody) => setPayoutAccount({ body }),
     onSuccess: () => {
       markSaved();
       showToast({ tone: 'success', title: t('wallet.account.saved') });
       navigation.goBack();
     },
-    onError: useFormErrorHandler(form),
+    onError: (error) =>
+      getErrorBody(error)?.code === 'payout_account_refused'
+        ? showRefusal()
+        : handleError(error),
   });
+  const tokenMutation = useApiMutation({
+    changes: [],
+    retry: false,
+    mutationFn: (bankAccount: { iban: string; holderName: string }) =>
+      createBankAccountToken(wallet.paymentTokenUrl, bankAccount),
+    onSuccess: ({ token, last4 }) => updateAccountMutation.mutate({ accountToken: token, last4 }),
+    onError: (error) => {
+      const failure = findTokenFailure(error);
+      if (failure === 'rejected') {
+        showRefusal();
+      } else if (failure === 'unavailable') {
+ showToast({ tone: 'error', title: t('errors.gateway_unavailable') });
+ } else { handleError(error); }
+    },
+  });
+  const isSaving = tokenMutation.isPending || updateAccountMutation.isPending;
   const submitForm = form.handleSubmit((bankAccount) => {
-    // The return key stays active while saving, and a second token would count as a replacement.
-    if (!updateAccountMutation.isPending) {
-      updateAccountMutation.mutate(bankAccount);
+    // The return key stays active while saving.
+    if (!isSaving) {
+      tokenMutation.mutate(bankAccount);
     }
   });
 
@@ -94,7 +110,7 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
         <Button
           icon="lock"
           label={t('wallet.account.save')}
-          isBusy={updateAccountMutation.isPending}
+          isBusy={isSaving}
           onPress={submitForm}
         />
       }

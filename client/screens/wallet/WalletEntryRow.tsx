@@ -23,6 +23,7 @@ const APPEARANCES: Record<WalletEntryKind | PayoutStatus, { icon: IconName; tone
   cancellation_share: { icon: 'calendar', tone: 'success' },
   cover_claim: { icon: 'shield', tone: 'success' },
   payout_requested: { icon: 'clock', tone: 'warning' },
+  credit_reversed: { icon: 'rotate-ccw', tone: 'error' },
   pending: { icon: 'clock', tone: 'warning' },
   paid: { icon: 'arrow-up-right', tone: 'driver' },
   failed: { icon: 'corner-down-left', tone: 'error' },
@@ -35,6 +36,7 @@ export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
   const openParcel = useOpenParcel();
   const { width, fontScale } = useWindowDimensions();
   const { kind, parcel, payoutStatus } = entry;
+  const isCredit = parcel !== null && kind !== 'credit_reversed';
   const isFailed = payoutStatus === 'failed';
 
   const content = (
@@ -49,11 +51,11 @@ export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
           </AppText>
           <AppText
             variant="subheading"
-            color={parcel ? 'success' : 'text'}
+            color={isCredit ? 'success' : 'text'}
             isTabular
             style={isFailed && styles.returnedAmount}
           >
-            {`${parcel ? '+' : '−'}${formatExactEuros(entry.amountCents)}`}
+            {`${isCredit ? '+' : '−'}${formatExactEuros(entry.amountCents)}`}
           </AppText>
         </Row>
         <AppText variant="small" color={isFailed ? 'error' : 'muted'}>
@@ -70,9 +72,12 @@ export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
   return <Touchable onPress={() => openParcel(parcel.id, role)}>{content}</Touchable>;
 }
 
-function describeEntry({ kind, parcel, payoutStatus }: WalletEntry, t: Translate): string {
+function describeEntry(
+  { kind, parcel, payoutStatus, isReturned }: WalletEntry,
+  t: Translate,
+): string {
   if (payoutStatus) {
-    return t(`wallet.history.payoutStatuses.${payoutStatus}`);
+    return t(`wallet.history.payoutStatuses.${isReturned ? 'returned' : payoutStatus}`);
   }
   return kind === 'earning' && parcel
     ? formatRoute(parcel.pickupTown, parcel.dropTown)

@@ -9,6 +9,9 @@ import { StatRow } from '@/components/StatRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { BalanceCard } from './BalanceCard';
+import { PayoutNotice } from './PayoutNotice';
+import { Badge } from '@/components/Badge';
+import { Row } from '@/components/Stack';
 
 export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
   const t = useTranslation();
@@ -19,15 +22,7 @@ export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
   return (
     <>
       <BalanceCard wallet={wallet} />
-      {wallet.withholdingReason === 'payout_refused' && (
-        <Notice
-          tone="error"
-          icon="alert-circle"
-          title={t('wallet.refusal.title')}
-          message={t('wallet.refusal.message')}
-          action={{ label: t('wallet.refusal.changeAccount'), onPress: openPayoutAccount }}
-        />
-      )}
+      <PayoutNotice wallet={wallet} />
       <Card>
         <StatRow
           stats={[
@@ -66,6 +61,11 @@ export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
           />
         )}
       </ListCard>
+      {wallet.verificationStatus === 'verified' && (
+        <Row justify="center">
+          <Badge tone="success" icon="check-circle" label={t('wallet.verification.badge')} />
+        </Row>
+      )}
     </>
   );
 }

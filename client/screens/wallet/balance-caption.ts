@@ -25,6 +25,16 @@ export function getBalanceCaption(
       return t('wallet.captions.accountChanged', { date: formatDateTime(usableFrom) });
     case 'payout_refused':
       return t('wallet.captions.paused');
+    case 'account_suspended':
+    case 'verification_refused':
+      return t('wallet.captions.onHold');
+    case 'verification_required':
+    case 'verification_pending':
+      return t('wallet.captions.unverified');
+    case 'chargeback_open':
+      return t('wallet.captions.chargeback', {
+        amount: formatExactEuros(balanceCents - transferableCents),
+      });
     case 'payment_not_captured':
       return t('wallet.captions.notCaptured', {
         amount: formatExactEuros(balanceCents - transferableCents),

@@ -150,7 +150,9 @@ export class Seeder {
         await app
           .get(OffersService)
           .acceptOffer(senderId, (await this.sendOffer(driver, parcel)).id);
-        await app.get(CheckoutService).payForParcel(senderId, id, createGatewayToken());
+        await app
+          .get(CheckoutService)
+          .payForParcel(senderId, id, { cardToken: createGatewayToken(), saveCard: true });
       },
       picked_up: (): Promise<void> => this.submitHandover(driver, parcel, 'pickup'),
       delivered: (): Promise<void> => this.submitHandover(driver, parcel, 'delivery'),

@@ -137,6 +137,9 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   getWallet: ['completed', 401, 200, 200, 200, 200],
   listWalletEntries: ['completed', 401, 200, 200, 200, 200],
   setPayoutAccount: ['accounts', 401, 204, 204, 204, 204],
+  checkVerification: ['completed', 401, 409, 409, 200, 409],
+  listSavedCards: ['savedCard', 401, 200, 200, 200, 200],
+  removeSavedCard: ['savedCard', 401, 204, 204, 204, 204],
   createPayout: ['completed', 401, 409, 409, 200, 409],
 
   // Documents
@@ -193,6 +196,12 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   suspendUser: ['accounts', 401, 403, 403, 403, 204],
   reinstateUser: ['suspended', 401, 403, 403, 403, 204],
   listRefusedOperations: ['cancelled', 401, 403, 403, 403, 200],
+  writeOffPayout: ['unpayableDriver', 401, 403, 403, 401, 204],
+  getAgentWallet: ['accounts', 401, 403, 403, 403, 200],
+  releasePayouts: ['suspended', 401, 403, 403, 403, 204],
+  removePayoutAccount: ['chargedBack', 401, 403, 403, 403, 204],
+  listChargebacks: ['chargedBack', 401, 403, 403, 403, 200],
+  resolveChargeback: ['chargedBack', 401, 403, 403, 403, 204],
   retryOperation: ['cancelled', 401, 403, 403, 403, 204],
 };
 

@@ -14,13 +14,14 @@ import {
   PLACE_IDS,
   submitHandover,
 } from '../support/parcels.js';
-import { cancelParcel, getLatestOperation } from '../support/payments.js';
+import { cancelParcel, chargeBack, getLatestOperation, processGatewayEvents } from '../support/payments.js';
 import { createPriceProposal, createScheduleProposal } from '../support/proposals.js';
 import { createAlert } from '../support/routes.js';
 import { runJobs, server } from '../support/test-server.js';
 import { createTicket } from '../support/tickets.js';
 import { createClient, createUser, uploadPhoto } from '../support/users.js';
 import { setPayoutAccount } from '../support/wallets.js';
+import { createGatewayToken } from '../support/fake-payment-gateway.js';
 
 export const VEHICLE = {
   type: 'large_van',
@@ -116,6 +117,13 @@ async function createDelivered() {
   return scenario;
 }
 
+async function createCompleted() {
+  const scenario = await createDelivered();
+  await scenario.sender.post(`/parcels/${scenario.parcelId}/confirm`).expect(204);
+  await setPayoutAccount(scenario.driver);
+  return scenario;
+}
+
 /** A scenario has a client for each role and the path parameters. The sender owns each resource. */
 export const SCENARIO_FACTORIES = {
   accounts: createAccounts,
@@ -143,11 +151,31 @@ export const SCENARIO_FACTORIES = {
     }
     return scenario;
   },
-  completed: async () => {
-    const scenario = await createDelivered();
-    await scenario.sender.post(`/parcels/${scenario.parcelId}/confirm`).expect(204);
-    await setPayoutAccount(scenario.driver);
-    return scenario;
+  completed: createCompleted,
+  savedCard: async () => {
+    const { sender, ...scenario } = await createReserved();
+    const form = { cardToken: createGatewayToken(), saveCard: true };
+    await sender.post(`/parcels/${scenario.parcelId}/checkout`, form).expect(200);
+    return { ...scenario, sender, cardId: (await sender.get('/me/cards')).body.items[0].id };
+  },
+  /** `userId` is the driver, whose earning is held. */
+  chargedBack: async () => {
+    const scenario = await createCompleted();
+    await chargeBack(scenario.parcelId);
+    await processGatewayEvents();
+    const { body } = await scenario.agent.get('/agent/chargebacks');
+    return { ...scenario, userId: scenario.driver.id, chargebackId: body.items[0].id };
+  },
+  /** The driver has deleted their account, and the gateway has refused their payout. */
+  unpayableDriver: async () => {
+    const scenario = await createCompleted();
+    await runJobs();
+    await scenario.driver.post('/wallet/payouts').expect(200);
+    await scenario.driver.delete('/me').expect(204);
+    server.paymentGateway.injectFault('payout', 'refuse');
+    await runJobs();
+    const { body } = await scenario.agent.get('/agent/refused-operations');
+    return { ...scenario, operationId: body.items[0].id };
   },
   disputed: async () => {
     const scenario = await createDelivered();

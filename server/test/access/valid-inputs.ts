@@ -163,6 +163,10 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   unlockCode: buildPickupInput,
   suspendUser: buildReasonInput,
   reinstateUser: buildReasonInput,
+  writeOffPayout: buildReasonInput,
+  releasePayouts: buildReasonInput,
+  removePayoutAccount: buildReasonInput,
+  resolveChargeback: () => ({ body: { decision: 'reverse_earning', reason: SPECIAL_TEXT } }),
   retryOperation: buildReasonInput,
 };
 

@@ -65,7 +65,7 @@ describe.each(ROLES)('the %s', (role) => {
     const { deletion } = await server.database.runInTransaction(async () => {
       await server.app
         .get(CheckoutService)
-        .payForParcel(parcel.sender.id, parcel.parcelId, createGatewayToken());
+        .payForParcel(parcel.sender.id, parcel.parcelId, { cardToken: createGatewayToken() });
       const deletion = Promise.resolve(parcel[role].delete('/me'));
       await waitForBlockedQuery();
       return { deletion };

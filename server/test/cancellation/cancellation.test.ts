@@ -7,6 +7,8 @@ import {
   createPickedUpParcel,
   createPublishedParcel,
   getShipment,
+  payForParcel,
+  sendOffer,
 } from '../support/parcels.js';
 import { cancelParcel, getWalletBalance, listGatewayAuthorizations } from '../support/payments.js';
 import {
@@ -16,7 +18,7 @@ import {
   server,
   useTestServer,
 } from '../support/test-server.js';
-import type { TestUser } from '../support/users.js';
+import { createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
 
@@ -138,18 +140,44 @@ describe('a booked parcel', () => {
     expect(sendSpy.mock.calls.map(([userId]) => userId)).toEqual([sender.id]);
   });
 
-  it('refuses a second cancellation', async () => {
+  it('answers a repeated cancellation with success', async () => {
+    const { sender, parcelId } = await createBookedParcel();
+    await cancelParcel(sender, parcelId);
+    const { status } = await sender.post(`/parcels/${parcelId}/cancel`, FULL_REFUND_FORM);
+    expect(status).toBe(204);
+  });
+
+  it('stores a preset reason as its code', async () => {
+    const parcel = await createBookedParcel();
+    const form = { expectedRefundCents: 8600, reasonCode: 'trip_cancelled' };
+    await parcel.driver.post(`/parcels/${parcel.parcelId}/cancel`, form).expect(204);
+    expect((await getShipment(parcel)).events.at(-1).reasonCode).toBe('trip_cancelled');
+  });
+
+  it('is free to cancel 9 days before its pickup, though its window has started', async () => {
+    const parcel = await createPublishedParcel({
+      form: { windowStart: '2027-03-08', windowEnd: '2027-03-20' },
+    });
+    const { body: offer } = await sendOffer(await createUser(), parcel, {
+      pickupDate: '2027-03-17',
+    });
+    await parcel.sender.post(`/offers/${offer.id}/accept`).expect(200);
+    await payForParcel(parcel).expect(200);
+    expect((await getPreview(parcel.sender, parcel.parcelId)).refundCents).toBe(8600);
+  });
+
+  it("refuses the other party's second cancellation", async () => {
     const { sender, driver, parcelId } = await createBookedParcel();
     await cancelParcel(sender, parcelId);
     const { body } = await driver.post(`/parcels/${parcelId}/cancel`, FULL_REFUND_FORM);
     expect(body.code).toBe('action_not_allowed');
   });
 
-  it('needs a reason', async () => {
+  it.each([' ', undefined])('refuses the reason %j', async (reason) => {
     const { sender, parcelId } = await createBookedParcel();
     const { body } = await sender.post(`/parcels/${parcelId}/cancel`, {
       ...FULL_REFUND_FORM,
-      reason: ' ',
+      reason,
     });
     expect(body.fieldErrors).toMatchObject([{ field: 'reason' }]);
   });

@@ -14,7 +14,6 @@ import {
   IN_PROGRESS_STATUSES,
 } from '../../src/modules/parcels/rules/transitions.js';
 import { server } from '../support/test-server.js';
-import { listGatewayPayouts } from '../support/wallets.js';
 import type { Simulation } from './simulation.js';
 
 type Snapshot = Awaited<ReturnType<typeof takeSnapshot>>;
@@ -41,7 +40,9 @@ export async function takeSnapshot(simulation: Simulation) {
     users: await Promise.all(
       simulation.users.map(async (user) => ({
         ...(await user.getRow()),
-        gatewayPayoutCents: sumCents(user.accountTokens.flatMap(listGatewayPayouts)),
+        wallet: await user.getWallet(),
+        gatewayPayoutCents: sumKeptPayouts(user.id),
+        gatewayVerification: server.paymentGateway.beneficiaries.verifications.get(user.id) ?? null,
         refusalKinds: (await user.listRefusals()).map(({ kind }) => kind),
       })),
     ),
@@ -53,6 +54,8 @@ export function assertInvariants(snapshot: Snapshot) {
   assertBookingsMatchAgreements(snapshot);
   assertCardsMatchGateway(snapshot);
   assertPayoutsMatchGateway(snapshot);
+  assertVerificationsMatchGateway(snapshot);
+  assertWalletsMatchLedger(snapshot);
   assertPaymentsAreDivided(snapshot);
   assertWalletsAreNeverNegative(snapshot);
   assertEscrowMatchesStatus(snapshot);
@@ -70,7 +73,7 @@ export function assertNothingIsOwed({ entries, users, authorizations }: Snapshot
   const collectedCents = sumCents(
     [...authorizations.values()]
       .filter(({ status }) => status === 'captured')
-      .map(({ amountCents, refundedCents }) => amountCents - refundedCents),
+      .map((record) => record.amountCents - record.refundedCents - record.chargedBackCents),
   );
   const paidOutCents = sumCents(users.map((user) => user.gatewayPayoutCents));
   expect(computeBalance(entries, 'platform'), 'final balance of platform').toBe(
@@ -87,12 +90,14 @@ function assertCardsMatchGateway({ entries, payments, authorizations }: Snapshot
         providerRef,
         chargedCents: sumEntries(paymentEntries, 'payment'),
         returnedCents: sumEntries(paymentEntries, 'refund_paid'),
+        chargedBackCents: sumEntries(paymentEntries, 'chargeback'),
       };
     });
   const gatewayRecords = [...authorizations].map(([providerRef, record]) => ({
     providerRef,
     chargedCents: record.amountCents,
     returnedCents: record.status === 'voided' ? record.amountCents : record.refundedCents,
+    chargedBackCents: record.chargedBackCents,
   }));
   expect(new Set(ledgerRecords), 'charges and refunds').toEqual(new Set(gatewayRecords));
 }
@@ -100,7 +105,7 @@ function assertCardsMatchGateway({ entries, payments, authorizations }: Snapshot
 function assertPayoutsMatchGateway(snapshot: Snapshot) {
   for (const { id, gatewayPayoutCents } of snapshot.users) {
     const userEntries = snapshot.entries.filter(({ userId }) => userId === id);
-    expect(sumEntries(userEntries, 'payout_paid'), 'payouts').toBe(gatewayPayoutCents);
+    expect(computeBalance(userEntries, 'bank'), 'payouts').toBe(gatewayPayoutCents);
   }
   for (const { id } of snapshot.parcels.filter(({ status }) => status === 'paid_out')) {
     const authorization = snapshot.authorizations.get(getPayment(snapshot, id).providerRef!);
@@ -108,7 +113,19 @@ function assertPayoutsMatchGateway(snapshot: Snapshot) {
   }
 }
 
-/** The fees are the quoted ones: the ledger's own are a remainder, which always adds up. */
+function assertVerificationsMatchGateway({ users }: Snapshot) {
+  for (const { verification, gatewayVerification } of users.filter((user) => !user.deletedAt)) {
+    expect(verification, 'verification').toEqual(gatewayVerification);
+  }
+}
+
+function assertWalletsMatchLedger({ entries, users }: Snapshot) {
+  for (const { id, wallet } of users) {
+    const userEntries = entries.filter(({ userId }) => userId === id);
+    expect(wallet.balanceCents, 'shown balance').toBe(computeBalance(userEntries, 'wallet'));
+  }
+}
+
 function assertPaymentsAreDivided(snapshot: Snapshot) {
   const finishedParcels = snapshot.parcels.filter(
     ({ status, driverId }) => driverId !== null && FINISHED_STATUSES.includes(status),
@@ -159,6 +176,14 @@ function assertCo2MatchesDeliveries({ parcels, users }: Snapshot) {
   for (const { co2SavedKg } of users) {
     expect(co2SavedKg, 'co2SavedKg').toBe(25 * completedCount);
   }
+}
+
+function sumKeptPayouts(userId: string) {
+  return sumCents(
+    server.paymentGateway.payouts
+      .filter(({ beneficiaryRef, isReturned }) => beneficiaryRef === userId && !isReturned)
+      .map(({ amountCents }) => amountCents),
+  );
 }
 
 function getPayment({ payments }: Snapshot, parcelId: string) {

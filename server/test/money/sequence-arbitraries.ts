@@ -5,6 +5,7 @@ import {
   MAX_PRICE_CENTS,
   MIN_PRICE_CENTS,
 } from '../../src/modules/parcels/rules/pricing.js';
+import { VERIFICATION_STATUSES } from '../../src/integrations/payment/payment-gateway.js';
 
 const PARCEL_COUNT = 2;
 
@@ -79,6 +80,24 @@ const command = fc.oneof(
   defineCommand('setPayoutAccount', 5, { parcelIndex, role }),
   defineCommand('transferBalance', 10, { parcelIndex, role }),
   defineCommand('deleteAccount', 1, { parcelIndex, role }),
+  defineCommand('payWithSavedCard', 4, { parcelIndex }),
+  defineCommand('chargeBack', 4, {
+    parcelIndex,
+    maxCents: fc.constantFrom(Infinity, Infinity, 300),
+  }),
+  defineCommand('returnPayout', 6, {
+    parcelIndex,
+    role: fc.constantFrom('driver', 'driver', 'sender'),
+  }),
+  defineCommand('setVerification', 2, {
+    parcelIndex,
+    role,
+    status: fc.constantFrom('verified', ...VERIFICATION_STATUSES),
+  }),
+  defineCommand('processEvents', 8, { isRepeated: fc.boolean(), isReversed: fc.boolean() }),
+  defineCommand('resolveChargebacks', 3, {
+    decision: fc.constantFrom('pay_driver', 'reverse_earning'),
+  }),
   defineCommand('retryRefusals', 2, {}),
   defineCommand('injectFaults', 12, {
     method: fc.constantFrom('authorize', 'capture', 'refund', 'payout'),

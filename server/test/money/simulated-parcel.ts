@@ -22,6 +22,7 @@ import { server } from '../support/test-server.js';
 import type { ParcelPlan } from './sequence-arbitraries.js';
 import { SimulatedNegotiation } from './simulated-negotiation.js';
 import type { SimulatedUser } from './simulated-user.js';
+import { CardsService } from '../../src/modules/cards/cards.service.js';
 
 const REASON = 'Part of a generated sequence.';
 
@@ -102,7 +103,25 @@ export class SimulatedParcel {
   async payForParcel(card: TokenBehavior) {
     await server.app
       .get(CheckoutService)
-      .payForParcel(this.getCallerId('sender'), this.id, createGatewayToken(card));
+      .payForParcel(this.getCallerId('sender'), this.id, {
+        cardToken: createGatewayToken(card),
+        saveCard: true,
+      });
+  }
+
+  async payWithSavedCard() {
+    const senderId = this.getCallerId('sender');
+    const { items: cards } = await server.app.get(CardsService).listCards(senderId, { limit: 1 });
+    const form = { savedCardId: cards[0]?.id, clientId: randomUUID() };
+    await server.app.get(CheckoutService).payForParcel(senderId, this.id, form);
+  }
+
+  /** Acts at the gateway, whether or not the server knows of the capture. */
+  async chargeBack(maxCents: number) {
+    const [latest] = await server.app.get(PaymentsService).listAttempts(this.id);
+    if (latest?.payment.providerRef) {
+      server.paymentGateway.chargeBack(latest.payment.providerRef, maxCents);
+    }
   }
 
   /** Includes the 3-D Secure pages of abandoned attempts. */

@@ -8,6 +8,8 @@ import { PayoutAccountsService } from '../../src/modules/wallet/payout-accounts.
 import { PayoutsService } from '../../src/modules/wallet/payouts.service.js';
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import { server } from '../support/test-server.js';
+import type { Verification } from '../../src/integrations/payment/payment-gateway.js';
+import { WalletService } from '../../src/modules/wallet/wallet.service.js';
 
 /** Acts on one user's wallet and account through the services. */
 export class SimulatedUser {
@@ -42,6 +44,14 @@ export class SimulatedUser {
     const form = { accountToken: createGatewayToken(), last4: '0189' };
     await server.app.get(PayoutAccountsService).setAccount(this.getCallerId(), form);
     this.accountTokens.push(form.accountToken);
+  }
+
+  setVerification(status: Verification['status']) {
+    server.paymentGateway.beneficiaries.setStatus(this.id, status);
+  }
+
+  async getWallet() {
+    return server.app.get(WalletService).getWallet(await this.getRow());
   }
 
   async transferBalance() {

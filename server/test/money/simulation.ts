@@ -7,6 +7,9 @@ import { runJobs, server } from '../support/test-server.js';
 import type { Command, ParcelPlan } from './sequence-arbitraries.js';
 import { SimulatedParcel } from './simulated-parcel.js';
 import { SimulatedUser } from './simulated-user.js';
+import type { ChargebackDecision } from '../../src/database/schema/chargebacks.js';
+import { AgentChargebacksService } from '../../src/modules/agent-payments/agent-chargebacks.service.js';
+import { processGatewayEvents } from '../support/payments.js';
 
 /** Longer than a 3-D Secure challenge, and than any delay between two calls to the gateway. */
 const OPERATION_TIMEOUT_MINUTES = 31;
@@ -46,6 +49,7 @@ export class Simulation {
   async finishJobs() {
     server.paymentGateway.clearFaults();
     await advanceMinutes(OPERATION_TIMEOUT_MINUTES);
+    await processGatewayEvents();
   }
 
   /** Ends each parcel and pays out each wallet, which also leaves no work for later sequences. */
@@ -57,7 +61,10 @@ export class Simulation {
       if (!user.isDeleted && user.accountTokens.length === 0) {
         await user.setPayoutAccount();
       }
+      server.paymentGateway.beneficiaries.setStatus(user.id, 'verified');
     }
+    await processGatewayEvents();
+    await this.resolveChargebacks('pay_driver');
     await advanceMinutes(LONGEST_DEADLINE_MINUTES);
     await this.retryRefusals();
     await runJobs();
@@ -73,6 +80,10 @@ export class Simulation {
         return;
       case 'retryRefusals':
         return this.retryRefusals();
+      case 'resolveChargebacks':
+        return this.resolveChargebacks(command.decision);
+      case 'processEvents':
+        return processEvents(command);
       case 'runJobs':
         return runJobs();
       case 'advanceClock':
@@ -85,9 +96,22 @@ export class Simulation {
   private async retryRefusals() {
     const refusedOperations = server.app.get(RefusedOperationsService);
     for (const user of this.users) {
-      for (const { id } of await user.listRefusals()) {
-        await ignoreApiError(refusedOperations.retryOperation(this.agent.id, id, 'Outage over.'));
+      for (const { id, kind, account } of await user.listRefusals()) {
+        await ignoreApiError(
+          kind === 'payout' && !account
+            ? refusedOperations.writeOffPayout(this.agent.id, id, 'No account left.')
+            : refusedOperations.retryOperation(this.agent.id, id, 'Outage over.'),
+        );
       }
+    }
+  }
+
+  private async resolveChargebacks(decision: ChargebackDecision) {
+    const chargebacks = server.app.get(AgentChargebacksService);
+    const form = { decision, reason: 'Checked with the provider.' };
+    for (const { id } of (await chargebacks.listChargebacks({ status: 'open', limit: 100 }))
+      .items) {
+      await ignoreApiError(chargebacks.resolveChargeback(this.agent.id, id, form));
     }
   }
 }
@@ -117,6 +141,14 @@ function dispatchParcelCommand(
       return parcel.endOffer(command.role);
     case 'payForParcel':
       return parcel.payForParcel(command.card);
+    case 'payWithSavedCard':
+      return parcel.payWithSavedCard();
+    case 'chargeBack':
+      return parcel.chargeBack(command.maxCents);
+    case 'returnPayout':
+      return server.paymentGateway.returnPayout(parcel.actors[command.role].id);
+    case 'setVerification':
+      return parcel.actors[command.role].setVerification(command.status);
     case 'answerChallenges':
       return parcel.answerChallenges(command.isApproved);
     case 'cancelParcel':
@@ -132,6 +164,23 @@ function dispatchParcelCommand(
     case 'deleteAccount':
       return parcel.actors[command.role].deleteAccount();
   }
+}
+
+async function processEvents({
+  isRepeated,
+  isReversed,
+}: {
+  isRepeated: boolean;
+  isReversed: boolean;
+}) {
+  const { feed } = server.paymentGateway;
+  if (isRepeated) {
+    feed.repeatLatestEvents();
+  }
+  if (isReversed) {
+    feed.reverseUnreadEvents();
+  }
+  await processGatewayEvents();
 }
 
 /** Deadlines go before queued jobs here; a `runJobs` command just before gives the other order. */

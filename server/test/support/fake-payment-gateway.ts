@@ -1,43 +1,60 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMinutes } from 'date-fns';
-
 import type { Clock } from '../../src/common/clock.js';
 import type {
-  AuthorizationChangeRequest,
+  AccountOutcome,
+  AccountRequest,
   AuthorizeOutcome,
   AuthorizeRequest,
+  CaptureRequest,
+  CardRemovalRequest,
+  EventPage,
   GatewayOutcome,
   PaymentGateway,
   PayoutRequest,
+  RefundRequest,
+  VerificationCheck,
+  VerificationRequest,
 } from '../../src/integrations/payment/payment-gateway.js';
+import { FakeBeneficiaries } from './fake-beneficiaries.js';
+import { FakeCards } from './fake-cards.js';
+import { FakeEventFeed } from './fake-event-feed.js';
+import { createSavedCard, parseGatewayToken } from './fake-tokens.js';
 
-const CHALLENGE_MINUTES = 30;
-
-export type TokenBehavior = 'approve' | 'decline' | 'refuse' | 'challenge' | 'timeout';
-export type GatewayMethod = keyof PaymentGateway;
+type CardBehavior = 'decline' | 'challenge' | 'chargeback';
+type AccountBehavior = 'verify' | 'review' | 'reject' | 'return' | 'unsupported';
+export type TokenBehavior = 'approve' | 'refuse' | 'timeout' | CardBehavior | AccountBehavior;
+export type GatewayMethod = 'authorize' | 'capture' | 'refund' | 'payout';
 export type GatewayFault = 'refuse' | 'timeout_before_effect' | 'timeout_after_effect';
 
 interface AuthorizationRecord {
   amountCents: number;
   status: 'authorized' | 'captured' | 'voided';
   refundedCents: number;
+  chargedBackCents: number;
 }
 
+const NOTHING_RETURNED = { refundedCents: 0, chargedBackCents: 0 };
+
 /** Tokens and references describe themselves, so they stay valid when the dev server restarts. */
-export function createGatewayToken(behavior: TokenBehavior = 'approve'): string {
-  return `${behavior}_${randomUUID()}`;
+export function createGatewayToken(behavior: TokenBehavior = 'approve', details?: string): string {
+  return [behavior, randomUUID(), details].filter(Boolean).join('_');
 }
 
 /** A gateway that keeps its own records, for comparison with the ledger. */
 export class FakePaymentGateway implements PaymentGateway {
   readonly authorizations = new Map<string, AuthorizationRecord>();
-  readonly payouts: PayoutRequest[] = [];
+  readonly payouts: (PayoutRequest & { providerRef: string; isReturned: boolean })[] = [];
+  readonly feed = new FakeEventFeed();
+  readonly beneficiaries = new FakeBeneficiaries(this.feed);
+  readonly cards: FakeCards;
+  private readonly refsToChargeBack = new Set<string>();
   private readonly outcomesByKey = new Map<string, AuthorizeOutcome>();
-  private readonly challenges = new Map<string, { expiresAt: Date; isApproved?: boolean }>();
   private faults: { method: GatewayMethod; fault: GatewayFault }[] = [];
 
-  constructor(private readonly clock: Clock) {}
+  constructor(clock: Clock) {
+    this.cards = new FakeCards(clock);
+  }
 
   /** Makes the next call to `method` fail. Several faults apply to successive calls. */
   injectFault(method: GatewayMethod, fault: GatewayFault): void {
@@ -58,26 +75,62 @@ export class FakePaymentGateway implements PaymentGateway {
 
   /** Records the cardholder's answer on the 3-D Secure page. */
   answerChallenge(challengeId: string, isApproved: boolean): void {
-    const challenge = this.challenges.get(challengeId);
-    if (challenge && challenge.expiresAt > this.clock.now()) {
-      challenge.isApproved ??= isApproved;
+    this.cards.answerChallenge(challengeId, isApproved);
+  }
+
+  /** Has the cardholder's bank take back what is left of a capture, up to `maxCents`. */
+  chargeBack(authorizationRef: string, maxCents = Infinity): void {
+    const authorization = this.getAuthorization(authorizationRef, 'captured');
+    const amountCents = Math.min(maxCents, getRemainingCents(authorization));
+    if (authorization.status === 'captured' && amountCents > 0) {
+      authorization.chargedBackCents += amountCents;
+      const reason = 'unrecognized_payment';
+      this.feed.addEvent({
+        id: randomUUID(),
+        type: 'chargeback',
+        authorizationRef,
+        amountCents,
+        reason,
+      });
     }
   }
 
-  authorize({
-    idempotencyKey,
-    cardToken,
-    amountCents,
-  }: AuthorizeRequest): Promise<AuthorizeOutcome> {
+  /** Has the bank send back the latest payout that it has kept for `beneficiaryRef`. */
+  returnPayout(beneficiaryRef: string): void {
+    const payout = this.payouts.findLast(
+      (candidate) => candidate.beneficiaryRef === beneficiaryRef && !candidate.isReturned,
+    );
+    if (payout) {
+      payout.isReturned = true;
+      const payoutRef = payout.providerRef;
+      this.feed.addEvent({
+        id: randomUUID(),
+        type: 'payout_returned',
+        payoutRef,
+        reason: 'account_closed',
+      });
+    }
+  }
+
+  authorize(request: AuthorizeRequest): Promise<AuthorizeOutcome> {
+    const { idempotencyKey, cardToken, amountCents, payerRef, saveCard } = request;
     this.injectTokenTimeout('authorize', cardToken, idempotencyKey);
     return this.applyOnce<AuthorizeOutcome>('authorize', idempotencyKey, () => {
-      const unapprovedOutcome = this.checkCard(cardToken, idempotencyKey);
+      const unapprovedOutcome = this.cards.checkCard(request);
       if (unapprovedOutcome) {
         return unapprovedOutcome;
       }
       const providerRef = `${amountCents}_${randomUUID()}`;
-      this.authorizations.set(providerRef, { amountCents, status: 'authorized', refundedCents: 0 });
-      return { status: 'approved', providerRef };
+      this.authorizations.set(providerRef, {
+        amountCents,
+        status: 'authorized',
+        ...NOTHING_RETURNED,
+      });
+      if (parseGatewayToken(cardToken).behavior === 'chargeback') {
+        this.refsToChargeBack.add(providerRef);
+      }
+      const savedCard = saveCard ? createSavedCard(cardToken, payerRef) : undefined;
+      return { status: 'approved', providerRef, savedCard };
     });
   }
 
@@ -85,13 +138,16 @@ export class FakePaymentGateway implements PaymentGateway {
     idempotencyKey,
     authorizationRef,
     amountCents,
-  }: AuthorizationChangeRequest): Promise<GatewayOutcome> {
+  }: CaptureRequest): Promise<GatewayOutcome> {
     return this.applyOnce<GatewayOutcome>('capture', idempotencyKey, () => {
       const authorization = this.getAuthorization(authorizationRef, 'authorized');
       if (authorization.status !== 'authorized' || amountCents !== authorization.amountCents) {
         return { status: 'refused', reason: 'not_capturable' };
       }
       authorization.status = 'captured';
+      if (this.refsToChargeBack.delete(authorizationRef)) {
+        this.chargeBack(authorizationRef);
+      }
       return { status: 'approved', providerRef: randomUUID() };
     });
   }
@@ -100,13 +156,10 @@ export class FakePaymentGateway implements PaymentGateway {
     idempotencyKey,
     authorizationRef,
     amountCents,
-  }: AuthorizationChangeRequest): Promise<GatewayOutcome> {
+  }: RefundRequest): Promise<GatewayOutcome> {
     return this.applyOnce<GatewayOutcome>('refund', idempotencyKey, () => {
       const authorization = this.getAuthorization(authorizationRef, 'captured');
-      if (
-        authorization.status === 'voided' ||
-        authorization.refundedCents + amountCents > authorization.amountCents
-      ) {
+      if (authorization.status === 'voided' || amountCents > getRemainingCents(authorization)) {
         return { status: 'refused', reason: 'not_refundable' };
       }
       if (authorization.status === 'authorized') {
@@ -119,14 +172,40 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   payout(request: PayoutRequest): Promise<GatewayOutcome> {
-    this.injectTokenTimeout('payout', request.accountToken, request.idempotencyKey);
-    return this.applyOnce<GatewayOutcome>('payout', request.idempotencyKey, () => {
-      if (!/^(approve|timeout)_/.test(request.accountToken)) {
+    const { idempotencyKey, accountToken, beneficiaryRef } = request;
+    const { behavior } = parseGatewayToken(accountToken);
+    this.injectTokenTimeout('payout', accountToken, idempotencyKey);
+    return this.applyOnce<GatewayOutcome>('payout', idempotencyKey, () => {
+      if (behavior === 'refuse') {
         return { status: 'refused', reason: 'account_closed' };
       }
-      this.payouts.push(request);
-      return { status: 'approved', providerRef: randomUUID() };
+      if (!this.beneficiaries.isPayable(beneficiaryRef)) {
+        return { status: 'refused', reason: 'identity_not_verified' };
+      }
+      const providerRef = randomUUID();
+      this.payouts.push({ ...request, providerRef, isReturned: false });
+      if (behavior === 'return') {
+        this.returnPayout(beneficiaryRef);
+      }
+      return { status: 'approved', providerRef };
     });
+  }
+
+  removeCard({ cardToken }: CardRemovalRequest): Promise<void> {
+    this.cards.removedTokens.add(cardToken);
+    return Promise.resolve();
+  }
+
+  registerAccount(request: AccountRequest): Promise<AccountOutcome> {
+    return Promise.resolve(this.beneficiaries.registerAccount(request));
+  }
+
+  checkVerification({ beneficiaryRef }: VerificationRequest): Promise<VerificationCheck> {
+    return Promise.resolve(this.beneficiaries.checkVerification(beneficiaryRef));
+  }
+
+  listEvents({ cursor }: { cursor: string | null }): Promise<EventPage> {
+    return Promise.resolve(this.feed.listEvents(cursor));
   }
 
   /** A `timeout` token loses the first answer to each key. */
@@ -134,35 +213,6 @@ export class FakePaymentGateway implements PaymentGateway {
     if (token.startsWith('timeout_') && !this.outcomesByKey.has(idempotencyKey)) {
       this.faults.unshift({ method, fault: 'timeout_after_effect' });
     }
-  }
-
-  /** Returns the outcome that stops `cardToken` from being authorized, if any. */
-  private checkCard(cardToken: string, challengeId: string): AuthorizeOutcome | undefined {
-    switch (cardToken.split('_')[0]) {
-      case 'approve':
-      case 'timeout':
-        return undefined;
-      case 'decline':
-        return { status: 'declined', reason: 'insufficient_funds' };
-      case 'challenge':
-        return this.checkChallenge(challengeId);
-      default:
-        return { status: 'refused', reason: 'invalid_card_token' };
-    }
-  }
-
-  private checkChallenge(challengeId: string): AuthorizeOutcome | undefined {
-    const now = this.clock.now();
-    const challenge = this.challenges.get(challengeId) ?? {
-      expiresAt: addMinutes(now, CHALLENGE_MINUTES),
-    };
-    this.challenges.set(challengeId, challenge);
-    if (challenge.isApproved) {
-      return undefined;
-    }
-    return challenge.isApproved === false || challenge.expiresAt <= now
-      ? { status: 'declined', reason: 'authentication_failed' }
-      : { status: 'action_required', actionUrl: `/dev/gateway/challenges/${challengeId}` };
   }
 
   /** A reference from before a restart is assumed to be in `assumedStatus`. */
@@ -173,7 +223,7 @@ export class FakePaymentGateway implements PaymentGateway {
     const authorization = this.authorizations.get(reference) ?? {
       amountCents: Number.parseInt(reference) || 0,
       status: assumedStatus,
-      refundedCents: 0,
+      ...NOTHING_RETURNED,
     };
     this.authorizations.set(reference, authorization);
     return authorization;
@@ -201,4 +251,8 @@ export class FakePaymentGateway implements PaymentGateway {
       injection?.fault === 'timeout_after_effect' ? { status: 'unknown' } : outcome,
     );
   }
+}
+
+function getRemainingCents(authorization: AuthorizationRecord): number {
+  return authorization.amountCents - authorization.refundedCents - authorization.chargedBackCents;
 }

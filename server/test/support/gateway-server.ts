@@ -10,6 +10,12 @@ import { FakePaymentGateway } from './fake-payment-gateway.js';
 import { issueToken, tokenRequestSchema } from './fake-token-endpoint.js';
 
 const GATEWAY_METHODS = ['authorize', 'capture', 'refund', 'payout'] as const;
+const METHOD_BY_OTHER_ROUTE = {
+  '/remove-card': 'removeCard',
+  '/register-account': 'registerAccount',
+  '/check-verification': 'checkVerification',
+  '/list-events': 'listEvents',
+} as const;
 
 /** Serves a fake gateway over the HTTP contract in docs/payment-gateway.md. */
 export async function startGatewayServer(clock: Clock = { now: () => new Date() }) {
@@ -33,6 +39,12 @@ export async function startGatewayServer(clock: Clock = { now: () => new Date() 
       // An injected timeout drops the connection, so that no test waits for a real one.
       return outcome.status === 'unknown' ? request.socket.destroy() : response.json(outcome);
     });
+  }
+
+  for (const [route, method] of Object.entries(METHOD_BY_OTHER_ROUTE)) {
+    app.post(route, async (request, response) =>
+      response.json((await gateway[method](request.body as never)) ?? {}),
+    );
   }
 
   return { ...(await startLoopbackServer(app)), gateway, secret };

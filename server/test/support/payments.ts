@@ -1,8 +1,9 @@
 import { LedgerService } from '../../src/modules/ledger/ledger.service.js';
 import { OperationsService } from '../../src/modules/payments/operations.service.js';
 import { PaymentsService } from '../../src/modules/payments/payments.service.js';
-import { server } from './test-server.js';
+import { runJobs, server } from './test-server.js';
 import type { TestUser } from './users.js';
+import { GatewayEventsService } from '../../src/modules/gateway/gateway-events.service.js';
 
 /** Cancels on the terms that the preview shows. The refund is sent when jobs next run. */
 export async function cancelParcel(user: TestUser, parcelId: string) {
@@ -32,4 +33,21 @@ export async function getLatestOperation(parcelId: string, kind: 'capture' | 're
 
 export function getWalletBalance(user: TestUser) {
   return server.app.get(LedgerService).getWalletBalance(user.id);
+}
+
+/** Answers the 3-D Secure page that `actionUrl` names. */
+export function answerChallenge(actionUrl: string, isApproved = true) {
+  server.paymentGateway.answerChallenge(actionUrl.split('/').at(-1)!, isApproved);
+}
+
+/** Has the server read and apply the gateway's events, as it does each minute. */
+export async function processGatewayEvents() {
+  await server.app.get(GatewayEventsService).processEvents();
+  await runJobs();
+}
+
+/** Has the sender's bank take a payment back. The server learns of it from the feed. */
+export async function chargeBack(parcelId: string, maxCents?: number) {
+  const { providerRef } = await server.app.get(PaymentsService).getActivePayment(parcelId);
+  server.paymentGateway.chargeBack(providerRef!, maxCents);
 }

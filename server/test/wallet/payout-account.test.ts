@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import { createCompletedParcel } from '../support/parcels.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
-import { createUser } from '../support/users.js';
+import { createUser, type TestUser } from '../support/users.js';
 import {
   createPayableParcel,
   getWallet,
@@ -11,8 +11,14 @@ import {
   listPayouts,
   setPayoutAccount,
 } from '../support/wallets.js';
+import { issueToken } from '../support/fake-token-endpoint.js';
 
 useTestServer();
+
+function saveIban(user: TestUser, iban: string) {
+  const { token, last4 } = issueToken({ type: 'bank_account', iban, holderName: 'Karim Benali' });
+  return user.put('/wallet/payout-account', { accountToken: token, last4 });
+}
 
 describe('no payout account', () => {
   it('withholds earnings', async () => {
@@ -52,6 +58,21 @@ describe('first payout account', () => {
     expect((await getWallet(driver)).withholdingReason).toBeNull();
   });
 
+  it('is not put on hold when the same IBAN is typed again', async () => {
+    const user = await createUser();
+
+    await saveIban(user, 'FR7630006000011234567890189');
+    await saveIban(user, 'FR7630006000011234567890189');
+
+    expect((await getWallet(user)).withholdingReason).toBeNull();
+  });
+
+  it('is refused when the gateway cannot pay into it', async () => {
+    const { body } = await saveIban(await createUser(), 'AE070331234567890123456');
+
+    expect(body.code).toBe('payout_account_refused');
+  });
+
   it('refuses a whole IBAN as last4', async () => {
     const user = await createUser();
 
@@ -81,7 +102,7 @@ describe('replacement payout account', () => {
     const { driver } = await createPayableParcel();
     await setPayoutAccount(driver);
 
-    expect((await driver.post('/wallet/payouts')).body.code).toBe('nothing_to_pay_out');
+    expect((await driver.post('/wallet/payouts')).body.code).toBe('payout_held');
   });
 
   it('receives the balance after 48 hours', async () => {

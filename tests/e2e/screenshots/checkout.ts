@@ -2,8 +2,10 @@ import { expect } from '@playwright/test';
 
 import { withdrawOffer } from '@api/sdk.gen';
 import type { TextKey } from '@/i18n/translate';
-import { createReservedParcel } from '../../support/api';
+import { createReservedParcel, createUser } from '../../support/api';
 import { type Preview, test } from '../support/preview';
+import { bookAndSaveCard, TEST_CARDS } from '../../support/cards';
+import { captureWithText, openAccountTab, pressRow } from '../support/account';
 
 async function openCheckout(app: Preview) {
   const parcel = await createReservedParcel();
@@ -56,4 +58,37 @@ test('checkout that waits for the bank', async ({ app, page }) => {
   await app.pressControl('checkout.bank.changeCard');
   await payWithCard(app, '4000000000000259', 'checkout.checking.title');
   await app.captureScreen('checkout-checking', { isLoading: true });
+});
+
+test('checkout with a saved card @main', async ({ app }) => {
+  const { sender } = await bookAndSaveCard();
+  const { parcelId } = await createReservedParcel({ sender });
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await app.pressControl('shipment.offers.pay');
+  await captureWithText(app, 'checkout.cards.another', 'checkout-saved-card');
+});
+
+test('checkout with an expired card', async ({ app }) => {
+  const { sender } = await bookAndSaveCard({ expiryYear: 2025 });
+  const { parcelId } = await createReservedParcel({ sender });
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await app.pressControl('shipment.offers.pay');
+  await captureWithText(app, 'checkout.cards.another', 'checkout-expired-card');
+});
+
+test('saved cards @main', async ({ app }) => {
+  const { sender } = await bookAndSaveCard({ number: TEST_CARDS.mastercard, expiryYear: 2025 });
+  await bookAndSaveCard({}, { sender });
+  await openAccountTab(app, sender);
+  await pressRow(app, 'checkout.cards.title');
+  await captureWithText(app, 'checkout.cards.privacy', 'saved-cards');
+
+  await pressRow(app, 'checkout.cards.remove');
+  await captureWithText(app, 'checkout.cards.removal.message', 'saved-cards-removal');
+});
+
+test('no saved cards', async ({ app }) => {
+  await openAccountTab(app, await createUser());
+  await pressRow(app, 'checkout.cards.title');
+  await captureWithText(app, 'checkout.cards.empty', 'saved-cards-empty');
 });

@@ -128,7 +128,7 @@ test('late cancellation and its receipt @main', async ({ app }) => {
   await app.pressControl('shipment.menu.cancel');
   await captureWithText(app, 'cancellation.policies.late.title', 'cancellation-late');
 
-  await app.pressControl('cancellation.reasons.plansChanged');
+  await app.pressControl('cancellation.reasons.plans_changed');
   await app.pressControl('cancellation.submit.sender');
   await captureWithText(app, 'cancellation.done.sender', 'cancellation-done');
 

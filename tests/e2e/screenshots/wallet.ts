@@ -8,6 +8,7 @@ import {
 import { setClockOffset, setPayoutAccount, TEST_IBANS } from '../../support/wallets';
 import { captureWithText, pressRow } from '../support/account';
 import { test } from '../support/preview';
+import { createChargedBackParcel } from '../../support/cards';
 
 /** A driver who has earned 75 € and asked for it to be paid to `iban`. */
 async function createDriverWithPayout(iban: string) {
@@ -67,9 +68,9 @@ test('pending payout', async ({ app }) => {
 
 test('failed payout and change of account', async ({ app }) => {
   await app.openApp(await createDriverWithPayout(TEST_IBANS.refused), 'wallet');
-  await captureWithText(app, 'wallet.refusal.title', 'wallet-payout-failed');
+  await captureWithText(app, 'wallet.notices.payout_refused.title', 'wallet-payout-failed');
 
-  await pressRow(app, 'wallet.refusal.changeAccount');
+  await pressRow(app, 'wallet.changeAccount');
   await app.captureScreen('wallet-account-replacement');
 
   await app.typeText('wallet.account.holderName', 'Karim Benali');
@@ -78,4 +79,35 @@ test('failed payout and change of account', async ({ app }) => {
   await app.getText(/payouts resume on/).waitFor();
   await app.page.getByRole('alert').waitFor({ state: 'hidden' });
   await app.captureScreen('wallet-account-changed');
+});
+
+for (const [status, iban] of [
+  ['required', TEST_IBANS.unverified],
+  ['pending', TEST_IBANS.inReview],
+  ['refused', TEST_IBANS.rejected],
+] as const) {
+  test(`verification ${status} @main`, async ({ app }) => {
+    const { driver } = await createCompletedParcel();
+    await setPayoutAccount(driver, iban);
+    await app.openApp(driver, 'wallet');
+    await captureWithText(
+      app,
+      `wallet.notices.verification_${status}.title`,
+      `wallet-verification-${status}`,
+    );
+  });
+}
+
+test('returned payout', async ({ app }) => {
+  const driver = await createDriverWithPayout(TEST_IBANS.returning);
+  await setClockOffset(0);
+  await app.openApp(driver, 'wallet');
+  await captureWithText(app, 'wallet.notices.payout_returned.title', 'wallet-payout-returned');
+});
+
+test('earning held by a chargeback', async ({ app }) => {
+  const { driver } = await createChargedBackParcel();
+  await setPayoutAccount(driver);
+  await app.openApp(driver, 'wallet');
+  await captureWithText(app, 'wallet.notices.chargeback_open.title', 'wallet-chargeback');
 });

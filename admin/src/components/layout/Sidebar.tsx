@@ -23,7 +23,11 @@ import { Brand } from './Brand';
 export function Sidebar({ agent }: { agent: Account }): ReactNode {
   const { data: counts } = useQuery(getOverviewOptions());
   const refusalCount =
-    counts && counts.refusedCaptureCount + counts.refusedRefundCount + counts.refusedPayoutCount;
+    counts &&
+    counts.refusedCaptureCount +
+      counts.refusedRefundCount +
+      counts.refusedPayoutCount +
+      counts.openChargebackCount;
 
   return (
     <header className="flex shrink-0 justify-between gap-5 bg-card p-4 max-lg:flex-wrap max-lg:border-b lg:sticky lg:top-0 lg:h-dvh lg:w-60 lg:flex-col lg:overflow-y-auto lg:border-r">

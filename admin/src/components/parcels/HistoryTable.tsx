@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { HistoryEvent } from '@api/types.gen';
-import { formatCents, formatDateTime } from '@/lib/format';
+import { formatCents, formatDateTime, formatIdentifier } from '@/lib/format';
 import { type Column, DataTable } from '../table/DataTable';
 import { ParcelBadges } from './ParcelBadges';
 
@@ -17,7 +17,9 @@ const COLUMNS: Column<HistoryEvent>[] = [
     renderCell: (event) => (
       <>
         <p>{describeActor(event)}</p>
-        {event.reason && <p className="user-text max-w-64 text-muted">{event.reason}</p>}
+        <p className="user-text max-w-64 text-muted">
+          {event.reasonCode ? formatIdentifier(event.reasonCode) : event.reason}
+        </p>
       </>
     ),
   },

@@ -26,7 +26,11 @@ const MOVEMENT_LABELS: Record<ParcelMoney['movements'][number]['kind'], string> 
   refund_paid: 'Refund paid',
   payout_requested: 'Payout requested',
   payout_paid: 'Payout paid',
-  payout_returned: 'Payout returned',
+  payout_returned: 'Payout refused',
+  payout_reversed: 'Payout returned by the bank',
+  chargeback: 'Charged back by the sender’s bank',
+  refund_offset: 'Refund replaced by the chargeback',
+  credit_reversed: 'Taken back from the driver',
   forfeit: 'Given up on deletion',
 };
 

@@ -1,11 +1,12 @@
-import { CircleCheck, RotateCw } from 'lucide-react';
+import { CircleCheck, CircleOff, RotateCw } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
 import { listRefusedOperationsOptions } from '@api/@tanstack/react-query.gen';
-import { retryOperation } from '@api/sdk.gen';
+import { retryOperation, writeOffPayout } from '@api/sdk.gen';
 import type {
   ListRefusedOperationsData,
+  PayoutHold,
   RefusedOperation,
   RefusedOperationKind,
 } from '@api/types.gen';
@@ -16,6 +17,8 @@ import { PagedTable } from '../table/PagedTable';
 import { Amount } from '../ui/Amount';
 import { ReasonDialog } from '../ui/ReasonDialog';
 import { UserLink } from '../users/UserLink';
+import { WITHHOLDING_LABELS } from '@/constants/payouts';
+import { Badge } from '../ui/Badge';
 
 const KIND_TEXTS: Record<RefusedOperationKind, { label: string; effect: string }> = {
   capture: { label: 'Capture', effect: 'is charged' },
@@ -60,7 +63,16 @@ const COLUMNS: Column<RefusedOperation>[] = [
   {
     header: 'Action',
     className: 'text-right',
-    renderCell: (operation) => <RetryAction operation={operation} />,
+    renderCell: (operation) => (
+      <div className="flex flex-wrap items-center justify-end gap-2">
+        {operation.payoutHold ? (
+          <HoldText operation={operation} hold={operation.payoutHold} />
+        ) : (
+          <RetryAction operation={operation} />
+        )}
+        {operation.canWriteOff && <WriteOffAction operationId={operation.id} />}
+      </div>
+    ),
   },
 ];
 
@@ -99,6 +111,38 @@ function RetryAction({ operation }: { operation: RefusedOperation }): ReactNode 
       consequence={`If the provider accepts, ${formatUserName(user)} ${KIND_TEXTS[kind].effect} ${amount}. If not, the ${kind} returns to this list.`}
       successMessage="Sent to the provider again"
       onConfirm={(body) => retryOperation({ path: { operationId }, body })}
+    />
+  );
+}
+
+function HoldText({
+  operation,
+  hold,
+}: {
+  operation: RefusedOperation;
+  hold: PayoutHold;
+}): ReactNode {
+  const { accountUsableFrom } = operation;
+  return (
+    <div>
+      <Badge tone="warning">{WITHHOLDING_LABELS[hold]}</Badge>
+      {hold === 'account_changed' && accountUsableFrom && (
+        <p className="mt-1 text-muted">On hold until {formatDateTime(accountUsableFrom)}</p>
+      )}
+    </div>
+  );
+}
+
+function WriteOffAction({ operationId }: { operationId: string }): ReactNode {
+  return (
+    <ReasonDialog
+      isDestructive
+      label="Write off"
+      icon={CircleOff}
+      title="Write off this payout?"
+      consequence="This user has deleted their account and cannot name another. Their whole balance goes to Hayon, and their payout account is erased. This cannot be undone."
+      successMessage="Payout written off"
+      onConfirm={(body) => writeOffPayout({ path: { operationId }, body })}
     />
   );
 }

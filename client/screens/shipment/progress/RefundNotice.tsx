@@ -12,7 +12,8 @@ export function RefundNotice({ shipment }: { shipment: Shipment }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const { id: parcelId, status, booking } = shipment;
-  if (status === 'cancelled' && booking) {
+  // The system cancels only after a refused capture, which leaves nothing to refund.
+  if (status === 'cancelled' && booking && shipment.events.at(-1)?.actorRole !== 'system') {
     return (
       <Notice
         icon="rotate-ccw"

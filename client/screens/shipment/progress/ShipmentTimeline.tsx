@@ -53,11 +53,7 @@ export function ShipmentTimeline({ shipment }: { shipment: Shipment }): ReactNod
                 <AppText variant="small" color="muted">
                   {describeEvent(event)}
                 </AppText>
-                {event.status === 'cancelled' && event.reason !== null && (
-                  <AppText variant="small">
-                    {t('shipment.quotedReason', { reason: event.reason })}
-                  </AppText>
-                )}
+                {event.status === 'cancelled' && <CancellationReason event={event} />}
               </Column>
               {event.photoId !== null && (
                 <PhotoButton photoId={event.photoId} photoIds={photoIds} style={styles.photo} />
@@ -82,6 +78,14 @@ export function ShipmentTimeline({ shipment }: { shipment: Shipment }): ReactNod
       </Column>
     </Card>
   );
+}
+
+function CancellationReason({ event }: { event: ParcelEvent }): ReactNode {
+  const t = useTranslation();
+  const reason = event.reasonCode ? t(`cancellation.reasons.${event.reasonCode}`) : event.reason;
+  return reason ? (
+    <AppText variant="small">{t('shipment.quotedReason', { reason })}</AppText>
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -60,6 +60,10 @@ export const ERROR_STATUSES = {
   refund_changed: 409,
   payout_account_missing: 409,
   nothing_to_pay_out: 409,
+  payout_held: 409,
+  payout_account_refused: 422,
+  card_expired: 409,
+  gateway_unavailable: 503,
 
   wrong_handover_code: 422,
   handover_locked: 423,

@@ -24,6 +24,10 @@ export const auditActionEnum = pgEnum('audit_action', [
   'export_earnings',
   'enrol_second_factor',
   'reset_second_factor',
+  'write_off_payout',
+  'release_payouts',
+  'remove_payout_account',
+  'resolve_chargeback',
 ]);
 
 /** One action of an agent, with the user, the parcel and the ticket that it concerned. */

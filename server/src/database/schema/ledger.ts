@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgEnum, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bigint, check, index, integer, pgEnum, pgTable, uuid } from 'drizzle-orm/pg-core';
 
 import { createInstantColumn, createSequenceColumn } from './columns.js';
 import { createParcelIdColumn } from './parcels.js';
@@ -31,6 +31,10 @@ export const ledgerEntryKindEnum = pgEnum('ledger_entry_kind', [
   'forfeit',
   'service_fee',
   'cover_fee',
+  'payout_reversed',
+  'chargeback',
+  'refund_offset',
+  'credit_reversed',
 ]);
 
 /** One movement of money between two accounts. A trigger refuses updates and deletions. */
@@ -53,9 +57,27 @@ export const ledgerEntries = pgTable(
     index().on(table.createdAt),
     index().on(table.parcelId),
     index().on(table.userId, table.sequence),
+    index()
+      .on(table.userId, table.kind, table.amountCents)
+      .where(sql`${table.userId} is not null`),
     check('ledger_entries_positive_amount', sql`${table.amountCents} > 0`),
   ],
 );
 export type LedgerEntryRow = typeof ledgerEntries.$inferSelect;
 export type LedgerEntryKind = LedgerEntryRow['kind'];
 export type LedgerAccount = LedgerEntryRow['sourceAccount'];
+
+/** The entries that add new money to a wallet. */
+export const CREDIT_KINDS = ['earning', 'cancellation_share', 'cover_claim'] as const;
+
+/** The credits that are still in a wallet, so that finding them never reads the history. */
+export const unpaidCredits = pgTable(
+  'unpaid_credits',
+  {
+    ledgerSequence: bigint({ mode: 'number' })
+      .primaryKey()
+      .references(() => ledgerEntries.sequence),
+    userId: createUserIdColumn().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

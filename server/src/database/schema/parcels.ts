@@ -178,6 +178,18 @@ export const isParcelOfParty = (parcelId: Column, userId: string) =>
 
 export const createParcelIdColumn = () => uuid().references(() => parcels.id);
 
+export const cancellationReasonEnum = pgEnum('cancellation_reason', [
+  'date_unsuitable',
+  'plans_changed',
+  'other_transport',
+  'no_suitable_offer',
+  'driver_unreachable',
+  'driver_absent',
+  'trip_cancelled',
+  'item_too_large',
+  'sender_unreachable',
+]);
+
 /** One row for each status change. */
 export const parcelEvents = pgTable(
   'parcel_events',
@@ -189,6 +201,8 @@ export const parcelEvents = pgTable(
     actorRole: actorRoleEnum().notNull(),
     actorId: createUserIdColumn(),
     reason: text(),
+    /** A preset reason, which each reader gets in their own language. */
+    reasonCode: cancellationReasonEnum(),
     photoId: uuid(),
     /** The time on the driver's phone. Evidence only: deadlines use `createdAt`. */
     deviceTime: createInstantColumn(),

@@ -50,10 +50,14 @@ export const payments = pgTable(
     coverFeeCents: integer().notNull(),
     providerRef: text(),
     status: paymentStatusEnum().notNull(),
+    /** The app's id for the attempt. */
+    clientId: uuid(),
+    saveCard: boolean().notNull().default(false),
     createdAt: createInstantColumn().notNull(),
   },
   (table) => [
-    index().on(table.parcelId),
+    uniqueIndex().on(table.parcelId, table.clientId),
+    index().on(table.providerRef),
     uniqueIndex('payments_one_active_per_parcel')
       .on(table.parcelId)
       .where(sql`${table.status} <> 'failed'`),
@@ -71,6 +75,8 @@ export const paymentOperations = pgTable(
     paymentId: uuid().references(() => payments.id),
     payoutId: uuid().references(() => payouts.id),
     amountCents: integer().notNull(),
+    /** What the platform takes of an authorization, or gives up with a refund. */
+    platformShareCents: integer().notNull().default(0),
     /** What the gateway acts on: a card token, an authorization's reference or an account token. */
     subjectRef: text().notNull(),
     status: operationStatusEnum().notNull().default('pending'),

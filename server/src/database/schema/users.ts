@@ -14,6 +14,7 @@ import {
 import { LOCALES } from '../../common/locale.js';
 import { buildTrigramKey } from '../search-text.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
+import type { Verification } from '../../integrations/payment/payment-gateway.js';
 
 export const accountTypeEnum = pgEnum('account_type', ['individual', 'professional']);
 export const localeEnum = pgEnum('locale', LOCALES);
@@ -54,6 +55,10 @@ export const users = pgTable(
     co2SavedKg: integer().notNull().default(0),
     createdAt: createInstantColumn().notNull(),
     suspendedAt: createInstantColumn(),
+    /** An agent has lifted the hold that the current suspension puts on payouts. */
+    arePayoutsReleased: boolean().notNull().default(false),
+    /** The payment provider's identity check. Null until the provider reports on this user. */
+    verification: jsonb().$type<Verification>(),
     deletedAt: createInstantColumn(),
   },
   (table) => [

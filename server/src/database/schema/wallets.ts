@@ -9,11 +9,15 @@ import { createUserIdColumn } from './users.js';
 export const payoutAccounts = pgTable('payout_accounts', {
   userId: createUserIdColumn().primaryKey(),
   accountToken: text().notNull(),
+  /** The gateway's id for the IBAN. Null for an account that release 1.0 saved. */
+  fingerprint: text(),
   last4: text().notNull(),
   /** In the future while an account that replaced another is on hold. */
   usableFrom: createInstantColumn().notNull(),
-  /** Set by a refused payout. It stops automatic payouts until the user or an agent acts. */
+  /** Set by a failed payout. It stops automatic payouts until the user or an agent acts. */
   isRefused: boolean().notNull(),
+  /** An agent has removed the account. The row stays, so that the next one counts as a change. */
+  isRemoved: boolean().notNull().default(false),
 });
 
 export type PayoutAccountRow = typeof payoutAccounts.$inferSelect;

@@ -1,27 +1,31 @@
 import { Logger } from '@nestjs/common';
 import { z } from 'zod';
 
+import { ApiError } from '../../common/errors/api-error.js';
+import {
+  accountOutcomeSchema,
+  authorizeOutcomeSchema,
+  eventPageSchema,
+  outcomeSchema,
+  verificationCheckSchema,
+} from './gateway-schemas.js';
 import type {
-  AuthorizationChangeRequest,
+  AccountOutcome,
+  AccountRequest,
   AuthorizeOutcome,
   AuthorizeRequest,
+  CaptureRequest,
+  CardRemovalRequest,
+  EventPage,
   GatewayOutcome,
   PaymentGateway,
   PayoutRequest,
+  RefundRequest,
+  VerificationCheck,
+  VerificationRequest,
 } from './payment-gateway.js';
 
 const DEFAULT_TIMEOUT_MS = 12_000;
-
-const outcomeSchema = z.union([
-  z.object({ status: z.literal('approved'), providerRef: z.string().min(1) }),
-  z.object({ status: z.literal('refused'), reason: z.string() }),
-]);
-
-const authorizeOutcomeSchema = z.union([
-  outcomeSchema,
-  z.object({ status: z.literal('declined'), reason: z.string() }),
-  z.object({ status: z.literal('action_required'), actionUrl: z.string().min(1) }),
-]);
 
 /** Speaks the contract in docs/payment-gateway.md. */
 export class HttpPaymentGateway implements PaymentGateway {
@@ -42,11 +46,11 @@ export class HttpPaymentGateway implements PaymentGateway {
     return this.postOperation('authorize', request, authorizeOutcomeSchema);
   }
 
-  capture(request: AuthorizationChangeRequest): Promise<GatewayOutcome> {
+  capture(request: CaptureRequest): Promise<GatewayOutcome> {
     return this.postOperation('capture', request, outcomeSchema);
   }
 
-  refund(request: AuthorizationChangeRequest): Promise<GatewayOutcome> {
+  refund(request: RefundRequest): Promise<GatewayOutcome> {
     return this.postOperation('refund', request, outcomeSchema);
   }
 
@@ -54,19 +58,46 @@ export class HttpPaymentGateway implements PaymentGateway {
     return this.postOperation('payout', request, outcomeSchema);
   }
 
+  async removeCard(request: CardRemovalRequest): Promise<void> {
+    await this.postRequest('remove-card', request, z.object({}));
+  }
+
+  registerAccount(request: AccountRequest): Promise<AccountOutcome> {
+    return this.postRequest('register-account', request, accountOutcomeSchema);
+  }
+
+  checkVerification(request: VerificationRequest): Promise<VerificationCheck> {
+    return this.postRequest('check-verification', request, verificationCheckSchema);
+  }
+
+  listEvents(request: { cursor: string | null }): Promise<EventPage> {
+    return this.postRequest('list-events', request, eventPageSchema);
+  }
+
   /** Anything but a well-formed 200 is unknown: the gateway may have moved the money regardless. */
-  private async postOperation<Outcome>(
-    operationName: string,
+  private postOperation<Outcome>(
+    route: string,
     { idempotencyKey, ...body }: { idempotencyKey: string },
     schema: z.ZodType<Outcome>,
   ): Promise<Outcome | { status: 'unknown' }> {
+    return this.postRequest(route, body, schema, idempotencyKey).catch(() => ({
+      status: 'unknown',
+    }));
+  }
+
+  private async postRequest<Result>(
+    route: string,
+    body: object,
+    schema: z.ZodType<Result>,
+    idempotencyKey?: string,
+  ): Promise<Result> {
     try {
-      const response = await fetch(`${this.baseUrl}/${operationName}`, {
+      const response = await fetch(`${this.baseUrl}/${route}`, {
         method: 'POST',
         headers: {
           Authorization: `Bearer ${this.secret}`,
           'Content-Type': 'application/json',
-          'Idempotency-Key': idempotencyKey,
+          ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
         },
         body: JSON.stringify(body),
         signal: AbortSignal.timeout(this.timeoutMs),
@@ -76,10 +107,9 @@ export class HttpPaymentGateway implements PaymentGateway {
       }
       return schema.parse(await response.json());
     } catch (error) {
-      this.logger.warn(
-        `The outcome of ${operationName} ${idempotencyKey} is unknown: ${String(error)}`,
-      );
-      return { status: 'unknown' };
+      const call = idempotencyKey ? `${route} ${idempotencyKey}` : route;
+      this.logger.warn(`The outcome of ${call} is unknown: ${String(error)}`);
+      throw new ApiError('gateway_unavailable', `The payment gateway did not answer ${route}.`);
     }
   }
 }

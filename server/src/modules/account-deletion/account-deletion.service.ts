@@ -101,8 +101,7 @@ export class AccountDeletionService {
     const wallet = await this.wallet.getWallet(user);
     const owedCents = wallet.balanceCents + wallet.pendingPayoutCents + wallet.upcomingCents;
     const claimedCents = await this.repository.sumOpenClaims(user.id);
-    const workingAccount =
-      wallet.withholdingReason === 'payout_refused' ? null : wallet.payoutAccount;
+    const workingAccount = wallet.payoutAccount?.isWorking ? wallet.payoutAccount : null;
     const usableFrom = wallet.payoutAccount?.usableFrom;
     return {
       holdEndsAt: usableFrom && usableFrom > this.clock.now() ? usableFrom : null,

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import type { CalendarDate } from '../../common/calendar.js';
 import { Database } from '../../database/database.js';
@@ -12,6 +12,7 @@ import { isOverdueParcel } from './agent-parcels.repository.js';
 import type { Overview } from './overview.schemas.js';
 import { isUnresolvedRefusal } from './refused-operations.repository.js';
 import type { RefusedOperationKind } from './refused-operations.schemas.js';
+import { chargebacks } from '../../database/schema/chargebacks.js';
 
 @Injectable()
 export class OverviewRepository {
@@ -29,6 +30,7 @@ export class OverviewRepository {
       refusedCaptureCount: await this.countRefusals('capture'),
       refusedRefundCount: await this.countRefusals('refund'),
       refusedPayoutCount: await this.countRefusals('payout'),
+      openChargebackCount: await executor.$count(chargebacks, isNull(chargebacks.decision)),
     };
   }
 

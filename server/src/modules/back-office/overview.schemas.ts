@@ -8,6 +8,7 @@ export const overviewSchema = z
     refusedCaptureCount: z.int(),
     refusedRefundCount: z.int(),
     refusedPayoutCount: z.int(),
+    openChargebackCount: z.int(),
   })
   .meta({ id: 'Overview', description: 'The work that waits for an agent.' });
 

@@ -40,4 +40,14 @@ export class RefusedOperationsController {
   ): Promise<void> {
     return this.operations.retryOperation(agent.id, operationId, reason);
   }
+
+  @Post(':operationId/write-off')
+  @ReturnsNothing()
+  writeOffPayout(
+    @CurrentUser() agent: UserRow,
+    @IdParam('operationId') operationId: string,
+    @Body({ schema: reasonFormSchema }) { reason }: ReasonForm,
+  ): Promise<void> {
+    return this.operations.writeOffPayout(agent.id, operationId, reason);
+  }
 }

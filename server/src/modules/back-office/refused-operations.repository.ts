@@ -18,12 +18,23 @@ import {
   refusedOperationKindSchema,
   type RefusedOperationQuery,
 } from './refused-operations.schemas.js';
+import { type PayoutAccountRow, payoutAccounts } from '../../database/schema/wallets.js';
+import { isAccountOf } from '../wallet/payout-accounts.repository.js';
 
-interface JoinedOperation extends PaymentOperationRow {
+export interface JoinedOperation extends PaymentOperationRow {
   kind: RefusedOperationKind;
   user: UserRow;
   parcel: ParcelRow | null;
+  account: PayoutAccountRow | null;
+  /** A later operation has taken this one's place. */
+  isRetried: boolean;
 }
+
+const isRetried = sql<boolean>`${paymentOperations.isResolved} and exists (
+  select from payment_operations as later
+  where later.sequence > ${paymentOperations.sequence} and later.kind = ${paymentOperations.kind}
+    and (later.payment_id = ${paymentOperations.paymentId}
+      or later.payout_id = any(array(select id from payouts as own where own.user_id = ${payouts.userId}))))`;
 
 @Injectable()
 export class RefusedOperationsRepository {
@@ -58,12 +69,15 @@ export class RefusedOperationsRepository {
         kind: sql<RefusedOperationKind>`${paymentOperations.kind}`,
         user: users,
         parcel: parcels,
+        account: payoutAccounts,
+        isRetried,
       })
       .from(paymentOperations)
       .leftJoin(payments, eq(payments.id, paymentOperations.paymentId))
       .leftJoin(parcels, eq(parcels.id, payments.parcelId))
       .leftJoin(payouts, eq(payouts.id, paymentOperations.payoutId))
       .innerJoin(users, eq(users.id, sql`coalesce(${payouts.userId}, ${parcels.senderId})`))
+      .leftJoin(payoutAccounts, isAccountOf(payouts.userId))
       .where(condition)
       .orderBy(desc(paymentOperations.sequence))
       .limit(limit);

@@ -6,9 +6,19 @@ import { OffersModule } from '../offers/offers.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
 import { BookingService } from './booking.service.js';
+import { CardsModule } from '../cards/cards.module.js';
+import { UsersModule } from '../users/users.module.js';
 
 @Module({
-  imports: [InvoicesModule, NotificationsModule, OffersModule, ParcelsModule, PaymentsModule],
+  imports: [
+    CardsModule,
+    InvoicesModule,
+    NotificationsModule,
+    OffersModule,
+    ParcelsModule,
+    PaymentsModule,
+    UsersModule,
+  ],
   providers: [BookingService],
   exports: [BookingService],
 })

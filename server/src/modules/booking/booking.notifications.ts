@@ -3,17 +3,24 @@ import type { OfferRow } from '../../database/schema/offers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { AttachmentReference, Notification } from '../notifications/notification.js';
 import { getDriverRecipient, getSenderRecipient } from '../parcels/parcels.notifications.js';
+import { toParcelSummary } from '../parcels/parcels.views.js';
+import { formatSchedule } from '../parcels/schedule-texts.js';
+
+interface BookingDetails {
+  driverName: string | null;
+  totalCents: number;
+  isDelayed: boolean;
+  invoice: AttachmentReference;
+}
 
 export function createBookingNotifications(
   parcel: ParcelRow,
   offer: OfferRow,
-  {
-    totalCents,
-    isDelayed,
-    invoice,
-  }: { totalCents: number; isDelayed: boolean; invoice: AttachmentReference },
+  { driverName, totalCents, isDelayed, invoice }: BookingDetails,
 ): Notification[] {
   const { title } = parcel;
+  const { pickupTown, dropTown } = toParcelSummary(parcel);
+  const route = `${pickupTown} → ${dropTown}`;
   return [
     {
       ...getSenderRecipient(parcel),
@@ -24,11 +31,11 @@ export function createBookingNotifications(
       texts: {
         en: {
           title: 'Your delivery is booked',
-          body: `You paid ${formatEuros(totalCents, 'en')} for “${title}”. Your codes are in the app.`,
+          body: `${driverName} will carry “${title}” (${route}). ${formatSchedule(offer, 'en')} You paid ${formatEuros(totalCents, 'en')}. Your codes are in the app.`,
         },
         fr: {
           title: 'Votre livraison est réservée',
-          body: `Vous avez payé ${formatEuros(totalCents, 'fr')} pour «\u00A0${title}\u00A0». Vos codes sont dans l’application.`,
+          body: `${driverName} transportera «\u00A0${title}\u00A0» (${route}). ${formatSchedule(offer, 'fr')} Vous avez payé ${formatEuros(totalCents, 'fr')}. Vos codes sont dans l’application.`,
         },
       },
     },
@@ -38,18 +45,18 @@ export function createBookingNotifications(
       texts: {
         en: {
           title: 'Your route sheet is ready',
-          body: `“${title}” is booked. You'll earn ${formatEuros(offer.priceCents, 'en')}.`,
+          body: `“${title}” (${route}) is booked. ${formatSchedule(offer, 'en')} You'll earn ${formatEuros(offer.priceCents, 'en')}.`,
         },
         fr: {
           title: 'Votre feuille de route est prête',
-          body: `«\u00A0${title}\u00A0» est réservé. Vous gagnerez ${formatEuros(offer.priceCents, 'fr')}.`,
+          body: `«\u00A0${title}\u00A0» (${route}) est réservé. ${formatSchedule(offer, 'fr')} Vous gagnerez ${formatEuros(offer.priceCents, 'fr')}.`,
         },
       },
     },
   ];
 }
 
-/** The sender's bank may show the authorization, which would otherwise look like a stray charge. */
+/** The sender's bank may show the authorization, which would otherwise look like an unexplained charge. */
 export function createVoidNotification(parcel: ParcelRow, amountCents: number): Notification {
   return {
     ...getSenderRecipient(parcel),

@@ -13,16 +13,23 @@ import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { getSchedule } from '../parcels/rules/schedule.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { createBookingNotifications, createVoidNotification } from './booking.notifications.js';
+import { toCalendarDate } from '../../common/calendar.js';
+import { CardsService } from '../cards/cards.service.js';
+import { InteractionPolicyService } from '../users/interaction-policy.service.js';
+import { UsersRepository } from '../users/users.repository.js';
 
 /** Acts on each authorization's final outcome: an approval either books the parcel or is voided. */
 @Injectable()
 export class BookingService {
   constructor(
     private readonly payments: PaymentsService,
+    private readonly cards: CardsService,
     private readonly offerEvents: OfferEventsService,
     private readonly reservations: ReservationsService,
     private readonly parcelStatus: ParcelStatusService,
     private readonly invoices: InvoicesService,
+    private readonly users: UsersRepository,
+    private readonly policy: InteractionPolicyService,
     private readonly notifications: NotificationsService,
     private readonly clock: Clock,
   ) {}
@@ -43,7 +50,12 @@ export class BookingService {
       if (isCurrentAttempt && outcome.status === 'declined') {
         await this.reservations.recordCardDecline(offer);
       }
-    } else if (isCurrentAttempt) {
+      return;
+    }
+    if (payment.saveCard && outcome.savedCard) {
+      await this.cards.saveCard(parcel.senderId, outcome.savedCard);
+    }
+    if (isCurrentAttempt && (await this.checkReservation(parcel, offer))) {
       await this.payments.acceptAuthorization(paymentId, outcome.providerRef);
       await this.bookParcel(parcel, offer, authorization);
     } else {
@@ -52,6 +64,15 @@ export class BookingService {
         createVoidNotification(parcel, payment.amountCents),
       ]);
     }
+  }
+
+  /** Returns whether the reserved `offer` can be booked, and ends it after a block or a suspension. */
+  async checkReservation(parcel: ParcelRow, offer: OfferRow): Promise<boolean> {
+    if (await this.policy.findRestriction(parcel.senderId, offer.driverId)) {
+      await this.reservations.endReservation({ offer, parcel });
+      return false;
+    }
+    return offer.pickupDate >= toCalendarDate(this.clock.now());
   }
 
   private async bookParcel(
@@ -73,6 +94,7 @@ export class BookingService {
     const invoice = await this.invoices.issueInvoice(parcel);
     await this.notifications.sendNotifications(
       createBookingNotifications(parcel, offer, {
+        driverName: (await this.users.getUser(offer.driverId)).displayName,
         totalCents: authorization.amountCents,
         // A first call that died with its process leaves `retryCount` at 0, and `retryAt` passes.
         isDelayed: authorization.retryCount > 0 || authorization.retryAt <= this.clock.now(),

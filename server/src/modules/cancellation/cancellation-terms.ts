@@ -1,5 +1,4 @@
-import { toCalendarDate } from '../../common/calendar.js';
-import type { BookedParcel } from '../parcels/parcel-access.js';
+import { type CalendarDate, toCalendarDate } from '../../common/calendar.js';
 import { getFreeCancellationEnd } from '../parcels/rules/window.js';
 
 export const LATE_DRIVER_SHARE_PERCENT = 20;
@@ -12,11 +11,8 @@ export interface CancellationAmounts {
   driverShareCents: number;
 }
 
-export function getSenderPolicy(
-  { windowStart, pickupDate }: Pick<BookedParcel, 'windowStart' | 'pickupDate'>,
-  now: Date,
-): CancellationPolicy {
-  if (now < getFreeCancellationEnd(windowStart)) {
+export function getSenderPolicy(pickupDate: CalendarDate, now: Date): CancellationPolicy {
+  if (now < getFreeCancellationEnd(pickupDate)) {
     return 'early';
   }
   return toCalendarDate(now) > pickupDate ? 'no_show' : 'late';

@@ -44,9 +44,11 @@ export function createCancellationNotifications(
     };
   };
 
+  // The system cancels only after a refused capture, which has charged nothing.
+  const returnedCents = actorRole === 'system' ? 0 : refundCents;
   const senderNotification = {
     ...getSenderRecipient(parcel),
-    ...createContent('sender', describeRefund(refundCents)),
+    ...createContent('sender', describeRefund(returnedCents)),
   };
   if (!hasBooking(parcel)) {
     return actorRole === 'sender' ? [] : [senderNotification];

@@ -45,10 +45,13 @@ export class CancellationService {
   cancelParcel(
     userId: string,
     parcelId: string,
-    { expectedRefundCents, reason }: CancellationForm,
+    { expectedRefundCents, reason, reasonCode }: CancellationForm,
   ): Promise<void> {
     return this.database.runInTransaction(async () => {
       const parcel = await this.parcels.lockParcel(parcelId);
+      if (await this.isCancelledBy(parcel, userId)) {
+        return;
+      }
       const { role, refundCents, driverShareCents } = await this.computePreview(userId, parcel);
       if (refundCents !== expectedRefundCents) {
         throw new ApiError(
@@ -58,7 +61,7 @@ export class CancellationService {
       }
       await this.applyCancellation(
         parcel,
-        { actorRole: role, actorId: userId, reason },
+        { actorRole: role, actorId: userId, reason, reasonCode },
         { refundCents, driverShareCents },
       );
     });
@@ -80,6 +83,14 @@ export class CancellationService {
     } else {
       await this.operations.resolveObsoleteCapture(paymentId);
     }
+  }
+
+  private async isCancelledBy(parcel: ParcelRow, userId: string): Promise<boolean> {
+    const role = getPartyRole(parcel, userId);
+    return (
+      parcel.status === 'cancelled' &&
+      (await this.parcels.listEvents(parcel.id)).at(-1)?.actorRole === role
+    );
   }
 
   private async applyCancellation(
@@ -124,7 +135,7 @@ export class CancellationService {
       policy,
       paidCents,
       ...dividePayment(paidCents, policy),
-      freeCancellationEndsAt: getFreeCancellationEnd(parcel.windowStart),
+      freeCancellationEndsAt: getFreeCancellationEnd(parcel.pickupDate ?? parcel.windowStart),
     };
   }
 
@@ -132,7 +143,7 @@ export class CancellationService {
     if (!hasBooking(parcel)) {
       return 'unbooked';
     }
-    return role === 'driver' ? 'by_driver' : getSenderPolicy(parcel, this.clock.now());
+    return role === 'driver' ? 'by_driver' : getSenderPolicy(parcel.pickupDate, this.clock.now());
   }
 
   private async getPaidCents(parcel: ParcelRow): Promise<number> {

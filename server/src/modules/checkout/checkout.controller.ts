@@ -38,7 +38,7 @@ export class CheckoutController {
     @IdParam('parcelId') parcelId: string,
     @Body({ schema: paymentFormSchema }) form: PaymentForm,
   ): Promise<PaymentResult> {
-    return this.checkout.payForParcel(user.id, parcelId, form.cardToken);
+    return this.checkout.payForParcel(user.id, parcelId, form);
   }
 
   @Get('receipt')

@@ -8,10 +8,23 @@ import { UsersModule } from '../users/users.module.js';
 import { CheckoutController } from './checkout.controller.js';
 import { CheckoutService } from './checkout.service.js';
 import { ReceiptsService } from './receipts.service.js';
+import { BookingModule } from '../booking/booking.module.js';
+import { CardsModule } from '../cards/cards.module.js';
+import { ChargebacksModule } from '../chargebacks/chargebacks.module.js';
+import { PaymentAttemptsService } from './payment-attempts.service.js';
 
 @Module({
-  imports: [GatewayModule, OffersModule, ParcelsModule, PaymentsModule, UsersModule],
+  imports: [
+    BookingModule,
+    CardsModule,
+    ChargebacksModule,
+    GatewayModule,
+    OffersModule,
+    ParcelsModule,
+    PaymentsModule,
+    UsersModule,
+  ],
   controllers: [CheckoutController],
-  providers: [CheckoutService, ReceiptsService],
+  providers: [CheckoutService, PaymentAttemptsService, ReceiptsService],
 })
 export class CheckoutModule {}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { textSchema, timestampSchema } from '../../common/field-schemas.js';
+import { centsSchema, idSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
 import { parcelSummarySchema, quoteSchema } from '../parcels/parcels.schemas.js';
 import { scheduleSchema } from '../parcels/schedule.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
@@ -21,13 +21,16 @@ export type Checkout = z.input<typeof checkoutSchema>;
 
 export const paymentFormSchema = z
   .object({
-    cardToken: textSchema
-      .min(1)
-      .max(200)
-      .optional()
-      .describe('Omit it to ask for the outcome of the latest attempt.'),
+    cardToken: textSchema.min(1).max(200).optional().describe("From the gateway's token endpoint."),
+    saveCard: z.boolean().optional().describe('Saves the card of cardToken if it is approved.'),
+    savedCardId: idSchema.optional().describe('In place of cardToken. Needs clientId.'),
+    clientId: idSchema.optional().describe('Identifies the attempt: a repeat gets its outcome.'),
+    expectedTotalCents: centsSchema.optional(),
   })
-  .meta({ id: 'PaymentForm' });
+  .meta({
+    id: 'PaymentForm',
+    description: 'Without a card, asks for the outcome of the latest attempt.',
+  });
 export type PaymentForm = z.output<typeof paymentFormSchema>;
 
 export const paymentResultSchema = z
@@ -42,9 +45,10 @@ export type PaymentResult = z.input<typeof paymentResultSchema>;
 const receiptEntrySchema = z
   .object({
     id: z.string(),
-    kind: z.enum(['charge', 'refund']),
+    kind: z.enum(['charge', 'refund', 'chargeback']),
     amountCents: z.int(),
     isSettled: z.boolean().describe('False until the gateway has approved the operation.'),
+    isVoid: z.boolean().describe('The amount was only reserved on the card, then released.'),
     createdAt: timestampSchema,
   })
   .meta({ id: 'ReceiptEntry' });
@@ -56,7 +60,7 @@ export const receiptSchema = z
     driver: publicUserSchema,
     quote: quoteSchema,
     entries: z.array(receiptEntrySchema),
-    netPaidCents: z.int().describe('The charges less the refunds, approved or not.'),
+    netPaidCents: z.int().describe('The charges less the other entries, approved or not.'),
   })
   .meta({ id: 'Receipt' });
 export type Receipt = z.input<typeof receiptSchema>;

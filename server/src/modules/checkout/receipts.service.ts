@@ -9,6 +9,8 @@ import { PaymentsService } from '../payments/payments.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toPublicUser } from '../users/users.views.js';
 import type { Receipt, ReceiptEntry } from './checkout.schemas.js';
+import { ChargebacksRepository } from '../chargebacks/chargebacks.repository.js';
+import type { PaymentAttempt } from '../payments/payments.repository.js';
 
 @Injectable()
 export class ReceiptsService {
@@ -17,6 +19,7 @@ export class ReceiptsService {
     private readonly users: UsersRepository,
     private readonly payments: PaymentsService,
     private readonly operations: OperationsService,
+    private readonly chargebacks: ChargebacksRepository,
   ) {}
 
   async getReceipt(senderId: string, parcelId: string): Promise<Receipt> {
@@ -40,15 +43,30 @@ export class ReceiptsService {
   private async listEntries(parcelId: string): Promise<ReceiptEntry[]> {
     const entries: ReceiptEntry[] = [];
     const attempts = await this.payments.listAttempts(parcelId);
-    for (const { payment, authorization } of attempts.toReversed()) {
-      if (authorization.status !== 'approved') {
-        continue;
+    for (const attempt of attempts.toReversed()) {
+      if (attempt.authorization.status === 'approved') {
+        entries.push(...(await this.listAttemptEntries(attempt)));
       }
-      entries.push(toReceiptEntry('charge', authorization));
-      const refund = await this.operations.findLatestOperation(payment.id, 'refund');
-      if (refund) {
-        entries.push(toReceiptEntry('refund', refund));
-      }
+    }
+    return entries;
+  }
+
+  private async listAttemptEntries({
+    payment,
+    authorization,
+  }: PaymentAttempt): Promise<ReceiptEntry[]> {
+    const capture = await this.operations.findLatestOperation(payment.id, 'capture');
+    const refund = await this.operations.findLatestOperation(payment.id, 'refund');
+    const isVoid =
+      refund?.amountCents === payment.amountCents && (!capture || capture.status === 'refused');
+
+    const entries = [toReceiptEntry('charge', authorization, isVoid)];
+    for (const chargeback of await this.chargebacks.listPaymentChargebacks(payment.id)) {
+      entries.push({ ...chargeback, kind: 'chargeback', isSettled: true, isVoid: false });
+    }
+    // The latest refund is resolved only when a chargeback has replaced it.
+    if (refund && !refund.isResolved) {
+      entries.push(toReceiptEntry('refund', refund, isVoid));
     }
     return entries;
   }
@@ -57,6 +75,7 @@ export class ReceiptsService {
 function toReceiptEntry(
   kind: ReceiptEntry['kind'],
   { id, status, amountCents, createdAt }: PaymentOperationRow,
+  isVoid: boolean,
 ): ReceiptEntry {
-  return { id, kind, amountCents, isSettled: status === 'approved', createdAt };
+  return { id, kind, amountCents, isSettled: status === 'approved', isVoid, createdAt };
 }

@@ -26,11 +26,11 @@ export function createCompletionNotifications(parcel: BookedParcel): Notificatio
       texts: {
         en: {
           title: 'Delivery complete',
-          body: `“${title}” saved ${CO2_SAVED_PER_DELIVERY_KG} kg of CO₂. How was your driver?`,
+          body: `“${title}” saved an estimated ${CO2_SAVED_PER_DELIVERY_KG} kg of CO₂. How was your driver?`,
         },
         fr: {
           title: 'Livraison terminée',
-          body: `«\u00A0${title}\u00A0» a évité ${CO2_SAVED_PER_DELIVERY_KG} kg de CO₂. Un avis sur votre conducteur\u00A0?`,
+          body: `«\u00A0${title}\u00A0» a évité environ ${CO2_SAVED_PER_DELIVERY_KG} kg de CO₂. Un avis sur votre conducteur\u00A0?`,
         },
       },
     },

@@ -8,7 +8,7 @@ import { assertBooking, assertRole } from '../parcels/parcel-access.js';
 import { ParcelCommandsService } from '../parcels/parcel-commands.service.js';
 import { ParcelStatusService, type TransitionCause } from '../parcels/parcel-status.service.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
-import { CO2_SAVED_PER_DELIVERY_KG } from '../parcels/rules/transitions.js';
+import { CO2_SAVED_PER_DELIVERY_KG, COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import {
@@ -48,8 +48,11 @@ export class CompletionService {
 
   confirmDelivery(senderId: string, parcelId: string): Promise<void> {
     return this.database.runInTransaction(async () => {
-      assertRole(await this.parcels.lockParcel(parcelId), senderId, 'sender');
-      await this.completeParcel(parcelId, { actorRole: 'sender', actorId: senderId });
+      const parcel = await this.parcels.lockParcel(parcelId);
+      assertRole(parcel, senderId, 'sender');
+      if (!COMPLETED_STATUSES.includes(parcel.status)) {
+        await this.completeParcel(parcelId, { actorRole: 'sender', actorId: senderId });
+      }
     });
   }
 

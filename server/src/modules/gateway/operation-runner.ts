@@ -13,6 +13,7 @@ import type { Operation } from '../payments/operations.repository.js';
 import { OPERATION_JOB, OperationsService } from '../payments/operations.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { PayoutOutcomesService } from '../wallet/payout-outcomes.service.js';
+import { ChargebacksService } from '../chargebacks/chargebacks.service.js';
 
 interface OperationHandler {
   /** Runs outside any transaction, and again with the same key until the outcome is final. */
@@ -30,6 +31,7 @@ export class OperationRunner {
     private readonly payments: PaymentsService,
     private readonly booking: BookingService,
     private readonly cancellation: CancellationService,
+    private readonly chargebacks: ChargebacksService,
     private readonly payouts: PayoutOutcomesService,
     private readonly database: Database,
     jobs: JobsService,
@@ -59,12 +61,18 @@ export class OperationRunner {
   }
 
   private getHandler(operation: Operation): OperationHandler {
-    const { subjectRef } = operation;
+    const { subjectRef, platformShareCents } = operation;
     const request = { idempotencyKey: operation.id, amountCents: operation.amountCents };
     switch (operation.kind) {
       case 'authorize':
         return {
-          callGateway: () => this.gateway.authorize({ ...request, cardToken: subjectRef }),
+          callGateway: async () =>
+            this.gateway.authorize({
+              ...request,
+              ...(await this.payments.getParties(operation.paymentId)),
+              cardToken: subjectRef,
+              platformShareCents,
+            }),
           applyOutcome: (outcome) => this.booking.applyAuthorizationOutcome(operation, outcome),
         };
       case 'capture':
@@ -77,12 +85,21 @@ export class OperationRunner {
         };
       case 'refund':
         return {
-          callGateway: () => this.gateway.refund({ ...request, authorizationRef: subjectRef }),
-          applyOutcome: (outcome) => this.payments.applyRefundOutcome(operation, outcome),
+          callGateway: () =>
+            this.gateway.refund({ ...request, authorizationRef: subjectRef, platformShareCents }),
+          applyOutcome: ({ status }) =>
+            status === 'approved'
+              ? this.payments.recordRefund(operation)
+              : this.chargebacks.offsetRefusedRefund(operation.paymentId),
         };
       case 'payout':
         return {
-          callGateway: () => this.gateway.payout({ ...request, accountToken: subjectRef }),
+          callGateway: async () =>
+            this.gateway.payout({
+              ...request,
+              beneficiaryRef: await this.payouts.getBeneficiaryId(operation.payoutId),
+              accountToken: subjectRef,
+            }),
           applyOutcome: (outcome) => this.payouts.applyPayoutOutcome(operation, outcome),
         };
     }

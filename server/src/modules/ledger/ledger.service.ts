@@ -1,14 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { Clock } from '../../common/clock.js';
 import { sumCents } from '../../database/aggregates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import {
+  CREDIT_KINDS,
   type LedgerAccount,
   ledgerEntries,
   type LedgerEntryKind,
+  unpaidCredits,
 } from '../../database/schema/ledger.js';
+import { type Credit, sumCredits } from './credit.js';
 
 export const ACCOUNTS_BY_KIND: Record<
   LedgerEntryKind,
@@ -25,7 +28,13 @@ export const ACCOUNTS_BY_KIND: Record<
   refund_paid: ['refunds_due', 'card'],
   payout_requested: ['wallet', 'payouts_due'],
   payout_paid: ['payouts_due', 'bank'],
+  // The gateway refused the payout.
   payout_returned: ['payouts_due', 'wallet'],
+  // The bank sent back a payout that was paid.
+  payout_reversed: ['bank', 'wallet'],
+  chargeback: ['platform', 'card'],
+  refund_offset: ['refunds_due', 'platform'],
+  credit_reversed: ['wallet', 'platform'],
   forfeit: ['wallet', 'platform'],
 };
 
@@ -47,9 +56,30 @@ export class LedgerService {
       return;
     }
     const [sourceAccount, targetAccount] = ACCOUNTS_BY_KIND[movement.kind];
+    const { sequence, kind, userId } = getOnlyRow(
+      await this.database.transaction
+        .insert(ledgerEntries)
+        .values({ ...movement, sourceAccount, targetAccount, createdAt: this.clock.now() })
+        .returning(),
+    );
+    if (userId && CREDIT_KINDS.some((creditKind) => creditKind === kind)) {
+      await this.addUnpaidCredits(userId, [sequence]);
+    }
+  }
+
+  async addUnpaidCredits(userId: string, ledgerSequences: number[]): Promise<void> {
     await this.database.transaction
-      .insert(ledgerEntries)
-      .values({ ...movement, sourceAccount, targetAccount, createdAt: this.clock.now() });
+      .insert(unpaidCredits)
+      .values(ledgerSequences.map((ledgerSequence) => ({ ledgerSequence, userId })));
+  }
+
+  /** Takes `credits` out of their wallet, as one movement of their sum. */
+  async debitCredits(movement: Omit<Movement, 'amountCents'>, credits: Credit[]): Promise<void> {
+    await this.recordMovement({ ...movement, amountCents: sumCredits(credits) });
+    const ledgerSequences = credits.map((credit) => credit.ledgerSequence);
+    await this.database.transaction
+      .delete(unpaidCredits)
+      .where(inArray(unpaidCredits.ledgerSequence, ledgerSequences));
   }
 
   getWalletBalance(userId: string): Promise<number> {

@@ -23,6 +23,7 @@ export interface TransitionCause {
   actorRole: ActorRole;
   actorId?: string;
   reason?: string;
+  reasonCode?: ParcelEventRow['reasonCode'];
   photoId?: string;
   deviceTime?: Date;
 }

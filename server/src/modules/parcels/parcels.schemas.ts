@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema, timestampSchema } from '../../common/field-schemas.js';
 import { pageQuerySchema } from '../../common/pagination.js';
-import { actorRoleEnum, parcelStatusEnum, sizeClassEnum } from '../../database/schema/parcels.js';
+import { actorRoleEnum, cancellationReasonEnum, parcelStatusEnum, sizeClassEnum } from '../../database/schema/parcels.js';
 import { coordinatesSchema } from '../routing/routing.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 import { itemPresetSchema } from './parcel-form.schemas.js';
@@ -120,11 +120,16 @@ export const parcelDetailSchema = parcelListingSchema
   .meta({ id: 'ParcelDetail' });
 export type ParcelDetail = z.input<typeof parcelDetailSchema>;
 
+export const cancellationReasonSchema = z
+  .enum(cancellationReasonEnum.enumValues)
+  .meta({ id: 'CancellationReason' });
+
 export const parcelEventSchema = z
   .object({
     status: parcelStatusSchema,
     actorRole: z.enum(actorRoleEnum.enumValues).meta({ id: 'ActorRole' }),
     reason: z.string().nullable(),
+    reasonCode: cancellationReasonSchema.nullable(),
     photoId: z.string().nullable(),
     createdAt: timestampSchema,
     occurredAt: timestampSchema,

@@ -45,6 +45,17 @@ export class OperationsRepository {
     return operation;
   }
 
+  async getApprovedPayoutOperation(payoutId: string): Promise<PaymentOperationRow> {
+    return getOnlyRow(
+      await this.database.executor
+        .select()
+        .from(paymentOperations)
+        .where(
+          and(eq(paymentOperations.payoutId, payoutId), eq(paymentOperations.status, 'approved')),
+        ),
+    );
+  }
+
   /** Returns false when the operation is no longer pending, so one caller finalizes it. */
   async updatePendingOperation(
     operationId: string,

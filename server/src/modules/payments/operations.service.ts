@@ -14,13 +14,13 @@ import {
 } from './operations.repository.js';
 
 /** `OperationRunner` handles these jobs. */
-export const OPERATION_JOB = { name: 'execute_payment_operation', maxAttempts: 1 };
+export const OPERATION_JOB = { name: 'execute_payment_operation', runner: 'payments' } as const;
 const RETRY_STEP_SECONDS = 20;
 const MAX_RETRY_DELAY_SECONDS = 600;
 
 type OperationRequest = Pick<
   NewOperation,
-  'kind' | 'amountCents' | 'subjectRef' | 'paymentId' | 'payoutId'
+  'kind' | 'amountCents' | 'platformShareCents' | 'subjectRef' | 'paymentId' | 'payoutId'
 >;
 
 /** Stores each gateway operation from before its first call to its final outcome. */
@@ -38,7 +38,8 @@ export class OperationsService {
     deadlines.registerDeadline({
       name: 'retry_payment_operation',
       findOverdueIds: (now) => repository.findIdsToRetry(now),
-      processOverdue: (operationId) => this.executions.enqueueJobs([{ operationId }]),
+      processOverdue: async (operationId) =>
+        this.enqueueOperation(await this.getOperation(operationId)),
     });
   }
 
@@ -53,8 +54,7 @@ export class OperationsService {
 
   /** Records an operation that a job executes. */
   async scheduleOperation(request: OperationRequest): Promise<void> {
-    const { id } = await this.recordOperation(request);
-    await this.executions.enqueueJobs([{ operationId: id }]);
+    await this.enqueueOperation(await this.recordOperation(request));
   }
 
   getOperation(operationId: string): Promise<Operation> {
@@ -70,7 +70,8 @@ export class OperationsService {
 
   /** Repeats a refused capture or refund as a new operation: the old key would be refused again. */
   async retryRefusedOperation(operationId: string): Promise<void> {
-    const { kind, paymentId, amountCents, subjectRef } = await this.getOperation(operationId);
+    const { kind, paymentId, amountCents, platformShareCents, subjectRef } =
+      await this.getOperation(operationId);
     const isRetryable = kind === 'capture' || kind === 'refund';
     if (!isRetryable || !(await this.repository.resolveOperation(operationId))) {
       throw new ApiError(
@@ -78,7 +79,7 @@ export class OperationsService {
         `Operation ${operationId} is not an unresolved refusal of a capture or a refund.`,
       );
     }
-    await this.scheduleOperation({ kind, paymentId, amountCents, subjectRef });
+    await this.scheduleOperation({ kind, paymentId, amountCents, platformShareCents, subjectRef });
   }
 
   /** Resolves the refused capture of a fully refunded payment, so that no agent charges the card. */
@@ -88,6 +89,27 @@ export class OperationsService {
     if (capture && capture.amountCents === refund?.amountCents) {
       await this.repository.resolveOperation(capture.id);
     }
+  }
+
+  async resolveOperation(operationId: string): Promise<void> {
+    await this.repository.resolveOperation(operationId);
+  }
+
+  /** Stores a bank's return of a paid payout as a refusal, so that agents see it as one. */
+  async recordPayoutReturn(payoutId: string, failureReason: string): Promise<PaymentOperationRow> {
+    const { amountCents, subjectRef } = await this.repository.getApprovedPayoutOperation(payoutId);
+    const now = this.clock.now();
+    return this.repository.insertOperation({
+      kind: 'payout',
+      payoutId,
+      amountCents,
+      subjectRef,
+      status: 'refused',
+      failureReason,
+      createdAt: now,
+      retryAt: now,
+      finalizedAt: now,
+    });
   }
 
   /** Resolves the refusals of `payoutIds`, which a later payout replaces. Returns their count. */
@@ -111,10 +133,12 @@ export class OperationsService {
   }
 
   async scheduleRetry({ id, retryCount }: Operation, outcome: AuthorizeOutcome): Promise<void> {
+    const actionUrl = outcome.status === 'action_required' ? outcome.actionUrl : null;
     await this.repository.updatePendingOperation(id, {
-      actionUrl: outcome.status === 'action_required' ? outcome.actionUrl : null,
+      actionUrl,
       retryCount: retryCount + 1,
-      retryAt: this.computeRetryTime(retryCount),
+      // The cardholder can answer at any moment, so only a failing gateway gets a growing delay.
+      retryAt: this.computeRetryTime(actionUrl ? 0 : retryCount),
     });
   }
 
@@ -138,8 +162,14 @@ export class OperationsService {
   private async resumeWaitingRefund(paymentId: string): Promise<void> {
     const refund = await this.findLatestOperation(paymentId, 'refund');
     if (refund?.status === 'pending') {
-      await this.executions.enqueueJobs([{ operationId: refund.id }]);
+      await this.enqueueOperation(refund);
     }
+  }
+
+  /** Payouts go last: an authorization can lapse, and a sender waits for a refund. */
+  private enqueueOperation({ id, kind }: PaymentOperationRow): Promise<void> {
+    const priority = kind === 'payout' ? 'low' : 'normal';
+    return this.executions.enqueueJobs([{ operationId: id }], { priority, isUnique: true });
   }
 
   private computeRetryTime(retryCount: number): Date {

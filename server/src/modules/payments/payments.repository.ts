@@ -8,6 +8,10 @@ import {
   type PaymentRow,
   payments,
 } from '../../database/schema/payments.js';
+import { offers } from '../../database/schema/offers.js';
+import { parcels } from '../../database/schema/parcels.js';
+import { users } from '../../database/schema/users.js';
+import type { PaymentParties } from '../../integrations/payment/payment-gateway.js';
 
 export type NewPayment = typeof payments.$inferInsert;
 
@@ -36,6 +40,31 @@ export class PaymentsRepository {
         .select()
         .from(payments)
         .where(and(eq(payments.parcelId, parcelId), ne(payments.status, 'failed'))),
+    );
+  }
+
+  async findPaymentByRef(providerRef: string): Promise<PaymentRow | undefined> {
+    const [payment] = await this.database.executor
+      .select()
+      .from(payments)
+      .where(eq(payments.providerRef, providerRef));
+    return payment;
+  }
+
+  async getParties(paymentId: string): Promise<PaymentParties> {
+    return getOnlyRow(
+      await this.database.executor
+        .select({
+          payerRef: users.id,
+          payer: { email: users.email, displayName: users.displayName },
+          beneficiaryRef: offers.driverId,
+          saveCard: payments.saveCard,
+        })
+        .from(payments)
+        .innerJoin(offers, eq(offers.id, payments.offerId))
+        .innerJoin(parcels, eq(parcels.id, payments.parcelId))
+        .innerJoin(users, eq(users.id, parcels.senderId))
+        .where(eq(payments.id, paymentId)),
     );
   }
 

@@ -9,7 +9,7 @@ import type {
   PaymentOperationRow,
   PaymentRow,
 } from '../../database/schema/payments.js';
-import type { FinalOutcome } from '../../integrations/payment/payment-gateway.js';
+import type { PaymentParties } from '../../integrations/payment/payment-gateway.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { OperationsService } from './operations.service.js';
 import { type NewPayment, type PaymentAttempt, PaymentsRepository } from './payments.repository.js';
@@ -35,6 +35,14 @@ export class PaymentsService {
 
   getPayment(paymentId: string): Promise<PaymentRow> {
     return this.repository.getPayment(paymentId);
+  }
+
+  findPaymentByRef(providerRef: string): Promise<PaymentRow | undefined> {
+    return this.repository.findPaymentByRef(providerRef);
+  }
+
+  getParties(paymentId: string): Promise<PaymentParties> {
+    return this.repository.getParties(paymentId);
   }
 
   /** Returns the payment that booked `parcelId`. */
@@ -65,6 +73,7 @@ export class PaymentsService {
       kind: 'authorize',
       paymentId: payment.id,
       amountCents: payment.amountCents,
+      platformShareCents: sumFees(payment),
       subjectRef: cardToken,
     });
   }
@@ -80,7 +89,7 @@ export class PaymentsService {
       providerRef,
     });
     await this.fundEscrow(payment);
-    await this.scheduleOperation('capture', payment, payment.amountCents);
+    await this.scheduleOperation(payment, { kind: 'capture', amountCents: payment.amountCents });
   }
 
   /** Releases an authorization that was approved too late to book its parcel. */
@@ -90,19 +99,14 @@ export class PaymentsService {
       providerRef,
     });
     await this.fundEscrow(payment);
-    await this.requestRefund(payment, payment.amountCents);
+    await this.requestRefund(payment, payment.amountCents, sumFees(payment));
   }
 
   async recordCapture(paymentId: string): Promise<void> {
     await this.repository.updatePayment(paymentId, { status: 'captured' });
   }
 
-  /** A refused refund changes nothing: it waits for an agent. */
-  async applyRefundOutcome(refund: CardOperation, outcome: FinalOutcome): Promise<void> {
-    if (outcome.status !== 'approved') {
-      return;
-    }
-    const { paymentId, amountCents } = refund;
+  async recordRefund({ paymentId, amountCents }: CardOperation): Promise<void> {
     const { parcelId, ...payment } = await this.repository.getPayment(paymentId);
     await this.ledger.recordMovement({ kind: 'refund_paid', paymentId, parcelId, amountCents });
     // A partly refunded payment stays captured, and a voided one stays failed.
@@ -120,7 +124,7 @@ export class PaymentsService {
     const escrowCents = await this.ledger.getEscrowBalance(parcelId);
     const feesCents = escrowCents - refundCents - driverCredit.amountCents;
     assert(
-      feesCents === 0 || feesCents === payment.feeCents + payment.coverFeeCents,
+      feesCents === 0 || feesCents === sumFees(payment),
       `The division leaves ${feesCents} cents in escrow for parcel ${parcelId}, not its fees.`,
     );
 
@@ -133,7 +137,7 @@ export class PaymentsService {
       await this.ledger.recordMovement({ ...references, ...movement });
     }
     if (refundCents > 0) {
-      await this.requestRefund(payment, refundCents);
+      await this.requestRefund(payment, refundCents, sumFees(payment) - feesCents);
     }
   }
 
@@ -141,7 +145,11 @@ export class PaymentsService {
     return this.ledger.recordMovement({ kind: 'payment', paymentId: id, parcelId, amountCents });
   }
 
-  private async requestRefund(payment: PaymentRow, amountCents: number): Promise<void> {
+  private async requestRefund(
+    payment: PaymentRow,
+    amountCents: number,
+    platformShareCents: number,
+  ): Promise<void> {
     const { id: paymentId, parcelId } = payment;
     await this.ledger.recordMovement({
       kind: 'refund_requested',
@@ -149,21 +157,23 @@ export class PaymentsService {
       parcelId,
       amountCents,
     });
-    await this.scheduleOperation('refund', payment, amountCents);
+    await this.scheduleOperation(payment, { kind: 'refund', amountCents, platformShareCents });
     await this.operations.resolveObsoleteCapture(paymentId);
   }
 
   private scheduleOperation(
-    kind: 'capture' | 'refund',
     { id, providerRef }: PaymentRow,
-    amountCents: number,
+    request: { kind: 'capture' | 'refund'; amountCents: number; platformShareCents?: number },
   ): Promise<void> {
-    assert(providerRef, `Payment ${id} has no authorization to ${kind}.`);
+    assert(providerRef, `Payment ${id} has no authorization to ${request.kind}.`);
     return this.operations.scheduleOperation({
-      kind,
+      ...request,
       paymentId: id,
-      amountCents,
       subjectRef: providerRef,
     });
   }
+}
+
+function sumFees({ feeCents, coverFeeCents }: PaymentRow): number {
+  return feeCents + coverFeeCents;
 }

@@ -59,6 +59,7 @@ export const publicUserSchema = z
     accountType: accountTypeSchema,
     hasProBadge: z.boolean().describe('A professional with a valid company ID.'),
     vehicleType: vehicleTypeSchema.nullable(),
+    isIdentityVerified: z.boolean().describe('By the payment provider.'),
     ratingAvg: z.number().nullable(),
     ratingCount: z.int(),
     deliveryCount: z.int(),

@@ -26,6 +26,7 @@ const ANONYMOUS_COLUMNS: Partial<Omit<UserRow, 'sequence'>> = {
   accountType: 'individual',
   companyId: null,
   vehicle: null,
+  verification: null,
   isAgent: false,
   ratingSum: 0,
   ratingCount: 0,
@@ -110,7 +111,10 @@ export class UsersService {
 
   async setSuspension(userId: string, isSuspended: boolean): Promise<void> {
     const suspendedAt = isSuspended ? this.clock.now() : null;
-    const user = await this.repository.updateUser(userId, { suspendedAt });
+    const user = await this.repository.updateUser(userId, {
+      suspendedAt,
+      arePayoutsReleased: false,
+    });
     await this.statusListeners.emitEvent(user);
   }
 

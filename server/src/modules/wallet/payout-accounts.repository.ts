@@ -1,8 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, type Column, eq, not, type SQL } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
 import { type PayoutAccountRow, payoutAccounts } from '../../database/schema/wallets.js';
+
+/** Matches the account that `userId` is paid to. */
+export function isAccountOf(userId: string | Column): SQL | undefined {
+  return and(eq(payoutAccounts.userId, userId), not(payoutAccounts.isRemoved));
+}
 
 @Injectable()
 export class PayoutAccountsRepository {
@@ -12,8 +17,14 @@ export class PayoutAccountsRepository {
     const [account] = await this.database.executor
       .select()
       .from(payoutAccounts)
-      .where(eq(payoutAccounts.userId, userId));
+      .where(isAccountOf(userId));
     return account;
+  }
+
+  /** Also true for an account that an agent has removed. */
+  async hasHadAccount(userId: string): Promise<boolean> {
+    const { executor } = this.database;
+    return (await executor.$count(payoutAccounts, eq(payoutAccounts.userId, userId))) > 0;
   }
 
   async upsertAccount(account: PayoutAccountRow): Promise<void> {
@@ -32,6 +43,13 @@ export class PayoutAccountsRepository {
       .update(payoutAccounts)
       .set({ isRefused })
       .where(and(eq(payoutAccounts.userId, userId), eq(payoutAccounts.accountToken, accountToken)));
+  }
+
+  async markRemoved(userId: string): Promise<void> {
+    await this.database.executor
+      .update(payoutAccounts)
+      .set({ isRemoved: true })
+      .where(eq(payoutAccounts.userId, userId));
   }
 
   async deleteAccount(userId: string): Promise<void> {

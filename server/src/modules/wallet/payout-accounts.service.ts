@@ -2,53 +2,86 @@ import { Injectable } from '@nestjs/common';
 import { addHours } from 'date-fns';
 
 import { Clock } from '../../common/clock.js';
+import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
+import type { PayoutAccountRow } from '../../database/schema/wallets.js';
+import { PaymentGateway } from '../../integrations/payment/payment-gateway.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
+import { UsersRepository } from '../users/users.repository.js';
 import { UsersService } from '../users/users.service.js';
-import { PayoutAccountsRepository } from './payout-accounts.repository.js';
-import { ACCOUNT_CHANGE_HOLD_HOURS } from './payout-plan.js';
-import { PayoutsService } from './payouts.service.js';
 import {
   createAccountAddedNotification,
   createAccountChangedNotification,
-} from './wallet.notifications.js';
+  createAccountRemovedNotification,
+} from './payout-accounts.notifications.js';
+import { PayoutAccountsRepository } from './payout-accounts.repository.js';
+import { ACCOUNT_CHANGE_HOLD_HOURS } from './payout-hold.js';
+import { PayoutsService } from './payouts.service.js';
+import { VerificationService } from './verification.service.js';
 import type { PayoutAccountForm } from './wallet.schemas.js';
+
+type NewAccount = Pick<PayoutAccountRow, 'userId' | 'accountToken' | 'fingerprint' | 'last4'>;
 
 @Injectable()
 export class PayoutAccountsService {
   constructor(
     private readonly repository: PayoutAccountsRepository,
     private readonly payouts: PayoutsService,
-    private readonly users: UsersService,
+    private readonly verification: VerificationService,
+    private readonly users: UsersRepository,
+    private readonly accounts: UsersService,
+    private readonly gateway: PaymentGateway,
     private readonly notifications: NotificationsService,
     private readonly realtime: RealtimeService,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
 
-  setAccount(userId: string, form: PayoutAccountForm): Promise<void> {
-    return this.database.runInTransaction(async () => {
-      await this.users.lockExistingUser(userId);
-      const previousAccount = await this.repository.findAccount(userId);
-      // A request repeated after a lost response is not a change of account.
-      if (previousAccount?.accountToken === form.accountToken) {
-        return;
-      }
+  async setAccount(userId: string, { accountToken, last4 }: PayoutAccountForm): Promise<void> {
+    if ((await this.repository.findAccount(userId))?.accountToken === accountToken) {
+      return;
+    }
+    const { email, displayName } = await this.users.getUser(userId);
+    const outcome = await this.gateway.registerAccount({
+      beneficiaryRef: userId,
+      beneficiary: { email, displayName },
+      accountToken,
+    });
+    if (outcome.status === 'refused') {
+      throw new ApiError('payout_account_refused', `The gateway answered ${outcome.reason}.`);
+    }
 
-      const usableFrom = addHours(
-        this.clock.now(),
-        previousAccount ? ACCOUNT_CHANGE_HOLD_HOURS : 0,
-      );
-      const account = { ...form, userId, usableFrom, isRefused: false };
-      await this.repository.upsertAccount(account);
-      await this.notifications.sendNotifications([
-        previousAccount
-          ? createAccountChangedNotification(account)
-          : createAccountAddedNotification(account),
-      ]);
-      await this.realtime.publishChange({ resource: 'wallet', id: userId }, [userId]);
+    const { fingerprint, verification } = outcome;
+    await this.database.runInTransaction(async () => {
+      const user = await this.accounts.lockExistingUser(userId);
+      // The same IBAN, typed again after a lost response, is not a change of account.
+      if ((await this.repository.findAccount(userId))?.fingerprint !== fingerprint) {
+        await this.storeAccount({ userId, accountToken, fingerprint, last4 });
+      }
+      await this.verification.storeVerification(user, verification);
       await this.payouts.payOutDueCredits(userId);
     });
+  }
+
+  async removeAccount(account: PayoutAccountRow): Promise<void> {
+    const { userId } = account;
+    await this.repository.markRemoved(userId);
+    await this.notifications.sendNotifications([createAccountRemovedNotification(account)]);
+    await this.realtime.publishChange({ resource: 'wallet', id: userId }, [userId]);
+  }
+
+  private async storeAccount(newAccount: NewAccount): Promise<void> {
+    const { userId } = newAccount;
+    const isChange = await this.repository.hasHadAccount(userId);
+    const usableFrom = addHours(this.clock.now(), isChange ? ACCOUNT_CHANGE_HOLD_HOURS : 0);
+    const account = { ...newAccount, usableFrom, isRefused: false, isRemoved: false };
+    await this.repository.upsertAccount(account);
+    await this.notifications.sendNotifications([
+      isChange
+        ? createAccountChangedNotification(account)
+        : createAccountAddedNotification(account),
+    ]);
+    await this.realtime.publishChange({ resource: 'wallet', id: userId }, [userId]);
   }
 }

@@ -13,9 +13,11 @@ import { PayoutsRepository } from './payouts.repository.js';
 import {
   createPayoutPaidNotification,
   createPayoutRefusedNotification,
+  createPayoutReturnedNotification,
 } from './wallet.notifications.js';
+import { OperationsService } from '../payments/operations.service.js';
 
-/** Acts on the gateway's final answer to each payout. */
+/** Acts on the gateway's answer to each payout, and on a bank's later return of it. */
 @Injectable()
 export class PayoutOutcomesService {
   constructor(
@@ -23,10 +25,15 @@ export class PayoutOutcomesService {
     private readonly accounts: PayoutAccountsRepository,
     private readonly users: UsersRepository,
     private readonly ledger: LedgerService,
+    private readonly operations: OperationsService,
     private readonly parcelStatus: ParcelStatusService,
     private readonly notifications: NotificationsService,
     private readonly realtime: RealtimeService,
   ) {}
+
+  async getBeneficiaryId(payoutId: string): Promise<string> {
+    return (await this.repository.getPayout(payoutId)).userId;
+  }
 
   async applyPayoutOutcome(operation: PayoutOperation, outcome: FinalOutcome): Promise<void> {
     const payout = await this.repository.updatePayout(operation.payoutId, {
@@ -36,15 +43,32 @@ export class PayoutOutcomesService {
     if (payout.status === 'paid') {
       await this.completePayout(payout);
     } else {
-      await this.returnPayout(payout, operation.subjectRef);
+      await this.restoreCredits(payout, operation.subjectRef);
     }
     await this.realtime.publishChange({ resource: 'wallet', id: payout.userId }, [payout.userId]);
+  }
+
+  /** Returns false while no payout is known by `payoutRef`. Its parcels stay `paid_out`. */
+  async recordReturn(payoutRef: string, reason: string): Promise<boolean> {
+    const knownPayout = await this.repository.findPayoutByRef(payoutRef);
+    if (!knownPayout) {
+      return false;
+    }
+    const { id, userId } = knownPayout;
+    await this.users.lockUser(userId);
+    if ((await this.repository.getPayout(id)).status === 'paid') {
+      const payout = await this.repository.updatePayout(id, { status: 'failed', isReturned: true });
+      const { subjectRef } = await this.operations.recordPayoutReturn(id, reason);
+      await this.restoreCredits(payout, subjectRef);
+      await this.realtime.publishChange({ resource: 'wallet', id: userId }, [userId]);
+    }
+    return true;
   }
 
   private async completePayout(payout: PayoutRow): Promise<void> {
     const { id: payoutId, userId, amountCents } = payout;
     await this.ledger.recordMovement({ kind: 'payout_paid', payoutId, userId, amountCents });
-    for (const parcelId of await this.repository.listEarningParcelIds(payoutId)) {
+    for (const parcelId of await this.repository.listCompletedParcelIds(payoutId)) {
       await this.parcelStatus.transitionParcel(parcelId, {
         status: 'paid_out',
         actorRole: 'system',
@@ -53,12 +77,17 @@ export class PayoutOutcomesService {
     await this.notifications.sendNotifications([createPayoutPaidNotification(payout)]);
   }
 
-  private async returnPayout(payout: PayoutRow, accountToken: string): Promise<void> {
-    const { id: payoutId, userId, amountCents } = payout;
+  private async restoreCredits(payout: PayoutRow, accountToken: string): Promise<void> {
+    const { id: payoutId, userId, amountCents, isReturned } = payout;
     await this.users.lockUser(userId);
-    await this.ledger.recordMovement({ kind: 'payout_returned', payoutId, userId, amountCents });
-    await this.repository.releaseCredits(payoutId);
+    const kind = isReturned ? 'payout_reversed' : 'payout_returned';
+    await this.ledger.recordMovement({ kind, payoutId, userId, amountCents });
+    await this.ledger.addUnpaidCredits(userId, await this.repository.releaseCredits(payoutId));
     await this.accounts.setIsRefused({ userId, accountToken }, true);
-    await this.notifications.sendNotifications([createPayoutRefusedNotification(payout)]);
+    await this.notifications.sendNotifications([
+      isReturned
+        ? createPayoutReturnedNotification(payout)
+        : createPayoutRefusedNotification(payout),
+    ]);
   }
 }

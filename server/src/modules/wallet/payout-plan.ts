@@ -1,26 +1,22 @@
 import { addHours, max, min } from 'date-fns';
 
-import type { PayoutAccountRow } from '../../database/schema/wallets.js';
+import type { Credit } from '../ledger/credit.js';
+import { type Beneficiary, findPayoutHold, PAYOUT_HOLDS } from './payout-hold.js';
 
 export const PAYOUT_DELAY_HOURS = 24;
 
-/** Gives a user whose session was stolen time to read the e-mail about the change. */
-export const ACCOUNT_CHANGE_HOLD_HOURS = 48;
-
 export const WITHHOLDING_REASONS = [
-  'no_payout_account',
-  'account_changed',
+  ...PAYOUT_HOLDS,
   'payout_refused',
   'payment_not_captured',
+  'chargeback_open',
 ] as const;
 
 /** Money in a wallet that no pending or paid payout includes. */
-export interface UnpaidCredit {
-  ledgerSequence: number;
-  amountCents: number;
+export interface UnpaidCredit extends Credit {
   createdAt: Date;
-  /** False while the card payment that funds the credit is not captured. */
-  isFunded: boolean;
+  /** What is wrong with the card payment that funds the credit. */
+  hold: 'payment_not_captured' | 'chargeback_open' | null;
 }
 
 interface PayoutPlan {
@@ -37,38 +33,36 @@ const NO_PAYOUT = { transferableCredits: [], dueCredits: [], nextPayoutAt: null 
 /** Decides which of `credits` can leave the wallet at `now`. The Wallet screen shows the same plan. */
 export function planPayout(
   credits: UnpaidCredit[],
-  account: Pick<PayoutAccountRow, 'usableFrom' | 'isRefused'> | undefined,
+  beneficiary: Beneficiary,
   now: Date,
 ): PayoutPlan {
-  if (!account) {
-    return { ...NO_PAYOUT, withholdingReason: 'no_payout_account' };
-  }
+  const { account } = beneficiary;
+  const payableCredits = credits.filter((credit) => credit.hold === null);
+  const nextPayoutAt =
+    account && payableCredits.length > 0
+      ? max([min(payableCredits.map(getDueTime)), account.usableFrom])
+      : null;
 
-  const fundedCredits = credits.filter((credit) => credit.isFunded);
-  if (account.isRefused) {
+  const hold = findPayoutHold(beneficiary, now);
+  if (hold === 'account_changed') {
+    return { ...NO_PAYOUT, nextPayoutAt, withholdingReason: hold };
+  }
+  if (hold) {
+    return { ...NO_PAYOUT, withholdingReason: hold };
+  }
+  if (account?.isRefused) {
     return {
       ...NO_PAYOUT,
-      transferableCredits: fundedCredits,
+      transferableCredits: payableCredits,
       withholdingReason: 'payout_refused',
     };
   }
-
-  const nextPayoutAt =
-    fundedCredits.length > 0 ? max([min(fundedCredits.map(getDueTime)), account.usableFrom]) : null;
-  if (account.usableFrom > now) {
-    return { ...NO_PAYOUT, nextPayoutAt, withholdingReason: 'account_changed' };
-  }
-
   return {
-    transferableCredits: fundedCredits,
-    dueCredits: fundedCredits.filter((credit) => getDueTime(credit) <= now),
+    transferableCredits: payableCredits,
+    dueCredits: payableCredits.filter((credit) => getDueTime(credit) <= now),
     nextPayoutAt,
-    withholdingReason: fundedCredits.length < credits.length ? 'payment_not_captured' : null,
+    withholdingReason: credits.find((credit) => credit.hold !== null)?.hold ?? null,
   };
-}
-
-export function sumCredits(credits: UnpaidCredit[]): number {
-  return credits.reduce((totalCents, credit) => totalCents + credit.amountCents, 0);
 }
 
 function getDueTime(credit: UnpaidCredit): Date {

@@ -11,14 +11,19 @@ import { OperationsService } from '../payments/operations.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
-import { planPayout, sumCredits, type UnpaidCredit } from './payout-plan.js';
+import { planPayout, type UnpaidCredit } from './payout-plan.js';
 import { PayoutsRepository } from './payouts.repository.js';
+import type { UserRow } from '../../database/schema/users.js';
+import { sumCredits } from '../ledger/credit.js';
+import { CreditsRepository } from './credits.repository.js';
+import { findPayoutHold } from './payout-hold.js';
 
 /** Starts payouts. Each operation locks the user's row, which serializes one wallet's payouts. */
 @Injectable()
 export class PayoutsService {
   constructor(
     private readonly repository: PayoutsRepository,
+    private readonly credits: CreditsRepository,
     private readonly accounts: PayoutAccountsRepository,
     private readonly users: UsersRepository,
     private readonly ledger: LedgerService,
@@ -30,29 +35,38 @@ export class PayoutsService {
   ) {
     deadlines.registerDeadline({
       name: 'pay_out_due_credits',
-      findOverdueIds: (now) => repository.findUserIdsWithDueCredits(now),
+      findOverdueIds: (now) => credits.findUserIdsWithDueCredits(now),
       processOverdue: (userId) => this.payOutDueCredits(userId),
     });
   }
 
   payOutDueCredits(userId: string): Promise<void> {
     return this.database.runInTransaction(async () => {
-      const { account, credits } = await this.lockWallet(userId);
-      const { dueCredits } = planPayout(credits, account, this.clock.now());
+      const { user, account, credits } = await this.lockWallet(userId);
+      const { dueCredits } = planPayout(credits, { user, account }, this.clock.now());
       if (account && dueCredits.length > 0) {
         await this.startPayout(account, dueCredits);
       }
     });
   }
 
-  /** Pays out all that is not withheld, without the usual delay. */
-  transferBalance(userId: string): Promise<PayoutRow> {
+  /** Pays out all that is not withheld, without the usual delay, once for each `clientId`. */
+  transferBalance(userId: string, clientId?: string): Promise<PayoutRow> {
     return this.database.runInTransaction(async () => {
-      const { account, credits } = await this.lockWallet(userId);
+      const { user, account, credits } = await this.lockWallet(userId);
+      const earlierPayout =
+        clientId && (await this.repository.findPayoutByClientId(userId, clientId));
+      if (earlierPayout) {
+        return earlierPayout;
+      }
       if (!account) {
         throw new ApiError('payout_account_missing', `User ${userId} has no payout account.`);
       }
-      const { transferableCredits } = planPayout(credits, account, this.clock.now());
+      const hold = findPayoutHold({ user, account }, this.clock.now());
+      if (hold) {
+        throw new ApiError('payout_held', `Payouts to user ${userId} are held: ${hold}.`);
+      }
+      const { transferableCredits } = planPayout(credits, { user, account }, this.clock.now());
       if (transferableCredits.length === 0) {
         throw new ApiError('nothing_to_pay_out', `User ${userId} has no transferable credit.`);
       }
@@ -79,28 +93,30 @@ export class PayoutsService {
 
   private async lockWallet(
     userId: string,
-  ): Promise<{ account?: PayoutAccountRow; credits: UnpaidCredit[] }> {
-    await this.users.lockUser(userId);
+  ): Promise<{ user: UserRow; account?: PayoutAccountRow; credits: UnpaidCredit[] }> {
     return {
+      user: await this.users.lockUser(userId),
       account: await this.accounts.findAccount(userId),
-      credits: await this.repository.listUnpaidCredits(userId),
+      credits: await this.credits.listUnpaidCredits(userId),
     };
   }
 
   private async startPayout(
     { userId, accountToken }: PayoutAccountRow,
     credits: UnpaidCredit[],
+    clientId?: string,
   ): Promise<PayoutRow> {
     const amountCents = sumCredits(credits);
     const payout = await this.repository.insertPayout(
-      { userId, amountCents, status: 'pending', createdAt: this.clock.now() },
+      { userId, clientId, amountCents, status: 'pending', createdAt: this.clock.now() },
       credits,
     );
-    const movement = { payoutId: payout.id, amountCents };
-    await this.ledger.recordMovement({ ...movement, kind: 'payout_requested', userId });
+    const payoutId = payout.id;
+    await this.ledger.debitCredits({ kind: 'payout_requested', payoutId, userId }, credits);
     await this.operations.scheduleOperation({
-      ...movement,
       kind: 'payout',
+      payoutId,
+      amountCents,
       subjectRef: accountToken,
     });
     await this.operations.resolvePayoutOperations(await this.repository.listFailedIds(userId));

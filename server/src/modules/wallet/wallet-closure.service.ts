@@ -6,13 +6,16 @@ import { OperationsService } from '../payments/operations.service.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
 import { PayoutsRepository } from './payouts.repository.js';
 import { WalletRepository } from './wallet.repository.js';
+import { CreditsRepository } from './credits.repository.js';
+import { sumCredits } from '../ledger/credit.js';
 
-/** Ends a deleted user's wallet. Callers hold the user's row lock. */
+/** Ends a deleted user's wallet. */
 @Injectable()
 export class WalletClosureService {
   constructor(
     private readonly repository: WalletRepository,
     private readonly payouts: PayoutsRepository,
+    private readonly credits: CreditsRepository,
     private readonly accounts: PayoutAccountsRepository,
     private readonly ledger: LedgerService,
     private readonly operations: OperationsService,
@@ -23,18 +26,21 @@ export class WalletClosureService {
     // The balance is read last: a delivery or a payout that ends meanwhile can only add to it.
     const { upcomingDeliveryCount } = await this.repository.sumUpcomingEarnings(userId);
     const pendingPayoutCents = await this.repository.sumPendingPayouts(userId);
-    const balanceCents = await this.ledger.getWalletBalance(userId);
-    if (
-      upcomingDeliveryCount > 0 ||
-      pendingPayoutCents > 0 ||
-      (balanceCents > 0 && !isForfeiting)
-    ) {
+    const credits = await this.credits.listUnpaidCredits(userId);
+    const isPayable = !isForfeiting && (await this.accounts.findAccount(userId)) !== undefined;
+    if (upcomingDeliveryCount > 0 || pendingPayoutCents > 0 || (credits.length > 0 && isPayable)) {
       return false;
     }
+    await this.forfeitBalance(userId);
+    return true;
+  }
 
-    await this.ledger.recordMovement({ kind: 'forfeit', userId, amountCents: balanceCents });
+  /** Moves the balance to the platform, deletes the payout account, and returns the cents moved. */
+  async forfeitBalance(userId: string): Promise<number> {
+    const credits = await this.credits.listUnpaidCredits(userId);
+    await this.ledger.debitCredits({ kind: 'forfeit', userId }, credits);
     await this.operations.resolvePayoutOperations(await this.payouts.listFailedIds(userId));
     await this.accounts.deleteAccount(userId);
-    return true;
+    return sumCredits(credits);
   }
 }

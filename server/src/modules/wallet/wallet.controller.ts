@@ -1,4 +1,5 @@
 import { Body, Controller, Get, Post, Put, Query, UseGuards } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 
 import { type Page, type PageQuery, pageQuerySchema } from '../../common/pagination.js';
 import { CurrentUser, Returns, ReturnsNothing } from '../../common/route.decorators.js';
@@ -10,13 +11,18 @@ import {
   type Payout,
   type PayoutAccountForm,
   payoutAccountFormSchema,
+  type PayoutForm,
+  payoutFormSchema,
   payoutSchema,
+  type VerificationState,
+  verificationStateSchema,
   type Wallet,
   type WalletEntry,
   walletEntryPageSchema,
   walletSchema,
 } from './wallet.schemas.js';
 import { WalletService } from './wallet.service.js';
+import { VerificationService } from './verification.service.js';
 
 @Controller('wallet')
 export class WalletController {
@@ -24,6 +30,7 @@ export class WalletController {
     private readonly wallet: WalletService,
     private readonly payouts: PayoutsService,
     private readonly accounts: PayoutAccountsService,
+    private readonly verification: VerificationService,
   ) {}
 
   @Get()
@@ -52,8 +59,18 @@ export class WalletController {
   }
 
   @Post('payouts')
+  @ApiBody({ required: false })
   @Returns(payoutSchema)
-  createPayout(@CurrentUser() user: UserRow): Promise<Payout> {
-    return this.payouts.transferBalance(user.id);
+  createPayout(
+    @CurrentUser() user: UserRow,
+    @Body({ schema: payoutFormSchema }) form: PayoutForm,
+  ): Promise<Payout> {
+    return this.payouts.transferBalance(user.id, form?.clientId);
+  }
+
+  @Post('verification')
+  @Returns(verificationStateSchema)
+  checkVerification(@CurrentUser() user: UserRow): Promise<VerificationState> {
+    return this.verification.checkVerification(user.id);
   }
 }

@@ -16,6 +16,9 @@ import { WalletController } from './wallet.controller.js';
 import { WalletRepository } from './wallet.repository.js';
 import { WalletService } from './wallet.service.js';
 import { WalletClosureService } from './wallet-closure.service.js';
+import { CreditsRepository } from './credits.repository.js';
+import { VerificationService } from './verification.service.js';
+import { WalletUpdatesService } from './wallet-updates.service.js';
 
 @Module({
   imports: [
@@ -32,6 +35,9 @@ import { WalletClosureService } from './wallet-closure.service.js';
     WalletService,
     WalletRepository,
     WalletClosureService,
+    WalletUpdatesService,
+    CreditsRepository,
+    VerificationService,
     PayoutsService,
     PayoutsRepository,
     PayoutOutcomesService,
@@ -39,6 +45,8 @@ import { WalletClosureService } from './wallet-closure.service.js';
     PayoutAccountsRepository,
   ],
   exports: [
+    PayoutAccountsService,
+    VerificationService,
     WalletService,
     WalletClosureService,
     PayoutsService,

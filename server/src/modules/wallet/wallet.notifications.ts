@@ -1,10 +1,8 @@
 import { formatEuros } from '../../common/locale.js';
 import type { PayoutRow } from '../../database/schema/payouts.js';
-import type { PayoutAccountRow } from '../../database/schema/wallets.js';
 import type { Notification } from '../notifications/notification.js';
-import { ACCOUNT_CHANGE_HOLD_HOURS } from './payout-plan.js';
 
-const WALLET_DESTINATION = { group: 'payouts', path: 'wallet' } as const;
+export const WALLET_DESTINATION = { group: 'payouts', path: 'wallet' } as const;
 
 export function createPayoutPaidNotification({ userId, amountCents }: PayoutRow): Notification {
   return {
@@ -41,40 +39,19 @@ export function createPayoutRefusedNotification({ userId, amountCents }: PayoutR
   };
 }
 
-export function createAccountAddedNotification({ userId, last4 }: PayoutAccountRow): Notification {
+export function createPayoutReturnedNotification({ userId, amountCents }: PayoutRow): Notification {
   return {
     ...WALLET_DESTINATION,
     userId,
     isEmailed: true,
     texts: {
       en: {
-        title: 'Your payout account is ready',
-        body: `Your earnings go to the account ending in ${last4}. If this wasn't you, contact support from the app at once.`,
+        title: 'Your bank returned a payout',
+        body: `${formatEuros(amountCents, 'en')} is back in your wallet. Check that your account is still open, or add another.`,
       },
       fr: {
-        title: 'Votre compte bancaire est enregistré',
-        body: `Vos gains seront virés sur le compte se terminant par ${last4}. Si ce n’est pas vous, contactez vite l’assistance depuis l’application.`,
-      },
-    },
-  };
-}
-
-export function createAccountChangedNotification({
-  userId,
-  last4,
-}: PayoutAccountRow): Notification {
-  return {
-    ...WALLET_DESTINATION,
-    userId,
-    isEmailed: true,
-    texts: {
-      en: {
-        title: 'Your payout account has changed',
-        body: `Payouts resume in ${ACCOUNT_CHANGE_HOLD_HOURS} hours, to the account ending in ${last4}. If this wasn't you, contact support from the app at once.`,
-      },
-      fr: {
-        title: 'Votre compte bancaire a changé',
-        body: `Les virements reprendront dans ${ACCOUNT_CHANGE_HOLD_HOURS} heures, vers le compte se terminant par ${last4}. Si ce n’est pas vous, contactez vite l’assistance depuis l’application.`,
+        title: 'Votre banque a renvoyé un virement',
+        body: `La somme de ${formatEuros(amountCents, 'fr')} est revenue dans votre porte-monnaie. Vérifiez que votre compte est toujours ouvert, ou indiquez-en un autre.`,
       },
     },
   };

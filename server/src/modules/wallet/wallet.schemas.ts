@@ -1,15 +1,14 @@
 import { z } from 'zod';
 
-import { textSchema, timestampSchema } from '../../common/field-schemas.js';
+import { idSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { payoutStatusEnum } from '../../database/schema/payouts.js';
 import { parcelSummarySchema } from '../parcels/parcels.schemas.js';
 import { WITHHOLDING_REASONS } from './payout-plan.js';
+import { CREDIT_KINDS } from '../../database/schema/ledger.js';
+import { VERIFICATION_STATUSES } from '../../integrations/payment/payment-gateway.js';
 
-/** The ledger entries that add new money to a wallet. */
-export const CREDIT_KINDS = ['earning', 'cancellation_share', 'cover_claim'] as const;
-
-export const WALLET_ENTRY_KINDS = [...CREDIT_KINDS, 'payout_requested'] as const;
+export const WALLET_ENTRY_KINDS = [...CREDIT_KINDS, 'payout_requested', 'credit_reversed'] as const;
 
 const payoutStatusSchema = z.enum(payoutStatusEnum.enumValues).meta({ id: 'PayoutStatus' });
 
@@ -17,6 +16,22 @@ export const payoutSchema = z
   .object({ id: z.string(), amountCents: z.int(), status: payoutStatusSchema })
   .meta({ id: 'Payout' });
 export type Payout = z.input<typeof payoutSchema>;
+
+export const payoutFormSchema = z
+  .object({ clientId: idSchema.optional().describe('A repeat returns the payout that it made.') })
+  .meta({ id: 'PayoutForm' })
+  .optional();
+export type PayoutForm = z.output<typeof payoutFormSchema>;
+
+const verificationStatusSchema = z.enum(VERIFICATION_STATUSES).meta({ id: 'VerificationStatus' });
+
+export const verificationStateSchema = z
+  .object({
+    status: verificationStatusSchema,
+    actionUrl: z.string().nullable().describe("The provider's page, if the user must visit it."),
+  })
+  .meta({ id: 'VerificationState' });
+export type VerificationState = z.input<typeof verificationStateSchema>;
 
 export const payoutAccountFormSchema = z
   .object({
@@ -38,7 +53,17 @@ export const walletSchema = z
     totalEarnedCents: z.int(),
     deliveryCount: z.int(),
     co2SavedKg: z.int(),
-    payoutAccount: z.object({ last4: z.string(), usableFrom: timestampSchema }).nullable(),
+    payoutAccount: z
+      .object({
+        last4: z.string(),
+        usableFrom: timestampSchema,
+        isWorking: z
+          .boolean()
+          .describe('False after a failed payout, and until a required identity check is passed.'),
+      })
+      .nullable(),
+    verificationStatus: verificationStatusSchema.nullable(),
+    isPayoutReturned: z.boolean().describe('With payout_refused: the bank returned a paid payout.'),
     paymentTokenUrl: z.string(),
   })
   .meta({ id: 'Wallet' });
@@ -51,6 +76,7 @@ const walletEntrySchema = z
     amountCents: z.int(),
     parcel: parcelSummarySchema.nullable().describe('Null for a payout.'),
     payoutStatus: payoutStatusSchema.nullable().describe('Null for a credit.'),
+    isReturned: z.boolean().describe('The bank returned this payout after it was paid.'),
     createdAt: timestampSchema,
   })
   .meta({ id: 'WalletEntry' });

@@ -4,13 +4,15 @@ import { Clock } from '../../common/clock.js';
 import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
 import { ServerConfig } from '../../config/server-config.js';
 import type { UserRow } from '../../database/schema/users.js';
-import { LedgerService } from '../ledger/ledger.service.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
-import { planPayout, sumCredits } from './payout-plan.js';
+import { planPayout } from './payout-plan.js';
 import { PayoutsRepository } from './payouts.repository.js';
 import { WalletRepository } from './wallet.repository.js';
 import type { Wallet, WalletEntry } from './wallet.schemas.js';
+import { sumCredits } from '../ledger/credit.js';
+import { CreditsRepository } from './credits.repository.js';
+import { findVerificationHold } from './payout-hold.js';
 
 @Injectable()
 export class WalletService {
@@ -18,17 +20,18 @@ export class WalletService {
     private readonly repository: WalletRepository,
     private readonly payouts: PayoutsRepository,
     private readonly accounts: PayoutAccountsRepository,
-    private readonly ledger: LedgerService,
+    private readonly credits: CreditsRepository,
     private readonly config: ServerConfig,
     private readonly clock: Clock,
   ) {}
 
   async getWallet(user: UserRow): Promise<Wallet> {
     const account = await this.accounts.findAccount(user.id);
-    const credits = await this.payouts.listUnpaidCredits(user.id);
-    const plan = planPayout(credits, account, this.clock.now());
+    const credits = await this.credits.listUnpaidCredits(user.id);
+    const plan = planPayout(credits, { user, account }, this.clock.now());
+    const failure = account?.isRefused ? await this.payouts.findLatestFailure(user.id) : undefined;
     return {
-      balanceCents: await this.ledger.getWalletBalance(user.id),
+      balanceCents: sumCredits(credits),
       transferableCents: sumCredits(plan.transferableCredits),
       withholdingReason: plan.withholdingReason,
       nextPayoutAt: plan.nextPayoutAt,
@@ -37,7 +40,15 @@ export class WalletService {
       totalEarnedCents: await this.repository.sumEarnings(user.id),
       deliveryCount: user.deliveryCount,
       co2SavedKg: user.co2SavedKg,
-      payoutAccount: account ? { last4: account.last4, usableFrom: account.usableFrom } : null,
+      payoutAccount: account
+        ? {
+            last4: account.last4,
+            usableFrom: account.usableFrom,
+            isWorking: !account.isRefused && !findVerificationHold(user),
+          }
+        : null,
+      verificationStatus: user.verification?.status ?? null,
+      isPayoutReturned: failure?.isReturned ?? false,
       paymentTokenUrl: this.config.paymentTokenUrl,
     };
   }

@@ -47,6 +47,6 @@ export function isOpenForOffers(
 }
 
 /** A sender who cancels before this instant is refunded in full. */
-export function getFreeCancellationEnd(windowStart: CalendarDate): Date {
-  return subHours(getDayStart(windowStart), FREE_CANCELLATION_NOTICE_HOURS);
+export function getFreeCancellationEnd(pickupDate: CalendarDate): Date {
+  return subHours(getDayStart(pickupDate), FREE_CANCELLATION_NOTICE_HOURS);
 }

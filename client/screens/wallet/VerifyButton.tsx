@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { checkVerification } from '@api/sdk.gen';
+import { openProviderPage } from '@/api/provider-page';
+import { Button } from '@/components/Button';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** Opens the provider's identity check. A result that comes later arrives over the socket. */
+export function VerifyButton(): ReactNode {
+  const t = useTranslation();
+  const resultMutation = useApiMutation({
+    changes: ['wallet', 'account'],
+    mutationFn: () => checkVerification(),
+  });
+  const pageMutation = useApiMutation({
+    changes: [],
+    mutationFn: async () => {
+      const { actionUrl } = (await checkVerification()).data;
+      if (actionUrl) {
+        await openProviderPage(actionUrl);
+      }
+    },
+    onSuccess: () => resultMutation.mutate(),
+  });
+
+  return (
+    <Button
+      variant="surface"
+      icon="user-check"
+      label={t('wallet.verification.start')}
+      isBusy={pageMutation.isPending || resultMutation.isPending}
+      onPress={() => pageMutation.mutate()}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
+import { payments } from './payments.js';
+
+export const chargebackDecisionEnum = pgEnum('chargeback_decision', [
+  'pay_driver',
+  'reverse_earning',
+]);
+
+/** Money that a cardholder's bank has taken back. It is open until an agent decides. */
+export const chargebacks = pgTable(
+  'chargebacks',
+  {
+    id: createIdColumn(),
+    sequence: createSequenceColumn().unique(),
+    paymentId: uuid()
+      .notNull()
+      .references(() => payments.id),
+    amountCents: integer().notNull(),
+    /** In the gateway's words. */
+    reason: text().notNull(),
+    decision: chargebackDecisionEnum(),
+    createdAt: createInstantColumn().notNull(),
+  },
+  (table) => [
+    index().on(table.paymentId),
+    index('chargebacks_open_index')
+      .on(table.sequence)
+      .where(sql`${table.decision} is null`),
+  ],
+);
+export type ChargebackRow = typeof chargebacks.$inferSelect;
+export type ChargebackDecision = NonNullable<ChargebackRow['decision']>;
