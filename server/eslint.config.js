@@ -29,7 +29,15 @@ const MODULE_ORDER = [
     'tracking',
   ],
   ...['estimates', 'booking', 'completion', 'cancellation', 'gateway', 'checkout', 'trips'],
-  ...['disputes', 'back-office', 'agent-payments', 'marketplace', 'account-deletion', 'cleanup', 'legal'],
+  ...[
+    'disputes',
+    'back-office',
+    'agent-payments',
+    'marketplace',
+    'account-deletion',
+    'cleanup',
+    'legal',
+  ],
 ];
 
 const PRODUCTION_IMPORT_PATTERNS = [

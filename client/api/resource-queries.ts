@@ -5,7 +5,8 @@ import type { ResourceChange } from '@api/types.gen';
 import { describeQueryKey } from './query-client';
 
 /** What the server reports over the socket, and what only the user's own writes change. */
-export type Resource = ResourceChange['resource'] | 'alert' | 'card' | 'invitation' | 'search' | 'settings';
+export type Resource =
+  ResourceChange['resource'] | 'alert' | 'card' | 'invitation' | 'search' | 'settings';
 
 /** Every instance of a resource, or the one with this `id`. */
 export type Change = Resource | { resource: Resource; id: string };

@@ -13,6 +13,7 @@ import { VehicleScreen } from '@/screens/account/VehicleScreen';
 import { AlertFormScreen } from '@/screens/alerts/AlertFormScreen';
 import { PhotoViewerScreen } from '@/screens/app/PhotoViewerScreen';
 import { CancellationScreen } from '@/screens/cancellation/CancellationScreen';
+import { SavedCardsScreen } from '@/screens/cards/SavedCardsScreen';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { CheckoutScreen } from '@/screens/checkout/CheckoutScreen';
 import { BillingDetailsScreen } from '@/screens/invoices/BillingDetailsScreen';
@@ -36,10 +37,8 @@ import { TicketScreen } from '@/screens/support/TicketScreen';
 import { FillTripScreen } from '@/screens/trips/FillTripScreen';
 import { PayoutAccountScreen } from '@/screens/wallet/PayoutAccountScreen';
 import { WalletScreen } from '@/screens/wallet/WalletScreen';
-
 import { HomeTabs } from './HomeTabs';
 import { Stack, STACK_OPTIONS } from './stack';
-import { SavedCardsScreen } from '@/screens/cards/SavedCardsScreen';
 
 /** Not a native modal, which on iOS would cover our sheets and toasts. */
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;

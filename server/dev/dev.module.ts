@@ -1,6 +1,7 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 
 import { AuthModule } from '../src/modules/auth/auth.module.js';
+import { GatewayModule } from '../src/modules/gateway/gateway.module.js';
 import { JobsModule } from '../src/modules/jobs/jobs.module.js';
 import { RoutingModule } from '../src/modules/routing/routing.module.js';
 import { FakePaymentGateway } from '../test/support/fake-payment-gateway.js';
@@ -12,7 +13,6 @@ import { FakePushSender } from './fake-push-sender.js';
 import { RoadsController } from './roads.controller.js';
 import { SmtpInbox } from './smtp-inbox.js';
 import { TownsController } from './towns.controller.js';
-import { GatewayModule } from '../src/modules/gateway/gateway.module.js';
 
 export interface StandIns {
   clock: AdjustableClock;

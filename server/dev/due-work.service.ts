@@ -3,9 +3,9 @@ import { setTimeout } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 
 import { Database } from '../src/database/database.js';
+import { GatewayEventsService } from '../src/modules/gateway/gateway-events.service.js';
 import { DeadlinesService } from '../src/modules/jobs/deadlines.service.js';
 import { JobRunner } from '../src/modules/jobs/job-runner.js';
-import { GatewayEventsService } from '../src/modules/gateway/gateway-events.service.js';
 
 const POLL_INTERVAL_MS = 20;
 

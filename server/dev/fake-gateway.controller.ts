@@ -1,6 +1,7 @@
 import { Body, Controller, Get, Header, HttpCode, Post, Query } from '@nestjs/common';
 
 import { IdParam, Public } from '../src/common/route.decorators.js';
+import { VERIFICATION_STATUSES } from '../src/integrations/payment/payment-gateway.js';
 import { FakePaymentGateway } from '../test/support/fake-payment-gateway.js';
 import {
   issueToken,
@@ -8,7 +9,6 @@ import {
   tokenRequestSchema,
   type TokenResponse,
 } from '../test/support/fake-token-endpoint.js';
-import { VERIFICATION_STATUSES } from '../src/integrations/payment/payment-gateway.js';
 
 const PAGE_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 const DONE_CONTENT = '<p>Done. Close this page to return to Hayon.</p>';

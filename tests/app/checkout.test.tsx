@@ -3,12 +3,12 @@ import axios from 'axios';
 import { openAuthSessionAsync, type WebBrowserResult } from 'expo-web-browser';
 
 import { listSavedCards, withdrawOffer } from '@api/sdk.gen';
-import { API_URL, createReservedParcel, getShipment } from '../support/api';
-import { openCheckout, openShipment, payWithCard } from '../support/shipment-interactions';
 import { launchAccountRow } from '../support/account-interactions';
+import { API_URL, createReservedParcel, getShipment } from '../support/api';
 import { bookAndSaveCard, TEST_CARDS } from '../support/cards';
 import { pressControl, setSwitch } from '../support/interactions';
 import { dropNextReply } from '../support/phone-network';
+import { openCheckout, openShipment, payWithCard } from '../support/shipment-interactions';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { client } from '@api/client.gen';
 import { launchAccountRow } from '../support/account-interactions';
-import { createCompletedParcel, createUser, resetServerClock } from '../support/api';
+import { createCompletedParcel, createUser, resetServerClock, signInUser } from '../support/api';
 import { pressControl, typeText } from '../support/interactions';
+import { dropNextReply } from '../support/phone-network';
 import { readStoredText } from '../support/phone-storage';
 import { setClockOffset, setPayoutAccount, TEST_IBANS } from '../support/wallets';
-import axios from 'axios';
-import { openAuthSessionAsync } from 'expo-web-browser';
-import { dropNextReply } from '../support/phone-network';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
@@ -24,7 +24,7 @@ async function submitPayoutAccount(iban: string) {
 it('pays out held earnings once a payout account is set up', async () => {
   const { driver } = await createCompletedParcel();
   await setClockOffset(25);
-  await launchAccountRow(driver, /^Wallet/);
+  await launchAccountRow(await signInUser(driver.email), /^Wallet/);
   await screen.findByText('Held for you until you add a payout account');
 
   await submitPayoutAccount(TEST_IBANS.approved);

@@ -1,6 +1,6 @@
-import type { ErrorBody, ErrorCode } from '@api/types.gen';
 import { isAxiosError } from 'axios';
 
+import type { ErrorBody, ErrorCode } from '@api/types.gen';
 import { formatDuration } from '@/lib/format';
 
 const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {

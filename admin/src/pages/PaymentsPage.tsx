@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { PageHeader } from '@/components/layout/PageHeader';
+import { ChargebacksTable } from '@/components/payments/ChargebacksTable';
 import { RefusedOperationsTable } from '@/components/payments/RefusedOperationsTable';
 import { FilterBar, SegmentedFilter } from '@/components/table/Filters';
-import { useUrlFilters } from '@/hooks/useUrlFilters';
-import { ChargebacksTable } from '@/components/payments/ChargebacksTable';
 import { TabsCard } from '@/components/ui/TabsCard';
+import { useUrlFilters } from '@/hooks/useUrlFilters';
 
 const KIND_FILTER = {
   name: 'kind',

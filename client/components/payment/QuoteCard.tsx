@@ -8,12 +8,11 @@ import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { Column } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatRoute } from '@/lib/formatters';
 
 interface QuoteCardProps {
   parcel: ParcelSummary;
   quote: Quote;
-  /** Follows the two towns. */
+  /** Under the parcel's title. */
   detail: string;
 }
 
@@ -22,10 +21,7 @@ export function QuoteCard({ parcel, quote, detail }: QuoteCardProps): ReactNode 
   const { formatEuros } = useFormatters();
   return (
     <Card>
-      <ParcelLine
-        parcel={parcel}
-        detail={`${formatRoute(parcel.pickupTown, parcel.dropTown)} · ${detail}`}
-      />
+      <ParcelLine parcel={parcel} detail={detail} />
       <Divider />
       <Column gap="sm">
         <AmountRow label={t('checkout.quote.price')} cents={quote.priceCents} />

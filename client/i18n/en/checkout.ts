@@ -37,6 +37,7 @@ export const checkout = {
     removed: 'Card removed',
   },
   terms: {
+    cover: 'What is covered?',
     escrow: '%{name} is paid only after delivery.',
     freeCancellation: 'Free cancellation until %{deadline}; after that 80\u00A0% is refunded.',
     lateCancellation: 'The pickup is close, so 80\u00A0% is refunded if you cancel.',

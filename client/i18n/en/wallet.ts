@@ -21,6 +21,10 @@ export const wallet = {
     unverified: 'Paid out once your identity is verified',
     onHold: 'Payouts are on hold',
   },
+  paid: {
+    title: '%{amount} sent to your bank',
+    message: 'It can take a working day or two to appear.',
+  },
   changeAccount: 'Change account',
   verification: { start: 'Verify my identity', badge: 'Identity verified' },
   notices: {

@@ -42,6 +42,7 @@ export const checkout: typeof english = {
     removed: 'Carte retirée',
   },
   terms: {
+    cover: 'Que couvre la garantie ?',
     escrow: '%{name} ne reçoit l’argent qu’après la livraison.',
     freeCancellation: 'Annulation gratuite jusqu’au %{deadline}, puis remboursement à 80\u00A0%.',
     lateCancellation: 'L’enlèvement est proche : une annulation est remboursée à 80\u00A0%.',

@@ -23,6 +23,10 @@ export const wallet: typeof english = {
     unverified: 'Viré dès que votre identité sera vérifiée',
     onHold: 'Les virements sont suspendus',
   },
+  paid: {
+    title: 'Virement de %{amount} envoyé',
+    message: 'Il peut mettre un ou deux jours ouvrés à apparaître.',
+  },
   changeAccount: 'Changer de compte',
   verification: { start: 'Vérifier mon identité', badge: 'Identité vérifiée' },
   notices: {

@@ -1,5 +1,4 @@
 import type * as Api from '@api/types.gen';
-
 import type * as V1 from './version-1-responses';
 
 // Each function gives a neutral value to the fields that version 1 did not store. The first

@@ -1,8 +1,8 @@
-import { getWalletOptions } from '@api/@tanstack/react-query.gen';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getWalletOptions } from '@api/@tanstack/react-query.gen';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ListCard, ListRow } from '@/components/ListRow';
@@ -13,7 +13,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAnsweredTickets } from '@/hooks/useAnsweredTickets';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { SuspensionNotice } from './SuspensionNotice';
 import { useSignOut } from './useSignOut';
 
@@ -31,7 +30,11 @@ export function AccountScreen(): ReactNode {
         <ProfileCard user={account} />
         <ListCard>
           <WalletRow />
-          <ListRow icon="credit-card" label={t('checkout.cards.title')} onPress={() => navigation.navigate('SavedCards')} />
+          <ListRow
+            icon="credit-card"
+            label={t('checkout.cards.title')}
+            onPress={() => navigation.navigate('SavedCards')}
+          />
           <ListRow
             icon="file-text"
             label={t('invoices.title')}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
+import { SwitchRow } from '@/components/form/SwitchRow';
 import { TextField } from '@/components/form/TextField';
 import { Row } from '@/components/Stack';
 import { WrappingCell } from '@/components/WrappingCell';
 import { useTranslation } from '@/hooks/useTranslation';
 import { extractDigits, formatCardNumber, formatExpiry } from './card-form';
-import { SwitchRow } from '@/components/form/SwitchRow';
 import type { PaymentMethod } from './usePaymentMethod';
 
 export function CardFields({ method }: { method: PaymentMethod }): ReactNode {

@@ -11,18 +11,18 @@ import { ResultView } from '@/components/ResultView';
 import { ScreenBody } from '@/components/ScreenBody';
 import type { ScreenProps } from '@/constants/routes';
 import { getUserName } from '@/domain/user-name';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export function BookedView({ checkout }: { checkout: Checkout }): ReactNode {
   const t = useTranslation();
-  const { formatDate } = useFormatters();
-  const { parcel, driver, pickupDate, quote } = checkout;
+  const { formatSchedule } = useScheduleFormatters();
+  const { parcel, driver, quote } = checkout;
   return (
     <ScreenBody footer={<ViewShipmentButton />}>
       <ResultView
         tone="success"
-        icon="check"
+        illustration="booked"
         title={t('checkout.booked.title')}
         message={t('checkout.booked.message', {
           name: getUserName(driver, t),
@@ -33,7 +33,7 @@ export function BookedView({ checkout }: { checkout: Checkout }): ReactNode {
             parcel={parcel}
             detail={t('shipment.headline.pickupPlan', {
               town: parcel.pickupTown,
-              date: formatDate(pickupDate),
+              date: formatSchedule(checkout),
             })}
           />
           <Divider />

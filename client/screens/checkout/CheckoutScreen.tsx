@@ -8,12 +8,12 @@ import { UNCACHED_QUERY } from '@/api/query-meta';
 import { getServerTime } from '@/api/server-time';
 import { QueryFallback, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/constants/routes';
 import { useTranslation } from '@/hooks/useTranslation';
 import { CheckoutEndedView } from './CheckoutResultViews';
 import { PaymentFlow } from './PaymentFlow';
-import { ScreenBody } from '@/components/ScreenBody';
 
 const MIN_REFETCH_DELAY_MS = 3000;
 

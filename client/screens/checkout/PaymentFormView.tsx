@@ -5,19 +5,21 @@ import type { Checkout } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { LegalLink } from '@/components/LegalLink';
 import { Notice } from '@/components/Notice';
 import { QuoteCard } from '@/components/payment/QuoteCard';
 import { ReservationNotice } from '@/components/payment/ReservationNotice';
 import { ScreenBody } from '@/components/ScreenBody';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { getLastFreeMinute } from '@/domain/free-cancellation';
 import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
+import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { CardFields } from './CardFields';
-import type { Payment } from './usePayment';
 import { SavedCardOptions } from './SavedCardOptions';
+import type { Payment } from './usePayment';
 import type { PaymentMethod } from './usePaymentMethod';
 
 interface PaymentFormViewProps {
@@ -28,7 +30,8 @@ interface PaymentFormViewProps {
 
 export function PaymentFormView({ checkout, method, payment }: PaymentFormViewProps): ReactNode {
   const t = useTranslation();
-  const { formatDate, formatExactEuros } = useFormatters();
+  const { formatExactEuros } = useFormatters();
+  const { formatSchedule } = useScheduleFormatters();
   const { savedCards, selectedCard, form, saveCard } = method;
   const status = payment.result?.status;
   const problem = status === 'declined' || status === 'failed' ? status : payment.tokenFailure;
@@ -63,7 +66,7 @@ export function PaymentFormView({ checkout, method, payment }: PaymentFormViewPr
       <QuoteCard
         parcel={checkout.parcel}
         quote={checkout.quote}
-        detail={formatDate(checkout.pickupDate)}
+        detail={`${formatSchedule(checkout)} · ${getUserName(checkout.driver, t)}`}
       />
       {savedCards.length > 0 && <SavedCardOptions method={method} />}
       <PaymentTerms checkout={checkout} />
@@ -91,7 +94,10 @@ function PaymentTerms({
   return (
     <Row gap="md" align="flex-start">
       <Icon name="shield" color="accent" />
-      <AppText grow variant="small" color="muted">{`${escrowText} ${cancellationText}`}</AppText>
+      <Column grow>
+        <AppText variant="small" color="muted">{`${escrowText} ${cancellationText}`}</AppText>
+        <LegalLink page="cover" label={t('checkout.terms.cover')} />
+      </Column>
     </Row>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
+import type { Checkout } from '@api/types.gen';
 import { Button } from '@/components/Button';
+import { ReservationNotice } from '@/components/payment/ReservationNotice';
 import { ResultView } from '@/components/ResultView';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Spinner } from '@/components/Spinner';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Payment } from './usePayment';
-import type { Checkout } from '@api/types.gen';
-import { ReservationNotice } from '@/components/payment/ReservationNotice';
 
 interface BankConfirmationViewProps {
   payment: Payment;

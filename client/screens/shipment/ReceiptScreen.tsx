@@ -21,6 +21,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import { formatRoute } from '@/lib/formatters';
 
 export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): ReactNode {
   const t = useTranslation();
@@ -34,7 +35,11 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
       <QueryView query={query}>
         {({ parcel, driver, quote, entries, netPaidCents }) => (
           <ScreenBody onRefresh={query.refetch}>
-            <QuoteCard parcel={parcel} quote={quote} detail={getUserName(driver, t)} />
+            <QuoteCard
+              parcel={parcel}
+              quote={quote}
+              detail={`${formatRoute(parcel.pickupTown, parcel.dropTown)} · ${getUserName(driver, t)}`}
+            />
             <Card>
               <Row wrap justify="space-between">
                 <AppText role="heading" variant="subheading">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 
 import { createPayout } from '@api/sdk.gen';
@@ -12,7 +13,6 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getBalanceCaption } from './balance-caption';
-import { randomUUID } from 'expo-crypto';
 import { VerifyButton } from './VerifyButton';
 
 export function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {

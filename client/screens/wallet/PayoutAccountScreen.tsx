@@ -1,13 +1,15 @@
-import { getWalletOptions } from '@api/@tanstack/react-query.gen';
-import { setPayoutAccount } from '@api/sdk.gen';
-import type { PayoutAccountForm as AccountBody, Wallet } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { isValidIBAN } from 'ibantools';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
+import { getWalletOptions } from '@api/@tanstack/react-query.gen';
+import { setPayoutAccount } from '@api/sdk.gen';
+import type { PayoutAccountForm as AccountBody, Wallet } from '@api/types.gen';
+import { getErrorBody } from '@/api/errors';
 import { createBankAccountToken, findTokenFailure } from '@/api/payment-tokens';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -27,8 +29,6 @@ import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { formatIban, normalizeIban } from './iban';
-import { isValidIBAN } from 'ibantools';
-import { getErrorBody } from '@/api/errors';
 
 /** A SEPA transfer carries at most 70 characters of the beneficiary's name. */
 const HOLDER_NAME_LIMITS = { minLength: 2, maxLength: 70 };
@@ -76,9 +76,7 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
       navigation.goBack();
     },
     onError: (error) =>
-      getErrorBody(error)?.code === 'payout_account_refused'
-        ? showRefusal()
-        : handleError(error),
+      getErrorBody(error)?.code === 'payout_account_refused' ? showRefusal() : handleError(error),
   });
   const tokenMutation = useApiMutation({
     changes: [],
@@ -91,8 +89,10 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
       if (failure === 'rejected') {
         showRefusal();
       } else if (failure === 'unavailable') {
- showToast({ tone: 'error', title: t('errors.gateway_unavailable') });
- } else { handleError(error); }
+        showToast({ tone: 'error', title: t('errors.gateway_unavailable') });
+      } else {
+        handleError(error);
+      }
     },
   });
   const isSaving = tokenMutation.isPending || updateAccountMutation.isPending;

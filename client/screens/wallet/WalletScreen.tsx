@@ -46,7 +46,7 @@ export function WalletScreen(): ReactNode {
             items={entries && groupByMonth(entries, formatters)}
             getItemKey={(group) => group.month}
             renderItem={(group) => <MonthCard {...group} />}
-            header={<WalletSummary wallet={wallet} />}
+            header={<WalletSummary wallet={wallet} latestEntry={entries?.[0]} />}
             emptyState={
               <EmptyState
                 illustration="wallet"

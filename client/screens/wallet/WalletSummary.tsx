@@ -1,19 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { Wallet } from '@api/types.gen';
+import type { Wallet, WalletEntry } from '@api/types.gen';
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { ListCard, ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Stack';
 import { StatRow } from '@/components/StatRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { BalanceCard } from './BalanceCard';
+import { PaidCard } from './PaidCard';
 import { PayoutNotice } from './PayoutNotice';
-import { Badge } from '@/components/Badge';
-import { Row } from '@/components/Stack';
 
-export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
+interface WalletSummaryProps {
+  wallet: Wallet;
+  latestEntry?: WalletEntry;
+}
+
+export function WalletSummary({ wallet, latestEntry }: WalletSummaryProps): ReactNode {
   const t = useTranslation();
   const { formatEuros, formatExactEuros, formatNumber, formatQuantity } = useFormatters();
   const navigation = useNavigation();
@@ -23,6 +29,7 @@ export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
     <>
       <BalanceCard wallet={wallet} />
       <PayoutNotice wallet={wallet} />
+      {latestEntry && <PaidCard latestEntry={latestEntry} />}
       <Card>
         <StatRow
           stats={[

@@ -7,6 +7,7 @@ import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.
 import { openConversation } from '../support/chat.js';
 import { reportProblem } from '../support/disputes.js';
 import { PARTIAL_CONTENT } from '../support/drafts.js';
+import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import {
   buildParcelForm,
   createOfferedParcel,
@@ -14,14 +15,18 @@ import {
   PLACE_IDS,
   submitHandover,
 } from '../support/parcels.js';
-import { cancelParcel, chargeBack, getLatestOperation, processGatewayEvents } from '../support/payments.js';
+import {
+  cancelParcel,
+  chargeBack,
+  getLatestOperation,
+  processGatewayEvents,
+} from '../support/payments.js';
 import { createPriceProposal, createScheduleProposal } from '../support/proposals.js';
 import { createAlert } from '../support/routes.js';
 import { runJobs, server } from '../support/test-server.js';
 import { createTicket } from '../support/tickets.js';
 import { createClient, createUser, uploadPhoto } from '../support/users.js';
 import { setPayoutAccount } from '../support/wallets.js';
-import { createGatewayToken } from '../support/fake-payment-gateway.js';
 
 export const VEHICLE = {
   type: 'large_van',

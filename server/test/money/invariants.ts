@@ -134,7 +134,7 @@ function assertPaymentsAreDivided(snapshot: Snapshot) {
     const payment = getPayment(snapshot, id);
     const entries = snapshot.entries.filter(({ paymentId }) => paymentId === payment.id);
     const refundCents = sumEntries(entries, 'refund_requested');
-    const creditCents = computeBalance(entries, 'wallet');
+    const creditCents = sumEntries(entries, 'earning') + sumEntries(entries, 'cancellation_share');
     const feesCents = status === 'cancelled' ? 0 : payment.feeCents + payment.coverFeeCents;
     expect(refundCents + creditCents + feesCents, `division of a ${status} payment`).toBe(
       payment.amountCents,

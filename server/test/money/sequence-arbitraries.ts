@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
+import { VERIFICATION_STATUSES } from '../../src/integrations/payment/payment-gateway.js';
 import {
   COVER_LEVELS_CENTS,
   MAX_PRICE_CENTS,
   MIN_PRICE_CENTS,
 } from '../../src/modules/parcels/rules/pricing.js';
-import { VERIFICATION_STATUSES } from '../../src/integrations/payment/payment-gateway.js';
 
 const PARCEL_COUNT = 2;
 

@@ -4,6 +4,7 @@ import { addCalendarDays, toCalendarDate } from '../../src/common/calendar.js';
 import type { HandoverAction } from '../../src/database/schema/handovers.js';
 import { ParcelActionsService } from '../../src/modules/back-office/parcel-actions.service.js';
 import { CancellationService } from '../../src/modules/cancellation/cancellation.service.js';
+import { CardsService } from '../../src/modules/cards/cards.service.js';
 import { CheckoutService } from '../../src/modules/checkout/checkout.service.js';
 import { CompletionService } from '../../src/modules/completion/completion.service.js';
 import { DisputeOpeningService } from '../../src/modules/disputes/dispute-opening.service.js';
@@ -22,7 +23,6 @@ import { server } from '../support/test-server.js';
 import type { ParcelPlan } from './sequence-arbitraries.js';
 import { SimulatedNegotiation } from './simulated-negotiation.js';
 import type { SimulatedUser } from './simulated-user.js';
-import { CardsService } from '../../src/modules/cards/cards.service.js';
 
 const REASON = 'Part of a generated sequence.';
 
@@ -101,12 +101,10 @@ export class SimulatedParcel {
   }
 
   async payForParcel(card: TokenBehavior) {
-    await server.app
-      .get(CheckoutService)
-      .payForParcel(this.getCallerId('sender'), this.id, {
-        cardToken: createGatewayToken(card),
-        saveCard: true,
-      });
+    await server.app.get(CheckoutService).payForParcel(this.getCallerId('sender'), this.id, {
+      cardToken: createGatewayToken(card),
+      saveCard: true,
+    });
   }
 
   async payWithSavedCard() {

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { ApiError } from '../../src/common/errors/api-error.js';
+import type { Verification } from '../../src/integrations/payment/payment-gateway.js';
 import { AccountDeletionService } from '../../src/modules/account-deletion/account-deletion.service.js';
 import { RefusedOperationsRepository } from '../../src/modules/back-office/refused-operations.repository.js';
 import { UsersRepository } from '../../src/modules/users/users.repository.js';
 import { PayoutAccountsService } from '../../src/modules/wallet/payout-accounts.service.js';
 import { PayoutsService } from '../../src/modules/wallet/payouts.service.js';
+import { WalletService } from '../../src/modules/wallet/wallet.service.js';
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import { server } from '../support/test-server.js';
-import type { Verification } from '../../src/integrations/payment/payment-gateway.js';
-import { WalletService } from '../../src/modules/wallet/wallet.service.js';
 
 /** Acts on one user's wallet and account through the services. */
 export class SimulatedUser {

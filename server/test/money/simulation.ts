@@ -1,15 +1,15 @@
 import { addMinutes } from 'date-fns';
 
 import { ApiError } from '../../src/common/errors/api-error.js';
+import type { ChargebackDecision } from '../../src/database/schema/chargebacks.js';
+import { AgentChargebacksService } from '../../src/modules/agent-payments/agent-chargebacks.service.js';
 import { RefusedOperationsService } from '../../src/modules/back-office/refused-operations.service.js';
 import { DeadlinesService } from '../../src/modules/jobs/deadlines.service.js';
+import { processGatewayEvents } from '../support/payments.js';
 import { runJobs, server } from '../support/test-server.js';
 import type { Command, ParcelPlan } from './sequence-arbitraries.js';
 import { SimulatedParcel } from './simulated-parcel.js';
 import { SimulatedUser } from './simulated-user.js';
-import type { ChargebackDecision } from '../../src/database/schema/chargebacks.js';
-import { AgentChargebacksService } from '../../src/modules/agent-payments/agent-chargebacks.service.js';
-import { processGatewayEvents } from '../support/payments.js';
 
 /** Longer than a 3-D Secure challenge, and than any delay between two calls to the gateway. */
 const OPERATION_TIMEOUT_MINUTES = 31;

@@ -1,9 +1,9 @@
+import { GatewayEventsService } from '../../src/modules/gateway/gateway-events.service.js';
 import { LedgerService } from '../../src/modules/ledger/ledger.service.js';
 import { OperationsService } from '../../src/modules/payments/operations.service.js';
 import { PaymentsService } from '../../src/modules/payments/payments.service.js';
 import { runJobs, server } from './test-server.js';
 import type { TestUser } from './users.js';
-import { GatewayEventsService } from '../../src/modules/gateway/gateway-events.service.js';
 
 /** Cancels on the terms that the preview shows. The refund is sent when jobs next run. */
 export async function cancelParcel(user: TestUser, parcelId: string) {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
+import { issueToken } from '../support/fake-token-endpoint.js';
 import { createCompletedParcel } from '../support/parcels.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
@@ -11,7 +12,6 @@ import {
   listPayouts,
   setPayoutAccount,
 } from '../support/wallets.js';
-import { issueToken } from '../support/fake-token-endpoint.js';
 
 useTestServer();
 

@@ -3,9 +3,9 @@ import { expect } from '@playwright/test';
 import { withdrawOffer } from '@api/sdk.gen';
 import type { TextKey } from '@/i18n/translate';
 import { createReservedParcel, createUser } from '../../support/api';
-import { type Preview, test } from '../support/preview';
 import { bookAndSaveCard, TEST_CARDS } from '../../support/cards';
 import { captureWithText, openAccountTab, pressRow } from '../support/account';
+import { type Preview, test } from '../support/preview';
 
 async function openCheckout(app: Preview) {
   const parcel = await createReservedParcel();

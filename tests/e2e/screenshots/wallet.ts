@@ -5,10 +5,10 @@ import {
   createUser,
   PLACE_IDS,
 } from '../../support/api';
+import { createChargedBackParcel } from '../../support/cards';
 import { setClockOffset, setPayoutAccount, TEST_IBANS } from '../../support/wallets';
 import { captureWithText, pressRow } from '../support/account';
 import { test } from '../support/preview';
-import { createChargedBackParcel } from '../../support/cards';
 
 /** A driver who has earned 75 € and asked for it to be paid to `iban`. */
 async function createDriverWithPayout(iban: string) {

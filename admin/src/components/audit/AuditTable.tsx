@@ -1,12 +1,11 @@
-import { listAuditEntriesOptions } from '@api/@tanstack/react-query.gen';
-import type { AuditAction, AuditEntry, ListAuditEntriesData } from '@api/types.gen';
 import { List } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
+import { listAuditEntriesOptions } from '@api/@tanstack/react-query.gen';
+import type { AuditAction, AuditEntry, ListAuditEntriesData } from '@api/types.gen';
 import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatCents, formatDateTime, formatIdentifier } from '@/lib/format';
-
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { UserLink } from '../users/UserLink';

@@ -10,15 +10,15 @@ import type {
   RefusedOperation,
   RefusedOperationKind,
 } from '@api/types.gen';
+import { WITHHOLDING_LABELS } from '@/constants/payouts';
 import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatCents, formatDateTime, formatIdentifier, formatUserName } from '@/lib/format';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { Amount } from '../ui/Amount';
+import { Badge } from '../ui/Badge';
 import { ReasonDialog } from '../ui/ReasonDialog';
 import { UserLink } from '../users/UserLink';
-import { WITHHOLDING_LABELS } from '@/constants/payouts';
-import { Badge } from '../ui/Badge';
 
 const KIND_TEXTS: Record<RefusedOperationKind, { label: string; effect: string }> = {
   capture: { label: 'Capture', effect: 'is charged' },

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import type { AgentUser, VehicleType } from '@api/types.gen';
+import { WalletCard } from '../payments/WalletCard';
 import { Card } from '../ui/Card';
 import { Detail, DetailList } from '../ui/DetailList';
 import { ContactDetails } from './ContactDetails';
 import { UserSummary } from './UserSummary';
-import { WalletCard } from '../payments/WalletCard';
 
 const VEHICLE_LABELS: Record<VehicleType, string> = {
   car: 'Car',

@@ -12,9 +12,9 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { LOCALES } from '../../common/locale.js';
+import type { Verification } from '../../integrations/payment/payment-gateway.js';
 import { buildTrigramKey } from '../search-text.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
-import type { Verification } from '../../integrations/payment/payment-gateway.js';
 
 export const accountTypeEnum = pgEnum('account_type', ['individual', 'professional']);
 export const localeEnum = pgEnum('locale', LOCALES);

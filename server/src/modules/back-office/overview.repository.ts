@@ -3,6 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { CalendarDate } from '../../common/calendar.js';
 import { Database } from '../../database/database.js';
+import { chargebacks } from '../../database/schema/chargebacks.js';
 import { disputes } from '../../database/schema/disputes.js';
 import { parcels } from '../../database/schema/parcels.js';
 import { paymentOperations } from '../../database/schema/payments.js';
@@ -12,7 +13,6 @@ import { isOverdueParcel } from './agent-parcels.repository.js';
 import type { Overview } from './overview.schemas.js';
 import { isUnresolvedRefusal } from './refused-operations.repository.js';
 import type { RefusedOperationKind } from './refused-operations.schemas.js';
-import { chargebacks } from '../../database/schema/chargebacks.js';
 
 @Injectable()
 export class OverviewRepository {

@@ -13,13 +13,13 @@ import {
 } from '../../database/schema/payments.js';
 import { payouts } from '../../database/schema/payouts.js';
 import { type UserRow, users } from '../../database/schema/users.js';
+import { type PayoutAccountRow, payoutAccounts } from '../../database/schema/wallets.js';
+import { isAccountOf } from '../wallet/payout-accounts.repository.js';
 import {
   type RefusedOperationKind,
   refusedOperationKindSchema,
   type RefusedOperationQuery,
 } from './refused-operations.schemas.js';
-import { type PayoutAccountRow, payoutAccounts } from '../../database/schema/wallets.js';
-import { isAccountOf } from '../wallet/payout-accounts.repository.js';
 
 export interface JoinedOperation extends PaymentOperationRow {
   kind: RefusedOperationKind;

@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
+import { Clock } from '../../common/clock.js';
+import { ApiError } from '../../common/errors/api-error.js';
 import { type Page, toPage } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import { assertOtherUser } from '../audit/agent-impartiality.js';
@@ -7,14 +9,15 @@ import { AuditService } from '../audit/audit.service.js';
 import { assertAgentIsNotParty } from '../disputes/agent-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { OperationsService } from '../payments/operations.service.js';
-import { PayoutsService } from '../wallet/payouts.service.js';
-import { type JoinedOperation, RefusedOperationsRepository } from './refused-operations.repository.js';
-import type { RefusedOperation, RefusedOperationQuery } from './refused-operations.schemas.js';
-import { Clock } from '../../common/clock.js';
-import { ApiError } from '../../common/errors/api-error.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { findPayoutHold } from '../wallet/payout-hold.js';
+import { PayoutsService } from '../wallet/payouts.service.js';
 import { WalletClosureService } from '../wallet/wallet-closure.service.js';
+import {
+  type JoinedOperation,
+  RefusedOperationsRepository,
+} from './refused-operations.repository.js';
+import type { RefusedOperation, RefusedOperationQuery } from './refused-operations.schemas.js';
 
 @Injectable()
 export class RefusedOperationsService {

@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
 
+import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import type { OfferRow } from '../../database/schema/offers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { CardOperation } from '../../database/schema/payments.js';
 import type { FinalOutcome } from '../../integrations/payment/payment-gateway.js';
+import { CardsService } from '../cards/cards.service.js';
 import { InvoicesService } from '../invoices/invoices.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { OfferEventsService } from '../offers/offer-events.service.js';
@@ -12,11 +14,9 @@ import { ReservationsService } from '../offers/reservations.service.js';
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { getSchedule } from '../parcels/rules/schedule.js';
 import { PaymentsService } from '../payments/payments.service.js';
-import { createBookingNotifications, createVoidNotification } from './booking.notifications.js';
-import { toCalendarDate } from '../../common/calendar.js';
-import { CardsService } from '../cards/cards.service.js';
 import { InteractionPolicyService } from '../users/interaction-policy.service.js';
 import { UsersRepository } from '../users/users.repository.js';
+import { createBookingNotifications, createVoidNotification } from './booking.notifications.js';
 
 /** Acts on each authorization's final outcome: an approval either books the parcel or is voided. */
 @Injectable()

@@ -1,16 +1,16 @@
 import { Injectable } from '@nestjs/common';
 
 import type { PaymentOperationRow } from '../../database/schema/payments.js';
+import { ChargebacksRepository } from '../chargebacks/chargebacks.repository.js';
 import { assertBooking, assertRole } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { OperationsService } from '../payments/operations.service.js';
+import type { PaymentAttempt } from '../payments/payments.repository.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toPublicUser } from '../users/users.views.js';
 import type { Receipt, ReceiptEntry } from './checkout.schemas.js';
-import { ChargebacksRepository } from '../chargebacks/chargebacks.repository.js';
-import type { PaymentAttempt } from '../payments/payments.repository.js';
 
 @Injectable()
 export class ReceiptsService {

@@ -8,12 +8,12 @@ import {
 } from '../../integrations/payment/payment-gateway.js';
 import { BookingService } from '../booking/booking.service.js';
 import { CancellationService } from '../cancellation/cancellation.service.js';
+import { ChargebacksService } from '../chargebacks/chargebacks.service.js';
 import { JobsService } from '../jobs/jobs.service.js';
 import type { Operation } from '../payments/operations.repository.js';
 import { OPERATION_JOB, OperationsService } from '../payments/operations.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { PayoutOutcomesService } from '../wallet/payout-outcomes.service.js';
-import { ChargebacksService } from '../chargebacks/chargebacks.service.js';
 
 interface OperationHandler {
   /** Runs outside any transaction, and again with the same key until the outcome is final. */

@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import { calendarDateSchema, timestampSchema } from '../../common/field-schemas.js';
 import { pageQuerySchema } from '../../common/pagination.js';
-import { actorRoleEnum, cancellationReasonEnum, parcelStatusEnum, sizeClassEnum } from '../../database/schema/parcels.js';
+import {
+  actorRoleEnum,
+  cancellationReasonEnum,
+  parcelStatusEnum,
+  sizeClassEnum,
+} from '../../database/schema/parcels.js';
 import { coordinatesSchema } from '../routing/routing.schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
 import { itemPresetSchema } from './parcel-form.schemas.js';

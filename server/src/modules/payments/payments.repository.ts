@@ -2,14 +2,14 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, ne } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
+import { offers } from '../../database/schema/offers.js';
+import { parcels } from '../../database/schema/parcels.js';
 import {
   type PaymentOperationRow,
   paymentOperations,
   type PaymentRow,
   payments,
 } from '../../database/schema/payments.js';
-import { offers } from '../../database/schema/offers.js';
-import { parcels } from '../../database/schema/parcels.js';
 import { users } from '../../database/schema/users.js';
 import type { PaymentParties } from '../../integrations/payment/payment-gateway.js';
 

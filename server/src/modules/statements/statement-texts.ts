@@ -23,6 +23,8 @@ const ENGLISH_TEXTS = {
   kinds: {
     earning: 'Delivery',
     cancellation_share: 'Late cancellation',
+    credit_reversed: 'Earning withdrawn',
+    payout_reversed: 'Returned by the bank',
     cover_claim: 'Cover claim',
     payout_requested: 'Transfer',
     payout_returned: 'Transfer refused',
@@ -57,6 +59,8 @@ const FRENCH_TEXTS: typeof ENGLISH_TEXTS = {
   kinds: {
     earning: 'Livraison',
     cancellation_share: 'Annulation tardive',
+    credit_reversed: 'Gain retiré',
+    payout_reversed: 'Renvoyé par la banque',
     cover_claim: 'Indemnisation',
     payout_requested: 'Virement',
     payout_returned: 'Virement refusé',

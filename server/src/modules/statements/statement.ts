@@ -5,8 +5,8 @@ import type { LedgerEntryKind } from '../../database/schema/ledger.js';
 
 /** Every kind of ledger entry that credits or debits a wallet. */
 export const KINDS_BY_CATEGORY = {
-  earnings: ['earning', 'cancellation_share'],
-  transfers: ['payout_requested', 'payout_returned'],
+  earnings: ['earning', 'cancellation_share', 'credit_reversed'],
+  transfers: ['payout_requested', 'payout_returned', 'payout_reversed'],
   // A cover claim compensates a loss, so it does not count as earned.
   other: ['cover_claim', 'forfeit'],
 } as const satisfies Record<string, LedgerEntryKind[]>;

@@ -6,6 +6,7 @@ import type { FinalOutcome } from '../../integrations/payment/payment-gateway.js
 import { LedgerService } from '../ledger/ledger.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
+import { OperationsService } from '../payments/operations.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
@@ -15,7 +16,6 @@ import {
   createPayoutRefusedNotification,
   createPayoutReturnedNotification,
 } from './wallet.notifications.js';
-import { OperationsService } from '../payments/operations.service.js';
 
 /** Acts on the gateway's answer to each payout, and on a bank's later return of it. */
 @Injectable()

@@ -4,19 +4,19 @@ import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
 import type { PayoutRow } from '../../database/schema/payouts.js';
+import type { UserRow } from '../../database/schema/users.js';
 import type { PayoutAccountRow } from '../../database/schema/wallets.js';
 import { DeadlinesService } from '../jobs/deadlines.service.js';
+import { sumCredits } from '../ledger/credit.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { OperationsService } from '../payments/operations.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersRepository } from '../users/users.repository.js';
+import { CreditsRepository } from './credits.repository.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
+import { findPayoutHold } from './payout-hold.js';
 import { planPayout, type UnpaidCredit } from './payout-plan.js';
 import { PayoutsRepository } from './payouts.repository.js';
-import type { UserRow } from '../../database/schema/users.js';
-import { sumCredits } from '../ledger/credit.js';
-import { CreditsRepository } from './credits.repository.js';
-import { findPayoutHold } from './payout-hold.js';
 
 /** Starts payouts. Each operation locks the user's row, which serializes one wallet's payouts. */
 @Injectable()
@@ -71,7 +71,7 @@ export class PayoutsService {
         throw new ApiError('nothing_to_pay_out', `User ${userId} has no transferable credit.`);
       }
       await this.accounts.setIsRefused(account, false);
-      return this.startPayout(account, transferableCredits);
+      return this.startPayout(account, transferableCredits, clientId);
     });
   }
 

@@ -1,13 +1,13 @@
 import { Injectable } from '@nestjs/common';
 
 import type { PendingDeletionRow } from '../../database/schema/deletions.js';
+import { sumCredits } from '../ledger/credit.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { OperationsService } from '../payments/operations.service.js';
+import { CreditsRepository } from './credits.repository.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
 import { PayoutsRepository } from './payouts.repository.js';
 import { WalletRepository } from './wallet.repository.js';
-import { CreditsRepository } from './credits.repository.js';
-import { sumCredits } from '../ledger/credit.js';
 
 /** Ends a deleted user's wallet. */
 @Injectable()

@@ -7,6 +7,7 @@ import type { UserRow } from '../../database/schema/users.js';
 import { FreshSessionGuard } from '../auth/fresh-session.guard.js';
 import { PayoutAccountsService } from './payout-accounts.service.js';
 import { PayoutsService } from './payouts.service.js';
+import { VerificationService } from './verification.service.js';
 import {
   type Payout,
   type PayoutAccountForm,
@@ -22,7 +23,6 @@ import {
   walletSchema,
 } from './wallet.schemas.js';
 import { WalletService } from './wallet.service.js';
-import { VerificationService } from './verification.service.js';
 
 @Controller('wallet')
 export class WalletController {

@@ -7,9 +7,9 @@ import { Database, getOnlyRow } from '../../database/database.js';
 import { ledgerEntries } from '../../database/schema/ledger.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { payouts } from '../../database/schema/payouts.js';
+import { users } from '../../database/schema/users.js';
 import { IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
 import { type Wallet, WALLET_ENTRY_KINDS, type WalletEntry } from './wallet.schemas.js';
-import { users } from '../../database/schema/users.js';
 
 interface EntryRow extends Omit<WalletEntry, 'id' | 'parcel'> {
   sequence: number;

@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { idSchema, textSchema, timestampSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
+import { CREDIT_KINDS } from '../../database/schema/ledger.js';
 import { payoutStatusEnum } from '../../database/schema/payouts.js';
+import { VERIFICATION_STATUSES } from '../../integrations/payment/payment-gateway.js';
 import { parcelSummarySchema } from '../parcels/parcels.schemas.js';
 import { WITHHOLDING_REASONS } from './payout-plan.js';
-import { CREDIT_KINDS } from '../../database/schema/ledger.js';
-import { VERIFICATION_STATUSES } from '../../integrations/payment/payment-gateway.js';
 
 export const WALLET_ENTRY_KINDS = [...CREDIT_KINDS, 'payout_requested', 'credit_reversed'] as const;
 

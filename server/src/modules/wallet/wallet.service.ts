@@ -4,15 +4,15 @@ import { Clock } from '../../common/clock.js';
 import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
 import { ServerConfig } from '../../config/server-config.js';
 import type { UserRow } from '../../database/schema/users.js';
+import { sumCredits } from '../ledger/credit.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
+import { CreditsRepository } from './credits.repository.js';
 import { PayoutAccountsRepository } from './payout-accounts.repository.js';
+import { findVerificationHold } from './payout-hold.js';
 import { planPayout } from './payout-plan.js';
 import { PayoutsRepository } from './payouts.repository.js';
 import { WalletRepository } from './wallet.repository.js';
 import type { Wallet, WalletEntry } from './wallet.schemas.js';
-import { sumCredits } from '../ledger/credit.js';
-import { CreditsRepository } from './credits.repository.js';
-import { findVerificationHold } from './payout-hold.js';
 
 @Injectable()
 export class WalletService {
