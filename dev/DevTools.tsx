@@ -8,10 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { resolveApiUrl } from '@/api/http';
 import { ActionSheet, type MenuAction } from '@/components/ActionMenu';
 import { Chip } from '@/components/Chip';
-import { SPACING } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 import { useSessionContext } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useDeviceServices } from '@/platform/device-services';
+import { setSimulatedPosition, simulatedDrive } from './stand-ins/simulated-drive';
 import TEST_LOGINS from './test-logins.json';
 
 const TEST_CARDS = {
@@ -27,16 +29,30 @@ const TEST_IBANS = {
   'FR14 2004 1010 0505 0001 3M02 606': 'refused',
 };
 
-/** A chip over the sign-in and payment screens that lists their test values. */
+const TEST_POSITIONS = {
+  Lyon: { latitude: 45.76, longitude: 4.84 },
+  Avallon: { latitude: 47.49, longitude: 3.91 },
+  Paris: { latitude: 48.86, longitude: 2.35 },
+};
+
+/** A chip over the screens that have test values. */
 export function DevTools(): ReactNode {
   const insets = useSafeAreaInsets();
-  const menu = useScreenMenu(useCurrentRouteName());
+  const routeName = useCurrentRouteName();
+  const menu = useScreenMenu(routeName);
   const [isOpen, setIsOpen] = useState(false);
   if (!menu) {
     return null;
   }
   return (
-    <View id="dev-tools" style={[styles.chip, { top: insets.top + SPACING.xs }]}>
+    <View
+      id="dev-tools"
+      style={[
+        styles.chip,
+        { top: insets.top + SPACING.xs },
+        routeName === 'RouteSheet' && styles.besideMenu,
+      ]}
+    >
       <Chip icon="tool" label={menu.label} onPress={() => setIsOpen(true)} />
       {isOpen && <ActionSheet actions={menu.actions} onClose={() => setIsOpen(false)} />}
     </View>
@@ -57,6 +73,7 @@ function useScreenMenu(
   routeName: string | undefined,
 ): { label: string; actions: MenuAction[] } | undefined {
   const { store } = useSessionContext();
+  const { location } = useDeviceServices();
   const showToast = useToast();
   const signIn = useApiMutation({
     changes: [],
@@ -73,7 +90,17 @@ function useScreenMenu(
     }));
   }
 
+  const positionActions = Object.entries(TEST_POSITIONS).map(
+    ([townName, position]): MenuAction => ({
+      icon: 'map-pin',
+      label: `Start from ${townName}`,
+      onPress: () => setSimulatedPosition(position),
+    }),
+  );
+
   switch (routeName) {
+    case 'RouteSheet':
+      return location === simulatedDrive ? { label: 'Drive', actions: positionActions } : undefined;
     case 'Welcome':
       return {
         label: 'Test logins',
@@ -94,4 +121,7 @@ function useScreenMenu(
   }
 }
 
-const styles = StyleSheet.create({ chip: { position: 'absolute', right: SPACING.sm } });
+const styles = StyleSheet.create({
+  chip: { position: 'absolute', right: SPACING.sm },
+  besideMenu: { marginRight: SIZES.touchTarget },
+});

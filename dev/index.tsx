@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import type { DeviceServices } from '@/platform/device-services';
+import { registerPositionReporter } from '@/session/position-reporter';
 import { DevTools } from './DevTools';
 
 const isBrowser = Platform.OS === 'web';
@@ -15,9 +16,11 @@ const apiUrl = `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
 
 /** Loaded on demand, because the native map throws when a browser evaluates it. */
 async function loadDeviceServices(): Promise<DeviceServices> {
-  return isBrowser
+  const services = isBrowser
     ? (await import('./stand-ins/browser-services')).browserServices
     : (await import('./native-services')).createNativeServices(apiUrl);
+  registerPositionReporter(apiUrl, services);
+  return services;
 }
 
 const deviceServices = loadDeviceServices();

@@ -26,6 +26,7 @@ const MODULE_ORDER = [
     'chargebacks',
     'reviews',
     'tickets',
+    'driver-positions',
     'tracking',
   ],
   ...['estimates', 'booking', 'completion', 'cancellation', 'gateway', 'checkout', 'trips'],

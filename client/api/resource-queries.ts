@@ -71,6 +71,7 @@ export const QUERIES_BY_RESOURCE: Record<Resource, (keyof typeof sdk)[]> = {
   ],
   search: ['listAlerts', 'planTrip', 'searchParcelsAlongRoute', 'searchParcelsNearby'],
   settings: ['getBillingDetails', 'getNotificationSettings', 'listSessions'],
+  sharing: ['getDriverPosition', 'getPositionSharing'],
   ticket: ['getTicket', 'listTicketMessages', 'listTickets'],
   wallet: ['getDeletionPreview', 'getWallet', 'getYearlyEarnings', 'listWalletEntries'],
 };

@@ -1,4 +1,5 @@
 import type {
+  ArrivalState,
   Banner,
   Message,
   MessageForm,
@@ -20,6 +21,7 @@ export interface ServerEvents {
   'session.closed': object;
   'resource.changed': ResourceChange;
   'notification.new': Banner;
+  'driver.position': ArrivalState;
   'message.ack': Message;
   'message.refused': MessageRefusal;
   'message.new': Message;

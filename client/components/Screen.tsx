@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenStripContext } from '@/contexts/screen-strip-context';
 import { useTheme } from '@/hooks/useTheme';
 import { OfflineStrip } from './OfflineStrip';
 import { Column } from './Stack';
@@ -17,6 +18,7 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ header, isForm, offlineHint, children }: ScreenProps): ReactNode {
   const { page, card, isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const strip = use(ScreenStripContext);
   return (
     <Column
       grow
@@ -24,6 +26,7 @@ export function Screen({ header, isForm, offlineHint, children }: ScreenProps): 
     >
       {header}
       <OfflineStrip hint={offlineHint} />
+      {strip}
       {children}
     </Column>
   );

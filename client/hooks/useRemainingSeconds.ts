@@ -25,3 +25,18 @@ export function useRemainingSeconds(deadline: Deadline | null | undefined): numb
     deadline ? Math.max(0, Math.ceil(getRemainingMs(deadline) / 1000)) : 0,
   );
 }
+
+/** Re-renders only when `deadline` passes. */
+export function useHasPassed(deadline: Timestamp | undefined): boolean {
+  return useSyncExternalStore(
+    subscribeToTicks,
+    () => deadline !== undefined && getRemainingMs(deadline) <= 0,
+  );
+}
+
+/** Counts the whole minutes since `instant`, re-rendering at each. */
+export function useElapsedMinutes(instant: Timestamp): number {
+  return useSyncExternalStore(subscribeToTicks, () =>
+    Math.max(0, Math.floor(-getRemainingMs(instant) / 60_000)),
+  );
+}

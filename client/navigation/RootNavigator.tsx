@@ -5,9 +5,11 @@ import { getAccountOptions } from '@api/@tanstack/react-query.gen';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
+import { ScreenStripContext } from '@/contexts/screen-strip-context';
 import { SearchProvider } from '@/contexts/SearchContext';
 import { useSessionContext } from '@/contexts/SessionContext';
 import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
+import { SharingStrip } from '@/screens/route-sheet/on-the-way/SharingStrip';
 import { SignInCodeScreen } from '@/screens/sign-in/SignInCodeScreen';
 import { WelcomeScreen } from '@/screens/sign-in/WelcomeScreen';
 import { MainStack } from './MainStack';
@@ -46,7 +48,9 @@ function SignedInNavigator(): ReactNode {
   }
   return (
     <SearchProvider>
-      <MainStack />
+      <ScreenStripContext value={<SharingStrip />}>
+        <MainStack />
+      </ScreenStripContext>
       <SessionEffects />
     </SearchProvider>
   );

@@ -12,4 +12,9 @@ export interface LocationService {
   requestPosition: () => Promise<PositionResult>;
   /** Never shows a prompt. */
   readPosition: () => Promise<PositionResult>;
+  /** Call it before the app renders: the system can start the bundle with no screen. */
+  setUpdateListener: (listener: (position: Coordinates) => Promise<void>) => void;
+  /** Starts an update about every 15 s, in the background too. It must be called in the foreground. */
+  startUpdates: (notification: { title: string; body: string }) => Promise<void>;
+  stopUpdates: () => Promise<void>;
 }

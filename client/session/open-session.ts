@@ -11,6 +11,7 @@ import { createHandoverQueue } from '@/offline/handover-queue';
 import { createMessageQueue, type QueuedMessage } from '@/offline/message-queue';
 import type { PersistedQueue } from '@/offline/persisted-queue';
 import { QueryPersister } from '@/offline/query-persister';
+import { createSharingStopQueue } from '@/offline/sharing-stop-queue';
 import type { FileStorage } from '@/platform/device-services';
 
 const SOCKET_RESOURCES = [...ResourceChangeSchema.properties.resource.enum];
@@ -20,9 +21,9 @@ export interface Session {
   token: string;
   queryClient: QueryClient;
   socket: SessionSocket;
-  /** Two queues, so that a stalled chat photo never delays a code. */
   messageQueue: PersistedQueue<QueuedMessage>;
   handoverQueue: PersistedQueue<QueuedHandover>;
+  sharingStopQueue: PersistedQueue<{ parcelId: string }>;
   close: () => void;
 }
 
@@ -39,14 +40,16 @@ export async function openSession(token: string, fileStorage: FileStorage): Prom
   });
   const messageQueue = createMessageQueue({ queryClient, socket, fileStorage });
   const handoverQueue = createHandoverQueue({ queryClient, socket, fileStorage });
+  const sharingStopQueue = createSharingStopQueue({ queryClient });
   await persister.restoreQueries();
-  await Promise.all([messageQueue.start(), handoverQueue.start()]);
+  await Promise.all([messageQueue.start(), handoverQueue.start(), sharingStopQueue.start()]);
 
   /** In the background the socket closes, so that the server sends pushes instead. */
   function updateConnection(): void {
     if (onlineManager.isOnline() && focusManager.isFocused()) {
       socket.connect();
       handoverQueue.sendNow();
+      sharingStopQueue.sendNow();
     } else {
       socket.disconnect();
     }
@@ -70,9 +73,10 @@ export async function openSession(token: string, fileStorage: FileStorage): Prom
     stopFunctions.forEach((stop) => stop());
     messageQueue.stop();
     handoverQueue.stop();
+    sharingStopQueue.stop();
     socket.disconnect();
     setSessionToken(undefined);
   }
 
-  return { token, queryClient, socket, messageQueue, handoverQueue, close };
+  return { token, queryClient, socket, messageQueue, handoverQueue, sharingStopQueue, close };
 }

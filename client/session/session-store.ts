@@ -1,7 +1,6 @@
 import { getAccountQueryKey } from '@api/@tanstack/react-query.gen';
 import { endSession } from '@api/sdk.gen';
 import type { SignInResult } from '@api/types.gen';
-
 import { getErrorBody } from '@/api/errors';
 import { addTokenRejectionListener } from '@/api/http';
 import { migrateStorage } from '@/offline/migrations/migrate-storage';
@@ -13,10 +12,9 @@ import {
   writeUserValue,
 } from '@/offline/user-storage';
 import type { DeviceServices } from '@/platform/device-services';
-
 import { openSession, type Session } from './open-session';
 
-const TOKEN_KEY = 'session-token';
+export const TOKEN_KEY = 'session-token';
 /** The token of a session that the server has not yet been told to end. */
 const SIGNED_OUT_TOKEN_KEY = 'signed-out-token';
 const OWNER_KEY = 'owner-id';
@@ -33,7 +31,10 @@ export class SessionStore {
   private readonly listeners = new Set<() => void>();
 
   constructor(
-    private readonly device: Pick<DeviceServices, 'secureStorage' | 'fileStorage' | 'push'>,
+    private readonly device: Pick<
+      DeviceServices,
+      'secureStorage' | 'fileStorage' | 'location' | 'push'
+    >,
   ) {}
 
   readonly getState = (): SessionState => this.state;
@@ -127,6 +128,7 @@ export class SessionStore {
   private async expireSession(): Promise<void> {
     this.closeSession();
     await this.device.secureStorage.deleteSecret(TOKEN_KEY);
+    await this.device.location.stopUpdates();
     await QueryPersister.clearStorage();
     this.setState({ status: 'signedOut', hasExpired: true });
   }
@@ -134,6 +136,7 @@ export class SessionStore {
   private async eraseUserData(): Promise<void> {
     await deleteUserValues(await listUserKeys());
     await this.device.fileStorage.deleteAllFiles();
+    await this.device.location.stopUpdates();
     await this.device.push.dismissNotifications();
   }
 

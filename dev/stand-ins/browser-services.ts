@@ -1,10 +1,10 @@
 import type { DeviceServices, FileStorage } from '@/platform/device-services';
 import { nativeCameraService } from '@/platform/native/native-camera-service';
-import { nativeLocationService } from '@/platform/native/native-location-service';
 import packageJson from '../../package.json';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { FakePushService } from './fake-push-service';
 import { PreviewMapView } from './map/PreviewMapView';
+import { simulatedDrive } from './simulated-drive';
 
 const FILE_KEY_PREFIX = 'file/';
 
@@ -48,7 +48,7 @@ export const browserServices: DeviceServices = {
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
   },
   camera: nativeCameraService,
-  location: nativeLocationService,
+  location: simulatedDrive,
   push: new FakePushService(
     localStorage.getItem('push-permission') === 'denied' ? 'denied' : 'granted',
   ),

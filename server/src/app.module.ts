@@ -15,10 +15,11 @@ import { CleanupModule } from './modules/cleanup/cleanup.module.js';
 import { CompletionModule } from './modules/completion/completion.module.js';
 import { DisputesModule } from './modules/disputes/disputes.module.js';
 import { DraftsModule } from './modules/drafts/drafts.module.js';
+import { DriverPositionsModule } from './modules/driver-positions/driver-positions.module.js';
 import { EstimatesModule } from './modules/estimates/estimates.module.js';
 import { HandoverModule } from './modules/handover/handover.module.js';
-import { InvitationsModule } from './modules/invitations/invitations.module.js';
 import { HealthModule } from './modules/health/health.module.js';
+import { InvitationsModule } from './modules/invitations/invitations.module.js';
 import { InvoicesModule } from './modules/invoices/invoices.module.js';
 import { LegalModule } from './modules/legal/legal.module.js';
 import { MarketplaceModule } from './modules/marketplace/marketplace.module.js';
@@ -57,6 +58,7 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
     DisputesModule,
     DraftsModule,
     AddressesModule,
+    DriverPositionsModule,
     EstimatesModule,
     HandoverModule,
     HealthModule,

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { getAccount } from '@api/sdk.gen';
+import { launchAccountRow } from '../support/account-interactions';
 import { createUser, LARGE_VAN } from '../support/api';
-import { openTab, pressControl } from '../support/interactions';
+import { openTab, pressControl, typeText } from '../support/interactions';
 import { waitForStorageKey } from '../support/phone-storage';
 import { launchApp } from '../support/test-phone';
 
@@ -14,4 +16,19 @@ it('shows the cached vehicle offline', async () => {
   await pressControl(/^My vehicle/);
 
   expect(await screen.findByDisplayValue('1000')).toBeOnTheScreen();
+});
+
+it("keeps a typed plate when the vehicle's type changes", async () => {
+  const user = await createUser({ vehicle: LARGE_VAN });
+  await launchAccountRow(user, /^My vehicle/);
+
+  await typeText('Number plate', 'ab 123 cd');
+  await pressControl(/Small van/, 'radio');
+  await pressControl('Save');
+
+  await screen.findByText('Vehicle saved');
+  expect((await getAccount({ client: user.client })).data.vehicle).toMatchObject({
+    type: 'small_van',
+    plate: 'AB-123-CD',
+  });
 });

@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
 import { API_URL, createBookedParcel, createPickedUpParcel, submitHandover } from '../support/api';
+import { startSharing } from '../support/on-the-way';
 import { createTrackingUrl } from '../support/tracking';
 
 async function listAxeViolations(page: Page) {
@@ -47,6 +48,15 @@ test('ends once the parcel is delivered', async ({ page }) => {
   await submitHandover(parcel, 'delivery');
   await page.getByRole('link', { name: 'Refresh' }).click();
   await expect(page.getByRole('heading', { name: 'This link has ended' })).toBeVisible();
+});
+
+test('shows the arrival time by itself', async ({ page }) => {
+  const parcel = await createBookedParcel();
+  await page.clock.install();
+  await page.goto(await createTrackingUrl(parcel, 'pickup'));
+  await startSharing(parcel);
+  await page.clock.runFor(30_000);
+  await expect(page.getByRole('heading', { name: /^Arriving around/ })).toBeVisible();
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

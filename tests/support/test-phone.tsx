@@ -6,6 +6,7 @@ import { TextInput } from 'react-native';
 
 import { App } from '@/App';
 import type { DeviceServices, SharedFile } from '@/platform/device-services';
+import { registerPositionReporter } from '@/session/position-reporter';
 import { FakePushService } from '../../dev/stand-ins/fake-push-service';
 import { API_URL } from './api';
 import { FakeCamera } from './fake-camera';
@@ -44,8 +45,10 @@ export class TestPhone {
   }
 
   launchApp(overlay?: ReactNode) {
+    const deviceServices = this.createServices();
+    registerPositionReporter(this.apiUrl, deviceServices);
     render(
-      <App apiUrl={this.apiUrl} deviceServices={this.createServices()}>
+      <App apiUrl={this.apiUrl} deviceServices={deviceServices}>
         {overlay}
       </App>,
     );

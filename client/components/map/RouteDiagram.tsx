@@ -16,10 +16,17 @@ interface RouteDiagramProps {
   markers: MapMarker[];
   camera: MapCamera;
   size: Size;
+  padding: { top: number; bottom: number };
 }
 
 /** The road and its markers on a plain background, for when the map has failed. */
-export function RouteDiagram({ path, markers, camera, size }: RouteDiagramProps): ReactNode {
+export function RouteDiagram({
+  path,
+  markers,
+  camera,
+  size,
+  padding,
+}: RouteDiagramProps): ReactNode {
   const t = useTranslation();
   const { accent, subtle } = useTheme();
   const center = projectPosition(camera.center);
@@ -31,7 +38,7 @@ export function RouteDiagram({ path, markers, camera, size }: RouteDiagramProps)
   }
 
   return (
-    <Column grow align="center" style={{ backgroundColor: subtle }}>
+    <Column grow align="center" style={{ backgroundColor: subtle, paddingTop: padding.top }}>
       <View style={size}>
         <Svg {...size}>
           <Polyline
@@ -53,7 +60,11 @@ export function RouteDiagram({ path, markers, camera, size }: RouteDiagramProps)
           );
         })}
       </View>
-      <AppText variant="caption" color="muted" style={styles.note}>
+      <AppText
+        variant="caption"
+        color="muted"
+        style={[styles.note, { marginBottom: padding.bottom }]}
+      >
         {t('search.map.failedTitle')}
       </AppText>
     </Column>

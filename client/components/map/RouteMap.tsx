@@ -29,6 +29,8 @@ interface RouteMapProps {
   /** Shown in a pill, such as "198 km · 2 h 05". */
   caption?: string;
   height?: number;
+  /** The edges that other views cover. */
+  padding?: { top: number; bottom: number };
 }
 
 /** A map that takes no gestures, for a screen that scrolls. It fills the width of its parent. */
@@ -40,9 +42,13 @@ export function RouteMap({
   corridorOutline,
   caption,
   height = 168,
+  padding = NO_PADDING,
 }: RouteMapProps): ReactNode {
   const { role, card } = useTheme();
-  const size = { width: useWindowDimensions().width - 2 * SPACING.lg, height };
+  const size = {
+    width: useWindowDimensions().width - 2 * SPACING.lg,
+    height: height - padding.top - padding.bottom,
+  };
   const allMarkers = [...createStopMarkers(stops ?? listEndStops(path)), ...markers];
   const positions = [...(corridorOutline ?? path), ...allMarkers.map(({ position }) => position)];
   const camera = fitCamera(
@@ -61,14 +67,20 @@ export function RouteMap({
         <MapCanvas
           isInteractive={false}
           camera={camera}
-          padding={NO_PADDING}
+          padding={padding}
           markers={allMarkers}
           areaOutline={corridorOutline}
           contextLine={contextPath}
           routeLine={role === 'driver' ? path : undefined}
           parcelLine={role === 'sender' ? path : undefined}
           renderFallback={() => (
-            <RouteDiagram path={path} markers={allMarkers} camera={camera} size={size} />
+            <RouteDiagram
+              path={path}
+              markers={allMarkers}
+              camera={camera}
+              size={size}
+              padding={padding}
+            />
           )}
         />
       </View>

@@ -47,13 +47,19 @@ export const account = {
   },
   vehicle: {
     introduction:
-      'We use it to tell you what fits and to fill your trips. Senders see only its type.',
+      'We use it to tell you what fits and to fill your trips. Your profile shows only its type.',
     none: 'No vehicle',
     limits: 'The most you can carry',
     limitsHint: 'Adjust these to the room you really have.',
     maxLengthCm: 'Length',
     maxVolumeM3: 'Volume',
     maxLoadKg: 'Load',
+    identity: 'How to recognise it',
+    identityHint: 'Shown to the sender and their contacts, only during a booking.',
+    model: 'Model',
+    color: 'Colour',
+    plate: 'Number plate',
+    examples: { model: 'Renault Kangoo', color: 'White', plate: 'AB-123-CD' },
     saved: 'Vehicle saved',
   },
   email: {

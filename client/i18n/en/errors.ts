@@ -65,6 +65,7 @@ export const errors: Record<ErrorCode, string> = {
   wrong_handover_code: "That code wasn't right.",
   handover_locked: 'Too many wrong codes. Try again in %{wait}.',
   handover_blocked: 'Too many wrong codes. Contact support to go on.',
+  sharing_ended: 'Your position is no longer shared.',
   handover_after_cancellation:
     'This delivery was cancelled before your code arrived. Support will contact you.',
   agent_only: 'Only Hayon support can do this.',

@@ -8,12 +8,13 @@ import { deliveries } from './deliveries';
 import { doorHours } from './doorHours';
 import { errors, fieldErrors } from './errors';
 import { handover } from './handover';
-import { invitations } from './invitations';
 import { help } from './help';
+import { invitations } from './invitations';
 import { invoices } from './invoices';
 import { legal } from './legal';
 import { notifications } from './notifications';
 import { offers } from './offers';
+import { onTheWay } from './onTheWay';
 import { parcelDetail } from './parcelDetail';
 import { posting } from './posting';
 import { reviews } from './reviews';
@@ -47,6 +48,7 @@ export const en = {
   legal,
   notifications,
   offers,
+  onTheWay,
   parcelDetail,
   posting,
   reviews,

@@ -4,6 +4,11 @@ export const tracking = {
   stops: { pickup: 'Pickup · %{town}', drop: 'Drop-off · %{town}' },
   recipients: { pickup: 'For whoever hands it over', drop: 'For whoever receives it' },
   namedRecipient: 'For %{name}',
+  prompts: {
+    pickup: '%{name} hands it over. A link gives them their code and the arrival time.',
+    drop: '%{name} receives it. A link gives them their code and the arrival time.',
+  },
+  promptAction: 'Share their link',
   active: 'Link on',
   share: 'Share link',
   shareMessages: {

@@ -51,13 +51,19 @@ export const account: typeof english = {
   },
   vehicle: {
     introduction:
-      'Il sert à vous dire ce qui entre et à remplir vos trajets. Les expéditeurs ne voient que son type.',
+      'Il sert à vous dire ce qui entre et à remplir vos trajets. Votre profil n’affiche que son type.',
     none: 'Pas de véhicule',
     limits: 'Votre capacité maximale',
     limitsHint: 'Ajustez-la à la place dont vous disposez.',
     maxLengthCm: 'Longueur',
     maxVolumeM3: 'Volume',
     maxLoadKg: 'Charge',
+    identity: 'Pour le reconnaître',
+    identityHint: 'Visible par l’expéditeur et ses contacts, le temps d’une réservation.',
+    model: 'Modèle',
+    color: 'Couleur',
+    plate: 'Immatriculation',
+    examples: { model: 'Renault Kangoo', color: 'Blanc', plate: 'AB-123-CD' },
     saved: 'Véhicule enregistré',
   },
   email: {

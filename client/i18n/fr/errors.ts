@@ -68,6 +68,7 @@ export const errors: typeof english.errors = {
   wrong_handover_code: 'Ce code est incorrect.',
   handover_locked: 'Trop de codes incorrects. Réessayez dans %{wait}.',
   handover_blocked: 'Trop de codes incorrects. Contactez l’assistance pour continuer.',
+  sharing_ended: 'Votre position n’est plus partagée.',
   handover_after_cancellation:
     'La livraison a été annulée avant l’arrivée de votre code. L’assistance va vous contacter.',
   agent_only: 'Cette action est réservée à l’assistance Hayon.',

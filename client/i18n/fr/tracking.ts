@@ -7,6 +7,11 @@ export const tracking: typeof english = {
   stops: { pickup: 'Enlèvement · %{town}', drop: 'Livraison · %{town}' },
   recipients: { pickup: 'Pour qui remet le colis', drop: 'Pour qui reçoit le colis' },
   namedRecipient: 'Pour %{name}',
+  prompts: {
+    pickup: '%{name} remet le colis. Un lien lui donne son code et l’heure d’arrivée.',
+    drop: '%{name} reçoit le colis. Un lien lui donne son code et l’heure d’arrivée.',
+  },
+  promptAction: 'Partager son lien',
   active: 'Lien actif',
   share: 'Partager',
   shareMessages: {

@@ -8,6 +8,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useChatUpdates } from './useChatUpdates';
 import { useHandoverUpdates } from './useHandoverUpdates';
 import { useNotifications } from './useNotifications';
+import { usePositionReporting } from './usePositionReporting';
 
 /** Work that goes on for the whole session, whichever screen is in front. */
 export function SessionEffects(): ReactNode {
@@ -16,6 +17,7 @@ export function SessionEffects(): ReactNode {
   useChatUpdates();
   useHandoverUpdates();
   useNotifications();
+  usePositionReporting();
   return null;
 }
 

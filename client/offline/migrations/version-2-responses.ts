@@ -68,6 +68,7 @@ function upgradeBooking(booking: V1.Booking): Api.Booking {
   return {
     ...booking,
     driver: upgradeUser(booking.driver),
+    vehicle: null,
   };
 }
 

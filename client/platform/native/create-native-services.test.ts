@@ -5,6 +5,7 @@ import { createNativeServices } from './create-native-services';
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-task-manager', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 
 const services = createNativeServices('https://api.example.com/');

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
 
 import type { Coordinates } from '@api/types.gen';
 import type { LocationService, PositionResult } from '../location-service';
@@ -6,11 +7,59 @@ import type { LocationService, PositionResult } from '../location-service';
 const MAX_POSITION_AGE_MS = 5 * 60 * 1000;
 /** expo-location has no timeout of its own, and indoors a fix may never come. */
 const POSITION_TIMEOUT_MS = 15_000;
+const UPDATE_TASK_NAME = 'driver-position';
+const UPDATE_INTERVAL_MS = 15_000;
+/** An update can come slightly before its interval has passed. */
+const UPDATE_TOLERANCE_MS = 1000;
 
 export const nativeLocationService: LocationService = {
   requestPosition: () => readPosition(Location.requestForegroundPermissionsAsync),
   readPosition: () => readPosition(Location.getForegroundPermissionsAsync),
+  setUpdateListener: defineUpdateTask,
+  startUpdates: ({ title, body }) =>
+    Location.startLocationUpdatesAsync(UPDATE_TASK_NAME, {
+      // `Balanced` relies on Wi-Fi and cell towers, which a motorway often lacks.
+      accuracy: Location.Accuracy.High,
+      timeInterval: UPDATE_INTERVAL_MS,
+      deferredUpdatesInterval: UPDATE_INTERVAL_MS,
+      // A driver who is standing still must stay live.
+      distanceInterval: 0,
+      // iOS pauses by default, and resumes only once the app is opened.
+      pausesUpdatesAutomatically: false,
+      activityType: Location.ActivityType.AutomotiveNavigation,
+      showsBackgroundLocationIndicator: true,
+      // With this service, Android needs no background location permission.
+      foregroundService: {
+        notificationTitle: title,
+        notificationBody: body,
+        killServiceOnDestroy: true,
+      },
+    }),
+  stopUpdates: async () => {
+    // Stopping a task that is not registered throws.
+    if (await Location.hasStartedLocationUpdatesAsync(UPDATE_TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(UPDATE_TASK_NAME);
+    }
+  },
 };
+
+function defineUpdateTask(listener: (position: Coordinates) => Promise<void>): void {
+  let lastTimestamp = 0;
+  defineTask<{ locations?: Location.LocationObject[] } | null>(
+    UPDATE_TASK_NAME,
+    async ({ data }) => {
+      const location = data?.locations?.at(-1);
+      // In the foreground, iOS ignores both intervals and reports each second.
+      if (
+        location &&
+        location.timestamp - lastTimestamp >= UPDATE_INTERVAL_MS - UPDATE_TOLERANCE_MS
+      ) {
+        lastTimestamp = location.timestamp;
+        await listener(roundPosition(location.coords));
+      }
+    },
+  );
+}
 
 async function readPosition(
   getPermission: () => Promise<{ granted: boolean }>,

@@ -33,7 +33,11 @@ export function VehicleFields({ form, defaultVehicles }: VehicleFieldsProps): Re
 
   function selectVehicle(vehicle: Vehicle | null): void {
     if (vehicle?.type !== selectedType) {
-      form.reset(toVehicleValues(vehicle, formatters), { keepDefaultValues: true });
+      const { model, color, plate } = form.getValues();
+      form.reset(
+        { ...toVehicleValues(vehicle, formatters), model, color, plate },
+        { keepDefaultValues: true },
+      );
     }
   }
 

@@ -20,6 +20,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useVehicleForm } from './useVehicleForm';
 import { VehicleFields } from './VehicleFields';
+import { VehicleIdentityFields } from './VehicleIdentityFields';
 
 export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode {
   const t = useTranslation();
@@ -63,6 +64,7 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode
           >
             <AppText color="muted">{t('account.vehicle.introduction')}</AppText>
             <VehicleFields form={form} defaultVehicles={items} />
+            <VehicleIdentityFields form={form} />
           </ScreenBody>
         )}
       </QueryView>

@@ -14,6 +14,9 @@ interface VehicleValues {
   maxLengthCm: string;
   maxVolumeM3: string;
   maxLoadKg: string;
+  model: string;
+  color: string;
+  plate: string;
 }
 
 export type VehicleFormState = UseFormReturn<VehicleValues, unknown, VehicleForm>;
@@ -22,11 +25,14 @@ export function toVehicleValues(
   vehicle: Vehicle | null,
   { formatNumber }: Formatters,
 ): VehicleValues {
+  const { model = '', color = '', plate = '' } = vehicle ?? {};
+  const identity = { model, color, plate };
   if (!vehicle) {
-    return { type: 'none', maxLengthCm: '', maxVolumeM3: '', maxLoadKg: '' };
+    return { ...identity, type: 'none', maxLengthCm: '', maxVolumeM3: '', maxLoadKg: '' };
   }
   // Integers get no group separator: "1,000" would be read back as ambiguous.
   return {
+    ...identity,
     type: vehicle.type,
     maxLengthCm: String(vehicle.maxLengthCm),
     maxVolumeM3: formatNumber(vehicle.maxVolumeM3),
@@ -37,7 +43,7 @@ export function toVehicleValues(
 export function useVehicleForm(): VehicleFormState {
   const { vehicle } = useAccount();
   const formatters = useFormatters();
-  const { createDecimalField, createIntegerField } = useFieldSchemas();
+  const { createDecimalField, createIntegerField, createTextField } = useFieldSchemas();
   const limits = VehicleSchema.properties;
 
   const schema = z
@@ -47,12 +53,18 @@ export function useVehicleForm(): VehicleFormState {
         maxLengthCm: z.string(),
         maxVolumeM3: z.string(),
         maxLoadKg: z.string(),
+        model: z.string(),
+        color: z.string(),
+        plate: z.string(),
       }),
       z.object({
         type: z.enum(VehicleTypeSchema.enum),
         maxLengthCm: createIntegerField(limits.maxLengthCm),
         maxVolumeM3: createDecimalField(limits.maxVolumeM3),
         maxLoadKg: createIntegerField(limits.maxLoadKg),
+        model: createTextField(limits.model),
+        color: createTextField(limits.color),
+        plate: createTextField(limits.plate),
       }),
     ])
     .transform((values): VehicleForm => ({ vehicle: values.type === 'none' ? null : values }));

@@ -7,6 +7,7 @@ import { Badge } from '@/components/Badge';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
 import type { BadgeProps } from '@/domain/status-badge';
+import { useEventTimeFormatter } from '@/hooks/useEventTimeFormatter';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -39,14 +40,16 @@ const APPEARANCES: Record<ConversationEvent, Pick<BadgeProps, 'icon' | 'tone'>> 
 
 export function EventBadge({ item }: { item: EventItem }): ReactNode {
   const t = useTranslation();
-  const { formatEuros, formatTime } = useFormatters();
+  const { formatEuros } = useFormatters();
+  const formatEventTime = useEventTimeFormatter({ showsDay: false });
   const { formatSchedule } = useScheduleFormatters();
   const text = t(`chat.events.${item.event}`, { price: formatEuros(item.priceCents) });
-  const { schedule } = item.details;
+  const { schedule, occurredAt = item.sentAt } = item.details;
+  const time = formatEventTime({ occurredAt, createdAt: item.sentAt });
   const hasNewTerms = item.event === 'offer_pending' || item.event === 'offer_updated';
   return (
     <Column gap="xs" align="center" style={styles.row}>
-      <Badge label={`${text} · ${formatTime(item.sentAt)}`} {...APPEARANCES[item.event]} />
+      <Badge label={`${text} · ${time}`} {...APPEARANCES[item.event]} />
       {hasNewTerms && schedule && (
         <AppText variant="caption" color="muted" align="center">
           {formatSchedule(schedule)}

@@ -15,8 +15,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatTown } from './maps-url';
+import { OnTheWayControl } from './on-the-way/OnTheWayControl';
 import { PickupCode } from './PickupCode';
 import { StopDirections } from './StopDirections';
+
+/** Behind a queued pickup, the server does not know yet that the drop-off is next. */
+const STATUSES_BEFORE_ACTION = { pickup: 'booked', delivery: 'picked_up' };
 
 interface StopCardProps {
   sheet: RouteSheet;
@@ -82,6 +86,9 @@ export function StopCard({ sheet, action, entry, isNext }: StopCardProps): React
       {access && !event && !unsentEntry && (
         <>
           <StopDirections sheet={sheet} stop={access[stopName]} isNext={isNext} />
+          {isNext && sheet.status === STATUSES_BEFORE_ACTION[action] && (
+            <OnTheWayControl sheet={sheet} stopName={stopName} />
+          )}
           {action === 'pickup' && <PickupCode code={access.pickupCode} />}
         </>
       )}

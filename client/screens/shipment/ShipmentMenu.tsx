@@ -7,7 +7,13 @@ import { IconButton } from '@/components/IconButton';
 import { useTranslation } from '@/hooks/useTranslation';
 import { TrackingLinksSheet } from './TrackingLinksSheet';
 
-export function ShipmentMenu({ shipment }: { shipment: Shipment }): ReactNode {
+export function ShipmentMenu({
+  shipment,
+  variant,
+}: {
+  shipment: Shipment;
+  variant?: 'surface';
+}): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const [isSharing, setIsSharing] = useState(false);
@@ -19,8 +25,9 @@ export function ShipmentMenu({ shipment }: { shipment: Shipment }): ReactNode {
   };
   return (
     <>
-      {shareAction && <IconButton {...shareAction} />}
+      {shareAction && <IconButton {...shareAction} variant={variant} />}
       <ActionMenu
+        variant={variant}
         actions={[
           allowedActions.includes('edit') && {
             icon: 'edit-2',

@@ -2,11 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getShipmentOptions } from '@api/@tanstack/react-query.gen';
+import { EdgeToEdgeScreen } from '@/components/EdgeToEdgeScreen';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/constants/routes';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useArrival } from './arrival/useArrival';
 import { OffersView } from './offers/OffersView';
 import { ProgressView } from './progress/ProgressView';
 import { ShipmentMenu } from './ShipmentMenu';
@@ -15,6 +18,15 @@ export function ShipmentScreen({ route }: ScreenProps<'Shipment'>): ReactNode {
   const t = useTranslation();
   const query = useQuery(getShipmentOptions({ path: { parcelId: route.params.parcelId } }));
   const needsCodes = query.data?.status === 'booked' || query.data?.status === 'picked_up';
+  const arrival = useArrival(route.params.parcelId, needsCodes);
+  const { page } = useTheme();
+  if (query.data && arrival) {
+    return (
+      <EdgeToEdgeScreen backgroundColor={page}>
+        <ProgressView shipment={query.data} arrival={arrival} onRefresh={query.refetch} />
+      </EdgeToEdgeScreen>
+    );
+  }
   return (
     <Screen
       header={

@@ -65,7 +65,7 @@ describe.each(OPERATIONS)('$operationId', (operation) => {
   });
 });
 
-it.each(['reserved', 'completed', 'cancelled'] as const)(
+it.each(['reserved', 'onTheWay', 'completed', 'cancelled'] as const)(
   'gives no private value of a %s parcel to the wrong role in any read',
   async (scenarioName) => {
     const parcelReads = OPERATIONS.filter(

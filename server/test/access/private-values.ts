@@ -4,6 +4,7 @@ import { PRIVATE_VALUES, type Scenario, type ScenarioName } from './scenarios.js
 const IN_PROGRESS_SCENARIOS: ScenarioName[] = [
   'booked',
   'codeLocked',
+  'onTheWay',
   'pickedUp',
   'delivered',
   'disputed',
@@ -12,7 +13,7 @@ const IN_PROGRESS_SCENARIOS: ScenarioName[] = [
 /** Lists the values of `scenario` that `role` must never receive. */
 export function listForbiddenValues(role: Role, scenarioName: ScenarioName, scenario: Scenario) {
   const { stranger, sender, driver, agent } = scenario;
-  const { senderPhone, driverPhone, codes, ...stops } = PRIVATE_VALUES;
+  const { senderPhone, driverPhone, driverPlate, driverPosition, codes, ...stops } = PRIVATE_VALUES;
   const stopValues = Object.values(stops).flatMap((stop) => Object.values(stop).map(String));
   const bookedParties: Role[] = IN_PROGRESS_SCENARIOS.includes(scenarioName)
     ? ['sender', 'driver']
@@ -21,7 +22,8 @@ export function listForbiddenValues(role: Role, scenarioName: ScenarioName, scen
     { values: [sender.email], readers: ['sender', 'agent'] },
     { values: [driver.email], readers: ['driver', 'agent'] },
     { values: [senderPhone, ...stopValues], readers: ['sender', 'agent', ...bookedParties] },
-    { values: [driverPhone], readers: ['driver', 'agent', ...bookedParties] },
+    { values: [driverPhone, driverPlate], readers: ['driver', 'agent', ...bookedParties] },
+    { values: [`"latitude":${driverPosition.latitude},`], readers: ['sender', 'agent'] },
     { values: [codes.pickup], readers: ['sender', ...bookedParties] },
     // An agent can also be the parcel's driver.
     { values: [codes.delivery], readers: ['sender'] },

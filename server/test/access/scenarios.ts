@@ -47,6 +47,8 @@ export const PRIVATE_VALUES = {
   },
   pickupPosition: { latitude: 46.314159, longitude: 4.826535 },
   dropPosition: { latitude: 47.797932, longitude: 3.573846 },
+  driverPosition: { latitude: 45.53, longitude: 4.87 },
+  driverPlate: 'ZQ-417-XW',
   codes: { pickup: '4821', delivery: '7394' },
 };
 
@@ -54,7 +56,10 @@ async function createAccounts() {
   const [stranger, sender, driver, agent] = await Promise.all([
     createUser({ vehicle: VEHICLE }),
     createUser({ vehicle: VEHICLE, phone: PRIVATE_VALUES.senderPhone }),
-    createUser({ vehicle: VEHICLE, phone: PRIVATE_VALUES.driverPhone }),
+    createUser({
+      vehicle: { ...VEHICLE, plate: PRIVATE_VALUES.driverPlate },
+      phone: PRIVATE_VALUES.driverPhone,
+    }),
     createUser({ vehicle: VEHICLE, isAgent: true }),
   ]);
   return { anonymous: createClient(), stranger, sender, driver, agent, userId: sender.id };
@@ -149,6 +154,12 @@ export const SCENARIO_FACTORIES = {
   invoiced: createInvoiced,
   pickedUp: createPickedUp,
   delivered: createDelivered,
+  onTheWay: async () => {
+    const scenario = await createBooked();
+    const form = { stopName: 'pickup', position: PRIVATE_VALUES.driverPosition };
+    await scenario.driver.put(`/parcels/${scenario.parcelId}/position-sharing`, form).expect(200);
+    return scenario;
+  },
   codeLocked: async () => {
     const scenario = await createBooked();
     for (let index = 0; index < 5; index += 1) {

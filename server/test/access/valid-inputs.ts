@@ -128,6 +128,10 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   openConversation: ({ parcelId, driver }) => ({ body: { parcelId, driverId: driver.id } }),
   payForParcel: () => ({ body: { cardToken: createGatewayToken() } }),
   cancelParcel: () => ({ body: { expectedRefundCents: 0, reason: SPECIAL_TEXT } }),
+  startPositionSharing: () => ({
+    body: { stopName: 'pickup', position: { ...PRIVATE_VALUES.driverPosition } },
+  }),
+  updateDriverPosition: () => ({ body: { latitude: 45.99, longitude: 4.72 } }),
   submitHandover: ({ photoId }) => ({
     body: {
       clientId: randomUUID(),

@@ -27,7 +27,7 @@ function revokeLink({ sender, parcelId }: TestBooking, stopName: StopName = 'dro
 /** Returns the page as a visitor with no account reads it: without styles and tags. */
 async function readPageText(path: string, acceptedLanguages = 'en-GB') {
   const { text } = await createClient().get(path).set('Accept-Language', acceptedLanguages);
-  return text.replace(/<style>.*<\/style>|<[^>]*>/gs, '');
+  return text.replace(/<(style|script)>.*<\/\1>|<[^>]*>/gs, '');
 }
 
 async function createParcelWithPhoto() {

@@ -63,3 +63,12 @@ test('crash', async ({ app, page, consoleProblems }) => {
   // React logs the error that this test causes.
   consoleProblems.length = 0;
 });
+
+test('update required @main', async ({ app, page }) => {
+  await page.route(/\/me$/, (route) =>
+    route.fulfill({ status: 426, json: { code: 'update_required' } }),
+  );
+  await app.openApp(await createUser());
+  await expect(app.getText(app.t('common.update.title'))).toBeVisible();
+  await app.captureScreen('app-update-required');
+});

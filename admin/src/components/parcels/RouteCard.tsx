@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { AgentParcel, PrivateStop } from '@api/types.gen';
 import { Card } from '../ui/Card';
+import { DriverArrival } from './DriverArrival';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -12,6 +13,7 @@ export function RouteCard({ parcel }: { parcel: AgentParcel }): ReactNode {
       <div className="grid gap-x-12 gap-y-4 md:grid-cols-2">
         <Stop label="Pickup" icon={MapPin} stop={parcel.pickup} />
         <Stop label="Drop-off" icon={Flag} stop={parcel.drop} />
+        <DriverArrival parcelId={parcel.id} />
       </div>
     </Card>
   );

@@ -32,7 +32,7 @@ export function AcceptedResult({
     <ScreenBody footer={<DoneButton />}>
       <ResultView
         tone="success"
-        icon="check"
+        illustration={action === 'pickup' ? 'deliveries' : 'delivered'}
         title={t(`handover.${action}.done`)}
         message={t(`handover.${action}.doneMessage`, { price })}
       >

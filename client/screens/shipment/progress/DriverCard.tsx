@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { Booking } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
@@ -20,8 +23,9 @@ export function DriverCard({
   const t = useTranslation();
   const openChat = useOpenChat();
   const callPhone = useCallPhone();
-  const { driver, driverPhone } = booking;
+  const { driver, driverPhone, vehicle } = booking;
   const { displayName: name, vehicleType } = driver;
+  const appearance = [vehicle?.model, vehicle?.color].filter(Boolean).join(' · ');
 
   return (
     <Card padding="md">
@@ -50,6 +54,20 @@ export function DriverCard({
           />
         )}
       </Row>
+      {appearance || vehicle?.plate ? (
+        <Row gap="sm">
+          <Icon name="truck" size={16} color="muted" />
+          <AppText grow variant="small" color="muted">
+            {appearance}
+          </AppText>
+          {vehicle?.plate ? (
+            <Badge
+              label={vehicle.plate}
+              accessibilityLabel={`${t('account.vehicle.plate')} ${vehicle.plate}`}
+            />
+          ) : null}
+        </Row>
+      ) : null}
     </Card>
   );
 }

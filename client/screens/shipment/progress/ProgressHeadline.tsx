@@ -11,18 +11,25 @@ import { getShipmentHeadline } from '../shipment-headline';
 interface ProgressHeadlineProps {
   shipment: Shipment;
   driverName: string;
+  showsStatus: boolean;
 }
 
 /** Where the shipment stands, followed by an open proposal. The driver's takes the headline. */
-export function ProgressHeadline({ shipment, driverName }: ProgressHeadlineProps): ReactNode {
+export function ProgressHeadline({
+  shipment,
+  driverName,
+  showsStatus,
+}: ProgressHeadlineProps): ReactNode {
   const t = useTranslation();
   const formatters = useFormatters();
   const booking = useBookingSchedule(shipment);
   const proposal = booking?.openProposal;
   const driver = shipment.booking?.driver;
-  const headline = getShipmentHeadline(shipment, driverName, t, formatters);
+  const statusHeadline = showsStatus && (
+    <Headline {...getShipmentHeadline(shipment, driverName, t, formatters)} />
+  );
   if (!proposal || !driver) {
-    return <Headline {...headline} />;
+    return statusHeadline;
   }
 
   const isFromDriver = proposal.proposerId === driver.id;
@@ -34,7 +41,7 @@ export function ProgressHeadline({ shipment, driverName }: ProgressHeadlineProps
           message={t('schedule.proposal.standing')}
         />
       ) : (
-        <Headline {...headline} />
+        statusHeadline
       )}
       <ScheduleProposalCard
         proposal={proposal}

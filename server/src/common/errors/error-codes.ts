@@ -69,6 +69,7 @@ export const ERROR_STATUSES = {
   handover_locked: 423,
   handover_blocked: 423,
   handover_after_cancellation: 409,
+  sharing_ended: 409,
 
   agent_only: 403,
   second_factor_required: 403,

@@ -49,6 +49,7 @@ export interface EventDetails {
   schedule?: Schedule;
   priceProposal?: PriceProposal;
   scheduleProposal?: ScheduleProposal;
+  occurredAt?: string;
 }
 
 export const messageSequence = pgSequence('message_sequence');

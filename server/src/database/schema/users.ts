@@ -26,6 +26,9 @@ export interface Vehicle {
   maxLengthCm: number;
   maxVolumeM3: number;
   maxLoadKg: number;
+  model?: string;
+  color?: string;
+  plate?: string;
 }
 
 /** Personal fields are null before Profile setup and after deletion. */

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, ne, type SQL, sql } from 'drizzle-orm';
 
+import { Listeners } from '../../common/listeners.js';
 import type { Session } from '../../common/route.decorators.js';
 import { Database } from '../../database/database.js';
 import { type PreparedQuery, prepareQuery } from '../../database/prepared-query.js';
@@ -17,6 +18,7 @@ type StoredSession = Session & Pick<SessionRow, 'lastUsedAt'>;
 
 @Injectable()
 export class SessionsRepository {
+  readonly deletionListeners = new Listeners<SessionRow>();
   private readonly sessionQuery: PreparedQuery<StoredSession>;
 
   constructor(private readonly database: Database) {
@@ -78,6 +80,9 @@ export class SessionsRepository {
       await executor.execute(
         sql`select pg_notify(${SESSION_ENDED_CHANNEL}, id) from unnest(${ids}::text[]) as id`,
       );
+      for (const row of rows) {
+        await this.deletionListeners.emitEvent(row);
+      }
       return rows;
     });
   }

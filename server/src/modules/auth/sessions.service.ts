@@ -3,9 +3,11 @@ import { addHours, addMinutes, differenceInDays, subDays } from 'date-fns';
 
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
+import type { Listeners } from '../../common/listeners.js';
 import type { Locale } from '../../common/locale.js';
 import type { Session } from '../../common/route.decorators.js';
 import { generateToken, hashToken } from '../../common/secrets.js';
+import type { SessionRow } from '../../database/schema/auth.js';
 import { UsersService } from '../users/users.service.js';
 import { toAccount } from '../users/users.views.js';
 import type { DeviceSession, SignInResult } from './auth.schemas.js';
@@ -21,6 +23,11 @@ export class SessionsService {
     private readonly users: UsersService,
     private readonly clock: Clock,
   ) {}
+
+  /** Emits each session that has just ended, whatever ended it. */
+  get endListeners(): Listeners<SessionRow> {
+    return this.repository.deletionListeners;
+  }
 
   /** Opens a session for the proven owner of `email`, creating the account on first use. */
   async startSession(

@@ -16,6 +16,7 @@ const eventDetailsSchema = z
     schedule: scheduleSchema.optional(),
     priceProposal: priceProposalSchema.optional(),
     scheduleProposal: scheduleProposalSchema.optional(),
+    occurredAt: z.string().optional().describe('When the driver entered a handover.'),
   })
   .meta({
     id: 'EventDetails',

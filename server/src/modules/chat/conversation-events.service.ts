@@ -1,12 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 
-import { randomUUID } from 'node:crypto';
 import { Clock } from '../../common/clock.js';
-import { conversationEventEnum } from '../../database/schema/chat.js';
+import { conversationEventEnum, type EventDetails } from '../../database/schema/chat.js';
 import { OfferEventsService } from '../offers/offer-events.service.js';
 import { PriceProposalEventsService } from '../offers/price-proposal-events.service.js';
 import { hasBooking } from '../parcels/parcel-access.js';
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
+import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { getSchedule } from '../parcels/rules/schedule.js';
 import { ScheduleEventsService } from '../scheduling/schedule-events.service.js';
 import { scheduleProposalSchema } from '../scheduling/scheduling.schemas.js';
@@ -24,6 +26,7 @@ export class ConversationEventsService implements OnModuleInit {
     private readonly offerEvents: OfferEventsService,
     private readonly priceEvents: PriceProposalEventsService,
     private readonly scheduleEvents: ScheduleEventsService,
+    private readonly parcels: ParcelsRepository,
     private readonly parcelStatus: ParcelStatusService,
     private readonly clock: Clock,
   ) {}
@@ -62,7 +65,7 @@ export class ConversationEventsService implements OnModuleInit {
         },
       ]),
     );
-    this.parcelStatus.transitionListeners.addListener(async ({ parcel }) => {
+    this.parcelStatus.transitionListeners.addListener(async ({ parcel, event: { deviceTime } }) => {
       // `paid_out` has no event: it concerns only the driver.
       const event = conversationEventEnum.enumValues.find((value) => value === parcel.status);
       if (event && hasBooking(parcel)) {
@@ -72,10 +75,16 @@ export class ConversationEventsService implements OnModuleInit {
             driverId: parcel.driverId,
             event,
             priceCents: parcel.agreedPriceCents,
+            details: deviceTime ? await this.getHandoverDetails(parcel.id) : undefined,
           },
         ]);
       }
     });
+  }
+
+  private async getHandoverDetails(parcelId: string): Promise<EventDetails> {
+    const events = await this.parcels.listEvents(parcelId);
+    return { occurredAt: events.at(-1)?.occurredAt.toISOString() };
   }
 
   private async appendEvents(contents: EventContent[]): Promise<void> {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema, lineSchema, timestampSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
-import { publicUserSchema } from '../users/users.schemas.js';
+import { publicUserSchema, vehicleIdentitySchema } from '../users/users.schemas.js';
 import {
   allowedActionsSchema,
   parcelEventSchema,
@@ -40,6 +40,7 @@ const bookingSchema = z
   .object({
     driver: publicUserSchema,
     driverPhone: z.string().nullable().describe('Null once the parcel is finished.'),
+    vehicle: vehicleIdentitySchema.nullable(),
     quote: quoteSchema,
     pickupCode: z.string(),
     deliveryCode: z.string(),

@@ -10,7 +10,7 @@ import { assertRole, type BookedParcel, hasBooking } from './parcel-access.js';
 import { ParcelsRepository, type ViewedParcel } from './parcels.repository.js';
 import { toParcelListing, toParcelSummary } from './parcels.views.js';
 import { listAllowedActions } from './rules/allowed-actions.js';
-import { IN_PROGRESS_STATUSES } from './rules/transitions.js';
+import { IN_PROGRESS_STATUSES, TRACKABLE_STATUSES } from './rules/transitions.js';
 import type { Shipment, ShipmentQuery, ShipmentSummary } from './shipments.schemas.js';
 
 /** Parcels as their sender sees them. */
@@ -50,6 +50,7 @@ export class ShipmentsService {
     return {
       driver: toPublicUser(driver),
       driverPhone: IN_PROGRESS_STATUSES.includes(parcel.status) ? driver.phone : null,
+      vehicle: TRACKABLE_STATUSES.includes(parcel.status) ? driver.vehicle : null,
       quote: await this.payments.getPaidQuote(parcel),
       pickupCode: parcel.pickupCode,
       deliveryCode: parcel.deliveryCode,

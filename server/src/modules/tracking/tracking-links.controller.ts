@@ -4,8 +4,8 @@ import type { Page } from '../../common/pagination.js';
 import { CurrentUser, IdParam, Returns, ReturnsNothing } from '../../common/route.decorators.js';
 import type { StopName } from '../../database/schema/tracking.js';
 import type { UserRow } from '../../database/schema/users.js';
+import { stopNameSchema } from '../driver-positions/driver-positions.schemas.js';
 import {
-  stopNameSchema,
   type TrackingLink,
   trackingLinkPageSchema,
   trackingLinkSchema,

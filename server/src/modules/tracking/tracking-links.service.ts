@@ -8,6 +8,8 @@ import { computeHmac, hashToken } from '../../common/secrets.js';
 import { ServerConfig } from '../../config/server-config.js';
 import { Database } from '../../database/database.js';
 import type { StopName } from '../../database/schema/tracking.js';
+import type { Vehicle } from '../../database/schema/users.js';
+import { ArrivalsService } from '../driver-positions/arrivals.service.js';
 import {
   assertBooking,
   assertRole,
@@ -22,10 +24,19 @@ import { toPublicUser } from '../users/users.views.js';
 import type { TrackingLink } from './tracking.schemas.js';
 import { TrackingLinksRepository } from './tracking-links.repository.js';
 
+/** A link gets the time, and never the position. */
+export interface TrackedArrival {
+  arrivalAt: Date;
+  updatedAt: Date;
+  isStale: boolean;
+}
+
 export interface TrackedDelivery {
   stopName: StopName;
   parcel: BookedParcel;
   driver: PublicUser;
+  vehicle: Vehicle | null;
+  arrival: TrackedArrival | undefined;
   pickedUpAt: Date | undefined;
   isPickupMissed: boolean;
 }
@@ -36,6 +47,7 @@ export class TrackingLinksService {
     private readonly repository: TrackingLinksRepository,
     private readonly parcels: ParcelsRepository,
     private readonly users: UsersRepository,
+    private readonly arrivals: ArrivalsService,
     private readonly database: Database,
     private readonly config: ServerConfig,
     private readonly clock: Clock,
@@ -74,14 +86,29 @@ export class TrackingLinksService {
     }
     assertBooking(parcel);
     const events = await this.parcels.listEvents(parcel.id);
+    const driver = await this.users.getUser(parcel.driverId);
     return {
       stopName: link.stopName,
       parcel,
-      driver: toPublicUser(await this.users.getUser(parcel.driverId)),
+      driver: toPublicUser(driver),
+      vehicle: driver.vehicle,
+      arrival: await this.findArrival(parcel.id, link.stopName),
       isPickupMissed:
         parcel.status === 'booked' && parcel.pickupDate < toCalendarDate(this.clock.now()),
       pickedUpAt: events.find((event) => event.status === 'picked_up')?.occurredAt,
     };
+  }
+
+  private async findArrival(
+    parcelId: string,
+    stopName: StopName,
+  ): Promise<TrackedArrival | undefined> {
+    const { arrival } = await this.arrivals.getArrivalState(parcelId);
+    if (arrival?.stopName !== stopName) {
+      return undefined;
+    }
+    const { arrivalAt, updatedAt, staleAt } = arrival;
+    return { arrivalAt, updatedAt, isStale: staleAt <= this.clock.now() };
   }
 
   private async insertLink(parcelId: string, stopName: StopName): Promise<string> {

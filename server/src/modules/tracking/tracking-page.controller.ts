@@ -6,14 +6,14 @@ import { ApiError } from '../../common/errors/api-error.js';
 import { selectPageLocale } from '../../common/locale.js';
 import { Public } from '../../common/route.decorators.js';
 import { PhotosService } from '../photos/photos.service.js';
+import { REFRESH_SCRIPT_SOURCE } from './page/refresh-script.js';
 import { renderDeliveryPage, renderEndedPage } from './page/render-page.js';
 import { TrackingLinksService } from './tracking-links.service.js';
 
 /** The URL is the only credential, so it must reach no cache, search index or other site. */
 const PRIVACY_HEADERS = {
   'Cache-Control': 'no-store',
-  'Content-Security-Policy':
-    "default-src 'none'; img-src 'self' data:; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'",
+  'Content-Security-Policy': `default-src 'none'; script-src ${REFRESH_SCRIPT_SOURCE}; connect-src 'self'; img-src 'self' data:; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'`,
   'Referrer-Policy': 'no-referrer',
   'X-Robots-Tag': 'noindex, nofollow',
 };

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { DriverPositionsModule } from '../driver-positions/driver-positions.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
 import { PhotosModule } from '../photos/photos.module.js';
 import { UsersModule } from '../users/users.module.js';
@@ -9,7 +10,7 @@ import { TrackingLinksService } from './tracking-links.service.js';
 import { TrackingPageController } from './tracking-page.controller.js';
 
 @Module({
-  imports: [ParcelsModule, PhotosModule, UsersModule],
+  imports: [DriverPositionsModule, ParcelsModule, PhotosModule, UsersModule],
   controllers: [TrackingLinksController, TrackingPageController],
   providers: [TrackingLinksRepository, TrackingLinksService],
 })

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
 import { createPageSchema } from '../../common/pagination.js';
-import { stopNameEnum } from '../../database/schema/tracking.js';
-
-export const stopNameSchema = z.enum(stopNameEnum.enumValues).meta({ id: 'StopName' });
+import { stopNameSchema } from '../driver-positions/driver-positions.schemas.js';
 
 export const trackingLinkSchema = z
   .object({ stopName: stopNameSchema, url: z.string() })

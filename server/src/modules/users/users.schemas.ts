@@ -11,9 +11,19 @@ import { localeSchema } from '../../common/locale.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { accountTypeEnum, VEHICLE_TYPES } from '../../database/schema/users.js';
 import { isReservedName } from './reserved-names.js';
+import { normalizePlate } from './vehicles.js';
 
 const accountTypeSchema = z.enum(accountTypeEnum.enumValues).meta({ id: 'AccountType' });
 const vehicleTypeSchema = z.enum(VEHICLE_TYPES).meta({ id: 'VehicleType' });
+
+/** How to recognize a vehicle at the door. Only its driver, agents and a current booking see it. */
+export const vehicleIdentitySchema = z
+  .object({
+    model: lineSchema.max(40).optional(),
+    color: lineSchema.max(20).optional(),
+    plate: lineSchema.overwrite(normalizePlate).max(15).optional(),
+  })
+  .meta({ id: 'VehicleIdentity' });
 
 const vehicleSchema = z
   .object({
@@ -21,6 +31,7 @@ const vehicleSchema = z
     maxLengthCm: z.int().min(30).max(600),
     maxVolumeM3: z.number().min(0.1).max(30),
     maxLoadKg: z.int().min(10).max(3500),
+    ...vehicleIdentitySchema.shape,
   })
   .meta({ id: 'Vehicle' });
 

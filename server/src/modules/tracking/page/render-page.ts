@@ -1,7 +1,8 @@
 import { MARKET_TIME_ZONE } from '../../../common/calendar.js';
 import type { Locale } from '../../../common/locale.js';
+import { formatTimeOfDay } from '../../driver-positions/arrival-time.js';
 import { formatAppointment } from '../../parcels/schedule-texts.js';
-import type { TrackedDelivery } from '../tracking-links.service.js';
+import type { TrackedArrival, TrackedDelivery } from '../tracking-links.service.js';
 import { renderDeliveryTemplate, renderEndedTemplate } from './templates.js';
 import { PAGE_TEXTS } from './texts.js';
 
@@ -22,7 +23,7 @@ export function renderDeliveryPage(
   photoUrl: string,
   locale: Locale,
 ): string {
-  const { stopName, parcel, driver, pickedUpAt } = delivery;
+  const { stopName, parcel, driver, vehicle, pickedUpAt } = delivery;
   const texts = PAGE_TEXTS[locale];
   const code = findPendingCode(delivery);
   const dimensions = `${parcel.lengthCm} × ${parcel.widthCm} × ${parcel.heightCm}\u00A0cm`;
@@ -32,6 +33,7 @@ export function renderDeliveryPage(
     heading: delivery.isPickupMissed
       ? texts.missedPickup
       : texts.headings[stopName][pickedUpAt ? 'pickedUp' : 'booked'],
+    arrival: delivery.arrival && describeArrival(delivery.arrival, locale),
     code: code && { ...texts.codes[stopName], digits: [...code] },
     item: {
       title: parcel.title,
@@ -41,6 +43,7 @@ export function renderDeliveryPage(
     driver: {
       name: driver.displayName,
       vehicle: driver.vehicleType && texts.vehicles[driver.vehicleType],
+      vehicleIdentity: [vehicle?.model, vehicle?.color, vehicle?.plate].filter(Boolean).join(' · '),
     },
     steps: listProgressSteps(delivery, locale),
   });
@@ -48,6 +51,17 @@ export function renderDeliveryPage(
 
 export function renderEndedPage(locale: Locale): string {
   return renderEndedTemplate({ locale, texts: PAGE_TEXTS[locale] });
+}
+
+function describeArrival(
+  { arrivalAt, updatedAt, isStale }: TrackedArrival,
+  locale: Locale,
+): { heading: string; detail: string } {
+  const texts = PAGE_TEXTS[locale].arrival[isStale ? 'stale' : 'current'];
+  return {
+    heading: `${texts.heading} ${formatTimeOfDay(arrivalAt)}`,
+    detail: `${texts.detail} ${formatTimeOfDay(updatedAt)}`,
+  };
 }
 
 /** Returns the code of the link's own stop, until that handover has happened. */

@@ -1,6 +1,7 @@
 import Handlebars from 'handlebars';
 
 import { LOGO_SVG } from '../../../common/logo.js';
+import { REFRESH_SCRIPT } from './refresh-script.js';
 import { PAGE_STYLES } from './styles.js';
 
 const handlebars = Handlebars.create();
@@ -48,7 +49,14 @@ handlebars.registerPartial(
 
 /** Handlebars escapes each value, so users' text stays text. */
 export const renderDeliveryTemplate = handlebars.compile(`{{#> layout}}
+  {{#with arrival}}
+  <div role="status">
+    <h1>{{heading}}</h1>
+    <p class="muted">{{detail}}</p>
+  </div>
+  {{else}}
   <h1>{{heading}}</h1>
+  {{/with}}
   {{#with code}}
   <section class="code" aria-labelledby="code-label">
     <h2 id="code-label">{{label}}</h2>
@@ -69,6 +77,7 @@ export const renderDeliveryTemplate = handlebars.compile(`{{#> layout}}
       <div class="grow">
         <h2>{{driver.name}}</h2>
         <p class="muted">{{texts.driver}}{{#if driver.vehicle}} · {{driver.vehicle}}{{/if}}</p>
+        {{#if driver.vehicleIdentity}}<p class="muted">{{driver.vehicleIdentity}}</p>{{/if}}
       </div>
     </div>
   </section>
@@ -87,6 +96,7 @@ export const renderDeliveryTemplate = handlebars.compile(`{{#> layout}}
     </ol>
   </section>
   <p class="muted centered">{{texts.privacy}}</p>
+  <script>${REFRESH_SCRIPT}</script>
 {{/layout}}`);
 
 export const renderEndedTemplate = handlebars.compile(`{{#> layout}}

@@ -18,6 +18,10 @@ const ENGLISH_TEXTS = {
       hint: 'Give it to the driver in person, once you have the item. Never by phone or message.',
     },
   },
+  arrival: {
+    current: { heading: 'Arriving around', detail: 'Your driver is on the way · updated at' },
+    stale: { heading: 'Was expected around', detail: 'No news from your driver since' },
+  },
   driver: 'Your driver',
   vehicles: { car: 'Car', estate: 'Estate car', small_van: 'Small van', large_van: 'Large van' },
   progress: 'Progress',
@@ -60,6 +64,13 @@ const FRENCH_TEXTS: PageTexts = {
     drop: {
       label: 'Code de livraison',
       hint: 'Donnez-le au conducteur en personne, une fois le colis reçu. Jamais par téléphone ni par message.',
+    },
+  },
+  arrival: {
+    current: { heading: 'Arrivée vers', detail: 'Votre conducteur est en route · mis à jour à' },
+    stale: {
+      heading: 'L’arrivée était prévue vers',
+      detail: 'Sans nouvelles du conducteur depuis',
     },
   },
   driver: 'Votre conducteur',

@@ -1,0 +1,22 @@
+import { getPositionSharingQueryKey } from '@api/@tanstack/react-query.gen';
+import { stopPositionSharing } from '@api/sdk.gen';
+import type { SharingState } from '@api/types.gen';
+import { PersistedQueue } from './persisted-queue';
+import type { QueueDependencies } from './queue-dependencies';
+
+/** Lets a driver stop sharing with no signal: the phone stops at once, and the server is told later. */
+export function createSharingStopQueue({
+  queryClient,
+}: Pick<QueueDependencies, 'queryClient'>): PersistedQueue<{ parcelId: string }> {
+  return new PersistedQueue<{ parcelId: string }>({
+    name: 'sharing-stops',
+    getOrderingKey: ({ parcelId }) => parcelId,
+    sendItem: async (path, { signal }) => {
+      await stopPositionSharing({ path, signal });
+      const queryKey = getPositionSharingQueryKey();
+      // A request that is still in flight would bring the sharing back.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData<SharingState>(queryKey, { sharing: null });
+    },
+  });
+}

@@ -1,0 +1,91 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
+
+import { Database } from '../../database/database.js';
+import { type PreparedQuery, prepareQuery } from '../../database/prepared-query.js';
+import { type DriverPositionRow, driverPositions } from '../../database/schema/driver-positions.js';
+import { parcels, type Stop } from '../../database/schema/parcels.js';
+
+export interface Sharing {
+  row: DriverPositionRow;
+  parcel: { id: string; senderId: string; title: string; pickup: Stop; drop: Stop };
+}
+
+@Injectable()
+export class DriverPositionsRepository {
+  /** Prepared, because each report of a position runs it twice. */
+  private readonly parcelSharingQuery: PreparedQuery<Sharing>;
+  private readonly driverSharingQuery: PreparedQuery<Sharing>;
+
+  constructor(private readonly database: Database) {
+    this.parcelSharingQuery = this.prepareSharingQuery(
+      'find_parcel_sharing',
+      eq(driverPositions.parcelId, sql.placeholder('id')),
+    );
+    this.driverSharingQuery = this.prepareSharingQuery(
+      'find_driver_sharing',
+      eq(driverPositions.driverId, sql.placeholder('id')),
+    );
+  }
+
+  /** Ignores a row that has expired but is not deleted yet, as does `findDriverSharing`. */
+  async findParcelSharing(parcelId: string, now: Date): Promise<Sharing | undefined> {
+    return (await this.parcelSharingQuery.execute({ id: parcelId, now }))[0];
+  }
+
+  async findDriverSharing(driverId: string, now: Date): Promise<Sharing | undefined> {
+    return (await this.driverSharingQuery.execute({ id: driverId, now }))[0];
+  }
+
+  async findExpiredParcelIds(now: Date): Promise<string[]> {
+    const rows = await this.database.executor
+      .select({ parcelId: driverPositions.parcelId })
+      .from(driverPositions)
+      .where(lte(driverPositions.expiresAt, now));
+    return rows.map(({ parcelId }) => parcelId);
+  }
+
+  /** Replaces the driver's previous row. */
+  async saveSharing(row: DriverPositionRow): Promise<void> {
+    await this.database.executor
+      .insert(driverPositions)
+      .values(row)
+      .onConflictDoUpdate({ target: driverPositions.driverId, set: row });
+  }
+
+  /** Returns false when the sharing has ended or was replaced since `row` was read. */
+  async updatePosition(row: DriverPositionRow): Promise<boolean> {
+    const { parcelId, expiresAt, position, arrivalAt, updatedAt } = row;
+    const { rowCount } = await this.database.executor
+      .update(driverPositions)
+      .set({ position, arrivalAt, updatedAt })
+      .where(and(eq(driverPositions.parcelId, parcelId), eq(driverPositions.expiresAt, expiresAt)));
+    return rowCount === 1;
+  }
+
+  /** With `expiredBy`, it deletes the row only if it has expired by then. */
+  async deleteSharing(parcelId: string, expiredBy?: Date): Promise<DriverPositionRow | undefined> {
+    const [row] = await this.database.executor
+      .delete(driverPositions)
+      .where(
+        and(
+          eq(driverPositions.parcelId, parcelId),
+          expiredBy && lte(driverPositions.expiresAt, expiredBy),
+        ),
+      )
+      .returning();
+    return row;
+  }
+
+  private prepareSharingQuery(name: string, condition: SQL): PreparedQuery<Sharing> {
+    const { id, senderId, title, pickup, drop } = parcels;
+    return prepareQuery(this.database, (executor) =>
+      executor
+        .select({ row: driverPositions, parcel: { id, senderId, title, pickup, drop } })
+        .from(driverPositions)
+        .innerJoin(parcels, eq(parcels.id, driverPositions.parcelId))
+        .where(and(condition, gt(driverPositions.expiresAt, sql.placeholder('now'))))
+        .prepare(name),
+    );
+  }
+}

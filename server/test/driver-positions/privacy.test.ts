@@ -1,0 +1,147 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+
+import { driverPositions } from '../../src/database/schema/driver-positions.js';
+import type { StopName } from '../../src/database/schema/tracking.js';
+import { SessionsService } from '../../src/modules/auth/sessions.service.js';
+import {
+  createSharedBooking,
+  getArrival,
+  POSITIONS,
+  reportPosition,
+  startSharing,
+  stopSharing,
+} from '../support/driver-positions.js';
+import {
+  createBookedParcel,
+  createDeliveredParcel,
+  getShipment,
+  submitHandover,
+  type TestBooking,
+} from '../support/parcels.js';
+import { cancelParcel } from '../support/payments.js';
+import { connectUser } from '../support/sockets.js';
+import { advanceClock, server, useTestServer } from '../support/test-server.js';
+import { createClient, createUser } from '../support/users.js';
+
+useTestServer();
+
+async function listStoredPositions({ parcelId }: TestBooking) {
+  const rows = await server.database.executor
+    .select()
+    .from(driverPositions)
+    .where(eq(driverPositions.parcelId, parcelId));
+  return rows.map(({ position }) => position);
+}
+
+async function readTrackingPage({ sender, parcelId }: TestBooking, stopName: StopName) {
+  const { body } = await sender.put(`/parcels/${parcelId}/tracking-links/${stopName}`).expect(200);
+  return (await createClient().get(`${new URL(body.url).pathname}?lang=en`).expect(200)).text;
+}
+
+it('stores only the latest position, rounded to 0.01°', async () => {
+  const booking = await createSharedBooking();
+  await reportPosition(booking, { latitude: 45.98765, longitude: 4.72345 }).expect(204);
+  expect(await listStoredPositions(booking)).toEqual([{ latitude: 45.99, longitude: 4.72 }]);
+});
+
+it('logs no position', async () => {
+  await reportPosition(await createSharedBooking(), POSITIONS.creches).expect(204);
+  expect(server.logLines.join('')).not.toMatch(/45\.76|46\.25/);
+});
+
+describe.each<[string, (booking: TestBooking) => PromiseLike<unknown>]>([
+  ['the driver stops', stopSharing],
+  ['the handover is recorded', (booking) => submitHandover(booking, 'pickup')],
+  ['the booking is cancelled', ({ sender, parcelId }) => cancelParcel(sender, parcelId)],
+  ['the driver signs out', ({ driver }) => driver.delete('/auth/session').expect(204)],
+  ['12 hours pass', () => advanceClock({ hours: 12 })],
+  ['the driver heads for another parcel', ({ driver }) => createSharedBooking({ driver })],
+])('when %s', (_, endSharing) => {
+  it('the position is erased, and a late report does not bring it back', async () => {
+    const booking = await createSharedBooking();
+    await endSharing(booking);
+    await reportPosition(booking, POSITIONS.creches);
+    expect(await listStoredPositions(booking)).toEqual([]);
+  });
+
+  it("the sender's open app is told", async () => {
+    const booking = await createSharedBooking();
+    const connection = await connectUser(booking.sender);
+    await endSharing(booking);
+    expect(await connection.waitForPayload('driver.position')).toEqual({
+      parcelId: booking.parcelId,
+      arrival: null,
+    });
+  });
+});
+
+it("goes on when the driver's other device signs out", async () => {
+  const booking = await createSharedBooking();
+  const { token } = await server.app.get(SessionsService).startSession(booking.driver.email, 'en');
+  await createClient(token).delete('/auth/session').expect(204);
+  expect(await getArrival(booking)).not.toBeNull();
+});
+
+it('leaves no position when sharing starts during the handover', async () => {
+  const booking = await createBookedParcel();
+  await Promise.all([submitHandover(booking, 'pickup'), startSharing(booking)]);
+  expect(await listStoredPositions(booking)).toEqual([]);
+});
+
+describe('a tracking link', () => {
+  it('shows the arrival time at its own door', async () => {
+    expect(await readTrackingPage(await createSharedBooking(), 'pickup')).toMatch(
+      /Arriving around (09|10):\d\d/,
+    );
+  });
+
+  it('shows none for the other door', async () => {
+    expect(await readTrackingPage(await createSharedBooking(), 'drop')).not.toContain('Arriving');
+  });
+
+  it('holds no position', async () => {
+    expect(await readTrackingPage(await createSharedBooking(), 'pickup')).not.toContain('45.76');
+  });
+
+  it('stops presenting the time as live after 10 minutes', async () => {
+    const booking = await createSharedBooking();
+    await advanceClock({ minutes: 10 });
+    expect(await readTrackingPage(booking, 'pickup')).toContain(
+      'No news from your driver since 09:00',
+    );
+  });
+});
+
+describe("a vehicle's model, colour and plate", () => {
+  async function createDriver(plate = 'AB-123-CD') {
+    const driver = await createUser();
+    const limits = { type: 'small_van', maxLengthCm: 200, maxVolumeM3: 2.5, maxLoadKg: 500 };
+    await driver
+      .put('/me/vehicle', { vehicle: { ...limits, model: 'Kangoo', color: 'White', plate } })
+      .expect(200);
+    return driver;
+  }
+
+  it.each(['AB-123-CD', 'ab123cd', ' ab 123\u00A0cd'])(
+    'are shown during a booking, with the plate "%s" normalized',
+    async (plate) => {
+      const { booking } = await getShipment(
+        await createBookedParcel({ driver: await createDriver(plate) }),
+      );
+      expect(booking.vehicle).toEqual({ model: 'Kangoo', color: 'White', plate: 'AB-123-CD' });
+    },
+  );
+
+  it('are shown on a tracking link', async () => {
+    const booking = await createBookedParcel({ driver: await createDriver() });
+    expect(await readTrackingPage(booking, 'drop')).toContain('Kangoo · White · AB-123-CD');
+  });
+
+  it('are withdrawn at the delivery', async () => {
+    const { booking } = await getShipment(
+      await createDeliveredParcel({ driver: await createDriver() }),
+    );
+    expect(booking.vehicle).toBeNull();
+  });
+});
