@@ -10,6 +10,10 @@ function subscribeToTicks(onTick: () => void): () => void {
   return () => clearInterval(timer);
 }
 
+function subscribeToNothing(): () => void {
+  return () => undefined;
+}
+
 /** A `Timestamp` comes from the server's clock, and a number from the phone's `Date.now()`. */
 type Deadline = Timestamp | number;
 
@@ -29,7 +33,7 @@ export function useRemainingSeconds(deadline: Deadline | null | undefined): numb
 /** Re-renders only when `deadline` passes. */
 export function useHasPassed(deadline: Timestamp | undefined): boolean {
   return useSyncExternalStore(
-    subscribeToTicks,
+    deadline ? subscribeToTicks : subscribeToNothing,
     () => deadline !== undefined && getRemainingMs(deadline) <= 0,
   );
 }

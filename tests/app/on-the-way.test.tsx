@@ -166,10 +166,12 @@ describe('a sender', () => {
     const pickup = { placeId: PLACE_IDS.macon, addressLine: '14 rue Carnot', contactName: 'Odile' };
     openShipment(await createBookedParcel({ form: { pickup } }));
 
-    await pressControl(/^Odile hands it over/);
+    await pressControl(/^Odile hands it over\. A link/);
     fireEvent.press((await screen.findAllByRole('button', { name: 'Share link' }))[0]!);
 
     await screen.findByText('Link on');
-    expect(screen.queryByText(/^Odile hands it over/, { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByText(/^Odile hands it over\. A link/, { includeHiddenElements: true }),
+    ).toBeNull();
   });
 });

@@ -7,9 +7,10 @@ import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getToday } from '@/lib/calendar';
 import { useDeviceServices } from '@/platform/device-services';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
-import type { FieldProps } from './Field';
+import { Field, type FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
 interface DateFieldProps extends FieldProps {
@@ -40,6 +41,14 @@ export function DateField({
     onChange(date);
   }
 
+  // The native pickers throw when the minimum is after the maximum.
+  if (maximumDate && maximumDate < earliestDate) {
+    return (
+      <Field {...fieldProps}>
+        <AppText color="muted">{t('common.noDateLeft')}</AppText>
+      </Field>
+    );
+  }
   return (
     <>
       <PickerField

@@ -19,6 +19,7 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
+  noDateLeft: 'These dates have passed.',
   chooseDate: 'Choose a date',
   seconds: { one: '%{count} second', other: '%{count} seconds' },
   minutes: { one: '%{count} minute', other: '%{count} minutes' },

@@ -21,6 +21,7 @@ export const common: typeof english = {
   today: 'Aujourd’hui',
   tomorrow: 'Demain',
   yesterday: 'Hier',
+  noDateLeft: 'Ces dates sont passées.',
   chooseDate: 'Choisir une date',
   seconds: { one: '%{count} seconde', other: '%{count} secondes' },
   minutes: { one: '%{count} minute', other: '%{count} minutes' },

@@ -1,16 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getOwnOfferOptions, getParcelOptions } from '@api/@tanstack/react-query.gen';
+import { EdgeToEdgeScreen } from '@/components/EdgeToEdgeScreen';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Column } from '@/components/Stack';
-import { SPACING } from '@/constants/layout';
 import type { ScreenProps } from '@/constants/routes';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -26,7 +22,6 @@ export function ParcelDetailScreen({ route }: ScreenProps<'ParcelDetail'>): Reac
   const t = useTranslation();
   const { parcelId, detour } = route.params;
   const { page, card, isDark } = useTheme();
-  const insets = useSafeAreaInsets();
   const parcelQuery = useQuery(getParcelOptions({ path: { parcelId } }));
   const offerQuery = useQuery(getOwnOfferOptions({ path: { parcelId } }));
   const parcel = parcelQuery.data;
@@ -43,9 +38,8 @@ export function ParcelDetailScreen({ route }: ScreenProps<'ParcelDetail'>): Reac
     );
   }
 
-  // Not a `Screen`, because the photos extend under the status bar.
   return (
-    <Column grow key={parcelId} style={{ backgroundColor }}>
+    <EdgeToEdgeScreen key={parcelId} backgroundColor={backgroundColor}>
       <ScreenBody
         gap="lg"
         footer={<ParcelActions parcel={parcel} ownOffer={ownOffer} />}
@@ -58,16 +52,6 @@ export function ParcelDetailScreen({ route }: ScreenProps<'ParcelDetail'>): Reac
         <ParcelRouteCard parcel={parcel} isFromRouteSearch={detour !== undefined} />
         <ParcelFacts parcel={parcel} />
       </ScreenBody>
-      {/* Keeps the status bar readable over any photo. */}
-      <LinearGradient
-        colors={[backgroundColor, `${backgroundColor}00`]}
-        locations={[0.35, 1]}
-        style={[styles.statusBarBackdrop, { height: insets.top + SPACING.sm }]}
-      />
-    </Column>
+    </EdgeToEdgeScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  statusBarBackdrop: { position: 'absolute', left: 0, right: 0, opacity: 0.85 },
-});

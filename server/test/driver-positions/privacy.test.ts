@@ -36,7 +36,11 @@ async function listStoredPositions({ parcelId }: TestBooking) {
 
 async function readTrackingPage({ sender, parcelId }: TestBooking, stopName: StopName) {
   const { body } = await sender.put(`/parcels/${parcelId}/tracking-links/${stopName}`).expect(200);
-  return (await createClient().get(`${new URL(body.url).pathname}?lang=en`).expect(200)).text;
+  return (
+    await createClient()
+      .get(`${new URL(body.url).pathname}?lang=en`)
+      .expect(200)
+  ).text;
 }
 
 it('stores only the latest position, rounded to 0.01°', async () => {

@@ -102,8 +102,9 @@ export class Preview {
   }
 }
 
-/** Chromium logs each refused or failed request; tests cause those on purpose. */
-const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to|Disconnected from Metro)/;
+/** Tests cause failed requests on purpose, and the configuration asks for reduced motion. */
+const EXPECTED_LOG =
+  /^(Failed to load resource|WebSocket connection to|Disconnected from Metro|\[Reanimated\] Reduced motion)/;
 
 /** Provides `app`, and fails the test when the app logs a warning or an error. */
 export const test = baseTest.extend<{ app: Preview; consoleProblems: string[] }>({
@@ -111,7 +112,7 @@ export const test = baseTest.extend<{ app: Preview; consoleProblems: string[] }>
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
-      if (['warning', 'error'].includes(message.type()) && !NETWORK_LOG.test(message.text())) {
+      if (['warning', 'error'].includes(message.type()) && !EXPECTED_LOG.test(message.text())) {
         problems.push(message.text());
       }
     });

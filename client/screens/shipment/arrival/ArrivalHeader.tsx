@@ -20,7 +20,7 @@ import { describeArrival } from './describe-arrival';
 import { JourneyProgress } from './JourneyProgress';
 
 /** The map's share of the window's height. */
-const MAP_HEIGHT_RATIO = 0.4;
+const MAP_HEIGHT_RATIO = 0.36;
 
 interface ArrivalHeaderProps {
   shipment: Shipment;

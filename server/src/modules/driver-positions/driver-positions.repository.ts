@@ -8,7 +8,14 @@ import { parcels, type Stop } from '../../database/schema/parcels.js';
 
 export interface Sharing {
   row: DriverPositionRow;
-  parcel: { id: string; senderId: string; title: string; pickup: Stop; drop: Stop };
+  parcel: {
+    id: string;
+    sequence: number;
+    senderId: string;
+    title: string;
+    pickup: Stop;
+    drop: Stop;
+  };
 }
 
 @Injectable()
@@ -78,10 +85,10 @@ export class DriverPositionsRepository {
   }
 
   private prepareSharingQuery(name: string, condition: SQL): PreparedQuery<Sharing> {
-    const { id, senderId, title, pickup, drop } = parcels;
+    const { id, sequence, senderId, title, pickup, drop } = parcels;
     return prepareQuery(this.database, (executor) =>
       executor
-        .select({ row: driverPositions, parcel: { id, senderId, title, pickup, drop } })
+        .select({ row: driverPositions, parcel: { id, sequence, senderId, title, pickup, drop } })
         .from(driverPositions)
         .innerJoin(parcels, eq(parcels.id, driverPositions.parcelId))
         .where(and(condition, gt(driverPositions.expiresAt, sql.placeholder('now'))))

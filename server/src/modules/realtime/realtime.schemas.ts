@@ -9,7 +9,16 @@ export type SessionStart = z.output<typeof sessionStartSchema>;
 /** The payload of `resource.changed`: what the app should fetch again. */
 export const resourceChangeSchema = z
   .object({
-    resource: z.enum(['account', 'address', 'counterpart', 'draft', 'parcel', 'sharing', 'ticket', 'wallet']),
+    resource: z.enum([
+      'account',
+      'address',
+      'counterpart',
+      'draft',
+      'parcel',
+      'sharing',
+      'ticket',
+      'wallet',
+    ]),
     id: z.string(),
   })
   .meta({ id: 'ResourceChange' });
