@@ -19,7 +19,7 @@ export const posting = {
   offlineHint: 'Keep going: this phone keeps what you type.',
   conflicts: {
     published: 'This parcel is already published, with other details.',
-    draftChanged: 'This draft was changed on another device. Saving replaces these changes.',
+    draftChanged: 'A newer version of this draft was saved. Saving again replaces it.',
     parcelChanged: 'This parcel was changed on another device. Saving replaces these changes.',
     openPublished: 'See the published parcel',
     publishSecond: 'Publish a second one',

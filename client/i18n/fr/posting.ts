@@ -21,8 +21,7 @@ export const posting: typeof english = {
   offlineHint: 'Continuez : ce téléphone garde votre saisie.',
   conflicts: {
     published: 'Ce colis est déjà publié, avec d’autres informations.',
-    draftChanged:
-      'Ce brouillon a été modifié sur un autre appareil. Enregistrer remplace ces changements.',
+    draftChanged: 'Ce brouillon a une version plus récente. Enregistrer à nouveau la remplace.',
     parcelChanged:
       'Ce colis a été modifié sur un autre appareil. Enregistrer remplace ces changements.',
     openPublished: 'Voir le colis publié',

@@ -82,6 +82,8 @@ export function useNewParcel(
 
   const saveDraftMutation = useApiMutation({
     changes: ['draft'],
+    // With no answer, the phone keeps the draft, so the sender need not wait for the outcome.
+    retry: false,
     mutationFn: (content: DraftContent) =>
       saveDraft({ path: { draftId: id }, body: { ...content, expectedVersion: version } }),
     onSuccess: () =>
