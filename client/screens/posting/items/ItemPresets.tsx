@@ -86,7 +86,11 @@ function Tile({ label, isSelected, onPress, children }: TileProps): ReactNode {
       <View style={[styles.picture, { backgroundColor: subtle }]}>
         {children}
         {isSelected && (
-          <View style={[StyleSheet.absoluteFill, styles.ring, { borderColor: accent.text }]} />
+          <View style={[StyleSheet.absoluteFill, styles.ring, { borderColor: accent.solid }]}>
+            <View style={[styles.checkMark, { backgroundColor: accent.solid }]}>
+              <Icon name="check" size={14} color="onSolid" />
+            </View>
+          </View>
         )}
       </View>
       <AppText
@@ -111,5 +115,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  ring: { borderWidth: 3, borderRadius: RADII.button },
+  ring: { borderWidth: 3, borderRadius: RADII.button, alignItems: 'flex-end' },
+  checkMark: { paddingLeft: 3, paddingBottom: 3, borderBottomLeftRadius: RADII.input },
 });
