@@ -36,6 +36,7 @@ const MODULE_ORDER = [
     'agent-payments',
     'marketplace',
     'account-deletion',
+    'account-export',
     'cleanup',
     'legal',
   ],

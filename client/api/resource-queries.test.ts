@@ -3,6 +3,7 @@ import {
   getWalletQueryKey,
   listShipmentsInfiniteQueryKey,
 } from '@api/@tanstack/react-query.gen';
+
 import openApiDocument from '../../server/openapi.json';
 import { type Change, isAffectedBy, isSubjectOf, QUERIES_BY_RESOURCE } from './resource-queries';
 
@@ -10,6 +11,7 @@ import { type Change, isAffectedBy, isSubjectOf, QUERIES_BY_RESOURCE } from './r
 const UNMAPPED_READS = [
   'estimatePrice',
   'estimateSize',
+  'exportAccountData',
   'getCorridor',
   'getHealth',
   'getInvoice',

@@ -64,6 +64,7 @@ export type StackRoutes = {
   NotificationSettings: undefined;
   Preferences: undefined;
   ChangeEmail: undefined;
+  MyData: undefined;
   Devices: undefined;
   BlockedUsers: undefined;
   Legal: undefined;

@@ -8,6 +8,7 @@ import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { DevicesScreen } from '@/screens/account/DevicesScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { LegalScreen } from '@/screens/account/LegalScreen';
+import { MyDataScreen } from '@/screens/account/MyDataScreen';
 import { PreferencesScreen } from '@/screens/account/PreferencesScreen';
 import { VehicleScreen } from '@/screens/account/VehicleScreen';
 import { AlertFormScreen } from '@/screens/alerts/AlertFormScreen';
@@ -86,6 +87,7 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="Preferences" component={PreferencesScreen} />
       <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+      <Stack.Screen name="MyData" component={MyDataScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
 import { AccountDeletionModule } from './modules/account-deletion/account-deletion.module.js';
+import { AccountExportModule } from './modules/account-export/account-export.module.js';
 import { AddressesModule } from './modules/addresses/addresses.module.js';
 import { AgentPaymentsModule } from './modules/agent-payments/agent-payments.module.js';
 import { AlertsModule } from './modules/alerts/alerts.module.js';
@@ -43,6 +44,7 @@ import { WalletModule } from './modules/wallet/wallet.module.js';
 @Module({
   imports: [
     AccountDeletionModule,
+    AccountExportModule,
     AgentPaymentsModule,
     AlertsModule,
     InvitationsModule,

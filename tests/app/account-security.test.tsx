@@ -1,5 +1,5 @@
 import { deleteAccount, getAccount } from '@api/sdk.gen';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { listUserKeys } from '@/offline/user-storage';
 
@@ -57,6 +57,14 @@ it('signs out another device', async () => {
   await screen.findByText("You aren't signed in anywhere else.");
 
   await expect(getAccount({ client: thief.client })).rejects.toMatchObject({ status: 401 });
+});
+
+it("shares the archive of the user's data", async () => {
+  const phone = await launchAccountRow(await createUser(), 'My data');
+
+  await pressControl('Download my data');
+
+  await waitFor(() => expect(phone.sharedFiles).toMatchObject([{ fileName: 'hayon-data.zip' }]));
 });
 
 describe('changing the e-mail', () => {

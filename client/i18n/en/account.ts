@@ -11,6 +11,7 @@ export const account = {
     support: 'Support',
     replyCount: { one: '%{count} reply', other: '%{count} replies' },
     devices: 'Devices',
+    data: 'My data',
     blockedUsers: 'Blocked users',
     credits: 'Data credits',
     deleteAccount: 'Delete account',
@@ -90,6 +91,24 @@ export const account = {
     consequence: 'They will need a new code from your e-mail to get back in.',
     confirm: 'Sign them out',
     done: 'Other devices signed out',
+  },
+  data: {
+    heading: 'Take a copy of your data',
+    introduction: 'One ZIP file holds what Hayon keeps about you, as JSON files and photos.',
+    contents: {
+      profile: {
+        title: 'Your account',
+        detail: 'Profile, addresses, alerts, devices and ratings.',
+      },
+      activity: {
+        title: 'Your activity',
+        detail: 'Parcels, offers, the messages you wrote and your requests to support.',
+      },
+      money: { title: 'Your money', detail: 'Payments, earnings, payouts and invoices.' },
+      photos: { title: 'Your photos', detail: 'Every photo you added, at full size.' },
+    },
+    warning: 'The file holds your addresses and phone number. Keep it somewhere private.',
+    download: 'Download my data',
   },
   signOut: {
     action: 'Sign out',

@@ -13,6 +13,7 @@ export const account: typeof english = {
     support: 'Assistance',
     replyCount: { one: '%{count} réponse', other: '%{count} réponses' },
     devices: 'Appareils',
+    data: 'Mes données',
     blockedUsers: 'Personnes bloquées',
     credits: 'Sources des données',
     deleteAccount: 'Supprimer le compte',
@@ -99,6 +100,25 @@ export const account: typeof english = {
     consequence: 'Il leur faudra un nouveau code, envoyé à votre e-mail, pour se reconnecter.',
     confirm: 'Déconnecter',
     done: 'Autres appareils déconnectés',
+  },
+  data: {
+    heading: 'Emportez une copie de vos données',
+    introduction:
+      'Un fichier ZIP réunit ce que Hayon conserve sur vous : des fichiers JSON et vos photos.',
+    contents: {
+      profile: { title: 'Votre compte', detail: 'Profil, adresses, alertes, appareils et avis.' },
+      activity: {
+        title: 'Votre activité',
+        detail: 'Colis, offres, messages envoyés et demandes à l’assistance.',
+      },
+      money: { title: 'Votre argent', detail: 'Paiements, gains, virements et factures.' },
+      photos: {
+        title: 'Vos photos',
+        detail: 'Toutes celles que vous avez ajoutées, en taille réelle.',
+      },
+    },
+    warning: 'Ce fichier contient vos adresses et votre téléphone. Gardez-le en lieu sûr.',
+    download: 'Télécharger mes données',
   },
   signOut: {
     action: 'Se déconnecter',

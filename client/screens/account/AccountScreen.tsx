@@ -87,6 +87,11 @@ export function AccountScreen(): ReactNode {
             onPress={() => navigation.navigate('BlockedUsers')}
           />
           <ListRow
+            icon="download"
+            label={t('account.menu.data')}
+            onPress={() => navigation.navigate('MyData')}
+          />
+          <ListRow
             icon="book-open"
             label={t('legal.title')}
             onPress={() => navigation.navigate('Legal')}

@@ -37,6 +37,7 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   getNotificationSettings: ['accounts', 401, 200, 200, 200, 200],
   updateNotificationSettings: ['accounts', 401, 200, 200, 200, 200],
   registerDeviceToken: ['accounts', 401, 204, 204, 204, 204],
+  exportAccountData: ['booked', 401, 200, 200, 200, 200],
   getDeletionPreview: ['booked', 401, 200, 200, 200, 200],
   deleteAccount: ['booked', 401, 204, 409, 409, 204],
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { findExportedValues } from '../support/account-export.js';
 import { connectToChat, createConversation } from '../support/chat.js';
 import { reportProblem, settleDispute } from '../support/disputes.js';
 import {
@@ -95,7 +96,11 @@ async function createUserWithHistory() {
   const values = [PROFILE, BILLING_DETAILS, PICKUP, DROP, TEXTS, photoIds].flatMap((group) =>
     Object.values(group),
   );
-  return { user, personalData: [...values, ...handoverPhotoIds, user.email, accountToken] };
+  return {
+    user,
+    accountToken,
+    personalData: [...values, ...handoverPhotoIds, user.email, accountToken],
+  };
 }
 
 async function listHandoverPhotoIds(parcel: TestBooking) {
@@ -111,6 +116,17 @@ it('leaves no personal data in any photo file, or in any table but the invoices'
   await finishJobs();
 
   expect(await findStoredValues(personalData, { exceptTable: 'invoices' })).toEqual([]);
+});
+
+it('exports all that it would erase, except credentials', async () => {
+  const { user, accountToken, personalData } = await createUserWithHistory();
+
+  const exportedValues = await findExportedValues(user, personalData);
+
+  expect(personalData.filter((value) => !exportedValues.includes(value))).toEqual([
+    TEXTS.deviceToken,
+    accountToken,
+  ]);
 });
 
 it("keeps the other party's data", async () => {

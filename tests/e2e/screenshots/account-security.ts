@@ -47,3 +47,9 @@ test('change of e-mail and profile conflict', async ({ app }) => {
   await app.pressControl('common.save');
   await captureWithText(app, 'account.profile.conflict', 'account-profile-conflict');
 });
+
+test('my data', async ({ app }) => {
+  await openAccountTab(app, await createUser());
+  await pressRow(app, 'account.menu.data');
+  await captureWithText(app, 'account.data.heading', 'account-data');
+});

@@ -4,13 +4,9 @@ import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { Clock } from '../../common/clock.js';
 import { roundCoordinates } from '../../common/coordinates.js';
 import { Database } from '../../database/database.js';
-import { savedAddresses } from '../../database/schema/addresses.js';
-import { alertMatches, alertPushCounts, alerts } from '../../database/schema/alerts.js';
+import { DELETED_TABLES } from '../../database/personal-tables.js';
 import { conversations } from '../../database/schema/chat.js';
-import { drafts } from '../../database/schema/drafts.js';
-import { invitations } from '../../database/schema/invitations.js';
-import { billingDetails } from '../../database/schema/invoices.js';
-import { mutedNotificationGroups, notifications } from '../../database/schema/notifications.js';
+import { notifications } from '../../database/schema/notifications.js';
 import { parcels, type Stop } from '../../database/schema/parcels.js';
 import { paymentOperations } from '../../database/schema/payments.js';
 import { payouts } from '../../database/schema/payouts.js';
@@ -19,18 +15,7 @@ import { tickets } from '../../database/schema/tickets.js';
 import { trackingLinks } from '../../database/schema/tracking.js';
 import { userBlocks } from '../../database/schema/users.js';
 
-/** Tables whose rows concern only their `userId`. */
-const PRIVATE_TABLES = [
-  alerts,
-  alertMatches,
-  alertPushCounts,
-  billingDetails,
-  mutedNotificationGroups,
-  notifications,
-  savedAddresses,
-];
-
-/** A table that holds personal data must be handled here. Each method is safe to repeat. */
+/** Each method is safe to repeat. */
 @Injectable()
 export class PersonalDataRepository {
   constructor(
@@ -40,14 +25,10 @@ export class PersonalDataRepository {
 
   async deletePrivateRows(userId: string): Promise<void> {
     const { executor } = this.database;
-    for (const table of PRIVATE_TABLES) {
-      await executor.delete(table).where(eq(table.userId, userId));
+    for (const { table, isOfUser } of DELETED_TABLES) {
+      await executor.delete(table).where(isOfUser(userId));
     }
-    await executor.delete(invitations).where(eq(invitations.driverId, userId));
-    await executor.delete(drafts).where(eq(drafts.senderId, userId));
-    await executor
-      .delete(userBlocks)
-      .where(or(eq(userBlocks.blockerId, userId), eq(userBlocks.blockedId, userId)));
+    await executor.delete(userBlocks).where(eq(userBlocks.blockedId, userId));
 
     // The stars that the user gave stay, because they are part of someone else's rating.
     await executor.delete(reviews).where(eq(reviews.targetId, userId));
