@@ -200,7 +200,7 @@ export const account = {
     },
     onHold:
       'Your payout account has just changed. To protect your money, you can delete your account from %{date}.',
-    onHoldAdvice: "Wasn't it you who changed it?",
+    onHoldAdvice: "Didn't change it yourself?",
     checkDevices: 'Check your devices',
     roles: { sender: "You're sending it", driver: "You're delivering it" },
   },

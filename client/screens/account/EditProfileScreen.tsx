@@ -3,6 +3,7 @@ import type { ProfileForm } from '@api/types.gen';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
+import { getErrorBody } from '@/api/errors';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
@@ -29,6 +30,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const { form, uploadPhotoMutation } = useProfileForm();
   const { isDirty } = useFormState({ control: form.control });
   const markSaved = useUnsavedChangesGuard(isDirty || uploadPhotoMutation.isPending);
+  const showFormError = useFormErrorHandler(form);
 
   const updateProfileMutation = useApiMutation({
     changes: ['account'],
@@ -38,7 +40,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       showToast({ tone: 'success', title: t('account.profile.saved') });
       navigation.goBack();
     },
-    onError: useFormErrorHandler(form),
+    onError: (error) => getErrorBody(error)?.code !== 'conflict' && showFormError(error),
   });
   const { initial, seen } = useSeenValue(account, updateProfileMutation.error);
   const submitForm = form.handleSubmit((profile) =>

@@ -85,7 +85,7 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
     if (errors.reason) {
       showToast({ tone: 'warning', title: t('support.problem.reasonMissing') });
     } else if (!errors.description) {
-      scrollViewRef.current?.scrollToEnd();
+      scrollViewRef.current?.scrollToEnd({ animated: false });
     }
   }
 

@@ -5,14 +5,16 @@ import { savedAddresses } from './schema/addresses.js';
 import { alertMatches, alertPushCounts, alerts } from './schema/alerts.js';
 import { auditEntries } from './schema/audit.js';
 import { secondFactors, sessions } from './schema/auth.js';
+import { savedCards } from './schema/cards.js';
 import { conversations, messages } from './schema/chat.js';
 import { pendingDeletions } from './schema/deletions.js';
 import { disputes, disputeSettlements } from './schema/disputes.js';
 import { drafts } from './schema/drafts.js';
+import { driverPositions } from './schema/driver-positions.js';
 import { handoverEntries } from './schema/handovers.js';
 import { invitations } from './schema/invitations.js';
 import { billingDetails, invoices } from './schema/invoices.js';
-import { ledgerEntries } from './schema/ledger.js';
+import { ledgerEntries, unpaidCredits } from './schema/ledger.js';
 import { deviceTokens, mutedNotificationGroups, notifications } from './schema/notifications.js';
 import { offers } from './schema/offers.js';
 import { isParcelOfParty, parcelEvents, parcels } from './schema/parcels.js';
@@ -40,6 +42,7 @@ export const DELETED_TABLES: PersonalTable[] = [
   alertPushCounts.userId,
   billingDetails.userId,
   drafts.senderId,
+  driverPositions.driverId,
   invitations.driverId,
   mutedNotificationGroups.userId,
   notifications.userId,
@@ -48,7 +51,7 @@ export const DELETED_TABLES: PersonalTable[] = [
   userBlocks.blockerId,
 ].map(describeOwnedTable);
 
-/** The account-deletion module erases these itself, in part or later. */
+/** Deletion erases these by rules of their own: in part, later, or through their module. */
 const ERASED_TABLES: PersonalTable[] = [
   ...[
     users.id,
@@ -57,6 +60,7 @@ const ERASED_TABLES: PersonalTable[] = [
     parcels.senderId,
     payoutAccounts.userId,
     pendingDeletions.userId,
+    savedCards.userId,
   ].map(describeOwnedTable),
   describeChildTable(deviceTokens.sessionId, sessions.id, sessions.userId),
   describeChildTable(paymentOperations.payoutId, payouts.id, payouts.userId),
@@ -76,6 +80,7 @@ const KEPT_TABLES: PersonalTable[] = [
     offers.driverId,
     payouts.userId,
     scheduleProposals.proposerId,
+    unpaidCredits.userId,
   ].map(describeOwnedTable),
   describeSenderTable(payments.parcelId),
   describeSenderTable(disputes.parcelId),

@@ -12,7 +12,11 @@ useTestServer();
 
 /** Public data, totals, keyed hashes, and the processing state of a parcel or a payment. */
 const IMPERSONAL_TABLES = [
+  'arrival_notices',
+  'chargebacks',
   'code_locks',
+  'gateway_cursors',
+  'gateway_events',
   'gazetteer_versions',
   'invoice_counters',
   'listing_edits',

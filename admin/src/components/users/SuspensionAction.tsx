@@ -26,7 +26,7 @@ export function SuspensionAction({ user }: { user: Account }): ReactNode {
       label="Suspend account"
       icon={Ban}
       title={`Suspend ${formatUserName(user)}?`}
-      consequence="They can no longer post, offer or start a chat, and their open parcels leave the search. They can still finish deliveries under way and write to support."
+      consequence="They can no longer post, offer or start a chat, their open parcels leave the search and their payouts are held. They can still finish deliveries under way and write to support."
       reasonHint="E-mailed to the user, who can answer to contest it. Do not name a reporter."
       successMessage="Account suspended"
       onConfirm={(body) => suspendUser({ path, body })}

@@ -8,7 +8,7 @@ import { photos } from '../../database/schema/photos.js';
 
 /** Credentials, handover codes and gateway references. An archive can be shared or lost. */
 const SECRET_COLUMN_PATTERN =
-  /([tT]oken|Hash|seed|fingerprint|Ref|Code|actionUrl|verificationUrl)$/;
+  /([tT]oken|Hash|seed|fingerprint|Ref|pickupCode|deliveryCode|actionUrl)$/;
 const BOOKKEEPING_COLUMN_PATTERN = /([sS]equence|clientId|socketId|[cC]ellIds?|[XY]Km)$/;
 
 @Injectable()
