@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { createPublishedParcel, getShipment, payForParcel } from '../support/parcels.js';
+import { cancelParcel } from '../support/payments.js';
 import { listPushes } from '../support/pushes.js';
 import { advanceClock, runJobs, server } from '../support/test-server.js';
 import { uploadPhoto } from '../support/users.js';
@@ -80,6 +81,11 @@ it('books a parcel whose offer was pending', async () => {
   await sender.post(`/offers/${manifest.pendingOfferId}/accept`).expect(200);
   await payForParcel({ sender, parcelId: parcelIds.published });
   expect(await getParcelStatus(parcelIds.published)).toBe('booked');
+});
+
+it('cancels a booking that has no invoice', async () => {
+  await cancelParcel(getRecordedUser('sender'), parcelIds.capturePending);
+  expect(await getParcelStatus(parcelIds.capturePending)).toBe('cancelled');
 });
 
 it('finishes a booking under way and pays it out', async () => {

@@ -44,7 +44,11 @@ export const profileFormSchema = z
       .max(40)
       .refine((name) => !isReservedName(name), 'reserved_name'),
     accountType: accountTypeSchema,
-    companyId: companyIdSchema.nullable().default(null),
+    companyId: lineSchema
+      .max(30)
+      .nullable()
+      .default(null)
+      .describe('A SIREN, SIRET or French VAT number. Ignored for an individual.'),
     phone: phoneSchema,
     photoId: idSchema.nullable().default(null),
     vehicle: vehicleSchema.nullable().optional().describe('Omit it to keep the current vehicle.'),
@@ -52,6 +56,9 @@ export const profileFormSchema = z
   })
   .meta({ id: 'ProfileForm' });
 export type ProfileForm = z.output<typeof profileFormSchema>;
+
+/** Checked apart from the form, since an individual does not see the field and could not correct it. */
+export const professionalFieldsSchema = z.object({ companyId: companyIdSchema.nullable() });
 
 export const vehicleFormSchema = z
   .object({ vehicle: vehicleSchema.nullable() })

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
+import { parseRequestValue } from '../../common/errors/validation-error.js';
 import { Listeners } from '../../common/listeners.js';
 import type { Locale } from '../../common/locale.js';
 import { assertExpected } from '../../common/preconditions.js';
@@ -13,7 +14,13 @@ import { PhotosService } from '../photos/photos.service.js';
 import { BlocksRepository } from './blocks.repository.js';
 import { type UserColumns, UsersRepository } from './users.repository.js';
 import { TERMS_VERSION } from './terms-version.js';
-import type { LocaleForm, ProfileForm, PublicProfile, VehicleForm } from './users.schemas.js';
+import {
+  type LocaleForm,
+  professionalFieldsSchema,
+  type ProfileForm,
+  type PublicProfile,
+  type VehicleForm,
+} from './users.schemas.js';
 import { isProfileComplete, toPublicUser } from './users.views.js';
 
 const PROFILE_COLUMNS = ['displayName', 'phone', 'photoId', 'accountType', 'companyId'] as const;
@@ -71,7 +78,10 @@ export class UsersService {
   }
 
   updateProfile(userId: string, { expectedVersion, ...form }: ProfileForm): Promise<UserRow> {
-    const companyId = form.accountType === 'professional' && form.companyId ? form.companyId : null;
+    const companyId =
+      form.accountType === 'professional'
+        ? parseRequestValue(professionalFieldsSchema, form).companyId
+        : null;
     const profile = { ...form, companyId };
     return this.database.runInTransaction(async () => {
       const user = await this.lockExistingUser(userId);
