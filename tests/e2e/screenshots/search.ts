@@ -193,3 +193,12 @@ test('over 200 results', async ({ app }) => {
     await cancelParcel({ ...parcel, body: { expectedRefundCents: 0, reason: 'Sold locally' } });
   }
 });
+
+test('place search with more matches than it lists', async ({ app, page }) => {
+  await app.openApp(await createUser());
+  await openSearchSheet(app);
+  await page.getByRole('button', { name: `${app.t('search.form.origin')}:` }).click();
+  await page.getByRole('textbox').fill('Sainte-Colombe');
+  await app.getText(app.t('common.places.moreMatches')).waitFor();
+  await app.captureScreen('place-search-more-matches');
+});

@@ -58,7 +58,18 @@ function selectFont(codePoint: number, brandFont: Font): Font {
 
 /** Opens each font at its first use: most documents need no fallback. */
 function loadFont(file: string): Font {
-  const font = fontsByFile.get(file) ?? (openSync(require.resolve(file)) as Font);
+  const font = fontsByFile.get(file) ?? openFont(file);
   fontsByFile.set(file, font);
+  return font;
+}
+
+/**
+ * Turns off contextual alternates, which double the time to shape a word in Inter. PDFKit's own
+ * `features` option would do it too, but it bypasses PDFKit's cache of shaped words.
+ */
+function openFont(file: string): Font {
+  const font = openSync(require.resolve(file)) as Font;
+  const layOutText = font.layout.bind(font);
+  font.layout = (text) => layOutText(text, { calt: false });
   return font;
 }

@@ -20,7 +20,7 @@ export const PRIVACY_PAGE: LegalPage = {
           'With your permission: your position, when you search near you or share that you are on your way, and a token for notifications.',
         ],
         paragraphs: [
-          `Card numbers, IBANs and identity documents go straight to ${operator.paymentProvider}. We keep only a reference, the last digits and a saved card’s brand and expiry.`,
+          `Card numbers, IBANs and identity documents go straight to ${operator.paymentProvider}, which also gets your name and e-mail. We keep only a reference, the result of the identity check, the last digits and a saved card’s brand and expiry.`,
         ],
       },
       {
@@ -66,7 +66,7 @@ export const PRIVACY_PAGE: LegalPage = {
           'Avec votre accord : votre position, quand vous cherchez autour de vous ou indiquez être en route, et un jeton pour les notifications.',
         ],
         paragraphs: [
-          `Les numéros de carte, IBAN et pièces d’identité vont directement à ${operator.paymentProvider}. Nous ne gardons qu’une référence, les derniers chiffres, et la marque et l’expiration d’une carte enregistrée.`,
+          `Les numéros de carte, IBAN et pièces d’identité vont directement à ${operator.paymentProvider}, qui reçoit aussi vos nom et e-mail. Nous ne gardons qu’une référence, le résultat de la vérification d’identité, les derniers chiffres, et la marque et l’expiration d’une carte enregistrée.`,
         ],
       },
       {
