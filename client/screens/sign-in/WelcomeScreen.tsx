@@ -94,6 +94,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           isBusy={requestCodeMutation.isPending}
           onPress={submitEmail}
         />
+        <TermsNotice />
         {mayHaveCode ? (
           <Button
             variant="text"
@@ -108,7 +109,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             {t('signIn.explanation')}
           </AppText>
         )}
-        <TermsNotice />
       </Column>
     </KeyboardAwareScrollView>
   );
