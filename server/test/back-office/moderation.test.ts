@@ -97,6 +97,15 @@ describe('a suspension', () => {
   });
 });
 
+it("refuses an agent the removal of their own driver's payout account", async () => {
+  const sender = await createAgent();
+  const { driver } = await createBookedParcel({ sender });
+
+  const { body } = await postAsAgent(`users/${driver.id}/wallet/remove-account`, {}, sender);
+
+  expect(body.code).toBe('agent_is_party');
+});
+
 describe('a report', () => {
   async function createReport(form: object = {}) {
     const { sender: user, driver } = await createOfferedParcel();

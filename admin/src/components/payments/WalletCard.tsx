@@ -7,7 +7,6 @@ import { releasePayouts, removePayoutAccount } from '@api/sdk.gen';
 import type { AgentUser, VerificationStatus, Wallet } from '@api/types.gen';
 import { WITHHOLDING_LABELS } from '@/constants/payouts';
 import { formatCents, formatDateTime, formatUserName } from '@/lib/format';
-import { useCurrentAgent } from '../layout/Layout';
 import { Amount } from '../ui/Amount';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -23,7 +22,6 @@ const VERIFICATION_LABELS: Record<VerificationStatus, string> = {
 };
 
 export function WalletCard({ user }: { user: AgentUser }): ReactNode {
-  const agent = useCurrentAgent();
   const query = useQuery(getAgentWalletOptions({ path: { userId: user.id } }));
   return (
     <Card title="Wallet">
@@ -31,7 +29,7 @@ export function WalletCard({ user }: { user: AgentUser }): ReactNode {
         {(wallet) => (
           <>
             <WalletDetails wallet={wallet} />
-            {user.id !== agent.id && <WalletActions user={user} wallet={wallet} />}
+            {!user.isCallerParty && <WalletActions user={user} wallet={wallet} />}
           </>
         )}
       </QueryView>

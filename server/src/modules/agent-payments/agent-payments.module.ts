@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
 import { AuditModule } from '../audit/audit.module.js';
+import { BackOfficeModule } from '../back-office/back-office.module.js';
 import { ChargebacksModule } from '../chargebacks/chargebacks.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
@@ -15,6 +16,7 @@ import { AgentWalletsService } from './agent-wallets.service.js';
 @Module({
   imports: [
     AuditModule,
+    BackOfficeModule,
     ChargebacksModule,
     ParcelsModule,
     RealtimeModule,

@@ -4,7 +4,7 @@ import { assertExpected } from '../../common/preconditions.js';
 import { Database } from '../../database/database.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { AuditService } from '../audit/audit.service.js';
-import { assertOtherUser } from '../audit/agent-impartiality.js';
+import { AgentUsersService } from '../back-office/agent-users.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { PayoutAccountsRepository } from '../wallet/payout-accounts.repository.js';
@@ -17,6 +17,7 @@ import type { AccountRemovalForm } from './agent-wallets.schemas.js';
 export class AgentWalletsService {
   constructor(
     private readonly users: UsersRepository,
+    private readonly agentUsers: AgentUsersService,
     private readonly wallets: WalletService,
     private readonly accountsRepository: PayoutAccountsRepository,
     private readonly accounts: PayoutAccountsService,
@@ -57,7 +58,7 @@ export class AgentWalletsService {
   }
 
   private async lockOtherUser(agentId: string, userId: string): Promise<UserRow> {
-    assertOtherUser(agentId, userId);
+    await this.agentUsers.assertImpartial(agentId, userId);
     const { id } = await this.users.getUser(userId);
     return this.users.lockUser(id);
   }

@@ -26,9 +26,7 @@ export const agentUserPageSchema = createPageSchema(agentUserSummarySchema).meta
 
 export const agentUserSchema = agentUserSummarySchema
   .extend({
-    isCallerParty: z
-      .boolean()
-      .describe('If true, the calling agent cannot suspend or reinstate this user.'),
+    isCallerParty: z.boolean().describe('If true, the calling agent cannot act on this account.'),
     walletBalanceCents: z.int(),
     payoutAccount: z
       .object({ last4: z.string(), usableFrom: timestampSchema, isRefused: z.boolean() })

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
+import { ApiError } from '../../common/errors/api-error.js';
 import { type Page, toPage } from '../../common/pagination.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { LedgerService } from '../ledger/ledger.service.js';
@@ -25,10 +26,24 @@ export class AgentUsersService {
   async getUser(agentId: string, userId: string): Promise<AgentUser> {
     return {
       ...toAgentUserSummary(await this.users.getUser(userId)),
-      isCallerParty: agentId === userId || (await this.repository.hasSharedCase(agentId, userId)),
+      isCallerParty: await this.isParty(agentId, userId),
       walletBalanceCents: await this.ledger.getWalletBalance(userId),
       payoutAccount: (await this.payoutAccounts.findAccount(userId)) ?? null,
     };
+  }
+
+  /** Guards each action that an agent could use against the other party of their own case. */
+  async assertImpartial(agentId: string, userId: string): Promise<void> {
+    if (await this.isParty(agentId, userId)) {
+      throw new ApiError(
+        'agent_is_party',
+        `Agent ${agentId} is user ${userId}, or shares a booking or a dispute with them.`,
+      );
+    }
+  }
+
+  private async isParty(agentId: string, userId: string): Promise<boolean> {
+    return agentId === userId || this.repository.hasSharedCase(agentId, userId);
   }
 }
 

@@ -68,5 +68,6 @@ import { SuspensionsService } from './suspensions.service.js';
     SecondFactorsRepository,
     SuspensionsService,
   ],
+  exports: [AgentUsersService],
 })
 export class BackOfficeModule {}

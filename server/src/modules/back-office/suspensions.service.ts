@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 
 import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
-import { assertOtherUser } from '../audit/agent-impartiality.js';
 import { AuditService } from '../audit/audit.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { ParcelCommandsService } from '../parcels/parcel-commands.service.js';
@@ -11,7 +10,7 @@ import { TicketThreadsService } from '../tickets/ticket-threads.service.js';
 import { TicketsRepository, type TicketSubject } from '../tickets/tickets.repository.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { UsersService } from '../users/users.service.js';
-import { AgentUsersRepository } from './agent-users.repository.js';
+import { AgentUsersService } from './agent-users.service.js';
 import {
   createReinstatementNotification,
   createSuspensionNotification,
@@ -20,7 +19,7 @@ import {
 @Injectable()
 export class SuspensionsService {
   constructor(
-    private readonly repository: AgentUsersRepository,
+    private readonly agentUsers: AgentUsersService,
     private readonly userRows: UsersRepository,
     private readonly users: UsersService,
     private readonly parcels: ParcelCommandsService,
@@ -37,7 +36,10 @@ export class SuspensionsService {
     userId: string,
     { isSuspended, reason }: { isSuspended: boolean; reason: string },
   ): Promise<void> {
-    await this.assertCanModerate(agentId, userId);
+    await this.agentUsers.assertImpartial(agentId, userId);
+    if ((await this.userRows.getUser(userId)).deletedAt) {
+      throw new ApiError('user_deleted', `User ${userId} is deleted.`);
+    }
     await this.database.runInTransaction(async () => {
       const wasSuspended = (await this.userRows.lockUser(userId)).suspendedAt !== null;
       if (wasSuspended === isSuspended) {
@@ -54,19 +56,6 @@ export class SuspensionsService {
       const action = isSuspended ? 'suspend_user' : 'reinstate_user';
       await this.audit.recordAction({ agentId, action, reason, userId });
     });
-  }
-
-  private async assertCanModerate(agentId: string, userId: string): Promise<void> {
-    assertOtherUser(agentId, userId);
-    if ((await this.userRows.getUser(userId)).deletedAt) {
-      throw new ApiError('user_deleted', `User ${userId} is deleted.`);
-    }
-    if (await this.repository.hasSharedCase(agentId, userId)) {
-      throw new ApiError(
-        'agent_is_party',
-        `Agent ${agentId} shares a booking or a dispute with user ${userId}.`,
-      );
-    }
   }
 
   /** The reason opens a thread, in which the user can contest it. */
