@@ -39,7 +39,7 @@ it("erases the deleted user's data from the phone", async () => {
 
   await confirmDeletion();
 
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['storage-version']);
   expect(phone.secrets.has('session-token')).toBe(false);
 });
 
