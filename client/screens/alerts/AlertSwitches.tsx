@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { ListCard } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { useAccount } from '@/hooks/useAccount';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -19,20 +20,21 @@ export function AlertSwitches({ options, onChange }: AlertSwitchesProps): ReactN
   const { vehicle } = useAccount();
   return (
     <>
-      <ListCard>
+      <Card gap="sm">
         <SwitchRow
           label={t('search.vehicle.label')}
           hint={t('search.vehicle.hint')}
           value={options.fitsVehicle}
           onChange={(fitsVehicle) => onChange({ ...options, fitsVehicle })}
         />
+        <Divider />
         <SwitchRow
           label={t('alerts.form.visible')}
           hint={t('alerts.form.visibleHint')}
           value={options.isVisibleToSenders}
           onChange={(isVisibleToSenders) => onChange({ ...options, isVisibleToSenders })}
         />
-      </ListCard>
+      </Card>
       {!vehicle && (options.fitsVehicle || options.isVisibleToSenders) && (
         <Notice
           icon="truck"

@@ -4,6 +4,7 @@ import type { ParcelDetail } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
 import { FactRow } from '@/components/FactRow';
+import { Notice } from '@/components/Notice';
 import { ItemList } from '@/components/parcel/ItemList';
 import { Column } from '@/components/Stack';
 import { UserSummary } from '@/components/user/UserSummary';
@@ -49,6 +50,9 @@ export function ParcelFacts({ parcel }: { parcel: ParcelDetail }): ReactNode {
           </Column>
         </>
       ) : null}
+      {parcel.status === 'published' && (
+        <Notice icon="lock" tone="neutral" message={t('parcelDetail.addressesHidden')} />
+      )}
     </>
   );
 }

@@ -5,12 +5,10 @@ import { StyleSheet } from 'react-native';
 import type { ParcelDetail, PublicStop } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
-import { Icon } from '@/components/Icon';
 import { RouteMap } from '@/components/map/RouteMap';
 import { listWaypointStops } from '@/components/map/stop-markers';
 import { FerryNotice } from '@/components/route/FerryNotice';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
 import { TimelineStep } from '@/components/Timeline';
 import { SPACING } from '@/constants/layout';
 import { useSearch } from '@/contexts/SearchContext';
@@ -52,17 +50,6 @@ export function ParcelRouteCard({ parcel, isFromRouteSearch }: ParcelRouteCardPr
           </TimelineStep>
         </Column>
         <FerryNotice ferryNames={route?.ferryNames ?? []} />
-        {parcel.status === 'published' && (
-          <>
-            <Divider />
-            <Row gap="md">
-              <Icon name="lock" size={14} color="muted" />
-              <AppText grow variant="small" color="muted">
-                {t('parcelDetail.addressesHidden')}
-              </AppText>
-            </Row>
-          </>
-        )}
       </Column>
     </Card>
   );
@@ -70,14 +57,12 @@ export function ParcelRouteCard({ parcel, isFromRouteSearch }: ParcelRouteCardPr
 
 function StopSummary({ stop }: { stop: PublicStop }): ReactNode {
   const t = useTranslation();
+  const separator = stop.hours.length > 0 ? '\n' : ' · ';
   return (
     <>
       <AppText variant="subheading">{stop.townName}</AppText>
       <AppText variant="small" color="muted">
-        {formatDoorHours(stop.hours, t)}
-      </AppText>
-      <AppText variant="small" color="muted">
-        {describeStopAccess(stop, t)}
+        {[formatDoorHours(stop.hours, t), describeStopAccess(stop, t)].join(separator)}
       </AppText>
     </>
   );
@@ -85,5 +70,5 @@ function StopSummary({ stop }: { stop: PublicStop }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
-  stops: { padding: SPACING.lg },
+  stops: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -4,7 +4,6 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
 import { IconButton } from '@/components/IconButton';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { MAP_COLORS } from '@/constants/map-colors';
@@ -14,6 +13,9 @@ import { drawTownLabels } from './draw-labels';
 import { drawOverlays, drawTerrain } from './draw-layers';
 import { type Rectangle, ScreenProjection } from './screen-projection';
 import { usePreviewCamera } from './usePreviewCamera';
+
+/** Above the app's own row of buttons, where a fitted camera shows no route. */
+const ZOOM_BUTTONS_OFFSET = ATTRIBUTION_HEIGHT + SIZES.touchTarget + SPACING.sm;
 
 /** Stands in for Google's map in a browser, with a canvas under the app's own markers. */
 export function PreviewMapView(props: MapViewProps): ReactNode {
@@ -79,14 +81,13 @@ export function PreviewMapView(props: MapViewProps): ReactNode {
       })}
       {isInteractive && (
         <>
-          <Card style={styles.zoomButtons}>
+          <Card style={[styles.zoomButtons, { bottom: padding.bottom + ZOOM_BUTTONS_OFFSET }]}>
             <IconButton
               icon="plus"
               variant="surface"
               label="Zoom in"
               onPress={() => changeZoom(1)}
             />
-            <Divider />
             <IconButton
               icon="minus"
               variant="surface"
@@ -136,18 +137,16 @@ function drawMap(
   ]);
 }
 
-/** The search, the zoom buttons and the bottom row, which would each hide part of a label. */
+/** The search and the rows of buttons, which would each hide part of a label. */
 function listControlRectangles({ width, height }: Size, { padding }: MapViewProps): Rectangle[] {
-  const { touchTarget } = SIZES;
   return [
     { left: 0, top: 0, width, height: padding.top },
     {
-      left: width - SPACING.xl - touchTarget,
-      top: padding.top,
+      left: 0,
+      top: height - padding.bottom - ZOOM_BUTTONS_OFFSET - SIZES.touchTarget,
       width,
-      height: 2 * touchTarget + SPACING.lg,
+      height,
     },
-    { left: 0, top: height - padding.bottom - ATTRIBUTION_HEIGHT - touchTarget, width, height },
   ];
 }
 
@@ -159,8 +158,8 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   zoomButtons: {
     position: 'absolute',
-    top: '40%',
-    right: SPACING.lg,
+    left: SPACING.lg,
+    flexDirection: 'row',
     zIndex: 10,
     gap: 0,
     padding: 0,

@@ -35,20 +35,40 @@ export function selectSearchEntry(): SQL {
   return sql.raw(COLUMN_NAMES.map((name) => `float8send(${name})`).join(' || '));
 }
 
-/** Reads a concatenation of `parcels.search_entry` values. */
-export function decodeSearchEntries(buffer: Buffer): SearchEntry[] {
-  const view = new DataView(buffer.buffer, buffer.byteOffset, buffer.length);
-  const entries: SearchEntry[] = [];
-  for (let offset = 0; offset < buffer.length; offset += ENTRY_BYTES) {
-    const readColumn = (index: number): number => view.getFloat64(offset + index * FLOAT_BYTES);
-    entries.push({
-      sequence: readColumn(0),
-      suggestedPriceCents: readColumn(1),
-      distanceKm: readColumn(2),
-      durationMinutes: readColumn(3),
-      pickup: { xKm: readColumn(4), yKm: readColumn(5) },
-      drop: { xKm: readColumn(6), yKm: readColumn(7) },
-    });
+/** A concatenation of `parcels.search_entry` values. */
+export class PackedEntries {
+  readonly length: number;
+  private readonly view: DataView;
+
+  constructor(buffer: Buffer) {
+    this.length = buffer.length / ENTRY_BYTES;
+    this.view = new DataView(buffer.buffer, buffer.byteOffset, buffer.length);
   }
-  return entries;
+
+  /** Decodes one entry at a time, so that only those that pass `predicate` stay in memory. */
+  filter(predicate: (entry: SearchEntry) => boolean): SearchEntry[] {
+    const entries: SearchEntry[] = [];
+    for (let index = 0; index < this.length; index += 1) {
+      const entry = this.readEntry(index);
+      if (predicate(entry)) {
+        entries.push(entry);
+      }
+    }
+    return entries;
+  }
+
+  private readEntry(index: number): SearchEntry {
+    return {
+      sequence: this.readValue(index, 0),
+      suggestedPriceCents: this.readValue(index, 1),
+      distanceKm: this.readValue(index, 2),
+      durationMinutes: this.readValue(index, 3),
+      pickup: { xKm: this.readValue(index, 4), yKm: this.readValue(index, 5) },
+      drop: { xKm: this.readValue(index, 6), yKm: this.readValue(index, 7) },
+    };
+  }
+
+  private readValue(entryIndex: number, columnIndex: number): number {
+    return this.view.getFloat64(entryIndex * ENTRY_BYTES + columnIndex * FLOAT_BYTES);
+  }
 }

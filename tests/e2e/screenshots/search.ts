@@ -59,7 +59,7 @@ test('a ferry and a large detour', async ({ app }) => {
 
   await app.pressControl('common.tabs.Parcels');
   await searchRoute(app, 'Lyon', 'Nice');
-  await app.getText(/^Barcelonnette/).scrollIntoViewIfNeeded();
+  await app.getText(/^Barcelonnette/).evaluate((element) => element.scrollIntoView());
   await app.captureScreen('find-large-detour');
 });
 

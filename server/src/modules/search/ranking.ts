@@ -5,7 +5,7 @@ import type { SearchSort } from './search.schemas.js';
 export const MAX_RESULT_COUNT = 200;
 
 export interface Match {
-  entry: SearchEntry;
+  entry: Pick<SearchEntry, 'sequence' | 'suggestedPriceCents'>;
   /** The detour in a route search, and the drive to the pickup in a radius search. Rounded. */
   extraLeg: Leg;
 }

@@ -41,11 +41,6 @@ export class RouteSearchService {
     };
   }
 
-  async listEntries(corridor: Corridor, filters: SearchFilters): Promise<SearchEntry[]> {
-    const candidates = await this.repository.listCandidates({ corridor, filters });
-    return candidates.filter((candidate) => isAlongCorridor(corridor, candidate));
-  }
-
   /** Returns, for each query, the number of parcels that its search would list. */
   async countMatches(queries: { corridor: Corridor; filters: SearchFilters }[]): Promise<number[]> {
     const samples = await this.repository.listCandidateSamples(queries, COUNT_SAMPLE_SIZE);
@@ -59,5 +54,10 @@ export class RouteSearchService {
       matchCounts.push(Math.min(entries.length, MAX_RESULT_COUNT));
     }
     return matchCounts;
+  }
+
+  private async listEntries(corridor: Corridor, filters: SearchFilters): Promise<SearchEntry[]> {
+    const candidates = await this.repository.listCandidates({ corridor, filters });
+    return candidates.filter((candidate) => isAlongCorridor(corridor, candidate));
   }
 }

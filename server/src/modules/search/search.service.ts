@@ -5,7 +5,6 @@ import { Clock } from '../../common/clock.js';
 import type { Coordinates } from '../../common/coordinates.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { UserRow } from '../../database/schema/users.js';
-import type { SearchEntry } from '../../database/search-entry.js';
 import { roundLeg } from '../routing/network/link-cost.js';
 import { toWaypoints } from '../routing/routing.schemas.js';
 import { RoutingService } from '../routing/routing.service.js';
@@ -13,7 +12,7 @@ import { assertRouteLength, projectSearchPosition } from './corridor.js';
 import { createCorridorOutline } from './corridor-outline.js';
 import { type Match, MAX_RESULT_COUNT, rankMatches } from './ranking.js';
 import { RouteSearchService } from './route-search.service.js';
-import { type RadiusQuery, SearchRepository } from './search.repository.js';
+import { type NearbyEntry, type RadiusQuery, SearchRepository } from './search.repository.js';
 import type {
   CorridorOutline,
   CorridorQuery,
@@ -97,7 +96,7 @@ export class SearchService {
     return this.repository.listParcels(bestMatches.map(({ entry }) => entry.sequence));
   }
 
-  private async listNearbyEntries(query: RadiusQuery): Promise<SearchEntry[]> {
+  private async listNearbyEntries(query: RadiusQuery): Promise<NearbyEntry[]> {
     const innerRadiiKm = query.sort === 'detour' ? INNER_RADII_KM : [];
     for (const radiusKm of innerRadiiKm.filter((radiusKm) => radiusKm < query.radiusKm)) {
       const nearestEntries = await this.repository.listWithinRadius({ ...query, radiusKm });
