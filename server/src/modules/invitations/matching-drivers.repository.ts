@@ -15,7 +15,7 @@ import {
 
 import type { CalendarDate } from '../../common/calendar.js';
 import { Database } from '../../database/database.js';
-import { type AlertRow, alerts } from '../../database/schema/alerts.js';
+import { type AlertRow, alerts, type PublicRoute } from '../../database/schema/alerts.js';
 import { offers } from '../../database/schema/offers.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users, type Vehicle } from '../../database/schema/users.js';
@@ -26,8 +26,10 @@ import { getParcelEnds } from '../search/corridor.js';
 import type { Corridor } from '../search/corridor-rule.js';
 import { canInteractWith } from '../users/interaction-conditions.js';
 
-export type VisibleAlert = Corridor &
-  Pick<AlertRow, 'userId' | 'publicRoute' | 'weekdays' | 'date'> & { vehicle: Vehicle | null };
+export interface VisibleAlert extends Corridor, Pick<AlertRow, 'userId' | 'weekdays' | 'date'> {
+  publicRoute: PublicRoute;
+  vehicle: Vehicle | null;
+}
 
 @Injectable()
 export class MatchingDriversRepository {
@@ -48,7 +50,10 @@ export class MatchingDriversRepository {
     return this.database.executor
       .select({
         ...CORRIDOR_COLUMNS,
-        ...{ userId, publicRoute, weekdays, date },
+        userId,
+        weekdays,
+        date,
+        publicRoute: sql<PublicRoute>`${publicRoute}`,
         vehicle: sql<Vehicle | null>`(select vehicle from users where users.id = alerts.user_id)`,
       })
       .from(alerts)

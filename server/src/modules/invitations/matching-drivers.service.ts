@@ -10,12 +10,12 @@ import { isAlongCorridor } from '../search/corridor-rule.js';
 import { DetoursService } from '../search/detours.service.js';
 import { toPublicUser } from '../users/users.views.js';
 import type { MatchingDriver, PublicTrip } from './invitations.schemas.js';
-import { MatchingDriversRepository } from './matching-drivers.repository.js';
+import { MatchingDriversRepository, type VisibleAlert } from './matching-drivers.repository.js';
 
 /** Of each kind: those who go this way, and those who have delivered for the sender. */
 const MAX_DRIVER_COUNT = 20;
-/** On the busiest routes, these newest alerts already hold several times `MAX_DRIVER_COUNT` matches. */
-const MAX_CANDIDATE_COUNT = 300;
+/** The newest alerts fill the list on a busy route. More are read when too few of them match. */
+const CANDIDATE_LIMITS = [120, 3000];
 
 @Injectable()
 export class MatchingDriversService {
@@ -53,24 +53,9 @@ export class MatchingDriversService {
 
   /** Returns the best visible trip of each driver whose vehicle fits, shortest detour first. */
   private async findMatchingTrips(parcel: ParcelRow): Promise<Map<string, PublicTrip>> {
-    const today = toCalendarDate(this.clock.now());
-    const ends = getParcelEnds(parcel);
-    const candidates = await this.repository.listCandidateAlerts(
-      parcel,
-      today,
-      MAX_CANDIDATE_COUNT,
-    );
-    const computeDetour = this.detours.createParcelCalculator(ends);
-    const matches = candidates.flatMap((alert) => {
-      const { userId, publicRoute, vehicle, weekdays, date } = alert;
-      if (
-        !publicRoute ||
-        !vehicle ||
-        !canCarryItem(vehicle, parcel) ||
-        !isAlongCorridor(alert, ends)
-      ) {
-        return [];
-      }
+    const alerts = await this.listMatchingAlerts(parcel);
+    const computeDetour = this.detours.createParcelCalculator(getParcelEnds(parcel));
+    const matches = alerts.map(({ userId, publicRoute, weekdays, date }) => {
       // A detour from the alert's own positions or stops would let a sender locate them.
       const { origin, destination, leg } = publicRoute;
       const straightLine = [origin, destination].map(projectCoordinates);
@@ -90,6 +75,23 @@ export class MatchingDriversService {
       tripsByDriverId.set(userId, tripsByDriverId.get(userId) ?? trip);
     }
     return tripsByDriverId;
+  }
+
+  private async listMatchingAlerts(parcel: ParcelRow): Promise<VisibleAlert[]> {
+    const today = toCalendarDate(this.clock.now());
+    const ends = getParcelEnds(parcel);
+    let alerts: VisibleAlert[] = [];
+    for (const limit of CANDIDATE_LIMITS) {
+      const candidates = await this.repository.listCandidateAlerts(parcel, today, limit);
+      alerts = candidates.filter(
+        (alert) =>
+          alert.vehicle && canCarryItem(alert.vehicle, parcel) && isAlongCorridor(alert, ends),
+      );
+      if (alerts.length >= MAX_DRIVER_COUNT || candidates.length < limit) {
+        break;
+      }
+    }
+    return alerts;
   }
 }
 
