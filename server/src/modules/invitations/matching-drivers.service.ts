@@ -15,7 +15,10 @@ import { MatchingDriversRepository, type VisibleAlert } from './matching-drivers
 /** Of each kind: those who go this way, and those who have delivered for the sender. */
 const MAX_DRIVER_COUNT = 20;
 /** The newest alerts fill the list on a busy route. More are read when too few of them match. */
-const CANDIDATE_LIMITS = [120, 3000];
+const CANDIDATE_LIMITS = [200, 2000];
+const MIN_MATCH_COUNT = 5;
+/** Each match costs a detour. */
+const MAX_MATCH_COUNT = 60;
 
 @Injectable()
 export class MatchingDriversService {
@@ -87,11 +90,11 @@ export class MatchingDriversService {
         (alert) =>
           alert.vehicle && canCarryItem(alert.vehicle, parcel) && isAlongCorridor(alert, ends),
       );
-      if (alerts.length >= MAX_DRIVER_COUNT || candidates.length < limit) {
+      if (alerts.length >= MIN_MATCH_COUNT || candidates.length < limit) {
         break;
       }
     }
-    return alerts;
+    return alerts.slice(0, MAX_MATCH_COUNT);
   }
 }
 
