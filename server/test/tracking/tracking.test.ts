@@ -35,6 +35,14 @@ async function createParcelWithPhoto() {
   return createBookedParcel({ sender, form: { photoIds: [await uploadPhoto(sender, 'parcel')] } });
 }
 
+it('tells the contact how many items to hand over', async () => {
+  const items = [
+    { name: 'Chair', lengthCm: 45, widthCm: 50, heightCm: 90, weightKg: 5, quantity: 4 },
+  ];
+  const path = await createLink(await createBookedParcel({ form: { items } }), 'pickup');
+  expect(await readPageText(path)).toContain('4 items · 20\u00A0kg');
+});
+
 describe('the schedule on the page', () => {
   it('follows a new delivery day and slot', async () => {
     const parcel = await createBookedParcel();

@@ -5,23 +5,22 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { IconLabel } from '@/components/IconLabel';
+import { ItemList } from '@/components/parcel/ItemList';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { Column } from '@/components/Stack';
 import { TimelineStep } from '@/components/Timeline';
+import { describeLoad } from '@/domain/parcel-load';
 import { describeStopAccess } from '@/domain/stop-access';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatDimensions } from '@/lib/formatters';
 
 export function ShipmentDetailsCard({ shipment }: { shipment: Shipment }): ReactNode {
   const t = useTranslation();
-  const { formatEuros, formatQuantity } = useFormatters();
+  const formatters = useFormatters();
   return (
     <Card>
-      <ParcelLine
-        parcel={shipment}
-        detail={`${formatDimensions(shipment)} · ${formatQuantity(shipment.weightKg, 'kg')}`}
-      />
+      <ParcelLine parcel={shipment} detail={describeLoad(shipment, t, formatters)} />
+      <ItemList parcel={shipment} />
       <Divider />
       <Column>
         <TimelineStep marker="ring" line="solid">
@@ -36,7 +35,7 @@ export function ShipmentDetailsCard({ shipment }: { shipment: Shipment }): React
           <Divider />
           <IconLabel
             icon="shield"
-            label={t('shipment.cover', { level: formatEuros(shipment.coverLevelCents) })}
+            label={t('shipment.cover', { level: formatters.formatEuros(shipment.coverLevelCents) })}
           />
         </>
       )}

@@ -1,6 +1,7 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { parcels } from '../../database/schema/parcels.js';
+import { foldText } from '../../database/search-text.js';
 import { parseReference } from './rules/reference.js';
 
 /** `text` is the parcel's reference, or each of its words occurs in the title or a town. */
@@ -14,8 +15,4 @@ export function matchesShipmentSearch(text: string): SQL | undefined {
   );
   const words = text.split(/[\s\p{Punctuation}]+/u);
   return and(...words.map((word) => sql`strpos(${searchedText}, ${foldText(sql`${word}`)}) > 0`));
-}
-
-function foldText(text: SQL): SQL {
-  return sql`lower(regexp_replace(normalize(${text}, NFD), '[\\u0300-\\u036f]', '', 'g'))`;
 }

@@ -1,6 +1,7 @@
 import { MARKET_TIME_ZONE } from '../../../common/calendar.js';
 import type { Locale } from '../../../common/locale.js';
 import { formatTimeOfDay } from '../../driver-positions/arrival-time.js';
+import { countItems } from '../../parcels/rules/item-size.js';
 import { formatAppointment } from '../../parcels/schedule-texts.js';
 import type { TrackedArrival, TrackedDelivery } from '../tracking-links.service.js';
 import { renderDeliveryTemplate, renderEndedTemplate } from './templates.js';
@@ -27,6 +28,8 @@ export function renderDeliveryPage(
   const texts = PAGE_TEXTS[locale];
   const code = findPendingCode(delivery);
   const dimensions = `${parcel.lengthCm} × ${parcel.widthCm} × ${parcel.heightCm}\u00A0cm`;
+  const itemCount = countItems(parcel.items);
+  const size = itemCount > 1 ? `${itemCount} ${texts.items}` : dimensions;
   return renderDeliveryTemplate({
     locale,
     texts,
@@ -37,7 +40,7 @@ export function renderDeliveryPage(
     code: code && { ...texts.codes[stopName], digits: [...code] },
     item: {
       title: parcel.title,
-      measurements: `${dimensions} · ${parcel.weightKg.toLocaleString(locale)}\u00A0kg`,
+      measurements: `${size} · ${parcel.weightKg.toLocaleString(locale)}\u00A0kg`,
       photoUrl: parcel.photoIds.length > 0 ? photoUrl : undefined,
     },
     driver: {
