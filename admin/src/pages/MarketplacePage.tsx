@@ -51,7 +51,7 @@ export function MarketplacePage(): ReactNode {
             className="flex flex-col gap-4 aria-busy:opacity-60"
           >
             <MarketplaceTotals marketplace={marketplace} />
-            <div className="grid items-start gap-4 md:grid-cols-2">
+            <div className="grid gap-4 md:grid-cols-2">
               <Suspense
                 fallback={
                   <div aria-busy className="col-span-full h-150 rounded-2xl border bg-card" />
@@ -59,7 +59,7 @@ export function MarketplacePage(): ReactNode {
               >
                 <MarketplaceCharts marketplace={marketplace} />
               </Suspense>
-              <div className="min-w-0 md:row-span-2">
+              <div className="grid min-w-0 md:row-span-2">
                 <NoOfferRoutesCard routes={marketplace.noOfferRoutes} />
               </div>
               <EarningsExportCard />

@@ -12,7 +12,7 @@ import { Touchable } from '../Touchable';
 const TIME_WIDTH = 42;
 const MARKER_SIZE = 24;
 /** With less than this for the time, the marker and the texts, the controls move below them. */
-const MIN_STOP_WIDTH = 190;
+const MIN_STOP_WIDTH = 168;
 
 interface TripStopRowProps extends PropsWithChildren {
   time: string | null;

@@ -17,7 +17,7 @@ export const trips = {
     date: 'Day of the trip',
     departure: 'Leaving at',
     detour: 'Longest detour',
-    detourHint: 'Extra time on the road, for all the new parcels together.',
+    detourHint: 'For all the new parcels together.',
     vehicle: 'Vehicle',
     submit: 'Plan my trip',
   },
@@ -39,7 +39,7 @@ export const trips = {
   price: {
     edit: 'Change your price for %{title}, %{price}',
     label: 'Your price',
-    hint: 'The sender suggests %{price}. You receive all of your price.',
+    hint: 'The sender suggests %{price}.',
     save: 'Use this price',
   },
   notices: {

@@ -20,7 +20,7 @@ export const trips: typeof english = {
     date: 'Jour du trajet',
     departure: 'Départ à',
     detour: 'Détour maximal',
-    detourHint: 'Le temps de route en plus, pour tous les nouveaux colis.',
+    detourHint: 'Pour l’ensemble des nouveaux colis.',
     vehicle: 'Véhicule',
     submit: 'Préparer mon trajet',
   },
@@ -42,7 +42,7 @@ export const trips: typeof english = {
   price: {
     edit: 'Modifier votre prix pour %{title}, %{price}',
     label: 'Votre prix',
-    hint: 'L’expéditeur suggère %{price}. Votre prix vous revient en entier.',
+    hint: 'L’expéditeur suggère %{price}.',
     save: 'Valider ce prix',
   },
   notices: {

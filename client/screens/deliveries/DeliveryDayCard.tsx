@@ -11,7 +11,7 @@ import { RouteMap } from '@/components/map/RouteMap';
 import { DeliveryStopRow } from '@/components/parcel/DeliveryStopRow';
 import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
-import { SPACING } from '@/constants/layout';
+import { RADII } from '@/constants/layout';
 import { useSession } from '@/contexts/SessionContext';
 import { isStopQueued, listRemainingStops } from '@/domain/day-progress';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -38,8 +38,8 @@ export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
   }
 
   return (
-    <Card style={styles.card}>
-      <Row wrap gap="sm" justify="space-between" style={styles.section}>
+    <Card>
+      <Row wrap gap="sm" justify="space-between">
         <Column style={styles.heading}>
           <AppText role="heading" variant="heading">
             {formatRelativeDay(day.date)}
@@ -53,15 +53,17 @@ export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
         </Column>
         {day.earningsCents > 0 && <Price cents={day.earningsCents} color="accent" />}
       </Row>
-      {day.path.length > 1 ? (
-        <RouteMap
-          path={day.path}
-          stops={day.stops.map(({ position }, index) => ({ position, number: index + 1 }))}
-        />
+      {day.path.length > 1 && day.stops.some((stop) => !stop.isDone) ? (
+        <Column style={styles.map}>
+          <RouteMap
+            path={day.path}
+            stops={day.stops.map(({ position }, index) => ({ position, number: index + 1 }))}
+          />
+        </Column>
       ) : (
         <Divider />
       )}
-      <Column gap="md" style={styles.section}>
+      <Column gap="md">
         {day.stops.map((stop, index) => (
           <DeliveryStopRow
             key={`${stop.parcel.id}/${stop.action}`}
@@ -78,7 +80,6 @@ export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0 },
-  section: { paddingHorizontal: SPACING.lg },
+  map: { borderRadius: RADII.button, overflow: 'hidden' },
   heading: { maxWidth: '100%' },
 });

@@ -43,7 +43,7 @@ export function PlanSummary({ trip, vehicle, plan, prices }: PlanSummaryProps): 
     <View style={styles.frame}>
       <RouteMap
         path={plan.path}
-        height={184}
+        height={208}
         caption={formatDate(trip.date)}
         stops={[
           ...listWaypointStops([trip.origin, ...trip.stops, trip.destination]),

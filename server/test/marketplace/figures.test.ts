@@ -23,6 +23,7 @@ const TODAY = '2027-03-08';
 beforeEach(async () => {
   await server.database.pool.query(`
     alter table ledger_entries disable trigger user;
+    alter table invoices disable trigger user;
     truncate parcels, marketplace_days cascade`);
 });
 

@@ -137,6 +137,20 @@ describe('on a straight road, in a car that holds one large parcel at a time', (
     });
   });
 
+  it('unloads before it loads in the same town', () => {
+    const { itinerary } = planAmong([
+      buildParcel(50, 200),
+      buildParcel(200, 350, { volumeM3: 0.1 }),
+    ]);
+
+    expect(listTimedHandovers(itinerary).map((stop) => stop.action)).toEqual([
+      'pickup',
+      'delivery',
+      'pickup',
+      'delivery',
+    ]);
+  });
+
   it('takes at most 12 small parcels', () => {
     const parcels = Array.from({ length: 15 }, () => buildParcel(0, 400, { volumeM3: 0.01 }));
 

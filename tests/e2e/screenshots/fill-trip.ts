@@ -47,7 +47,8 @@ test('fill my trip @main', async ({ app, page }, { project }) => {
   await app.captureScreen('fill-trip-price');
   await app.pressControl('trips.price.save');
 
-  await createOfferedParcel({ driver, form });
+  const { pickup, drop } = sofa.form;
+  await createOfferedParcel({ driver, form: { ...form, pickup: drop, drop: pickup } });
   await editParcel({
     client: sofa.sender.client,
     path: sofa.path,

@@ -30,7 +30,7 @@ export class EarningsRepository {
         select user_id, kind, extract(quarter from ${selectDate(sql`created_at`)})::integer as quarter,
                case when target_account = 'wallet' then amount_cents else -amount_cents end as cents
         from ledger_entries
-        where kind::text in ('earning', 'cancellation_share', 'credit_reversed')
+        where kind in ('earning', 'cancellation_share', 'credit_reversed')
           and ${isInRange(sql`created_at`, range)}
       )
       select users.id as "userId", display_name as "displayName", email, company_id as "companyId",

@@ -51,10 +51,15 @@ export class RoadLegMatrix implements LegMatrix {
     if (!leg) {
       const second = getItem(this.points, secondIndex);
       leg = second.table?.getLeg(first.access) ?? this.getTable(first).getLeg(second.access);
-      first.legs.set(secondIndex, leg);
-      second.legs.set(firstIndex, leg);
+      this.setLeg(firstIndex, secondIndex, leg);
     }
     return leg;
+  }
+
+  /** Spares a search for a leg that the caller already knows. */
+  setLeg(firstIndex: number, secondIndex: number, leg: Leg): void {
+    getItem(this.points, firstIndex).legs.set(secondIndex, leg);
+    getItem(this.points, secondIndex).legs.set(firstIndex, leg);
   }
 
   /**

@@ -86,8 +86,9 @@ export class LegTable {
         continue;
       }
       isVisited[index] = 1;
+      const startMinutes = this.getDurationMinutes(index);
       for (const link of getItem(this.graph.nodes, index).links) {
-        const durationMinutes = this.getDurationMinutes(index) + link.durationMinutes;
+        const durationMinutes = startMinutes + link.durationMinutes;
         if (durationMinutes < this.getDurationMinutes(link.endIndex)) {
           this.durationsMinutes[link.endIndex] = durationMinutes;
           this.distancesKm[link.endIndex] = this.getDistanceKm(index) + link.distanceKm;

@@ -8,7 +8,7 @@ import type { HandoverAction } from '../../database/schema/handovers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { UserRow, Vehicle } from '../../database/schema/users.js';
 import { isDoorOpen, listOpenSlots } from '../parcels/rules/door-hours.js';
-import type { LegMatrix } from '../routing/leg-matrix.js';
+import type { RoadLegMatrix } from '../routing/leg-matrix.js';
 import { RoutingService } from '../routing/routing.service.js';
 import { MAX_CORRIDOR_KM } from '../search/search.schemas.js';
 import { SearchService } from '../search/search.service.js';
@@ -112,7 +112,7 @@ export class TripPlansService {
 }
 
 function createCandidate(
-  legs: LegMatrix,
+  legs: RoadLegMatrix,
   parcel: ParcelRow,
   date: CalendarDate,
 ): Candidate<ParcelRow> {
@@ -120,5 +120,8 @@ function createCandidate(
     const openSlots = listOpenSlots(parcel[END_BY_ACTION[action]].hours, date);
     return createHandoverStop(legs, { parcel, action }, openSlots.map(toPeriod));
   };
-  return { parcel, stops: [createStop('pickup'), createStop('delivery')] };
+  const [pickup, delivery] = [createStop('pickup'), createStop('delivery')];
+  const { distanceKm, durationMinutes } = parcel;
+  legs.setLeg(pickup.pointIndex, delivery.pointIndex, { distanceKm, durationMinutes });
+  return { parcel, stops: [pickup, delivery] };
 }

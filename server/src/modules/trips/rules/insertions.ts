@@ -13,6 +13,7 @@ interface InsertionLimits {
   hasRoom: (gapIndex: number) => boolean;
 }
 
+const TOLERANCE_MINUTES = 1e-6;
 const NO_LIMITS: InsertionLimits = { maxAddedMinutes: Infinity, hasRoom: () => true };
 
 /** Lists the ways to add `parcelStops` to `itinerary` in order, least added driving first. */
@@ -60,7 +61,17 @@ export function listInsertions(
       openGaps.push({ gapIndex, addedMinutes });
     }
   }
-  return insertions.sort((one, other) => one.addedMinutes - other.addedMinutes);
+  return insertions.sort(compareInsertions);
+}
+
+/** For equal driving, the parcel spends fewer stops on board, so unloading precedes loading. */
+function compareInsertions(one: Insertion, other: Insertion): number {
+  const countGaps = (insertion: Insertion): number =>
+    insertion.lastGapIndex - insertion.firstGapIndex;
+  const differenceMinutes = one.addedMinutes - other.addedMinutes;
+  return Math.abs(differenceMinutes) > TOLERANCE_MINUTES
+    ? differenceMinutes
+    : countGaps(one) - countGaps(other);
 }
 
 export function insertStops<Parcel>(

@@ -153,6 +153,7 @@ function addBestCandidate<Parcel extends TripParcel>(
       if (isWithinLimits(trip, largerPlan)) {
         bestPlan = largerPlan;
         bestScore = score;
+        break;
       }
     }
   }
