@@ -18,9 +18,6 @@
       }
       /* A desktop window shows the app at a phone's width. */
       @media (min-width: 600px) {
-        body {
-          background: #d1d5db;
-        }
         #root {
           width: 390px;
           margin: auto;

@@ -1,3 +1,4 @@
+import { Camera, type PermissionResponse } from 'expo-camera';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { CameraPermission, CameraService, PickedPhotos } from '../camera-service';
@@ -6,9 +7,8 @@ import { resizePhoto } from './resize-photo';
 
 export const nativeCameraService: CameraService = {
   Preview: NativeCameraPreview,
-  getPermission: async () => toCameraPermission(await ImagePicker.getCameraPermissionsAsync()),
-  requestPermission: async () =>
-    toCameraPermission(await ImagePicker.requestCameraPermissionsAsync()),
+  getPermission: async () => toCameraPermission(await Camera.getCameraPermissionsAsync()),
+  requestPermission: async () => toCameraPermission(await Camera.requestCameraPermissionsAsync()),
   takePhoto: async () => {
     const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
     return resizePhotos(assets ?? []);
@@ -27,10 +27,7 @@ export const nativeCameraService: CameraService = {
   },
 };
 
-function toCameraPermission({
-  granted,
-  canAskAgain,
-}: ImagePicker.PermissionResponse): CameraPermission {
+function toCameraPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
   if (granted) {
     return 'granted';
   }
