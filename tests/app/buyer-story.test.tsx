@@ -138,6 +138,15 @@ it('lets the buyer accept the new day as it arrives', async () => {
   ).toBeOnTheScreen();
 });
 
+it("puts the drop-off on its own day of the driver's agenda", async () => {
+  launchApp((await createMovedBooking()).driver);
+
+  await openParcelsView('My deliveries');
+
+  await screen.findByRole('heading', { name: formatDate(NEW_PICKUP_DATE) });
+  expect(screen.getByRole('heading', { name: formatDate(NEW_DELIVERY_DATE) })).toBeOnTheScreen();
+});
+
 it('lets the driver pick up and deliver the moved booking', async () => {
   const parcel = await createMovedBooking();
   launchAppAt(parcel.driver, `hayon://route-sheets/${parcel.parcelId}`);
