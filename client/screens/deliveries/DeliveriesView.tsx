@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { GroupHeading } from '@/components/Headings';
 import { Notice } from '@/components/Notice';
 import { PagedList } from '@/components/PagedList';
+import { Column } from '@/components/Stack';
 import { useSession } from '@/contexts/SessionContext';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
@@ -32,11 +33,11 @@ export function DeliveriesView(): ReactNode {
     listDeliveriesInfiniteOptions({ query: { stage: 'finished' } }),
   );
   const invitationsQuery = useInvitations();
-  const invitations = invitationsQuery.data?.items ?? [];
   const rows = listDeliveryRows(
     [...(activeDeliveries ?? []), ...finishedDeliveries],
     daysQuery.data?.items ?? [],
     entries,
+    invitationsQuery.data?.items ?? [],
   );
   const isLoaded = activeDeliveries !== undefined && (rows.length > 0 || !finishedQuery.isLoading);
 
@@ -61,14 +62,7 @@ export function DeliveriesView(): ReactNode {
       getItemType={(row) => row.type}
       renderItem={(row) => <DeliveryListRow row={row} />}
       header={
-        (invitations.length > 0 || daysQuery.data?.isTruncated) && (
-          <>
-            {invitations.length > 0 && <InvitationList invitations={invitations} />}
-            {daysQuery.data?.isTruncated && (
-              <Notice icon="info" message={t('trips.day.truncated')} />
-            )}
-          </>
-        )
+        daysQuery.data?.isTruncated && <Notice icon="info" message={t('trips.day.truncated')} />
       }
       emptyState={
         <EmptyState
@@ -88,6 +82,12 @@ function DeliveryListRow({ row }: { row: DeliveryRow }): ReactNode {
   switch (row.type) {
     case 'day':
       return <DeliveryDayCard day={row.day} />;
+    case 'invitations':
+      return (
+        <Column gap="md">
+          <InvitationList invitations={row.invitations} />
+        </Column>
+      );
     case 'delivery':
       return <DeliveryCard delivery={row.delivery} step={row.step} />;
     case 'heading':

@@ -1,4 +1,4 @@
-import type { Delivery, DeliveryDay } from '@api/types.gen';
+import type { Delivery, DeliveryDay, Invitation } from '@api/types.gen';
 import type { HandoverEntry } from '@/domain/handover-progress';
 import { findParcelEntries } from '@/domain/handover-progress';
 import type { BadgeProps } from '@/domain/status-badge';
@@ -13,7 +13,7 @@ export const APPEARANCES_BY_STEP: Record<
   codeRefused: { group: 'attention', tone: 'error', icon: 'alert-circle' },
   disputed: { group: 'attention', tone: 'warning' },
   toAnswer: { group: 'attention', tone: 'warning', icon: 'repeat' },
-  missedPickup: { group: 'attention', tone: 'warning', icon: 'clock' },
+  missedPickup: { group: 'booked', tone: 'warning', icon: 'clock' },
   codeQueued: { group: 'inTransit', tone: 'warning', icon: 'clock' },
   toDeliver: { group: 'inTransit', tone: 'inTransit', icon: 'truck' },
   toPickUp: { group: 'booked', tone: 'driver', icon: 'map-pin' },
@@ -32,13 +32,15 @@ export type DeliveryRow = { key: string } & (
   | { type: 'heading'; group: Group; count: number }
   | { type: 'delivery'; delivery: Delivery; step: DeliveryStep }
   | { type: 'day'; day: DeliveryDay }
+  | { type: 'invitations'; invitations: Invitation[] }
 );
 
-/** Lays out My deliveries: what needs attention, then the agenda, then the other groups. */
+/** Lays out My deliveries: what needs attention, the agenda, invitations, then the other groups. */
 export function listDeliveryRows(
   deliveries: Delivery[],
   days: DeliveryDay[],
   entries: HandoverEntry[],
+  invitations: Invitation[],
 ): DeliveryRow[] {
   // The active and finished lists refresh separately, so an offer can briefly be in both.
   const deliveriesByOfferId = new Map(deliveries.map((delivery) => [delivery.offer.id, delivery]));
@@ -53,10 +55,13 @@ export function listDeliveryRows(
   }
 
   const dayRows = days.map((day): DeliveryRow => ({ type: 'day', key: day.date, day }));
+  const invitationRows: DeliveryRow[] =
+    invitations.length > 0 ? [{ type: 'invitations', key: 'invitations', invitations }] : [];
   const otherGroups: Group[] = ['inTransit', 'booked', 'offers', 'delivered', 'history'];
   return [
     ...listGroupRows('attention'),
     ...addHeading('agenda', dayRows),
+    ...invitationRows,
     ...otherGroups.flatMap(listGroupRows),
   ];
 }

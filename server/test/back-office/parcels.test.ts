@@ -54,12 +54,12 @@ describe('the search', () => {
   });
 });
 
-describe('a pickup agreed for 12 March, in a window that ends on 15 March', () => {
+describe('a pickup and a delivery agreed for 12 March', () => {
   it.each([
     { status: 'booked', time: '2027-03-12T23:59:00+01:00', overdueCount: 0 },
     { status: 'booked', time: '2027-03-13T00:00:00+01:00', overdueCount: 1 },
-    { status: 'picked_up', time: '2027-03-15T23:59:00+01:00', overdueCount: 0 },
-    { status: 'picked_up', time: '2027-03-16T00:00:00+01:00', overdueCount: 1 },
+    { status: 'picked_up', time: '2027-03-12T23:59:00+01:00', overdueCount: 0 },
+    { status: 'picked_up', time: '2027-03-13T00:00:00+01:00', overdueCount: 1 },
   ])(
     'gives $overdueCount overdue when $status at $time',
     async ({ status, time, overdueCount }) => {

@@ -125,6 +125,20 @@ describe('an accepted proposal', () => {
     ]);
   });
 
+  it.each([
+    ['2027-03-20', '2027-03-12T10:00:00+01:00', 'early'],
+    ['2027-03-09', '2027-03-08T10:00:00+01:00', 'late'],
+    ['2027-03-09', '2027-03-10T10:00:00+01:00', 'no_show'],
+  ])('for %s makes a cancellation at %s %s', async (pickupDate, instant, expectedPolicy) => {
+    const booking = await createBookedParcel();
+    await rescheduleBooking(booking, { pickupDate });
+    server.clock.setTime(new Date(instant));
+
+    const { body } = await booking.sender.get(`/parcels/${booking.parcelId}/cancellation`);
+
+    expect(body.policy).toBe(expectedPolicy);
+  });
+
   it.each(['sender', 'driver'] as const)('is e-mailed to the %s', async (role) => {
     const booking = await createBookedParcel();
 

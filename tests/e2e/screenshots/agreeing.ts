@@ -65,7 +65,7 @@ test('date proposals @main', async ({ app }) => {
   await app.captureScreen('shipment-schedule');
   await app.pressControl('common.moreActions');
   await app.pressControl('shipment.menu.cancel');
-  await app.page.getByRole('radio').first().click();
+  await app.pressControl('cancellation.reasons.date_unsuitable');
   await app.captureScreen('cancellation-new-date');
   await app.pressControl('schedule.propose.action');
   await app.captureScreen('shipment-propose-date');
