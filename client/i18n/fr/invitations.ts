@@ -21,7 +21,7 @@ export const invitations: typeof english = {
   },
   list: {
     title: 'Invitations · %{total}',
-    detail: 'Invitation de %{name} · %{dates}',
+    detail: '%{name} vous invite · %{dates}',
     open: 'Voir le colis',
     dismiss: 'Pas pour moi',
   },

@@ -11,8 +11,8 @@ const AREA_MARGIN = 24;
 const MARKER_MARGIN = 44;
 /** What the selected parcel's card and the button above it cover at the bottom of the map. */
 const CARD_HEIGHT = 232;
-/** The share of the map that a fitted camera keeps clear for the buttons and the card. */
-const BOTTOM_INSET_RATIO = 0.25;
+/** What a fitted camera keeps clear for the two rows of buttons. */
+const BUTTONS_HEIGHT = 128;
 /** A larger jump would leave the user with no landmark from the previous view. */
 const MAX_ZOOM_STEP = 2.5;
 
@@ -43,7 +43,7 @@ export function useMapCamera(
   corridorOutline: Coordinates[] | undefined,
   size: Size,
 ): MapCameraControl {
-  const viewport = { ...size, margin: AREA_MARGIN, bottomInset: size.height * BOTTOM_INSET_RATIO };
+  const viewport = { ...size, margin: AREA_MARGIN, bottomInset: BUTTONS_HEIGHT };
   const fittedState = {
     area,
     requestedCamera: fitCamera(corridorOutline ?? listAreaPositions(area), viewport),
