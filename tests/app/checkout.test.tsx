@@ -149,7 +149,7 @@ describe('saved cards', () => {
   it('asks for another card when the saved one has expired', async () => {
     const { sender } = await bookAndSaveCard({ expiryYear: 2025 });
     await openCheckout(await createReservedParcel({ sender }));
-    expect(screen.getByText('Expired 08/25')).toBeOnTheScreen();
+    expect(screen.getByText(/4242 has expired/)).toBeOnTheScreen();
   });
 
   it('removes a card from Account', async () => {

@@ -25,6 +25,7 @@ export const checkout = {
     save: 'Save this card for next time',
     expires: 'Expires %{expiry}',
     expired: 'Expired %{expiry}',
+    hasExpired: 'Your %{name} has expired.',
     privacy: 'Our payment provider keeps your cards. Hayon never stores their full numbers.',
     empty: 'No saved cards',
     emptyHint: 'Save a card at checkout, and your next delivery is paid in one tap.',

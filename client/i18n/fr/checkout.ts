@@ -27,6 +27,7 @@ export const checkout: typeof english = {
     save: 'Enregistrer cette carte',
     expires: 'Expire en %{expiry}',
     expired: 'Expirée en %{expiry}',
+    hasExpired: 'Votre carte %{name} a expiré.',
     privacy:
       'Vos cartes sont conservées par notre prestataire de paiement. Hayon n’en garde jamais le numéro complet.',
     empty: 'Aucune carte enregistrée',

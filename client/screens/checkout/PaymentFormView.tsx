@@ -5,15 +5,15 @@ import type { Checkout } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { LegalLink } from '@/components/LegalLink';
 import { Notice } from '@/components/Notice';
 import { QuoteCard } from '@/components/payment/QuoteCard';
 import { ReservationNotice } from '@/components/payment/ReservationNotice';
 import { ScreenBody } from '@/components/ScreenBody';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { getLastFreeMinute } from '@/domain/free-cancellation';
 import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -32,7 +32,7 @@ export function PaymentFormView({ checkout, method, payment }: PaymentFormViewPr
   const t = useTranslation();
   const { formatExactEuros } = useFormatters();
   const { formatSchedule } = useScheduleFormatters();
-  const { savedCards, selectedCard, form, saveCard } = method;
+  const { selectedCard, form, saveCard } = method;
   const status = payment.result?.status;
   const problem = status === 'declined' || status === 'failed' ? status : payment.tokenFailure;
 
@@ -68,7 +68,7 @@ export function PaymentFormView({ checkout, method, payment }: PaymentFormViewPr
         quote={checkout.quote}
         detail={`${formatSchedule(checkout)} · ${getUserName(checkout.driver, t)}`}
       />
-      {savedCards.length > 0 && <SavedCardOptions method={method} />}
+      <SavedCardOptions method={method} />
       <PaymentTerms checkout={checkout} />
       {!selectedCard && <CardFields method={method} />}
     </ScreenBody>
@@ -82,6 +82,7 @@ function PaymentTerms({
 }): ReactNode {
   const t = useTranslation();
   const { formatDateTime } = useFormatters();
+  const openLegalPage = useOpenLegalPage();
   const isCancellationFree = useRemainingSeconds(freeCancellationEndsAt) > 0;
   const escrowText = t('checkout.terms.escrow', {
     name: getUserName(driver, t),
@@ -94,10 +95,12 @@ function PaymentTerms({
   return (
     <Row gap="md" align="flex-start">
       <Icon name="shield" color="accent" />
-      <Column grow>
-        <AppText variant="small" color="muted">{`${escrowText} ${cancellationText}`}</AppText>
-        <LegalLink page="cover" label={t('checkout.terms.cover')} />
-      </Column>
+      <AppText grow variant="small" color="muted">
+        {`${escrowText} ${cancellationText} `}
+        <AppText role="link" variant="label" color="accent" onPress={() => openLegalPage('cover')}>
+          {t('checkout.terms.cover')}
+        </AppText>
+      </AppText>
     </Row>
   );
 }

@@ -81,6 +81,7 @@ it('authorizes no second card when the first has just passed its challenge', asy
   answerChallenge((await payForParcel(parcel, 'challenge')).body.actionUrl);
 
   await payForParcel(parcel).expect(200, { status: 'authorized' });
+  await advanceClock({ minutes: 1 });
 
   expect(await listGatewayAuthorizations(parcel.parcelId)).toHaveLength(1);
 });

@@ -45,6 +45,11 @@ it('keeps the paid quote on the shipment', async () => {
   expect(body.booking.quote).toEqual(PAID_QUOTE);
 });
 
+it('keeps the paid quote on the booked offer', async () => {
+  const { body } = await booked.sender.get(`/parcels/${booked.parcelId}/offers`);
+  expect(body.items[0].quote).toEqual(PAID_QUOTE);
+});
+
 it('keeps the paid quote on the receipt', async () => {
   const { body } = await booked.sender.get(`/parcels/${booked.parcelId}/receipt`);
   expect(body.quote).toEqual(PAID_QUOTE);

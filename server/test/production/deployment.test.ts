@@ -3,7 +3,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import supertest from 'supertest';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import {
@@ -11,8 +10,11 @@ import {
   dropDatabase,
   getLocalDatabaseUrl,
 } from '../../dev/local-database.js';
-import { buildParcelForm, sendOffer } from '../support/parcels.js';
-import { createClient, type TestUser, uploadPhoto } from '../support/users.js';
+import { getShipment } from '../support/parcels.js';
+import { cancelParcel } from '../support/payments.js';
+import { createClient, type TestUser } from '../support/users.js';
+import { getWallet } from '../support/wallets.js';
+import { bookWithCard, deliverAndPayOut, enqueueFeedRead, saveIban } from './payment-steps.js';
 import {
   type OutsideServices,
   POLLING,
@@ -116,20 +118,7 @@ describe('the deployed server', () => {
 
   async function bookParcel() {
     const [sender, driver] = await Promise.all([signUp(), signUp()]);
-    const form = buildParcelForm({ photoIds: [await uploadPhoto(sender, 'parcel')] }, new Date());
-    const { id: parcelId } = (await sender.post('/parcels', form).expect(200)).body;
-    const { body: offer } = await sendOffer(driver, { parcelId, form }).expect(200);
-    await sender.post(`/offers/${offer.id}/accept`).expect(200);
-    const { paymentTokenUrl } = (await sender.get(`/parcels/${parcelId}/checkout`)).body;
-    const { body: card } = await supertest(paymentTokenUrl).post('').send({
-      type: 'card',
-      number: '4242424242424242',
-      expiryMonth: 12,
-      expiryYear: 2099,
-      securityCode: '123',
-    });
-    await sender.post(`/parcels/${parcelId}/checkout`, { cardToken: card.token }).expect(200);
-    return { sender, driver, parcelId };
+    return bookWithCard({ sender, driver });
   }
 
   it('books a parcel', async () => {
@@ -143,6 +132,56 @@ describe('the deployed server', () => {
     await expect
       .poll(() => authorization, POLLING)
       .toMatchObject({ amountCents: 8600, status: 'captured' });
+  });
+
+  it('takes a driver through verification', async () => {
+    const driver = await signUp();
+    await saveIban(driver, 'IT60X0542811101000000123456');
+    await driver.post('/wallet/verification').expect(200, /verification_required/);
+
+    services.gateway.beneficiaries.setStatus(driver.id, 'verified');
+    await enqueueFeedRead(DATABASE_URL);
+
+    await expect
+      .poll(async () => (await driver.get('/me')).body.isIdentityVerified, POLLING)
+      .toBe(true);
+  });
+
+  it('books with a saved card', async () => {
+    const firstBooking = await bookParcel();
+    const [card] = (await firstBooking.sender.get('/me/cards')).body.items;
+    expect((await getShipment(await bookWithCard(firstBooking, card.id))).status).toBe('booked');
+  });
+
+  it("issues a booking's invoice as a PDF", async () => {
+    const { sender } = await bookParcel();
+    const [invoice] = (await sender.get('/invoices')).body.items;
+    expect((await sender.get(`/invoices/${invoice.id}`)).type).toBe('application/pdf');
+  });
+
+  it('refunds a cancellation, with a credit note', async () => {
+    const { sender, parcelId } = await bookParcel();
+    const authorization = [...services.gateway.authorizations.values()].at(-1);
+
+    await cancelParcel(sender, parcelId);
+
+    await expect.poll(() => authorization?.refundedCents, POLLING).toBe(8600);
+    expect((await sender.get('/invoices')).body.items).toContainEqual(
+      expect.objectContaining({ kind: 'credit_note' }),
+    );
+  });
+
+  it('puts a payout that the bank returns back in the wallet', async () => {
+    const booking = await bookParcel();
+    await saveIban(booking.driver, 'FR7630006000011234567890189');
+    await deliverAndPayOut(booking);
+
+    services.gateway.returnPayout(booking.driver.id);
+    await enqueueFeedRead(DATABASE_URL);
+
+    await expect
+      .poll(() => getWallet(booking.driver), POLLING)
+      .toMatchObject({ balanceCents: 6000, isPayoutReturned: true });
   });
 
   it('pushes to the driver through the relay', async () => {

@@ -73,7 +73,7 @@ test('checkout with an expired card', async ({ app }) => {
   const { parcelId } = await createReservedParcel({ sender });
   await app.openApp(sender, `shipments/${parcelId}`);
   await app.pressControl('shipment.offers.pay');
-  await captureWithText(app, 'checkout.cards.another', 'checkout-expired-card');
+  await captureWithText(app, 'checkout.card.number', 'checkout-expired-card');
 });
 
 test('saved cards @main', async ({ app }) => {

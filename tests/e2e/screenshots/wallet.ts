@@ -98,6 +98,11 @@ for (const [status, iban] of [
   });
 }
 
+test('paid payout @main', async ({ app }) => {
+  await app.openApp(await createDriverWithPayout(TEST_IBANS.approved), 'wallet');
+  await captureWithText(app, 'wallet.paid.message', 'wallet-paid');
+});
+
 test('returned payout', async ({ app }) => {
   const driver = await createDriverWithPayout(TEST_IBANS.returning);
   await setClockOffset(0);
