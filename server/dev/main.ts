@@ -6,7 +6,7 @@ import { JobRunner } from '../src/modules/jobs/job-runner.js';
 import { getLocalDatabaseUrl } from './local-database.js';
 import { seedEmptyDatabase } from './seed/seed-database.js';
 import { startSeededServer } from './start-seeded-server.js';
-import { printAuthenticatorCode } from './test-authenticator.js';
+import { printAuthenticatorCode, TEST_AGENT_EMAIL } from './test-authenticator.js';
 
 const devEnvironmentSchema = serverEnvironmentSchema
   .pick({ PORT: true, PUBLIC_URL: true })
@@ -25,8 +25,11 @@ await runCommand(async () => {
   const server = await startSeededServer(options, seedEmptyDatabase);
   server.inbox.onMail = ({ to, subject }) => {
     console.log(`E-mail to ${to}: ${subject}`);
-    void printAuthenticatorCode(server, to);
+    if (to === TEST_AGENT_EMAIL) {
+      void printAuthenticatorCode(server);
+    }
   };
   await server.app.get(JobRunner).startWorker();
   console.log(`API: http://localhost:${port}`);
+  await printAuthenticatorCode(server);
 });

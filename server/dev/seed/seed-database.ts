@@ -7,6 +7,7 @@ import { seedAgreements } from './agreements.js';
 import { seedAlerts } from './alerts.js';
 import { seedCurrentActivity } from './current-activity.js';
 import { seedDriversOnTheWay } from './drivers-on-the-way.js';
+import { seedModerationCases } from './moderation-cases.js';
 import { seedOpenParcels } from './open-parcels.js';
 import { seedPastDeliveries } from './past-deliveries.js';
 import { seedReturningSender } from './returning-sender.js';
@@ -25,6 +26,7 @@ export async function seedEmptyDatabase(server: LocalServer): Promise<void> {
   await seedAgreements(seeder, seededUsers);
   await seedReturningSender(seeder, seededUsers.sender);
   await seedCurrentActivity(seeder, seededUsers);
+  await seedModerationCases(seeder, seededUsers);
   await seedAlerts(seeder, seededUsers);
   await seedDriversOnTheWay(seeder, seededUsers);
   seeder.setMinutesAgo(0);

@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
 import type { UserRow } from '../../src/database/schema/users.js';
-import { SecondFactorsRepository } from '../../src/modules/back-office/second-factors.repository.js';
 import { UsersRepository } from '../../src/modules/users/users.repository.js';
 import { DEFAULT_VEHICLES } from '../../src/modules/users/vehicles.js';
 import type { Seeder } from './seeder.js';
@@ -28,9 +25,7 @@ export interface SeedUsers {
 export async function seedUsers(seeder: Seeder): Promise<SeedUsers> {
   const [, estate, smallVan] = DEFAULT_VEHICLES;
   const agent = await seeder.createUser('Inès L.');
-  await seeder.server.app
-    .get(SecondFactorsRepository)
-    .upsertFactor({ userId: agent.id, seed: randomUUID(), lastTimeStep: 0 });
+
   return {
     sender: await seeder.createUser('Camille R.'),
     driver: await seeder.createUser('Karim B.', {

@@ -1,11 +1,13 @@
 import { TOTP } from 'otpauth';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { printAuthenticatorCode, TEST_AGENT_EMAIL } from '../../dev/test-authenticator.js';
 import { runInCommandContext } from '../../src/commands/command.module.js';
 import {
   AGENT_ROLES_PROVIDERS,
   AgentRolesService,
 } from '../../src/modules/back-office/agent-roles.service.js';
+import { UsersRepository } from '../../src/modules/users/users.repository.js';
 import { advanceClock, server, useTestServer } from '../support/test-server.js';
 import { createAgent, listAuditEntries } from '../support/tickets.js';
 import { createUser, signInAgain, type TestUser, uploadPhoto } from '../support/users.js';
@@ -117,4 +119,16 @@ describe("the operator's reset", () => {
     const agent = await signInAgain(await createResetAgent());
     expect((await getSecondFactor(agent)).enrolment.uri).toMatch(/^otpauth:\/\/totp\/Hayon:/);
   });
+});
+
+it('accepts the code that the dev entry printed a minute ago for an unenrolled test agent', async () => {
+  const agent = { ...(await createAgent()), email: TEST_AGENT_EMAIL };
+  await server.app.get(UsersRepository).updateUser(agent.id, { email: agent.email });
+  const log = vi.spyOn(console, 'log').mockReturnValue();
+  await printAuthenticatorCode(server);
+  const [, code] = /: (\d{6})/.exec(log.mock.lastCall![0])!;
+  await advanceClock({ minutes: 1 });
+
+  const session = await signInAgain(agent);
+  expect((await session.post('/agent/second-factor/verify', { code })).status).toBe(204);
 });
