@@ -5,6 +5,8 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { requestSignInCode } from '@api/sdk.gen';
+import type { CodeRequest } from '@api/types.gen';
+import { REPEAT_UNANSWERED_WRITE } from '@shared/unanswered-writes';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/Field';
 import { ErrorNotice } from '../ui/Notice';
@@ -24,15 +26,18 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
     defaultValues: { email: initialEmail },
   });
   const request = useMutation({
-    mutationFn: (email: string) => requestSignInCode({ body: { email } }),
-    onSuccess: (_, email) => onCodeSent(email),
+    ...REPEAT_UNANSWERED_WRITE,
+    mutationFn: (body: CodeRequest) => requestSignInCode({ body }),
+    onSuccess: (_, { email }) => onCodeSent(email),
   });
 
   return (
     <form
       noValidate
       className="flex flex-col gap-4"
-      onSubmit={form.handleSubmit(({ email }) => request.mutate(email))}
+      onSubmit={form.handleSubmit(({ email }) =>
+        request.mutate({ email, clientId: crypto.randomUUID() }),
+      )}
     >
       <TextField
         label="E-mail"
