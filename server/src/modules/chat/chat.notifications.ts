@@ -1,15 +1,17 @@
 import type { Notification } from '../notifications/notification.js';
+import { getReadableTitle, type TitledParcel } from '../parcels/parcel-access.js';
 
 export interface PushedMessage {
   recipientId: string;
   conversationId: string;
   body: string;
   authorName: string | null;
-  parcelTitle: string;
+  parcel: TitledParcel;
 }
 
 export function createMessageNotification(message: PushedMessage): Notification {
-  const { recipientId, conversationId, body, authorName, parcelTitle } = message;
+  const { recipientId, conversationId, body, authorName, parcel } = message;
+  const parcelTitle = getReadableTitle(parcel, recipientId);
   const title = authorName ? `${authorName} · ${parcelTitle}` : parcelTitle;
   return {
     userId: recipientId,

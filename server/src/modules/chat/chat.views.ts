@@ -1,4 +1,4 @@
-import { toParcelSummary } from '../parcels/parcels.views.js';
+import { toReadableSummary } from '../parcels/parcels.views.js';
 import { toPublicUser } from '../users/users.views.js';
 import type { Conversation } from './chat.schemas.js';
 import { findChatRestriction } from './chat-restriction.js';
@@ -6,10 +6,11 @@ import type { ViewedConversation } from './conversations.repository.js';
 
 export function toConversation(viewedConversation: ViewedConversation): Conversation {
   const { conversation, parcel, counterpart } = viewedConversation;
+  const isSender = counterpart.id === conversation.driverId;
   return {
     id: conversation.id,
-    parcel: toParcelSummary(parcel),
-    viewerRole: counterpart.id === conversation.driverId ? 'sender' : 'driver',
+    parcel: toReadableSummary(parcel, isSender ? conversation.senderId : conversation.driverId),
+    viewerRole: isSender ? 'sender' : 'driver',
     counterpart: toPublicUser(counterpart),
     agreedPriceCents: parcel.driverId === conversation.driverId ? parcel.agreedPriceCents : null,
     lastMessage: viewedConversation.lastMessage,

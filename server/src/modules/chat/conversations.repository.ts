@@ -32,7 +32,7 @@ export interface ViewedConversation extends RestrictionContext {
 /** A conversation with what sending a message in it needs to know. */
 interface ConversationContext extends RestrictionContext {
   conversation: ConversationRow;
-  parcel: Pick<ParcelRow, 'status' | 'driverId' | 'title'>;
+  parcel: Pick<ParcelRow, 'status' | 'driverId'>;
   counterpartId: string;
   isCounterpartConnected: boolean;
 }
@@ -132,7 +132,7 @@ export class ConversationsRepository {
     return this.database.executor
       .select({
         conversation: conversations,
-        parcel: { status: parcels.status, driverId: parcels.driverId, title: parcels.title },
+        parcel: { status: parcels.status, driverId: parcels.driverId },
         counterpartId: counterparts.id,
         isCounterpartConnected: hasOpenSocket(counterparts.id),
         ...RESTRICTION_FLAGS,

@@ -30,13 +30,14 @@ export class MessagePushesRepository {
 
   /** Returns the last of `messageIds` for each recipient. */
   listLatestMessages(messageIds: string[]): Promise<PushedMessage[]> {
+    const { title, sequence, isTakenDown, senderId, driverId } = parcels;
     return this.database.executor
       .selectDistinctOn([messages.recipientId], {
         recipientId: sql<string>`${messages.recipientId}`,
         conversationId: messages.conversationId,
         body: messages.body,
         authorName: users.displayName,
-        parcelTitle: parcels.title,
+        parcel: { title, sequence, isTakenDown, senderId, driverId },
       })
       .from(messages)
       .innerJoin(users, eq(users.id, messages.authorId))

@@ -4,7 +4,7 @@ import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
 import { assertRole, hasBooking } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import type { StageQuery } from '../parcels/parcels.schemas.js';
-import { toParcelSummary } from '../parcels/parcels.views.js';
+import { toReadableSummary } from '../parcels/parcels.views.js';
 import { computeQuote } from '../parcels/rules/pricing.js';
 import { getSchedule } from '../parcels/rules/schedule.js';
 import { COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
@@ -57,7 +57,7 @@ export class OfferListsService {
         const isBooked = offer.status === 'accepted' && hasBooking(parcel);
         return {
           offer: toOffer(offer),
-          parcel: toParcelSummary(parcel),
+          parcel: toReadableSummary(parcel, driverId),
           schedule: getSchedule(isBooked ? parcel : offer),
           hasProposalToAnswer: isBooked
             ? hasProposalToAnswer

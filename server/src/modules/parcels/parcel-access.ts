@@ -1,6 +1,7 @@
 import { ApiError, createNotFoundError } from '../../common/errors/api-error.js';
 import type { ParcelRow, ParcelStatus } from '../../database/schema/parcels.js';
 import { getViewerRole, type PartyRole } from './rules/allowed-actions.js';
+import { formatReference } from './rules/reference.js';
 
 export type BookedParcel = ParcelRow & {
   driverId: string;
@@ -8,9 +9,22 @@ export type BookedParcel = ParcelRow & {
   pickupDate: string;
 };
 
+export type TitledParcel = Pick<
+  ParcelRow,
+  'title' | 'sequence' | 'isTakenDown' | 'senderId' | 'driverId'
+>;
+
 /** A listing that was taken down no longer exists for anyone but its parties. */
+export function isReadable(parcel: TitledParcel, userId: string): boolean {
+  return !parcel.isTakenDown || getViewerRole(parcel, userId) !== 'visitor';
+}
+
+export function getReadableTitle(parcel: TitledParcel, userId: string): string {
+  return isReadable(parcel, userId) ? parcel.title : formatReference(parcel);
+}
+
 export function assertReadable(parcel: ParcelRow, userId: string): void {
-  if (parcel.isTakenDown && getViewerRole(parcel, userId) === 'visitor') {
+  if (!isReadable(parcel, userId)) {
     throw createNotFoundError('Parcel', parcel.id);
   }
 }

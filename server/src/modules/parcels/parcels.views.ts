@@ -3,6 +3,7 @@ import { roundCoordinates } from '../../common/coordinates.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { toPublicUser } from '../users/users.views.js';
+import { getReadableTitle, isReadable } from './parcel-access.js';
 import type { ViewedParcel } from './parcels.repository.js';
 import type { ParcelDetail, ParcelListing, ParcelSummary } from './parcels.schemas.js';
 import { getViewerRole, listAllowedActions } from './rules/allowed-actions.js';
@@ -33,6 +34,12 @@ export function toParcelSummary(parcel: SummaryRow): ParcelSummary {
     windowEnd: parcel.windowEnd,
     suggestedPriceCents: parcel.suggestedPriceCents,
   };
+}
+
+/** For a chat, an offer or a ticket, which its user keeps after the listing is taken down. */
+export function toReadableSummary(parcel: ParcelRow, userId: string): ParcelSummary {
+  const summary = { ...toParcelSummary(parcel), title: getReadableTitle(parcel, userId) };
+  return isReadable(parcel, userId) ? summary : { ...summary, photoId: null };
 }
 
 export function toParcelListing(parcel: ParcelRow): ParcelListing {

@@ -1,4 +1,4 @@
-import { toParcelSummary } from '../parcels/parcels.views.js';
+import { toParcelSummary, toReadableSummary } from '../parcels/parcels.views.js';
 import { getViewerRole } from '../parcels/rules/allowed-actions.js';
 import type { AgentTicketSummary } from './agent-tickets.schemas.js';
 import type { JoinedTicket } from './tickets.repository.js';
@@ -26,6 +26,7 @@ function toTicketSummary(row: JoinedTicket): TicketSummary {
 export function toTicket(row: JoinedTicket): Ticket {
   return {
     ...toTicketSummary(row),
+    parcel: row.parcel && toReadableSummary(row.parcel, row.ticket.userId),
     hasAgentReply: row.hasAgentReply,
     unreadCount: row.unreadCount,
   };
