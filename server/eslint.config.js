@@ -6,9 +6,10 @@ import tseslint from 'typescript-eslint';
 /** A module imports only modules that come before it here. docs/architecture.md explains the layers. */
 const MODULE_ORDER = [
   ...['health', 'app-support', 'jobs', 'places', 'routing', 'photos', 'ledger', 'payments'],
-  ...['users', 'auth', 'realtime', 'notifications', 'audit'],
+  ...['users', 'auth', 'realtime', 'notifications'],
   ...['parcels'],
   ...[
+    'audit',
     'drafts',
     'addresses',
     'search',

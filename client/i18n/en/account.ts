@@ -61,6 +61,7 @@ export const account = {
     color: 'Colour',
     plate: 'Number plate',
     examples: { model: 'Renault Kangoo', color: 'White', plate: 'AB-123-CD' },
+    conflict: 'Your vehicle was changed on another device. Check it, then save again.',
     saved: 'Vehicle saved',
   },
   email: {
@@ -182,6 +183,8 @@ export const account = {
     claimed: 'Your claim for %{amount} is still open.',
     owedWithAccount:
       'What is due goes to your account ••••\u00A0%{last4} as usual, even after you leave.',
+    owedWhileSuspended:
+      "Your suspension holds this money. Write to us first: you can't contest it once your account is deleted.",
     owedWithoutAccount: 'Add a working payout account to receive it, or you give it up.',
     addAccount: 'Add a payout account',
     action: 'Delete my account',

@@ -65,6 +65,8 @@ export const account: typeof english = {
     color: 'Couleur',
     plate: 'Immatriculation',
     examples: { model: 'Renault Kangoo', color: 'Blanc', plate: 'AB-123-CD' },
+    conflict:
+      'Votre véhicule a été modifié sur un autre appareil. Vérifiez-le, puis enregistrez de nouveau.',
     saved: 'Véhicule enregistré',
   },
   email: {
@@ -192,6 +194,8 @@ export const account: typeof english = {
     claimed: 'Votre demande d’indemnisation de %{amount} est en cours.',
     owedWithAccount:
       'Toute somme due sera virée sur votre compte ••••\u00A0%{last4}, même après votre départ.',
+    owedWhileSuspended:
+      'Cette somme est retenue pendant votre suspension. Écrivez-nous d’abord : une fois le compte supprimé, vous ne pourrez plus la contester.',
     owedWithoutAccount:
       'Ajoutez un compte bancaire valide pour recevoir cette somme, sinon vous y renoncez.',
     addAccount: 'Ajouter un compte bancaire',

@@ -11,7 +11,7 @@ export function MoneyOwedNotice({ preview }: { preview: DeletionPreview }): Reac
   const t = useTranslation();
   const { formatEuros } = useFormatters();
   const navigation = useNavigation();
-  const { owedCents, claimedCents, payoutAccountLast4 } = preview;
+  const { owedCents, claimedCents, payoutAccountLast4, isHeldBySuspension } = preview;
 
   const title = [
     owedCents > 0 && t('account.deletion.owed', { amount: formatEuros(owedCents) }),
@@ -22,6 +22,20 @@ export function MoneyOwedNotice({ preview }: { preview: DeletionPreview }): Reac
 
   if (title === '') {
     return null;
+  }
+  if (payoutAccountLast4 && isHeldBySuspension) {
+    return (
+      <Notice
+        tone="warning"
+        icon="alert-triangle"
+        title={title}
+        message={t('account.deletion.owedWhileSuspended')}
+        action={{
+          label: t('common.contactSupport'),
+          onPress: () => navigation.navigate('NewTicket'),
+        }}
+      />
+    );
   }
   if (payoutAccountLast4) {
     return (

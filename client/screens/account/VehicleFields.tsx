@@ -13,7 +13,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { toVehicleValues, type VehicleFormState } from './useVehicleForm';
 import { VehicleArtwork } from './VehicleArtwork';
 
-const LIMIT_FIELDS = [
+export const LIMIT_FIELDS = [
   { name: 'maxLengthCm', unit: 'cm', inputMode: 'numeric' },
   { name: 'maxVolumeM3', unit: 'm³', inputMode: 'decimal' },
   { name: 'maxLoadKg', unit: 'kg', inputMode: 'numeric' },
@@ -36,7 +36,7 @@ export function VehicleFields({ form, defaultVehicles }: VehicleFieldsProps): Re
       const { model, color, plate } = form.getValues();
       form.reset(
         { ...toVehicleValues(vehicle, formatters), model, color, plate },
-        { keepDefaultValues: true },
+        { keepDefaultValues: true, keepDirtyValues: false },
       );
     }
   }

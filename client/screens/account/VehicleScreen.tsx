@@ -5,6 +5,7 @@ import { useFormState } from 'react-hook-form';
 import { listDefaultVehiclesOptions } from '@api/@tanstack/react-query.gen';
 import { updateVehicle } from '@api/sdk.gen';
 import type { VehicleForm } from '@api/types.gen';
+import { getErrorBody } from '@/api/errors';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
@@ -15,10 +16,13 @@ import type { ScreenProps } from '@/constants/routes';
 import { useToast } from '@/contexts/ToastContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSeenValue } from '@/hooks/useSeenValue';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useVehicleForm } from './useVehicleForm';
+import { VehicleConflictNotice } from './VehicleConflictNotice';
 import { VehicleFields } from './VehicleFields';
 import { VehicleIdentityFields } from './VehicleIdentityFields';
 
@@ -35,6 +39,7 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode
   const form = useVehicleForm();
   const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
 
+  const showFormError = useFormErrorHandler(form);
   const updateVehicleMutation = useApiMutation({
     changes: ['account', 'parcel', 'search'],
     mutationFn: (body: VehicleForm) => updateVehicle({ body }),
@@ -46,7 +51,12 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode
       });
       navigation.goBack();
     },
+    onError: (error) => getErrorBody(error)?.code !== 'conflict' && showFormError(error),
   });
+  const { initial, seen } = useSeenValue(savedVehicle, updateVehicleMutation.error);
+  const submitForm = form.handleSubmit(({ vehicle }) =>
+    updateVehicleMutation.mutate({ vehicle, expectedVehicle: seen }),
+  );
 
   return (
     <Screen isForm header={<ScreenHeader title={t('account.menu.vehicle')} />}>
@@ -55,11 +65,14 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode
           <ScreenBody
             gap="lg"
             footer={
-              <Button
-                label={t('common.save')}
-                isBusy={updateVehicleMutation.isPending}
-                onPress={form.handleSubmit((body) => updateVehicleMutation.mutate(body))}
-              />
+              <>
+                {seen !== initial && <VehicleConflictNotice before={initial} after={seen} />}
+                <Button
+                  label={t('common.save')}
+                  isBusy={updateVehicleMutation.isPending}
+                  onPress={submitForm}
+                />
+              </>
             }
           >
             <AppText color="muted">{t('account.vehicle.introduction')}</AppText>

@@ -71,6 +71,8 @@ export function useVehicleForm(): VehicleFormState {
 
   return useForm<VehicleValues, unknown, VehicleForm>({
     resolver: zodResolver(schema),
-    defaultValues: toVehicleValues(vehicle, formatters),
+    // A change from another device updates the fields that the user has not edited.
+    resetOptions: { keepDirtyValues: true },
+    values: toVehicleValues(vehicle, formatters),
   });
 }

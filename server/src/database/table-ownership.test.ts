@@ -37,3 +37,8 @@ it('lets only one module write each table', () => {
 
   expect(sharedTables).toEqual([]);
 });
+
+it('lets other modules change a user only through a named command', () => {
+  const callers = modules.filter(({ source }) => source.includes('.updateUser('));
+  expect(callers.map(({ name }) => name)).toEqual(['users']);
+});

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { findExportedValues } from '../support/account-export.js';
@@ -41,6 +43,8 @@ const TEXTS = {
   givenReview: 'He came to my house on time',
   receivedReview: 'Ysaline was very kind',
   deviceToken: 'push-token-of-ysaline',
+  savedAddressLine: '93 chemin des Lucioles',
+  plate: 'YQ-701-ZZ',
 };
 
 /** Gives one user a row in each table that can hold personal data, and returns that data. */
@@ -59,6 +63,10 @@ async function createUserWithHistory() {
     .put('/me/billing-details', { ...BILLING_DETAILS, postcode: '71000', town: 'Mâcon' })
     .expect(204);
   await user.put('/me/device-token', { token: TEXTS.deviceToken, platform: 'ios' }).expect(204);
+  const vehicle = { type: 'car', maxLengthCm: 150, maxVolumeM3: 1, maxLoadKg: 200 };
+  await user.put('/me/vehicle', { vehicle: { ...vehicle, plate: TEXTS.plate } }).expect(200);
+  const stop = { placeId: PLACE_IDS.macon, addressLine: TEXTS.savedAddressLine };
+  await user.put(`/saved-addresses/${randomUUID()}`, { stop }).expect(200);
   await createAlert(
     { origin: { label: TEXTS.alertLabel, latitude: 45.75, longitude: 4.85 } },
     user,

@@ -1,5 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
+import { postAsAgent } from '../support/back-office.js';
 import { createDisputedParcel, reportProblem, settleDispute } from '../support/disputes.js';
 import { createCompletedParcel, createDeliveredParcel, getShipment } from '../support/parcels.js';
 import { getWalletBalance } from '../support/payments.js';
@@ -49,6 +50,21 @@ describe('with a payout account', () => {
     await advanceClock({ hours: 24 });
 
     expect(listGatewayPayouts(accountToken)).toEqual([30_000]);
+  });
+
+  it('previews the hold on the payouts of a suspended user', async () => {
+    const { driver } = await createPayableParcel();
+    await postAsAgent(`users/${driver.id}/suspend`);
+    expect((await driver.get('/me/deletion')).body.isHeldBySuspension).toBe(true);
+  });
+
+  it('pays nothing to a deleted user who had not passed the identity check', async () => {
+    const { driver, accountToken } = await createPayableParcel('verify');
+    await createDeliveredParcel({ driver });
+    await driver.delete('/me?forfeitedCents=12000').expect(204);
+    const payout = vi.spyOn(server.paymentGateway, 'payout');
+    await advanceClock({ hours: 24 });
+    expect(payout).not.toHaveBeenCalledWith(expect.objectContaining({ accountToken }));
   });
 
   it('erases the account once it is paid', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { ACTION_REASON, getAsAgent, postAsAgent } from '../support/back-office.js';
+import { connectToChat, openConversation } from '../support/chat.js';
 import { createDisputedParcel, settleDispute } from '../support/disputes.js';
 import {
   createBookedParcel,
@@ -30,6 +31,43 @@ describe('a listing that was taken down', () => {
     ];
     return { sender, listStatuses };
   }
+
+  async function createTakenDownOffer() {
+    const sender = await createUser();
+    const photoIds = [await uploadPhoto(sender, 'parcel')];
+    const parcel = await createOfferedParcel({ sender, form: { photoIds } });
+    await parcel.driver.post(`/parcels/${parcel.parcelId}/reports`, { reason: 'abuse' });
+    await postAsAgent(`parcels/${parcel.parcelId}/cancel`);
+    return parcel;
+  }
+
+  it.each(['/conversations', '/deliveries?stage=finished', '/tickets'])(
+    'has only its reference for a title in %s of a driver who had offered',
+    async (path) => {
+      const { driver } = await createTakenDownOffer();
+      const [{ parcel }] = (await driver.get(path).expect(200)).body.items;
+      expect(parcel).toMatchObject({ title: parcel.reference, photoId: null });
+    },
+  );
+
+  it("keeps its title out of that driver's message pushes", async () => {
+    const { sender, driver, parcelId } = await createTakenDownOffer();
+    await runJobs();
+    const chat = await connectToChat(sender, await openConversation(driver, parcelId));
+    await chat.sendMessage('Still interested?');
+    await runJobs();
+    expect(server.pushSender.listPushes(driver.id)[0]?.title).toMatch(/^Alex P\. · HY-\d+$/);
+  });
+
+  it("keeps its title in its sender's conversations", async () => {
+    const { sender } = await createTakenDownOffer();
+    expect((await sender.get('/conversations')).body.items[0].parcel.title).toBe('Two-seat sofa');
+  });
+
+  it('keeps its title in the report that agents read', async () => {
+    const { parcelId } = await createTakenDownOffer();
+    expect((await getAsAgent('tickets', { parcelId })).items[0].parcel.title).toBe('Two-seat sofa');
+  });
 
   it('is hidden from other users, with its photos', async () => {
     const { listStatuses } = await createTakenDownListing();
@@ -97,13 +135,31 @@ describe('a suspension', () => {
   });
 });
 
-it("refuses an agent the removal of their own driver's payout account", async () => {
-  const sender = await createAgent();
-  const { driver } = await createBookedParcel({ sender });
+describe('an agent who has booked a driver', () => {
+  async function createAgentBooking() {
+    const agent = await createAgent();
+    const { driver } = await createBookedParcel({ sender: agent });
+    return { agent, driver };
+  }
 
-  const { body } = await postAsAgent(`users/${driver.id}/wallet/remove-account`, {}, sender);
+  it('cannot remove their payout account', async () => {
+    const { agent, driver } = await createAgentBooking();
+    const { body } = await postAsAgent(`users/${driver.id}/wallet/remove-account`, {}, agent);
+    expect(body.code).toBe('agent_is_party');
+  });
 
-  expect(body.code).toBe('agent_is_party');
+  it('cannot write to them as support', async () => {
+    const { agent, driver } = await createAgentBooking();
+    const form = { userId: driver.id, topic: 'other', body: 'Please cancel this booking.' };
+    expect((await postAsAgent('tickets', form, agent)).body.code).toBe('agent_is_party');
+  });
+
+  it('cannot close their ticket', async () => {
+    const { agent, driver } = await createAgentBooking();
+    const { ticketId } = await createTicket({}, driver);
+    const { body } = await postAsAgent(`tickets/${ticketId}/close`, {}, agent);
+    expect(body.code).toBe('agent_is_party');
+  });
 });
 
 describe('a report', () => {

@@ -138,6 +138,20 @@ describe('vehicle', () => {
     expect((await user.put('/me/vehicle', { vehicle: null })).body.vehicle).toBeNull();
   });
 
+  it('is a conflict when another device has changed it', async () => {
+    const user = await createUser();
+    await user.put('/me/vehicle', { vehicle: SMALL_VAN }).expect(200);
+    const form = { vehicle: { ...SMALL_VAN, maxLoadKg: 400 }, expectedVehicle: null };
+    expect((await user.put('/me/vehicle', form)).body.code).toBe('conflict');
+  });
+
+  it('accepts a repeated save that expects the earlier vehicle', async () => {
+    const user = await createUser();
+    const form = { vehicle: { ...SMALL_VAN, plate: 'ab 123 cd' }, expectedVehicle: null };
+    await user.put('/me/vehicle', form).expect(200);
+    expect((await user.put('/me/vehicle', form)).status).toBe(200);
+  });
+
   it('refuses a load above the limit', async () => {
     const { body } = await updateProfile(await createUser(), {
       vehicle: { ...SMALL_VAN, maxLoadKg: 3501 },

@@ -1,17 +1,18 @@
-import { updateProfile } from '@api/sdk.gen';
+import { updateProfile, updateVehicle } from '@api/sdk.gen';
 
 import {
   createEmail,
   createUser,
   createUserWithOldSession,
   devApi,
+  LARGE_VAN,
   readSignInCode,
 } from '../../support/api';
-import { setPayoutAccount } from '../../support/wallets';
+import { setPayoutAccount, TEST_IBANS } from '../../support/wallets';
 import { captureWithText, openAccountTab, pressRow } from '../support/account';
 import { test } from '../support/preview';
 
-test('deletion on hold and devices', async ({ app }) => {
+test('deletion on hold and devices @main', async ({ app }) => {
   const user = await createUser();
   await devApi.post('/sessions', { email: user.email, deviceName: 'Pixel 8' });
   await setPayoutAccount(user);
@@ -24,7 +25,7 @@ test('deletion on hold and devices', async ({ app }) => {
   await captureWithText(app, 'account.devices.current', 'account-devices');
 });
 
-test('change of e-mail and profile conflict', async ({ app }) => {
+test('change of e-mail and profile conflict @main', async ({ app }) => {
   const user = await createUserWithOldSession();
   await openAccountTab(app, user);
   await pressRow(app, 'account.menu.profile');
@@ -48,8 +49,33 @@ test('change of e-mail and profile conflict', async ({ app }) => {
   await captureWithText(app, 'account.profile.conflict', 'account-profile-conflict');
 });
 
-test('my data', async ({ app }) => {
+test('my data @main', async ({ app }) => {
   await openAccountTab(app, await createUser());
   await pressRow(app, 'account.menu.data');
   await captureWithText(app, 'account.data.heading', 'account-data');
+});
+
+test('fresh code for a payout account', async ({ app }) => {
+  const user = await createUserWithOldSession();
+  await app.openApp(user, 'wallet');
+  await app.pressControl('wallet.setUpAccount');
+  await app.typeText('wallet.account.holderName', 'Karim Benali');
+  await app.typeText('wallet.account.iban', TEST_IBANS.approved);
+  await app.pressControl('wallet.account.save');
+  await app.typeText('account.freshCode.code', '000000');
+  await captureWithText(app, 'errors.wrong_sign_in_code', 'wallet-fresh-code-wrong');
+
+  await app.typeText('account.freshCode.code', await readSignInCode(user.email));
+  await app.getText(app.t('wallet.account.saved')).waitFor();
+});
+
+test('vehicle conflict @main', async ({ app }) => {
+  const user = await createUser({ vehicle: LARGE_VAN });
+  await openAccountTab(app, user);
+  await pressRow(app, 'account.menu.vehicle');
+  await app.typeText('account.vehicle.plate', 'AB-123-CD');
+  const vehicle = { ...LARGE_VAN, maxLoadKg: 800, model: 'Renault Master' };
+  await updateVehicle({ client: user.client, body: { vehicle } });
+  await app.pressControl('common.save');
+  await captureWithText(app, 'account.vehicle.conflict', 'account-vehicle-conflict');
 });

@@ -62,8 +62,9 @@ test('account @main', async ({ app }) => {
   await app.captureScreen('account-end');
 });
 
-test('suspended account', async ({ app }) => {
-  const user = await createUser();
+test('suspended account @main', async ({ app }) => {
+  const { driver: user } = await createCompletedParcel();
+  await setPayoutAccount(user);
   const { client } = await createAgent();
   await suspendUser({
     client,
@@ -75,6 +76,10 @@ test('suspended account', async ({ app }) => {
 
   await pressRow(app, 'account.suspension.contest');
   await captureWithText(app, 'support.thread.contestTitle', 'account-suspension-thread');
+
+  await app.pressControl('common.back');
+  await app.pressControl('account.menu.deleteAccount');
+  await captureWithText(app, 'account.deletion.owedWhileSuspended', 'deletion-money-held');
 });
 
 test('deletion allowed', async ({ app }) => {

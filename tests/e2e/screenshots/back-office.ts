@@ -29,7 +29,7 @@ test('back office sign-in', async ({ office, page }) => {
   await office.captureScreen('not-an-agent');
 });
 
-test('back office second factor', async ({ office, page }) => {
+test('back office second factor @main', async ({ office, page }) => {
   const { email } = await createAgent();
   await page.goto('./');
   await office.typeText('E-mail', email);

@@ -112,7 +112,7 @@ test('report a problem @main', async ({ app }) => {
   await app.captureScreen('problem-settled-sender');
 });
 
-test('a claim in a dispute that support opened', async ({ app }) => {
+test('a claim in a dispute that support opened @main', async ({ app }) => {
   const { sender, parcelId } = await createLostParcel();
   await app.openApp(sender, `shipments/${parcelId}`);
   await app.pressControl('support.dispute.addClaim');

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 
 import { AuthModule } from '../auth/auth.module.js';
 import { CancellationModule } from '../cancellation/cancellation.module.js';
+import { CardsModule } from '../cards/cards.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
 import { OffersModule } from '../offers/offers.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
@@ -19,6 +20,7 @@ import { UserPhotosRepository } from './user-photos.repository.js';
   imports: [
     AuthModule,
     CancellationModule,
+    CardsModule,
     JobsModule,
     OffersModule,
     ParcelsModule,

@@ -13,6 +13,7 @@ export const deletionPreviewSchema = z
     owedCents: z.int().describe('The balance, pending payouts and earnings to come.'),
     claimedCents: z.int().describe("The user's cover claims that await a decision."),
     payoutAccountLast4: z.string().nullable().describe('Null without a working payout account.'),
+    isHeldBySuspension: z.boolean().describe('Nothing is paid until an agent releases it.'),
     holdEndsAt: timestampSchema
       .nullable()
       .describe('After a change of payout account, deletion is refused until then.'),

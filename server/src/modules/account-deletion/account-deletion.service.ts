@@ -11,6 +11,7 @@ import { OffersService } from '../offers/offers.service.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { UsersService } from '../users/users.service.js';
+import { findPayoutHold } from '../wallet/payout-hold.js';
 import { WalletService } from '../wallet/wallet.service.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 import type { DeletionPreview } from './account-deletion.schemas.js';
@@ -78,8 +79,7 @@ export class AccountDeletionService {
       }
       await this.users.anonymizeUser(user);
       await this.sessions.endDeletedUserSessions(userId);
-      await this.erasure.startErasure({
-        userId,
+      await this.erasure.startErasure(user, {
         isForfeiting: amounts.payoutAccountLast4 === null,
       });
     });
@@ -103,8 +103,10 @@ export class AccountDeletionService {
     const claimedCents = await this.repository.sumOpenClaims(user.id);
     const workingAccount = wallet.payoutAccount?.isWorking ? wallet.payoutAccount : null;
     const usableFrom = wallet.payoutAccount?.usableFrom;
+    const now = this.clock.now();
     return {
-      holdEndsAt: usableFrom && usableFrom > this.clock.now() ? usableFrom : null,
+      holdEndsAt: usableFrom && usableFrom > now ? usableFrom : null,
+      isHeldBySuspension: findPayoutHold({ user }, now) === 'account_suspended',
       owedCents,
       claimedCents,
       payoutAccountLast4: workingAccount?.last4 ?? null,

@@ -1,8 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 
 import { Database } from '../../database/database.js';
-import type { PendingDeletionRow } from '../../database/schema/deletions.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
+import type { UserRow } from '../../database/schema/users.js';
+import { CardsService } from '../cards/cards.service.js';
 import { DeadlinesService } from '../jobs/deadlines.service.js';
 import { hasBooking } from '../parcels/parcel-access.js';
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
@@ -26,6 +27,7 @@ export class ErasureService implements OnModuleInit {
     private readonly userPhotos: UserPhotosRepository,
     private readonly photos: PhotosService,
     private readonly users: UsersRepository,
+    private readonly cards: CardsService,
     private readonly walletClosure: WalletClosureService,
     private readonly database: Database,
     private readonly parcelStatus: ParcelStatusService,
@@ -42,10 +44,13 @@ export class ErasureService implements OnModuleInit {
     this.parcelStatus.transitionListeners.addListener(({ parcel }) => this.eraseEvidence(parcel));
   }
 
-  async startErasure(deletion: PendingDeletionRow): Promise<void> {
-    await this.repository.insertPendingDeletion(deletion);
-    await this.eraseUserData(deletion.userId);
-    await this.finishErasure(deletion.userId);
+  /** `user` is the row as it was before its anonymization. */
+  async startErasure(user: UserRow, { isForfeiting }: { isForfeiting: boolean }): Promise<void> {
+    await this.repository.insertPendingDeletion({ userId: user.id, isForfeiting });
+    await this.cards.removeAllCards(user.id);
+    await this.personalData.deleteBookingNotifications(user);
+    await this.eraseUserData(user.id);
+    await this.finishErasure(user.id);
   }
 
   private async eraseEvidence(parcel: ParcelRow): Promise<void> {
@@ -82,6 +87,7 @@ export class ErasureService implements OnModuleInit {
       }
       if (await this.walletClosure.closeWallet(deletion)) {
         await this.personalData.erasePayoutTokens(userId);
+        await this.users.setVerification(userId, null);
         await this.repository.deletePendingDeletion(userId);
       }
     });

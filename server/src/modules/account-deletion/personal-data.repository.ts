@@ -13,7 +13,7 @@ import { payouts } from '../../database/schema/payouts.js';
 import { reviews } from '../../database/schema/reviews.js';
 import { tickets } from '../../database/schema/tickets.js';
 import { trackingLinks } from '../../database/schema/tracking.js';
-import { userBlocks } from '../../database/schema/users.js';
+import { userBlocks, type UserRow } from '../../database/schema/users.js';
 
 /** Each method is safe to repeat. */
 @Injectable()
@@ -40,6 +40,19 @@ export class PersonalDataRepository {
       .from(conversations)
       .where(or(eq(conversations.senderId, userId), eq(conversations.driverId, userId)));
     await executor.delete(notifications).where(inArray(notifications.url, conversationUrls));
+  }
+
+  /** A sender's booking notification starts with the driver's name. Their others may be unsent. */
+  async deleteBookingNotifications(driver: UserRow): Promise<void> {
+    const { executor } = this.database;
+    const shipmentUrls = executor
+      .select({ url: sql`'hayon://shipments/' || ${parcels.id}` })
+      .from(parcels)
+      .where(eq(parcels.driverId, driver.id));
+    const namesDriver = sql`starts_with(${notifications.body}, ${driver.displayName})`;
+    await executor
+      .delete(notifications)
+      .where(and(inArray(notifications.url, shipmentUrls), namesDriver));
   }
 
   /** Nobody would read the answer. Reports and disputes concern other users, so they stay open. */

@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 
 import { AuditModule } from '../audit/audit.module.js';
-import { BackOfficeModule } from '../back-office/back-office.module.js';
 import { ChargebacksModule } from '../chargebacks/chargebacks.module.js';
 import { ParcelsModule } from '../parcels/parcels.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
@@ -16,7 +15,6 @@ import { AgentWalletsService } from './agent-wallets.service.js';
 @Module({
   imports: [
     AuditModule,
-    BackOfficeModule,
     ChargebacksModule,
     ParcelsModule,
     RealtimeModule,

@@ -4,7 +4,7 @@ import { assertExpected } from '../../common/preconditions.js';
 import { Database } from '../../database/database.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { AuditService } from '../audit/audit.service.js';
-import { AgentUsersService } from '../back-office/agent-users.service.js';
+import { ImpartialityService } from '../audit/impartiality.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { PayoutAccountsRepository } from '../wallet/payout-accounts.repository.js';
@@ -17,7 +17,7 @@ import type { AccountRemovalForm } from './agent-wallets.schemas.js';
 export class AgentWalletsService {
   constructor(
     private readonly users: UsersRepository,
-    private readonly agentUsers: AgentUsersService,
+    private readonly impartiality: ImpartialityService,
     private readonly wallets: WalletService,
     private readonly accountsRepository: PayoutAccountsRepository,
     private readonly accounts: PayoutAccountsService,
@@ -37,7 +37,7 @@ export class AgentWalletsService {
       if (!suspendedAt || arePayoutsReleased) {
         return;
       }
-      await this.users.updateUser(userId, { arePayoutsReleased: true });
+      await this.users.markPayoutsReleased(userId);
       await this.realtime.publishChange({ resource: 'wallet', id: userId }, [userId]);
       await this.audit.recordAction({ agentId, action: 'release_payouts', reason, userId });
     });
@@ -58,8 +58,7 @@ export class AgentWalletsService {
   }
 
   private async lockOtherUser(agentId: string, userId: string): Promise<UserRow> {
-    await this.agentUsers.assertImpartial(agentId, userId);
-    const { id } = await this.users.getUser(userId);
-    return this.users.lockUser(id);
+    await this.impartiality.assertImpartial(agentId, userId);
+    return this.users.lockUser(userId);
   }
 }

@@ -70,7 +70,7 @@ export class AgentParcelsRepository {
   }
 }
 
-/** Not picked up by the end of the agreed day, or not delivered by the end of the window. */
+/** Not handed over by the agreed day. A delivery with no agreed day is due by `windowEnd`. */
 export function isOverdueParcel(today: CalendarDate): SQL<boolean> {
   return sql`(
     (${parcels.status} = 'booked' and ${parcels.pickupDate} < ${today})

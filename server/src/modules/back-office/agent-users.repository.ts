@@ -1,13 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
 
 import { idSchema } from '../../common/field-schemas.js';
 import { isBeforeCursor } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
-import { disputes } from '../../database/schema/disputes.js';
-import { hasParty, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users } from '../../database/schema/users.js';
-import { IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
 import { matchesUserSearch } from '../users/user-search.js';
 import type { AgentUserQuery } from './agent-users.schemas.js';
 
@@ -34,17 +31,6 @@ export class AgentUsersRepository {
       )
       .orderBy(desc(users.sequence))
       .limit(query.limit + 1);
-  }
-
-  /** Whether the two users are the parties of a booking in progress, or of any dispute. */
-  async hasSharedCase(firstUserId: string, secondUserId: string): Promise<boolean> {
-    const isDisputed = sql`exists (select from ${disputes} where ${eq(disputes.parcelId, parcels.id)})`;
-    const isSharedCase = and(
-      hasParty(firstUserId),
-      hasParty(secondUserId),
-      or(inArray(parcels.status, IN_PROGRESS_STATUSES), isDisputed),
-    );
-    return (await this.database.executor.$count(parcels, isSharedCase)) > 0;
   }
 }
 

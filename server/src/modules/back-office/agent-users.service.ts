@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 
-import { ApiError } from '../../common/errors/api-error.js';
 import { type Page, toPage } from '../../common/pagination.js';
 import type { UserRow } from '../../database/schema/users.js';
+import { ImpartialityService } from '../audit/impartiality.service.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toAccount } from '../users/users.views.js';
@@ -17,6 +17,7 @@ export class AgentUsersService {
     private readonly users: UsersRepository,
     private readonly payoutAccounts: PayoutAccountsRepository,
     private readonly ledger: LedgerService,
+    private readonly impartiality: ImpartialityService,
   ) {}
 
   async listUsers(query: AgentUserQuery): Promise<Page<AgentUserSummary>> {
@@ -26,24 +27,10 @@ export class AgentUsersService {
   async getUser(agentId: string, userId: string): Promise<AgentUser> {
     return {
       ...toAgentUserSummary(await this.users.getUser(userId)),
-      isCallerParty: await this.isParty(agentId, userId),
+      isCallerParty: await this.impartiality.isInvolvedWith(agentId, userId),
       walletBalanceCents: await this.ledger.getWalletBalance(userId),
       payoutAccount: (await this.payoutAccounts.findAccount(userId)) ?? null,
     };
-  }
-
-  /** Guards each action that an agent could use against the other party of their own case. */
-  async assertImpartial(agentId: string, userId: string): Promise<void> {
-    if (await this.isParty(agentId, userId)) {
-      throw new ApiError(
-        'agent_is_party',
-        `Agent ${agentId} is user ${userId}, or shares a booking or a dispute with them.`,
-      );
-    }
-  }
-
-  private async isParty(agentId: string, userId: string): Promise<boolean> {
-    return agentId === userId || this.repository.hasSharedCase(agentId, userId);
   }
 }
 

@@ -68,6 +68,5 @@ import { SuspensionsService } from './suspensions.service.js';
     SecondFactorsRepository,
     SuspensionsService,
   ],
-  exports: [AgentUsersService],
 })
 export class BackOfficeModule {}

@@ -4,8 +4,8 @@ import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { type Page, toPage } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
-import { assertOtherUser } from '../audit/agent-impartiality.js';
 import { AuditService } from '../audit/audit.service.js';
+import { ImpartialityService } from '../audit/impartiality.service.js';
 import { assertAgentIsNotParty } from '../disputes/agent-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { OperationsService } from '../payments/operations.service.js';
@@ -29,6 +29,7 @@ export class RefusedOperationsService {
     private readonly payouts: PayoutsService,
     private readonly walletClosure: WalletClosureService,
     private readonly audit: AuditService,
+    private readonly impartiality: ImpartialityService,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -95,7 +96,7 @@ export class RefusedOperationsService {
   /** Locks the refusal's parcel or wallet, then reads it again: it may have changed meanwhile. */
   private async lockRefusal(agentId: string, operationId: string): Promise<JoinedOperation> {
     const { user, parcel } = await this.repository.getRefusal(operationId);
-    assertOtherUser(agentId, user.id);
+    await this.impartiality.assertImpartial(agentId, user.id);
     if (parcel) {
       assertAgentIsNotParty(await this.parcels.lockParcel(parcel.id), agentId);
     } else {

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
 import { AuditService } from '../audit/audit.service.js';
+import { ImpartialityService } from '../audit/impartiality.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { ParcelCommandsService } from '../parcels/parcel-commands.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
@@ -10,7 +11,6 @@ import { TicketThreadsService } from '../tickets/ticket-threads.service.js';
 import { TicketsRepository, type TicketSubject } from '../tickets/tickets.repository.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { UsersService } from '../users/users.service.js';
-import { AgentUsersService } from './agent-users.service.js';
 import {
   createReinstatementNotification,
   createSuspensionNotification,
@@ -19,7 +19,7 @@ import {
 @Injectable()
 export class SuspensionsService {
   constructor(
-    private readonly agentUsers: AgentUsersService,
+    private readonly impartiality: ImpartialityService,
     private readonly userRows: UsersRepository,
     private readonly users: UsersService,
     private readonly parcels: ParcelCommandsService,
@@ -36,12 +36,13 @@ export class SuspensionsService {
     userId: string,
     { isSuspended, reason }: { isSuspended: boolean; reason: string },
   ): Promise<void> {
-    await this.agentUsers.assertImpartial(agentId, userId);
-    if ((await this.userRows.getUser(userId)).deletedAt) {
-      throw new ApiError('user_deleted', `User ${userId} is deleted.`);
-    }
+    await this.impartiality.assertImpartial(agentId, userId);
     await this.database.runInTransaction(async () => {
-      const wasSuspended = (await this.userRows.lockUser(userId)).suspendedAt !== null;
+      const { deletedAt, suspendedAt } = await this.userRows.lockUser(userId);
+      if (deletedAt) {
+        throw new ApiError('user_deleted', `User ${userId} is deleted.`);
+      }
+      const wasSuspended = suspendedAt !== null;
       if (wasSuspended === isSuspended) {
         return;
       }

@@ -1,4 +1,4 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
@@ -13,19 +13,17 @@ import {
 } from '../../integrations/payment/payment-gateway.js';
 import { type JobQueue, JobsService } from '../jobs/jobs.service.js';
 import { UsersRepository } from '../users/users.repository.js';
-import { UsersService } from '../users/users.service.js';
 import { CardsRepository } from './cards.repository.js';
 import type { SavedCard } from './cards.schemas.js';
 
 /** The cards that users chose to save at checkout. */
 @Injectable()
-export class CardsService implements OnModuleInit {
+export class CardsService {
   private readonly removals: JobQueue<CardRemovalRequest>;
 
   constructor(
     private readonly repository: CardsRepository,
     private readonly users: UsersRepository,
-    private readonly accounts: UsersService,
     private readonly database: Database,
     private readonly clock: Clock,
     gateway: PaymentGateway,
@@ -35,14 +33,6 @@ export class CardsService implements OnModuleInit {
       name: 'remove_card_at_gateway',
       runner: 'payments',
       handleJob: (request) => gateway.removeCard(request),
-    });
-  }
-
-  onModuleInit(): void {
-    this.accounts.statusListeners.addListener(async (user) => {
-      if (user.deletedAt) {
-        await this.removeAtGateway(user.id, await this.repository.deleteCards(user.id));
-      }
     });
   }
 
@@ -75,6 +65,10 @@ export class CardsService implements OnModuleInit {
     return this.database.runInTransaction(async () =>
       this.removeAtGateway(userId, await this.repository.deleteCard(userId, cardId)),
     );
+  }
+
+  async removeAllCards(userId: string): Promise<void> {
+    await this.removeAtGateway(userId, await this.repository.deleteCards(userId));
   }
 
   private removeAtGateway(payerRef: string, cards: GatewayCard[]): Promise<void> {

@@ -31,11 +31,11 @@ export class InvitationsRepository {
 
   /** Locks the driver's invitations until the commit, so that concurrent senders count each other's. */
   async countReceivedSince(driverId: string, startTime: Date): Promise<number> {
-    const { executor } = this.database;
-    await executor.execute(
+    const { transaction } = this.database;
+    await transaction.execute(
       sql`select pg_advisory_xact_lock(hashtext('invitations'), hashtext(${driverId}))`,
     );
-    return executor.$count(
+    return transaction.$count(
       invitations,
       and(eq(invitations.driverId, driverId), gte(invitations.createdAt, startTime)),
     );

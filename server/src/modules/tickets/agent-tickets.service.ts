@@ -6,8 +6,8 @@ import { assertExpected } from '../../common/preconditions.js';
 import { Database } from '../../database/database.js';
 import type { TicketRow } from '../../database/schema/tickets.js';
 import type { UserRow } from '../../database/schema/users.js';
-import { assertOtherUser } from '../audit/agent-impartiality.js';
 import { AuditService } from '../audit/audit.service.js';
+import { ImpartialityService } from '../audit/impartiality.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toAccount } from '../users/users.views.js';
@@ -38,6 +38,7 @@ export class AgentTicketsService {
     private readonly users: UsersRepository,
     private readonly notifications: NotificationsService,
     private readonly audit: AuditService,
+    private readonly impartiality: ImpartialityService,
     private readonly database: Database,
   ) {}
 
@@ -52,7 +53,7 @@ export class AgentTicketsService {
       ...toAgentTicketSummary(row),
       user: toAccount(row.user),
       ...(await this.reports.getDetails(row)),
-      isCallerParty: row.ticket.userId === agentId,
+      isCallerParty: await this.impartiality.isInvolvedWith(agentId, row.user.id),
     };
   }
 
@@ -68,9 +69,9 @@ export class AgentTicketsService {
   /** Starts a thread with a user, and returns its id. */
   startTicket(agentId: string, { userId, topic, ...content }: AgentTicketForm): Promise<string> {
     return this.database.runInTransaction(async () => {
-      assertCanWriteTo(agentId, await this.users.getUser(userId));
+      await this.impartiality.assertImpartial(agentId, userId);
       // Without this lock, two simultaneous copies of a request would each open a ticket.
-      await this.users.lockUser(userId);
+      assertNotDeleted(await this.users.lockUser(userId));
       const repeatedTicketId = await this.threads.findRepeatedTicketId(agentId, content.clientId);
       if (repeatedTicketId) {
         return repeatedTicketId;
@@ -103,7 +104,7 @@ export class AgentTicketsService {
       if (await this.threads.findRepeatedTicketId(agentId, content.clientId)) {
         return;
       }
-      assertCanWriteTo(agentId, user);
+      assertNotDeleted(user);
       await this.threads.assertThreadRead(ticketId, expectedLastMessageId);
       await this.threads.addMessage(ticket, agentId, content);
       await this.notifications.sendNotifications([createAnswerNotification(ticket, content.body)]);
@@ -126,7 +127,7 @@ export class AgentTicketsService {
   private async lockTicket(agentId: string, ticketId: string): Promise<JoinedTicket> {
     await this.repository.lockTicket(ticketId);
     const row = await this.repository.getVisibleTicket(agentId, ticketId);
-    assertOtherUser(agentId, row.user.id);
+    await this.impartiality.assertImpartial(agentId, row.user.id);
     return row;
   }
 
@@ -140,8 +141,7 @@ export class AgentTicketsService {
   }
 }
 
-function assertCanWriteTo(agentId: string, user: UserRow): void {
-  assertOtherUser(agentId, user.id);
+function assertNotDeleted(user: UserRow): void {
   if (user.deletedAt) {
     throw new ApiError('user_deleted', `User ${user.id} is deleted.`);
   }

@@ -45,7 +45,7 @@ export class UsersController {
     @CurrentUser() user: UserRow,
     @Body({ schema: vehicleFormSchema }) form: VehicleForm,
   ): Promise<Account> {
-    return toAccount(await this.users.updateSettings(user.id, form));
+    return toAccount(await this.users.updateVehicle(user.id, form));
   }
 
   @Put('me/locale')
@@ -54,7 +54,7 @@ export class UsersController {
     @CurrentUser() user: UserRow,
     @Body({ schema: localeFormSchema }) form: LocaleForm,
   ): Promise<Account> {
-    return toAccount(await this.users.updateSettings(user.id, form));
+    return toAccount(await this.users.updateLocale(user.id, form));
   }
 
   @Get('users/:userId')

@@ -13,10 +13,7 @@ export class UsersRepository {
 
   async getUser(userId: string): Promise<UserRow> {
     const [user] = await this.database.executor.select().from(users).where(eq(users.id, userId));
-    if (!user) {
-      throw createNotFoundError('User', userId);
-    }
-    return user;
+    return user ?? throwUserNotFound(userId);
   }
 
   async findUserByEmail(email: string): Promise<UserRow | undefined> {
@@ -25,16 +22,15 @@ export class UsersRepository {
   }
 
   async lockUser(userId: string): Promise<UserRow> {
-    return getOnlyRow(
-      await this.database.transaction
-        .select()
-        .from(users)
-        .where(eq(users.id, userId))
-        .for('no key update'),
-    );
+    const [user] = await this.database.transaction
+      .select()
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('no key update');
+    return user ?? throwUserNotFound(userId);
   }
 
-  /** Inserts `user`, or returns the existing user with that e-mail unchanged. */
+  /** Inserts `user`, or records its acceptance of the terms on the user who has that e-mail. */
   async upsertUser(user: UserColumns): Promise<UserRow> {
     return getOnlyRow(
       await this.database.executor
@@ -64,6 +60,14 @@ export class UsersRepository {
     role: { isAgent: boolean; displayName?: string },
   ): Promise<void> {
     await this.updateUser(userId, role);
+  }
+
+  async setVerification(userId: string, verification: UserRow['verification']): Promise<void> {
+    await this.updateUser(userId, { verification });
+  }
+
+  async markPayoutsReleased(userId: string): Promise<void> {
+    await this.updateUser(userId, { arePayoutsReleased: true });
   }
 
   async addRating(userId: string, stars: number): Promise<void> {
@@ -107,4 +111,8 @@ export class UsersRepository {
       )) > 0
     );
   }
+}
+
+function throwUserNotFound(userId: string): never {
+  throw createNotFoundError('User', userId);
 }

@@ -61,7 +61,10 @@ export type ProfileForm = z.output<typeof profileFormSchema>;
 export const professionalFieldsSchema = z.object({ companyId: companyIdSchema.nullable() });
 
 export const vehicleFormSchema = z
-  .object({ vehicle: vehicleSchema.nullable() })
+  .object({
+    vehicle: vehicleSchema.nullable(),
+    expectedVehicle: vehicleSchema.nullable().optional().describe('The vehicle that the user saw.'),
+  })
   .meta({ id: 'VehicleForm' });
 export type VehicleForm = z.output<typeof vehicleFormSchema>;
 

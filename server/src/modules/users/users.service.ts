@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
@@ -12,8 +14,8 @@ import { Database } from '../../database/database.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { BlocksRepository } from './blocks.repository.js';
-import { type UserColumns, UsersRepository } from './users.repository.js';
 import { TERMS_VERSION } from './terms-version.js';
+import { type UserColumns, UsersRepository } from './users.repository.js';
 import {
   type LocaleForm,
   professionalFieldsSchema,
@@ -25,6 +27,7 @@ import { isProfileComplete, toPublicUser } from './users.views.js';
 
 const PROFILE_COLUMNS = ['displayName', 'phone', 'photoId', 'accountType', 'companyId'] as const;
 
+/** `verification` stays until the wallet is closed, because it can hold the payouts. */
 const ANONYMOUS_COLUMNS: Partial<Omit<UserRow, 'sequence'>> = {
   email: null,
   displayName: null,
@@ -33,7 +36,6 @@ const ANONYMOUS_COLUMNS: Partial<Omit<UserRow, 'sequence'>> = {
   accountType: 'individual',
   companyId: null,
   vehicle: null,
-  verification: null,
   isAgent: false,
   ratingSum: 0,
   ratingCount: 0,
@@ -112,7 +114,20 @@ export class UsersService {
     return this.updateAccount(userId, { email });
   }
 
-  updateSettings(userId: string, form: VehicleForm | LocaleForm): Promise<UserRow> {
+  updateVehicle(userId: string, { vehicle, expectedVehicle }: VehicleForm): Promise<UserRow> {
+    return this.database.runInTransaction(async () => {
+      const user = await this.lockExistingUser(userId);
+      if (isDeepStrictEqual(user.vehicle, vehicle)) {
+        return user;
+      }
+      if (expectedVehicle !== undefined && !isDeepStrictEqual(user.vehicle, expectedVehicle)) {
+        throw new ApiError('conflict', 'The stored vehicle differs from expectedVehicle.');
+      }
+      return this.updateAccount(userId, { vehicle });
+    });
+  }
+
+  updateLocale(userId: string, form: LocaleForm): Promise<UserRow> {
     return this.database.runInTransaction(async () => {
       await this.lockExistingUser(userId);
       return this.updateAccount(userId, form);

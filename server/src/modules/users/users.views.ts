@@ -11,7 +11,7 @@ export function toPublicUser(user: UserRow): PublicUser {
     // Only a professional has a `companyId`, but release 1.0 stored it unchecked.
     hasProBadge: parseCompanyId(user.companyId ?? '') !== undefined,
     vehicleType: user.vehicle?.type ?? null,
-    isIdentityVerified: user.verification?.status === 'verified',
+    isIdentityVerified: user.verification?.status === 'verified' && !user.deletedAt,
     ratingAvg:
       user.ratingCount === 0 ? null : Math.round((user.ratingSum / user.ratingCount) * 10) / 10,
     ratingCount: user.ratingCount,

@@ -61,7 +61,7 @@ export class VerificationService {
     if (user.deletedAt || verification.revision <= (user.verification?.revision ?? 0)) {
       return false;
     }
-    await this.users.updateUser(user.id, { verification });
+    await this.users.setVerification(user.id, verification);
     await this.realtime.publishChange({ resource: 'wallet', id: user.id }, [user.id]);
     await this.realtime.publishChange({ resource: 'account', id: user.id }, [user.id]);
     return verification.status !== user.verification?.status;

@@ -37,7 +37,7 @@ export class SummariesRepository {
 
   /** Returns false while another transaction is sending summaries. */
   async tryLockSummaries(): Promise<boolean> {
-    const { rows } = await this.database.executor.execute<{ isLocked: boolean }>(
+    const { rows } = await this.database.transaction.execute<{ isLocked: boolean }>(
       sql`select pg_try_advisory_xact_lock(hashtext('alert_summaries')) as "isLocked"`,
     );
     return getOnlyRow(rows).isLocked;
