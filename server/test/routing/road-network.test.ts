@@ -21,6 +21,11 @@ it('joins every town to Paris', async () => {
   expect(unreachableTowns).toEqual([]);
 });
 
+it.each(["Île-d'Houat", 'Hœdic', 'Ouessant'])('has no road to the island town %s', async (name) => {
+  const town = (await listTowns()).find((other) => other.name === name)!;
+  expect(getRouting().findAccessError(town)).toBe('no_road');
+});
+
 it('has no gap over 60 km on a road, which would reveal a wrong town', () => {
   const gaps = getRouting()
     .listRoads()

@@ -11,6 +11,8 @@ const POSITIONS = {
   bastia: [42.7, 9.45],
   brussels: [50.85, 4.35],
   clermont: [45.78, 3.09],
+  geneva: [46.204, 6.143],
+  isola2000: [44.186, 7.158],
   lyon: [45.76, 4.84],
   macon: [46.31, 4.83],
   modane: [45.2, 6.67],
@@ -18,10 +20,14 @@ const POSITIONS = {
   paris: [48.86, 2.35],
   paris16: [48.86, 2.28],
   paris20: [48.87, 2.4],
+  portoVecchio: [41.59, 9.28],
   pralognan: [45.38, 6.72],
   royan: [45.63, -1.03],
+  saarbrucken: [49.234, 6.995],
   saintMartinDeRe: [46.2, -1.37],
   soulac: [45.51, -1.12],
+  strasbourgPort: [48.573, 7.795],
+  talmont: [45.536, -0.908],
   toulouse: [43.6, 1.44],
   toulouseEast: [43.6, 1.47],
   toulouseNorthEast: [43.61, 1.47],
@@ -114,6 +120,10 @@ describe('obstacles', () => {
     expect((await getRoute('modane', 'pralognan')).distanceKm).toBeGreaterThan(100);
   });
 
+  it('goes round the Corsican ridge, which lies in the 58 km from Ajaccio to Porto-Vecchio', async () => {
+    expect((await getRoute('ajaccio', 'portoVecchio')).distanceKm).toBeGreaterThan(95);
+  });
+
   it('crosses the bridge to the Île de Ré', async () => {
     expect((await getRoute('paris', 'saintMartinDeRe')).ferryNames).toEqual([]);
   });
@@ -131,11 +141,20 @@ describe('refusals', () => {
   it.each([
     ['yeu', 'no_road'],
     ['brussels', 'outside_france'],
+    ['geneva', 'outside_france'],
+    ['saarbrucken', 'outside_france'],
     ['northPole', 'outside_france'],
   ] as const)('answers a route to %s with %s', async (destination, expectedCode) => {
     const response = await requestRoute('paris', destination).expect(400);
     expect(response.body.code).toBe(expectedCode);
   });
+
+  it.each(['isola2000', 'strasbourgPort', 'talmont'] as const)(
+    'accepts %s, at the edge of France',
+    async (destination) => {
+      expect((await requestRoute('paris', destination)).status).toBe(200);
+    },
+  );
 
   it('refuses a fourth stop', async () => {
     const stops: PositionName[] = ['macon', 'clermont', 'royan', 'toulouse'];

@@ -1,8 +1,9 @@
 import FlatQueue from 'flatqueue';
 
 import { getItem } from '../../common/arrays.js';
+import type { RoadLink } from './network/link-arrays.js';
 import type { Leg } from './network/link-cost.js';
-import type { RoadGraph, RoadLink, RoadNode } from './network/road-graph.js';
+import type { RoadGraph, RoadNode } from './network/road-graph.js';
 import { findDirectLeg, getRoadAccess, type Position, type RoadAccess } from './road-access.js';
 
 /** A leg with the nodes and links that it follows, in order. A direct leg has neither. */
@@ -11,6 +12,7 @@ export interface TracedLeg extends Leg {
   links: RoadLink[];
 }
 
+const NO_LINK_INDEX = -1;
 const UNREACHABLE: Leg = { distanceKm: Infinity, durationMinutes: Infinity };
 
 /**
@@ -21,7 +23,7 @@ const UNREACHABLE: Leg = { distanceKm: Infinity, durationMinutes: Infinity };
 export class LegTable {
   private readonly durationsMinutes: Float64Array;
   private readonly distancesKm: Float64Array;
-  private readonly incomingLinks: (RoadLink | undefined)[];
+  private readonly incomingLinkIndexes: Int32Array;
 
   /** No leg passes through a node whose entry in `excludedNodes` is 1. */
   constructor(
@@ -31,7 +33,7 @@ export class LegTable {
   ) {
     this.durationsMinutes = new Float64Array(graph.nodes.length).fill(Infinity);
     this.distancesKm = new Float64Array(graph.nodes.length);
-    this.incomingLinks = new Array<RoadLink | undefined>(graph.nodes.length);
+    this.incomingLinkIndexes = new Int32Array(graph.nodes.length).fill(NO_LINK_INDEX);
     this.visitNodes(excludedNodes.slice());
   }
 
@@ -48,10 +50,10 @@ export class LegTable {
       return { ...leg, nodes: [], links: [] };
     }
     const links: RoadLink[] = [];
-    let link = this.incomingLinks[lastNode.index];
+    let link = this.findIncomingLink(lastNode.index);
     while (link) {
       links.unshift(link);
-      link = this.incomingLinks[link.startIndex];
+      link = this.findIncomingLink(link.startIndex);
     }
     const nodes = links.map(({ startIndex }) => getItem(this.graph.nodes, startIndex));
     return { ...leg, nodes: [...nodes, lastNode], links };
@@ -75,10 +77,12 @@ export class LegTable {
   }
 
   private visitNodes(isVisited: Uint8Array): void {
+    const { durationsMinutes, distancesKm, incomingLinkIndexes } = this;
+    const links = this.graph.linkArrays;
     const queue = new FlatQueue<number>();
     for (const { node, distanceKm, durationMinutes } of this.source.links) {
-      this.durationsMinutes[node.index] = durationMinutes;
-      this.distancesKm[node.index] = distanceKm;
+      durationsMinutes[node.index] = durationMinutes;
+      distancesKm[node.index] = distanceKm;
       queue.push(node.index, durationMinutes);
     }
     for (let index = queue.pop(); index !== undefined; index = queue.pop()) {
@@ -87,16 +91,22 @@ export class LegTable {
       }
       isVisited[index] = 1;
       const startMinutes = this.getDurationMinutes(index);
-      for (const link of getItem(this.graph.nodes, index).links) {
-        const durationMinutes = startMinutes + link.durationMinutes;
-        if (durationMinutes < this.getDurationMinutes(link.endIndex)) {
-          this.durationsMinutes[link.endIndex] = durationMinutes;
-          this.distancesKm[link.endIndex] = this.getDistanceKm(index) + link.distanceKm;
-          this.incomingLinks[link.endIndex] = link;
-          queue.push(link.endIndex, durationMinutes);
+      const endOffset = links.offsets[index + 1] ?? 0;
+      for (let linkIndex = links.offsets[index] ?? 0; linkIndex < endOffset; linkIndex += 1) {
+        const endIndex = links.endIndexes[linkIndex] ?? 0;
+        const endMinutes = startMinutes + (links.durationsMinutes[linkIndex] ?? 0);
+        if (endMinutes < this.getDurationMinutes(endIndex)) {
+          durationsMinutes[endIndex] = endMinutes;
+          distancesKm[endIndex] = this.getDistanceKm(index) + (links.distancesKm[linkIndex] ?? 0);
+          incomingLinkIndexes[endIndex] = linkIndex;
+          queue.push(endIndex, endMinutes);
         }
       }
     }
+  }
+
+  private findIncomingLink(nodeIndex: number): RoadLink | undefined {
+    return this.graph.linkArrays.links[this.incomingLinkIndexes[nodeIndex] ?? NO_LINK_INDEX];
   }
 
   private getDistanceKm(nodeIndex: number): number {

@@ -4,9 +4,16 @@ import {
   type PlanePoint,
   projectCoordinates,
 } from '../../common/coordinates.js';
-import { crossesBarrier, isOnRoadlessIsland } from './network/barriers.js';
+import { isOnRoadlessIsland } from './network/areas.js';
+import { crossesBarrier } from './network/barriers.js';
+import { type Border, isBeyondBorder } from './network/border.js';
 import { computeLinkCost, type Leg } from './network/link-cost.js';
-import { MAX_LOCAL_LINK_KM, type RoadGraph, type RoadNode } from './network/road-graph.js';
+import {
+  getLocalClass,
+  MAX_LOCAL_LINK_KM,
+  type RoadGraph,
+  type RoadNode,
+} from './network/road-graph.js';
 
 export type Position = Coordinates | PlanePoint;
 
@@ -28,11 +35,14 @@ const ACCESS_LINK_COUNT = 4;
 const SEARCH_RADII_KM = [3, 6, 12, 24, MAX_LOCAL_LINK_KM, 1500];
 /** No point of France is further than this from the centre of a town. */
 const MAX_TOWN_DISTANCE_KM = 18;
+/** The simplified border cuts off some towns, so a position this near to one counts as French. */
+const TOWN_RADIUS_KM = 4;
 /** Lambert-93 is undefined at the poles. */
 const MAX_LATITUDE = 89;
 
 export function findAccessError(
   graph: RoadGraph,
+  border: Border,
   coordinates: Coordinates,
 ): AccessErrorCode | undefined {
   if (Math.abs(coordinates.latitude) > MAX_LATITUDE) {
@@ -42,8 +52,12 @@ export function findAccessError(
   if (isOnRoadlessIsland(point)) {
     return 'no_road';
   }
-  const isNearTown = graph.townIndex.listWithin(point, MAX_TOWN_DISTANCE_KM).length > 0;
-  return isNearTown ? undefined : 'outside_france';
+  const hasTownWithin = (radiusKm: number): boolean =>
+    graph.townIndex.listWithin(point, radiusKm).length > 0;
+  const isInFrance =
+    hasTownWithin(TOWN_RADIUS_KM) ||
+    (hasTownWithin(MAX_TOWN_DISTANCE_KM) && !isBeyondBorder(border, coordinates));
+  return isInFrance ? undefined : 'outside_france';
 }
 
 /** Joins `position` to the nearest nodes on its side of any barrier. */
@@ -77,11 +91,16 @@ export function findDirectLeg(start: RoadAccess, end: RoadAccess): Leg | undefin
     return undefined;
   }
   const urbanDensity = Math.max(...sharedNodes.map((node) => node.urbanDensity));
-  return computeLinkCost('local', measureDistanceKm(start.point, end.point), urbanDensity);
+  const straightKm = measureDistanceKm(start.point, end.point);
+  return computeLinkCost(getLocalClass(sharedNodes), straightKm, urbanDensity);
 }
 
 function createAccessLink(point: PlanePoint, node: RoadNode): AccessLink {
   const straightKm = measureDistanceKm(point, node);
-  const { distanceKm, durationMinutes } = computeLinkCost('local', straightKm, node.urbanDensity);
+  const { distanceKm, durationMinutes } = computeLinkCost(
+    getLocalClass([node]),
+    straightKm,
+    node.urbanDensity,
+  );
   return { node, distanceKm, durationMinutes };
 }

@@ -1,7 +1,7 @@
 import type { Coordinates } from '../../common/coordinates.js';
 import type { TracedLeg } from './leg-table.js';
+import type { RoadLink } from './network/link-arrays.js';
 import { sumLegs } from './network/link-cost.js';
-import type { RoadLink } from './network/road-graph.js';
 
 const MAX_ROAD_NAME_COUNT = 4;
 const MIN_SHARE_OF_DISTANCE = 0.08;

@@ -8,6 +8,7 @@ import type { Coordinates } from '../../common/coordinates.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { RoadLegMatrix } from './leg-matrix.js';
 import { LegTable } from './leg-table.js';
+import { type Border, readBorder } from './network/border.js';
 import { type Leg, sumLegs } from './network/link-cost.js';
 import { buildRoadGraph, type RoadGraph } from './network/road-graph.js';
 import { readRoads, type Road } from './network/road-table.js';
@@ -22,8 +23,13 @@ import { buildPath, listFerryNames, listMainRoadNames } from './route-descriptio
 import { RoutingRepository } from './routing.repository.js';
 import type { Route } from './routing.schemas.js';
 
-/** The graph depends on bundled data alone, so all applications in a process share one. */
-let sharedGraph: RoadGraph | undefined;
+interface Network {
+  graph: RoadGraph;
+  border: Border;
+}
+
+/** It depends on bundled data alone, so all applications in a process share one. */
+let sharedNetwork: Network | undefined;
 
 /** Routes, distances and driving times on the bundled road network. Results are not rounded. */
 @Injectable()
@@ -34,9 +40,9 @@ export class RoutingService implements OnModuleInit {
   constructor(private readonly repository: RoutingRepository) {}
 
   async onModuleInit(): Promise<void> {
-    if (!sharedGraph) {
-      const towns = await this.repository.listTowns();
-      sharedGraph = buildRoadGraph(towns, await readRoads(towns));
+    if (!sharedNetwork) {
+      const [towns, border] = await Promise.all([this.repository.listTowns(), readBorder()]);
+      sharedNetwork = { graph: buildRoadGraph(towns, await readRoads(towns)), border };
     }
   }
 
@@ -81,14 +87,13 @@ export class RoutingService implements OnModuleInit {
 
   /** A hash that changes whenever a route can: with the table, a town's position or a speed. */
   computeNetworkVersion(): string {
-    const durations = this.graph.nodes.flatMap(({ links }) =>
-      links.map((link) => link.durationMinutes),
-    );
-    return createHash('sha256').update(Float32Array.from(durations)).digest('hex');
+    const { durationsMinutes } = this.graph.linkArrays;
+    return createHash('sha256').update(Float32Array.from(durationsMinutes)).digest('hex');
   }
 
   findAccessError(coordinates: Coordinates): AccessErrorCode | undefined {
-    return findAccessError(this.graph, coordinates);
+    const { graph, border } = getNetwork();
+    return findAccessError(graph, border, coordinates);
   }
 
   listRoads(): Road[] {
@@ -105,9 +110,13 @@ export class RoutingService implements OnModuleInit {
   }
 
   private get graph(): RoadGraph {
-    if (!sharedGraph) {
-      throw new Error('RoutingService was used before onModuleInit built the graph.');
-    }
-    return sharedGraph;
+    return getNetwork().graph;
   }
+}
+
+function getNetwork(): Network {
+  if (!sharedNetwork) {
+    throw new Error('RoutingService was used before onModuleInit built the graph.');
+  }
+  return sharedNetwork;
 }

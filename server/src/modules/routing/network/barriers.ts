@@ -13,9 +13,11 @@ const BARRIER_LINES = {
   'Veys bay': '49.7 -0.6, 49.35 -1.15',
   'Mont-Saint-Michel bay': '49.3 -2.6, 48.75 -1.7, 48.65 -1.42',
   'Saint-Brieuc bay': '49.3 -2.6, 48.53 -2.69',
+  'Morlaix bay': '49 -3.9, 48.68 -3.89, 48.61 -3.85',
   'Brest roadstead': '48.25 -5, 48.34 -4.56, 48.32 -4.4, 48.29 -4.27',
   'Douarnenez bay': '48.15 -5, 48.15 -4.31',
   'Concarneau bay': '47.5 -4, 47.88 -3.96',
+  'Lorient roadstead': '47.6 -3.38, 47.71 -3.368, 47.74 -3.34, 47.77 -3.305',
   'Gulf of Morbihan': '47.3 -2.95, 47.55 -2.92, 47.58 -2.78, 47.6 -2.69',
   'Vilaine estuary': '47.3 -2.95, 47.49 -2.52, 47.5 -2.41',
   'Loire estuary': '47.1 -2.6, 47.28 -2.17, 47.3 -2.03, 47.28 -1.9, 47.21 -1.76, 47.195 -1.66',
@@ -26,10 +28,13 @@ const BARRIER_LINES = {
   'Pertuis d’Antioche': '46.12 -1.8, 46.1 -1.25, 45.85 -1.17, 45.79 -1.25, 45.78 -1.5',
   Gironde: '45.6 -1.5, 45.59 -1.02, 45.42 -0.8, 45.2 -0.72, 45.04 -0.61, 44.92 -0.55',
   'Arcachon bay': '44.52 -1.35, 44.66 -1.22, 44.69 -1.1',
+  'Thau lagoon': '43.335 3.54, 43.405 3.64, 43.44 3.685',
   Camargue: '42.8 4.2, 43.4 4.58, 43.56 4.57',
   'Gulf of Fos': '43.1 4.95, 43.41 4.91',
   'Berre lagoon': '43.52 5.04, 43.44 5.11, 43.46 5.19',
   'Gulf of Saint-Florent': '43.1 9.1, 42.7 9.29',
+  'Corsican ridge':
+    '42.5 9, 42.38 8.9, 42.29 8.88, 42.21 9.03, 42.11 9.11, 42.03 9.2, 41.84 9.21, 41.7 9.2, 41.58 9.06',
   'Lake Geneva': '46.22 6.16, 46.4 6.33, 46.46 6.6, 46.4 6.9',
   'Jura crest': '46.14 5.88, 46.27 5.94, 46.37 6.02, 46.48 6.15',
   'Vosges crest': '47.82 6.85, 47.93 6.92, 48.04 7.01, 48.2 7.11, 48.4 7.26',
@@ -42,7 +47,7 @@ const BARRIER_LINES = {
   Bauges: '45.56 6.03, 45.63 6.2, 45.7 6.28',
   Chartreuse: '45.24 5.76, 45.33 5.85, 45.48 5.93',
   Vanoise: '45.53 6.39, 45.33 6.46, 45.27 6.62, 45.37 6.84, 45.42 7.03, 45.47 7.2',
-  Belledonne: '45.11 5.88, 45.17 5.99, 45.3 6.14, 45.47 6.23',
+  Belledonne: '45.085 5.85, 45.11 5.88, 45.17 5.99, 45.3 6.14, 45.47 6.23',
   'Arves and Thabor': '45.17 5.99, 45.13 6.33, 45.06 6.41, 45.11 6.56, 45.15 7',
   Écrins: '44.98 5.92, 44.9 6.15, 44.92 6.36, 44.75 6.35, 44.6 6.33',
   Parpaillon: '44.47 6.42, 44.49 6.64, 44.6 6.8, 44.68 7.05',
@@ -59,24 +64,6 @@ const BARRIER_LINES = {
   Aubisque: '42.8 -0.29, 43.04 -0.32',
 };
 
-/** Islands without a bridge, as `[latitude, longitude, radiusKm]`. Corsica has ferries in the table. */
-const ROADLESS_ISLANDS: Record<string, [number, number, number]> = {
-  Chausey: [48.88, -1.83, 4],
-  Bréhat: [48.85, -3, 2.2],
-  Batz: [48.75, -4.02, 1.8],
-  'Ouessant and Molène': [48.44, -5.04, 10],
-  Sein: [48.04, -4.85, 3],
-  Groix: [47.63, -3.46, 5],
-  'Île-aux-Moines': [47.59, -2.845, 1.3],
-  Arz: [47.59, -2.8, 1.5],
-  'Belle-Île': [47.33, -3.17, 11],
-  'Houat and Hœdic': [47.36, -2.92, 7],
-  Yeu: [46.71, -2.34, 7],
-  Aix: [46.02, -1.17, 1.8],
-  Porquerolles: [42.99, 6.21, 3.5],
-  'Port-Cros and Le Levant': [43.01, 6.43, 7],
-};
-
 const barrierSegments = Object.values(BARRIER_LINES).flatMap((line) => {
   const points = line.split(', ').map((text) => {
     const [latitude = NaN, longitude = NaN] = text.split(' ').map(Number);
@@ -85,16 +72,7 @@ const barrierSegments = Object.values(BARRIER_LINES).flatMap((line) => {
   return listAdjacentPairs(points);
 });
 
-const islandDiscs = Object.values(ROADLESS_ISLANDS).map(([latitude, longitude, radiusKm]) => ({
-  center: projectCoordinates({ latitude, longitude }),
-  radiusKm,
-}));
-
 export type Segment = [PlanePoint, PlanePoint];
-
-export function isOnRoadlessIsland(point: PlanePoint): boolean {
-  return islandDiscs.some(({ center, radiusKm }) => measureDistanceKm(center, point) <= radiusKm);
-}
 
 /** Returns at least the barrier segments that pass within `radiusKm` of `point`. */
 export function listNearbyBarriers(point: PlanePoint, radiusKm: number): Segment[] {

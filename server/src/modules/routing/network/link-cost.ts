@@ -5,7 +5,8 @@ export interface Leg {
   durationMinutes: number;
 }
 
-export type LinkClass = RoadClass | 'local';
+export type LocalClass = 'local' | 'mountain_local';
+type LinkClass = RoadClass | LocalClass;
 
 interface LinkProfile {
   /** The length of the road divided by the straight line between its towns. */
@@ -23,6 +24,7 @@ const LINK_PROFILES: Record<LinkClass, LinkProfile> = {
   regional: { circuity: 1.1, speedKmh: 62, urbanDelay: 1 },
   mountain: { circuity: 1.3, speedKmh: 56, urbanDelay: 1 },
   local: { circuity: 1.17, speedKmh: 56, urbanDelay: 1.2 },
+  mountain_local: { circuity: 1.45, speedKmh: 48, urbanDelay: 1.2 },
   // The speed includes boarding.
   ferry: { circuity: 1.05, speedKmh: 33, urbanDelay: 0 },
 };

@@ -7,13 +7,10 @@ import {
   type PlanePoint,
   projectCoordinates,
 } from '../../../common/coordinates.js';
-import {
-  crossesBarrier,
-  isOnRoadlessIsland,
-  listNearbyBarriers,
-  type Segment,
-} from './barriers.js';
-import { computeLinkCost, EXIT_COST, type Leg } from './link-cost.js';
+import { isInMountains, isOnRoadlessIsland } from './areas.js';
+import { crossesBarrier, listNearbyBarriers, type Segment } from './barriers.js';
+import { type LinkArrays, packLinks, type RoadLink } from './link-arrays.js';
+import { computeLinkCost, EXIT_COST, type Leg, type LocalClass } from './link-cost.js';
 import { PointIndex } from './point-index.js';
 import type { Road, RoadClass, Town } from './road-table.js';
 
@@ -21,22 +18,17 @@ export interface RoadNode extends PlanePoint {
   index: number;
   coordinates: Coordinates;
   urbanDensity: number;
+  isInMountains: boolean;
   /** The barriers that a local link from this node could cross. */
   barriers: Segment[];
   links: RoadLink[];
-}
-
-export interface RoadLink extends Leg {
-  startIndex: number;
-  endIndex: number;
-  /** Null for a local link or an exit. */
-  road: Road | null;
 }
 
 /** Undirected: each link has a twin of the same cost in the other direction. */
 export interface RoadGraph {
   roads: Road[];
   nodes: RoadNode[];
+  linkArrays: LinkArrays;
   /** The nodes at the centre of a town. The others are interchanges. */
   centerIndex: PointIndex<RoadNode>;
   /** Every town of the gazetteer, whether or not it is a node. */
@@ -89,7 +81,17 @@ export function buildRoadGraph(towns: Town[], roads: Road[]): RoadGraph {
     }
   }
   addLocalLinks([...centerNodes.values()]);
-  return { roads, nodes, centerIndex: new PointIndex([...centerNodes.values()]), townIndex };
+  return {
+    roads,
+    nodes,
+    linkArrays: packLinks(nodes.map((node) => node.links)),
+    centerIndex: new PointIndex([...centerNodes.values()]),
+    townIndex,
+  };
+}
+
+export function getLocalClass(nodes: RoadNode[]): LocalClass {
+  return nodes.every((node) => node.isInMountains) ? 'mountain_local' : 'local';
 }
 
 function createNode(
@@ -107,6 +109,7 @@ function createNode(
     yKm: point.yKm,
     coordinates,
     urbanDensity: Math.min(1, nearbyPopulation / FULL_DENSITY_POPULATION) ** 0.75,
+    isInMountains: isInMountains(point),
     barriers: listNearbyBarriers(point, MAX_LOCAL_LINK_KM),
     links: [],
   };
@@ -133,7 +136,7 @@ function addLocalLinks(nodes: RoadNode[]): void {
 
 function linkTowns(start: RoadNode, end: RoadNode, road: Road | null): void {
   const cost = computeLinkCost(
-    road?.roadClass ?? 'local',
+    road?.roadClass ?? getLocalClass([start, end]),
     measureDistanceKm(start, end),
     (start.urbanDensity + end.urbanDensity) / 2,
   );
