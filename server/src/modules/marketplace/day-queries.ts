@@ -11,6 +11,9 @@ import type { LedgerAccount, LedgerEntryKind } from '../../database/schema/ledge
 /*
  * Each figure counts events on the day that they happen, so a day's totals never change once it is
  * over. The same queries fill the marketplace tables and compute the days that are not stored yet.
+ *
+ * They look up other tables in scalar subqueries, which always use an index. Given a join or
+ * `not exists`, PostgreSQL can choose to hash a whole table for the rows of one busy day.
  */
 
 /** Both days are included. */
@@ -26,6 +29,7 @@ const OWED_ACCOUNTS: LedgerAccount[] = ['wallet', 'payouts_due', 'refunds_due'];
 
 /** Selects the columns of `marketplace_days`, in order. */
 export function selectDays(range: DateRange): SQL {
+  const publishedAt = sql`(select created_at from parcels where id = offers.parcel_id)`;
   return sql`
     with events as (
       select ${selectDate(sql`created_at`)} as date,
@@ -35,13 +39,12 @@ export function selectDays(range: DateRange): SQL {
       from parcel_events where ${isInRange(sql`created_at`, range)} group by 1
     ), first_offers as (
       select ${selectDate(sql`offers.created_at`)} as date,
-             width_bucket(extract(epoch from offers.created_at - parcels.created_at) / 60,
+             width_bucket(extract(epoch from offers.created_at - ${publishedAt}) / 60,
                           ${sql.param(FIRST_OFFER_LIMITS_MINUTES)}::numeric[]) as bucket,
              count(*)::integer as parcel_count
-      from offers join parcels on parcels.id = offers.parcel_id
-      where ${isInRange(sql`offers.created_at`, range)} and not exists (
-        select from offers as earlier
-        where earlier.parcel_id = offers.parcel_id and earlier.sequence < offers.sequence)
+      from offers
+      where ${isInRange(sql`offers.created_at`, range)} and sequence = (
+        select min(sequence) from offers as others where others.parcel_id = offers.parcel_id)
       group by 1, 2
     ), money as (
       select ${selectDate(sql`created_at`)} as date,
@@ -66,17 +69,14 @@ export function selectRoutes(range: DateRange, now: Date): SQL {
   const dueAt = sql`parcels.created_at + ${NO_OFFER_DELAY}`;
   const [start, end] = getBounds(range);
   return sql`
-    select ${selectDate(dueAt)}, left(origin.commune_code, 2), left(destination.commune_code, 2),
+    select ${selectDate(dueAt)}, ${selectDepartment('pickup')}, ${selectDepartment('drop')},
            count(*)::integer
     from parcels
-    join places as origin on origin.id = parcels.pickup ->> 'placeId'
-    join places as destination on destination.id = parcels.drop ->> 'placeId'
     where parcels.created_at >= ${start}::timestamptz - ${NO_OFFER_DELAY}
       and parcels.created_at < ${end < now ? end : now}::timestamptz - ${NO_OFFER_DELAY}
-      and not exists (select from offers where parcel_id = parcels.id and created_at <= ${dueAt})
-      and not exists (
-        select from parcel_events
-        where parcel_id = parcels.id and status = 'cancelled' and created_at <= ${dueAt})
+      and (select count(*) from offers where parcel_id = parcels.id and created_at <= ${dueAt}) = 0
+      and (select count(*) from parcel_events
+           where parcel_id = parcels.id and status = 'cancelled' and created_at <= ${dueAt}) = 0
     group by 1, 2, 3`;
 }
 
@@ -87,6 +87,12 @@ export function isInRange(instant: SQL, range: DateRange): SQL {
 
 export function selectDate(instant: SQL): SQL {
   return sql`((${instant}) at time zone ${MARKET_TIME_ZONE})::date`;
+}
+
+function selectDepartment(end: 'pickup' | 'drop'): SQL {
+  return sql`coalesce((
+    select left(commune_code, 2) from places
+    where places.id = parcels.${sql.identifier(end)} ->> 'placeId'), 'Unknown')`;
 }
 
 function getBounds({ startDate, endDate }: DateRange): [start: Date, end: Date] {
