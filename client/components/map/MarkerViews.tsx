@@ -15,19 +15,29 @@ const SEPARATOR_WIDTH = 5;
 const PILL_PADDING = 8;
 /** Room for the shadow, since a native marker clips what lies outside its size. */
 const SHADOW_MARGIN = 6;
+const NUMBER_MARKER_HEIGHT = 28;
 
 export const CLUSTER_MARKER_SIZE: Size = { width: 48, height: 48 };
 export const POINT_MARKER_SIZE: Size = { width: 18, height: 18 };
 export const VIA_MARKER_SIZE: Size = { width: 13, height: 13 };
-export const NUMBER_MARKER_SIZE: Size = { width: 28, height: 28 };
 
 /** Android clips a marker that is measured after it is drawn, so the size is computed first. */
 export function measurePriceMarker(price: string): Size {
-  const textWidth = [...price].reduce(
-    (width, character) => width + (/[\d€]/.test(character) ? CHARACTER_WIDTH : SEPARATOR_WIDTH),
+  const width = measureTextWidth(price) + 2 * (PILL_PADDING + SHADOW_MARGIN);
+  return { width, height: SIZES.touchTarget };
+}
+
+/** A circle for one digit, and a pill for more. */
+export function measureNumberMarker(label: string): Size {
+  const width = measureTextWidth(label) + NUMBER_MARKER_HEIGHT - CHARACTER_WIDTH;
+  return { width, height: NUMBER_MARKER_HEIGHT };
+}
+
+function measureTextWidth(text: string): number {
+  return [...text].reduce(
+    (width, character) => width + (/[\d€–]/.test(character) ? CHARACTER_WIDTH : SEPARATOR_WIDTH),
     0,
   );
-  return { width: textWidth + 2 * (PILL_PADDING + SHADOW_MARGIN), height: SIZES.touchTarget };
 }
 
 export function PriceMarker({
@@ -78,12 +88,12 @@ export function DotMarker({ tone }: { tone?: Role }): ReactNode {
   return <View style={[styles.round, styles.dot, colors]} />;
 }
 
-export function NumberMarker({ number }: { number: number }): ReactNode {
+export function NumberMarker({ label }: { label: string }): ReactNode {
   const { accent, card } = useTheme();
   const colors = { backgroundColor: accent.solid, borderColor: card };
   return (
     <View style={[styles.round, styles.number, colors]}>
-      <MarkerText text={String(number)} color="onSolid" />
+      <MarkerText text={label} color="onSolid" />
     </View>
   );
 }

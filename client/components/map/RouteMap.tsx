@@ -36,7 +36,7 @@ interface RouteMapProps {
 /** A map that takes no gestures, for a screen that scrolls. It fills the width of its parent. */
 export function RouteMap({
   path,
-  stops,
+  stops = listEndStops(path),
   markers = [],
   contextPath,
   corridorOutline,
@@ -49,8 +49,8 @@ export function RouteMap({
     width: useWindowDimensions().width - 2 * SPACING.lg,
     height: height - padding.top - padding.bottom,
   };
-  const allMarkers = [...createStopMarkers(stops ?? listEndStops(path)), ...markers];
-  const positions = [...(corridorOutline ?? path), ...allMarkers.map(({ position }) => position)];
+  const markerPositions = [...stops, ...markers].map(({ position }) => position);
+  const positions = [...(corridorOutline ?? path), ...markerPositions];
   const camera = fitCamera(
     positions.length > 0 ? positions : COUNTRY_CORNERS,
     {
@@ -60,6 +60,7 @@ export function RouteMap({
     },
     MAX_ROUTE_ZOOM,
   );
+  const allMarkers = [...createStopMarkers(stops, camera.zoom), ...markers];
 
   return (
     <View style={[styles.frame, { height }]}>

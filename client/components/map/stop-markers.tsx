@@ -2,12 +2,13 @@ import type { Coordinates } from '@api/types.gen';
 import type { MapMarker } from '@/platform/map-view';
 import {
   DotMarker,
-  NUMBER_MARKER_SIZE,
+  measureNumberMarker,
   NumberMarker,
   POINT_MARKER_SIZE,
   RingMarker,
   VIA_MARKER_SIZE,
 } from './MarkerViews';
+import { groupStops, type NumberedStop } from './stop-groups';
 
 const APPEARANCES_BY_KIND = {
   origin: { size: POINT_MARKER_SIZE, content: <RingMarker /> },
@@ -15,12 +16,15 @@ const APPEARANCES_BY_KIND = {
   destination: { size: POINT_MARKER_SIZE, content: <DotMarker /> },
 };
 
-export type MapStop =
-  | { position: Coordinates; kind: keyof typeof APPEARANCES_BY_KIND }
-  | { position: Coordinates; number: number };
+interface WaypointStop {
+  position: Coordinates;
+  kind: keyof typeof APPEARANCES_BY_KIND;
+}
+
+export type MapStop = WaypointStop | NumberedStop;
 
 /** An origin, the stops on the way and a destination. */
-export function listWaypointStops(waypoints: Coordinates[]): MapStop[] {
+export function listWaypointStops(waypoints: Coordinates[]): WaypointStop[] {
   return waypoints.map((position, index) => {
     if (index === 0) {
       return { position, kind: 'origin' };
@@ -33,17 +37,23 @@ export function listEndStops(path: Coordinates[]): MapStop[] {
   return listWaypointStops([...path.slice(0, 1), ...path.slice(-1)]);
 }
 
-export function createStopMarkers(stops: MapStop[]): MapMarker[] {
-  return stops.map((stop, index) => {
-    const position = { latitude: stop.position.latitude, longitude: stop.position.longitude };
-    return 'kind' in stop
-      ? { id: `stop/${index}/${stop.kind}`, position, zIndex: 0, ...APPEARANCES_BY_KIND[stop.kind] }
-      : {
-          id: `stop/${index}/${stop.number}`,
-          position,
-          zIndex: 1,
-          size: NUMBER_MARKER_SIZE,
-          content: <NumberMarker number={stop.number} />,
-        };
-  });
+export function createWaypointMarkers(stops: WaypointStop[]): MapMarker[] {
+  return stops.map(({ position: { latitude, longitude }, kind }, index) => ({
+    id: `stop/${index}/${kind}`,
+    position: { latitude, longitude },
+    zIndex: 0,
+    ...APPEARANCES_BY_KIND[kind],
+  }));
+}
+
+export function createStopMarkers(stops: MapStop[], zoom: number): MapMarker[] {
+  const numberedStops = stops.filter((stop) => 'number' in stop);
+  const numberMarkers = groupStops(numberedStops, zoom).map(({ position, label }) => ({
+    id: `stop/${label}`,
+    position,
+    zIndex: 1,
+    size: measureNumberMarker(label),
+    content: <NumberMarker label={label} />,
+  }));
+  return [...createWaypointMarkers(stops.filter((stop) => 'kind' in stop)), ...numberMarkers];
 }

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@api/types.gen';
 import { COUNTRY_CORNERS } from '@/components/map/camera';
 import { createCircleOutline } from '@/components/map/shapes';
-import { createStopMarkers, listWaypointStops } from '@/components/map/stop-markers';
+import { createWaypointMarkers, listWaypointStops } from '@/components/map/stop-markers';
 import { listWaypoints, type SearchArea } from '@/domain/search';
 import type { MapViewProps } from '@/platform/map-view';
 
@@ -11,13 +11,13 @@ export function createAreaOverlay(area: SearchArea, corridorOutline?: Coordinate
   switch (area.kind) {
     case 'route':
       return {
-        markers: createStopMarkers(listWaypointStops(listWaypoints(area.route))),
+        markers: createWaypointMarkers(listWaypointStops(listWaypoints(area.route))),
         areaOutline: corridorOutline,
       };
     case 'town':
     case 'nearMe':
       return {
-        markers: createStopMarkers([{ position: area.center, kind: 'origin' }]),
+        markers: createWaypointMarkers([{ position: area.center, kind: 'origin' }]),
         areaOutline: createCircleOutline(area.center, area.radiusKm),
       };
     case 'country':
