@@ -96,6 +96,28 @@ it('offers the price that the driver typed', async () => {
   expect(items.map(({ offer }) => offer.priceCents).sort()).toEqual([8250, 9000]);
 });
 
+it('offers to deliver the next morning when the trip arrives late', async () => {
+  const date = addCalendarDays(getToday(), nextDayOffset++);
+  const drop = { placeId: PLACE_IDS.paris, addressLine: '48 rue de Charonne' };
+  await createPublishedParcel({ form: { drop, windowStart: date, windowEnd: date } });
+  const driver = await createUser({ vehicle: ESTATE_CAR });
+  await openFillTrip(driver);
+  await pickDate('Day of the trip', date);
+  await pressControl(/^Leaving at/);
+  await pressControl('18:00', 'radio');
+  await pressControl('Plan my trip');
+
+  await pressControl('Send 1 offer');
+
+  await screen.findByText('1 offer sent');
+  const { items } = (await listDeliveries({ client: driver.client })).data;
+  expect(items).toMatchObject([
+    {
+      offer: { pickupDate: date, deliveryDate: addCalendarDays(date, 1), deliverySlot: 'morning' },
+    },
+  ]);
+});
+
 it('reports the offers as sent when the reply is lost', async () => {
   await planTripAmongThreeParcels();
   dropNextReply(/^POST .*trips\/offers$/);

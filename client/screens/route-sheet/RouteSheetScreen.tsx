@@ -39,7 +39,7 @@ export function RouteSheetScreen({ route }: ScreenProps<'RouteSheet'>): ReactNod
       }
     >
       <QueryView query={query}>
-        {(sheet) => <RouteSheetBody sheet={sheet} onRefresh={query.refetch} />}
+        {(sheet) => <RouteSheetBody key={sheet.id} sheet={sheet} onRefresh={query.refetch} />}
       </QueryView>
     </Screen>
   );

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ParcelSummary, PlannedStop, TripPlan } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { GroupHeading } from '@/components/Headings';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { TripStopRow } from '@/components/parcel/TripStopRow';
@@ -14,6 +15,7 @@ import { Touchable } from '@/components/Touchable';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import { listPlanRows, type PlanRow } from './plan-rows';
 import { PlanPriceSheet } from './PlanPriceSheet';
 import { type EditedPrices, getOfferPriceCents, type Trip } from './trip';
 
@@ -35,7 +37,7 @@ export function PlanStops({
   onRemove,
 }: PlanStopsProps): ReactNode {
   const t = useTranslation();
-  const { formatEuros } = useFormatters();
+  const { formatEuros, formatRelativeDay } = useFormatters();
   const navigation = useNavigation();
   const [editedParcel, setEditedParcel] = useState<ParcelSummary>();
 
@@ -69,37 +71,58 @@ export function PlanStops({
     );
   }
 
+  function renderRow(row: PlanRow): ReactNode {
+    switch (row.type) {
+      case 'day':
+        return <GroupHeading title={formatRelativeDay(row.date)} />;
+      case 'departure':
+        return (
+          <TripStopRow
+            time={plan.departureTime}
+            marker="navigation"
+            title={trip.origin.label}
+            details={[t('trips.plan.leave')]}
+          />
+        );
+      case 'arrival':
+        return (
+          <TripStopRow
+            time={plan.arrivalTime}
+            marker="flag"
+            title={trip.destination.label}
+            details={[t('trips.plan.arrive')]}
+          />
+        );
+      case 'stop':
+        return renderStop(row.stop, row.number);
+    }
+  }
+
+  function renderStop(stop: PlannedStop, number: number): ReactNode {
+    const { parcel } = stop;
+    return (
+      <TripStopRow
+        time={stop.time}
+        isLate={stop.isLate}
+        marker={number}
+        title={stop.townName}
+        details={[t(`trips.stops.${stop.action}`, { title: parcel.title })]}
+        onPress={() =>
+          navigation.navigate(stop.isBooked ? 'RouteSheet' : 'ParcelDetail', {
+            parcelId: parcel.id,
+          })
+        }
+      >
+        {renderControls(stop)}
+      </TripStopRow>
+    );
+  }
+
   return (
     <Card>
-      <TripStopRow
-        time={plan.departureTime}
-        marker="navigation"
-        title={trip.origin.label}
-        details={[t('trips.plan.leave')]}
-      />
-      {plan.stops.map((stop, index) => (
-        <TripStopRow
-          key={`${stop.parcel.id}/${stop.action}`}
-          time={stop.time}
-          isLate={stop.isLate}
-          marker={index + 1}
-          title={stop.townName}
-          details={[t(`trips.stops.${stop.action}`, { title: stop.parcel.title })]}
-          onPress={() =>
-            navigation.navigate(stop.isBooked ? 'RouteSheet' : 'ParcelDetail', {
-              parcelId: stop.parcel.id,
-            })
-          }
-        >
-          {renderControls(stop)}
-        </TripStopRow>
+      {listPlanRows(plan, trip.date).map((row) => (
+        <Fragment key={row.key}>{renderRow(row)}</Fragment>
       ))}
-      <TripStopRow
-        time={plan.arrivalTime}
-        marker="flag"
-        title={trip.destination.label}
-        details={[t('trips.plan.arrive')]}
-      />
       {editedParcel && (
         <PlanPriceSheet
           parcel={editedParcel}

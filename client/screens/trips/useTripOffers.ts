@@ -1,13 +1,7 @@
 import { useState } from 'react';
 
 import { getParcel, sendTripOffers } from '@api/sdk.gen';
-import type {
-  CalendarDate,
-  HandoverAction,
-  PlannedParcel,
-  TimeSlot,
-  TripPlan,
-} from '@api/types.gen';
+import type { CalendarDate, PlannedParcel, TripPlan } from '@api/types.gen';
 import { describeWriteError, getErrorBody } from '@/api/errors';
 import { useToast } from '@/contexts/ToastContext';
 import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
@@ -57,18 +51,18 @@ export function useTripOffers({ onSent, refetchPlan }: TripOffersOptions): {
 }
 
 async function sendOffers({ plan, date, prices }: PricedPlan): Promise<ParcelOutcome[]> {
-  const findSlot = (parcelId: string, action: HandoverAction): TimeSlot | undefined =>
-    plan.stops.find((stop) => stop.parcel.id === parcelId && stop.action === action)?.slot ??
-    undefined;
-  const offers = plan.parcels.map((parcel) => ({
-    parcelId: parcel.id,
-    expectedVersion: parcel.version,
-    priceCents: getOfferPriceCents(parcel, prices),
-    pickupDate: date,
-    pickupSlot: findSlot(parcel.id, 'pickup'),
-    deliveryDate: date,
-    deliverySlot: findSlot(parcel.id, 'delivery'),
-  }));
+  const offers = plan.parcels.map((parcel) => {
+    const [pickup, delivery] = plan.stops.filter((stop) => stop.parcel.id === parcel.id);
+    return {
+      parcelId: parcel.id,
+      expectedVersion: parcel.version,
+      priceCents: getOfferPriceCents(parcel, prices),
+      pickupDate: date,
+      pickupSlot: pickup?.slot ?? undefined,
+      deliveryDate: delivery?.date,
+      deliverySlot: delivery?.slot ?? undefined,
+    };
+  });
   const { outcomes } = (await sendTripOffers({ body: { offers } })).data;
   return plan.parcels.map((parcel) => ({
     parcel,

@@ -66,6 +66,35 @@ test('fill my trip @main', async ({ app, page }, { project }) => {
   await app.captureScreen('fill-trip-offers-sent');
 });
 
+test('fill my trip with a night at the destination @main', async ({ app, page }, { project }) => {
+  const date = addCalendarDays(getToday(), DAY_OFFSETS[project.name]! + 10);
+  const form = { windowStart: date, windowEnd: date };
+  await createPublishedParcel(await buildItemOptions(page, 'bike', { form }));
+  await createPublishedParcel(await buildItemOptions(page, 'guitar', { form }));
+  await openFillTrip(app, await createVanDriver(), ['Lyon', 'Paris']);
+  await app.pickDate('trips.form.date', date);
+  await page.getByRole('button', { name: app.t('trips.form.departure') }).click();
+  await page.getByRole('radio', { name: '17:00' }).click();
+  await app.pressControl('trips.form.submit');
+  await expect(app.getText(app.t('trips.plan.send', { count: 2 }))).toBeVisible();
+  await app.captureScreen('fill-trip-overnight');
+});
+
+test('the next stop after a handover @main', async ({ app, page }) => {
+  const driver = await createVanDriver();
+  const options = { driver, form: { windowStart: getToday() } };
+  const bike = await createBookedParcel(await buildItemOptions(page, 'bike', options));
+  await createBookedParcel(await buildItemOptions(page, 'sofa', options));
+  await app.openApp(driver, `route-sheets/${bike.parcelId}`);
+  await app.pressControl('handover.pickup.submit');
+  await app.chooseGalleryPhoto();
+  await expect(app.getText(app.t('handover.photo.retake'))).toBeVisible();
+  await app.typeText('handover.pickup.code', bike.codes.pickup);
+  await app.pressControl('handover.pickup.submit');
+  await expect(app.getText(app.t('trips.day.nextStop'))).toBeVisible();
+  await app.captureScreen('code-entry-next-stop');
+});
+
 test('fill my trip when nothing fits', async ({ app }) => {
   await openFillTrip(app, await createVanDriver(), ['Brest', 'Quimper']);
   await app.pressControl('trips.form.submit');

@@ -28,11 +28,11 @@ export function NextStopCard({ parcelId, action }: NextStopCardProps): ReactNode
   const navigation = useNavigation();
   const entries = useQueueItems(useSession().handoverQueue);
   const days = useQuery(listDeliveryDaysOptions()).data?.items ?? [];
-  const isOtherStop = (stop: DeliveryStop): boolean =>
-    stop.parcel.id !== parcelId || stop.action !== action;
+  const isStillDue = (stop: DeliveryStop): boolean =>
+    stop.parcel.id !== parcelId || (action === 'pickup' && stop.action === 'delivery');
   const [next] = days.flatMap((day) =>
     listRemainingStops(day.stops, entries)
-      .filter(isOtherStop)
+      .filter(isStillDue)
       .map((stop) => ({ day, stop })),
   );
   if (!next) {

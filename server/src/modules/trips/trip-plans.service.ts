@@ -1,29 +1,24 @@
 import { Injectable } from '@nestjs/common';
 
-import { type CalendarDate, toCalendarDate } from '../../common/calendar.js';
+import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { createValidationError } from '../../common/errors/validation-error.js';
-import type { HandoverAction } from '../../database/schema/handovers.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { UserRow, Vehicle } from '../../database/schema/users.js';
-import { isDoorOpen, listOpenSlots } from '../parcels/rules/door-hours.js';
-import type { RoadLegMatrix } from '../routing/leg-matrix.js';
 import { RoutingService } from '../routing/routing.service.js';
 import { MAX_CORRIDOR_KM } from '../search/search.schemas.js';
 import { SearchService } from '../search/search.service.js';
 import { addBookings } from './rules/booked-trip.js';
+import { listCandidates } from './rules/candidates.js';
 import {
   computeTimetable,
-  createHandoverStop,
   createWaypointStop,
-  END_BY_ACTION,
   type Itinerary,
   sumLoads,
-  type TripStop,
 } from './rules/itinerary.js';
-import { parseTimeOfDay, toMinuteOfDay, toPeriod } from './rules/time-of-day.js';
-import type { Candidate } from './rules/trip-plan.js';
+import { addNextMorning } from './rules/next-morning.js';
+import { parseTimeOfDay, toMinuteOfDay } from './rules/time-of-day.js';
 import { planTrip } from './rules/trip-planner.js';
 import { TripsRepository } from './trips.repository.js';
 import { MAX_DETOUR_MINUTES, type TripForm, type TripPlan } from './trips.schemas.js';
@@ -66,7 +61,7 @@ export class TripPlansService {
       initialLoad: sumLoads([]),
     };
     const bookedTrip = addBookings(waypoints, bookings, date);
-    const { itinerary } = bookedTrip;
+    const itinerary = addNextMorning(bookedTrip.itinerary);
     legs.restrictToDetours(
       itinerary.stops.map((stop) => stop.pointIndex),
       maxDetourMinutes,
@@ -79,7 +74,7 @@ export class TripPlansService {
         maxDetourMinutes,
         maxDetourKm,
       },
-      parcels.map((parcel) => createCandidate(legs, parcel, date)),
+      listCandidates(legs, parcels, date),
     );
     const path = legs.tracePath(plan.itinerary.stops.map((stop) => stop.pointIndex));
     return { ...toTripPlan({ plan, bookedTrip, waypoints, date }), path, pendingOfferCount };
@@ -104,24 +99,6 @@ export class TripPlansService {
       parcels.map((parcel) => parcel.id),
     );
     const skippedIds = new Set([...form.excludedParcelIds, ...unofferableIds]);
-    return parcels.filter(
-      ({ id, pickup, drop }) =>
-        !skippedIds.has(id) && isDoorOpen(pickup.hours, date) && isDoorOpen(drop.hours, date),
-    );
+    return parcels.filter(({ id }) => !skippedIds.has(id));
   }
-}
-
-function createCandidate(
-  legs: RoadLegMatrix,
-  parcel: ParcelRow,
-  date: CalendarDate,
-): Candidate<ParcelRow> {
-  const createStop = (action: HandoverAction): TripStop<ParcelRow> => {
-    const openSlots = listOpenSlots(parcel[END_BY_ACTION[action]].hours, date);
-    return createHandoverStop(legs, { parcel, action }, openSlots.map(toPeriod));
-  };
-  const [pickup, delivery] = [createStop('pickup'), createStop('delivery')];
-  const { distanceKm, durationMinutes } = parcel;
-  legs.setLeg(pickup.pointIndex, delivery.pointIndex, { distanceKm, durationMinutes });
-  return { parcel, stops: [pickup, delivery] };
 }

@@ -47,6 +47,7 @@ export class TripsController {
   }
 
   @Get('delivery-days')
+  @LimitedAs('computation')
   @Returns(deliveryDayPageSchema)
   listDeliveryDays(@CurrentUser() user: UserRow): Promise<DeliveryDayPage> {
     return this.deliveryDays.listDeliveryDays(user.id);

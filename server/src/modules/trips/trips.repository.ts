@@ -23,7 +23,7 @@ export class TripsRepository {
       .from(offers)
       .where(
         and(
-          inArray(offers.parcelId, parcelIds),
+          sql`${offers.parcelId} = any(${sql.param(parcelIds)})`,
           sql`(${offers.status} = 'accepted' or (${offers.status} = 'pending' and ${offers.driverId} = ${driverId}))`,
         ),
       );

@@ -59,12 +59,21 @@ const plannedParcelSchema = parcelListingSchema
   .extend({ pickup: publicStopSchema, drop: publicStopSchema })
   .meta({ id: 'PlannedParcel' });
 
+const plannedStopSchema = tripStopSchema
+  .extend({
+    date: calendarDateSchema,
+    isBooked: z.boolean(),
+    isAfterArrival: z.boolean().describe('A drop-off after a night at the destination.'),
+  })
+  .meta({ id: 'PlannedStop' });
+
 export const tripPlanSchema = z
   .object({
-    stops: z.array(tripStopSchema.extend({ isBooked: z.boolean() }).meta({ id: 'PlannedStop' })),
+    stops: z.array(plannedStopSchema),
     parcels: z.array(plannedParcelSchema).describe('The parcels to make an offer for.'),
     path: z.array(coordinatesSchema),
     departureTime: timeOfDaySchema.describe('Later than requested when that time has passed.'),
+    arrivalDate: calendarDateSchema,
     arrivalTime: timeOfDaySchema,
     earningsCents: z.int().describe('For `parcels`, at their suggested prices.'),
     detourMinutes: z.int().describe('The driving and waiting that `parcels` add.'),

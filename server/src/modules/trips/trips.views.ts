@@ -1,3 +1,4 @@
+import { getItem } from '../../common/arrays.js';
 import type { CalendarDate } from '../../common/calendar.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { BookedParcel } from '../parcels/parcel-access.js';
@@ -13,7 +14,8 @@ import {
   listLoads,
   listTimedHandovers,
 } from './rules/itinerary.js';
-import { findSlotAt, formatTimeOfDay } from './rules/time-of-day.js';
+import { getArrivalIndex } from './rules/next-morning.js';
+import { findSlotAt, formatTimeOfDay, getDateAt } from './rules/time-of-day.js';
 import type { Plan } from './rules/trip-plan.js';
 import type { TripPlan, TripStopView } from './trips.schemas.js';
 
@@ -33,6 +35,7 @@ export function toTripPlan({
 }: PlanContext): Omit<TripPlan, 'path' | 'pendingOfferCount'> {
   const { itinerary, timetable } = plan;
   const { visitedParcels, unvisitedParcels } = bookedTrip;
+  const arrivalMinute = getItem(timetable.stopMinutes, getArrivalIndex(itinerary));
   const loads = listLoads(itinerary);
   const bookedDetourMinutes =
     computeTimetable(bookedTrip.itinerary).drivingMinutes -
@@ -43,7 +46,13 @@ export function toTripPlan({
       const slot = bookedParcel
         ? findAgreedSlot(bookedParcel, stop.action, date)
         : findSlotAt(stop.minute);
-      return { ...toTripStop(stop), slot: slot ?? null, isBooked: bookedParcel !== undefined };
+      return {
+        ...toTripStop(stop),
+        date: getDateAt(stop.minute, date),
+        slot: slot ?? null,
+        isBooked: bookedParcel !== undefined,
+        isAfterArrival: stop.minute >= arrivalMinute,
+      };
     }),
     parcels: plan.selection.map(({ parcel }) => ({
       ...toParcelListing(parcel),
@@ -51,7 +60,8 @@ export function toTripPlan({
       drop: parcel.drop,
     })),
     departureTime: formatTimeOfDay(itinerary.departureMinute),
-    arrivalTime: formatTimeOfDay(Math.max(...timetable.stopMinutes)),
+    arrivalDate: getDateAt(arrivalMinute, date),
+    arrivalTime: formatTimeOfDay(arrivalMinute),
     earningsCents: plan.earningsCents,
     detourMinutes: roundFigure(plan.detourMinutes, 0),
     detourKm: roundFigure(plan.detourKm, 1),

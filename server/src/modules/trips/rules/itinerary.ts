@@ -2,7 +2,7 @@ import { getItem } from '../../../common/arrays.js';
 import { type Coordinates, roundCoordinates } from '../../../common/coordinates.js';
 import type { HandoverAction } from '../../../database/schema/handovers.js';
 import type { LegMatrix } from '../../routing/leg-matrix.js';
-import type { Period } from './time-of-day.js';
+import { NEXT_MORNING_MINUTE, type Period } from './time-of-day.js';
 
 export interface Load {
   volumeM3: number;
@@ -33,6 +33,8 @@ export interface TripStop<Parcel = TripParcel> {
   handover: Handover<Parcel> | null;
   /** When the driver is expected, earliest first. Empty means at any time. */
   periods: Period[];
+  /** The driver stays here until the next morning. That is not counted as waiting. */
+  isOvernight: boolean;
 }
 
 /** The stops that one parcel needs during a trip, in order. */
@@ -65,7 +67,7 @@ export function createWaypointStop<Parcel>(
   legs: LegMatrix,
   position: Coordinates,
 ): TripStop<Parcel> {
-  return { pointIndex: legs.addPoint(position), handover: null, periods: [] };
+  return { pointIndex: legs.addPoint(position), handover: null, periods: [], isOvernight: false };
 }
 
 export function createHandoverStop<Parcel extends TripParcel>(
@@ -73,7 +75,8 @@ export function createHandoverStop<Parcel extends TripParcel>(
   handover: Handover<Parcel>,
   periods: Period[],
 ): TripStop<Parcel> {
-  return { pointIndex: legs.addPoint(getPublicPosition(handover)), handover, periods };
+  const pointIndex = legs.addPoint(getPublicPosition(handover));
+  return { pointIndex, handover, periods, isOvernight: false };
 }
 
 export function getPublicPosition({ parcel, action }: Handover<TripParcel>): Coordinates {
@@ -101,7 +104,7 @@ export function computeTimetable({ legs, stops, departureMinute }: Itinerary<unk
     timetable.stopMinutes.push(startMinute);
     timetable.waitingMinutes += startMinute - minute;
     timetable.lateMinutes += countLateMinutes(stop, startMinute);
-    minute = startMinute + (stop.handover ? HANDOVER_MINUTES : 0);
+    minute = getDepartureMinute(stop, startMinute);
     previousStop = stop;
   }
   return timetable;
@@ -140,6 +143,13 @@ export function sumLoads(loads: Load[]): Load {
     volumeM3: loads.reduce((total, load) => total + load.volumeM3, 0),
     weightKg: loads.reduce((total, load) => total + load.weightKg, 0),
   };
+}
+
+function getDepartureMinute(stop: TripStop<unknown>, startMinute: number): number {
+  if (stop.isOvernight) {
+    return Math.max(startMinute, NEXT_MORNING_MINUTE);
+  }
+  return stop.handover ? startMinute + HANDOVER_MINUTES : startMinute;
 }
 
 /** The driver waits for the next period, unless all of them are over. */
