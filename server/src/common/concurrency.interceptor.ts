@@ -5,10 +5,10 @@ import {
   type NestInterceptor,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import pLimit, { type LimitFunction } from 'p-limit';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 
 import { ApiError } from './errors/api-error.js';
+import { KeyedLimit } from './keyed-limit.js';
 import type { AuthenticatedRequest } from './route.decorators.js';
 
 /** How many requests of one user a process runs at once, and how many more may wait. */
@@ -28,7 +28,7 @@ export const LimitedAs = Reflector.createDecorator<RequestKind>();
 /** Stops one account from occupying the process or its database connections. */
 @Injectable()
 export class ConcurrencyInterceptor implements NestInterceptor {
-  private readonly queues = new Map<string, { limit: LimitFunction; requestCount: number }>();
+  private readonly limitsByKind = new Map<RequestKind, KeyedLimit>();
 
   constructor(private readonly reflector: Reflector) {}
 
@@ -49,24 +49,15 @@ export class ConcurrencyInterceptor implements NestInterceptor {
     handleRequest: () => Promise<unknown>,
   ): Promise<unknown> {
     const { runningCount, queuedCount } = CONCURRENCY_LIMITS[kind];
-    const key = `${kind} ${userId}`;
-    const queue = this.queues.get(key) ?? { limit: pLimit(runningCount), requestCount: 0 };
-    if (queue.requestCount >= runningCount + queuedCount) {
+    const limit = this.limitsByKind.get(kind) ?? new KeyedLimit(runningCount);
+    this.limitsByKind.set(kind, limit);
+    if (limit.countOperations(userId) >= runningCount + queuedCount) {
       throw new ApiError(
         'rate_limited',
         `A user can have ${runningCount + queuedCount} ${kind} requests in progress.`,
         { retryAfterSeconds: 1 },
       );
     }
-    this.queues.set(key, queue);
-    queue.requestCount += 1;
-    try {
-      return await queue.limit(handleRequest);
-    } finally {
-      queue.requestCount -= 1;
-      if (queue.requestCount === 0) {
-        this.queues.delete(key);
-      }
-    }
+    return limit.runOperation(userId, handleRequest);
   }
 }

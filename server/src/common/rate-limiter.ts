@@ -6,6 +6,7 @@ import { ServerConfig } from '../config/server-config.js';
 import { Database } from '../database/database.js';
 import { rateLimits } from '../database/schema/rate-limits.js';
 import { ApiError } from './errors/api-error.js';
+import { KeyedLimit } from './keyed-limit.js';
 import { computeHmac } from './secrets.js';
 
 export interface RateLimit {
@@ -16,6 +17,9 @@ export interface RateLimit {
 
 @Injectable()
 export class RateLimiter {
+  /** Updates of one counter wait for the same row, and would each hold a connection meanwhile. */
+  private readonly updateLimit = new KeyedLimit(1);
+
   constructor(
     private readonly database: Database,
     private readonly config: ServerConfig,
@@ -23,7 +27,9 @@ export class RateLimiter {
 
   /** Counts one use of `limit` by `subject`, and throws `rate_limited` past the limit. */
   async consumePoint(limit: RateLimit, subject: string): Promise<void> {
-    const usage = await this.createStore(limit).penalty(this.toKey(subject));
+    const usage = await this.updateLimit.runOperation(`${limit.name} ${subject}`, () =>
+      this.createStore(limit).penalty(this.toKey(subject)),
+    );
     if (usage.consumedPoints > limit.maxCount) {
       throw new ApiError(
         'rate_limited',

@@ -11,6 +11,7 @@ import {
   alertSchema,
 } from './alerts.schemas.js';
 import { AlertsService } from './alerts.service.js';
+import { LimitedAs } from '../../common/concurrency.interceptor.js';
 
 @Controller('alerts')
 export class AlertsController {
@@ -18,6 +19,7 @@ export class AlertsController {
 
   /** The limit on a user's alerts keeps the list to one page. */
   @Get()
+  @LimitedAs('computation')
   @Returns(alertPageSchema)
   async listAlerts(@CurrentUser() user: UserRow): Promise<Page<Alert>> {
     return { items: await this.alerts.listAlerts(user), nextCursor: null };

@@ -18,6 +18,7 @@ import {
   sizeQuerySchema,
 } from './estimates.schemas.js';
 import { EstimatesService } from './estimates.service.js';
+import { LimitedAs } from '../../common/concurrency.interceptor.js';
 
 @Controller('estimates')
 export class EstimatesController {
@@ -30,6 +31,7 @@ export class EstimatesController {
   }
 
   @Get('price')
+  @LimitedAs('computation')
   @Returns(priceEstimateSchema)
   estimatePrice(
     @CurrentUser() user: UserRow,
