@@ -100,8 +100,8 @@ export default defineConfig(
     restrictImports([`src/modules/${moduleName}/**`], MODULE_ORDER.slice(index + 1)),
   ),
   {
-    // Drizzle infers each table's row type from the exact type of its column builders.
-    files: ['src/database/schema/**'],
+    // Drizzle infers each row type from the exact type of its column or query builder.
+    files: ['src/database/schema/**', 'src/database/json-rows.ts', 'src/**/*.queries.ts'],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   {

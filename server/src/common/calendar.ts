@@ -1,5 +1,13 @@
-import { tz } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, formatISO, parseISO, setHours } from 'date-fns';
+import { tz, tzOffset } from '@date-fns/tz';
+import {
+  addDays,
+  differenceInCalendarDays,
+  formatISO,
+  parseISO,
+  setHours,
+  addMinutes,
+  subMinutes,
+} from 'date-fns';
 
 /** A day as `YYYY-MM-DD`. Two of them compare correctly as strings. */
 export type CalendarDate = string;
@@ -10,12 +18,15 @@ const IN_MARKET_TIME_ZONE = { in: tz(MARKET_TIME_ZONE) };
 
 /** Returns the day in Paris at `instant`. */
 export function toCalendarDate(instant: Date): CalendarDate {
-  return formatISO(instant, { representation: 'date', ...IN_MARKET_TIME_ZONE });
+  const wallClockTime = addMinutes(instant, tzOffset(MARKET_TIME_ZONE, instant));
+  return wallClockTime.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Returns the instant at which `date` begins in Paris. */
 export function getDayStart(date: CalendarDate): Date {
-  return new Date(parseISO(date, IN_MARKET_TIME_ZONE).getTime());
+  // Clocks change at 01:00 UTC, so the offset at midnight UTC is the one at midnight in Paris.
+  const utcMidnight = new Date(date);
+  return subMinutes(utcMidnight, tzOffset(MARKET_TIME_ZONE, utcMidnight));
 }
 
 /** Returns the instant at which clocks in Paris show `hour` on `date`. */
@@ -24,7 +35,7 @@ export function getHourStart(date: CalendarDate, hour: number): Date {
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(getDayStart(date), dayCount, IN_MARKET_TIME_ZONE));
+  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
 }
 
 /** Counts the days from `start` to `end`, both included. */

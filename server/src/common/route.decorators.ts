@@ -10,7 +10,7 @@ import {
 } from '@nestjs/common';
 import { ApiProduces, ApiResponse, ApiSecurity } from '@nestjs/swagger';
 import type { Request } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { SessionRow } from '../database/schema/auth.js';
 import type { UserRow } from '../database/schema/users.js';
@@ -61,7 +61,7 @@ export function Returns(schema: z.ZodType): MethodDecorator {
     HttpCode(200),
     // A phone's or a browser's HTTP cache would keep addresses and codes after sign-out.
     Header('Cache-Control', 'no-store'),
-    SerializeOptions({ schema }),
+    SerializeOptions({ schema: z.compile(schema) }),
     ApiResponse({ status: 200, standardSchema: schema }),
     ApiErrorResponse(),
   );

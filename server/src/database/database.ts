@@ -9,7 +9,7 @@ import pg from 'pg';
 import { isConnectionError } from './connection-error.js';
 import { isDeadlock } from './lock-errors.js';
 
-type Executor = PgDatabase<NodePgQueryResultHKT>;
+export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 /** Each of the three job runners keeps one of these connections, to listen on. */
 const POOL_SIZE = 13;

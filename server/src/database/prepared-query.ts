@@ -1,26 +1,32 @@
-import type { Database } from './database.js';
+import type { Executor } from './database.js';
 
-type Executor = Database['executor'];
+type PlaceholderValues = Record<string, unknown>;
 
-export interface PreparedQuery<Row> {
-  execute(placeholderValues: Record<string, unknown>): Promise<Row[]>;
+interface Statement<Result> {
+  execute(values: PlaceholderValues): Promise<Result>;
 }
 
+export interface PreparedQuery<Result> {
+  execute(executor: Executor, values: PlaceholderValues): Promise<Result>;
+}
+
+/** PostgreSQL plans this statement at each run, for a query whose best plan depends on its values. */
+export const UNNAMED_STATEMENT = '';
+
 /**
- * Returns a query that runs in the caller's transaction, or on the pool outside one. Drizzle binds
- * a prepared query to its executor, so `buildQuery` is called once for each executor.
+ * For a frequent query, which takes longer to build and plan than to run. Drizzle binds a prepared
+ * query to its executor, so `buildQuery` is called once for each executor. `name` must be unique.
  */
-export function prepareQuery<Row>(
-  database: Database,
-  buildQuery: (executor: Executor) => PreparedQuery<Row>,
-): PreparedQuery<Row> {
-  const queriesByExecutor = new WeakMap<Executor, PreparedQuery<Row>>();
+export function prepareQuery<Result>(
+  name: string,
+  buildQuery: (executor: Executor) => { prepare(name: string): Statement<Result> },
+): PreparedQuery<Result> {
+  const statementsByExecutor = new WeakMap<Executor, Statement<Result>>();
   return {
-    execute: (placeholderValues) => {
-      const { executor } = database;
-      const query = queriesByExecutor.get(executor) ?? buildQuery(executor);
-      queriesByExecutor.set(executor, query);
-      return query.execute(placeholderValues);
+    execute: (executor, values) => {
+      const statement = statementsByExecutor.get(executor) ?? buildQuery(executor).prepare(name);
+      statementsByExecutor.set(executor, statement);
+      return statement.execute(values);
     },
   };
 }

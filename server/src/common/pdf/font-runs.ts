@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 
-import { type Font, openSync } from 'fontkit';
+import { type Font, type GlyphRun, openSync } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 
 export type FontWeight = 'regular' | 'bold';
 
@@ -22,6 +23,7 @@ const FALLBACK_FONT_FILES = [
   '@fontsource/unifontex/files/unifontex-latin-400-normal.woff',
 ];
 
+const MAX_CACHED_RUN_COUNT = 2000;
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 
 const require = createRequire(import.meta.url);
@@ -64,12 +66,23 @@ function loadFont(file: string): Font {
 }
 
 /**
- * Turns off contextual alternates, which double the time to shape a word in Inter. PDFKit's own
- * `features` option would do it too, but it bypasses PDFKit's cache of shaped words.
+ * Shaping is half of an invoice's cost, and most words recur, but PDFKit keeps them for one document
+ * only. Contextual alternates are off, because they double the time to shape a word in Inter.
  */
 function openFont(file: string): Font {
   const font = openSync(require.resolve(file)) as Font;
   const layOutText = font.layout.bind(font);
-  font.layout = (text) => layOutText(text, { calt: false });
+  const runsByText = new LRUCache<string, GlyphRun>({
+    max: MAX_CACHED_RUN_COUNT,
+    memoMethod: (text) => layOutText(text, { calt: false }),
+  });
+  font.layout = (text) => copyPositions(runsByText.memo(text));
   return font;
+}
+
+/** PDFKit scales the positions of a run in place. */
+function copyPositions(run: GlyphRun): GlyphRun {
+  const copy = Object.create(run) as GlyphRun;
+  copy.positions = run.positions.map((position) => ({ ...position }));
+  return copy;
 }

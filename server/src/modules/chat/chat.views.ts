@@ -2,7 +2,7 @@ import { toReadableSummary } from '../parcels/parcels.views.js';
 import { toPublicUser } from '../users/users.views.js';
 import type { Conversation } from './chat.schemas.js';
 import { findChatRestriction } from './chat-restriction.js';
-import type { ViewedConversation } from './conversations.repository.js';
+import type { ViewedConversation } from './conversations.queries.js';
 
 export function toConversation(viewedConversation: ViewedConversation): Conversation {
   const { conversation, parcel, counterpart } = viewedConversation;

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+import { sql, count } from 'drizzle-orm';
 import type { TaskList } from 'graphile-worker';
 
 import { describeError } from '../../common/errors/describe-error.js';
 import { Database } from '../../database/database.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 
 /** Each runner has its own slots, so a slow gateway or SMTP server delays no push. */
 export const CONCURRENCY_BY_RUNNER = { interactive: 20, payments: 10, background: 5 };
@@ -41,6 +42,17 @@ export interface JobQueue<Payload> {
   /** Adds one job per payload in the caller's transaction, so each runs only after the commit. */
   enqueueJobs(payloads: Payload[], options?: EnqueueOptions): Promise<void>;
 }
+
+/** A null `keyPrefix` gives a null key, which replaces no job. */
+const ADD_JOBS = prepareQuery('add_jobs', (executor) =>
+  executor.select({ jobCount: count() }).from(sql`graphile_worker.add_jobs(array(
+    select (
+      ${sql.placeholder('name')}, payload, null, null, ${sql.placeholder('maxAttempts')},
+      ${sql.placeholder('keyPrefix')} || payload::text, ${sql.placeholder('priority')}, null
+    )::graphile_worker.job_spec
+    from json_array_elements(${sql.placeholder('payloads')}) as payload
+  ))`),
+);
 
 @Injectable()
 export class JobsService {
@@ -81,12 +93,13 @@ export class JobsService {
     return {
       enqueueJobs: async (payloads, { priority = 'normal', isUnique = false } = {}) => {
         if (payloads.length > 0) {
-          const jobKey = isUnique ? sql`${name} || payload::text` : null;
-          await this.database.executor.execute(sql`
-            select from graphile_worker.add_jobs(array(
-              select (${name}, payload, null, null, ${maxAttempts}, ${jobKey}, ${PRIORITIES[priority]}, null)::graphile_worker.job_spec
-              from json_array_elements(${JSON.stringify(payloads)}) as payload
-            ))`);
+          await ADD_JOBS.execute(this.database.executor, {
+            name,
+            maxAttempts,
+            keyPrefix: isUnique ? name : null,
+            priority: PRIORITIES[priority],
+            payloads: JSON.stringify(payloads),
+          });
         }
       },
     };

@@ -29,6 +29,12 @@ import { selectIsReviewClosed } from '../parcels/review-state.js';
 import { FINISHED_STATUSES } from '../parcels/rules/transitions.js';
 import { canInteractWith } from '../users/interaction-conditions.js';
 import type { OfferWithParcel } from './offer-event.js';
+import {
+  FIND_OFFER,
+  LIST_OFFERS_BY_DRIVER,
+  LIST_OFFERS_BY_STATUS,
+  selectOffers,
+} from './offers.queries.js';
 
 type OfferColumns = typeof offers.$inferInsert;
 
@@ -71,7 +77,7 @@ export class OffersRepository {
   }
 
   async getOffer(offerId: string): Promise<OfferRow> {
-    const [offer] = await this.selectOffers(eq(offers.id, offerId));
+    const [offer] = await FIND_OFFER.execute(this.database.executor, { offerId });
     if (!offer) {
       throw createNotFoundError('Offer', offerId);
     }
@@ -79,23 +85,23 @@ export class OffersRepository {
   }
 
   async findLatestOffer(parcelId: string, driverId: string): Promise<OfferRow | undefined> {
-    const [offer] = await this.selectOffers(
-      eq(offers.parcelId, parcelId),
-      eq(offers.driverId, driverId),
-    );
+    const [offer] = await LIST_OFFERS_BY_DRIVER.execute(this.database.executor, {
+      parcelId,
+      driverId,
+    });
     return offer;
   }
 
   async findAcceptedOffer(parcelId: string): Promise<OfferRow | undefined> {
-    const [offer] = await this.selectOffers(
-      eq(offers.parcelId, parcelId),
-      eq(offers.status, 'accepted'),
-    );
+    const [offer] = await LIST_OFFERS_BY_STATUS.execute(this.database.executor, {
+      parcelId,
+      status: 'accepted',
+    });
     return offer;
   }
 
   listPendingOffers(parcelId: string): Promise<OfferRow[]> {
-    return this.selectOffers(eq(offers.parcelId, parcelId), eq(offers.status, 'pending'));
+    return LIST_OFFERS_BY_STATUS.execute(this.database.executor, { parcelId, status: 'pending' });
   }
 
   /** Lists the drivers who were declined because `offer` was accepted. */
@@ -160,7 +166,9 @@ export class OffersRepository {
   }
 
   async findUnpaidOfferIds(now: Date): Promise<string[]> {
-    return (await this.selectOffers(lte(offers.paymentDeadlineAt, now))).map((offer) => offer.id);
+    return (await selectOffers(this.database.executor, lte(offers.paymentDeadlineAt, now))).map(
+      (offer) => offer.id,
+    );
   }
 
   async findParcelIdsWithOutdatedOffer(today: CalendarDate): Promise<string[]> {
@@ -172,7 +180,11 @@ export class OffersRepository {
   }
 
   listOutdatedOffers(parcelIds: string[], today: CalendarDate): Promise<OfferRow[]> {
-    return this.selectOffers(inArray(offers.parcelId, parcelIds), isOutdated(today));
+    return selectOffers(
+      this.database.executor,
+      inArray(offers.parcelId, parcelIds),
+      isOutdated(today),
+    );
   }
 
   private async selectDriverIds(parcel: ParcelRow, condition: SQL | undefined): Promise<string[]> {
@@ -187,13 +199,5 @@ export class OffersRepository {
         ),
       );
     return rows.map((row) => row.driverId);
-  }
-
-  private selectOffers(...conditions: SQL[]): Promise<OfferRow[]> {
-    return this.database.executor
-      .select()
-      .from(offers)
-      .where(and(...conditions))
-      .orderBy(desc(offers.sequence));
   }
 }

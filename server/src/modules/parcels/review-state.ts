@@ -1,11 +1,11 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { parcels } from '../../database/schema/parcels.js';
 import { reviews } from '../../database/schema/reviews.js';
 import { users } from '../../database/schema/users.js';
 
 /** Whether `authorId` has reviewed the parcel, or the other party has deleted their account. */
-export function selectIsReviewClosed(authorId: string): SQL<boolean> {
+export function selectIsReviewClosed(authorId: string | Placeholder): SQL<boolean> {
   return sql`(
     exists (select from ${reviews}
       where ${reviews.parcelId} = ${parcels.id} and ${reviews.authorId} = ${authorId})

@@ -1,4 +1,4 @@
-import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
+import { type ParcelRow, parcels, type Stop } from '../../database/schema/parcels.js';
 
 /** The columns that `toParcelSummary` reads, for a list too long to select whole rows. */
 export const SUMMARY_COLUMNS = {
@@ -22,4 +22,6 @@ export const SUMMARY_COLUMNS = {
   suggestedPriceCents: parcels.suggestedPriceCents,
 };
 
-export type SummaryRow = Pick<ParcelRow, keyof typeof SUMMARY_COLUMNS>;
+type StopName = 'pickup' | 'drop';
+export type SummaryRow = Pick<ParcelRow, Exclude<keyof typeof SUMMARY_COLUMNS, StopName>> &
+  Record<StopName, Pick<Stop, 'townName'>>;

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, lte, not, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lte, not, type SQL, sql } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
 import {
@@ -8,11 +8,19 @@ import {
   paymentOperations,
   type PayoutOperation,
 } from '../../database/schema/payments.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 
 export type NewOperation = typeof paymentOperations.$inferInsert;
 export type Operation = CardOperation | PayoutOperation;
 
 const isPending = eq(paymentOperations.status, 'pending');
+
+const GET_OPERATION = prepareQuery('get_payment_operation', (executor) =>
+  executor
+    .select()
+    .from(paymentOperations)
+    .where(eq(paymentOperations.id, sql.placeholder('operationId'))),
+);
 
 @Injectable()
 export class OperationsRepository {
@@ -25,10 +33,7 @@ export class OperationsRepository {
   }
 
   async getOperation(operationId: string): Promise<Operation> {
-    const rows = await this.database.executor
-      .select()
-      .from(paymentOperations)
-      .where(eq(paymentOperations.id, operationId));
+    const rows = await GET_OPERATION.execute(this.database.executor, { operationId });
     return getOnlyRow(rows) as Operation;
   }
 

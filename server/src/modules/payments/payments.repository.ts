@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
 import { offers } from '../../database/schema/offers.js';
@@ -12,6 +12,7 @@ import {
 } from '../../database/schema/payments.js';
 import { users } from '../../database/schema/users.js';
 import type { PaymentParties } from '../../integrations/payment/payment-gateway.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 
 export type NewPayment = typeof payments.$inferInsert;
 
@@ -19,6 +20,24 @@ export interface PaymentAttempt {
   payment: PaymentRow;
   authorization: PaymentOperationRow;
 }
+
+const IS_FOR_PARCEL = eq(payments.parcelId, sql.placeholder('parcelId'));
+
+const GET_PAYMENT = prepareQuery('get_payment', (executor) =>
+  executor
+    .select()
+    .from(payments)
+    .where(eq(payments.id, sql.placeholder('paymentId'))),
+);
+
+const LIST_ATTEMPTS = prepareQuery('list_payment_attempts', (executor) =>
+  executor
+    .select({ payment: payments, authorization: paymentOperations })
+    .from(payments)
+    .innerJoin(paymentOperations, eq(paymentOperations.paymentId, payments.id))
+    .where(and(IS_FOR_PARCEL, eq(paymentOperations.kind, 'authorize')))
+    .orderBy(desc(paymentOperations.sequence)),
+);
 
 @Injectable()
 export class PaymentsRepository {
@@ -29,9 +48,7 @@ export class PaymentsRepository {
   }
 
   async getPayment(paymentId: string): Promise<PaymentRow> {
-    return getOnlyRow(
-      await this.database.executor.select().from(payments).where(eq(payments.id, paymentId)),
-    );
+    return getOnlyRow(await GET_PAYMENT.execute(this.database.executor, { paymentId }));
   }
 
   async getActivePayment(parcelId: string): Promise<PaymentRow> {
@@ -69,12 +86,7 @@ export class PaymentsRepository {
   }
 
   listAttempts(parcelId: string): Promise<PaymentAttempt[]> {
-    return this.database.executor
-      .select({ payment: payments, authorization: paymentOperations })
-      .from(payments)
-      .innerJoin(paymentOperations, eq(paymentOperations.paymentId, payments.id))
-      .where(and(eq(payments.parcelId, parcelId), eq(paymentOperations.kind, 'authorize')))
-      .orderBy(desc(paymentOperations.sequence));
+    return LIST_ATTEMPTS.execute(this.database.executor, { parcelId });
   }
 
   async updatePayment(paymentId: string, changes: Partial<NewPayment>): Promise<PaymentRow> {

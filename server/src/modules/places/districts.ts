@@ -1,5 +1,5 @@
 import { getNameWords } from './place-words.js';
-import type { PlaceRow } from './places.repository.js';
+import type { PlaceRow } from './places.queries.js';
 import type { QueryTerm } from './query-terms.js';
 
 /** INSEE codes of Paris, Lyon and Marseille, where each postcode designates a district. */

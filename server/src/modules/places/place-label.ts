@@ -1,6 +1,6 @@
 import { getDepartmentCode } from './departments.js';
 import { hasDistricts } from './districts.js';
-import type { PlaceRow } from './places.repository.js';
+import type { PlaceRow } from './places.queries.js';
 
 /** Formats `Mâcon (71000)`, `12 Rue Carnot, Mâcon (71000)` or `La Défense, Puteaux (92800)`. */
 export function formatPlaceLabel(

@@ -1,7 +1,7 @@
 import { isUnrequestedDistrict } from './districts.js';
 import { scoreName, sumTermWeights } from './name-score.js';
 import { getNameWords, isStopWord } from './place-words.js';
-import type { PlaceRow } from './places.repository.js';
+import type { PlaceRow } from './places.queries.js';
 import type { QueryTerm } from './query-terms.js';
 import { listSegmentations, type Segmentation } from './segmentations.js';
 import { createTownScorer } from './town-score.js';

@@ -4,7 +4,8 @@ import { parseAddress, type ParsedAddress } from './address-parser.js';
 import { formatPlaceLabel, formatTownLabel, getAreaCode } from './place-label.js';
 import { rankPlaces } from './place-ranking.js';
 import { isStreetType } from './place-words.js';
-import { type PlaceRow, PlacesRepository } from './places.repository.js';
+import type { PlaceRow } from './places.queries.js';
+import { PlacesRepository } from './places.repository.js';
 import type { Place, PlacePage, PlaceQuery } from './places.schemas.js';
 import {
   buildQueryTerms,

@@ -2,7 +2,7 @@ import { getDepartmentCode, getDepartmentWords } from './departments.js';
 import { hasDistricts } from './districts.js';
 import { scoreName, sumTermWeights } from './name-score.js';
 import { getNameWords, isGenericWord } from './place-words.js';
-import type { PlaceRow } from './places.repository.js';
+import type { PlaceRow } from './places.queries.js';
 import type { QueryTerm } from './query-terms.js';
 
 const NUMBER_SCORES = {

@@ -8,6 +8,7 @@ import { SESSION_ENDED_CHANNEL } from '../auth/sessions.repository.js';
 import type { ResourceChange } from './realtime.schemas.js';
 import { CLOSE_CODES, sendFrame } from './socket-protocol.js';
 import { SocketRegistry } from './socket-registry.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 
 const SOCKET_EVENT_CHANNEL = 'socket_event';
 
@@ -29,6 +30,12 @@ export interface SocketEvent<Reference> {
   /** Reaches each user's sockets, on every process, once the caller's transaction commits. */
   publishTo(deliveries: Delivery<Reference>[]): Promise<void>;
 }
+
+const NOTIFY_PROCESSES = prepareQuery('notify_processes', (executor) =>
+  executor
+    .select({ sentCount: sql`count(pg_notify(${SOCKET_EVENT_CHANNEL}, payload))` })
+    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`),
+);
 
 @Injectable()
 export class RealtimeService implements OnModuleInit, OnModuleDestroy {
@@ -90,9 +97,7 @@ export class RealtimeService implements OnModuleInit, OnModuleDestroy {
   private async notifyProcesses(event: string, deliveries: Delivery<unknown>[]): Promise<void> {
     const payloads = deliveries.map((delivery) => JSON.stringify({ event, ...delivery }));
     if (payloads.length > 0) {
-      await this.database.executor.execute(sql`
-        select pg_notify(${SOCKET_EVENT_CHANNEL}, payload)
-        from unnest(${sql.param(payloads)}::text[]) as payload`);
+      await NOTIFY_PROCESSES.execute(this.database.executor, { payloads });
     }
   }
 

@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
-import { and, desc, type SQL, sql } from 'drizzle-orm';
+import { and, desc, type SQL, sql, type Column } from 'drizzle-orm';
 
 import type { PlanePoint } from '../../common/coordinates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
-import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
+import { type ParcelRow, parcels, type Stop } from '../../database/schema/parcels.js';
 import { PackedEntries, type SearchEntry } from '../../database/search-entry.js';
 import { SUMMARY_COLUMNS, type SummaryRow } from '../parcels/summary-columns.js';
 import type { Corridor } from './corridor-rule.js';
@@ -17,6 +17,8 @@ import {
   type SearchFilters,
   selectPickupDistanceKm,
 } from './search-conditions.js';
+import { prepareQuery } from '../../database/prepared-query.js';
+import { selectJsonRows } from '../../database/json-rows.js';
 
 interface CandidateQuery {
   corridor: Corridor;
@@ -31,13 +33,32 @@ export interface RadiusQuery {
   limit: number;
 }
 
-export type NearbyEntry = Pick<SearchEntry, 'sequence' | 'suggestedPriceCents' | 'pickup'>;
+/** The point is the pickup. */
+export type NearbyEntry = Pick<SearchEntry, 'sequence' | 'suggestedPriceCents'> & PlanePoint;
+
+type StopPosition = Pick<Stop, 'townName' | 'latitude' | 'longitude'>;
 
 export interface ResultRow extends SummaryRow {
+  pickup: StopPosition;
+  drop: StopPosition;
   isReserved: boolean;
 }
 
 export const PACKED_ENTRIES = sql<Buffer>`coalesce(string_agg(${parcels.searchEntry}, ''), '')`;
+
+const LIST_RESULT_ROWS = prepareQuery('list_search_results', (executor) =>
+  selectJsonRows<ResultRow>(
+    executor,
+    {
+      ...SUMMARY_COLUMNS,
+      pickup: selectStopPosition(parcels.pickup),
+      drop: selectStopPosition(parcels.drop),
+      isReserved: sql`exists (
+        select from offers where offers.parcel_id = parcels.id and offers.status = 'accepted')`,
+    },
+    sql`${parcels} where ${parcels.sequence} = any(${sql.placeholder('sequences')})`,
+  ),
+);
 
 /** A candidate has both ends in the grid cells of a corridor. `isAlongCorridor` decides on it. */
 @Injectable()
@@ -69,31 +90,27 @@ export class SearchRepository {
   }
 
   /** Reads only columns of `parcels_price_index`. */
-  listWithinRadius(query: RadiusQuery): Promise<NearbyEntry[]> {
-    const { sequence, suggestedPriceCents, pickupXKm, pickupYKm } = parcels;
-    const order = [selectPickupDistanceKm(query.center), desc(sequence)];
-    return this.database.executor
-      .select({ sequence, suggestedPriceCents, pickup: { xKm: pickupXKm, yKm: pickupYKm } })
-      .from(parcels)
-      .where(and(isPickupWithinRadius(query.center, query.radiusKm), passesFilters(query.filters)))
-      .orderBy(...(query.sort === 'price' ? [desc(suggestedPriceCents), ...order] : order))
-      .limit(query.limit);
+  async listWithinRadius(query: RadiusQuery): Promise<NearbyEntry[]> {
+    const { sequence, suggestedPriceCents, pickupXKm: xKm, pickupYKm: yKm } = parcels;
+    const priceOrder = query.sort === 'price' ? sql`${desc(suggestedPriceCents)},` : undefined;
+    const source = sql`${parcels}
+      where ${and(isPickupWithinRadius(query.center, query.radiusKm), passesFilters(query.filters))}
+      order by ${priceOrder} ${selectPickupDistanceKm(query.center)}, ${desc(sequence)}
+      limit ${query.limit}`;
+    const fields = { sequence, suggestedPriceCents, xKm, yKm };
+    return getOnlyRow(await selectJsonRows<NearbyEntry>(this.database.executor, fields, source))
+      .rows;
   }
 
-  listResultRows(sequences: number[]): Promise<ResultRow[]> {
-    const isReserved = sql<boolean>`exists (
-      select from offers where offers.parcel_id = parcels.id and offers.status = 'accepted')`;
-    return this.database.executor
-      .select({ ...SUMMARY_COLUMNS, isReserved })
-      .from(parcels)
-      .where(hasSequenceIn(sequences));
+  async listResultRows(sequences: number[]): Promise<ResultRow[]> {
+    return getOnlyRow(await LIST_RESULT_ROWS.execute(this.database.executor, { sequences })).rows;
   }
 
   listParcels(sequences: number[]): Promise<ParcelRow[]> {
     return this.database.executor
       .select()
       .from(parcels)
-      .where(hasSequenceIn(sequences))
+      .where(sql`${parcels.sequence} = any(${sql.param(sequences)})`)
       .orderBy(parcels.sequence);
   }
 }
@@ -106,6 +123,7 @@ function isCandidate({ corridor, filters }: CandidateQuery): SQL | undefined {
   return and(hasEndsInCorridorCells(corridor), passesFilters(filters));
 }
 
-function hasSequenceIn(sequences: number[]): SQL {
-  return sql`${parcels.sequence} = any(${sql.param(sequences)})`;
+function selectStopPosition(stop: Column): SQL<StopPosition> {
+  return sql`json_build_object(
+    'townName', ${stop} -> 'townName', 'latitude', ${stop} -> 'latitude', 'longitude', ${stop} -> 'longitude')`;
 }

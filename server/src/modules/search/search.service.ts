@@ -72,7 +72,7 @@ export class SearchService {
     const table = this.routing.getLegTable(center);
     const matches = entries.map((entry) => ({
       entry,
-      extraLeg: roundLeg(table.getLeg(entry.pickup)),
+      extraLeg: roundLeg(table.getLeg(entry)),
     }));
     const bestMatches = rankMatches(matches, query.sort, 'distanceKm');
     return toNearbyResults(await this.loadPage(bestMatches, matches.length));

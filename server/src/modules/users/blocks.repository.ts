@@ -1,16 +1,24 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import { userBlocks, type UserRow, users } from '../../database/schema/users.js';
 import { selectRelationship } from './interaction-conditions.js';
 import type { Relationship } from './interaction-policy.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 
 export interface Block {
   blockerId: string;
   blockedId: string;
 }
+
+const GET_RELATIONSHIP = prepareQuery('get_relationship', (executor) =>
+  executor
+    .select(selectRelationship(sql.placeholder('userId'), sql.placeholder('counterpartId')))
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
 
 @Injectable()
 export class BlocksRepository {
@@ -35,10 +43,7 @@ export class BlocksRepository {
 
   async getRelationship(userId: string, counterpartId: string): Promise<Relationship> {
     return getOnlyRow(
-      await this.database.executor
-        .select(selectRelationship(userId, counterpartId))
-        .from(users)
-        .where(eq(users.id, userId)),
+      await GET_RELATIONSHIP.execute(this.database.executor, { userId, counterpartId }),
     );
   }
 

@@ -1,5 +1,5 @@
 import { getNameWords } from '../place-words.js';
-import type { PlaceRow } from '../places.repository.js';
+import type { PlaceRow } from '../places.queries.js';
 import { type EtalabCommune, readCommunes, readIntercommunalities } from './bundled-sources.js';
 import { readLocalities } from './geonames.js';
 import { groupByKeys } from './group-by-keys.js';

@@ -2,7 +2,7 @@ import { isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../../../database/database.js';
 import { gazetteerVersions, places } from '../../../database/schema/places.js';
-import type { PlaceRow } from '../places.repository.js';
+import type { PlaceRow } from '../places.queries.js';
 import type { BundledPlace } from './bundled-places.js';
 import type { StreetTotals } from './street-batch.js';
 

@@ -2,7 +2,7 @@ import { type Column, type SQL, sql } from 'drizzle-orm';
 
 import type { Coordinates } from '../../../common/coordinates.js';
 import { formatTownLabel } from '../place-label.js';
-import type { PlaceRow } from '../places.repository.js';
+import type { PlaceRow } from '../places.queries.js';
 
 /** A town whose position or label a new version of the bundled gazetteer has changed. */
 export interface TownCorrection extends Coordinates {

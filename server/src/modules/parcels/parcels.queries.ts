@@ -1,0 +1,53 @@
+import { eq, type Placeholder, sql } from 'drizzle-orm';
+
+import type { Executor } from '../../database/database.js';
+import { prepareQuery } from '../../database/prepared-query.js';
+import { offers } from '../../database/schema/offers.js';
+import { parcelEvents, parcels } from '../../database/schema/parcels.js';
+import { users } from '../../database/schema/users.js';
+import { canInteractWith, selectRelationship } from '../users/interaction-conditions.js';
+import { selectHasProposalToAnswer } from './proposal-state.js';
+import { selectIsReviewClosed } from './review-state.js';
+
+const IS_REQUESTED = eq(parcels.id, sql.placeholder('parcelId'));
+
+export const selectViewedParcels = (executor: Executor, viewerId: string | Placeholder) => {
+  const parcelOffers = sql`from ${offers} where ${offers.parcelId} = ${parcels.id}`;
+  return executor
+    .select({
+      sequence: parcels.sequence,
+      parcel: parcels,
+      sender: users,
+      pendingOfferCount: sql`(select count(*) ${parcelOffers} and ${offers.status} = 'pending'
+          and ${canInteractWith(parcels.senderId, offers.driverId)})`.mapWith(Number),
+      hasAcceptedOffer: sql<boolean>`exists (select ${parcelOffers} and ${offers.status} = 'accepted')`,
+      hasOwnOffer: sql<boolean>`exists (
+          select ${parcelOffers} and ${offers.driverId} = ${viewerId}
+            and ${offers.status} in ('pending', 'accepted'))`,
+      hasProposalToAnswer: selectHasProposalToAnswer(viewerId),
+      isReviewClosed: selectIsReviewClosed(viewerId),
+      relationship: selectRelationship(viewerId, parcels.senderId),
+    })
+    .from(parcels)
+    .innerJoin(users, eq(users.id, parcels.senderId));
+};
+
+export const FIND_VIEWED_PARCEL = prepareQuery('find_viewed_parcel', (executor) =>
+  selectViewedParcels(executor, sql.placeholder('viewerId')).where(IS_REQUESTED),
+);
+
+export const FIND_PARCEL = prepareQuery('find_parcel', (executor) =>
+  executor.select().from(parcels).where(IS_REQUESTED),
+);
+
+export const LOCK_PARCEL = prepareQuery('lock_parcel', (executor) =>
+  executor.select().from(parcels).where(IS_REQUESTED).for('no key update'),
+);
+
+export const LIST_EVENTS = prepareQuery('list_parcel_events', (executor) =>
+  executor
+    .select()
+    .from(parcelEvents)
+    .where(eq(parcelEvents.parcelId, sql.placeholder('parcelId')))
+    .orderBy(parcelEvents.sequence),
+);
