@@ -12,29 +12,37 @@ export interface TracedLeg extends Leg {
   links: RoadLink[];
 }
 
-const NO_LINK_INDEX = -1;
 const UNREACHABLE: Leg = { distanceKm: Infinity, durationMinutes: Infinity };
+const NO_LINK_INDEX = -1;
 
 /**
- * The fastest legs between one position and all others, in either direction. Building it runs
- * Dijkstra's algorithm once; each lookup then takes microseconds. Path-finding packages answer for
- * one pair at a time, which is too slow for the thousands of detours in a search.
+ * The fastest legs between one position and all others, in either direction. It runs Dijkstra's
+ * algorithm once, and only as far as its lookups need. Path-finding packages answer for one pair at
+ * a time, which is too slow for the thousands of detours in a search.
  */
 export class LegTable {
   private readonly durationsMinutes: Float64Array;
   private readonly distancesKm: Float64Array;
   private readonly incomingLinkIndexes: Int32Array;
+  private readonly isVisited: Uint8Array;
+  private readonly queue = new FlatQueue<number>();
 
   /** No leg passes through a node whose entry in `excludedNodes` is 1. */
   constructor(
     private readonly graph: RoadGraph,
     private readonly source: RoadAccess,
-    excludedNodes: Uint8Array = new Uint8Array(graph.nodes.length),
+    excludedNodes?: Uint8Array,
   ) {
-    this.durationsMinutes = new Float64Array(graph.nodes.length).fill(Infinity);
-    this.distancesKm = new Float64Array(graph.nodes.length);
-    this.incomingLinkIndexes = new Int32Array(graph.nodes.length).fill(NO_LINK_INDEX);
-    this.visitNodes(excludedNodes.slice());
+    const nodeCount = graph.nodes.length;
+    this.durationsMinutes = new Float64Array(nodeCount).fill(Infinity);
+    this.distancesKm = new Float64Array(nodeCount);
+    this.incomingLinkIndexes = new Int32Array(nodeCount).fill(NO_LINK_INDEX);
+    this.isVisited = excludedNodes?.slice() ?? new Uint8Array(nodeCount);
+    for (const { node, distanceKm, durationMinutes } of source.links) {
+      this.durationsMinutes[node.index] = durationMinutes;
+      this.distancesKm[node.index] = distanceKm;
+      this.queue.push(node.index, durationMinutes);
+    }
   }
 
   /** Joining a position takes most of the time: pass its `RoadAccess` to read several tables. */
@@ -60,7 +68,11 @@ export class LegTable {
   }
 
   getDurationMinutes(nodeIndex: number): number {
-    return this.durationsMinutes[nodeIndex] ?? Infinity;
+    // A duration is final once no queued node is nearer.
+    while ((this.queue.peekValue() ?? Infinity) < (this.durationsMinutes[nodeIndex] as number)) {
+      this.visitNode(this.queue.pop() as number);
+    }
+    return this.durationsMinutes[nodeIndex] as number;
   }
 
   private findFastestLeg(target: RoadAccess): Leg & { lastNode?: RoadNode } {
@@ -76,37 +88,29 @@ export class LegTable {
     return fastestLeg;
   }
 
-  private visitNodes(isVisited: Uint8Array): void {
-    const { durationsMinutes, distancesKm, incomingLinkIndexes } = this;
-    const links = this.graph.linkArrays;
-    const queue = new FlatQueue<number>();
-    for (const { node, distanceKm, durationMinutes } of this.source.links) {
-      durationsMinutes[node.index] = durationMinutes;
-      distancesKm[node.index] = distanceKm;
-      queue.push(node.index, durationMinutes);
+  private visitNode(nodeIndex: number): void {
+    if (this.isVisited[nodeIndex]) {
+      return;
     }
-    for (let index = queue.pop(); index !== undefined; index = queue.pop()) {
-      if (isVisited[index]) {
-        continue;
-      }
-      isVisited[index] = 1;
-      const startMinutes = this.getDurationMinutes(index);
-      const endOffset = links.offsets[index + 1] ?? 0;
-      for (let linkIndex = links.offsets[index] ?? 0; linkIndex < endOffset; linkIndex += 1) {
-        const endIndex = links.endIndexes[linkIndex] ?? 0;
-        const endMinutes = startMinutes + (links.durationsMinutes[linkIndex] ?? 0);
-        if (endMinutes < this.getDurationMinutes(endIndex)) {
-          durationsMinutes[endIndex] = endMinutes;
-          distancesKm[endIndex] = this.getDistanceKm(index) + (links.distancesKm[linkIndex] ?? 0);
-          incomingLinkIndexes[endIndex] = linkIndex;
-          queue.push(endIndex, endMinutes);
-        }
+    this.isVisited[nodeIndex] = 1;
+    const { offsets, endIndexes, durationsMinutes, distancesKm } = this.graph.linkArrays;
+    const startMinutes = this.durationsMinutes[nodeIndex] as number;
+    const startKm = this.getDistanceKm(nodeIndex);
+    const endOffset = offsets[nodeIndex + 1] as number;
+    for (let index = offsets[nodeIndex] as number; index < endOffset; index += 1) {
+      const endIndex = endIndexes[index] as number;
+      const durationMinutes = startMinutes + (durationsMinutes[index] as number);
+      if (durationMinutes < (this.durationsMinutes[endIndex] as number)) {
+        this.durationsMinutes[endIndex] = durationMinutes;
+        this.distancesKm[endIndex] = startKm + (distancesKm[index] as number);
+        this.incomingLinkIndexes[endIndex] = index;
+        this.queue.push(endIndex, durationMinutes);
       }
     }
   }
 
   private findIncomingLink(nodeIndex: number): RoadLink | undefined {
-    return this.graph.linkArrays.links[this.incomingLinkIndexes[nodeIndex] ?? NO_LINK_INDEX];
+    return this.graph.linkArrays.links[getItem(this.incomingLinkIndexes, nodeIndex)];
   }
 
   private getDistanceKm(nodeIndex: number): number {

@@ -34,8 +34,8 @@ let sharedNetwork: Network | undefined;
 /** Routes, distances and driving times on the bundled road network. Results are not rounded. */
 @Injectable()
 export class RoutingService implements OnModuleInit {
-  /** One request reads the same table for its route and for its detours. Each takes 150 kB. */
-  private readonly recentTables = new LRUCache<string, LegTable>({ max: 32 });
+  /** A search reads the same tables for its route, its detours and each filter. Each takes 150 kB. */
+  private readonly recentTables = new LRUCache<string, LegTable>({ max: 128 });
 
   constructor(private readonly repository: RoutingRepository) {}
 
@@ -67,7 +67,7 @@ export class RoutingService implements OnModuleInit {
     return this.getLegTable(from).getLeg(to);
   }
 
-  /** For many legs that share one end. It costs as much as a single `getLeg`. */
+  /** For many legs that share one end. It costs as much as the longest `getLeg`. */
   getLegTable(position: Position): LegTable {
     const access = this.getAccess(position);
     const key = `${access.point.xKm} ${access.point.yKm}`;
