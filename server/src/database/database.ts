@@ -11,6 +11,12 @@ import { isDeadlock } from './lock-errors.js';
 
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
+interface Transaction {
+  executor: Executor;
+  /** Sent with the commit, when PostgreSQL delivers them anyway, to save a round trip for each. */
+  notifyStatements: string[];
+}
+
 /** Each of the three job runners keeps one of these connections, to listen on. */
 const POOL_SIZE = 13;
 const KEEP_ALIVE_DELAY_MS = 10_000;
@@ -27,7 +33,7 @@ export class Database {
   readonly pool: pg.Pool;
   private readonly poolExecutor: Executor;
   private readonly executorsByClient = new WeakMap<pg.PoolClient, Executor>();
-  private readonly currentTransaction = new AsyncLocalStorage<Executor>();
+  private readonly currentTransaction = new AsyncLocalStorage<Transaction>();
   private readonly logger = new Logger(Database.name);
 
   constructor(
@@ -52,14 +58,14 @@ export class Database {
 
   /** The caller's transaction, or the pool outside `runInTransaction`. */
   get executor(): Executor {
-    return this.currentTransaction.getStore() ?? this.poolExecutor;
+    return this.currentTransaction.getStore()?.executor ?? this.poolExecutor;
   }
 
   /** The caller's transaction, for row locks and money, which are unsafe outside one. */
   get transaction(): Executor {
     const transaction = this.currentTransaction.getStore();
     assert(transaction, 'This statement must run inside Database.runInTransaction.');
-    return transaction;
+    return transaction.executor;
   }
 
   /**
@@ -78,6 +84,22 @@ export class Database {
           throw error;
         }
       }
+    }
+  }
+
+  /** Sends each of `payloads` to the listeners of `channel`, once the caller's transaction commits. */
+  async notifyListeners(channel: string, payloads: string[]): Promise<void> {
+    if (payloads.length === 0) {
+      return;
+    }
+    // A query of several statements cannot have parameters.
+    const statement = `select count(pg_notify(${pg.escapeLiteral(channel)}, payload))
+      from unnest(array[${payloads.map(pg.escapeLiteral).join()}]) as payload`;
+    const transaction = this.currentTransaction.getStore();
+    if (transaction) {
+      transaction.notifyStatements.push(statement);
+    } else {
+      await this.pool.query(statement);
     }
   }
 
@@ -104,8 +126,9 @@ export class Database {
       this.executorsByClient.set(client, executor);
       await client.query('begin');
       try {
-        const result = await this.currentTransaction.run(executor, operation);
-        await client.query('commit');
+        const transaction: Transaction = { executor, notifyStatements: [] };
+        const result = await this.currentTransaction.run(transaction, operation);
+        await client.query([...transaction.notifyStatements, 'commit'].join(';'));
         return result;
       } catch (error) {
         // Closing a failed connection rolls back, without a second wait for its timeout.

@@ -75,6 +75,16 @@ it('drops the events of a transaction that rolls back', async () => {
   expect((await connection.waitForPayload('resource.changed')).id).toBe('committed');
 });
 
+it('keeps the quotes and backslashes of an event that a transaction sends', async () => {
+  const user = await createUser();
+  const connection = await connectUser(user);
+  const id = String.raw`l'\\'); rollback; --`;
+
+  await server.database.runInTransaction(() => publishChange(id, user.id));
+
+  expect((await connection.waitForPayload('resource.changed')).id).toBe(id);
+});
+
 it('asks sockets to resynchronize after the listening connection drops', async () => {
   const connection = await connectUser(await createUser());
   await server.database.pool.query(

@@ -68,15 +68,11 @@ export class SessionsRepository {
 
   private deleteSessions(...conditions: SQL[]): Promise<SessionRow[]> {
     return this.database.runInTransaction(async () => {
-      const { executor } = this.database;
-      const rows = await executor
+      const rows = await this.database.executor
         .delete(sessions)
         .where(and(...conditions))
         .returning();
-      const ids = sql.param(rows.map((row) => row.id));
-      await executor.execute(
-        sql`select pg_notify(${SESSION_ENDED_CHANNEL}, id) from unnest(${ids}::text[]) as id`,
-      );
+      await this.database.notifyListeners(SESSION_ENDED_CHANNEL, rows.map((row) => row.id));
       for (const row of rows) {
         await this.deletionListeners.emitEvent(row);
       }

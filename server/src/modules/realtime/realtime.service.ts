@@ -1,5 +1,4 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
 
 import { describeError } from '../../common/errors/describe-error.js';
 import { ChannelListener } from '../../database/channel-listener.js';
@@ -8,7 +7,6 @@ import { SESSION_ENDED_CHANNEL } from '../auth/sessions.repository.js';
 import type { ResourceChange } from './realtime.schemas.js';
 import { CLOSE_CODES, sendFrame } from './socket-protocol.js';
 import { SocketRegistry } from './socket-registry.js';
-import { prepareQuery } from '../../database/prepared-query.js';
 
 const SOCKET_EVENT_CHANNEL = 'socket_event';
 
@@ -30,12 +28,6 @@ export interface SocketEvent<Reference> {
   /** Reaches each user's sockets, on every process, once the caller's transaction commits. */
   publishTo(deliveries: Delivery<Reference>[]): Promise<void>;
 }
-
-const NOTIFY_PROCESSES = prepareQuery('notify_processes', (executor) =>
-  executor
-    .select({ sentCount: sql`count(pg_notify(${SOCKET_EVENT_CHANNEL}, payload))` })
-    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`),
-);
 
 @Injectable()
 export class RealtimeService implements OnModuleInit, OnModuleDestroy {
@@ -94,11 +86,9 @@ export class RealtimeService implements OnModuleInit, OnModuleDestroy {
   }
 
   /** Sends one PostgreSQL notification per delivery. Each process forwards it to its own sockets. */
-  private async notifyProcesses(event: string, deliveries: Delivery<unknown>[]): Promise<void> {
+  private notifyProcesses(event: string, deliveries: Delivery<unknown>[]): Promise<void> {
     const payloads = deliveries.map((delivery) => JSON.stringify({ event, ...delivery }));
-    if (payloads.length > 0) {
-      await NOTIFY_PROCESSES.execute(this.database.executor, { payloads });
-    }
+    return this.database.notifyListeners(SOCKET_EVENT_CHANNEL, payloads);
   }
 
   /** Serializes a user's deliveries, so that their frames keep the order of the commits. */
