@@ -1,10 +1,10 @@
-import { tz, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import {
   addDays,
   differenceInCalendarDays,
   formatISO,
   parseISO,
-  setHours,
+  addHours,
   addMinutes,
   subMinutes,
 } from 'date-fns';
@@ -14,7 +14,7 @@ export type CalendarDate = string;
 
 export const MARKET_TIME_ZONE = 'Europe/Paris';
 
-const IN_MARKET_TIME_ZONE = { in: tz(MARKET_TIME_ZONE) };
+// These call `tzOffset` directly, because a `TZDate` calls it about ten times for each change.
 
 /** Returns the day in Paris at `instant`. */
 export function toCalendarDate(instant: Date): CalendarDate {
@@ -24,14 +24,15 @@ export function toCalendarDate(instant: Date): CalendarDate {
 
 /** Returns the instant at which `date` begins in Paris. */
 export function getDayStart(date: CalendarDate): Date {
-  // Clocks change at 01:00 UTC, so the offset at midnight UTC is the one at midnight in Paris.
-  const utcMidnight = new Date(date);
-  return subMinutes(utcMidnight, tzOffset(MARKET_TIME_ZONE, utcMidnight));
+  return getHourStart(date, 0);
 }
 
 /** Returns the instant at which clocks in Paris show `hour` on `date`. */
 export function getHourStart(date: CalendarDate, hour: number): Date {
-  return new Date(setHours(getDayStart(date), hour, IN_MARKET_TIME_ZONE).getTime());
+  const wallClockTime = addHours(new Date(date), hour);
+  // On the night that clocks change, the first offset can be the wrong one.
+  const estimate = subMinutes(wallClockTime, tzOffset(MARKET_TIME_ZONE, wallClockTime));
+  return subMinutes(wallClockTime, tzOffset(MARKET_TIME_ZONE, estimate));
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -72,7 +72,10 @@ export class SessionsRepository {
         .delete(sessions)
         .where(and(...conditions))
         .returning();
-      await this.database.notifyListeners(SESSION_ENDED_CHANNEL, rows.map((row) => row.id));
+      await this.database.notifyListeners(
+        SESSION_ENDED_CHANNEL,
+        rows.map((row) => row.id),
+      );
       for (const row of rows) {
         await this.deletionListeners.emitEvent(row);
       }
