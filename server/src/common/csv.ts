@@ -1,4 +1,3 @@
-import { StreamableFile } from '@nestjs/common';
 import { stringify } from 'csv-stringify/sync';
 
 /** An amount is written in euros, with two decimals. */
@@ -28,11 +27,4 @@ export function formatCsv(rows: CsvCell[][]): Buffer {
       },
     }),
   );
-}
-
-export function createCsvFile(fileName: string, rows: CsvCell[][]): StreamableFile {
-  return new StreamableFile(formatCsv(rows), {
-    type: 'text/csv; charset=utf-8',
-    disposition: `attachment; filename="${fileName}"`,
-  });
 }

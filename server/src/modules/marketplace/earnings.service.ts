@@ -1,6 +1,7 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
 
-import { createCsvFile } from '../../common/csv.js';
+import { formatCsv } from '../../common/csv.js';
+import { toDownload } from '../../common/generated-file.js';
 import { AuditService } from '../audit/audit.service.js';
 import { EarningsRepository } from './earnings.repository.js';
 
@@ -34,6 +35,6 @@ export class EarningsService {
         { cents: quarterCents.reduce((total, cents) => total + cents, 0) },
       ],
     );
-    return createCsvFile(`driver-earnings-${year}.csv`, [HEADERS, ...rows]);
+    return toDownload({ filename: `driver-earnings-${year}.csv`, contentType: 'text/csv; charset=utf-8', content: formatCsv([HEADERS, ...rows]) });
   }
 }

@@ -8,6 +8,7 @@ it.each([
   'HayonSupport',
   'H.a.y.o.n',
   'Hay0n',
+  'Équipe H4yon',
   'Hаyоn',
   'Häy\u200Don',
   'Service clients',

@@ -13,11 +13,12 @@ export function isReservedName(displayName: string): boolean {
   return hasOnlyStaffWords || BRAND_PATTERN.test(remainder);
 }
 
-/** Reads look-alike characters as the letters that they imitate: a Cyrillic "а", or 0 for O. */
+/** Reads look-alike characters as the letters that they imitate: a Cyrillic "а", 4 for A, 0 for O. */
 function toLatinWords(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\p{Mark}\p{Format}]/gu, '')
+    .replace(/[4@]/g, 'a')
     .replace(/[^a-z]/giu, (character) => unhomoglyph(character))
     .toLowerCase()
     .replace(/[^a-z]+/g, ' ');
