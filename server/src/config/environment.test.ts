@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+
 import { expect, it } from 'vitest';
 
 import { serverEnvironmentSchema } from './environment.js';
@@ -23,4 +26,9 @@ it.each([
   ['PAYMENT_GATEWAY_URL', 'http://[::1]:4000'],
 ] as const)('accepts %s=%s', (name, url) => {
   expect(shape[name].safeParse(url).success).toBe(true);
+});
+
+it('names each variable in .env.example', () => {
+  const exampleVariables = parseEnv(readFileSync('.env.example', 'utf8'));
+  expect(Object.keys(exampleVariables).sort()).toEqual(Object.keys(shape).sort());
 });

@@ -35,6 +35,10 @@ export class EarningsService {
         { cents: quarterCents.reduce((total, cents) => total + cents, 0) },
       ],
     );
-    return toDownload({ filename: `driver-earnings-${year}.csv`, contentType: 'text/csv; charset=utf-8', content: formatCsv([HEADERS, ...rows]) });
+    return toDownload({
+      filename: `driver-earnings-${year}.csv`,
+      contentType: 'text/csv; charset=utf-8',
+      content: formatCsv([HEADERS, ...rows]),
+    });
   }
 }
