@@ -4,6 +4,7 @@ import {
   buildStop,
   clearParcelsAndAlerts,
   getTown,
+  insertParcelCopies,
   publishParcelBetween,
 } from '../support/routes.js';
 import { useTestServer } from '../support/test-server.js';
@@ -55,6 +56,13 @@ it('delivers the same evening when the door is still open', async () => {
   await publishParcelBetween('lyon', 'paris');
 
   expect((await requestPlan('15:00')).stops[1]).toMatchObject({ date: FRIDAY, slot: 'evening' });
+});
+
+it("postpones an evening's drop-off to make time for other parcels", async () => {
+  const { parcelId } = await publishParcelBetween('lyon', 'paris', { lengthCm: 40 });
+  await insertParcelCopies(parcelId, [{}, {}, {}]);
+
+  expect((await requestPlan('15:50')).parcels).toHaveLength(4);
 });
 
 it.each([

@@ -1,5 +1,6 @@
 import { insertStops, removeStops } from './insertions.js';
 import { listLoads, type TripParcel } from './itinerary.js';
+import { postponeDropOffs } from './next-morning.js';
 import {
   type Candidate,
   createPlan,
@@ -148,7 +149,7 @@ function addBestCandidate<Parcel extends TripParcel>(
       if (score <= bestScore) {
         break;
       }
-      const itinerary = insertStops(plan.itinerary, candidate.stops, insertion);
+      const itinerary = postponeDropOffs(insertStops(plan.itinerary, candidate.stops, insertion));
       const largerPlan = createPlan(trip, itinerary, [...plan.selection, candidate]);
       if (isWithinLimits(trip, largerPlan)) {
         bestPlan = largerPlan;
