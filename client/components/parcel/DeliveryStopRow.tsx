@@ -21,7 +21,10 @@ export function DeliveryStopRow({
   const t = useTranslation();
   const actionText = t(`trips.stops.${stop.action}`, { title: stop.parcel.title });
   const slotText = stop.slot
-    ? t('trips.stops.expected', TimeSlotSchema['x-limits'][stop.slot])
+    ? t(
+        stop.isLate ? 'trips.stops.late' : 'trips.stops.expected',
+        TimeSlotSchema['x-limits'][stop.slot],
+      )
     : '';
   return (
     <TripStopRow

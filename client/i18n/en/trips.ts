@@ -4,6 +4,7 @@ export const trips = {
     pickup: 'Pick up · %{title}',
     delivery: 'Drop off · %{title}',
     expected: 'Expected %{startHour}:00–%{endHour}:00',
+    late: 'Late · expected by %{endHour}:00',
   },
   noVehicle: {
     title: 'What do you drive?',
@@ -53,6 +54,10 @@ export const trips = {
     otherBookings: {
       one: 'One of your bookings has no stop on this route. We kept room for it.',
       other: '%{count} of your bookings have no stop on this route. We kept room for them.',
+    },
+    nextDay: {
+      one: 'This plan has a drop-off on the next day.',
+      other: 'This plan has %{count} drop-offs on the next day.',
     },
     parcelChanged: '“%{title}” has changed, so no offer was sent. We planned your trip again.',
   },

@@ -6,6 +6,7 @@ export const trips: typeof english = {
     pickup: 'Récupérer · %{title}',
     delivery: 'Livrer · %{title}',
     expected: 'Prévu de %{startHour} h à %{endHour} h',
+    late: 'En retard · prévu avant %{endHour} h',
   },
   noVehicle: {
     title: 'Que conduisez-vous ?',
@@ -56,6 +57,10 @@ export const trips: typeof english = {
     otherBookings: {
       one: 'Une de vos réservations n’a pas d’arrêt sur ce trajet. Sa place est gardée.',
       other: '%{count} de vos réservations n’ont pas d’arrêt sur ce trajet. Leur place est gardée.',
+    },
+    nextDay: {
+      one: 'Ce trajet prévoit une livraison le lendemain.',
+      other: 'Ce trajet prévoit %{count} livraisons le lendemain.',
     },
     parcelChanged:
       '« %{title} » a changé : aucune offre n’est partie, et votre trajet a été recalculé.',

@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
 
-import type { TripPlan } from '@api/types.gen';
+import type { CalendarDate, TripPlan } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** What the driver has already committed to that day, and the stops do not show. */
-export function PlanNotices({ plan, onEdit }: { plan: TripPlan; onEdit: () => void }): ReactNode {
+interface PlanNoticesProps {
+  plan: TripPlan;
+  date: CalendarDate;
+  onEdit: () => void;
+}
+
+/** What the driver must know before sending the offers, without reading every stop. */
+export function PlanNotices({ plan, date, onEdit }: PlanNoticesProps): ReactNode {
   const t = useTranslation();
   const lateStop = plan.stops.find((stop) => stop.isLate);
+  const nextDayStopCount = plan.stops.filter((stop) => stop.date > date).length;
   return (
     <>
       {lateStop && (
@@ -24,6 +31,9 @@ export function PlanNotices({ plan, onEdit }: { plan: TripPlan; onEdit: () => vo
           tone="warning"
           message={t('trips.notices.pendingOffers', { count: plan.pendingOfferCount })}
         />
+      )}
+      {nextDayStopCount > 0 && (
+        <Notice icon="calendar" message={t('trips.notices.nextDay', { count: nextDayStopCount })} />
       )}
       {plan.otherBookingCount > 0 && (
         <Notice

@@ -56,7 +56,7 @@ export function TripPlanView({
           {...change}
         />
       ))}
-      <PlanNotices plan={planQuery.data} onEdit={onEdit} />
+      <PlanNotices plan={planQuery.data} date={trip.date} onEdit={onEdit} />
     </>
   );
   const restoreButton = excludedParcelIds.length > 0 && (

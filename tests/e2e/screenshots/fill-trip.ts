@@ -17,7 +17,8 @@ import { type Preview, test } from '../support/preview';
 const DAY_OFFSETS: Record<string, number> = { light: 61, dark: 62, french: 63 };
 
 async function openFillTrip(app: Preview, driver: TestUser, towns: [string, string]) {
-  await createAlert(driver, towns);
+  // The alert is off, so that no match banner covers the screen.
+  await createAlert(driver, towns, { active: false });
   await app.openApp(driver);
   await app.pressControl('common.tabs.Alerts');
   await app.pressControl('alerts.actions', { route: towns.join(' → ') });

@@ -36,12 +36,12 @@ export function AcceptedResult({
         title={t(`handover.${action}.done`)}
         message={t(`handover.${action}.doneMessage`, { price })}
       >
+        <NextStopCard parcelId={sheet.id} action={action} />
         <Card padding="md">
           <ParcelLine parcel={sheet}>
             <Price cents={sheet.agreedPriceCents} color="accent" />
           </ParcelLine>
         </Card>
-        <NextStopCard parcelId={sheet.id} action={action} />
       </ResultView>
     </ScreenBody>
   );

@@ -34,7 +34,9 @@ export function postponeDropOffs<Parcel>(itinerary: Itinerary<Parcel>): Itinerar
   }
   return {
     ...itinerary,
-    stops: stops.toSpliced(overnightIndex, 1).toSpliced(closedIndex, 0, getItem(stops, overnightIndex)),
+    stops: stops
+      .toSpliced(overnightIndex, 1)
+      .toSpliced(closedIndex, 0, getItem(stops, overnightIndex)),
   };
 }
 
