@@ -57,6 +57,7 @@ export function MainStack(): ReactNode {
         <Stack.Screen name="SavedAddress" component={SavedAddressScreen} />
         <Stack.Screen name="Shipment" component={ShipmentScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="SavedCards" component={SavedCardsScreen} />
         <Stack.Screen name="Receipt" component={ReceiptScreen} />
         <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
       </Stack.Group>
@@ -80,7 +81,6 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Statements" component={StatementsScreen} />
       <Stack.Screen name="Invoices" component={InvoicesScreen} />
       <Stack.Screen name="BillingDetails" component={BillingDetailsScreen} />
-      <Stack.Screen name="SavedCards" component={SavedCardsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />

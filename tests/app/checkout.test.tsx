@@ -54,6 +54,18 @@ it('closes the card form when the driver withdraws', async () => {
   expect(await screen.findByText('This offer is no longer held')).toBeOnTheScreen();
 });
 
+it('promises no outcome when the offer ends while the bank is asked', async () => {
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: 'dismiss' } as WebBrowserResult);
+  const { driver, offerId, ...parcel } = await createReservedParcel();
+  await openCheckout(parcel);
+  await payWithCard(TEST_CARDS.challenged);
+  await screen.findByText('Confirm with your bank');
+
+  await withdrawOffer({ client: driver.client, path: { offerId } });
+
+  expect(await screen.findByText(/^If your bank approved at the last moment/)).toBeOnTheScreen();
+});
+
 it('sends the card number only to the token URL, without the session token', async () => {
   await openCheckout(await createReservedParcel());
   const cardRequests: { url: string; hasSession: boolean }[] = [];

@@ -2,7 +2,7 @@ import { screen, waitForElementToBeRemoved } from '@testing-library/react-native
 
 import { cancelParcel } from '@api/sdk.gen';
 import { TRANSLATORS } from '@/i18n/translate';
-import { createBookedParcel, createDeliveredParcel } from '../support/api';
+import { createBookedParcel, createCompletedParcel, createDeliveredParcel } from '../support/api';
 import { chooseMenuAction, pressControl } from '../support/interactions';
 import { dropNextReply } from '../support/phone-network';
 import { openShipment } from '../support/shipment-interactions';
@@ -41,4 +41,9 @@ it("shows a driver's preset reason in the sender's language", async () => {
   await openShipment(parcel);
 
   expect(await screen.findByText(/My trip is cancelled/)).toBeOnTheScreen();
+});
+
+it("calls a completed delivery's CO₂ saving an estimate", async () => {
+  await openShipment(await createCompletedParcel());
+  expect(await screen.findByText('Estimated CO₂ saved')).toBeOnTheScreen();
 });

@@ -21,6 +21,7 @@ export const checkout = {
   cards: {
     title: 'Saved cards',
     payWith: 'Pay with',
+    selected: 'With your %{name}',
     another: 'Another card',
     save: 'Save this card for next time',
     expires: 'Expires %{expiry}',
@@ -69,6 +70,11 @@ export const checkout = {
     title: 'This offer is no longer held',
     message:
       "The time to pay ran out, or the driver is no longer available. You won't be charged, and drivers can offer again.",
+  },
+  expiredWhilePending: {
+    title: 'This offer is no longer held',
+    message:
+      "If your bank approved at the last moment, we'll e-mail you whether it's booked. Without a booking, you won't be charged.",
   },
   cancelled: {
     title: 'This shipment was cancelled',

@@ -63,6 +63,7 @@ export const wallet = {
       cancellation_share: 'Late cancellation',
       cover_claim: 'Cover claim',
       credit_reversed: 'Withdrawn after a chargeback',
+      credit_restored: 'Given back after a chargeback',
       payout_requested: 'Payout',
     },
     payoutStatuses: {

@@ -23,6 +23,7 @@ export const checkout: typeof english = {
   cards: {
     title: 'Mes cartes',
     payWith: 'Payer avec',
+    selected: 'Avec votre carte %{name}',
     another: 'Une autre carte',
     save: 'Enregistrer cette carte',
     expires: 'Expire en %{expiry}',
@@ -79,6 +80,11 @@ export const checkout: typeof english = {
     title: 'Cette offre n’est plus réservée',
     message:
       'Le délai est écoulé ou le conducteur n’est plus disponible. Rien ne sera débité et les offres sont rouvertes.',
+  },
+  expiredWhilePending: {
+    title: 'Cette offre n’est plus réservée',
+    message:
+      'Si votre banque a validé au dernier moment, un e-mail vous dira si l’envoi est réservé. Sans réservation, rien ne sera débité.',
   },
   cancelled: {
     title: 'Cet envoi a été annulé',

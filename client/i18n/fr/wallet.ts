@@ -69,6 +69,7 @@ export const wallet: typeof english = {
       cancellation_share: 'Annulation tardive',
       cover_claim: 'Indemnisation',
       credit_reversed: 'Retiré après un paiement contesté',
+      credit_restored: 'Recrédité après un paiement contesté',
       payout_requested: 'Virement',
     },
     payoutStatuses: {

@@ -106,7 +106,6 @@ export function CancellationFormView({
       <Column role="radiogroup" gap="sm">
         {reasons.map((reason) => (
           <Fragment key={reason}>
-            {' '}
             <OptionCard
               icon={reason === selectedReason ? 'check-circle' : 'circle'}
               label={t(`cancellation.reasons.${reason}`)}

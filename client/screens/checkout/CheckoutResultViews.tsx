@@ -44,13 +44,17 @@ export function BookedView({ checkout }: { checkout: Checkout }): ReactNode {
   );
 }
 
-export function CheckoutEndedView({ cause }: { cause: 'expired' | 'cancelled' }): ReactNode {
+export function CheckoutEndedView({
+  cause,
+}: {
+  cause: 'expired' | 'expiredWhilePending' | 'cancelled';
+}): ReactNode {
   const t = useTranslation();
   return (
     <ScreenBody footer={<ViewShipmentButton />}>
       <ResultView
         tone="warning"
-        icon={cause === 'expired' ? 'clock' : 'x'}
+        icon={cause === 'cancelled' ? 'x' : 'clock'}
         title={t(`checkout.${cause}.title`)}
         message={t(`checkout.${cause}.message`)}
       />

@@ -32,7 +32,8 @@ export function PaymentFlow({ checkout, savedCards, isExpired }: PaymentFlowProp
     return <BookedView checkout={checkout} />;
   }
   if (isExpired) {
-    return <CheckoutEndedView cause="expired" />;
+    // An approval just after the deadline still books, until the server has expired the offer.
+    return <CheckoutEndedView cause={payment.isOpen ? 'expiredWhilePending' : 'expired'} />;
   }
   if (result?.reason === 'outcome_unknown') {
     return <CheckingView />;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import type { Checkout } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
@@ -11,6 +11,7 @@ import { ReservationNotice } from '@/components/payment/ReservationNotice';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Row } from '@/components/Stack';
 import { getLastFreeMinute } from '@/domain/free-cancellation';
+import { formatCardName } from '@/domain/saved-card';
 import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
@@ -22,6 +23,9 @@ import { SavedCardOptions } from './SavedCardOptions';
 import type { Payment } from './usePayment';
 import type { PaymentMethod } from './usePaymentMethod';
 
+/** Below this height, in points of unscaled text, the saved cards start under the footer. */
+const MIN_HEIGHT_WITH_CARDS = 700;
+
 interface PaymentFormViewProps {
   checkout: Checkout;
   method: PaymentMethod;
@@ -32,6 +36,7 @@ export function PaymentFormView({ checkout, method, payment }: PaymentFormViewPr
   const t = useTranslation();
   const { formatExactEuros } = useFormatters();
   const { formatSchedule } = useScheduleFormatters();
+  const { height, fontScale } = useWindowDimensions();
   const { selectedCard, form, saveCard } = method;
   const status = payment.result?.status;
   const problem = status === 'declined' || status === 'failed' ? status : payment.tokenFailure;
@@ -53,6 +58,11 @@ export function PaymentFormView({ checkout, method, payment }: PaymentFormViewPr
               message={t(`checkout.${problem}.message`)}
             />
           )}
+          {selectedCard && height / fontScale < MIN_HEIGHT_WITH_CARDS && (
+            <AppText variant="small" color="muted" align="center">
+              {t('checkout.cards.selected', { name: formatCardName(selectedCard) })}
+            </AppText>
+          )}
           <Button
             icon="lock"
             label={t('checkout.pay', { total: formatExactEuros(checkout.quote.totalCents) })}
@@ -66,7 +76,7 @@ export function PaymentFormView({ checkout, method, payment }: PaymentFormViewPr
       <QuoteCard
         parcel={checkout.parcel}
         quote={checkout.quote}
-        detail={`${formatSchedule(checkout)} · ${getUserName(checkout.driver, t)}`}
+        detail={`${getUserName(checkout.driver, t)} · ${formatSchedule(checkout)}`}
       />
       <SavedCardOptions method={method} />
       <PaymentTerms checkout={checkout} />

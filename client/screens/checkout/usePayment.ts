@@ -21,6 +21,8 @@ export interface Payment {
   result: PaymentResult | undefined;
   /** Why the typed card got no token. No payment was attempted. */
   tokenFailure: ReturnType<typeof findTokenFailure>;
+  /** The attempt waits for the bank or the gateway. */
+  isOpen: boolean;
   isBusy: boolean;
   payWithNewCard: (card: CardDetails, saveCard: boolean) => void;
   payWithSavedCard: (savedCardId: string) => void;
@@ -119,6 +121,7 @@ export function usePayment({
   return {
     result: result ?? (payMutation.isChecking ? UNKNOWN_RESULT : undefined),
     tokenFailure: findTokenFailure(tokenMutation.error),
+    isOpen: isOpen || payMutation.isPending,
     isBusy: tokenMutation.isPending || payMutation.isPending || bankPageMutation.isPending,
     payWithNewCard: (card, saveCard) => {
       abandonAttempt();

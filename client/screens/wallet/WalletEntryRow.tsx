@@ -24,6 +24,7 @@ const APPEARANCES: Record<WalletEntryKind | PayoutStatus, { icon: IconName; tone
   cover_claim: { icon: 'shield', tone: 'success' },
   payout_requested: { icon: 'clock', tone: 'warning' },
   credit_reversed: { icon: 'rotate-ccw', tone: 'error' },
+  credit_restored: { icon: 'rotate-cw', tone: 'success' },
   pending: { icon: 'clock', tone: 'warning' },
   paid: { icon: 'arrow-up-right', tone: 'driver' },
   failed: { icon: 'corner-down-left', tone: 'error' },

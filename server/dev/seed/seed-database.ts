@@ -13,7 +13,7 @@ import { seedPastDeliveries } from './past-deliveries.js';
 import { seedReturningSender } from './returning-sender.js';
 import { seedUsers } from './seed-users.js';
 import { Seeder } from './seeder.js';
-import { seedSupportCases } from './support-cases.js';
+import { seedChargeback, seedSupportCases } from './support-cases.js';
 
 /** Fills a database that has no user yet, with dates relative to today. */
 export async function seedEmptyDatabase(server: LocalServer): Promise<void> {
@@ -22,6 +22,7 @@ export async function seedEmptyDatabase(server: LocalServer): Promise<void> {
   const seededUsers = await seedUsers(seeder);
   await seedPastDeliveries(seeder, seededUsers);
   await seedOpenParcels(seeder, seededUsers.otherSenders);
+  await seedChargeback(seeder, seededUsers);
   await seedSupportCases(seeder, seededUsers);
   await seedAgreements(seeder, seededUsers);
   await seedReturningSender(seeder, seededUsers.sender);

@@ -1,7 +1,10 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 
 import { DisputeOpeningService } from '../../src/modules/disputes/dispute-opening.service.js';
+import { PaymentsService } from '../../src/modules/payments/payments.service.js';
 import { TicketCreationService } from '../../src/modules/tickets/ticket-creation.service.js';
+import { DueWorkService } from '../due-work.service.js';
 import type { SeedUsers } from './seed-users.js';
 import { pickCyclically, type Seeder } from './seeder.js';
 
@@ -43,4 +46,24 @@ export async function seedSupportCases(
       .get(TicketCreationService)
       .createQuestionTicket(id, { ...question, clientId: randomUUID(), parcelId: null });
   }
+}
+
+/** A chargeback that holds a driver's earning. */
+export async function seedChargeback(
+  seeder: Seeder,
+  { otherDriver, otherSenders }: SeedUsers,
+): Promise<void> {
+  const { app, paymentGateway } = seeder.server;
+  seeder.setMinutesAgo(800);
+  const parcel = await seeder.publishParcel(pickCyclically(otherSenders, 5), {
+    title: 'Folk guitar',
+    towns: ['Lyon', 'Dijon'],
+    euros: 28,
+  });
+  await seeder.carryParcel(otherDriver, parcel, 'completed');
+  // Only a captured payment can be charged back.
+  await app.get(DueWorkService).finishJobs();
+  const { providerRef } = await app.get(PaymentsService).getActivePayment(parcel.id);
+  assert(providerRef, `Parcel ${parcel.id} has no authorization.`);
+  paymentGateway.chargeBack(providerRef);
 }

@@ -50,3 +50,9 @@ it('reminds the sender once before the deadline', async () => {
     .filter(({ title }) => title === 'Did it arrive safely?');
   expect(reminders).toHaveLength(1);
 });
+
+it('tells the sender that the CO2 saving is an estimate', async () => {
+  const { sender } = await createDeliveredParcel();
+  await advanceClock({ hours: 48 });
+  expect(server.pushSender.listPushes(sender.id)[0]?.body).toContain('an estimated 25 kg of CO₂');
+});

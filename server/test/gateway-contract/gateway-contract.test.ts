@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import {
   authorizeCard,
@@ -20,6 +20,14 @@ const FEED_POLLING = { timeout: 90_000, interval: 2000 };
 async function requestRefund(authorizationRef: string, amountCents = 8600) {
   const request = buildOperation({ authorizationRef, amountCents, platformShareCents: 2600 });
   return (await gateway.refund(request)).status;
+}
+
+function waitForChargeback(authorizationRef: string) {
+  const findChargeback = async () =>
+    (await readWholeFeed()).find(
+      (event) => event.type === 'chargeback' && event.authorizationRef === authorizationRef,
+    );
+  return vi.waitUntil(findChargeback, FEED_POLLING);
 }
 
 it('refuses a request without the secret', async () => {
@@ -83,6 +91,12 @@ describe('/capture and /refund', () => {
     [8601, 'refused'],
   ])('answers a refund of %i of 8600 cents with %s', async (amountCents, expectedStatus) => {
     expect(await requestRefund(await chargeCard(), amountCents)).toBe(expectedStatus);
+  });
+
+  it('refuses to refund what a chargeback has returned', async () => {
+    const authorizationRef = await chargeCard('chargedBackCard');
+    await waitForChargeback(authorizationRef);
+    expect(await requestRefund(authorizationRef)).toBe('refused');
   });
 
   it('refuses to refund an unknown reference', async () => {
@@ -171,10 +185,6 @@ describe('/list-events', () => {
 
   it('reports a chargeback by its authorizationRef', async () => {
     const authorizationRef = await chargeCard('chargedBackCard');
-    await expect
-      .poll(readWholeFeed, FEED_POLLING)
-      .toContainEqual(
-        expect.objectContaining({ type: 'chargeback', authorizationRef, amountCents: 8600 }),
-      );
+    expect(await waitForChargeback(authorizationRef)).toMatchObject({ amountCents: 8600 });
   });
 });

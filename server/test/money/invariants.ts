@@ -57,6 +57,7 @@ export function assertInvariants(snapshot: Snapshot) {
   assertVerificationsMatchGateway(snapshot);
   assertWalletsMatchLedger(snapshot);
   assertPaymentsAreDivided(snapshot);
+  assertChargebacksEarnNothing(snapshot);
   assertWalletsAreNeverNegative(snapshot);
   assertEscrowMatchesStatus(snapshot);
   assertCo2MatchesDeliveries(snapshot);
@@ -90,7 +91,8 @@ function assertCardsMatchGateway({ entries, payments, authorizations }: Snapshot
         providerRef,
         chargedCents: sumEntries(paymentEntries, 'payment'),
         returnedCents: sumEntries(paymentEntries, 'refund_paid'),
-        chargedBackCents: sumEntries(paymentEntries, 'chargeback'),
+        chargedBackCents:
+          sumEntries(paymentEntries, 'chargeback') - sumEntries(paymentEntries, 'chargeback_won'),
       };
     });
   const gatewayRecords = [...authorizations].map(([providerRef, record]) => ({
@@ -138,6 +140,23 @@ function assertPaymentsAreDivided(snapshot: Snapshot) {
     const feesCents = status === 'cancelled' ? 0 : payment.feeCents + payment.coverFeeCents;
     expect(refundCents + creditCents + feesCents, `division of a ${status} payment`).toBe(
       payment.amountCents,
+    );
+  }
+}
+
+/** The platform recovers from the sender and the driver no more than the bank has taken. */
+function assertChargebacksEarnNothing(snapshot: Snapshot) {
+  for (const { id, driverId } of snapshot.parcels.filter((parcel) => parcel.driverId !== null)) {
+    const payment = getPayment(snapshot, id);
+    const entries = snapshot.entries.filter(({ paymentId }) => paymentId === payment.id);
+    const offsetCents =
+      sumEntries(entries, 'refund_offset') - sumEntries(entries, 'refund_restored');
+    // A deleted driver's closed wallet gets nothing back.
+    const reversedCents = snapshot.users.find((user) => user.id === driverId)?.deletedAt
+      ? 0
+      : sumEntries(entries, 'credit_reversed') - sumEntries(entries, 'credit_restored');
+    expect(offsetCents + reversedCents, 'recovered from chargebacks').toBeLessThanOrEqual(
+      snapshot.authorizations.get(payment.providerRef!)!.chargedBackCents,
     );
   }
 }

@@ -85,6 +85,12 @@ const command = fc.oneof(
     parcelIndex,
     maxCents: fc.constantFrom(Infinity, Infinity, 300),
   }),
+  defineCommand('winChargeback', 3, { parcelIndex }),
+  defineCommand('setSuspension', 2, {
+    parcelIndex,
+    role,
+    isSuspended: fc.constantFrom(true, false, false),
+  }),
   defineCommand('returnPayout', 6, {
     parcelIndex,
     role: fc.constantFrom('driver', 'driver', 'sender'),

@@ -122,6 +122,13 @@ export class SimulatedParcel {
     }
   }
 
+  async winChargeback() {
+    const [latest] = await server.app.get(PaymentsService).listAttempts(this.id);
+    if (latest?.payment.providerRef) {
+      server.paymentGateway.winChargeback(latest.payment.providerRef);
+    }
+  }
+
   /** Includes the 3-D Secure pages of abandoned attempts. */
   async answerChallenges(isApproved: boolean) {
     for (const { authorization } of await server.app.get(PaymentsService).listAttempts(this.id)) {

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../src/common/errors/api-error.js';
 import type { Verification } from '../../src/integrations/payment/payment-gateway.js';
 import { AccountDeletionService } from '../../src/modules/account-deletion/account-deletion.service.js';
+import { AgentWalletsService } from '../../src/modules/agent-payments/agent-wallets.service.js';
 import { RefusedOperationsRepository } from '../../src/modules/back-office/refused-operations.repository.js';
+import { SuspensionsService } from '../../src/modules/back-office/suspensions.service.js';
 import { UsersRepository } from '../../src/modules/users/users.repository.js';
 import { PayoutAccountsService } from '../../src/modules/wallet/payout-accounts.service.js';
 import { PayoutsService } from '../../src/modules/wallet/payouts.service.js';
@@ -48,6 +50,15 @@ export class SimulatedUser {
 
   setVerification(status: Verification['status']) {
     server.paymentGateway.beneficiaries.setStatus(this.id, status);
+  }
+
+  async setSuspension(agent: SimulatedUser, isSuspended: boolean) {
+    const form = { isSuspended, reason: 'Under review.' };
+    await server.app.get(SuspensionsService).setSuspension(agent.id, this.id, form);
+  }
+
+  async releasePayouts(agent: SimulatedUser) {
+    await server.app.get(AgentWalletsService).releasePayouts(agent.id, this.id, 'Reviewed.');
   }
 
   async getWallet() {

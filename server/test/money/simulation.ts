@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns';
 
 import { ApiError } from '../../src/common/errors/api-error.js';
-import type { ChargebackDecision } from '../../src/database/schema/chargebacks.js';
+import type { AgentDecision } from '../../src/database/schema/chargebacks.js';
 import { AgentChargebacksService } from '../../src/modules/agent-payments/agent-chargebacks.service.js';
 import { RefusedOperationsService } from '../../src/modules/back-office/refused-operations.service.js';
 import { DeadlinesService } from '../../src/modules/jobs/deadlines.service.js';
@@ -50,6 +50,8 @@ export class Simulation {
     server.paymentGateway.clearFaults();
     await advanceMinutes(OPERATION_TIMEOUT_MINUTES);
     await processGatewayEvents();
+    // A win that precedes its chargeback is applied by the next run.
+    await processGatewayEvents();
   }
 
   /** Ends each parcel and pays out each wallet, which also leaves no work for later sequences. */
@@ -61,7 +63,8 @@ export class Simulation {
       if (!user.isDeleted && user.accountTokens.length === 0) {
         await user.setPayoutAccount();
       }
-      server.paymentGateway.beneficiaries.setStatus(user.id, 'verified');
+      user.setVerification('verified');
+      await user.releasePayouts(this.agent);
     }
     await processGatewayEvents();
     await this.resolveChargebacks('pay_driver');
@@ -106,7 +109,7 @@ export class Simulation {
     }
   }
 
-  private async resolveChargebacks(decision: ChargebackDecision) {
+  private async resolveChargebacks(decision: AgentDecision) {
     const chargebacks = server.app.get(AgentChargebacksService);
     const form = { decision, reason: 'Checked with the provider.' };
     for (const { id } of (await chargebacks.listChargebacks({ status: 'open', limit: 100 }))
@@ -145,6 +148,10 @@ function dispatchParcelCommand(
       return parcel.payWithSavedCard();
     case 'chargeBack':
       return parcel.chargeBack(command.maxCents);
+    case 'winChargeback':
+      return parcel.winChargeback();
+    case 'setSuspension':
+      return parcel.actors[command.role].setSuspension(parcel.actors.agent, command.isSuspended);
     case 'returnPayout':
       return server.paymentGateway.returnPayout(parcel.actors[command.role].id);
     case 'setVerification':

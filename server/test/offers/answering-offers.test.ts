@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 
-import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
 import { UsersRepository } from '../../src/modules/users/users.repository.js';
 import {
   createBookedParcel,
@@ -9,6 +8,7 @@ import {
   type ParcelOptions,
   sendOffer,
 } from '../support/parcels.js';
+import { cancelParcel } from '../support/payments.js';
 import { listPushTitles } from '../support/pushes.js';
 import { advanceClock, advanceClockTo, server, useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
@@ -154,9 +154,7 @@ describe('expiry', () => {
   ])('ends %s offer when the parcel is cancelled', async (_, createParcel) => {
     const parcel = await createParcel();
 
-    await server.app
-      .get(ParcelStatusService)
-      .transitionParcel(parcel.parcelId, { status: 'cancelled', actorRole: 'sender' });
+    await cancelParcel(parcel.sender, parcel.parcelId);
 
     expect(await getOfferStatus(parcel)).toBe('expired');
   });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { getAsAgent, listIdsAsAgent, postAsAgent } from '../support/back-office.js';
+import { createRefusedPayout, listIdsAsAgent } from '../support/back-office.js';
+import { addChargeback, listOpenChargebacks } from '../support/chargebacks.js';
 import { createBookedParcel, createDeliveredParcel } from '../support/parcels.js';
 import {
   cancelParcel,
@@ -10,7 +11,6 @@ import {
 } from '../support/payments.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
 import { createAgent } from '../support/tickets.js';
-import type { TestUser } from '../support/users.js';
 import {
   createPayableParcel,
   getWallet,
@@ -19,23 +19,6 @@ import {
 } from '../support/wallets.js';
 
 useTestServer();
-
-async function listOpenChargebacks(parcelId: string) {
-  const { items } = await getAsAgent('chargebacks');
-  return items.filter((item: { parcel: { id: string } }) => item.parcel.id === parcelId);
-}
-
-async function addChargeback<Parcel extends { parcelId: string }>(
-  parcel: Parcel,
-  maxCents?: number,
-) {
-  await chargeBack(parcel.parcelId, maxCents);
-  await processGatewayEvents();
-  const [{ id }] = await listOpenChargebacks(parcel.parcelId);
-  const sendDecision = (decision: string, agent?: TestUser) =>
-    postAsAgent(`chargebacks/${id}/resolve`, { decision }, agent);
-  return { ...parcel, sendDecision };
-}
 
 it('lists a repeated event once, with the earning that it holds', async () => {
   const { parcelId } = await addChargeback(await createPayableParcel());
@@ -90,6 +73,26 @@ describe("an agent's decision", () => {
       { kind: 'credit_reversed', amountCents: 6000 },
       { kind: 'earning', amountCents: 6000 },
     ]);
+  });
+
+  it('takes back no more than a partial chargeback', async () => {
+    const { driver, sendDecision } = await addChargeback(await createPayableParcel(), 300);
+    await sendDecision('reverse_earning');
+    expect((await getWallet(driver)).balanceCents).toBe(5700);
+  });
+
+  it('cannot take anything back when the chargeback has only replaced a refund', async () => {
+    const parcel = await createBookedParcel({ form: { windowStart: '2027-03-08' } });
+    const { sendDecision } = await addChargeback(parcel, 6880);
+    await cancelParcel(parcel.sender, parcel.parcelId);
+    await runJobs();
+    expect((await sendDecision('reverse_earning')).body.code).toBe('action_not_allowed');
+  });
+
+  it('leaves no refused payout to retry once the wallet is empty', async () => {
+    const { driver, sendDecision } = await addChargeback(await createRefusedPayout());
+    await sendDecision('reverse_earning');
+    expect(await listIdsAsAgent('refused-operations', { userId: driver.id })).toEqual([]);
   });
 
   it('cannot take back an earning that is paid out', async () => {

@@ -48,6 +48,7 @@ export class FakePaymentGateway implements PaymentGateway {
   readonly feed = new FakeEventFeed();
   readonly beneficiaries = new FakeBeneficiaries(this.feed);
   readonly cards: FakeCards;
+  private readonly chargebackAmountsByRef = new Map<string, number[]>();
   private readonly refsToChargeBack = new Set<string>();
   private readonly outcomesByKey = new Map<string, AuthorizeOutcome>();
   private faults: { method: GatewayMethod; fault: GatewayFault }[] = [];
@@ -84,14 +85,20 @@ export class FakePaymentGateway implements PaymentGateway {
     const amountCents = Math.min(maxCents, getRemainingCents(authorization));
     if (authorization.status === 'captured' && amountCents > 0) {
       authorization.chargedBackCents += amountCents;
-      const reason = 'unrecognized_payment';
-      this.feed.addEvent({
-        id: randomUUID(),
-        type: 'chargeback',
-        authorizationRef,
-        amountCents,
-        reason,
-      });
+      const amounts = this.chargebackAmountsByRef.get(authorizationRef) ?? [];
+      this.chargebackAmountsByRef.set(authorizationRef, [...amounts, amountCents]);
+      const fields = { authorizationRef, amountCents, reason: 'unrecognized_payment' };
+      this.feed.addEvent({ id: randomUUID(), type: 'chargeback', ...fields });
+    }
+  }
+
+  /** Has the platform win the latest chargeback of `authorizationRef` that it has not won yet. */
+  winChargeback(authorizationRef: string): void {
+    const amountCents = this.chargebackAmountsByRef.get(authorizationRef)?.pop();
+    if (amountCents) {
+      this.getAuthorization(authorizationRef, 'captured').chargedBackCents -= amountCents;
+      const fields = { authorizationRef, amountCents };
+      this.feed.addEvent({ id: randomUUID(), type: 'chargeback_won', ...fields });
     }
   }
 

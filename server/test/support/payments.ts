@@ -51,3 +51,9 @@ export async function chargeBack(parcelId: string, maxCents?: number) {
   const { providerRef } = await server.app.get(PaymentsService).getActivePayment(parcelId);
   server.paymentGateway.chargeBack(providerRef!, maxCents);
 }
+
+/** Has the platform win the parcel's chargeback. The server learns of it from the feed. */
+export async function winChargeback(parcelId: string) {
+  const { providerRef } = await server.app.get(PaymentsService).getActivePayment(parcelId);
+  server.paymentGateway.winChargeback(providerRef!);
+}

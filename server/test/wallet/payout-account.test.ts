@@ -85,6 +85,20 @@ describe('first payout account', () => {
   });
 });
 
+it("pays a refused IBAN under its new token, which can correct the holder's name", async () => {
+  const { driver } = await createCompletedParcel();
+  const saveToken = (accountToken: string) =>
+    driver.put('/wallet/payout-account', { accountToken, last4: '0189' }).expect(204);
+  await saveToken(createGatewayToken('refuse', 'fingerprint'));
+  await advanceClock({ hours: 24 });
+
+  const correctedToken = createGatewayToken('approve', 'fingerprint');
+  await saveToken(correctedToken);
+  await runJobs();
+
+  expect(listGatewayPayouts(correctedToken)).toEqual([6000]);
+});
+
 describe('replacement payout account', () => {
   it('receives nothing for 48 hours', async () => {
     const { driver } = await createPayableParcel();

@@ -29,8 +29,11 @@ const MOVEMENT_LABELS: Record<ParcelMoney['movements'][number]['kind'], string> 
   payout_returned: 'Payout refused',
   payout_reversed: 'Payout returned by the bank',
   chargeback: 'Charged back by the sender’s bank',
+  chargeback_won: 'Chargeback won by Hayon',
   refund_offset: 'Refund replaced by the chargeback',
+  refund_restored: 'Refund owed again',
   credit_reversed: 'Taken back from the driver',
+  credit_restored: 'Given back to the driver',
   forfeit: 'Given up on deletion',
 };
 

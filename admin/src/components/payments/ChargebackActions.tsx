@@ -2,7 +2,7 @@ import { Check, Undo2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { resolveChargeback } from '@api/sdk.gen';
-import type { Chargeback, ChargebackDecision, ReasonForm } from '@api/types.gen';
+import type { Chargeback, ChargebackDecision, ChargebackForm, ReasonForm } from '@api/types.gen';
 import { formatCents, formatUserName } from '@/lib/format';
 import { Badge } from '../ui/Badge';
 import { ReasonDialog } from '../ui/ReasonDialog';
@@ -10,15 +10,17 @@ import { ReasonDialog } from '../ui/ReasonDialog';
 const DECISION_LABELS: Record<ChargebackDecision, string> = {
   pay_driver: 'Covered by Hayon',
   reverse_earning: 'Earning taken back',
+  won: 'Won by Hayon',
 };
 
 export function ChargebackActions({ chargeback }: { chargeback: Chargeback }): ReactNode {
-  const { id: chargebackId, amountCents, unpaidCents, driver } = chargeback;
+  const { id: chargebackId, lossCents, unpaidCents, driver } = chargeback;
+  const reversibleCents = Math.min(unpaidCents, lossCents);
   if (chargeback.decision) {
     return <Badge tone="neutral">{DECISION_LABELS[chargeback.decision]}</Badge>;
   }
 
-  const sendDecision = (decision: ChargebackDecision, form: ReasonForm): Promise<unknown> =>
+  const sendDecision = (decision: ChargebackForm['decision'], form: ReasonForm): Promise<unknown> =>
     resolveChargeback({
       path: { chargebackId },
       body: { ...form, decision, expectedUnpaidCents: unpaidCents },
@@ -30,17 +32,17 @@ export function ChargebackActions({ chargeback }: { chargeback: Chargeback }): R
         label="Cover it"
         icon={Check}
         title="Have Hayon cover this chargeback?"
-        consequence={`Hayon bears the ${formatCents(amountCents)}, and ${formatUserName(driver)} keeps whatever this parcel earns. To contest the chargeback, use the provider’s dashboard.`}
+        consequence={`Hayon bears a loss of ${formatCents(lossCents)}, and ${formatUserName(driver)} keeps whatever this parcel earns. To contest the chargeback, use the provider’s dashboard.`}
         successMessage="Chargeback covered"
         onConfirm={(form) => sendDecision('pay_driver', form)}
       />
-      {unpaidCents > 0 && (
+      {reversibleCents > 0 && (
         <ReasonDialog
           isDestructive
           label="Take back"
           icon={Undo2}
           title="Take back the driver’s earning?"
-          consequence={`${formatCents(unpaidCents)} leaves the wallet of ${formatUserName(driver)}, who is told by e-mail. This cannot be undone.`}
+          consequence={`${formatCents(reversibleCents)} leaves the wallet of ${formatUserName(driver)}, who is told by e-mail. This cannot be undone.`}
           successMessage="Earning taken back"
           onConfirm={(form) => sendDecision('reverse_earning', form)}
         />

@@ -7,9 +7,11 @@ import { payments } from './payments.js';
 export const chargebackDecisionEnum = pgEnum('chargeback_decision', [
   'pay_driver',
   'reverse_earning',
+  // The platform contested the chargeback, and the bank gave the money back.
+  'won',
 ]);
 
-/** Money that a cardholder's bank has taken back. It is open until an agent decides. */
+/** Money that a cardholder's bank has taken back. It is open until it has a decision. */
 export const chargebacks = pgTable(
   'chargebacks',
   {
@@ -33,3 +35,4 @@ export const chargebacks = pgTable(
 );
 export type ChargebackRow = typeof chargebacks.$inferSelect;
 export type ChargebackDecision = NonNullable<ChargebackRow['decision']>;
+export type AgentDecision = Exclude<ChargebackDecision, 'won'>;

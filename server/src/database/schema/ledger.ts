@@ -35,6 +35,9 @@ export const ledgerEntryKindEnum = pgEnum('ledger_entry_kind', [
   'chargeback',
   'refund_offset',
   'credit_reversed',
+  'chargeback_won',
+  'refund_restored',
+  'credit_restored',
 ]);
 
 /** One movement of money between two accounts. A trigger refuses updates and deletions. */
@@ -68,7 +71,20 @@ export type LedgerEntryKind = LedgerEntryRow['kind'];
 export type LedgerAccount = LedgerEntryRow['sourceAccount'];
 
 /** The entries that add new money to a wallet. */
-export const CREDIT_KINDS = ['earning', 'cancellation_share', 'cover_claim'] as const;
+export const CREDIT_KINDS = [
+  'earning',
+  'cancellation_share',
+  'cover_claim',
+  'credit_restored',
+] as const;
+
+/** The entries that sum to what a driver has earned. A cover claim compensates a loss instead. */
+export const EARNING_KINDS = [
+  'earning',
+  'cancellation_share',
+  'credit_reversed',
+  'credit_restored',
+] as const;
 
 /** The credits that are still in a wallet, so that finding them never reads the history. */
 export const unpaidCredits = pgTable(

@@ -67,6 +67,12 @@ const eventSchema = z.discriminatedUnion('type', [
     amountCents: z.int32().positive(),
     reason: z.string(),
   }),
+  z.object({
+    id: referenceSchema,
+    type: z.literal('chargeback_won'),
+    authorizationRef: referenceSchema,
+    amountCents: z.int32().positive(),
+  }),
 ]);
 
 export const eventPageSchema = z.object({ events: z.array(eventSchema), nextCursor: z.string() });

@@ -107,10 +107,19 @@ export interface ChargebackEvent {
   reason: string;
 }
 
+/** Has the `authorizationRef` and `amountCents` of the chargeback that it undoes. */
+export interface ChargebackWinEvent {
+  id: string;
+  type: 'chargeback_won';
+  authorizationRef: string;
+  amountCents: number;
+}
+
 export type GatewayEvent =
   | { id: string; type: 'verification_changed'; beneficiaryRef: string; verification: Verification }
   | { id: string; type: 'payout_returned'; payoutRef: string; reason: string }
-  | ChargebackEvent;
+  | ChargebackEvent
+  | ChargebackWinEvent;
 
 export interface EventPage {
   /** Empty at the end of the feed. Events can repeat, and come in any order. */

@@ -20,6 +20,7 @@ import { ledgerEntries, unpaidCredits } from '../../database/schema/ledger.js';
 import { parcels } from '../../database/schema/parcels.js';
 import { payments } from '../../database/schema/payments.js';
 import { users } from '../../database/schema/users.js';
+import { platformLossCents } from '../chargebacks/platform-loss.js';
 import { IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
 import type { Chargeback, ChargebackQuery } from './agent-chargebacks.schemas.js';
 
@@ -28,11 +29,18 @@ type JoinedChargeback = ChargebackRow & Chargeback;
 const senders = alias(users, 'senders');
 const drivers = alias(users, 'drivers');
 
+const isPaymentEntry = and(
+  eq(ledgerEntries.parcelId, parcels.id),
+  eq(ledgerEntries.paymentId, payments.id),
+);
 const unpaidCents = sql`(
   select coalesce(sum(${ledgerEntries.amountCents}), 0)
   from ${ledgerEntries}
   join ${unpaidCredits} on ${unpaidCredits.ledgerSequence} = ${ledgerEntries.sequence}
-  where ${ledgerEntries.parcelId} = ${parcels.id} and ${ledgerEntries.paymentId} = ${payments.id}
+  where ${isPaymentEntry}
+)`.mapWith(Number);
+const lossCents = sql`(
+  select ${platformLossCents} from ${ledgerEntries} where ${isPaymentEntry}
 )`.mapWith(Number);
 
 @Injectable()
@@ -68,6 +76,7 @@ export class AgentChargebacksRepository {
         sender: { id: senders.id, displayName: senders.displayName, email: senders.email },
         driver: { id: drivers.id, displayName: drivers.displayName, email: drivers.email },
         unpaidCents,
+        lossCents,
         isParcelInProgress: sql<boolean>`${inArray(parcels.status, IN_PROGRESS_STATUSES)}`,
       })
       .from(chargebacks)

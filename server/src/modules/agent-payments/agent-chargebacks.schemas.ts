@@ -22,6 +22,7 @@ const chargebackSchema = z
     sender: userReferenceSchema,
     driver: userReferenceSchema,
     unpaidCents: z.int().describe("The parcel's earning, while it is in the driver's wallet."),
+    lossCents: z.int().describe("What the payment's chargebacks cost the platform now."),
     isParcelInProgress: z.boolean().describe('The earning is still to come.'),
     decision: decisionSchema.nullable(),
     createdAt: timestampSchema,
@@ -34,6 +35,9 @@ export const chargebackPageSchema = createPageSchema(chargebackSchema).meta({
 });
 
 export const chargebackFormSchema = reasonFormSchema
-  .extend({ decision: decisionSchema, expectedUnpaidCents: centsSchema.optional() })
+  .extend({
+    decision: z.enum(chargebackDecisionEnum.enumValues).exclude(['won']),
+    expectedUnpaidCents: centsSchema.optional(),
+  })
   .meta({ id: 'ChargebackForm' });
 export type ChargebackForm = z.output<typeof chargebackFormSchema>;

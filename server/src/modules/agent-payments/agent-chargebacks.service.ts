@@ -36,8 +36,14 @@ export class AgentChargebacksService {
       }
       assertExpected('decision', null, chargeback.decision);
       assertExpected('unpaidCents', form.expectedUnpaidCents, chargeback.unpaidCents);
-      if (decision === 'reverse_earning' && chargeback.unpaidCents === 0) {
-        throw new ApiError('action_not_allowed', `Parcel ${parcel.id} has no unpaid earning.`);
+      const { unpaidCents, lossCents } = chargeback;
+      const earningCents =
+        decision === 'reverse_earning' ? Math.min(unpaidCents, lossCents) : unpaidCents;
+      if (decision === 'reverse_earning' && earningCents <= 0) {
+        throw new ApiError(
+          'action_not_allowed',
+          `Nothing to reverse: unpaidCents is ${unpaidCents} and lossCents is ${lossCents}.`,
+        );
       }
 
       await this.chargebacks.applyDecision(chargeback, decision);
@@ -47,7 +53,7 @@ export class AgentChargebacksService {
         reason,
         userId: driver.id,
         parcelId: parcel.id,
-        details: { decision, earningCents: chargeback.unpaidCents },
+        details: { decision, earningCents },
       });
     });
   }

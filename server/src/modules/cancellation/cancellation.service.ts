@@ -6,6 +6,7 @@ import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { InvoicesService } from '../invoices/invoices.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
+import { OfferExpiryService } from '../offers/offer-expiry.service.js';
 import { getPartyRole, hasBooking } from '../parcels/parcel-access.js';
 import { ParcelStatusService, type TransitionCause } from '../parcels/parcel-status.service.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
@@ -29,6 +30,7 @@ export class CancellationService {
   constructor(
     private readonly parcels: ParcelsRepository,
     private readonly parcelStatus: ParcelStatusService,
+    private readonly offerExpiry: OfferExpiryService,
     private readonly payments: PaymentsService,
     private readonly operations: OperationsService,
     private readonly invoices: InvoicesService,
@@ -98,7 +100,10 @@ export class CancellationService {
     cause: TransitionCause,
     amounts: CancellationAmounts,
   ): Promise<void> {
-    await this.parcelStatus.transitionParcel(parcel.id, { ...cause, status: 'cancelled' });
+    const cancelledParcel = await this.parcelStatus.transitionParcel(parcel.id, {
+      ...cause,
+      status: 'cancelled',
+    });
     if (hasBooking(parcel)) {
       await this.payments.releaseEscrow(parcel.id, {
         refundCents: amounts.refundCents,
@@ -110,6 +115,8 @@ export class CancellationService {
       });
       // Hayon keeps no fee, even when the driver keeps a share.
       await this.invoices.issueCreditNote(parcel);
+    } else {
+      await this.offerExpiry.expireOffersOfCancelledListing(cancelledParcel);
     }
     // A dispute's decision has its own notification.
     if (parcel.status !== 'disputed') {

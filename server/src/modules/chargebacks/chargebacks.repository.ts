@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
-import { sumCents } from '../../database/aggregates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import {
   type ChargebackDecision,
@@ -11,6 +10,7 @@ import {
 import { ledgerEntries, unpaidCredits } from '../../database/schema/ledger.js';
 import type { PaymentRow } from '../../database/schema/payments.js';
 import type { Credit } from '../ledger/credit.js';
+import { availableOffsetCents, platformLossCents } from './platform-loss.js';
 
 @Injectable()
 export class ChargebacksRepository {
@@ -27,11 +27,17 @@ export class ChargebacksRepository {
       .where(eq(chargebacks.id, chargebackId));
   }
 
-  listPaymentChargebacks(paymentId: string): Promise<ChargebackRow[]> {
+  /** Leaves out the chargebacks that the platform has won. */
+  listEffectiveChargebacks(paymentId: string): Promise<ChargebackRow[]> {
     return this.database.executor
       .select()
       .from(chargebacks)
-      .where(eq(chargebacks.paymentId, paymentId))
+      .where(
+        and(
+          eq(chargebacks.paymentId, paymentId),
+          sql`${chargebacks.decision} is distinct from 'won'`,
+        ),
+      )
       .orderBy(chargebacks.sequence);
   }
 
@@ -44,13 +50,17 @@ export class ChargebacksRepository {
       .where(and(eq(ledgerEntries.parcelId, parcelId), eq(ledgerEntries.paymentId, id)));
   }
 
-  /** What chargebacks have returned to the card of `payment`, less what has replaced a refund. */
-  async sumAvailableOffset({ id, parcelId }: PaymentRow): Promise<number> {
-    const { kind, amountCents } = ledgerEntries;
-    const signedAmount = sql`case ${kind}
-      when 'chargeback' then ${amountCents} when 'refund_offset' then -${amountCents} end`;
+  sumAvailableOffset(payment: PaymentRow): Promise<number> {
+    return this.sumEntries(payment, availableOffsetCents);
+  }
+
+  sumPlatformLoss(payment: PaymentRow): Promise<number> {
+    return this.sumEntries(payment, platformLossCents);
+  }
+
+  private async sumEntries({ id, parcelId }: PaymentRow, totalCents: SQL<number>): Promise<number> {
     const rows = await this.database.executor
-      .select({ totalCents: sumCents(signedAmount) })
+      .select({ totalCents })
       .from(ledgerEntries)
       .where(and(eq(ledgerEntries.parcelId, parcelId), eq(ledgerEntries.paymentId, id)));
     return getOnlyRow(rows).totalCents;

@@ -56,19 +56,17 @@ export class ReceiptsService {
     authorization,
   }: PaymentAttempt): Promise<ReceiptEntry[]> {
     const capture = await this.operations.findLatestOperation(payment.id, 'capture');
-    const refund = await this.operations.findLatestOperation(payment.id, 'refund');
+    const refunds = (await this.operations.listRefunds(payment.id)).filter(
+      ({ isResolved }) => !isResolved,
+    );
     const isVoid =
-      refund?.amountCents === payment.amountCents && (!capture || capture.status === 'refused');
+      refunds[0]?.amountCents === payment.amountCents && (!capture || capture.status === 'refused');
 
     const entries = [toReceiptEntry('charge', authorization, isVoid)];
-    for (const chargeback of await this.chargebacks.listPaymentChargebacks(payment.id)) {
+    for (const chargeback of await this.chargebacks.listEffectiveChargebacks(payment.id)) {
       entries.push({ ...chargeback, kind: 'chargeback', isSettled: true, isVoid: false });
     }
-    // The latest refund is resolved only when a chargeback has replaced it.
-    if (refund && !refund.isResolved) {
-      entries.push(toReceiptEntry('refund', refund, isVoid));
-    }
-    return entries;
+    return [...entries, ...refunds.map((refund) => toReceiptEntry('refund', refund, isVoid))];
   }
 }
 

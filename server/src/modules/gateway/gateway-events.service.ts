@@ -37,9 +37,11 @@ export class GatewayEventsService {
     });
   }
 
-  /** An event that fails is tried again at the next run, and does not delay the others. */
+  /** A read or an event that fails is tried again at the next run, and delays no stored event. */
   async processEvents(): Promise<void> {
-    await this.readFeed();
+    await this.readFeed().catch((error: unknown) => {
+      this.logger.error(`The gateway's feed could not be read: ${describeError(error)}`);
+    });
     for (const eventId of await this.repository.listUnappliedIds()) {
       await this.applyStoredEvent(eventId).catch((error: unknown) => {
         this.logger.error(`Gateway event ${eventId} failed: ${describeError(error)}`);
@@ -81,6 +83,8 @@ export class GatewayEventsService {
         return this.payouts.recordReturn(event.payoutRef, event.reason);
       case 'chargeback':
         return this.chargebacks.recordChargeback(event);
+      case 'chargeback_won':
+        return this.chargebacks.recordWin(event);
     }
   }
 }

@@ -90,7 +90,7 @@ export class OperationRunner {
           applyOutcome: ({ status }) =>
             status === 'approved'
               ? this.payments.recordRefund(operation)
-              : this.chargebacks.offsetRefusedRefund(operation.paymentId),
+              : this.chargebacks.handleRefusedRefund(operation.paymentId),
         };
       case 'payout':
         return {

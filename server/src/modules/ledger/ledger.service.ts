@@ -33,8 +33,12 @@ export const ACCOUNTS_BY_KIND: Record<
   // The bank sent back a payout that was paid.
   payout_reversed: ['bank', 'wallet'],
   chargeback: ['platform', 'card'],
+  chargeback_won: ['card', 'platform'],
+  // A chargeback has returned to the card what a refund owed.
   refund_offset: ['refunds_due', 'platform'],
+  refund_restored: ['platform', 'refunds_due'],
   credit_reversed: ['wallet', 'platform'],
+  credit_restored: ['platform', 'wallet'],
   forfeit: ['wallet', 'platform'],
 };
 

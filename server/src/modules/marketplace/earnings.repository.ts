@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
+import { EARNING_KINDS } from '../../database/schema/ledger.js';
 import { isInRange, selectDate } from './day-queries.js';
 
 export type DriverEarnings = {
@@ -30,7 +31,7 @@ export class EarningsRepository {
         select user_id, kind, extract(quarter from ${selectDate(sql`created_at`)})::integer as quarter,
                case when target_account = 'wallet' then amount_cents else -amount_cents end as cents
         from ledger_entries
-        where kind in ('earning', 'cancellation_share', 'credit_reversed')
+        where kind in ${EARNING_KINDS}
           and ${isInRange(sql`created_at`, range)}
       )
       select users.id as "userId", display_name as "displayName", email, company_id as "companyId",

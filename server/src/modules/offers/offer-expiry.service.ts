@@ -5,7 +5,6 @@ import { Clock } from '../../common/clock.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { DeadlinesService } from '../jobs/deadlines.service.js';
-import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { PostingService } from '../parcels/posting.service.js';
 import { OfferEventsService } from './offer-events.service.js';
 import { OffersRepository } from './offers.repository.js';
@@ -24,7 +23,6 @@ export class OfferExpiryService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly deadlines: DeadlinesService,
     private readonly posting: PostingService,
-    private readonly parcelStatus: ParcelStatusService,
   ) {}
 
   onModuleInit(): void {
@@ -42,11 +40,10 @@ export class OfferExpiryService implements OnModuleInit {
     this.posting.termsChangeListeners.addListener((parcel) =>
       this.expireOpenOffers(parcel, 'parcel_edited'),
     );
-    this.parcelStatus.transitionListeners.addListener(async ({ parcel, event }) => {
-      if (event.previousStatus === 'published' && event.status === 'cancelled') {
-        await this.expireOpenOffers(parcel, 'parcel_cancelled');
-      }
-    });
+  }
+
+  expireOffersOfCancelledListing(parcel: ParcelRow): Promise<void> {
+    return this.expireOpenOffers(parcel, 'parcel_cancelled');
   }
 
   private expireUnpaidOffer(offerId: string): Promise<void> {

@@ -43,6 +43,7 @@ import { ReservationsService } from './reservations.service.js';
     OffersService,
     OffersRepository,
     OfferEventsService,
+    OfferExpiryService,
     PriceProposalEventsService,
     ReservationsService,
   ],

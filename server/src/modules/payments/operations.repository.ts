@@ -37,7 +37,6 @@ export class OperationsRepository {
     return getOnlyRow(rows) as Operation;
   }
 
-  /** Each earlier operation of the same `kind` is a refused attempt at this one. */
   async findLatestOperation(
     paymentId: string,
     kind: CardOperation['kind'],
@@ -48,6 +47,14 @@ export class OperationsRepository {
       .where(and(eq(paymentOperations.paymentId, paymentId), eq(paymentOperations.kind, kind)))
       .orderBy(desc(paymentOperations.sequence));
     return operation;
+  }
+
+  listRefunds(paymentId: string): Promise<PaymentOperationRow[]> {
+    return this.database.executor
+      .select()
+      .from(paymentOperations)
+      .where(and(eq(paymentOperations.paymentId, paymentId), eq(paymentOperations.kind, 'refund')))
+      .orderBy(paymentOperations.sequence);
   }
 
   async getApprovedPayoutOperation(payoutId: string): Promise<PaymentOperationRow> {

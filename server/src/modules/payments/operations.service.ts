@@ -68,6 +68,11 @@ export class OperationsService {
     return this.repository.findLatestOperation(paymentId, kind);
   }
 
+  /** Oldest first. A resolved refund was refused, and a retry or a chargeback has replaced it. */
+  listRefunds(paymentId: string): Promise<PaymentOperationRow[]> {
+    return this.repository.listRefunds(paymentId);
+  }
+
   /** Repeats a refused capture or refund as a new operation: the old key would be refused again. */
   async retryRefusedOperation(operationId: string): Promise<void> {
     const { kind, paymentId, amountCents, platformShareCents, subjectRef } =

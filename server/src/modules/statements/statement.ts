@@ -1,15 +1,15 @@
 import { formatISO, lastDayOfMonth, parseISO } from 'date-fns';
 
 import type { CalendarDate } from '../../common/calendar.js';
-import type { LedgerEntryKind } from '../../database/schema/ledger.js';
+import { EARNING_KINDS, type LedgerEntryKind } from '../../database/schema/ledger.js';
 
 /** Every kind of ledger entry that credits or debits a wallet. */
 export const KINDS_BY_CATEGORY = {
-  earnings: ['earning', 'cancellation_share', 'credit_reversed'],
+  earnings: EARNING_KINDS,
   transfers: ['payout_requested', 'payout_returned', 'payout_reversed'],
   // A cover claim compensates a loss, so it does not count as earned.
   other: ['cover_claim', 'forfeit'],
-} as const satisfies Record<string, LedgerEntryKind[]>;
+} as const satisfies Record<string, readonly LedgerEntryKind[]>;
 
 type Category = keyof typeof KINDS_BY_CATEGORY;
 export type StatementLineKind = (typeof KINDS_BY_CATEGORY)[Category][number];

@@ -55,10 +55,14 @@ export class PayoutAccountsService {
     const { fingerprint, verification } = outcome;
     await this.database.runInTransaction(async () => {
       const user = await this.accounts.lockExistingUser(userId);
-      // The same IBAN, typed again after a lost response, is not a change of account.
-      if ((await this.repository.findAccount(userId))?.fingerprint !== fingerprint) {
+      const account = await this.repository.findAccount(userId);
+      if (account?.fingerprint === fingerprint) {
+        // The same IBAN is not a change of account, but its new token can correct the holder's name.
+        await this.repository.upsertAccount({ ...account, accountToken, isRefused: false });
+      } else {
         await this.storeAccount({ userId, accountToken, fingerprint, last4 });
       }
+      await this.realtime.publishChange({ resource: 'wallet', id: userId }, [userId]);
       await this.verification.storeVerification(user, verification);
       await this.payouts.payOutDueCredits(userId);
     });
@@ -82,6 +86,5 @@ export class PayoutAccountsService {
         ? createAccountChangedNotification(account)
         : createAccountAddedNotification(account),
     ]);
-    await this.realtime.publishChange({ resource: 'wallet', id: userId }, [userId]);
   }
 }

@@ -91,6 +91,13 @@ export class PayoutsService {
     });
   }
 
+  /** Takes the failed payouts of an empty wallet off the agents' list: a retry has nothing to pay. */
+  async resolveObsoleteFailures(userId: string): Promise<void> {
+    if ((await this.lockWallet(userId)).credits.length === 0) {
+      await this.operations.resolvePayoutOperations(await this.repository.listFailedIds(userId));
+    }
+  }
+
   private async lockWallet(
     userId: string,
   ): Promise<{ user: UserRow; account?: PayoutAccountRow; credits: UnpaidCredit[] }> {
