@@ -47,6 +47,11 @@ describe("among a sender's two shipments", () => {
   });
 });
 
+it('finds a title by a number that could be a reference', async () => {
+  const { sender } = await createPublishedParcel({ form: { title: 'Lego 75192' } });
+  expect(await searchTitles(sender, '75192')).toEqual(['Lego 75192']);
+});
+
 it('searches finished shipments too', async () => {
   const { sender } = await createCompletedParcel();
   expect(await searchTitles(sender, 'sofa')).toEqual(['Two-seat sofa']);

@@ -94,6 +94,13 @@ describe('a pin', () => {
     expect((await sender.get(`/parcels/${parcelId}/content`)).body.pickup.pin).toEqual(pin);
   });
 
+  it('is refused under its own field when it is on an island with no road', async () => {
+    const quiberon = { placeId: '56186', addressLine: '2 quai de Houat' };
+    const pickup = { ...quiberon, pin: { latitude: 47.34, longitude: -3.17 } };
+    const { fieldErrors } = await postParcel({ pickup });
+    expect(fieldErrors).toEqual([{ field: 'pickup.pin', code: 'no_road' }]);
+  });
+
   it('is refused over 30 km from its place', async () => {
     const pickup = { ...PICKUP, pin: { latitude: 46.6, longitude: 4.83 } };
     const { fieldErrors } = await postParcel({ pickup });

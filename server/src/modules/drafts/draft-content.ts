@@ -1,10 +1,13 @@
 import type { ParcelItem } from '../../database/schema/parcel-items.js';
 import type { Stop } from '../../database/schema/parcels.js';
-import { getApproximatePosition, toStopForm } from '../parcels/parcel-form.js';
+import {
+  getApproximatePosition,
+  MEASUREMENT_NAMES,
+  type MeasurementName,
+  toStopForm,
+} from '../parcels/parcel-form.js';
 import type { Place } from '../places/places.schemas.js';
-import type { DraftStop } from './drafts.schemas.js';
-
-type MeasurementName = 'lengthCm' | 'widthCm' | 'heightCm' | 'weightKg';
+import type { DraftContent, DraftStop } from './drafts.schemas.js';
 
 export function toTypedMeasurements(
   measurements: Pick<ParcelItem, MeasurementName>,
@@ -29,4 +32,20 @@ export function toDraftStop(stop: Stop, place: Place | undefined): DraftStop {
     contactPhone: stop.contactPhone ?? '',
     instructions: stop.instructions ?? '',
   };
+}
+
+/** A client of release 1.0 sends no items, hours or pins, so `saved` keeps those that still apply. */
+export function mergeContent(saved: DraftContent, current: DraftContent): DraftContent {
+  const { items } = current;
+  const hasSameMeasurements = MEASUREMENT_NAMES.every((name) => saved[name] === current[name]);
+  return {
+    ...(items && hasSameMeasurements && { items }),
+    ...saved,
+    pickup: mergeStop(saved.pickup, current.pickup),
+    drop: mergeStop(saved.drop, current.drop),
+  };
+}
+
+function mergeStop(saved: DraftStop, current: DraftStop): DraftStop {
+  return saved.placeId === current.placeId ? { ...current, ...saved } : saved;
 }

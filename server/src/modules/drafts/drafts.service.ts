@@ -15,6 +15,7 @@ import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersService } from '../users/users.service.js';
+import { mergeContent } from './draft-content.js';
 import { DraftsRepository } from './drafts.repository.js';
 import {
   type Draft,
@@ -63,14 +64,15 @@ export class DraftsService implements OnModuleInit {
       if (!draft) {
         return this.createDraft({ id: draftId, senderId, content, originalParcelId: null });
       }
-      if (isDeepStrictEqual(draft.content, content)) {
+      const mergedContent = mergeContent(content, toDraft(draft).content);
+      if (isDeepStrictEqual(draft.content, mergedContent)) {
         return toDraft(draft);
       }
       assertExpected('version', expectedVersion, draft.version);
       return this.storeDraft({
         id: draftId,
         senderId,
-        content,
+        content: mergedContent,
         originalParcelId: draft.originalParcelId,
         version: draft.version + 1,
       });

@@ -36,7 +36,7 @@ export const quantitySchema = z.int().min(1).max(20);
 
 export const itemFormSchema = z
   .object({
-    name: textSchema.min(1).max(MAX_TEXT_LENGTHS.title),
+    name: lineSchema.min(1).max(MAX_TEXT_LENGTHS.title),
     preset: itemPresetSchema.nullable().default(null),
     lengthCm: dimensionCmSchema,
     widthCm: dimensionCmSchema,
@@ -106,8 +106,22 @@ export const newParcelSchema = parcelFormSchema
   .meta({ id: 'NewParcel' });
 export type NewParcel = z.output<typeof newParcelSchema>;
 
+const stopEditSchema = stopFormSchema
+  .extend({ pin: pinSchema.nullable().optional(), hours: doorHoursSchema.optional() })
+  .meta({
+    id: 'StopEdit',
+    description: 'An omitted `pin` or `hours` keeps its value, unless `placeId` changes.',
+  });
+
 export const parcelEditSchema = parcelFormSchema
-  .extend({ expectedFormVersion: z.int().optional() })
+  .extend({
+    items: parcelFormSchema.shape.items.describe(
+      'When absent, several items stay as long as the dimensions and the weight are unchanged.',
+    ),
+    pickup: stopEditSchema,
+    drop: stopEditSchema,
+    expectedFormVersion: z.int().optional(),
+  })
   .meta({ id: 'ParcelForm' });
 export type ParcelEdit = z.output<typeof parcelEditSchema>;
 

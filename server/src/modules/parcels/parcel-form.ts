@@ -11,10 +11,11 @@ import {
   type StopForm,
 } from './parcel-form.schemas.js';
 
-type SingleItemField = 'lengthCm' | 'widthCm' | 'heightCm' | 'weightKg';
+export const MEASUREMENT_NAMES = ['lengthCm', 'widthCm', 'heightCm', 'weightKg'] as const;
+export type MeasurementName = (typeof MEASUREMENT_NAMES)[number];
 
 /** What a sender states about a parcel. Two equal parcels have deeply equal values. */
-export type ParcelValues = Omit<ParcelForm, SingleItemField | 'items'> & { items: ParcelItem[] };
+export type ParcelValues = Omit<ParcelForm, MeasurementName | 'items'> & { items: ParcelItem[] };
 
 /** A form without `items` describes one item, named after its title. */
 export function parseParcelValues(form: ParcelForm): ParcelValues {
@@ -44,7 +45,8 @@ export function toParcelValues(parcel: ParcelRow): ParcelValues {
 }
 
 /** Stored texts can predate a rule of normalization, which an unchanged form now goes through. */
-export function normalizeValues(values: ParcelValues): ParcelValues {
+export function toNormalizedValues(parcel: ParcelRow): ParcelValues {
+  const values = toParcelValues(parcel);
   const { data: form } = parcelFormSchema.safeParse(values);
   return form ? parseParcelValues(form) : values;
 }

@@ -16,12 +16,12 @@ import { RealtimeService } from '../realtime/realtime.service.js';
 import { RoutingService } from '../routing/routing.service.js';
 import { UsersService } from '../users/users.service.js';
 import { assertRole, assertStatus } from './parcel-access.js';
+import { parseEditedValues } from './parcel-edit.js';
 import {
   hasSameTerms,
-  normalizeValues,
   type ParcelValues,
   parseParcelValues,
-  toParcelValues,
+  toNormalizedValues,
 } from './parcel-form.js';
 import type { NewParcel, ParcelEdit } from './parcel-form.schemas.js';
 import { ParcelStatusService } from './parcel-status.service.js';
@@ -63,7 +63,7 @@ export class PostingService {
       const publishedParcel = await this.repository.findParcel(id);
       if (publishedParcel) {
         assertRole(publishedParcel, senderId, 'sender');
-        if (!isDeepStrictEqual(toParcelValues(publishedParcel), values)) {
+        if (!isDeepStrictEqual(toNormalizedValues(publishedParcel), values)) {
           throw new ApiError('conflict', `Parcel ${id} is already published with other values.`);
         }
         return publishedParcel;
@@ -90,10 +90,10 @@ export class PostingService {
     { expectedFormVersion, ...form }: ParcelEdit,
   ): Promise<ParcelRow> {
     return this.database.runInTransaction(async () => {
-      const values = parseParcelValues(form);
       const parcel = await this.repository.lockParcel(parcelId);
       assertRole(parcel, senderId, 'sender');
-      const currentValues = normalizeValues(toParcelValues(parcel));
+      const currentValues = toNormalizedValues(parcel);
+      const values = parseEditedValues(form, currentValues);
       if (isDeepStrictEqual(currentValues, values)) {
         return parcel;
       }

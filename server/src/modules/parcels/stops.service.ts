@@ -56,7 +56,8 @@ export class StopsService {
     }
     const accessErrorCode = this.routing.findAccessError(pin ?? place);
     if (accessErrorCode) {
-      throw createValidationError([{ field: `${fieldName}.placeId`, code: accessErrorCode }]);
+      const field = `${fieldName}.${pin ? 'pin' : 'placeId'}`;
+      throw createValidationError([{ field, code: accessErrorCode }]);
     }
     const [postcode = null, ...otherPostcodes] = place.postcodes;
     const { latitude, longitude } = pin ?? place;
