@@ -6,9 +6,12 @@ import { useTranslation } from './useTranslation';
 
 /**
  * Asks before the back button or a swipe discards a form. Call the returned function after a
- * successful save, before navigating away.
+ * successful save, before navigating away. `onLeave` runs when a form with changes is left.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  onLeave?: () => Promise<void>,
+): () => void {
   const t = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirmation();
@@ -25,6 +28,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
         isDestructive: true,
       }));
     if (canLeave) {
+      void onLeave?.();
       navigation.dispatch(data.action);
     }
   });

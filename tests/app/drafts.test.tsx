@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import * as api from '@api/sdk.gen';
 import { createPublishedParcel, createUser, type TestUser } from '../support/api';
 import { pickPlace, pressControl } from '../support/interactions';
+import { dropNextReply } from '../support/phone-network';
 import {
   advanceToPriceStep,
   fillItemStep,
@@ -62,6 +63,15 @@ it('deletes a draft after a confirmation', async () => {
   await pressControl('Delete draft: Sofa');
   await pressControl('Delete');
   expect(await screen.findByText('Nothing sent yet')).toBeOnTheScreen();
+});
+
+it('deletes from the server a draft whose save got no answer', async () => {
+  dropNextReply(/^PUT \/drafts\//);
+  await saveDraft();
+  await pressControl('Delete draft: Sofa');
+  await pressControl('Delete');
+  await screen.findByText('Draft deleted');
+  expect((await api.listDrafts({ client: sender.client })).data.items).toEqual([]);
 });
 
 it('restores the form after the app restarts', async () => {

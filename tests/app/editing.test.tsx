@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
-import { editParcel } from '@api/sdk.gen';
+import { editParcel, listSavedAddresses } from '@api/sdk.gen';
 import { addCalendarDays, getToday } from '@/lib/calendar';
 import {
   createOfferedParcel,
@@ -45,6 +45,63 @@ it('keeps a pending offer when only the price changes', async () => {
   expect(await getShipment(parcel)).toMatchObject({
     suggestedPriceCents: 6500,
     pendingOfferCount: 1,
+  });
+});
+
+it('saves an address from an edit, without asking to end the pending offer', async () => {
+  const { sender } = await editOfferedParcel();
+  await pressControl('Next');
+  const [pickupSwitch] = await screen.findAllByLabelText('Save this address for next time');
+  fireEvent(pickupSwitch!, 'valueChange', true);
+  await pressControl('Save');
+  await waitFor(async () =>
+    expect((await listSavedAddresses({ client: sender.client })).data.items).toHaveLength(1),
+  );
+});
+
+describe('an edit that a restart interrupted', () => {
+  async function interruptEdit() {
+    const parcel = await createPublishedParcel();
+    await openShipment(parcel);
+    await chooseMenuAction('Edit parcel');
+    await typeText('Weight', '45');
+    await screen.findByText(/45\skg/);
+    screen.unmount();
+    return parcel;
+  }
+
+  async function reopenEdit(parcel: Awaited<ReturnType<typeof interruptEdit>>) {
+    await openShipment(parcel);
+    await chooseMenuAction('Edit parcel');
+    await screen.findByText('We kept what you had typed.');
+  }
+
+  it('is restored when the form opens again', async () => {
+    await reopenEdit(await interruptEdit());
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('45');
+  });
+
+  it('is replaced by the published values when the sender discards it', async () => {
+    await reopenEdit(await interruptEdit());
+    await pressControl(/Discard these changes/);
+    expect(await screen.findByDisplayValue('38')).toBeOnTheScreen();
+  });
+
+  it('is deleted when the sender leaves without saving', async () => {
+    await reopenEdit(await interruptEdit());
+    await pressControl('Close');
+    await pressControl('Leave');
+    await chooseMenuAction('Edit parcel');
+    expect(await screen.findByDisplayValue('38')).toBeOnTheScreen();
+  });
+
+  it('conflicts with a change that another device has made since', async () => {
+    const parcel = await interruptEdit();
+    const body = { ...parcel.form, title: 'Green sofa' };
+    await editParcel({ client: parcel.sender.client, path: parcel.path, body });
+    await reopenEdit(parcel);
+    await pressControl('Save');
+    expect(await screen.findByText('Title: Two-seat sofa → Green sofa')).toBeOnTheScreen();
   });
 });
 

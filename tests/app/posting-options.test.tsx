@@ -61,6 +61,12 @@ describe('several items', () => {
     expect(await screen.findByDisplayValue('Table and 2 chairs')).toBeOnTheScreen();
   });
 
+  it('add a typed name to the title', async () => {
+    await pressControl('Add another item');
+    await typeText('Name', 'Bench');
+    expect(await screen.findByDisplayValue('Table, 2 chairs and bench')).toBeOnTheScreen();
+  });
+
   it('are published with their quantities', async () => {
     await pressControl('Next');
     await pickAddresses();

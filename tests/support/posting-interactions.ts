@@ -11,6 +11,7 @@ export async function openWizard() {
 
 export async function fillItemStep() {
   await pressControl('Sofa');
+  await screen.findByDisplayValue('Sofa');
   await pressControl('Next');
 }
 

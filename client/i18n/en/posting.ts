@@ -178,6 +178,7 @@ export const posting = {
     title: 'Edit parcel',
     save: 'Save changes',
     saved: 'Changes saved',
+    discard: 'Discard these changes',
     offersWarning: {
       one: 'Changing the item, addresses or dates ends your pending offer.',
       other: 'Changing the item, addresses or dates ends your %{count} pending offers.',

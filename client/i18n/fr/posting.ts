@@ -184,6 +184,7 @@ export const posting: typeof english = {
     title: 'Modifier',
     save: 'Valider',
     saved: 'Modifications enregistrées',
+    discard: 'Annuler ces modifications',
     offersWarning: {
       one: 'Modifier l’objet, les adresses ou les dates annule l’offre en attente.',
       other: 'Modifier l’objet, les adresses ou les dates annule les %{count} offres en attente.',

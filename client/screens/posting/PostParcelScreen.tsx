@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getParcelContentOptions, getShipmentOptions } from '@api/@tanstack/react-query.gen';
+import { getShipmentOptions } from '@api/@tanstack/react-query.gen';
 import { UNCACHED_QUERY } from '@/api/query-meta';
 import { QueryFallback, type QueryStatus } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -9,19 +9,23 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/constants/routes';
 import { useTranslation } from '@/hooks/useTranslation';
-import { createDefaultWindow } from './date-window';
 import { EditParcelFlow } from './EditParcelFlow';
 import { loadInitialDraft } from './load-initial-draft';
+import { loadInitialEdit } from './load-initial-edit';
 import { NewParcelFlow } from './NewParcelFlow';
 
 /** A form takes its initial values once, so they are neither cached nor refetched. */
-const FETCH_ONCE = { ...UNCACHED_QUERY, staleTime: 'static' } as const;
+const LOAD_ONCE = {
+  ...UNCACHED_QUERY,
+  staleTime: 'static',
+  // A new form, and one that is kept on the phone, open offline.
+  networkMode: 'offlineFirst',
+} as const;
 
 export function PostParcelScreen({ route }: ScreenProps<'PostParcel'>): ReactNode {
   const { params } = route;
   if (params?.source === 'edit' || params?.source === 'new_dates') {
-    const needsNewDates = params.source === 'new_dates';
-    return <ParcelLoader key={params.id} parcelId={params.id} needsNewDates={needsNewDates} />;
+    return <EditLoader key={params.id} route={route} parcelId={params.id} />;
   }
   return <DraftLoader key={params?.id} route={route} />;
 }
@@ -29,11 +33,9 @@ export function PostParcelScreen({ route }: ScreenProps<'PostParcel'>): ReactNod
 function DraftLoader({ route }: Pick<ScreenProps<'PostParcel'>, 'route'>): ReactNode {
   const t = useTranslation();
   const query = useQuery({
-    ...FETCH_ONCE,
+    ...LOAD_ONCE,
     queryKey: [{ _id: 'loadInitialDraft' }, route.key, route.params],
     queryFn: () => loadInitialDraft(route.params),
-    // A new form and a draft kept on the phone open offline.
-    networkMode: 'offlineFirst',
   });
   if (!query.data) {
     return <FallbackScreen title={t('posting.title')} query={query} />;
@@ -41,30 +43,23 @@ function DraftLoader({ route }: Pick<ScreenProps<'PostParcel'>, 'route'>): React
   return <NewParcelFlow {...query.data} />;
 }
 
-interface ParcelLoaderProps {
+interface EditLoaderProps extends Pick<ScreenProps<'PostParcel'>, 'route'> {
   parcelId: string;
-  needsNewDates: boolean;
 }
 
-function ParcelLoader({ parcelId, needsNewDates }: ParcelLoaderProps): ReactNode {
+function EditLoader({ route, parcelId }: EditLoaderProps): ReactNode {
   const t = useTranslation();
-  const contentQuery = useQuery({
-    ...getParcelContentOptions({ path: { parcelId } }),
-    ...FETCH_ONCE,
+  const editQuery = useQuery({
+    ...LOAD_ONCE,
+    queryKey: [{ _id: 'loadInitialEdit' }, route.key, route.params, parcelId],
+    queryFn: () => loadInitialEdit(parcelId, route.params?.source === 'new_dates'),
   });
   const shipmentQuery = useQuery(getShipmentOptions({ path: { parcelId } }));
-  const content = contentQuery.data;
-  if (!content || !shipmentQuery.data) {
-    const pendingQuery = content ? shipmentQuery : contentQuery;
+  if (!editQuery.data || !shipmentQuery.data) {
+    const pendingQuery = editQuery.data ? shipmentQuery : editQuery;
     return <FallbackScreen title={t('posting.edit.title')} query={pendingQuery} />;
   }
-  return (
-    <EditParcelFlow
-      shipment={shipmentQuery.data}
-      publishedContent={content}
-      initialChanges={needsNewDates ? { ...createDefaultWindow(content), step: 'dates' } : {}}
-    />
-  );
+  return <EditParcelFlow shipment={shipmentQuery.data} edit={editQuery.data} />;
 }
 
 function FallbackScreen({ title, query }: { title: string; query: QueryStatus }): ReactNode {

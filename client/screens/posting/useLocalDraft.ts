@@ -1,9 +1,11 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback } from 'react';
 
+import type { DraftContent } from '@api/types.gen';
 import { deleteLocalDraft, type LocalDraft, writeLocalDraft } from '@/offline/local-drafts';
+import { useAutosave } from './useAutosave';
 import type { Wizard } from './useParcelWizard';
 
-/** Each function stops the automatic writes. */
+/** Each of the three writes is final: it stops the autosave. */
 export interface LocalDraftControls {
   /** Keeps the form on the phone for later. */
   saveLocalDraft: () => Promise<void>;
@@ -13,39 +15,22 @@ export interface LocalDraftControls {
   isFinished: () => boolean;
 }
 
-/**
- * Writes the form to the phone as it is typed, so that it outlives the app. `isFromPhone` means
- * that `draft` was read from there, so it stays even when the form has no changes.
- */
+/** Keeps the form of an unpublished parcel on the phone. */
 export function useLocalDraft(
   wizard: Wizard,
   draft: LocalDraft,
   isFromPhone: boolean,
 ): LocalDraftControls {
-  const { form, step } = wizard;
-  const shouldKeep = wizard.hasChanges || isFromPhone;
-  const { subscribe } = form;
-  const photoKey = wizard.photos.photoIds.join();
-  const isFinished = useRef(false);
-
-  function storeDraft(nextDraft: LocalDraft | undefined): Promise<void> {
-    return nextDraft ? writeLocalDraft(nextDraft) : deleteLocalDraft(draft.id);
-  }
-
-  const writeChanges = useEffectEvent(() => {
-    if (!isFinished.current) {
-      void storeDraft(shouldKeep ? { ...draft, content: wizard.getContent() } : undefined);
-    }
-  });
-  useEffect(() => writeChanges(), [draft, shouldKeep, photoKey, step]);
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: () => writeChanges() }),
-    [subscribe],
+  const storeContent = useCallback(
+    (content: DraftContent | undefined) =>
+      content ? writeLocalDraft({ ...draft, content }) : deleteLocalDraft(draft.id),
+    [draft],
   );
+  const { stopAutosave, isStopped } = useAutosave(wizard, storeContent, isFromPhone);
 
   function storeFinalDraft(finalDraft: LocalDraft | undefined): Promise<void> {
-    isFinished.current = true;
-    return storeDraft(finalDraft);
+    stopAutosave();
+    return finalDraft ? writeLocalDraft(finalDraft) : deleteLocalDraft(draft.id);
   }
 
   return {
@@ -53,6 +38,6 @@ export function useLocalDraft(
       storeFinalDraft({ ...draft, content: wizard.getContent(), isSaved: true }),
     revertLocalDraft: () => storeFinalDraft(draft.isSaved ? draft : undefined),
     removeLocalDraft: () => storeFinalDraft(undefined),
-    isFinished: () => isFinished.current,
+    isFinished: isStopped,
   };
 }

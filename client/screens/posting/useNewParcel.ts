@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { getDraft, getParcelContent, publishParcel, saveAddress, saveDraft } from '@api/sdk.gen';
-import type { DraftContent, ParcelForm, Shipment, StopForm } from '@api/types.gen';
+import { getDraft, getParcelContent, publishParcel, saveDraft } from '@api/sdk.gen';
+import type { DraftContent, ParcelForm, Shipment } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -10,9 +10,9 @@ import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { deleteLocalDraft, type LocalDraft } from '@/offline/local-drafts';
 import type { ContentConflict } from './ContentConflictNotice';
-import { STOP_NAMES } from './parcel-form';
 import { type LocalDraftControls, useLocalDraft } from './useLocalDraft';
 import type { Wizard } from './useParcelWizard';
+import { useSaveAddresses } from './useSaveAddresses';
 
 interface NewParcel extends LocalDraftControls {
   publishForm: () => void;
@@ -33,6 +33,7 @@ export function useNewParcel(
   const t = useTranslation();
   const showToast = useToast();
   const openShipments = useOpenParcelsView('shipments');
+  const saveAddresses = useSaveAddresses(wizard.form);
   const [draft, setDraft] = useState(initialDraft);
   const [conflict, setConflict] = useState<ContentConflict>();
   const localDraft = useLocalDraft(wizard, draft, isRestored || draft.isSaved);
@@ -57,21 +58,11 @@ export function useNewParcel(
     openShipments();
   }
 
-  const saveAddressMutation = useApiMutation({
-    changes: ['address'],
-    mutationFn: ({ addressId, stop }: { addressId: string; stop: StopForm }) =>
-      saveAddress({ path: { addressId }, body: { stop } }),
-  });
-
   const publishMutation = useApiMutation({
     changes: [{ resource: 'parcel', id }, 'draft', 'search'],
     mutationFn: (form: ParcelForm) => publishParcel({ body: { ...form, id } }),
     onSuccess: (_, form) => {
-      for (const name of STOP_NAMES) {
-        if (wizard.form.getValues(name).shouldSaveAddress) {
-          saveAddressMutation.mutate({ addressId: randomUUID(), stop: form[name] });
-        }
-      }
+      saveAddresses(form);
       return localDraft.removeLocalDraft();
     },
     onError: (error) =>

@@ -10,6 +10,7 @@ import { SPACING } from '@/constants/layout';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Translate } from '@/i18n/translate';
 import { formatRoute } from '@/lib/formatters';
@@ -28,6 +29,7 @@ export function DraftCard({ draft, onDeleted }: DraftCardProps): ReactNode {
   const navigation = useNavigation();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
+  const isOnline = useIsOnline();
   const title = content.title || t('shipments.draft.untitled');
 
   async function finishDeletion(): Promise<void> {
@@ -50,8 +52,9 @@ export function DraftCard({ draft, onDeleted }: DraftCardProps): ReactNode {
       isDestructive: true,
     });
     if (isConfirmed) {
-      const isOnServer = !isLocal || version !== undefined;
-      return isOnServer ? deleteMutation.mutate() : finishDeletion();
+      // A save that got no answer may have reached the server, without giving the phone a version.
+      const needsRequest = isOnline || version !== undefined;
+      return needsRequest ? deleteMutation.mutate() : finishDeletion();
     }
   }
 

@@ -78,6 +78,14 @@ test('several items, as a driver sees them', async ({ app }) => {
   await app.captureScreen('route-sheet-several-items');
 });
 
+test('several items, as their sender sees them', async ({ app }) => {
+  const form = { title: 'Table and 4 chairs', photoIds: [], items: DINING_SET, pickup: SHOP.stop };
+  const { sender, parcelId } = await createBookedParcel({ form });
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await app.getText('× 4').scrollIntoViewIfNeeded();
+  await app.captureScreen('shipment-several-items');
+});
+
 test('saved address and pin @main', async ({ app, page }) => {
   await openAppWithAddresses(app, [HOME, SHOP]);
   await chooseTable(app);

@@ -10,6 +10,11 @@ async function openWizard(app: Preview) {
   await app.pressControl('common.sendParcel');
 }
 
+async function openEditForm(app: Preview) {
+  await app.pressControl('common.moreActions');
+  await app.pressControl('shipment.menu.edit');
+}
+
 async function addPhoto(app: Preview) {
   await app.pressControl('common.photos.add');
   await app.chooseGalleryPhoto();
@@ -95,8 +100,7 @@ test('leave and resume a draft', async ({ app }) => {
 test('edit a parcel that has an offer', async ({ app }) => {
   const { sender, parcelId } = await createOfferedParcel();
   await app.openApp(sender, `shipments/${parcelId}`);
-  await app.pressControl('common.moreActions');
-  await app.pressControl('shipment.menu.edit');
+  await openEditForm(app);
   await app.typeText('posting.item.lengthCm', '210');
   await app.captureScreen('post-edit');
 
@@ -137,11 +141,22 @@ test('restored form', async ({ app, page }) => {
   await app.captureScreen('post-restored');
 });
 
+test('restored edit', async ({ app, page }) => {
+  const { sender, parcelId } = await createPublishedParcel();
+  await app.openApp(sender, `shipments/${parcelId}`);
+  await openEditForm(app);
+  await app.typeText('posting.item.weight', '45');
+  await expect(app.getText(/45\skg/)).toBeVisible();
+  await page.goto(`/shipments/${parcelId}`);
+  await openEditForm(app);
+  await expect(app.getText(app.t('posting.restored'))).toBeVisible();
+  await app.captureScreen('post-edit-restored');
+});
+
 test('edit a parcel that another device has changed', async ({ app }) => {
   const { sender, parcelId, path, form } = await createPublishedParcel();
   await app.openApp(sender, `shipments/${parcelId}`);
-  await app.pressControl('common.moreActions');
-  await app.pressControl('shipment.menu.edit');
+  await openEditForm(app);
   await app.typeText('posting.item.weight', '45');
   const body = { ...form, title: 'Green velvet sofa', suggestedPriceCents: 7500 };
   await editParcel({ client: sender.client, path, body });

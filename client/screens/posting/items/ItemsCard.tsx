@@ -33,6 +33,13 @@ export function ItemsCard({ form, itemLines }: ItemsCardProps): ReactNode {
     addLine(EMPTY_ITEM);
   }
 
+  function changeQuantity(index: number, quantity: number): void {
+    if (quantity === 0) {
+      setOpenIndex(undefined);
+    }
+    setQuantity(index, quantity);
+  }
+
   return (
     <Card padding="md" style={{ paddingBottom: SPACING.xs }}>
       {lines.map((line, index) => {
@@ -43,7 +50,7 @@ export function ItemsCard({ form, itemLines }: ItemsCardProps): ReactNode {
               item={line}
               isOpen={isOpen}
               onToggle={isSingleLine ? undefined : () => setOpenIndex(isOpen ? undefined : index)}
-              onChangeQuantity={(quantity) => setQuantity(index, quantity)}
+              onChangeQuantity={(quantity) => changeQuantity(index, quantity)}
             />
             {isOpen && (
               <ItemFields form={form} index={index} hasName={!isSingleLine || line.quantity > 1} />

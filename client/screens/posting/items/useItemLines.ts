@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 
 import type { DraftItem, ItemPreset } from '@api/types.gen';
@@ -17,20 +18,17 @@ export interface ItemLines {
 }
 
 /** The form's items. It always has at least one line, which can be empty. */
-export function useItemLines({ control, getValues, setValue, clearErrors }: WizardForm): ItemLines {
+export function useItemLines(form: WizardForm): ItemLines {
+  const { control, setValue, clearErrors } = form;
   const t = useTranslation();
   const showToast = useToast();
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'items' });
   const items = useWatch({ control, name: 'items' });
+  useSuggestedTitle(form, suggestTitle(items, t));
 
-  /** The title follows the items until the sender types their own. */
   function changeItems(applyChange: () => void): void {
-    const hasSuggestedTitle = ['', suggestTitle(items, t)].includes(getValues('title'));
     applyChange();
     clearErrors('items');
-    if (hasSuggestedTitle) {
-      setValue('title', suggestTitle(getValues('items'), t), { shouldDirty: true });
-    }
   }
 
   function addLine(item: DraftItem): void {
@@ -63,6 +61,18 @@ export function useItemLines({ control, getValues, setValue, clearErrors }: Wiza
 
   const lines = fields.map((field, index) => ({ ...field, ...items[index] }));
   return { lines, addLine, setQuantity, togglePreset };
+}
+
+/** The title follows `suggestion` until the sender types their own. */
+function useSuggestedTitle({ getValues, setValue }: WizardForm, suggestion: string): void {
+  const previousSuggestion = useRef(suggestion);
+  useEffect(() => {
+    const isSuggested = ['', previousSuggestion.current].includes(getValues('title'));
+    if (isSuggested && suggestion !== previousSuggestion.current) {
+      setValue('title', suggestion, { shouldDirty: true });
+    }
+    previousSuggestion.current = suggestion;
+  }, [suggestion, getValues, setValue]);
 }
 
 function isUnspecified(item: DraftItem): boolean {
