@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
@@ -42,6 +43,12 @@ export function ParcelWizard({
   const { form, photos, step } = wizard;
   const heading = t(`posting.headings.${step}`);
   useAnnouncement(heading);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  /** The hours are near the end of their step, and have no input whose focus would scroll to them. */
+  function scrollToHours(): void {
+    scrollViewRef.current?.scrollToEnd();
+  }
 
   const header = (
     <ScreenHeader
@@ -57,7 +64,10 @@ export function ParcelWizard({
       <ScreenBody
         key={`${step}-${conflict?.kind}`}
         gap="lg"
-        footer={<WizardFooter wizard={wizard} submitButton={submitButton} />}
+        scrollViewRef={scrollViewRef}
+        footer={
+          <WizardFooter wizard={wizard} submitButton={submitButton} onHoursError={scrollToHours} />
+        }
       >
         {conflict && <ContentConflictNotice {...conflict} />}
         {notice}

@@ -16,13 +16,14 @@ interface WizardFooterProps {
   wizard: Wizard;
   /** Replaces "Next" on the last step. */
   submitButton: ButtonProps;
+  onHoursError: () => void;
 }
 
 /** The buttons that move between steps. It mounts again with each step. */
-export function WizardFooter({ wizard, submitButton }: WizardFooterProps): ReactNode {
+export function WizardFooter({ wizard, submitButton, onHoursError }: WizardFooterProps): ReactNode {
   const t = useTranslation();
   const { form, step, setStep } = wizard;
-  const { validateStep, isValidating } = useStepValidation(form);
+  const { validateStep, isValidating } = useStepValidation(form, onHoursError);
   const [isInert, setIsInert] = useState(true);
   const previousStep = STEPS[STEPS.indexOf(step) - 1];
   const nextStep = STEPS[STEPS.indexOf(step) + 1];

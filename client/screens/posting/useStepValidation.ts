@@ -20,7 +20,7 @@ interface StepValidation {
   isValidating: boolean;
 }
 
-export function useStepValidation(form: WizardForm): StepValidation {
+export function useStepValidation(form: WizardForm, onHoursError: () => void): StepValidation {
   const t = useTranslation();
   const isOnline = useIsOnline();
   const stopSchema = createStopSchema(useFieldSchemas(), t);
@@ -54,6 +54,7 @@ export function useStepValidation(form: WizardForm): StepValidation {
     );
     for (const name of closedStopNames) {
       form.setError(`${name}.hours`, { message: t('fieldErrors.hours_outside_window') });
+      onHoursError();
     }
     return closedStopNames.length === 0;
   }

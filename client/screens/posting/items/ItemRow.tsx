@@ -9,11 +9,11 @@ import { ParcelThumbnail } from '@/components/parcel/ParcelThumbnail';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { WrappingCell } from '@/components/WrappingCell';
-import { SIZES } from '@/constants/layout';
-import { describeUnit } from '@/domain/parcel-load';
+import { SIZES, SPACING } from '@/constants/layout';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import { formatDimensions } from '@/lib/formatters';
 import { createItemSchema, ITEM_LIMITS } from './item-form';
 
 interface ItemRowProps {
@@ -26,7 +26,7 @@ interface ItemRowProps {
 
 export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowProps): ReactNode {
   const t = useTranslation();
-  const formatters = useFormatters();
+  const { formatQuantity } = useFormatters();
   const unit = createItemSchema(useFieldSchemas()).safeParse(item).data;
   const name = item.name || t('posting.item.unnamed');
   const { quantity } = item;
@@ -45,9 +45,14 @@ export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowPro
           )}
         </Row>
         {unit && !isOpen && (
-          <AppText variant="caption" color="muted">
-            {describeUnit(unit, formatters)}
-          </AppText>
+          <Row wrap style={styles.measurements}>
+            <AppText variant="caption" color="muted">
+              {formatDimensions(unit)}
+            </AppText>
+            <AppText variant="caption" color="muted">
+              {formatQuantity(unit.weightKg, 'kg')}
+            </AppText>
+          </Row>
         )}
       </Column>
     </Row>
@@ -86,4 +91,7 @@ export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowPro
   );
 }
 
-const styles = StyleSheet.create({ quantity: { minWidth: 26 } });
+const styles = StyleSheet.create({
+  measurements: { columnGap: SPACING.sm },
+  quantity: { minWidth: 26 },
+});
