@@ -6,7 +6,6 @@ import { useParams } from 'react-router';
 import { AuditTable } from '@/components/audit/AuditTable';
 import { DisputesTable } from '@/components/disputes/DisputesTable';
 import { DetailLayout, DetailSkeleton } from '@/components/layout/DetailLayout';
-import { useCurrentAgent } from '@/components/layout/Layout';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { ParcelsTable } from '@/components/parcels/ParcelsTable';
 import { RefusedOperationsTable } from '@/components/payments/RefusedOperationsTable';
@@ -22,7 +21,6 @@ import { formatUserName } from '@/lib/format';
 
 export function UserPage(): ReactNode {
   const { userId = '' } = useParams();
-  const agent = useCurrentAgent();
   const query = useQuery(getAgentUserOptions({ path: { userId } }));
   return (
     <QueryView query={query} skeleton={<DetailSkeleton />}>
@@ -37,11 +35,11 @@ export function UserPage(): ReactNode {
             }}
             badges={<UserBadges user={user} />}
             actions={
-              user.id !== agent.id &&
+              !user.isCallerParty &&
               !user.isDeleted && (
                 <>
                   <WriteToUserAction user={user} />
-                  {!user.isCallerParty && <SuspensionAction user={user} />}
+                  <SuspensionAction user={user} />
                 </>
               )
             }

@@ -184,7 +184,7 @@ export const account = {
     owedWithAccount:
       'What is due goes to your account ••••\u00A0%{last4} as usual, even after you leave.',
     owedWhileSuspended:
-      "Your suspension holds this money. Write to us first: you can't contest it once your account is deleted.",
+      "This money is held while you're suspended. Write to us first: once your account is deleted, you can't contest the suspension.",
     owedWithoutAccount: 'Add a working payout account to receive it, or you give it up.',
     addAccount: 'Add a payout account',
     action: 'Delete my account',

@@ -195,7 +195,7 @@ export const account: typeof english = {
     owedWithAccount:
       'Toute somme due sera virée sur votre compte ••••\u00A0%{last4}, même après votre départ.',
     owedWhileSuspended:
-      'Cette somme est retenue pendant votre suspension. Écrivez-nous d’abord : une fois le compte supprimé, vous ne pourrez plus la contester.',
+      'Cette somme est retenue pendant votre suspension. Écrivez-nous d’abord : une fois le compte supprimé, vous ne pourrez plus contester la décision.',
     owedWithoutAccount:
       'Ajoutez un compte bancaire valide pour recevoir cette somme, sinon vous y renoncez.',
     addAccount: 'Ajouter un compte bancaire',

@@ -41,6 +41,8 @@ export function AccountScreen(): ReactNode {
             label={t('invoices.title')}
             onPress={() => navigation.navigate('Invoices')}
           />
+        </ListCard>
+        <ListCard>
           <ListRow
             icon="user"
             label={t('account.menu.profile')}

@@ -40,6 +40,15 @@ export function toVehicleValues(
   };
 }
 
+function omitBlankTexts({ model, color, plate, ...vehicle }: Vehicle): Vehicle {
+  return {
+    ...vehicle,
+    model: model || undefined,
+    color: color || undefined,
+    plate: plate || undefined,
+  };
+}
+
 export function useVehicleForm(): VehicleFormState {
   const { vehicle } = useAccount();
   const formatters = useFormatters();
@@ -67,7 +76,9 @@ export function useVehicleForm(): VehicleFormState {
         plate: createTextField(limits.plate),
       }),
     ])
-    .transform((values): VehicleForm => ({ vehicle: values.type === 'none' ? null : values }));
+    .transform((values): VehicleForm => ({
+      vehicle: values.type === 'none' ? null : omitBlankTexts(values),
+    }));
 
   return useForm<VehicleValues, unknown, VehicleForm>({
     resolver: zodResolver(schema),
