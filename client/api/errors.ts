@@ -63,3 +63,7 @@ function describeWait(seconds: number, t: Translate): string {
     ? t('common.minutes', { count: minutes })
     : t('common.hours', { count: Math.ceil(minutes / 60) });
 }
+
+export function isNotFound(error: unknown): boolean {
+  return getErrorBody(error)?.code === 'not_found';
+}

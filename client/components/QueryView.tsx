@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { isNetworkError } from '@shared/unanswered-writes';
 import { probeServer } from '@/api/connectivity';
-import { describeError } from '@/api/errors';
+import { describeError, isNotFound } from '@/api/errors';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -24,6 +24,9 @@ export function QueryFallback({ query }: { query: QueryStatus }): ReactNode {
   const isOffline = fetchStatus === 'paused' || isNetworkError(error);
   if (!error && !isOffline) {
     return <Skeleton />;
+  }
+  if (isNotFound(error)) {
+    return <EmptyState illustration="error" title={t('errors.not_found')} />;
   }
   return (
     <EmptyState

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { closeTicket, listTickets } from '@api/sdk.gen';
+import { cancelParcelAsAgent, closeTicket, listTickets } from '@api/sdk.gen';
 import {
   createBookedParcel,
+  createOfferedParcel,
   createPublishedParcel,
   createUser,
   type TestUser,
@@ -93,4 +94,15 @@ it('sends a report of a listing with its details', async () => {
   expect(await listOwnTickets(user)).toMatchObject([
     { kind: 'listing_report', reason: 'scam', body: 'The photo comes from a catalogue.' },
   ]);
+});
+
+it('removes an open listing from the screen when an agent takes it down', async () => {
+  const { driver, parcelId, path } = await createOfferedParcel();
+  launchAppAt(driver, `hayon://parcels/${parcelId}`);
+  await screen.findByText('Two-seat sofa');
+
+  const { client } = await createAgent();
+  await cancelParcelAsAgent({ client, path, body: { reason: 'A prohibited item.' } });
+
+  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
 });

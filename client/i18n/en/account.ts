@@ -83,7 +83,6 @@ export const account = {
     introduction: "You're signed in on these devices. If one isn't yours, sign the others out.",
     current: 'This device',
     unnamed: 'Unnamed device',
-    activeNow: 'Active now',
     lastUsed: 'Last used around %{date}',
     signedInOn: 'Signed in on %{date}',
     noOthers: "You aren't signed in anywhere else.",

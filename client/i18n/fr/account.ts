@@ -90,7 +90,6 @@ export const account: typeof english = {
       'Votre compte est ouvert sur ces appareils. Si l’un d’eux n’est pas à vous, déconnectez les autres.',
     current: 'Cet appareil',
     unnamed: 'Appareil sans nom',
-    activeNow: 'Actif en ce moment',
     lastUsed: 'Utilisé vers le %{date}',
     signedInOn: 'Connecté le %{date}',
     noOthers: 'Votre compte n’est ouvert nulle part ailleurs.',

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 
 import { UNCACHED_QUERY } from '@/api/query-meta';
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FactRow } from '@/components/FactRow';
@@ -57,7 +56,7 @@ function DeviceCard({ session }: { session: DeviceSession }): ReactNode {
   const { deviceName, isCurrent, createdAt, lastUsedAt } = session;
   const lines = [
     isCurrent
-      ? t('account.devices.activeNow')
+      ? t('account.devices.current')
       : t('account.devices.lastUsed', { date: formatDate(lastUsedAt, 'short') }),
     createdAt && t('account.devices.signedInOn', { date: formatDate(createdAt, 'short') }),
   ];
@@ -68,9 +67,7 @@ function DeviceCard({ session }: { session: DeviceSession }): ReactNode {
         tone={isCurrent ? 'success' : 'neutral'}
         title={deviceName ?? t('account.devices.unnamed')}
         detail={lines.filter(Boolean).join('\n')}
-      >
-        {isCurrent && <Badge tone="success" label={t('account.devices.current')} />}
-      </FactRow>
+      />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getOwnOfferOptions, getParcelOptions } from '@api/@tanstack/react-query.gen';
+import { isNotFound } from '@/api/errors';
 import { EdgeToEdgeScreen } from '@/components/EdgeToEdgeScreen';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -24,7 +25,8 @@ export function ParcelDetailScreen({ route }: ScreenProps<'ParcelDetail'>): Reac
   const { page, card, isDark } = useTheme();
   const parcelQuery = useQuery(getParcelOptions({ path: { parcelId } }));
   const offerQuery = useQuery(getOwnOfferOptions({ path: { parcelId } }));
-  const parcel = parcelQuery.data;
+  // A listing that was taken down can still be in the cache.
+  const parcel = isNotFound(parcelQuery.error) ? undefined : parcelQuery.data;
   const ownOffer = offerQuery.data?.offer ?? undefined;
   const backgroundColor = isDark ? page : card;
 
