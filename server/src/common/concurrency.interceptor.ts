@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import {
   type CallHandler,
   type ExecutionContext,
@@ -21,6 +23,10 @@ const CONCURRENCY_LIMITS = {
   upload: { runningCount: 2, queuedCount: 20 },
 };
 type RequestKind = keyof typeof CONCURRENCY_LIMITS;
+
+/** No screen has more computations in progress. Each further one delays the next to run. */
+const MAX_UNDELAYED_COMPUTATION_COUNT = 5;
+const DELAY_PER_COMPUTATION_MS = 30;
 
 /** Counts a route against another limit than `standard`. */
 export const LimitedAs = Reflector.createDecorator<RequestKind>();
@@ -58,6 +64,13 @@ export class ConcurrencyInterceptor implements NestInterceptor {
         { retryAfterSeconds: 1 },
       );
     }
-    return limit.runOperation(userId, handleRequest);
+    return limit.runOperation(userId, async () => {
+      // Even one at a time, computations with no pause between them would keep the process busy.
+      const excessCount = limit.countOperations(userId) - MAX_UNDELAYED_COMPUTATION_COUNT;
+      if (kind === 'computation' && excessCount > 0) {
+        await setTimeout(excessCount * DELAY_PER_COMPUTATION_MS);
+      }
+      return handleRequest();
+    });
   }
 }

@@ -10,7 +10,7 @@ import { SessionsService } from './sessions.service.js';
 @Injectable()
 export class AuthGuard implements CanActivate {
   /** A flood of requests waits here, so that other users do not wait behind it for a connection. */
-  private readonly lookupLimit = new KeyedLimit(2);
+  private readonly lookupLimit = new KeyedLimit(1);
 
   constructor(
     private readonly reflector: Reflector,

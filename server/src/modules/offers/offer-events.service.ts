@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
+import { splitIntoBatches } from '../../common/batches.js';
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { Listeners } from '../../common/listeners.js';
@@ -19,6 +20,9 @@ import {
 import { createOfferNotifications, createReopeningNotification } from './offers.notifications.js';
 import { OffersRepository } from './offers.repository.js';
 import { PriceProposalEventsService } from './price-proposal-events.service.js';
+
+/** Building the statements for many more at once would delay other requests. */
+const OFFERS_PER_BATCH = 50;
 
 /** Changes an offer's status and notifies its parties. Callers hold the parcel's row lock. */
 @Injectable()
@@ -59,27 +63,16 @@ export class OfferEventsService {
     return changedOffer;
   }
 
-  /** Apart from open price proposals, the number of statements does not depend on `subjects`. */
   async applyEventToOffers(
     type: OfferEventType,
     subjects: OfferWithParcel[],
     changes?: Partial<OfferRow>,
   ): Promise<OfferRow[]> {
-    if (subjects.length === 0) {
-      return [];
+    const changedOffers: OfferRow[] = [];
+    for (const batch of splitIntoBatches(subjects, OFFERS_PER_BATCH)) {
+      changedOffers.push(...(await this.applyEventToBatch(type, batch, changes)));
     }
-    const columns = { status: STATUS_BY_OFFER_EVENT[type], paymentDeadlineAt: null, ...changes };
-    const events: OfferEvent[] = [];
-    for (const subject of subjects) {
-      const offer = await this.proposalEvents.closeOpenProposal(subject, 'lapsed');
-      events.push({ type, offer: { ...offer, ...columns }, parcel: subject.parcel });
-    }
-    await this.repository.updateOffers(
-      subjects.map(({ offer }) => offer.id),
-      columns,
-    );
-    await this.publishEvents(events);
-    return events.map(({ offer }) => offer);
+    return changedOffers;
   }
 
   async publishEvents(events: OfferEvent[]): Promise<void> {
@@ -99,5 +92,21 @@ export class OfferEventsService {
       driverIds.map((driverId) => createReopeningNotification(driverId, parcel)),
     );
     await this.realtime.publishChange({ resource: 'parcel', id: parcel.id }, driverIds);
+  }
+
+  /** Apart from open price proposals, the number of statements does not depend on `subjects`. */
+  private async applyEventToBatch(type: OfferEventType, subjects: OfferWithParcel[], changes?: Partial<OfferRow>): Promise<OfferRow[]> {
+    const columns = { status: STATUS_BY_OFFER_EVENT[type], paymentDeadlineAt: null, ...changes };
+    const events: OfferEvent[] = [];
+    for (const subject of subjects) {
+      const offer = await this.proposalEvents.closeOpenProposal(subject, 'lapsed');
+      events.push({ type, offer: { ...offer, ...columns }, parcel: subject.parcel });
+    }
+    await this.repository.updateOffers(
+      subjects.map(({ offer }) => offer.id),
+      columns,
+    );
+    await this.publishEvents(events);
+    return events.map(({ offer }) => offer);
   }
 }
