@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { type ArgumentsHost, Catch, type ExceptionFilter, Logger } from '@nestjs/common';
 import type { Response } from 'express';
 import { z } from 'zod';
@@ -6,6 +8,9 @@ import { isConnectionError } from '../../database/connection-error.js';
 import { isLockTimeout } from '../../database/lock-errors.js';
 import { ApiError } from './api-error.js';
 import { describeError } from './describe-error.js';
+
+/** A client that retries at once would otherwise keep the process busy refusing it. */
+const RATE_LIMITED_DELAY_MS = 250;
 
 const logger = new Logger('ErrorFilter');
 
@@ -49,11 +54,14 @@ export function toApiError(error: unknown): ApiError {
 
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
-  catch(error: unknown, host: ArgumentsHost): void {
+  async catch(error: unknown, host: ArgumentsHost): Promise<void> {
     const { status, body } = toApiError(error);
     const response = host.switchToHttp().getResponse<Response>();
     if (body.retryAfterSeconds !== undefined) {
       response.setHeader('Retry-After', body.retryAfterSeconds);
+    }
+    if (body.code === 'rate_limited') {
+      await setTimeout(RATE_LIMITED_DELAY_MS);
     }
     response.status(status).setHeader('Cache-Control', 'no-store').type('json').json(body);
   }

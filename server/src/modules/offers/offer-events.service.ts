@@ -95,7 +95,11 @@ export class OfferEventsService {
   }
 
   /** Apart from open price proposals, the number of statements does not depend on `subjects`. */
-  private async applyEventToBatch(type: OfferEventType, subjects: OfferWithParcel[], changes?: Partial<OfferRow>): Promise<OfferRow[]> {
+  private async applyEventToBatch(
+    type: OfferEventType,
+    subjects: OfferWithParcel[],
+    changes?: Partial<OfferRow>,
+  ): Promise<OfferRow[]> {
     const columns = { status: STATUS_BY_OFFER_EVENT[type], paymentDeadlineAt: null, ...changes };
     const events: OfferEvent[] = [];
     for (const subject of subjects) {
