@@ -76,6 +76,12 @@ const NATIVE_ONLY_IMPORTS = {
   message: 'Reach this through DeviceServices.',
 };
 
+const PLAIN_MUTATION_IMPORT = {
+  group: ['@tanstack/react-query'],
+  importNames: ['useMutation'],
+  message: 'Use useApiMutation, which repeats a write that gets no answer.',
+};
+
 const UNBUNDLED_IMPORTS = {
   regex: '^date-fns(/locale)?$',
   message: 'Import one function by its path: Metro bundles all that it imports.',
@@ -145,7 +151,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [DEV_IMPORTS, NATIVE_ONLY_IMPORTS, UNBUNDLED_IMPORTS] },
+        { patterns: [DEV_IMPORTS, NATIVE_ONLY_IMPORTS, PLAIN_MUTATION_IMPORT, UNBUNDLED_IMPORTS] },
       ],
     },
   },

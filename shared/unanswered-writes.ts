@@ -1,10 +1,16 @@
-import { useMutationState } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationOptions,
+  type UseMutationResult,
+  useMutationState,
+} from '@tanstack/react-query';
 import { AxiosError, HttpStatusCode, isAxiosError } from 'axios';
+import { useRef } from 'react';
 
 import type { ErrorBody } from '@api/types.gen';
 
-/** With these, a write is repeated for about two minutes. Later, its user has moved on. */
-const MAX_REPEAT_COUNT = 25;
+/** After this, the user no longer expects the write to take effect. */
+const REPEAT_PERIOD_MS = 120_000;
 const FIRST_REPEAT_DELAY_MS = 500;
 const MAX_REPEAT_DELAY_MS = 5000;
 
@@ -25,13 +31,40 @@ export function isOutcomeUnknown(error: unknown): boolean {
   );
 }
 
-/** Mutation options that learn an unknown outcome by repeating the write, which the API allows. */
-export const REPEAT_UNANSWERED_WRITE = {
-  retry: (repeatCount: number, error: Error): boolean =>
-    repeatCount < MAX_REPEAT_COUNT && isOutcomeUnknown(error),
-  retryDelay: (repeatCount: number): number =>
-    Math.min(FIRST_REPEAT_DELAY_MS * 2 ** repeatCount, MAX_REPEAT_DELAY_MS),
-};
+interface RepeatedMutationOptions<Data, Variables> extends UseMutationOptions<
+  Data,
+  Error,
+  Variables
+> {
+  /** Runs again when it gets no answer, so any `clientId` must be created outside it. */
+  mutationFn: (variables: Variables) => Promise<Data>;
+}
+
+/** A mutation that learns an unknown outcome by repeating the write, which the API allows. */
+export function useRepeatedMutation<Data, Variables = void>({
+  mutationFn,
+  onMutate,
+  ...options
+}: RepeatedMutationOptions<Data, Variables>): UseMutationResult<Data, Error, Variables> {
+  const repeatDeadline = useRef(0);
+  return useMutation({
+    onMutate: (variables, context) => {
+      repeatDeadline.current = Date.now() + REPEAT_PERIOD_MS;
+      return onMutate?.(variables, context);
+    },
+    mutationFn: (variables) => {
+      // TanStack Query pauses a repeat in the background, and can resume it hours later.
+      if (Date.now() >= repeatDeadline.current) {
+        throw new AxiosError(`No answer within ${REPEAT_PERIOD_MS} ms.`, AxiosError.ETIMEDOUT);
+      }
+      return mutationFn(variables);
+    },
+    retry: (_, error) => isOutcomeUnknown(error) && Date.now() < repeatDeadline.current,
+    retryDelay: (repeatCount) =>
+      Math.min(FIRST_REPEAT_DELAY_MS * 2 ** repeatCount, MAX_REPEAT_DELAY_MS),
+    ...options,
+  });
+}
 
 /** True while any write is being repeated to learn its outcome. */
 export function useIsCheckingWrite(): boolean {

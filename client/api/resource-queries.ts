@@ -4,9 +4,8 @@ import type * as sdk from '@api/sdk.gen';
 import type { ResourceChange } from '@api/types.gen';
 import { describeQueryKey } from './query-client';
 
-/** What the server reports over the socket, and what only the user's own writes change. */
-export type Resource =
-  ResourceChange['resource'] | 'alert' | 'card' | 'invitation' | 'search' | 'settings';
+/** What the server reports over the socket, and the lists that only the app itself refreshes. */
+export type Resource = ResourceChange['resource'] | 'invitation' | 'search';
 
 /** Every instance of a resource, or the one with this `id`. */
 export type Change = Resource | { resource: Resource; id: string };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useIsCheckingWrite } from '@shared/unanswered-writes';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -6,12 +6,19 @@ import { ToastView } from './ToastView';
 
 /** Stays over every screen for as long as the outcome of a write is unknown. */
 export function CheckingBanner(): ReactNode {
+  return useIsCheckingWrite() ? <DismissibleBanner /> : null;
+}
+
+/** A press hides it, since it covers the back button. */
+function DismissibleBanner(): ReactNode {
   const t = useTranslation();
-  return useIsCheckingWrite() ? (
+  const [isDismissed, setIsDismissed] = useState(false);
+  return isDismissed ? null : (
     <ToastView
       icon="refresh-cw"
       title={t('common.checking.title')}
       message={t('common.checking.message')}
+      onPress={() => setIsDismissed(true)}
     />
-  ) : null;
+  );
 }

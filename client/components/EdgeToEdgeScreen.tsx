@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/layout';
+import { ScreenStripContext } from '@/contexts/screen-strip-context';
 import { Column } from './Stack';
 
 /** The frame of a screen whose photo or map extends under the status bar, which it keeps readable. */
@@ -12,14 +13,22 @@ export function EdgeToEdgeScreen({
   children,
 }: PropsWithChildren<{ backgroundColor: string }>): ReactNode {
   const insets = useSafeAreaInsets();
+  const strip = use(ScreenStripContext);
+  // With a strip, the content starts below it and so needs no top inset.
+  const paddingTop = strip ? insets.top : 0;
   return (
-    <Column grow style={{ backgroundColor }}>
-      {children}
-      <LinearGradient
-        colors={[backgroundColor, `${backgroundColor}00`]}
-        locations={[0.35, 1]}
-        style={[styles.statusBarBackdrop, { height: insets.top + SPACING.sm }]}
-      />
+    <Column grow style={{ backgroundColor, paddingTop }}>
+      {strip}
+      <SafeAreaInsetsContext value={{ ...insets, top: insets.top - paddingTop }}>
+        {children}
+      </SafeAreaInsetsContext>
+      {!strip && (
+        <LinearGradient
+          colors={[backgroundColor, `${backgroundColor}00`]}
+          locations={[0.35, 1]}
+          style={[styles.statusBarBackdrop, { height: insets.top + SPACING.sm }]}
+        />
+      )}
     </Column>
   );
 }

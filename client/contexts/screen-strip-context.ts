@@ -1,4 +1,4 @@
 import { createContext, type ReactNode } from 'react';
 
-/** What each `Screen` shows under its header, for a state that concerns the whole app. */
+/** What every screen shows at its top, for a state that concerns the whole app. Null when there is none. */
 export const ScreenStripContext = createContext<ReactNode>(null);

@@ -1,12 +1,12 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
-  useMutation,
   type UseMutationOptions,
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useState } from 'react';
+import { use, useState } from 'react';
 
-import { REPEAT_UNANSWERED_WRITE } from '@shared/unanswered-writes';
+import { useRepeatedMutation } from '@shared/unanswered-writes';
 import { assertOnline } from '@/api/connectivity';
 import { describeWriteError } from '@/api/errors';
 import { assertSessionToken, getSessionToken } from '@/api/http';
@@ -25,6 +25,8 @@ interface ApiMutationOptions<Data, Variables> extends Pick<
   changes: Change[];
   /** For a write that must not be repeated, such as the use of a single-use code. */
   retry?: false;
+  /** Skipped when the user has left the screen, where it would close or replace another one. */
+  navigateOnSuccess?: (data: Data) => void;
 }
 
 export type ApiMutation<Data = unknown, Variables = void> = UseMutationResult<
@@ -43,20 +45,29 @@ export type ApiMutation<Data = unknown, Variables = void> = UseMutationResult<
 export function useApiMutation<Data, Variables = void>({
   mutationFn,
   changes,
+  onSuccess,
+  navigateOnSuccess,
   ...options
 }: ApiMutationOptions<Data, Variables>): ApiMutation<Data, Variables> {
   const t = useTranslation();
   const showToast = useToast();
   const queryClient = useQueryClient();
+  const navigation = use(NavigationContext);
   const [sessionToken] = useState(getSessionToken);
 
-  const mutation = useMutation({
-    ...REPEAT_UNANSWERED_WRITE,
+  const mutation = useRepeatedMutation<Data, Variables>({
     onMutate: assertOnline,
     mutationFn: (variables: Variables) => {
       // A repeat can outlive a sign-out, and must not be sent as the next user.
       assertSessionToken(sessionToken);
       return mutationFn(variables);
+    },
+    onSuccess: (data, ...details) => {
+      const completion = onSuccess?.(data, ...details);
+      if (navigation?.isFocused()) {
+        navigateOnSuccess?.(data);
+      }
+      return completion;
     },
     onError: (error) => showToast({ tone: 'error', title: describeWriteError(error, t) }),
     // A refused write refreshes too: it usually means that the screen was out of date.

@@ -5,11 +5,10 @@ import { getAccountOptions } from '@api/@tanstack/react-query.gen';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
-import { ScreenStripContext } from '@/contexts/screen-strip-context';
 import { SearchProvider } from '@/contexts/SearchContext';
 import { useSessionContext } from '@/contexts/SessionContext';
 import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
-import { SharingStrip } from '@/screens/route-sheet/on-the-way/SharingStrip';
+import { SharingStripProvider } from '@/screens/route-sheet/on-the-way/SharingStripProvider';
 import { SignInCodeScreen } from '@/screens/sign-in/SignInCodeScreen';
 import { WelcomeScreen } from '@/screens/sign-in/WelcomeScreen';
 import { MainStack } from './MainStack';
@@ -48,9 +47,9 @@ function SignedInNavigator(): ReactNode {
   }
   return (
     <SearchProvider>
-      <ScreenStripContext value={<SharingStrip />}>
+      <SharingStripProvider>
         <MainStack />
-      </ScreenStripContext>
+      </SharingStripProvider>
       <SessionEffects />
     </SearchProvider>
   );

@@ -6,8 +6,9 @@ import { reportCrash } from '@api/sdk.gen';
 import type { CrashReport } from '@api/types.gen';
 
 const STORAGE_KEY = 'crash-report';
-/** `at name (address at /path/index.bundle:1:2345)`, of which the path is left out. */
-const STACK_FRAME = /^\s+at ([\w$.<>]{1,100}) \(.*:(\d+):(\d+)\)$/gm;
+const LIMITS = CrashReportSchema.properties;
+/** `at name (address at /path/index.bundle:1:2345)`, without its path. Hermes puts `?` before an async function's name. */
+const STACK_FRAME = /^\s+at \??([\w$.<>]{1,100}) \(.*:(\d+):(\d+)\)$/gm;
 
 /**
  * Resolves once the report is stored, so that it survives a fatal error. It leaves out the error's
@@ -22,8 +23,8 @@ export async function recordCrash(
     ([, functionName, line, column]) => `${functionName}:${line}:${column}`,
   );
   const report: CrashReport = {
-    errorName: name,
-    frames: frames.slice(0, CrashReportSchema.properties.frames.maxItems),
+    errorName: name.replace(/[^\w ]/g, '').slice(0, LIMITS.errorName.maxLength) || 'Error',
+    frames: frames.slice(0, LIMITS.frames.maxItems),
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     ...details,
   };

@@ -4,6 +4,7 @@ import { Share } from 'react-native';
 import { stopPositionSharing, updateDriverPosition } from '@api/sdk.gen';
 import {
   createBookedParcel,
+  createPublishedParcel,
   PLACE_IDS,
   resetServerClock,
   setServerClock,
@@ -45,11 +46,18 @@ describe('a driver', () => {
     expect(await readStoredText()).not.toContain('"latitude":45.99,');
   });
 
-  it('sees on other screens that sharing is on', async () => {
+  it.each(['Map', 'Messages'] as const)('sees on the %s tab that sharing is on', async (tab) => {
     await sharePosition();
     await pressControl('Back');
-    await openTab('Messages');
+    await openTab(tab);
     expect(await screen.findByText('Sharing your position')).toBeOnTheScreen();
+  });
+
+  it('sees on Parcel detail that sharing is on', async () => {
+    const { phone } = await sharePosition();
+    phone.push.tapPush(`hayon://parcels/${(await createPublishedParcel()).parcelId}`);
+    await screen.findByText('Offer to deliver');
+    expect(screen.getByText('Sharing your position')).toBeOnTheScreen();
   });
 
   it("stops the phone's updates with no signal", async () => {
@@ -69,8 +77,9 @@ describe('a driver', () => {
     await waitFor(async () => expect(await getArrival(booking)).toBeNull());
   });
 
-  it('stops sharing at the handover', async () => {
+  it('stops sharing at a handover that has no signal', async () => {
     const { booking, phone } = await sharePosition();
+    phone.setAirplaneMode(true);
     await enterHandover('pickup', booking.codes.pickup);
     await waitFor(() => expect(phone.location.isUpdating).toBe(false));
   });

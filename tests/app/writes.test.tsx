@@ -1,6 +1,8 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createBookedParcel, createPublishedParcel, createUser } from '../support/api';
+import { launchAccountRow } from '../support/account-interactions';
+import { createBookedParcel, createPublishedParcel, createUser, LARGE_VAN } from '../support/api';
 import { pressControl } from '../support/interactions';
 import { dropNextReply, phoneNetwork } from '../support/phone-network';
 import { SessionProbe, waitUntilIdle } from '../support/SessionProbe';
@@ -53,4 +55,39 @@ it('repeats a write whose reply is lost', async () => {
       2,
     ),
   );
+});
+
+describe('a write whose repeat waits in the background', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function saveVehicleWithNoReply() {
+    await launchAccountRow(await createUser({ vehicle: LARGE_VAN }), /^My vehicle/);
+    dropNextReply(/^PUT \/me\/vehicle$/);
+    await pressControl('Save');
+    focusManager.setFocused(false);
+    await screen.findByText('Checking whether that went through…');
+  }
+
+  it('is not sent again an hour later', async () => {
+    await saveVehicleWithNoReply();
+    const readTime = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => readTime() + 3_600_000);
+    phoneNetwork.requests.length = 0;
+
+    focusManager.setFocused(true);
+
+    await screen.findByText(/^We couldn't check whether that went through/);
+    expect(phoneNetwork.requests).not.toContain('PUT /me/vehicle');
+  });
+
+  it('does not close a screen that the user has opened since', async () => {
+    await saveVehicleWithNoReply();
+    await pressControl('Back');
+    await pressControl(/^Blocked users/);
+
+    focusManager.setFocused(true);
+
+    await screen.findByText('Vehicle saved');
+    expect(screen.getByRole('heading', { name: 'Blocked users' })).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,7 @@
 import { isAxiosError } from 'axios';
 
 import type { ErrorBody, ErrorCode } from '@api/types.gen';
+import { isOutcomeUnknown } from '@shared/unanswered-writes';
 import { formatDuration } from '@/lib/format';
 
 const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
@@ -30,7 +31,7 @@ export function isConflict(error: unknown): boolean {
 
 /** Puts any failure into the agent's words. */
 export function describeError(error: unknown): string {
-  if (isAxiosError(error) && !error.response) {
+  if (isOutcomeUnknown(error)) {
     return 'The server isn’t answering. Check your connection, then reload to see where things stand.';
   }
   const { code = 'internal_error', retryAfterSeconds = 0 } = getErrorBody(error) ?? {};

@@ -1,5 +1,5 @@
-import { REPEAT_UNANSWERED_WRITE } from '@shared/unanswered-writes';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRepeatedMutation } from '@shared/unanswered-writes';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { HttpStatusCode, isAxiosError } from 'axios';
 
 import { describeError, isConflict } from '@/api/errors';
@@ -22,8 +22,7 @@ export function useAction<Variables = void>({
   onConflict,
 }: ActionOptions<Variables>): UseMutationResult<unknown, Error, Variables> {
   const showToast = useToast();
-  return useMutation({
-    ...REPEAT_UNANSWERED_WRITE,
+  return useRepeatedMutation({
     mutationFn,
     onSuccess: () => {
       showToast({ message: successMessage });

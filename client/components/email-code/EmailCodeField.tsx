@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { describeError, getErrorBody } from '@/api/errors';
+import { describeWriteError, getErrorBody } from '@/api/errors';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { AppText } from '../AppText';
@@ -34,7 +34,7 @@ export function EmailCodeField({ label, entry, requestCode }: EmailCodeFieldProp
         <Notice
           tone="error"
           icon="alert-circle"
-          title={describeError(entry.error, t)}
+          title={describeWriteError(entry.error, t)}
           message={
             remainingAttemptCount === undefined
               ? undefined

@@ -1,7 +1,7 @@
 import { requestFreshCode, verifyFreshCode } from '@api/sdk.gen';
 import { type ReactNode, useEffect } from 'react';
 
-import { describeError, isFreshCodeRequired } from '@/api/errors';
+import { describeWriteError, isFreshCodeRequired } from '@/api/errors';
 import { useAccount } from '@/hooks/useAccount';
 import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -59,7 +59,7 @@ function FreshCodeSheet({ onVerified, onClose }: FreshCodeSheetProps): ReactNode
         <Notice
           tone="error"
           icon="alert-circle"
-          message={describeError(error, t)}
+          message={describeWriteError(error, t)}
           action={{ label: t('common.retry'), onPress: sendFirstCode }}
         />
       )}

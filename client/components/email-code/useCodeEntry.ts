@@ -12,6 +12,7 @@ interface CodeEntryOptions {
   changes: Change[];
   retry?: false;
   onSuccess?: () => void;
+  navigateOnSuccess?: () => void;
 }
 
 export interface CodeEntry {

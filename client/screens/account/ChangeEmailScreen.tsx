@@ -76,10 +76,8 @@ function CodeStep({ email, onEditEmail }: { email: string; onEditEmail: () => vo
   const entry = useCodeEntry({
     changes: ['account'],
     mutationFn: (code) => changeEmail({ body: { email, code } }),
-    onSuccess: () => {
-      showToast({ tone: 'success', title: t('account.email.changed') });
-      navigation.goBack();
-    },
+    onSuccess: () => showToast({ tone: 'success', title: t('account.email.changed') }),
+    navigateOnSuccess: () => navigation.goBack(),
   });
   return (
     <ScreenBody

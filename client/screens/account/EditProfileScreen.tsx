@@ -38,8 +38,8 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     onSuccess: () => {
       markSaved();
       showToast({ tone: 'success', title: t('account.profile.saved') });
-      navigation.goBack();
     },
+    navigateOnSuccess: () => navigation.goBack(),
     onError: (error) => getErrorBody(error)?.code !== 'conflict' && showFormError(error),
   });
   const { initial, seen } = useSeenValue(account, updateProfileMutation.error);

@@ -49,8 +49,8 @@ export function VehicleScreen({ navigation }: ScreenProps<'Vehicle'>): ReactNode
         tone: 'success',
         title: t(vehicle ? 'account.vehicle.saved' : 'account.profile.saved'),
       });
-      navigation.goBack();
     },
+    navigateOnSuccess: () => navigation.goBack(),
     onError: (error) => getErrorBody(error)?.code !== 'conflict' && showFormError(error),
   });
   const { initial, seen } = useSeenValue(savedVehicle, updateVehicleMutation.error);

@@ -35,6 +35,8 @@ export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNod
   const { origin, stops, destination } = alert;
   const updateAlertMutation = useApiMutation({
     changes: ['alert'],
+    // Serialized, so that a repeat cannot undo a later switch.
+    scope: { id: alert.id },
     mutationFn: (active: boolean) =>
       updateAlert({ path: { alertId: alert.id }, body: { ...toRoute(alert), active } }),
   });

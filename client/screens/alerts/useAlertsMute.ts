@@ -9,6 +9,7 @@ export function useAlertsMute(): { isMuted: boolean; unmuteAlerts: () => void } 
   const mutedGroups = useQuery(getNotificationSettingsOptions()).data?.mutedGroups ?? [];
   const unmuteMutation = useApiMutation({
     changes: ['settings'],
+    scope: { id: 'notificationSettings' },
     mutationFn: () =>
       updateNotificationSettings({
         body: { mutedGroups: mutedGroups.filter((group) => group !== 'alerts') },

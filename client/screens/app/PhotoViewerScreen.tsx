@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -8,9 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
 import { Photo } from '@/components/photo/Photo';
 import { PhotoPager } from '@/components/photo/PhotoPager';
+import { Row } from '@/components/Stack';
 import { FIXED_COLORS } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import type { ScreenProps } from '@/constants/routes';
+import { ScreenStripContext } from '@/contexts/screen-strip-context';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
@@ -18,6 +20,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const { photoId, photoIds } = route.params;
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const strip = use(ScreenStripContext);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
@@ -27,14 +30,15 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
         height={height - insets.top - insets.bottom}
         renderPhoto={(id) => <ZoomablePhoto photoId={id} />}
       />
-      <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
+      <Row gap="sm" style={[styles.topBar, { top: insets.top + SPACING.sm }]}>
         <IconButton
           icon="x"
           variant="surface"
           label={t('common.close')}
           onPress={navigation.goBack}
         />
-      </View>
+        {strip && <View style={styles.strip}>{strip}</View>}
+      </Row>
     </View>
   );
 }
@@ -62,5 +66,6 @@ function ZoomablePhoto({ photoId }: { photoId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: FIXED_COLORS.photoBackdrop },
-  closeButton: { position: 'absolute', left: SPACING.lg },
+  topBar: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, pointerEvents: 'box-none' },
+  strip: { flex: 1, borderRadius: RADII.button, overflow: 'hidden' },
 });

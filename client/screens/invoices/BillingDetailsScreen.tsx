@@ -66,8 +66,8 @@ function BillingForm({ details }: { details: BillingDetails | null }): ReactNode
     onSuccess: () => {
       markSaved();
       showToast({ tone: 'success', title: t('invoices.billing.saved') });
-      navigation.goBack();
     },
+    navigateOnSuccess: () => navigation.goBack(),
     onError: useFormErrorHandler(form),
   });
 

@@ -52,8 +52,8 @@ export function useParcelEdit(
       saveAddresses(form);
       await finishEdit();
       showToast({ tone: 'success', title: t('posting.edit.saved') });
-      navigation.goBack();
     },
+    navigateOnSuccess: () => navigation.goBack(),
     onError: (error) =>
       getErrorBody(error)?.code === 'conflict'
         ? getParcelContent({ path }).then(

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { MapCanvas } from '@/components/map/MapCanvas';
 import { OfflineStrip } from '@/components/OfflineStrip';
 import { Column, Row } from '@/components/Stack';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { ScreenStripContext } from '@/contexts/screen-strip-context';
 import { useSearch } from '@/contexts/SearchContext';
 import type { SearchArea } from '@/domain/search';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -32,7 +33,9 @@ const CONTROLS_HEIGHT = SPACING.sm + SIZES.header + SPACING.xs + SIZES.touchTarg
 export function MapScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
-  const controlsHeight = CONTROLS_HEIGHT * Math.max(1, fontScale);
+  const strip = use(ScreenStripContext);
+  const controlsHeight =
+    (CONTROLS_HEIGHT + (strip ? SIZES.touchTarget : 0)) * Math.max(1, fontScale);
   const padding = { top: insets.top + controlsHeight, bottom: useBottomInset() };
   const visibleSize = { width, height: height - padding.top - padding.bottom };
 
@@ -67,8 +70,9 @@ export function MapScreen(): ReactNode {
     <Column grow>
       <Column gap="xs" style={[styles.panel, styles.topPanel, { top: insets.top + SPACING.sm }]}>
         <SearchControls isOverMap results={query.data} />
-        <View style={styles.offlineStrip}>
+        <View style={styles.strips}>
           <OfflineStrip />
+          {strip}
         </View>
         {notices.map((notice) => (
           <FloatingSurface key={notice.key} shape="card">
@@ -124,5 +128,5 @@ const styles = StyleSheet.create({
   // The send button shares the last row when it fits, and otherwise floats above it.
   bottomPanel: { flexWrap: 'wrap-reverse' },
   sendButton: { marginLeft: 'auto' },
-  offlineStrip: { borderRadius: RADII.button, overflow: 'hidden' },
+  strips: { borderRadius: RADII.button, overflow: 'hidden' },
 });

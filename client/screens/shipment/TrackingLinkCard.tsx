@@ -83,6 +83,7 @@ export function TrackingLinkCard({
           icon="share"
           label={t('tracking.share')}
           isBusy={createLinkMutation.isPending}
+          disabled={revokeLinkMutation.isPending}
           onPress={createLinkMutation.mutate}
         />
         {isActive && (
@@ -92,6 +93,7 @@ export function TrackingLinkCard({
             variant="subtle"
             label={t('tracking.revoke')}
             isBusy={revokeLinkMutation.isPending}
+            disabled={createLinkMutation.isPending}
             onPress={revokeLink}
           />
         )}

@@ -8,7 +8,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { describeError, getErrorBody } from '@/api/errors';
+import { describeWriteError, getErrorBody } from '@/api/errors';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
@@ -46,7 +46,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
     onError: (error) => {
       const message = getErrorBody(error)?.fieldErrors
         ? t('fieldErrors.invalid_email')
-        : describeError(error, t);
+        : describeWriteError(error, t);
       form.setError('email', { message });
     },
   });

@@ -50,16 +50,13 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
   const { getClientId } = useClientId();
   const createTicketMutation = useApiMutation({
     changes: ['ticket'],
-    mutationFn: (values: TicketForm) =>
-      createTicket({ body: { ...values, clientId: getClientId(values) } }),
-    onSuccess: ({ data: ticket }) => {
-      markSaved();
-      navigation.replace('Ticket', { ticketId: ticket.id });
-    },
+    mutationFn: (body: TicketForm) => createTicket({ body }),
+    onSuccess: () => markSaved(),
+    navigateOnSuccess: ({ data: ticket }) => navigation.replace('Ticket', { ticketId: ticket.id }),
     onError: useFormErrorHandler(form),
   });
   const submitTicket = form.handleSubmit(
-    (values) => createTicketMutation.mutate(values),
+    (values) => createTicketMutation.mutate({ ...values, clientId: getClientId(values) }),
     (errors) =>
       errors.topic && showToast({ tone: 'warning', title: t('support.newTicket.topicMissing') }),
   );

@@ -60,8 +60,8 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
     onSuccess: () => {
       markSaved();
       showToast({ tone: 'success', title: t('support.problem.sentTitle') });
-      navigation.popTo('Shipment', { parcelId: terms.parcel.id });
     },
+    navigateOnSuccess: () => navigation.popTo('Shipment', { parcelId: terms.parcel.id }),
     onError: useFormErrorHandler(form),
   });
 

@@ -42,12 +42,9 @@ export function TicketThread({ ticket, messages, onLoadOlder }: TicketThreadProp
   const { getClientId, resetClientId } = useClientId();
   const replyMutation = useApiMutation({
     changes: [{ resource: 'ticket', id: ticket.id }],
-    mutationFn: async (message: ComposedMessage) => {
-      const photoId = message.photoUri && (await uploadPhotoFile(message.photoUri, 'claim'));
-      return replyToTicket({
-        path: { ticketId: ticket.id },
-        body: { clientId: getClientId(message), body: message.body, photoId },
-      });
+    mutationFn: async ({ clientId, body, photoUri }: ComposedMessage & { clientId: string }) => {
+      const photoId = photoUri && (await uploadPhotoFile(photoUri, 'claim'));
+      return replyToTicket({ path: { ticketId: ticket.id }, body: { clientId, body, photoId } });
     },
     onSuccess: resetClientId,
   });
@@ -81,7 +78,9 @@ export function TicketThread({ ticket, messages, onLoadOlder }: TicketThreadProp
         <MessageComposer
           threadId={ticket.id}
           maxLength={TicketReplyFormSchema.properties.body.maxLength}
-          onSend={replyMutation.mutateAsync}
+          onSend={(message) =>
+            replyMutation.mutateAsync({ ...message, clientId: getClientId(message) })
+          }
         />
       }
     >

@@ -73,8 +73,8 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
     onSuccess: () => {
       markSaved();
       showToast({ tone: 'success', title: t('wallet.account.saved') });
-      navigation.goBack();
     },
+    navigateOnSuccess: () => navigation.goBack(),
     onError: (error) =>
       getErrorBody(error)?.code === 'payout_account_refused' ? showRefusal() : handleError(error),
   });

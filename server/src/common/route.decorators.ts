@@ -8,6 +8,7 @@ import {
   SerializeOptions,
   SetMetadata,
 } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
 import { ApiProduces, ApiResponse, ApiSecurity } from '@nestjs/swagger';
 import type { Request } from 'express';
 import { z } from 'zod';
@@ -50,6 +51,11 @@ export function AllowsUnverifiedAgent(): ClassDecorator & MethodDecorator {
 export function AllowsDeletedUser(): MethodDecorator {
   return SetMetadata(ROUTE_AUDIENCE, 'user_or_deleted_user');
 }
+
+/** For a write that only its caller can see: their other devices refetch this resource. */
+export const PublishesToCaller = Reflector.createDecorator<
+  'alert' | 'card' | 'parcel' | 'settings' | undefined
+>();
 
 function ApiErrorResponse(): MethodDecorator {
   return ApiResponse({ status: 'default', standardSchema: errorBodySchema });

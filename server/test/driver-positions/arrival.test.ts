@@ -57,6 +57,14 @@ describe('a shared position', () => {
     );
   });
 
+  it('delays the arrival for as long as the driver stands still', async () => {
+    const booking = await createSharedBooking();
+    const { arrivalAt } = await getArrival(booking);
+    await advanceClock({ minutes: 3 });
+    await reportPosition(booking, POSITIONS.lyon).expect(204);
+    expect(differenceInMinutes((await getArrival(booking)).arrivalAt, arrivalAt)).toBe(3);
+  });
+
   it('has no road while the driver is at sea', async () => {
     const booking = await createSharedBooking();
     await reportPosition(booking, { latitude: 42.9, longitude: 7.5 }).expect(204);

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
 import appConfig from '../../../app.config';
-import { createUser } from '../../support/api';
+import { createPublishedParcel, createUser } from '../../support/api';
 import { type Preview, test } from '../support/preview';
 
 const SHIPMENTS_URL = /\/shipments\?/;
@@ -49,6 +49,16 @@ test('offline with nothing cached', async ({ app, context }) => {
   await app.getText(app.t('account.menu.blockedUsers')).click();
   await expect(app.getText(app.t('common.offline.unavailable'))).toBeVisible();
   await app.captureScreen('app-offline');
+});
+
+test('checking a write that got no answer @main', async ({ app, page }) => {
+  const { parcelId } = await createPublishedParcel();
+  await page.route(/\/offers$/, (route) => route.abort());
+  await app.openApp(await createUser(), `parcels/${parcelId}`);
+  await app.pressControl('parcelDetail.offer.open');
+  await app.pressControl('parcelDetail.offer.send');
+  await expect(app.getText(app.t('common.checking.title'))).toBeVisible();
+  await app.captureScreen('app-checking', { isLoading: true });
 });
 
 test('crash', async ({ app, page, consoleProblems }) => {

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import {
   createBookedParcel,
   createPickedUpParcel,
+  createPublishedParcel,
   createUser,
   LARGE_VAN,
   PLACE_IDS,
@@ -67,6 +68,15 @@ test("I'm on my way @main", async ({ app, page }) => {
   await expect
     .poll(async () => (await getArrival(parcel))?.approach?.position.latitude)
     .toBeGreaterThan(POSITIONS.lyon.latitude);
+});
+
+test('the sharing strip on screens with no header @main', async ({ app }) => {
+  const { driver } = await createApproachingParcel();
+  await app.openApp(driver, `parcels/${(await createPublishedParcel()).parcelId}`);
+  await expect(app.getText(app.t('onTheWay.sharingPosition'))).toBeVisible();
+  await app.captureScreen('parcel-detail-sharing');
+  await app.pressControl('common.back');
+  await app.captureScreen('map-sharing');
 });
 
 test("the prompt to share a door's link", async ({ app }) => {

@@ -20,11 +20,17 @@ export function ChargebackActions({ chargeback }: { chargeback: Chargeback }): R
     return <Badge tone="neutral">{DECISION_LABELS[chargeback.decision]}</Badge>;
   }
 
-  const sendDecision = (decision: ChargebackForm['decision'], form: ReasonForm): Promise<unknown> =>
-    resolveChargeback({
-      path: { chargebackId },
-      body: { ...form, decision, expectedUnpaidCents: unpaidCents },
-    });
+  const precondition = {
+    value: unpaidCents,
+    conflictMessage: 'Not resolved: the driver’s unpaid earning has just changed.',
+  };
+  const createDecisionSender =
+    (decision: ChargebackForm['decision']) =>
+    (form: ReasonForm, expectedUnpaidCents?: number): Promise<unknown> =>
+      resolveChargeback({
+        path: { chargebackId },
+        body: { ...form, decision, expectedUnpaidCents },
+      });
 
   return (
     <div className="flex flex-wrap justify-end gap-2">
@@ -34,7 +40,8 @@ export function ChargebackActions({ chargeback }: { chargeback: Chargeback }): R
         title="Have Hayon cover this chargeback?"
         consequence={`Hayon bears a loss of ${formatCents(lossCents)}, and ${formatUserName(driver)} keeps whatever this parcel earns. To contest the chargeback, use the provider’s dashboard.`}
         successMessage="Chargeback covered"
-        onConfirm={(form) => sendDecision('pay_driver', form)}
+        precondition={precondition}
+        onConfirm={createDecisionSender('pay_driver')}
       />
       {reversibleCents > 0 && (
         <ReasonDialog
@@ -44,7 +51,8 @@ export function ChargebackActions({ chargeback }: { chargeback: Chargeback }): R
           title="Take back the driver’s earning?"
           consequence={`${formatCents(reversibleCents)} leaves the wallet of ${formatUserName(driver)}, who is told by e-mail. This cannot be undone.`}
           successMessage="Earning taken back"
-          onConfirm={(form) => sendDecision('reverse_earning', form)}
+          precondition={precondition}
+          onConfirm={createDecisionSender('reverse_earning')}
         />
       )}
     </div>

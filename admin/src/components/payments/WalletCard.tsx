@@ -91,8 +91,12 @@ function WalletActions({ user, wallet }: { user: AgentUser; wallet: Wallet }): R
               : `No new payout goes to it, and ${name} is told by e-mail. The next account is held for 48 hours.`
           }
           successMessage="Payout account removed"
-          onConfirm={(form) =>
-            removePayoutAccount({ path, body: { ...form, expectedLast4: last4 } })
+          precondition={{
+            value: last4,
+            conflictMessage: 'Not removed: the payout account has just changed.',
+          }}
+          onConfirm={(form, expectedLast4) =>
+            removePayoutAccount({ path, body: { ...form, expectedLast4 } })
           }
         />
       )}

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { requestSignInCode } from '@api/sdk.gen';
 import type { CodeRequest } from '@api/types.gen';
-import { REPEAT_UNANSWERED_WRITE } from '@shared/unanswered-writes';
+import { useRepeatedMutation } from '@shared/unanswered-writes';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/Field';
 import { ErrorNotice } from '../ui/Notice';
@@ -25,8 +24,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
-  const request = useMutation({
-    ...REPEAT_UNANSWERED_WRITE,
+  const request = useRepeatedMutation({
     mutationFn: (body: CodeRequest) => requestSignInCode({ body }),
     onSuccess: (_, { email }) => onCodeSent(email),
   });

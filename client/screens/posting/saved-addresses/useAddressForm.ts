@@ -55,22 +55,23 @@ export function useAddressForm(address: SavedAddress | undefined): AddressForm {
   const markSaved = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
   const [path] = useState(() => ({ addressId: address?.id ?? randomUUID() }));
 
-  function leaveWithToast(title: string): void {
+  function showSuccess(title: string): void {
     markSaved();
     showToast({ tone: 'success', title });
-    navigation.goBack();
   }
 
   const saveMutation = useApiMutation({
     changes: ['address'],
     mutationFn: (body: SavedAddressForm) => saveAddress({ path, body }),
-    onSuccess: () => leaveWithToast(t('savedAddresses.saved')),
+    onSuccess: () => showSuccess(t('savedAddresses.saved')),
+    navigateOnSuccess: () => navigation.goBack(),
     onError: useFormErrorHandler(form),
   });
   const deleteMutation = useApiMutation({
     changes: ['address'],
     mutationFn: () => deleteSavedAddress({ path }),
-    onSuccess: () => leaveWithToast(t('savedAddresses.deleted')),
+    onSuccess: () => showSuccess(t('savedAddresses.deleted')),
+    navigateOnSuccess: () => navigation.goBack(),
   });
   const { initial, seen } = useSeenValue(address, saveMutation.error);
 

@@ -39,10 +39,9 @@ export function SendProofButton({ entry }: { entry: HandoverEntry }): ReactNode 
   const sendProofMutation = useApiMutation({
     changes: ['ticket'],
     mutationFn: sendProof,
-    onSuccess: async (ticketId) => {
-      navigation.dispatch(StackActions.replace('Ticket', { ticketId }));
-      await handoverQueue.removeItem(entry.id);
-    },
+    onSuccess: () => handoverQueue.removeItem(entry.id),
+    navigateOnSuccess: (ticketId) =>
+      navigation.dispatch(StackActions.replace('Ticket', { ticketId })),
   });
   return (
     <Button

@@ -4,6 +4,7 @@ import type { HandoverAction, RouteSheet } from '@api/types.gen';
 import { getServerTime } from '@/api/server-time';
 import { useSession } from '@/contexts/SessionContext';
 import { findParcelEntries } from '@/domain/handover-progress';
+import { usePositionSharing } from '@/hooks/usePositionSharing';
 import { useDeviceServices } from '@/platform/device-services';
 
 /**
@@ -16,6 +17,7 @@ export function useEntrySaver(
 ): (code: string, photoUri: string) => Promise<void> {
   const { handoverQueue } = useSession();
   const { fileStorage } = useDeviceServices();
+  const { sharing, stopSharing } = usePositionSharing();
 
   return async (code, photoUri) => {
     // The server answers a known clientId with its first outcome, so each attempt needs a new one.
@@ -43,6 +45,10 @@ export function useEntrySaver(
       await fileStorage.deleteFile(refusedEntry.payload.photoFileName);
     } else {
       await handoverQueue.addItem(clientId, handover);
+    }
+    // The server ends the sharing too, but a queued entry can reach it long after the driver has left.
+    if (sharing?.parcelId === sheet.id) {
+      await stopSharing();
     }
   };
 }

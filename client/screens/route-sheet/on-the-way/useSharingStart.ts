@@ -33,7 +33,12 @@ export function useSharingStart(
   const [isLocating, setIsLocating] = useState(false);
   const [failure, setFailure] = useState<SharingStart['failure']>();
   const isMounted = useRef(true);
-  useEffect(() => () => void (isMounted.current = false), []);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   const startMutation = useApiMutation({
     changes: ['sharing', { resource: 'parcel', id: parcelId }],

@@ -22,10 +22,9 @@ export function RepublishButton({ parcelId }: { parcelId: string }): ReactNode {
   const republishMutation = useApiMutation({
     changes: [{ resource: 'parcel', id: parcelId }, 'draft'],
     mutationFn: () => republishParcel({ path: { parcelId } }),
-    onSuccess: ({ data: copy }) => {
-      showToast({ tone: 'success', title: t('shipment.republish.done') });
-      navigation.dispatch(StackActions.replace('Shipment', { parcelId: copy.id }));
-    },
+    onSuccess: () => showToast({ tone: 'success', title: t('shipment.republish.done') }),
+    navigateOnSuccess: ({ data: copy }) =>
+      navigation.dispatch(StackActions.replace('Shipment', { parcelId: copy.id })),
     onError: (error) => {
       const isInvalid = getErrorBody(error)?.code === 'validation_failed';
       showToast({

@@ -1,7 +1,13 @@
 import { Body, Controller, Delete, Get, Post, Put } from '@nestjs/common';
 
 import type { Page } from '../../common/pagination.js';
-import { CurrentUser, IdParam, Returns, ReturnsNothing } from '../../common/route.decorators.js';
+import {
+  CurrentUser,
+  IdParam,
+  PublishesToCaller,
+  Returns,
+  ReturnsNothing,
+} from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import {
   type Alert,
@@ -27,6 +33,7 @@ export class AlertsController {
 
   @Post()
   @Returns(alertSchema)
+  @PublishesToCaller('alert')
   createAlert(
     @CurrentUser() user: UserRow,
     @Body({ schema: alertFormSchema }) form: AlertForm,
@@ -36,6 +43,7 @@ export class AlertsController {
 
   @Put(':alertId')
   @Returns(alertSchema)
+  @PublishesToCaller('alert')
   updateAlert(
     @CurrentUser() user: UserRow,
     @IdParam('alertId') alertId: string,
@@ -46,6 +54,7 @@ export class AlertsController {
 
   @Delete(':alertId')
   @ReturnsNothing()
+  @PublishesToCaller('alert')
   deleteAlert(@CurrentUser() user: UserRow, @IdParam('alertId') alertId: string): Promise<void> {
     return this.alerts.deleteAlert(user.id, alertId);
   }

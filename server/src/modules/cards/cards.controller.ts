@@ -1,7 +1,13 @@
 import { Controller, Delete, Get, Query } from '@nestjs/common';
 
 import { type Page, type PageQuery, pageQuerySchema } from '../../common/pagination.js';
-import { CurrentUser, IdParam, Returns, ReturnsNothing } from '../../common/route.decorators.js';
+import {
+  CurrentUser,
+  IdParam,
+  PublishesToCaller,
+  Returns,
+  ReturnsNothing,
+} from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { type SavedCard, savedCardPageSchema } from './cards.schemas.js';
 import { CardsService } from './cards.service.js';
@@ -21,6 +27,7 @@ export class CardsController {
 
   @Delete(':cardId')
   @ReturnsNothing()
+  @PublishesToCaller('card')
   removeSavedCard(@CurrentUser() user: UserRow, @IdParam('cardId') cardId: string): Promise<void> {
     return this.cards.removeCard(user.id, cardId);
   }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, lte, type Column, sql } from 'drizzle-orm';
+import { and, type Column, eq, gt, lte, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
 import { type PreparedQuery, prepareQuery } from '../../database/prepared-query.js';
@@ -20,6 +20,21 @@ export interface Sharing {
 
 const FIND_PARCEL_SHARING = prepareSharingQuery('find_parcel_sharing', driverPositions.parcelId);
 const FIND_DRIVER_SHARING = prepareSharingQuery('find_driver_sharing', driverPositions.driverId);
+const UPDATE_POSITION = prepareQuery('update_driver_position', (executor) =>
+  executor
+    .update(driverPositions)
+    .set({
+      position: sql`${sql.placeholder('position')}`,
+      arrivalAt: sql`${sql.placeholder('arrivalAt')}`,
+      updatedAt: sql`${sql.placeholder('updatedAt')}`,
+    })
+    .where(
+      and(
+        eq(driverPositions.parcelId, sql.placeholder('parcelId')),
+        eq(driverPositions.expiresAt, sql.placeholder('expiresAt')),
+      ),
+    ),
+);
 
 @Injectable()
 export class DriverPositionsRepository {
@@ -52,11 +67,7 @@ export class DriverPositionsRepository {
 
   /** Returns false when the sharing has ended or was replaced since `row` was read. */
   async updatePosition(row: DriverPositionRow): Promise<boolean> {
-    const { parcelId, expiresAt, position, arrivalAt, updatedAt } = row;
-    const { rowCount } = await this.database.executor
-      .update(driverPositions)
-      .set({ position, arrivalAt, updatedAt })
-      .where(and(eq(driverPositions.parcelId, parcelId), eq(driverPositions.expiresAt, expiresAt)));
+    const { rowCount } = await UPDATE_POSITION.execute(this.database.executor, row);
     return rowCount === 1;
   }
 

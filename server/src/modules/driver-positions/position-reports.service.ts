@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { Injectable } from '@nestjs/common';
-import { differenceInSeconds } from 'date-fns';
+import { addMilliseconds, differenceInMilliseconds } from 'date-fns';
 
 import { Clock } from '../../common/clock.js';
 import type { Coordinates } from '../../common/coordinates.js';
@@ -10,9 +10,10 @@ import type { Session } from '../../common/route.decorators.js';
 import { ArrivalNoticesService } from './arrival-notices.service.js';
 import { ArrivalsService } from './arrivals.service.js';
 import { DriverPositionsRepository } from './driver-positions.repository.js';
+import { isArrivalNear } from './sharing-rules.js';
 
 /** Within this time, the same position is a repeated request and not a driver who is standing still. */
-const REPEAT_SECONDS = 5;
+const REPEAT_PERIOD_MS = 5000;
 
 @Injectable()
 export class PositionReportsService {
@@ -34,18 +35,23 @@ export class PositionReportsService {
       );
     }
     const { parcel, row: previous } = sharing;
-    if (
-      isDeepStrictEqual(previous.position, position) &&
-      differenceInSeconds(now, previous.updatedAt) < REPEAT_SECONDS
-    ) {
+    const hasMoved = !isDeepStrictEqual(previous.position, position);
+    const elapsedMs = differenceInMilliseconds(now, previous.updatedAt);
+    if (!hasMoved && elapsedMs < REPEAT_PERIOD_MS) {
       return;
     }
 
-    const arrivalAt = this.arrivals.estimateArrivalTime(position, parcel[previous.stopName]);
+    // Most reports round to the previous position, and so need no routing.
+    const arrivalAt = hasMoved
+      ? this.arrivals.estimateArrivalTime(position, parcel[previous.stopName])
+      : addMilliseconds(previous.arrivalAt, elapsedMs);
     const row = { ...previous, position, arrivalAt, updatedAt: now };
+    // The notice precedes the update, so a stored row that is near has had its notice.
+    if (!isArrivalNear(previous, previous.updatedAt)) {
+      await this.notices.sendNoticeIfNear({ row, parcel });
+    }
     if (await this.repository.updatePosition(row)) {
       await this.arrivals.publishArrivalState(parcel);
-      await this.notices.sendNoticeIfNear({ row, parcel });
     }
   }
 }

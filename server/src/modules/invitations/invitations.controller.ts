@@ -2,7 +2,13 @@ import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
 
 import { LimitedAs } from '../../common/concurrency.interceptor.js';
 import { type Page, type PageQuery, pageQuerySchema } from '../../common/pagination.js';
-import { CurrentUser, IdParam, Returns, ReturnsNothing } from '../../common/route.decorators.js';
+import {
+  CurrentUser,
+  IdParam,
+  PublishesToCaller,
+  Returns,
+  ReturnsNothing,
+} from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import {
   type Invitation,
@@ -49,6 +55,7 @@ export class InvitationsController {
 
   @Delete('invitations/:parcelId')
   @ReturnsNothing()
+  @PublishesToCaller('parcel')
   dismissInvitation(
     @CurrentUser() user: UserRow,
     @IdParam('parcelId') parcelId: string,

@@ -6,6 +6,7 @@ import type { Page } from '../../common/pagination.js';
 import {
   CurrentUser,
   IdParam,
+  PublishesToCaller,
   Returns,
   ReturnsFile,
   ReturnsNothing,
@@ -54,6 +55,7 @@ export class InvoicesController {
 
   @Put('me/billing-details')
   @ReturnsNothing()
+  @PublishesToCaller('settings')
   updateBillingDetails(
     @CurrentUser() user: UserRow,
     @Body({ schema: billingDetailsFormSchema }) form: BillingDetailsForm,

@@ -3,6 +3,7 @@ import { Body, Controller, Get, Put } from '@nestjs/common';
 import {
   CurrentSession,
   CurrentUser,
+  PublishesToCaller,
   Returns,
   ReturnsNothing,
   type Session,
@@ -33,6 +34,7 @@ export class NotificationsController {
 
   @Put('notification-settings')
   @Returns(notificationSettingsSchema)
+  @PublishesToCaller('settings')
   async updateNotificationSettings(
     @CurrentUser() user: UserRow,
     @Body({ schema: notificationSettingsSchema }) settings: NotificationSettings,

@@ -12,9 +12,12 @@ export const resourceChangeSchema = z
     resource: z.enum([
       'account',
       'address',
+      'alert',
+      'card',
       'counterpart',
       'draft',
       'parcel',
+      'settings',
       'sharing',
       'ticket',
       'wallet',

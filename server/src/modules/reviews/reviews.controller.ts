@@ -1,7 +1,13 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 
 import { type Page, type PageQuery, pageQuerySchema } from '../../common/pagination.js';
-import { CurrentUser, IdParam, Returns, ReturnsNothing } from '../../common/route.decorators.js';
+import {
+  CurrentUser,
+  IdParam,
+  PublishesToCaller,
+  Returns,
+  ReturnsNothing,
+} from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import {
   type RatingDistribution,
@@ -30,6 +36,7 @@ export class ReviewsController {
 
   @Post('parcels/:parcelId/review')
   @ReturnsNothing()
+  @PublishesToCaller('parcel')
   createReview(
     @CurrentUser() user: UserRow,
     @IdParam('parcelId') parcelId: string,

@@ -1,7 +1,13 @@
 import { Controller, Delete, Get, Param, Put } from '@nestjs/common';
 
 import type { Page } from '../../common/pagination.js';
-import { CurrentUser, IdParam, Returns, ReturnsNothing } from '../../common/route.decorators.js';
+import {
+  CurrentUser,
+  IdParam,
+  PublishesToCaller,
+  Returns,
+  ReturnsNothing,
+} from '../../common/route.decorators.js';
 import type { StopName } from '../../database/schema/tracking.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { stopNameSchema } from '../driver-positions/driver-positions.schemas.js';
@@ -27,6 +33,7 @@ export class TrackingLinksController {
 
   @Put(':stopName')
   @Returns(trackingLinkSchema)
+  @PublishesToCaller('parcel')
   createTrackingLink(
     @CurrentUser() user: UserRow,
     @IdParam('parcelId') parcelId: string,
@@ -37,6 +44,7 @@ export class TrackingLinksController {
 
   @Delete(':stopName')
   @ReturnsNothing()
+  @PublishesToCaller('parcel')
   revokeTrackingLink(
     @CurrentUser() user: UserRow,
     @IdParam('parcelId') parcelId: string,
