@@ -23,7 +23,7 @@ export const onTheWay: typeof english = {
   positionPaused: 'Pas de réseau : %{name} voit votre dernière position en attendant.',
   timeShared: '%{name} vous attend vers %{time}.',
   changeTime: 'Modifier l’heure',
-  withdrawTime: 'La retirer',
+  withdrawTime: 'Retirer',
   sharingPosition: 'Position partagée',
   systemNotice: 'Jusqu’à la remise. Ouvrez Hayon pour arrêter.',
   stop: 'Arrêter',
@@ -40,13 +40,13 @@ export const onTheWay: typeof english = {
       stale: {
         title: 'Dernière position %{age}',
         message:
-          '%{name} n’a peut-être plus de réseau. Il restait %{distance}, pour une arrivée vers %{time} (%{town}).',
+          '%{name} n’a peut-être plus de réseau. %{town} était à %{distance}, pour une arrivée vers %{time}.',
       },
     },
     time: {
       current: {
         title: 'Arrivée prévue vers %{time}',
-        message: '%{name} est en route (%{town}) et a indiqué cette heure %{age}.',
+        message: '%{name} est en route, direction %{town}, et a indiqué cette heure %{age}.',
       },
       stale: {
         title: 'L’arrivée était prévue vers %{time}',

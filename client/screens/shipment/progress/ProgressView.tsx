@@ -33,15 +33,12 @@ export function ProgressView({ shipment, arrival, onRefresh }: ProgressViewProps
   const isCompleted = status === 'completed' || status === 'paid_out';
   const driverName = booking ? getUserName(booking.driver, t) : '';
   const driverCard = booking && <DriverCard parcelId={parcelId} booking={booking} />;
+  // During an approach these follow the content, so that no footer covers the code.
+  const actions = hasProgressActions(shipment) && (
+    <ProgressActions shipment={shipment} driverName={driverName} />
+  );
   return (
-    <ScreenBody
-      onRefresh={onRefresh}
-      footer={
-        hasProgressActions(shipment) && (
-          <ProgressActions shipment={shipment} driverName={driverName} />
-        )
-      }
-    >
+    <ScreenBody onRefresh={onRefresh} footer={!arrival && actions}>
       {arrival && <ArrivalHeader shipment={shipment} arrival={arrival} driverName={driverName} />}
       {arrival && driverCard}
       <ProgressHeadline shipment={shipment} driverName={driverName} showsStatus={!arrival} />
@@ -57,6 +54,7 @@ export function ProgressView({ shipment, arrival, onRefresh }: ProgressViewProps
       <ShipmentTimeline shipment={shipment} />
       {!arrival && driverCard}
       <ShipmentDetailsCard shipment={shipment} />
+      {arrival && actions}
     </ScreenBody>
   );
 }
