@@ -97,6 +97,14 @@ it('saves and resumes a draft offline', async () => {
   expect(await screen.findByText('Where is it going?')).toBeOnTheScreen();
 });
 
+it('deletes offline a draft that is only on the phone', async () => {
+  phone.setAirplaneMode(true);
+  await saveDraft();
+  await pressControl('Delete draft: Sofa');
+  await pressControl('Delete');
+  expect(await screen.findByText('Draft deleted')).toBeOnTheScreen();
+});
+
 describe('a resumed draft', () => {
   async function resumeDraft() {
     await pickAddresses();

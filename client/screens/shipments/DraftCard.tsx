@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { deleteDraft } from '@api/sdk.gen';
 import type { Draft, DraftContent } from '@api/types.gen';
+import { describeWriteError, OfflineError } from '@/api/errors';
 import { IconButton } from '@/components/IconButton';
 import { ParcelCardLayout } from '@/components/parcel/ParcelCard';
 import { SPACING } from '@/constants/layout';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Translate } from '@/i18n/translate';
 import { formatRoute } from '@/lib/formatters';
@@ -29,7 +29,6 @@ export function DraftCard({ draft, onDeleted }: DraftCardProps): ReactNode {
   const navigation = useNavigation();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
-  const isOnline = useIsOnline();
   const title = content.title || t('shipments.draft.untitled');
 
   async function finishDeletion(): Promise<void> {
@@ -38,10 +37,15 @@ export function DraftCard({ draft, onDeleted }: DraftCardProps): ReactNode {
     onDeleted();
   }
 
+  // A draft without a `version` can be on the server too, when its save got no answer.
   const deleteMutation = useApiMutation({
     changes: ['draft'],
     mutationFn: () => deleteDraft({ path: { draftId: id } }),
     onSuccess: finishDeletion,
+    onError: (error) =>
+      error instanceof OfflineError && version === undefined
+        ? finishDeletion()
+        : showToast({ tone: 'error', title: describeWriteError(error, t) }),
   });
 
   async function confirmDeletion(): Promise<void> {
@@ -52,9 +56,7 @@ export function DraftCard({ draft, onDeleted }: DraftCardProps): ReactNode {
       isDestructive: true,
     });
     if (isConfirmed) {
-      // A save that got no answer may have reached the server, without giving the phone a version.
-      const needsRequest = isOnline || version !== undefined;
-      return needsRequest ? deleteMutation.mutate() : finishDeletion();
+      deleteMutation.mutate();
     }
   }
 
