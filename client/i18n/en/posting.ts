@@ -153,6 +153,7 @@ export const posting = {
       one: '%{count} driver has an alert on this route.',
       other: '%{count} drivers have an alert on this route.',
     },
+    manyAlertedDrivers: 'At least %{count} drivers have an alert on this route.',
     noAlertedDriver: 'Drivers can take your price or offer their own.',
     cover: 'Cover',
     coverHint: 'The most you can claim for loss or damage.',

@@ -158,6 +158,7 @@ export const posting: typeof english = {
       one: '%{count} conducteur a une alerte sur ce trajet.',
       other: '%{count} conducteurs ont une alerte sur ce trajet.',
     },
+    manyAlertedDrivers: 'Au moins %{count} conducteurs ont une alerte sur ce trajet.',
     noAlertedDriver: 'Les conducteurs acceptent votre prix ou proposent le leur.',
     cover: 'Garantie',
     coverHint: 'Le montant maximal remboursé en cas de perte ou de casse.',

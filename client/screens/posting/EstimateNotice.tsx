@@ -9,9 +9,13 @@ import { UNCACHED_QUERY } from '@/api/query-meta';
 import { Notice } from '@/components/Notice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { Translate } from '@/i18n/translate';
 import { getToday } from '@/lib/calendar';
 import { useLoad } from './items/useLoad';
 import { STOP_NAMES, type WizardForm } from './parcel-form';
+
+/** The server stops counting here. */
+const MAX_ALERTED_DRIVER_COUNT = 200;
 
 /** Shows once both places are known. The price follows it until the sender sets their own. */
 export function EstimateNotice({ form }: { form: WizardForm }): ReactNode {
@@ -104,11 +108,17 @@ function PriceRangeNotice({ parcel, onEstimate, onFieldError }: PriceRangeNotice
     <Notice
       icon="trending-up"
       title={t('posting.price.estimate', { range })}
-      message={
-        alertedDriverCount > 0
-          ? t('posting.price.alertedDrivers', { count: alertedDriverCount })
-          : t('posting.price.noAlertedDriver')
-      }
+      message={describeAlertedDrivers(alertedDriverCount, t)}
     />
   );
+}
+
+function describeAlertedDrivers(count: number, t: Translate): string {
+  if (count === 0) {
+    return t('posting.price.noAlertedDriver');
+  }
+  const isExact = count < MAX_ALERTED_DRIVER_COUNT;
+  return t(isExact ? 'posting.price.alertedDrivers' : 'posting.price.manyAlertedDrivers', {
+    count,
+  });
 }

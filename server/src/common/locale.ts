@@ -14,6 +14,10 @@ export const TAGLINE: LocalizedText = {
   fr: 'Hayon · Quelqu’un fait déjà le trajet.',
 };
 
+const WHOLE_AMOUNT_FORMATS: Record<Locale, Intl.NumberFormat> = {
+  en: new Intl.NumberFormat('en'),
+  fr: new Intl.NumberFormat('fr'),
+};
 const EXACT_AMOUNT_FORMATS: Record<Locale, Intl.NumberFormat> = {
   en: new Intl.NumberFormat('en', { minimumFractionDigits: 2 }),
   fr: new Intl.NumberFormat('fr', { minimumFractionDigits: 2 }),
@@ -36,6 +40,7 @@ export function formatExactEuros(cents: number, locale: Locale): string {
 
 /** Formats `cents` with the euro sign after the amount, and no decimals for whole euros. */
 export function formatEuros(cents: number, locale: Locale): string {
-  const minimumFractionDigits = cents % 100 === 0 ? 0 : 2;
-  return `${(cents / 100).toLocaleString(locale, { minimumFractionDigits })}\u00A0€`;
+  return cents % 100 === 0
+    ? `${WHOLE_AMOUNT_FORMATS[locale].format(cents / 100)}\u00A0€`
+    : formatExactEuros(cents, locale);
 }

@@ -11,6 +11,7 @@ import {
   clearParcelsAndAlerts,
   createAlert,
   getTown,
+  insertAlertCopies,
   publishParcelBetween,
   toRouteQuery,
 } from '../support/routes.js';
@@ -241,20 +242,28 @@ describe('the daily limit of alert pushes', () => {
 });
 
 describe('countAlertedDrivers', () => {
-  it('counts each matching driver once, without the sender', async () => {
-    const { driver: sender } = await createAlert();
-    const { driver } = await createAlert({ corridorKm: 20 });
-    await createAlert({ corridorKm: 30 }, driver);
-
-    const driverCount = await server.app.get(AlertMatchingService).countAlertedDrivers({
+  async function countAlertedDrivers(sender: TestUser) {
+    return server.app.get(AlertMatchingService).countAlertedDrivers({
       pickup: projectCoordinates(await getTown('macon')),
-      drop: projectCoordinates(await getTown('sens')),
+      drop: projectCoordinates(await getTown('auxerre')),
       windowStart: FRIDAY.date,
       windowEnd: FRIDAY.date,
       senderId: sender.id,
       ...{ lengthCm: 50, widthCm: 40, heightCm: 30, weightKg: 5, volumeM3: 0.06 },
     });
+  }
 
-    expect(driverCount).toBe(1);
+  it('counts each matching driver once, without the sender', async () => {
+    const { driver: sender } = await createAlert();
+    const { driver } = await createAlert({ corridorKm: 20 });
+    await createAlert({ corridorKm: 30 }, driver);
+
+    expect(await countAlertedDrivers(sender)).toBe(1);
+  });
+
+  it('stops at 200', async () => {
+    await insertAlertCopies((await createAlert()).driver, 250);
+
+    expect(await countAlertedDrivers(await createUser())).toBe(200);
   });
 });

@@ -5,6 +5,7 @@ import {
   clearParcelsAndAlerts,
   createAlert,
   getTown,
+  insertParcelCopies,
   listItemIds,
   publishParcelBetween,
 } from '../support/routes.js';
@@ -43,6 +44,23 @@ describe('alerts', () => {
 
     expect((await listAlerts(driver)).items).toMatchObject([{ matchCount: 1 }, { matchCount: 0 }]);
   });
+
+  it.each([
+    { direction: 'its way', towns: ['macon', 'auxerre'], expectedCount: 200 },
+    { direction: 'the other way', towns: ['macon', 'lyon'], expectedCount: 1 },
+  ] as const)(
+    'counts $expectedCount when 600 more parcels go $direction',
+    async ({ towns: [pickup, drop], expectedCount }) => {
+      await publishParcelBetween('auxerre', 'paris');
+      const { parcelId } = await publishParcelBetween(pickup, drop);
+      await insertParcelCopies(
+        parcelId,
+        Array.from({ length: 599 }, () => ({})),
+      );
+
+      expect((await createAlert()).alert.matchCount).toBe(expectedCount);
+    },
+  );
 
   it('saves an edit', async () => {
     const { driver, alert } = await createAlert();

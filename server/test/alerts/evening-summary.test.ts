@@ -129,14 +129,17 @@ describe('a Friday driver', () => {
     expect(await listPushes(driver)).toHaveLength(10);
   });
 
-  it('gets no summary once Friday has begun', async () => {
-    const driver = await createFridayDriver();
-    await createPublishedParcel({ form: MONDAY_TO_SUNDAY });
+  it.each([[[5]], [[5, 6]]])(
+    'gets no summary of weekdays %j once Friday has begun',
+    async (weekdays) => {
+      const driver = await createFridayDriver({ weekdays });
+      await createPublishedParcel({ form: MONDAY_TO_SUNDAY });
 
-    await advanceClockTo('2027-03-12T00:30:00+01:00');
+      await advanceClockTo('2027-03-12T00:30:00+01:00');
 
-    expect(await listPushes(driver)).toEqual([]);
-  });
+      expect(await listPushes(driver)).toEqual([]);
+    },
+  );
 
   it('gets no summary of a paused alert', async () => {
     const driver = await createFridayDriver({ active: false });

@@ -2,7 +2,11 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createPublishedParcel, sendOffer } from '../support/parcels.js';
 import { listPushes } from '../support/pushes.js';
-import { clearParcelsAndAlerts, createVisibleDriver } from '../support/routes.js';
+import {
+  clearParcelsAndAlerts,
+  createVisibleDriver,
+  insertAlertCopies,
+} from '../support/routes.js';
 import { runJobs, server, useTestServer } from '../support/test-server.js';
 import type { TestUser } from '../support/users.js';
 
@@ -48,6 +52,17 @@ describe('an invitation', () => {
         data: { url: `hayon://parcels/${parcelId}` },
       },
     ]);
+  });
+
+  it('reaches a driver whom other alerts have displaced from the list', async () => {
+    const parcel = await createPublishedParcel();
+    await runJobs();
+    await insertAlertCopies(await createVisibleDriver(), 200);
+    const driver = await createVisibleDriver();
+
+    await inviteDriver(parcel, driver).expect(204);
+
+    expect(await listInvitations(driver)).toHaveLength(1);
   });
 
   it('is listed for the driver', async () => {

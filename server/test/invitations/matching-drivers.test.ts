@@ -12,6 +12,7 @@ import {
   createAlert,
   createVisibleDriver,
   getTown,
+  insertAlertCopies,
 } from '../support/routes.js';
 import { server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
@@ -59,6 +60,20 @@ describe('the drivers to invite', () => {
     });
 
     expect(await listDrivers(await createPublishedParcel())).toEqual([]);
+  });
+
+  it('include one whose alert comes after those of 500 who go the other way', async () => {
+    const wayBack = { origin: await getTown('paris'), destination: await getTown('lyon') };
+    await insertAlertCopies(await createVisibleDriver(wayBack), 500);
+    const driver = await createVisibleDriver();
+
+    expect(await listDriverIds(await createPublishedParcel())).toEqual([driver.id]);
+  });
+
+  it('are 20 at most', async () => {
+    await insertAlertCopies(await createVisibleDriver(), 25);
+
+    expect(await listDrivers(await createPublishedParcel())).toHaveLength(20);
   });
 
   it('leave out one whose vehicle is too small', async () => {

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { eq } from 'drizzle-orm';
 
 import type { Coordinates } from '../../src/common/coordinates.js';
 import { alerts } from '../../src/database/schema/alerts.js';
 import { type ParcelRow, parcels } from '../../src/database/schema/parcels.js';
+import { users } from '../../src/database/schema/users.js';
 import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.js';
 import { PlacesService } from '../../src/modules/places/places.service.js';
 import { createPublishedParcel, PLACE_IDS } from './parcels.js';
@@ -55,6 +58,25 @@ export async function insertParcelCopies(parcelId: string, changes: Partial<Parc
     sequence: undefined,
   }));
   return server.database.executor.insert(parcels).values(copies).returning();
+}
+
+/** Gives `copyCount` new drivers a copy of the only alert of `driver`, which is faster than posting. */
+export async function insertAlertCopies(driver: TestUser, copyCount: number) {
+  const { executor } = server.database;
+  const [alert] = await executor.select().from(alerts).where(eq(alerts.userId, driver.id));
+  const newUsers = Array.from({ length: copyCount }, () => ({
+    email: `${randomUUID()}@example.com`,
+    displayName: 'Bruno T.',
+    locale: 'en' as const,
+    vehicle: CAR,
+    createdAt: server.clock.now(),
+  }));
+  const owners = await executor.insert(users).values(newUsers).returning({ userId: users.id });
+  await executor
+    .insert(alerts)
+    .values(
+      owners.map(({ userId }) => ({ ...alert!, userId, id: undefined, sequence: undefined })),
+    );
 }
 
 /** A search sees every parcel and a parcel every alert, so a test starts by removing earlier ones. */

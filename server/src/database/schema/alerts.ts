@@ -71,9 +71,6 @@ export const alerts = pgTable(
     index('alerts_cells_index')
       .using('gin', table.cellIds)
       .where(sql`${table.active}`),
-    index('alerts_visible_index')
-      .on(table.sequence)
-      .where(sql`${table.publicRoute} is not null`),
     index().on(table.nextSummaryAt, table.userId),
     index()
       .on(table.date)

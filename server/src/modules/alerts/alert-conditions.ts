@@ -1,4 +1,4 @@
-import { arrayContains, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import { ALERT_CELL_SIZE_KM, getCellId } from '../../database/grid.js';
 import { alerts } from '../../database/schema/alerts.js';
@@ -19,5 +19,6 @@ export const REQUIRED_VEHICLE = sql<Vehicle | null>`case when alerts.fits_vehicl
 /** The alert is active and has both ends of the parcel in its cells. `isAlongCorridor` decides on it. */
 export function isCandidateAlert({ pickup, drop }: ParcelEnds): SQL {
   const cellIds = [pickup, drop].map(({ xKm, yKm }) => getCellId(xKm, yKm, ALERT_CELL_SIZE_KM));
-  return sql`${alerts.active} and ${arrayContains(alerts.cellIds, cellIds)}`;
+  // The subquery hides how common the cells are, or a `limit` would make the planner scan the table.
+  return sql`${alerts.active} and ${alerts.cellIds} @> (select ${sql.param(cellIds)}::integer[])`;
 }

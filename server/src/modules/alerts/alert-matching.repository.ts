@@ -55,17 +55,22 @@ export class AlertMatchingRepository {
   }
 
   /** A weekly alert needs the window to start on one of its days; a dated one, to include its date. */
-  listCandidateAlerts(parcel: MatchedParcel, today: CalendarDate): Promise<CandidateAlert[]> {
+  listCandidateAlerts(
+    parcel: MatchedParcel,
+    today: CalendarDate,
+    limit?: number,
+  ): Promise<CandidateAlert[]> {
     const { userId, legs, weekdays, date } = alerts;
     const startWeekday = getISODay(parseISO(parcel.windowStart));
     const matchesDays = or(
       and(isNull(date), sql`(cardinality(${weekdays}) = 0 or ${startWeekday} = any(${weekdays}))`),
       and(between(date, parcel.windowStart, parcel.windowEnd), gte(date, today)),
     );
-    return this.database.executor
+    const query = this.database.executor
       .select({ ...CORRIDOR_COLUMNS, legs, userId, vehicle: REQUIRED_VEHICLE })
       .from(alerts)
       .where(and(isCandidateAlert(parcel), matchesDays, canInteractWith(parcel.senderId, userId)));
+    return limit === undefined ? query : query.limit(limit);
   }
 
   async listNotifiedUserIds(parcelId: string): Promise<string[]> {

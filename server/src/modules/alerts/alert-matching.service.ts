@@ -10,10 +10,9 @@ import { NotificationsService } from '../notifications/notifications.service.js'
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { PostingService } from '../parcels/posting.service.js';
-import { canCarryItem } from '../parcels/rules/item-size.js';
 import type { Leg } from '../routing/network/link-cost.js';
 import { getParcelEnds } from '../search/corridor.js';
-import { isAlongCorridor, type ParcelEnds } from '../search/corridor-rule.js';
+import type { ParcelEnds } from '../search/corridor-rule.js';
 import { DetoursService } from '../search/detours.service.js';
 import {
   AlertMatchingRepository,
@@ -21,9 +20,13 @@ import {
   type MatchedParcel,
 } from './alert-matching.repository.js';
 import { AlertPushQuotaRepository } from './alert-push-quota.repository.js';
+import { matchesAlert } from './alert-rule.js';
 import { createAlertMatchNotification } from './alerts.notifications.js';
+import { collectMatches, countDrivers } from './collect-matches.js';
 
 const MATCHING_TIMEOUT_SECONDS = 30;
+const MAX_ALERTED_DRIVER_COUNT = 200;
+const INITIAL_CANDIDATE_LIMIT = 700;
 
 /** Pushes a parcel to the drivers whose alerts match it, when it is published or edited. */
 @Injectable()
@@ -68,19 +71,16 @@ export class AlertMatchingService implements OnModuleInit {
     });
   }
 
-  /** Counts the drivers whose alerts a parcel would match if it were published. */
+  /** Counts the drivers whose alerts a parcel would match, up to `MAX_ALERTED_DRIVER_COUNT`. */
   async countAlertedDrivers(parcel: MatchedParcel): Promise<number> {
-    const alerts = await this.listMatchingAlerts(parcel);
-    return new Set(alerts.map((alert) => alert.userId)).size;
-  }
-
-  private async listMatchingAlerts(parcel: MatchedParcel): Promise<CandidateAlert[]> {
     const today = toCalendarDate(this.clock.now());
-    const candidates = await this.repository.listCandidateAlerts(parcel, today);
-    return candidates.filter(
-      (alert) =>
-        isAlongCorridor(alert, parcel) && (!alert.vehicle || canCarryItem(alert.vehicle, parcel)),
-    );
+    const alerts = await collectMatches({
+      minDriverCount: MAX_ALERTED_DRIVER_COUNT,
+      initialLimit: INITIAL_CANDIDATE_LIMIT,
+      listCandidates: (limit) => this.repository.listCandidateAlerts(parcel, today, limit),
+      isMatch: (alert) => matchesAlert(alert, parcel),
+    });
+    return Math.min(countDrivers(alerts), MAX_ALERTED_DRIVER_COUNT);
   }
 
   private async enqueueMatching(parcelId: string): Promise<void> {
@@ -102,8 +102,9 @@ export class AlertMatchingService implements OnModuleInit {
       if (parcel.status !== 'published' || parcel.isSenderSuspended || parcel.windowEnd < today) {
         return;
       }
-      const ends = getParcelEnds(parcel);
-      const alerts = await this.listMatchingAlerts({ ...parcel, ...ends });
+      const matchedParcel = { ...parcel, ...getParcelEnds(parcel) };
+      const candidates = await this.repository.listCandidateAlerts(matchedParcel, today);
+      const alerts = candidates.filter((alert) => matchesAlert(alert, matchedParcel));
       const notifiedUserIds = new Set(await this.repository.listNotifiedUserIds(parcelId));
       const recipientIds = await this.pushQuota.reservePushes(
         alerts.map((alert) => alert.userId).filter((userId) => !notifiedUserIds.has(userId)),
@@ -111,7 +112,7 @@ export class AlertMatchingService implements OnModuleInit {
       );
       await this.repository.insertMatches(parcelId, [...recipientIds]);
       const detoursByUserId = this.computeShortestDetours(
-        ends,
+        matchedParcel,
         alerts.filter((alert) => recipientIds.has(alert.userId)),
       );
       await this.notifications.sendNotifications(

@@ -76,6 +76,7 @@ function describeDetour({ durationMinutes, distanceKm }: Leg): Record<Locale, st
     minutes < 60
       ? `${minutes} min`
       : `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
-  const amount = `+${duration}, ${Math.round(distanceKm)} km`;
+  const roundedKm = Math.round(distanceKm);
+  const amount = roundedKm === 0 ? `+${duration}` : `+${duration}, ${roundedKm} km`;
   return { en: `detour ${amount}`, fr: `détour ${amount}` };
 }

@@ -16,13 +16,6 @@ type DrivingDays = Pick<AlertRow, 'weekdays' | 'date'>;
 const SUMMARY_HOUR = 18;
 const DAYS_PER_WEEK = 7;
 
-export function isDrivingDay({ weekdays, date }: DrivingDays, day: CalendarDate): boolean {
-  if (date !== null) {
-    return date === day;
-  }
-  return weekdays.length === 0 || weekdays.includes(getISODay(parseISO(day)));
-}
-
 /** Lists the ISO weekdays that occur from `firstDay` to `lastDay`, both included. */
 export function listWeekdaysBetween(firstDay: CalendarDate, lastDay: CalendarDate): number[] {
   const firstWeekday = getISODay(parseISO(firstDay));
@@ -37,7 +30,7 @@ export function findNextSummaryTime(days: DrivingDays, now: Date): Date | null {
     return summaryTime > now ? summaryTime : null;
   }
   let day = addCalendarDays(toCalendarDate(now), 1);
-  while (!isDrivingDay(days, day) || getSummaryTime(day) <= now) {
+  while (!isDrivingDay(days.weekdays, day) || getSummaryTime(day) <= now) {
     day = addCalendarDays(day, 1);
   }
   return getSummaryTime(day);
@@ -46,6 +39,10 @@ export function findNextSummaryTime(days: DrivingDays, now: Date): Date | null {
 /** The driving day that a summary sent at `instant` is about. */
 export function getSummarizedDay(instant: Date): CalendarDate {
   return addCalendarDays(toCalendarDate(instant), 1);
+}
+
+function isDrivingDay(weekdays: number[], day: CalendarDate): boolean {
+  return weekdays.length === 0 || weekdays.includes(getISODay(parseISO(day)));
 }
 
 function getSummaryTime(drivingDay: CalendarDate): Date {

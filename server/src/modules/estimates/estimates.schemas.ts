@@ -46,7 +46,7 @@ export const priceEstimateSchema = z
     lowPriceCents: z.int(),
     typicalPriceCents: z.int(),
     highPriceCents: z.int(),
-    alertedDriverCount: z.int(),
+    alertedDriverCount: z.int().describe('Counted up to 200.'),
   })
   .meta({ id: 'PriceEstimate' });
 export type PriceEstimate = z.input<typeof priceEstimateSchema>;

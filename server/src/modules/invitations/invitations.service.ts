@@ -51,10 +51,17 @@ export class InvitationsService {
     return this.database.runInTransaction(async () => {
       const parcel = await this.parcels.lockParcel(parcelId);
       assertRole(parcel, senderId, 'sender');
-      if ((await this.repository.listInvitedDriverIds(parcelId)).includes(driverId)) {
+      const invitedIds = await this.repository.listInvitedDriverIds(parcelId);
+      if (invitedIds.includes(driverId)) {
         return;
       }
-      await this.assertCanInvite(senderId, parcelId, driverId);
+      if (invitedIds.length >= MAX_INVITATIONS_PER_PARCEL) {
+        throw new ApiError(
+          'invitation_limit_reached',
+          `Parcel ${parcelId} already has ${MAX_INVITATIONS_PER_PARCEL} invitations.`,
+        );
+      }
+      await this.assertCanInvite(await this.parcels.getViewedParcel(parcelId, senderId), driverId);
       await this.repository.insertInvitation(parcelId, driverId, this.clock.now());
       await this.notifications.sendNotifications([createInvitationNotification(driverId, parcel)]);
       await this.realtime.publishChange({ resource: 'parcel', id: parcelId }, [driverId, senderId]);
@@ -74,21 +81,14 @@ export class InvitationsService {
     return this.repository.dismissInvitation(parcelId, driverId, this.clock.now());
   }
 
-  private async assertCanInvite(
-    senderId: string,
-    parcelId: string,
-    driverId: string,
-  ): Promise<void> {
-    const { items, remainingInvitationCount } = await this.listMatchingDrivers(senderId, parcelId);
-    if (remainingInvitationCount === 0) {
-      throw new ApiError(
-        'invitation_limit_reached',
-        `Parcel ${parcelId} already has ${MAX_INVITATIONS_PER_PARCEL} invitations.`,
-      );
-    }
+  private async assertCanInvite(viewedParcel: ViewedParcel, driverId: string): Promise<void> {
+    const { parcel } = viewedParcel;
     // One refusal for every reason, so that it reveals no hidden alert, block or suspension.
-    if (!items.some(({ driver }) => driver.id === driverId)) {
-      throw new ApiError('driver_unavailable', `driverId is not listed for parcel ${parcelId}.`);
+    if (
+      !this.canTakeOffer(viewedParcel) ||
+      !(await this.matchingDrivers.canInviteDriver(parcel, driverId))
+    ) {
+      throw new ApiError('driver_unavailable', `driverId is not listed for parcel ${parcel.id}.`);
     }
     const dayStart = getDayStart(toCalendarDate(this.clock.now()));
     const receivedCount = await this.repository.countReceivedSince(driverId, dayStart);

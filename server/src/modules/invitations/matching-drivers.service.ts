@@ -4,9 +4,9 @@ import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { projectCoordinates } from '../../common/coordinates.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
-import { canCarryItem } from '../parcels/rules/item-size.js';
+import { matchesAlert } from '../alerts/alert-rule.js';
+import { collectMatches } from '../alerts/collect-matches.js';
 import { getParcelEnds } from '../search/corridor.js';
-import { isAlongCorridor } from '../search/corridor-rule.js';
 import { DetoursService } from '../search/detours.service.js';
 import { toPublicUser } from '../users/users.views.js';
 import type { MatchingDriver, PublicTrip } from './invitations.schemas.js';
@@ -14,11 +14,7 @@ import { MatchingDriversRepository, type VisibleAlert } from './matching-drivers
 
 /** Of each kind: those who go this way, and those who have delivered for the sender. */
 const MAX_DRIVER_COUNT = 20;
-/** The newest alerts fill the list on a busy route. More are read when too few of them match. */
-const CANDIDATE_LIMITS = [200, 2000];
-const MIN_MATCH_COUNT = 5;
-/** Each match costs a detour. */
-const MAX_MATCH_COUNT = 60;
+const INITIAL_CANDIDATE_LIMIT = 120;
 
 @Injectable()
 export class MatchingDriversService {
@@ -54,6 +50,18 @@ export class MatchingDriversService {
       );
   }
 
+  /** Also true of a matching driver whom other alerts have displaced from `listDrivers`. */
+  async canInviteDriver(parcel: ParcelRow, driverId: string): Promise<boolean> {
+    const pastDriverIds = await this.repository.listPastDriverIds(
+      parcel.senderId,
+      MAX_DRIVER_COUNT,
+    );
+    const rows = pastDriverIds.includes(driverId)
+      ? await this.repository.listReachableDrivers(parcel, [driverId])
+      : await this.listMatchingAlerts(parcel, driverId);
+    return rows.length > 0;
+  }
+
   /** Returns the best visible trip of each driver whose vehicle fits, shortest detour first. */
   private async findMatchingTrips(parcel: ParcelRow): Promise<Map<string, PublicTrip>> {
     const alerts = await this.listMatchingAlerts(parcel);
@@ -80,21 +88,16 @@ export class MatchingDriversService {
     return tripsByDriverId;
   }
 
-  private async listMatchingAlerts(parcel: ParcelRow): Promise<VisibleAlert[]> {
+  private listMatchingAlerts(parcel: ParcelRow, driverId?: string): Promise<VisibleAlert[]> {
     const today = toCalendarDate(this.clock.now());
-    const ends = getParcelEnds(parcel);
-    let alerts: VisibleAlert[] = [];
-    for (const limit of CANDIDATE_LIMITS) {
-      const candidates = await this.repository.listCandidateAlerts(parcel, today, limit);
-      alerts = candidates.filter(
-        (alert) =>
-          alert.vehicle && canCarryItem(alert.vehicle, parcel) && isAlongCorridor(alert, ends),
-      );
-      if (alerts.length >= MIN_MATCH_COUNT || candidates.length < limit) {
-        break;
-      }
-    }
-    return alerts.slice(0, MAX_MATCH_COUNT);
+    const matchedParcel = { ...parcel, ...getParcelEnds(parcel) };
+    return collectMatches({
+      minDriverCount: MAX_DRIVER_COUNT,
+      initialLimit: INITIAL_CANDIDATE_LIMIT,
+      listCandidates: (limit) =>
+        this.repository.listCandidateAlerts(parcel, today, { limit, driverId }),
+      isMatch: (alert) => alert.vehicle !== null && matchesAlert(alert, matchedParcel),
+    });
   }
 }
 

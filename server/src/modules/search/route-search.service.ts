@@ -7,14 +7,14 @@ import { roundLeg } from '../routing/network/link-cost.js';
 import type { Route } from '../routing/routing.schemas.js';
 import { RoutingService } from '../routing/routing.service.js';
 import { assertRouteLength, createCorridor } from './corridor.js';
-import { type Corridor, isAlongCorridor } from './corridor-rule.js';
+import { isAlongCorridor } from './corridor-rule.js';
 import { DetoursService } from './detours.service.js';
 import { type Match, MAX_RESULT_COUNT } from './ranking.js';
-import { SearchRepository } from './search.repository.js';
+import { type CandidateQuery, SearchRepository } from './search.repository.js';
 import type { SearchFilters } from './search-conditions.js';
 
 /** On a busy route, this many candidates usually hold `MAX_RESULT_COUNT` matches. */
-const COUNT_SAMPLE_SIZE = 1500;
+const COUNT_SAMPLE_SIZE = 500;
 
 @Injectable()
 export class RouteSearchService {
@@ -33,7 +33,8 @@ export class RouteSearchService {
     assertRouteLength(waypoints);
     const route = this.routing.getRoute(waypoints);
     const corridor = createCorridor(waypoints, route, corridorKm);
-    const entries = await this.listEntries(corridor, filters);
+    const candidates = await this.repository.listCandidates({ corridor, filters });
+    const entries = candidates.filter((candidate) => isAlongCorridor(corridor, candidate));
     const computeDetour = this.detours.createRouteCalculator(corridor);
     return {
       route,
@@ -42,22 +43,22 @@ export class RouteSearchService {
   }
 
   /** Returns, for each query, the number of parcels that its search would list. */
-  async countMatches(queries: { corridor: Corridor; filters: SearchFilters }[]): Promise<number[]> {
-    const samples = await this.repository.listCandidateSamples(queries, COUNT_SAMPLE_SIZE);
-    const matchCounts: number[] = [];
-    for (const [index, { corridor, filters }] of queries.entries()) {
-      const sample = getItem(samples, index);
-      let entries = sample.filter((candidate) => isAlongCorridor(corridor, candidate));
-      if (entries.length < MAX_RESULT_COUNT && sample.length === COUNT_SAMPLE_SIZE) {
-        entries = await this.listEntries(corridor, filters);
+  async countMatches(queries: CandidateQuery[]): Promise<number[]> {
+    const countsByQuery = new Map<CandidateQuery, number>();
+    for (const limit of [COUNT_SAMPLE_SIZE, null]) {
+      const openQueries = queries.filter((query) => !countsByQuery.has(query));
+      if (openQueries.length === 0) {
+        break;
       }
-      matchCounts.push(Math.min(entries.length, MAX_RESULT_COUNT));
+      const samples = await this.repository.listCandidateSamples(openQueries, limit);
+      openQueries.forEach((query, index) => {
+        const sample = getItem(samples, index);
+        const matchCount = sample.filter((entry) => isAlongCorridor(query.corridor, entry)).length;
+        if (matchCount >= MAX_RESULT_COUNT || sample.length !== limit) {
+          countsByQuery.set(query, Math.min(matchCount, MAX_RESULT_COUNT));
+        }
+      });
     }
-    return matchCounts;
-  }
-
-  private async listEntries(corridor: Corridor, filters: SearchFilters): Promise<SearchEntry[]> {
-    const candidates = await this.repository.listCandidates({ corridor, filters });
-    return candidates.filter((candidate) => isAlongCorridor(corridor, candidate));
+    return queries.map((query) => countsByQuery.get(query) ?? 0);
   }
 }

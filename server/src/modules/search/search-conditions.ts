@@ -64,7 +64,8 @@ function fitsVehicle({ maxLengthCm, maxVolumeM3, maxLoadKg }: Vehicle): SQL | un
 export function hasEndsInCorridorCells(corridor: Corridor): SQL | undefined {
   const cellIds = listCorridorCellIds(corridor, PARCEL_CELL_SIZE_KM);
   return and(
-    isPickupInCells(cellIds),
+    // The subquery spares the planner from estimating each cell.
+    sql`${parcels.pickupCellId} = any((select ${toIntegerArray(cellIds)})::integer[])`,
     between(parcels.dropCellId, cellIds[0] ?? 0, cellIds.at(-1) ?? 0),
     // `is true` keeps this a hash lookup. As an index condition, it costs a descent per pair of cells.
     sql`(${parcels.dropCellId} in (select unnest(${toIntegerArray(cellIds)}))) is true`,
@@ -74,17 +75,15 @@ export function hasEndsInCorridorCells(corridor: Corridor): SQL | undefined {
 export function isPickupWithinRadius(center: PlanePoint, radiusKm: number): SQL | undefined {
   const cellIds = listSegmentCellIds(center, center, radiusKm, PARCEL_CELL_SIZE_KM);
   return and(
-    cellIds.length > MAX_CELL_LOOKUP_COUNT ? undefined : isPickupInCells(cellIds),
+    cellIds.length > MAX_CELL_LOOKUP_COUNT
+      ? undefined
+      : sql`${parcels.pickupCellId} = any(${toIntegerArray(cellIds)})`,
     lte(selectPickupDistanceKm(center), radiusKm),
   );
 }
 
 export function selectPickupDistanceKm({ xKm, yKm }: PlanePoint): SQL<number> {
   return sql`(point(${xKm}, ${yKm}) <-> point(${parcels.pickupXKm}, ${parcels.pickupYKm}))`;
-}
-
-function isPickupInCells(cellIds: number[]): SQL {
-  return sql`${parcels.pickupCellId} = any(${toIntegerArray(cellIds)})`;
 }
 
 function toIntegerArray(values: number[]): SQL {

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
-import { and, desc, type SQL, sql, type Column } from 'drizzle-orm';
+import { and, asc, type Column, desc, type SQL, sql } from 'drizzle-orm';
 
+import { getItem } from '../../common/arrays.js';
 import type { PlanePoint } from '../../common/coordinates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import { type ParcelRow, parcels, type Stop } from '../../database/schema/parcels.js';
@@ -20,7 +21,7 @@ import {
 import { prepareQuery } from '../../database/prepared-query.js';
 import { selectJsonRows } from '../../database/json-rows.js';
 
-interface CandidateQuery {
+export interface CandidateQuery {
   corridor: Corridor;
   filters: SearchFilters;
 }
@@ -75,12 +76,19 @@ export class SearchRepository {
     return new PackedEntries(getOnlyRow(rows).entries);
   }
 
-  /** Runs all of `queries` in one statement, and returns at most `limit` candidates for each. */
-  async listCandidateSamples(queries: CandidateQuery[], limit: number): Promise<PackedEntries[]> {
+  /**
+   * Runs all of `queries` in one statement, and returns at most `limit` candidates for each, or all
+   * when it is null. Those on the origin's side come first, since most of them match.
+   */
+  async listCandidateSamples(
+    queries: CandidateQuery[],
+    limit: number | null,
+  ): Promise<PackedEntries[]> {
     const subqueries = queries.map(
       (query) => sql`(
         select ${PACKED_ENTRIES} from (
-          select ${parcels.searchEntry} from ${parcels} where ${isCandidate(query)} limit ${limit}
+          select ${parcels.searchEntry} from ${parcels} where ${isCandidate(query)}
+          order by ${orderFromOrigin(query.corridor)} limit ${limit}
         ) as ${parcels})`,
     );
     const { rows } = await this.database.executor.execute<{ entries: Buffer }>(
@@ -126,4 +134,10 @@ function isCandidate({ corridor, filters }: CandidateQuery): SQL | undefined {
 function selectStopPosition(stop: Column): SQL<StopPosition> {
   return sql`json_build_object(
     'townName', ${stop} -> 'townName', 'latitude', ${stop} -> 'latitude', 'longitude', ${stop} -> 'longitude')`;
+}
+
+/** Cell ids ascend from south to north. */
+function orderFromOrigin({ straightLine }: Corridor): SQL {
+  const isNorthbound = getItem(straightLine, 0).yKm < getItem(straightLine, 1).yKm;
+  return isNorthbound ? asc(parcels.pickupCellId) : desc(parcels.pickupCellId);
 }

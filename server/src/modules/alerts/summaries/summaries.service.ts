@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 
 import { getItem, groupBy } from '../../../common/arrays.js';
-import { toCalendarDate } from '../../../common/calendar.js';
+import { getDayStart, toCalendarDate } from '../../../common/calendar.js';
 import { Clock } from '../../../common/clock.js';
 import { Database } from '../../../database/database.js';
 import { DeadlinesService } from '../../jobs/deadlines.service.js';
@@ -13,11 +13,12 @@ import { NotificationsService } from '../../notifications/notifications.service.
 import { ParcelsRepository } from '../../parcels/parcels.repository.js';
 import { DetoursService } from '../../search/detours.service.js';
 import { AlertPushQuotaRepository } from '../alert-push-quota.repository.js';
+import { matchesAlert } from '../alert-rule.js';
 import {
   createOneParcelSummaryNotification,
   createSummaryNotification,
 } from '../alerts.notifications.js';
-import { findNextSummaryTime, getSummarizedDay, isDrivingDay } from '../driving-days.js';
+import { findNextSummaryTime, getSummarizedDay } from '../driving-days.js';
 import {
   type ScheduledAlert,
   SummariesRepository,
@@ -27,7 +28,6 @@ import {
   type AvailableParcel,
   createParcelGrid,
   listMatchingParcels,
-  matchesAlert,
   type ParcelGrid,
   removeSummarizedParcels,
 } from './summary-rule.js';
@@ -75,17 +75,22 @@ export class SummariesService implements OnModuleInit {
     if (userIds.length === 0) {
       return;
     }
-    const day = getSummarizedDay(now);
+    const today = toCalendarDate(now);
     const alerts = await this.repository.listAlerts(userIds);
     const dueAlerts = alerts.filter(({ nextSummaryAt }) => nextSummaryAt && nextSummaryAt <= now);
-    // After an outage, a summary can be due for a day that has already begun.
-    const drivingAlerts = dueAlerts.filter((alert) => isDrivingDay(alert, day));
+    // After an outage, a summary that was due before today is about a day that has already begun.
+    const dayStart = getDayStart(today);
+    const drivingAlerts = dueAlerts.filter(
+      ({ nextSummaryAt }) => nextSummaryAt && nextSummaryAt >= dayStart,
+    );
 
-    const grid = createParcelGrid(await this.repository.listAvailableParcels(day));
+    const grid = createParcelGrid(
+      await this.repository.listAvailableParcels(getSummarizedDay(now)),
+    );
     const notifications = await this.createNotifications(grid, drivingAlerts, alerts);
     const pushedUserIds = await this.pushQuota.reservePushes(
       notifications.map(({ userId }) => userId),
-      toCalendarDate(now),
+      today,
     );
     const isPushed = ({ userId }: { userId: string }): boolean => pushedUserIds.has(userId);
     await this.notifications.sendNotifications(notifications.filter(isPushed));

@@ -4,8 +4,9 @@ import { ALERT_CELL_SIZE_KM, getCellId } from '../../../database/grid.js';
 import type { AlertRow } from '../../../database/schema/alerts.js';
 import type { ParcelRow } from '../../../database/schema/parcels.js';
 import type { Vehicle } from '../../../database/schema/users.js';
-import { canCarryItem, type ParcelSize } from '../../parcels/rules/item-size.js';
-import { type Corridor, isAlongCorridor, type ParcelEnds } from '../../search/corridor-rule.js';
+import type { ParcelSize } from '../../parcels/rules/item-size.js';
+import type { Corridor, ParcelEnds } from '../../search/corridor-rule.js';
+import { matchesAlert } from '../alert-rule.js';
 import { getSummarizedDay } from '../driving-days.js';
 
 /** A parcel that can be picked up on the day that the summary is about. */
@@ -69,8 +70,4 @@ export function removeSummarizedParcels(
       parcel.windowStart > summarizedDay ||
       !matchesAlert(alert, parcel),
   );
-}
-
-export function matchesAlert(alert: SummaryAlert, parcel: AvailableParcel): boolean {
-  return isAlongCorridor(alert, parcel) && (!alert.vehicle || canCarryItem(alert.vehicle, parcel));
 }

@@ -1,0 +1,1 @@
+DROP INDEX "alerts_visible_index";
