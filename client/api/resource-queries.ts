@@ -30,6 +30,7 @@ export const QUERIES_BY_RESOURCE: Record<Resource, (keyof typeof sdk)[]> = {
     'getParcel',
     'getRouteSheet',
     'getShipment',
+    'listAlerts',
     'listBlockedUsers',
     'listConversations',
     'listDeliveries',

@@ -5,6 +5,10 @@ it('says that a parcel with no detour is on the way', () => {
   expect(getDetourBadge(0, 0, TRANSLATORS.en).label).toBe('On your way');
 });
 
+it('states only the time of a detour that adds no distance', () => {
+  expect(getDetourBadge(57, 0.2, TRANSLATORS.en).label).toMatch(/^\+57\smin$/);
+});
+
 it.each([
   [59, 'driver'],
   [60, 'warning'],

@@ -105,9 +105,11 @@ export function formatDuration(durationMinutes: number): string {
     : `${hoursText}${NO_BREAK_SPACE}${String(minutes).padStart(2, '0')}`;
 }
 
-/** "+18 min · 11 km". */
+/** "+18 min · 11 km", or the time alone when a slower road adds no distance. */
 export function formatDetour(detourMinutes: number, detourKm: number): string {
-  return `+${formatDuration(detourMinutes)} · ${Math.round(detourKm)}${NO_BREAK_SPACE}km`;
+  const duration = `+${formatDuration(detourMinutes)}`;
+  const roundedKm = Math.round(detourKm);
+  return roundedKm === 0 ? duration : `${duration} · ${roundedKm}${NO_BREAK_SPACE}km`;
 }
 
 /** "29:05". */

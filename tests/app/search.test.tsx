@@ -128,6 +128,18 @@ it('finds the parcels along a stop', async () => {
   expect(await screen.findByText('Sledge')).toBeOnTheScreen();
 });
 
+it('offers to change a route to an island', async () => {
+  await openFindList();
+  await pressControl(/^Change the search/);
+  await pickPlace('From', 'Bordeaux');
+  await pickPlace('To', 'Groix');
+  await pressControl('Show parcels');
+  await pressControl('Change the route');
+  await pickPlace('To', 'Toulouse');
+  await pressControl('Show parcels');
+  expect(await screen.findByText('Wine crate')).toBeOnTheScreen();
+});
+
 it('filters by what fits the vehicle', async () => {
   await createParcelBetween(['Dax', 'Bayonne'], { title: 'Stool' });
   await createParcelBetween(['Dax', 'Bayonne'], { title: 'Surfboard', lengthCm: 240 });

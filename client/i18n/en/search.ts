@@ -82,6 +82,7 @@ export const search = {
     add: 'Add my vehicle',
   },
   ferry: { title: 'Ferry: %{names}.', message: 'The time includes the crossing.' },
+  refusedRoute: { title: 'No route found', change: 'Change the route' },
   outdated: {
     title: "We couldn't refresh this search.",
     message: 'Some parcels may be missing or gone.',

@@ -84,6 +84,7 @@ export const search: typeof english = {
     add: 'Ajouter mon véhicule',
   },
   ferry: { title: 'Ferry %{names}.', message: 'La durée comprend la traversée.' },
+  refusedRoute: { title: 'Itinéraire introuvable', change: 'Modifier le trajet' },
   outdated: {
     title: 'Impossible d’actualiser la recherche.',
     message: 'Ces résultats ne sont peut-être plus à jour.',

@@ -45,7 +45,7 @@ export function ParcelBanner({ conversation }: { conversation: Conversation }): 
             · {formatEuros(agreedPriceCents ?? parcel.suggestedPriceCents)}
           </AppText>
         </Row>
-        <AppText variant="caption" color="muted" numberOfLines={1}>
+        <AppText variant="caption" color="muted">
           {formatRoute(parcel.pickupTown, parcel.dropTown)}
         </AppText>
       </Column>

@@ -52,7 +52,7 @@ test('map and list along a route @main', async ({ app, page }) => {
   await app.captureScreen('map-route-with-stop');
 });
 
-test('a ferry and a large detour', async ({ app }) => {
+test('a ferry and a large detour @main', async ({ app }) => {
   await openMap(app);
   await searchRoute(app, 'Grenoble', 'Bastia');
   await app.captureScreen('map-ferry');
@@ -150,6 +150,13 @@ test('no parcels', async ({ app }) => {
 
   await app.pressControl('common.tabs.Parcels');
   await app.captureScreen('find-empty');
+});
+
+test('a route to an island', async ({ app }) => {
+  await openMap(app);
+  await searchRoute(app, 'Nantes', 'Groix');
+  await expect(app.getText(app.t('search.refusedRoute.change'))).toBeVisible();
+  await app.captureScreen('map-no-road');
 });
 
 test('map offline', async ({ app, context }) => {

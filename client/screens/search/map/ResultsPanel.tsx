@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { SearchResults } from '@api/types.gen';
@@ -8,7 +8,7 @@ import { isNetworkError } from '@shared/unanswered-writes';
 import { probeServer } from '@/api/connectivity';
 import { describeError } from '@/api/errors';
 import { AppText } from '@/components/AppText';
-import { Button, type ButtonProps } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Spinner } from '@/components/Spinner';
 import { Column, Row } from '@/components/Stack';
@@ -16,6 +16,8 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { useSearch } from '@/contexts/SearchContext';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
+import { ChangeRouteButton } from '../controls/ChangeRouteButton';
+import { isRouteRefusal } from '../route-refusal';
 import { useEmptyResults } from '../useEmptyResults';
 import { FloatingSurface } from './FloatingSurface';
 
@@ -27,19 +29,28 @@ export function ResultsPanel({ query }: { query: UseQueryResult<SearchResults> }
   if (results) {
     return results.items.length > 0 ? <ResultActions /> : <EmptyResultsCard />;
   }
+  if (isRouteRefusal(error)) {
+    return (
+      <MessageCard title={t('search.refusedRoute.title')} message={describeError(error, t)}>
+        <ChangeRouteButton isCompact />
+      </MessageCard>
+    );
+  }
   if (error || isPaused) {
     const isOffline = isPaused || isNetworkError(error);
     return (
       <MessageCard
         title={t('common.loadFailed')}
         message={isOffline ? t('common.offline.unavailable') : describeError(error, t)}
-        action={{
-          variant: 'outline',
-          icon: 'refresh-cw',
-          label: t('common.retry'),
-          onPress: () => probeServer().then(() => refetch()),
-        }}
-      />
+      >
+        <Button
+          isCompact
+          variant="outline"
+          icon="refresh-cw"
+          label={t('common.retry')}
+          onPress={() => probeServer().then(() => refetch())}
+        />
+      </MessageCard>
     );
   }
   return (
@@ -92,16 +103,20 @@ function ResultActions(): ReactNode {
 }
 
 function EmptyResultsCard(): ReactNode {
-  return <MessageCard {...useEmptyResults()} />;
+  const { title, message, action } = useEmptyResults();
+  return (
+    <MessageCard title={title} message={message}>
+      <Button isCompact {...action} />
+    </MessageCard>
+  );
 }
 
-interface MessageCardProps {
+interface MessageCardProps extends PropsWithChildren {
   title: string;
   message: string;
-  action: ButtonProps;
 }
 
-function MessageCard({ title, message, action }: MessageCardProps): ReactNode {
+function MessageCard({ title, message, children }: MessageCardProps): ReactNode {
   return (
     <FloatingSurface shape="card">
       <Card>
@@ -113,7 +128,7 @@ function MessageCard({ title, message, action }: MessageCardProps): ReactNode {
             {message}
           </AppText>
         </Column>
-        <Button isCompact {...action} />
+        {children}
       </Card>
     </FloatingSurface>
   );
