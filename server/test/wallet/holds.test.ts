@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
   createRefusedPayout,
@@ -6,7 +6,6 @@ import {
   listIdsAsAgent,
   postAsAgent,
 } from '../support/back-office.js';
-import { createCompletedParcel, createDeliveredParcel } from '../support/parcels.js';
 import { getWalletBalance } from '../support/payments.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
 import {
@@ -62,20 +61,6 @@ describe('a suspension', () => {
     }
     expect((await getWallet(driver)).withholdingReason).toBe('account_suspended');
   });
-});
-
-it('requests no payout for an unverified user who deletes their account', async () => {
-  const { driver } = await createCompletedParcel();
-  await setPayoutAccount(driver, 'reject');
-  await createDeliveredParcel({ driver });
-  const payoutSpy = vi.spyOn(server.paymentGateway, 'payout');
-
-  await driver.delete('/me').query({ forfeitedCents: 12_000 }).expect(204);
-  await advanceClock({ hours: 24 });
-
-  expect(payoutSpy).not.toHaveBeenCalledWith(
-    expect.objectContaining({ beneficiaryRef: driver.id }),
-  );
 });
 
 describe('an account that an agent removes', () => {

@@ -21,17 +21,13 @@ export class WalletClosureService {
     private readonly operations: OperationsService,
   ) {}
 
-  /** Returns false while money is still to come or to be paid out. */
+  /** Returns false, and changes nothing, while money is still to come or to be paid out. */
   async closeWallet({ userId, isForfeiting }: PendingDeletionRow): Promise<boolean> {
-    if (isForfeiting) {
-      // Deletion erases the identity check's result, which was what held an unverified account.
-      await this.accounts.deleteAccount(userId);
-    }
     // The balance is read last: a delivery or a payout that ends meanwhile can only add to it.
     const { upcomingDeliveryCount } = await this.repository.sumUpcomingEarnings(userId);
     const pendingPayoutCents = await this.repository.sumPendingPayouts(userId);
     const credits = await this.credits.listUnpaidCredits(userId);
-    const isPayable = (await this.accounts.findAccount(userId)) !== undefined;
+    const isPayable = !isForfeiting && (await this.accounts.findAccount(userId)) !== undefined;
     if (upcomingDeliveryCount > 0 || pendingPayoutCents > 0 || (credits.length > 0 && isPayable)) {
       return false;
     }
