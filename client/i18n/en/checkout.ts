@@ -27,6 +27,7 @@ export const checkout = {
     expires: 'Expires %{expiry}',
     expired: 'Expired %{expiry}',
     hasExpired: 'Your %{name} has expired.',
+    noLongerSaved: 'That card is no longer saved. Nothing was charged.',
     privacy: 'Our payment provider keeps your cards. Hayon never stores their full numbers.',
     empty: 'No saved cards',
     emptyHint: 'Save a card at checkout, and your next delivery is paid in one tap.',

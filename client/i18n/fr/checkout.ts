@@ -29,6 +29,7 @@ export const checkout: typeof english = {
     expires: 'Expire en %{expiry}',
     expired: 'Expirée en %{expiry}',
     hasExpired: 'Votre carte %{name} a expiré.',
+    noLongerSaved: 'Cette carte n’est plus enregistrée. Rien n’a été débité.',
     privacy:
       'Vos cartes sont conservées par notre prestataire de paiement. Hayon n’en garde jamais le numéro complet.',
     empty: 'Aucune carte enregistrée',

@@ -44,8 +44,11 @@ export function usePayment({
   const [clientId, setClientId] = useState(randomUUID);
   const changes: Change[] = [{ resource: 'parcel', id: parcel.id }, 'card'];
 
-  const showError = (error: Error): void =>
-    showToast({ tone: 'error', title: describeError(error, t) });
+  function showError(error: Error): void {
+    const isCardRemoved = getErrorBody(error)?.code === 'not_found';
+    const title = isCardRemoved ? t('checkout.cards.noLongerSaved') : describeError(error, t);
+    showToast({ tone: 'error', title });
+  }
 
   async function requestResult(body: PaymentForm): Promise<PaymentResult> {
     return (await payForParcel({ path: { parcelId: parcel.id }, body })).data;

@@ -44,7 +44,7 @@ const COLUMNS: Column<Chargeback>[] = [
     ),
   },
   {
-    header: 'Taken back',
+    header: 'Charged back',
     className: 'text-right',
     renderCell: ({ amountCents }) => <Amount cents={amountCents} />,
   },
