@@ -1,10 +1,20 @@
-import { StandardSchemaValidationPipe } from '@nestjs/common';
-import type { z } from 'zod';
+import { type ArgumentMetadata, StandardSchemaValidationPipe } from '@nestjs/common';
+import { z } from 'zod';
 
 import { parseRequestValue } from './errors/validation-error.js';
 
-/** Calls zod directly, because the issues of its Standard Schema interface omit their input. */
 export class RequestValidationPipe extends StandardSchemaValidationPipe {
+  /** Parses a path parameter as the field of an object, so that its error names it. */
+  override async transform<Value>(value: Value, metadata: ArgumentMetadata): Promise<Value> {
+    const { type, data: name, schema } = metadata;
+    if (type === 'param' && name && schema) {
+      const objectSchema = z.object({ [name]: schema as z.ZodType });
+      return parseRequestValue(objectSchema, { [name]: value })[name] as Value;
+    }
+    return super.transform(value, metadata);
+  }
+
+  /** Calls zod directly, because the issues of its Standard Schema interface omit their input. */
   protected override validate<Output>(value: unknown, schema: z.ZodType): { value: Output } {
     return { value: parseRequestValue(schema, value) as Output };
   }

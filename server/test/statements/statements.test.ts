@@ -101,6 +101,12 @@ describe('a CSV statement', () => {
   });
 });
 
+it('names an invalid period in its error', async () => {
+  const user = await createUser();
+  const { text } = await user.get('/statements/2027-13');
+  expect(text).toContain('Invalid request: period invalid.');
+});
+
 describe('the January e-mail', () => {
   function listStatementMails({ email }: TestUser) {
     return server.inbox.listMails(email).filter(({ subject }) => subject.includes('statement'));
