@@ -14,9 +14,9 @@ export const PRIVACY_PAGE: LegalPage = {
       {
         heading: 'What we collect, and why',
         items: [
-          'To provide the service: your e-mail, name, phone, photo, vehicle, company ID, addresses and contacts, parcels, alerts, offers, messages, reviews and support requests.',
-          'To meet our legal duties: payments, payouts, invoices, and your acceptance of the terms.',
-          'To keep accounts safe, which is our legitimate interest: your signed-in devices, the IP address of sign-in attempts, and crash reports without personal data.',
+          'To provide the service: your e-mail, name, phone, photo, vehicle, company ID, addresses and contacts, parcels, alerts, invitations, offers, messages, reviews and support requests.',
+          'To meet our legal duties: payments, payouts, invoices, billing details, and your acceptance of the terms.',
+          'To keep accounts safe, which is our legitimate interest: your signed-in devices, crash reports without personal data, and your IP address, only to limit how many codes and reports it sends.',
           'With your permission: your position, when you search near you or share that you are on your way, and a token for notifications.',
         ],
         paragraphs: [
@@ -27,9 +27,10 @@ export const PRIVACY_PAGE: LegalPage = {
         heading: 'Who sees it',
         items: [
           'Other users see your public profile and your listings, with their towns and rounded positions.',
+          'A sender can invite you if you have delivered for them, or if you chose “Let senders find me” on an alert that suits their parcel. They then see that alert’s end towns and days, never a street or a position.',
           'Addresses and phone numbers are shown to the other party only during a booking.',
           'While you share your position, the sender sees it rounded, and the person at the door sees your arrival time.',
-          'Our agents see what they need to answer you or to settle a dispute.',
+          'Our agents see what they need to answer you, settle a dispute or review a report, including the chat concerned.',
           `Our host, our e-mail provider, ${operator.paymentProvider} and, for a claim, ${operator.insurer} process data for their task. Google draws the map, and Apple or Google delivers notifications, possibly from outside the European Union.`,
         ],
       },
@@ -60,9 +61,9 @@ export const PRIVACY_PAGE: LegalPage = {
       {
         heading: 'Ce que nous collectons, et pourquoi',
         items: [
-          'Pour fournir le service : vos e-mail, nom, téléphone, photo, véhicule, numéro d’entreprise, adresses et contacts, colis, alertes, offres, messages, avis et demandes d’assistance.',
-          'Pour respecter nos obligations légales : les paiements, les virements, les factures et votre acceptation des conditions.',
-          'Pour protéger les comptes, dans notre intérêt légitime : vos appareils connectés, l’adresse IP des tentatives de connexion et des rapports d’erreur sans donnée personnelle.',
+          'Pour fournir le service : vos e-mail, nom, téléphone, photo, véhicule, numéro d’entreprise, adresses et contacts, colis, alertes, invitations, offres, messages, avis et demandes d’assistance.',
+          'Pour respecter nos obligations légales : les paiements, les virements, les factures, vos coordonnées de facturation et votre acceptation des conditions.',
+          'Pour protéger les comptes, dans notre intérêt légitime : vos appareils connectés, des rapports d’erreur sans donnée personnelle et votre adresse IP, uniquement pour limiter le nombre de codes et de rapports envoyés.',
           'Avec votre accord : votre position, quand vous cherchez autour de vous ou indiquez être en route, et un jeton pour les notifications.',
         ],
         paragraphs: [
@@ -73,9 +74,10 @@ export const PRIVACY_PAGE: LegalPage = {
         heading: 'Qui y a accès',
         items: [
           'Les autres utilisateurs voient votre profil public et vos annonces, avec leurs villes et des positions arrondies.',
+          'Un expéditeur peut vous inviter si vous avez déjà livré pour lui, ou si vous avez rendu visible une alerte qui convient à son colis. Il voit alors les villes de départ et d’arrivée et les jours de cette alerte, jamais une rue ni une position.',
           'Les adresses et numéros de téléphone ne sont montrés à l’autre partie que pendant une réservation.',
           'Quand vous partagez votre position, l’expéditeur la voit arrondie, et la personne sur place voit votre heure d’arrivée.',
-          'Nos conseillers voient ce qu’il leur faut pour vous répondre ou régler un litige.',
+          'Nos conseillers voient ce qu’il leur faut pour vous répondre, régler un litige ou examiner un signalement, y compris la conversation concernée.',
           `Notre hébergeur, notre service d’e-mail, ${operator.paymentProvider} et, en cas de sinistre, ${operator.insurer} traitent les données utiles à leur mission. Google affiche la carte, et Apple ou Google achemine les notifications, parfois hors de l’Union européenne.`,
         ],
       },
