@@ -1,4 +1,4 @@
-export interface TextSegment {
+interface TextSegment {
   text: string;
   /** Always an `http`, `https` or `tel` URL. */
   url?: string;

@@ -44,7 +44,7 @@ it('starts an interrupted seed again from an empty database', async () => {
 });
 
 it('seeds on another instance than the one that it serves', async () => {
-  const seedDatabase = vi.fn(async (_: LocalServer) => {});
+  const seedDatabase = vi.fn<(server: LocalServer) => Promise<void>>().mockResolvedValue();
   const server = await startSeededServer(await createOptions(), seedDatabase);
   onTestFinished(server.close);
 

@@ -2,7 +2,7 @@
  * How the server recognizes a repeat: by finding that the result already holds (`state`), or by the
  * `clientId` in the body. An `exception` says why a repeat of this write differs.
  */
-export type RepeatRule = 'state' | 'clientId' | { exception: string };
+type RepeatRule = 'state' | 'clientId' | { exception: string };
 
 /** One row for each write of openapi.json. Its scenario and caller come from the access table. */
 export const REPEAT_TABLE: Record<string, RepeatRule> = {

@@ -84,7 +84,7 @@ describe('a detour', () => {
     const [parcel] = results.items;
     const waypoints = await Promise.all(
       order.map(async (name) =>
-        name === 'pickup' || name === 'drop' ? parcel[`${name}Position`] : getTown(name),
+        name === 'pickup' || name === 'drop' ? parcel[`${name}Position`] : await getTown(name),
       ),
     );
     const longerRoute = server.app.get(RoutingService).getRoute(waypoints);

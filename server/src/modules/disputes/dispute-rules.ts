@@ -29,7 +29,7 @@ export interface SettlementTerms {
   coverClaimCents: number;
 }
 
-export type SettlementAmounts = Pick<
+type SettlementAmounts = Pick<
   DisputeSettlementRow,
   'refundCents' | 'coverClaimCents' | 'driverCents'
 >;

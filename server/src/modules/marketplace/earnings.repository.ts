@@ -5,7 +5,7 @@ import { Database } from '../../database/database.js';
 import { EARNING_KINDS } from '../../database/schema/ledger.js';
 import { isInRange, selectDate } from './day-queries.js';
 
-export type DriverEarnings = {
+type DriverEarnings = {
   userId: string;
   displayName: string | null;
   email: string | null;

@@ -11,7 +11,7 @@ import {
 import { parcels } from '../../database/schema/parcels.js';
 import { type DateRange, selectDays, selectRoutes } from './day-queries.js';
 
-export type RouteCount = Omit<typeof marketplaceRoutes.$inferSelect, 'date'> & {
+type RouteCount = Omit<typeof marketplaceRoutes.$inferSelect, 'date'> & {
   totalCount: number;
 };
 

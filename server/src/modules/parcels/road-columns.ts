@@ -7,7 +7,7 @@ import {
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Leg } from '../routing/network/link-cost.js';
 
-export type RoadColumns = Pick<
+type RoadColumns = Pick<
   ParcelRow,
   'pickupXKm' | 'pickupYKm' | 'dropXKm' | 'dropYKm' | 'distanceKm' | 'durationMinutes' | 'isRouted'
 >;

@@ -60,8 +60,3 @@ export function getParcelEnds(
     drop: { xKm: parcel.dropXKm, yKm: parcel.dropYKm },
   };
 }
-
-/** Rounds a distance to 100 m for a response. */
-export function roundDistanceKm(distanceKm: number): number {
-  return Math.max(0, Math.round(distanceKm * 10) / 10);
-}

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 
 import { getItem } from '../../common/arrays.js';
 import type { Coordinates } from '../../common/coordinates.js';
-import type { SearchEntry } from '../../database/search-entry.js';
 import { roundLeg } from '../routing/network/link-cost.js';
 import type { Route } from '../routing/routing.schemas.js';
 import { RoutingService } from '../routing/routing.service.js';

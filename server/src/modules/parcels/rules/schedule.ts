@@ -20,7 +20,7 @@ const SLOT_SEARCH_DAY_COUNT = 8;
 
 const SCHEDULE_FIELDS = ['pickupDate', 'pickupSlot', 'deliveryDate', 'deliverySlot'] as const;
 
-export interface ScheduleConstraints {
+interface ScheduleConstraints {
   pickup: { hours: DoorHours };
   drop: { hours: DoorHours };
   durationMinutes: number;

@@ -13,7 +13,7 @@ export interface Booking {
   delivery: { dueDate: CalendarDate; doneAt: Date | null };
 }
 
-export interface BookingRow {
+interface BookingRow {
   parcel: BookedParcel;
   pickedUpAt: Date | null;
   deliveredAt: Date | null;

@@ -13,7 +13,7 @@ import {
 import { addBookedStops } from './stop-order.js';
 import { DEFAULT_DEPARTURE_TIME, parseTimeOfDay, toMinuteOfDay } from './time-of-day.js';
 
-export interface DayStop extends Omit<TimedHandover<BookedParcel>, 'minute'> {
+interface DayStop extends Omit<TimedHandover<BookedParcel>, 'minute'> {
   /** Null for a stop that was done on an earlier day. */
   minute: number | null;
   isDone: boolean;
