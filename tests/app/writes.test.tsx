@@ -31,7 +31,7 @@ it('refetches only the parcel and its lists after an offer', async () => {
     (request) => !request.includes(parcelId) && !request.startsWith('GET /conversations'),
   );
   expect(new Set(otherRequests)).toEqual(
-    new Set(['GET /deliveries', 'GET /delivery-days', 'GET /shipments']),
+    new Set(['GET /deliveries', 'GET /delivery-days', 'GET /invitations', 'GET /shipments']),
   );
 });
 

@@ -43,8 +43,8 @@ export const common: typeof english = {
     unavailable: 'Le chargement reprendra dès le retour du réseau.',
   },
   checking: {
-    title: 'Nous vérifions que c’est bien passé…',
-    message: 'La connexion a coupé. Inutile de recommencer.',
+    title: 'Vérification en cours…',
+    message: 'Connexion interrompue. Inutile de recommencer.',
     unknown:
       'Impossible de vérifier si c’est bien passé. Regardez à nouveau dès le retour du réseau.',
   },

@@ -6,6 +6,7 @@ import type { SearchResult } from '@api/types.gen';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { OfflineStrip } from '@/components/OfflineStrip';
 import { Column, Row } from '@/components/Stack';
+import { FLOATING_SHADOW } from '@/constants/colors';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { ScreenStripContext } from '@/contexts/screen-strip-context';
 import { useSearch } from '@/contexts/SearchContext';
@@ -70,7 +71,7 @@ export function MapScreen(): ReactNode {
     <Column grow>
       <Column gap="xs" style={[styles.panel, styles.topPanel, { top: insets.top + SPACING.sm }]}>
         <SearchControls isOverMap results={query.data} />
-        <View style={styles.strips}>
+        <View style={[styles.strips, strip !== null && { boxShadow: FLOATING_SHADOW }]}>
           <OfflineStrip />
           {strip}
         </View>
