@@ -36,10 +36,7 @@ export function cacheMessage(queryClient: QueryClient, message: Message): void {
 export function cacheReadReceipt(queryClient: QueryClient, receipt: ReadReceipt): void {
   const { conversationId, readerId, sequence, readAt } = receipt;
   const isNewlyRead = (message: Message): boolean =>
-    !message.event &&
-    !message.readAt &&
-    message.authorId !== readerId &&
-    message.sequence <= sequence;
+    message.recipientId === readerId && !message.readAt && message.sequence <= sequence;
   updateMessagePages(queryClient, conversationId, (items) =>
     items.map((message) => (isNewlyRead(message) ? { ...message, readAt } : message)),
   );

@@ -13,6 +13,7 @@ import {
 import { openConversation } from '../support/chat';
 import { enterHandover } from '../support/handover-interactions';
 import { chooseMenuAction, openParcelsView, pressControl, typeText } from '../support/interactions';
+import { getArrival, startSharing } from '../support/on-the-way';
 import {
   fillItemStep,
   getPublishedShipment,
@@ -145,6 +146,25 @@ it("puts the drop-off on its own day of the driver's agenda", async () => {
 
   await screen.findByRole('heading', { name: formatDate(NEW_PICKUP_DATE) });
   expect(screen.getByRole('heading', { name: formatDate(NEW_DELIVERY_DATE) })).toBeOnTheScreen();
+});
+
+it('lets the driver say that they are on the way to the seller', async () => {
+  const parcel = await createMovedBooking();
+  launchAppAt(parcel.driver, `hayon://route-sheets/${parcel.parcelId}`);
+
+  await pressControl("I'm on my way");
+  await pressControl('Share my position');
+
+  await waitFor(async () => expect(await getArrival(parcel)).toMatchObject({ stopName: 'pickup' }));
+});
+
+it('shows the buyer when the driver will arrive', async () => {
+  const parcel = await createMovedBooking();
+  await startSharing(parcel);
+
+  await openShipment(parcel);
+
+  expect(await screen.findByText(/^Arriving around \d\d:\d\d$/)).toBeOnTheScreen();
 });
 
 it('lets the driver pick up and deliver the moved booking', async () => {

@@ -14,11 +14,17 @@ import {
   type TestUser,
 } from '../support/api';
 import { openConversation } from '../support/chat';
-import { chooseMenuAction, pressControl, typeText } from '../support/interactions';
+import {
+  chooseMenuAction,
+  openParcelsView,
+  openTab,
+  pressControl,
+  typeText,
+} from '../support/interactions';
 import { dropNextReply } from '../support/phone-network';
 import { proposePrice, proposeSchedule, PURCHASE_FORM } from '../support/proposals';
 import { openShipment } from '../support/shipment-interactions';
-import { launchAppAt } from '../support/test-phone';
+import { launchApp, launchAppAt } from '../support/test-phone';
 
 const { formatDate } = createFormatters('en');
 
@@ -114,6 +120,20 @@ describe('a price proposal in the chat', () => {
     expect(screen.getByText(/^48.50\s€$/)).toBeOnTheScreen();
   });
 
+  it('is unread until the driver has opened the conversation', async () => {
+    const parcel = await createOfferedParcel();
+    await proposePrice(parcel);
+    launchApp(parcel.driver);
+    await screen.findByLabelText('Messages, 1 unread');
+
+    await openTab('Messages');
+    await pressControl(/Camille R\./);
+    await screen.findByText('Another price');
+    await pressControl('Back');
+
+    expect(await screen.findByLabelText('Messages')).toBeOnTheScreen();
+  });
+
   it('is answered with another price', async () => {
     const parcel = await createOfferedParcel();
     await proposePrice(parcel);
@@ -165,6 +185,18 @@ describe('a new date', () => {
     expect(await screen.findByText(/the driver keeps 20\s% if you cancel/)).toBeOnTheScreen();
   });
 
+  it('is called another time when it keeps the day', async () => {
+    const parcel = await createBookedParcel();
+    await proposeSchedule(parcel.driver, parcel.parcelId, {
+      pickupDate: parcel.form.windowStart,
+      pickupSlot: 'afternoon',
+    });
+
+    await openShipment(parcel);
+
+    expect(await screen.findByText('Karim B. asks for another time')).toBeOnTheScreen();
+  });
+
   it('is accepted in the chat although the reply is lost', async () => {
     const parcel = await createBookedParcel();
     await proposeSchedule(parcel.sender, parcel.parcelId);
@@ -174,6 +206,23 @@ describe('a new date', () => {
     await pressControl('Accept the new date');
 
     expect(await screen.findByText('New date agreed')).toBeOnTheScreen();
+  });
+
+  it("is flagged in the driver's agenda, which stays first", async () => {
+    const parcel = await createBookedParcel();
+    await proposeSchedule(parcel.sender, parcel.parcelId);
+    launchApp(parcel.driver);
+
+    await openParcelsView('My deliveries');
+
+    await screen.findByText('Coming days');
+    const texts = screen.getAllByText(/^(Coming days|Needs attention|Proposal to answer)/);
+    expect(texts.map(({ props }) => props.children)).toEqual([
+      'Coming days',
+      'Proposal to answer',
+      'Needs attention · 1',
+      'Proposal to answer',
+    ]);
   });
 
   it('is suggested before a cancellation for timing', async () => {

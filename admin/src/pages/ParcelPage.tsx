@@ -9,6 +9,7 @@ import { AuditTable } from '@/components/audit/AuditTable';
 import { DisputeLink } from '@/components/disputes/DisputeLink';
 import { DetailLayout, DetailSkeleton } from '@/components/layout/DetailLayout';
 import { PageHeader } from '@/components/layout/PageHeader';
+import { AgreementTable } from '@/components/parcels/AgreementTable';
 import { EvidenceCard } from '@/components/parcels/EvidenceCard';
 import { HistoryTable } from '@/components/parcels/HistoryTable';
 import { ItemCard } from '@/components/parcels/ItemCard';
@@ -86,6 +87,7 @@ function ParcelDetail({ parcel }: { parcel: AgentParcel }): ReactNode {
         <TabsCard
           tabs={[
             { id: 'history', label: 'History', content: <HistoryTable events={parcel.history} /> },
+            { id: 'agreement', label: 'Agreement', content: <AgreementTable parcel={parcel} /> },
             {
               id: 'tickets',
               label: 'Tickets',

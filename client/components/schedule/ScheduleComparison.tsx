@@ -9,17 +9,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconLabel } from '../IconLabel';
 import { Column, Row } from '../Stack';
-
-/** The first handover that a proposal moves. */
-export function getMovedAction({
-  schedule,
-  previousSchedule,
-}: ScheduleProposal): 'pickup' | 'delivery' {
-  const isSamePickup =
-    schedule.pickupDate === previousSchedule.pickupDate &&
-    schedule.pickupSlot === previousSchedule.pickupSlot;
-  return isSamePickup ? 'delivery' : 'pickup';
-}
+import { getMovedAction, getMovedPart } from './proposal-changes';
 
 /** The booked and the proposed time, side by side. */
 export function ScheduleComparison({ proposal }: { proposal: ScheduleProposal }): ReactNode {
@@ -27,6 +17,7 @@ export function ScheduleComparison({ proposal }: { proposal: ScheduleProposal })
   const { formatDelivery } = useScheduleFormatters();
   const { schedule, previousSchedule } = proposal;
   const action = getMovedAction(proposal);
+  const movedPart = getMovedPart(proposal);
   const deliveryText =
     action === 'pickup' ? formatDelivery(schedule) : t('schedule.proposal.deliveryOnly');
   const isReplacing = proposal.status === 'open' || proposal.status === 'accepted';
@@ -37,6 +28,7 @@ export function ScheduleComparison({ proposal }: { proposal: ScheduleProposal })
           kind="booked"
           date={previousSchedule[`${action}Date`]}
           slot={previousSchedule[`${action}Slot`]}
+          movedPart={movedPart}
           isStruck={isReplacing}
         />
         <Icon name="arrow-right" size={18} color="muted" />
@@ -44,6 +36,7 @@ export function ScheduleComparison({ proposal }: { proposal: ScheduleProposal })
           kind="proposed"
           date={schedule[`${action}Date`]}
           slot={schedule[`${action}Slot`]}
+          movedPart={movedPart}
           isStruck={!isReplacing}
         />
       </Row>
@@ -56,10 +49,17 @@ interface AppointmentColumnProps {
   kind: 'booked' | 'proposed';
   date: CalendarDate | null;
   slot: TimeSlot | null;
+  movedPart: 'day' | 'slot';
   isStruck: boolean;
 }
 
-function AppointmentColumn({ kind, date, slot, isStruck }: AppointmentColumnProps): ReactNode {
+function AppointmentColumn({
+  kind,
+  date,
+  slot,
+  movedPart,
+  isStruck,
+}: AppointmentColumnProps): ReactNode {
   const t = useTranslation();
   const { formatDate } = useFormatters();
   const { formatSlotHours } = useScheduleFormatters();
@@ -69,11 +69,19 @@ function AppointmentColumn({ kind, date, slot, isStruck }: AppointmentColumnProp
       <AppText variant="caption" weight="semibold" color={isStruck ? 'muted' : 'accent'}>
         {t(`schedule.proposal.${kind}`)}
       </AppText>
-      <AppText variant="subheading" color={color} style={isStruck && styles.struck}>
+      <AppText
+        variant="subheading"
+        color={color}
+        style={isStruck && movedPart === 'day' && styles.struck}
+      >
         {date ? formatDate(date) : t('doorHours.anyTime')}
       </AppText>
       {slot && (
-        <AppText variant="small" color={color}>
+        <AppText
+          variant="small"
+          color={color}
+          style={isStruck && movedPart === 'slot' && styles.struck}
+        >
           {t('schedule.slotHours', {
             slot: t(`doorHours.slots.${slot}`),
             hours: formatSlotHours(slot),

@@ -8,7 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Button } from '../Button';
 import { Row } from '../Stack';
-import { getMovedAction } from './ScheduleComparison';
+import { getMovedAction, getMovedPart } from './proposal-changes';
 
 export function AnswerButtons({ proposal }: { proposal: ScheduleProposal }): ReactNode {
   const t = useTranslation();
@@ -22,10 +22,9 @@ export function AnswerButtons({ proposal }: { proposal: ScheduleProposal }): Rea
       showToast({ tone: 'success', title: t(`schedule.proposal.answered.${status}`) }),
   });
   const pendingAnswer = answerMutation.isPending ? answerMutation.variables.status : undefined;
-  const dateField = `${getMovedAction(proposal)}Date` as const;
-  const bookedDate = proposal.previousSchedule[dateField];
+  const bookedDate = proposal.previousSchedule[`${getMovedAction(proposal)}Date`];
   const keepLabel =
-    bookedDate && bookedDate !== proposal.schedule[dateField]
+    bookedDate && getMovedPart(proposal) === 'day'
       ? t('schedule.proposal.keep', { day: formatDate(bookedDate, 'weekday') })
       : t('schedule.proposal.keepDate');
 

@@ -3,7 +3,7 @@ import type {
   PickupDay,
   Schedule,
   ScheduleOptions,
-  SlotAvailability,
+  SlotOption,
   TimeSlot,
 } from '@api/types.gen';
 import { TIME_SLOTS } from '@/domain/door-hours';
@@ -17,7 +17,7 @@ export interface Appointment {
 
 export interface DayOption {
   date: CalendarDate;
-  slots: { slot: TimeSlot; availability: SlotAvailability | 'too_early' }[];
+  slots: SlotOption[];
 }
 
 export interface ScheduleSelection {

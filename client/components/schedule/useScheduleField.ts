@@ -1,11 +1,11 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { getScheduleOptionsOptions } from '@api/@tanstack/react-query.gen';
 import type { Schedule, ScheduleOptions } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
-import { type ScheduleSelection, selectSchedule } from './schedule-selection';
 import { useTranslation } from '@/hooks/useTranslation';
+import { type ScheduleSelection, selectSchedule } from './schedule-selection';
 
 const SCHEDULE_FIELDS = ['pickupDate', 'pickupSlot', 'deliveryDate', 'deliverySlot'];
 
@@ -29,10 +29,9 @@ export function useScheduleField(
   const [error, setError] = useState<string>();
   const [preference, setPreference] = useState(initialSchedule);
   const [includedDate, setIncludedDate] = useState(initialSchedule.pickupDate);
-  const query = useQuery({
-    ...getScheduleOptionsOptions({ path: { parcelId }, query: { date: includedDate } }),
-    placeholderData: keepPreviousData,
-  });
+  const query = useQuery(
+    getScheduleOptionsOptions({ path: { parcelId }, query: { date: includedDate } }),
+  );
   const selection = query.data && selectSchedule(query.data, preference);
 
   function changeSchedule(changes: Partial<Schedule>): void {

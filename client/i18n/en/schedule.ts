@@ -37,7 +37,7 @@ export const schedule = {
     sent: 'Proposal sent',
   },
   proposal: {
-    headline: '%{name} asks for another day',
+    headlines: { day: '%{name} asks for another day', slot: '%{name} asks for another time' },
     standing: 'Your booking stands until you answer.',
     booked: 'Booked',
     proposed: 'Proposed',

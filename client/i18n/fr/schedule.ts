@@ -39,7 +39,7 @@ export const schedule: typeof english = {
     sent: 'Proposition envoyée',
   },
   proposal: {
-    headline: '%{name} propose une autre date',
+    headlines: { day: '%{name} propose une autre date', slot: '%{name} propose un autre horaire' },
     standing: 'Sans réponse de votre part, la réservation ne change pas.',
     booked: 'Prévu',
     proposed: 'Proposé',

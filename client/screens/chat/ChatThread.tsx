@@ -4,7 +4,6 @@ import { type FlatList, StyleSheet } from 'react-native';
 import { listMessagesInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import { MessageFormSchema } from '@api/schemas.gen';
 import type { Conversation } from '@api/types.gen';
-import { NewMessageButton } from './NewMessageButton';
 import { type ComposedMessage, MessageComposer } from '@/components/chat/MessageComposer';
 import { MessageList } from '@/components/chat/MessageList';
 import { ThreadBody } from '@/components/chat/ThreadBody';
@@ -18,6 +17,7 @@ import { getUserName } from '@/domain/user-name';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ChatMessage } from './ChatMessage';
+import { NewMessageButton } from './NewMessageButton';
 import { QuickReplies } from './QuickReplies';
 import { RestrictionNotice } from './RestrictionNotice';
 import { buildThreadItems, type ThreadItem } from './thread-items';
@@ -40,7 +40,7 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
   const sendMessage = useSendMessage(conversationId);
   const agreement = useAgreement(conversation);
   const [isEndVisible, setIsEndVisible] = useState(true);
-  const unseenCount = useReadReceipts(conversation, messages, isEndVisible);
+  const unseenCount = useReadReceipts(conversationId, messages, isEndVisible);
 
   function scrollToEnd(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -9,6 +9,7 @@ function buildMessage(clientId: string, changes: Partial<Message> = {}): Message
     sequence: 1,
     conversationId: 'conversation',
     authorId: 'viewer',
+    recipientId: 'counterpart',
     clientId,
     body: 'Hello',
     photoId: null,
@@ -78,4 +79,11 @@ it("gives a proposal's card the status of its latest event", () => {
     event: 'price_proposal_open',
     details: { priceProposal: { status: 'declined' } },
   });
+});
+
+it('keeps the time at which a handover was entered offline', () => {
+  const details = { occurredAt: '2027-03-08T04:00:00Z' };
+  const messages = [buildMessage('pickup', { event: 'picked_up', details })];
+
+  expect(buildThreadItems(messages, [], 'counterpart')).toMatchObject([{ details }]);
 });

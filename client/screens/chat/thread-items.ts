@@ -59,18 +59,17 @@ function insertUnsentItem(items: ThreadItem[], unsentItem: BubbleItem): ThreadIt
 }
 
 /** Replaces a proposal with its copy in the newest of `messages` that concerns it. */
-function getCurrentDetails(
-  { schedule, priceProposal, scheduleProposal }: EventDetails,
-  messages: Message[],
-): EventDetails {
-  const proposalId = (priceProposal ?? scheduleProposal)?.id;
+function getCurrentDetails(details: EventDetails, messages: Message[]): EventDetails {
+  const proposalId = findProposalId(details);
   if (!proposalId) {
-    return { schedule };
+    return details;
   }
-  const newestEvent = messages.find(
-    ({ details }) => (details.priceProposal ?? details.scheduleProposal)?.id === proposalId,
-  );
-  return { ...newestEvent?.details, schedule };
+  const newestEvent = messages.find((message) => findProposalId(message.details) === proposalId);
+  return { ...newestEvent?.details, schedule: details.schedule };
+}
+
+function findProposalId({ priceProposal, scheduleProposal }: EventDetails): string | undefined {
+  return (priceProposal ?? scheduleProposal)?.id;
 }
 
 function toStoredItem(message: Message, messages: Message[], counterpartId: string): ThreadItem {

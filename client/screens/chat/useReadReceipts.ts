@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import type { Conversation, Message } from '@api/types.gen';
+import type { Message } from '@api/types.gen';
 import { useSession } from '@/contexts/SessionContext';
+import { useAccount } from '@/hooks/useAccount';
 import { reportReadPosition } from '@/offline/read-positions';
 
 /**
@@ -10,16 +11,17 @@ import { reportReadPosition } from '@/offline/read-positions';
  * how many the user has not seen yet.
  */
 export function useReadReceipts(
-  { id: conversationId, counterpart }: Conversation,
+  conversationId: string,
   messages: Message[],
   isEndVisible: boolean,
 ): number {
   const { socket } = useSession();
+  const account = useAccount();
   const isFocused = useIsFocused();
   const [seenSequence, setSeenSequence] = useState(0);
   const unseenMessages = messages.filter(
-    ({ authorId, readAt, sequence }) =>
-      authorId === counterpart.id && !readAt && sequence > seenSequence,
+    ({ recipientId, readAt, sequence }) =>
+      recipientId === account.id && !readAt && sequence > seenSequence,
   );
   if (isFocused && isEndVisible && unseenMessages[0]) {
     setSeenSequence(unseenMessages[0].sequence);

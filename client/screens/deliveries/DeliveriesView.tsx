@@ -81,7 +81,7 @@ function DeliveryListRow({ row }: { row: DeliveryRow }): ReactNode {
   const t = useTranslation();
   switch (row.type) {
     case 'day':
-      return <DeliveryDayCard day={row.day} />;
+      return <DeliveryDayCard day={row.day} warnings={row.warnings} />;
     case 'invitations':
       return (
         <Column gap="md">

@@ -18,9 +18,15 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getToday } from '@/lib/calendar';
 import { useQueueItems } from '@/offline/useQueueItems';
+import { APPEARANCES_BY_STEP, type StopWarning } from './delivery-rows';
+
+interface DeliveryDayCardProps {
+  day: DeliveryDay;
+  warnings: StopWarning[];
+}
 
 /** A day's booked parcels as one list of timed stops, in driving order, under their map. */
-export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
+export function DeliveryDayCard({ day, warnings }: DeliveryDayCardProps): ReactNode {
   const t = useTranslation();
   const { formatQuantity, formatRelativeDay } = useFormatters();
   const navigation = useNavigation();
@@ -33,6 +39,13 @@ export function DeliveryDayCard({ day }: { day: DeliveryDay }): ReactNode {
     }
     if (isStopQueued(stop, entries)) {
       return <Badge tone="warning" icon="clock" label={t('deliveries.day.saved')} />;
+    }
+    const step = warnings.find(
+      ({ parcelId, action }) => parcelId === stop.parcel.id && action === stop.action,
+    )?.step;
+    if (step) {
+      const { tone, icon } = APPEARANCES_BY_STEP[step];
+      return <Badge tone={tone} icon={icon} label={t(`deliveries.steps.${step}`)} />;
     }
     return stop === nextStop && <Badge tone="driver" label={t('deliveries.day.next')} />;
   }

@@ -1,4 +1,4 @@
-import type { Delivery, DeliveryDay, Invitation } from '@api/types.gen';
+import type { Delivery, DeliveryDay, HandoverAction, Invitation } from '@api/types.gen';
 import type { HandoverEntry } from '@/domain/handover-progress';
 import { findParcelEntries } from '@/domain/handover-progress';
 import type { BadgeProps } from '@/domain/status-badge';
@@ -13,7 +13,7 @@ export const APPEARANCES_BY_STEP: Record<
   codeRefused: { group: 'attention', tone: 'error', icon: 'alert-circle' },
   disputed: { group: 'attention', tone: 'warning' },
   toAnswer: { group: 'attention', tone: 'warning', icon: 'repeat' },
-  missedPickup: { group: 'booked', tone: 'warning', icon: 'clock' },
+  missedPickup: { group: 'attention', tone: 'warning', icon: 'clock' },
   codeQueued: { group: 'inTransit', tone: 'warning', icon: 'clock' },
   toDeliver: { group: 'inTransit', tone: 'inTransit', icon: 'truck' },
   toPickUp: { group: 'booked', tone: 'driver', icon: 'map-pin' },
@@ -28,14 +28,21 @@ export const APPEARANCES_BY_STEP: Record<
   expired: { group: 'history' },
 };
 
+/** A booking that needs attention, flagged in the agenda at its next stop. */
+export interface StopWarning {
+  parcelId: string;
+  action: HandoverAction;
+  step: DeliveryStep;
+}
+
 export type DeliveryRow = { key: string } & (
   | { type: 'heading'; group: Group; count: number }
   | { type: 'delivery'; delivery: Delivery; step: DeliveryStep }
-  | { type: 'day'; day: DeliveryDay }
+  | { type: 'day'; day: DeliveryDay; warnings: StopWarning[] }
   | { type: 'invitations'; invitations: Invitation[] }
 );
 
-/** Lays out My deliveries: what needs attention, the agenda, invitations, then the other groups. */
+/** Lays out My deliveries: the agenda, what needs attention, invitations, then the other groups. */
 export function listDeliveryRows(
   deliveries: Delivery[],
   days: DeliveryDay[],
@@ -54,13 +61,20 @@ export function listDeliveryRows(
     return addHeading(group, rows);
   }
 
-  const dayRows = days.map((day): DeliveryRow => ({ type: 'day', key: day.date, day }));
+  const warnings = deliveryRows
+    .filter(({ step }) => APPEARANCES_BY_STEP[step].group === 'attention')
+    .map(({ delivery: { parcel }, step }): StopWarning => ({
+      parcelId: parcel.id,
+      action: parcel.status === 'booked' ? 'pickup' : 'delivery',
+      step,
+    }));
+  const dayRows = days.map((day): DeliveryRow => ({ type: 'day', key: day.date, day, warnings }));
   const invitationRows: DeliveryRow[] =
     invitations.length > 0 ? [{ type: 'invitations', key: 'invitations', invitations }] : [];
   const otherGroups: Group[] = ['inTransit', 'booked', 'offers', 'delivered', 'history'];
   return [
-    ...listGroupRows('attention'),
     ...addHeading('agenda', dayRows),
+    ...listGroupRows('attention'),
     ...invitationRows,
     ...otherGroups.flatMap(listGroupRows),
   ];

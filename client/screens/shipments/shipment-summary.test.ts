@@ -27,6 +27,7 @@ it.each<[string, Partial<ShipmentState>]>([
   ['Pickup missed', { status: 'booked', pickupDate: '2027-03-07' }],
   ['New date proposed', { status: 'booked', hasProposalToAnswer: true }],
   ['Have your code ready', { status: 'picked_up' }],
+  ['New date proposed', { status: 'picked_up', hasProposalToAnswer: true }],
   ['Confirm delivery', { status: 'delivered' }],
   ['Support is on it', { status: 'disputed' }],
   ['Rate your driver', { status: 'completed', allowedActions: ['review'] }],

@@ -37,7 +37,9 @@ export function describeNextAction(
       return describeBooking(shipment, t, formatDate);
     case 'picked_up':
       return {
-        badge: { label: t('shipments.nextActions.keepCode'), tone: 'inTransit', icon: 'key' },
+        badge: shipment.hasProposalToAnswer
+          ? createWarningBadge(t('shipments.nextActions.answerProposal'))
+          : { label: t('shipments.nextActions.keepCode'), tone: 'inTransit', icon: 'key' },
         detail: t('shipments.details.inTransit'),
       };
     case 'delivered':

@@ -6,6 +6,7 @@ import {
   createPickedUpParcel,
   createPublishedParcel,
 } from '../support/parcels.js';
+import { rescheduleBooking } from '../support/proposals.js';
 import { server, useTestServer } from '../support/test-server.js';
 
 useTestServer();
@@ -84,6 +85,27 @@ describe('the detail', () => {
       driver: { displayName: 'Karim B.' },
       money: { escrowCents: 8600 },
     });
+  });
+
+  it('lists the offers and proposals of the booking', async () => {
+    const booking = await createBookedParcel();
+    await rescheduleBooking(booking, { pickupDate: '2027-03-20' });
+
+    expect((await getAsAgent(`parcels/${booking.parcelId}`)).agreementEvents).toMatchObject([
+      { event: 'offer_pending', priceCents: 6000 },
+      { event: 'offer_accepted' },
+      { event: 'schedule_proposal_open', proposerId: booking.driver.id },
+      { event: 'schedule_proposal_accepted', schedule: { pickupDate: '2027-03-20' } },
+    ]);
+  });
+
+  it("leaves out a proposal's note", async () => {
+    const booking = await createBookedParcel();
+    await rescheduleBooking(booking, { pickupDate: '2027-03-20', note: 'I am in hospital.' });
+
+    expect(JSON.stringify(await getAsAgent(`parcels/${booking.parcelId}`))).not.toContain(
+      'hospital',
+    );
   });
 
   it('has neither handover code', async () => {

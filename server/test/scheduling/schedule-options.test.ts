@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
   createBookedParcel,
@@ -7,7 +7,8 @@ import {
   PLACE_IDS,
   sendOffer,
 } from '../support/parcels.js';
-import { useTestServer } from '../support/test-server.js';
+import { proposeSchedule } from '../support/proposals.js';
+import { server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
@@ -60,6 +61,40 @@ it('lists no pickup day after the pickup', async () => {
   const { driver, parcelId } = await createPickedUpParcel();
 
   expect((await getOptions(driver, parcelId)).pickupDays).toEqual([]);
+});
+
+describe('after a pickup at 11:00, two hours from the drop-off', () => {
+  const MORNING_DELIVERY = { deliveryDate: '2027-03-13', deliverySlot: 'morning' };
+
+  function createLatePickup() {
+    server.clock.setTime(new Date('2027-03-13T11:00:00+01:00'));
+    return createPickedUpParcel({ form: { windowStart: '2027-03-13', windowEnd: '2027-03-15' } });
+  }
+
+  it("marks that morning's delivery slot as too early", async () => {
+    const { driver, parcelId } = await createLatePickup();
+
+    const { deliveryDays } = await getOptions(driver, parcelId);
+
+    expect(deliveryDays[0].slots[0]).toEqual({ slot: 'morning', availability: 'too_early' });
+  });
+
+  it('refuses a proposal for that slot', async () => {
+    const { sender, parcelId } = await createLatePickup();
+
+    const { body } = await proposeSchedule(sender, parcelId, MORNING_DELIVERY);
+
+    expect(body.fieldErrors).toEqual([{ field: 'deliverySlot', code: 'delivery_too_early' }]);
+  });
+
+  it('does not count the drive again from the time of the proposal', async () => {
+    const { sender, parcelId } = await createLatePickup();
+    server.clock.setTime(new Date('2027-03-13T20:00:00+01:00'));
+
+    const { body } = await proposeSchedule(sender, parcelId, { deliverySlot: 'evening' });
+
+    expect(body.schedule.deliveryDate).toBe('2027-03-13');
+  });
 });
 
 it("refuses an offer outside the door's hours", async () => {

@@ -6,7 +6,11 @@ import pg from 'pg';
 const FIXTURE_DIRECTORY = 'test/upgrade/release-1.0';
 
 /** Fills an empty database and photo directory with what release 1.0 stored. It migrates nothing. */
-export async function restoreRecordedRelease(databaseUrl: string, photoDirectory: string) {
+export async function restoreRecordedRelease(
+  databaseUrl: string,
+  photoDirectory: string,
+  setupSql = '',
+) {
   await cp(`${FIXTURE_DIRECTORY}/photos`, photoDirectory, { recursive: true });
   const client = new pg.Client(databaseUrl);
   await client.connect();
@@ -16,6 +20,7 @@ export async function restoreRecordedRelease(databaseUrl: string, photoDirectory
     await client.query(
       'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())',
     );
+    await client.query(setupSql);
   } finally {
     await client.end();
   }

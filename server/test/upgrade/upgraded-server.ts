@@ -9,13 +9,16 @@ export { manifest };
 
 type UserName = keyof typeof manifest.users;
 
-/** Gives the calling file a server on the migrated data of release 1.0, at the time of its recording. */
-export function useUpgradedServer() {
+/**
+ * Gives the calling file a server on the migrated data of release 1.0, at the time of its recording.
+ * `setupSql` changes that data before it is migrated.
+ */
+export function useUpgradedServer(setupSql?: string) {
   useTestServer({
     startTime: new Date(manifest.recordedAt),
     createStorage: async (databaseUrl, photoDirectory) => {
       await createMissingDatabase(databaseUrl);
-      await restoreRecordedRelease(databaseUrl, photoDirectory);
+      await restoreRecordedRelease(databaseUrl, photoDirectory, setupSql);
       await prepareDatabase(databaseUrl);
     },
   });

@@ -8,6 +8,7 @@ import {
   createPublishedParcel,
   createUser,
   signInUser,
+  submitHandover,
 } from '../../support/api';
 import { createConversation, openConversation, sendMessage } from '../../support/chat';
 import { proposePrice, proposeSchedule, PURCHASE_FORM } from '../../support/proposals';
@@ -86,6 +87,43 @@ test('date proposals @main', async ({ app }) => {
   await app.openApp(driver, `conversations/${await openConversation(parcel)}`);
   await expect(app.getText(app.t('schedule.proposal.withdraw'))).toBeVisible();
   await app.captureScreen('chat-date-proposal');
+});
+
+test('changed offer and closed proposals', async ({ app }) => {
+  const offered = await createOfferedParcel({ form: PURCHASE_FORM });
+  await api.answerPriceProposal({
+    client: offered.driver.client,
+    path: await proposePrice(offered, 5500),
+    body: { status: 'accepted' },
+  });
+  await app.openApp(offered.driver, `conversations/${await openConversation(offered)}`);
+  await app.pressControl('offers.change.action');
+  await app.typeText('parcelDetail.offer.price', '58');
+  await app.captureScreen('offer-change');
+  await app.pressControl('offers.change.save');
+  await expect(app.getText(/^Offer changed: 58/)).toBeVisible();
+  await proposePrice(offered, 5000);
+  await api.acceptOffer({ client: offered.sender.client, path: { offerId: offered.offerId } });
+  await expect(app.getText(/^Lapsed$/)).toBeVisible();
+  await app.captureScreen('chat-price-closed');
+
+  const booked = await createBookedParcel();
+  const { id: proposalId } = await proposeSchedule(booked.driver, booked.parcelId);
+  await api.answerScheduleProposal({
+    client: booked.sender.client,
+    path: { proposalId },
+    body: { status: 'declined' },
+  });
+  await proposeSchedule(booked.driver, booked.parcelId, {
+    pickupDate: booked.form.windowStart,
+    pickupSlot: 'afternoon',
+  });
+  await submitHandover(booked, 'pickup');
+  await app.openApp(booked.sender, `conversations/${await openConversation(booked)}`);
+  await expect(app.getText(/^Lapsed$/)).toBeVisible();
+  await app.captureScreen('chat-date-closed');
+  await app.pressControl('schedule.propose.action');
+  await app.captureScreen('chat-propose-delivery');
 });
 
 test('missed pickup and a driver who cancelled', async ({ app }) => {

@@ -1,4 +1,5 @@
 import { createBookedParcel, createCompletedParcel, createOfferedParcel } from '../../support/api';
+import { proposeSchedule } from '../../support/proposals';
 import { buildItemOptions, createVanDriver } from '../support/driver-data';
 import { type Preview, test } from '../support/preview';
 
@@ -12,7 +13,8 @@ test('my deliveries @main', async ({ app, page }) => {
   await createCompletedParcel(await buildItemOptions(page, 'armchair', { driver }));
   await createOfferedParcel(await buildItemOptions(page, 'guitar', { driver }));
   await createBookedParcel(await buildItemOptions(page, 'sofa', { driver }));
-  await createBookedParcel(await buildItemOptions(page, 'bike', { driver }));
+  const bike = await createBookedParcel(await buildItemOptions(page, 'bike', { driver }));
+  await proposeSchedule(bike.sender, bike.parcelId);
   await app.openApp(driver);
   await openDeliveries(app);
   await app.captureScreen('deliveries');

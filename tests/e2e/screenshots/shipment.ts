@@ -161,5 +161,5 @@ test('cancellation by the driver', async ({ app }) => {
   await captureWithText(app, 'cancellation.done.driver', 'cancellation-by-driver-done');
 
   await openShipment(app, parcel);
-  await captureWithText(app, 'shipment.postAgain', 'shipment-cancelled-by-driver');
+  await captureWithText(app, 'shipment.republish.action', 'shipment-cancelled-by-driver');
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Shipment } from '@api/types.gen';
 import { Headline } from '@/components/Headings';
+import { getMovedPart } from '@/components/schedule/proposal-changes';
 import { ScheduleProposalCard } from '@/components/schedule/ScheduleProposalCard';
 import { useBookingSchedule } from '@/components/schedule/useBookingSchedule';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -37,7 +38,7 @@ export function ProgressHeadline({
     <>
       {isFromDriver ? (
         <Headline
-          title={t('schedule.proposal.headline', { name: driverName })}
+          title={t(`schedule.proposal.headlines.${getMovedPart(proposal)}`, { name: driverName })}
           message={t('schedule.proposal.standing')}
         />
       ) : (

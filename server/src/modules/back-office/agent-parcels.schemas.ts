@@ -15,6 +15,7 @@ import {
 import { scheduleSchema } from '../parcels/schedule.schemas.js';
 import { accountSchema } from '../users/users.schemas.js';
 import { AGENT_PARCEL_ACTIONS } from './agent-rules.js';
+import { agreementEventSchema } from './agreement-events.js';
 
 export const agentParcelQuerySchema = pageQuerySchema.extend({
   q: textSchema
@@ -71,6 +72,9 @@ export const agentParcelSchema = agentParcelSummarySchema
     driver: accountSchema.nullable(),
     pickup: privateStopSchema,
     drop: privateStopSchema,
+    agreementEvents: z
+      .array(agreementEventSchema)
+      .describe("The booked driver's offers and both parties' proposals, oldest first."),
     nextHandover: nextHandoverSchema.nullable(),
     allowedActions: z.array(z.enum(AGENT_PARCEL_ACTIONS).meta({ id: 'AgentParcelAction' })),
     disputeReasons: z.array(disputeReasonSchema).describe('The choices for open_dispute.'),

@@ -19,12 +19,15 @@ import type {
   NextHandover,
 } from './agent-parcels.schemas.js';
 import { listAgentActions, NEXT_HANDOVER_BY_STATUS } from './agent-rules.js';
+import { toAgreementEvent } from './agreement-events.js';
+import { AgreementEventsRepository } from './agreement-events.repository.js';
 
 /** Parcels as agents see them. */
 @Injectable()
 export class AgentParcelsService {
   constructor(
     private readonly repository: AgentParcelsRepository,
+    private readonly agreements: AgreementEventsRepository,
     private readonly records: ParcelRecordsService,
     private readonly handovers: HandoverRepository,
     private readonly clock: Clock,
@@ -39,6 +42,7 @@ export class AgentParcelsService {
     const row = await this.repository.getParcel(parcelId, toCalendarDate(this.clock.now()));
     const { parcel, sender, driver } = row;
     const nextHandover = await this.findNextHandover(parcel);
+    const events = driver ? await this.agreements.listEvents(parcelId, driver.id) : [];
     const isCodeLocked = nextHandover?.isLocked ?? false;
     const isCallerParty = getViewerRole(parcel, agentId) !== 'visitor';
     return {
@@ -49,6 +53,7 @@ export class AgentParcelsService {
       driver: driver && toAccount(driver),
       pickup: parcel.pickup,
       drop: parcel.drop,
+      agreementEvents: events.map(toAgreementEvent),
       nextHandover,
       allowedActions: isCallerParty ? [] : listAgentActions(parcel.status, isCodeLocked),
       disputeReasons: listDisputeReasons(parcel.status),

@@ -20,6 +20,7 @@ import { AgentRolesService } from './agent-roles.service.js';
 import { AgentUsersController } from './agent-users.controller.js';
 import { AgentUsersRepository } from './agent-users.repository.js';
 import { AgentUsersService } from './agent-users.service.js';
+import { AgreementEventsRepository } from './agreement-events.repository.js';
 import { OverviewController } from './overview.controller.js';
 import { OverviewRepository } from './overview.repository.js';
 import { ParcelActionsService } from './parcel-actions.service.js';
@@ -60,6 +61,7 @@ import { SuspensionsService } from './suspensions.service.js';
     AgentRolesService,
     AgentUsersRepository,
     AgentUsersService,
+    AgreementEventsRepository,
     OverviewRepository,
     ParcelActionsService,
     RefusedOperationsRepository,

@@ -30,6 +30,7 @@ export const messageSchema = z
     sequence: z.int().describe('Increases with each message of a conversation.'),
     conversationId: z.string(),
     authorId: z.string().nullable().describe('Null for an event.'),
+    recipientId: z.string().nullable().describe('Null for an event other than a new proposal.'),
     clientId: z.string().nullable(),
     body: z.string(),
     photoId: z.string().nullable(),

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
 import {
@@ -9,6 +10,7 @@ import {
   NEXT_MESSAGE_SEQUENCE,
 } from '../../database/schema/chat.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
+import { isUnreadBy } from './messages.repository.js';
 
 export interface NewEvent {
   messageId: string;
@@ -17,6 +19,8 @@ export interface NewEvent {
   event: ConversationEvent;
   priceCents: number;
   details?: EventDetails;
+  /** The user for whom the event counts as unread. */
+  recipientId?: string;
 }
 
 @Injectable()
@@ -58,5 +62,30 @@ export class ConversationEventsRepository {
         };
       }),
     );
+  }
+
+  async markEventsRead(
+    {
+      parcel,
+      driverId,
+      recipientId,
+    }: Required<Pick<NewEvent, 'parcel' | 'driverId' | 'recipientId'>>,
+    readAt: Date,
+  ): Promise<void> {
+    const { transaction } = this.database;
+    const conversationIds = transaction
+      .select({ id: conversations.id })
+      .from(conversations)
+      .where(and(eq(conversations.parcelId, parcel.id), eq(conversations.driverId, driverId)));
+    await transaction
+      .update(messages)
+      .set({ readAt })
+      .where(
+        and(
+          inArray(messages.conversationId, conversationIds),
+          isNotNull(messages.event),
+          isUnreadBy(recipientId),
+        ),
+      );
   }
 }

@@ -1,7 +1,9 @@
+import { addMinutes, max } from 'date-fns';
+
 import { addCalendarDays, type CalendarDate, toCalendarDate } from '../../common/calendar.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { createValidationError } from '../../common/errors/validation-error.js';
-import type { ParcelStatus } from '../../database/schema/parcels.js';
+import type { ParcelRow, ParcelStatus } from '../../database/schema/parcels.js';
 import type { ScheduleProposalRow } from '../../database/schema/proposals.js';
 import type { BookedParcel } from '../parcels/parcel-access.js';
 import {
@@ -17,15 +19,33 @@ export const RESCHEDULABLE_STATUSES: ParcelStatus[] = ['booked', 'picked_up'];
 
 type ProposedSchedule = Pick<ScheduleProposalRow, 'schedule' | 'lastAnswerDate'>;
 
+/** A parcel with its status changes. */
+export type WithEvents<Parcel> = Parcel & {
+  events: { status: ParcelStatus; occurredAt: Date }[];
+};
+
 /** Completes and checks `form`: a whole schedule before the pickup, and a delivery after it. */
 export function resolveProposal(
-  parcel: BookedParcel,
+  parcel: WithEvents<BookedParcel>,
   form: ScheduleProposalForm,
   now: Date,
 ): ProposedSchedule {
   return parcel.status === 'picked_up'
     ? resolveNewDelivery(parcel, form, now)
     : resolveNewPickup(parcel, form, now);
+}
+
+export function getRecipientId({ proposerId }: ScheduleProposalRow, parcel: BookedParcel): string {
+  return proposerId === parcel.senderId ? parcel.driverId : parcel.senderId;
+}
+
+/** Returns `now`, or the end of the drive from a recorded pickup when that is later. */
+export function getEarliestArrival(
+  { events, durationMinutes }: WithEvents<ParcelRow>,
+  now: Date,
+): Date {
+  const pickup = events.find(({ status }) => status === 'picked_up');
+  return pickup ? max([addMinutes(pickup.occurredAt, durationMinutes), now]) : now;
 }
 
 /** A new pickup may lie outside the listed window, as far ahead as a window can. */
@@ -63,7 +83,7 @@ function resolveNewPickup(
 }
 
 function resolveNewDelivery(
-  parcel: BookedParcel,
+  parcel: WithEvents<BookedParcel>,
   form: ScheduleProposalForm,
   now: Date,
 ): ProposedSchedule {
@@ -76,7 +96,7 @@ function resolveNewDelivery(
   if (matchesSchedule(form, parcel)) {
     throw createValidationError([{ field: 'deliveryDate', code: 'schedule_unchanged' }]);
   }
-  const delivery = resolveDelivery(parcel.drop.hours, form, now);
+  const delivery = resolveDelivery(parcel.drop.hours, form, getEarliestArrival(parcel, now));
   return {
     schedule: { ...getSchedule(parcel), ...delivery },
     lastAnswerDate: delivery.deliveryDate,

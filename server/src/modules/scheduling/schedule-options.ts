@@ -3,7 +3,12 @@ import { type DoorHours, TIME_SLOTS } from '../../database/schema/door-hours.js'
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { isDoorOpen } from '../parcels/rules/door-hours.js';
 import { listDates, listRemainingSlots, resolveSchedule } from '../parcels/rules/schedule.js';
-import { findFreeCancellationEnd, getLastProposalDate } from './proposal-rules.js';
+import {
+  findFreeCancellationEnd,
+  getEarliestArrival,
+  getLastProposalDate,
+  type WithEvents,
+} from './proposal-rules.js';
 import type { PickupDay, ScheduleOptions, SlotOption } from './scheduling.schemas.js';
 
 const PICKUP_DAY_COUNT = 8;
@@ -12,7 +17,7 @@ const DELIVERY_DAY_COUNT = 24;
 
 /** Lists the days and slots that an offer or a proposal can name, so that the app applies no rule. */
 export function buildScheduleOptions(
-  parcel: ParcelRow,
+  parcel: WithEvents<ParcelRow>,
   now: Date,
   includedDate?: CalendarDate,
 ): ScheduleOptions {
@@ -24,6 +29,7 @@ export function buildScheduleOptions(
   const pickupDates = isPickedUp
     ? []
     : listPickupDates(firstPickupDate, lastPickupDate, includedDate);
+  const earliestArrival = getEarliestArrival(parcel, now);
   return {
     durationMinutes: Math.round(parcel.durationMinutes),
     isPickedUp,
@@ -32,7 +38,7 @@ export function buildScheduleOptions(
     pickupDays: pickupDates.map((date) => buildPickupDay(parcel, date, now)),
     deliveryDays: listDates(pickupDates[0] ?? today, DELIVERY_DAY_COUNT).map((date) => ({
       date,
-      slots: listSlotOptions(parcel.drop.hours, date, now),
+      slots: listSlotOptions(parcel.drop.hours, date, now, earliestArrival),
     })),
   };
 }
@@ -61,12 +67,21 @@ function buildPickupDay(parcel: ParcelRow, date: CalendarDate, now: Date): Picku
   return { date, slots, freeCancellationEndsAt: findFreeCancellationEnd(date, now) };
 }
 
-function listSlotOptions(hours: DoorHours, date: CalendarDate, now: Date): SlotOption[] {
-  const remainingSlots = listRemainingSlots(hours, date, now);
+function listSlotOptions(
+  hours: DoorHours,
+  date: CalendarDate,
+  now: Date,
+  earliestArrival = now,
+): SlotOption[] {
+  const reachableSlots = listRemainingSlots(hours, date, earliestArrival);
   return TIME_SLOTS.map((slot) => {
-    if (remainingSlots.includes(slot)) {
+    if (reachableSlots.includes(slot)) {
       return { slot, availability: 'available' };
     }
-    return { slot, availability: isDoorOpen(hours, date, slot) ? 'passed' : 'door_closed' };
+    if (!isDoorOpen(hours, date, slot)) {
+      return { slot, availability: 'door_closed' };
+    }
+    const hasEnded = !listRemainingSlots(hours, date, now).includes(slot);
+    return { slot, availability: hasEnded ? 'passed' : 'too_early' };
   });
 }

@@ -10,7 +10,7 @@ import { ParcelCommandsService } from '../parcels/parcel-commands.service.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { getSchedule, matchesSchedule } from '../parcels/rules/schedule.js';
 import type { ProposalAnswer } from '../parcels/schedule.schemas.js';
-import { RESCHEDULABLE_STATUSES, resolveProposal } from './proposal-rules.js';
+import { getRecipientId, RESCHEDULABLE_STATUSES, resolveProposal } from './proposal-rules.js';
 import { ScheduleEventsService } from './schedule-events.service.js';
 import { ScheduleProposalsRepository } from './schedule-proposals.repository.js';
 import type { ScheduleProposalForm } from './scheduling.schemas.js';
@@ -48,8 +48,9 @@ export class ScheduleProposalsService {
       }
 
       const createdAt = this.clock.now();
+      const events = await this.parcels.listEvents(parcelId);
       const proposal = await this.repository.insertProposal({
-        ...resolveProposal(parcel, form, createdAt),
+        ...resolveProposal({ ...parcel, events }, form, createdAt),
         parcelId,
         proposerId,
         clientId: form.clientId,
@@ -70,9 +71,7 @@ export class ScheduleProposalsService {
   ): Promise<ScheduleProposalRow> {
     return this.database.runInTransaction(async () => {
       const { proposal, parcel } = await this.events.lockProposal(proposalId);
-      const recipientId =
-        proposal.proposerId === parcel.senderId ? parcel.driverId : parcel.senderId;
-      if (userId !== recipientId) {
+      if (userId !== getRecipientId(proposal, parcel)) {
         throw new ApiError('forbidden', `Proposal ${proposalId} was not made to user ${userId}.`);
       }
       if (proposal.status === status) {

@@ -32,7 +32,8 @@ export class SchedulesService {
     } else {
       assertParty(parcel, userId);
     }
-    return buildScheduleOptions(parcel, this.clock.now(), includedDate);
+    const events = await this.parcels.listEvents(parcelId);
+    return buildScheduleOptions({ ...parcel, events }, this.clock.now(), includedDate);
   }
 
   async getBookingSchedule(userId: string, parcelId: string): Promise<BookingSchedule> {

@@ -22,7 +22,9 @@ const freeCancellationEndSchema = timestampSchema
 const slotOptionSchema = z
   .object({
     slot: timeSlotSchema,
-    availability: z.enum(['available', 'door_closed', 'passed']).meta({ id: 'SlotAvailability' }),
+    availability: z
+      .enum(['available', 'door_closed', 'passed', 'too_early'])
+      .meta({ id: 'SlotAvailability' }),
   })
   .meta({ id: 'SlotOption' });
 export type SlotOption = z.input<typeof slotOptionSchema>;
