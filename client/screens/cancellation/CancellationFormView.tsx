@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -82,6 +82,9 @@ export function CancellationFormView({
           {isReasonMissing && !selectedReason && (
             <FieldMessage align="center" error={t('cancellation.reasonMissing')} />
           )}
+          {selectedReason && TIMING_REASONS.includes(selectedReason) && (
+            <NewDateSuggestion parcel={preview.parcel} />
+          )}
           <Button
             tone="error"
             label={t(`cancellation.submit.${role}`)}
@@ -105,17 +108,13 @@ export function CancellationFormView({
       </AppText>
       <Column role="radiogroup" gap="sm">
         {reasons.map((reason) => (
-          <Fragment key={reason}>
-            <OptionCard
-              icon={reason === selectedReason ? 'check-circle' : 'circle'}
-              label={t(`cancellation.reasons.${reason}`)}
-              isSelected={reason === selectedReason}
-              onPress={() => setSelectedReason(reason)}
-            />
-            {reason === selectedReason && TIMING_REASONS.includes(reason) && (
-              <NewDateSuggestion parcel={preview.parcel} />
-            )}
-          </Fragment>
+          <OptionCard
+            key={reason}
+            icon={reason === selectedReason ? 'check-circle' : 'circle'}
+            label={t(`cancellation.reasons.${reason}`)}
+            isSelected={reason === selectedReason}
+            onPress={() => setSelectedReason(reason)}
+          />
         ))}
       </Column>
       {selectedReason === 'other' && (

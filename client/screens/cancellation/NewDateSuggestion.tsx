@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/Card';
-import { SectionHeading } from '@/components/Headings';
+import { AppText } from '@/components/AppText';
 import { ProposeScheduleButton } from '@/components/schedule/ProposeScheduleButton';
 import { type ScheduledParcel, useBookingSchedule } from '@/components/schedule/useBookingSchedule';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -16,12 +15,12 @@ export function NewDateSuggestion({ parcel }: { parcel: ScheduledParcel }): Reac
     return null;
   }
   return (
-    <Card>
-      <SectionHeading
-        title={t('schedule.beforeCancelling.title')}
-        hint={t('schedule.beforeCancelling.message')}
-      />
+    <>
+      <AppText variant="small" color="muted" align="center">
+        <AppText variant="label">{t('schedule.beforeCancelling.title')}</AppText>{' '}
+        {t('schedule.beforeCancelling.message')}
+      </AppText>
       <ProposeScheduleButton parcel={parcel} onProposed={navigation.goBack} />
-    </Card>
+    </>
   );
 }
