@@ -11,7 +11,7 @@ import { RouteMap } from '@/components/map/RouteMap';
 import { DeliveryStopRow } from '@/components/parcel/DeliveryStopRow';
 import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
-import { RADII } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import { useSession } from '@/contexts/SessionContext';
 import { isStopQueued, listRemainingStops } from '@/domain/day-progress';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -45,7 +45,11 @@ export function DeliveryDayCard({ day, warnings }: DeliveryDayCardProps): ReactN
     )?.step;
     if (step) {
       const { tone, icon } = APPEARANCES_BY_STEP[step];
-      return <Badge tone={tone} icon={icon} label={t(`deliveries.steps.${step}`)} />;
+      return (
+        <Row justify="flex-end" style={styles.warning}>
+          <Badge tone={tone} icon={icon} label={t(`deliveries.steps.${step}`)} />
+        </Row>
+      );
     }
     return stop === nextStop && <Badge tone="driver" label={t('deliveries.day.next')} />;
   }
@@ -95,4 +99,6 @@ export function DeliveryDayCard({ day, warnings }: DeliveryDayCardProps): ReactN
 const styles = StyleSheet.create({
   map: { borderRadius: RADII.button, overflow: 'hidden' },
   heading: { maxWidth: '100%' },
+  // Takes its own line, since its label is too long to fit beside the stop.
+  warning: { width: '100%', paddingTop: SPACING.xs },
 });
