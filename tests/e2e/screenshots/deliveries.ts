@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { createBookedParcel, createCompletedParcel, createOfferedParcel } from '../../support/api';
 import { proposeSchedule } from '../../support/proposals';
 import { buildItemOptions, createVanDriver } from '../support/driver-data';
@@ -18,7 +20,12 @@ test('my deliveries @main', async ({ app, page }) => {
   await app.openApp(driver);
   await openDeliveries(app);
   await app.captureScreen('deliveries');
-  await app.getText(app.t('deliveries.steps.toReview')).scrollIntoViewIfNeeded();
+  // The list renders a row only once it is near the viewport.
+  await app.getText(app.t('deliveries.groups.agenda')).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(app.getText(app.t('deliveries.steps.toReview'))).toBeInViewport({ timeout: 500 });
+  }).toPass();
   await app.captureScreen('deliveries-groups');
 });
 
