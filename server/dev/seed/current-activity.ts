@@ -1,3 +1,5 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import { CancellationService } from '../../src/modules/cancellation/cancellation.service.js';
 import { ParcelCopiesService } from '../../src/modules/drafts/parcel-copies.service.js';
 import { seedChat } from './chats.js';
@@ -26,6 +28,7 @@ export async function seedCurrentActivity(
   });
   await app.get(ParcelCopiesService).copyParcelToDraft(sender.id, cancelled.id);
 
+  seeder.setMinutesAgo(minutesInDay + 180);
   const delivered = await seeder.publishParcel(sender, {
     title: 'Walnut coffee table',
     towns: ['Lyon', 'Mâcon'],
@@ -33,6 +36,7 @@ export async function seedCurrentActivity(
   });
   await seeder.carryParcel(driver, delivered, 'delivered');
 
+  seeder.setMinutesAgo(140);
   const pickedUp = await seeder.publishParcel(sender, {
     title: 'Three moving boxes',
     towns: ['Mâcon', 'Fontainebleau'],

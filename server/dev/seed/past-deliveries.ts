@@ -15,8 +15,9 @@ const PAST_DELIVERIES: (Listing & { daysAgo: number; stars: number; text: string
   { daysAgo: 15, title: 'Tumble dryer', towns: ['Mâcon', 'Sens'], euros: 58, stars: 4, text: 'Half an hour late, but he told me well ahead.' },
   { daysAgo: 11, title: 'Reading chair', towns: ['Annecy', 'Lyon'], euros: 32, stars: 4, text: 'Easy to arrange and arrived spotless.' },
   { daysAgo: 6, title: 'Dining table', towns: ['Lyon', 'Auxerre'], euros: 62, stars: 5, text: 'A third of what a carrier quoted me.' },
-  { daysAgo: 0.9, title: 'Road bike', towns: ['Paris', 'Mâcon'], euros: 45, stars: 5, text: 'Perfect from start to finish.' },
-  { daysAgo: 0.6, title: 'Velvet armchair', towns: ['Mâcon', 'Auxerre'], euros: 60, stars: 5, text: 'Kept me posted all the way.' },
+  // These two complete within `PAYOUT_DELAY_HOURS` of now, so their earnings are still in the wallet.
+  { daysAgo: 1.2, title: 'Road bike', towns: ['Paris', 'Mâcon'], euros: 45, stars: 5, text: 'Perfect from start to finish.' },
+  { daysAgo: 1.1, title: 'Velvet armchair', towns: ['Mâcon', 'Auxerre'], euros: 60, stars: 5, text: 'Kept me posted all the way.' },
 ];
 
 const SENDER_REVIEW_TEXTS = [

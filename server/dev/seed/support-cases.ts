@@ -1,6 +1,8 @@
 import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 
+import { minutesInDay } from 'date-fns/constants';
+
 import { DisputeOpeningService } from '../../src/modules/disputes/dispute-opening.service.js';
 import { PaymentsService } from '../../src/modules/payments/payments.service.js';
 import { TicketCreationService } from '../../src/modules/tickets/ticket-creation.service.js';
@@ -23,7 +25,7 @@ export async function seedSupportCases(
   { sender, driver, otherSenders }: SeedUsers,
 ): Promise<void> {
   const { app } = seeder.server;
-  seeder.setMinutesAgo(700);
+  seeder.setMinutesAgo(2 * minutesInDay);
   const parcel = await seeder.publishParcel(sender, {
     title: 'Reading chair',
     towns: ['Chalon-sur-Saône', 'Auxerre'],
@@ -39,6 +41,7 @@ export async function seedSupportCases(
     claimCents: 12_000,
   });
 
+  seeder.setMinutesAgo(400);
   for (const [index, question] of QUESTIONS.entries()) {
     seeder.advanceMinutes(95);
     const { id } = pickCyclically(otherSenders, index);
