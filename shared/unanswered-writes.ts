@@ -19,7 +19,7 @@ export function isNetworkError(error: unknown): boolean {
   return isAxiosError(error) && !error.response && error.code !== AxiosError.ERR_CANCELED;
 }
 
-/** True when a write may have taken effect: no answer came, or a proxy or the database gave up. */
+/** True when a write may have taken effect: no answer came, or a proxy or the database timed out. */
 export function isOutcomeUnknown(error: unknown): boolean {
   if (!isAxiosError<Partial<ErrorBody> | undefined>(error) || !error.response) {
     return isNetworkError(error);

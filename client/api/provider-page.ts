@@ -11,7 +11,7 @@ export const PROVIDER_RETURN_URL = `${URL_PREFIX}payment-return`;
  * so it says nothing about the outcome.
  */
 export async function openProviderPage(url: string): Promise<void> {
-  // An ephemeral session spares iOS users a prompt about "signing in" to the page's domain.
+  // An ephemeral session avoids the iOS prompt about "signing in" to the page's domain.
   await openAuthSessionAsync(resolveApiUrl(url), PROVIDER_RETURN_URL, {
     preferEphemeralSession: true,
   });

@@ -14,7 +14,7 @@ export function createSharingStopQueue({
     sendItem: async (path, { signal }) => {
       await stopPositionSharing({ path, signal });
       const queryKey = getPositionSharingQueryKey();
-      // A request that is still in flight would bring the sharing back.
+      // A request that is still in flight would restore the sharing state.
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData<SharingState>(queryKey, { sharing: null });
     },

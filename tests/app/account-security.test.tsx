@@ -49,14 +49,14 @@ it('tells a phone that its account was deleted on another one', async () => {
 });
 
 it('signs out another device', async () => {
-  const thief = await createUser();
-  await launchAccountRow(await signInUser(thief.email), 'Devices');
+  const otherDevice = await createUser();
+  await launchAccountRow(await signInUser(otherDevice.email), 'Devices');
 
   await pressControl('Sign out other devices');
   await pressControl('Sign them out');
   await screen.findByText("You aren't signed in anywhere else.");
 
-  await expect(getAccount({ client: thief.client })).rejects.toMatchObject({ status: 401 });
+  await expect(getAccount({ client: otherDevice.client })).rejects.toMatchObject({ status: 401 });
 });
 
 it("shares the archive of the user's data", async () => {

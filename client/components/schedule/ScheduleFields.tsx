@@ -16,7 +16,7 @@ interface ScheduleFieldsProps {
   field: ScheduleField;
 }
 
-/** The pickup's day and slot. The delivery stays folded until the user asks to change it. */
+/** The pickup's day and slot. The delivery stays collapsed until the user asks to change it. */
 export function ScheduleFields({
   field: { query, selection, changeSchedule },
 }: ScheduleFieldsProps): ReactNode {

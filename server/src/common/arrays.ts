@@ -12,6 +12,10 @@ export function listAdjacentPairs<Item>(items: Item[]): [Item, Item][] {
   return items.slice(1).map((item, index) => [getItem(items, index), item]);
 }
 
+export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
 /** `Map.groupBy`, which Node 20 lacks. */
 export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();

@@ -84,7 +84,7 @@ function resolveOffset(lines: PlanePoint[][], corridorKm: number, offset: Offset
 /** The nearest points of `line`, found from distances alone by the law of cosines. */
 function listNearestPoints(line: PlanePoint[], point: PlanePoint) {
   let lineKm = 0;
-  const feet = listAdjacentPairs(line).map(([start, end]) => {
+  const projections = listAdjacentPairs(line).map(([start, end]) => {
     const lengthKm = measureDistanceKm(start, end);
     const difference = measureDistanceKm(start, point) ** 2 - measureDistanceKm(end, point) ** 2;
     const fraction = Math.max(0, Math.min((difference / lengthKm ** 2 + 1) / 2, 1));
@@ -95,8 +95,8 @@ function listNearestPoints(line: PlanePoint[], point: PlanePoint) {
       distanceKm: measureDistanceKm(interpolatePoint(start, end, fraction), point),
     };
   });
-  const minDistanceKm = Math.min(...feet.map(({ distanceKm }) => distanceKm));
-  return feet.filter(({ distanceKm }) => distanceKm < minDistanceKm + 1e-10);
+  const minDistanceKm = Math.min(...projections.map(({ distanceKm }) => distanceKm));
+  return projections.filter(({ distanceKm }) => distanceKm < minDistanceKm + 1e-10);
 }
 
 function matchesByBruteForce(line: PlanePoint[], corridorKm: number, parcel: ParcelRow) {

@@ -62,13 +62,13 @@ describe.each([
 describe('a fresh code', () => {
   it('does not work on another device', async () => {
     const owner = await signInAgain(await createUser());
-    const thief = await signInAgain(owner);
+    const otherDevice = await signInAgain(owner);
     await advanceClock({ hours: 24 });
     await owner.post('/auth/fresh-code').expect(204);
 
     const code = readEmailedCode(owner.email);
 
-    expect((await thief.post('/auth/fresh-code/verify', { code })).status).toBe(401);
+    expect((await otherDevice.post('/auth/fresh-code/verify', { code })).status).toBe(401);
   });
 
   it('does not sign in', async () => {

@@ -47,19 +47,21 @@ it("lists the caller's devices, with the current one first", async () => {
 });
 
 it('signs out every device but the caller', async () => {
-  const thief = await createUser();
-  const owner = await signInAgain(thief);
+  const otherDevice = await createUser();
+  const owner = await signInAgain(otherDevice);
 
   await owner.delete('/auth/other-sessions').expect(204);
 
-  expect([(await thief.get('/me')).status, (await owner.get('/me')).status]).toEqual([401, 200]);
+  expect([(await otherDevice.get('/me')).status, (await owner.get('/me')).status]).toEqual([
+    401, 200,
+  ]);
 });
 
 it('closes the socket of a device that another one signs out', async () => {
-  const thief = await createUser();
-  const { closeCode } = await connectUser(thief);
+  const otherDevice = await createUser();
+  const { closeCode } = await connectUser(otherDevice);
 
-  await (await signInAgain(thief)).delete('/auth/other-sessions').expect(204);
+  await (await signInAgain(otherDevice)).delete('/auth/other-sessions').expect(204);
 
   expect(await closeCode).toBe(CLOSE_CODES.unauthenticated);
 });

@@ -68,13 +68,13 @@ describe('enrolment', () => {
   });
 
   it('invalidates the key that another session was shown', async () => {
-    const intruder = await signInAgain(await createAgent());
-    const { enrolment } = await getSecondFactor(intruder);
-    const agent = await signInAgain(intruder);
+    const otherSession = await signInAgain(await createAgent());
+    const { enrolment } = await getSecondFactor(otherSession);
+    const agent = await signInAgain(otherSession);
     await enterCode(agent, (await getSecondFactor(agent)).enrolment.key).expect(204);
     await advanceClock({ minutes: 1 });
 
-    expect((await enterCode(intruder, enrolment.key)).body.code).toBe('wrong_second_factor');
+    expect((await enterCode(otherSession, enrolment.key)).body.code).toBe('wrong_second_factor');
   });
 });
 

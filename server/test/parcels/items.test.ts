@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { buildParcelForm, createPublishedParcel, getShipment } from '../support/parcels.js';
+import { createPublishedParcel, getShipment, postParcel } from '../support/parcels.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 
@@ -15,11 +15,6 @@ const TABLE = {
   weightKg: 30,
 };
 const CHAIRS = { name: 'Chair', lengthCm: 45, widthCm: 50, heightCm: 90, weightKg: 5, quantity: 4 };
-
-async function postParcel(changes: object) {
-  const sender = await createUser();
-  return (await sender.post('/parcels', buildParcelForm(changes))).body;
-}
 
 it('reads a request without items as one item named after the title', async () => {
   expect((await getShipment(await createPublishedParcel())).items).toEqual([

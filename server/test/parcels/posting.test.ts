@@ -7,6 +7,7 @@ import {
   createPublishedParcel,
   getShipment,
   PLACE_IDS,
+  postParcel,
 } from '../support/parcels.js';
 import { server, useTestServer } from '../support/test-server.js';
 import { createUser, uploadPhoto } from '../support/users.js';
@@ -14,11 +15,6 @@ import { createUser, uploadPhoto } from '../support/users.js';
 useTestServer();
 
 const STOP = { placeId: PLACE_IDS.macon, addressLine: '14 rue Carnot' };
-
-async function postParcel(changes: object) {
-  const sender = await createUser();
-  return (await sender.post('/parcels', buildParcelForm(changes))).body;
-}
 
 it('publishes a 120 cm sofa with size class L', async () => {
   const shipment = await getShipment(await createPublishedParcel());

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import {
-  buildParcelForm,
   createBookedParcel,
   createPublishedParcel,
   PLACE_IDS,
+  postParcel,
 } from '../support/parcels.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
@@ -12,11 +12,6 @@ import { createUser } from '../support/users.js';
 useTestServer();
 
 const PICKUP = { placeId: PLACE_IDS.macon, addressLine: '14 rue Carnot' };
-
-async function postParcel(changes: object) {
-  const sender = await createUser();
-  return (await sender.post('/parcels', buildParcelForm(changes))).body;
-}
 
 it('refuses the same address at both ends, however it is typed', async () => {
   const { fieldErrors } = await postParcel({ drop: { ...PICKUP, addressLine: '14, Rue CARNOT' } });

@@ -12,7 +12,7 @@ import { createPayableParcel, getWallet } from '../support/wallets.js';
 useTestServer();
 
 /** Completes a delivery at `instant`, for a new driver unless `driver` is given. */
-async function earnAt(instant: string, suggestedPriceCents: number, driver?: TestUser) {
+async function completeDeliveryAt(instant: string, suggestedPriceCents: number, driver?: TestUser) {
   server.clock.setTime(new Date(instant));
   return (await createCompletedParcel({ driver, form: { suggestedPriceCents } })).driver;
 }
@@ -31,8 +31,8 @@ it('has a category for each kind of ledger entry that changes a wallet', () => {
 
 describe("a year's earnings", () => {
   it('are divided into the months of Paris time', async () => {
-    const driver = await earnAt('2027-03-31T23:30:00+02:00', 6000);
-    await earnAt('2027-04-01T00:30:00+02:00', 4550, driver);
+    const driver = await completeDeliveryAt('2027-03-31T23:30:00+02:00', 6000);
+    await completeDeliveryAt('2027-04-01T00:30:00+02:00', 4550, driver);
 
     expect((await driver.get('/statements')).body).toEqual({
       year: 2027,
@@ -66,8 +66,8 @@ describe("a year's earnings", () => {
 
 describe('a PDF statement', () => {
   it("goes from last month's balance to the wallet's", async () => {
-    const driver = await earnAt('2027-03-20T12:00:00+01:00', 6000);
-    await earnAt('2027-04-10T12:00:00+02:00', 4550, driver);
+    const driver = await completeDeliveryAt('2027-03-20T12:00:00+01:00', 6000);
+    await completeDeliveryAt('2027-04-10T12:00:00+02:00', 4550, driver);
 
     expect(await downloadPdfText(driver, '/statements/2027-04')).toMatch(
       /Opening balance 60\.00 € Earned 45\.50 €.*Closing balance 105\.50 €/,
@@ -113,7 +113,7 @@ describe('the January e-mail', () => {
   }
 
   it("has last year's statement attached", async () => {
-    const driver = await earnAt('2027-12-31T23:00:00+01:00', 6000);
+    const driver = await completeDeliveryAt('2027-12-31T23:00:00+01:00', 6000);
     await advanceClockTo('2028-01-01T08:00:00+01:00');
 
     const [mail] = listStatementMails(driver);
@@ -121,7 +121,7 @@ describe('the January e-mail', () => {
   });
 
   it('is sent once', async () => {
-    const driver = await earnAt('2028-06-01T12:00:00+02:00', 6000);
+    const driver = await completeDeliveryAt('2028-06-01T12:00:00+02:00', 6000);
     await advanceClockTo('2029-01-10T09:00:00+01:00');
     await advanceClockTo('2029-01-11T09:00:00+01:00');
 
@@ -129,7 +129,7 @@ describe('the January e-mail', () => {
   });
 
   it('is not sent for a year without earnings', async () => {
-    const driver = await earnAt('2029-06-01T12:00:00+02:00', 6000);
+    const driver = await completeDeliveryAt('2029-06-01T12:00:00+02:00', 6000);
     await advanceClockTo('2031-01-10T09:00:00+01:00');
 
     expect(listStatementMails(driver)).toEqual([]);

@@ -28,6 +28,12 @@ export function buildParcelForm(changes: object = {}, now = server.clock.now()) 
   };
 }
 
+/** Posts the form as a new sender, and returns the response body, which can be an error. */
+export async function postParcel(changes: object) {
+  const sender = await createUser();
+  return (await sender.post('/parcels', buildParcelForm(changes))).body;
+}
+
 export interface ParcelOptions {
   sender?: TestUser;
   driver?: TestUser;

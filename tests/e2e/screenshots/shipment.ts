@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
 
 import { createReview, reportProblem } from '@api/sdk.gen';
-import type { TextKey } from '@/i18n/translate';
 import { addCalendarDays, getToday } from '@/lib/calendar';
 import {
   createBookedParcel,
@@ -17,15 +16,11 @@ import {
   submitHandover,
   type TestUser,
 } from '../../support/api';
+import { captureWithText } from '../support/account';
 import { type Preview, test } from '../support/preview';
 
 function openShipment(app: Preview, { sender, parcelId }: { sender: TestUser; parcelId: string }) {
   return app.openApp(sender, `shipments/${parcelId}`);
-}
-
-async function captureWithText(app: Preview, textKey: TextKey, screenshotName: string) {
-  await expect(app.getText(app.t(textKey))).toBeVisible();
-  await app.captureScreen(screenshotName);
 }
 
 /** Creates a parcel whose dates ended two days ago. */

@@ -90,7 +90,7 @@ export class PdfWriter {
     ]);
   }
 
-  /** Rules off each row, and repeats `header` on each page. */
+  /** Draws a separator line under each row, and repeats `header` on each page. */
   async writeTable(header: PdfCell[], rows: string[][]): Promise<void> {
     const headerCells = header.map((cell): PdfCell => ({ ...cell, style: 'label' }));
     this.breakPageBefore(headerCells);

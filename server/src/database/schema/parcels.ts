@@ -135,7 +135,7 @@ export const parcels = pgTable(
     index('parcels_taken_down_index')
       .on(table.senderId)
       .where(sql`${table.isTakenDown}`),
-    // The two cells narrow a search; the other columns spare it from reading the table.
+    // The two cells narrow a search; the other columns allow an index-only scan.
     index('parcels_search_index')
       .on(
         table.pickupCellId,

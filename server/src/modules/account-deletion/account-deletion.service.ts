@@ -124,7 +124,7 @@ function assertDeletable(
     const parcelIds = blockingParcels.map((parcel) => parcel.id);
     throw new ApiError('deletion_blocked', `Undelivered bookings: ${parcelIds.join(', ')}.`);
   }
-  // A thief could otherwise replace the payout account and leave its owner no way to undo that.
+  // A stolen session could otherwise replace the payout account and leave its owner no way to undo that.
   if (amounts.holdEndsAt) {
     throw new ApiError(
       'deletion_on_hold',

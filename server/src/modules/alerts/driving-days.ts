@@ -1,12 +1,10 @@
-import { tz } from '@date-fns/tz';
-import { getISODay, parseISO, setHours } from 'date-fns';
+import { getISODay, parseISO } from 'date-fns';
 
 import {
   addCalendarDays,
   type CalendarDate,
   countCalendarDays,
-  getDayStart,
-  MARKET_TIME_ZONE,
+  getHourStart,
   toCalendarDate,
 } from '../../common/calendar.js';
 import type { AlertRow } from '../../database/schema/alerts.js';
@@ -46,6 +44,5 @@ function isDrivingDay(weekdays: number[], day: CalendarDate): boolean {
 }
 
 function getSummaryTime(drivingDay: CalendarDate): Date {
-  const eveStart = getDayStart(addCalendarDays(drivingDay, -1));
-  return new Date(setHours(eveStart, SUMMARY_HOUR, { in: tz(MARKET_TIME_ZONE) }).getTime());
+  return getHourStart(addCalendarDays(drivingDay, -1), SUMMARY_HOUR);
 }

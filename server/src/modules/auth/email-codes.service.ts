@@ -27,7 +27,7 @@ export interface CodeContext extends CodeRecipient {
   ipAddress: string;
 }
 
-/** Proves that the caller reads an e-mail address. It knows nothing of accounts. */
+/** Proves that the caller reads an e-mail address. It does not depend on accounts. */
 @Injectable()
 export class EmailCodesService {
   private readonly logger = new Logger(EmailCodesService.name);

@@ -26,7 +26,7 @@ export interface JoinedOperation extends PaymentOperationRow {
   user: UserRow;
   parcel: ParcelRow | null;
   account: PayoutAccountRow | null;
-  /** A later operation has taken this one's place. */
+  /** A later operation has superseded this one. */
   isRetried: boolean;
 }
 

@@ -6,6 +6,6 @@ const TIME_FORMAT = new Intl.DateTimeFormat('fr-FR', {
 });
 
 /** "11:45", in both languages. */
-export function formatTimeOfDay(instant: Date): string {
+export function formatMarketTime(instant: Date): string {
   return TIME_FORMAT.format(instant);
 }

@@ -1,11 +1,11 @@
 import type { Notification } from '../notifications/notification.js';
 import { getSenderRecipient } from '../parcels/parcels.notifications.js';
-import { formatTimeOfDay } from './arrival-time.js';
+import { formatMarketTime } from './arrival-time.js';
 import type { Sharing } from './driver-positions.repository.js';
 
 export function createArrivalNotification({ row, parcel }: Sharing): Notification {
   const { title } = parcel;
-  const time = formatTimeOfDay(row.arrivalAt);
+  const time = formatMarketTime(row.arrivalAt);
   const bodiesByStop = {
     pickup: {
       en: `Arriving around ${time} to collect “${title}”.`,

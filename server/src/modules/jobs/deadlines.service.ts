@@ -15,7 +15,7 @@ interface Deadline extends DeadlineQuery {
   processOverdue: (id: string) => Promise<unknown>;
 }
 
-/** For rows that fall due by the thousand, at midnight for example. */
+/** For large batches of rows with the same deadline, such as midnight. */
 interface BatchDeadline extends DeadlineQuery {
   batchSize: number;
   /** Must lock its rows and check again. */

@@ -1,3 +1,5 @@
+import { sumBy } from '../../common/arrays.js';
+
 /** A ledger entry that added money to a wallet. */
 export interface Credit {
   ledgerSequence: number;
@@ -5,5 +7,5 @@ export interface Credit {
 }
 
 export function sumCredits(credits: Credit[]): number {
-  return credits.reduce((totalCents, credit) => totalCents + credit.amountCents, 0);
+  return sumBy(credits, (credit) => credit.amountCents);
 }

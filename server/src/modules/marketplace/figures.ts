@@ -7,6 +7,7 @@ import {
   parseISO,
 } from 'date-fns';
 
+import { sumBy } from '../../common/arrays.js';
 import { addCalendarDays, countCalendarDays } from '../../common/calendar.js';
 import type { MarketplaceDayRow } from '../../database/schema/marketplace.js';
 import { type DateRange, FIRST_OFFER_LIMITS_MINUTES } from './day-queries.js';
@@ -36,7 +37,7 @@ export function summarizeDays(
     series: splitRange(range, interval).map((part) => computeFigures(days, part)),
     firstOffers: [...FIRST_OFFER_LIMITS_MINUTES, null].map((maxMinutes, index) => ({
       maxMinutes,
-      parcelCount: sumDays(rangeDays, (day) => day.firstOfferCounts[index] ?? 0),
+      parcelCount: sumBy(rangeDays, (day) => day.firstOfferCounts[index] ?? 0),
     })),
   };
 }
@@ -46,12 +47,12 @@ function computeFigures(days: MarketplaceDayRow[], range: DateRange): Marketplac
   const rangeDays = elapsedDays.filter((day) => day.date >= range.startDate);
   return {
     ...range,
-    publishedCount: sumDays(rangeDays, (day) => day.publishedCount),
-    bookedCount: sumDays(rangeDays, (day) => day.bookedCount),
-    disputeCount: sumDays(rangeDays, (day) => day.disputeCount),
-    feeCents: sumDays(rangeDays, (day) => day.feeCents),
-    escrowCents: sumDays(elapsedDays, (day) => day.escrowChangeCents),
-    owedCents: sumDays(elapsedDays, (day) => day.owedChangeCents),
+    publishedCount: sumBy(rangeDays, (day) => day.publishedCount),
+    bookedCount: sumBy(rangeDays, (day) => day.bookedCount),
+    disputeCount: sumBy(rangeDays, (day) => day.disputeCount),
+    feeCents: sumBy(rangeDays, (day) => day.feeCents),
+    escrowCents: sumBy(elapsedDays, (day) => day.escrowChangeCents),
+    owedCents: sumBy(elapsedDays, (day) => day.owedChangeCents),
   };
 }
 
@@ -78,8 +79,4 @@ function splitRange({ startDate, endDate }: DateRange, interval: IntervalName): 
       endDate: nextStartDate ? addCalendarDays(nextStartDate, -1) : endDate,
     };
   });
-}
-
-function sumDays(days: MarketplaceDayRow[], getValue: (day: MarketplaceDayRow) => number): number {
-  return days.reduce((total, day) => total + getValue(day), 0);
 }

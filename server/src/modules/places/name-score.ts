@@ -1,3 +1,4 @@
+import { sumBy } from '../../common/arrays.js';
 import { isGenericWord, isNumber, isStopWord } from './place-words.js';
 import type { QueryTerm } from './query-terms.js';
 
@@ -49,5 +50,5 @@ function getWeight(word: string): number {
 }
 
 function sumWeights(words: string[]): number {
-  return words.reduce((total, word) => total + getWeight(word), 0);
+  return sumBy(words, getWeight);
 }

@@ -7,7 +7,7 @@ const FRAME_BUDGET = { maxCount: 500, periodMs: 10_000 };
 
 export class SocketAdapter extends WsAdapter {
   constructor(app: INestApplication) {
-    // One frame of a socket at a time: messages keep their order, and no client can take the pool.
+    // One frame of a socket at a time: messages keep their order, and no client can exhaust the pool.
     super(app, { maxConcurrentMessages: 1 });
   }
 

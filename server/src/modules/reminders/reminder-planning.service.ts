@@ -57,11 +57,11 @@ export class ReminderPlanningService implements OnModuleInit {
     return this.repository.upsertReminder(id, 'listing_lapsed', getMorningAfter(windowEnd));
   }
 
-  /** A pickup that is agreed after its eve has begun needs no reminder. */
+  /** A pickup that is agreed after its `reminderTime` needs no reminder. */
   private async planPickupReminders({ id, pickupDate }: BookedParcel): Promise<void> {
-    const eve = getEveningBefore(pickupDate);
-    if (eve > this.clock.now()) {
-      await this.repository.upsertReminder(id, 'pickup_eve', eve);
+    const reminderTime = getEveningBefore(pickupDate);
+    if (reminderTime > this.clock.now()) {
+      await this.repository.upsertReminder(id, 'pickup_eve', reminderTime);
     }
     await this.repository.upsertReminder(id, 'missed_pickup', getMorningAfter(pickupDate));
   }

@@ -56,7 +56,7 @@ export class RoadLegMatrix implements LegMatrix {
     return leg;
   }
 
-  /** Spares a search for a leg that the caller already knows. */
+  /** Avoids a graph search for a leg that the caller already knows. */
   setLeg(firstIndex: number, secondIndex: number, leg: Leg): void {
     getItem(this.points, firstIndex).legs.set(secondIndex, leg);
     getItem(this.points, secondIndex).legs.set(firstIndex, leg);

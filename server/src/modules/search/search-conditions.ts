@@ -64,7 +64,7 @@ function fitsVehicle({ maxLengthCm, maxVolumeM3, maxLoadKg }: Vehicle): SQL | un
 export function hasEndsInCorridorCells(corridor: Corridor): SQL | undefined {
   const cellIds = listCorridorCellIds(corridor, PARCEL_CELL_SIZE_KM);
   return and(
-    // The subquery spares the planner from estimating each cell.
+    // The subquery prevents the planner from estimating each cell.
     sql`${parcels.pickupCellId} = any((select ${toIntegerArray(cellIds)})::integer[])`,
     between(parcels.dropCellId, cellIds[0] ?? 0, cellIds.at(-1) ?? 0),
     // `is true` keeps this a hash lookup. As an index condition, it costs a descent per pair of cells.

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
+import { sumBy } from '../../common/arrays.js';
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import type { GeneratedFile } from '../../common/generated-file.js';
@@ -26,7 +27,7 @@ export class StatementsService {
     const year = requestedYear ?? years[0] ?? Number.parseInt(toCalendarDate(this.clock.now()));
     const months = allMonths.filter(({ period }) => Number.parseInt(period) === year);
     const sumMonths = (key: Exclude<keyof MonthTotals, 'period'>): number =>
-      months.reduce((total, month) => total + month[key], 0);
+      sumBy(months, (month) => month[key]);
     const deliveryCount = sumMonths('deliveryCount');
     return {
       year,

@@ -70,7 +70,7 @@ export class TripsRepository {
   ): Promise<{ bookings: Booking[]; isTruncated: boolean }> {
     const deliveredAt = this.selectEventTime('delivered');
     const dayStart = getDayStart(today);
-    // The deadline follows the delivery, so testing it first spares reading old parcels' events.
+    // The deadline follows the delivery, so testing it first avoids reading old parcels' events.
     const mayBeDeliveredToday = or(
       gte(parcels.completionDeadlineAt, dayStart),
       eq(parcels.status, 'disputed'),

@@ -1,4 +1,4 @@
-import { getItem } from '../../common/arrays.js';
+import { getItem, sumBy } from '../../common/arrays.js';
 import type { CalendarDate } from '../../common/calendar.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { BookedParcel } from '../parcels/parcel-access.js';
@@ -91,7 +91,7 @@ export function toTripStop(
 }
 
 export function sumAgreedPrices(parcels: BookedParcel[]): number {
-  return parcels.reduce((total, parcel) => total + parcel.agreedPriceCents, 0);
+  return sumBy(parcels, (parcel) => parcel.agreedPriceCents);
 }
 
 /** A slower road can be shorter than the fastest one; that detour shows as 0 km. */

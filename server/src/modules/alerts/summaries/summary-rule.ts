@@ -24,7 +24,7 @@ export interface SummaryAlert extends Corridor, Pick<AlertRow, 'cellIds' | 'last
 /** Parcels by the cell of their pickup, then by the cell of their drop-off. */
 export type ParcelGrid = Map<number, Map<number, AvailableParcel[]>>;
 
-/** Stands in for the search index, since a query for each of 100,000 alerts would take too long. */
+/** An in-memory search index, since a query for each of 100,000 alerts would take too long. */
 export function createParcelGrid(parcels: AvailableParcel[]): ParcelGrid {
   const groupByCell = (
     group: AvailableParcel[],

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../common/arrays.js';
 import type { FieldError } from '../../../common/errors/api-error.js';
 import type { ParcelItem } from '../../../database/schema/parcel-items.js';
 import type { ParcelRow, SizeClass } from '../../../database/schema/parcels.js';
@@ -63,6 +64,6 @@ export function canCarryItem(vehicle: Vehicle, size: ParcelSize): boolean {
 
 /** Rounds to six decimals, so that 3 × 0.1 is 0.3. */
 function sumUnits(items: ParcelItem[], getUnitValue: (item: ParcelItem) => number): number {
-  const total = items.reduce((sum, item) => sum + item.quantity * getUnitValue(item), 0);
+  const total = sumBy(items, (item) => item.quantity * getUnitValue(item));
   return Math.round(total * 1e6) / 1e6;
 }

@@ -1,8 +1,8 @@
+import { groupBy } from '../../../common/arrays.js';
 import { getNameWords } from '../place-words.js';
 import type { PlaceRow } from '../places.queries.js';
 import { type EtalabCommune, readCommunes, readIntercommunalities } from './bundled-sources.js';
 import { readLocalities } from './geonames.js';
-import { groupByKeys } from './group-by-keys.js';
 import { LocalityIndex } from './locality-index.js';
 import { buildLocalityPlaces } from './locality-places.js';
 import starterStreets from './starter-streets.json' with { type: 'json' };
@@ -18,7 +18,7 @@ export async function buildBundledPlaces(): Promise<BundledPlace[]> {
   const currentEntries = entries.filter((entry) => entry.type === 'commune-actuelle');
   const positions = locateCommunes(currentEntries, await readIntercommunalities(), localityIndex);
   const getNameKey = (entry: EtalabCommune): string => getNameWords(entry.nom).join(' ');
-  const entriesByName = groupByKeys(currentEntries, (entry) => [getNameKey(entry)]);
+  const entriesByName = groupBy(currentEntries, getNameKey);
   const isNameShared = (entry: EtalabCommune): boolean =>
     entriesByName.get(getNameKey(entry))?.some((namesake) => namesake !== entry) ?? false;
 

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../common/arrays.js';
 import { getNameWords } from '../place-words.js';
 import type { EtalabCommune } from './bundled-sources.js';
 import type { Locality } from './geonames.js';
@@ -15,9 +16,9 @@ export class LocalityIndex {
       (first, second) => second.population - first.population,
     );
     this.byInseeCode = groupByKeys(largestFirst, ({ inseeCode }) => (inseeCode ? [inseeCode] : []));
-    this.byNameKey = groupByKeys(largestFirst, (locality) => [
+    this.byNameKey = groupBy(largestFirst, (locality) =>
       buildNameKey(locality.departmentCode, locality.name),
-    ]);
+    );
   }
 
   /** Lists the localities that may be the centre of `commune`, the most likely first. */

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../common/arrays.js';
 import { getDepartmentCode } from '../departments.js';
 import { getNameWords } from '../place-words.js';
 import type { BundledPlace } from './bundled-places.js';
@@ -25,9 +26,7 @@ export function buildLocalityPlaces(
     entries.filter((entry) => entry.type === 'commune-actuelle'),
     ({ code, anciensCodes = [] }) => [code, ...anciensCodes],
   );
-  const communesByDepartment = groupByKeys([...communes.values()], (commune) => [
-    getDepartmentCode(commune),
-  ]);
+  const communesByDepartment = groupBy([...communes.values()], getDepartmentCode);
 
   const places: BundledPlace[] = [];
   for (const locality of localities) {

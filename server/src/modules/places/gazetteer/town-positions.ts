@@ -1,3 +1,4 @@
+import { groupBy, sumBy } from '../../../common/arrays.js';
 import {
   type Coordinates,
   measureDistanceKm,
@@ -32,7 +33,7 @@ export function locateCommunes(
   localities: LocalityIndex,
 ): Map<string, TownPosition | undefined> {
   const byPostcode = groupByKeys(communes, (commune) => commune.codesPostaux ?? []);
-  const byDepartment = groupByKeys(communes, (commune) => [commune.departement]);
+  const byDepartment = groupBy(communes, (commune) => commune.departement);
   const intercommunalitiesByMember = groupByKeys(intercommunalities, (memberCodes) => memberCodes);
 
   const listCodes = (group: EtalabCommune[] = []): string[] => group.map((commune) => commune.code);
@@ -100,7 +101,7 @@ function averagePositions(positions: TownPosition[]): TownPosition | undefined {
     return undefined;
   }
   const averageAxis = (axis: keyof Coordinates): number => {
-    const total = positions.reduce((sum, position) => sum + position[axis], 0);
+    const total = sumBy(positions, (position) => position[axis]);
     return Number((total / positions.length).toFixed(5));
   };
   return {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../common/arrays.js';
 import type { RoadClass } from './road-table.js';
 
 export interface Leg {
@@ -48,8 +49,8 @@ export function computeLinkCost(
 
 export function sumLegs(legs: Leg[]): Leg {
   return {
-    distanceKm: legs.reduce((total, leg) => total + leg.distanceKm, 0),
-    durationMinutes: legs.reduce((total, leg) => total + leg.durationMinutes, 0),
+    distanceKm: sumBy(legs, (leg) => leg.distanceKm),
+    durationMinutes: sumBy(legs, (leg) => leg.durationMinutes),
   };
 }
 

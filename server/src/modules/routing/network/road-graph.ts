@@ -24,7 +24,7 @@ export interface RoadNode extends PlanePoint {
   links: RoadLink[];
 }
 
-/** Undirected: each link has a twin of the same cost in the other direction. */
+/** Undirected: each link has a reverse link of the same cost. */
 export interface RoadGraph {
   roads: Road[];
   nodes: RoadNode[];

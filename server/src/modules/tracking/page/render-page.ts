@@ -1,6 +1,6 @@
 import { MARKET_TIME_ZONE } from '../../../common/calendar.js';
 import type { Locale } from '../../../common/locale.js';
-import { formatTimeOfDay } from '../../driver-positions/arrival-time.js';
+import { formatMarketTime } from '../../driver-positions/arrival-time.js';
 import { countItems } from '../../parcels/rules/item-size.js';
 import { formatAppointment } from '../../parcels/schedule-texts.js';
 import type { TrackedArrival, TrackedDelivery } from '../tracking-links.service.js';
@@ -62,8 +62,8 @@ function describeArrival(
 ): { heading: string; detail: string } {
   const texts = PAGE_TEXTS[locale].arrival[isStale ? 'stale' : 'current'];
   return {
-    heading: `${texts.heading} ${formatTimeOfDay(arrivalAt)}`,
-    detail: `${texts.detail} ${formatTimeOfDay(updatedAt)}`,
+    heading: `${texts.heading} ${formatMarketTime(arrivalAt)}`,
+    detail: `${texts.detail} ${formatMarketTime(updatedAt)}`,
   };
 }
 

@@ -27,7 +27,7 @@ export function listInsertions(
   const carryingMinutes = last === first ? 0 : (first.handover?.parcel.durationMinutes ?? 0);
 
   const insertions: Insertion[] = [];
-  /** The earlier gaps that can take `first`, with room in every gap since. */
+  /** The earlier gaps that can take `first`, with capacity in every later gap. */
   let openGaps: { gapIndex: number; addedMinutes: number }[] = [];
   const addInsertion = (
     firstGapIndex: number,

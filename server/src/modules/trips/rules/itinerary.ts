@@ -1,4 +1,4 @@
-import { getItem } from '../../../common/arrays.js';
+import { getItem, sumBy } from '../../../common/arrays.js';
 import { type Coordinates, roundCoordinates } from '../../../common/coordinates.js';
 import type { HandoverAction } from '../../../database/schema/handovers.js';
 import type { LegMatrix } from '../../routing/leg-matrix.js';
@@ -140,8 +140,8 @@ export function listLoads({ stops, initialLoad }: Itinerary): Load[] {
 
 export function sumLoads(loads: Load[]): Load {
   return {
-    volumeM3: loads.reduce((total, load) => total + load.volumeM3, 0),
-    weightKg: loads.reduce((total, load) => total + load.weightKg, 0),
+    volumeM3: sumBy(loads, (load) => load.volumeM3),
+    weightKg: sumBy(loads, (load) => load.weightKg),
   };
 }
 

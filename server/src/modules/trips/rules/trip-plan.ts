@@ -1,4 +1,4 @@
-import { getItem } from '../../../common/arrays.js';
+import { getItem, sumBy } from '../../../common/arrays.js';
 import { type Insertion, listInsertions } from './insertions.js';
 import {
   computeTimetable,
@@ -47,7 +47,7 @@ export function createPlan<Parcel extends TripParcel>(
     itinerary,
     timetable,
     selection,
-    earningsCents: selection.reduce((total, { parcel }) => total + parcel.suggestedPriceCents, 0),
+    earningsCents: sumBy(selection, ({ parcel }) => parcel.suggestedPriceCents),
     detourMinutes: timetable.drivingMinutes - trip.timetable.drivingMinutes + addedWaitingMinutes,
     detourKm: timetable.distanceKm - trip.timetable.distanceKm,
   };
