@@ -1,7 +1,7 @@
-import type { Timestamp } from '@api/types.gen';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { Timestamp } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ResultView } from '@/components/ResultView';
