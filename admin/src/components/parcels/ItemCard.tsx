@@ -21,15 +21,16 @@ export function ItemCard({ parcel }: { parcel: AgentParcel }): ReactNode {
       }
     >
       {parcel.description && <p className="user-text">{parcel.description}</p>}
-      <ul>
+      <ul className="space-y-2">
         {parcel.items.map((item, index) => (
-          <li key={index} className="user-text">
-            <span className="font-semibold">
+          <li key={index}>
+            <p className="user-text font-semibold">
               {item.quantity} × {item.name}
-            </span>{' '}
-            <span className="text-muted">
-              · {item.lengthCm} × {item.widthCm} × {item.heightCm} cm · {item.weightKg} kg
-            </span>
+            </p>
+            <p className="text-muted">
+              {item.lengthCm} × {item.widthCm} × {item.heightCm} cm · {item.weightKg} kg
+              {item.quantity > 1 && ' each'}
+            </p>
           </li>
         ))}
       </ul>
