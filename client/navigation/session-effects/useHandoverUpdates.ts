@@ -6,7 +6,7 @@ import {
   listDeliveryDaysOptions,
   listShipmentsInfiniteOptions,
 } from '@api/@tanstack/react-query.gen';
-import type { ErrorBody, ParcelSummary, RouteSheet } from '@api/types.gen';
+import type { ParcelSummary, RouteSheet } from '@api/types.gen';
 import { useSession } from '@/contexts/SessionContext';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
 import { useAllPages } from '@/hooks/useAllPages';

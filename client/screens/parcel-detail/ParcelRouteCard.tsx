@@ -27,7 +27,6 @@ interface ParcelRouteCardProps {
 }
 
 export function ParcelRouteCard({ parcel, isFromRouteSearch }: ParcelRouteCardProps): ReactNode {
-  const t = useTranslation();
   const { formatQuantity } = useFormatters();
   const route = useParcelRoute(parcel);
   const searchQuery = useQuery({ ...createSearchQueryOptions(useSearch().search), enabled: false });

@@ -31,7 +31,7 @@ interface StopCardProps {
 
 export function StopCard({ sheet, action, entry, isNext }: StopCardProps): ReactNode {
   const t = useTranslation();
-  const { formatQuantity, formatRelativeDay, formatTime } = useFormatters();
+  const { formatQuantity, formatTime } = useFormatters();
   const { formatTimedAppointment } = useScheduleFormatters();
   const formatEventTime = useEventTimeFormatter();
   const { access } = sheet;

@@ -97,7 +97,7 @@ export function ReportProblemForm({ terms }: { terms: DisputeTerms }): ReactNode
         <Button
           label={t('support.problem.send')}
           isBusy={reportMutation.isPending}
-          onPress={form.handleSubmit(submitReport, revealFirstError)}
+          onPress={() => form.handleSubmit(submitReport, revealFirstError)()}
         />
       }
     >
