@@ -1,7 +1,7 @@
-import type { ErrorBody } from '@api/types.gen';
-import { isNetworkError, isOutcomeUnknown } from '@shared/unanswered-writes';
 import { isAxiosError } from 'axios';
 
+import type { ErrorBody } from '@api/types.gen';
+import { isNetworkError, isOutcomeUnknown } from '@shared/unanswered-writes';
 import type { Translate } from '@/i18n/translate';
 
 /** A refusal in the API's error shape that did not come in an HTTP response. */

@@ -1,6 +1,5 @@
 import { client } from '@api/client.gen';
 import type { ErrorBody } from '@api/types.gen';
-
 import { getErrorBody, RefusalError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;

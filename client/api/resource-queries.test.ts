@@ -3,7 +3,6 @@ import {
   getWalletQueryKey,
   listShipmentsInfiniteQueryKey,
 } from '@api/@tanstack/react-query.gen';
-
 import openApiDocument from '../../server/openapi.json';
 import { type Change, isAffectedBy, isSubjectOf, QUERIES_BY_RESOURCE } from './resource-queries';
 

@@ -10,7 +10,6 @@ import { SPACING, type Spacing } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useTheme } from '@/hooks/useTheme';
-
 import { Column } from './Stack';
 
 /** Room under the focused field for its error. */

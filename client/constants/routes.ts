@@ -1,6 +1,7 @@
-import type { HandoverAction } from '@api/types.gen';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { HandoverAction } from '@api/types.gen';
 
 export interface NamedPosition {
   label: string;

@@ -2,7 +2,6 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { describeWriteError, getErrorBody, isFreshCodeRequired } from '@/api/errors';
 import { useToast } from '@/contexts/ToastContext';
-
 import { useFormatters } from './useFormatters';
 import { useTranslation } from './useTranslation';
 

@@ -38,7 +38,6 @@ import { TicketScreen } from '@/screens/support/TicketScreen';
 import { FillTripScreen } from '@/screens/trips/FillTripScreen';
 import { PayoutAccountScreen } from '@/screens/wallet/PayoutAccountScreen';
 import { WalletScreen } from '@/screens/wallet/WalletScreen';
-
 import { HomeTabs } from './HomeTabs';
 import { Stack, STACK_OPTIONS } from './stack';
 

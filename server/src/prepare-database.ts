@@ -1,8 +1,8 @@
 import { applyMigrations } from './database/apply-migrations.js';
 import { Database } from './database/database.js';
+import { routeStoredAlerts } from './modules/alerts/alert-routes.js';
 import { correctStoredAlerts } from './modules/alerts/correct-stored-alerts.js';
 import { correctStoredStops } from './modules/parcels/correct-stored-stops.js';
-import { routeStoredAlerts } from './modules/alerts/alert-routes.js';
 import { routeStoredParcels } from './modules/parcels/route-stored-parcels.js';
 import { GazetteerService } from './modules/places/gazetteer/gazetteer.service.js';
 import { RoutingRepository } from './modules/routing/routing.repository.js';

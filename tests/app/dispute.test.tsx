@@ -1,6 +1,6 @@
-import { getDispute } from '@api/sdk.gen';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { getDispute } from '@api/sdk.gen';
 import { createDeliveredParcel } from '../support/api';
 import { addGalleryPhoto, pressControl, typeText } from '../support/interactions';
 import { openShipment } from '../support/shipment-interactions';

@@ -1,6 +1,6 @@
-import { getAccount, updateProfile } from '@api/sdk.gen';
 import { screen } from '@testing-library/react-native';
 
+import { getAccount, updateProfile } from '@api/sdk.gen';
 import { launchAccountRow } from '../support/account-interactions';
 import { createEmail, createUser, LARGE_VAN, signInUser, type TestUser } from '../support/api';
 import { addGalleryPhoto, pressControl, typeText } from '../support/interactions';

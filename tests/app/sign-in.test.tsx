@@ -1,6 +1,6 @@
-import { endSession } from '@api/sdk.gen';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { endSession } from '@api/sdk.gen';
 import { createEmail, createUser, readSignInCode, signInUser } from '../support/api';
 import { createConversation } from '../support/chat';
 import { launchChat, submitMessage } from '../support/chat-interactions';

@@ -1,6 +1,6 @@
-import { getAgentParcel, getWallet } from '@api/sdk.gen';
 import { expect } from '@playwright/test';
 
+import { getAgentParcel, getWallet } from '@api/sdk.gen';
 import type { TestUser } from '../support/api';
 import { createAgent, createDisputedParcel, settleWithSplit } from '../support/support-api';
 import { test } from './support/back-office';

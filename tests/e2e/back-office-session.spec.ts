@@ -1,6 +1,6 @@
-import { endSession, getAccount } from '@api/sdk.gen';
 import { expect } from '@playwright/test';
 
+import { endSession, getAccount } from '@api/sdk.gen';
 import { createUser, devApi, readSignInCode } from '../support/api';
 import { createAgent } from '../support/support-api';
 import { test } from './support/back-office';

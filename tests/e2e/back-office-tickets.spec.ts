@@ -1,6 +1,6 @@
-import { getTicket, replyToTicket } from '@api/sdk.gen';
 import { expect } from '@playwright/test';
 
+import { getTicket, replyToTicket } from '@api/sdk.gen';
 import { createPublishedParcel, createUser } from '../support/api';
 import { answerTicket, createAgent, createTicket } from '../support/support-api';
 import { test } from './support/back-office';

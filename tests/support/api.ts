@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
+import axios from 'axios';
+
 import { createClient } from '@api/client';
 import * as api from '@api/sdk.gen';
 import type {
@@ -11,8 +13,6 @@ import type {
   ProfileForm,
   SignInResult,
 } from '@api/types.gen';
-import axios from 'axios';
-
 import { addCalendarDays, getToday } from '@/lib/calendar';
 
 /** The server of this Jest worker, or else the one of the Playwright run. */

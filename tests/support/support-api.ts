@@ -1,6 +1,5 @@
 import * as api from '@api/sdk.gen';
 import type { TicketForm } from '@api/types.gen';
-
 import {
   createDeliveredParcel,
   createPickedUpParcel,

@@ -1,7 +1,7 @@
-import { useRepeatedMutation } from '@shared/unanswered-writes';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { HttpStatusCode, isAxiosError } from 'axios';
 
+import { useRepeatedMutation } from '@shared/unanswered-writes';
 import { describeError, isConflict } from '@/api/errors';
 import { useToast } from '@/components/ui/Toast';
 

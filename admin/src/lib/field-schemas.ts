@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { ReasonFormSchema, TicketAnswerFormSchema } from '@api/schemas.gen';
 import { parseCents } from '@shared/parse-number';
-import { z } from 'zod';
 
 const { minLength, maxLength } = ReasonFormSchema.properties.reason;
 const MAX_MESSAGE_LENGTH = TicketAnswerFormSchema.properties.body.maxLength;

@@ -1,13 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useParams } from 'react-router';
+
 import {
   getAgentDisputeOptions,
   listDisputeChatMessagesQueryKey,
 } from '@api/@tanstack/react-query.gen';
 import { listDisputeChatMessages } from '@api/sdk.gen';
 import type { AgentDispute, DisputeParty } from '@api/types.gen';
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useParams } from 'react-router';
-
 import { DecisionCard } from '@/components/disputes/DecisionCard';
 import { DisputeStatusBadge } from '@/components/disputes/DisputeStatusBadge';
 import { Statement } from '@/components/disputes/Statement';

@@ -1,8 +1,8 @@
-import { verifySecondFactor } from '@api/sdk.gen';
-import type { SecondFactor } from '@api/types.gen';
 import { QRCodeSVG } from 'qrcode.react';
 import type { ReactNode } from 'react';
 
+import { verifySecondFactor } from '@api/sdk.gen';
+import type { SecondFactor } from '@api/types.gen';
 import { signOut } from '@/api/session';
 import { StandalonePage } from '@/components/layout/StandalonePage';
 import { SixDigitForm } from '@/components/sign-in/SixDigitForm';

@@ -1,9 +1,9 @@
-import { getAgentTicketOptions } from '@api/@tanstack/react-query.gen';
-import type { AgentTicket } from '@api/types.gen';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
+import { getAgentTicketOptions } from '@api/@tanstack/react-query.gen';
+import type { AgentTicket } from '@api/types.gen';
 import { AuditTable } from '@/components/audit/AuditTable';
 import { DisputeLink } from '@/components/disputes/DisputeLink';
 import { DetailLayout, DetailSkeleton } from '@/components/layout/DetailLayout';

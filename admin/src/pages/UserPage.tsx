@@ -1,8 +1,8 @@
-import { getAgentUserOptions } from '@api/@tanstack/react-query.gen';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
+import { getAgentUserOptions } from '@api/@tanstack/react-query.gen';
 import { AuditTable } from '@/components/audit/AuditTable';
 import { DisputesTable } from '@/components/disputes/DisputesTable';
 import { DetailLayout, DetailSkeleton } from '@/components/layout/DetailLayout';

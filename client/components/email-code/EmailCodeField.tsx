@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { describeWriteError, getErrorBody } from '@/api/errors';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { AppText } from '../AppText';
 import { CodeInput } from '../form/CodeInput';
 import { Notice } from '../Notice';

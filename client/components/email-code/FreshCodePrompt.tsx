@@ -1,11 +1,10 @@
-import { requestFreshCode, verifyFreshCode } from '@api/sdk.gen';
 import { type ReactNode, useEffect } from 'react';
 
+import { requestFreshCode, verifyFreshCode } from '@api/sdk.gen';
 import { describeWriteError, isFreshCodeRequired } from '@/api/errors';
 import { useAccount } from '@/hooks/useAccount';
 import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Notice } from '../Notice';

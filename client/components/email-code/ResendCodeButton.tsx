@@ -6,7 +6,6 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
-
 import { Button } from '../Button';
 
 const RESEND_DELAY_MS = 60_000;

@@ -1,6 +1,6 @@
-import { CodeFormSchema } from '@api/schemas.gen';
 import { useState } from 'react';
 
+import { CodeFormSchema } from '@api/schemas.gen';
 import { getErrorBody } from '@/api/errors';
 import type { Change } from '@/api/resource-queries';
 import { useApiMutation } from '@/hooks/useApiMutation';

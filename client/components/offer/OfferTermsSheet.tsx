@@ -9,11 +9,11 @@ import { useSeenValue } from '@/hooks/useSeenValue';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
 import { Button } from '../Button';
+import { FieldMessage } from '../form/Field';
 import { ScheduleFields } from '../schedule/ScheduleFields';
 import { useScheduleField } from '../schedule/useScheduleField';
 import { Sheet } from '../Sheet';
 import { PriceField, usePriceForm } from './PriceField';
-import { FieldMessage } from '../form/Field';
 
 interface OfferTermsSheetProps<Subject> {
   parcel: ParcelSummary;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import type { PlannedParcel } from '@api/types.gen';
-import { ConflictNotice, type FieldChange } from '../ConflictNotice';
 import { formatDoorHours } from '@/domain/door-hours';
 import { describeStopAccess } from '@/domain/stop-access';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { TextKey } from '@/i18n/translate';
 import { formatDimensions, formatRoute } from '@/lib/formatters';
+import { ConflictNotice, type FieldChange } from '../ConflictNotice';
 
 /** The terms that the sender changed while the driver was writing an offer. */
 export function ParcelChangeNotice({

@@ -10,13 +10,13 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Button } from '../Button';
+import { FieldMessage } from '../form/Field';
 import { TextField } from '../form/TextField';
 import { Sheet } from '../Sheet';
 import { FreeCancellationNote } from './FreeCancellationNote';
 import type { ScheduleSelection } from './schedule-selection';
 import { ScheduleFields } from './ScheduleFields';
 import { useScheduleField } from './useScheduleField';
-import { FieldMessage } from '../form/Field';
 
 interface ProposeScheduleSheetProps {
   parcelId: string;

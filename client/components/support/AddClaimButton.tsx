@@ -1,16 +1,15 @@
-import { addClaim } from '@api/sdk.gen';
-import type { ClaimForm, Dispute } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { addClaim } from '@api/sdk.gen';
+import type { ClaimForm, Dispute } from '@api/types.gen';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { Button } from '../Button';
 import { TextField } from '../form/TextField';
 import { Sheet } from '../Sheet';

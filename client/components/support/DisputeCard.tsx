@@ -1,10 +1,9 @@
-import { getDisputeOptions } from '@api/@tanstack/react-query.gen';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getDisputeOptions } from '@api/@tanstack/react-query.gen';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Divider } from '../Divider';

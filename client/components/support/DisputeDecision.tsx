@@ -1,10 +1,9 @@
-import type { Dispute, Settlement } from '@api/types.gen';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import type { Dispute, Settlement } from '@api/types.gen';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { TextKey } from '@/i18n/translate';
-
 import { AmountRow } from '../AmountRow';
 import { AppText } from '../AppText';
 import { IconDisc } from '../IconDisc';

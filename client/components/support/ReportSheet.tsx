@@ -1,13 +1,12 @@
+import type { ReactNode } from 'react';
+
 import { ReportReasonSchema } from '@api/schemas.gen';
 import { reportListing, reportUser } from '@api/sdk.gen';
 import type { ReportForm } from '@api/types.gen';
-import type { ReactNode } from 'react';
-
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useClientId } from '@/hooks/useClientId';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { ReasonSheet } from './ReasonSheet';
 
 const USER_REASONS = ReportReasonSchema.enum.filter((reason) => reason !== 'prohibited_item');

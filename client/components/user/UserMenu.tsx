@@ -1,10 +1,9 @@
-import type { PublicUser } from '@api/types.gen';
 import { type ReactNode, useState } from 'react';
 
+import type { PublicUser } from '@api/types.gen';
 import { useBlockUser } from '@/hooks/useBlockUser';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnblockUser } from '@/hooks/useUnblockUser';
-
 import { ActionMenu, type MenuAction } from '../ActionMenu';
 import { ReportSheet } from '../support/ReportSheet';
 

@@ -1,8 +1,8 @@
-import { getWalletOptions } from '@api/@tanstack/react-query.gen';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getWalletOptions } from '@api/@tanstack/react-query.gen';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ListCard, ListRow } from '@/components/ListRow';
@@ -13,7 +13,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAnsweredTickets } from '@/hooks/useAnsweredTickets';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { SuspensionNotice } from './SuspensionNotice';
 import { useSignOut } from './useSignOut';
 

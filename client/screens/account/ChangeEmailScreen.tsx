@@ -1,8 +1,8 @@
-import { changeEmail, requestEmailChange } from '@api/sdk.gen';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { changeEmail, requestEmailChange } from '@api/sdk.gen';
 import { Button } from '@/components/Button';
 import { EmailCodeField } from '@/components/email-code/EmailCodeField';
 import { FreshCodePrompt } from '@/components/email-code/FreshCodePrompt';

@@ -1,14 +1,13 @@
-import { getDeletionPreviewOptions } from '@api/@tanstack/react-query.gen';
-import type { DeletionPreview } from '@api/types.gen';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getDeletionPreviewOptions } from '@api/@tanstack/react-query.gen';
+import type { DeletionPreview } from '@api/types.gen';
 import { UNCACHED_QUERY } from '@/api/query-meta';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { DeletionBlockers } from './DeletionBlockers';
 import { DeletionHold } from './DeletionHold';
 import { DeletionSummary } from './DeletionSummary';

@@ -1,7 +1,7 @@
-import { deleteAccount } from '@api/sdk.gen';
-import type { DeletionPreview } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
+import { deleteAccount } from '@api/sdk.gen';
+import type { DeletionPreview } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FactRow } from '@/components/FactRow';
@@ -12,7 +12,6 @@ import { useSessionContext } from '@/contexts/SessionContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { MoneyOwedNotice } from './MoneyOwedNotice';
 
 export function DeletionSummary({ preview }: { preview: DeletionPreview }): ReactNode {

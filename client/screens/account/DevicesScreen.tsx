@@ -1,9 +1,9 @@
-import { listSessionsOptions } from '@api/@tanstack/react-query.gen';
-import { endOtherSessions } from '@api/sdk.gen';
-import type { DeviceSession } from '@api/types.gen';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { listSessionsOptions } from '@api/@tanstack/react-query.gen';
+import { endOtherSessions } from '@api/sdk.gen';
+import type { DeviceSession } from '@api/types.gen';
 import { UNCACHED_QUERY } from '@/api/query-meta';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';

@@ -1,8 +1,8 @@
-import { updateProfile } from '@api/sdk.gen';
-import type { ProfileForm } from '@api/types.gen';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
+import { updateProfile } from '@api/sdk.gen';
+import type { ProfileForm } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -18,7 +18,6 @@ import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useSeenValue } from '@/hooks/useSeenValue';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-
 import { ProfileConflictNotice } from './ProfileConflictNotice';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';

@@ -1,6 +1,6 @@
-import { exportAccountData } from '@api/sdk.gen';
 import type { ReactNode } from 'react';
 
+import { exportAccountData } from '@api/sdk.gen';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FactRow } from '@/components/FactRow';

@@ -1,7 +1,7 @@
-import type { Account } from '@api/types.gen';
-import { formatPhone } from '@shared/format-phone';
 import type { ReactNode } from 'react';
 
+import type { Account } from '@api/types.gen';
+import { formatPhone } from '@shared/format-phone';
 import { ConflictNotice, type FieldChange } from '@/components/ConflictNotice';
 import { useTranslation } from '@/hooks/useTranslation';
 

@@ -1,9 +1,9 @@
-import { listDefaultVehiclesOptions } from '@api/@tanstack/react-query.gen';
-import { updateProfile } from '@api/sdk.gen';
-import type { ProfileForm } from '@api/types.gen';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { listDefaultVehiclesOptions } from '@api/@tanstack/react-query.gen';
+import { updateProfile } from '@api/sdk.gen';
+import type { ProfileForm } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
@@ -16,7 +16,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 import { useSignOut } from './useSignOut';

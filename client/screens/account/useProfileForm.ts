@@ -1,11 +1,11 @@
-import { AccountTypeSchema, ProfileFormSchema } from '@api/schemas.gen';
-import type { AccountType } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatPhone } from '@shared/format-phone';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { AccountTypeSchema, ProfileFormSchema } from '@api/schemas.gen';
+import type { AccountType } from '@api/types.gen';
+import { formatPhone } from '@shared/format-phone';
 import { uploadPhotoFile } from '@/api/photo-upload';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';

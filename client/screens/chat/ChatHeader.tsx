@@ -1,13 +1,12 @@
-import type { Conversation } from '@api/types.gen';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode } from 'react';
 
+import type { Conversation } from '@api/types.gen';
 import { type MenuAction } from '@/components/ActionMenu';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UserMenu } from '@/components/user/UserMenu';
 import { getUserName } from '@/domain/user-name';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { ParcelBanner } from './ParcelBanner';
 
 export function ChatHeader({ conversation }: { conversation: Conversation }): ReactNode {

@@ -8,11 +8,11 @@ import { MessageBubble } from '@/components/chat/MessageBubble';
 import { Column, Row } from '@/components/Stack';
 import { useSession } from '@/contexts/SessionContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { QueuedMessage } from '@/offline/message-queue';
 import { useDeviceServices } from '@/platform/device-services';
 import type { BubbleItem } from './thread-items';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 export function ChatMessage({ item }: { item: BubbleItem }): ReactNode {
   const { fileStorage } = useDeviceServices();

@@ -1,11 +1,10 @@
-import type { Delivery } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
+import type { Delivery } from '@api/types.gen';
 import { ParcelCard } from '@/components/parcel/ParcelCard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenParcel } from '@/hooks/useOpenParcel';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { APPEARANCES_BY_STEP } from './delivery-rows';
 import type { DeliveryStep } from './delivery-step';
 

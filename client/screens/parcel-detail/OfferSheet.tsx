@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { createOffer } from '@api/sdk.gen';
 import type { Offer, ParcelDetail } from '@api/types.gen';
 import { OfferTermsSheet } from '@/components/offer/OfferTermsSheet';
-import { useTranslation } from '@/hooks/useTranslation';
 import { ParcelChangeNotice } from '@/components/offer/ParcelChangeNotice';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface OfferSheetProps {
   parcel: ParcelDetail;

@@ -1,9 +1,9 @@
-import { HelpReasonSchema } from '@api/schemas.gen';
-import { requestDriverHelp } from '@api/sdk.gen';
-import type { HelpRequestForm } from '@api/types.gen';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { HelpReasonSchema } from '@api/schemas.gen';
+import { requestDriverHelp } from '@api/sdk.gen';
+import type { HelpRequestForm } from '@api/types.gen';
 import { ReasonSheet } from '@/components/support/ReasonSheet';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useClientId } from '@/hooks/useClientId';

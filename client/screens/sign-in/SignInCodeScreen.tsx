@@ -1,7 +1,7 @@
-import { requestSignInCode, verifySignInCode } from '@api/sdk.gen';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 
+import { requestSignInCode, verifySignInCode } from '@api/sdk.gen';
 import { Button } from '@/components/Button';
 import { EmailCodeField } from '@/components/email-code/EmailCodeField';
 import { useCodeEntry } from '@/components/email-code/useCodeEntry';

@@ -1,5 +1,3 @@
-import { requestSignInCode } from '@api/sdk.gen';
-import type { CodeRequest } from '@api/types.gen';
 import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { StatusBar } from 'expo-status-bar';
@@ -8,6 +6,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { requestSignInCode } from '@api/sdk.gen';
+import type { CodeRequest } from '@api/types.gen';
 import { describeWriteError, getErrorBody } from '@/api/errors';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -22,7 +22,6 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { TermsNotice } from './TermsNotice';
 import { WelcomeHero } from './WelcomeHero';
 

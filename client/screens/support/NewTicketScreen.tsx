@@ -1,11 +1,11 @@
-import { TicketFormSchema, TicketTopicSchema } from '@api/schemas.gen';
-import { createTicket } from '@api/sdk.gen';
-import type { TicketForm } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { TicketFormSchema, TicketTopicSchema } from '@api/schemas.gen';
+import { createTicket } from '@api/sdk.gen';
+import type { TicketForm } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
@@ -19,7 +19,6 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-
 import { DisputeShortcut } from './DisputeShortcut';
 import { OptionsField } from './OptionsField';
 import { ParcelField } from './ParcelField';

@@ -1,11 +1,11 @@
-import { ProblemFormSchema } from '@api/schemas.gen';
-import { reportProblem } from '@api/sdk.gen';
-import type { DisputeReason, DisputeTerms, ProblemForm } from '@api/types.gen';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { type FieldErrors, useFormState } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { ProblemFormSchema } from '@api/schemas.gen';
+import { reportProblem } from '@api/sdk.gen';
+import type { DisputeReason, DisputeTerms, ProblemForm } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
@@ -22,7 +22,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-
 import { OptionsField } from './OptionsField';
 import { useProblemForm } from './useProblemForm';
 

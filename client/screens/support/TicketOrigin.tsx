@@ -1,6 +1,6 @@
-import type { Dispute, Ticket } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
+import type { Dispute, Ticket } from '@api/types.gen';
 import { Card } from '@/components/Card';
 import { FactRow } from '@/components/FactRow';
 import { Notice } from '@/components/Notice';

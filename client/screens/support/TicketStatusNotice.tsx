@@ -1,6 +1,6 @@
-import type { Ticket } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
+import type { Ticket } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
 import { useTranslation } from '@/hooks/useTranslation';
 

@@ -1,11 +1,11 @@
-import { getDisputeOptions } from '@api/@tanstack/react-query.gen';
-import { TicketReplyFormSchema } from '@api/schemas.gen';
-import { replyToTicket } from '@api/sdk.gen';
-import type { Ticket, TicketMessage } from '@api/types.gen';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getDisputeOptions } from '@api/@tanstack/react-query.gen';
+import { TicketReplyFormSchema } from '@api/schemas.gen';
+import { replyToTicket } from '@api/sdk.gen';
+import type { Ticket, TicketMessage } from '@api/types.gen';
 import { uploadPhotoFile } from '@/api/photo-upload';
 import { Card } from '@/components/Card';
 import { MessageBubble } from '@/components/chat/MessageBubble';
@@ -18,7 +18,6 @@ import { SPACING } from '@/constants/layout';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useClientId } from '@/hooks/useClientId';
 import { useTranslation } from '@/hooks/useTranslation';
-
 import { TicketOrigin } from './TicketOrigin';
 import { TicketStatusNotice } from './TicketStatusNotice';
 import { useTicketReadMark } from './useTicketReadMark';

@@ -1,11 +1,11 @@
 import { tzOffset } from '@date-fns/tz';
 import {
   addDays,
+  addHours,
+  addMinutes,
   differenceInCalendarDays,
   formatISO,
   parseISO,
-  addHours,
-  addMinutes,
   subMinutes,
 } from 'date-fns';
 

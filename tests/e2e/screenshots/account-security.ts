@@ -1,5 +1,4 @@
 import { updateProfile, updateVehicle } from '@api/sdk.gen';
-
 import {
   createEmail,
   createUser,

@@ -1,6 +1,6 @@
-import { suspendUser } from '@api/sdk.gen';
 import { expect } from '@playwright/test';
 
+import { suspendUser } from '@api/sdk.gen';
 import {
   createCompletedParcel,
   createEmail,

@@ -1,5 +1,4 @@
 import * as api from '@api/sdk.gen';
-
 import { createBookedParcel } from '../../support/api';
 import { openConversation } from '../../support/chat';
 import { proposeSchedule } from '../../support/proposals';

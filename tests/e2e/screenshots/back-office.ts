@@ -1,5 +1,4 @@
 import * as api from '@api/sdk.gen';
-
 import { createBookedParcel, createUser, readSignInCode, uploadPhoto } from '../../support/api';
 import { openConversation, sendMessage } from '../../support/chat';
 import {

@@ -1,6 +1,6 @@
-import { closeTicket, reportListing } from '@api/sdk.gen';
 import { expect } from '@playwright/test';
 
+import { closeTicket, reportListing } from '@api/sdk.gen';
 import {
   createBookedParcel,
   createDeliveredParcel,

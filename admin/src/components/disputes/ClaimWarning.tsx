@@ -1,8 +1,7 @@
-import type { AgentDispute } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
+import type { AgentDispute } from '@api/types.gen';
 import { formatCents, formatUserName } from '@/lib/format';
-
 import { Notice } from '../ui/Notice';
 
 interface ClaimWarningProps {

@@ -1,14 +1,13 @@
-import { settleDispute } from '@api/sdk.gen';
-import type { AgentDispute, SettlementForm } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { settleDispute } from '@api/sdk.gen';
+import type { AgentDispute, SettlementForm } from '@api/types.gen';
 import { isConflict } from '@/api/errors';
 import { useAction } from '@/hooks/useAction';
 import { deleteDraft, readDraft, saveDraft } from '@/lib/drafts';
 import { formatCents, formatUserName } from '@/lib/format';
-
 import { useLastReadMessageId } from '../tickets/useTicketMessages';
 import { Amount } from '../ui/Amount';
 import { Button } from '../ui/Button';

@@ -1,8 +1,7 @@
-import type { AgentDispute, Settlement } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
+import type { AgentDispute, Settlement } from '@api/types.gen';
 import { formatUserName } from '@/lib/format';
-
 import { Amount } from '../ui/Amount';
 import { Detail, DetailList } from '../ui/DetailList';
 

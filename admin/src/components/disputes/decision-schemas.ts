@@ -1,6 +1,6 @@
-import { SettlementOutcomeSchema } from '@api/schemas.gen';
 import { z } from 'zod';
 
+import { SettlementOutcomeSchema } from '@api/schemas.gen';
 import { amountSchema, reasonFormSchema } from '@/lib/field-schemas';
 
 export const termsSchema = z

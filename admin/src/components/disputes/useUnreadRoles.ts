@@ -1,5 +1,4 @@
 import type { AgentDispute } from '@api/types.gen';
-
 import { useTicketMessages } from '../tickets/useTicketMessages';
 
 /** Lists the parties whose thread has a message that the agent has not read. */

@@ -1,9 +1,8 @@
-import type { Account } from '@api/types.gen';
 import { type ReactNode, useEffect } from 'react';
 import { Outlet, ScrollRestoration, useLocation, useOutletContext } from 'react-router';
 
+import type { Account } from '@api/types.gen';
 import { saveLastSearch } from '@/lib/last-search';
-
 import { Notice } from '../ui/Notice';
 import { Sidebar } from './Sidebar';
 

@@ -1,12 +1,11 @@
-import { getAccountOptions, getSecondFactorOptions } from '@api/@tanstack/react-query.gen';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getAccountOptions, getSecondFactorOptions } from '@api/@tanstack/react-query.gen';
 import { useSession } from '@/api/session';
 import { NoAccessPage } from '@/pages/NoAccessPage';
 import { SecondFactorPage } from '@/pages/SecondFactorPage';
 import { SignInPage } from '@/pages/SignInPage';
-
 import { QueryView } from '../ui/QueryView';
 import { Brand } from './Brand';
 import { Layout } from './Layout';

@@ -1,8 +1,7 @@
-import type { Message, UserReference } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
+import type { Message, UserReference } from '@api/types.gen';
 import { formatUserName } from '@/lib/format';
-
 import { ChatEvent } from './ChatEvent';
 import { MessageBubble } from './MessageBubble';
 import { MessageList } from './MessageList';

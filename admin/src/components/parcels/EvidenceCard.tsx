@@ -1,8 +1,7 @@
-import type { EvidenceKind, EvidencePhoto } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
+import type { EvidenceKind, EvidencePhoto } from '@api/types.gen';
 import { formatDateTime } from '@/lib/format';
-
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { Card } from '../ui/Card';
 

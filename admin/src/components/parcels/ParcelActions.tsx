@@ -1,11 +1,10 @@
-import { cancelParcelAsAgent, completeHandover, openDispute, unlockCode } from '@api/sdk.gen';
-import type { AgentParcel, DisputeReason, HandoverAction } from '@api/types.gen';
 import { Ban, LockOpen, PackageCheck, TriangleAlert } from 'lucide-react';
 import { Fragment, type ReactNode, useState } from 'react';
 
+import { cancelParcelAsAgent, completeHandover, openDispute, unlockCode } from '@api/sdk.gen';
+import type { AgentParcel, DisputeReason, HandoverAction } from '@api/types.gen';
 import { DISPUTE_REASON_LABELS } from '@/constants/disputes';
 import { formatCents } from '@/lib/format';
-
 import { ReasonDialog } from '../ui/ReasonDialog';
 import { SelectField } from '../ui/SelectField';
 

@@ -1,9 +1,8 @@
-import { requestSignInCode, verifySignInCode } from '@api/sdk.gen';
 import type { ReactNode } from 'react';
 
+import { requestSignInCode, verifySignInCode } from '@api/sdk.gen';
 import { startSession } from '@/api/session';
 import { useAction } from '@/hooks/useAction';
-
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
 import { SixDigitForm } from './SixDigitForm';

@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { describeError } from '@/api/errors';
-
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/Field';
 

@@ -1,13 +1,12 @@
-import { assignTicket } from '@api/sdk.gen';
-import type { AgentTicket } from '@api/types.gen';
 import { UserPlus } from 'lucide-react';
 import type { ReactNode } from 'react';
 
+import { assignTicket } from '@api/sdk.gen';
+import type { AgentTicket } from '@api/types.gen';
 import { isConflict } from '@/api/errors';
 import { REPORT_OUTCOME_LABELS, TICKET_TOPIC_LABELS } from '@/constants/tickets';
 import { useAction } from '@/hooks/useAction';
 import { formatDateTime, formatUserName } from '@/lib/format';
-
 import { useCurrentAgent } from '../layout/Layout';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

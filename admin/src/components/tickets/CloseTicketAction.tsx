@@ -1,10 +1,9 @@
-import { closeTicket } from '@api/sdk.gen';
-import type { AgentTicket, ReportOutcome } from '@api/types.gen';
 import { Check } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
+import { closeTicket } from '@api/sdk.gen';
+import type { AgentTicket, ReportOutcome } from '@api/types.gen';
 import { REPORT_OUTCOME_LABELS } from '@/constants/tickets';
-
 import { ReasonDialog } from '../ui/ReasonDialog';
 import { SelectField } from '../ui/SelectField';
 import { useLastReadMessageId, useTicketMessages } from './useTicketMessages';

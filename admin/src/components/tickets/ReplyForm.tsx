@@ -1,16 +1,15 @@
-import { answerTicket } from '@api/sdk.gen';
-import type { Account, TicketAnswerForm } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Send } from 'lucide-react';
 import { type ChangeEvent, type KeyboardEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { answerTicket } from '@api/sdk.gen';
+import type { Account, TicketAnswerForm } from '@api/types.gen';
 import { isConflict } from '@/api/errors';
 import { useAction } from '@/hooks/useAction';
 import { deleteDraft, readDraft, saveDraft } from '@/lib/drafts';
 import { messageFormSchema } from '@/lib/field-schemas';
 import { formatUserName } from '@/lib/format';
-
 import { Button } from '../ui/Button';
 import { TextAreaField } from '../ui/Field';
 import { ErrorNotice, Notice } from '../ui/Notice';

@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
+
 import { listReportedChatMessagesQueryKey } from '@api/@tanstack/react-query.gen';
 import { listReportedChatMessages } from '@api/sdk.gen';
 import type { AgentTicket } from '@api/types.gen';
-import type { ReactNode } from 'react';
-
 import { PartiesChat } from '../messages/PartiesChat';
 
 export function ReportedChat({ ticket }: { ticket: AgentTicket }): ReactNode {

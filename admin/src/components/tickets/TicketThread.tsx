@@ -1,8 +1,7 @@
-import type { Account } from '@api/types.gen';
 import type { ReactNode } from 'react';
 
+import type { Account } from '@api/types.gen';
 import { formatUserName } from '@/lib/format';
-
 import { MessageBubble } from '../messages/MessageBubble';
 import { MessageList } from '../messages/MessageList';
 import { Notice } from '../ui/Notice';

@@ -1,7 +1,6 @@
 import { listAgentTicketMessagesQueryKey } from '@api/@tanstack/react-query.gen';
 import { listAgentTicketMessages } from '@api/sdk.gen';
 import type { TicketMessage } from '@api/types.gen';
-
 import { type MessagesQuery, useMessagePages } from '../messages/useMessagePages';
 
 export function useTicketMessages(

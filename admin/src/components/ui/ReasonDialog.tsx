@@ -1,12 +1,11 @@
-import type { ReasonForm } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { LucideIcon } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import type { ReasonForm } from '@api/types.gen';
 import { useAction } from '@/hooks/useAction';
 import { reasonFormSchema } from '@/lib/field-schemas';
-
 import { Button } from './Button';
 import { Dialog, DialogActions } from './Dialog';
 import { TextAreaField } from './Field';

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useSearchParams } from 'react-router';
 
 import { useUrlFilters } from '@/hooks/useUrlFilters';
-
 import { Card } from './Card';
 
 export interface Tab {

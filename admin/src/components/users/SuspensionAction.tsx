@@ -1,10 +1,9 @@
-import { reinstateUser, suspendUser } from '@api/sdk.gen';
-import type { Account } from '@api/types.gen';
 import { Ban, UserCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 
+import { reinstateUser, suspendUser } from '@api/sdk.gen';
+import type { Account } from '@api/types.gen';
 import { formatUserName } from '@/lib/format';
-
 import { ReasonDialog } from '../ui/ReasonDialog';
 
 export function SuspensionAction({ user }: { user: Account }): ReactNode {

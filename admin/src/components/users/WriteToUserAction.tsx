@@ -1,16 +1,15 @@
-import { startTicket } from '@api/sdk.gen';
-import type { Account, AgentTicketForm, TicketTopic } from '@api/types.gen';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MessageSquare, Send } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 
+import { startTicket } from '@api/sdk.gen';
+import type { Account, AgentTicketForm, TicketTopic } from '@api/types.gen';
 import { TICKET_TOPIC_LABELS } from '@/constants/tickets';
 import { useAction } from '@/hooks/useAction';
 import { messageFormSchema } from '@/lib/field-schemas';
 import { formatUserName } from '@/lib/format';
-
 import { Button } from '../ui/Button';
 import { Dialog, DialogActions } from '../ui/Dialog';
 import { TextAreaField } from '../ui/Field';

@@ -17,8 +17,8 @@ import {
 
 import { selectParcelCellId } from '../grid.js';
 import { selectSearchEntry } from '../search-entry.js';
-import { createBytesColumn } from './binary-columns.js';
 import { buildTrigramKey } from '../search-text.js';
+import { createBytesColumn } from './binary-columns.js';
 import { createIdColumn, createInstantColumn, createSequenceColumn } from './columns.js';
 import type { DoorHours } from './door-hours.js';
 import type { ParcelItem } from './parcel-items.js';

@@ -1,5 +1,6 @@
 import { Body, Controller, Delete, Get, Post, Put } from '@nestjs/common';
 
+import { LimitedAs } from '../../common/concurrency.interceptor.js';
 import type { Page } from '../../common/pagination.js';
 import {
   CurrentUser,
@@ -17,7 +18,6 @@ import {
   alertSchema,
 } from './alerts.schemas.js';
 import { AlertsService } from './alerts.service.js';
-import { LimitedAs } from '../../common/concurrency.interceptor.js';
 
 @Controller('alerts')
 export class AlertsController {

@@ -9,6 +9,7 @@ import { RealtimeModule } from '../realtime/realtime.module.js';
 import { SchedulingModule } from '../scheduling/scheduling.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { ChatGateway } from './chat.gateway.js';
+import { ConversationEventsRepository } from './conversation-events.repository.js';
 import { ConversationEventsService } from './conversation-events.service.js';
 import { ConversationUpdatesService } from './conversation-updates.service.js';
 import { ConversationsController } from './conversations.controller.js';
@@ -18,7 +19,6 @@ import { MessagePushesRepository } from './message-pushes.repository.js';
 import { MessagePushesService } from './message-pushes.service.js';
 import { MessagesRepository } from './messages.repository.js';
 import { MessagesService } from './messages.service.js';
-import { ConversationEventsRepository } from './conversation-events.repository.js';
 
 @Module({
   imports: [

@@ -1,5 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
 
+import { LimitedAs } from '../../common/concurrency.interceptor.js';
 import type { Page } from '../../common/pagination.js';
 import { CurrentUser, Returns } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
@@ -18,7 +19,6 @@ import {
   sizeQuerySchema,
 } from './estimates.schemas.js';
 import { EstimatesService } from './estimates.service.js';
-import { LimitedAs } from '../../common/concurrency.interceptor.js';
 
 @Controller('estimates')
 export class EstimatesController {

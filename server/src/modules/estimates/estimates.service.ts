@@ -5,12 +5,12 @@ import { createValidationError } from '../../common/errors/validation-error.js';
 import { AlertMatchingService } from '../alerts/alert-matching.service.js';
 import { canCarryItem, computeVolumeM3, deriveSizeClass } from '../parcels/rules/item-size.js';
 import { computeQuote, COVER_LEVELS_CENTS } from '../parcels/rules/pricing.js';
+import type { Quote } from '../payments/quote.js';
 import { PlacesService } from '../places/places.service.js';
 import { RoutingService } from '../routing/routing.service.js';
 import { DEFAULT_VEHICLES } from '../users/vehicles.js';
 import type { PriceEstimate, PriceQuery, SizeEstimate, SizeQuery } from './estimates.schemas.js';
 import { computePriceRange } from './price-range.js';
-import type { Quote } from '../payments/quote.js';
 
 /** Previews for a parcel form that is still being filled in. */
 @Injectable()

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { sql, count } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
 import type { TaskList } from 'graphile-worker';
 
 import { describeError } from '../../common/errors/describe-error.js';

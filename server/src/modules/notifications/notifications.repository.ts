@@ -3,6 +3,7 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Locale } from '../../common/locale.js';
 import { Database } from '../../database/database.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 import {
   mutedNotificationGroups,
   type NotificationGroup,
@@ -10,7 +11,6 @@ import {
   notifications,
 } from '../../database/schema/notifications.js';
 import { type UserRow, users } from '../../database/schema/users.js';
-import { prepareQuery } from '../../database/prepared-query.js';
 
 interface Recipient {
   id: string;

@@ -5,10 +5,10 @@ import { Clock } from '../../common/clock.js';
 import { Database } from '../../database/database.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import { DeadlinesService } from '../jobs/deadlines.service.js';
+import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { PostingService } from '../parcels/posting.service.js';
 import { OfferEventsService } from './offer-events.service.js';
 import { OffersRepository } from './offers.repository.js';
-import { ParcelsRepository } from '../parcels/parcels.repository.js';
 
 const PARCELS_PER_BATCH = 100;
 

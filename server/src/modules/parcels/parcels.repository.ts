@@ -7,11 +7,6 @@ import { Database } from '../../database/database.js';
 import { type ParcelEventRow, type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { findInteractionRestriction, type Relationship } from '../users/interaction-policy.js';
-import type { ActionContext } from './rules/allowed-actions.js';
-import { FINISHED_STATUSES } from './rules/transitions.js';
-import { addOccurrenceTimes } from './rules/event-times.js';
-import { matchesShipmentSearch } from './shipment-search.js';
-import type { ShipmentQuery } from './shipments.schemas.js';
 import {
   FIND_PARCEL,
   FIND_VIEWED_PARCEL,
@@ -19,6 +14,11 @@ import {
   LOCK_PARCEL,
   selectViewedParcels,
 } from './parcels.queries.js';
+import type { ActionContext } from './rules/allowed-actions.js';
+import { addOccurrenceTimes } from './rules/event-times.js';
+import { FINISHED_STATUSES } from './rules/transitions.js';
+import { matchesShipmentSearch } from './shipment-search.js';
+import type { ShipmentQuery } from './shipments.schemas.js';
 
 /** A parcel with the facts that decide what one viewer sees and may do. */
 export interface ViewedParcel extends ActionContext {

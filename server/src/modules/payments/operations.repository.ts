@@ -2,13 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray, lte, not, type SQL, sql } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 import {
   type CardOperation,
   type PaymentOperationRow,
   paymentOperations,
   type PayoutOperation,
 } from '../../database/schema/payments.js';
-import { prepareQuery } from '../../database/prepared-query.js';
 
 export type NewOperation = typeof paymentOperations.$inferInsert;
 export type Operation = CardOperation | PayoutOperation;

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 import { offers } from '../../database/schema/offers.js';
 import { parcels } from '../../database/schema/parcels.js';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../database/schema/payments.js';
 import { users } from '../../database/schema/users.js';
 import type { PaymentParties } from '../../integrations/payment/payment-gateway.js';
-import { prepareQuery } from '../../database/prepared-query.js';
 
 export type NewPayment = typeof payments.$inferInsert;
 

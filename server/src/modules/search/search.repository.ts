@@ -6,6 +6,8 @@ import { and, asc, type Column, desc, type SQL, sql } from 'drizzle-orm';
 import { getItem } from '../../common/arrays.js';
 import type { PlanePoint } from '../../common/coordinates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
+import { selectJsonRows } from '../../database/json-rows.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 import { type ParcelRow, parcels, type Stop } from '../../database/schema/parcels.js';
 import { PackedEntries, type SearchEntry } from '../../database/search-entry.js';
 import { SUMMARY_COLUMNS, type SummaryRow } from '../parcels/summary-columns.js';
@@ -18,8 +20,6 @@ import {
   type SearchFilters,
   selectPickupDistanceKm,
 } from './search-conditions.js';
-import { prepareQuery } from '../../database/prepared-query.js';
-import { selectJsonRows } from '../../database/json-rows.js';
 
 export interface CandidateQuery {
   corridor: Corridor;

@@ -7,9 +7,9 @@ import {
   coordinatesSchema,
   latitudeSchema,
   longitudeSchema,
+  routeSchema,
   toArray,
   toNumber,
-  routeSchema,
   waypointsQuerySchema,
 } from '../routing/routing.schemas.js';
 

@@ -3,10 +3,10 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 import { userBlocks, type UserRow, users } from '../../database/schema/users.js';
 import { selectRelationship } from './interaction-conditions.js';
 import type { Relationship } from './interaction-policy.js';
-import { prepareQuery } from '../../database/prepared-query.js';
 
 export interface Block {
   blockerId: string;

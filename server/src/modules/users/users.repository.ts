@@ -3,8 +3,8 @@ import { eq, inArray, sql } from 'drizzle-orm';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
-import { suspendedEmails, type UserRow, users } from '../../database/schema/users.js';
 import { prepareQuery } from '../../database/prepared-query.js';
+import { suspendedEmails, type UserRow, users } from '../../database/schema/users.js';
 
 export type UserColumns = typeof users.$inferInsert;
 

@@ -11,11 +11,11 @@ import {
 } from '../../../database/schema/alerts.js';
 import { offers } from '../../../database/schema/offers.js';
 import { isListedParcel, parcels } from '../../../database/schema/parcels.js';
+import { users } from '../../../database/schema/users.js';
 import {
   isSuspendedUser,
   selectBlockedCounterpartIds,
 } from '../../users/interaction-conditions.js';
-import { users } from '../../../database/schema/users.js';
 import { CORRIDOR_COLUMNS, REQUIRED_VEHICLE } from '../alert-conditions.js';
 import type { AvailableParcel, SummaryAlert } from './summary-rule.js';
 

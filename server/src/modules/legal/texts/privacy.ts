@@ -1,5 +1,5 @@
-import { MAX_SESSION_IDLE_DAYS } from '../../auth/sessions.service.js';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../../auth/auth.mails.js';
+import { MAX_SESSION_IDLE_DAYS } from '../../auth/sessions.service.js';
 import {
   NOTIFICATION_RETENTION_DAYS,
   UNATTACHED_PHOTO_RETENTION_DAYS,

@@ -1,9 +1,9 @@
+import { listAdjacentPairs } from '../../../common/arrays.js';
 import {
   measureDistanceKm,
   type PlanePoint,
   projectCoordinates,
 } from '../../../common/coordinates.js';
-import { listAdjacentPairs } from '../../../common/arrays.js';
 
 /** Model-written lines of `latitude longitude` points. Only a road of the table crosses one. */
 const BARRIER_LINES = {
