@@ -3,6 +3,8 @@ import { createRequire } from 'node:module';
 import { type Font, type GlyphRun, openSync } from 'fontkit';
 import { LRUCache } from 'lru-cache';
 
+import { getItem } from '../arrays.js';
+
 export type FontWeight = 'regular' | 'bold';
 
 /** A part of a text that one font can print. */
@@ -23,7 +25,9 @@ const FALLBACK_FONT_FILES = [
   '@fontsource/unifontex/files/unifontex-latin-400-normal.woff',
 ];
 
-const MAX_CACHED_RUN_COUNT = 2000;
+const MAX_CACHED_RUN_COUNT = 5000;
+/** A date, an amount or a reference. These rarely recur and need no kerning, so their characters are cached. */
+const NUMBER_PATTERN = /^[A-Z-]*\d[\d\s/.,€]*$/;
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 
 const require = createRequire(import.meta.url);
@@ -76,13 +80,17 @@ function openFont(file: string): Font {
     max: MAX_CACHED_RUN_COUNT,
     memoMethod: (text) => layOutText(text, { calt: false }),
   });
-  font.layout = (text) => copyPositions(runsByText.memo(text));
+  font.layout = (text) => {
+    const parts = NUMBER_PATTERN.test(text) ? [...text] : [text];
+    return joinRuns(parts.map((part) => runsByText.memo(part)));
+  };
   return font;
 }
 
-/** PDFKit scales the positions of a run in place. */
-function copyPositions(run: GlyphRun): GlyphRun {
-  const copy = Object.create(run) as GlyphRun;
-  copy.positions = run.positions.map((position) => ({ ...position }));
-  return copy;
+/** Copies the positions, because PDFKit scales them in place. */
+function joinRuns(runs: GlyphRun[]): GlyphRun {
+  const joinedRun = Object.create(getItem(runs, 0)) as GlyphRun;
+  joinedRun.glyphs = runs.flatMap((run) => run.glyphs);
+  joinedRun.positions = runs.flatMap((run) => run.positions.map((position) => ({ ...position })));
+  return joinedRun;
 }

@@ -22,20 +22,23 @@ export function wrapText(
   style: TextStyle,
   width: number,
 ): string[] {
-  const fitsWidth = (line: string): boolean => measureLine(document, line, style) <= width;
+  const measureWidth = (piece: string): number => measureLine(document, piece, style);
   const singleLine = text.replace(/[\t\n ]+/g, ' ');
-  if (fitsWidth(singleLine)) {
+  if (measureWidth(singleLine) <= width) {
     return [singleLine];
   }
-  const pieces = singleLine.split(/(?<= )/).flatMap((word) => (fitsWidth(word) ? word : [...word]));
+  const pieces = singleLine.split(/(?<= )/).flatMap((word) => (measureWidth(word) <= width ? word : [...word]));
   const lines: string[] = [];
   let line = '';
+  let lineWidth = 0;
   for (const piece of pieces) {
-    if (!fitsWidth((line + piece).trimEnd())) {
+    if (lineWidth + measureWidth(piece.trimEnd()) > width) {
       lines.push(line.trimEnd());
       line = '';
+      lineWidth = 0;
     }
     line += piece;
+    lineWidth += measureWidth(piece);
   }
   return [...lines, line];
 }

@@ -46,6 +46,7 @@ const TEXT_STYLES = {
 /** Writes a document in the brand's look, as rows of cells from top to bottom. */
 export class PdfWriter {
   private readonly document: PDFKit.PDFDocument;
+  private readonly linesByCell = new WeakMap<PdfCell, string[]>();
   private y = MARGIN;
 
   constructor(private readonly metadata: PdfMetadata) {
@@ -163,12 +164,10 @@ export class PdfWriter {
   }
 
   private wrapCell(cell: PdfCell): string[] {
-    return wrapText(
-      this.document,
-      cell.text,
-      getStyle(cell),
-      cell.width * CONTENT_WIDTH - COLUMN_GAP,
-    );
+    const width = cell.width * CONTENT_WIDTH - COLUMN_GAP;
+    const lines = this.linesByCell.get(cell) ?? wrapText(this.document, cell.text, getStyle(cell), width);
+    this.linesByCell.set(cell, lines);
+    return lines;
   }
 
   private drawLogo(): void {

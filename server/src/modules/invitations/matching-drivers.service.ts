@@ -14,7 +14,9 @@ import { MatchingDriversRepository, type VisibleAlert } from './matching-drivers
 
 /** Of each kind: those who go this way, and those who have delivered for the sender. */
 const MAX_DRIVER_COUNT = 20;
-const INITIAL_CANDIDATE_LIMIT = 120;
+/** More alerts are read until there are this many drivers, as many as a parcel can invite. */
+const MIN_DRIVER_COUNT = 10;
+const INITIAL_CANDIDATE_LIMIT = 80;
 
 @Injectable()
 export class MatchingDriversService {
@@ -26,11 +28,10 @@ export class MatchingDriversService {
 
   /** Lists who can be invited to `parcel`, or has been: known drivers first, then by detour. */
   async listDrivers(parcel: ParcelRow, invitedDriverIds: string[]): Promise<MatchingDriver[]> {
-    const tripsByDriverId = await this.findMatchingTrips(parcel);
-    const pastDriverIds = await this.repository.listPastDriverIds(
-      parcel.senderId,
-      MAX_DRIVER_COUNT,
-    );
+    const [tripsByDriverId, pastDriverIds] = await Promise.all([
+      this.findMatchingTrips(parcel),
+      this.repository.listPastDriverIds(parcel.senderId, MAX_DRIVER_COUNT),
+    ]);
     const drivers = await this.repository.listReachableDrivers(parcel, [
       ...[...tripsByDriverId.keys()].slice(0, MAX_DRIVER_COUNT),
       ...pastDriverIds,
@@ -92,7 +93,7 @@ export class MatchingDriversService {
     const today = toCalendarDate(this.clock.now());
     const matchedParcel = { ...parcel, ...getParcelEnds(parcel) };
     return collectMatches({
-      minDriverCount: MAX_DRIVER_COUNT,
+      minDriverCount: MIN_DRIVER_COUNT,
       initialLimit: INITIAL_CANDIDATE_LIMIT,
       listCandidates: (limit) =>
         this.repository.listCandidateAlerts(parcel, today, { limit, driverId }),
