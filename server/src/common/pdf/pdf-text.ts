@@ -27,7 +27,9 @@ export function wrapText(
   if (measureWidth(singleLine) <= width) {
     return [singleLine];
   }
-  const pieces = singleLine.split(/(?<= )/).flatMap((word) => (measureWidth(word) <= width ? word : [...word]));
+  const pieces = singleLine
+    .split(/(?<= )/)
+    .flatMap((word) => (measureWidth(word) <= width ? word : [...word]));
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;

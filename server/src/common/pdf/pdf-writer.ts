@@ -165,7 +165,8 @@ export class PdfWriter {
 
   private wrapCell(cell: PdfCell): string[] {
     const width = cell.width * CONTENT_WIDTH - COLUMN_GAP;
-    const lines = this.linesByCell.get(cell) ?? wrapText(this.document, cell.text, getStyle(cell), width);
+    const lines =
+      this.linesByCell.get(cell) ?? wrapText(this.document, cell.text, getStyle(cell), width);
     this.linesByCell.set(cell, lines);
     return lines;
   }

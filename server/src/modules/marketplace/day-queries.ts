@@ -37,7 +37,7 @@ export function selectDays(range: DateRange): SQL {
              count(*) filter (where status = 'booked') as booked_count,
              count(*) filter (where status = 'disputed') as dispute_count
       from parcel_events where ${isInRange(sql`created_at`, range)} group by 1
-    ), first_offers as (
+    ), first_offers as materialized (
       select ${selectDate(sql`offers.created_at`)} as date,
              width_bucket(extract(epoch from offers.created_at - ${publishedAt}) / 60,
                           ${sql.param(FIRST_OFFER_LIMITS_MINUTES)}::numeric[]) as bucket,

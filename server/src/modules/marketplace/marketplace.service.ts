@@ -17,7 +17,8 @@ import type { Marketplace, MarketplaceQuery } from './marketplace.schemas.js';
 
 /** By then, each transaction that began before midnight has committed. */
 const STORAGE_DELAY_HOURS = 1;
-const DAYS_PER_BATCH = 30;
+/** Keeps each statement well within the query timeout, at a million parcels a year. */
+const DAYS_PER_BATCH = 5;
 
 @Injectable()
 export class MarketplaceService implements OnModuleInit {
