@@ -50,13 +50,11 @@ async function seedDriverCancellation(
   });
   await seeder.sendOffer(driver, parcel, 4000);
   await seeder.carryParcel(otherDriver, parcel, 'booked');
-  await seeder.server.app
-    .get(CancellationService)
-    .cancelWithFullRefund(parcel.id, {
-      actorRole: 'driver',
-      actorId: otherDriver.id,
-      reason: 'My car is at the garage.',
-    });
+  await seeder.server.app.get(CancellationService).cancelWithFullRefund(parcel.id, {
+    actorRole: 'driver',
+    actorId: otherDriver.id,
+    reason: 'My car is at the garage.',
+  });
 }
 
 /** One proposal is declined, one accepted and one open. */
