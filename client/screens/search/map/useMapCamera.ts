@@ -24,7 +24,8 @@ interface CameraState {
   /** True when the user has moved the map since the search. */
   hasUserMoved: boolean;
   area: SearchArea;
-  isFittedToCorridor: boolean;
+  /** True until the corridor has loaded, or a tap has moved the camera. */
+  isFitPending: boolean;
 }
 
 interface MapCameraControl extends Pick<CameraState, 'requestedCamera' | 'hasUserMoved'> {
@@ -47,7 +48,7 @@ export function useMapCamera(
   const fittedState = {
     area,
     requestedCamera: fitCamera(corridorOutline ?? listAreaPositions(area), viewport),
-    isFittedToCorridor: corridorOutline !== undefined,
+    isFitPending: corridorOutline === undefined,
     hasUserMoved: false,
   };
   const [state, setState] = useState<CameraState>(fittedState);
@@ -56,12 +57,12 @@ export function useMapCamera(
   if (state.area !== area) {
     // "Search this area" leaves the map where the user put it.
     setState(area.kind === 'viewport' ? { ...state, area, hasUserMoved: false } : fittedState);
-  } else if (corridorOutline && !state.isFittedToCorridor && !state.hasUserMoved) {
+  } else if (corridorOutline && state.isFitPending && !state.hasUserMoved) {
     setState(fittedState);
   }
 
   function requestCamera(requestedCamera: MapCamera): void {
-    setState({ ...state, requestedCamera, userCamera: undefined });
+    setState({ ...state, requestedCamera, userCamera: undefined, isFitPending: false });
   }
 
   return {
