@@ -1,13 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { HandoverAction } from '@api/types.gen';
-
-export interface NamedPosition {
-  label: string;
-  latitude: number;
-  longitude: number;
-}
+import type { Alert, HandoverAction } from '@api/types.gen';
 
 export type ParcelsView = 'find' | 'shipments' | 'deliveries';
 
@@ -36,12 +30,7 @@ export type StackRoutes = {
   ParcelDetail: { parcelId: string; detour?: { minutes: number; km: number } };
   RouteSheet: { parcelId: string };
   CodeEntry: { parcelId: string; action: HandoverAction };
-  FillTrip: {
-    origin: NamedPosition;
-    destination: NamedPosition;
-    stops?: NamedPosition[];
-    date?: string | null;
-  };
+  FillTrip: Pick<Alert, 'origin' | 'stops' | 'destination' | 'date'>;
 
   Cancellation: { parcelId: string };
   Review: { parcelId: string };

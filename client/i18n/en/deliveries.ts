@@ -3,7 +3,6 @@ export const deliveries = {
     title: 'No deliveries yet',
     message:
       'Offer to carry a parcel on a trip you make anyway. Your offers and bookings appear here.',
-    action: 'Find a parcel',
   },
   groups: {
     attention: 'Needs attention · %{total}',
@@ -33,6 +32,10 @@ export const deliveries = {
     cancelled: 'Cancelled',
   },
   day: {
+    summary: { one: '%{count} stop', other: '%{count} stops · about %{distance}' },
+    nextStop: 'Next stop',
+    nextStopOn: 'Next stop · %{day}',
+    truncated: 'These days cover your first 100 bookings. The others are listed below.',
     done: 'Done',
     saved: 'Saved',
     next: 'Next',

@@ -16,6 +16,7 @@ export const search = {
   saveAlert: 'Save an alert',
   openAlerts: 'See my alerts',
   removeFilter: 'Remove the filter %{filter}',
+  findParcel: 'Find a parcel',
   fillTrip: 'Fill my trip',
   fillTripHint: 'The best-paying parcels that fit together',
   form: {

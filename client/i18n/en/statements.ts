@@ -9,5 +9,4 @@ export const statements = {
   learnMore: 'Learn more',
   empty: 'No statements yet',
   emptyHint: 'After your first delivery, you get one here for each month and each year.',
-  findParcel: 'Find a parcel',
 };

@@ -9,7 +9,6 @@ export const trips = {
   noVehicle: {
     title: 'What do you drive?',
     message: 'We need your vehicle to work out which parcels fit in it together.',
-    action: 'Add my vehicle',
   },
   form: {
     title: 'Make the trip pay',
@@ -67,12 +66,6 @@ export const trips = {
     message:
       'Try another day, another time or a longer detour. New parcels can appear at any time.',
     action: 'Change my trip',
-  },
-  day: {
-    summary: { one: '%{count} stop', other: '%{count} stops · about %{distance}' },
-    nextStop: 'Next stop',
-    nextStopOn: 'Next stop · %{day}',
-    truncated: 'These days cover your first 100 bookings. The others are listed below.',
   },
   outcomes: {
     title: { one: '%{count} offer sent', other: '%{count} offers sent' },

@@ -74,7 +74,6 @@ export const wallet = {
     },
     empty: 'No earnings yet',
     emptyHint: "Carry a parcel on a trip you're already making. The whole price is yours.",
-    findParcel: 'Find a parcel',
   },
   account: {
     title: 'Payout account',
@@ -87,9 +86,7 @@ export const wallet = {
     iban: 'IBAN',
     ibanHint: "You'll find it in your banking app.",
     ibanPlaceholder: 'FR76 …',
-    ibanErrors: {
-      invalid: "This IBAN isn't valid. Check each character.",
-    },
+    ibanInvalid: "This IBAN isn't valid. Check each character.",
     privacy:
       'Your IBAN goes straight to our payment provider. Hayon keeps only its last four characters.',
     save: 'Save account',

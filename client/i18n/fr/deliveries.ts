@@ -5,7 +5,6 @@ export const deliveries: typeof english = {
     title: 'Pas encore de livraison',
     message:
       'Proposez d’emporter un colis sur un trajet que vous faites déjà. Vos offres et réservations s’afficheront ici.',
-    action: 'Trouver un colis',
   },
   groups: {
     attention: 'À vérifier · %{total}',
@@ -35,6 +34,11 @@ export const deliveries: typeof english = {
     cancelled: 'Annulée',
   },
   day: {
+    summary: { one: '%{count} arrêt', other: '%{count} arrêts · environ %{distance}' },
+    nextStop: 'Prochain arrêt',
+    nextStopOn: 'Prochain arrêt · %{day}',
+    truncated:
+      'Ces journées couvrent vos 100 premières réservations. Les autres figurent plus bas.',
     done: 'Fait',
     saved: 'Enregistré',
     next: 'Prochain',

@@ -18,6 +18,7 @@ export const search: typeof english = {
   saveAlert: 'Enregistrer une alerte',
   openAlerts: 'Voir mes alertes',
   removeFilter: 'Retirer le filtre %{filter}',
+  findParcel: 'Trouver un colis',
   fillTrip: 'Remplir mon trajet',
   fillTripHint: 'Le chargement le plus rentable',
   form: {

@@ -13,5 +13,4 @@ export const statements: typeof english = {
   empty: 'Pas encore de relevé',
   emptyHint:
     'Dès votre première livraison, vous en trouverez un ici pour chaque mois et chaque année.',
-  findParcel: 'Trouver un colis',
 };

@@ -11,7 +11,6 @@ export const trips: typeof english = {
   noVehicle: {
     title: 'Que conduisez-vous ?',
     message: 'Il nous faut votre véhicule pour savoir quels colis y tiennent ensemble.',
-    action: 'Ajouter mon véhicule',
   },
   form: {
     title: 'Rentabilisez le trajet',
@@ -71,13 +70,6 @@ export const trips: typeof english = {
     message:
       'Essayez un autre jour, une autre heure ou un plus grand détour. De nouveaux colis peuvent arriver à tout moment.',
     action: 'Modifier le trajet',
-  },
-  day: {
-    summary: { one: '%{count} arrêt', other: '%{count} arrêts · environ %{distance}' },
-    nextStop: 'Prochain arrêt',
-    nextStopOn: 'Prochain arrêt · %{day}',
-    truncated:
-      'Ces journées couvrent vos 100 premières réservations. Les autres figurent plus bas.',
   },
   outcomes: {
     title: { one: '%{count} offre envoyée', other: '%{count} offres envoyées' },

@@ -80,7 +80,6 @@ export const wallet: typeof english = {
     },
     empty: 'Pas encore de gains',
     emptyHint: 'Emportez un colis sur un trajet déjà prévu. Le prix vous revient en entier.',
-    findParcel: 'Trouver un colis',
   },
   account: {
     title: 'Mon IBAN',
@@ -94,9 +93,7 @@ export const wallet: typeof english = {
     iban: 'IBAN',
     ibanHint: 'Il figure sur votre RIB.',
     ibanPlaceholder: 'FR76 …',
-    ibanErrors: {
-      invalid: 'Cet IBAN n’est pas valide. Vérifiez chaque caractère.',
-    },
+    ibanInvalid: 'Cet IBAN n’est pas valide. Vérifiez chaque caractère.',
     privacy:
       'Votre IBAN est transmis directement à notre prestataire de paiement. Hayon n’en garde que les quatre derniers caractères.',
     save: 'Enregistrer le compte',

@@ -35,7 +35,7 @@ export function AlertCard({ alert, canAddReturnTrip }: AlertCardProps): ReactNod
   const { origin, stops, destination } = alert;
   const updateAlertMutation = useApiMutation({
     changes: ['alert'],
-    // Serialized, so that a repeat cannot undo a later switch.
+    // Serialized, so that a repeat cannot overwrite a later value of `active`.
     scope: { id: alert.id },
     mutationFn: (active: boolean) =>
       updateAlert({ path: { alertId: alert.id }, body: { ...toRoute(alert), active } }),
@@ -139,7 +139,7 @@ function AlertCardFooter({ alert, canAddReturnTrip }: AlertCardProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.lg, paddingBottom: 0 },
+  card: { paddingBottom: 0 },
   footer: { marginRight: -SPACING.sm },
   matches: {
     flex: 1,

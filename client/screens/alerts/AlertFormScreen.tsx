@@ -48,7 +48,7 @@ export function AlertFormScreen({ route }: ScreenProps<'AlertForm'>): ReactNode 
 }
 
 interface AlertFormBodyProps {
-  /** The alert to edit or, with `isReturnTrip`, the one whose way back to add. */
+  /** The alert to edit or, with `isReturnTrip`, the one whose return trip to add. */
   sourceAlert?: Alert;
   isReturnTrip?: boolean;
 }
@@ -59,7 +59,7 @@ function AlertFormBody({ sourceAlert, isReturnTrip }: AlertFormBodyProps): React
   const form = useRouteForm(
     sourceAlert && (isReturnTrip ? createReturnRoute(sourceAlert) : toRoute(sourceAlert)),
   );
-  const [editedOptions, setOptions] = useState<AlertOptions>();
+  const [editedOptions, setEditedOptions] = useState<AlertOptions>();
   const options = editedOptions ?? {
     date: sourceAlert?.date ?? null,
     fitsVehicle: sourceAlert?.fitsVehicle ?? false,
@@ -97,9 +97,9 @@ function AlertFormBody({ sourceAlert, isReturnTrip }: AlertFormBodyProps): React
       <DrivingDaysFields
         form={form}
         date={options.date}
-        onDateChange={(date) => setOptions({ ...options, date })}
+        onDateChange={(date) => setEditedOptions({ ...options, date })}
       />
-      <AlertSwitches options={options} onChange={setOptions} />
+      <AlertSwitches options={options} onChange={setEditedOptions} />
     </ScreenBody>
   );
 }

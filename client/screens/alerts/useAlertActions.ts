@@ -8,13 +8,15 @@ import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
+import { useOpenFillTrip } from '../trips/useOpenFillTrip';
 
 export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuAction | false)[] {
   const t = useTranslation();
   const navigation = useNavigation();
+  const openFillTrip = useOpenFillTrip();
   const showToast = useToast();
   const askConfirmation = useConfirmation();
-  const { id: alertId, origin, stops, destination, date } = alert;
+  const { id: alertId, origin, destination, date } = alert;
   const deleteAlertMutation = useApiMutation({
     changes: ['alert'],
     mutationFn: () => deleteAlert({ path: { alertId } }),
@@ -44,7 +46,7 @@ export function useAlertActions(alert: Alert, canAddReturnTrip: boolean): (MenuA
     {
       icon: 'layers',
       label: t('search.fillTrip'),
-      onPress: () => navigation.navigate('FillTrip', { origin, stops, destination, date }),
+      onPress: () => openFillTrip(alert, date),
     },
     canAddReturnTrip && {
       icon: 'repeat',

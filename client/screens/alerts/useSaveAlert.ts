@@ -1,10 +1,8 @@
-import type { UseMutationResult } from '@tanstack/react-query';
-
 import { createAlert, updateAlert } from '@api/sdk.gen';
 import type { Alert } from '@api/types.gen';
 import { useToast } from '@/contexts/ToastContext';
 import type { Route } from '@/domain/search';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePushPermission } from '@/hooks/usePushPermission';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -15,7 +13,7 @@ export type AlertOptions = Pick<Alert, 'date' | 'fitsVehicle' | 'isVisibleToSend
 type AlertValues = Route & Partial<AlertOptions>;
 
 /** Saves a route as a new alert, or into `editedAlert`. */
-export function useSaveAlert(editedAlert?: Alert): UseMutationResult<unknown, Error, AlertValues> {
+export function useSaveAlert(editedAlert?: Alert): ApiMutation<unknown, AlertValues> {
   const t = useTranslation();
   const { formatDate } = useFormatters();
   const showToast = useToast();

@@ -5,7 +5,6 @@ import {
   listDeliveriesInfiniteOptions,
   listDeliveryDaysOptions,
 } from '@api/@tanstack/react-query.gen';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { GroupHeading } from '@/components/Headings';
 import { Notice } from '@/components/Notice';
@@ -13,19 +12,18 @@ import { PagedList } from '@/components/PagedList';
 import { Column } from '@/components/Stack';
 import { useSession } from '@/contexts/SessionContext';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
-import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useQueueItems } from '@/offline/useQueueItems';
 import { InvitationList } from '../invitations/InvitationList';
 import { useInvitations } from '../invitations/useInvitations';
+import { FindParcelButton } from '../search/FindParcelButton';
 import { type DeliveryRow, listDeliveryRows } from './delivery-rows';
 import { DeliveryCard } from './DeliveryCard';
 import { DeliveryDayCard } from './DeliveryDayCard';
 
 export function DeliveriesView(): ReactNode {
   const t = useTranslation();
-  const openResultList = useOpenParcelsView('find');
   const entries = useQueueItems(useSession().handoverQueue);
   const daysQuery = useQuery(listDeliveryDaysOptions());
   const { deliveries: activeDeliveries, query: activeQuery } = useActiveDeliveries();
@@ -62,7 +60,9 @@ export function DeliveriesView(): ReactNode {
       getItemType={(row) => row.type}
       renderItem={(row) => <DeliveryListRow row={row} />}
       header={
-        daysQuery.data?.isTruncated && <Notice icon="info" message={t('trips.day.truncated')} />
+        daysQuery.data?.isTruncated && (
+          <Notice icon="info" message={t('deliveries.day.truncated')} />
+        )
       }
       emptyState={
         <EmptyState
@@ -70,7 +70,7 @@ export function DeliveriesView(): ReactNode {
           title={t('deliveries.empty.title')}
           message={t('deliveries.empty.message')}
         >
-          <Button icon="search" label={t('deliveries.empty.action')} onPress={openResultList} />
+          <FindParcelButton />
         </EmptyState>
       }
     />

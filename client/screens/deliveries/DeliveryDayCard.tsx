@@ -62,7 +62,7 @@ export function DeliveryDayCard({ day, warnings }: DeliveryDayCardProps): ReactN
             {formatRelativeDay(day.date)}
           </AppText>
           <AppText variant="small" color="muted">
-            {t('trips.day.summary', {
+            {t('deliveries.day.summary', {
               count: day.stops.length,
               distance: formatQuantity(day.distanceKm, 'km'),
             })}

@@ -1,6 +1,5 @@
 import type { Delivery, DeliveryDay, HandoverAction, Invitation } from '@api/types.gen';
-import type { HandoverEntry } from '@/domain/handover-progress';
-import { findParcelEntries } from '@/domain/handover-progress';
+import { findParcelEntries, type HandoverEntry } from '@/domain/handover-progress';
 import type { BadgeProps } from '@/domain/status-badge';
 import { type DeliveryStep, getDeliveryStep } from './delivery-step';
 

@@ -16,7 +16,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ParcelMenu } from './ParcelMenu';
 
-/** Shares of the window's height. */
+/** Fractions of the window's height. */
 const HEIGHT_RATIOS = { picture: 0.22, placeholder: 0.16 };
 
 /** The parcel's photos, edge to edge, under the back button and the menu. */

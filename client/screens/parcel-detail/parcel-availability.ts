@@ -2,7 +2,7 @@ import type { ParcelDetail } from '@api/types.gen';
 
 export type ParcelAvailability = 'own' | 'booked' | 'open' | 'offered' | 'reserved' | 'closed';
 
-/** What a parcel's public page is to its viewer. */
+/** The state that decides Parcel detail's notice and actions. */
 export function getParcelAvailability({
   viewerRole,
   allowedActions,

@@ -21,7 +21,7 @@ import {
 } from './code-entry/EntryResults';
 import { useParcelEntries } from './useParcelEntries';
 
-/** On a weak signal the driver waits this long for the server, and is then free to leave. */
+/** With no answer from the server after this long, the entry is shown as queued. */
 const CHECK_TIMEOUT_MS = 8000;
 
 export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactNode {

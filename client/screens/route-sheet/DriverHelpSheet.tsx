@@ -21,10 +21,8 @@ export function DriverHelpSheet({ parcelId, onClose }: DriverHelpSheetProps): Re
   const requestHelpMutation = useApiMutation({
     changes: ['ticket'],
     mutationFn: (body: HelpRequestForm) => requestDriverHelp({ path: { parcelId }, body }),
-    onSuccess: ({ data: ticket }) => {
-      onClose();
-      navigation.navigate('Ticket', { ticketId: ticket.id });
-    },
+    onSuccess: onClose,
+    navigateOnSuccess: ({ data: ticket }) => navigation.navigate('Ticket', { ticketId: ticket.id }),
   });
   return (
     <ReasonSheet

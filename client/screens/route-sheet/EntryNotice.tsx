@@ -15,7 +15,7 @@ interface EntryNoticeProps {
   entries: ParcelEntries;
 }
 
-/** The most pressing fact about the parcel's codes: a lock, a refusal or an unsent entry. */
+/** The state of the parcel's codes, in order of priority: a lock, a refusal or an unsent entry. */
 export function EntryNotice({ sheet, entries }: EntryNoticeProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();

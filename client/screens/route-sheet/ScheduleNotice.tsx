@@ -9,7 +9,7 @@ import { isPickupMissed } from '@/domain/missed-pickup';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useParcelEntries } from './useParcelEntries';
 
-/** What the driver must settle about the date: an open proposal, or a missed pickup. */
+/** An open date proposal, or else a missed pickup. */
 export function ScheduleNotice({ sheet }: { sheet: RouteSheet }): ReactNode {
   const t = useTranslation();
   const booking = useBookingSchedule(sheet);

@@ -7,8 +7,11 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { PhotoButton } from '@/components/photo/PhotoButton';
 import { Column, Row } from '@/components/Stack';
-import type { HandoverEntry } from '@/domain/handover-progress';
-import { findHandoverEvent, STOP_NAMES_BY_ACTION } from '@/domain/handover-progress';
+import {
+  findHandoverEvent,
+  type HandoverEntry,
+  STOP_NAMES_BY_ACTION,
+} from '@/domain/handover-progress';
 import type { BadgeProps } from '@/domain/status-badge';
 import { useEventTimeFormatter } from '@/hooks/useEventTimeFormatter';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -19,7 +22,7 @@ import { OnTheWayControl } from './on-the-way/OnTheWayControl';
 import { PickupCode } from './PickupCode';
 import { StopDirections } from './StopDirections';
 
-/** Behind a queued pickup, the server does not know yet that the drop-off is next. */
+/** The status that position sharing requires for each stop. A queued pickup has not set it yet. */
 const STATUSES_BEFORE_ACTION = { pickup: 'booked', delivery: 'picked_up' };
 
 interface StopCardProps {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -9,20 +8,14 @@ import { Column, Row } from '@/components/Stack';
 import { useSearch } from '@/contexts/SearchContext';
 import type { Route } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useOpenFillTrip } from '../trips/useOpenFillTrip';
 
-export function FillTripCard({
-  route: { origin, stops, destination },
-}: {
-  route: Route;
-}): ReactNode {
+export function FillTripCard({ route }: { route: Route }): ReactNode {
   const t = useTranslation();
-  const navigation = useNavigation();
+  const openFillTrip = useOpenFillTrip();
   const { date } = useSearch().search;
   return (
-    <Card
-      padding="md"
-      onPress={() => navigation.navigate('FillTrip', { origin, stops, destination, date })}
-    >
+    <Card padding="md" onPress={() => openFillTrip(route, date)}>
       <Row gap="md">
         <IconDisc icon="layers" size={36} />
         <Column grow>

@@ -2,21 +2,20 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { getYearlyEarningsOptions } from '@api/@tanstack/react-query.gen';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import type { ScreenProps } from '@/constants/routes';
 import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
 import { useTranslation } from '@/hooks/useTranslation';
+import { FindParcelButton } from '../search/FindParcelButton';
 import { EarningsCard } from './EarningsCard';
 import { MonthList } from './MonthList';
 import { StatementButtons } from './StatementButtons';
 
-export function StatementsScreen({ navigation }: ScreenProps<'Statements'>): ReactNode {
+export function StatementsScreen(): ReactNode {
   const t = useTranslation();
   const openLegalPage = useOpenLegalPage();
   const [year, setYear] = useState<number>();
@@ -39,11 +38,7 @@ export function StatementsScreen({ navigation }: ScreenProps<'Statements'>): Rea
                 title={t('statements.empty')}
                 message={t('statements.emptyHint')}
               >
-                <Button
-                  icon="search"
-                  label={t('statements.findParcel')}
-                  onPress={() => navigation.popTo('Home', { screen: 'Map' })}
-                />
+                <FindParcelButton />
               </EmptyState>
             ) : (
               <>

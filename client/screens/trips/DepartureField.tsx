@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OptionCard } from '@/components/form/OptionCard';
 import { PickerField } from '@/components/form/PickerField';
+import { ChoiceCell } from '@/components/schedule/ChoiceCell';
 import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
-import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const FIRST_HOUR = 6;
@@ -21,7 +20,8 @@ interface DepartureFieldProps {
 }
 
 export function DepartureField({ value, onChange }: DepartureFieldProps): ReactNode {
-  const label = useTranslation()('trips.form.departure');
+  const t = useTranslation();
+  const label = t('trips.form.departure');
   const [isOpen, setIsOpen] = useState(false);
 
   function selectTime(time: string): void {
@@ -42,7 +42,8 @@ export function DepartureField({ value, onChange }: DepartureFieldProps): ReactN
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           <Row wrap gap="sm" role="radiogroup" aria-label={label}>
             {DEPARTURE_TIMES.map((time) => (
-              <OptionCard
+              <ChoiceCell
+                isAvailable
                 key={time}
                 label={time}
                 isSelected={time === value}
@@ -57,6 +58,5 @@ export function DepartureField({ value, onChange }: DepartureFieldProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
-  option: { flexGrow: 1, minWidth: '22%', justifyContent: 'center', paddingHorizontal: SPACING.xs },
-});
+// Four to a row.
+const styles = StyleSheet.create({ option: { flexGrow: 1, minWidth: '22%' } });

@@ -24,7 +24,6 @@ export function FillTripScreen({ route, navigation }: ScreenProps<'FillTrip'>): 
   const isFocused = useIsFocused();
   const [trip, setTrip] = useState<Trip>(() => ({
     ...route.params,
-    stops: route.params.stops ?? [],
     date: route.params.date ?? addCalendarDays(getToday(), 1),
     departureTime: TripFormSchema.properties.departureTime.default,
     maxDetourMinutes: DEFAULT_DETOUR_MINUTES,
@@ -50,7 +49,7 @@ export function FillTripScreen({ route, navigation }: ScreenProps<'FillTrip'>): 
           >
             <Button
               icon="truck"
-              label={t('trips.noVehicle.action')}
+              label={t('search.vehicle.add')}
               onPress={() => navigation.navigate('Vehicle')}
             />
           </EmptyState>

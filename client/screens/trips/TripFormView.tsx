@@ -8,14 +8,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DateField } from '@/components/form/DateField';
 import { Field } from '@/components/form/Field';
-import { OptionCard } from '@/components/form/OptionCard';
 import { PickerField } from '@/components/form/PickerField';
 import { Headline } from '@/components/Headings';
 import { IconButton } from '@/components/IconButton';
+import { ChoiceCell } from '@/components/schedule/ChoiceCell';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Column, Row } from '@/components/Stack';
 import { TimelineStep } from '@/components/Timeline';
-import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDuration } from '@/lib/formatters';
@@ -77,7 +76,8 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
       <Field label={t('trips.form.detour')} hint={t('trips.form.detourHint')}>
         <Row wrap gap="sm" role="radiogroup" aria-label={t('trips.form.detour')}>
           {DETOUR_OPTIONS_MINUTES.map((maxDetourMinutes) => (
-            <OptionCard
+            <ChoiceCell
+              isAvailable
               key={maxDetourMinutes}
               label={formatDuration(maxDetourMinutes)}
               isSelected={maxDetourMinutes === trip.maxDetourMinutes}
@@ -90,7 +90,7 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
       <PickerField
         icon="truck"
         label={t('trips.form.vehicle')}
-        placeholder={t('trips.noVehicle.action')}
+        placeholder={t('search.vehicle.add')}
         valueText={[
           t(`common.vehicles.${vehicle.type}`),
           formatQuantity(vehicle.maxVolumeM3, 'm³'),
@@ -105,5 +105,5 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
 const styles = StyleSheet.create({
   dateField: { flexGrow: 3, flexBasis: 190 },
   timeField: { flexGrow: 1, flexBasis: 130 },
-  option: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  option: { flexGrow: 1, minWidth: '22%' },
 });

@@ -1,10 +1,9 @@
-import type { CalendarDate, OfferOutcome, ParcelSummary } from '@api/types.gen';
-import type { NamedPosition } from '@/constants/routes';
+import type { CalendarDate, OfferOutcome, ParcelSummary, RouteEnd } from '@api/types.gen';
 
 export interface Trip {
-  origin: NamedPosition;
-  stops: NamedPosition[];
-  destination: NamedPosition;
+  origin: RouteEnd;
+  stops: RouteEnd[];
+  destination: RouteEnd;
   date: CalendarDate;
   /** `HH:mm`. */
   departureTime: string;

@@ -32,15 +32,18 @@ export function useTripOffers({ onSent, refetchPlan }: TripOffersOptions): {
   const t = useTranslation();
   const showToast = useToast();
   const [parcelChanges, setParcelChanges] = useState<ParcelChange[]>([]);
+
+  async function reloadPlan(outdatedPlan: TripPlan): Promise<ParcelChange[]> {
+    const [changes] = await Promise.all([fetchChanges(outdatedPlan.parcels), refetchPlan()]);
+    return changes;
+  }
+
   const sendMutation = useApiMutation({
     changes: ['parcel'],
     mutationFn: sendOffers,
     onSuccess: (outcomes) => onSent(outcomes),
     onError: async (error, { plan }) => {
-      const isConflict = getErrorBody(error)?.code === 'conflict';
-      const [changes = []] = isConflict
-        ? await Promise.all([fetchChanges(plan.parcels), refetchPlan()])
-        : [];
+      const changes = getErrorBody(error)?.code === 'conflict' ? await reloadPlan(plan) : [];
       setParcelChanges(changes);
       if (changes.length === 0) {
         showToast({ tone: 'error', title: describeWriteError(error, t) });

@@ -53,7 +53,7 @@ function PayoutAccountForm({ wallet }: { wallet: Wallet }): ReactNode {
     .string()
     .overwrite(normalizeIban)
     .min(1, t('fieldErrors.required'))
-    .refine((iban) => isValidIBAN(iban), t('wallet.account.ibanErrors.invalid'));
+    .refine((iban) => isValidIBAN(iban), t('wallet.account.ibanInvalid'));
   const form = useForm({
     resolver: zodResolver(
       z.object({ holderName: createTextField(HOLDER_NAME_LIMITS), iban: ibanField }),

@@ -9,11 +9,11 @@ import { useTranslation } from '@/hooks/useTranslation';
 /** Opens the provider's identity check. A result that comes later arrives over the socket. */
 export function VerifyButton(): ReactNode {
   const t = useTranslation();
-  const resultMutation = useApiMutation({
+  const checkResultMutation = useApiMutation({
     changes: ['wallet', 'account'],
     mutationFn: () => checkVerification(),
   });
-  const pageMutation = useApiMutation({
+  const openPageMutation = useApiMutation({
     changes: [],
     mutationFn: async () => {
       const { actionUrl } = (await checkVerification()).data;
@@ -21,7 +21,7 @@ export function VerifyButton(): ReactNode {
         await openProviderPage(actionUrl);
       }
     },
-    onSuccess: () => resultMutation.mutate(),
+    onSuccess: () => checkResultMutation.mutate(),
   });
 
   return (
@@ -29,8 +29,8 @@ export function VerifyButton(): ReactNode {
       variant="surface"
       icon="user-check"
       label={t('wallet.verification.start')}
-      isBusy={pageMutation.isPending || resultMutation.isPending}
-      onPress={() => pageMutation.mutate()}
+      isBusy={openPageMutation.isPending || checkResultMutation.isPending}
+      onPress={() => openPageMutation.mutate()}
     />
   );
 }

@@ -15,7 +15,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { Translate } from '@/i18n/translate';
 import { formatRoute } from '@/lib/formatters';
 
-/** Below this width, in points of unscaled text, the icon gives its room to the title. */
+/** Below this width, in points of unscaled text, the icon is hidden so that the title fits. */
 const MIN_WIDTH_WITH_ICON = 340;
 
 const APPEARANCES: Record<WalletEntryKind | PayoutStatus, { icon: IconName; tone: Tone }> = {

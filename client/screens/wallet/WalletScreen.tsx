@@ -1,34 +1,32 @@
 import { useQuery } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 
 import { getWalletOptions, listWalletEntriesInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import type { WalletEntry } from '@api/types.gen';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { GroupHeading } from '@/components/Headings';
 import { PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Formatters } from '@/lib/formatters';
+import { FindParcelButton } from '../search/FindParcelButton';
 import { WalletEntryRow } from './WalletEntryRow';
 import { WalletSummary } from './WalletSummary';
 
 interface MonthGroup {
+  /** `2027-03`. */
   month: string;
   entries: WalletEntry[];
 }
 
 export function WalletScreen(): ReactNode {
   const t = useTranslation();
-  const formatters = useFormatters();
-  const openResultList = useOpenParcelsView('find');
   const walletQuery = useQuery(getWalletOptions());
   const { query: entriesQuery, items: entries } = usePagedQuery(listWalletEntriesInfiniteOptions());
   const refetch = (): Promise<unknown> =>
@@ -43,7 +41,7 @@ export function WalletScreen(): ReactNode {
         {(wallet) => (
           <PagedList
             query={{ ...entriesQuery, refetch }}
-            items={entries && groupByMonth(entries, formatters)}
+            items={entries && groupByMonth(entries)}
             getItemKey={(group) => group.month}
             renderItem={(group) => <MonthCard {...group} />}
             header={<WalletSummary wallet={wallet} latestEntry={entries?.[0]} />}
@@ -53,12 +51,7 @@ export function WalletScreen(): ReactNode {
                 title={t('wallet.history.empty')}
                 message={t('wallet.history.emptyHint')}
               >
-                <Button
-                  variant="outline"
-                  icon="search"
-                  label={t('wallet.history.findParcel')}
-                  onPress={openResultList}
-                />
+                <FindParcelButton variant="outline" />
               </EmptyState>
             }
           />
@@ -69,11 +62,10 @@ export function WalletScreen(): ReactNode {
 }
 
 function MonthCard({ month, entries }: MonthGroup): ReactNode {
+  const { formatMonthName } = useFormatters();
   return (
     <Column gap="sm">
-      <AppText role="heading" variant="label" color="muted" style={{ textTransform: 'capitalize' }}>
-        {month}
-      </AppText>
+      <GroupHeading title={`${formatMonthName(month)} ${month.slice(0, 4)}`} />
       <Card gap="lg">
         {entries.map((entry) => (
           <WalletEntryRow key={entry.id} entry={entry} />
@@ -83,10 +75,10 @@ function MonthCard({ month, entries }: MonthGroup): ReactNode {
   );
 }
 
-function groupByMonth(entries: WalletEntry[], { formatDate }: Formatters): MonthGroup[] {
+function groupByMonth(entries: WalletEntry[]): MonthGroup[] {
   const groupsByMonth = new Map<string, MonthGroup>();
   for (const entry of entries) {
-    const month = formatDate(entry.createdAt, 'month');
+    const month = format(entry.createdAt, 'yyyy-MM');
     const group = groupsByMonth.get(month) ?? { month, entries: [] };
     group.entries.push(entry);
     groupsByMonth.set(month, group);

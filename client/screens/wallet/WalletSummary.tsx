@@ -23,7 +23,6 @@ export function WalletSummary({ wallet, latestEntry }: WalletSummaryProps): Reac
   const t = useTranslation();
   const { formatEuros, formatExactEuros, formatNumber, formatQuantity } = useFormatters();
   const navigation = useNavigation();
-  const openPayoutAccount = (): void => navigation.navigate('PayoutAccount');
 
   return (
     <>
@@ -64,7 +63,7 @@ export function WalletSummary({ wallet, latestEntry }: WalletSummaryProps): Reac
             icon="credit-card"
             label={t('wallet.account.title')}
             detail={t('wallet.account.maskedNumber', { last4: wallet.payoutAccount.last4 })}
-            onPress={openPayoutAccount}
+            onPress={() => navigation.navigate('PayoutAccount')}
           />
         )}
       </ListCard>

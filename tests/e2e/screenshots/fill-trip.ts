@@ -92,7 +92,7 @@ test('the next stop after a handover @main', async ({ app, page }) => {
   await expect(app.getText(app.t('handover.photo.retake'))).toBeVisible();
   await app.typeText('handover.pickup.code', bike.codes.pickup);
   await app.pressControl('handover.pickup.submit');
-  await expect(app.getText(app.t('trips.day.nextStop'))).toBeVisible();
+  await expect(app.getText(app.t('deliveries.day.nextStop'))).toBeVisible();
   await app.captureScreen('code-entry-next-stop');
 });
 

@@ -50,7 +50,7 @@ test('wallet without a payout account @main', async ({ app }) => {
 
   await app.typeText('wallet.account.iban', TEST_IBANS.approved.slice(0, -1));
   await app.pressControl('wallet.account.save');
-  await captureWithText(app, 'wallet.account.ibanErrors.invalid', 'wallet-account-invalid');
+  await captureWithText(app, 'wallet.account.ibanInvalid', 'wallet-account-invalid');
 });
 
 test('empty wallet', async ({ app }) => {

@@ -11,14 +11,13 @@ import { Headline } from '@/components/Headings';
 import { Notice } from '@/components/Notice';
 import { ScreenBody } from '@/components/ScreenBody';
 import { useToast } from '@/contexts/ToastContext';
-import type { HandoverEntry } from '@/domain/handover-progress';
-import { STOP_NAMES_BY_ACTION } from '@/domain/handover-progress';
+import { type HandoverEntry, STOP_NAMES_BY_ACTION } from '@/domain/handover-progress';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useDeviceServices } from '@/platform/device-services';
 import { describeRefusal } from '../describe-refusal';
 import { HandoverPhoto } from './HandoverPhoto';
-import { useEntrySaver } from './useEntrySaver';
+import { useSaveEntry } from './useSaveEntry';
 
 const CODE_LENGTH = HandoverFormSchema.properties.code.maxLength;
 
@@ -34,7 +33,7 @@ export function CodeForm({ sheet, action, entry, onSubmit }: CodeFormProps): Rea
   const t = useTranslation();
   const showToast = useToast();
   const { fileStorage } = useDeviceServices();
-  const saveEntry = useEntrySaver(sheet, action);
+  const saveEntry = useSaveEntry(sheet, action);
   const [code, setCode] = useState('');
   /** Overrides the entry's photo. Its `uri` is undefined during a retake. */
   const [newPhoto, setNewPhoto] = useState<{ uri?: string }>();

@@ -44,8 +44,8 @@ export function NextStopCard({ parcelId, action }: NextStopCardProps): ReactNode
     <Card gap="sm">
       <AppText role="heading" variant="label" color="muted">
         {day.date <= getToday()
-          ? t('trips.day.nextStop')
-          : t('trips.day.nextStopOn', { day: formatRelativeDay(day.date) })}
+          ? t('deliveries.day.nextStop')
+          : t('deliveries.day.nextStopOn', { day: formatRelativeDay(day.date) })}
       </AppText>
       <DeliveryStopRow
         stop={stop}

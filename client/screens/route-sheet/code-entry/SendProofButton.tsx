@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { createTicket, replyToTicket } from '@api/sdk.gen';
 import { uploadPhotoFile } from '@/api/photo-upload';

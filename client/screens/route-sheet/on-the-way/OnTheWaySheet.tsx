@@ -10,7 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ArrivalTimeOptions } from './ArrivalTimeOptions';
-import { useSharingStart } from './useSharingStart';
+import { useStartSharing } from './useStartSharing';
 
 const FACTS = [
   { key: 'visible', icon: 'map-pin' },
@@ -37,7 +37,7 @@ export function OnTheWaySheet({
   onClose,
 }: OnTheWaySheetProps): ReactNode {
   const t = useTranslation();
-  const { sharePosition, shareTime, isBusy, failure } = useSharingStart(
+  const { sharePosition, shareTime, isBusy, failure } = useStartSharing(
     parcelId,
     stopName,
     onClose,

@@ -5,10 +5,11 @@ import type { SearchResults } from '@api/types.gen';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Column } from '@/components/Stack';
 import { useSearch } from '@/contexts/SearchContext';
-import { canSortByDistance, DEFAULT_RADIUS_KM } from '@/domain/search';
+import { canSortByDistance } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useNearMeSearch } from '../useNearMeSearch';
 import { DateChip } from './DateChip';
+import { getRadiusKm } from './search-radius';
 import { SearchBar } from './SearchBar';
 import type { SearchMode } from './SearchModeTabs';
 import { SearchSheet } from './SearchSheet';
@@ -27,11 +28,10 @@ export function SearchControls({ results, isOverMap }: SearchControlsProps): Rea
   const { area } = useSearch().search;
   const nearMe = useNearMeSearch();
   const [sheetMode, setSheetMode] = useState<SearchMode>();
-  const isRadiusChosen = area.kind === 'nearMe' || area.kind === 'town';
-  const radiusKm = isRadiusChosen ? area.radiusKm : DEFAULT_RADIUS_KM;
+  const isNearbySearch = area.kind === 'nearMe' || area.kind === 'town';
 
   async function handleNearMePress(): Promise<void> {
-    if (!(await nearMe.searchNearMe(radiusKm))) {
+    if (!(await nearMe.searchNearMe(getRadiusKm(area)))) {
       setSheetMode('nearby');
     }
   }
@@ -41,7 +41,7 @@ export function SearchControls({ results, isOverMap }: SearchControlsProps): Rea
       <SearchBar
         results={results}
         isOverMap={isOverMap}
-        onPress={() => setSheetMode(isRadiusChosen ? 'nearby' : 'route')}
+        onPress={() => setSheetMode(isNearbySearch ? 'nearby' : 'route')}
       />
       <ChipRow>
         <WeekdaysChip />
@@ -57,10 +57,8 @@ export function SearchControls({ results, isOverMap }: SearchControlsProps): Rea
       </ChipRow>
       {sheetMode && (
         <SearchSheet
-          mode={sheetMode}
-          initialRadiusKm={radiusKm}
+          initialMode={sheetMode}
           nearMe={nearMe}
-          onModeChange={setSheetMode}
           onClose={() => setSheetMode(undefined)}
         />
       )}

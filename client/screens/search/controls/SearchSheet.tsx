@@ -12,31 +12,25 @@ import type { SearchArea } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { NearMeSearch } from '../useNearMeSearch';
 import { LocationFailureNotice } from './LocationFailureNotice';
+import { getRadiusKm } from './search-radius';
 import { type SearchMode, SearchModeTabs } from './SearchModeTabs';
 
 const RADIUS_STEPS_KM = [5, 10, 25, 50, 100, 200];
 
 interface SearchSheetProps {
-  mode: SearchMode;
-  initialRadiusKm: number;
+  initialMode: SearchMode;
   nearMe: NearMeSearch;
-  onModeChange: (mode: SearchMode) => void;
   onClose: () => void;
 }
 
-export function SearchSheet({
-  mode,
-  initialRadiusKm,
-  nearMe,
-  onModeChange,
-  onClose,
-}: SearchSheetProps): ReactNode {
+export function SearchSheet({ initialMode, nearMe, onClose }: SearchSheetProps): ReactNode {
   const t = useTranslation();
   const { search, updateSearch } = useSearch();
   const { area } = search;
+  const [mode, setMode] = useState(initialMode);
   const routeForm = useRouteForm(area.kind === 'route' ? area.route : undefined);
   const [town, setTown] = useState(area.kind === 'town' ? area.center : null);
-  const [radiusKm, setRadiusKm] = useState(initialRadiusKm);
+  const [radiusKm, setRadiusKm] = useState(getRadiusKm(area));
   const usesDevicePosition = mode === 'nearby' && !town;
 
   function applyArea(nextArea: SearchArea): void {
@@ -82,7 +76,7 @@ export function SearchSheet({
 
   return (
     <Sheet title={t('search.form.title')} footer={footer} onClose={onClose}>
-      <SearchModeTabs selectedMode={mode} onSelect={onModeChange} />
+      <SearchModeTabs selectedMode={mode} onSelect={setMode} />
       {mode === 'route' ? (
         <RouteFields form={routeForm} />
       ) : (

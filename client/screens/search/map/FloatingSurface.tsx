@@ -5,7 +5,7 @@ import { FLOATING_SHADOW } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
-/** Lifts `children` off the map with a shadow. A `pill` is a centred row. */
+/** A surface with a shadow, for `children` that are drawn over the map. A `pill` is a centred row. */
 export function FloatingSurface({
   shape,
   children,

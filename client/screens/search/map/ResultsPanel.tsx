@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,6 +15,7 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { useSearch } from '@/contexts/SearchContext';
 import { useOpenParcelsView } from '@/hooks/useOpenParcelsView';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useOpenFillTrip } from '../../trips/useOpenFillTrip';
 import { ChangeRouteButton } from '../controls/ChangeRouteButton';
 import { isRouteRefusal } from '../route-refusal';
 import { useEmptyResults } from '../useEmptyResults';
@@ -65,7 +65,7 @@ export function ResultsPanel({ query }: { query: UseQueryResult<SearchResults> }
 
 function ResultActions(): ReactNode {
   const t = useTranslation();
-  const navigation = useNavigation();
+  const openFillTrip = useOpenFillTrip();
   const openResultList = useOpenParcelsView('find');
   const { area, date } = useSearch().search;
   return (
@@ -87,14 +87,7 @@ function ResultActions(): ReactNode {
             isCompact
             icon="layers"
             label={t('search.fillTrip')}
-            onPress={() =>
-              navigation.navigate('FillTrip', {
-                origin: area.route.origin,
-                stops: area.route.stops,
-                destination: area.route.destination,
-                date,
-              })
-            }
+            onPress={() => openFillTrip(area.route, date)}
           />
         </FloatingSurface>
       )}

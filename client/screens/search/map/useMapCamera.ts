@@ -9,11 +9,11 @@ import { listAreaPositions } from './area-overlay';
 const AREA_MARGIN = 24;
 /** Half the width of the widest price marker. */
 const MARKER_MARGIN = 44;
-/** What the selected parcel's card and the button above it cover at the bottom of the map. */
+/** The height of the selected parcel's card and of the button above it. */
 const CARD_HEIGHT = 232;
-/** What a fitted camera keeps clear for the two rows of buttons. */
+/** The height of the two rows of buttons at the bottom of the map. */
 const BUTTONS_HEIGHT = 128;
-/** A larger jump would leave the user with no landmark from the previous view. */
+/** The most that a tap on a cluster zooms in, so that the previous view stays recognizable. */
 const MAX_ZOOM_STEP = 2.5;
 
 interface CameraState {

@@ -12,7 +12,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useDeviceServices } from '@/platform/device-services';
 import type { LocationFailure } from '@/platform/location-service';
 
-interface SharingStart {
+interface StartSharingControl {
   sharePosition: () => Promise<void>;
   shareTime: (arrivalAt: Timestamp) => void;
   isBusy: boolean;
@@ -20,18 +20,18 @@ interface SharingStart {
   failure: LocationFailure | 'abroad' | undefined;
 }
 
-export function useSharingStart(
+export function useStartSharing(
   parcelId: string,
   stopName: StopName,
   onStarted: () => void,
-): SharingStart {
+): StartSharingControl {
   const t = useTranslation();
   const showToast = useToast();
   const queryClient = useQueryClient();
   const { sharingStopQueue } = useSession();
   const { location } = useDeviceServices();
   const [isLocating, setIsLocating] = useState(false);
-  const [failure, setFailure] = useState<SharingStart['failure']>();
+  const [failure, setFailure] = useState<StartSharingControl['failure']>();
   const isMounted = useRef(true);
   useEffect(() => {
     isMounted.current = true;

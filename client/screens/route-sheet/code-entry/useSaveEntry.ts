@@ -11,7 +11,7 @@ import { useDeviceServices } from '@/platform/device-services';
  * Returns a function that stores an entry in the handover queue, which then sends it. It replaces a
  * refused entry at its position, so that a pickup stays ahead of a queued delivery.
  */
-export function useEntrySaver(
+export function useSaveEntry(
   sheet: RouteSheet,
   action: HandoverAction,
 ): (code: string, photoUri: string) => Promise<void> {
