@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { stopPositionSharing, updateDriverPosition } from '@api/sdk.gen';
@@ -175,12 +175,9 @@ describe('a sender', () => {
     const pickup = { placeId: PLACE_IDS.macon, addressLine: '14 rue Carnot', contactName: 'Odile' };
     openShipment(await createBookedParcel({ form: { pickup } }));
 
-    await pressControl(/^Odile hands it over\. A link/);
-    fireEvent.press((await screen.findAllByRole('button', { name: 'Share link' }))[0]!);
+    await pressControl('Share with Odile');
 
-    await screen.findByText('Link on');
-    expect(
-      screen.queryByText(/^Odile hands it over\. A link/, { includeHiddenElements: true }),
-    ).toBeNull();
+    await waitFor(() => expect(screen.queryByText('Odile hands it over')).toBeNull());
+    expect(Share.share).toHaveBeenCalledWith({ message: expect.stringContaining('is collecting') });
   });
 });

@@ -4,11 +4,14 @@ export const tracking = {
   stops: { pickup: 'Pickup · %{town}', drop: 'Drop-off · %{town}' },
   recipients: { pickup: 'For whoever hands it over', drop: 'For whoever receives it' },
   namedRecipient: 'For %{name}',
-  prompts: {
-    pickup: '%{name} hands it over. A link gives them their code and the arrival time.',
-    drop: '%{name} receives it. A link gives them their code and the arrival time.',
+  prompt: {
+    titles: { pickup: '%{name} hands it over', drop: '%{name} receives it' },
+    messages: {
+      pickup: 'Send them a link with the time and the pickup code. They need no account.',
+      drop: 'Send them a link with the time and the delivery code. They need no account.',
+    },
+    action: 'Share with %{name}',
   },
-  promptAction: 'Share their link',
   active: 'Link on',
   share: 'Share link',
   shareMessages: {

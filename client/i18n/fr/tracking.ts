@@ -5,13 +5,16 @@ export const tracking: typeof english = {
   subtitle:
     'Envoyez-lui un lien avec le conducteur, la date et son code. Aucune appli à installer.',
   stops: { pickup: 'Enlèvement · %{town}', drop: 'Livraison · %{town}' },
-  recipients: { pickup: 'Pour qui remet le colis', drop: 'Pour qui reçoit le colis' },
+  recipients: { pickup: 'Pour la personne qui le remet', drop: 'Pour la personne qui le reçoit' },
   namedRecipient: 'Pour %{name}',
-  prompts: {
-    pickup: '%{name} remet le colis. Un lien lui donne son code et l’heure d’arrivée.',
-    drop: '%{name} reçoit le colis. Un lien lui donne son code et l’heure d’arrivée.',
+  prompt: {
+    titles: { pickup: '%{name} remet le colis', drop: '%{name} reçoit le colis' },
+    messages: {
+      pickup: 'Envoyez-lui un lien avec l’heure et le code d’enlèvement. Pas besoin de compte.',
+      drop: 'Envoyez-lui un lien avec l’heure et le code de livraison. Pas besoin de compte.',
+    },
+    action: 'Partager avec %{name}',
   },
-  promptAction: 'Partager son lien',
   active: 'Lien actif',
   share: 'Partager',
   shareMessages: {

@@ -61,7 +61,6 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
             {entries.some(({ kind, isVoid }) => kind === 'refund' && !isVoid) && (
               <Notice tone="neutral" icon="info" message={t('shipment.receipt.refundDelay')} />
             )}
-
             <ParcelInvoices parcelId={parcelId} />
             <Button
               isCompact

@@ -5,7 +5,7 @@ import type { Shipment } from '@api/types.gen';
 import { ActionMenu } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
 import { useTranslation } from '@/hooks/useTranslation';
-import { TrackingLinksSheet } from './TrackingLinksSheet';
+import { TrackingLinksSheet } from './tracking/TrackingLinksSheet';
 
 export function ShipmentMenu({
   shipment,
@@ -16,12 +16,12 @@ export function ShipmentMenu({
 }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const [isSharing, setIsSharing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id: parcelId, allowedActions } = shipment;
   const shareAction = allowedActions.includes('share_tracking') && {
     icon: 'share' as const,
     label: t('shipment.menu.shareTracking'),
-    onPress: () => setIsSharing(true),
+    onPress: () => setIsSheetOpen(true),
   };
   return (
     <>
@@ -58,7 +58,9 @@ export function ShipmentMenu({
           },
         ]}
       />
-      {isSharing && <TrackingLinksSheet parcelId={parcelId} onClose={() => setIsSharing(false)} />}
+      {isSheetOpen && (
+        <TrackingLinksSheet shipment={shipment} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

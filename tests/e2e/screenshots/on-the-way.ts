@@ -79,7 +79,7 @@ test('the sharing strip on screens with no header @main', async ({ app }) => {
   await app.captureScreen('map-sharing');
 });
 
-test("the prompt to share a door's link", async ({ app }) => {
+test("the prompt to share a door's link @main", async ({ app }) => {
   const drop = {
     placeId: PLACE_IDS.auxerre,
     addressLine: '7 rue de Paris',
@@ -87,7 +87,9 @@ test("the prompt to share a door's link", async ({ app }) => {
   };
   const { sender, parcelId } = await createBookedParcel({ form: { drop } });
   await app.openApp(sender, `shipments/${parcelId}`);
-  await expect(app.getText(app.t('tracking.promptAction'))).toBeVisible();
+  await expect(
+    app.getText(app.t('tracking.prompt.action', { name: drop.contactName })),
+  ).toBeVisible();
   await app.captureScreen('shipment-share-prompt');
 });
 

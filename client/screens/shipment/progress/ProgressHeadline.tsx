@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 
 import type { Shipment } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
+import { Illustration } from '@/components/artwork/Illustration';
 import { Headline } from '@/components/Headings';
 import { getMovedPart } from '@/components/schedule/proposal-changes';
 import { ScheduleProposalCard } from '@/components/schedule/ScheduleProposalCard';
 import { useBookingSchedule } from '@/components/schedule/useBookingSchedule';
+import { Column } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getShipmentHeadline } from '../shipment-headline';
+import { getShipmentHeadline, type ShipmentHeadline } from './shipment-headline';
 
 interface ProgressHeadlineProps {
   shipment: Shipment;
@@ -27,7 +30,7 @@ export function ProgressHeadline({
   const proposal = booking?.openProposal;
   const driver = shipment.booking?.driver;
   const statusHeadline = showsStatus && (
-    <Headline {...getShipmentHeadline(shipment, driverName, t, formatters)} />
+    <StatusHeadline {...getShipmentHeadline(shipment, driverName, t, formatters)} />
   );
   if (!proposal || !driver) {
     return statusHeadline;
@@ -51,5 +54,22 @@ export function ProgressHeadline({
         isHeadingHidden={isFromDriver}
       />
     </>
+  );
+}
+
+function StatusHeadline({ illustration, title, message }: ShipmentHeadline): ReactNode {
+  if (!illustration) {
+    return <Headline title={title} message={message} />;
+  }
+  return (
+    <Column gap="xs" align="center">
+      <Illustration name={illustration} />
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      <AppText color="muted" align="center">
+        {message}
+      </AppText>
+    </Column>
   );
 }

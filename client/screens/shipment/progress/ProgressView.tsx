@@ -7,7 +7,7 @@ import { hasDispute } from '@/domain/parcel-history';
 import { getUserName } from '@/domain/user-name';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ArrivalHeader } from '../arrival/ArrivalHeader';
-import { ShareLinkPrompt } from '../ShareLinkPrompt';
+import { ShareLinkPrompt } from '../tracking/ShareLinkPrompt';
 import { Co2Card } from './Co2Card';
 import { DriverCard } from './DriverCard';
 import { HandoverCodes } from './HandoverCodes';
@@ -30,6 +30,7 @@ interface ProgressViewProps {
 export function ProgressView({ shipment, arrival, onRefresh }: ProgressViewProps): ReactNode {
   const t = useTranslation();
   const { id: parcelId, status, booking } = shipment;
+  const isAwaitingHandover = status === 'booked' || status === 'picked_up';
   const isCompleted = status === 'completed' || status === 'paid_out';
   const driverName = booking ? getUserName(booking.driver, t) : '';
   const driverCard = booking && <DriverCard parcelId={parcelId} booking={booking} />;
@@ -40,10 +41,10 @@ export function ProgressView({ shipment, arrival, onRefresh }: ProgressViewProps
   return (
     <ScreenBody onRefresh={onRefresh} footer={!arrival && actions}>
       {arrival && <ArrivalHeader shipment={shipment} arrival={arrival} driverName={driverName} />}
-      {arrival && driverCard}
       <ProgressHeadline shipment={shipment} driverName={driverName} showsStatus={!arrival} />
       <RefundNotice shipment={shipment} />
       {hasDispute(shipment) && <DisputeCard parcelId={parcelId} />}
+      {isAwaitingHandover && driverCard}
       {booking && <HandoverCodes shipment={shipment} booking={booking} />}
       {shipment.allowedActions.includes('share_tracking') && (
         <ShareLinkPrompt shipment={shipment} />
@@ -52,8 +53,8 @@ export function ProgressView({ shipment, arrival, onRefresh }: ProgressViewProps
       {isCompleted && !hasDispute(shipment) && <Co2Card savedKg={shipment.co2SavedKg} />}
       <SendAgainLinks shipment={shipment} />
       <ShipmentTimeline shipment={shipment} />
-      {!arrival && driverCard}
-      <ShipmentDetailsCard shipment={shipment} />
+      {!isAwaitingHandover && driverCard}
+      <ShipmentDetailsCard shipment={shipment} hasMap={!arrival && status !== 'cancelled'} />
       {arrival && actions}
     </ScreenBody>
   );

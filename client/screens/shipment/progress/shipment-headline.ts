@@ -1,4 +1,5 @@
 import type { Shipment } from '@api/types.gen';
+import type { IllustrationName } from '@/components/artwork/Illustration';
 import { isPickupMissed } from '@/domain/missed-pickup';
 import { hasDispute } from '@/domain/parcel-history';
 import type { Translate } from '@/i18n/translate';
@@ -9,13 +10,19 @@ type ShipmentFacts = Pick<
   'status' | 'pickupTown' | 'dropTown' | 'pickupDate' | 'completionDeadlineAt' | 'events'
 >;
 
+export interface ShipmentHeadline {
+  title: string;
+  message: string | null;
+  illustration?: IllustrationName;
+}
+
 /** What the sender reads first: where the parcel is, and what happens next. */
 export function getShipmentHeadline(
   shipment: ShipmentFacts,
   driverName: string,
   t: Translate,
   { formatDate, formatDateTime }: Formatters,
-): { title: string; message: string | null } {
+): ShipmentHeadline {
   const { pickupTown, dropTown, pickupDate, completionDeadlineAt } = shipment;
   if (shipment.status !== 'disputed' && hasDispute(shipment)) {
     return { title: t('shipment.headline.disputeSettled'), message: null };
@@ -44,6 +51,7 @@ export function getShipmentHeadline(
       };
     case 'delivered':
       return {
+        illustration: 'delivered',
         title: t('shipment.headline.delivered'),
         message:
           completionDeadlineAt &&
@@ -53,7 +61,11 @@ export function getShipmentHeadline(
       return { title: t('common.statuses.disputed'), message: null };
     case 'completed':
     case 'paid_out':
-      return { title: t('shipment.headline.completed'), message: t('shipment.headline.thanks') };
+      return {
+        illustration: 'delivered',
+        title: t('shipment.headline.completed'),
+        message: t('shipment.headline.thanks'),
+      };
     case 'cancelled': {
       const cancellation = shipment.events.at(-1);
       return {

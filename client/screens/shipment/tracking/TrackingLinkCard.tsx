@@ -1,8 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { Share } from 'react-native';
 
-import { createTrackingLink, revokeTrackingLink } from '@api/sdk.gen';
+import { revokeTrackingLink } from '@api/sdk.gen';
 import type { Shipment, StopName } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -10,50 +8,42 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconDisc } from '@/components/IconDisc';
 import { Column, Row } from '@/components/Stack';
+import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useShareLink } from './useShareLink';
 
 interface TrackingLinkCardProps {
   shipment: Shipment;
   stopName: StopName;
   isActive: boolean;
-  confirmRevocation: () => Promise<boolean>;
 }
 
 export function TrackingLinkCard({
   shipment,
   stopName,
   isActive,
-  confirmRevocation,
 }: TrackingLinkCardProps): ReactNode {
   const t = useTranslation();
   const showToast = useToast();
+  const askConfirmation = useConfirmation();
+  const { shareLink, isSharing } = useShareLink(shipment, stopName);
   const { townName, contactName } = shipment[stopName];
-  const path = { parcelId: shipment.id, stopName };
-
-  function shareLink(url: string): void {
-    // Android's share sheet ignores `url`, so the link goes in the message.
-    const message = t(`tracking.shareMessages.${stopName}`, { title: shipment.title, url });
-    Share.share({ message }).catch(async () => {
-      await setStringAsync(url);
-      showToast({ tone: 'success', title: t('tracking.copied') });
-    });
-  }
-
-  const createLinkMutation = useApiMutation({
-    changes: [{ resource: 'parcel', id: path.parcelId }],
-    mutationFn: () => createTrackingLink({ path }),
-    onSuccess: ({ data }) => shareLink(data.url),
-  });
   const revokeLinkMutation = useApiMutation({
-    changes: [{ resource: 'parcel', id: path.parcelId }],
-    mutationFn: () => revokeTrackingLink({ path }),
+    changes: [{ resource: 'parcel', id: shipment.id }],
+    mutationFn: () => revokeTrackingLink({ path: { parcelId: shipment.id, stopName } }),
     onSuccess: () => showToast({ tone: 'success', title: t('tracking.revoked') }),
   });
 
-  async function revokeLink(): Promise<void> {
-    if (await confirmRevocation()) {
+  async function confirmRevocation(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('tracking.revokeTitle'),
+      message: t('tracking.revokeMessage'),
+      confirmLabel: t('tracking.revokeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       revokeLinkMutation.mutate();
     }
   }
@@ -82,9 +72,9 @@ export function TrackingLinkCard({
           isCompact
           icon="share"
           label={t('tracking.share')}
-          isBusy={createLinkMutation.isPending}
+          isBusy={isSharing}
           disabled={revokeLinkMutation.isPending}
-          onPress={createLinkMutation.mutate}
+          onPress={shareLink}
         />
         {isActive && (
           <Button
@@ -93,8 +83,8 @@ export function TrackingLinkCard({
             variant="subtle"
             label={t('tracking.revoke')}
             isBusy={revokeLinkMutation.isPending}
-            disabled={createLinkMutation.isPending}
-            onPress={revokeLink}
+            disabled={isSharing}
+            onPress={confirmRevocation}
           />
         )}
       </Row>
