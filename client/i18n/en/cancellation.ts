@@ -3,7 +3,7 @@ export const cancellation = {
   policies: {
     unbooked: {
       title: 'Cancelling is free.',
-      message: 'Your parcel leaves the map and its offers end.',
+      message: 'Your parcel comes off the map, and any offers are closed.',
     },
     early: { title: 'Full refund.', message: 'Cancelling is free until %{deadline}.' },
     late: {

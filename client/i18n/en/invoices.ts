@@ -6,7 +6,7 @@ export const invoices = {
   loadFailed: "We couldn't load your invoice.",
   billing: {
     title: 'Billing details',
-    introduction: 'These appear on your next invoices. One that has been issued cannot change.',
+    introduction: 'These appear on your next invoices. Earlier ones stay as they are.',
     companyName: 'Company name',
     fullName: 'Full name',
     addressLine: 'Number and street',

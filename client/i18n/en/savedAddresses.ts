@@ -10,6 +10,7 @@ export const savedAddresses = {
   namePlaceholder: 'Home, shop…',
   address: 'Address',
   saved: 'Address saved',
+  notSaved: "The address wasn't saved",
   conflict: 'This address was changed on another device. Saving replaces these changes.',
   delete: 'Delete this address',
   deleteTitle: 'Delete this address?',

@@ -13,7 +13,7 @@ export const shipment = {
   offers: {
     count: { one: '%{count} offer', other: '%{count} offers' },
     order: 'Lowest price first',
-    total: '%{total} in all',
+    total: '%{total} in total',
     accept: 'Accept',
     acceptFrom: 'Accept the offer from %{name}',
     acceptHint: 'Accepting one offer declines the others.',
@@ -39,7 +39,8 @@ export const shipment = {
       expired: 'Expired',
     },
     emptyTitle: 'Waiting for offers',
-    emptyMessage: "Drivers on this route can see your parcel. We'll tell you of each offer.",
+    emptyMessage:
+      "Drivers on this route can see your parcel. We'll tell you when an offer comes in.",
     windowEndedBadge: 'Dates passed',
     windowEndedTitle: 'Your dates have passed',
     windowEndedMessage:
@@ -77,7 +78,7 @@ export const shipment = {
     deliveryContactHint: '%{name} gives it to the driver, after checking the item.',
     contact: 'Your contact',
     deliveryLater: 'Keep it secret until drop-off',
-    deliveryDone: 'No longer needed',
+    deliveryDone: 'Already used',
   },
   paid: '%{total} paid',
   quotedReason: '“%{reason}”',
@@ -115,7 +116,7 @@ export const shipment = {
     released: 'Released, never charged',
     voidDelay: 'Your bank can show a reserved amount for a few more days.',
     inProgress: 'In progress',
-    netPaid: 'You paid in all',
+    netPaid: 'Total paid',
     refundDelay: 'A refund can take a few days to appear on your statement.',
     help: 'Ask about this payment',
   },

@@ -5,7 +5,7 @@ export const cancellation: typeof english = {
   policies: {
     unbooked: {
       title: 'L’annulation est gratuite.',
-      message: 'Votre colis quitte la carte et ses offres prennent fin.',
+      message: 'Votre colis est retiré de la carte et les offres sont annulées.',
     },
     early: {
       title: 'Remboursement intégral.',

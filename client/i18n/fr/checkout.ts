@@ -35,14 +35,14 @@ export const checkout: typeof english = {
     empty: 'Aucune carte enregistrée',
     emptyHint:
       'Enregistrez votre carte au moment de payer, et réglez le prochain envoi en un geste.',
-    remove: 'Retirer',
+    remove: 'Supprimer',
     removal: {
-      title: 'Retirer la carte %{name} ?',
+      title: 'Supprimer la carte %{name} ?',
       message:
-        'Il faudra la ressaisir pour payer avec. Les remboursements y seront toujours versés.',
-      confirm: 'Retirer la carte',
+        'Vous devrez la saisir à nouveau pour l’utiliser. Les remboursements y seront toujours versés.',
+      confirm: 'Supprimer la carte',
     },
-    removed: 'Carte retirée',
+    removed: 'Carte supprimée',
   },
   terms: {
     cover: 'Que couvre la garantie ?',

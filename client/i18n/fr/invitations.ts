@@ -13,7 +13,7 @@ export const invitations: typeof english = {
     },
     loadFailed: 'Impossible de chercher des conducteurs à inviter.',
     deliveredBefore: 'A déjà livré pour vous',
-    newcomer: 'Débute sur Hayon',
+    newcomer: 'Nouveau membre',
     noDetour: 'Sur sa route',
     invite: 'Inviter',
     inviteNamed: 'Inviter %{name}',

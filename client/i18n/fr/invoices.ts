@@ -9,7 +9,7 @@ export const invoices: typeof english = {
   billing: {
     title: 'Coordonnées de facturation',
     introduction:
-      'Elles figureront sur vos prochaines factures. Une facture émise ne peut plus changer.',
+      'Elles figureront sur vos prochaines factures. Celles déjà émises ne changent pas.',
     companyName: 'Raison sociale',
     fullName: 'Prénom et nom',
     addressLine: 'Numéro et rue',

@@ -4,7 +4,7 @@ export const savedAddresses: typeof english = {
   title: 'Mes adresses',
   empty: 'Une seule saisie suffit',
   emptyHint:
-    'Enregistrez votre domicile ou votre boutique avec son étage, son contact et ses horaires, puis choisissez-les d’un geste.',
+    'Domicile, boutique… Enregistrez une adresse avec son étage et ses horaires, et réutilisez-la en un geste.',
   add: 'Ajouter une adresse',
   new: 'Nouvelle adresse',
   edit: 'Modifier l’adresse',
@@ -12,6 +12,7 @@ export const savedAddresses: typeof english = {
   namePlaceholder: 'Domicile, boutique…',
   address: 'Adresse',
   saved: 'Adresse enregistrée',
+  notSaved: 'L’adresse n’a pas été enregistrée',
   conflict:
     'Cette adresse a été modifiée sur un autre appareil. Enregistrer remplace ces changements.',
   delete: 'Supprimer cette adresse',

@@ -32,7 +32,7 @@ export function SavedCardsScreen(): ReactNode {
         query={query}
         items={cards}
         getItemKey={(card) => card.id}
-        renderItem={(card) => <SavedCardRow card={card} />}
+        renderItem={(card) => <SavedCardRow key={card.id} card={card} />}
         header={
           cards?.length ? <AppText color="muted">{t('checkout.cards.privacy')}</AppText> : null
         }
@@ -51,23 +51,23 @@ export function SavedCardsScreen(): ReactNode {
 function SavedCardRow({ card }: { card: SavedCard }): ReactNode {
   const t = useTranslation();
   const showToast = useToast();
-  const requestConfirmation = useConfirmation();
+  const askConfirmation = useConfirmation();
   const name = formatCardName(card);
   const removeMutation = useApiMutation({
     changes: ['card'],
-    mutationFn: (cardId: string) => removeSavedCard({ path: { cardId } }),
+    mutationFn: () => removeSavedCard({ path: { cardId: card.id } }),
     onSuccess: () => showToast({ tone: 'success', title: t('checkout.cards.removed') }),
   });
 
   async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await askConfirmation({
       title: t('checkout.cards.removal.title', { name }),
       message: t('checkout.cards.removal.message'),
       confirmLabel: t('checkout.cards.removal.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) {
-      removeMutation.mutate(card.id);
+      removeMutation.mutate();
     }
   }
 

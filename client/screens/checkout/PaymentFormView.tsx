@@ -15,7 +15,7 @@ import { formatCardName } from '@/domain/saved-card';
 import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
-import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
+import { useHasPassed } from '@/hooks/useRemainingSeconds';
 import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { CardFields } from './CardFields';
@@ -93,7 +93,7 @@ function PaymentTerms({
   const t = useTranslation();
   const { formatDateTime } = useFormatters();
   const openLegalPage = useOpenLegalPage();
-  const isCancellationFree = useRemainingSeconds(freeCancellationEndsAt) > 0;
+  const isCancellationFree = !useHasPassed(freeCancellationEndsAt);
   const escrowText = t('checkout.terms.escrow', {
     name: getUserName(driver, t),
   });

@@ -45,7 +45,7 @@ export function BankConfirmationView({
       <ReservationNotice deadline={checkout.paymentDeadlineAt} />
       <ResultView
         tone="warning"
-        icon="shield"
+        illustration="paid"
         title={t('checkout.bank.title')}
         message={t('checkout.bank.message', { total: formatExactEuros(checkout.quote.totalCents) })}
       />
@@ -59,7 +59,7 @@ export function CheckingView(): ReactNode {
     <ScreenBody>
       <ResultView
         tone="warning"
-        icon="credit-card"
+        illustration="card"
         title={t('checkout.checking.title')}
         message={t('checkout.checking.message')}
       >

@@ -95,7 +95,7 @@ export function usePayment({
     retry: false,
     mutationFn: requestResult,
     onError: (error) => {
-      // The attempt had never arrived, and is refused now. After any other error, checks go on.
+      // The attempt had never arrived, and is refused now. After any other error, polling continues.
       if (REFUSAL_CODES.includes(getErrorBody(error)?.code ?? '')) {
         setResult(undefined);
         showError(error);

@@ -21,7 +21,10 @@ export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>): ReactNo
   const billingDetails = useQuery(getBillingDetailsOptions()).data?.details;
 
   return (
-    <Screen header={<ScreenHeader title={t('invoices.title')} />}>
+    <Screen
+      header={<ScreenHeader title={t('invoices.title')} />}
+      offlineHint={t('common.offline.cached')}
+    >
       <PagedList
         query={query}
         items={invoices}

@@ -9,16 +9,16 @@ interface Autosave {
 }
 
 /**
- * Passes the form to `storeContent` as it is typed, so that it outlives the app, and undefined when
- * it has no changes. `isFromPhone` means that it was read from storage, so it stays even then.
+ * Calls `storeContent` at each change to the form, so that it survives a restart. It passes undefined
+ * for a form with no changes, unless `isFromStorage`.
  */
 export function useAutosave(
   wizard: Wizard,
   storeContent: (content: DraftContent | undefined) => Promise<void>,
-  isFromPhone: boolean,
+  isFromStorage: boolean,
 ): Autosave {
   const { subscribe } = wizard.form;
-  const shouldKeep = wizard.hasChanges || isFromPhone;
+  const shouldKeep = wizard.hasChanges || isFromStorage;
   const photoKey = wizard.photos.photoIds.join();
   const isStopped = useRef(false);
 

@@ -19,14 +19,14 @@ export interface LocalDraftControls {
 export function useLocalDraft(
   wizard: Wizard,
   draft: LocalDraft,
-  isFromPhone: boolean,
+  isFromStorage: boolean,
 ): LocalDraftControls {
   const storeContent = useCallback(
     (content: DraftContent | undefined) =>
       content ? writeLocalDraft({ ...draft, content }) : deleteLocalDraft(draft.id),
     [draft],
   );
-  const { stopAutosave, isStopped } = useAutosave(wizard, storeContent, isFromPhone);
+  const { stopAutosave, isStopped } = useAutosave(wizard, storeContent, isFromStorage);
 
   function storeFinalDraft(finalDraft: LocalDraft | undefined): Promise<void> {
     stopAutosave();

@@ -23,7 +23,6 @@ export interface Wizard {
   photos: PhotoUploads;
   step: PostingStep;
   setStep: (step: PostingStep) => void;
-  hasPhotoChanges: boolean;
   hasChanges: boolean;
   /** The form as typed, with the photos that are uploaded. */
   getContent: () => DraftContent;
@@ -78,7 +77,6 @@ export function useParcelWizard(
     photos,
     step,
     setStep,
-    hasPhotoChanges,
     hasChanges: isDirty || hasPhotoChanges,
     getContent,
     submitDraft: (onReady) => {

@@ -19,7 +19,7 @@ export function useSaveAddresses(form: WizardForm): (parcel: ParcelForm) => void
     onError: (error) => {
       if (getErrorBody(error)?.fieldErrors?.[0]?.code !== 'address_already_saved') {
         const message = describeWriteError(error, t);
-        showToast({ tone: 'warning', title: t('savedAddresses.title'), message });
+        showToast({ tone: 'warning', title: t('savedAddresses.notSaved'), message });
       }
     },
   });

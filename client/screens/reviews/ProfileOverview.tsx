@@ -2,28 +2,25 @@ import type { ReactNode } from 'react';
 
 import type { PublicProfile } from '@api/types.gen';
 import { Badge } from '@/components/Badge';
-import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
+import { BlockNotice } from '@/components/user/BlockNotice';
 import { ProfileCard } from '@/components/user/ProfileCard';
+import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useUnblockUser } from '@/hooks/useUnblockUser';
 import { RatingDistributionCard } from './RatingDistributionCard';
 
 export function ProfileOverview({ profile }: { profile: PublicProfile }): ReactNode {
   const t = useTranslation();
   const { formatDate } = useFormatters();
-  const unblockMutation = useUnblockUser(profile);
   const { vehicleType, shipmentCount, ratingAvg } = profile;
 
   return (
     <>
       {profile.isBlocked && (
-        <Notice
-          tone="warning"
-          icon="slash"
-          message={t('account.blocks.blocked', { name: profile.displayName ?? '' })}
-          action={{ label: t('account.blocks.unblock'), onPress: unblockMutation.mutate }}
+        <BlockNotice
+          user={profile}
+          message={t('account.blocks.blocked', { name: getUserName(profile, t) })}
         />
       )}
       <ProfileCard user={profile}>

@@ -25,10 +25,9 @@ export function ReviewCard({ review }: { review: Review }): ReactNode {
             </AppText>
             <StarRating stars={review.stars} />
           </Row>
-          <AppText
-            variant="small"
-            color="muted"
-          >{`${t(`reviews.roles.${authorRole}`)} · ${formatDate(review.createdAt, 'month')}`}</AppText>
+          <AppText variant="small" color="muted">
+            {`${t(`reviews.roles.${authorRole}`)} · ${formatDate(review.createdAt, 'month')}`}
+          </AppText>
         </Column>
       </Row>
       {review.text !== null && <AppText>{review.text}</AppText>}

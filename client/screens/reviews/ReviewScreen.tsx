@@ -53,7 +53,7 @@ function ReviewOutcome({ givenStars }: Pick<ReviewSubject, 'givenStars'>): React
       ) : (
         <ResultView
           tone="success"
-          icon="check"
+          illustration="reviews"
           title={t('reviews.form.published')}
           message={t('reviews.form.publishedHint')}
         >

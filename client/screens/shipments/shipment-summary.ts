@@ -1,7 +1,6 @@
 import type { ShipmentSummary } from '@api/types.gen';
 import { isPickupMissed } from '@/domain/missed-pickup';
-import type { BadgeProps } from '@/domain/status-badge';
-import { getStatusBadge } from '@/domain/status-badge';
+import { type BadgeProps, getStatusBadge } from '@/domain/status-badge';
 import type { Translate } from '@/i18n/translate';
 import type { Formatters } from '@/lib/formatters';
 

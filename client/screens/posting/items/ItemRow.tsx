@@ -37,7 +37,7 @@ export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowPro
       <ParcelThumbnail photoId={null} preset={item.preset} size={SIZES.touchTarget} />
       <Column grow>
         <Row gap="xs">
-          <AppText variant="subheading" numberOfLines={2}>
+          <AppText variant="subheading" numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
           {onToggle && (
@@ -58,7 +58,7 @@ export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowPro
     </Row>
   );
   return (
-    <Row wrap justify="flex-end">
+    <Row wrap gap="xs" justify="flex-end">
       <WrappingCell minWidth={140}>
         {onToggle ? (
           <Touchable aria-expanded={isOpen} onPress={onToggle}>
@@ -92,6 +92,8 @@ export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowPro
 }
 
 const styles = StyleSheet.create({
+  // Lets a word that is wider than the row shrink, so that the chevron stays in view.
+  name: { minWidth: 0 },
   measurements: { columnGap: SPACING.sm },
   quantity: { minWidth: 26 },
 });

@@ -26,15 +26,11 @@ export function useItemLines(form: WizardForm): ItemLines {
   const items = useWatch({ control, name: 'items' });
   useSuggestedTitle(form, suggestTitle(items, t));
 
-  function changeItems(applyChange: () => void): void {
-    applyChange();
-    clearErrors('items');
-  }
-
   function addLine(item: DraftItem): void {
     const limit = PARCEL_LIMITS.items.maxItems;
     if (items.length < limit) {
-      changeItems(() => append(item, { shouldFocus: item.preset === null }));
+      append(item, { shouldFocus: item.preset === null });
+      clearErrors('items');
     } else {
       showToast({ tone: 'warning', title: t('posting.item.lineLimit', { limit }) });
     }
@@ -42,10 +38,13 @@ export function useItemLines(form: WizardForm): ItemLines {
 
   function setQuantity(index: number, quantity: number): void {
     if (quantity > 0) {
-      changeItems(() => setValue(`items.${index}.quantity`, quantity, { shouldDirty: true }));
+      setValue(`items.${index}.quantity`, quantity, { shouldDirty: true });
+    } else if (items.length > 1) {
+      remove(index);
     } else {
-      changeItems(() => (items.length > 1 ? remove(index) : replace([EMPTY_ITEM])));
+      replace([EMPTY_ITEM]);
     }
+    clearErrors('items');
   }
 
   function togglePreset(preset: ItemPreset): void {
@@ -53,7 +52,8 @@ export function useItemLines(form: WizardForm): ItemLines {
     if (index !== -1) {
       setQuantity(index, 0);
     } else if (items.length === 1 && items.every(isUnspecified)) {
-      changeItems(() => replace([createPresetItem(preset, t)]));
+      replace([createPresetItem(preset, t)]);
+      clearErrors('items');
     } else {
       addLine(createPresetItem(preset, t));
     }
