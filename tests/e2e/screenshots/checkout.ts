@@ -47,6 +47,12 @@ test('checkout that fails', async ({ app }) => {
   await app.captureScreen('checkout-expired');
 });
 
+test('checkout while offline', async ({ app, context }) => {
+  await openCheckout(app);
+  await context.setOffline(true);
+  await captureWithText(app, 'checkout.offlineHint', 'checkout-offline');
+});
+
 test('checkout that waits for the bank', async ({ app, page }) => {
   await openCheckout(app);
   const bankPage = page.waitForEvent('popup');

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import { saveAddress } from '@api/sdk.gen';
-import type { ItemForm, SavedAddressForm } from '@api/types.gen';
+import type { ParcelForm, SavedAddressForm } from '@api/types.gen';
 import {
   createBookedParcel,
   createPublishedParcel,
@@ -24,18 +24,22 @@ const SHOP: SavedAddressForm = {
 const HOME: SavedAddressForm = {
   stop: { placeId: PLACE_IDS.lyon, addressLine: '18 rue Mercière', floor: 3, contactName: 'Odile' },
 };
-const DINING_SET: ItemForm[] = [
-  { name: 'Table', preset: 'table', lengthCm: 160, widthCm: 90, heightCm: 75, weightKg: 30 },
-  {
-    name: 'Chair',
-    preset: 'chair',
-    lengthCm: 45,
-    widthCm: 50,
-    heightCm: 90,
-    weightKg: 5,
-    quantity: 4,
-  },
-];
+const DINING_SET: Partial<ParcelForm> = {
+  title: 'Table and 4 chairs',
+  photoIds: [],
+  items: [
+    { name: 'Table', preset: 'table', lengthCm: 160, widthCm: 90, heightCm: 75, weightKg: 30 },
+    {
+      name: 'Chair',
+      preset: 'chair',
+      lengthCm: 45,
+      widthCm: 50,
+      heightCm: 90,
+      weightKg: 5,
+      quantity: 4,
+    },
+  ],
+};
 
 async function openAppWithAddresses(app: Preview, addresses: SavedAddressForm[]) {
   const sender = await createUser();
@@ -63,24 +67,27 @@ test('several items @main', async ({ app }) => {
 
   await app.pressControl('posting.item.more');
   await app.captureScreen('post-1-catalogue');
+
+  await app.pressControl('common.done');
+  await app.pressControl('posting.item.add');
+  await app.typeText('posting.item.name', 'Kallax/Billy/Hemnes bookcases');
+  await app.captureScreen('post-1-long-name');
 });
 
 test('several items, as a driver sees them', async ({ app }) => {
-  const form = { title: 'Table and 4 chairs', photoIds: [], items: DINING_SET, pickup: SHOP.stop };
-  const { parcelId } = await createPublishedParcel({ form });
+  const { parcelId } = await createPublishedParcel({ form: DINING_SET });
   await app.openApp(await createUser(), `parcels/${parcelId}`);
-  await expect(app.getText(form.title)).toBeVisible();
+  await expect(app.getText('Table and 4 chairs')).toBeVisible();
   await app.captureScreen('parcel-detail-several-items');
 
-  const booking = await createBookedParcel({ form });
+  const booking = await createBookedParcel({ form: DINING_SET });
   await app.openApp(booking.driver, `route-sheets/${booking.parcelId}`);
   await app.getText('× 4').scrollIntoViewIfNeeded();
   await app.captureScreen('route-sheet-several-items');
 });
 
 test('several items, as their sender sees them', async ({ app }) => {
-  const form = { title: 'Table and 4 chairs', photoIds: [], items: DINING_SET, pickup: SHOP.stop };
-  const { sender, parcelId } = await createBookedParcel({ form });
+  const { sender, parcelId } = await createBookedParcel({ form: DINING_SET });
   await app.openApp(sender, `shipments/${parcelId}`);
   await app.getText('× 4').scrollIntoViewIfNeeded();
   await app.captureScreen('shipment-several-items');
@@ -121,5 +128,6 @@ test('no saved address', async ({ app }) => {
   await openAppWithAddresses(app, []);
   await app.pressControl('common.tabs.Account');
   await app.getText(app.t('savedAddresses.title')).click();
+  await expect(app.getText(app.t('savedAddresses.empty'))).toBeVisible();
   await app.captureScreen('saved-addresses-empty');
 });

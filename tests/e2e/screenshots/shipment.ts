@@ -3,16 +3,19 @@ import { subDays } from 'date-fns/subDays';
 
 import { createReview, reportProblem } from '@api/sdk.gen';
 import { addCalendarDays, getToday } from '@/lib/calendar';
+import { createParcelBetween } from '../../support/alerts';
 import {
+  API_URL,
   createBookedParcel,
   createCompletedParcel,
+  createDeliveredParcel,
   createOfferedParcel,
-  createPickedUpParcel,
   createPublishedParcel,
   createUser,
-  devApi,
   type ParcelOptions,
+  resetServerClock,
   sendOffer,
+  setServerClock,
   submitHandover,
   type TestUser,
 } from '../../support/api';
@@ -26,11 +29,11 @@ function openShipment(app: Preview, { sender, parcelId }: { sender: TestUser; pa
 /** Creates a parcel whose dates ended two days ago. */
 async function createPastParcel<Parcel>(createParcel: (options: ParcelOptions) => Promise<Parcel>) {
   const date = addCalendarDays(getToday(), -2);
-  await devApi.post('/clock', { now: subDays(new Date(), 4) });
+  await setServerClock(subDays(new Date(), 4));
   try {
     return await createParcel({ form: { windowStart: date, windowEnd: date } });
   } finally {
-    await devApi.post('/clock', { now: new Date() });
+    await resetServerClock();
   }
 }
 
@@ -63,9 +66,12 @@ test('shipment with offers @main', async ({ app }) => {
 });
 
 test('shipment without offers', async ({ app }) => {
-  await openShipment(app, await createPublishedParcel());
+  // No alert covers this route, on any weekday, so there is no driver to invite.
+  await openShipment(app, await createParcelBetween(['Aurillac', 'Rodez']));
   await captureWithText(app, 'shipment.offers.emptyTitle', 'shipment-no-offers');
+});
 
+test('shipment whose dates have passed', async ({ app }) => {
   await openShipment(app, await createPastParcel(createOfferedParcel));
   await captureWithText(app, 'shipment.offers.windowEndedTitle', 'shipment-window-ended');
 });
@@ -74,6 +80,9 @@ test('shipment from booking to completion @main', async ({ app }) => {
   const parcel = await createBookedParcel();
   await openShipment(app, parcel);
   await captureWithText(app, 'shipment.codes.pickupHint', 'shipment-booked');
+
+  await app.getText(app.t('shipment.cover', { level: '' })).scrollIntoViewIfNeeded();
+  await app.captureScreen('shipment-booked-details');
 
   await submitHandover(parcel, 'pickup');
   await openShipment(app, parcel);
@@ -105,9 +114,24 @@ test('shipment menu and offline codes', async ({ app, context }) => {
   await captureWithText(app, 'shipment.offlineCodes', 'shipment-offline');
 });
 
+test('shipment that is loading, then fails to load', async ({ app, page }) => {
+  const parcel = await createPublishedParcel();
+  const isShipmentUrl = ({ port, pathname }: URL) =>
+    port === new URL(API_URL).port && pathname.endsWith(`/shipments/${parcel.parcelId}`);
+  await page.route(isShipmentUrl, () => undefined);
+  await openShipment(app, parcel);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await app.captureScreen('shipment-loading', { isLoading: true });
+
+  await page.route(isShipmentUrl, (route) =>
+    route.fulfill({ status: 503, json: { code: 'service_unavailable' } }),
+  );
+  await page.reload();
+  await captureWithText(app, 'common.loadFailed', 'shipment-load-failed');
+});
+
 test('disputed shipment', async ({ app }) => {
-  const parcel = await createPickedUpParcel();
-  await submitHandover(parcel, 'delivery');
+  const parcel = await createDeliveredParcel();
   const body = { reason: 'damaged', description: 'One of the back legs is broken.' } as const;
   await reportProblem({ client: parcel.sender.client, path: parcel.path, body });
   await openShipment(app, parcel);

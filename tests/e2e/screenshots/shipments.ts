@@ -62,6 +62,10 @@ test('my shipments @main', async ({ app, page }) => {
   await app.typeText('shipments.search.label', 'oak');
   await expect(app.getText(/^HY-/)).toBeVisible();
   await app.captureScreen('shipments-search');
+
+  await app.typeText('shipments.search.label', 'piano');
+  await expect(app.getText(app.t('shipments.search.noResult'))).toBeVisible();
+  await app.captureScreen('shipments-search-empty');
 });
 
 test('no shipments', async ({ app }) => {
