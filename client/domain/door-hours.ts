@@ -1,10 +1,6 @@
-import { getISODay } from 'date-fns/getISODay';
-import { parseISO } from 'date-fns/parseISO';
-
 import { TimeSlotSchema } from '@api/schemas.gen';
-import type { CalendarDate, DoorHours, TimeSlot } from '@api/types.gen';
+import type { DoorHours, TimeSlot } from '@api/types.gen';
 import type { Translate } from '@/i18n/translate';
-import { addCalendarDays } from '@/lib/calendar';
 import { type Weekday, WEEKDAYS } from './weekdays';
 
 export const TIME_SLOTS = TimeSlotSchema.enum;
@@ -18,34 +14,6 @@ const DAY_GROUP_NAMES: Partial<Record<string, 'everyDay' | 'weekdays' | 'weekend
 /** The slots that `hours` lists for `weekday`. */
 export function getWeekdaySlots(hours: DoorHours, weekday: Weekday): TimeSlot[] {
   return hours.find((entry) => entry.weekday === weekday)?.slots ?? [];
-}
-
-/** Returns `hours` in order, with `toggledSlot` of `toggledWeekday` added or removed. */
-export function toggleSlot(
-  hours: DoorHours,
-  toggledWeekday: Weekday,
-  toggledSlot: TimeSlot,
-): DoorHours {
-  return WEEKDAYS.map((weekday) => ({
-    weekday,
-    slots: TIME_SLOTS.filter((slot) => {
-      const isListed = getWeekdaySlots(hours, weekday).includes(slot);
-      return weekday === toggledWeekday && slot === toggledSlot ? !isListed : isListed;
-    }),
-  })).filter(({ slots }) => slots.length > 0);
-}
-
-/** Whether someone is at the door on a day from `start` to `end`, both included. */
-export function isDoorOpenBetween(
-  hours: DoorHours,
-  start: CalendarDate,
-  end: CalendarDate,
-): boolean {
-  const firstWeekDates = WEEKDAYS.map((_, index) => addCalendarDays(start, index));
-  const weekdays = firstWeekDates
-    .filter((date) => date <= end)
-    .map((date) => getISODay(parseISO(date)));
-  return hours.length === 0 || hours.some(({ weekday }) => weekdays.includes(weekday));
 }
 
 /** "Weekday evenings, Saturday mornings". */

@@ -3,6 +3,7 @@ import type {
   HandoverAction,
   HandoverForm,
   ParcelEvent,
+  ParcelStatus,
   RouteSheet,
 } from '@api/types.gen';
 
@@ -30,6 +31,11 @@ export type ParcelEntries = Partial<Record<HandoverAction, HandoverEntry>>;
 
 /** The part of `ParcelEntries` that decides what the driver does next. */
 export type EntryStates = Partial<Record<HandoverAction, Pick<HandoverEntry, 'refusal'>>>;
+
+/** True from the booking until the delivery. */
+export function isAwaitingHandover({ status }: { status: ParcelStatus }): boolean {
+  return status === 'booked' || status === 'picked_up';
+}
 
 export function findParcelEntries(entries: HandoverEntry[], parcelId: string): ParcelEntries {
   return Object.fromEntries(

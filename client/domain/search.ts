@@ -48,29 +48,6 @@ export function canSortByDistance({ kind }: SearchArea): boolean {
   return kind !== 'country' && kind !== 'viewport';
 }
 
-export function hasFilters({ area, sizeClasses, date, fitsVehicle }: Search): boolean {
-  return sizeClasses.length > 0 || date !== null || fitsVehicle || getWeekdays(area).length > 0;
-}
-
-export function clearFilters(search: Search): Search {
-  return {
-    ...search,
-    area: clearWeekdays(search.area),
-    sizeClasses: [],
-    date: null,
-    fitsVehicle: false,
-  };
-}
-
-/** A search has weekdays only when it was opened from an alert. */
-export function getWeekdays(area: SearchArea): number[] {
-  return area.kind === 'route' ? area.route.weekdays : [];
-}
-
-export function clearWeekdays(area: SearchArea): SearchArea {
-  return area.kind === 'route' ? { kind: 'route', route: { ...area.route, weekdays: [] } } : area;
-}
-
 export function clearPastDate(search: Search, today: CalendarDate): Search {
   return search.date !== null && search.date < today ? { ...search, date: null } : search;
 }
@@ -82,29 +59,15 @@ export function markPositionOutdated(search: Search): Search {
     : search;
 }
 
-export function toRoute({ origin, stops, destination, corridorKm, weekdays }: Route): Route {
-  return { origin, stops, destination, corridorKm, weekdays };
-}
-
 export function toRouteEnd({ townLabel, latitude, longitude }: Place): RouteEnd {
   return { label: townLabel, latitude, longitude };
-}
-
-export function createReturnRoute(route: Route): Route {
-  const { origin, stops, destination } = route;
-  return {
-    ...toRoute(route),
-    origin: destination,
-    stops: [...stops].reverse(),
-    destination: origin,
-  };
 }
 
 export function listWaypoints({ origin, stops, destination }: Route): RouteEnd[] {
   return [origin, ...stops, destination];
 }
 
-export function hasLength(route: Route): boolean {
+export function hasDistinctWaypoints(route: Route): boolean {
   return listWaypoints(route).some((waypoint) => !isSamePosition(waypoint, route.origin));
 }
 

@@ -1,5 +1,5 @@
 import { TRANSLATORS } from '@/i18n/translate';
-import { describeWeekdays, toggleWeekday } from './weekdays';
+import { describeWeekdays } from './weekdays';
 
 it.each([
   ['en', [2, 5], 'Tue, Fri'],
@@ -9,12 +9,4 @@ it.each([
   ['fr', [1, 2, 3, 4, 5], 'En semaine'],
 ] as const)('describes in %s the weekdays %j as "%s"', (locale, weekdays, expectedText) => {
   expect(describeWeekdays([...weekdays], TRANSLATORS[locale])).toBe(expectedText);
-});
-
-it('adds a weekday in order', () => {
-  expect(toggleWeekday([1, 5], 3)).toEqual([1, 3, 5]);
-});
-
-it('removes a selected weekday', () => {
-  expect(toggleWeekday([1, 5], 5)).toEqual([1]);
 });

@@ -35,10 +35,3 @@ export function describeWeekdays(weekdays: number[], t: Translate): string {
     )
     .join(', ');
 }
-
-/** Returns the list in ascending order, with `toggledWeekday` added or removed. */
-export function toggleWeekday(weekdays: number[], toggledWeekday: Weekday): number[] {
-  return WEEKDAYS.filter((weekday) =>
-    weekday === toggledWeekday ? !weekdays.includes(weekday) : weekdays.includes(weekday),
-  );
-}

@@ -1,6 +1,7 @@
 import type { Coordinates } from '@api/types.gen';
 
 const EARTH_RADIUS_KM = 6371;
+const ARC_STEP_DEGREES = 5;
 
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
@@ -21,11 +22,7 @@ export function measureDistanceKm(start: Coordinates, end: Coordinates): number 
 }
 
 /** The position `distanceKm` from `start`, along the initial `bearing` in degrees. */
-export function offsetPosition(
-  start: Coordinates,
-  bearing: number,
-  distanceKm: number,
-): Coordinates {
+function offsetPosition(start: Coordinates, bearing: number, distanceKm: number): Coordinates {
   const angle = distanceKm / EARTH_RADIUS_KM;
   const startLatitude = toRadians(start.latitude);
   const endLatitude = Math.asin(
@@ -40,4 +37,10 @@ export function offsetPosition(
     latitude: toDegrees(endLatitude),
     longitude: start.longitude + toDegrees(longitudeDelta),
   };
+}
+
+export function createCircleOutline(center: Coordinates, radiusKm: number): Coordinates[] {
+  return Array.from({ length: 360 / ARC_STEP_DEGREES }, (_, index) =>
+    offsetPosition(center, index * ARC_STEP_DEGREES, radiusKm),
+  );
 }

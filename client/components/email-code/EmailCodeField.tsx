@@ -27,7 +27,6 @@ export function EmailCodeField({ label, entry, requestCode }: EmailCodeFieldProp
         value={entry.code}
         onChange={entry.changeCode}
         autoComplete="one-time-code"
-        autoFocus
       />
       {entry.error && (
         <Notice

@@ -13,7 +13,6 @@ interface CodeInputProps {
   value: string;
   onChange: (code: string) => void;
   hasError?: boolean;
-  autoFocus?: boolean;
   autoComplete?: 'one-time-code' | 'off';
 }
 
@@ -24,7 +23,6 @@ export function CodeInput({
   value,
   onChange,
   hasError = false,
-  autoFocus,
   autoComplete = 'off',
 }: CodeInputProps): ReactNode {
   const t = useTranslation();
@@ -51,7 +49,7 @@ export function CodeInput({
         inputMode="numeric"
         inputAccessoryViewButtonLabel={t('common.done')}
         autoComplete={autoComplete}
-        autoFocus={autoFocus}
+        autoFocus
         caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
       />

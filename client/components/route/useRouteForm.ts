@@ -3,7 +3,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { RouteEnd } from '@api/types.gen';
-import { DEFAULT_CORRIDOR_KM, hasLength, type Route } from '@/domain/search';
+import { DEFAULT_CORRIDOR_KM, hasDistinctWaypoints, type Route } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
 
 interface RouteFormValues extends Omit<Route, 'origin' | 'destination'> {
@@ -35,7 +35,7 @@ export function useRouteForm(initialRoute?: Route): RouteForm {
       corridorKm: z.number(),
       weekdays: z.array(z.number()),
     })
-    .refine(hasLength, {
+    .refine(hasDistinctWaypoints, {
       path: ['destination'],
       error: t('errors.route_too_short'),
     });

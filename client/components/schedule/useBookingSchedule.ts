@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getBookingScheduleOptions } from '@api/@tanstack/react-query.gen';
 import type { BookingSchedule, ParcelSummary } from '@api/types.gen';
+import { isAwaitingHandover } from '@/domain/handover-progress';
 
 export type ScheduledParcel = Pick<ParcelSummary, 'id' | 'status'>;
 
@@ -10,7 +11,7 @@ export function useBookingSchedule(
   parcel: ScheduledParcel,
   isParty = true,
 ): BookingSchedule | undefined {
-  const isEnabled = isParty && (parcel.status === 'booked' || parcel.status === 'picked_up');
+  const isEnabled = isParty && isAwaitingHandover(parcel);
   const { data } = useQuery({
     ...getBookingScheduleOptions({ path: { parcelId: parcel.id } }),
     enabled: isEnabled,

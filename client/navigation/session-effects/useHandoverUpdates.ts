@@ -6,8 +6,9 @@ import {
   listDeliveryDaysOptions,
   listShipmentsInfiniteOptions,
 } from '@api/@tanstack/react-query.gen';
-import type { ParcelSummary, RouteSheet } from '@api/types.gen';
+import type { RouteSheet } from '@api/types.gen';
 import { useSession } from '@/contexts/SessionContext';
+import { isAwaitingHandover } from '@/domain/handover-progress';
 import { useActiveDeliveries } from '@/hooks/useActiveDeliveries';
 import { useAllPages } from '@/hooks/useAllPages';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -19,10 +20,6 @@ export function useHandoverUpdates(): void {
   useQuery(listDeliveryDaysOptions());
   useShipmentPrefetch();
   useRefusedEntries(useRouteSheetPrefetch());
-}
-
-function isAwaitingHandover({ status }: ParcelSummary): boolean {
-  return status === 'booked' || status === 'picked_up';
 }
 
 /** A shipment holds the sender's codes. */

@@ -12,8 +12,9 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { TabHeader } from '@/components/ScreenHeader';
-import { createReturnRoute, hasSameWaypoints } from '@/domain/search';
+import { hasSameWaypoints } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
+import { createReturnRoute } from './alert-route';
 import { AlertCard } from './AlertCard';
 import { useAlertsMute } from './useAlertsMute';
 

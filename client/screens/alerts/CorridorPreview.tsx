@@ -15,7 +15,7 @@ import { SPACING } from '@/constants/layout';
 import {
   DEFAULT_SEARCH,
   describeRoad,
-  hasLength,
+  hasDistinctWaypoints,
   listWaypoints,
   type SearchArea,
 } from '@/domain/search';
@@ -43,7 +43,7 @@ export function CorridorPreview({
   const route = origin &&
     destination && { origin, stops, destination, corridorKm, weekdays: date ? [] : weekdays };
   const area: SearchArea =
-    route && hasLength(route) ? { kind: 'route', route } : { kind: 'country' };
+    route && hasDistinctWaypoints(route) ? { kind: 'route', route } : { kind: 'country' };
   const hasRoute = area.kind === 'route';
   const query = useQuery({
     ...createSearchQueryOptions({ ...DEFAULT_SEARCH, area, date, fitsVehicle }),

@@ -7,8 +7,9 @@ import type { RouteForm } from '@/components/route/useRouteForm';
 import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { SIZES } from '@/constants/layout';
-import { getWeekdayName, toggleWeekday, WEEKDAYS } from '@/domain/weekdays';
+import { getWeekdayName, WEEKDAYS } from '@/domain/weekdays';
 import { useTranslation } from '@/hooks/useTranslation';
+import { toggleWeekday } from './alert-route';
 import { WeekdayDisc } from './WeekdayDisc';
 
 /** Seven 44-point discs do not fit a 320-point screen, so each target extends beyond its disc. */

@@ -6,9 +6,9 @@ import {
   listInvoicesInfiniteOptions,
 } from '@api/@tanstack/react-query.gen';
 import { EmptyState } from '@/components/EmptyState';
-import { InvoiceCard } from '@/components/invoice/InvoiceCard';
 import { ListCard, ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
+import { InvoiceCard } from '@/components/payment/InvoiceCard';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/constants/routes';

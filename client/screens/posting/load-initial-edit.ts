@@ -1,7 +1,7 @@
 import { getParcelContent } from '@api/sdk.gen';
 import type { DraftContent } from '@api/types.gen';
-import { type LocalEdit, readLocalEdit } from '@/offline/local-edits';
 import { createDefaultWindow } from './date-window';
+import { type LocalEdit, readLocalEdit } from './local-edits';
 
 export interface InitialEdit extends LocalEdit {
   /** The app closed before these changes were saved. */

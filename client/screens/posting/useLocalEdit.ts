@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import type { DraftContent, ParcelContent } from '@api/types.gen';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { deleteLocalEdit, writeLocalEdit } from '@/offline/local-edits';
+import { deleteLocalEdit, writeLocalEdit } from './local-edits';
 import { useAutosave } from './useAutosave';
 import type { Wizard } from './useParcelWizard';
 

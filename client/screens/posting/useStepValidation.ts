@@ -1,13 +1,16 @@
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 
 import { validateStops } from '@api/sdk.gen';
-import type { PostingStep } from '@api/types.gen';
+import type { CalendarDate, DoorHours, PostingStep } from '@api/types.gen';
 import { getErrorBody } from '@/api/errors';
-import { isDoorOpenBetween } from '@/domain/door-hours';
+import { WEEKDAYS } from '@/domain/weekdays';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslation } from '@/hooks/useTranslation';
+import { addCalendarDays } from '@/lib/calendar';
 import { STOP_NAMES, type WizardForm } from './parcel-form';
 import { STEP_FIELDS } from './steps';
 import { createStopSchema } from './stops/stop-form';
@@ -70,4 +73,13 @@ export function useStepValidation(form: WizardForm, onHoursError: () => void): S
   }
 
   return { validateStep, isValidating };
+}
+
+/** Whether someone is at the door on a day from `start` to `end`, both included. */
+function isDoorOpenBetween(hours: DoorHours, start: CalendarDate, end: CalendarDate): boolean {
+  const firstWeekDates = WEEKDAYS.map((_, index) => addCalendarDays(start, index));
+  const weekdays = firstWeekDates
+    .filter((date) => date <= end)
+    .map((date) => getISODay(parseISO(date)));
+  return hours.length === 0 || hours.some(({ weekday }) => weekdays.includes(weekday));
 }

@@ -9,6 +9,7 @@ import { ItemList } from '@/components/parcel/ItemList';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { Price } from '@/components/Price';
 import { Column, Row } from '@/components/Stack';
+import { isAwaitingHandover } from '@/domain/handover-progress';
 import { describeLoad } from '@/domain/parcel-load';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -18,7 +19,6 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   const formatters = useFormatters();
   const navigation = useNavigation();
   const { photoId, photoIds, description, fragile, urgent } = sheet;
-  const isUndelivered = sheet.status === 'booked' || sheet.status === 'picked_up';
 
   return (
     <Card
@@ -29,7 +29,7 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
       }
     >
       <ParcelLine parcel={sheet} detail={describeLoad(sheet, t, formatters)}>
-        {isUndelivered && (
+        {isAwaitingHandover(sheet) && (
           <Column align="flex-end">
             <Price cents={sheet.agreedPriceCents} color="accent" />
             <AppText variant="caption" color="muted">
@@ -38,14 +38,14 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
           </Column>
         )}
       </ParcelLine>
-      {isUndelivered && <ItemList parcel={sheet} />}
-      {isUndelivered && (fragile || urgent) && (
+      {isAwaitingHandover(sheet) && <ItemList parcel={sheet} />}
+      {isAwaitingHandover(sheet) && (fragile || urgent) && (
         <Row wrap gap="xs">
           {urgent && <Badge tone="error" icon="zap" label={t('common.parcel.urgent')} />}
           {fragile && <Badge tone="warning" label={t('common.parcel.fragile')} />}
         </Row>
       )}
-      {isUndelivered && description ? (
+      {isAwaitingHandover(sheet) && description ? (
         <AppText variant="small" color="muted">
           {description}
         </AppText>

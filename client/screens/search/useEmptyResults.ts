@@ -1,8 +1,8 @@
 import type { ButtonProps } from '@/components/Button';
 import { useSearch } from '@/contexts/SearchContext';
-import { clearFilters, hasFilters } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAlertsMute } from '../alerts/useAlertsMute';
+import { clearFilters, hasFilters } from './search-filters';
 import { useSearchAlert } from './useSearchAlert';
 
 interface EmptyResults {

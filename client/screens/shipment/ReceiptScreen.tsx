@@ -9,7 +9,6 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import { ParcelInvoices } from '@/components/invoice/ParcelInvoices';
 import { Notice } from '@/components/Notice';
 import { QuoteCard } from '@/components/payment/QuoteCard';
 import { QueryView } from '@/components/QueryView';
@@ -22,6 +21,7 @@ import { getUserName } from '@/domain/user-name';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
+import { ParcelInvoices } from './ParcelInvoices';
 
 export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): ReactNode {
   const t = useTranslation();

@@ -7,6 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/constants/routes';
+import { isAwaitingHandover } from '@/domain/handover-progress';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useArrival } from './arrival/useArrival';
@@ -17,7 +18,7 @@ import { ShipmentMenu } from './ShipmentMenu';
 export function ShipmentScreen({ route }: ScreenProps<'Shipment'>): ReactNode {
   const t = useTranslation();
   const query = useQuery(getShipmentOptions({ path: { parcelId: route.params.parcelId } }));
-  const needsCodes = query.data?.status === 'booked' || query.data?.status === 'picked_up';
+  const needsCodes = query.data !== undefined && isAwaitingHandover(query.data);
   const arrival = useArrival(route.params.parcelId, needsCodes);
   const { page } = useTheme();
   if (query.data && arrival) {

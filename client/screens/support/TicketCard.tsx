@@ -7,16 +7,18 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
-import { getTicketBadge, getTicketPreview } from '@/domain/ticket-texts';
+import { getTicketPreview } from '@/domain/ticket-texts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { TicketLine } from './TicketLine';
+
+const TONES_BY_STATUS = { open: 'warning', answered: 'success', closed: 'neutral' } as const;
 
 export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
   const t = useTranslation();
   const { formatRelativeDay, formatTime } = useFormatters();
   const navigation = useNavigation();
-  const { id: ticketId, unreadCount, lastMessageAt } = ticket;
+  const { id: ticketId, status, unreadCount, lastMessageAt } = ticket;
   const isUnread = unreadCount > 0;
   return (
     <Card gap="sm" padding="md" onPress={() => navigation.navigate('Ticket', { ticketId })}>
@@ -39,7 +41,7 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
             label={t('support.newReplies', { count: unreadCount })}
           />
         ) : (
-          <Badge {...getTicketBadge(ticket, t)} />
+          <Badge tone={TONES_BY_STATUS[status]} label={t(`support.statuses.${status}`)} />
         )}
         <AppText variant="caption" color="muted">
           {formatRelativeDay(lastMessageAt)}, {formatTime(lastMessageAt)}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TimeSlotSchema } from '@api/schemas.gen';
-import type { DoorHours } from '@api/types.gen';
+import type { DoorHours, TimeSlot } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -11,7 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { COMPACT_FONT_SCALE_LIMIT, RADII, SIZES } from '@/constants/layout';
-import { getWeekdaySlots, TIME_SLOTS, toggleSlot } from '@/domain/door-hours';
+import { getWeekdaySlots, TIME_SLOTS } from '@/domain/door-hours';
 import { getWeekdayName, type Weekday, WEEKDAYS } from '@/domain/weekdays';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -113,6 +113,17 @@ function WeekdayRow({ weekday, hours, onChange }: HoursProps & { weekday: Weekda
       })}
     </Row>
   );
+}
+
+/** Returns `hours` in order, with `toggledSlot` of `toggledWeekday` added or removed. */
+function toggleSlot(hours: DoorHours, toggledWeekday: Weekday, toggledSlot: TimeSlot): DoorHours {
+  return WEEKDAYS.map((weekday) => ({
+    weekday,
+    slots: TIME_SLOTS.filter((slot) => {
+      const isListed = getWeekdaySlots(hours, weekday).includes(slot);
+      return weekday === toggledWeekday && slot === toggledSlot ? !isListed : isListed;
+    }),
+  })).filter(({ slots }) => slots.length > 0);
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,6 @@ import type { Coordinates, Pin } from '@api/types.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { MapCanvas } from '@/components/map/MapCanvas';
-import { createCircleOutline } from '@/components/map/shapes';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -17,7 +16,7 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
-import { measureDistanceKm } from '@/lib/great-circle';
+import { createCircleOutline, measureDistanceKm } from '@/lib/great-circle';
 
 const MAX_DISTANCE_KM = PinSchema['x-max-distance-km'];
 const ZOOM_LEVELS = { town: 12, street: 16, building: 19 };

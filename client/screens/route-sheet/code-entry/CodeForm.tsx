@@ -104,7 +104,6 @@ export function CodeForm({ sheet, action, entry, onSubmit }: CodeFormProps): Rea
         value={isChecking ? entry.payload.code : code}
         onChange={changeCode}
         hasError={refusal?.code === 'wrong_handover_code' && code === ''}
-        autoFocus
       />
       {refusal && <Notice tone="error" icon="alert-circle" message={describeRefusal(refusal, t)} />}
       <Field label={t(`handover.${action}.photo`)} hint={t('handover.photo.hint')}>

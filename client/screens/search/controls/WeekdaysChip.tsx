@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/Chip';
 import { useSearch } from '@/contexts/SearchContext';
-import { clearWeekdays, getWeekdays } from '@/domain/search';
 import { describeWeekdays } from '@/domain/weekdays';
 import { useTranslation } from '@/hooks/useTranslation';
+import { clearWeekdays, getWeekdays } from '../search-filters';
 
 /** Shows the weekdays that a search inherited from an alert, and removes them. */
 export function WeekdaysChip(): ReactNode {

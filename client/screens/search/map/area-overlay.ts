@@ -1,8 +1,8 @@
 import type { Coordinates } from '@api/types.gen';
 import { COUNTRY_CORNERS } from '@/components/map/camera';
-import { createCircleOutline } from '@/components/map/shapes';
 import { createWaypointMarkers, listWaypointStops } from '@/components/map/stop-markers';
 import { listWaypoints, type SearchArea } from '@/domain/search';
+import { createCircleOutline } from '@/lib/great-circle';
 import type { MapViewProps } from '@/platform/map-view';
 
 type AreaOverlay = Pick<MapViewProps, 'markers' | 'areaOutline'>;

@@ -4,6 +4,7 @@ import type { Shipment } from '@api/types.gen';
 import { Card } from '@/components/Card';
 import { FactRow } from '@/components/FactRow';
 import { ProposeScheduleButton } from '@/components/schedule/ProposeScheduleButton';
+import { isAwaitingHandover } from '@/domain/handover-progress';
 import { isPickupMissed } from '@/domain/missed-pickup';
 import { useScheduleFormatters } from '@/hooks/useScheduleFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -13,7 +14,7 @@ export function ScheduleCard({ shipment }: { shipment: Shipment }): ReactNode {
   const t = useTranslation();
   const { formatTimedAppointment } = useScheduleFormatters();
   const { status, pickupDate, pickupSlot, deliveryDate, deliverySlot } = shipment;
-  if ((status !== 'booked' && status !== 'picked_up') || isPickupMissed(shipment)) {
+  if (!isAwaitingHandover(shipment) || isPickupMissed(shipment)) {
     return null;
   }
   return (

@@ -1,4 +1,4 @@
-import { createCircleOutline } from './shapes';
+import { createCircleOutline } from './great-circle';
 
 const BREST = { latitude: 48.39, longitude: -4.49 };
 

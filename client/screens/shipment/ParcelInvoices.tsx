@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { listInvoicesOptions } from '@api/@tanstack/react-query.gen';
+import { Notice } from '@/components/Notice';
+import { InvoiceCard } from '@/components/payment/InvoiceCard';
 import { useTranslation } from '@/hooks/useTranslation';
-import { Notice } from '../Notice';
-import { InvoiceCard } from './InvoiceCard';
 
 export function ParcelInvoices({ parcelId }: { parcelId: string }): ReactNode {
   const t = useTranslation();

@@ -1,5 +1,5 @@
 import type { DraftContent, ParcelContent } from '@api/types.gen';
-import { deleteUserValues, readUserValue, writeUserValue } from './user-storage';
+import { deleteUserValues, readUserValue, writeUserValue } from '@/offline/user-storage';
 
 const KEY_PREFIX = 'local-edit/';
 
