@@ -3,12 +3,14 @@ import { TOTP } from 'otpauth';
 import { z } from 'zod';
 
 import { Public } from '../src/common/route.decorators.js';
+import { Database } from '../src/database/database.js';
 import type { Mail } from '../src/integrations/mail/mailer.js';
 import { codeRequestSchema, type SignInResult } from '../src/modules/auth/auth.schemas.js';
 import { SessionsService } from '../src/modules/auth/sessions.service.js';
 import { UsersRepository } from '../src/modules/users/users.repository.js';
 import { toAccount } from '../src/modules/users/users.views.js';
 import { AdjustableClock } from './adjustable-clock.js';
+import { clearListings } from './clear-listings.js';
 import { DueWorkService } from './due-work.service.js';
 import { FakePushSender, type RecordedPush } from './fake-push-sender.js';
 import { SmtpInbox } from './smtp-inbox.js';
@@ -32,6 +34,7 @@ export class DevController {
     private readonly dueWork: DueWorkService,
     private readonly sessions: SessionsService,
     private readonly users: UsersRepository,
+    private readonly database: Database,
   ) {}
 
   @Get('mail')
@@ -58,6 +61,14 @@ export class DevController {
     this.clock.setTime(setting.now);
     await this.dueWork.processDueWork();
     return setting;
+  }
+
+  /** Isolates a test from the earlier tests on this server. */
+  @Post('reset')
+  @HttpCode(204)
+  async resetServer(@Body({ schema: clockSettingSchema }) setting: ClockSetting): Promise<void> {
+    this.clock.setTime(setting.now);
+    await clearListings(this.database);
   }
 
   /** Serves the one-tap test logins, which need no second factor. */

@@ -135,6 +135,17 @@ export async function getShipment({ sender, path }: TestParcel) {
   return (await api.getShipment({ client: sender.client, path })).data;
 }
 
+export async function getOwnOffer({ client }: TestUser, { path }: TestParcel) {
+  return (await api.getOwnOffer({ client, path })).data.offer;
+}
+
+/** Cancels on the terms that the preview shows. */
+export async function cancelParcel({ client }: TestUser, { path }: TestParcel) {
+  const { refundCents } = (await api.getCancellationPreview({ client, path })).data;
+  const body = { expectedRefundCents: refundCents, reason: 'My plans changed' };
+  await api.cancelParcel({ client, path, body });
+}
+
 export async function createOfferedParcel(options: ParcelOptions = {}) {
   const parcel = await createPublishedParcel(options);
 
@@ -165,10 +176,9 @@ export async function createBookedParcel(options?: ParcelOptions) {
   return { ...parcel, codes: { pickup: pickupCode, delivery: deliveryCode } };
 }
 
-export async function submitHandover(
-  { driver, path, codes }: Awaited<ReturnType<typeof createBookedParcel>>,
-  action: HandoverAction,
-) {
+export type TestBooking = Awaited<ReturnType<typeof createBookedParcel>>;
+
+export async function submitHandover({ driver, path, codes }: TestBooking, action: HandoverAction) {
   const photoId = await uploadPhoto(driver, 'handover');
   const body = {
     clientId: randomUUID(),

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { HandoverAction } from '@api/types.gen';
+import type { TestBooking } from './api';
 import { openParcelsView, pressControl, typeText } from './interactions';
+import { launchAppAt } from './test-phone';
 
 const LABELS = {
   pickup: { field: 'Pickup code', button: 'Picked up' },
@@ -12,6 +14,10 @@ const LABELS = {
 export async function openDelivery(title = 'Two-seat sofa') {
   await openParcelsView('My deliveries');
   await pressControl(title);
+}
+
+export function launchRouteSheet({ driver, parcelId }: TestBooking) {
+  return launchAppAt(driver, `hayon://route-sheets/${parcelId}`);
 }
 
 export async function submitCode(action: HandoverAction, code: string) {

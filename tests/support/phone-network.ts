@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { AxiosError, type AxiosRequestConfig } from 'axios';
 import { WebSocket } from 'ws';
 
@@ -17,6 +18,10 @@ let droppedReplyPattern: RegExp | undefined;
 /** The next request that matches, such as `/^POST .*cancel$/`, takes effect but gets no answer. */
 export function dropNextReply(requestPattern: RegExp) {
   droppedReplyPattern = requestPattern;
+}
+
+export function waitForSocket() {
+  return waitFor(() => expect(phoneNetwork.hasSocketAnswered).toBe(true));
 }
 
 function describeRequest({ method = '', url = '' }: AxiosRequestConfig) {

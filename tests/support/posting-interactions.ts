@@ -1,12 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { getShipment, listShipments } from '@api/sdk.gen';
-import type { TestUser } from './api';
+import { createUser, type TestUser } from './api';
 import { openParcelsView, pickPlace, pressControl } from './interactions';
+import { launchApp } from './test-phone';
 
 export async function openWizard() {
   await openParcelsView('My shipments');
   await pressControl('Send a parcel');
+}
+
+/** Launches the app on the wizard, as a new sender unless `existingSender` is given. */
+export async function launchWizard(existingSender?: TestUser) {
+  const sender = existingSender ?? (await createUser());
+  const phone = launchApp(sender);
+  await openWizard();
+  return { sender, phone };
 }
 
 export async function fillItemStep() {

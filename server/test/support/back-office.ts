@@ -23,6 +23,12 @@ export async function postAsAgent(path: string, changes: object = {}, agent?: Te
   return caller.post(`/agent/${path}`, { reason: ACTION_REASON, ...changes });
 }
 
+/** Returns the path, under `/agent`, of the refused operation that matches `filter`. */
+export async function getRefusalPath(filter: { parcelId: string } | { userId: string }) {
+  const [operationId] = await listIdsAsAgent('refused-operations', filter);
+  return `refused-operations/${operationId}`;
+}
+
 /** The refusal arrives after the pickup, so it does not cancel the parcel. */
 export async function createRefusedCapture() {
   server.paymentGateway.injectFault('capture', 'timeout_before_effect');

@@ -48,6 +48,12 @@ export async function createPublishedParcel(options: ParcelOptions = {}) {
   return { sender, form, parcelId: body.id as string };
 }
 
+export type TestParcel = Awaited<ReturnType<typeof createPublishedParcel>>;
+
+export function editParcel({ sender, parcelId, form }: TestParcel, changes: object) {
+  return sender.put(`/parcels/${parcelId}`, { ...form, ...changes });
+}
+
 /** Offers the suggested price for the first day of the window, unless `changes` says otherwise. */
 export function sendOffer(
   driver: TestUser,
@@ -80,6 +86,12 @@ export function payForParcel(
   card?: TokenBehavior,
 ) {
   return sender.post(`/parcels/${parcelId}/checkout`, { cardToken: createGatewayToken(card) });
+}
+
+/** The sender accepts `offerId` and pays. */
+export async function bookOffer(parcel: TestParcel, offerId: string) {
+  await parcel.sender.post(`/offers/${offerId}/accept`).expect(200);
+  await payForParcel(parcel).expect(200, { status: 'authorized' });
 }
 
 /** The payment of 86 € is captured. */
@@ -139,4 +151,8 @@ export async function createCompletedParcel(options?: ParcelOptions) {
 
 export async function getShipment({ sender, parcelId }: { sender: TestUser; parcelId: string }) {
   return (await sender.get(`/shipments/${parcelId}`).expect(200)).body;
+}
+
+export async function getOwnOffer({ driver, parcelId }: { driver: TestUser; parcelId: string }) {
+  return (await driver.get(`/parcels/${parcelId}/own-offer`).expect(200)).body.offer;
 }

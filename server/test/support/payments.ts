@@ -31,8 +31,21 @@ export async function getLatestOperation(parcelId: string, kind: 'capture' | 're
   return operation;
 }
 
+/** Retries a refused operation as an agent's request does, and runs its job. */
+export async function retryOperation({ id }: { id: string }) {
+  await server.database.runInTransaction(() =>
+    server.app.get(OperationsService).retryRefusedOperation(id),
+  );
+  await runJobs();
+}
+
 export function getWalletBalance(user: TestUser) {
   return server.app.get(LedgerService).getWalletBalance(user.id);
+}
+
+/** Asks for the outcome of the latest attempt, as the app does when it polls. */
+export async function checkPayment({ sender, parcelId }: { sender: TestUser; parcelId: string }) {
+  return (await sender.post(`/parcels/${parcelId}/checkout`, {})).body;
 }
 
 /** Answers the 3-D Secure page that `actionUrl` names. */

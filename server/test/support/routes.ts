@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { eq } from 'drizzle-orm';
 
+import { clearListings } from '../../dev/clear-listings.js';
 import type { Coordinates } from '../../src/common/coordinates.js';
 import { alerts } from '../../src/database/schema/alerts.js';
 import { type ParcelRow, parcels } from '../../src/database/schema/parcels.js';
@@ -10,7 +9,7 @@ import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.
 import { PlacesService } from '../../src/modules/places/places.service.js';
 import { createPublishedParcel, PLACE_IDS } from './parcels.js';
 import { server } from './test-server.js';
-import { createUser, type TestUser } from './users.js';
+import { createEmail, createUser, type TestUser } from './users.js';
 
 const TOWN_IDS = {
   ...PLACE_IDS,
@@ -65,7 +64,7 @@ export async function insertAlertCopies(driver: TestUser, copyCount: number) {
   const { executor } = server.database;
   const [alert] = await executor.select().from(alerts).where(eq(alerts.userId, driver.id));
   const newUsers = Array.from({ length: copyCount }, () => ({
-    email: `${randomUUID()}@example.com`,
+    email: createEmail(),
     displayName: 'Bruno T.',
     locale: 'en' as const,
     vehicle: CAR,
@@ -79,13 +78,8 @@ export async function insertAlertCopies(driver: TestUser, copyCount: number) {
     );
 }
 
-/** A search sees every parcel and a parcel every alert, so a test starts by removing earlier ones. */
-export async function clearParcelsAndAlerts() {
-  await server.database.executor
-    .update(parcels)
-    .set({ status: 'cancelled' })
-    .where(eq(parcels.status, 'published'));
-  await server.database.executor.delete(alerts);
+export function clearParcelsAndAlerts() {
+  return clearListings(server.database);
 }
 
 /** An active alert from Lyon to Paris with a 20 km corridor, for every day. */
@@ -108,6 +102,13 @@ export async function createAlert(changes: object = {}, existingDriver?: TestUse
 }
 
 export const CAR = { type: 'car', maxLengthCm: 150, maxVolumeM3: 0.8, maxLoadKg: 200 } as const;
+
+export const SMALL_VAN = {
+  type: 'small_van',
+  maxLengthCm: 200,
+  maxVolumeM3: 2.5,
+  maxLoadKg: 500,
+} as const;
 
 /** A driver with a car, whom senders can find through an alert from Lyon to Paris. */
 export async function createVisibleDriver(changes: object = {}) {

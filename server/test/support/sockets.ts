@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { server } from './test-server.js';
@@ -32,4 +32,9 @@ export async function connectUser(user: { token: string }, serverUrl = server.ur
   connection.sendFrame('session.start', { token: user.token });
   await connection.waitForPayload('session.ready');
   return connection;
+}
+
+/** Starts an assertion on the `resource.changed` payloads, which is retried until it holds. */
+export function pollChanges({ listPayloads }: Awaited<ReturnType<typeof openSocket>>) {
+  return expect.poll(() => listPayloads('resource.changed'), { timeout: 20_000, interval: 5 });
 }

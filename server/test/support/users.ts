@@ -27,11 +27,15 @@ export function createClient(token?: string, serverUrl = server.url) {
   };
 }
 
+export function createEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
 /** Creates a signed-in user with a complete profile, whose session never needs a further code. */
 export async function createUser(columns: Partial<Omit<UserRow, 'email'>> = {}) {
-  const email = `${randomUUID()}@example.com`;
+  const email = createEmail();
   const { token, user } = await server.app.get(SessionsService).startSession(email, 'en');
   await server.database.executor
     .update(sessions)
@@ -49,6 +53,10 @@ export async function signInAgain(user: TestUser, deviceName?: string) {
     .get(SessionsService)
     .startSession(user.email, 'en', { deviceName });
   return { ...user, token, ...createClient(token) };
+}
+
+export function blockUser(blocker: TestUser, blockedUser: TestUser) {
+  return blocker.put(`/me/blocked-users/${blockedUser.id}`).expect(204);
 }
 
 export function readEmailedCode(email: string) {
