@@ -1,11 +1,12 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { SessionsService } from '../../src/modules/auth/sessions.service.js';
 import { CheckoutService } from '../../src/modules/checkout/checkout.service.js';
 import { OffersRepository } from '../../src/modules/offers/offers.repository.js';
 import { ParcelsRepository } from '../../src/modules/parcels/parcels.repository.js';
 import { UsersRepository } from '../../src/modules/users/users.repository.js';
-import { connectToChat, createConversation, listMessages } from '../support/chat.js';
+import { runOverlapping } from '../money/overlap.js';
+import { connectDriver, createConversation, listMessages } from '../support/chat.js';
 import { reportProblem } from '../support/disputes.js';
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import {
@@ -24,7 +25,7 @@ useTestServer();
 
 const ROLES = ['sender', 'driver'] as const;
 
-async function createParcelDisputedUnderWay() {
+async function createParcelDisputedInTransit() {
   const parcel = await createPickedUpParcel();
   await reportProblem(parcel, { reason: 'lost' }).expect(200);
   return parcel;
@@ -34,7 +35,7 @@ describe.each(ROLES)('the %s', (role) => {
   it.each([
     ['booked', createBookedParcel],
     ['picked up', createPickedUpParcel],
-    ['disputed under way', createParcelDisputedUnderWay],
+    ['disputed in transit', createParcelDisputedInTransit],
   ])('cannot delete their account while a parcel is %s', async (_, createParcel) => {
     const parcel = await createParcel();
 
@@ -61,17 +62,17 @@ describe.each(ROLES)('the %s', (role) => {
 
   it('waits for a concurrent booking, which then blocks the deletion', async () => {
     const parcel = await createReservedParcel();
+    const form = { cardToken: createGatewayToken() };
 
-    const { deletion } = await server.database.runInTransaction(async () => {
-      await server.app
-        .get(CheckoutService)
-        .payForParcel(parcel.sender.id, parcel.parcelId, { cardToken: createGatewayToken() });
-      const deletion = Promise.resolve(parcel[role].delete('/me'));
-      await waitForBlockedQuery();
-      return { deletion };
-    });
+    const [, deletion] = await runOverlapping(
+      () =>
+        server.database.runInTransaction(() =>
+          server.app.get(CheckoutService).payForParcel(parcel.sender.id, parcel.parcelId, form),
+        ),
+      () => parcel[role].delete('/me'),
+    );
 
-    expect((await deletion).body.code).toBe('deletion_blocked');
+    expect(deletion.body.code).toBe('deletion_blocked');
   });
 });
 
@@ -99,18 +100,24 @@ it('ends the session', async () => {
   expect((await user.get('/me')).status).toBe(401);
 });
 
-it('keeps message texts under a nameless author', async () => {
-  const { sender, driver, conversationId } = await createConversation();
-  await (await connectToChat(driver, conversationId)).sendMessage('Do the legs come off?');
+it('keeps the texts of messages', async () => {
+  const { sender, driver, conversationId, chat } = await connectDriver();
+  await chat.sendMessage('Do the legs come off?');
 
   await driver.delete('/me').expect(204);
 
   expect(await listMessages(sender, conversationId)).toMatchObject([
     { body: 'Do the legs come off?' },
   ]);
-  expect(
-    (await sender.get(`/conversations/${conversationId}`)).body.counterpart.displayName,
-  ).toBeNull();
+});
+
+it("removes the user's name from conversations", async () => {
+  const { sender, driver, conversationId } = await createConversation();
+
+  await driver.delete('/me').expect(204);
+
+  const { body } = await sender.get(`/conversations/${conversationId}`);
+  expect(body.counterpart.displayName).toBeNull();
 });
 
 it("keeps the stars that the user gave in the other party's rating", async () => {
@@ -164,15 +171,3 @@ describe('signing up again', () => {
     expect(third.user.isSuspended).toBe(false);
   });
 });
-
-function waitForBlockedQuery() {
-  return vi.waitUntil(
-    async () => {
-      const { rows } = await server.database.pool.query(
-        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-      );
-      return rows.length > 0;
-    },
-    { timeout: 20_000 },
-  );
-}

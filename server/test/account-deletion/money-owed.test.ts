@@ -89,7 +89,7 @@ describe('with a payout account', () => {
 });
 
 describe('without a payout account', () => {
-  it('previews the balance and the earnings to come as forfeited', async () => {
+  it('previews the balance and the upcoming earnings as forfeited', async () => {
     const { driver } = await createCompletedParcel();
     await createDeliveredParcel({ driver, form: { suggestedPriceCents: 4500 } });
 
@@ -102,7 +102,7 @@ describe('without a payout account', () => {
     expect((await sender.get('/me/deletion')).body.forfeitedCents).toBe(30_000);
   });
 
-  it('refuses the deletion until the whole amount is given up', async () => {
+  it('refuses the deletion until the whole amount is forfeited', async () => {
     const { driver } = await createCompletedParcel();
 
     expect((await driver.delete('/me?forfeitedCents=5999')).body.code).toBe('balance_outstanding');
@@ -115,7 +115,7 @@ describe('without a payout account', () => {
     expect((await driver.delete('/me')).body.code).toBe('balance_outstanding');
   });
 
-  it('forfeits the balance of a user who gives it up', async () => {
+  it('forfeits the balance that the request states', async () => {
     const { driver } = await createCompletedParcel();
 
     await driver.delete('/me?forfeitedCents=6000').expect(204);

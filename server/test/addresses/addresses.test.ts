@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import { PLACE_IDS } from '../support/parcels.js';
-import { useTestServer } from '../support/test-server.js';
+import { server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
@@ -60,13 +60,14 @@ it('refuses a second entry for one address', async () => {
 });
 
 it('refuses a 51st address', async () => {
-  const user = await createUser();
-  await Promise.all(
-    Array.from({ length: 50 }, (_, index) =>
-      saveNewAddress(user, `${index} rue Carnot`).expect(200),
-    ),
+  const { user } = await createAddress();
+  await server.database.pool.query(
+    `insert into saved_addresses (user_id, version, stop)
+     select user_id, version, stop from saved_addresses, generate_series(2, 49) where user_id = $1`,
+    [user.id],
   );
-  expect((await saveNewAddress(user, '1 rue Victor-Hugo')).body.code).toBe('address_limit_reached');
+  await saveNewAddress(user, '50 rue Carnot').expect(200);
+  expect((await saveNewAddress(user, '51 rue Carnot')).body.code).toBe('address_limit_reached');
 });
 
 it('deletes an address', async () => {

@@ -3,8 +3,9 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { projectCoordinates } from '../../src/common/coordinates.js';
 import { AlertMatchingService } from '../../src/modules/alerts/alert-matching.service.js';
-import { ParcelStatusService } from '../../src/modules/parcels/parcel-status.service.js';
 import { createPublishedParcel } from '../support/parcels.js';
+import { cancelParcel } from '../support/payments.js';
+import { listPushes } from '../support/pushes.js';
 import {
   buildStop,
   CAR,
@@ -16,18 +17,12 @@ import {
   toRouteQuery,
 } from '../support/routes.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
-import { createUser, type TestUser } from '../support/users.js';
+import { blockUser, createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
 beforeEach(clearParcelsAndAlerts);
 
 const FRIDAY = { date: '2027-03-12', weekday: 5 };
-
-/** Runs the pending jobs, then returns the pushes that `driver` has received. */
-async function deliverPushes(driver: TestUser) {
-  await runJobs();
-  return server.pushSender.listPushes(driver.id);
-}
 
 function setAlertsEnabled(driver: TestUser, isEnabled: boolean) {
   const mutedGroups = isEnabled ? [] : ['alerts'];
@@ -44,7 +39,7 @@ describe('an alert from Lyon to Paris', () => {
 
     const { parcelId } = await publishParcelBetween('macon', 'auxerre');
 
-    expect(await deliverPushes(driver)).toMatchObject([
+    expect(await listPushes(driver)).toMatchObject([
       {
         title: 'New parcel on your route',
         body: expect.stringContaining('Two-seat sofa · Mâcon → Auxerre · 60\u00A0€'),
@@ -60,7 +55,7 @@ describe('an alert from Lyon to Paris', () => {
     const { body: results } = await driver.get('/search/route').query(toRouteQuery(alert));
 
     const [{ detourMinutes, detourKm }] = results.items;
-    const [push] = await deliverPushes(driver);
+    const [push] = await listPushes(driver);
     const [, minutes, km] = /detour \+(\d+) min, (\d+) km$/.exec(push!.body)!.map(Number);
     expect([minutes, km]).toEqual([detourMinutes, expect.closeTo(detourKm, -0.1)]);
   });
@@ -73,7 +68,7 @@ describe('an alert from Lyon to Paris', () => {
 
     await createPublishedParcel({ form: { windowStart: '2027-03-12', windowEnd: '2027-03-15' } });
 
-    expect(await deliverPushes(driver)).toHaveLength(expectedCount);
+    expect(await listPushes(driver)).toHaveLength(expectedCount);
   });
 
   it.each([
@@ -86,18 +81,18 @@ describe('an alert from Lyon to Paris', () => {
 
       await createPublishedParcel({ form: { lengthCm: 220 } });
 
-      expect(await deliverPushes(driver)).toHaveLength(expectedCount);
+      expect(await listPushes(driver)).toHaveLength(expectedCount);
     },
   );
 
   it('ignores the parcel of a sender who has blocked its owner', async () => {
     const { driver } = await createAlert();
     const sender = await createUser();
-    await sender.put(`/me/blocked-users/${driver.id}`);
+    await blockUser(sender, driver);
 
     await createPublishedParcel({ sender });
 
-    expect(await deliverPushes(driver)).toEqual([]);
+    expect(await listPushes(driver)).toEqual([]);
   });
 
   it('ignores a parcel from Paris to Lyon', async () => {
@@ -105,7 +100,7 @@ describe('an alert from Lyon to Paris', () => {
 
     await publishParcelBetween('paris', 'lyon');
 
-    expect(await deliverPushes(driver)).toEqual([]);
+    expect(await listPushes(driver)).toEqual([]);
   });
 
   it.each([
@@ -118,7 +113,7 @@ describe('an alert from Lyon to Paris', () => {
 
       await createPublishedParcel({ form: { windowStart: FRIDAY.date } });
 
-      expect(await deliverPushes(driver)).toHaveLength(expectedCount);
+      expect(await listPushes(driver)).toHaveLength(expectedCount);
     },
   );
 
@@ -127,7 +122,7 @@ describe('an alert from Lyon to Paris', () => {
 
     await createPublishedParcel();
 
-    expect(await deliverPushes(driver)).toEqual([]);
+    expect(await listPushes(driver)).toEqual([]);
   });
 
   it("ignores its owner's parcel", async () => {
@@ -135,28 +130,26 @@ describe('an alert from Lyon to Paris', () => {
 
     await createPublishedParcel({ sender: driver });
 
-    expect(await deliverPushes(driver)).toEqual([]);
+    expect(await listPushes(driver)).toEqual([]);
   });
 
   it('ignores the parcel of a sender whom its owner has blocked', async () => {
     const { driver } = await createAlert();
     const sender = await createUser();
-    await driver.put(`/me/blocked-users/${sender.id}`);
+    await blockUser(driver, sender);
 
     await createPublishedParcel({ sender });
 
-    expect(await deliverPushes(driver)).toEqual([]);
+    expect(await listPushes(driver)).toEqual([]);
   });
 
   it('ignores a parcel that is cancelled before the job runs', async () => {
     const { driver } = await createAlert();
-    const { parcelId } = await createPublishedParcel();
+    const { sender, parcelId } = await createPublishedParcel();
 
-    await server.app
-      .get(ParcelStatusService)
-      .transitionParcel(parcelId, { status: 'cancelled', actorRole: 'sender' });
+    await cancelParcel(sender, parcelId);
 
-    expect(await deliverPushes(driver)).toEqual([]);
+    expect(await listPushes(driver)).toEqual([]);
   });
 
   it('sends one push when a second alert matches too', async () => {
@@ -165,7 +158,7 @@ describe('an alert from Lyon to Paris', () => {
 
     await createPublishedParcel();
 
-    expect(await deliverPushes(driver)).toHaveLength(1);
+    expect(await listPushes(driver)).toHaveLength(1);
   });
 
   it('pushes a parcel that an edit moves into the corridor', async () => {
@@ -175,7 +168,7 @@ describe('an alert from Lyon to Paris', () => {
 
     await sender.put(`/parcels/${parcelId}`, { ...form, pickup: buildStop('macon') }).expect(200);
 
-    expect(await deliverPushes(driver)).toHaveLength(1);
+    expect(await listPushes(driver)).toHaveLength(1);
   });
 
   it('does not push a parcel again after an edit', async () => {
@@ -185,7 +178,7 @@ describe('an alert from Lyon to Paris', () => {
 
     await sender.put(`/parcels/${parcelId}`, { ...form, title: 'Blue sofa' }).expect(200);
 
-    expect(await deliverPushes(driver)).toHaveLength(1);
+    expect(await listPushes(driver)).toHaveLength(1);
   });
 
   it('still pushes a parcel whose matching job is lost', async () => {
@@ -197,12 +190,12 @@ describe('an alert from Lyon to Paris', () => {
 
     await advanceClock({ minutes: 1 });
 
-    expect(await deliverPushes(driver)).toHaveLength(1);
+    expect(await listPushes(driver)).toHaveLength(1);
   });
 });
 
 describe('the daily limit of alert pushes', () => {
-  it('is not spent while alerts are muted', async () => {
+  it('is not consumed while alerts are muted', async () => {
     const { driver } = await createAlert();
     await setAlertsEnabled(driver, false);
     await publishParcels(10);
@@ -211,7 +204,7 @@ describe('the daily limit of alert pushes', () => {
     await setAlertsEnabled(driver, true);
     await createPublishedParcel();
 
-    expect(await deliverPushes(driver)).toHaveLength(1);
+    expect(await listPushes(driver)).toHaveLength(1);
   });
 
   it('sends 10 pushes when 12 parcels are matched concurrently', async () => {
@@ -220,7 +213,7 @@ describe('the daily limit of alert pushes', () => {
 
     await Promise.all([runJobs(), runJobs(), runJobs(), runJobs()]);
 
-    expect(await deliverPushes(driver)).toHaveLength(10);
+    expect(await listPushes(driver)).toHaveLength(10);
   });
 
   it.each([
@@ -236,7 +229,7 @@ describe('the daily limit of alert pushes', () => {
       server.clock.setTime(new Date(instant));
       await createPublishedParcel();
 
-      expect(await deliverPushes(driver)).toHaveLength(expectedCount);
+      expect(await listPushes(driver)).toHaveLength(expectedCount);
     },
   );
 });

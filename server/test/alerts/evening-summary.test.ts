@@ -14,7 +14,7 @@ import {
   publishParcelBetween,
 } from '../support/routes.js';
 import { advanceClockTo, runJobs, server, useTestServer } from '../support/test-server.js';
-import { createUser, type TestUser } from '../support/users.js';
+import { blockUser, createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
 beforeEach(clearParcelsAndAlerts);
@@ -32,7 +32,7 @@ async function createFridayDriver(changes: object = {}) {
 }
 
 describe('a Friday driver', () => {
-  it('hears on Thursday evening of a parcel whose window runs from Monday to Sunday', async () => {
+  it('is notified on Thursday evening of a parcel whose window runs from Monday to Sunday', async () => {
     const driver = await createFridayDriver();
     const { parcelId } = await createPublishedParcel({ form: MONDAY_TO_SUNDAY });
 
@@ -47,7 +47,7 @@ describe('a Friday driver', () => {
     ]);
   });
 
-  it('hears nothing before 18:00', async () => {
+  it('gets no summary before 18:00', async () => {
     const driver = await createFridayDriver();
     await createPublishedParcel({ form: MONDAY_TO_SUNDAY });
 
@@ -73,7 +73,7 @@ describe('a Friday driver', () => {
     ]);
   });
 
-  it('is not told again of a parcel that was pushed when it was published', async () => {
+  it('is not notified again of a parcel that was pushed when it was published', async () => {
     const driver = await createFridayDriver();
     await createPublishedParcel({ form: { windowStart: '2027-03-12' } });
     await runJobs();
@@ -83,7 +83,7 @@ describe('a Friday driver', () => {
     expect(await listPushTitles(driver)).toEqual(['New parcel on your route']);
   });
 
-  it('is told a week later only of what is new', async () => {
+  it('is notified a week later only of what is new', async () => {
     const driver = await createFridayDriver();
     await createPublishedParcel({ form: TWO_WEEKS });
     await advanceClockTo(THURSDAY_EVENING);
@@ -94,7 +94,7 @@ describe('a Friday driver', () => {
     expect(await listPushTitles(driver)).toEqual([ONE_PARCEL_TITLE, ONE_PARCEL_TITLE]);
   });
 
-  it('is told of a parcel that an edit has moved onto the route since the last summary', async () => {
+  it('is notified of a parcel that an edit has moved onto the route since the last summary', async () => {
     const driver = await createFridayDriver();
     await createPublishedParcel({ form: TWO_WEEKS });
     const { sender, parcelId, form } = await publishParcelBetween('bordeaux', 'paris', TWO_WEEKS);
@@ -106,7 +106,7 @@ describe('a Friday driver', () => {
     expect((await listPushes(driver))[0]?.data).toEqual({ url: `hayon://parcels/${parcelId}` });
   });
 
-  it('is not told again by the summary of a Saturday alert', async () => {
+  it('is not notified again by the summary of a Saturday alert', async () => {
     const driver = await createFridayDriver();
     await createAlert({ weekdays: [6] }, driver);
     await createPublishedParcel({ form: MONDAY_TO_SUNDAY });
@@ -166,7 +166,7 @@ const EXCLUDED_PARCEL_FACTORIES: Record<string, (driver: TestUser) => Promise<un
   },
   'is from a sender who has blocked the driver': async (driver) => {
     const { sender } = await createPublishedParcel({ form: MONDAY_TO_SUNDAY });
-    await sender.put(`/me/blocked-users/${driver.id}`).expect(204);
+    await blockUser(sender, driver);
   },
 };
 

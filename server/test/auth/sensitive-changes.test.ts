@@ -1,16 +1,18 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
 
 import { postAsAgent } from '../support/back-office.js';
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
-import { createUser, readEmailedCode, signInAgain, type TestUser } from '../support/users.js';
+import {
+  createEmail,
+  createUser,
+  readEmailedCode,
+  signInAgain,
+  type TestUser,
+} from '../support/users.js';
 import { setPayoutAccount } from '../support/wallets.js';
 
 useTestServer();
-
-const createEmail = () => `${randomUUID()}@example.com`;
 
 async function createSession({ ageHours }: { ageHours: number }) {
   const user = await signInAgain(await createUser());

@@ -1,17 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { signInCodes } from '../../src/database/schema/auth.js';
 import { Mailer } from '../../src/integrations/mail/mailer.js';
 import { advanceClock, server, useTestServer } from '../support/test-server.js';
-import { createClient, createUser } from '../support/users.js';
+import { createClient, createEmail, createUser, readEmailedCode } from '../support/users.js';
 
 useTestServer();
 
 let email: string;
 beforeEach(() => {
-  email = `${randomUUID()}@example.com`;
+  email = createEmail();
 });
 
 const requestCode = (body: object = {}) => createClient().post('/auth/code', { email, ...body });
@@ -20,7 +18,7 @@ const verifyCode = (code: string, body: object = {}) =>
 
 async function receiveCode() {
   await requestCode().expect(204);
-  return server.inbox.listMails(email)[0]!.subject.slice(0, 6);
+  return readEmailedCode(email);
 }
 
 async function submitWrongCodes(code: string, guessCount: number) {
@@ -67,7 +65,7 @@ describe('requesting a code', () => {
     expect((await requestCode()).status).toBe(429);
   });
 
-  it('reports an SMTP failure and allows an immediate retry', async () => {
+  it('allows an immediate retry after mail_unavailable', async () => {
     vi.spyOn(server.app.get(Mailer), 'sendMail').mockRejectedValueOnce(new Error('ECONNREFUSED'));
     expect((await requestCode()).body.code).toBe('mail_unavailable');
     expect((await requestCode()).status).toBe(204);

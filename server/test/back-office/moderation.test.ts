@@ -8,6 +8,7 @@ import {
   createOfferedParcel,
   createPublishedParcel,
 } from '../support/parcels.js';
+import { listPushTitles } from '../support/pushes.js';
 import { runJobs, server, useTestServer } from '../support/test-server.js';
 import { answerTicket, createAgent, createTicket, getTicket } from '../support/tickets.js';
 import { createUser, type TestUser, uploadPhoto } from '../support/users.js';
@@ -55,8 +56,7 @@ describe('a listing that was taken down', () => {
     await runJobs();
     const chat = await connectToChat(sender, await openConversation(driver, parcelId));
     await chat.sendMessage('Still interested?');
-    await runJobs();
-    expect(server.pushSender.listPushes(driver.id)[0]?.title).toMatch(/^Alex P\. · HY-\d+$/);
+    expect((await listPushTitles(driver))[0]).toMatch(/^Alex P\. · HY-\d+$/);
   });
 
   it("keeps its title in its sender's conversations", async () => {

@@ -6,19 +6,19 @@ import {
   createRefusedPayout,
   createRefusedRefund,
   getAsAgent,
+  getRefusalPath,
   listIdsAsAgent,
   postAsAgent,
 } from '../support/back-office.js';
-import { getLatestOperation } from '../support/payments.js';
+import { listGatewayAuthorizations } from '../support/payments.js';
 import { runJobs, useTestServer } from '../support/test-server.js';
 import { createAgent } from '../support/tickets.js';
 import { listGatewayPayouts } from '../support/wallets.js';
 
 useTestServer();
 
-async function getRetryPath(filter: { parcelId: string } | { userId: string }) {
-  const [operationId] = await listIdsAsAgent('refused-operations', filter);
-  return `refused-operations/${operationId}/retry`;
+async function getRetryPath(filter: Parameters<typeof getRefusalPath>[0]) {
+  return `${await getRefusalPath(filter)}/retry`;
 }
 
 it('lists a refused refund with its cardholder', async () => {
@@ -30,15 +30,17 @@ it('lists a refused refund with its cardholder', async () => {
 });
 
 it.each([
-  { kind: 'capture', createRefusal: createRefusedCapture },
-  { kind: 'refund', createRefusal: createRefusedRefund },
-] as const)('retries a refused $kind', async ({ kind, createRefusal }) => {
+  { kind: 'capture', createRefusal: createRefusedCapture, refundedCents: 0 },
+  { kind: 'refund', createRefusal: createRefusedRefund, refundedCents: 8600 },
+])('retries a refused $kind', async ({ createRefusal, refundedCents }) => {
   const { parcelId } = await createRefusal();
 
   await postAsAgent(await getRetryPath({ parcelId }));
   await runJobs();
 
-  expect((await getLatestOperation(parcelId, kind)).status).toBe('approved');
+  expect(await listGatewayAuthorizations(parcelId)).toMatchObject([
+    { status: 'captured', refundedCents },
+  ]);
 });
 
 it('pays once when two agents retry a payout together', async () => {

@@ -7,11 +7,11 @@ import {
   openConversation,
 } from '../support/chat.js';
 import {
+  bookOffer,
   createBookedParcel,
   createCompletedParcel,
   createOfferedParcel,
   createPublishedParcel,
-  payForParcel,
   sendOffer,
 } from '../support/parcels.js';
 import { useTestServer } from '../support/test-server.js';
@@ -24,8 +24,7 @@ async function createDeclinedDriver() {
   const parcel = await createOfferedParcel();
   const driver = await createUser();
   await sendOffer(driver, parcel).expect(200);
-  await parcel.sender.post(`/offers/${parcel.offerId}/accept`).expect(200);
-  await payForParcel(parcel).expect(200);
+  await bookOffer(parcel, parcel.offerId);
   return { driver, conversationId: await openConversation(driver, parcel.parcelId) };
 }
 

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { ConversationsRepository } from '../../src/modules/chat/conversations.repository.js';
 import { MESSAGES_PER_USER, MessagesService } from '../../src/modules/chat/messages.service.js';
 import { CLOSE_CODES } from '../../src/modules/realtime/socket-protocol.js';
 import { connectDriver, connectToChat, createConversation, listMessages } from '../support/chat.js';
 import { connectUser, openSocket } from '../support/sockets.js';
 import { server, startSecondServer, useTestServer } from '../support/test-server.js';
+import { blockUser } from '../support/users.js';
 
 useTestServer();
 
@@ -90,7 +92,7 @@ describe('a repeated clientId', () => {
   it('is acknowledged even after a block', async () => {
     const { chat, sender, driver } = await connectDriver();
     const { id, clientId } = await chat.sendMessage('Hello');
-    await sender.put(`/me/blocked-users/${driver.id}`).expect(204);
+    await blockUser(sender, driver);
     expect((await chat.sendMessage('Hello', { clientId })).id).toBe(id);
   });
 
@@ -176,4 +178,20 @@ describe('reading', () => {
     await chat.waitForPayload('message.read');
     expect((await listMessages(sender, conversationId))[0].readAt).toBeNull();
   });
+});
+
+it('publishes no message from a transaction that rolls back', async () => {
+  const { chat, conversationId, driver } = await connectDriver();
+  const { conversation } = await server.app
+    .get(ConversationsRepository)
+    .getContext(conversationId, driver.id);
+  const transaction = server.database.runInTransaction(async () => {
+    await server.app.get(MessagesService).appendMessage(conversation, { body: 'Rolled back' });
+    throw new Error('Rollback');
+  });
+  await expect(transaction).rejects.toThrow('Rollback');
+
+  await chat.sendMessage('Committed');
+
+  expect((await chat.waitForPayload('message.new')).body).toBe('Committed');
 });

@@ -2,30 +2,23 @@ import { describe, expect, it } from 'vitest';
 
 import { postAsAgent } from '../support/back-office.js';
 import {
-  createBookedParcel,
   createOfferedParcel,
   createReservedParcel,
   getShipment,
   payForParcel,
 } from '../support/parcels.js';
-import { answerChallenge, listGatewayAuthorizations } from '../support/payments.js';
+import { answerChallenge, checkPayment, listGatewayAuthorizations } from '../support/payments.js';
 import { advanceClock, runJobs, server, useTestServer } from '../support/test-server.js';
+import { blockUser } from '../support/users.js';
 
 useTestServer();
 
 type ReservedParcel = Awaited<ReturnType<typeof createReservedParcel>>;
 
-async function checkPayment({ sender, parcelId }: ReservedParcel) {
-  return (await sender.post(`/parcels/${parcelId}/checkout`, {})).body;
-}
-
 describe.each<[string, (parcel: ReservedParcel) => PromiseLike<unknown>]>([
   ['the driver is suspended', ({ driver }) => postAsAgent(`users/${driver.id}/suspend`)],
   ['the sender is suspended', ({ sender }) => postAsAgent(`users/${sender.id}/suspend`)],
-  [
-    'the driver blocks the sender',
-    ({ sender, driver }) => driver.put(`/me/blocked-users/${sender.id}`).expect(204),
-  ],
+  ['the driver blocks the sender', ({ sender, driver }) => blockUser(driver, sender)],
 ])('when %s after the offer is accepted', (_description, restrictParty) => {
   it('authorizes no card', async () => {
     const parcel = await createReservedParcel();
@@ -103,13 +96,6 @@ it('refuses a total that the sender has not seen', async () => {
   const { sender, parcelId } = await createReservedParcel();
   const form = { cardToken: 'approve_1', expectedTotalCents: 8000 };
   expect((await sender.post(`/parcels/${parcelId}/checkout`, form)).body.code).toBe('conflict');
-});
-
-it('names the driver, the route and the day in the booking e-mail', async () => {
-  const { sender } = await createBookedParcel();
-  expect(server.inbox.listMails(sender.email)[0]?.text).toMatch(
-    /Karim B\..*Mâcon → Auxerre.*12 March/s,
-  );
 });
 
 describe('a refused capture', () => {

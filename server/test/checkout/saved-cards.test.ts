@@ -132,7 +132,7 @@ describe('removing', () => {
   it.each([
     ['the card', (cardId: string) => `/me/cards/${cardId}`],
     ['the account', () => '/me'],
-  ])('%s has the gateway forget the card', async (_subject, buildPath) => {
+  ])('%s removes the card at the gateway', async (_subject, buildPath) => {
     const { sender, parcelId, cardId } = await payAndSaveCard();
     await cancelParcel(sender, parcelId);
     await runJobs();

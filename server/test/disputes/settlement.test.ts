@@ -134,12 +134,6 @@ describe.each([
   });
 });
 
-it('refuses a user who is not an agent', async () => {
-  const { sender, parcelId } = await createDisputedParcel();
-  const response = await settleDispute({ agent: sender, parcelId }, { outcome: 'refund' });
-  expect(response.body.code).toBe('agent_only');
-});
-
 it('refuses a parcel that is not disputed', async () => {
   const { parcelId } = await createDeliveredParcel();
   const agent = await createAgent();

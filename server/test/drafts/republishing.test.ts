@@ -1,16 +1,16 @@
 import { expect, it } from 'vitest';
 
 import {
+  bookOffer,
   createBookedParcel,
   createOfferedParcel,
   getShipment,
-  payForParcel,
   sendOffer,
 } from '../support/parcels.js';
 import { cancelParcel } from '../support/payments.js';
 import { listPushes, listPushTitles } from '../support/pushes.js';
 import { server, useTestServer } from '../support/test-server.js';
-import { createUser, type TestUser } from '../support/users.js';
+import { blockUser, createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
 
@@ -18,8 +18,7 @@ useTestServer();
 async function createCancelledBooking() {
   const [parcel, bidder] = [await createOfferedParcel(), await createUser()];
   await sendOffer(bidder, parcel).expect(200);
-  await parcel.sender.post(`/offers/${parcel.offerId}/accept`).expect(200);
-  await payForParcel(parcel).expect(200);
+  await bookOffer(parcel, parcel.offerId);
   await cancelParcel(parcel.driver, parcel.parcelId);
   return { ...parcel, bidder };
 }
@@ -94,7 +93,7 @@ it('does not notify the driver who cancelled', async () => {
 
 it('does not notify a bidder across a block', async () => {
   const parcel = await createCancelledBooking();
-  await parcel.bidder.put(`/me/blocked-users/${parcel.sender.id}`).expect(204);
+  await blockUser(parcel.bidder, parcel.sender);
 
   await republishParcel(parcel).expect(200);
 

@@ -28,7 +28,7 @@ describe('a shared position', () => {
     expect(Math.abs(differenceInMinutes(arrivalAt, server.clock.now()) - 50)).toBeLessThan(15);
   });
 
-  it("reaches the sender's socket whole", async () => {
+  it("reaches the sender's socket with its arrival time", async () => {
     const booking = await createSharedBooking();
     const connection = await connectUser(booking.sender);
     await reportPosition(booking, POSITIONS.villefranche).expect(204);
@@ -57,7 +57,7 @@ describe('a shared position', () => {
     );
   });
 
-  it('delays the arrival for as long as the driver stands still', async () => {
+  it('delays the arrival while the position does not change', async () => {
     const booking = await createSharedBooking();
     const { arrivalAt } = await getArrival(booking);
     await advanceClock({ minutes: 3 });
@@ -139,7 +139,7 @@ describe('the push at 15 minutes', () => {
     expect(await countArrivalPushes(booking)).toBe(2);
   });
 
-  it('is not sent on the strength of a position that has stopped updating', async () => {
+  it('is not sent for a stale position', async () => {
     const booking = await createSharedBooking();
     await advanceClock({ minutes: 40 });
     expect(await countArrivalPushes(booking)).toBe(0);

@@ -3,7 +3,6 @@ import { describe, expect, it } from 'vitest';
 
 import { driverPositions } from '../../src/database/schema/driver-positions.js';
 import type { StopName } from '../../src/database/schema/tracking.js';
-import { SessionsService } from '../../src/modules/auth/sessions.service.js';
 import {
   createSharedBooking,
   getArrival,
@@ -20,9 +19,11 @@ import {
   type TestBooking,
 } from '../support/parcels.js';
 import { cancelParcel } from '../support/payments.js';
+import { SMALL_VAN } from '../support/routes.js';
 import { connectUser } from '../support/sockets.js';
 import { advanceClock, server, useTestServer } from '../support/test-server.js';
-import { createClient, createUser } from '../support/users.js';
+import { createTrackingLink } from '../support/tracking.js';
+import { createClient, createUser, signInAgain } from '../support/users.js';
 
 useTestServer();
 
@@ -34,13 +35,9 @@ async function listStoredPositions({ parcelId }: TestBooking) {
   return rows.map(({ position }) => position);
 }
 
-async function readTrackingPage({ sender, parcelId }: TestBooking, stopName: StopName) {
-  const { body } = await sender.put(`/parcels/${parcelId}/tracking-links/${stopName}`).expect(200);
-  return (
-    await createClient()
-      .get(`${new URL(body.url).pathname}?lang=en`)
-      .expect(200)
-  ).text;
+async function readTrackingPage(booking: TestBooking, stopName: StopName) {
+  const path = await createTrackingLink(booking, stopName);
+  return (await createClient().get(`${path}?lang=en`).expect(200)).text;
 }
 
 it('stores only the latest position, rounded to 0.01°', async () => {
@@ -60,9 +57,9 @@ describe.each<[string, (booking: TestBooking) => PromiseLike<unknown>]>([
   ['the booking is cancelled', ({ sender, parcelId }) => cancelParcel(sender, parcelId)],
   ['the driver signs out', ({ driver }) => driver.delete('/auth/session').expect(204)],
   ['12 hours pass', () => advanceClock({ hours: 12 })],
-  ['the driver heads for another parcel', ({ driver }) => createSharedBooking({ driver })],
+  ['the driver starts sharing for another parcel', ({ driver }) => createSharedBooking({ driver })],
 ])('when %s', (_, endSharing) => {
-  it('the position is erased, and a late report does not bring it back', async () => {
+  it('no position is stored, even after a late report', async () => {
     const booking = await createSharedBooking();
     await endSharing(booking);
     await reportPosition(booking, POSITIONS.creches);
@@ -80,10 +77,10 @@ describe.each<[string, (booking: TestBooking) => PromiseLike<unknown>]>([
   });
 });
 
-it("goes on when the driver's other device signs out", async () => {
+it("continues when the driver's other device signs out", async () => {
   const booking = await createSharedBooking();
-  const { token } = await server.app.get(SessionsService).startSession(booking.driver.email, 'en');
-  await createClient(token).delete('/auth/session').expect(204);
+  const otherDevice = await signInAgain(booking.driver);
+  await otherDevice.delete('/auth/session').expect(204);
   expect(await getArrival(booking)).not.toBeNull();
 });
 
@@ -120,9 +117,8 @@ describe('a tracking link', () => {
 describe("a vehicle's model, colour and plate", () => {
   async function createDriver(plate = 'AB-123-CD') {
     const driver = await createUser();
-    const limits = { type: 'small_van', maxLengthCm: 200, maxVolumeM3: 2.5, maxLoadKg: 500 };
     await driver
-      .put('/me/vehicle', { vehicle: { ...limits, model: 'Kangoo', color: 'White', plate } })
+      .put('/me/vehicle', { vehicle: { ...SMALL_VAN, model: 'Kangoo', color: 'White', plate } })
       .expect(200);
     return driver;
   }

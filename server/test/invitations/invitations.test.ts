@@ -8,7 +8,7 @@ import {
   insertAlertCopies,
 } from '../support/routes.js';
 import { runJobs, server, useTestServer } from '../support/test-server.js';
-import type { TestUser } from '../support/users.js';
+import { blockUser, type TestUser } from '../support/users.js';
 
 useTestServer();
 beforeEach(clearParcelsAndAlerts);
@@ -34,7 +34,7 @@ async function listInvitations(driver: TestUser) {
   return (await driver.get('/invitations').expect(200)).body.items;
 }
 
-function createMany<Item>(itemCount: number, createItem: () => Promise<Item>) {
+function createItems<Item>(itemCount: number, createItem: () => Promise<Item>) {
   return Promise.all(Array.from({ length: itemCount }, () => createItem()));
 }
 
@@ -95,10 +95,7 @@ describe('an invitation', () => {
       'the driver dismisses it',
       ({ driver, parcelId }) => driver.delete(`/invitations/${parcelId}`),
     ],
-    [
-      'the driver blocks the sender',
-      ({ driver, sender }) => driver.put(`/me/blocked-users/${sender.id}`),
-    ],
+    ['the driver blocks the sender', ({ driver, sender }) => blockUser(driver, sender)],
     ['its window ends', () => server.clock.setTime(new Date('2027-03-16T00:00:00+01:00'))],
   ])('leaves the list when %s', async (_, endInvitation) => {
     const invitation = await createInvitation();
@@ -121,7 +118,7 @@ describe('an invitation', () => {
 describe('the limits of invitations', () => {
   it('refuse one of 11 that are sent at once for a parcel', async () => {
     const parcel = await createPublishedParcel();
-    const drivers = await createMany(11, createVisibleDriver);
+    const drivers = await createItems(11, createVisibleDriver);
 
     const responses = await Promise.all(drivers.map((driver) => inviteDriver(parcel, driver)));
 
@@ -129,7 +126,7 @@ describe('the limits of invitations', () => {
   });
 
   it('refuse one of 11 that a driver is sent at once', async () => {
-    const parcels = await createMany(11, createPublishedParcel);
+    const parcels = await createItems(11, createPublishedParcel);
     const driver = await createVisibleDriver();
 
     const responses = await Promise.all(parcels.map((parcel) => inviteDriver(parcel, driver)));
@@ -139,7 +136,7 @@ describe('the limits of invitations', () => {
 
   it('let a driver receive an 11th on the next day', async () => {
     const driver = await createVisibleDriver();
-    await createMany(10, async () =>
+    await createItems(10, async () =>
       inviteDriver(await createPublishedParcel(), driver).expect(204),
     );
 

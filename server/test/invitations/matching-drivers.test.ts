@@ -5,6 +5,7 @@ import {
   createPublishedParcel,
   createReservedParcel,
   sendOffer,
+  type TestParcel,
 } from '../support/parcels.js';
 import {
   CAR,
@@ -15,22 +16,17 @@ import {
   insertAlertCopies,
 } from '../support/routes.js';
 import { server, useTestServer } from '../support/test-server.js';
-import { createUser, type TestUser } from '../support/users.js';
+import { blockUser, createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
 beforeEach(clearParcelsAndAlerts);
 
-interface Listing {
-  sender: TestUser;
-  parcelId: string;
-}
-
-async function listDrivers({ sender, parcelId }: Listing) {
+async function listDrivers({ sender, parcelId }: TestParcel) {
   return (await sender.get(`/parcels/${parcelId}/matching-drivers`).expect(200)).body.items;
 }
 
-async function listDriverIds(listing: Listing) {
-  return (await listDrivers(listing)).map(({ driver }: { driver: TestUser }) => driver.id);
+async function listDriverIds(parcel: TestParcel) {
+  return (await listDrivers(parcel)).map(({ driver }: { driver: TestUser }) => driver.id);
 }
 
 // The parcel goes from Mâcon to Auxerre, from Friday 12 to Monday 15 March.
@@ -63,8 +59,8 @@ describe('the drivers to invite', () => {
   });
 
   it('include one whose alert comes after those of 500 who go the other way', async () => {
-    const wayBack = { origin: await getTown('paris'), destination: await getTown('lyon') };
-    await insertAlertCopies(await createVisibleDriver(wayBack), 500);
+    const reverseRoute = { origin: await getTown('paris'), destination: await getTown('lyon') };
+    await insertAlertCopies(await createVisibleDriver(reverseRoute), 500);
     const driver = await createVisibleDriver();
 
     expect(await listDriverIds(await createPublishedParcel())).toEqual([driver.id]);
@@ -84,7 +80,7 @@ describe('the drivers to invite', () => {
 
   it('leave out one who has blocked the sender', async () => {
     const parcel = await createPublishedParcel();
-    await (await createVisibleDriver()).put(`/me/blocked-users/${parcel.sender.id}`).expect(204);
+    await blockUser(await createVisibleDriver(), parcel.sender);
 
     expect(await listDrivers(parcel)).toEqual([]);
   });
@@ -139,8 +135,8 @@ describe('the drivers to invite', () => {
 describe('the privacy of alerts', () => {
   const HOME = { label: '8 rue Secrète', latitude: 46.3012, longitude: 4.8267 };
 
-  /** Every answer that the sender can get about `driver` and the parcel. */
-  async function listAnswers({ sender, parcelId }: Listing, driver: TestUser) {
+  /** Every response that the sender can get about `driver` and the parcel. */
+  async function listResponses({ sender, parcelId }: TestParcel, driver: TestUser) {
     const responses = [
       await sender.get(`/parcels/${parcelId}/matching-drivers`),
       await sender.get(`/parcels/${parcelId}`),
@@ -156,16 +152,16 @@ describe('the privacy of alerts', () => {
     expect((await createAlert()).alert.isVisibleToSenders).toBe(false);
   });
 
-  it('changes no answer to a sender when their past driver saves a hidden alert', async () => {
+  it('changes no response to a sender when their past driver saves a hidden alert', async () => {
     const { sender, driver } = await createCompletedParcel({
       driver: await createUser({ vehicle: CAR }),
     });
     const parcel = await createPublishedParcel({ sender });
-    const expectedAnswers = await listAnswers(parcel, driver);
+    const expectedResponses = await listResponses(parcel, driver);
 
     await createAlert({ origin: HOME }, driver);
 
-    expect(await listAnswers(parcel, driver)).toEqual(expectedAnswers);
+    expect(await listResponses(parcel, driver)).toEqual(expectedResponses);
   });
 
   it('refuses to invite a driver with a hidden alert as it does one with none', async () => {

@@ -3,10 +3,15 @@ import { describe, expect, it } from 'vitest';
 import { InvoicesRepository } from '../../src/modules/invoices/invoices.repository.js';
 import { createDisputedParcel, settleDispute } from '../support/disputes.js';
 import { downloadPdfText, readPdfText } from '../support/documents.js';
-import { createBookedParcel, createReservedParcel, payForParcel } from '../support/parcels.js';
+import {
+  createBookedParcel,
+  createReservedParcel,
+  payForParcel,
+  type TestParcel,
+} from '../support/parcels.js';
 import { cancelParcel } from '../support/payments.js';
 import { advanceClockTo, server, useTestServer } from '../support/test-server.js';
-import { createUser, type TestUser } from '../support/users.js';
+import { createUser } from '../support/users.js';
 
 useTestServer();
 
@@ -17,18 +22,16 @@ const BILLING_DETAILS = {
   town: 'Mâcon',
 };
 
-type SentParcel = { sender: TestUser; parcelId: string };
-
 /** Newest first. */
-async function listInvoices({ sender, parcelId }: SentParcel) {
+async function listInvoices({ sender, parcelId }: TestParcel) {
   return (await sender.get('/invoices').query({ parcelId }).expect(200)).body.items;
 }
 
-async function readLatestDocument(parcel: SentParcel) {
+async function readLatestDocument(parcel: TestParcel) {
   return downloadPdfText(parcel.sender, `/invoices/${(await listInvoices(parcel))[0].id}`);
 }
 
-async function getSerialNumber(parcel: SentParcel) {
+async function getSerialNumber(parcel: TestParcel) {
   return Number((await listInvoices(parcel))[0].number.replace('F-', ''));
 }
 
@@ -80,6 +83,7 @@ describe('an invoice', () => {
   it.each(["update invoices set number = 'F-0'", 'delete from invoices'])(
     'is protected from "%s"',
     async (statement) => {
+      await createBookedParcel();
       await expect(server.database.pool.query(statement)).rejects.toThrow('append-only');
     },
   );

@@ -5,7 +5,7 @@ import { renderLegalPage } from '../../src/modules/legal/render-legal-page.js';
 import { TERMS_VERSION } from '../../src/modules/users/terms-version.js';
 import { UsersRepository } from '../../src/modules/users/users.repository.js';
 import { server, useTestServer } from '../support/test-server.js';
-import { createClient, createUser } from '../support/users.js';
+import { createClient, createUser, readEmailedCode } from '../support/users.js';
 
 useTestServer();
 
@@ -51,7 +51,7 @@ it('has no other page', async () => {
 it('records the version and time of the terms at sign-in', async () => {
   const { id, email } = await createUser({ termsVersion: null, termsAcceptedAt: null });
   await createClient().post('/auth/code', { email }).expect(204);
-  const code = server.inbox.listMails(email)[0]!.subject.slice(0, 6);
+  const code = readEmailedCode(email);
 
   await createClient().post('/auth/verify', { email, code }).expect(200);
 

@@ -9,9 +9,8 @@ import { createUser, type TestUser } from '../support/users.js';
 useTestServer();
 
 async function findExportedRow(driver: TestUser, year = 2027) {
-  const { text } = await (
-    await createAgent()
-  )
+  const agent = await createAgent();
+  const { text } = await agent
     .get('/agent/marketplace/driver-earnings')
     .query({ year })
     .expect(200);

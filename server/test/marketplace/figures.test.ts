@@ -76,14 +76,14 @@ describe('the totals', () => {
   });
 });
 
-it('gives the same answer once a day is stored', async () => {
+it('gives the same figures once a day is stored', async () => {
   await createCompletedParcel();
-  const liveAnswer = await getMarketplace();
+  const computedFigures = await getMarketplace();
 
   await advanceClockTo('2027-03-09T09:00:00+01:00');
 
   expect((await server.database.pool.query('select from marketplace_days')).rowCount).toBe(1);
-  expect(await getMarketplace()).toEqual(liveAnswer);
+  expect(await getMarketplace()).toEqual(computedFigures);
 });
 
 it('times the first offer of a parcel, and no later one', async () => {
@@ -144,11 +144,8 @@ describe('the period', () => {
     ['2007-03-08', TODAY, 'date_too_far'],
     ['9999-12-30', '9999-12-31', 'date_too_far'],
   ])('from %s to %s is refused as %s', async (startDate, endDate, code) => {
-    const { body } = await (
-      await createAgent()
-    )
-      .get('/agent/marketplace')
-      .query({ startDate, endDate });
+    const agent = await createAgent();
+    const { body } = await agent.get('/agent/marketplace').query({ startDate, endDate });
 
     expect(body.fieldErrors).toEqual([{ field: 'endDate', code }]);
   });

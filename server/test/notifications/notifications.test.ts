@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 
 import type { Notification } from '../../src/modules/notifications/notification.js';
 import { NotificationsService } from '../../src/modules/notifications/notifications.service.js';
+import { createDeferred } from '../support/deferred.js';
 import { connectUser } from '../support/sockets.js';
 import { finishJobs, runJobs, server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
@@ -149,15 +150,14 @@ describe('a push', () => {
     expect(users.map(({ id }) => server.pushSender.listPushes(id).length)).toEqual([1, 1]);
   });
 
-  it('is sent while a slow one is still under way', async () => {
-    let callCountAtCompletion = 0;
-    const sendPush = vi.spyOn(server.pushSender, 'send');
-    sendPush.mockImplementationOnce(async () => {
-      await vi.waitUntil(() => sendPush.mock.calls.length > 1);
-      callCountAtCompletion = sendPush.mock.calls.length;
-    });
+  it('is sent while an earlier one is still pending', async () => {
+    const secondCall = createDeferred();
+    const sendPush = vi
+      .spyOn(server.pushSender, 'send')
+      .mockReturnValueOnce(secondCall.promise)
+      .mockImplementationOnce(() => Promise.resolve(secondCall.resolve()));
     await notifyUsers([await createUser(), await createUser()]);
-    expect(callCountAtCompletion).toBe(2);
+    expect(sendPush).toHaveResolvedTimes(2);
   });
 
   it('is sent for each of 250 notifications, across batches', async () => {

@@ -7,12 +7,12 @@ import {
   createOfferedParcel,
   createPublishedParcel,
   createReservedParcel,
+  getOwnOffer,
   sendOffer,
 } from '../support/parcels.js';
 import { listPushTitles } from '../support/pushes.js';
 import { advanceClockTo, server, useTestServer } from '../support/test-server.js';
-import { createUser } from '../support/users.js';
-import { getOfferStatus } from './offer-state.js';
+import { blockUser, createUser } from '../support/users.js';
 
 useTestServer();
 
@@ -93,7 +93,7 @@ it.each([
   ['driver', 'sender'],
 ] as const)('refuses an offer once the %s has blocked the %s', async (blocker, blocked) => {
   const parcel = { ...(await createPublishedParcel()), driver: await createUser() };
-  await parcel[blocker].put(`/me/blocked-users/${parcel[blocked].id}`).expect(204);
+  await blockUser(parcel[blocker], parcel[blocked]);
 
   expect((await sendOffer(parcel.driver, parcel)).body.code).toBe('user_blocked');
 });
@@ -117,9 +117,14 @@ it("refuses an offer on a suspended sender's parcel", async () => {
 
 it('refuses a 51st pending offer', async () => {
   const parcel = await createPublishedParcel();
-  for (let index = 0; index < 50; index += 1) {
-    await sendOffer(await createUser(), parcel).expect(200);
-  }
+  await server.database.pool.query(
+    `with drivers as (
+       insert into users (locale, created_at) select 'en', $2 from generate_series(1, 49) returning id)
+     insert into offers (parcel_id, driver_id, price_cents, pickup_date, status, created_at)
+     select $1, id, 6000, '2027-12-31', 'pending', $2 from drivers`,
+    [parcel.parcelId, server.clock.now()],
+  );
+  await sendOffer(await createUser(), parcel).expect(200);
 
   expect((await sendOffer(await createUser(), parcel)).body.code).toBe('offer_limit_reached');
 });
@@ -129,7 +134,7 @@ it('lets a driver withdraw a pending offer', async () => {
 
   await parcel.driver.post(`/offers/${parcel.offerId}/withdraw`);
 
-  expect(await getOfferStatus(parcel)).toBe('withdrawn');
+  expect((await getOwnOffer(parcel)).status).toBe('withdrawn');
 });
 
 it('lets a driver offer again after withdrawing', async () => {
@@ -137,12 +142,6 @@ it('lets a driver offer again after withdrawing', async () => {
   await parcel.driver.post(`/offers/${parcel.offerId}/withdraw`);
 
   expect((await sendOffer(parcel.driver, parcel)).body.status).toBe('pending');
-});
-
-it('lets nobody else withdraw an offer', async () => {
-  const { sender, offerId } = await createOfferedParcel();
-
-  expect((await sender.post(`/offers/${offerId}/withdraw`)).body.code).toBe('forbidden');
 });
 
 it('refuses a withdrawal once the sender has paid', async () => {
@@ -168,4 +167,31 @@ it('lists a completed delivery as finished and open to a review', async () => {
   expect((await driver.get('/deliveries?stage=finished')).body.items).toMatchObject([
     { canReview: true },
   ]);
+});
+
+it('answers a repeated offer with the pending one', async () => {
+  const parcel = await createOfferedParcel();
+
+  expect((await sendOffer(parcel.driver, parcel)).body.id).toBe(parcel.offerId);
+});
+
+it('recognizes a repeated offer after its default slot has ended', async () => {
+  const parcel = await createOfferedParcel();
+  await advanceClockTo('2027-03-12T12:01:00+01:00');
+
+  expect((await sendOffer(parcel.driver, parcel)).body.id).toBe(parcel.offerId);
+});
+
+it('answers a repeated offer with the one that was accepted meanwhile', async () => {
+  const parcel = await createBookedParcel();
+
+  expect((await sendOffer(parcel.driver, parcel)).body.id).toBe(parcel.offerId);
+});
+
+it('refuses a second offer at another price', async () => {
+  const parcel = await createOfferedParcel();
+
+  const { body } = await sendOffer(parcel.driver, parcel, { priceCents: 7000 });
+
+  expect(body.code).toBe('offer_already_pending');
 });

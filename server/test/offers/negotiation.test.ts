@@ -7,20 +7,18 @@ import { listMessages, openConversation } from '../support/chat.js';
 import {
   createOfferedParcel,
   createReservedParcel,
+  getOwnOffer,
   getShipment,
   payForParcel,
 } from '../support/parcels.js';
 import { answerPriceProposal, createPriceProposal } from '../support/proposals.js';
 import { listPushTitles } from '../support/pushes.js';
 import { useTestServer } from '../support/test-server.js';
+import { blockUser } from '../support/users.js';
 
 useTestServer();
 
 type OfferedParcel = Awaited<ReturnType<typeof createOfferedParcel>>;
-
-async function getOffer({ driver, parcelId }: OfferedParcel) {
-  return (await driver.get(`/parcels/${parcelId}/own-offer`).expect(200)).body.offer;
-}
 
 function updateOffer({ driver, offerId }: OfferedParcel, changes: object) {
   return driver.put(`/offers/${offerId}`, {
@@ -128,7 +126,7 @@ describe('proposePrice', () => {
 
   it('is refused across a block', async () => {
     const parcel = await createOfferedParcel();
-    await parcel.driver.put(`/me/blocked-users/${parcel.sender.id}`).expect(204);
+    await blockUser(parcel.driver, parcel.sender);
 
     expect((await proposePrice(parcel, { priceCents: 5000 })).body.code).toBe('user_blocked');
   });
@@ -152,7 +150,7 @@ describe('answerPriceProposal', () => {
 
     await answerPriceProposal(parcel, await createPriceProposal(parcel), answer);
 
-    expect(await getOffer(parcel)).toMatchObject({ status: 'pending', priceCents });
+    expect(await getOwnOffer(parcel)).toMatchObject({ status: 'pending', priceCents });
   });
 
   it('makes the agreed price the one that is paid', async () => {

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { createPublishedParcel, getShipment, postParcel } from '../support/parcels.js';
+import { CAR } from '../support/routes.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 
@@ -54,8 +55,7 @@ it.each([
   [false, [TABLE, CHAIRS]],
 ])('decides vehicle fit (%s) by the total volume', async (expectedFit, items) => {
   const { parcelId } = await createPublishedParcel({ form: { items } });
-  const vehicle = { type: 'car', maxLengthCm: 150, maxVolumeM3: 0.8, maxLoadKg: 200 } as const;
-  const driver = await createUser({ vehicle });
+  const driver = await createUser({ vehicle: CAR });
   expect((await driver.get(`/parcels/${parcelId}`)).body.fitsVehicle).toBe(expectedFit);
 });
 

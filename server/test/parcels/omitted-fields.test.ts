@@ -19,39 +19,39 @@ describe('an edit with only the fields of release 1.0', () => {
   const PICKUP = { placeId: PLACE_IDS.macon, addressLine: '14 rue Carnot' };
   const DETAILED_FORM = { items: [TABLES], pickup: { ...PICKUP, hours, pin } };
 
-  async function editParcel(publishedForm: object, changes: object) {
+  async function publishAndEdit(publishedForm: object, changes: object) {
     const { sender, parcelId } = await createOfferedParcel({ form: publishedForm });
     return (await sender.put(`/parcels/${parcelId}`, buildParcelForm(changes)).expect(200)).body;
   }
 
   it('keeps the items, the hours and the pin', async () => {
-    const shipment = await editParcel(DETAILED_FORM, { title: 'Two oak tables' });
+    const shipment = await publishAndEdit(DETAILED_FORM, { title: 'Two oak tables' });
     expect(shipment).toMatchObject({ items: [TABLES], pickup: { hours, ...pin } });
   });
 
   it('keeps the pending offers when it changes the price', async () => {
-    const shipment = await editParcel(DETAILED_FORM, { suggestedPriceCents: 7000 });
+    const shipment = await publishAndEdit(DETAILED_FORM, { suggestedPriceCents: 7000 });
     expect(shipment.pendingOfferCount).toBe(1);
   });
 
   it('resizes a single item, which keeps its name and preset', async () => {
-    const shipment = await editParcel({ items: [SOFA] }, { weightKg: 50 });
+    const shipment = await publishAndEdit({ items: [SOFA] }, { weightKg: 50 });
     expect(shipment.items).toEqual([{ ...SOFA, weightKg: 50 }]);
   });
 
   it('replaces several items with one when it changes their totals', async () => {
-    const shipment = await editParcel(DETAILED_FORM, { weightKg: 50 });
+    const shipment = await publishAndEdit(DETAILED_FORM, { weightKg: 50 });
     expect(shipment).toMatchObject({ itemCount: 1, weightKg: 50 });
   });
 
   it('renames an item that is named after the title', async () => {
-    const shipment = await editParcel({}, { title: 'Green sofa' });
+    const shipment = await publishAndEdit({}, { title: 'Green sofa' });
     expect(shipment.items).toMatchObject([{ name: 'Green sofa' }]);
   });
 
   it('resets the hours and the pin of a stop that moves to another place', async () => {
     const pickup = { ...PICKUP, placeId: PLACE_IDS.lyon };
-    const shipment = await editParcel(DETAILED_FORM, { pickup });
+    const shipment = await publishAndEdit(DETAILED_FORM, { pickup });
     expect(shipment.pickup).toMatchObject({ hours: [], isApproximate: true });
   });
 });

@@ -9,17 +9,12 @@ import {
   createBookedParcel,
   createOfferedParcel,
   createPublishedParcel,
+  editParcel,
   getShipment,
 } from '../support/parcels.js';
 import { server, useTestServer } from '../support/test-server.js';
 
 useTestServer();
-
-type TestParcel = Awaited<ReturnType<typeof createPublishedParcel>>;
-
-function editParcel({ sender, parcelId, form }: TestParcel, changes: object) {
-  return sender.put(`/parcels/${parcelId}`, { ...form, ...changes });
-}
 
 describe('publishing again under the same id', () => {
   it('succeeds after the parcel is booked', async () => {

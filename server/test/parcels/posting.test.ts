@@ -74,7 +74,7 @@ it("refuses another user's photo", async () => {
 });
 
 it.each([
-  ['account_suspended', { suspendedAt: new Date() }],
+  ['account_suspended', { suspendedAt: new Date(0) }],
   ['profile_incomplete', { phone: null }],
 ])('refuses a sender with %s', async (expectedCode, columns) => {
   const sender = await createUser(columns);

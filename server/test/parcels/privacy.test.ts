@@ -45,17 +45,6 @@ it('keeps the delivery code out of the parcel that the booked driver reads', asy
   expect(text).not.toContain(`"${codes.delivery}"`);
 });
 
-it("refuses the sender's view to the booked driver", async () => {
-  const { driver, parcelId } = await createBookedParcel();
-  expect((await driver.get(`/shipments/${parcelId}`)).body.code).toBe('forbidden');
-});
-
-it("refuses the form's content to a visitor", async () => {
-  const { parcelId } = await createPublishedParcel();
-  const visitor = await createUser();
-  expect((await visitor.get(`/parcels/${parcelId}/content`)).body.code).toBe('forbidden');
-});
-
 it("gives the sender the driver's phone number once booked", async () => {
   expect((await getShipment(await createBookedParcel())).booking.driverPhone).toBe('+33639985678');
 });

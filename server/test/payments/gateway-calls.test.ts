@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it, vi } from 'vitest';
 
+import { ApiError } from '../../src/common/errors/api-error.js';
 import { listLoggedProblems } from '../money/logs.js';
 import { createDisputedParcel, settleDispute } from '../support/disputes.js';
+import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import { createBookedParcel, createReservedParcel, payForParcel } from '../support/parcels.js';
-import { processGatewayEvents } from '../support/payments.js';
+import { getWalletBalance, processGatewayEvents } from '../support/payments.js';
 import {
   advanceClock,
   finishJobs,
@@ -13,7 +15,8 @@ import {
   server,
   useTestServer,
 } from '../support/test-server.js';
-import { createPayableParcel, getWallet } from '../support/wallets.js';
+import { createUser } from '../support/users.js';
+import { createPayableParcel, getWallet, listGatewayPayouts } from '../support/wallets.js';
 
 useTestServer();
 
@@ -28,7 +31,7 @@ it("names the payer, the beneficiary and the platform's share of a payment", asy
 it.each([
   ['refund', 2600],
   ['split', 0],
-])("gives up, in a %s, %i cents of the platform's share", async (outcome, expectedShareCents) => {
+])("refunds, in a %s, %i cents of the platform's share", async (outcome, expectedShareCents) => {
   const refundSpy = vi.spyOn(server.paymentGateway, 'refund');
   await settleDispute(await createDisputedParcel(), { outcome, refundCents: 1000 }).expect(200);
   await runJobs();
@@ -71,5 +74,46 @@ describe('an event about an unknown payout', () => {
     await processGatewayEvents();
     await advanceClock({ hours: 7 * 24 });
     expect(listLoggedProblems().join()).toContain(payoutRef);
+  });
+});
+
+const NEW_METHODS = ['registerAccount', 'checkVerification', 'removeCard', 'listEvents'] as const;
+
+/** Fails as `HttpPaymentGateway` does for a route that answers 404. */
+function removeNewRoutes() {
+  for (const method of NEW_METHODS) {
+    const error = new ApiError('gateway_unavailable', `The gateway has no ${method}.`);
+    vi.spyOn(server.paymentGateway, method).mockRejectedValue(error);
+  }
+}
+
+describe('a gateway with only the four operations', () => {
+  it('pays an account that is already saved', async () => {
+    const { accountToken } = await createPayableParcel();
+    removeNewRoutes();
+    await processGatewayEvents();
+    await advanceClock({ hours: 24 });
+    expect(listGatewayPayouts(accountToken)).toEqual([6000]);
+  });
+
+  it('is reported as unavailable when an account is saved', async () => {
+    const user = await createUser();
+    removeNewRoutes();
+    const form = { accountToken: createGatewayToken(), last4: '0189' };
+    expect((await user.put('/wallet/payout-account', form)).body.code).toBe('gateway_unavailable');
+  });
+
+  it('does not delay an event that is already stored', async () => {
+    const { driver } = await createPayableParcel('return');
+    server.paymentGateway.injectFault('payout', 'timeout_after_effect');
+    await driver.post('/wallet/payouts').expect(200);
+    await runJobs();
+    await processGatewayEvents();
+    removeNewRoutes();
+
+    await advanceClock({ minutes: 1 });
+    await processGatewayEvents();
+
+    expect(await getWalletBalance(driver)).toBe(6000);
   });
 });

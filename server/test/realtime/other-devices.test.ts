@@ -1,12 +1,16 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, it } from 'vitest';
 
 import { getAccessRule } from '../access/access-table.js';
 import { callOperation, OPERATIONS } from '../access/operations.js';
 import { SCENARIO_FACTORIES } from '../access/scenarios.js';
 import { buildValidInput } from '../access/valid-inputs.js';
-import { connectUser } from '../support/sockets.js';
+import { PARTIAL_CONTENT } from '../support/drafts.js';
+import { buildParcelForm, createPublishedParcel } from '../support/parcels.js';
+import { connectUser, pollChanges } from '../support/sockets.js';
 import { useTestServer } from '../support/test-server.js';
-import type { TestUser } from '../support/users.js';
+import { createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
 
@@ -33,4 +37,25 @@ it.each([
   await callOperation(caller, operation, input);
 
   expect(await connection.waitForPayload('resource.changed')).toMatchObject({ resource });
+});
+
+it("tells the sender's other devices of an edit", async () => {
+  const { sender, parcelId: id, form } = await createPublishedParcel();
+  const otherDevice = await connectUser(sender);
+  await sender.put(`/parcels/${id}`, { ...form, suggestedPriceCents: 7000 }).expect(200);
+  await pollChanges(otherDevice).toContainEqual({ resource: 'parcel', id });
+});
+
+it("tells the sender's other devices of a saved draft", async () => {
+  const [sender, id] = [await createUser(), randomUUID()];
+  const otherDevice = await connectUser(sender);
+  await sender.put(`/drafts/${id}`, PARTIAL_CONTENT).expect(200);
+  await pollChanges(otherDevice).toContainEqual({ resource: 'draft', id });
+});
+
+it("tells the sender's other devices of a saved address", async () => {
+  const [sender, id] = [await createUser(), randomUUID()];
+  const otherDevice = await connectUser(sender);
+  await sender.put(`/saved-addresses/${id}`, { stop: buildParcelForm().pickup }).expect(200);
+  await pollChanges(otherDevice).toContainEqual({ resource: 'address', id });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { DueWorkService } from '../../dev/due-work.service.js';
 import {
@@ -40,12 +40,12 @@ describe('on the eve of a pickup', () => {
   it('reminds once when a process that started later handles the deadline too', async () => {
     const { sender } = await createBookedParcel();
     const secondServer = await startSecondServer();
+    onTestFinished(secondServer.close);
 
     await Promise.all([
       advanceClockTo(EVE_OF_PICKUP),
       secondServer.app.get(DueWorkService).processDueWork(),
     ]);
-    await secondServer.close();
 
     expect(await countPushes(sender, 'Pickup tomorrow')).toBe(1);
   });

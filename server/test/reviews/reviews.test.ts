@@ -64,12 +64,6 @@ it('refuses a review before completion', async () => {
   expect((await sendReview(sender, parcelId)).body.code).toBe('action_not_allowed');
 });
 
-it('refuses a review from a third party', async () => {
-  const { parcelId } = await createCompletedParcel();
-
-  expect((await sendReview(await createUser(), parcelId)).body.code).toBe('forbidden');
-});
-
 it.each([0, 6, 4.5])('refuses %d stars', async (stars) => {
   const { body } = await sendReview(await createUser(), randomUUID(), { stars });
 

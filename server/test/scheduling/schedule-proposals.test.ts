@@ -19,6 +19,7 @@ import {
 } from '../support/proposals.js';
 import { listPushTitles } from '../support/pushes.js';
 import { advanceClockTo, runJobs, server, useTestServer } from '../support/test-server.js';
+import { blockUser } from '../support/users.js';
 
 useTestServer();
 
@@ -152,7 +153,7 @@ describe('an accepted proposal', () => {
 
   it('is possible across a block', async () => {
     const booking = await createBookedParcel();
-    await booking.sender.put(`/me/blocked-users/${booking.driver.id}`).expect(204);
+    await blockUser(booking.sender, booking.driver);
 
     await rescheduleBooking(booking);
 
@@ -203,11 +204,11 @@ describe('races', () => {
     expect(second.body.code).toBe('proposal_already_open');
   });
 
-  const pickUp = (booking: TestBooking) => submitHandover(booking, 'pickup');
+  const submitPickup = (booking: TestBooking) => submitHandover(booking, 'pickup');
   const cancelBooking = ({ driver, parcelId }: TestBooking) => cancelParcel(driver, parcelId);
 
   describe.each([
-    ['pickup', pickUp, 'already_picked_up'],
+    ['pickup', submitPickup, 'already_picked_up'],
     ['cancellation', cancelBooking, 'booking_ended'],
   ])('with a %s', (_, changeStatus: (booking: TestBooking) => Promise<unknown>, expectedCode) => {
     it('refuses a proposal that commits second', async () => {

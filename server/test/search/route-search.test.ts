@@ -17,7 +17,7 @@ import {
   toRouteQuery,
 } from '../support/routes.js';
 import { server, useTestServer } from '../support/test-server.js';
-import { createUser, type TestUser } from '../support/users.js';
+import { blockUser, createUser, type TestUser } from '../support/users.js';
 
 useTestServer();
 beforeEach(clearParcelsAndAlerts);
@@ -109,7 +109,7 @@ describe('route search visibility', () => {
   it('leaves out the parcel of a sender who has blocked the viewer', async () => {
     const { sender } = await createPublishedParcel();
     const driver = await createUser();
-    await sender.put(`/me/blocked-users/${driver.id}`);
+    await blockUser(sender, driver);
 
     expect(await searchIds({}, driver)).toEqual([]);
   });
@@ -132,7 +132,7 @@ describe('route search visibility', () => {
   it('leaves out the parcel of a sender whom the viewer has blocked', async () => {
     const { sender } = await createPublishedParcel();
     const driver = await createUser();
-    await driver.put(`/me/blocked-users/${sender.id}`);
+    await blockUser(driver, sender);
 
     expect(await searchIds({}, driver)).toEqual([]);
   });

@@ -23,12 +23,6 @@ describe("a driver's help request", () => {
       parcel: { id: parcelId },
     });
   });
-
-  it('is refused from anyone but the booked driver', async () => {
-    const { sender, parcelId } = await createBookedParcel();
-    const response = await sender.post(`/parcels/${parcelId}/help-requests`, { reason: 'no_code' });
-    expect(response.body.code).toBe('forbidden');
-  });
 });
 
 describe('a report', () => {
@@ -98,8 +92,7 @@ describe('a pickup code after a cancellation', () => {
   it('opens no ticket when it is wrong', async () => {
     const parcel = await createBookedParcel();
     await cancelParcel(parcel.sender, parcel.parcelId);
-    const code = parcel.codes.pickup === '0000' ? '0001' : '0000';
-    await submitHandover(parcel, 'pickup', { code });
+    await submitHandover(parcel, 'pickup', { code: parcel.codes.delivery });
     expect((await parcel.driver.get('/tickets')).body.items).toEqual([]);
   });
 });

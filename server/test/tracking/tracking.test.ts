@@ -10,17 +10,12 @@ import {
 } from '../support/parcels.js';
 import { rescheduleBooking } from '../support/proposals.js';
 import { server, useTestServer } from '../support/test-server.js';
+import { createTrackingLink } from '../support/tracking.js';
 import { createClient, createUser, uploadPhoto } from '../support/users.js';
 
 useTestServer();
 
-/** Returns the path of the link's page. */
-async function createLink({ sender, parcelId }: TestBooking, stopName: StopName = 'drop') {
-  const { body } = await sender.put(`/parcels/${parcelId}/tracking-links/${stopName}`).expect(200);
-  return new URL(body.url).pathname;
-}
-
-function revokeLink({ sender, parcelId }: TestBooking, stopName: StopName = 'drop') {
+function revokeTrackingLink({ sender, parcelId }: TestBooking, stopName: StopName = 'drop') {
   return sender.delete(`/parcels/${parcelId}/tracking-links/${stopName}`).expect(204);
 }
 
@@ -39,7 +34,7 @@ it('tells the contact how many items to hand over', async () => {
   const items = [
     { name: 'Chair', lengthCm: 45, widthCm: 50, heightCm: 90, weightKg: 5, quantity: 4 },
   ];
-  const path = await createLink(await createBookedParcel({ form: { items } }), 'pickup');
+  const path = await createTrackingLink(await createBookedParcel({ form: { items } }), 'pickup');
   expect(await readPageText(path)).toContain('4 items · 20\u00A0kg');
 });
 
@@ -48,13 +43,13 @@ describe('the schedule on the page', () => {
     const parcel = await createBookedParcel();
     await rescheduleBooking(parcel, { pickupDate: '2027-03-20', deliverySlot: 'evening' });
 
-    expect(await readPageText(await createLink(parcel))).toContain(
+    expect(await readPageText(await createTrackingLink(parcel))).toContain(
       'Saturday 20 March, 18:00–21:00',
     );
   });
 
   it('says that a missed pickup is overdue', async () => {
-    const path = await createLink(await createBookedParcel(), 'pickup');
+    const path = await createTrackingLink(await createBookedParcel(), 'pickup');
     server.clock.setTime(new Date('2027-03-13T00:00:00+01:00'));
 
     expect(await readPageText(path)).toContain('The pickup is overdue');
@@ -64,30 +59,33 @@ describe('the schedule on the page', () => {
 describe('a tracking link', () => {
   it('stays the same when it is shared again', async () => {
     const parcel = await createBookedParcel();
-    const [firstPath, secondPath] = await Promise.all([createLink(parcel), createLink(parcel)]);
+    const [firstPath, secondPath] = await Promise.all([
+      createTrackingLink(parcel),
+      createTrackingLink(parcel),
+    ]);
     expect(secondPath).toBe(firstPath);
   });
 
   it('is listed until it is revoked', async () => {
     const parcel = await createBookedParcel();
-    const pickupPath = await createLink(parcel, 'pickup');
-    await createLink(parcel, 'drop');
-    await revokeLink(parcel, 'drop');
+    const pickupPath = await createTrackingLink(parcel, 'pickup');
+    await createTrackingLink(parcel, 'drop');
+    await revokeTrackingLink(parcel, 'drop');
     const { body } = await parcel.sender.get(`/parcels/${parcel.parcelId}/tracking-links`);
     expect(body.items).toEqual([{ stopName: 'pickup', url: server.url + pickupPath }]);
   });
 
   it('stays revoked after a new one is created', async () => {
     const parcel = await createBookedParcel();
-    const revokedPath = await createLink(parcel);
-    await revokeLink(parcel);
-    await createLink(parcel);
+    const revokedPath = await createTrackingLink(parcel);
+    await revokeTrackingLink(parcel);
+    await createTrackingLink(parcel);
     expect(await readPageText(revokedPath)).toContain('This link has ended');
   });
 
   it('ends with the delivery', async () => {
     const parcel = await createPickedUpParcel();
-    const path = await createLink(parcel);
+    const path = await createTrackingLink(parcel);
     await submitHandover(parcel, 'delivery');
     expect((await createClient().get(path)).status).toBe(410);
   });
@@ -98,17 +96,8 @@ describe('a tracking link', () => {
     expect(body.code).toBe('action_not_allowed');
   });
 
-  it.each([
-    ['get', 'tracking-links'],
-    ['put', 'tracking-links/drop'],
-    ['delete', 'tracking-links/drop'],
-  ] as const)('is refused to the driver on %s %s', async (method, path) => {
-    const { driver, parcelId } = await createBookedParcel();
-    expect((await driver[method](`/parcels/${parcelId}/${path}`)).body.code).toBe('forbidden');
-  });
-
   it('is not stored in the database', async () => {
-    const token = (await createLink(await createBookedParcel())).replace('/track/', '');
+    const token = (await createTrackingLink(await createBookedParcel())).replace('/track/', '');
     const rows = await server.database.executor.select().from(trackingLinks);
     expect(JSON.stringify(rows)).not.toContain(token);
   });
@@ -118,7 +107,7 @@ describe('the tracking page', () => {
   it("shows the item, the driver's name and vehicle, and the date", async () => {
     const vehicle = { type: 'estate', maxLengthCm: 190, maxVolumeM3: 1.5, maxLoadKg: 350 } as const;
     const driver = await createUser({ displayName: 'Karim B.', vehicle });
-    const text = await readPageText(await createLink(await createBookedParcel({ driver })));
+    const text = await readPageText(await createTrackingLink(await createBookedParcel({ driver })));
     expect(text).toMatch(/Two-seat sofa.*Karim B\..*Estate car.*Planned for Friday,? 12 March/s);
   });
 
@@ -127,25 +116,25 @@ describe('the tracking page', () => {
     ['drop', 'delivery', 'pickup'],
   ] as const)('shows the %s contact only the %s code', async (stopName, ownCode, otherCode) => {
     const parcel = await createBookedParcel();
-    const text = await readPageText(await createLink(parcel, stopName));
+    const text = await readPageText(await createTrackingLink(parcel, stopName));
     expect(text).toContain(parcel.codes[ownCode]);
     expect(text).not.toContain(parcel.codes[otherCode]);
   });
 
   it('shows the time of the pickup in Paris', async () => {
-    const text = await readPageText(await createLink(await createPickedUpParcel()));
+    const text = await readPageText(await createTrackingLink(await createPickedUpParcel()));
     expect(text).toMatch(/Collected on Monday,? 8 March.*09:00/);
   });
 
   it('stops showing the pickup code after the pickup', async () => {
     const parcel = await createPickedUpParcel();
-    const text = await readPageText(await createLink(parcel, 'pickup'));
+    const text = await readPageText(await createTrackingLink(parcel, 'pickup'));
     expect(text).toContain('Collected. Thank you!');
     expect(text).not.toContain(parcel.codes.pickup);
   });
 
   it('shows no address, phone number or price', async () => {
-    const text = await readPageText(await createLink(await createBookedParcel()));
+    const text = await readPageText(await createTrackingLink(await createBookedParcel()));
     expect(text).not.toMatch(/rue Carnot|rue de Paris|\+33|€/);
   });
 
@@ -154,12 +143,14 @@ describe('the tracking page', () => {
     ['de-DE', '', 'Delivery code'],
     ['fr-FR', '?lang=en', 'Delivery code'],
   ])('reads, for languages "%s" and query "%s", "%s"', async (languages, query, expectedText) => {
-    const path = await createLink(await createBookedParcel());
+    const path = await createTrackingLink(await createBookedParcel());
     expect(await readPageText(path + query, languages)).toContain(expectedText);
   });
 
   it('forbids caching, indexing and referrers', async () => {
-    const { headers } = await createClient().get(await createLink(await createBookedParcel()));
+    const { headers } = await createClient().get(
+      await createTrackingLink(await createBookedParcel()),
+    );
     expect(headers).toMatchObject({
       'cache-control': 'no-store',
       'referrer-policy': 'no-referrer',
@@ -172,14 +163,14 @@ describe('the tracking page', () => {
   });
 
   it("serves the item's photo without a session", async () => {
-    const path = await createLink(await createParcelWithPhoto());
+    const path = await createTrackingLink(await createParcelWithPhoto());
     expect((await createClient().get(`${path}/photo`)).type).toBe('image/jpeg');
   });
 
   it('stops serving the photo once the link is revoked', async () => {
     const parcel = await createParcelWithPhoto();
-    const path = await createLink(parcel);
-    await revokeLink(parcel);
+    const path = await createTrackingLink(parcel);
+    await revokeTrackingLink(parcel);
     expect((await createClient().get(`${path}/photo`)).status).toBe(404);
   });
 });

@@ -144,10 +144,7 @@ describe('delivery days', () => {
 
   it('say when they hold only the first 100 bookings', async () => {
     const { parcelId } = await createBookedParcel({ driver });
-    await insertParcelCopies(
-      parcelId,
-      Array.from({ length: 100 }, () => ({})),
-    );
+    await insertParcelCopies(parcelId, Array(100).fill({}));
 
     expect((await driver.get('/delivery-days')).body.isTruncated).toBe(true);
   });

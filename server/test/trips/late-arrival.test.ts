@@ -6,6 +6,7 @@ import {
   getTown,
   insertParcelCopies,
   publishParcelBetween,
+  SMALL_VAN,
 } from '../support/routes.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
@@ -23,9 +24,7 @@ beforeEach(clearParcelsAndAlerts);
 
 /** Lyon to Paris takes nearly 5 hours. */
 async function requestPlan(departureTime: string) {
-  const driver = await createUser({
-    vehicle: { type: 'small_van', maxLengthCm: 200, maxVolumeM3: 2.5, maxLoadKg: 500 },
-  });
+  const driver = await createUser({ vehicle: SMALL_VAN });
   const route = { origin: await getTown('lyon'), destination: await getTown('paris') };
   const form = { ...route, date: FRIDAY, departureTime, maxDetourMinutes: 60 };
   return (await driver.post('/trips/plan', form)).body;
@@ -69,7 +68,7 @@ it.each([
   ['08:00', 0],
   ['15:00', 1],
 ])(
-  'leaving at %s, takes %i parcel whose recipient is in only the next morning',
+  'leaving at %s, takes %i parcel whose drop-off is open only the next morning',
   async (departureTime, expectedCount) => {
     await publishParcelBetween('lyon', 'paris', { drop: SATURDAY_MORNING_DROP });
 

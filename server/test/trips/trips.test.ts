@@ -15,9 +15,10 @@ import {
   getTown,
   insertParcelCopies,
   publishParcelBetween,
+  SMALL_VAN,
 } from '../support/routes.js';
 import { advanceClockTo, server, useTestServer } from '../support/test-server.js';
-import { createUser, type TestUser } from '../support/users.js';
+import { blockUser, createUser, type TestUser } from '../support/users.js';
 import { describeStops } from './describe-stops.js';
 
 useTestServer();
@@ -27,9 +28,7 @@ let driver: TestUser;
 
 beforeEach(async () => {
   await clearParcelsAndAlerts();
-  driver = await createUser({
-    vehicle: { type: 'small_van', maxLengthCm: 200, maxVolumeM3: 2.5, maxLoadKg: 500 },
-  });
+  driver = await createUser({ vehicle: SMALL_VAN });
 });
 
 describe('a plan from Lyon to Paris', () => {
@@ -51,16 +50,19 @@ describe('a plan from Lyon to Paris', () => {
     ]);
   });
 
-  it('sums the earnings, and takes the peak load from the fullest leg', async () => {
+  it('sums the earnings of its parcels', async () => {
+    await createPublishedParcel();
+    await createPublishedParcel({ form: { suggestedPriceCents: 4500 } });
+
+    expect((await requestPlan()).earningsCents).toBe(10_500);
+  });
+
+  it('takes the peak load from the fullest leg', async () => {
     await publishParcelBetween('macon', 'auxerre');
     await publishParcelBetween('sens', 'paris', { weightKg: 10 });
     await publishParcelBetween('lyon', 'paris', { weightKg: 5 });
 
-    expect(await requestPlan()).toMatchObject({
-      earningsCents: 18_000,
-      peakVolumeM3: 1.44,
-      peakWeightKg: 43,
-    });
+    expect(await requestPlan()).toMatchObject({ peakVolumeM3: 1.44, peakWeightKg: 43 });
   });
 
   it('gives each stop a time and a slot from the departure time', async () => {
@@ -180,10 +182,7 @@ describe('a plan from Lyon to Paris', () => {
 
   it('finds a well-paid parcel behind 200 nearer ones', async () => {
     const nearParcel = await publishParcelBetween('lyon', 'paris');
-    await insertParcelCopies(
-      nearParcel.parcelId,
-      Array.from({ length: 200 }, () => ({})),
-    );
+    await insertParcelCopies(nearParcel.parcelId, Array(200).fill({}));
     await publishParcelBetween('macon', 'auxerre', { suggestedPriceCents: 50_000 });
 
     expect(describeStops(await requestPlan())).toContain('pickup Mâcon');
@@ -212,7 +211,7 @@ describe('a plan from Lyon to Paris', () => {
 
   it('leaves out the parcel of a sender who blocked the driver', async () => {
     const { sender } = await createPublishedParcel();
-    await sender.put(`/me/blocked-users/${driver.id}`).expect(204);
+    await blockUser(sender, driver);
 
     expect((await requestPlan()).stops).toEqual([]);
   });

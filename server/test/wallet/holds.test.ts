@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createRefusedPayout,
   getAsAgent,
+  getRefusalPath,
   listIdsAsAgent,
   postAsAgent,
 } from '../support/back-office.js';
@@ -16,11 +17,6 @@ import {
 } from '../support/wallets.js';
 
 useTestServer();
-
-async function getRefusalPath(user: { id: string }) {
-  const [operationId] = await listIdsAsAgent('refused-operations', { userId: user.id });
-  return `refused-operations/${operationId}`;
-}
 
 describe('a suspension', () => {
   async function createSuspendedDriver() {
@@ -110,7 +106,7 @@ describe('a refused payout whose account has just been replaced', () => {
   it('answers a retry with the hold', async () => {
     const { driver } = await createRefusedPayout();
     await setPayoutAccount(driver);
-    const { body } = await postAsAgent(`${await getRefusalPath(driver)}/retry`);
+    const { body } = await postAsAgent(`${await getRefusalPath({ userId: driver.id })}/retry`);
     expect(body.code).toBe('payout_held');
   });
 });
@@ -120,7 +116,7 @@ describe('writing off a refused payout', () => {
     const { driver } = await createPayableParcel('refuse');
     await driver.delete('/me').expect(204);
     await advanceClock({ hours: 24 });
-    await postAsAgent(`${await getRefusalPath(driver)}/write-off`);
+    await postAsAgent(`${await getRefusalPath({ userId: driver.id })}/write-off`);
     return driver;
   }
 
@@ -142,7 +138,7 @@ describe('writing off a refused payout', () => {
 
   it('is refused for a user who can still name another account', async () => {
     const { driver } = await createRefusedPayout();
-    const { body } = await postAsAgent(`${await getRefusalPath(driver)}/write-off`);
+    const { body } = await postAsAgent(`${await getRefusalPath({ userId: driver.id })}/write-off`);
     expect(body.code).toBe('action_not_allowed');
   });
 });

@@ -21,7 +21,7 @@ it('shows the balance and the totals of a completed delivery', async () => {
   });
 });
 
-it('counts booked and delivered parcels as money to come', async () => {
+it('counts booked and delivered parcels as upcoming earnings', async () => {
   const { driver } = await createBookedParcel();
   await createDeliveredParcel({ driver, form: { suggestedPriceCents: 2800 } });
 

@@ -8,6 +8,21 @@ useTestServer();
 
 const BOOKING_TITLE = 'Your delivery is booked';
 
+it.each([
+  ['sender', 'Your delivery is booked'],
+  ['driver', 'Your route sheet is ready'],
+] as const)('e-mails the %s', async (role, expectedSubject) => {
+  const parcel = await createBookedParcel();
+  expect(server.inbox.listMails(parcel[role].email)[0]?.subject).toBe(expectedSubject);
+});
+
+it('names the driver, the route and the day in the booking e-mail', async () => {
+  const { sender } = await createBookedParcel();
+  expect(server.inbox.listMails(sender.email)[0]?.text).toMatch(
+    /Karim B\..*Mâcon → Auxerre.*12 March/s,
+  );
+});
+
 it('sends no push to a sender whose payment is approved at once', async () => {
   const { sender } = await createBookedParcel();
   expect(await listPushTitles(sender)).not.toContain(BOOKING_TITLE);

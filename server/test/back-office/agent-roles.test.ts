@@ -1,0 +1,3 @@
+import { useTestServer } from '../support/test-server.js';
+
+useTestServer();
