@@ -10,9 +10,8 @@ import { DevController } from './dev.controller.js';
 import { DueWorkService } from './due-work.service.js';
 import { FakeGatewayController } from './fake-gateway.controller.js';
 import { FakePushSender } from './fake-push-sender.js';
-import { RoadsController } from './roads.controller.js';
+import { PreviewMapController } from './preview-map.controller.js';
 import { SmtpInbox } from './smtp-inbox.js';
-import { TownsController } from './towns.controller.js';
 
 export interface StandIns {
   clock: AdjustableClock;
@@ -24,7 +23,7 @@ export interface StandIns {
 /** The routes under `/dev`. */
 @Module({
   imports: [AuthModule, GatewayModule, JobsModule, RoutingModule],
-  controllers: [DevController, FakeGatewayController, RoadsController, TownsController],
+  controllers: [DevController, FakeGatewayController, PreviewMapController],
   providers: [DueWorkService],
 })
 export class DevModule {

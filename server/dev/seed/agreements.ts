@@ -31,7 +31,7 @@ async function seedMissedPickup(seeder: Seeder, { sender, driver }: SeedUsers): 
     euros: 18,
     dayOffsets: [2, 5],
   });
-  await seeder.carryParcel(driver, parcel, 'booked');
+  await seeder.advanceParcel(driver, parcel, 'booked');
   await seeder.server.app
     .get(ScheduleProposalsService)
     .proposeSchedule(driver.id, parcel.id, { pickupDate: addCalendarDays(parcel.windowStart, 1) });
@@ -49,7 +49,7 @@ async function seedDriverCancellation(
     dayOffsets: [3, 9],
   });
   await seeder.sendOffer(driver, parcel, 4000);
-  await seeder.carryParcel(otherDriver, parcel, 'booked');
+  await seeder.advanceParcel(otherDriver, parcel, 'booked');
   await seeder.server.app.get(CancellationService).cancelWithFullRefund(parcel.id, {
     actorRole: 'driver',
     actorId: otherDriver.id,
@@ -66,18 +66,18 @@ async function seedDateProposals(seeder: Seeder, { sender, driver }: SeedUsers):
     euros: 70,
     dayOffsets: [4, 8],
   });
-  await seeder.carryParcel(driver, parcel, 'booked');
+  await seeder.advanceParcel(driver, parcel, 'booked');
 
   for (const [dayOffset, status] of [
     [-1, 'declined'],
     [1, 'accepted'],
   ] as const) {
     seeder.advanceMinutes(10);
-    const form = { pickupDate: addCalendarDays(parcel.windowStart, dayOffset) };
+    const pickupDate = addCalendarDays(parcel.windowStart, dayOffset);
     const { id } = await proposals.proposeSchedule(sender.id, parcel.id, {
-      ...form,
+      pickupDate,
       pickupSlot: 'evening',
-      deliveryDate: addCalendarDays(form.pickupDate, 1),
+      deliveryDate: addCalendarDays(pickupDate, 1),
     });
     await proposals.answerProposal(driver.id, id, { status });
   }

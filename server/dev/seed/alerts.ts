@@ -15,7 +15,7 @@ export async function seedAlerts(
   const { app } = seeder.server;
 
   async function locateTown(label: string): Promise<RouteEnd> {
-    const { latitude, longitude } = await seeder.findTown(label);
+    const { latitude, longitude } = await seeder.getTown(label);
     return { label, latitude, longitude };
   }
 

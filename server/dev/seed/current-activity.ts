@@ -20,7 +20,7 @@ export async function seedCurrentActivity(
     euros: 70,
     dayOffsets: [6, 9],
   });
-  await seeder.carryParcel(driver, cancelled, 'booked');
+  await seeder.advanceParcel(driver, cancelled, 'booked');
   await app.get(CancellationService).cancelWithFullRefund(cancelled.id, {
     actorRole: 'sender',
     actorId: sender.id,
@@ -34,7 +34,7 @@ export async function seedCurrentActivity(
     towns: ['Lyon', 'Mâcon'],
     euros: 28,
   });
-  await seeder.carryParcel(driver, delivered, 'delivered');
+  await seeder.advanceParcel(driver, delivered, 'delivered');
 
   seeder.setMinutesAgo(140);
   const pickedUp = await seeder.publishParcel(sender, {
@@ -42,7 +42,7 @@ export async function seedCurrentActivity(
     towns: ['Mâcon', 'Fontainebleau'],
     euros: 48,
   });
-  await seeder.carryParcel(driver, pickedUp, 'picked_up');
+  await seeder.advanceParcel(driver, pickedUp, 'picked_up');
   await seedChat(seeder, pickedUp, driver, [
     'All loaded. I should be there in about four hours.',
     'Great, my sister will be home.',
@@ -59,7 +59,7 @@ export async function seedCurrentActivity(
     'Hello! Do the drawers come out?',
     'They do, so one person can lift it.',
   ]);
-  await seeder.carryParcel(driver, booked, 'booked');
+  await seeder.advanceParcel(driver, booked, 'booked');
   await seedChat(seeder, booked, driver, ['Would 10:00 work for you?']);
 
   await seeder.publishParcel(sender, {

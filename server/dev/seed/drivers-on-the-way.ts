@@ -52,7 +52,7 @@ async function seedApproach(seeder: Seeder, sender: UserRow, approach: Approach)
   const vehicle = { ...pickCyclically(DEFAULT_VEHICLES, 2), ...approach.identity };
   const driver = await seeder.createUser(approach.driverName, { vehicle });
   const parcel = await seeder.publishParcel(sender, approach.listing);
-  await seeder.carryParcel(driver, parcel, 'picked_up');
+  await seeder.advanceParcel(driver, parcel, 'picked_up');
 
   seeder.setMinutesAgo(approach.minutesAgo);
   const sessions = app.get(SessionsService);

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 interface SeedItem {
   title: string;
   /** A file in `art/`. */
@@ -39,24 +41,13 @@ const FRAGILE_ART_NAMES = ['guitar', 'lamp', 'plant'];
 
 export type ItemTitle = (typeof ITEM_ROWS)[number][0];
 
-export const ITEMS_BY_TITLE = Object.fromEntries(
-  ITEM_ROWS.map(
-    ([title, artName, hueDegrees, lengthCm, widthCm, heightCm, weightKg, description]): [
-      string,
-      SeedItem,
-    ] => [
-      title,
-      {
-        title,
-        artName,
-        hueDegrees,
-        lengthCm,
-        widthCm,
-        heightCm,
-        weightKg,
-        description,
-        fragile: FRAGILE_ART_NAMES.includes(artName),
-      },
-    ],
-  ),
-) as Record<ItemTitle, SeedItem>;
+export const ITEM_TITLES = ITEM_ROWS.map(([title]) => title);
+
+export function getSeedItem(title: string): SeedItem {
+  const row = ITEM_ROWS.find(([rowTitle]) => rowTitle === title);
+  assert(row, `ITEM_ROWS has no title ${title}.`);
+  const [, artName, hueDegrees, lengthCm, widthCm, heightCm, weightKg, description] = row;
+  const fragile = FRAGILE_ART_NAMES.includes(artName);
+  const size = { lengthCm, widthCm, heightCm, weightKg };
+  return { title, artName, hueDegrees, ...size, description, fragile };
+}

@@ -3,7 +3,7 @@ import { minutesInDay } from 'date-fns/constants';
 import { getItem } from '../../src/common/arrays.js';
 import { measureDistanceKm, projectCoordinates } from '../../src/common/coordinates.js';
 import type { UserRow } from '../../src/database/schema/users.js';
-import { ITEMS_BY_TITLE, type ItemTitle } from './items.js';
+import { getSeedItem, ITEM_TITLES } from './items.js';
 import { type Listing, pickCyclically, type Seeder } from './seeder.js';
 
 // prettier-ignore
@@ -30,13 +30,13 @@ const ROUTES = [
   ['Troyes', 'Orléans'], ['Brive-la-Gaillarde', 'Bordeaux'], ['Carcassonne', 'Nîmes'], ['Barcelonnette', 'Nice'],
 ] as const;
 
-const AGE_DAY_COUNT = 12;
+const MAX_AGE_DAYS = 12;
 
 /** Publishes parcels all over France during the last days, a dozen of them along Lyon → Paris. */
 export async function seedOpenParcels(seeder: Seeder, senders: UserRow[]): Promise<void> {
-  for (let daysAgo = AGE_DAY_COUNT - 1; daysAgo >= 0; daysAgo -= 1) {
+  for (let daysAgo = MAX_AGE_DAYS - 1; daysAgo >= 0; daysAgo -= 1) {
     seeder.setMinutesAgo((daysAgo + 0.25) * minutesInDay);
-    const indexes = [...ROUTES.keys()].filter((index) => index % AGE_DAY_COUNT === daysAgo);
+    const indexes = [...ROUTES.keys()].filter((index) => index % MAX_AGE_DAYS === daysAgo);
     await Promise.all(
       indexes.map(async (index) =>
         seeder.publishParcel(
@@ -50,20 +50,19 @@ export async function seedOpenParcels(seeder: Seeder, senders: UserRow[]): Promi
 
 async function buildListing(seeder: Seeder, index: number, daysAgo: number): Promise<Listing> {
   const towns = getItem(ROUTES, index);
-  const titles = Object.keys(ITEMS_BY_TITLE) as ItemTitle[];
   // Shifts by one on each pass, so that the longest routes do not all get the same item.
-  const title = pickCyclically(titles, index + Math.floor(index / titles.length));
+  const title = pickCyclically(ITEM_TITLES, index + Math.floor(index / ITEM_TITLES.length));
   const distanceKm = measureDistanceKm(
-    projectCoordinates(await seeder.findTown(towns[0])),
-    projectCoordinates(await seeder.findTown(towns[1])),
+    projectCoordinates(await seeder.getTown(towns[0])),
+    projectCoordinates(await seeder.getTown(towns[1])),
   );
   const urgent = index % 13 === 1;
-  const firstDay = daysAgo + 1 + (urgent ? 0 : index % 4);
+  const startOffset = daysAgo + 1 + (urgent ? 0 : index % 4);
   return {
     title,
     towns,
     urgent,
-    euros: Math.round(8 + distanceKm * 0.1 + Math.sqrt(ITEMS_BY_TITLE[title].weightKg) * 5),
-    dayOffsets: [firstDay, firstDay + (urgent ? 1 : 5 + (index % 9))],
+    euros: Math.round(8 + distanceKm * 0.1 + Math.sqrt(getSeedItem(title).weightKg) * 5),
+    dayOffsets: [startOffset, startOffset + (urgent ? 1 : 5 + (index % 9))],
   };
 }

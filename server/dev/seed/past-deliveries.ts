@@ -40,7 +40,7 @@ export async function seedPastDeliveries(seeder: Seeder, users: SeedUsers): Prom
     seeder.setMinutesAgo(daysAgo * minutesInDay);
     await app.get(DueWorkService).processDueWork();
     const parcel = await seeder.publishParcel(sender, listing);
-    await seeder.carryParcel(driver, parcel, 'completed');
+    await seeder.advanceParcel(driver, parcel, 'completed');
     await reviews.createReview(sender.id, parcel.id, { stars, text });
     await reviews.createReview(driver.id, parcel.id, {
       stars: 5,

@@ -19,7 +19,7 @@ const HOME_HOURS = [
 export async function seedReturningSender(seeder: Seeder, sender: UserRow): Promise<void> {
   const { app, clock } = seeder.server;
   const home = {
-    placeId: (await seeder.findTown('Mâcon')).id,
+    placeId: (await seeder.getTown('Mâcon')).id,
     addressLine: '3 rue Sigorgne',
     pin: { latitude: 46.3049, longitude: 4.8318 },
     floor: 1,
@@ -28,7 +28,7 @@ export async function seedReturningSender(seeder: Seeder, sender: UserRow): Prom
     hours: HOME_HOURS,
   };
   const workshop = {
-    placeId: (await seeder.findTown('Sens')).id,
+    placeId: (await seeder.getTown('Sens')).id,
     addressLine: '12 rue Thénard',
     contactName: 'Odile',
     contactPhone: '06 39 98 44 55',

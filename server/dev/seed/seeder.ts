@@ -26,7 +26,7 @@ import { type ProfileForm, profileFormSchema } from '../../src/modules/users/use
 import { UsersService } from '../../src/modules/users/users.service.js';
 import { createGatewayToken } from '../../test/support/fake-payment-gateway.js';
 import type { LocalServer } from '../start-local-server.js';
-import { ITEMS_BY_TITLE, type ItemTitle } from './items.js';
+import { getSeedItem, type ItemTitle } from './items.js';
 
 const ADDRESS_LINES = [
   '14 rue Carnot',
@@ -35,7 +35,7 @@ const ADDRESS_LINES = [
   '3 place de la Mairie',
   '41 rue Victor-Hugo',
 ];
-const DELIVERY_STAGES = ['booked', 'picked_up', 'delivered', 'completed'] as const;
+const DELIVERY_STATUSES = ['booked', 'picked_up', 'delivered', 'completed'] as const;
 
 export interface Listing extends Partial<Pick<ParcelForm, 'urgent' | 'coverLevelCents'>> {
   title: ItemTitle;
@@ -52,7 +52,7 @@ export function pickCyclically<Item>(items: readonly Item[], index: number): Ite
 
 /** Acts as users would, through the real services. */
 export class Seeder {
-  private readonly images = new Map<string, Promise<Buffer>>();
+  private readonly imagesByTitle = new Map<string, Promise<Buffer>>();
   private userCount = 0;
   private stopCount = 0;
 
@@ -84,18 +84,18 @@ export class Seeder {
   }
 
   async uploadPhoto(ownerId: string, purpose: PhotoPurpose, title: string): Promise<string> {
-    const { artName, hueDegrees } = ITEMS_BY_TITLE[title as ItemTitle];
+    const { artName, hueDegrees } = getSeedItem(title);
     const image =
-      this.images.get(title) ??
+      this.imagesByTitle.get(title) ??
       sharp(`dev/seed/art/${artName}.svg`, { density: 160 })
         .modulate({ hue: hueDegrees })
         .jpeg({ quality: 95 })
         .toBuffer();
-    this.images.set(title, image);
+    this.imagesByTitle.set(title, image);
     return this.server.app.get(PhotosService).storePhoto(ownerId, purpose, await image);
   }
 
-  async findTown(name: string): Promise<Place> {
+  async getTown(name: string): Promise<Place> {
     const {
       items: [town],
     } = await this.server.app.get(PlacesService).searchPlaces({ q: name, townsOnly: true });
@@ -111,7 +111,7 @@ export class Seeder {
     return this.server.app.get(PostingService).publishParcel(
       sender.id,
       parcelFormSchema.parse({
-        ...ITEMS_BY_TITLE[title],
+        ...getSeedItem(title),
         photoIds: [await this.uploadPhoto(sender.id, 'parcel', title)],
         pickup: { ...(await this.buildStop(towns[0])), ...pickup },
         drop: await this.buildStop(towns[1]),
@@ -137,11 +137,11 @@ export class Seeder {
       .createOffer(driver.id, parcel.id, { priceCents, pickupDate });
   }
 
-  /** Takes a published parcel as far as `finalStage`, moving the clock on between the steps. */
-  async carryParcel(
+  /** Moves a published parcel through each status up to `finalStatus`, and advances the clock. */
+  async advanceParcel(
     driver: UserRow,
     parcel: ParcelRow,
-    finalStage: (typeof DELIVERY_STAGES)[number],
+    finalStatus: (typeof DELIVERY_STATUSES)[number],
   ): Promise<void> {
     const { app } = this.server;
     const { id, senderId } = parcel;
@@ -158,9 +158,9 @@ export class Seeder {
       delivered: (): Promise<void> => this.submitHandover(driver, parcel, 'delivery'),
       completed: (): Promise<void> => app.get(CompletionService).confirmDelivery(senderId, id),
     };
-    for (const stage of DELIVERY_STAGES.slice(0, DELIVERY_STAGES.indexOf(finalStage) + 1)) {
-      this.advanceMinutes(stage === 'delivered' ? 20 + parcel.distanceKm : 37);
-      await steps[stage]();
+    for (const status of DELIVERY_STATUSES.slice(0, DELIVERY_STATUSES.indexOf(finalStatus) + 1)) {
+      this.advanceMinutes(status === 'delivered' ? 20 + parcel.distanceKm : 37);
+      await steps[status]();
     }
   }
 
@@ -182,7 +182,7 @@ export class Seeder {
     const index = this.stopCount;
     this.stopCount += 1;
     return {
-      placeId: (await this.findTown(townName)).id,
+      placeId: (await this.getTown(townName)).id,
       addressLine: pickCyclically(ADDRESS_LINES, index),
       floor: pickCyclically([0, 2, 0, 0, 1, 4, 0], index),
       hasLift: index % 2 === 0,

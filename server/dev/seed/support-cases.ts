@@ -32,7 +32,7 @@ export async function seedSupportCases(
     euros: 40,
     coverLevelCents: 50_000,
   });
-  await seeder.carryParcel(driver, parcel, 'delivered');
+  await seeder.advanceParcel(driver, parcel, 'delivered');
   seeder.advanceMinutes(31);
   await app.get(DisputeOpeningService).reportProblem(sender.id, parcel.id, {
     reason: 'damaged',
@@ -63,7 +63,7 @@ export async function seedChargeback(
     towns: ['Lyon', 'Dijon'],
     euros: 28,
   });
-  await seeder.carryParcel(otherDriver, parcel, 'completed');
+  await seeder.advanceParcel(otherDriver, parcel, 'completed');
   // Only a captured payment can be charged back.
   await app.get(DueWorkService).finishJobs();
   const { providerRef } = await app.get(PaymentsService).getActivePayment(parcel.id);
