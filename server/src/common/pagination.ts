@@ -1,4 +1,4 @@
-import { type Column, lt, type SQL } from 'drizzle-orm';
+import { sql, type Column, lt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 /** A cursor is the `sequence` of the last row of the previous page. */
@@ -26,6 +26,20 @@ export function createPageSchema<ItemSchema extends z.ZodType>(
 /** The condition that continues a list ordered by descending `sequenceColumn`. */
 export function isBeforeCursor(sequenceColumn: Column, { cursor }: PageQuery): SQL | undefined {
   return cursor === undefined ? undefined : lt(sequenceColumn, cursor);
+}
+
+/** `isBeforeCursor` for a prepared query. `toPageValues` fills it and `PAGE_LIMIT`. */
+export function isInPage(sequenceColumn: Column): SQL {
+  return lt(sequenceColumn, sql.placeholder('cursor'));
+}
+
+export const PAGE_LIMIT = sql.placeholder('limit');
+
+export function toPageValues({
+  cursor = Number.MAX_SAFE_INTEGER,
+  limit,
+}: PageQuery): Required<PageQuery> {
+  return { cursor, limit: limit + 1 };
 }
 
 /** Builds a page from `rows`, selected with `limit + 1` so that an extra row signals a next page. */

@@ -1,15 +1,14 @@
 import { type ArgumentMetadata, StandardSchemaValidationPipe } from '@nestjs/common';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { parseRequestValue } from './errors/validation-error.js';
 
 export class RequestValidationPipe extends StandardSchemaValidationPipe {
-  /** Parses a path parameter as the field of an object, so that its error names it. */
+  /** Passes on the name of a path parameter, so that its error names it. */
   override async transform<Value>(value: Value, metadata: ArgumentMetadata): Promise<Value> {
     const { type, data: name, schema } = metadata;
     if (type === 'param' && name && schema) {
-      const objectSchema = z.object({ [name]: schema as z.ZodType });
-      return parseRequestValue(objectSchema, { [name]: value })[name] as Value;
+      return parseRequestValue(schema as z.ZodType, value, name) as Value;
     }
     return super.transform(value, metadata);
   }

@@ -1,3 +1,4 @@
+import { count } from 'drizzle-orm';
 import assert from 'node:assert';
 import { AsyncLocalStorage } from 'node:async_hooks';
 
@@ -31,7 +32,8 @@ export const SERVER_TIMEOUTS: pg.PoolConfig = {
 
 export class Database {
   readonly pool: pg.Pool;
-  private readonly poolExecutor: Executor;
+  /** Never joins a transaction, for a query that several callers share. */
+  readonly poolExecutor: Executor;
   private readonly executorsByClient = new WeakMap<pg.PoolClient, Executor>();
   private readonly currentTransaction = new AsyncLocalStorage<Transaction>();
   private readonly logger = new Logger(Database.name);

@@ -1,3 +1,5 @@
+import { type Column, type SQL, sql } from 'drizzle-orm';
+
 import type { Executor } from './database.js';
 
 type PlaceholderValues = Record<string, unknown>;
@@ -5,6 +7,10 @@ type PlaceholderValues = Record<string, unknown>;
 interface Statement<Result> {
   execute(values: PlaceholderValues): Promise<Result>;
 }
+
+export type QueryBuilder<Result> = (executor: Executor) => {
+  prepare(name: string): Statement<Result>;
+};
 
 export interface PreparedQuery<Result> {
   execute(executor: Executor, values: PlaceholderValues): Promise<Result>;
@@ -19,7 +25,7 @@ export const UNNAMED_STATEMENT = '';
  */
 export function prepareQuery<Result>(
   name: string,
-  buildQuery: (executor: Executor) => { prepare(name: string): Statement<Result> },
+  buildQuery: QueryBuilder<Result>,
 ): PreparedQuery<Result> {
   const statementsByExecutor = new WeakMap<Executor, Statement<Result>>();
   return {
@@ -29,4 +35,15 @@ export function prepareQuery<Result>(
       return statement.execute(values);
     },
   };
+}
+
+/** `inArray` for a prepared query: the whole array is the value of one placeholder. */
+export function isAnyOf(column: Column, placeholderName: string): SQL {
+  return sql`${column} = any(${sql.placeholder(placeholderName)})`;
+}
+
+/** A placeholder for each column, named after it. Its value goes to the driver unencoded. */
+export function createPlaceholders<Name extends string>(...columnNames: Name[]): Record<Name, SQL> {
+  const entries = columnNames.map((name) => [name, sql.placeholder(name).getSQL()]);
+  return Object.fromEntries(entries) as Record<Name, SQL>;
 }

@@ -21,7 +21,7 @@ const modules = readdirSync('src/modules')
 
 function listWritingModules(tableName: string) {
   const writePattern = new RegExp(
-    String.raw`\.(insert|update|delete)\(${tableName}\)|(insert into|update|delete from) \$\{${tableName}\}`,
+    String.raw`\.(insert|update|delete)\(${tableName}\)|(insert|update)Row\(\s*[\w.]+,\s*${tableName},|(insert into|update|delete from) \$\{${tableName}\}`,
   );
   return modules.filter(({ source }) => writePattern.test(source)).map(({ name }) => name);
 }

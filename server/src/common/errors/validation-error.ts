@@ -14,17 +14,26 @@ export function createValidationError(fieldErrors: FieldError[]): ApiError {
   });
 }
 
-/** Parses part of a request, or throws `validation_failed` with an error for each refused field. */
-export function parseRequestValue<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+/**
+ * Parses part of a request, or throws `validation_failed` with an error for each refused field.
+ * `valueName` names a `value` that has no fields.
+ */
+export function parseRequestValue<Output>(
+  schema: z.ZodType<Output>,
+  value: unknown,
+  valueName = '',
+): Output {
   const { success, data, error } = schema.safeParse(value, { reportInput: true });
   if (!success) {
-    throw createValidationError(error.issues.slice(0, MAX_FIELD_ERROR_COUNT).map(toFieldError));
+    const issues = error.issues.slice(0, MAX_FIELD_ERROR_COUNT);
+    throw createValidationError(
+      issues.map((issue) => toFieldError(issue, issue.path.join('.') || valueName)),
+    );
   }
   return data;
 }
 
-function toFieldError(issue: z.core.$ZodIssue): FieldError {
-  const field = issue.path.join('.');
+function toFieldError(issue: z.core.$ZodIssue, field: string): FieldError {
   switch (issue.code) {
     case 'too_small':
       return {

@@ -1,22 +1,30 @@
+import type { OnApplicationShutdown } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
 
 import type { Mail, Mailer } from './mailer.js';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
-export class SmtpMailer implements Mailer {
+export class SmtpMailer implements Mailer, OnApplicationShutdown {
   private readonly transporter: Transporter;
 
   constructor(smtpUrl: string, fromAddress: string) {
     this.transporter = createTransport(
       {
         url: smtpUrl,
+        pool: true,
+        // The caller decides whether to send again.
+        maxRequeues: 0,
         connectionTimeout: SMTP_TIMEOUT_MS,
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
       },
       { from: fromAddress },
     );
+  }
+
+  onApplicationShutdown(): void {
+    this.transporter.close();
   }
 
   async sendMail(mail: Mail): Promise<void> {

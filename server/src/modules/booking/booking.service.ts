@@ -91,10 +91,12 @@ export class BookingService {
         ...getSchedule(offer),
       },
     });
+    const driver = await this.users.getUser(offer.driverId);
+    // As late as possible, because all bookings share the lock of the invoice counter.
     const invoice = await this.invoices.issueInvoice(parcel);
     await this.notifications.sendNotifications(
       createBookingNotifications(parcel, offer, {
-        driverName: (await this.users.getUser(offer.driverId)).displayName,
+        driverName: driver.displayName,
         totalCents: authorization.amountCents,
         // A first call that died with its process leaves `retryCount` at 0, and `retryAt` passes.
         isDelayed: authorization.retryCount > 0 || authorization.retryAt <= this.clock.now(),

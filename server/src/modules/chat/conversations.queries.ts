@@ -1,8 +1,13 @@
-import { and, desc, eq, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
+import { PAGE_LIMIT, isInPage } from '../../common/pagination.js';
+import { count, and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Executor } from '../../database/database.js';
-import { type PreparedQuery, prepareQuery } from '../../database/prepared-query.js';
+import {
+  createPlaceholders,
+  type PreparedQuery,
+  prepareQuery,
+} from '../../database/prepared-query.js';
 import {
   type ConversationRow,
   conversations,
@@ -46,6 +51,31 @@ const COUNTERPART_ID = sql`case when ${conversations.senderId} = ${VIEWER_ID}
   then ${conversations.driverId} else ${conversations.senderId} end`;
 const RESTRICTION_FLAGS = selectRelationship(VIEWER_ID, counterparts.id);
 
+const IS_ON_PARCEL = eq(conversations.parcelId, sql.placeholder('parcelId'));
+
+export const FIND_DRIVER_CONVERSATION = prepareQuery('find_driver_conversation', (executor) =>
+  executor
+    .select()
+    .from(conversations)
+    .where(and(IS_ON_PARCEL, eq(conversations.driverId, sql.placeholder('driverId')))),
+);
+
+export const LIST_PARCEL_CONVERSATIONS = prepareQuery('list_parcel_conversations', (executor) =>
+  executor.select().from(conversations).where(IS_ON_PARCEL),
+);
+
+/** The update changes nothing, but makes the statement return the existing row. */
+export const UPSERT_CONVERSATION = prepareQuery('upsert_conversation', (executor) =>
+  executor
+    .insert(conversations)
+    .values(createPlaceholders('parcelId', 'senderId', 'driverId'))
+    .onConflictDoUpdate({
+      target: [conversations.parcelId, conversations.driverId],
+      set: { senderId: conversations.senderId },
+    })
+    .returning(),
+);
+
 export const FIND_CONTEXT = prepareQuery('find_conversation_context', (executor) =>
   executor
     .select({
@@ -68,9 +98,9 @@ export const LIST_VIEWED_CONVERSATIONS = prepareViewQuery('list_conversations', 
   const pageIds = executor
     .select({ id: conversations.id })
     .from(conversations)
-    .where(and(IS_VIEWER_PARTY, lt(conversations.lastMessageSequence, sql.placeholder('cursor'))))
+    .where(and(IS_VIEWER_PARTY, isInPage(conversations.lastMessageSequence)))
     .orderBy(desc(conversations.lastMessageSequence))
-    .limit(sql.placeholder('limit'));
+    .limit(PAGE_LIMIT);
   return inArray(conversations.id, pageIds);
 });
 

@@ -1,5 +1,6 @@
+import { toPageValues } from '../../common/pagination.js';
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import type { PageQuery } from '../../common/pagination.js';
@@ -9,6 +10,9 @@ import type { ParcelRow } from '../../database/schema/parcels.js';
 import {
   type ConversationContext,
   FIND_CONTEXT,
+  FIND_DRIVER_CONVERSATION,
+  LIST_PARCEL_CONVERSATIONS,
+  UPSERT_CONVERSATION,
   FIND_VIEWED_CONVERSATION,
   LIST_VIEWED_CONVERSATIONS,
   type ViewedConversation,
@@ -21,33 +25,21 @@ export class ConversationsRepository {
 
   /** Creates the conversation, or returns the existing one unchanged. */
   async upsertConversation(parcel: ParcelRow, driverId: string): Promise<ConversationRow> {
-    const { id: parcelId, senderId } = parcel;
-    return getOnlyRow(
-      await this.database.executor
-        .insert(conversations)
-        .values({ parcelId, senderId, driverId })
-        .onConflictDoUpdate({
-          target: [conversations.parcelId, conversations.driverId],
-          set: { senderId },
-        })
-        .returning(),
-    );
+    const values = { parcelId: parcel.id, senderId: parcel.senderId, driverId };
+    return getOnlyRow(await UPSERT_CONVERSATION.execute(this.database.executor, values));
   }
 
   async findConversation(parcelId: string, driverId: string): Promise<ConversationRow | undefined> {
-    const [conversation] = await this.database.executor
-      .select()
-      .from(conversations)
-      .where(and(eq(conversations.parcelId, parcelId), eq(conversations.driverId, driverId)));
+    const [conversation] = await FIND_DRIVER_CONVERSATION.execute(this.database.executor, {
+      parcelId,
+      driverId,
+    });
     return conversation;
   }
 
   async listDriverIds(parcelId: string): Promise<string[]> {
-    const rows = await this.database.executor
-      .select({ id: conversations.driverId })
-      .from(conversations)
-      .where(eq(conversations.parcelId, parcelId));
-    return rows.map((row) => row.id);
+    const rows = await LIST_PARCEL_CONVERSATIONS.execute(this.database.executor, { parcelId });
+    return rows.map((row) => row.driverId);
   }
 
   /** Lists each user who has a conversation with `userId`. */
@@ -79,14 +71,10 @@ export class ConversationsRepository {
   }
 
   /** Leaves out conversations that have no message. */
-  listViewedConversations(
-    viewerId: string,
-    { cursor = Number.MAX_SAFE_INTEGER, limit }: PageQuery,
-  ): Promise<ViewedConversation[]> {
+  listViewedConversations(viewerId: string, query: PageQuery): Promise<ViewedConversation[]> {
     return LIST_VIEWED_CONVERSATIONS.execute(this.database.executor, {
       viewerId,
-      cursor,
-      limit: limit + 1,
+      ...toPageValues(query),
     });
   }
 }

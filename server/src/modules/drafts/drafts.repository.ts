@@ -1,10 +1,24 @@
+import { prepareQuery } from '../../database/prepared-query.js';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { count, sql, and, desc, eq } from 'drizzle-orm';
 
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import { type DraftRow, drafts } from '../../database/schema/drafts.js';
 import { parcels } from '../../database/schema/parcels.js';
+
+const IS_OWN_DRAFT = and(
+  eq(drafts.id, sql.placeholder('draftId')),
+  eq(drafts.senderId, sql.placeholder('senderId')),
+);
+
+const FIND_DRAFT = prepareQuery('find_draft', (executor) =>
+  executor.select().from(drafts).where(IS_OWN_DRAFT),
+);
+
+const DELETE_DRAFT = prepareQuery('delete_draft', (executor) =>
+  executor.delete(drafts).where(IS_OWN_DRAFT).returning(),
+);
 
 @Injectable()
 export class DraftsRepository {
@@ -25,10 +39,7 @@ export class DraftsRepository {
   }
 
   async findDraft(senderId: string, draftId: string): Promise<DraftRow | undefined> {
-    const [draft] = await this.database.executor
-      .select()
-      .from(drafts)
-      .where(isOwnDraft(senderId, draftId));
+    const [draft] = await FIND_DRAFT.execute(this.database.executor, { senderId, draftId });
     return draft;
   }
 
@@ -54,18 +65,11 @@ export class DraftsRepository {
   }
 
   async deleteDraft(senderId: string, draftId: string): Promise<DraftRow | undefined> {
-    const [draft] = await this.database.executor
-      .delete(drafts)
-      .where(isOwnDraft(senderId, draftId))
-      .returning();
+    const [draft] = await DELETE_DRAFT.execute(this.database.executor, { senderId, draftId });
     return draft;
   }
 
   async isPublished(draftId: string): Promise<boolean> {
     return (await this.database.executor.$count(parcels, eq(parcels.id, draftId))) > 0;
   }
-}
-
-function isOwnDraft(senderId: string, draftId: string): SQL | undefined {
-  return and(eq(drafts.id, draftId), eq(drafts.senderId, senderId));
 }

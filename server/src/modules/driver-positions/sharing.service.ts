@@ -40,7 +40,11 @@ export class SharingService implements OnModuleInit {
 
   onModuleInit(): void {
     // Every transition of a booking is a handover, a cancellation or a dispute.
-    this.parcelStatus.transitionListeners.addListener(({ parcel }) => this.endSharing(parcel.id));
+    this.parcelStatus.transitionListeners.addListener(async ({ parcel, event }) => {
+      if (event.previousStatus === 'booked' || event.previousStatus === 'picked_up') {
+        await this.endSharing(parcel.id);
+      }
+    });
     this.sessions.endListeners.addListener(async ({ id, userId }) => {
       const sharing = await this.repository.findDriverSharing(userId, this.clock.now());
       if (sharing?.row.sessionId === id) {

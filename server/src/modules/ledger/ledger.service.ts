@@ -1,3 +1,4 @@
+import { insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
@@ -60,12 +61,12 @@ export class LedgerService {
       return;
     }
     const [sourceAccount, targetAccount] = ACCOUNTS_BY_KIND[movement.kind];
-    const { sequence, kind, userId } = getOnlyRow(
-      await this.database.transaction
-        .insert(ledgerEntries)
-        .values({ ...movement, sourceAccount, targetAccount, createdAt: this.clock.now() })
-        .returning(),
-    );
+    const { sequence, kind, userId } = await insertRow(this.database.transaction, ledgerEntries, {
+      ...movement,
+      sourceAccount,
+      targetAccount,
+      createdAt: this.clock.now(),
+    });
     if (userId && CREDIT_KINDS.some((creditKind) => creditKind === kind)) {
       await this.addUnpaidCredits(userId, [sequence]);
     }

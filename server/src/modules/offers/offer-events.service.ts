@@ -18,7 +18,7 @@ import {
   STATUS_BY_OFFER_EVENT,
 } from './offer-event.js';
 import { createOfferNotifications, createReopeningNotification } from './offers.notifications.js';
-import { OffersRepository } from './offers.repository.js';
+import { OffersRepository, type StatusDetails } from './offers.repository.js';
 import { PriceProposalEventsService } from './price-proposal-events.service.js';
 
 /** Building the statements for many more at once would delay other requests. */
@@ -47,10 +47,10 @@ export class OfferEventsService {
 
   async applyEvent(
     { type, offer, parcel }: OfferEvent,
-    changes?: Partial<OfferRow>,
+    details?: Partial<StatusDetails>,
   ): Promise<OfferRow> {
     const changedOffer = getOnlyRow(
-      await this.applyEventToOffers(type, [{ offer, parcel }], changes),
+      await this.applyEventToOffers(type, [{ offer, parcel }], details),
     );
     const isParcelReopened =
       offer.status === 'accepted' && isOpenForOffers(parcel, toCalendarDate(this.clock.now()));
@@ -66,11 +66,11 @@ export class OfferEventsService {
   async applyEventToOffers(
     type: OfferEventType,
     subjects: OfferWithParcel[],
-    changes?: Partial<OfferRow>,
+    details?: Partial<StatusDetails>,
   ): Promise<OfferRow[]> {
     const changedOffers: OfferRow[] = [];
     for (const batch of splitIntoBatches(subjects, OFFERS_PER_BATCH)) {
-      changedOffers.push(...(await this.applyEventToBatch(type, batch, changes)));
+      changedOffers.push(...(await this.applyEventToBatch(type, batch, details)));
     }
     return changedOffers;
   }
@@ -98,15 +98,20 @@ export class OfferEventsService {
   private async applyEventToBatch(
     type: OfferEventType,
     subjects: OfferWithParcel[],
-    changes?: Partial<OfferRow>,
+    details?: Partial<StatusDetails>,
   ): Promise<OfferRow[]> {
-    const columns = { status: STATUS_BY_OFFER_EVENT[type], paymentDeadlineAt: null, ...changes };
+    const columns = {
+      status: STATUS_BY_OFFER_EVENT[type],
+      paymentDeadlineAt: null,
+      declinedForOfferId: null,
+      ...details,
+    };
     const events: OfferEvent[] = [];
     for (const subject of subjects) {
       const offer = await this.proposalEvents.closeOpenProposal(subject, 'lapsed');
       events.push({ type, offer: { ...offer, ...columns }, parcel: subject.parcel });
     }
-    await this.repository.updateOffers(
+    await this.repository.updateStatuses(
       subjects.map(({ offer }) => offer.id),
       columns,
     );

@@ -1,10 +1,10 @@
+import { updateRow, insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
 
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { Listeners } from '../../common/listeners.js';
-import { Database, getOnlyRow } from '../../database/database.js';
+import { Database } from '../../database/database.js';
 import {
   type ActorRole,
   type ParcelEventRow,
@@ -77,15 +77,10 @@ export class ParcelStatusService {
     { changes, ...transition }: Transition,
   ): Promise<RecordedTransition> {
     const { executor } = this.database;
-    const updatedParcels = await executor
-      .update(parcels)
-      .set({ ...changes, status: transition.status })
-      .where(eq(parcels.id, parcelId))
-      .returning();
-    const events = await executor
-      .insert(parcelEvents)
-      .values({ ...transition, parcelId, previousStatus, createdAt: this.clock.now() })
-      .returning();
-    return { parcel: getOnlyRow(updatedParcels), event: getOnlyRow(events) };
+    const event = { ...transition, parcelId, previousStatus, createdAt: this.clock.now() };
+    return {
+      parcel: await updateRow(executor, parcels, parcelId, { ...changes, status: event.status }),
+      event: await insertRow(executor, parcelEvents, event),
+    };
   }
 }

@@ -1,7 +1,8 @@
+import { updateRow, insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
-import { Database, getOnlyRow } from '../../database/database.js';
+import { Database } from '../../database/database.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 
 /** Every column but `status`, which only `transitionParcel` writes. */
@@ -14,17 +15,11 @@ export class ParcelWritesRepository {
 
   /** Inserts `parcel` with status `draft`. */
   async insertParcel(parcel: ParcelColumns): Promise<void> {
-    await this.database.executor.insert(parcels).values({ ...parcel, status: 'draft' });
+    await insertRow(this.database.executor, parcels, { ...parcel, status: 'draft' });
   }
 
-  async updateParcel(parcelId: string, changes: Partial<ParcelColumns>): Promise<ParcelRow> {
-    return getOnlyRow(
-      await this.database.executor
-        .update(parcels)
-        .set(changes)
-        .where(eq(parcels.id, parcelId))
-        .returning(),
-    );
+  updateParcel(parcelId: string, changes: Partial<ParcelColumns>): Promise<ParcelRow> {
+    return updateRow(this.database.executor, parcels, parcelId, changes);
   }
 
   async updateSentParcels(senderId: string, changes: Partial<ParcelColumns>): Promise<void> {

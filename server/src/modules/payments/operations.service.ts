@@ -139,7 +139,7 @@ export class OperationsService {
 
   async scheduleRetry({ id, retryCount }: Operation, outcome: AuthorizeOutcome): Promise<void> {
     const actionUrl = outcome.status === 'action_required' ? outcome.actionUrl : null;
-    await this.repository.updatePendingOperation(id, {
+    await this.repository.scheduleRetry(id, {
       actionUrl,
       retryCount: retryCount + 1,
       // The cardholder can answer at any moment, so only a failing gateway gets a growing delay.
@@ -149,11 +149,10 @@ export class OperationsService {
 
   /** Returns false when a concurrent call has already stored the outcome. */
   async finalizeOperation(operation: Operation, outcome: FinalOutcome): Promise<boolean> {
-    const isFinalized = await this.repository.updatePendingOperation(operation.id, {
+    const isFinalized = await this.repository.finalizeOperation(operation.id, {
       status: outcome.status,
       providerRef: outcome.status === 'approved' ? outcome.providerRef : null,
       failureReason: outcome.status === 'approved' ? null : outcome.reason,
-      actionUrl: null,
       // The sender retries a refused authorization, with no agent.
       isResolved: operation.kind === 'authorize' && outcome.status === 'refused',
       finalizedAt: this.clock.now(),

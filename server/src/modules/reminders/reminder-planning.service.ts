@@ -24,12 +24,16 @@ export class ReminderPlanningService implements OnModuleInit {
 
   onModuleInit(): void {
     this.parcelStatus.transitionListeners.addListener(({ parcel }) =>
-      this.replaceReminders(parcel),
+      parcel.status === 'published'
+        ? this.planListingReminders(parcel)
+        : this.replaceReminders(parcel),
     );
-    this.posting.termsChangeListeners.addListener((parcel) => this.planLapseReminder(parcel));
+    this.posting.termsChangeListeners.addListener(({ id, windowEnd }) =>
+      this.repository.upsertReminders(id, { listing_lapsed: getMorningAfter(windowEnd) }),
+    );
     this.offerEvents.eventListeners.addListener(async ({ type, parcel }) => {
       if (type === 'created') {
-        await this.repository.deleteReminders(parcel.id, 'no_offer');
+        await this.repository.deleteReminders(parcel.id, ['no_offer']);
       }
     });
     this.scheduleEvents.proposalListeners.addListener(async ({ proposal, parcel }) => {
@@ -39,30 +43,26 @@ export class ReminderPlanningService implements OnModuleInit {
     });
   }
 
+  private planListingReminders({ id, createdAt, windowEnd }: ParcelRow): Promise<void> {
+    return this.repository.upsertReminders(id, {
+      no_offer: getNoOfferDeadline(createdAt),
+      listing_lapsed: getMorningAfter(windowEnd),
+    });
+  }
+
   private async replaceReminders(parcel: ParcelRow): Promise<void> {
     await this.repository.deleteReminders(parcel.id);
-    if (parcel.status === 'published') {
-      await this.repository.upsertReminder(
-        parcel.id,
-        'no_offer',
-        getNoOfferDeadline(parcel.createdAt),
-      );
-      await this.planLapseReminder(parcel);
-    } else if (parcel.status === 'booked' && hasBooking(parcel)) {
+    if (parcel.status === 'booked' && hasBooking(parcel)) {
       await this.planPickupReminders(parcel);
     }
   }
 
-  private planLapseReminder({ id, windowEnd }: ParcelRow): Promise<void> {
-    return this.repository.upsertReminder(id, 'listing_lapsed', getMorningAfter(windowEnd));
-  }
-
   /** A pickup that is agreed after its `reminderTime` needs no reminder. */
-  private async planPickupReminders({ id, pickupDate }: BookedParcel): Promise<void> {
+  private planPickupReminders({ id, pickupDate }: BookedParcel): Promise<void> {
     const reminderTime = getEveningBefore(pickupDate);
-    if (reminderTime > this.clock.now()) {
-      await this.repository.upsertReminder(id, 'pickup_eve', reminderTime);
-    }
-    await this.repository.upsertReminder(id, 'missed_pickup', getMorningAfter(pickupDate));
+    return this.repository.upsertReminders(id, {
+      pickup_eve: reminderTime > this.clock.now() ? reminderTime : undefined,
+      missed_pickup: getMorningAfter(pickupDate),
+    });
   }
 }

@@ -1,5 +1,6 @@
+import { updateRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { count, eq, inArray, sql } from 'drizzle-orm';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
@@ -52,14 +53,8 @@ export class UsersRepository {
   }
 
   /** For this module. Other modules call a named command. */
-  async updateUser(userId: string, changes: Partial<UserColumns>): Promise<UserRow> {
-    return getOnlyRow(
-      await this.database.executor
-        .update(users)
-        .set(changes)
-        .where(eq(users.id, userId))
-        .returning(),
-    );
+  updateUser(userId: string, changes: Partial<UserColumns>): Promise<UserRow> {
+    return updateRow(this.database.executor, users, userId, changes);
   }
 
   async setAgentRole(
