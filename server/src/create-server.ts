@@ -14,8 +14,12 @@ import { DependenciesModule, type ServerDependencies } from './dependencies.modu
 import { SocketAdapter } from './modules/realtime/socket.adapter.js';
 
 const MAX_JSON_BODY_BYTES = 100_000;
-/** A smaller response fits in three packets, so compressing it saves no round trip. */
-const MIN_COMPRESSED_BYTES = 4000;
+const COMPRESSION_OPTIONS: compression.CompressionOptions = {
+  // A smaller response fits in three packets, so compressing it saves no round trip.
+  threshold: 4000,
+  // Under half of the default level's CPU time, for a slightly larger output.
+  level: 2,
+};
 /** Longer than a proxy's idle timeout, or the proxy reuses connections that we have just closed. */
 const KEEP_ALIVE_TIMEOUT_MS = 120_000;
 /** Ends a stalled upload, which holds one of the upload slots. */
@@ -39,7 +43,7 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);
-  app.use(createRequestLogger(logger), helmet(), compression({ threshold: MIN_COMPRESSED_BYTES }));
+  app.use(createRequestLogger(logger), helmet(), compression(COMPRESSION_OPTIONS));
   app.enableCors({
     origin: config.corsOrigins,
     exposedHeaders: ['X-Server-Time'],

@@ -20,6 +20,7 @@ interface Transaction {
 
 /** Each of the three job runners keeps one of these connections, to listen on. */
 const POOL_SIZE = 13;
+const IDLE_TIMEOUT_MS = 300_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
@@ -45,6 +46,8 @@ export class Database {
     this.pool = new pg.Pool({
       connectionString: url,
       max: POOL_SIZE,
+      // A new connection must prepare each statement again.
+      idleTimeoutMillis: IDLE_TIMEOUT_MS,
       ...timeouts,
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,

@@ -9,7 +9,8 @@ import type { FinalOutcome } from '../../integrations/payment/payment-gateway.js
 import { CardsService } from '../cards/cards.service.js';
 import { InvoicesService } from '../invoices/invoices.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
-import { OfferEventsService } from '../offers/offer-events.service.js';
+import { OffersRepository } from '../offers/offers.repository.js';
+import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { ReservationsService } from '../offers/reservations.service.js';
 import { ParcelStatusService } from '../parcels/parcel-status.service.js';
 import { getSchedule } from '../parcels/rules/schedule.js';
@@ -24,7 +25,8 @@ export class BookingService {
   constructor(
     private readonly payments: PaymentsService,
     private readonly cards: CardsService,
-    private readonly offerEvents: OfferEventsService,
+    private readonly parcels: ParcelsRepository,
+private readonly offers: OffersRepository,
     private readonly reservations: ReservationsService,
     private readonly parcelStatus: ParcelStatusService,
     private readonly invoices: InvoicesService,
@@ -39,8 +41,9 @@ export class BookingService {
     outcome: FinalOutcome,
   ): Promise<void> {
     const { paymentId } = authorization;
-    const { offerId } = await this.payments.getPayment(paymentId);
-    const { offer, parcel } = await this.offerEvents.lockOffer(offerId);
+    const { parcelId, offerId } = await this.payments.getPayment(paymentId);
+    const parcel = await this.parcels.lockParcel(parcelId);
+    const offer = await this.offers.getOffer(offerId);
     // Read under the lock: the sender may have abandoned this attempt for another card.
     const payment = await this.payments.getPayment(paymentId);
     const isCurrentAttempt = payment.status === 'pending' && offer.status === 'accepted';
