@@ -27,3 +27,11 @@ export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): 
   }
   return groups;
 }
+
+export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
+  const batches: Item[][] = [];
+  for (let index = 0; index < items.length; index += batchSize) {
+    batches.push(items.slice(index, index + batchSize));
+  }
+  return batches;
+}

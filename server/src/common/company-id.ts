@@ -1,3 +1,4 @@
+import { sumBy } from './arrays.js';
 import type { Locale, LocalizedText } from './locale.js';
 
 /** La Poste has more establishments than the Luhn checksum allows, so its SIRETs have their own. */
@@ -44,5 +45,5 @@ function hasLuhnChecksum(digits: string): boolean {
 }
 
 function sumDigits(digits: string): number {
-  return [...digits].reduce((total, digit) => total + Number(digit), 0);
+  return sumBy([...digits], Number);
 }

@@ -26,7 +26,7 @@ export class BookingService {
     private readonly payments: PaymentsService,
     private readonly cards: CardsService,
     private readonly parcels: ParcelsRepository,
-private readonly offers: OffersRepository,
+    private readonly offers: OffersRepository,
     private readonly reservations: ReservationsService,
     private readonly parcelStatus: ParcelStatusService,
     private readonly invoices: InvoicesService,

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
 import type { PaymentOperationRow } from '../../database/schema/payments.js';
+import { sumBy } from '../../common/arrays.js';
 import { ChargebacksRepository } from '../chargebacks/chargebacks.repository.js';
 import { assertBooking, assertRole } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
@@ -32,9 +33,8 @@ export class ReceiptsService {
       driver: toPublicUser(await this.users.getUser(parcel.driverId)),
       quote: await this.payments.getPaidQuote(parcel),
       entries,
-      netPaidCents: entries.reduce(
-        (sum, { kind, amountCents }) => sum + (kind === 'charge' ? amountCents : -amountCents),
-        0,
+      netPaidCents: sumBy(entries, ({ kind, amountCents }) =>
+        kind === 'charge' ? amountCents : -amountCents,
       ),
     };
   }

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { subDays, subMinutes } from 'date-fns';
 
-import { splitIntoBatches } from '../../common/batches.js';
+import { splitIntoBatches } from '../../common/arrays.js';
 import { Clock } from '../../common/clock.js';
 import { Database } from '../../database/database.js';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../auth/auth.mails.js';

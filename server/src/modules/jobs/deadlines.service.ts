@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 
-import { splitIntoBatches } from '../../common/batches.js';
+import { splitIntoBatches } from '../../common/arrays.js';
 import { Clock } from '../../common/clock.js';
 import { describeError } from '../../common/errors/describe-error.js';
 import { Database } from '../../database/database.js';

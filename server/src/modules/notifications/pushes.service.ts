@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 
-import { splitIntoBatches } from '../../common/batches.js';
+import { splitIntoBatches } from '../../common/arrays.js';
 import { describeError } from '../../common/errors/describe-error.js';
 import type { NotificationRow } from '../../database/schema/notifications.js';
 import { PushSender } from '../../integrations/push/push-sender.js';

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
-import { splitIntoBatches } from '../../common/batches.js';
+import { splitIntoBatches } from '../../common/arrays.js';
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { Listeners } from '../../common/listeners.js';
