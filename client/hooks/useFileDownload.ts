@@ -1,10 +1,16 @@
+import type { AxiosResponseHeaders } from 'axios';
+
 import { describeError } from '@/api/errors';
 import { useToast } from '@/contexts/ToastContext';
 import { type SharedFile, useDeviceServices } from '@/platform/device-services';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useTranslation } from './useTranslation';
 
-const DOWNLOAD_OPTIONS = { responseType: 'arraybuffer', timeout: 120_000 } as const;
+const DOWNLOAD_OPTIONS = {
+  responseType: 'arraybuffer',
+  timeout: 120_000,
+  transformResponse: parseErrorBody,
+} as const;
 
 interface FileDownload extends Omit<SharedFile, 'bytes'> {
   /** Calls an operation of the generated client with `options`. */
@@ -25,4 +31,11 @@ export function useFileDownload(): ApiMutation<void, FileDownload> {
     },
     onError: (error) => showToast({ tone: 'error', title: describeError(error, t) }),
   });
+}
+
+/** `responseType` applies to a refusal too, whose JSON would otherwise stay bytes. */
+function parseErrorBody(bytes: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
+  return headers.hasContentType('application/json')
+    ? JSON.parse(new TextDecoder().decode(bytes))
+    : bytes;
 }

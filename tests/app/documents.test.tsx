@@ -1,13 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { getBillingDetails } from '@api/sdk.gen';
+import { exportAccountData, getBillingDetails } from '@api/sdk.gen';
 import { launchAccountRow } from '../support/account-interactions';
 import { API_URL, createBookedParcel, createCompletedParcel, createUser } from '../support/api';
 import { pressControl, typeText } from '../support/interactions';
 import { launchApp, launchAppAt, type TestPhone } from '../support/test-phone';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
+
+const MAX_EXPORTS_PER_HOUR = 5;
 
 async function waitForSharedText(phone: TestPhone) {
   await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
@@ -61,6 +63,18 @@ it('says why a statement cannot be shared offline', async () => {
 
   // One is the strip at the top of the screen, and the other the answer to the tap.
   await waitFor(() => expect(screen.getAllByText(/^You're offline/)).toHaveLength(2));
+});
+
+it('says why the server refused a download', async () => {
+  const user = await createUser();
+  for (let index = 0; index < MAX_EXPORTS_PER_HOUR; index += 1) {
+    await exportAccountData({ client: user.client });
+  }
+  await launchAccountRow(user, 'My data');
+
+  await pressControl('Download my data');
+
+  expect(await screen.findByText(/^Too many tries/)).toBeOnTheScreen();
 });
 
 it('opens the terms from Welcome', async () => {
