@@ -17,8 +17,8 @@ export function useOpenChat(): (thread: ConversationForm) => void {
     onSuccess: ({ data: conversation }) => {
       const path = { conversationId: conversation.id };
       queryClient.setQueryData(getConversationQueryKey({ path }), conversation);
-      navigation.navigate('Chat', path);
     },
+    navigateOnSuccess: ({ data }) => navigation.navigate('Chat', { conversationId: data.id }),
   });
 
   return ({ parcelId, driverId }) => {

@@ -90,4 +90,19 @@ describe('a write whose repeat waits in the background', () => {
     await screen.findByText('Vehicle saved');
     expect(screen.getByRole('heading', { name: 'Blocked users' })).toBeOnTheScreen();
   });
+
+  it('does not open a chat from a screen that the user has left', async () => {
+    await openOfferSheet(await createUser());
+    await pressControl('Close');
+    dropNextReply(/^POST \/conversations$/);
+    await pressControl('Message');
+    focusManager.setFocused(false);
+    await screen.findByText('Checking whether that went through…');
+    await pressControl('Back');
+
+    focusManager.setFocused(true);
+
+    await waitUntilIdle();
+    expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+  });
 });
