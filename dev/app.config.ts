@@ -5,8 +5,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import packageJson from '../package.json';
 
-// Expo loads the .env file of this directory, but `expo run` compiles with the root's.
-const ENV_FILE = resolve(__dirname, '../.env');
+// Expo loads the env files of this directory, but `expo run` compiles with the root's.
+const ENV_FILE = resolve(__dirname, '../.env.local');
 if (existsSync(ENV_FILE)) {
   process.loadEnvFile(ENV_FILE);
 }
