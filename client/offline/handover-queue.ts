@@ -7,13 +7,13 @@ import { getErrorBody } from '@/api/errors';
 import { uploadPhotoFile } from '@/api/photo-upload';
 import { refreshResources } from '@/api/refresh-queries';
 import { findHandoverEvent, type QueuedHandover } from '@/domain/handover-progress';
+import type { FileStorage } from '@/platform/device-services';
 import { PersistedQueue } from './persisted-queue';
-import type { QueueDependencies } from './queue-dependencies';
 
-export function createHandoverQueue({
-  queryClient,
-  fileStorage,
-}: QueueDependencies): PersistedQueue<QueuedHandover> {
+export function createHandoverQueue(
+  queryClient: QueryClient,
+  fileStorage: FileStorage,
+): PersistedQueue<QueuedHandover> {
   return new PersistedQueue<QueuedHandover>({
     name: 'handovers',
     getOrderingKey: ({ parcelId }) => parcelId,

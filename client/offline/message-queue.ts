@@ -1,10 +1,12 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import type { Message, MessageForm, Timestamp } from '@api/types.gen';
 import { RefusalError } from '@/api/errors';
 import { uploadPhotoFile } from '@/api/photo-upload';
 import type { SessionSocket } from '@/api/socket';
+import type { FileStorage } from '@/platform/device-services';
 import { cacheMessage } from './chat-cache';
 import { PersistedQueue } from './persisted-queue';
-import type { QueueDependencies } from './queue-dependencies';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 20_000;
 
@@ -15,11 +17,11 @@ export interface QueuedMessage {
   queuedAt: Timestamp;
 }
 
-export function createMessageQueue({
-  queryClient,
-  socket,
-  fileStorage,
-}: QueueDependencies): PersistedQueue<QueuedMessage> {
+export function createMessageQueue(
+  queryClient: QueryClient,
+  socket: SessionSocket,
+  fileStorage: FileStorage,
+): PersistedQueue<QueuedMessage> {
   return new PersistedQueue<QueuedMessage>({
     name: 'messages',
     getOrderingKey: ({ form }) => form.conversationId,

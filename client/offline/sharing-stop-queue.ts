@@ -1,13 +1,14 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import { getPositionSharingQueryKey } from '@api/@tanstack/react-query.gen';
 import { stopPositionSharing } from '@api/sdk.gen';
 import type { SharingState } from '@api/types.gen';
 import { PersistedQueue } from './persisted-queue';
-import type { QueueDependencies } from './queue-dependencies';
 
 /** Lets a driver stop sharing with no signal: the phone stops at once, and the server is told later. */
-export function createSharingStopQueue({
-  queryClient,
-}: Pick<QueueDependencies, 'queryClient'>): PersistedQueue<{ parcelId: string }> {
+export function createSharingStopQueue(
+  queryClient: QueryClient,
+): PersistedQueue<{ parcelId: string }> {
   return new PersistedQueue<{ parcelId: string }>({
     name: 'sharing-stops',
     getOrderingKey: ({ parcelId }) => parcelId,

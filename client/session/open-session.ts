@@ -7,6 +7,7 @@ import { createQueryClient } from '@/api/query-client';
 import { refreshResources } from '@/api/refresh-queries';
 import { SessionSocket } from '@/api/socket';
 import type { QueuedHandover } from '@/domain/handover-progress';
+import { createDraftDeletionQueue } from '@/offline/draft-deletion-queue';
 import { createHandoverQueue } from '@/offline/handover-queue';
 import { createMessageQueue, type QueuedMessage } from '@/offline/message-queue';
 import type { PersistedQueue } from '@/offline/persisted-queue';
@@ -24,6 +25,7 @@ export interface Session {
   messageQueue: PersistedQueue<QueuedMessage>;
   handoverQueue: PersistedQueue<QueuedHandover>;
   sharingStopQueue: PersistedQueue<{ parcelId: string }>;
+  draftDeletionQueue: PersistedQueue<{ draftId: string }>;
   close: () => void;
 }
 
@@ -38,11 +40,13 @@ export async function openSession(token: string, fileStorage: FileStorage): Prom
     // Only a 401 signs the user out, so ask the API for one.
     onTokenRejected: () => void queryClient.invalidateQueries({ queryKey: getAccountQueryKey() }),
   });
-  const messageQueue = createMessageQueue({ queryClient, socket, fileStorage });
-  const handoverQueue = createHandoverQueue({ queryClient, socket, fileStorage });
-  const sharingStopQueue = createSharingStopQueue({ queryClient });
+  const messageQueue = createMessageQueue(queryClient, socket, fileStorage);
+  const handoverQueue = createHandoverQueue(queryClient, fileStorage);
+  const sharingStopQueue = createSharingStopQueue(queryClient);
+  const draftDeletionQueue = createDraftDeletionQueue(queryClient);
+  const queues = [messageQueue, handoverQueue, sharingStopQueue, draftDeletionQueue];
   await persister.restoreQueries();
-  await Promise.all([messageQueue.start(), handoverQueue.start(), sharingStopQueue.start()]);
+  await Promise.all(queues.map((queue) => queue.start()));
 
   /** In the background the socket closes, so that the server sends pushes instead. */
   function updateConnection(): void {
@@ -50,6 +54,7 @@ export async function openSession(token: string, fileStorage: FileStorage): Prom
       socket.connect();
       handoverQueue.sendNow();
       sharingStopQueue.sendNow();
+      draftDeletionQueue.sendNow();
     } else {
       socket.disconnect();
     }
@@ -71,12 +76,19 @@ export async function openSession(token: string, fileStorage: FileStorage): Prom
 
   function close(): void {
     stopFunctions.forEach((stop) => stop());
-    messageQueue.stop();
-    handoverQueue.stop();
-    sharingStopQueue.stop();
+    queues.forEach((queue) => queue.stop());
     socket.disconnect();
     setSessionToken(undefined);
   }
 
-  return { token, queryClient, socket, messageQueue, handoverQueue, sharingStopQueue, close };
+  return {
+    token,
+    queryClient,
+    socket,
+    messageQueue,
+    handoverQueue,
+    sharingStopQueue,
+    draftDeletionQueue,
+    close,
+  };
 }

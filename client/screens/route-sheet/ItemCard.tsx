@@ -19,6 +19,7 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   const formatters = useFormatters();
   const navigation = useNavigation();
   const { photoId, photoIds, description, fragile, urgent } = sheet;
+  const isUndelivered = isAwaitingHandover(sheet);
 
   return (
     <Card
@@ -29,7 +30,7 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
       }
     >
       <ParcelLine parcel={sheet} detail={describeLoad(sheet, t, formatters)}>
-        {isAwaitingHandover(sheet) && (
+        {isUndelivered && (
           <Column align="flex-end">
             <Price cents={sheet.agreedPriceCents} color="accent" />
             <AppText variant="caption" color="muted">
@@ -38,14 +39,14 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
           </Column>
         )}
       </ParcelLine>
-      {isAwaitingHandover(sheet) && <ItemList parcel={sheet} />}
-      {isAwaitingHandover(sheet) && (fragile || urgent) && (
+      {isUndelivered && <ItemList parcel={sheet} />}
+      {isUndelivered && (fragile || urgent) && (
         <Row wrap gap="xs">
           {urgent && <Badge tone="error" icon="zap" label={t('common.parcel.urgent')} />}
           {fragile && <Badge tone="warning" label={t('common.parcel.fragile')} />}
         </Row>
       )}
-      {isAwaitingHandover(sheet) && description ? (
+      {isUndelivered && description ? (
         <AppText variant="small" color="muted">
           {description}
         </AppText>

@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { deleteDraft } from '@api/sdk.gen';
 import type { Draft, DraftContent } from '@api/types.gen';
-import { describeWriteError, OfflineError } from '@/api/errors';
 import { IconButton } from '@/components/IconButton';
 import { ParcelCardLayout } from '@/components/parcel/ParcelCard';
 import { SPACING } from '@/constants/layout';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
+import { useSession } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
-import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Translate } from '@/i18n/translate';
 import { formatRoute } from '@/lib/formatters';
@@ -23,30 +21,14 @@ interface DraftCardProps {
 }
 
 export function DraftCard({ draft, onDeleted }: DraftCardProps): ReactNode {
-  const { id, version, content } = draft;
+  const { id, content } = draft;
   const isLocal = 'isSaved' in draft;
   const t = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
+  const { draftDeletionQueue } = useSession();
   const title = content.title || t('shipments.draft.untitled');
-
-  async function finishDeletion(): Promise<void> {
-    await deleteLocalDraft(id);
-    showToast({ tone: 'success', title: t('shipments.draft.deleted') });
-    onDeleted();
-  }
-
-  // A draft without a `version` can be on the server too, when its save got no answer.
-  const deleteMutation = useApiMutation({
-    changes: ['draft'],
-    mutationFn: () => deleteDraft({ path: { draftId: id } }),
-    onSuccess: finishDeletion,
-    onError: (error) =>
-      error instanceof OfflineError && version === undefined
-        ? finishDeletion()
-        : showToast({ tone: 'error', title: describeWriteError(error, t) }),
-  });
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -56,7 +38,10 @@ export function DraftCard({ draft, onDeleted }: DraftCardProps): ReactNode {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteMutation.mutate();
+      await draftDeletionQueue.addItem(id, { draftId: id });
+      await deleteLocalDraft(id);
+      showToast({ tone: 'success', title: t('shipments.draft.deleted') });
+      onDeleted();
     }
   }
 
@@ -81,7 +66,6 @@ export function DraftCard({ draft, onDeleted }: DraftCardProps): ReactNode {
           icon="trash-2"
           variant="subtle"
           label={t('shipments.draft.delete', { title })}
-          disabled={deleteMutation.isPending}
           onPress={confirmDeletion}
         />
       </View>

@@ -5,9 +5,11 @@ import {
   listShipmentsInfiniteOptions,
 } from '@api/@tanstack/react-query.gen';
 import type { PagedList } from '@/components/PagedList';
+import { useSession } from '@/contexts/SessionContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { LocalDraft } from '@/offline/local-drafts';
+import { useQueueItems } from '@/offline/useQueueItems';
 import {
   buildActiveRows,
   buildDraftRows,
@@ -26,6 +28,7 @@ interface ShipmentRows {
 /** Joins the active shipments, the drafts and the finished shipments into one paged list. */
 export function useShipmentRows(localDrafts: LocalDraft[]): ShipmentRows {
   const t = useTranslation();
+  const deletions = useQueueItems(useSession().draftDeletionQueue);
   const active = usePagedQuery(
     listShipmentsInfiniteOptions({ query: { stage: 'active', limit: GROUPED_PAGE_SIZE } }),
   );
@@ -43,9 +46,12 @@ export function useShipmentRows(localDrafts: LocalDraft[]): ShipmentRows {
   const unpublishedDrafts = localDrafts.filter(
     (draft) => !active.items?.some(({ id }) => id === draft.id),
   );
+  const serverDrafts = (drafts.items ?? []).filter(
+    (draft) => !deletions.some(({ id, refusal }) => id === draft.id && !refusal),
+  );
   const rows = [
     ...buildActiveRows(active.items ?? [], t),
-    ...buildDraftRows(drafts.items ?? [], unpublishedDrafts, t),
+    ...buildDraftRows(serverDrafts, unpublishedDrafts, t),
     ...buildFinishedRows(finished.items ?? [], t),
   ];
   // Offline, only some lists may be cached. Those show, but "nothing sent yet" needs all three.
