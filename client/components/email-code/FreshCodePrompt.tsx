@@ -19,19 +19,23 @@ export function FreshCodePrompt<Data, Variables>({
 }: {
   mutation: ApiMutation<Data, Variables>;
 }): ReactNode {
+  const t = useTranslation();
   if (!mutation.isError || !isFreshCodeRequired(mutation.error)) {
     return null;
   }
   const { mutate, variables, reset } = mutation;
-  return <FreshCodeSheet onVerified={() => mutate(variables)} onClose={reset} />;
+  return (
+    <Sheet
+      title={t('account.freshCode.title')}
+      subtitle={t('account.freshCode.reason')}
+      onClose={reset}
+    >
+      <FreshCodeForm onVerified={() => mutate(variables)} />
+    </Sheet>
+  );
 }
 
-interface FreshCodeSheetProps {
-  onVerified: () => void;
-  onClose: () => void;
-}
-
-function FreshCodeSheet({ onVerified, onClose }: FreshCodeSheetProps): ReactNode {
+function FreshCodeForm({ onVerified }: { onVerified: () => void }): ReactNode {
   const t = useTranslation();
   const { email } = useAccount();
   const requestCode = (): Promise<unknown> => requestFreshCode();
@@ -47,32 +51,24 @@ function FreshCodeSheet({ onVerified, onClose }: FreshCodeSheetProps): ReactNode
   });
   useEffect(() => sendFirstCode(), [sendFirstCode]);
 
+  if (error) {
+    return (
+      <Notice
+        tone="error"
+        icon="alert-circle"
+        message={describeWriteError(error, t)}
+        action={{ label: t('common.retry'), onPress: sendFirstCode }}
+      />
+    );
+  }
+  if (!isSent) {
+    return <Spinner />;
+  }
   return (
-    <Sheet
-      title={t('account.freshCode.title')}
-      subtitle={t('account.freshCode.reason')}
-      footer={<Button label={t('account.freshCode.confirm')} {...entry.submitButtonProps} />}
-      onClose={onClose}
-    >
-      {error && (
-        <Notice
-          tone="error"
-          icon="alert-circle"
-          message={describeWriteError(error, t)}
-          action={{ label: t('common.retry'), onPress: sendFirstCode }}
-        />
-      )}
-      {!error && !isSent && <Spinner />}
-      {isSent && (
-        <>
-          <AppText>{t('signIn.codeSentTo', { email: email ?? '' })}</AppText>
-          <EmailCodeField
-            label={t('account.freshCode.code')}
-            entry={entry}
-            requestCode={requestCode}
-          />
-        </>
-      )}
-    </Sheet>
+    <>
+      <AppText>{t('signIn.codeSentTo', { email: email ?? '' })}</AppText>
+      <EmailCodeField label={t('account.freshCode.code')} entry={entry} requestCode={requestCode} />
+      <Button label={t('account.freshCode.confirm')} {...entry.submitButtonProps} />
+    </>
   );
 }

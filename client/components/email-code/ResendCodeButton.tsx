@@ -1,12 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
+import { SIZES } from '@/constants/layout';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Column } from '../Stack';
 
 const RESEND_DELAY_MS = 60_000;
 
@@ -30,15 +33,19 @@ export function ResendCodeButton({
       onSent();
     },
   });
+  if (remainingSeconds > 0) {
+    return (
+      <Column justify="center" style={{ minHeight: SIZES.button }}>
+        <AppText color="muted" align="center" isTabular>
+          {t('signIn.resendIn', { countdown: formatCountdown(remainingSeconds) })}
+        </AppText>
+      </Column>
+    );
+  }
   return (
     <Button
       variant="text"
-      label={
-        remainingSeconds > 0
-          ? t('signIn.resendIn', { countdown: formatCountdown(remainingSeconds) })
-          : t('signIn.resend')
-      }
-      disabled={remainingSeconds > 0}
+      label={t('signIn.resend')}
       isBusy={requestCodeMutation.isPending}
       onPress={() => requestCodeMutation.mutate(randomUUID())}
     />
