@@ -75,7 +75,7 @@ function useScreenMenu(
   const { store } = useSessionContext();
   const { location } = useDeviceServices();
   const showToast = useToast();
-  const signIn = useApiMutation({
+  const signInMutation = useApiMutation({
     changes: [],
     mutationFn: async (email: string) =>
       store.signIn((await axios.post(resolveApiUrl('/dev/sessions'), { email })).data),
@@ -108,7 +108,7 @@ function useScreenMenu(
           ({ email, name, role }) => ({
             icon: 'log-in',
             label: `${name} · ${role}`,
-            onPress: () => signIn.mutate(email),
+            onPress: () => signInMutation.mutate(email),
           }),
         ),
       };

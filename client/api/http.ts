@@ -6,7 +6,7 @@ const REQUEST_TIMEOUT_MS = 20_000;
 
 export function configureApi(apiUrl: string, appVersion: string): void {
   client.setConfig({
-    baseURL: apiUrl.replace(/\/$/, ''),
+    baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     headers: { 'X-App-Version': appVersion },
   });

@@ -11,7 +11,7 @@ export async function uploadPhotoFile(
   signal?: AbortSignal,
 ): Promise<string> {
   const bytes = await readFileBytes(uri).catch((error: Error) => {
-    // As a refusal, a missing file cannot block a queue for ever.
+    // As a refusal, a missing file cannot block a queue indefinitely.
     throw new RefusalError({ code: 'photo_unreadable', message: error.message });
   });
   // The generated type asks for a Blob, which React Native cannot build from bytes.

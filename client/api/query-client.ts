@@ -8,7 +8,7 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       // The persisted cache does the evicting.
       queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: false },
-      // Offline, a write fails at once instead of waiting to run when the user has moved on.
+      // Offline, a write fails at once instead of being paused and sent later.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

@@ -87,7 +87,7 @@ export class SessionSocket {
     }
   }
 
-  /** A mobile connection can die without closing, so silence counts as a close. */
+  /** A mobile connection can drop with no close event, so an interval with no frame counts as one. */
   private checkLiveness(): void {
     if (this.hasRecentFrame) {
       this.hasRecentFrame = false;

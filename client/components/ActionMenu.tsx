@@ -18,14 +18,16 @@ export interface MenuAction {
 type MenuActions = (MenuAction | false)[];
 
 export function ActionSheet({
+  title,
   actions,
   onClose,
 }: {
+  title?: string;
   actions: MenuActions;
   onClose: () => void;
 }): ReactNode {
   return (
-    <Sheet onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <Column>
         {actions
           .filter((action) => action !== false)

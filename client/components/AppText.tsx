@@ -20,6 +20,7 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
   /** Equal-width digits, for amounts and countdowns. */
   isTabular?: boolean;
+  isStruck?: boolean;
   /** In a `Row`, takes the remaining width and wraps. */
   grow?: boolean;
 }
@@ -30,6 +31,7 @@ export function AppText({
   weight,
   align,
   isTabular,
+  isStruck,
   grow,
   style,
   ...textProps
@@ -44,6 +46,7 @@ export function AppText({
         { color: resolveColor(color), textAlign: align },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         isTabular && styles.tabular,
+        isStruck && styles.struck,
         grow ? styles.grow : styles.shrink,
         style,
       ]}
@@ -53,6 +56,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  struck: { textDecorationLine: 'line-through' },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
 });

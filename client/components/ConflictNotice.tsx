@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { Notice } from './Notice';
 
 export interface FieldChange {
   label: string;
@@ -25,41 +21,29 @@ interface ConflictNoticeProps {
 /** Shows what changed while a form was open. */
 export function ConflictNotice({ title, changes }: ConflictNoticeProps): ReactNode {
   const t = useTranslation();
-  const { tones } = useTheme();
   useAnnouncement(title);
 
   return (
-    <Row gap="md" style={[styles.notice, { backgroundColor: tones.warning.tint }]}>
-      <Icon name="alert-triangle" size={18} color="warning" />
-      <Column grow gap="xs">
-        <AppText variant="label" color="warning">
-          {title}
-        </AppText>
-        {changes
-          .filter(({ before, after }) => before !== after)
-          .map(({ label, before, after }) => (
-            <AppText
-              key={label}
-              variant="small"
-              color="warning"
-              aria-label={t('common.fieldChange', { label, before, after })}
-            >
-              {t('common.fieldLabel', { label })}{' '}
-              <AppText variant="small" color="warning" style={styles.before}>
-                {before}
-              </AppText>
-              {before ? ' → ' : ''}
-              <AppText variant="label" color="warning">
-                {after || '–'}
-              </AppText>
+    <Notice icon="alert-triangle" tone="warning" title={title}>
+      {changes
+        .filter(({ before, after }) => before !== after)
+        .map(({ label, before, after }) => (
+          <AppText
+            key={label}
+            variant="small"
+            color="warning"
+            aria-label={t('common.fieldChange', { label, before, after })}
+          >
+            {t('common.fieldLabel', { label })}{' '}
+            <AppText variant="small" color="warning" isStruck>
+              {before}
             </AppText>
-          ))}
-      </Column>
-    </Row>
+            {before ? ' → ' : ''}
+            <AppText variant="label" color="warning">
+              {after || '–'}
+            </AppText>
+          </AppText>
+        ))}
+    </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { alignItems: 'flex-start', borderRadius: RADII.button, padding: SPACING.md },
-  before: { textDecorationLine: 'line-through' },
-});

@@ -34,5 +34,11 @@ export function EdgeToEdgeScreen({
 }
 
 const styles = StyleSheet.create({
-  statusBarBackdrop: { position: 'absolute', left: 0, right: 0, opacity: 0.85 },
+  statusBarBackdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    opacity: 0.85,
+    pointerEvents: 'none',
+  },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
@@ -11,7 +11,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
-interface NoticeProps {
+interface NoticeProps extends PropsWithChildren {
   icon: IconName;
   /** Defaults to the current role's colour. An `error` is announced to screen readers. */
   tone?: Tone;
@@ -22,13 +22,18 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function Notice({ icon, tone, title, message, action }: NoticeProps): ReactNode {
+/** `children` are further lines under the text. */
+export function Notice({ icon, tone, title, message, action, children }: NoticeProps): ReactNode {
   const { tones, role } = useTheme();
   const color = tone ?? role;
   useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
 
   const content = (
-    <Row gap="md" style={[styles.notice, { backgroundColor: tones[color].tint }]}>
+    <Row
+      gap="md"
+      align={children ? 'flex-start' : 'center'}
+      style={[styles.notice, { backgroundColor: tones[color].tint }]}
+    >
       <Icon name={icon} size={18} color={color} />
       <Column grow>
         <AppText variant="small" color={color}>
@@ -39,6 +44,7 @@ export function Notice({ icon, tone, title, message, action }: NoticeProps): Rea
           ) : null}
           {title && message ? ` ${message}` : message}
         </AppText>
+        {children}
         {action && (
           <AppText variant="label" color={color} style={styles.action}>
             {action.label}

@@ -25,8 +25,6 @@ interface PagedListProps<Item> {
   getItemType?: (item: Item) => string;
   header?: ReactNode;
   emptyState: ReactNode;
-  /** Removes the gap between rows. */
-  isFlush?: boolean;
 }
 
 /** A virtualized list with every state: loading, failed, offline, empty, and pull to refresh. */
@@ -38,7 +36,6 @@ export function PagedList<Item>({
   getItemType,
   header,
   emptyState,
-  isFlush,
 }: PagedListProps<Item>): ReactNode {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
@@ -55,7 +52,7 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      renderItem={({ item }) => <View style={!isFlush && styles.spaced}>{renderItem(item)}</View>}
+      renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage?.()}
       // New rows arrive at the top, where they should be seen and not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}

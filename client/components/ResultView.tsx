@@ -1,24 +1,19 @@
-import * as Haptics from 'expo-haptics';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import type { OutcomeTone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHaptic } from '@/hooks/useHaptic';
 import { AppText } from './AppText';
 import { Illustration, type IllustrationName } from './artwork/Illustration';
 import { IconDisc } from './IconDisc';
 import { Column } from './Stack';
 
-export const HAPTICS_BY_TONE = {
-  success: Haptics.NotificationFeedbackType.Success,
-  warning: Haptics.NotificationFeedbackType.Warning,
-  error: Haptics.NotificationFeedbackType.Error,
-};
-
 interface ResultViewProps extends PropsWithChildren {
-  tone: keyof typeof HAPTICS_BY_TONE;
+  tone: OutcomeTone;
   icon?: IconName;
   /** Replaces `icon` for a milestone. */
   illustration?: IllustrationName;
@@ -36,7 +31,7 @@ export function ResultView({
   children,
 }: ResultViewProps): ReactNode {
   useAnnouncement(title);
-  useEffect(() => void Haptics.notificationAsync(HAPTICS_BY_TONE[tone]), [tone]);
+  useHaptic(tone);
   return (
     <Column gap="xxl" justify="center" style={styles.container}>
       <Animated.View entering={ZoomIn} style={styles.icon}>

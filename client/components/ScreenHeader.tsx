@@ -33,7 +33,7 @@ export function ScreenHeader({
   const [actionWidth, setActionWidth] = useState<number>(SIZES.touchTarget);
   return (
     <Row style={styles.screenHeader}>
-      {/* As wide as the action, to centre the title, for as long as there is room. */}
+      {/* As wide as the action, to centre the title, unless the title needs the width. */}
       <Row style={[styles.backSide, { flexBasis: actionWidth }]}>
         <IconButton
           icon={isClosable ? 'x' : 'chevron-left'}

@@ -140,7 +140,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  scrim: { flex: 1, backgroundColor: FIXED_COLORS.scrim },
+  scrim: { backgroundColor: FIXED_COLORS.scrim },
   // A slide ends at the position measured when it began, so this must not resize with the content.
   slidingFrame: { flex: 1, justifyContent: 'flex-end' },
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },

@@ -1,5 +1,4 @@
-import { notificationAsync } from 'expo-haptics';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeOut, SlideInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,10 +7,10 @@ import { FLOATING_SHADOW } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import type { Toast } from '@/contexts/ToastContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHaptic } from '@/hooks/useHaptic';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconDisc } from './IconDisc';
-import { HAPTICS_BY_TONE } from './ResultView';
 import { Column, Row } from './Stack';
 
 const ICONS_BY_TONE = {
@@ -23,11 +22,7 @@ const ICONS_BY_TONE = {
 export function ToastView({ tone, icon, title, message, onPress }: Toast): ReactNode {
   const insets = useSafeAreaInsets();
   useAnnouncement(message ? `${title}. ${message}` : title);
-  useEffect(() => {
-    if (tone) {
-      void notificationAsync(HAPTICS_BY_TONE[tone]);
-    }
-  }, [tone]);
+  useHaptic(tone);
 
   return (
     <Animated.View

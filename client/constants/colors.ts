@@ -6,7 +6,8 @@ interface ToneColors {
 }
 
 export type Role = 'driver' | 'sender';
-export type Tone = Role | 'neutral' | 'success' | 'warning' | 'error' | 'inTransit';
+export type OutcomeTone = 'success' | 'warning' | 'error';
+export type Tone = Role | OutcomeTone | 'neutral' | 'inTransit';
 
 export interface Palette {
   page: string;

@@ -44,7 +44,7 @@ export function SessionProvider({
   useEffect(() => {
     configureApi(apiUrl, device.application.version);
     const stopWatchingTime = watchServerTime();
-    const stopWatching = watchConnectivity(device.addReachabilityListener);
+    const stopWatchingConnectivity = watchConnectivity(device.addReachabilityListener);
     const stopRevoking = onlineManager.subscribe(
       (isOnline) => isOnline && store.revokeSignedOutToken(),
     );
@@ -52,7 +52,7 @@ export function SessionProvider({
     void sendStoredCrashReport();
     return () => {
       stopWatchingTime();
-      stopWatching();
+      stopWatchingConnectivity();
       stopRevoking();
       store.closeSession();
     };

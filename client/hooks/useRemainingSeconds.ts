@@ -25,7 +25,7 @@ function getRemainingMs(deadline: Deadline): number {
 
 /** Counts down to `deadline`, re-rendering each second. It is 0 after it, or with no deadline. */
 export function useRemainingSeconds(deadline: Deadline | null | undefined): number {
-  return useSyncExternalStore(subscribeToTicks, () =>
+  return useSyncExternalStore(deadline ? subscribeToTicks : subscribeToNothing, () =>
     deadline ? Math.max(0, Math.ceil(getRemainingMs(deadline) / 1000)) : 0,
   );
 }

@@ -5,7 +5,7 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { RoleContext } from '@/contexts/role-context';
 
 /** The names that `AppText` and `Icon` take. `accent` is the current role's colour. */
-export type ForegroundColor = Tone | 'text' | 'muted' | 'accent' | 'onSolid' | 'star';
+export type ForegroundColor = Tone | 'text' | 'muted' | 'accent' | 'onSolid';
 
 interface Theme extends Palette {
   isDark: boolean;
@@ -25,8 +25,7 @@ export function useTheme(): Theme {
       case 'muted':
         return palette[color];
       case 'onSolid':
-      case 'star':
-        return FIXED_COLORS[color];
+        return FIXED_COLORS.onSolid;
       case 'accent':
         return palette.tones[role].text;
       default:

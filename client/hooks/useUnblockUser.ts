@@ -1,13 +1,11 @@
-import type { UseMutationResult } from '@tanstack/react-query';
-
 import { unblockUser } from '@api/sdk.gen';
 import type { PublicUser } from '@api/types.gen';
 import { useToast } from '@/contexts/ToastContext';
 import { getUserName } from '@/domain/user-name';
-import { useApiMutation } from './useApiMutation';
+import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useTranslation } from './useTranslation';
 
-export function useUnblockUser(user: PublicUser): UseMutationResult<unknown, Error, void> {
+export function useUnblockUser(user: PublicUser): ApiMutation {
   const t = useTranslation();
   const showToast = useToast();
   return useApiMutation({
@@ -16,9 +14,7 @@ export function useUnblockUser(user: PublicUser): UseMutationResult<unknown, Err
     onSuccess: () =>
       showToast({
         tone: 'success',
-        title: t('account.blocks.unblocked', {
-          name: getUserName(user, t),
-        }),
+        title: t('account.blocks.unblocked', { name: getUserName(user, t) }),
       }),
   });
 }

@@ -28,7 +28,7 @@ interface SendContext<Payload> {
 
 interface QueueOptions<Payload> {
   name: string;
-  /** Items with the same key go out in order. They never wait for an item with another key. */
+  /** Items with the same key are sent in order. They never wait for an item with another key. */
   getOrderingKey: (payload: Payload) => string;
   /** Must be idempotent. */
   sendItem: (payload: Payload, context: SendContext<Payload>) => Promise<void>;

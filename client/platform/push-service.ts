@@ -10,6 +10,6 @@ export interface PushService {
   /** Returns the deep link of the last tapped push, once. */
   takeTappedUrl: () => string | undefined;
   addTapListener: (listener: () => void) => () => void;
-  /** Also forgets a tap that has not been taken. */
+  /** Also clears the URL that `takeTappedUrl` would return. */
   dismissNotifications: () => Promise<void>;
 }

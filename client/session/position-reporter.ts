@@ -34,7 +34,7 @@ export function registerPositionReporter(
     try {
       const path = { parcelId: sharing.parcelId };
       await updateDriverPosition({
-        baseURL: apiUrl.replace(/\/$/, ''),
+        baseURL: apiUrl,
         auth: token,
         timeout: REPORT_TIMEOUT_MS,
         path,

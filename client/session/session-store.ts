@@ -124,7 +124,7 @@ export class SessionStore {
     this.setState({ status: 'signedIn', session });
   }
 
-  /** Keeps the queues: the user did not choose to leave, and they go out if that user returns. */
+  /** Keeps the queues: the user did not sign out, and they are sent if the same user signs in. */
   private async expireSession(): Promise<void> {
     this.closeSession();
     await this.device.secureStorage.deleteSecret(TOKEN_KEY);

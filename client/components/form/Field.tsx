@@ -54,7 +54,7 @@ export function FieldMessage({
   ) : null;
 }
 
-/** The bordered box of an input. The padding gives way to the focus ring, so nothing moves. */
+/** The bordered box of an input. Its padding shrinks as its border widens, so the content does not move. */
 export function useInputBoxStyle({
   isFocused,
   hasError,

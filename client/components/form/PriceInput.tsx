@@ -7,6 +7,7 @@ import { TEXT_VARIANTS } from '@/constants/typography';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
+import { clampNumber } from '@/lib/clamp-number';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
@@ -44,7 +45,7 @@ export function PriceInput({
   const { fontSize, fontFamily, letterSpacing } = TEXT_VARIANTS[variant];
 
   function setStepCount(nextStepCount: number): void {
-    const cents = Math.min(Math.max(nextStepCount * STEP_CENTS, limits.minimum), limits.maximum);
+    const cents = clampNumber(nextStepCount * STEP_CENTS, limits.minimum, limits.maximum);
     onChange(String(cents / 100));
     AccessibilityInfo.announceForAccessibility(formatEuros(cents));
   }

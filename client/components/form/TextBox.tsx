@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { useInputBoxStyle } from './Field';
 
-export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   ref?: Ref<TextInput>;
   icon?: IconName;
   unit?: string;
@@ -21,7 +21,6 @@ export function TextBox({
   icon,
   unit,
   hasError = false,
-  onFocus,
   onBlur,
   ...inputProps
 }: TextBoxProps & { hasError?: boolean }): ReactNode {
@@ -39,10 +38,7 @@ export function TextBox({
           inputProps.returnKeyType === 'next' ? 'common.continue' : 'common.done',
         )}
         {...inputProps}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

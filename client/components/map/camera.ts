@@ -1,4 +1,5 @@
 import type { Coordinates } from '@api/types.gen';
+import { clampNumber } from '@/lib/clamp-number';
 import { measureDistanceKm } from '@/lib/great-circle';
 import { measureBounds, projectPosition, unprojectPoint } from '@/lib/mercator';
 import { type MapCamera, MAX_ZOOM, MIN_ZOOM, type Size } from '@/platform/map-view';
@@ -15,10 +16,6 @@ interface Viewport extends Size {
   margin: number;
   /** Kept clear at the bottom as well, for a card. */
   bottomInset: number;
-}
-
-export function clampZoom(zoom: number): number {
-  return clampNumber(zoom, MIN_ZOOM, MAX_ZOOM);
 }
 
 /** Moves the centre `offsetX` points east and `offsetY` points south. */
@@ -41,13 +38,13 @@ export function fitCamera(
   const bounds = measureBounds(positions);
   const { width, height } = getUnobscuredSize(viewport);
   const scale = Math.min(width / bounds.width, height / bounds.height);
-  const zoom = clampZoom(Math.min(Math.log2(scale), maxZoom));
+  const zoom = clampNumber(Math.log2(scale), MIN_ZOOM, Math.min(maxZoom, MAX_ZOOM));
   return panCamera({ center: unprojectPoint(bounds.center), zoom }, 0, viewport.bottomInset / 2);
 }
 
 /**
- * Pans as little as it takes to show `pickup`, and `drop` too when both fit. It never zooms, so a
- * driver who browses one town is not taken across the country by each tap.
+ * Pans by the smallest offset that shows `pickup`, and `drop` too when both fit. The zoom is kept, so
+ * that selecting a long route does not replace the area that the driver is browsing.
  */
 export function revealParcel(
   camera: MapCamera,
@@ -82,8 +79,4 @@ function getUnobscuredSize({ width, height, margin, bottomInset }: Viewport): Si
     width: Math.max(1, width - 2 * margin),
     height: Math.max(1, height - 2 * margin - bottomInset),
   };
-}
-
-export function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { PlannedParcel } from '@api/types.gen';
 import { formatDoorHours } from '@/domain/door-hours';
+import { formatVolume } from '@/domain/parcel-load';
 import { describeStopAccess } from '@/domain/stop-access';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -20,7 +21,8 @@ export function ParcelChangeNotice({
   after: PlannedParcel;
 }): ReactNode {
   const t = useTranslation();
-  const { formatDateRange, formatQuantity } = useFormatters();
+  const formatters = useFormatters();
+  const { formatDateRange, formatQuantity } = formatters;
 
   function compareField(
     labelKey: TextKey,
@@ -42,7 +44,7 @@ export function ParcelChangeNotice({
         ),
         compareField('offers.fields.weight', ({ weightKg }) => formatQuantity(weightKg, 'kg')),
         compareField('offers.fields.dimensions', formatDimensions),
-        compareField('offers.fields.volume', ({ volumeM3 }) => formatQuantity(volumeM3, 'm³')),
+        compareField('offers.fields.volume', ({ volumeM3 }) => formatVolume(volumeM3, formatters)),
         compareField('offers.fields.pickupHours', ({ pickup }) => formatDoorHours(pickup.hours, t)),
         compareField('offers.fields.dropHours', ({ drop }) => formatDoorHours(drop.hours, t)),
         compareField('offers.fields.pickupAccess', ({ pickup }) => describeStopAccess(pickup, t)),

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { PriceProposal, Schedule, Timestamp } from '@api/types.gen';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -29,11 +28,12 @@ export function PriceProposalCard({
 }: PriceProposalCardProps): ReactNode {
   const t = useTranslation();
   const { formatEuros } = useFormatters();
-  const { formatSchedule } = useScheduleFormatters();
+  const { formatAppointment, formatDelivery } = useScheduleFormatters();
   const { status } = proposal;
   const isReplacing = status === 'open' || status === 'accepted';
   const previousPrice = formatEuros(proposal.previousPriceCents);
   const comparison = t('offers.proposal.previousPrice', { price: previousPrice });
+  const deliveryText = schedule && formatDelivery(schedule);
   return (
     <Card gap="sm" isHighlighted={status === 'open' && proposerName !== undefined}>
       <ProposalHeading status={status} proposerName={proposerName} sentAt={sentAt} />
@@ -41,19 +41,18 @@ export function PriceProposalCard({
         <AppText variant="title" color={isReplacing ? 'text' : 'muted'} isTabular>
           {formatEuros(proposal.priceCents)}
         </AppText>
-        <AppText
-          color="muted"
-          isTabular
-          aria-label={comparison}
-          style={isReplacing && styles.struck}
-        >
+        <AppText color="muted" isTabular aria-label={comparison} isStruck={isReplacing}>
           {isReplacing ? previousPrice : comparison}
         </AppText>
       </Row>
-      {schedule && isReplacing && <IconLabel icon="calendar" label={formatSchedule(schedule)} />}
+      {schedule && isReplacing && (
+        <IconLabel
+          icon="calendar"
+          label={formatAppointment(schedule.pickupDate, schedule.pickupSlot)}
+        />
+      )}
+      {deliveryText && isReplacing && <IconLabel icon="flag" label={deliveryText} />}
       {children}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });

@@ -6,9 +6,9 @@ import { searchPlacesOptions } from '@api/@tanstack/react-query.gen';
 import type { Place } from '@api/types.gen';
 import { UNCACHED_QUERY } from '@/api/query-meta';
 import { useTranslation } from '@/hooks/useTranslation';
-import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
 import { TextBox } from '../form/TextBox';
+import { GroupHeading } from '../Headings';
 import { Notice } from '../Notice';
 import { Overlay } from '../Overlay';
 import { QueryFallback } from '../QueryView';
@@ -87,11 +87,7 @@ function PlaceSearchBody({ townsOnly, onSelect, onClose }: PlaceSearchProps): Re
           message={t(isSearching ? 'common.places.noResultHint' : 'common.places.promptHint')}
         />
       )}
-      {!isSearching && places?.length !== 0 && (
-        <AppText variant="label" color="muted">
-          {t('common.places.recent')}
-        </AppText>
-      )}
+      {!isSearching && places?.length !== 0 && <GroupHeading title={t('common.places.recent')} />}
       {places?.map((place) => (
         <PlaceRow
           key={place.id}

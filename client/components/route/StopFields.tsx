@@ -37,10 +37,7 @@ export function StopFields({ stops, onChange }: StopFieldsProps): ReactNode {
           townsOnly
           title={t('search.form.addStop')}
           onClose={() => setIsSearchOpen(false)}
-          onSelect={(place) => {
-            setIsSearchOpen(false);
-            onChange([...stops, toRouteEnd(place)]);
-          }}
+          onSelect={(place) => onChange([...stops, toRouteEnd(place)])}
         />
       )}
     </Row>

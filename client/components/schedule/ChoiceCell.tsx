@@ -11,7 +11,7 @@ interface ChoiceCellProps {
   label: string;
   detail?: string;
   isSelected: boolean;
-  isAvailable: boolean;
+  isAvailable?: boolean;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
 }
@@ -21,7 +21,7 @@ export function ChoiceCell({
   label,
   detail,
   isSelected,
-  isAvailable,
+  isAvailable = true,
   onPress,
   style,
 }: ChoiceCellProps): ReactNode {

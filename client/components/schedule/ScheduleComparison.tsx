@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { CalendarDate, ScheduleProposal, TimeSlot } from '@api/types.gen';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -69,19 +68,11 @@ function AppointmentColumn({
       <AppText variant="caption" weight="semibold" color={isStruck ? 'muted' : 'accent'}>
         {t(`schedule.proposal.${kind}`)}
       </AppText>
-      <AppText
-        variant="subheading"
-        color={color}
-        style={isStruck && movedPart === 'day' && styles.struck}
-      >
+      <AppText variant="subheading" color={color} isStruck={isStruck && movedPart === 'day'}>
         {date ? formatDate(date) : t('doorHours.anyTime')}
       </AppText>
       {slot && (
-        <AppText
-          variant="small"
-          color={color}
-          style={isStruck && movedPart === 'slot' && styles.struck}
-        >
+        <AppText variant="small" color={color} isStruck={isStruck && movedPart === 'slot'}>
           {t('schedule.slotHours', {
             slot: t(`doorHours.slots.${slot}`),
             hours: formatSlotHours(slot),
@@ -91,5 +82,3 @@ function AppointmentColumn({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });

@@ -10,7 +10,7 @@ import { Button } from '../Button';
 import { Row } from '../Stack';
 import { getMovedAction, getMovedPart } from './proposal-changes';
 
-export function AnswerButtons({ proposal }: { proposal: ScheduleProposal }): ReactNode {
+export function ScheduleAnswerButtons({ proposal }: { proposal: ScheduleProposal }): ReactNode {
   const t = useTranslation();
   const { formatDate } = useFormatters();
   const showToast = useToast();

@@ -11,7 +11,7 @@ import { Card } from '../Card';
 import { ProposalHeading } from '../ProposalHeading';
 import { FreeCancellationNote } from './FreeCancellationNote';
 import { ScheduleComparison } from './ScheduleComparison';
-import { AnswerButtons, WithdrawProposalButton } from './ScheduleProposalActions';
+import { ScheduleAnswerButtons, WithdrawProposalButton } from './ScheduleProposalActions';
 
 interface ScheduleProposalCardProps {
   proposal: ScheduleProposal;
@@ -54,7 +54,7 @@ export function ScheduleProposalCard({
       {isAnswerable && !booking.isPickedUp && (
         <FreeCancellationNote endsAt={booking.proposedFreeCancellationEndsAt} />
       )}
-      {isAnswerable && !isOwn && <AnswerButtons proposal={proposal} />}
+      {isAnswerable && !isOwn && <ScheduleAnswerButtons proposal={proposal} />}
       {isAnswerable && isOwn && (
         <>
           <AppText variant="small">{t('schedule.proposal.waiting', { name })}</AppText>

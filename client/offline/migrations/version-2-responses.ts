@@ -7,11 +7,7 @@ import type * as V1 from './version-1-responses';
 const DAY_ONLY_SCHEDULE = { pickupSlot: null, deliveryDate: null, deliverySlot: null };
 
 export function upgradeAccount(account: V1.Account): Api.Account {
-  return {
-    ...account,
-    ...upgradeUser(account),
-    profileVersion: 1,
-  };
+  return { ...account, ...upgradeUser(account), profileVersion: 1 };
 }
 
 export function upgradeRouteSheet(sheet: V1.RouteSheet): Api.RouteSheet {
@@ -65,11 +61,7 @@ export function upgradeDelivery(delivery: V1.Delivery): Api.Delivery {
 }
 
 function upgradeBooking(booking: V1.Booking): Api.Booking {
-  return {
-    ...booking,
-    driver: upgradeUser(booking.driver),
-    vehicle: null,
-  };
+  return { ...booking, driver: upgradeUser(booking.driver), vehicle: null };
 }
 
 function upgradeParcelSummary(parcel: V1.ParcelSummary): Api.ParcelSummary {
@@ -95,26 +87,15 @@ function upgradeOffer(offer: V1.Offer): Api.Offer {
 }
 
 function upgradeStop(stop: V1.PrivateStop): Api.PrivateStop {
-  return {
-    ...stop,
-    hours: [],
-  };
+  return { ...stop, hours: [] };
 }
 
 function upgradeUser(user: V1.PublicUser): Api.PublicUser {
-  return {
-    ...user,
-    hasProBadge: false,
-    isIdentityVerified: false,
-  };
+  return { ...user, hasProBadge: false, isIdentityVerified: false };
 }
 
 function upgradeEvent(event: V1.ParcelEvent): Api.ParcelEvent {
-  return {
-    ...event,
-    occurredAt: event.createdAt,
-    reasonCode: null,
-  };
+  return { ...event, occurredAt: event.createdAt, reasonCode: null };
 }
 
 function toSingleItem(

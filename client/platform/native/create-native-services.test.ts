@@ -8,7 +8,7 @@ jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-task-manager', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 
-const services = createNativeServices('https://api.example.com/');
+const services = createNativeServices('https://api.example.com');
 
 it("points NetInfo at the API's health route", () => {
   expect(NetInfo.configure).toHaveBeenCalledWith(

@@ -14,7 +14,7 @@ import { NativeMapView } from './NativeMapView';
 export function createNativeServices(apiUrl: string): DeviceServices {
   // By default NetInfo polls a Google server.
   NetInfo.configure({
-    reachabilityUrl: `${apiUrl.replace(/\/$/, '')}/health`,
+    reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async (response) => response.ok,
   });
 

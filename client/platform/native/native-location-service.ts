@@ -22,7 +22,7 @@ export const nativeLocationService: LocationService = {
       accuracy: Location.Accuracy.High,
       timeInterval: UPDATE_INTERVAL_MS,
       deferredUpdatesInterval: UPDATE_INTERVAL_MS,
-      // A driver who is standing still must stay live.
+      // A stationary phone must keep reporting, or its position is shown as stale.
       distanceInterval: 0,
       // iOS pauses by default, and resumes only once the app is opened.
       pausesUpdatesAutomatically: false,

@@ -133,7 +133,13 @@ function AlertCardFooter({ alert, canAddReturnTrip }: AlertCardProps): ReactNode
           onPress={() => setIsMenuOpen(true)}
         />
       </Row>
-      {isMenuOpen && <ActionSheet actions={actions} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <ActionSheet
+          title={formatRoute(alert.origin.label, alert.destination.label)}
+          actions={actions}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
     </Column>
   );
 }

@@ -43,7 +43,6 @@ export function DepartureField({ value, onChange }: DepartureFieldProps): ReactN
           <Row wrap gap="sm" role="radiogroup" aria-label={label}>
             {DEPARTURE_TIMES.map((time) => (
               <ChoiceCell
-                isAvailable
                 key={time}
                 label={time}
                 isSelected={time === value}

@@ -77,7 +77,6 @@ export function TripFormView({ trip, vehicle, onChange, onSubmit }: TripFormView
         <Row wrap gap="sm" role="radiogroup" aria-label={t('trips.form.detour')}>
           {DETOUR_OPTIONS_MINUTES.map((maxDetourMinutes) => (
             <ChoiceCell
-              isAvailable
               key={maxDetourMinutes}
               label={formatDuration(maxDetourMinutes)}
               isSelected={maxDetourMinutes === trip.maxDetourMinutes}

@@ -54,7 +54,7 @@ export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
             variant="subheading"
             color={isCredit ? 'success' : 'text'}
             isTabular
-            style={isFailed && styles.returnedAmount}
+            isStruck={isFailed}
           >
             {`${isCredit ? '+' : '−'}${formatExactEuros(entry.amountCents)}`}
           </AppText>
@@ -87,5 +87,4 @@ function describeEntry(
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.touchTarget },
-  returnedAmount: { textDecorationLine: 'line-through' },
 });

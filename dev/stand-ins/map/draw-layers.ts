@@ -1,6 +1,6 @@
 import type { Coordinates } from '@api/types.gen';
-import { clampNumber } from '@/components/map/camera';
 import type { MapColors } from '@/constants/map-colors';
+import { clampNumber } from '@/lib/clamp-number';
 import { LINE_NAMES, LINE_WIDTH, type MapViewProps } from '@/platform/map-view';
 import type { BaseMap } from './base-map';
 import type { ScreenProjection } from './screen-projection';

@@ -1,8 +1,9 @@
 import { type DOMAttributes, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { clampNumber, clampZoom, panCamera } from '@/components/map/camera';
-import type { MapCamera, MapViewProps } from '@/platform/map-view';
+import { panCamera } from '@/components/map/camera';
+import { clampNumber } from '@/lib/clamp-number';
+import { type MapCamera, type MapViewProps, MAX_ZOOM, MIN_ZOOM } from '@/platform/map-view';
 
 const IDLE_DELAY_MS = 120;
 const MAX_TAP_DISTANCE = 4;
@@ -17,6 +18,7 @@ interface PreviewCamera {
 export function usePreviewCamera({
   camera: requestedCamera,
   padding,
+  maxZoom = MAX_ZOOM,
   onUserMove,
   onPress,
 }: MapViewProps): PreviewCamera {
@@ -36,7 +38,8 @@ export function usePreviewCamera({
   /** The point at `offsetX` and `offsetY` from the centre stays where it is. */
   function changeZoom(zoomDelta: number, offsetX = 0, offsetY = 0): void {
     const { center } = panCamera(camera, offsetX, offsetY);
-    moveCamera(panCamera({ center, zoom: clampZoom(camera.zoom + zoomDelta) }, -offsetX, -offsetY));
+    const zoom = clampNumber(camera.zoom + zoomDelta, MIN_ZOOM, maxZoom);
+    moveCamera(panCamera({ center, zoom }, -offsetX, -offsetY));
   }
 
   function zoomAtPointer(

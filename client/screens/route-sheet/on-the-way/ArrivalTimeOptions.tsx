@@ -28,7 +28,6 @@ export function ArrivalTimeOptions({ value, onChange }: ArrivalTimeOptionsProps)
         return (
           <ChoiceCell
             key={minuteCount}
-            isAvailable
             label={formatTime(arrivalAt)}
             detail={formatDuration(minuteCount)}
             isSelected={arrivalAt === value}
