@@ -46,9 +46,9 @@ export class PackedEntries {
   }
 
   /** Decodes one entry at a time, so that only those that pass `predicate` stay in memory. */
-  filter(predicate: (entry: SearchEntry) => boolean): SearchEntry[] {
+  filter(predicate: (entry: SearchEntry) => boolean, limit = Infinity): SearchEntry[] {
     const entries: SearchEntry[] = [];
-    for (let index = 0; index < this.length; index += 1) {
+    for (let index = 0; index < this.length && entries.length < limit; index += 1) {
       const entry = this.readEntry(index);
       if (predicate(entry)) {
         entries.push(entry);

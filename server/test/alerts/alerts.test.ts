@@ -49,7 +49,7 @@ describe('alerts', () => {
     { direction: 'its way', towns: ['macon', 'auxerre'], expectedCount: 200 },
     { direction: 'the other way', towns: ['macon', 'lyon'], expectedCount: 1 },
   ] as const)(
-    'counts $expectedCount when 600 more parcels go $direction',
+    'counts $expectedCount when 900 more parcels go $direction',
     async ({ towns: [pickup, drop], expectedCount }) => {
       await publishParcelBetween('auxerre', 'paris');
       const { parcelId } = await publishParcelBetween(pickup, drop);

@@ -106,6 +106,20 @@ describe('a Friday driver', () => {
     expect((await listPushes(driver))[0]?.data).toEqual({ url: `hayon://parcels/${parcelId}` });
   });
 
+  it('is notified of a parcel that was held for another driver during the last summary', async () => {
+    const driver = await createFridayDriver();
+    await createPublishedParcel({ form: TWO_WEEKS });
+    server.clock.setTime(new Date('2027-03-11T17:50:00+01:00'));
+    const { parcelId } = await createReservedParcel({
+      form: { ...TWO_WEEKS, windowStart: '2027-03-11' },
+    });
+    await advanceClockTo(THURSDAY_EVENING);
+
+    await advanceClockTo(NEXT_THURSDAY_EVENING);
+
+    expect((await listPushes(driver))[0]?.data).toEqual({ url: `hayon://parcels/${parcelId}` });
+  });
+
   it('is not notified again by the summary of a Saturday alert', async () => {
     const driver = await createFridayDriver();
     await createAlert({ weekdays: [6] }, driver);

@@ -41,13 +41,15 @@ function getPeakLoad(itinerary: Itinerary, measure: keyof Load) {
   return peakLoad;
 }
 
-describe('every plan', () => {
+describe('every plan', async () => {
   const anyCase = fc
     .integer({ min: 0, max: 40 })
     .chain((parcelCount) => createTripCaseArbitrary(parcelCount, [[], [], [MORNING], [AFTERNOON]]));
-  const results = fc
-    .sample(anyCase, { seed: 7, numRuns: 150 })
-    .map((tripCase) => ({ ...tripCase, ...planTrip(...buildTrip(tripCase)) }));
+  const results = await Promise.all(
+    fc
+      .sample(anyCase, { seed: 7, numRuns: 150 })
+      .map(async (tripCase) => ({ ...tripCase, ...(await planTrip(...buildTrip(tripCase))) })),
+  );
 
   it('picks each parcel up once, before delivering it', () => {
     for (const { itinerary, selection } of results) {
@@ -118,27 +120,27 @@ describe('on a straight road, in a car that holds one large parcel at a time', (
     );
   }
 
-  it('prefers two consecutive parcels to one that pays more than either', () => {
+  it('prefers two consecutive parcels to one that pays more than either', async () => {
     const parcels = [
       buildParcel(0, 400, { suggestedPriceCents: 9000 }),
       buildParcel(0, 150),
       buildParcel(200, 400),
     ];
 
-    expect(planAmong(parcels).earningsCents).toBe(10_000);
+    expect((await planAmong(parcels)).earningsCents).toBe(10_000);
   });
 
-  it('prefers the shorter detour for equal earnings', () => {
+  it('prefers the shorter detour for equal earnings', async () => {
     const offRoad = buildParcel(50, 350, { pickup: { longitude: 50, latitude: 10 } });
 
-    expect(planAmong([offRoad, buildParcel(50, 350)])).toMatchObject({
+    expect(await planAmong([offRoad, buildParcel(50, 350)])).toMatchObject({
       earningsCents: 5000,
       detourMinutes: 0,
     });
   });
 
-  it('unloads before it loads in the same town', () => {
-    const { itinerary } = planAmong([
+  it('unloads before it loads in the same town', async () => {
+    const { itinerary } = await planAmong([
       buildParcel(50, 200),
       buildParcel(200, 350, { volumeM3: 0.1 }),
     ]);
@@ -151,16 +153,16 @@ describe('on a straight road, in a car that holds one large parcel at a time', (
     ]);
   });
 
-  it('takes at most 12 small parcels', () => {
+  it('takes at most 12 small parcels', async () => {
     const parcels = Array.from({ length: 15 }, () => buildParcel(0, 400, { volumeM3: 0.01 }));
 
-    expect(planAmong(parcels).selection).toHaveLength(12);
+    expect((await planAmong(parcels)).selection).toHaveLength(12);
   });
 
-  it('counts the wait for a door to open as a detour', () => {
+  it('counts the wait for a door to open as a detour', async () => {
     const pickupPeriods = [{ ...MORNING, startMinute: DEPARTURE_MINUTE + 8 }];
 
-    expect(planAmong([buildParcel(0, 400, { pickupPeriods })]).detourMinutes).toBe(8);
+    expect((await planAmong([buildParcel(0, 400, { pickupPeriods })])).detourMinutes).toBe(8);
   });
 });
 

@@ -85,7 +85,7 @@ export const pendingAlertMatchings = pgTable('pending_alert_matchings', {
   deadlineAt: createInstantColumn().notNull(),
 });
 
-/** When the terms of a published parcel last changed, which makes it new to the evening summary. */
+/** When a published parcel was last edited, or held during a summary, which makes it new to the next. */
 export const listingEdits = pgTable('listing_edits', {
   parcelId: createParcelIdColumn().primaryKey(),
   editedAt: createInstantColumn().notNull(),

@@ -63,6 +63,10 @@ export interface Stop {
 export const isListedParcel = (table: { status: Column; isSenderSuspended: Column }) =>
   sql`${table.status} = 'published' and not ${table.isSenderSuspended}`;
 
+/** A query must use this expression for `parcels_pickup_index` to apply. */
+export const selectPickupPoint = (table: { pickupXKm: Column; pickupYKm: Column }) =>
+  sql`point(${table.pickupXKm}, ${table.pickupYKm})`;
+
 export const parcels = pgTable(
   'parcels',
   {
@@ -146,6 +150,9 @@ export const parcels = pgTable(
         table.senderId,
         table.searchEntry,
       )
+      .where(isListedParcel(table)),
+    index('parcels_pickup_index')
+      .using('gist', selectPickupPoint(table))
       .where(isListedParcel(table)),
     // A wide radius sorted by price reads from the highest price down, until its results are full.
     index('parcels_price_index')

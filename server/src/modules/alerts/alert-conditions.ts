@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { ALERT_CELL_SIZE_KM, getCellId } from '../../database/grid.js';
 import { alerts } from '../../database/schema/alerts.js';
@@ -16,9 +16,12 @@ export const CORRIDOR_COLUMNS = {
 export const REQUIRED_VEHICLE = sql<Vehicle | null>`case when alerts.fits_vehicle
   then (select vehicle from users where users.id = alerts.user_id) end`;
 
-/** The alert is active and has both ends of the parcel in its cells. `isAlongCorridor` decides on it. */
-export function isCandidateAlert({ pickup, drop }: ParcelEnds): SQL {
-  const cellIds = [pickup, drop].map(({ xKm, yKm }) => getCellId(xKm, yKm, ALERT_CELL_SIZE_KM));
+export function listEndCellIds({ pickup, drop }: ParcelEnds): number[] {
+  return [pickup, drop].map(({ xKm, yKm }) => getCellId(xKm, yKm, ALERT_CELL_SIZE_KM));
+}
+
+/** The alert is active and has the cells of both ends of a parcel. `isAlongCorridor` decides on it. */
+export function isCandidateAlert(endCellIds: SQLWrapper): SQL {
   // The subquery hides how common the cells are, or a `limit` would make the planner scan the table.
-  return sql`${alerts.active} and ${alerts.cellIds} @> (select ${sql.param(cellIds)}::integer[])`;
+  return sql`${alerts.active} and ${alerts.cellIds} @> (select ${endCellIds}::integer[])`;
 }

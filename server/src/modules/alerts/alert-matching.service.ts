@@ -105,6 +105,9 @@ export class AlertMatchingService implements OnModuleInit {
       const matchedParcel = { ...parcel, ...getParcelEnds(parcel) };
       const candidates = await this.repository.listCandidateAlerts(matchedParcel, today);
       const alerts = candidates.filter((alert) => matchesAlert(alert, matchedParcel));
+      if (alerts.length === 0) {
+        return;
+      }
       const notifiedUserIds = new Set(await this.repository.listNotifiedUserIds(parcelId));
       const recipientIds = await this.pushQuota.reservePushes(
         alerts.map((alert) => alert.userId).filter((userId) => !notifiedUserIds.has(userId)),

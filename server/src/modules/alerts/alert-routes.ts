@@ -4,7 +4,7 @@ import { ALERT_CELL_SIZE_KM } from '../../database/grid.js';
 import type { AlertRow, RouteEnd } from '../../database/schema/alerts.js';
 import type { RoutingService } from '../routing/routing.service.js';
 import { createCorridor, type RouteCorridor } from '../search/corridor.js';
-import { listCorridorCellIds } from '../search/grid-cells.js';
+import { mapCorridorCells } from '../search/grid-cells.js';
 import { AlertsRepository } from './alerts.repository.js';
 
 export type AlertRoute = Pick<AlertRow, 'origin' | 'stops' | 'destination' | 'corridorKm'>;
@@ -25,7 +25,7 @@ export function computeRouteColumns(
     ? { path: [], legs: listAdjacentPairs(waypoints).map((ends) => routing.getLeg(...ends)) }
     : routing.getRoute(waypoints);
   const corridor = createCorridor(waypoints, route, alert.corridorKm);
-  return { ...corridor, cellIds: listCorridorCellIds(corridor, ALERT_CELL_SIZE_KM) };
+  return { ...corridor, cellIds: [...mapCorridorCells(corridor, ALERT_CELL_SIZE_KM).keys()] };
 }
 
 /** Routes again each alert that was saved on another road network, or before there was one. */

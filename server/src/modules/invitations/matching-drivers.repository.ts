@@ -21,7 +21,7 @@ import { type AlertRow, alerts, type PublicRoute } from '../../database/schema/a
 import { offers } from '../../database/schema/offers.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { type UserRow, users, type Vehicle } from '../../database/schema/users.js';
-import { CORRIDOR_COLUMNS, isCandidateAlert } from '../alerts/alert-conditions.js';
+import { CORRIDOR_COLUMNS, isCandidateAlert, listEndCellIds } from '../alerts/alert-conditions.js';
 import { listWeekdaysBetween } from '../alerts/driving-days.js';
 import { COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
 import { getParcelEnds } from '../search/corridor.js';
@@ -65,7 +65,7 @@ export class MatchingDriversRepository {
       .where(
         and(
           isNotNull(publicRoute),
-          isCandidateAlert(getParcelEnds(parcel)),
+          isCandidateAlert(sql.param(listEndCellIds(getParcelEnds(parcel)))),
           or(and(isNull(date), drivesOnWeekday), between(date, firstDay, parcel.windowEnd)),
           isReachableDriver(parcel, userId),
           driverId ? eq(userId, driverId) : undefined,

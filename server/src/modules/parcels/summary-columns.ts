@@ -1,3 +1,4 @@
+import type { ParcelItem } from '../../database/schema/parcel-items.js';
 import { type ParcelRow, parcels, type Stop } from '../../database/schema/parcels.js';
 
 /** The columns that `toParcelSummary` reads, for a list too long to select whole rows. */
@@ -23,5 +24,8 @@ export const SUMMARY_COLUMNS = {
 };
 
 type StopName = 'pickup' | 'drop';
-export type SummaryRow = Pick<ParcelRow, Exclude<keyof typeof SUMMARY_COLUMNS, StopName>> &
-  Record<StopName, Pick<Stop, 'townName'>>;
+export type SummaryRow = Pick<
+  ParcelRow,
+  Exclude<keyof typeof SUMMARY_COLUMNS, StopName | 'items'>
+> &
+  Record<StopName, Pick<Stop, 'townName'>> & { items: Pick<ParcelItem, 'preset' | 'quantity'>[] };

@@ -14,9 +14,9 @@ export function isUnrequestedDistrict(place: PlaceRow, terms: QueryTerm[]): bool
   const { id, communeCode, streetName, townName, postcodes } = place;
   const isDistrict =
     streetName === null && id !== communeCode && CITIES_WITH_DISTRICTS.has(communeCode);
+  if (!isDistrict) {
+    return false;
+  }
   const districtNumber = Number(getNameWords(townName).at(-1));
-  return (
-    isDistrict &&
-    !terms.some(({ word }) => Number(word) === districtNumber || postcodes.includes(word))
-  );
+  return !terms.some(({ word }) => Number(word) === districtNumber || postcodes.includes(word));
 }

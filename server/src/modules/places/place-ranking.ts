@@ -1,5 +1,5 @@
 import { isUnrequestedDistrict } from './districts.js';
-import { scoreName, sumTermWeights } from './name-score.js';
+import { createNameScorer, sumTermWeights } from './name-score.js';
 import { getNameWords, isStopWord } from './place-words.js';
 import type { PlaceRow } from './places.queries.js';
 import type { QueryTerm } from './query-terms.js';
@@ -38,10 +38,13 @@ export function rankPlaces(candidates: PlaceRow[], terms: QueryTerm[]): RankedPl
     .flatMap((place) => {
       const communePostcodes = postcodesById.get(place.communeCode) ?? [];
       const textScore = scorePlace(place, communePostcodes, segmentations);
+      if (textScore <= 0) {
+        return [];
+      }
       const bonus =
         SCORE_PER_POPULATION_MAGNITUDE * Math.log10(place.population + BASE_POPULATION) +
         (startsWithTypedWords(place, terms) ? WHOLE_WORDS_BONUS : 0);
-      return textScore > 0 ? { place, textScore, score: textScore + bonusFactor * bonus } : [];
+      return { place, textScore, score: textScore + bonusFactor * bonus };
     })
     .sort(
       (first, second) =>
@@ -81,18 +84,19 @@ function scorePlace(
   communePostcodes: string[],
   segmentations: Segmentation[],
 ): number {
-  const streetWords = place.streetName === null ? null : getNameWords(place.streetName);
+  const scoreStreet =
+    place.streetName === null ? null : createNameScorer(getNameWords(place.streetName));
   const scoreTown = createTownScorer(place, communePostcodes);
 
   const scores = segmentations.map(({ streetTerms, townTerms, likelihood }) => {
-    const streetScore = streetWords
-      ? scoreName(streetTerms, streetWords)
+    const streetScore = scoreStreet
+      ? scoreStreet(streetTerms)
       : UNKNOWN_STREET_SCORE * sumTermWeights(streetTerms);
-    if (streetWords && streetScore <= 0) {
+    if (scoreStreet && streetScore <= 0) {
       return 0;
     }
     if (townTerms.length === 0) {
-      return streetWords ? streetScore * likelihood : 0;
+      return scoreStreet ? streetScore * likelihood : 0;
     }
     const townWeight = sumTermWeights(townTerms);
     return (streetScore + townWeight) * (scoreTown(townTerms) / townWeight) * likelihood;

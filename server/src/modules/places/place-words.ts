@@ -45,8 +45,11 @@ const ABBREVIATIONS = new Map(
 );
 
 /** From 2 upwards, as in Henri IV and Jean XXIII. */
-const ROMAN_NUMERALS =
-  'ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx xxi xxii xxiii'.split(' ');
+const ROMAN_NUMERALS = new Map(
+  'ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx xxi xxii xxiii'
+    .split(' ')
+    .map((numeral, index) => [numeral, String(index + 2)]),
+);
 
 const STREET_TYPES = new Set(
   'allee avenue boulevard chemin cours impasse lotissement montee passage place quai residence route rue ruelle square traverse voie'.split(
@@ -55,6 +58,8 @@ const STREET_TYPES = new Set(
 );
 
 const STOP_WORDS = new Set('a au aux d de des du en et l la le les sous sur'.split(' '));
+
+const WORD_WEIGHTS = { stopWord: 0.1, generic: 0.3, specific: 1 };
 
 /** Lowercases `text` and removes its accents, ligatures and invisible characters. */
 export function normalizeText(text: string): string {
@@ -78,8 +83,7 @@ export function getNameWords(name: string): string[] {
 }
 
 export function expandAbbreviation(word: string): string {
-  const numeralIndex = ROMAN_NUMERALS.indexOf(word);
-  return numeralIndex === -1 ? (ABBREVIATIONS.get(word) ?? word) : String(numeralIndex + 2);
+  return ROMAN_NUMERALS.get(word) ?? ABBREVIATIONS.get(word) ?? word;
 }
 
 export function isNumber(word: string): boolean {
@@ -101,4 +105,13 @@ export function isStopWord(word: string): boolean {
 /** Whether `word` occurs in too many names to select candidates by itself. */
 export function isGenericWord(word: string): boolean {
   return isStopWord(word) || isStreetType(word) || word === 'saint' || word === 'sainte';
+}
+
+/** How much a match of `word` says about a name. */
+export function getWordWeight(word: string): number {
+  if (isStopWord(word)) {
+    return WORD_WEIGHTS.stopWord;
+  }
+  const isShortNumber = word.length <= 3 && isNumber(word);
+  return isGenericWord(word) || isShortNumber ? WORD_WEIGHTS.generic : WORD_WEIGHTS.specific;
 }

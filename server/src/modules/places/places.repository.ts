@@ -1,17 +1,14 @@
 import { Injectable } from '@nestjs/common';
 
 import { Database, getOnlyRow } from '../../database/database.js';
-import { isGenericWord, isPostcode, isStopWord } from './place-words.js';
+import { LARGE_TOWN_MIN_POPULATION } from '../../database/schema/places.js';
+import { isGenericWord, isPostcode, isStopWord, isStreetType } from './place-words.js';
 import {
   type CandidateQuery,
   COUNT_PLACES_BY_WORD,
   FIND_PLACE,
   FIND_STREETS,
-  FIND_STREETS_IN_COMMUNES,
-  FIND_STREETS_IN_LARGE_TOWNS,
-  FIND_TOWNS_BY_EXACT_WORDS,
-  FIND_TOWNS_BY_LAST_TERM,
-  FIND_TOWNS_BY_POSTCODE,
+  FIND_TOWNS,
   type PlaceRow,
 } from './places.queries.js';
 import { isSelectiveTerm, type QueryTerm } from './query-terms.js';
@@ -32,58 +29,59 @@ export class PlacesRepository {
     return new Map(rows.map(({ word, count }) => [word, count]));
   }
 
-  /** Finds the towns that match the end of the query, where an address has its town or postcode. */
-  findTownsByLastTerm(terms: QueryTerm[]): Promise<PlaceRow[]> {
-    return this.findCandidates(FIND_TOWNS_BY_LAST_TERM, {
-      query: matchAny(terms.slice(-1).map(formatTolerantQuery)),
-      termQueries: terms.filter((term) => !isStopWord(term.word)).map(formatTolerantQuery),
-    });
-  }
-
-  /** Finds the towns whose name or postcode is typed exactly, anywhere in the query. */
-  findTownsByExactWords(terms: QueryTerm[]): Promise<PlaceRow[]> {
+  /**
+   * Finds the towns that match where an address has its town or postcode, at the end or before the
+   * street, and those whose name or postcode is typed exactly anywhere.
+   */
+  findTowns(terms: QueryTerm[]): Promise<PlaceRow[]> {
+    const streetTypeIndex = terms.findIndex((term) => isStreetType(term.word));
+    const leadingTerms = terms.slice(0, Math.max(streetTypeIndex, 0));
     const words = [...new Set(terms.map((term) => term.word))];
-    return this.findCandidates(FIND_TOWNS_BY_EXACT_WORDS, {
-      query: matchAny(words.filter((word) => !isGenericWord(word))),
-      termQueries: words,
+    return this.findCandidates(FIND_TOWNS, {
+      atEnd: matchAny(terms.slice(-1).map(formatTolerantQuery)),
+      atEndTerms: listTownTermQueries(terms),
+      beforeStreet: matchAny(leadingTerms.slice(-1).map(formatTolerantQuery)),
+      beforeStreetTerms: listTownTermQueries(leadingTerms),
+      exactWords: matchAny(words.filter((word) => !isGenericWord(word))),
+      exactWordsTerms: words,
+      postcodes: matchAny(words.filter(isPostcode)),
     });
   }
 
-  /** Finds the largest towns that have a postcode of the query. */
-  findTownsByPostcode(terms: QueryTerm[]): Promise<PlaceRow[]> {
-    return this.findCandidates(FIND_TOWNS_BY_POSTCODE, {
-      query: matchAny(terms.map((term) => term.word).filter(isPostcode)),
-    });
-  }
-
-  /** Finds the streets of the given communes that match any selective term. */
-  findStreetsInCommunes(terms: QueryTerm[], communeCodes: string[]): Promise<PlaceRow[]> {
-    return this.findCandidates(FIND_STREETS_IN_COMMUNES, {
-      query: matchAny(terms.filter(isSelectiveTerm).map(formatTolerantQuery)),
-      termQueries: listStreetTermQueries(terms),
-      communeCodes,
-    });
-  }
-
-  /** Finds the streets that match every selective term, for a query that names no town. */
-  findStreetsByName(
+  /**
+   * Finds the streets of `communeCodes` that match any selective term and, for a query that names
+   * no town, the streets anywhere that match every one.
+   */
+  async findStreets(
     terms: QueryTerm[],
+    communeCodes: string[],
     { largeTownsOnly }: { largeTownsOnly: boolean },
   ): Promise<PlaceRow[]> {
-    return this.findCandidates(largeTownsOnly ? FIND_STREETS_IN_LARGE_TOWNS : FIND_STREETS, {
-      query: matchAll(terms.filter(isSelectiveTerm).map(formatTolerantQuery)),
-      termQueries: listStreetTermQueries(terms),
+    const queries = terms.filter(isSelectiveTerm).map(formatTolerantQuery);
+    if (queries.length === 0) {
+      return [];
+    }
+    const termQueries = listStreetTermQueries(terms);
+    return this.findCandidates(FIND_STREETS, {
+      inCommunes: matchAny(queries),
+      inCommunesTerms: termQueries,
+      communeCodes,
+      anywhere: matchAll(queries),
+      anywhereTerms: termQueries,
+      minPopulation: largeTownsOnly ? LARGE_TOWN_MIN_POPULATION : 0,
     });
   }
 
   private async findCandidates(
-    candidateQuery: CandidateQuery,
-    values: { query: string; termQueries?: string[]; communeCodes?: string[] },
+    query: CandidateQuery,
+    values: Record<string, unknown>,
   ): Promise<PlaceRow[]> {
-    return values.query === ''
-      ? []
-      : getOnlyRow(await candidateQuery.execute(this.database.executor, values)).rows;
+    return getOnlyRow(await query.execute(this.database.executor, values)).rows;
   }
+}
+
+function listTownTermQueries(terms: QueryTerm[]): string[] {
+  return terms.filter((term) => !isStopWord(term.word)).map(formatTolerantQuery);
 }
 
 /** A word matches both of its queries as typed, and only the tolerant one after a correction. */
@@ -99,14 +97,13 @@ function formatTypedQuery({ word, prefix }: QueryTerm): string {
 }
 
 function formatTolerantQuery(term: QueryTerm): string {
-  return matchAny([
-    formatTypedQuery(term),
-    ...term.corrections.filter((word) => !isGenericWord(word)),
-  ]);
+  const corrections = term.corrections.filter((word) => !isGenericWord(word));
+  return [formatTypedQuery(term), ...corrections].join(' | ');
 }
 
-function matchAny(queries: string[]): string {
-  return queries.join(' | ');
+/** Null matches nothing. */
+function matchAny(queries: string[]): string | null {
+  return queries.length === 0 ? null : queries.join(' | ');
 }
 
 function matchAll(queries: string[]): string {

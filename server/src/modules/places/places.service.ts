@@ -1,27 +1,42 @@
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 
 import { parseAddress, type ParsedAddress } from './address-parser.js';
 import { formatPlaceLabel, formatTownLabel, getAreaCode } from './place-label.js';
 import { rankPlaces } from './place-ranking.js';
-import { isStreetType } from './place-words.js';
 import type { PlaceRow } from './places.queries.js';
 import { PlacesRepository } from './places.repository.js';
 import type { Place, PlacePage, PlaceQuery } from './places.schemas.js';
 import {
   buildQueryTerms,
+  createTypedWord,
   isSelectiveTerm,
   listCandidateSpellings,
   type QueryTerm,
 } from './query-terms.js';
+
+interface BestPlaces {
+  places: PlaceRow[];
+  hasMoreMatches: boolean;
+}
 
 const MAX_RESULT_COUNT = 8;
 /** How many of the best-matching towns have their streets searched. */
 const SEARCHED_TOWN_COUNT = 10;
 /** A street name shared by more places is suggested in large towns only, until a town is typed. */
 const COMMON_NAME_PLACE_COUNT = 2000;
+const MAX_CACHED_QUERY_COUNT = 3000;
+/** An import of streets takes this long to show in the results of a frequent query. */
+const CACHE_TTL_MS = 10 * 60_000;
 
 @Injectable()
 export class PlacesService {
+  /** Each keystroke is a query, and many users type the same towns. */
+  private readonly resultsByQuery = new LRUCache<string, BestPlaces>({
+    max: MAX_CACHED_QUERY_COUNT,
+    ttl: CACHE_TTL_MS,
+  });
+
   constructor(private readonly repository: PlacesRepository) {}
 
   async findPlace(id: string): Promise<Place | undefined> {
@@ -29,44 +44,43 @@ export class PlacesService {
     return place && toPlace(place, { houseNumber: null, words: [] });
   }
 
-  async searchPlaces({ q, townsOnly }: PlaceQuery): Promise<PlacePage> {
+  async searchPlaces({ q, townsOnly = false }: PlaceQuery): Promise<PlacePage> {
     const address = parseAddress(q);
-    const { words } = address;
+    const key = [townsOnly, ...address.words].join();
+    const result =
+      this.resultsByQuery.get(key) ?? (await this.findBestPlaces(address.words, townsOnly));
+    this.resultsByQuery.set(key, result, { noUpdateTTL: true });
+    return {
+      items: result.places.map((place) => toPlace(place, address)),
+      nextCursor: null,
+      hasMoreMatches: result.hasMoreMatches,
+    };
+  }
+
+  private async findBestPlaces(words: string[], townsOnly: boolean): Promise<BestPlaces> {
     const lastWord = words.at(-1);
     if (lastWord === undefined) {
-      return { items: [], nextCursor: null, hasMoreMatches: false };
+      return { places: [], hasMoreMatches: false };
     }
 
+    const typedWords = words.map((word, index) => createTypedWord(word, words[index - 1]));
     const placeCounts = await this.repository.countPlacesByWord(
-      listCandidateSpellings(words),
+      listCandidateSpellings(typedWords),
       lastWord,
     );
-    const terms = buildQueryTerms(words, new Set(placeCounts.keys()));
-    const towns = await this.findTowns(terms);
+    const terms = buildQueryTerms(typedWords, new Set(placeCounts.keys()));
+    const townRanking = rankPlaces(await this.repository.findTowns(terms), terms);
+    const towns = townRanking.map(({ place }) => place);
     const streets = townsOnly ? [] : await this.findStreets(terms, towns, placeCounts);
 
-    const ranking = rankPlaces([...towns, ...streets], terms);
+    const ranking = streets.length === 0 ? townRanking : rankPlaces([...towns, ...streets], terms);
     const bestScore = ranking[0]?.textScore ?? 0;
     return {
-      items: ranking.slice(0, MAX_RESULT_COUNT).map(({ place }) => toPlace(place, address)),
-      nextCursor: null,
+      places: ranking.slice(0, MAX_RESULT_COUNT).map(({ place }) => place),
       hasMoreMatches: ranking
         .slice(MAX_RESULT_COUNT)
         .some(({ textScore }) => textScore >= bestScore),
     };
-  }
-
-  private async findTowns(terms: QueryTerm[]): Promise<PlaceRow[]> {
-    const streetTypeIndex = terms.findIndex((term) => isStreetType(term.word));
-    const results = await Promise.all([
-      this.repository.findTownsByLastTerm(terms),
-      streetTypeIndex > 0
-        ? this.repository.findTownsByLastTerm(terms.slice(0, streetTypeIndex))
-        : [],
-      this.repository.findTownsByExactWords(terms),
-      this.repository.findTownsByPostcode(terms),
-    ]);
-    return rankPlaces(mergeResults(results), terms).map(({ place }) => place);
   }
 
   private async findStreets(
@@ -82,16 +96,10 @@ export class PlacesService {
       return [];
     }
     const communeCodes = [...new Set(towns.map((town) => town.communeCode))];
-    const results = await Promise.all([
-      this.repository.findStreetsInCommunes(terms, communeCodes.slice(0, SEARCHED_TOWN_COUNT)),
-      this.repository.findStreetsByName(terms, { largeTownsOnly: isCommonName }),
-    ]);
-    return mergeResults(results);
+    return this.repository.findStreets(terms, communeCodes.slice(0, SEARCHED_TOWN_COUNT), {
+      largeTownsOnly: isCommonName,
+    });
   }
-}
-
-function mergeResults(results: PlaceRow[][]): PlaceRow[] {
-  return [...new Map(results.flat().map((place) => [place.id, place])).values()];
 }
 
 function toPlace(place: PlaceRow, { houseNumber, words }: ParsedAddress): Place {

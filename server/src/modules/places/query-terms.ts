@@ -1,4 +1,10 @@
-import { expandAbbreviation, isGenericWord, isNumber, isStreetType } from './place-words.js';
+import {
+  expandAbbreviation,
+  getWordWeight,
+  isGenericWord,
+  isNumber,
+  isStreetType,
+} from './place-words.js';
 
 /** One word of a query, with the gazetteer words that it may stand for. */
 export interface QueryTerm {
@@ -7,6 +13,14 @@ export interface QueryTerm {
   /** The typed word where it may be unfinished: last in the query, or before a street type. */
   prefix: string | null;
   corrections: string[];
+  weight: number;
+}
+
+/** One word of a query, with the spellings that its user may have meant. */
+interface TypedWord {
+  word: string;
+  variants: string[];
+  splits: string[][];
 }
 
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
@@ -24,29 +38,35 @@ const HOMOPHONE_GROUPS = [
   ['v', 'w'],
 ];
 
-/** Lists the spellings that `buildQueryTerms` needs looked up in the dictionary. */
-export function listCandidateSpellings(words: string[]): string[] {
-  const spellings = words.flatMap((word, index) => [
-    expandAbbreviation(word),
-    ...listVariants(word, words[index - 1]),
-    ...listSplits(word).flat(),
-  ]);
-  return [...new Set(spellings)];
+export function createTypedWord(word: string, previousWord = ''): TypedWord {
+  return { word, variants: listVariants(word, previousWord), splits: listSplits(word) };
+}
+
+/** Lists the spellings that `buildQueryTerms` needs looked up in the dictionary, some of them twice. */
+export function listCandidateSpellings(typedWords: TypedWord[]): string[] {
+  const spellings: string[] = [];
+  for (const { word, variants, splits } of typedWords) {
+    spellings.push(expandAbbreviation(word), ...variants, ...splits.flat());
+  }
+  return spellings;
 }
 
 /** `knownWords` holds the candidate spellings that occur in the gazetteer. */
-export function buildQueryTerms(words: string[], knownWords: ReadonlySet<string>): QueryTerm[] {
+export function buildQueryTerms(
+  typedWords: TypedWord[],
+  knownWords: ReadonlySet<string>,
+): QueryTerm[] {
   const isKnown = (spelling: string): boolean => knownWords.has(spelling);
 
-  const correctedWords = words.flatMap((word, index) => {
-    const corrections = listVariants(word, words[index - 1]).filter(isKnown);
-    const splits = isKnown(expandAbbreviation(word))
+  const correctedWords = typedWords.flatMap(({ word, variants, splits }) => {
+    const corrections = [...new Set(variants.filter(isKnown))];
+    const knownSplits = isKnown(expandAbbreviation(word))
       ? []
-      : listSplits(word).filter((parts) => parts.every(isKnown));
+      : splits.filter((parts) => parts.every(isKnown));
     // Many misspellings also split into two known words, so a correction usually takes priority.
     const split =
-      splits.find((parts) => parts.some(isStreetType)) ??
-      (corrections.length === 0 ? splits[0] : undefined);
+      knownSplits.find((parts) => parts.some(isStreetType)) ??
+      (corrections.length === 0 ? knownSplits[0] : undefined);
     return split?.map((part) => ({ word: part, corrections: [] })) ?? [{ word, corrections }];
   });
 
@@ -54,6 +74,7 @@ export function buildQueryTerms(words: string[], knownWords: ReadonlySet<string>
     word: expandAbbreviation(word),
     prefix: allowsPrefixMatch(correctedWords[index + 1]?.word) ? word : null,
     corrections,
+    weight: getWordWeight(expandAbbreviation(word)),
   }));
 }
 
@@ -76,7 +97,7 @@ function listNumberVariants(word: string): string[] {
     : [];
 }
 
-function listVariants(word: string, previousWord = ''): string[] {
+function listVariants(word: string, previousWord: string): string[] {
   if (/\d/.test(word)) {
     return listNumberVariants(word);
   }
@@ -91,24 +112,23 @@ function listVariants(word: string, previousWord = ''): string[] {
   const withoutParticle = PARTICLES.filter((particle) => word.startsWith(particle))
     .map((particle) => word.slice(particle.length))
     .filter((remainder) => remainder.length >= MIN_CORRECTED_LENGTH);
-  const variants = new Set([
+  return [
     ...listSingleEdits(word),
     ...listHomophones(word),
     ...withoutParticle,
     previousWord + word,
-  ]);
-  variants.delete(word);
-  return [...variants];
+  ].filter((variant) => variant !== word);
 }
 
 /** Lists the strings one insertion, deletion, substitution or transposition away from `word`. */
 function listSingleEdits(word: string): string[] {
+  const characters = isNumber(word) ? DIGITS : LETTERS;
   const edits: string[] = [];
   for (let index = 0; index <= word.length; index += 1) {
     const head = word.slice(0, index);
     const tail = word.slice(index);
     edits.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const character of isNumber(word) ? DIGITS : LETTERS) {
+    for (const character of characters) {
       edits.push(head + character + tail, head + character + tail.slice(1));
     }
   }

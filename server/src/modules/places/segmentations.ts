@@ -1,4 +1,4 @@
-import { isGenericWord, isNumber, isPostcode, isStreetType } from './place-words.js';
+import { isGenericWord, isNumber, isPostcode, isStopWord, isStreetType } from './place-words.js';
 import type { QueryTerm } from './query-terms.js';
 
 /** One way to read a query: which terms name the street and which the town. */
@@ -60,8 +60,8 @@ function getStreetLikelihood({ streetTerms, townTerms }: Segmentation): number {
   if (words.length === 0) {
     return 1;
   }
-  // Numbers alone are a postcode, a department or a district, never a street.
-  if (words.every(isNumber)) {
+  // Numbers alone are a postcode, a department or a district, and "la" starts a town's name.
+  if (words.every((word) => isNumber(word) || isStopWord(word))) {
     return 0;
   }
   const hasStreetType = words.some(isStreetType);

@@ -1,6 +1,6 @@
 import { getDepartmentCode, getDepartmentWords } from './departments.js';
 import { hasDistricts } from './districts.js';
-import { scoreName, sumTermWeights } from './name-score.js';
+import { createNameScorer, sumTermWeights } from './name-score.js';
 import { getNameWords, isGenericWord } from './place-words.js';
 import type { PlaceRow } from './places.queries.js';
 import type { QueryTerm } from './query-terms.js';
@@ -24,30 +24,32 @@ export function createTownScorer(
   communePostcodes: string[],
 ): (terms: QueryTerm[]) => number {
   const townWords = getNameWords(place.townName);
-  const localityWords = getNameWords(place.localityName ?? '');
+  const localityWords = place.localityName ? getNameWords(place.localityName) : [];
   const fullNameWords = [...localityWords, ...townWords];
   const spellings = place.localityName ? [localityWords, fullNameWords] : [townWords];
+  const nameScorers = spellings.map(createNameScorer);
   const departmentSpellings = [getDepartmentWords(place), [getDepartmentCode(place).toLowerCase()]];
   const isAreaNumber = ({ word }: QueryTerm): boolean =>
     /^\d{2,6}$/.test(word) && !fullNameWords.includes(String(Number(word)));
 
   function scoreTownName(terms: QueryTerm[]): number {
-    return Math.max(...spellings.map((words) => scoreName(terms, words)));
+    return Math.max(...nameScorers.map((scoreName) => scoreName(terms)));
   }
 
   /** Also reads `terms` as a name followed by its department, as in "vienne isère". */
   function scoreNameAndDepartment(terms: QueryTerm[]): number {
-    const scores = departmentSpellings.flatMap((words) => {
+    let bestScore = scoreTownName(terms);
+    for (const words of departmentSpellings) {
+      if (!words.every((word, index) => word === terms.at(index - words.length)?.word)) {
+        continue;
+      }
       const nameTerms = terms.slice(0, -words.length);
-      const departmentTerms = terms.slice(-words.length);
-      const isMatch =
-        nameTerms.some((term) => !isGenericWord(term.word)) &&
-        departmentTerms.every((term, index) => term.word === words[index]);
-      return isMatch
-        ? scoreTownName(nameTerms) + DEPARTMENT_NAME_SCORE * sumTermWeights(departmentTerms)
-        : [];
-    });
-    return Math.max(scoreTownName(terms), ...scores);
+      if (nameTerms.some((term) => !isGenericWord(term.word))) {
+        const departmentScore = DEPARTMENT_NAME_SCORE * sumTermWeights(terms.slice(-words.length));
+        bestScore = Math.max(bestScore, scoreTownName(nameTerms) + departmentScore);
+      }
+    }
+    return bestScore;
   }
 
   return (terms) => {

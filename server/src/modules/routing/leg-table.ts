@@ -13,7 +13,7 @@ export interface TracedLeg extends Leg {
 }
 
 const UNREACHABLE: Leg = { distanceKm: Infinity, durationMinutes: Infinity };
-const NO_LINK_INDEX = -1;
+const NO_INDEX = -1;
 
 /**
  * The fastest legs between one position and all others, in either direction. It runs Dijkstra's
@@ -36,24 +36,26 @@ export class LegTable {
     const nodeCount = graph.nodes.length;
     this.durationsMinutes = new Float64Array(nodeCount).fill(Infinity);
     this.distancesKm = new Float64Array(nodeCount);
-    this.incomingLinkIndexes = new Int32Array(nodeCount).fill(NO_LINK_INDEX);
+    this.incomingLinkIndexes = new Int32Array(nodeCount).fill(NO_INDEX);
     this.isVisited = excludedNodes?.slice() ?? new Uint8Array(nodeCount);
-    for (const { node, distanceKm, durationMinutes } of source.links) {
-      this.durationsMinutes[node.index] = durationMinutes;
-      this.distancesKm[node.index] = distanceKm;
-      this.queue.push(node.index, durationMinutes);
-    }
+    source.nodeIndexes.forEach((nodeIndex, index) => {
+      const durationMinutes = getItem(source.durationsMinutes, index);
+      this.durationsMinutes[nodeIndex] = durationMinutes;
+      this.distancesKm[nodeIndex] = getItem(source.distancesKm, index);
+      this.queue.push(nodeIndex, durationMinutes);
+    });
   }
 
   /** Joining a position takes most of the time: pass its `RoadAccess` to read several tables. */
   getLeg(target: Position | RoadAccess): Leg {
-    const access = 'links' in target ? target : getRoadAccess(this.graph, target);
+    const access = 'nodeIndexes' in target ? target : getRoadAccess(this.graph, target);
     const { distanceKm, durationMinutes } = this.findFastestLeg(access);
     return { distanceKm, durationMinutes };
   }
 
   traceLeg(position: Position): TracedLeg {
-    const { lastNode, ...leg } = this.findFastestLeg(getRoadAccess(this.graph, position));
+    const { lastNodeIndex, ...leg } = this.findFastestLeg(getRoadAccess(this.graph, position));
+    const lastNode = this.graph.nodes[lastNodeIndex];
     if (!lastNode) {
       return { ...leg, nodes: [], links: [] };
     }
@@ -75,17 +77,21 @@ export class LegTable {
     return this.durationsMinutes[nodeIndex] as number;
   }
 
-  private findFastestLeg(target: RoadAccess): Leg & { lastNode?: RoadNode } {
-    let fastestLeg: Leg & { lastNode?: RoadNode } =
-      findDirectLeg(this.source, target) ?? UNREACHABLE;
-    for (const link of target.links) {
-      const durationMinutes = this.getDurationMinutes(link.node.index) + link.durationMinutes;
-      if (durationMinutes < fastestLeg.durationMinutes) {
-        const distanceKm = this.getDistanceKm(link.node.index) + link.distanceKm;
-        fastestLeg = { distanceKm, durationMinutes, lastNode: link.node };
+  private findFastestLeg(target: RoadAccess): Leg & { lastNodeIndex: number } {
+    let { distanceKm, durationMinutes } =
+      findDirectLeg(this.graph, this.source, target) ?? UNREACHABLE;
+    let lastNodeIndex = NO_INDEX;
+    for (let index = 0; index < target.nodeIndexes.length; index += 1) {
+      const nodeIndex = target.nodeIndexes[index] as number;
+      const minutes =
+        this.getDurationMinutes(nodeIndex) + (target.durationsMinutes[index] as number);
+      if (minutes < durationMinutes) {
+        durationMinutes = minutes;
+        distanceKm = this.getDistanceKm(nodeIndex) + (target.distancesKm[index] as number);
+        lastNodeIndex = nodeIndex;
       }
     }
-    return fastestLeg;
+    return { distanceKm, durationMinutes, lastNodeIndex };
   }
 
   private visitNode(nodeIndex: number): void {

@@ -1,3 +1,4 @@
+import { getItem } from '../../common/arrays.js';
 import {
   type Coordinates,
   measureDistanceKm,
@@ -17,15 +18,12 @@ import {
 
 export type Position = Coordinates | PlanePoint;
 
-/** The local link between a position and a node near it. */
-export interface AccessLink extends Leg {
-  node: RoadNode;
-}
-
-/** A position, joined to the graph. */
+/** A position, joined to the graph. Like `LinkArrays`, each array has an element for each link. */
 export interface RoadAccess {
   point: PlanePoint;
-  links: AccessLink[];
+  nodeIndexes: number[];
+  durationsMinutes: number[];
+  distancesKm: number[];
 }
 
 export type AccessErrorCode = 'outside_france' | 'no_road';
@@ -38,7 +36,7 @@ const MAX_TOWN_DISTANCE_KM = 18;
 /** The simplified border cuts off some towns, so a position this near to one counts as French. */
 const TOWN_RADIUS_KM = 4;
 /** Lambert-93 is undefined at the poles. */
-const MAX_LATITUDE = 89;
+export const MAX_LATITUDE = 89;
 
 export function findAccessError(
   graph: RoadGraph,
@@ -76,18 +74,28 @@ export function getRoadAccess(graph: RoadGraph, position: Position): RoadAccess 
     .map((node) => createAccessLink(point, node))
     .sort((first, second) => first.distanceKm - second.distanceKm)
     .slice(0, ACCESS_LINK_COUNT);
-  return { point, links };
+  return {
+    point,
+    nodeIndexes: links.map((link) => link.node.index),
+    durationsMinutes: links.map((link) => link.durationMinutes),
+    distancesKm: links.map((link) => link.distanceKm),
+  };
 }
 
 /** Two positions beside the same node are also joined directly, as streets join them in a town. */
-export function findDirectLeg(start: RoadAccess, end: RoadAccess): Leg | undefined {
-  const sharedNodes = start.links
-    .map((link) => link.node)
-    .filter((node) => end.links.some((link) => link.node === node));
-  if (
-    sharedNodes.length === 0 ||
-    sharedNodes.some((node) => crossesBarrier(start.point, end.point, node.barriers))
-  ) {
+export function findDirectLeg(
+  graph: RoadGraph,
+  start: RoadAccess,
+  end: RoadAccess,
+): Leg | undefined {
+  const isShared = (index: number): boolean => end.nodeIndexes.includes(index);
+  if (!start.nodeIndexes.some(isShared)) {
+    return undefined;
+  }
+  const sharedNodes = start.nodeIndexes
+    .filter(isShared)
+    .map((index) => getItem(graph.nodes, index));
+  if (sharedNodes.some((node) => crossesBarrier(start.point, end.point, node.barriers))) {
     return undefined;
   }
   const urbanDensity = Math.max(...sharedNodes.map((node) => node.urbanDensity));
@@ -95,7 +103,7 @@ export function findDirectLeg(start: RoadAccess, end: RoadAccess): Leg | undefin
   return computeLinkCost(getLocalClass(sharedNodes), straightKm, urbanDensity);
 }
 
-function createAccessLink(point: PlanePoint, node: RoadNode): AccessLink {
+function createAccessLink(point: PlanePoint, node: RoadNode): Leg & { node: RoadNode } {
   const straightKm = measureDistanceKm(point, node);
   const { distanceKm, durationMinutes } = computeLinkCost(
     getLocalClass([node]),

@@ -15,6 +15,15 @@ export interface ParcelEnds {
   drop: PlanePoint;
 }
 
+/** The segments of a line from `startIndex` to just before `endIndex`. */
+export interface SegmentRange {
+  startIndex: number;
+  endIndex: number;
+}
+
+/** Returns at least the segments that are within `corridorKm` of `point`. */
+type SegmentFinder = (point: PlanePoint) => SegmentRange;
+
 /**
  * Where a line is nearest to a point, as a segment's index plus a fraction of that segment. The two
  * differ when the line doubles back on itself, as it can after a stop.
@@ -27,20 +36,37 @@ interface Projection {
 /** Squared distances that differ by less, in km², differ only by rounding. */
 const TOLERANCE = 1e-9;
 
-/** Both ends lie within `corridorKm` of the same line, and the drop-off is further along it. */
-export function isAlongCorridor(corridor: Corridor, parcel: ParcelEnds): boolean {
+/**
+ * Both ends lie within `corridorKm` of the same line, and the drop-off is further along it.
+ * `findRoadSegments` only saves time.
+ */
+export function isAlongCorridor(
+  corridor: Corridor,
+  parcel: ParcelEnds,
+  findRoadSegments?: SegmentFinder,
+): boolean {
   return (
     isAlongLine(corridor.straightLine, corridor.corridorKm, parcel) ||
-    isAlongLine(corridor.roadLine, corridor.corridorKm, parcel)
+    isAlongLine(corridor.roadLine, corridor.corridorKm, parcel, findRoadSegments)
   );
 }
 
-function isAlongLine(line: PlanePoint[], corridorKm: number, parcel: ParcelEnds): boolean {
-  const pickup = projectOntoLine(parcel.pickup, line, corridorKm);
+function isAlongLine(
+  line: PlanePoint[],
+  corridorKm: number,
+  parcel: ParcelEnds,
+  findSegments?: SegmentFinder,
+): boolean {
+  const pickupSegments = findSegments?.(parcel.pickup);
+  const dropSegments = findSegments?.(parcel.drop);
+  if (pickupSegments && dropSegments && dropSegments.endIndex <= pickupSegments.startIndex) {
+    return false;
+  }
+  const pickup = projectOntoLine(parcel.pickup, line, corridorKm, pickupSegments);
   if (!pickup) {
     return false;
   }
-  const drop = projectOntoLine(parcel.drop, line, corridorKm);
+  const drop = projectOntoLine(parcel.drop, line, corridorKm, dropSegments);
   return drop !== undefined && drop.lastProgress > pickup.firstProgress;
 }
 
@@ -49,11 +75,13 @@ function projectOntoLine(
   point: PlanePoint,
   line: PlanePoint[],
   maxDistanceKm: number,
+  segments: SegmentRange | undefined,
 ): Projection | undefined {
+  const endIndex = segments?.endIndex ?? line.length - 1;
   let minSquaredDistance = Infinity;
   let firstProgress = 0;
   let lastProgress = 0;
-  for (let index = 0; index < line.length - 1; index += 1) {
+  for (let index = segments?.startIndex ?? 0; index < endIndex; index += 1) {
     const start = line[index] as PlanePoint;
     const end = line[index + 1] as PlanePoint;
     if (isBeyondBounds(point, start, end, maxDistanceKm)) {

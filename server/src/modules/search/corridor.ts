@@ -8,6 +8,7 @@ import {
 import { ApiError } from '../../common/errors/api-error.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { Leg } from '../routing/network/link-cost.js';
+import { MAX_LATITUDE } from '../routing/road-access.js';
 import type { Corridor, ParcelEnds } from './corridor-rule.js';
 
 export interface RouteCorridor extends Corridor {
@@ -16,8 +17,6 @@ export interface RouteCorridor extends Corridor {
 }
 
 const MIN_ROUTE_LENGTH_KM = 1;
-/** Lambert-93 is undefined at the poles. */
-const MAX_LATITUDE = 89;
 
 export function createCorridor(
   waypoints: Coordinates[],

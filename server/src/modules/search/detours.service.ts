@@ -53,6 +53,11 @@ export class DetoursService {
     };
   }
 
+  createPickupCalculator(origin: PlanePoint): (pickup: PlanePoint) => Leg {
+    const table = this.routing.getLegTable(origin);
+    return (pickup) => table.getLeg(this.getPublicAccess(pickup));
+  }
+
   /** Public positions are at least 700 m apart, so a square of 100 m identifies one. */
   private getPublicAccess(point: PlanePoint): RoadAccess {
     const key = Math.round(point.yKm * 10) * 15_000 + Math.round(point.xKm * 10);

@@ -1,21 +1,33 @@
 import { listAdjacentPairs } from '../../common/arrays.js';
 import type { PlanePoint } from '../../common/coordinates.js';
 import { getCellId } from '../../database/grid.js';
-import { type Corridor, projectOntoSegment } from './corridor-rule.js';
+import { type Corridor, projectOntoSegment, type SegmentRange } from './corridor-rule.js';
 
 const FRANCE_BOUNDS = { xKm: { min: 50, max: 1300 }, yKm: { min: 6000, max: 7150 } };
 
-/** Lists, in ascending order, each cell of France that can hold a point of `corridor`. */
-export function listCorridorCellIds(corridor: Corridor, cellSizeKm: number): number[] {
-  const cellIds = new Set<number>();
-  for (const line of [corridor.roadLine, corridor.straightLine]) {
-    for (const [start, end] of listAdjacentPairs(line)) {
-      listSegmentCellIds(start, end, corridor.corridorKm, cellSizeKm).forEach((cellId) =>
-        cellIds.add(cellId),
-      );
+export const NO_SEGMENTS: SegmentRange = { startIndex: 0, endIndex: 0 };
+
+/**
+ * Maps each cell of France that can hold a point of `corridor` to the segments of the road near it.
+ * The road's cells come first, from the origin on.
+ */
+export function mapCorridorCells(
+  { roadLine, straightLine, corridorKm }: Corridor,
+  cellSizeKm: number,
+): Map<number, SegmentRange> {
+  const segmentsByCellId = new Map<number, SegmentRange>();
+  listAdjacentPairs(roadLine).forEach(([start, end], index) => {
+    for (const cellId of listSegmentCellIds(start, end, corridorKm, cellSizeKm)) {
+      const startIndex = segmentsByCellId.get(cellId)?.startIndex ?? index;
+      segmentsByCellId.set(cellId, { startIndex, endIndex: index + 1 });
+    }
+  });
+  for (const [start, end] of listAdjacentPairs(straightLine)) {
+    for (const cellId of listSegmentCellIds(start, end, corridorKm, cellSizeKm)) {
+      segmentsByCellId.set(cellId, segmentsByCellId.get(cellId) ?? NO_SEGMENTS);
     }
   }
-  return [...cellIds].sort((first, second) => first - second);
+  return segmentsByCellId;
 }
 
 /** Lists each cell of France that can hold a point within `marginKm` of a segment. */

@@ -2,62 +2,74 @@ import { Injectable } from '@nestjs/common';
 
 import { getItem } from '../../common/arrays.js';
 import type { Coordinates } from '../../common/coordinates.js';
-import { roundLeg } from '../routing/network/link-cost.js';
+import { getOnlyRow } from '../../database/database.js';
+import { PARCEL_CELL_SIZE_KM } from '../../database/grid.js';
+import type { SearchEntry } from '../../database/search-entry.js';
 import type { Route } from '../routing/routing.schemas.js';
 import { RoutingService } from '../routing/routing.service.js';
-import { assertRouteLength, createCorridor } from './corridor.js';
-import { isAlongCorridor } from './corridor-rule.js';
-import { DetoursService } from './detours.service.js';
-import { type Match, MAX_RESULT_COUNT } from './ranking.js';
-import { type CandidateQuery, SearchRepository } from './search.repository.js';
+import { assertRouteLength, createCorridor, type RouteCorridor } from './corridor.js';
+import { createCorridorIndex } from './corridor-index.js';
+import type { Corridor } from './corridor-rule.js';
+import { MAX_RESULT_COUNT } from './ranking.js';
+import { SearchRepository } from './search.repository.js';
 import type { SearchFilters } from './search-conditions.js';
 
-/** On a busy route, this many candidates usually hold `MAX_RESULT_COUNT` matches. */
-const COUNT_SAMPLE_SIZE = 500;
+interface CountQuery {
+  corridor: Corridor;
+  filters: SearchFilters;
+}
 
 @Injectable()
 export class RouteSearchService {
   constructor(
     private readonly repository: SearchRepository,
     private readonly routing: RoutingService,
-    private readonly detours: DetoursService,
   ) {}
 
-  /** Returns the road through `waypoints`, and every parcel along it with its detour. */
+  /** Returns the road through `waypoints`, and every parcel along it. */
   async findMatches(
     waypoints: Coordinates[],
     corridorKm: number,
     filters: SearchFilters,
-  ): Promise<{ route: Route; matches: Match[] }> {
+  ): Promise<{ route: Route; corridor: RouteCorridor; entries: SearchEntry[] }> {
     assertRouteLength(waypoints);
     const route = this.routing.getRoute(waypoints);
     const corridor = createCorridor(waypoints, route, corridorKm);
-    const candidates = await this.repository.listCandidates({ corridor, filters });
-    const entries = candidates.filter((candidate) => isAlongCorridor(corridor, candidate));
-    const computeDetour = this.detours.createRouteCalculator(corridor);
-    return {
-      route,
-      matches: entries.map((entry) => ({ entry, extraLeg: roundLeg(computeDetour(entry)) })),
-    };
+    const { cellIds, isMatch } = createCorridorIndex(corridor);
+    const candidates = await this.repository.listCandidates([{ cellIds, filters, limit: null }]);
+    return { route, corridor, entries: getOnlyRow(candidates).filter(isMatch) };
   }
 
-  /** Returns, for each query, the number of parcels that its search would list. */
-  async countMatches(queries: CandidateQuery[]): Promise<number[]> {
-    const countsByQuery = new Map<CandidateQuery, number>();
-    for (const limit of [COUNT_SAMPLE_SIZE, null]) {
-      const openQueries = queries.filter((query) => !countsByQuery.has(query));
-      if (openQueries.length === 0) {
-        break;
-      }
-      const samples = await this.repository.listCandidateSamples(openQueries, limit);
-      openQueries.forEach((query, index) => {
-        const sample = getItem(samples, index);
-        const matchCount = sample.filter((entry) => isAlongCorridor(query.corridor, entry)).length;
-        if (matchCount >= MAX_RESULT_COUNT || sample.length !== limit) {
-          countsByQuery.set(query, Math.min(matchCount, MAX_RESULT_COUNT));
-        }
+  /**
+   * Returns, for each query, the number of parcels that its search would list. It reads a sample of
+   * each query's candidates, then all of those whose sample holds too few matches.
+   */
+  async countMatches(queries: CountQuery[]): Promise<number[]> {
+    const counts = queries.map(() => 0);
+    let openQueries = queries.map(({ corridor, filters }, index) => ({
+      ...createCorridorIndex(corridor),
+      filters,
+      index,
+      limit: getSampleSize(corridor) as number | null,
+    }));
+    while (openQueries.length > 0) {
+      const samples = await this.repository.listCandidates(openQueries);
+      openQueries = openQueries.flatMap((query, sampleIndex) => {
+        const sample = getItem(samples, sampleIndex);
+        const matchCount = sample.filter(query.isMatch, MAX_RESULT_COUNT).length;
+        counts[query.index] = matchCount;
+        const isIncomplete = matchCount < MAX_RESULT_COUNT && sample.length === query.limit;
+        return isIncomplete ? { ...query, limit: null } : [];
       });
     }
-    return queries.map((query) => countsByQuery.get(query) ?? 0);
+    return counts;
   }
+}
+
+/**
+ * This many candidates usually hold `MAX_RESULT_COUNT` matches: some go backwards, and each end
+ * can be in a part of its cell that is outside the corridor.
+ */
+function getSampleSize({ corridorKm }: Corridor): number {
+  return Math.round(1.5 * MAX_RESULT_COUNT * (1 + PARCEL_CELL_SIZE_KM / corridorKm) ** 2);
 }

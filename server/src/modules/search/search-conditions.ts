@@ -1,13 +1,9 @@
-import { and, between, gte, inArray, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { CalendarDate } from '../../common/calendar.js';
-import type { PlanePoint } from '../../common/coordinates.js';
-import { PARCEL_CELL_SIZE_KM } from '../../database/grid.js';
 import { isListedParcel, parcels, type SizeClass } from '../../database/schema/parcels.js';
 import type { Vehicle } from '../../database/schema/users.js';
 import { canInteractWith } from '../users/interaction-conditions.js';
-import type { Corridor } from './corridor-rule.js';
-import { listCorridorCellIds, listSegmentCellIds } from './grid-cells.js';
 
 export interface ParcelFilters {
   sizeClasses?: SizeClass[];
@@ -22,70 +18,70 @@ export interface SearchFilters extends ParcelFilters {
   today: CalendarDate;
 }
 
-/** A radius with more cells is read from `parcels_price_index`, which costs less than a lookup for each. */
-const MAX_CELL_LOOKUP_COUNT = 500;
+/** The SQL type of each parameter of `passesFilters`. */
+export const FILTER_TYPES = {
+  viewerId: 'uuid',
+  today: 'date',
+  date: 'date',
+  sizeClasses: 'size_class[]',
+  weekdays: 'integer[]',
+  maxLengthCm: 'integer',
+  maxVolumeM3: 'float8',
+  maxLoadKg: 'float8',
+};
+type FilterName = keyof typeof FILTER_TYPES;
 
-/** The parcel is open, passes the filters, and has a sender with whom the viewer can interact. */
-export function passesFilters({
-  viewerId,
-  today,
-  sizeClasses,
-  date,
-  weekdays = [],
-  vehicle,
-}: SearchFilters): SQL | undefined {
+/** An unused filter is null, so that one prepared statement serves every combination. */
+export function toFilterValues(filters: SearchFilters): Record<FilterName, unknown> {
+  const { viewerId, today, date = null, sizeClasses, weekdays, vehicle } = filters;
+  return {
+    viewerId,
+    today,
+    date,
+    sizeClasses: sizeClasses?.length ? sizeClasses : null,
+    weekdays: weekdays?.length ? weekdays : null,
+    maxLengthCm: vehicle?.maxLengthCm ?? null,
+    maxVolumeM3: vehicle?.maxVolumeM3 ?? null,
+    maxLoadKg: vehicle?.maxLoadKg ?? null,
+  };
+}
+
+/**
+ * The parcel is open, passes the filters, and has a sender with whom the viewer can interact.
+ * Unless `hasVehicle`, it reads only columns that the search and price indexes hold.
+ */
+export function passesFilters(
+  getParameter: (name: FilterName) => SQLWrapper,
+  hasVehicle: boolean,
+): SQL | undefined {
+  const selectValue = (name: FilterName): SQL =>
+    sql`${getParameter(name)}::${sql.raw(FILTER_TYPES[name])}`;
+  const [today, date] = [selectValue('today'), selectValue('date')];
+  const [sizeClasses, weekdays] = [selectValue('sizeClasses'), selectValue('weekdays')];
   return and(
     isListedParcel(parcels),
-    gte(parcels.windowEnd, date && date > today ? date : today),
-    date ? lte(parcels.windowStart, date) : undefined,
-    sizeClasses?.length ? inArray(parcels.sizeClass, sizeClasses) : undefined,
-    or(...weekdays.map((weekday) => isAvailableOnWeekday(weekday, today))),
-    vehicle ? fitsVehicle(vehicle) : undefined,
-    canInteractWith(viewerId, parcels.senderId, parcels.isSenderSuspended),
+    sql`${parcels.windowEnd} >= greatest(${today}, ${date})`,
+    sql`${parcels.windowStart} <= coalesce(${date}, 'infinity')`,
+    sql`(${sizeClasses} is null or ${parcels.sizeClass} = any(${sizeClasses}))`,
+    sql`(${weekdays} is null or ${isAvailableOnWeekdays(weekdays, today)})`,
+    hasVehicle
+      ? sql`(${selectValue('maxLoadKg')} is null or ${fitsVehicle(selectValue)})`
+      : undefined,
+    canInteractWith(selectValue('viewerId'), parcels.senderId, parcels.isSenderSuspended),
   );
 }
 
-/** The first `weekday` of what is left of the window comes before the window's end. */
-function isAvailableOnWeekday(weekday: number, today: CalendarDate): SQL {
+/** In what is left of the window, the first of one of `weekdays` comes before the window's end. */
+function isAvailableOnWeekdays(weekdays: SQL, today: SQL): SQL {
   const firstDay = sql`greatest(${parcels.windowStart}, ${today})`;
-  const dayOffset = sql`(${weekday} + 7 - date_part('isodow', ${firstDay})::integer) % 7`;
-  return sql`${firstDay} + ${dayOffset} <= ${parcels.windowEnd}`;
+  const dayOffset = sql`(weekday + 7 - date_part('isodow', ${firstDay})::integer) % 7`;
+  return sql`exists (select from (select unnest(${weekdays})) as weekdays (weekday)
+    where ${firstDay} + ${dayOffset} <= ${parcels.windowEnd})`;
 }
 
 /** `canCarryItem` in SQL. */
-function fitsVehicle({ maxLengthCm, maxVolumeM3, maxLoadKg }: Vehicle): SQL | undefined {
-  return and(
-    lte(sql`greatest(${parcels.lengthCm}, ${parcels.widthCm}, ${parcels.heightCm})`, maxLengthCm),
-    lte(parcels.volumeM3, maxVolumeM3),
-    lte(parcels.weightKg, maxLoadKg),
-  );
-}
-
-export function hasEndsInCorridorCells(corridor: Corridor): SQL | undefined {
-  const cellIds = listCorridorCellIds(corridor, PARCEL_CELL_SIZE_KM);
-  return and(
-    // The subquery prevents the planner from estimating each cell.
-    sql`${parcels.pickupCellId} = any((select ${toIntegerArray(cellIds)})::integer[])`,
-    between(parcels.dropCellId, cellIds[0] ?? 0, cellIds.at(-1) ?? 0),
-    // `is true` keeps this a hash lookup. As an index condition, it costs a descent per pair of cells.
-    sql`(${parcels.dropCellId} in (select unnest(${toIntegerArray(cellIds)}))) is true`,
-  );
-}
-
-export function isPickupWithinRadius(center: PlanePoint, radiusKm: number): SQL | undefined {
-  const cellIds = listSegmentCellIds(center, center, radiusKm, PARCEL_CELL_SIZE_KM);
-  return and(
-    cellIds.length > MAX_CELL_LOOKUP_COUNT
-      ? undefined
-      : sql`${parcels.pickupCellId} = any(${toIntegerArray(cellIds)})`,
-    lte(selectPickupDistanceKm(center), radiusKm),
-  );
-}
-
-export function selectPickupDistanceKm({ xKm, yKm }: PlanePoint): SQL<number> {
-  return sql`(point(${xKm}, ${yKm}) <-> point(${parcels.pickupXKm}, ${parcels.pickupYKm}))`;
-}
-
-function toIntegerArray(values: number[]): SQL {
-  return sql`${`{${values.join()}}`}::integer[]`;
+function fitsVehicle(selectValue: (name: FilterName) => SQL): SQL {
+  const { lengthCm, widthCm, heightCm, volumeM3, weightKg } = parcels;
+  return sql`(greatest(${lengthCm}, ${widthCm}, ${heightCm}) <= ${selectValue('maxLengthCm')}
+    and ${volumeM3} <= ${selectValue('maxVolumeM3')} and ${weightKg} <= ${selectValue('maxLoadKg')})`;
 }

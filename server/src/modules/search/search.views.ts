@@ -2,11 +2,12 @@ import { roundCoordinates } from '../../common/coordinates.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { type Leg, roundLeg } from '../routing/network/link-cost.js';
 import type { Route } from '../routing/routing.schemas.js';
-import type { ResultRow } from './search.repository.js';
+import type { Match } from './ranking.js';
+import type { ResultRow } from './result-rows.js';
 import type { SearchResult, SearchResults } from './search.schemas.js';
 
-export interface ResultPage {
-  results: { row: ResultRow; extraLeg: Leg }[];
+interface ResultPage {
+  results: Match<ResultRow>[];
   isTruncated: boolean;
 }
 
@@ -16,7 +17,7 @@ export function toRouteResults(
   corridorKm: number,
 ): SearchResults {
   return {
-    items: results.map(({ row, extraLeg }) => toSearchResult(row, { detour: extraLeg })),
+    items: results.map(({ entry, extraLeg }) => toSearchResult(entry, { detour: extraLeg })),
     nextCursor: null,
     isTruncated,
     effectiveCorridorKm: corridorKm,
@@ -26,7 +27,7 @@ export function toRouteResults(
 
 export function toNearbyResults({ results, isTruncated }: ResultPage): SearchResults {
   return {
-    items: results.map(({ row, extraLeg }) => toSearchResult(row, { toPickup: extraLeg })),
+    items: results.map(({ entry, extraLeg }) => toSearchResult(entry, { toPickup: extraLeg })),
     nextCursor: null,
     isTruncated,
     effectiveCorridorKm: null,

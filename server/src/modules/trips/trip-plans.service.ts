@@ -66,7 +66,7 @@ export class TripPlansService {
       itinerary.stops.map((stop) => stop.pointIndex),
       maxDetourMinutes,
     );
-    const plan = planTrip(
+    const plan = await planTrip(
       {
         itinerary,
         timetable: computeTimetable(itinerary),

@@ -82,8 +82,8 @@ export class SummariesRepository {
       .where(isAnyOf(userId, userIds));
   }
 
-  /** Leaves out the parcels that are held for a driver. */
-  listAvailableParcels(day: CalendarDate): Promise<AvailableParcel[]> {
+  /** A parcel `isHeld` while its sender pays for an accepted offer. */
+  listParcels(day: CalendarDate): Promise<(AvailableParcel & { isHeld: boolean })[]> {
     const { id, senderId, suggestedPriceCents, windowStart, windowEnd, createdAt } = parcels;
     const { lengthCm, widthCm, heightCm, weightKg, volumeM3 } = parcels;
     const isAccepted = and(eq(offers.parcelId, id), eq(offers.status, 'accepted'));
@@ -94,17 +94,20 @@ export class SummariesRepository {
         pickup: { xKm: parcels.pickupXKm, yKm: parcels.pickupYKm },
         drop: { xKm: parcels.dropXKm, yKm: parcels.dropYKm },
         changedAt: sql`coalesce(${listingEdits.editedAt}, ${createdAt})`.mapWith(createdAt),
+        isHeld: sql<boolean>`exists (select from ${offers} where ${isAccepted})`,
       })
       .from(parcels)
       .leftJoin(listingEdits, eq(listingEdits.parcelId, id))
-      .where(
-        and(
-          isListedParcel(parcels),
-          lte(windowStart, day),
-          gte(windowEnd, day),
-          sql`not exists (select from ${offers} where ${isAccepted})`,
-        ),
-      );
+      .where(and(isListedParcel(parcels), lte(windowStart, day), gte(windowEnd, day)));
+  }
+
+  /** Makes the parcels count as new in later summaries. */
+  async markParcelsChanged(parcelIds: string[], editedAt: Date): Promise<void> {
+    const isStillListed = and(isAnyOf(parcels.id, parcelIds), isListedParcel(parcels));
+    await this.database.executor
+      .insert(listingEdits)
+      .select(sql`select id, ${editedAt}::timestamptz from ${parcels} where ${isStillListed}`)
+      .onConflictDoUpdate({ target: listingEdits.parcelId, set: { editedAt } });
   }
 
   /** Skips an alert that its owner has saved since it was read, which moved its `nextSummaryAt`. */

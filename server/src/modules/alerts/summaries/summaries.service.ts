@@ -84,9 +84,8 @@ export class SummariesService implements OnModuleInit {
       ({ nextSummaryAt }) => nextSummaryAt && nextSummaryAt >= dayStart,
     );
 
-    const grid = createParcelGrid(
-      await this.repository.listAvailableParcels(getSummarizedDay(now)),
-    );
+    const parcels = await this.repository.listParcels(getSummarizedDay(now));
+    const grid = createParcelGrid(parcels.filter(({ isHeld }) => !isHeld));
     const notifications = await this.createNotifications(grid, drivingAlerts, alerts);
     const pushedUserIds = await this.pushQuota.reservePushes(
       notifications.map(({ userId }) => userId),
@@ -98,6 +97,9 @@ export class SummariesService implements OnModuleInit {
     const pushedAlertIds = drivingAlerts.filter(isPushed).map(({ id }) => id);
     await this.repository.updateDueAlerts(pushedAlertIds, now, { lastSummaryAt: now });
     await this.scheduleNextSummaries(dueAlerts, now);
+    // This summary left them out, so the next must count those whose hold ends.
+    const heldParcelIds = parcels.filter(({ isHeld }) => isHeld).map(({ id }) => id);
+    await this.repository.markParcelsChanged(heldParcelIds, now);
     await this.batchQueue.enqueueJobs([{}]);
   }
 

@@ -13,7 +13,7 @@ import { getSummarizedDay } from '../driving-days.js';
 export interface AvailableParcel
   extends ParcelEnds, ParcelSize, Pick<ParcelRow, 'id' | 'senderId' | 'suggestedPriceCents'> {
   windowStart: CalendarDate;
-  /** When it was published, or its terms were last edited. */
+  /** When it was published, or last edited or held during a summary. */
   changedAt: Date;
 }
 

@@ -50,8 +50,8 @@ export function findWeightError({ weightKg }: ParcelSize): FieldError | undefine
     : undefined;
 }
 
-export function countItems(items: ParcelItem[]): number {
-  return sumUnits(items, () => 1);
+export function countItems(items: Pick<ParcelItem, 'quantity'>[]): number {
+  return sumBy(items, (item) => item.quantity);
 }
 
 export function canCarryItem(vehicle: Vehicle, size: ParcelSize): boolean {

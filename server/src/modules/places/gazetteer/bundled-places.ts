@@ -8,7 +8,7 @@ import { buildLocalityPlaces } from './locality-places.js';
 import starterStreets from './starter-streets.json' with { type: 'json' };
 import { findPlausiblePosition, locateCommunes, type TownPosition } from './town-positions.js';
 
-export type BundledPlace = Omit<PlaceRow, 'words' | 'isBundledEstimate'> & { words: string[] };
+export type BundledPlace = PlaceRow & { words: string[] };
 
 /** Builds the communes, districts, former communes and localities of metropolitan France, and the starter streets. */
 export async function buildBundledPlaces(): Promise<BundledPlace[]> {

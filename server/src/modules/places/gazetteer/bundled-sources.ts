@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 
 import { GEONAMES_PATHS } from './geonames.js';
 import starterStreets from './starter-streets.json' with { type: 'json' };
+import supplementaryLocalities from './supplementary-localities.json' with { type: 'json' };
 import supplementaryPositions from './supplementary-positions.json' with { type: 'json' };
 
 /** An entry of `communes.json` in `@etalab/decoupage-administratif`, with its French field names. */
@@ -45,7 +46,12 @@ export async function readIntercommunalities(): Promise<string[][]> {
 /** Returns a hash that changes whenever a bundled source does. */
 export async function computeBundledVersion(): Promise<string> {
   const hash = createHash('sha256').update(
-    JSON.stringify([FORMAT_VERSION, starterStreets, supplementaryPositions]),
+    JSON.stringify([
+      FORMAT_VERSION,
+      starterStreets,
+      supplementaryLocalities,
+      supplementaryPositions,
+    ]),
   );
   for (const sourcePath of [communesPath, intercommunalitiesPath, ...GEONAMES_PATHS]) {
     hash.update(await readFile(sourcePath));

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 
 import type { Coordinates } from '../../../common/coordinates.js';
+import supplementaryLocalities from './supplementary-localities.json' with { type: 'json' };
 
 /** A town, village or neighbourhood in GeoNames. */
 export interface Locality extends Coordinates {
@@ -48,10 +49,17 @@ export const GEONAMES_PATHS = [detailedExtractPath, recentExtractPath];
 
 /**
  * Reads two extracts of GeoNames. The detailed one has INSEE codes and villages; the recent one has
- * neither, but adds the places that GeoNames has gained since, such as the districts of Paris.
+ * neither, but adds the places that GeoNames has gained since, such as the districts of Paris. A
+ * resort that both lack would be mistaken for a commune of the same name, so it is added here.
  */
 export async function readLocalities(): Promise<Locality[]> {
-  return [...(await readDetailedExtract()), ...(await readRecentExtract())];
+  const resorts = supplementaryLocalities.map((locality) => ({
+    ...locality,
+    alternateNames: [],
+    departmentCode: locality.inseeCode.slice(0, 2),
+    population: 0,
+  }));
+  return [...(await readDetailedExtract()), ...(await readRecentExtract()), ...resorts];
 }
 
 async function readDetailedExtract(): Promise<Locality[]> {

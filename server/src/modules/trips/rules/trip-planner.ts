@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { insertStops, removeStops } from './insertions.js';
 import { listLoads, type TripParcel } from './itinerary.js';
 import { postponeDropOffs } from './next-morning.js';
@@ -38,21 +40,19 @@ const SCORE_FUNCTIONS: ScoreFunction[] = [
  * Chooses and orders the parcels that earn the most within the trip's limits. It is a heuristic:
  * greedy insertion from several first parcels, then swaps that improve the plan.
  */
-export function planTrip<Parcel extends TripParcel>(
+export async function planTrip<Parcel extends TripParcel>(
   trip: Trip<Parcel>,
   candidates: Candidate<Parcel>[],
-): Plan<Parcel> {
+): Promise<Plan<Parcel>> {
   const emptyPlan = createPlan(trip, trip.itinerary, []);
   const singlePlans = listBestSinglePlans(trip, emptyPlan, candidates);
   const shortlist = singlePlans.flatMap((plan) => plan.selection);
-  let bestPlan = [emptyPlan, ...singlePlans.slice(0, START_COUNT)]
-    .flatMap((plan) => listFilledPlans(trip, plan, shortlist))
-    .reduce(selectBetterPlan);
+  let bestPlan = emptyPlan;
+  for (const startPlan of [emptyPlan, ...singlePlans.slice(0, START_COUNT)]) {
+    bestPlan = selectBetterPlan(bestPlan, await fillPlan(trip, startPlan, shortlist));
+  }
   for (let roundCount = 0; roundCount < MAX_SWAP_ROUND_COUNT; roundCount += 1) {
-    const swappedPlan = listSwappedPlans(trip, bestPlan, shortlist).reduce(
-      selectBetterPlan,
-      bestPlan,
-    );
+    const swappedPlan = await applyBestSwap(trip, bestPlan, shortlist);
     if (swappedPlan === bestPlan) {
       break;
     }
@@ -96,26 +96,34 @@ function listBestSinglePlans<Parcel extends TripParcel>(
 }
 
 /** Removes each parcel separately, and fills the capacity that it frees with other candidates. */
-function listSwappedPlans<Parcel extends TripParcel>(
-  trip: Trip<Parcel>,
-  { itinerary, selection }: Plan<Parcel>,
-  candidates: Candidate<Parcel>[],
-): Plan<Parcel>[] {
-  return selection.flatMap((removed) => {
-    const isKept = (candidate: Candidate<Parcel>): boolean => candidate !== removed;
-    const plan = createPlan(trip, removeStops(itinerary, removed.stops), selection.filter(isKept));
-    // Arriving earlier can mean waiting longer, so a removal can exceed the limits.
-    return isWithinLimits(trip, plan) ? listFilledPlans(trip, plan, candidates.filter(isKept)) : [];
-  });
-}
-
-/** For each score, adds the best candidate until the plan is full or no candidate fits. */
-function listFilledPlans<Parcel extends TripParcel>(
+async function applyBestSwap<Parcel extends TripParcel>(
   trip: Trip<Parcel>,
   startPlan: Plan<Parcel>,
   candidates: Candidate<Parcel>[],
-): Plan<Parcel>[] {
-  return SCORE_FUNCTIONS.map((computeScore) => {
+): Promise<Plan<Parcel>> {
+  const { itinerary, selection } = startPlan;
+  let bestPlan = startPlan;
+  for (const removed of selection) {
+    const isKept = (candidate: Candidate<Parcel>): boolean => candidate !== removed;
+    const plan = createPlan(trip, removeStops(itinerary, removed.stops), selection.filter(isKept));
+    // Arriving earlier can mean waiting longer, so a removal can exceed the limits.
+    if (isWithinLimits(trip, plan)) {
+      bestPlan = selectBetterPlan(bestPlan, await fillPlan(trip, plan, candidates.filter(isKept)));
+    }
+  }
+  return bestPlan;
+}
+
+/** For each score, adds the best candidate until none fits. Returns the best of these plans. */
+async function fillPlan<Parcel extends TripParcel>(
+  trip: Trip<Parcel>,
+  startPlan: Plan<Parcel>,
+  candidates: Candidate<Parcel>[],
+): Promise<Plan<Parcel>> {
+  let bestPlan = startPlan;
+  for (const computeScore of SCORE_FUNCTIONS) {
+    // Planning is CPU-bound, so other requests run between two scores.
+    await setImmediate();
     let plan = startPlan;
     while (plan.selection.length < MAX_TRIP_PARCEL_COUNT) {
       const largerPlan = addBestCandidate(trip, plan, candidates, computeScore);
@@ -124,8 +132,9 @@ function listFilledPlans<Parcel extends TripParcel>(
       }
       plan = largerPlan;
     }
-    return plan;
-  });
+    bestPlan = selectBetterPlan(bestPlan, plan);
+  }
+  return bestPlan;
 }
 
 function addBestCandidate<Parcel extends TripParcel>(

@@ -1,0 +1,1 @@
+CREATE INDEX "parcels_pickup_index" ON "parcels" USING gist (point("pickup_x_km", "pickup_y_km")) WHERE "parcels"."status" = 'published' and not "parcels"."is_sender_suspended";
