@@ -35,7 +35,7 @@ export function Notice({ icon, tone, title, message, action, children }: NoticeP
       style={[styles.notice, { backgroundColor: tones[color].tint }]}
     >
       <Icon name={icon} size={18} color={color} />
-      <Column grow>
+      <Column grow gap="xs">
         <AppText variant="small" color={color}>
           {title ? (
             <AppText variant="label" color={color}>

@@ -12,7 +12,7 @@ export interface ScheduleFormatters {
   formatAppointment: (date: CalendarDate, slot?: TimeSlot | null) => string;
   /** "Tomorrow, 18:00–21:00", for someone who has to be there. */
   formatTimedAppointment: (date: CalendarDate, slot?: TimeSlot | null) => string;
-  /** "Delivery the same evening". Undefined without a delivery day. */
+  /** "Delivery that evening". Undefined without a delivery day. */
   formatDelivery: (schedule: Partial<Schedule>) => string | undefined;
   /** "Fri 12 March, evening · delivered that evening". */
   formatSchedule: (schedule: Schedule) => string;
