@@ -53,7 +53,7 @@ describe('alerts', () => {
     async ({ towns: [pickup, drop], expectedCount }) => {
       await publishParcelBetween('auxerre', 'paris');
       const { parcelId } = await publishParcelBetween(pickup, drop);
-      await insertParcelCopies(parcelId, Array(599).fill({}));
+      await insertParcelCopies(parcelId, Array(899).fill({}));
 
       expect((await createAlert()).alert.matchCount).toBe(expectedCount);
     },

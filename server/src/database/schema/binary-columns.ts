@@ -19,11 +19,12 @@ export const createLineColumn = customType<{ data: PlanePoint[]; driverData: Buf
     return buffer;
   },
   fromDriver: (buffer) => {
+    const view = new DataView(buffer.buffer, buffer.byteOffset, buffer.length);
     const points: PlanePoint[] = [];
     for (let offset = 0; offset < buffer.length; offset += POINT_BYTES) {
       points.push({
-        xKm: buffer.readDoubleBE(offset),
-        yKm: buffer.readDoubleBE(offset + FLOAT_BYTES),
+        xKm: view.getFloat64(offset),
+        yKm: view.getFloat64(offset + FLOAT_BYTES),
       });
     }
     return points;

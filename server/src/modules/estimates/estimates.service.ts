@@ -31,14 +31,14 @@ export class EstimatesService {
     const pickup = await this.locatePlace('pickupPlaceId', query.pickupPlaceId);
     const drop = await this.locatePlace('dropPlaceId', query.dropPlaceId);
     const distanceKm = Math.round(this.routing.getLeg(pickup, drop).distanceKm);
-    const urgent = query.urgency === 'urgent';
+    const volumeM3 = getVolumeM3(query);
     return {
       distanceKm,
       ...computePriceRange({
         distanceKm,
         sizeClass: deriveSizeClass(query),
-        volumeM3: getVolumeM3(query),
-        urgent,
+        volumeM3,
+        urgent: query.urgency === 'urgent',
       }),
       alertedDriverCount: await this.alertMatching.countAlertedDrivers({
         ...query,
@@ -46,7 +46,7 @@ export class EstimatesService {
         drop,
         senderId,
         windowEnd: query.windowStart,
-        volumeM3: getVolumeM3(query),
+        volumeM3,
         weightKg: 0,
       }),
     };

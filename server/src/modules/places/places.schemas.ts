@@ -2,10 +2,11 @@ import { z } from 'zod';
 
 import { textSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
+import { toBoolean } from '../../common/query-values.js';
 
 export const placeQuerySchema = z.object({
   q: textSchema.max(200).describe('A town, a postcode, a street or a whole address.'),
-  townsOnly: z.preprocess(parseBoolean, z.boolean()).optional(),
+  townsOnly: z.preprocess(toBoolean, z.boolean()).optional(),
 });
 export type PlaceQuery = z.output<typeof placeQuerySchema>;
 
@@ -36,8 +37,3 @@ export const placePageSchema = createPageSchema(placeSchema)
   })
   .meta({ id: 'PlacePage' });
 export type PlacePage = z.input<typeof placePageSchema>;
-
-/** Unlike `z.stringbool`, this keeps the parameter a boolean in the OpenAPI document. */
-function parseBoolean(value: unknown): unknown {
-  return z.stringbool().safeParse(value).data ?? value;
-}

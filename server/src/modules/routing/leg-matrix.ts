@@ -87,7 +87,7 @@ export class RoadLegMatrix implements LegMatrix {
     const points = this.listPoints(pointIndexes);
     return buildPath(
       points.map((point) => point.position),
-      listAdjacentPairs(points).map(([start, end]) => this.getTable(start).traceLeg(end.position)),
+      listAdjacentPairs(points).map(([start, end]) => this.getTable(start).traceLeg(end.access)),
     );
   }
 

@@ -48,13 +48,12 @@ export class LegTable {
 
   /** Joining a position takes most of the time: pass its `RoadAccess` to read several tables. */
   getLeg(target: Position | RoadAccess): Leg {
-    const access = 'nodeIndexes' in target ? target : getRoadAccess(this.graph, target);
-    const { distanceKm, durationMinutes } = this.findFastestLeg(access);
+    const { distanceKm, durationMinutes } = this.findFastestLeg(target);
     return { distanceKm, durationMinutes };
   }
 
-  traceLeg(position: Position): TracedLeg {
-    const { lastNodeIndex, ...leg } = this.findFastestLeg(getRoadAccess(this.graph, position));
+  traceLeg(target: Position | RoadAccess): TracedLeg {
+    const { lastNodeIndex, ...leg } = this.findFastestLeg(target);
     const lastNode = this.graph.nodes[lastNodeIndex];
     if (!lastNode) {
       return { ...leg, nodes: [], links: [] };
@@ -77,17 +76,18 @@ export class LegTable {
     return this.durationsMinutes[nodeIndex] as number;
   }
 
-  private findFastestLeg(target: RoadAccess): Leg & { lastNodeIndex: number } {
+  private findFastestLeg(target: Position | RoadAccess): Leg & { lastNodeIndex: number } {
+    const access = 'nodeIndexes' in target ? target : getRoadAccess(this.graph, target);
     let { distanceKm, durationMinutes } =
-      findDirectLeg(this.graph, this.source, target) ?? UNREACHABLE;
+      findDirectLeg(this.graph, this.source, access) ?? UNREACHABLE;
     let lastNodeIndex = NO_INDEX;
-    for (let index = 0; index < target.nodeIndexes.length; index += 1) {
-      const nodeIndex = target.nodeIndexes[index] as number;
+    for (let index = 0; index < access.nodeIndexes.length; index += 1) {
+      const nodeIndex = access.nodeIndexes[index] as number;
       const minutes =
-        this.getDurationMinutes(nodeIndex) + (target.durationsMinutes[index] as number);
+        this.getDurationMinutes(nodeIndex) + (access.durationsMinutes[index] as number);
       if (minutes < durationMinutes) {
         durationMinutes = minutes;
-        distanceKm = this.getDistanceKm(nodeIndex) + (target.distancesKm[index] as number);
+        distanceKm = this.getDistanceKm(nodeIndex) + (access.distancesKm[index] as number);
         lastNodeIndex = nodeIndex;
       }
     }

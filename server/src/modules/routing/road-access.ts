@@ -58,9 +58,13 @@ export function findAccessError(
   return isInFrance ? undefined : 'outside_france';
 }
 
+export function toPlanePoint(position: Position): PlanePoint {
+  return 'xKm' in position ? position : projectCoordinates(position);
+}
+
 /** Joins `position` to the nearest nodes on its side of any barrier. */
 export function getRoadAccess(graph: RoadGraph, position: Position): RoadAccess {
-  const point = 'xKm' in position ? position : projectCoordinates(position);
+  const point = toPlanePoint(position);
   let nodes: RoadNode[] = [];
   for (const radiusKm of SEARCH_RADII_KM) {
     nodes = graph.centerIndex

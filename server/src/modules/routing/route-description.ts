@@ -31,13 +31,17 @@ export function listFerryNames(links: RoadLink[]): string[] {
 
 /** `legs[index]` leads from `waypoints[index]` to the next waypoint. */
 export function buildPath(waypoints: Coordinates[], legs: TracedLeg[]): Coordinates[] {
-  const path = waypoints.flatMap(({ latitude, longitude }, index) => [
-    { latitude, longitude },
-    ...(legs[index]?.nodes ?? []).map((node) => node.coordinates),
-  ]);
-  // A town, its interchange and a waypoint at its centre share one position.
-  return path.filter(
-    ({ latitude, longitude }, index) =>
-      latitude !== path[index - 1]?.latitude || longitude !== path[index - 1]?.longitude,
-  );
+  const path: Coordinates[] = [];
+  const addPosition = ({ latitude, longitude }: Coordinates): void => {
+    const last = path.at(-1);
+    // A town, its interchange and a waypoint at its centre share one position.
+    if (latitude !== last?.latitude || longitude !== last.longitude) {
+      path.push({ latitude, longitude });
+    }
+  };
+  waypoints.forEach((waypoint, index) => {
+    addPosition(waypoint);
+    legs[index]?.nodes.forEach((node) => addPosition(node.coordinates));
+  });
+  return path;
 }

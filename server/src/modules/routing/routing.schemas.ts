@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Coordinates } from '../../common/coordinates.js';
+import { toArray, toNumber } from '../../common/query-values.js';
 
 export const MAX_ROUTE_STOP_COUNT = 3;
 
@@ -49,14 +50,4 @@ export function toWaypoints(query: WaypointsQuery): Coordinates[] {
     ...(query.stops ?? []),
     { latitude: query.destinationLatitude, longitude: query.destinationLongitude },
   ];
-}
-
-/** A query parameter that occurs once is parsed as a string rather than an array. */
-export function toArray(value: unknown): unknown[] {
-  return Array.isArray(value) ? value : [value];
-}
-
-/** Unlike `z.coerce`, this does not read an empty parameter as 0. */
-export function toNumber(value: unknown): unknown {
-  return typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
 }

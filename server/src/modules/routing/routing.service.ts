@@ -18,6 +18,7 @@ import {
   getRoadAccess,
   type Position,
   type RoadAccess,
+  toPlanePoint,
 } from './road-access.js';
 import { buildPath, listFerryNames, listMainRoadNames } from './route-description.js';
 import { RoutingRepository } from './routing.repository.js';
@@ -69,9 +70,9 @@ export class RoutingService implements OnModuleInit {
 
   /** For many legs that share one end. It costs as much as the longest `getLeg`. */
   getLegTable(position: Position): LegTable {
-    const access = this.getAccess(position);
-    const key = `${access.point.xKm} ${access.point.yKm}`;
-    const table = this.recentTables.get(key) ?? new LegTable(this.graph, access);
+    const point = toPlanePoint(position);
+    const key = `${point.xKm} ${point.yKm}`;
+    const table = this.recentTables.get(key) ?? new LegTable(this.graph, this.getAccess(point));
     this.recentTables.set(key, table);
     return table;
   }

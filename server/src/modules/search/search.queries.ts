@@ -54,9 +54,9 @@ function prepareCandidateQuery(
   hasVehicle: boolean,
 ): PreparedQuery<{ entries: Buffer }[]> {
   const filterColumns = Object.entries(FILTER_TYPES).map(([key, type]) => `"${key}" ${type}`);
-  const searches = sql`json_to_recordset(${sql.placeholder('searches')}) as search (
+  const searches = sql`rows from (json_to_recordset(${sql.placeholder('searches')}) as (
     "cellIds" integer[], "minCellId" integer, "maxCellId" integer, "limit" integer,
-    ${sql.raw(filterColumns.join())})`;
+    ${sql.raw(filterColumns.join())})) with ordinality as search`;
   // `is true` keeps the drop-off's cell a hash lookup, and `offset 0` the pickup's an index lookup.
   // As joins, they could cost a descent for each pair of cells, or a scan of the whole index.
   const cellEntries = sql`
@@ -72,7 +72,7 @@ function prepareCandidateQuery(
         select search_entry from unnest(search."cellIds") as cell_id, lateral (${cellEntries}) as cell
         limit search."limit"
       ) as ${parcels}
-    ) as candidates`),
+    ) as candidates order by search.ordinality`),
   );
 }
 

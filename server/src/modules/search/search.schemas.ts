@@ -2,14 +2,13 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../../common/field-schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
+import { toArray, toBoolean, toNumber } from '../../common/query-values.js';
 import { parcelSummarySchema, sizeClassSchema } from '../parcels/parcels.schemas.js';
 import {
   coordinatesSchema,
   latitudeSchema,
   longitudeSchema,
   routeSchema,
-  toArray,
-  toNumber,
   waypointsQuerySchema,
 } from '../routing/routing.schemas.js';
 
@@ -84,7 +83,3 @@ export const searchResultsSchema = createPageSchema(searchResultSchema)
   })
   .meta({ id: 'SearchResults' });
 export type SearchResults = z.input<typeof searchResultsSchema>;
-
-function toBoolean(value: unknown): unknown {
-  return value === 'true' || value === 'false' ? value === 'true' : value;
-}

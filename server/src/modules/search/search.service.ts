@@ -48,8 +48,8 @@ export class SearchService {
       query.corridorKm,
       this.createFilters(viewer, query),
     );
-    const contenders = query.sort === 'price' ? selectBestPaid(entries) : entries;
-    const matches = this.addDetours(corridor, contenders);
+    const rankedEntries = query.sort === 'price' ? selectBestPaid(entries) : entries;
+    const matches = this.addDetours(corridor, rankedEntries);
     const bestMatches = rankMatches(matches, query.sort, 'durationMinutes');
     const results = await this.loadRows(bestMatches);
     const isTruncated = entries.length > bestMatches.length;

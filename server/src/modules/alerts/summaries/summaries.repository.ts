@@ -67,7 +67,7 @@ export class SummariesRepository {
           select parcel_id from ${offers} where driver_id = ${userId} and status = 'pending')`,
       })
       .from(users)
-      .where(isAnyOf(users.id, userIds));
+      .where(isInIds(users.id, userIds));
   }
 
   listAlerts(userIds: string[]): Promise<ScheduledAlert[]> {
@@ -79,7 +79,7 @@ export class SummariesRepository {
         vehicle: REQUIRED_VEHICLE,
       })
       .from(alerts)
-      .where(isAnyOf(userId, userIds));
+      .where(isInIds(userId, userIds));
   }
 
   /** A parcel `isHeld` while its sender pays for an accepted offer. */
@@ -103,7 +103,7 @@ export class SummariesRepository {
 
   /** Makes the parcels count as new in later summaries. */
   async markParcelsChanged(parcelIds: string[], editedAt: Date): Promise<void> {
-    const isStillListed = and(isAnyOf(parcels.id, parcelIds), isListedParcel(parcels));
+    const isStillListed = and(isInIds(parcels.id, parcelIds), isListedParcel(parcels));
     await this.database.executor
       .insert(listingEdits)
       .select(sql`select id, ${editedAt}::timestamptz from ${parcels} where ${isStillListed}`)
@@ -119,10 +119,10 @@ export class SummariesRepository {
     await this.database.executor
       .update(alerts)
       .set(columns)
-      .where(and(isAnyOf(alerts.id, alertIds), lte(alerts.nextSummaryAt, now)));
+      .where(and(isInIds(alerts.id, alertIds), lte(alerts.nextSummaryAt, now)));
   }
 }
 
-function isAnyOf(column: Column, ids: string[]): SQL {
+function isInIds(column: Column, ids: string[]): SQL {
   return sql`${column} = any(${sql.param(ids)})`;
 }

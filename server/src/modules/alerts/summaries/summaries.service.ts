@@ -34,7 +34,7 @@ import {
 
 const BATCH_ALERT_COUNT = 2000;
 
-/** On the eve of a driving day, one push sums up the parcels of which a driver has not been told. */
+/** On the eve of a driving day, one push sums up the parcels of which a driver has not been notified. */
 @Injectable()
 export class SummariesService implements OnModuleInit {
   private readonly batchQueue: JobQueue<object>;

@@ -14,7 +14,7 @@ export interface TownPosition extends Coordinates {
 }
 
 /** GeoNames gives a few communes the position of a distant hamlet of the same name. */
-const MAX_NEIGHBOUR_DISTANCE_KM = 20;
+const MAX_NEIGHBOR_DISTANCE_KM = 20;
 
 const SUPPLEMENTARY_POSITIONS = new Map(
   supplementaryPositions.map(({ code, lat, lon }) => [
@@ -46,23 +46,21 @@ export function locateCommunes(
 
   const candidatesByCode = mapCommunes((commune) => localities.listCandidates(commune));
   /** Returns none for a commune with a postcode of its own: an island is far from every other. */
-  function listNeighbours(commune: EtalabCommune): Coordinates[] {
+  function listNeighbors(commune: EtalabCommune): Coordinates[] {
     const locateOthers = (codes: string[]): Coordinates[] =>
       codes
         .map((code) => (code === commune.code ? undefined : candidatesByCode.get(code)?.[0]))
         .filter((position) => position !== undefined);
-    const postcodeNeighbours = locateOthers(listPostcodeMembers(commune));
-    return postcodeNeighbours.length === 0
+    const postcodeNeighbors = locateOthers(listPostcodeMembers(commune));
+    return postcodeNeighbors.length === 0
       ? []
-      : [...postcodeNeighbours, ...locateOthers(listIntercommunalityMembers(commune))];
+      : [...postcodeNeighbors, ...locateOthers(listIntercommunalityMembers(commune))];
   }
 
   const knownPositions = mapCommunes((commune) => {
     const candidates = candidatesByCode.get(commune.code) ?? [];
     const position =
-      candidates.length > 0
-        ? findPlausiblePosition(candidates, listNeighbours(commune))
-        : undefined;
+      candidates.length > 0 ? findPlausiblePosition(candidates, listNeighbors(commune)) : undefined;
     return position ?? SUPPLEMENTARY_POSITIONS.get(commune.code);
   });
 
@@ -77,16 +75,16 @@ export function locateCommunes(
   );
 }
 
-/** Returns the first of `candidates` that is near one of `neighbours`, or the first if there are none. */
+/** Returns the first of `candidates` that is near one of `neighbors`, or the first if there are none. */
 export function findPlausiblePosition(
   candidates: Coordinates[],
-  neighbours: Coordinates[],
+  neighbors: Coordinates[],
 ): TownPosition | undefined {
   const match = candidates.find(
     (candidate) =>
-      neighbours.length === 0 ||
-      neighbours.some(
-        (neighbour) => measureSeparationKm(candidate, neighbour) <= MAX_NEIGHBOUR_DISTANCE_KM,
+      neighbors.length === 0 ||
+      neighbors.some(
+        (neighbor) => measureSeparationKm(candidate, neighbor) <= MAX_NEIGHBOR_DISTANCE_KM,
       ),
   );
   return match && { latitude: match.latitude, longitude: match.longitude, isApproximate: false };

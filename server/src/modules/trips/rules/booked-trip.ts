@@ -29,7 +29,7 @@ export function addBookings(
   const loadedParcels: BookedParcel[] = [];
   for (const booking of bookings.filter((other) => isCarriedOn(other, date))) {
     const stops = findDueStops(waypoints.legs, booking, date);
-    if (!stops || !isOnTheWay(waypoints, stops)) {
+    if (!stops || !isWithinDetourLimit(waypoints, stops)) {
       unvisitedParcels.push(booking.parcel);
       continue;
     }
@@ -47,7 +47,7 @@ export function addBookings(
   };
 }
 
-function isOnTheWay(waypoints: Itinerary, stops: ParcelStops<ParcelRow>): boolean {
+function isWithinDetourLimit(waypoints: Itinerary, stops: ParcelStops<ParcelRow>): boolean {
   return listInsertions(waypoints, stops).some(
     ({ addedMinutes }) => addedMinutes <= MAX_BOOKING_DETOUR_MINUTES,
   );

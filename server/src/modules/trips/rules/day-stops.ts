@@ -1,4 +1,4 @@
-import { type CalendarDate, toCalendarDate } from '../../../common/calendar.js';
+import { type CalendarDate, getDayStart, toCalendarDate } from '../../../common/calendar.js';
 import type { BookedParcel } from '../../parcels/parcel-access.js';
 import type { LegMatrix } from '../../routing/leg-matrix.js';
 import { type Booking, findDueStops, HANDOVER_ACTIONS } from './booking-days.js';
@@ -55,12 +55,13 @@ export function listDayStops(
   return [...doneStops, ...remainingStops.map((stop) => ({ ...stop, isDone: false }))];
 }
 
-/** Lists the handovers done on `date`, and the earlier pickups of the parcels to deliver on it. */
+/** Lists the handovers done on `date`, never a past day, and the earlier pickups of its deliveries. */
 function listDoneStops(bookings: Booking[], date: CalendarDate): DayStop[] {
+  const dayStart = getDayStart(date);
   return HANDOVER_ACTIONS.flatMap((action) =>
     bookings.flatMap((booking) => {
       const { doneAt } = booking[action];
-      return doneAt ? { booking, action, doneAt, isOnDate: toCalendarDate(doneAt) === date } : [];
+      return doneAt ? { booking, action, doneAt, isOnDate: doneAt >= dayStart } : [];
     }),
   )
     .filter(({ booking, isOnDate }) => isOnDate || booking.delivery.dueDate === date)

@@ -10,17 +10,17 @@ export interface Insertion {
 interface InsertionLimits {
   maxAddedMinutes: number;
   /** Whether the parcel fits in the vehicle during that gap. */
-  hasRoom: (gapIndex: number) => boolean;
+  hasCapacity: (gapIndex: number) => boolean;
 }
 
 const TOLERANCE_MINUTES = 1e-6;
-const NO_LIMITS: InsertionLimits = { maxAddedMinutes: Infinity, hasRoom: () => true };
+const NO_LIMITS: InsertionLimits = { maxAddedMinutes: Infinity, hasCapacity: () => true };
 
 /** Lists the ways to add `parcelStops` to `itinerary` in order, least added driving first. */
 export function listInsertions(
   { legs, stops, hasFixedStart, hasFixedEnd }: Itinerary,
   [first, last = first]: ParcelStops<TripParcel>,
-  { maxAddedMinutes, hasRoom }: InsertionLimits = NO_LIMITS,
+  { maxAddedMinutes, hasCapacity }: InsertionLimits = NO_LIMITS,
 ): Insertion[] {
   const getMinutes = (stop: TripStop | undefined, otherStop: TripStop | undefined): number =>
     stop && otherStop ? legs.getLeg(stop.pointIndex, otherStop.pointIndex).durationMinutes : 0;
@@ -41,7 +41,7 @@ export function listInsertions(
 
   const maxGapIndex = hasFixedEnd ? stops.length - 1 : stops.length;
   for (let gapIndex = hasFixedStart ? 1 : 0; gapIndex <= maxGapIndex; gapIndex += 1) {
-    if (!hasRoom(gapIndex)) {
+    if (!hasCapacity(gapIndex)) {
       openGaps = [];
       continue;
     }
@@ -52,9 +52,11 @@ export function listInsertions(
     const exitMinutes = getMinutes(after, last);
     addInsertion(gapIndex, gapIndex, entryMinutes + carryingMinutes + exitMinutes - gapMinutes);
 
-    for (const openGap of openGaps) {
+    if (openGaps.length > 0) {
       const lastMinutes = getMinutes(before, last) + exitMinutes - gapMinutes;
-      addInsertion(openGap.gapIndex, gapIndex, openGap.addedMinutes + lastMinutes);
+      for (const openGap of openGaps) {
+        addInsertion(openGap.gapIndex, gapIndex, openGap.addedMinutes + lastMinutes);
+      }
     }
     const addedMinutes = entryMinutes + getMinutes(after, first) - gapMinutes;
     if (last !== first && addedMinutes <= maxAddedMinutes) {
@@ -66,12 +68,14 @@ export function listInsertions(
 
 /** For equal driving, the parcel spends fewer stops on board, so unloading precedes loading. */
 function compareInsertions(one: Insertion, other: Insertion): number {
-  const countGaps = (insertion: Insertion): number =>
-    insertion.lastGapIndex - insertion.firstGapIndex;
   const differenceMinutes = one.addedMinutes - other.addedMinutes;
   return Math.abs(differenceMinutes) > TOLERANCE_MINUTES
     ? differenceMinutes
     : countGaps(one) - countGaps(other);
+}
+
+function countGaps({ firstGapIndex, lastGapIndex }: Insertion): number {
+  return lastGapIndex - firstGapIndex;
 }
 
 export function insertStops<Parcel>(

@@ -73,7 +73,7 @@ export function listFittingInsertions(
   const maxWeightKg = capacity.weightKg - parcel.weightKg + LOAD_TOLERANCE;
   return listInsertions(plan.itinerary, stops, {
     maxAddedMinutes: maxDetourMinutes - plan.detourMinutes,
-    hasRoom: (gapIndex) => {
+    hasCapacity: (gapIndex) => {
       const load = getItem(loads, gapIndex);
       return load.volumeM3 <= maxVolumeM3 && load.weightKg <= maxWeightKg;
     },
