@@ -12,5 +12,13 @@ interface IconProps {
 
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
   const { resolveColor } = useTheme();
-  return <Feather name={name} size={size} color={resolveColor(color)} aria-hidden />;
+  return (
+    <Feather
+      name={name}
+      size={size}
+      color={resolveColor(color)}
+      aria-hidden
+      style={{ flexShrink: 0 }}
+    />
+  );
 }

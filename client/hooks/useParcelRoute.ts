@@ -4,7 +4,7 @@ import { getRouteOptions } from '@api/@tanstack/react-query.gen';
 import type { Route, SearchResult } from '@api/types.gen';
 import { toWaypointsQuery } from '@/domain/search-query';
 
-/** The road between a parcel's public positions, once it has loaded. */
+/** The road between a parcel's two ends, once it has loaded. */
 export function useParcelRoute(
   parcel: Pick<SearchResult, 'pickupPosition' | 'dropPosition'> | undefined,
 ): Route | undefined {

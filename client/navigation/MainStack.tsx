@@ -58,6 +58,8 @@ export function MainStack(): ReactNode {
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="SavedCards" component={SavedCardsScreen} />
         <Stack.Screen name="Receipt" component={ReceiptScreen} />
+        <Stack.Screen name="Invoices" component={InvoicesScreen} />
+        <Stack.Screen name="BillingDetails" component={BillingDetailsScreen} />
         <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
       </Stack.Group>
       <Stack.Screen
@@ -78,8 +80,6 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Ticket" component={TicketScreen} />
       <Stack.Screen name="Wallet" component={WalletScreen} />
       <Stack.Screen name="Statements" component={StatementsScreen} />
-      <Stack.Screen name="Invoices" component={InvoicesScreen} />
-      <Stack.Screen name="BillingDetails" component={BillingDetailsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />

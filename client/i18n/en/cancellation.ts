@@ -8,7 +8,7 @@ export const cancellation = {
     early: { title: 'Full refund.', message: 'Cancelling is free until %{deadline}.' },
     late: {
       title: 'Late cancellation.',
-      message: 'Free cancellation ended on %{deadline}, so the driver keeps 20\u00A0%.',
+      message: 'It was free until %{deadline}, so the driver keeps 20\u00A0%.',
     },
     no_show: { title: 'Full refund.', message: 'The agreed date has passed with no pickup.' },
     by_driver: {
@@ -44,6 +44,6 @@ export const cancellation = {
     driver: 'The delivery is cancelled',
     unbooked: 'Drivers no longer see it. You can post it again at any time.',
     refunded: '%{refund} is on its way back to your card. It can take a few days to appear.',
-    senderTold: "We've told the sender and refunded them. Thank you for letting them know.",
+    senderTold: "We've told the sender and refunded them. Thanks for letting us know.",
   },
 };

@@ -34,7 +34,7 @@ export const checkout = {
     remove: 'Remove',
     removal: {
       title: 'Remove %{name}?',
-      message: "You'll have to type it again to pay with it. Refunds still go back to it.",
+      message: "It won't be offered at checkout any more. Refunds still go back to it.",
       confirm: 'Remove card',
     },
     removed: 'Card removed',
@@ -83,7 +83,7 @@ export const checkout = {
   },
   booked: {
     title: "It's booked!",
-    message: '%{name} now has the route sheet. Your two codes are on your shipment.',
+    message: '%{name} now has the route sheet. Your pickup and delivery codes are ready.',
     paid: 'Paid',
   },
   viewShipment: 'View my shipment',

@@ -2,7 +2,7 @@ export const invoices = {
   title: 'Invoices',
   kinds: { invoice: 'Invoice %{number}', credit_note: 'Credit note %{number}' },
   empty: 'No invoices yet',
-  emptyHint: 'Each time you book a delivery, the invoice for the service fee appears here.',
+  emptyHint: 'Book a delivery, and the invoice for its service fee appears here.',
   loadFailed: "We couldn't load your invoice.",
   billing: {
     title: 'Billing details',

@@ -3,7 +3,7 @@ export const onTheWay = {
   title: "Tell %{name} you're coming",
   facts: {
     visible: '%{name} sees your arrival time, and where you are to within a kilometre.',
-    background: 'It keeps working while you use your maps app.',
+    background: 'It keeps working while you navigate.',
     end: 'It ends at the handover, or when you stop it. We keep no trace of your trip.',
   },
   sharePosition: 'Share my position',

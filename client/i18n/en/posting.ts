@@ -103,9 +103,9 @@ export const posting = {
     descriptionPlaceholder: 'Does it come apart? Is it packed? Every driver can read this.',
     fits: {
       car: 'fits in a car',
-      estate: 'fits an estate car or a van',
+      estate: 'fits an estate car',
       small_van: 'fits a small van',
-      large_van: 'needs a large van',
+      large_van: 'fits a large van',
       none: 'too big for most vans',
     },
   },
@@ -141,8 +141,8 @@ export const posting = {
     windows: { week: 'Next 7 days', fortnight: '14 days', month: '30 days' },
     firstDay: 'First day',
     lastDay: 'Last day',
-    urgentHint: 'Stands out to drivers, and covers %{limit} days at most.',
-    advice: 'The more days you allow, the more drivers pass by.',
+    urgentHint: 'Stands out to drivers. %{limit} days at most.',
+    advice: 'More days mean more drivers passing by.',
   },
   price: {
     label: 'Suggested price',

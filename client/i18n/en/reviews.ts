@@ -28,7 +28,7 @@ export const reviews = {
     memberSince: 'Since %{month}',
     shipmentCount: { one: '%{count} parcel sent', other: '%{count} parcels sent' },
     empty: 'Not reviewed yet',
-    ownEmpty: 'Your reviews will appear here',
+    ownEmpty: 'Your reviews go here',
     emptyHint: 'Sender and driver rate each other after each completed delivery.',
   },
 };

@@ -1,8 +1,7 @@
 export const savedAddresses = {
   title: 'Saved addresses',
   empty: 'Type it once',
-  emptyHint:
-    'Save your home or your shop with its floor, contact and hours, then use it in one tap.',
+  emptyHint: 'Save your home or shop with its floor and hours, then use it in one tap.',
   add: 'Add an address',
   new: 'New address',
   edit: 'Edit address',

@@ -19,8 +19,9 @@ export const shipment = {
     acceptHint: 'Accepting one offer declines the others.',
     acceptTitle: 'Choose %{name}?',
     acceptMessage: {
-      one: "The other offer will be declined. You'll have 30 minutes to pay %{total}.",
-      other: "The %{count} other offers will be declined. You'll have 30 minutes to pay %{total}.",
+      one: "The other offer will be declined. You'll have 30\u00A0minutes to pay %{total}.",
+      other:
+        "The %{count} other offers will be declined. You'll have 30\u00A0minutes to pay %{total}.",
     },
     acceptAndPay: 'Accept and go to checkout',
     decline: 'Decline',
@@ -39,9 +40,7 @@ export const shipment = {
       expired: 'Expired',
     },
     emptyTitle: 'Waiting for offers',
-    emptyMessage:
-      "Drivers on this route can see your parcel. We'll tell you when an offer comes in.",
-    windowEndedBadge: 'Dates passed',
+    emptyMessage: "Your parcel is on the map. We'll tell you as soon as an offer comes in.",
     windowEndedTitle: 'Your dates have passed',
     windowEndedMessage:
       'Drivers no longer see this parcel. Give it new dates to put it back on the map.',
@@ -60,7 +59,7 @@ export const shipment = {
     cancelled: 'Shipment cancelled',
     cancelledBy: {
       sender: 'You cancelled this shipment.',
-      driver: 'Your driver cancelled. Post it again to find another.',
+      driver: 'Sorry, your driver had to cancel.',
       agent: 'Hayon support cancelled this shipment.',
       system: "Your bank didn't complete the payment, so you haven't been charged.",
     },
@@ -80,6 +79,7 @@ export const shipment = {
     deliveryLater: 'Keep it secret until drop-off',
     deliveryDone: 'Already used',
   },
+  freeCancellation: 'Free cancellation until %{deadline}',
   paid: '%{total} paid',
   quotedReason: '“%{reason}”',
   upcomingStep: 'Still to come: %{step}',
@@ -105,7 +105,7 @@ export const shipment = {
     done: 'Your parcel is back on the map',
     outdated: 'The dates no longer work. Change them first.',
   },
-  refundNotice: 'Your refund is on the receipt.',
+  refundNotice: 'Your refund goes back to your card.',
   receipt: {
     title: 'Receipt',
     history: 'Charges and refunds',

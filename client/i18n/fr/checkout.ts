@@ -39,7 +39,7 @@ export const checkout: typeof english = {
     removal: {
       title: 'Supprimer la carte %{name} ?',
       message:
-        'Vous devrez la saisir à nouveau pour l’utiliser. Les remboursements y seront toujours versés.',
+        'Elle ne vous sera plus proposée au paiement. Les remboursements y seront toujours versés.',
       confirm: 'Supprimer la carte',
     },
     removed: 'Carte supprimée',

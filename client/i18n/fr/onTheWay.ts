@@ -38,15 +38,14 @@ export const onTheWay: typeof english = {
         message: '%{town} à %{distance} · mis à jour %{age}',
       },
       stale: {
-        title: 'Dernière position %{age}',
-        message:
-          '%{name} n’a peut-être plus de réseau. %{town} était à %{distance}, pour une arrivée vers %{time}.',
+        title: 'Actualisé %{age}',
+        message: '%{name} était à %{distance} de l’arrivée, prévue vers %{time}.',
       },
     },
     time: {
       current: {
-        title: 'Arrivée prévue vers %{time}',
-        message: '%{name} est en route, direction %{town}, et a indiqué cette heure %{age}.',
+        title: 'Arrivée vers %{time}',
+        message: '%{name} roule vers %{town}. Heure indiquée %{age}.',
       },
       stale: {
         title: 'L’arrivée était prévue vers %{time}',

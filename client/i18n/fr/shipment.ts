@@ -44,7 +44,6 @@ export const shipment: typeof english = {
     emptyTitle: 'En attente d’offres',
     emptyMessage:
       'Les conducteurs du trajet voient votre colis. Nous vous prévenons dès qu’une offre arrive.',
-    windowEndedBadge: 'Dates passées',
     windowEndedTitle: 'Vos dates sont passées',
     windowEndedMessage:
       'Les conducteurs ne voient plus ce colis. Changez ses dates pour le remettre sur la carte.',
@@ -64,7 +63,7 @@ export const shipment: typeof english = {
     cancelled: 'Envoi annulé',
     cancelledBy: {
       sender: 'Vous avez annulé cet envoi.',
-      driver: 'Votre conducteur a annulé. Republiez le colis pour en trouver un autre.',
+      driver: 'Désolés, votre conducteur a dû annuler.',
       agent: 'L’assistance Hayon a annulé cet envoi.',
       system: 'Votre banque n’a pas finalisé le paiement : rien n’a été débité.',
     },
@@ -81,9 +80,10 @@ export const shipment: typeof english = {
     pickupContactHint: '%{name} ne remet l’objet qu’au conducteur qui présente ce code.',
     deliveryContactHint: '%{name} le donne au conducteur, après avoir vérifié l’objet.',
     contact: 'Votre contact',
-    deliveryLater: 'À garder secret jusqu’à l’arrivée',
+    deliveryLater: 'Secret jusqu’à l’arrivée',
     deliveryDone: 'Déjà utilisé',
   },
+  freeCancellation: 'Annulation gratuite jusqu’au %{deadline}',
   paid: '%{total} payés',
   quotedReason: '« %{reason} »',
   upcomingStep: 'Étape à venir : %{step}',
@@ -109,7 +109,7 @@ export const shipment: typeof english = {
     done: 'Votre colis est de retour sur la carte',
     outdated: 'Les dates ne conviennent plus. Modifiez-les d’abord.',
   },
-  refundNotice: 'Votre remboursement figure sur le reçu.',
+  refundNotice: 'Remboursement sur votre carte.',
   receipt: {
     title: 'Reçu',
     history: 'Débits et remboursements',

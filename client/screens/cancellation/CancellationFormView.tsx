@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
@@ -16,6 +17,8 @@ import { FieldMessage } from '@/components/form/Field';
 import { OptionCard } from '@/components/form/OptionCard';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
+import { ProposeScheduleButton } from '@/components/schedule/ProposeScheduleButton';
+import { useBookingSchedule } from '@/components/schedule/useBookingSchedule';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
 import { getLastFreeMinute } from '@/domain/free-cancellation';
@@ -23,7 +26,6 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { NewDateSuggestion } from './NewDateSuggestion';
 import { RefundCard } from './RefundCard';
 
 const REASONS_BY_POLICY: Record<CancellationPolicy, CancellationReason[]> = {
@@ -50,6 +52,7 @@ export function CancellationFormView({
   onSubmit,
 }: CancellationFormViewProps): ReactNode {
   const t = useTranslation();
+  const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const { createTextField } = useFieldSchemas();
   const { role, policy, freeCancellationEndsAt } = preview;
@@ -64,6 +67,9 @@ export function CancellationFormView({
   useUnsavedChangesGuard(useFormState({ control: customForm.control }).isDirty);
   const hasCost = policy === 'late' || policy === 'by_driver';
   const reasons: Reason[] = [...REASONS_BY_POLICY[policy], 'other'];
+  const booking = useBookingSchedule(preview.parcel);
+  const suggestsNewDate =
+    booking?.canPropose && selectedReason && TIMING_REASONS.includes(selectedReason);
 
   function submitReason(): void {
     if (selectedReason === 'other') {
@@ -82,11 +88,18 @@ export function CancellationFormView({
           {isReasonMissing && !selectedReason && (
             <FieldMessage align="center" error={t('cancellation.reasonMissing')} />
           )}
-          {selectedReason && TIMING_REASONS.includes(selectedReason) && (
-            <NewDateSuggestion parcel={preview.parcel} />
+          {suggestsNewDate && (
+            <>
+              <AppText variant="small" color="muted" align="center">
+                <AppText variant="label">{t('schedule.beforeCancelling.title')}</AppText>{' '}
+                {t('schedule.beforeCancelling.message')}
+              </AppText>
+              <ProposeScheduleButton parcel={preview.parcel} onProposed={navigation.goBack} />
+            </>
           )}
           <Button
             tone="error"
+            variant={suggestsNewDate ? 'subtle' : 'solid'}
             label={t(`cancellation.submit.${role}`)}
             isBusy={isBusy}
             onPress={submitReason}

@@ -4,10 +4,11 @@ import { listSavedCardsInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import { removeSavedCard } from '@api/sdk.gen';
 import type { SavedCard } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { IconDisc } from '@/components/IconDisc';
+import { Notice } from '@/components/Notice';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -33,9 +34,7 @@ export function SavedCardsScreen(): ReactNode {
         items={cards}
         getItemKey={(card) => card.id}
         renderItem={(card) => <SavedCardRow key={card.id} card={card} />}
-        header={
-          cards?.length ? <AppText color="muted">{t('checkout.cards.privacy')}</AppText> : null
-        }
+        header={cards?.length ? <Notice icon="lock" message={t('checkout.cards.privacy')} /> : null}
         emptyState={
           <EmptyState
             illustration="card"
@@ -81,12 +80,11 @@ function SavedCardRow({ card }: { card: SavedCard }): ReactNode {
             {describeCardExpiry(card, t)}
           </AppText>
         </Column>
-        <Button
-          isCompact
+        <IconButton
+          icon="trash-2"
           variant="subtle"
-          label={t('checkout.cards.remove')}
-          accessibilityLabel={`${t('checkout.cards.remove')} ${name}`}
-          isBusy={removeMutation.isPending}
+          label={`${t('checkout.cards.remove')} ${name}`}
+          disabled={removeMutation.isPending}
           onPress={confirmRemoval}
         />
       </Row>

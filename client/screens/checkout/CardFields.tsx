@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { TextField } from '@/components/form/TextField';
+import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { WrappingCell } from '@/components/WrappingCell';
+import { SPACING } from '@/constants/layout';
+import { formatCardName } from '@/domain/saved-card';
 import { useTranslation } from '@/hooks/useTranslation';
 import { extractDigits, formatCardNumber, formatExpiry } from './card-form';
 import type { PaymentMethod } from './usePaymentMethod';
@@ -14,8 +17,16 @@ export function CardFields({ method }: { method: PaymentMethod }): ReactNode {
   const { form, savedCards, saveCard, setSaveCard } = method;
   // With a usable card, the form appears only at the sender's request.
   const isRequested = savedCards.some((card) => !card.isExpired);
+  const [newestCard] = savedCards;
   return (
-    <Card>
+    <Card gap="sm" style={{ paddingBottom: SPACING.xs }}>
+      {newestCard && !isRequested && (
+        <Notice
+          tone="warning"
+          icon="credit-card"
+          message={t('checkout.cards.hasExpired', { name: formatCardName(newestCard) })}
+        />
+      )}
       <TextField
         control={form.control}
         name="number"

@@ -6,6 +6,7 @@ import { AmountRow } from '@/components/AmountRow';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { IconLabel } from '@/components/IconLabel';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { ResultView } from '@/components/ResultView';
 import { ScreenBody } from '@/components/ScreenBody';
@@ -16,8 +17,9 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 export function BookedView({ checkout }: { checkout: Checkout }): ReactNode {
   const t = useTranslation();
-  const { formatSchedule } = useScheduleFormatters();
-  const { parcel, driver, quote } = checkout;
+  const { formatAppointment, formatDelivery } = useScheduleFormatters();
+  const { parcel, driver, quote, pickupDate, pickupSlot } = checkout;
+  const deliveryText = formatDelivery(checkout);
   return (
     <ScreenBody footer={<ViewShipmentButton />}>
       <ResultView
@@ -29,13 +31,9 @@ export function BookedView({ checkout }: { checkout: Checkout }): ReactNode {
         })}
       >
         <Card>
-          <ParcelLine
-            parcel={parcel}
-            detail={t('shipment.headline.pickupPlan', {
-              town: parcel.pickupTown,
-              date: formatSchedule(checkout),
-            })}
-          />
+          <ParcelLine parcel={parcel} />
+          <IconLabel icon="calendar" label={formatAppointment(pickupDate, pickupSlot)} />
+          {deliveryText && <IconLabel icon="flag" label={deliveryText} />}
           <Divider />
           <AmountRow isTotal label={t('checkout.booked.paid')} cents={quote.totalCents} />
         </Card>

@@ -35,11 +35,12 @@ interface PaymentFormViewProps {
 export function PaymentFormView({ checkout, method, payment }: PaymentFormViewProps): ReactNode {
   const t = useTranslation();
   const { formatExactEuros } = useFormatters();
-  const { formatSchedule } = useScheduleFormatters();
+  const { formatAppointment, formatDelivery } = useScheduleFormatters();
   const { height, fontScale } = useWindowDimensions();
   const { selectedCard, form, saveCard } = method;
   const status = payment.result?.status;
   const problem = status === 'declined' || status === 'failed' ? status : payment.tokenFailure;
+  const pickupText = `${getUserName(checkout.driver, t)} · ${formatAppointment(checkout.pickupDate, checkout.pickupSlot)}`;
 
   const submitCard = form.handleSubmit((card) => {
     Keyboard.dismiss();
@@ -76,7 +77,7 @@ export function PaymentFormView({ checkout, method, payment }: PaymentFormViewPr
       <QuoteCard
         parcel={checkout.parcel}
         quote={checkout.quote}
-        detail={`${getUserName(checkout.driver, t)} · ${formatSchedule(checkout)}`}
+        detail={[pickupText, formatDelivery(checkout)].filter(Boolean).join('\n')}
       />
       <SavedCardOptions method={method} />
       <PaymentTerms checkout={checkout} />

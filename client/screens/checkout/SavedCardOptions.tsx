@@ -5,7 +5,6 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconDisc } from '@/components/IconDisc';
-import { Notice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import type { IconName } from '@/constants/icons';
@@ -17,18 +16,8 @@ import type { PaymentMethod } from './usePaymentMethod';
 export function SavedCardOptions({ method }: { method: PaymentMethod }): ReactNode {
   const t = useTranslation();
   const { savedCards, selectedCard, selectCard } = method;
-  const [newestCard] = savedCards;
-  // With nothing to choose, the card form needs the room.
   if (savedCards.every((card) => card.isExpired)) {
-    return (
-      newestCard && (
-        <Notice
-          tone="neutral"
-          icon="credit-card"
-          message={t('checkout.cards.hasExpired', { name: formatCardName(newestCard) })}
-        />
-      )
-    );
+    return null;
   }
   return (
     <Column role="radiogroup" aria-label={t('checkout.cards.payWith')} gap="sm">

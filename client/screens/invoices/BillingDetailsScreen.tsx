@@ -16,6 +16,8 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Row } from '@/components/Stack';
+import { WrappingCell } from '@/components/WrappingCell';
 import { useToast } from '@/contexts/ToastContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -96,19 +98,25 @@ function BillingForm({ details }: { details: BillingDetails | null }): ReactNode
         label={t('invoices.billing.addressLine')}
         autoComplete="street-address"
       />
-      <TextField
-        control={control}
-        name="postcode"
-        label={t('invoices.billing.postcode')}
-        inputMode="numeric"
-        autoComplete="postal-code"
-      />
-      <TextField
-        control={control}
-        name="town"
-        label={t('invoices.billing.town')}
-        autoCapitalize="words"
-      />
+      <Row wrap gap="md" align="flex-start">
+        <WrappingCell minWidth={96}>
+          <TextField
+            control={control}
+            name="postcode"
+            label={t('invoices.billing.postcode')}
+            inputMode="numeric"
+            autoComplete="postal-code"
+          />
+        </WrappingCell>
+        <WrappingCell minWidth={176}>
+          <TextField
+            control={control}
+            name="town"
+            label={t('invoices.billing.town')}
+            autoCapitalize="words"
+          />
+        </WrappingCell>
+      </Row>
       {isProfessional && (
         <TextField
           control={control}

@@ -5,8 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ParcelDetail, PublicStop } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { RouteMap } from '@/components/map/RouteMap';
-import { listWaypointStops } from '@/components/map/stop-markers';
+import { ParcelRouteMap } from '@/components/parcel/ParcelRouteMap';
 import { FerryNotice } from '@/components/route/FerryNotice';
 import { Column } from '@/components/Stack';
 import { TimelineStep } from '@/components/Timeline';
@@ -15,10 +14,8 @@ import { useSearch } from '@/contexts/SearchContext';
 import { formatDoorHours } from '@/domain/door-hours';
 import { createSearchQueryOptions } from '@/domain/search-query';
 import { describeStopAccess } from '@/domain/stop-access';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useParcelRoute } from '@/hooks/useParcelRoute';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatDuration } from '@/lib/formatters';
 
 interface ParcelRouteCardProps {
   parcel: ParcelDetail;
@@ -27,17 +24,13 @@ interface ParcelRouteCardProps {
 }
 
 export function ParcelRouteCard({ parcel, isFromRouteSearch }: ParcelRouteCardProps): ReactNode {
-  const { formatQuantity } = useFormatters();
   const route = useParcelRoute(parcel);
   const searchQuery = useQuery({ ...createSearchQueryOptions(useSearch().search), enabled: false });
   return (
     <Card style={styles.card}>
-      <RouteMap
-        height={148}
-        path={route?.path ?? []}
-        stops={listWaypointStops([parcel.pickupPosition, parcel.dropPosition])}
+      <ParcelRouteMap
+        parcel={parcel}
         contextPath={isFromRouteSearch ? searchQuery.data?.route?.path : undefined}
-        caption={`${formatQuantity(Math.max(1, parcel.distanceKm), 'km')} · ${formatDuration(parcel.durationMinutes)}`}
       />
       <Column gap="md" style={styles.stops}>
         <Column>

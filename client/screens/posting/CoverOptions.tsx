@@ -41,7 +41,7 @@ export function CoverOptions({
   }
 
   return (
-    <Column gap="md">
+    <Column>
       <SectionHeading title={t('posting.price.cover')} hint={t('posting.price.coverHint')} />
       <Row wrap role="radiogroup" style={styles.grid}>
         {PARCEL_LIMITS.coverLevelCents.enum.map((levelCents) => (
@@ -61,6 +61,6 @@ export function CoverOptions({
 }
 
 const styles = StyleSheet.create({
-  grid: { margin: -SPACING.xs },
+  grid: { marginHorizontal: -SPACING.xs, marginTop: SPACING.sm },
   cell: { width: '33.3%', padding: SPACING.xs },
 });

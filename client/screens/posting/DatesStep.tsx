@@ -8,6 +8,7 @@ import { SwitchRow } from '@/components/form/SwitchRow';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { WrappingCell } from '@/components/WrappingCell';
+import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getToday } from '@/lib/calendar';
 import {
@@ -65,7 +66,7 @@ export function DatesStep({ form: { control, clearErrors } }: { form: WizardForm
           );
         })}
       </ChipRow>
-      <Row wrap gap="sm" align="flex-start">
+      <Row wrap gap="sm" align="flex-start" style={{ rowGap: SPACING.lg }}>
         <WrappingCell minWidth={170}>
           <DateField
             label={t('posting.dates.firstDay')}
@@ -91,7 +92,7 @@ export function DatesStep({ form: { control, clearErrors } }: { form: WizardForm
       </Row>
       <DoorHoursField path="pickup" />
       <DoorHoursField path="drop" />
-      <Card padding="md">
+      <Card style={{ paddingVertical: SPACING.xs }}>
         <SwitchRow
           label={t('common.parcel.urgent')}
           hint={t('posting.dates.urgentHint', { limit: MAX_URGENT_DAY_COUNT })}

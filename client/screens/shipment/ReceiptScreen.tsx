@@ -29,7 +29,9 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
   const query = useQuery(getReceiptOptions({ path: { parcelId } }));
   return (
     <Screen
-      header={<ScreenHeader title={t('shipment.receipt.title')} />}
+      header={
+        <ScreenHeader title={t('shipment.receipt.title')} subtitle={query.data?.parcel.reference} />
+      }
       offlineHint={t('common.offline.cached')}
     >
       <QueryView query={query}>
@@ -41,14 +43,9 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
               detail={`${formatRoute(parcel.pickupTown, parcel.dropTown)} · ${getUserName(driver, t)}`}
             />
             <Card>
-              <Row wrap justify="space-between">
-                <AppText role="heading" variant="subheading">
-                  {t('shipment.receipt.history')}
-                </AppText>
-                <AppText variant="small" color="muted">
-                  {parcel.reference}
-                </AppText>
-              </Row>
+              <AppText role="heading" variant="subheading">
+                {t('shipment.receipt.history')}
+              </AppText>
               {entries.map((entry) => (
                 <ReceiptEntryRow key={entry.id} entry={entry} />
               ))}

@@ -99,5 +99,5 @@ export function ShipmentsView(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  searchBar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  searchBar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -9,11 +9,11 @@ import { ParcelThumbnail } from '@/components/parcel/ParcelThumbnail';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { WrappingCell } from '@/components/WrappingCell';
-import { SIZES, SPACING } from '@/constants/layout';
+import { SIZES } from '@/constants/layout';
+import { describeUnit } from '@/domain/parcel-load';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatDimensions } from '@/lib/formatters';
 import { createItemSchema, ITEM_LIMITS } from './item-form';
 
 interface ItemRowProps {
@@ -26,7 +26,7 @@ interface ItemRowProps {
 
 export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowProps): ReactNode {
   const t = useTranslation();
-  const { formatQuantity } = useFormatters();
+  const formatters = useFormatters();
   const unit = createItemSchema(useFieldSchemas()).safeParse(item).data;
   const name = item.name || t('posting.item.unnamed');
   const { quantity } = item;
@@ -37,7 +37,7 @@ export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowPro
       <ParcelThumbnail photoId={null} preset={item.preset} size={SIZES.touchTarget} />
       <Column grow>
         <Row gap="xs">
-          <AppText variant="subheading" numberOfLines={2} style={styles.name}>
+          <AppText variant="subheading" numberOfLines={1}>
             {name}
           </AppText>
           {onToggle && (
@@ -45,14 +45,9 @@ export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowPro
           )}
         </Row>
         {unit && !isOpen && (
-          <Row wrap style={styles.measurements}>
-            <AppText variant="caption" color="muted">
-              {formatDimensions(unit)}
-            </AppText>
-            <AppText variant="caption" color="muted">
-              {formatQuantity(unit.weightKg, 'kg')}
-            </AppText>
-          </Row>
+          <AppText variant="caption" color="muted">
+            {describeUnit(unit, formatters)}
+          </AppText>
         )}
       </Column>
     </Row>
@@ -91,9 +86,4 @@ export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowPro
   );
 }
 
-const styles = StyleSheet.create({
-  // Lets a word that is wider than the row shrink, so that the chevron stays in view.
-  name: { minWidth: 0 },
-  measurements: { columnGap: SPACING.sm },
-  quantity: { minWidth: 26 },
-});
+const styles = StyleSheet.create({ quantity: { minWidth: 26 } });

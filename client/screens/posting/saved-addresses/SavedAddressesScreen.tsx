@@ -16,7 +16,6 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column, Row } from '@/components/Stack';
 import { formatDoorHours } from '@/domain/door-hours';
-import { describeStopAccess } from '@/domain/stop-access';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export function SavedAddressesScreen(): ReactNode {
@@ -66,9 +65,6 @@ function AddressCard({ address: { id, name, stop } }: { address: SavedAddress })
           <AppText variant="subheading">{name ?? stop.addressLine}</AppText>
           <AppText variant="small" weight="medium">
             {name ? `${stop.addressLine}, ${stop.townName}` : stop.townName}
-          </AppText>
-          <AppText variant="small" color="muted">
-            {describeStopAccess(stop, t)}
           </AppText>
           <AppText variant="small" color="muted">
             {[formatDoorHours(stop.hours, t), stop.contactName].filter(Boolean).join(' · ')}

@@ -56,11 +56,16 @@ export function OfferCard({ offer, otherOfferCount }: OfferCardProps): ReactNode
       {paymentDeadlineAt && <ReservationNotice deadline={paymentDeadlineAt} />}
       <PriceProposalNotice offer={offer} />
       <OfferActions offer={offer} otherOfferCount={otherOfferCount} />
-      <ProposePriceButton offer={offer} />
+      {offer.remainingProposalCount > 0 && (
+        <Column style={styles.textButton}>
+          <ProposePriceButton offer={offer} />
+        </Column>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   facts: { columnGap: SPACING.lg, rowGap: SPACING.xs },
+  textButton: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

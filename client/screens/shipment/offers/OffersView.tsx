@@ -4,13 +4,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { listReceivedOffersInfiniteOptions } from '@api/@tanstack/react-query.gen';
 import type { ReceivedOffer, Shipment } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { GroupHeading } from '@/components/Headings';
 import { PagedList } from '@/components/PagedList';
-import { ParcelCard } from '@/components/parcel/ParcelCard';
+import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { Row } from '@/components/Stack';
-import { getStatusBadge } from '@/domain/status-badge';
+import { useFormatters } from '@/hooks/useFormatters';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
+import { formatRoute } from '@/lib/formatters';
 import { EndedOfferCard } from './EndedOfferCard';
 import { NoOffersState } from './NoOffersState';
 import { buildOfferRows, type OfferRow } from './offer-rows';
@@ -27,7 +29,6 @@ interface OffersViewProps {
 /** A published parcel and the offers that it has received. */
 export function OffersView({ shipment, onRefresh }: OffersViewProps): ReactNode {
   const t = useTranslation();
-  const navigation = useNavigation();
   const parcelId = shipment.id;
   const { query, items: offers } = usePagedQuery(
     listReceivedOffersInfiniteOptions({ path: { parcelId }, query: { limit: PAGE_SIZE } }),
@@ -82,17 +83,27 @@ export function OffersView({ shipment, onRefresh }: OffersViewProps): ReactNode 
       getItemType={(row) => row.type}
       renderItem={renderRow}
       emptyState={null}
-      header={
-        <ParcelCard
-          parcel={shipment}
-          badge={
-            shipment.allowedActions.includes('choose_new_dates')
-              ? { tone: 'warning', label: t('shipment.offers.windowEndedBadge') }
-              : getStatusBadge(shipment.status, t)
-          }
-          onPress={() => navigation.navigate('ParcelDetail', { parcelId })}
-        />
-      }
+      header={<ListingCard shipment={shipment} />}
     />
+  );
+}
+
+/** Opens the parcel as drivers see it. */
+function ListingCard({ shipment }: { shipment: Shipment }): ReactNode {
+  const navigation = useNavigation();
+  const { formatDateRange, formatEuros } = useFormatters();
+  const route = formatRoute(shipment.pickupTown, shipment.dropTown);
+  const dates = formatDateRange(shipment.windowStart, shipment.windowEnd);
+  return (
+    <Card
+      padding="md"
+      onPress={() => navigation.navigate('ParcelDetail', { parcelId: shipment.id })}
+    >
+      <ParcelLine parcel={shipment} detail={`${route} · ${dates}`}>
+        <AppText variant="subheading" weight="bold" color="accent" isTabular>
+          {formatEuros(shipment.suggestedPriceCents)}
+        </AppText>
+      </ParcelLine>
+    </Card>
   );
 }

@@ -45,9 +45,6 @@ export function ProposePriceButton({ offer }: { offer: ReceivedOffer }): ReactNo
   const t = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = getUserName(offer.driver, t);
-  if (offer.remainingProposalCount === 0) {
-    return null;
-  }
   return (
     <>
       <Button

@@ -8,6 +8,7 @@ import { getMovedPart } from '@/components/schedule/proposal-changes';
 import { ScheduleProposalCard } from '@/components/schedule/ScheduleProposalCard';
 import { useBookingSchedule } from '@/components/schedule/useBookingSchedule';
 import { Column } from '@/components/Stack';
+import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getShipmentHeadline, type ShipmentHeadline } from './shipment-headline';
@@ -62,7 +63,7 @@ function StatusHeadline({ illustration, title, message }: ShipmentHeadline): Rea
     return <Headline title={title} message={message} />;
   }
   return (
-    <Column gap="xs" align="center">
+    <Column gap="xs" align="center" style={{ paddingBottom: SPACING.sm }}>
       <Illustration name={illustration} />
       <AppText role="heading" variant="title" align="center">
         {title}

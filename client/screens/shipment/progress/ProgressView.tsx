@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import type { Arrival, Shipment } from '@api/types.gen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { DisputeCard } from '@/components/support/DisputeCard';
+import { isAwaitingHandover } from '@/domain/handover-progress';
+import { isPickupMissed } from '@/domain/missed-pickup';
 import { hasDispute } from '@/domain/parcel-history';
 import { getUserName } from '@/domain/user-name';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -30,32 +32,32 @@ interface ProgressViewProps {
 export function ProgressView({ shipment, arrival, onRefresh }: ProgressViewProps): ReactNode {
   const t = useTranslation();
   const { id: parcelId, status, booking } = shipment;
-  const isAwaitingHandover = status === 'booked' || status === 'picked_up';
+  const needsCodes = isAwaitingHandover(shipment);
   const isCompleted = status === 'completed' || status === 'paid_out';
   const driverName = booking ? getUserName(booking.driver, t) : '';
   const driverCard = booking && <DriverCard parcelId={parcelId} booking={booking} />;
-  // During an approach these follow the content, so that no footer covers the code.
+  // Until delivery these follow the content, so that no footer covers the code.
   const actions = hasProgressActions(shipment) && (
     <ProgressActions shipment={shipment} driverName={driverName} />
   );
   return (
-    <ScreenBody onRefresh={onRefresh} footer={!arrival && actions}>
+    <ScreenBody onRefresh={onRefresh} footer={!needsCodes && actions}>
       {arrival && <ArrivalHeader shipment={shipment} arrival={arrival} driverName={driverName} />}
       <ProgressHeadline shipment={shipment} driverName={driverName} showsStatus={!arrival} />
       <RefundNotice shipment={shipment} />
       {hasDispute(shipment) && <DisputeCard parcelId={parcelId} />}
-      {isAwaitingHandover && driverCard}
+      {needsCodes && driverCard}
       {booking && <HandoverCodes shipment={shipment} booking={booking} />}
       {shipment.allowedActions.includes('share_tracking') && (
         <ShareLinkPrompt shipment={shipment} />
       )}
-      <ScheduleCard shipment={shipment} />
+      {needsCodes && !arrival && !isPickupMissed(shipment) && <ScheduleCard shipment={shipment} />}
       {isCompleted && !hasDispute(shipment) && <Co2Card savedKg={shipment.co2SavedKg} />}
       <SendAgainLinks shipment={shipment} />
       <ShipmentTimeline shipment={shipment} />
-      {!isAwaitingHandover && driverCard}
-      <ShipmentDetailsCard shipment={shipment} hasMap={!arrival && status !== 'cancelled'} />
-      {arrival && actions}
+      {!needsCodes && driverCard}
+      <ShipmentDetailsCard shipment={shipment} />
+      {needsCodes && actions}
     </ScreenBody>
   );
 }
