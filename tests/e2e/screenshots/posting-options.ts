@@ -70,7 +70,7 @@ test('several items @main', async ({ app }) => {
 
   await app.pressControl('common.done');
   await app.pressControl('posting.item.add');
-  await app.typeText('posting.item.name', 'Kallax/Billy/Hemnes bookcases');
+  await app.typeText('posting.item.name', 'Extension leaves for the table');
   await app.captureScreen('post-1-long-name');
 });
 

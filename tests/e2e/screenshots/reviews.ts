@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { createCompletedParcel, createOfferedParcel, createUser } from '../../support/api';
 import { createReviewedParcel } from '../../support/wallets';
 import { captureWithText, openAccountTab, pressRow } from '../support/account';
@@ -41,7 +43,9 @@ test('public profile @main', async ({ app }) => {
   await captureWithText(app, 'account.blocks.consequence', 'public-profile-block');
 
   await app.pressControl('account.blocks.block');
-  await captureWithText(app, 'account.blocks.unblock', 'public-profile-blocked');
+  await expect(app.getText(app.t('account.blocks.unblock'))).toBeVisible();
+  await expect(app.page.getByRole('alert')).toBeHidden();
+  await app.captureScreen('public-profile-blocked');
 
   await openAccountTab(app, sender);
   await pressRow(app, 'account.menu.blockedUsers');

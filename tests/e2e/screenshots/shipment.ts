@@ -81,8 +81,8 @@ test('shipment from booking to completion @main', async ({ app }) => {
   await openShipment(app, parcel);
   await captureWithText(app, 'shipment.codes.pickupHint', 'shipment-booked');
 
-  await app.getText(app.t('shipment.cover', { level: '' })).scrollIntoViewIfNeeded();
-  await app.captureScreen('shipment-booked-details');
+  await app.getText(app.t('shipment.freeCancellation', { deadline: '' })).scrollIntoViewIfNeeded();
+  await app.captureScreen('shipment-booked-schedule');
 
   await submitHandover(parcel, 'pickup');
   await openShipment(app, parcel);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { getParcelContent, saveDraft, uploadPhoto } from '@api/sdk.gen';
+import { getParcelContent, saveDraft } from '@api/sdk.gen';
+import type { ItemPreset } from '@api/types.gen';
 import {
   createBookedParcel,
   createCompletedParcel,
@@ -11,6 +11,7 @@ import {
   createOfferedParcel,
   createReservedParcel,
   createUser,
+  PLACE_IDS,
   type TestUser,
 } from '../../support/api';
 import { type Preview, test } from '../support/preview';
@@ -21,36 +22,37 @@ async function openShipments(app: Preview, sender: TestUser) {
   await app.pressControl('common.parcelViews.shipments');
 }
 
-async function createSenderWithShipments(page: Page) {
+async function createSenderWithShipments() {
   const { sender, path } = await createOfferedParcel();
-  const buildOptions = async (item: string, title: string, suggestedPriceCents: number) => {
-    await page.setContent(await readFile(`server/dev/seed/art/${item}.svg`, 'utf8'));
-    const body = (await page.locator('svg').first().screenshot()) as unknown as Blob;
-    const { data } = await uploadPhoto({
-      client: sender.client,
-      query: { purpose: 'parcel' },
-      body,
-    });
-    return { sender, form: { title, suggestedPriceCents, photoIds: [data.id] } };
-  };
-  await createDeliveredParcel(await buildOptions('armchair', 'Velvet armchair', 4800));
-  await createBookedParcel(await buildOptions('bike', 'Road bike', 4500));
-  await createReservedParcel(await buildOptions('dresser', 'Chest of drawers', 5500));
-  await createCompletedParcel(await buildOptions('table', 'Oak table', 7000));
-  await createCompletedParcel(await buildOptions('dresser', 'Oak sideboard', 6500));
+  function buildOptions(
+    preset: ItemPreset,
+    title: string,
+    suggestedPriceCents: number,
+    dropPlaceId: string,
+  ) {
+    const items = [{ name: title, preset, lengthCm: 120, widthCm: 60, heightCm: 80, weightKg: 20 }];
+    const drop = { placeId: dropPlaceId, addressLine: '3 place de la Gare' };
+    return { sender, form: { title, suggestedPriceCents, items, drop, photoIds: [] } };
+  }
+  await createDeliveredParcel(buildOptions('armchair', 'Velvet armchair', 4800, PLACE_IDS.auxerre));
+  await createBookedParcel(buildOptions('bike', 'Road bike', 4500, PLACE_IDS.paris));
+  await createReservedParcel(buildOptions('dresser', 'Chest of drawers', 3500, PLACE_IDS.lyon));
+  await createCompletedParcel(buildOptions('table', 'Oak table', 7000, PLACE_IDS.paris));
+  await createCompletedParcel(buildOptions('bookcase', 'Oak bookcase', 4000, PLACE_IDS.lyon));
 
   const { client } = sender;
   const { data: content } = await getParcelContent({ client, path });
+  const items = [{ ...content.items![0]!, preset: 'washing_machine' as const }];
   await saveDraft({
     client,
     path: { draftId: randomUUID() },
-    body: { ...content, title: 'Washing machine', photoIds: [], step: 'dates' },
+    body: { ...content, title: 'Washing machine', items, photoIds: [], step: 'dates' },
   });
   return sender;
 }
 
 test('my shipments @main', async ({ app, page }) => {
-  await openShipments(app, await createSenderWithShipments(page));
+  await openShipments(app, await createSenderWithShipments());
   await expect(app.getText('Velvet armchair')).toBeVisible();
   await app.captureScreen('shipments');
 
