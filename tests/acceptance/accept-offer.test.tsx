@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getOwnOffer } from '@api/sdk.gen';
-import { createOfferedParcel, createUser, sendOffer } from '../support/api';
+import { createOfferedParcel, createUser, getOwnOffer, sendOffer } from '../support/api';
 import { pressControl } from '../support/interactions';
 import { openShipment } from '../support/shipment-interactions';
 
@@ -15,6 +14,5 @@ it('declines the other offer and opens Checkout when the sender accepts one', as
   await pressControl('Accept and go to checkout');
 
   expect(await screen.findByRole('heading', { name: 'Checkout' })).toBeOnTheScreen();
-  const { data } = await getOwnOffer({ client: otherDriver.client, path: parcel.path });
-  expect(data.offer?.status).toBe('declined');
+  expect((await getOwnOffer(otherDriver, parcel))?.status).toBe('declined');
 });

@@ -2,11 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 
 import { getCancellationPreview } from '@api/sdk.gen';
-import { createBookedParcel, resetServerClock, setServerClock } from '../support/api';
+import { createBookedParcel, setServerClock } from '../support/api';
 import { chooseMenuAction, pressControl } from '../support/interactions';
 import { openDriverWallet, openShipment } from '../support/shipment-interactions';
-
-afterEach(resetServerClock);
 
 async function cancelTenHoursBeforeWindow() {
   const parcel = await createBookedParcel();

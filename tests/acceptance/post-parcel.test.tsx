@@ -1,24 +1,21 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createUser } from '../support/api';
-import { addGalleryPhoto, pickPlace, pressControl, typeText } from '../support/interactions';
-import { openWizard } from '../support/posting-interactions';
-import { searchRoute } from '../support/search-interactions';
+import { addGalleryPhoto, pressControl, typeText } from '../support/interactions';
+import { launchWizard, pickAddresses } from '../support/posting-interactions';
 import { launchApp, uninstallApp } from '../support/test-phone';
 
-/** No other test posts from Brittany, so each parcel is alone on its route. */
-async function postSofa(title: string, pickupAddress: string) {
-  await openWizard();
+async function postSofa() {
+  await launchWizard();
   await addGalleryPhoto();
-  await typeText('Title', title);
+  await typeText('Title', 'Corduroy sofa');
   await typeText('Length', '120');
   await typeText('Width', '80');
   await typeText('Height', '75');
   await typeText('Weight', '38');
   await pressControl('Next');
 
-  await pickPlace('Pickup', pickupAddress);
-  await pickPlace('Drop-off', '7 Rue de Paris, Auxerre');
+  await pickAddresses();
   await pressControl('Next');
 
   await pressControl('14 days');
@@ -32,8 +29,7 @@ async function postSofa(title: string, pickupAddress: string) {
 }
 
 it('shows a posted 120 cm sofa as published with size L', async () => {
-  launchApp(await createUser());
-  await postSofa('Corduroy sofa', '14 Rue de Siam, Brest');
+  await postSofa();
 
   expect(await screen.findByText('Published · 1')).toBeOnTheScreen();
   const card = screen.getByRole('button', { name: /Corduroy sofa/ });
@@ -41,11 +37,10 @@ it('shows a posted 120 cm sofa as published with size L', async () => {
 });
 
 it("shows a posted parcel on another user's map", async () => {
-  launchApp(await createUser());
-  await postSofa('Velvet sofa', '3 Rue Le Bastard, Rennes');
+  await postSofa();
 
   await uninstallApp();
   launchApp(await createUser());
-  await searchRoute('Rennes', 'Auxerre');
-  expect(await screen.findByRole('button', { name: /^Velvet sofa, 60/ })).toBeOnTheScreen();
+
+  expect(await screen.findByRole('button', { name: /^Corduroy sofa, 60/ })).toBeOnTheScreen();
 });

@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { listAlerts, updateNotificationSettings } from '@api/sdk.gen';
 import type { AlertForm } from '@api/types.gen';
-import { addCalendarDays, getToday } from '@/lib/calendar';
 import { createAlert, createMaximumAlerts, createParcelBetween } from '../support/alerts';
 import { createUser, type TestUser } from '../support/api';
 import { openTab, pickPlace, pressControl, setSwitch } from '../support/interactions';
+import { waitForSocket } from '../support/phone-network';
 import { addStop, searchRoute } from '../support/search-interactions';
 import { launchApp, launchAppAt, TestPhone } from '../support/test-phone';
 
@@ -77,18 +77,23 @@ it('names the roads in the form', async () => {
   expect(await screen.findByText(/^A11, A85 · \d\sh/)).toBeOnTheScreen();
 });
 
-it.each([
-  ['a stop', () => addStop('Cholet'), { stops: [{ label: 'Cholet' }] }],
-  ['one date', () => pressControl('One date'), { date: addCalendarDays(getToday(), 1) }],
-  ['the vehicle filter', () => setSwitch('Fits my vehicle', true), { fitsVehicle: true }],
-  ['its visibility', () => setSwitch('Let senders find me', true), { isVisibleToSenders: true }],
-])('saves an alert with %s', async (_, editForm, expectedSettings) => {
+it('saves each optional setting of the form', async () => {
   const driver = await openAlertsWithOneAlert();
   await chooseAction('Edit alert');
-  await editForm();
+  await addStop('Cholet');
+  await pressControl('One date');
+  await setSwitch('Fits my vehicle', true);
+  await setSwitch('Let senders find me', true);
   await pressControl('Save alert');
   await screen.findByText('Alert saved');
-  expect(await listSavedAlerts(driver)).toMatchObject([expectedSettings]);
+  expect(await listSavedAlerts(driver)).toMatchObject([
+    {
+      stops: [{ label: 'Cholet' }],
+      date: '2027-03-09',
+      fitsVehicle: true,
+      isVisibleToSenders: true,
+    },
+  ]);
 });
 
 it('says that alerts are muted until they are unmuted', async () => {
@@ -135,6 +140,14 @@ it("opens an alert's matches in the list", async () => {
   await pressControl('1 parcel on this route');
   await screen.findByText(/^A11, A85 · .* · 1 parcel$/);
   expect(await screen.findByText('Rocking chair')).toBeOnTheScreen();
+});
+
+it("refreshes an alert's count when a matching parcel is published", async () => {
+  await openAlertsWithOneAlert();
+  await screen.findByText('20 km corridor');
+  await waitForSocket();
+  await createParcelBetween(['Angers', 'Saumur']);
+  expect(await screen.findByText('1 parcel on this route')).toBeOnTheScreen();
 });
 
 it('offers no new alert once there are 20', async () => {

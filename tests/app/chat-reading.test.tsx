@@ -115,12 +115,12 @@ it('does not send a pending message that was deleted', async () => {
 it('dials a phone number in a message', async () => {
   const { sender, driver, conversationId, url } = await createConversation();
   await sendMessage(sender, conversationId, 'Call Paul on 06 39 98 12 34.');
-  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await launchChat(driver, url);
 
   await pressControl('06 39 98 12 34', 'link');
 
-  expect(openURL).toHaveBeenCalledWith('tel:0639981234');
+  expect(openUrl).toHaveBeenCalledWith('tel:0639981234');
 });
 
 describe('a block', () => {

@@ -12,10 +12,19 @@ import { openCheckout, openShipment, payWithCard } from '../support/shipment-int
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
-it('books with a second card after a decline', async () => {
+const sendRequest = fetch;
+afterEach(() => {
+  globalThis.fetch = sendRequest;
+});
+
+async function declineFirstCard() {
   await openCheckout(await createReservedParcel());
   await payWithCard(TEST_CARDS.declined);
   await screen.findByText('Your card was declined.');
+}
+
+it('books with a second card after a decline', async () => {
+  await declineFirstCard();
   await payWithCard(TEST_CARDS.approved);
   expect(await screen.findByText("It's booked!")).toBeOnTheScreen();
 });
@@ -69,60 +78,45 @@ it('promises no outcome when the offer ends while the bank is asked', async () =
 it('sends the card number only to the token URL, without the session token', async () => {
   await openCheckout(await createReservedParcel());
   const cardRequests: { url: string; hasSession: boolean }[] = [];
-  const sendRequest = fetch;
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (input, options) => {
+  globalThis.fetch = async (input, options) => {
     const request = input as Request;
     if ((await request.clone().text()).includes('4242424242424242')) {
       cardRequests.push({ url: request.url, hasSession: request.headers.has('Authorization') });
     }
     return sendRequest(request, options);
-  });
+  };
 
   await payWithCard(TEST_CARDS.approved);
   await screen.findByText("It's booked!");
-  fetchSpy.mockRestore();
 
   expect(cardRequests).toEqual([{ url: `${API_URL}/dev/gateway/tokens`, hasSession: false }]);
 });
 
 describe('after a decline, a payment whose reply is lost', () => {
-  async function declineFirstCard() {
-    await openCheckout(await createReservedParcel());
-    await payWithCard(TEST_CARDS.declined);
-    await screen.findByText('Your card was declined.');
-    dropNextReply(/^POST .*checkout$/);
-  }
-
   it('is shown as being checked', async () => {
     await declineFirstCard();
+    dropNextReply(/^POST .*checkout$/);
     await payWithCard(TEST_CARDS.challenged);
     expect(await screen.findByText('Checking your payment')).toBeOnTheScreen();
   });
 
   it('ends as booked', async () => {
     await declineFirstCard();
+    dropNextReply(/^POST .*checkout$/);
     await payWithCard(TEST_CARDS.timingOut);
     expect(await screen.findByText("It's booked!")).toBeOnTheScreen();
   });
 });
 
 it('does not report a 503 from the token service as a decline', async () => {
-  await openCheckout(await createReservedParcel());
-  await payWithCard(TEST_CARDS.declined);
-  await screen.findByText('Your card was declined.');
-  const sendRequest = fetch;
-  const fetchSpy = jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(async (input, options) =>
-      (input as Request).url.endsWith('/tokens')
-        ? new Response('', { status: 503 })
-        : sendRequest(input, options),
-    );
+  await declineFirstCard();
+  globalThis.fetch = async (input, options) =>
+    (input as Request).url.endsWith('/tokens')
+      ? new Response('', { status: 503 })
+      : sendRequest(input, options);
 
   await payWithCard(TEST_CARDS.approved);
-  await screen
-    .findByText("Our payment provider isn't answering.")
-    .finally(() => fetchSpy.mockRestore());
+  await screen.findByText("Our payment provider isn't answering.");
 
   expect(screen.queryByText('Your card was declined.')).not.toBeOnTheScreen();
 });

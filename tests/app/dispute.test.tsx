@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDispute } from '@api/sdk.gen';
 import { createDeliveredParcel } from '../support/api';
+import { launchRouteSheet } from '../support/handover-interactions';
 import { addGalleryPhoto, pressControl, typeText } from '../support/interactions';
 import { openShipment } from '../support/shipment-interactions';
 import {
@@ -10,9 +11,8 @@ import {
   DECISION_REASON,
   settleWithSplit,
 } from '../support/support-api';
-import { launchAppAt } from '../support/test-phone';
 
-async function describeDamage(claimText: string) {
+async function fillReportForm(claimText: string) {
   const parcel = await createDeliveredParcel();
   await openShipment(parcel);
   await pressControl('Report a problem');
@@ -28,8 +28,8 @@ async function sendReport() {
   await screen.findByText(/^You reported/);
 }
 
-it('takes a sender from their report to the reasoned decision', async () => {
-  const { parcelId } = await describeDamage('');
+it('shows the sender the decision on their report as it arrives', async () => {
+  const { parcelId } = await fillReportForm('');
   await sendReport();
   await settleWithSplit(parcelId);
   expect(await screen.findByText(DECISION_REASON)).toBeOnTheScreen();
@@ -37,7 +37,7 @@ it('takes a sender from their report to the reasoned decision', async () => {
 });
 
 it('sends the photo and the claim with the report', async () => {
-  const { sender, path } = await describeDamage('299,50');
+  const { sender, path } = await fillReportForm('299,50');
   await addGalleryPhoto();
   await screen.findByLabelText('Remove photo');
   await waitFor(() => expect(screen.queryAllByLabelText('Uploading photo').length).toBe(0));
@@ -49,17 +49,17 @@ it('sends the photo and the claim with the report', async () => {
 });
 
 it('explains a claim above the cover under its field', async () => {
-  await describeDamage('1500');
+  await fillReportForm('1500');
   await pressControl('Send report');
   expect(await screen.findByText('At most 1,000 €.')).toBeOnTheScreen();
 });
 
 it('shows the driver their share in their thread', async () => {
-  const { driver, parcelId } = await createDisputedParcel();
-  launchAppAt(driver, `hayon://route-sheets/${parcelId}`);
+  const parcel = await createDisputedParcel();
+  launchRouteSheet(parcel);
   await pressControl('Message support');
   await screen.findByText('Tell us what happened.');
-  await settleWithSplit(parcelId);
+  await settleWithSplit(parcel.parcelId);
   expect(await screen.findByLabelText('To your wallet: 40.00 €')).toBeOnTheScreen();
 });
 

@@ -1,24 +1,23 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import * as api from '@api/sdk.gen';
-import { createPublishedParcel, createUser, type TestUser } from '../support/api';
+import { createPublishedParcel, type TestUser } from '../support/api';
 import { pickPlace, pressControl } from '../support/interactions';
 import { dropNextReply } from '../support/phone-network';
 import {
   advanceToPriceStep,
   fillItemStep,
+  launchWizard,
   openWizard,
   pickAddresses,
 } from '../support/posting-interactions';
-import { launchApp, type TestPhone } from '../support/test-phone';
+import type { TestPhone } from '../support/test-phone';
 
 let sender: TestUser;
 let phone: TestPhone;
 
 beforeEach(async () => {
-  sender = await createUser();
-  phone = launchApp(sender);
-  await openWizard();
+  ({ sender, phone } = await launchWizard());
   await fillItemStep();
   await screen.findByText('Where is it going?');
 });
@@ -122,24 +121,25 @@ it('hides a draft of the server that is deleted offline', async () => {
 });
 
 describe('a resumed draft', () => {
-  async function resumeDraft() {
-    await pickAddresses();
-    await advanceToPriceStep();
+  async function saveAndResumeDraft(rowName: RegExp) {
     await saveDraft();
-    await pressControl(/Mâcon → Auxerre/);
-    await screen.findByText('You would pay');
+    await pressControl(rowName);
+    await screen.findByText(/^Step \d of 4$/);
     return (await listServerDrafts())[0]!;
   }
 
   it('shows the differences when another device has published it', async () => {
-    const form = { id: (await resumeDraft()).id, title: 'Green sofa' };
+    await pickAddresses();
+    await advanceToPriceStep();
+    const { id } = await saveAndResumeDraft(/Mâcon → Auxerre/);
+    const form = { id, title: 'Green sofa' };
     await createPublishedParcel({ sender, form });
     await pressControl('Publish');
     expect(await screen.findByText('Title: Sofa → Green sofa')).toBeOnTheScreen();
   });
 
   it('shows the differences when another device has changed it', async () => {
-    const { id, content } = await resumeDraft();
+    const { id, content } = await saveAndResumeDraft(/No address yet/);
     const body = { ...content, title: 'Green sofa' };
     await api.saveDraft({ client: sender.client, path: { draftId: id }, body });
     await pressControl('Save draft');

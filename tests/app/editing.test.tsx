@@ -1,25 +1,26 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { subDays } from 'date-fns/subDays';
 
 import { editParcel, listSavedAddresses } from '@api/sdk.gen';
-import { addCalendarDays, getToday } from '@/lib/calendar';
 import {
   createOfferedParcel,
   createPublishedParcel,
   getShipment,
   resetServerClock,
   setServerClock,
+  type TestParcel,
 } from '../support/api';
 import { chooseMenuAction, pressControl, typeText } from '../support/interactions';
 import { advanceToPriceStep } from '../support/posting-interactions';
 import { openShipment } from '../support/shipment-interactions';
 
-afterEach(resetServerClock);
+async function openEditForm(parcel: TestParcel) {
+  await openShipment(parcel);
+  await chooseMenuAction('Edit parcel');
+}
 
 async function editOfferedParcel() {
   const parcel = await createOfferedParcel();
-  await openShipment(parcel);
-  await chooseMenuAction('Edit parcel');
+  await openEditForm(parcel);
   await screen.findByText('What are you sending?');
   return parcel;
 }
@@ -62,17 +63,15 @@ it('saves an address from an edit, without asking to end the pending offer', asy
 describe('an edit that a restart interrupted', () => {
   async function interruptEdit() {
     const parcel = await createPublishedParcel();
-    await openShipment(parcel);
-    await chooseMenuAction('Edit parcel');
+    await openEditForm(parcel);
     await typeText('Weight', '45');
     await screen.findByText(/45\skg/);
     screen.unmount();
     return parcel;
   }
 
-  async function reopenEdit(parcel: Awaited<ReturnType<typeof interruptEdit>>) {
-    await openShipment(parcel);
-    await chooseMenuAction('Edit parcel');
+  async function reopenEdit(parcel: TestParcel) {
+    await openEditForm(parcel);
     await screen.findByText('We kept what you had typed.');
   }
 
@@ -106,10 +105,9 @@ describe('an edit that a restart interrupted', () => {
 });
 
 it('proposes the coming week for a parcel whose dates have passed', async () => {
-  const yesterday = addCalendarDays(getToday(), -1);
-  await setServerClock(subDays(new Date(), 2));
+  await setServerClock('2027-03-06T09:00:00+01:00');
   const parcel = await createPublishedParcel({
-    form: { windowStart: yesterday, windowEnd: yesterday },
+    form: { windowStart: '2027-03-07', windowEnd: '2027-03-07' },
   });
   await resetServerClock();
 
@@ -118,8 +116,8 @@ it('proposes the coming week for a parcel whose dates have passed', async () => 
   await pressControl('Save');
   await screen.findByText('Changes saved');
   expect(await getShipment(parcel)).toMatchObject({
-    windowStart: getToday(),
-    windowEnd: addCalendarDays(getToday(), 6),
+    windowStart: '2027-03-08',
+    windowEnd: '2027-03-14',
   });
 });
 
@@ -127,8 +125,7 @@ describe('when another device has changed the parcel', () => {
   async function saveStaleEdit() {
     const parcel = await createPublishedParcel();
     const { sender, path, form } = parcel;
-    await openShipment(parcel);
-    await chooseMenuAction('Edit parcel');
+    await openEditForm(parcel);
     await typeText('Weight', '45');
     await editParcel({ client: sender.client, path, body: { ...form, title: 'Green sofa' } });
     await pressControl('Save');

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { acceptOffer, editParcel, listDeliveries } from '@api/sdk.gen';
-import { addCalendarDays, getToday } from '@/lib/calendar';
 import { createFormatters } from '@/lib/formatters';
 import { createAlert } from '../support/alerts';
 import {
@@ -26,8 +25,8 @@ import { launchApp } from '../support/test-phone';
 /** Holds two of the test parcels, at 0.72 m³ each. */
 const ESTATE_CAR = { type: 'estate', maxLengthCm: 190, maxVolumeM3: 1.5, maxLoadKg: 350 } as const;
 
-/** A plan draws on every open parcel, so each test travels on a day of its own. */
-let nextDayOffset = 200;
+/** Tomorrow, which is the default day of a trip. */
+const TRIP_WINDOW = { windowStart: '2027-03-09', windowEnd: '2027-03-09' };
 
 async function openFillTrip(driver: TestUser, alertChanges: { date?: string } = {}) {
   await createAlert(driver, ['Lyon', 'Paris'], alertChanges);
@@ -38,16 +37,14 @@ async function openFillTrip(driver: TestUser, alertChanges: { date?: string } = 
 }
 
 async function planTripAmongThreeParcels() {
-  const date = addCalendarDays(getToday(), nextDayOffset++);
   const buildOptions = (title: string, suggestedPriceCents: number) => ({
-    form: { title, suggestedPriceCents, windowStart: date, windowEnd: date },
+    form: { title, suggestedPriceCents, ...TRIP_WINDOW },
   });
   const dresser = await createOfferedParcel(buildOptions('Oak dresser', 9000));
   await createPublishedParcel(buildOptions('Armchair', 7000));
   await createPublishedParcel(buildOptions('Bookcase', 3000));
   const driver = await createUser({ vehicle: ESTATE_CAR });
   await openFillTrip(driver);
-  await pickDate('Day of the trip', date);
   await pressControl('Plan my trip');
   await screen.findByText('Send 2 offers');
   return { driver, dresser };
@@ -97,12 +94,11 @@ it('offers the price that the driver typed', async () => {
 });
 
 it('offers to deliver the next morning when the trip arrives late', async () => {
-  const date = addCalendarDays(getToday(), nextDayOffset++);
   const drop = { placeId: PLACE_IDS.paris, addressLine: '48 rue de Charonne' };
-  await createPublishedParcel({ form: { drop, windowStart: date, windowEnd: date } });
+  await createPublishedParcel({ form: { drop } });
   const driver = await createUser({ vehicle: ESTATE_CAR });
   await openFillTrip(driver);
-  await pickDate('Day of the trip', date);
+  await pickDate('Day of the trip', '2027-03-12');
   await pressControl(/^Leaving at/);
   await pressControl('18:00', 'radio');
   await pressControl('Plan my trip');
@@ -113,7 +109,7 @@ it('offers to deliver the next morning when the trip arrives late', async () => 
   const { items } = (await listDeliveries({ client: driver.client })).data;
   expect(items).toMatchObject([
     {
-      offer: { pickupDate: date, deliveryDate: addCalendarDays(date, 1), deliverySlot: 'morning' },
+      offer: { pickupDate: '2027-03-12', deliveryDate: '2027-03-13', deliverySlot: 'morning' },
     },
   ]);
 });
@@ -140,7 +136,7 @@ it('shows what changed in a planned parcel, instead of sending the offers', asyn
 
 it('warns about an offer that is pending for the same day', async () => {
   const driver = await createUser({ vehicle: ESTATE_CAR });
-  await createOfferedParcel({ driver, form: { windowStart: addCalendarDays(getToday(), 1) } });
+  await createOfferedParcel({ driver, form: TRIP_WINDOW });
   await openFillTrip(driver);
 
   await pressControl('Plan my trip');
@@ -149,11 +145,9 @@ it('warns about an offer that is pending for the same day', async () => {
 });
 
 it('starts on the date of its route', async () => {
-  await openFillTrip(await createUser({ vehicle: ESTATE_CAR }), {
-    date: addCalendarDays(getToday(), 9),
-  });
+  await openFillTrip(await createUser({ vehicle: ESTATE_CAR }), { date: '2027-03-17' });
 
-  const expectedDay = createFormatters('en').formatDate(addCalendarDays(getToday(), 9));
+  const expectedDay = createFormatters('en').formatDate('2027-03-17');
   expect(
     await screen.findByRole('button', { name: `Day of the trip: ${expectedDay}` }),
   ).toBeOnTheScreen();

@@ -2,19 +2,19 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
+  cancelParcel,
   createBookedParcel,
   createPickedUpParcel,
   getShipment,
   submitHandover,
+  type TestBooking,
 } from '../support/api';
-import { enterHandover, openDelivery, submitCode } from '../support/handover-interactions';
+import { enterHandover, launchRouteSheet, submitCode } from '../support/handover-interactions';
 import { pressControl } from '../support/interactions';
-import { launchApp } from '../support/test-phone';
 
 it('records a delivery with its photo', async () => {
   const parcel = await createPickedUpParcel();
-  launchApp(parcel.driver);
-  await openDelivery();
+  launchRouteSheet(parcel);
 
   await enterHandover('delivery', parcel.codes.delivery);
 
@@ -27,8 +27,7 @@ it('records a delivery with its photo', async () => {
 
 it('takes the photo from the gallery when the camera is denied', async () => {
   const parcel = await createBookedParcel();
-  launchApp(parcel.driver).camera.permission = 'blocked';
-  await openDelivery();
+  launchRouteSheet(parcel).camera.permission = 'blocked';
   await pressControl('Picked up');
 
   await pressControl('Choose from gallery');
@@ -37,23 +36,24 @@ it('takes the photo from the gallery when the camera is denied', async () => {
   expect(await screen.findByText('Parcel picked up')).toBeOnTheScreen();
 });
 
-it('discards a refused code once the delivery is recorded another way', async () => {
-  const parcel = await createPickedUpParcel();
-  const phone = launchApp(parcel.driver);
-  await openDelivery();
-  await enterHandover('delivery', parcel.codes.pickup);
+it.each<[string, (booking: TestBooking) => Promise<void>]>([
+  ['the pickup is recorded on another device', (booking) => submitHandover(booking, 'pickup')],
+  ['the driver has cancelled the delivery', (booking) => cancelParcel(booking.driver, booking)],
+])('deletes the photo of a refused code once %s', async (_, changeStatus) => {
+  const booking = await createBookedParcel();
+  const phone = launchRouteSheet(booking);
+  await enterHandover('pickup', booking.codes.delivery);
   await screen.findByText(/4 tries left/);
   expect(phone.files.size).toBe(1);
 
-  await submitHandover(parcel, 'delivery');
+  await changeStatus(booking);
 
   await waitFor(() => expect(phone.files.size).toBe(0));
 });
 
 it('hands the next stop to the maps app', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  launchApp((await createPickedUpParcel()).driver);
-  await openDelivery();
+  launchRouteSheet(await createPickedUpParcel());
 
   await pressControl('Open in maps');
 

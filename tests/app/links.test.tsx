@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { cancelParcel } from '@api/sdk.gen';
 import {
+  cancelParcel,
   createBookedParcel,
   createCompletedParcel,
   createDeliveredParcel,
@@ -17,8 +17,7 @@ type Link = [controlNames: string[], expectedText: string | RegExp, createParcel
 
 async function createCancelledParcel() {
   const parcel = await createOfferedParcel();
-  const body = { reason: 'My plans changed', expectedRefundCents: 0 };
-  await cancelParcel({ client: parcel.sender.client, path: parcel.path, body });
+  await cancelParcel(parcel.sender, parcel);
   return parcel;
 }
 

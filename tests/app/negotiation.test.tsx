@@ -1,16 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import * as api from '@api/sdk.gen';
-import { addCalendarDays, getToday } from '@/lib/calendar';
 import { createFormatters } from '@/lib/formatters';
 import {
+  cancelParcel,
   createBookedParcel,
   createOfferedParcel,
   createPickedUpParcel,
   createPublishedParcel,
   createUser,
+  getOwnOffer,
   getShipment,
   sendOffer,
+  type TestParcel,
   type TestUser,
 } from '../support/api';
 import { openConversation } from '../support/chat';
@@ -28,49 +30,43 @@ import { launchApp, launchAppAt } from '../support/test-phone';
 
 const { formatDate } = createFormatters('en');
 
-function chooseDay(daysFromToday: number) {
-  return pressControl(formatDate(addCalendarDays(getToday(), daysFromToday), 'weekday'), 'radio');
-}
-
-async function getOffer({ client }: TestUser, parcelId: string) {
-  return (await api.getOwnOffer({ client, path: { parcelId } })).data.offer;
+function chooseDay(date: string) {
+  return pressControl(formatDate(date, 'weekday'), 'radio');
 }
 
 async function openChat(user: TestUser, parcel: { driver: TestUser; parcelId: string }) {
   launchAppAt(user, `hayon://conversations/${await openConversation(parcel)}`);
 }
 
-async function openOfferSheet(driver: TestUser, parcelId: string) {
+async function openOfferSheet(driver: TestUser, { parcelId }: TestParcel) {
   launchAppAt(driver, `hayon://parcels/${parcelId}`);
   await pressControl('Offer to deliver');
 }
 
 describe('the offer sheet', () => {
   it('offers a later delivery', async () => {
-    const [{ parcelId }, driver] = [
-      await createPublishedParcel({ form: PURCHASE_FORM }),
-      await createUser(),
-    ];
-    await openOfferSheet(driver, parcelId);
+    const parcel = await createPublishedParcel({ form: PURCHASE_FORM });
+    const driver = await createUser();
+    await openOfferSheet(driver, parcel);
 
     await pressControl('Change the delivery');
-    await chooseDay(8);
+    await chooseDay('2027-03-16');
     await pressControl('Send offer');
 
     await screen.findByText('Offer sent');
-    expect((await getOffer(driver, parcelId))?.deliveryDate).toBe(addCalendarDays(getToday(), 8));
+    expect((await getOwnOffer(driver, parcel))?.deliveryDate).toBe('2027-03-16');
   });
 
   it("keeps the day of the driver's previous offer", async () => {
     const [parcel, driver] = [await createPublishedParcel(), await createUser()];
     const { id: offerId } = await sendOffer(driver, parcel, { pickupDate: parcel.form.windowEnd });
     await api.declineOffer({ client: parcel.sender.client, path: { offerId } });
-    await openOfferSheet(driver, parcel.parcelId);
+    await openOfferSheet(driver, parcel);
 
     await pressControl('Send offer');
 
     await screen.findByText('Offer sent');
-    expect(await getOffer(driver, parcel.parcelId)).toMatchObject({
+    expect(await getOwnOffer(driver, parcel)).toMatchObject({
       status: 'pending',
       pickupDate: parcel.form.windowEnd,
     });
@@ -78,31 +74,29 @@ describe('the offer sheet', () => {
 
   describe('after the sender has changed the weight', () => {
     async function sendStaleOffer() {
-      const [{ sender, parcelId, path, form }, driver] = [
-        await createPublishedParcel(),
-        await createUser(),
-      ];
-      await openOfferSheet(driver, parcelId);
+      const [parcel, driver] = [await createPublishedParcel(), await createUser()];
+      const { sender, path, form } = parcel;
+      await openOfferSheet(driver, parcel);
       await typeText('Your price', '72');
       await api.editParcel({ client: sender.client, path, body: { ...form, weightKg: 300 } });
       await pressControl('Send offer');
       await screen.findByLabelText(/Weight.*38\skg.*300\skg/);
-      return { driver, parcelId };
+      return { driver, parcel };
     }
 
     it('shows the change and sends nothing', async () => {
-      const { driver, parcelId } = await sendStaleOffer();
+      const { driver, parcel } = await sendStaleOffer();
 
-      expect(await getOffer(driver, parcelId)).toBeNull();
+      expect(await getOwnOffer(driver, parcel)).toBeNull();
     });
 
     it('sends the typed price at the second tap', async () => {
-      const { driver, parcelId } = await sendStaleOffer();
+      const { driver, parcel } = await sendStaleOffer();
 
       await pressControl('Send offer');
 
       await screen.findByText('Offer sent');
-      expect((await getOffer(driver, parcelId))?.priceCents).toBe(7200);
+      expect((await getOwnOffer(driver, parcel))?.priceCents).toBe(7200);
     });
   });
 });
@@ -144,7 +138,7 @@ describe('a price proposal in the chat', () => {
     await pressControl('Save changes');
 
     await screen.findByText('Declined');
-    expect((await getOffer(parcel.driver, parcel.parcelId))?.priceCents).toBe(5500);
+    expect((await getOwnOffer(parcel.driver, parcel))?.priceCents).toBe(5500);
   });
 
   it("lapses when the sender accepts the driver's price", async () => {
@@ -176,9 +170,7 @@ it('shows the sender a price that changed during the confirmation', async () => 
 describe('a new date', () => {
   it('states what it does to free cancellation before it is accepted', async () => {
     const parcel = await createBookedParcel();
-    await proposeSchedule(parcel.driver, parcel.parcelId, {
-      pickupDate: addCalendarDays(getToday(), 1),
-    });
+    await proposeSchedule(parcel.driver, parcel.parcelId, { pickupDate: '2027-03-09' });
 
     await openShipment(parcel);
 
@@ -239,7 +231,7 @@ describe('a new date', () => {
     await openShipment(parcel);
 
     await pressControl('Propose a new date');
-    await chooseDay(5);
+    await chooseDay('2027-03-13');
     await pressControl('Send proposal');
 
     expect(await screen.findByText('Only the delivery moves')).toBeOnTheScreen();
@@ -248,8 +240,7 @@ describe('a new date', () => {
 
 it('publishes again in one tap after the driver cancels, although the reply is lost', async () => {
   const parcel = await createBookedParcel();
-  const body = { expectedRefundCents: 8600, reason: 'My van broke down.' };
-  await api.cancelParcel({ client: parcel.driver.client, path: parcel.path, body });
+  await cancelParcel(parcel.driver, parcel);
   await openShipment(parcel);
   dropNextReply(/^POST .*republish$/);
 

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { getOwnOffer } from '@api/sdk.gen';
 import {
   createOfferedParcel,
   createPublishedParcel,
   createUser,
-  type TestUser,
+  getOwnOffer,
 } from '../support/api';
 import { openDelivery } from '../support/handover-interactions';
 import { pressControl, typeText } from '../support/interactions';
@@ -22,17 +21,13 @@ async function openOfferSheet() {
   return { ...parcel, driver, phone };
 }
 
-async function getOffer({ driver, path }: { driver: TestUser; path: { parcelId: string } }) {
-  return (await getOwnOffer({ client: driver.client, path })).data.offer;
-}
-
 it('offers the suggested price for the first day in two taps', async () => {
   const parcel = await openOfferSheet();
 
   await pressControl('Send offer');
 
   await screen.findByText('Offer sent');
-  expect(await getOffer(parcel)).toMatchObject({
+  expect(await getOwnOffer(parcel.driver, parcel)).toMatchObject({
     priceCents: 6000,
     pickupDate: parcel.form.windowStart,
   });
@@ -67,5 +62,5 @@ it('withdraws an offer after a confirmation', async () => {
   await pressControl('Withdraw');
 
   await screen.findByRole('button', { name: 'Offer to deliver' });
-  expect((await getOffer(parcel))?.status).toBe('withdrawn');
+  expect((await getOwnOffer(parcel.driver, parcel))?.status).toBe('withdrawn');
 });

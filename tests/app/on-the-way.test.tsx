@@ -6,21 +6,20 @@ import {
   createBookedParcel,
   createPublishedParcel,
   PLACE_IDS,
-  resetServerClock,
   setServerClock,
   submitHandover,
 } from '../support/api';
-import { enterHandover } from '../support/handover-interactions';
+import { enterHandover, launchRouteSheet } from '../support/handover-interactions';
 import { openTab, pressControl } from '../support/interactions';
 import { getArrival, POSITIONS, startSharing } from '../support/on-the-way';
-import { phoneNetwork } from '../support/phone-network';
+import { phoneNetwork, waitForSocket } from '../support/phone-network';
 import { readStoredText } from '../support/phone-storage';
-import { launchAppAt } from '../support/test-phone';
+import { openShipment } from '../support/shipment-interactions';
 
 describe('a driver', () => {
   async function openSharingSheet() {
     const booking = await createBookedParcel();
-    const phone = launchAppAt(booking.driver, `hayon://route-sheets/${booking.parcelId}`);
+    const phone = launchRouteSheet(booking);
     await pressControl("I'm on my way");
     return { booking, phone };
   }
@@ -115,24 +114,18 @@ describe('a driver', () => {
 });
 
 describe('a sender', () => {
-  afterEach(resetServerClock);
-
-  function openShipment({ sender, parcelId }: Awaited<ReturnType<typeof createBookedParcel>>) {
-    launchAppAt(sender, `hayon://shipments/${parcelId}`);
-  }
-
-  async function watchDriver() {
+  async function receiveDriverPosition() {
     const booking = await createBookedParcel();
-    openShipment(booking);
+    await openShipment(booking);
     await screen.findByText('Pickup code');
-    await waitFor(() => expect(phoneNetwork.hasSocketAnswered).toBe(true));
+    await waitForSocket();
     await startSharing(booking);
     await screen.findByText(/^Arriving around \d\d:\d\d$/);
     return booking;
   }
 
   it('sees the driver come closer, with no request for each position', async () => {
-    const { driver, path } = await watchDriver();
+    const { driver, path } = await receiveDriverPosition();
     phoneNetwork.requests.length = 0;
     await updateDriverPosition({ client: driver.client, path, body: POSITIONS.villefranche });
     await screen.findByText(/^[34]\d km to Mâcon/);
@@ -140,12 +133,12 @@ describe('a sender', () => {
   });
 
   it("keeps the driver's position out of the phone's storage", async () => {
-    await watchDriver();
+    await receiveDriverPosition();
     expect(await readStoredText()).not.toContain('getDriverPosition');
   });
 
   it('loses the map when the driver stops sharing', async () => {
-    const { driver, path } = await watchDriver();
+    const { driver, path } = await receiveDriverPosition();
     await stopPositionSharing({ client: driver.client, path });
     await waitFor(() => expect(screen.queryByText(/^Arriving/)).toBeNull());
   });
@@ -153,18 +146,15 @@ describe('a sender', () => {
   it('is not shown an old position as live', async () => {
     const booking = await createBookedParcel();
     await startSharing(booking);
-    await setServerClock(new Date(Date.now() + 11.1 * 60_000));
-    openShipment(booking);
+    await setServerClock('2027-03-08T09:15:00+01:00');
+    await openShipment(booking);
     expect(await screen.findByText(/^Last seen 1\d min ago$/)).toBeOnTheScreen();
   });
 
   it('is told that a time comes from the driver', async () => {
     const booking = await createBookedParcel();
-    await startSharing(booking, {
-      stopName: 'pickup',
-      arrivalAt: new Date(Date.now() + 3_600_000).toISOString(),
-    });
-    openShipment(booking);
+    await startSharing(booking, { stopName: 'pickup', arrivalAt: '2027-03-08T10:00:00.000Z' });
+    await openShipment(booking);
     expect(
       await screen.findByText(/^Karim B\. is on the way to Mâcon, and gave this time/),
     ).toBeOnTheScreen();
@@ -173,7 +163,7 @@ describe('a sender', () => {
   it("is prompted to share a contact's link until it is shared", async () => {
     jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     const pickup = { placeId: PLACE_IDS.macon, addressLine: '14 rue Carnot', contactName: 'Odile' };
-    openShipment(await createBookedParcel({ form: { pickup } }));
+    await openShipment(await createBookedParcel({ form: { pickup } }));
 
     await pressControl('Share with Odile');
 

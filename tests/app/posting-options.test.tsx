@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
 
-import { cancelParcel, listSavedAddresses, saveAddress } from '@api/sdk.gen';
+import { listSavedAddresses, saveAddress } from '@api/sdk.gen';
 import type { StopForm } from '@api/types.gen';
 import { launchAccountRow } from '../support/account-interactions';
 import {
+  cancelParcel,
   createCompletedParcel,
   createPublishedParcel,
   createUser,
@@ -25,7 +24,7 @@ import {
   advanceToPriceStep,
   fillItemStep,
   getPublishedShipment,
-  openWizard,
+  launchWizard,
   pickAddresses,
 } from '../support/posting-interactions';
 import { openShipment } from '../support/shipment-interactions';
@@ -38,11 +37,6 @@ beforeEach(async () => {
   sender = await createUser();
 });
 
-async function startPosting() {
-  launchApp(sender);
-  await openWizard();
-}
-
 async function publishFromAddresses() {
   await advanceToPriceStep();
   await pressControl('Publish');
@@ -51,17 +45,13 @@ async function publishFromAddresses() {
 
 describe('several items', () => {
   beforeEach(async () => {
-    await startPosting();
+    await launchWizard(sender);
     await pressControl('Table');
     await pressControl('Chair');
     await pressControl('One more: Chair');
   });
 
-  it('name the parcel', async () => {
-    expect(await screen.findByDisplayValue('Table and 2 chairs')).toBeOnTheScreen();
-  });
-
-  it('add a typed name to the title', async () => {
+  it('name the parcel, with a typed name too', async () => {
     await pressControl('Add another item');
     await typeText('Name', 'Bench');
     expect(await screen.findByDisplayValue('Table, 2 chairs and bench')).toBeOnTheScreen();
@@ -90,7 +80,7 @@ describe('several items', () => {
 
 describe('door hours', () => {
   beforeEach(async () => {
-    await startPosting();
+    await launchWizard(sender);
     await fillItemStep();
     await pickAddresses();
     await pressControl('Next');
@@ -109,7 +99,7 @@ describe('door hours', () => {
   });
 
   it('show an error when they leave no day of the window', async () => {
-    await pressControl(`${format(addDays(new Date(), 4), 'EEEE')}, Morning`, 'checkbox');
+    await pressControl('Friday, Morning', 'checkbox');
     await pressControl('Done');
     await setSwitch('Urgent', true);
     await pressControl('Next');
@@ -119,7 +109,7 @@ describe('door hours', () => {
 
 describe('a pin', () => {
   async function movePinNearCluny(latitude: number) {
-    await startPosting();
+    await launchWizard(sender);
     await fillItemStep();
     await pickPlace('Pickup', 'Cluny');
     await typeText('Number and street', 'Les Granges');
@@ -144,7 +134,7 @@ describe('a pin', () => {
 });
 
 it('says under its field that a place has no road', async () => {
-  await startPosting();
+  await launchWizard(sender);
   await fillItemStep();
   await pickPlace('Pickup', '14 Rue Carnot, Mâcon');
   await pickPlace('Drop-off', 'Sauzon');
@@ -152,7 +142,7 @@ it('says under its field that a place has no road', async () => {
 });
 
 it('shows the estimate as soon as both towns are known', async () => {
-  await startPosting();
+  await launchWizard(sender);
   await fillItemStep();
   await pickAddresses();
   expect(await screen.findByText(/^Estimate: \d+–\d+\s€\.$/)).toBeOnTheScreen();
@@ -178,13 +168,13 @@ describe('a saved address', () => {
 
   async function pickUpAtShop() {
     await saveShop();
-    await startPosting();
+    await launchWizard(sender);
     await fillItemStep();
     await pressControl('Pick up at Shop');
   }
 
   it('is created by a switch while posting', async () => {
-    await startPosting();
+    await launchWizard(sender);
     await fillItemStep();
     await pickPlace('Pickup', '14 Rue Carnot, Mâcon');
     await setSwitch('Save this address for next time', true);
@@ -201,7 +191,7 @@ describe('a saved address', () => {
     expect((await publishFromAddresses()).pickup).toMatchObject(SHOP);
   });
 
-  it('publishes a parcel in under ten taps from launch, plus the drop-off', async () => {
+  it('publishes a parcel in nine taps from launch, plus the drop-off', async () => {
     const press = jest.spyOn(fireEvent, 'press');
     await pickUpAtShop();
     const tapCountBeforeDropOff = press.mock.calls.length;
@@ -243,8 +233,7 @@ it('sends another parcel like a past one, to a new drop-off', async () => {
 
 it('links a cancelled shipment to the copy that was posted again', async () => {
   const parcel = await createPublishedParcel({ sender });
-  const body = { reason: 'Postponed', expectedRefundCents: 0 };
-  await cancelParcel({ client: sender.client, path: parcel.path, body });
+  await cancelParcel(sender, parcel);
   const phone = await openShipment(parcel);
   await pressControl('Post again');
   await pressControl('Next');

@@ -1,24 +1,23 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { addCalendarDays, getToday } from '@/lib/calendar';
-import { createUser } from '../support/api';
-import { pickDate, pickPlace, pressControl, typeText } from '../support/interactions';
+import { PHOTO_URI } from '../support/fake-camera';
+import {
+  addGalleryPhoto,
+  pickDate,
+  pickPlace,
+  pressControl,
+  typeText,
+} from '../support/interactions';
 import { dropNextReply } from '../support/phone-network';
+import { waitForStorageKey } from '../support/phone-storage';
 import {
   advanceToPriceStep,
   fillItemStep,
   getPublishedShipment,
+  launchWizard,
   openWizard,
   pickAddresses,
 } from '../support/posting-interactions';
-import { launchApp } from '../support/test-phone';
-
-async function startPosting() {
-  const sender = await createUser();
-  const phone = launchApp(sender);
-  await openWizard();
-  return { sender, phone };
-}
 
 async function typePickupContact(phoneNumber: string) {
   await fillItemStep();
@@ -29,7 +28,7 @@ async function typePickupContact(phoneNumber: string) {
 }
 
 it('stays on a step that has an invalid field', async () => {
-  await startPosting();
+  await launchWizard();
   await pressControl('Sofa');
   await typeText('Length', '301');
   await pressControl('Next');
@@ -37,7 +36,7 @@ it('stays on a step that has an invalid field', async () => {
 });
 
 it('clears the errors of the fields that a preset fills in', async () => {
-  await startPosting();
+  await launchWizard();
   await pressControl('Next');
   await screen.findAllByText('Please fill this in.');
   await pressControl('Bike');
@@ -46,7 +45,7 @@ it('clears the errors of the fields that a preset fills in', async () => {
 });
 
 it('keeps nothing on the phone once the form is emptied again', async () => {
-  await startPosting();
+  await launchWizard();
   await typeText('Title', 'Piano');
   await screen.findByDisplayValue('Piano');
   await typeText('Title', '');
@@ -57,14 +56,14 @@ it('keeps nothing on the phone once the form is emptied again', async () => {
 });
 
 it('keeps a typed title when a preset is chosen', async () => {
-  await startPosting();
+  await launchWizard();
   await typeText('Title', 'Peugeot racer');
   await pressControl('Bike');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Peugeot racer');
 });
 
 it("returns to the previous step on Android's back button", async () => {
-  const { phone } = await startPosting();
+  const { phone } = await launchWizard();
   await fillItemStep();
   await screen.findByText('Step 2 of 4');
   act(() => phone.pressBackButton());
@@ -72,7 +71,7 @@ it("returns to the previous step on Android's back button", async () => {
 });
 
 it('publishes a contact at its own end only', async () => {
-  const { sender } = await startPosting();
+  const { sender } = await launchWizard();
   await typePickupContact('06.39.98.44.55');
   await advanceToPriceStep();
   await pressControl('Publish');
@@ -83,14 +82,14 @@ it('publishes a contact at its own end only', async () => {
 });
 
 it('stays on the addresses when a phone number is invalid', async () => {
-  await startPosting();
+  await launchWizard();
   await typePickupContact('06 39');
   await pressControl('Next');
   expect(await screen.findByText(/^Enter a phone number/)).toBeOnTheScreen();
 });
 
 it('blocks publishing offline and keeps the form for a retry', async () => {
-  const { sender, phone } = await startPosting();
+  const { sender, phone } = await launchWizard();
   await fillItemStep();
   await pickAddresses();
   await advanceToPriceStep();
@@ -108,7 +107,7 @@ it('blocks publishing offline and keeps the form for a retry', async () => {
 });
 
 it('reports the publication when its reply is lost', async () => {
-  await startPosting();
+  await launchWizard();
   await fillItemStep();
   await pickAddresses();
   await advanceToPriceStep();
@@ -118,7 +117,7 @@ it('reports the publication when its reply is lost', async () => {
 });
 
 it('lets the sender set the price after a double tap on Next', async () => {
-  const { sender } = await startPosting();
+  const { sender } = await launchWizard();
   await fillItemStep();
   await pickAddresses();
   // The estimate fills in the price, without which the second tap could not publish.
@@ -136,7 +135,7 @@ it('lets the sender set the price after a double tap on Next', async () => {
 
 describe('when the drop-off changes', () => {
   async function changeDropOffToBrest(typedPrice?: string) {
-    await startPosting();
+    await launchWizard();
     await fillItemStep();
     await pickAddresses();
     await advanceToPriceStep();
@@ -162,7 +161,7 @@ describe('when the drop-off changes', () => {
 });
 
 it('stays on the addresses when both ends are the same', async () => {
-  await startPosting();
+  await launchWizard();
   await fillItemStep();
   await pickPlace('Pickup', '14 Rue Carnot, Mâcon');
   await pickPlace('Drop-off', '14 Rue Carnot, Mâcon');
@@ -171,11 +170,35 @@ it('stays on the addresses when both ends are the same', async () => {
 });
 
 it('stays on the dates when the first day has passed', async () => {
-  await startPosting();
+  await launchWizard();
   await fillItemStep();
   await pickAddresses();
   await pressControl('Next');
-  await pickDate('First day', addCalendarDays(getToday(), -1));
+  await pickDate('First day', '2027-03-07');
   await pressControl('Next');
   expect(await screen.findByText('This date has passed.')).toBeOnTheScreen();
+});
+
+it('keeps the readable photos, and says that one was unreadable', async () => {
+  const { phone } = await launchWizard();
+  phone.camera.pickedPhotos = { uris: [PHOTO_URI, PHOTO_URI], unreadableCount: 1 };
+
+  await addGalleryPhoto();
+
+  await screen.findByText(/^We couldn't read one photo/);
+  expect(screen.getAllByLabelText('Remove photo')).toHaveLength(2);
+});
+
+it('adds the photo that was taken while Android destroyed the app', async () => {
+  const { phone } = await launchWizard();
+  phone.camera.takePhoto = () => new Promise(jest.fn());
+  await pressControl('Add photo');
+  await pressControl('Take a photo');
+  await waitForStorageKey('photo-field-id');
+
+  phone.camera.recoverableUris = [PHOTO_URI];
+  phone.restartApp();
+  await openWizard();
+
+  expect(await screen.findByLabelText('Remove photo')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { getAccount, updateProfile } from '@api/sdk.gen';
+import { getAccount, updateProfile, updateVehicle } from '@api/sdk.gen';
 import { launchAccountRow } from '../support/account-interactions';
 import { createEmail, createUser, LARGE_VAN, signInUser, type TestUser } from '../support/api';
-import { addGalleryPhoto, pressControl, typeText } from '../support/interactions';
+import { addGalleryPhoto, openTab, pressControl, typeText } from '../support/interactions';
+import { waitForStorageKey } from '../support/phone-storage';
 import { launchApp } from '../support/test-phone';
 
 async function startSetup(phone = '06.39.98.12.34') {
@@ -116,4 +117,60 @@ it('asks before discarding a change of vehicle', async () => {
   await pressControl('Back');
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+it('shows the cached vehicle offline', async () => {
+  const phone = launchApp(await createUser({ vehicle: LARGE_VAN }));
+  await waitForStorageKey('getAccount');
+  phone.restartOffline();
+
+  await openTab('Account');
+  await pressControl(/^My vehicle/);
+
+  expect(await screen.findByDisplayValue('1000')).toBeOnTheScreen();
+});
+
+it("keeps a typed plate when the vehicle's type changes", async () => {
+  const user = await createUser({ vehicle: LARGE_VAN });
+  await launchAccountRow(user, /^My vehicle/);
+
+  await typeText('Number plate', 'ab 123 cd');
+  await pressControl(/Small van/, 'radio');
+  await pressControl('Save');
+
+  await screen.findByText('Vehicle saved');
+  expect((await getStoredAccount(user)).vehicle).toMatchObject({
+    type: 'small_van',
+    plate: 'AB-123-CD',
+  });
+});
+
+describe('a vehicle that another device changes while its form is open', () => {
+  async function saveStaleVehicle() {
+    const user = await createUser({ vehicle: LARGE_VAN });
+    await launchAccountRow(user, /^My vehicle/);
+    await typeText('Number plate', 'AB-123-CD');
+    await updateVehicle({
+      client: user.client,
+      body: { vehicle: { ...LARGE_VAN, maxLoadKg: 800 } },
+    });
+    await pressControl('Save');
+    await screen.findByText(/^Your vehicle was changed on another device/);
+    return user;
+  }
+
+  it('shows the change', async () => {
+    await saveStaleVehicle();
+    expect(screen.getByLabelText(/^Load.*1,000\skg.*800\skg/)).toBeOnTheScreen();
+  });
+
+  it('keeps both changes at the next save', async () => {
+    const user = await saveStaleVehicle();
+    await pressControl('Save');
+    await screen.findByText('Vehicle saved');
+    expect((await getStoredAccount(user)).vehicle).toMatchObject({
+      maxLoadKg: 800,
+      plate: 'AB-123-CD',
+    });
+  });
 });

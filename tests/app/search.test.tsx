@@ -4,35 +4,43 @@ import { AxiosError } from 'axios';
 import { RefreshControl } from 'react-native';
 
 import { client } from '@api/client.gen';
-import { acceptOffer, createOffer } from '@api/sdk.gen';
 import { createCarDriver, createParcelBetween } from '../support/alerts';
-import { createUser } from '../support/api';
+import { createReservedParcel, createUser } from '../support/api';
 import { openTab, pickPlace, pressControl, setSwitch } from '../support/interactions';
 import { addStop, searchRoute } from '../support/search-interactions';
 import { launchApp, TestPhone } from '../support/test-phone';
 
 const BREST = { latitude: 48.39, longitude: -4.49 };
 
-// No other test file publishes in the south-west.
-beforeAll(async () => {
+/** The crate needs no detour from Bordeaux to Toulouse, and the bench pays more. */
+async function publishCrateAndBench() {
   const smallSize = { lengthCm: 40, widthCm: 30, heightCm: 20 };
-  await createParcelBetween(['Bordeaux', 'Toulouse'], {
-    title: 'Wine crate',
-    suggestedPriceCents: 2000,
-    ...smallSize,
-  });
+  await createParcelBetween(['Bordeaux', 'Toulouse'], { title: 'Wine crate', ...smallSize });
   await createParcelBetween(['Agen', 'Toulouse'], {
     title: 'Garden bench',
     suggestedPriceCents: 7000,
   });
-  await createParcelBetween(['Villeurbanne', 'Grenoble'], { title: 'Pair of skis' });
-});
+}
 
 async function openFindList(permission: TestPhone['location']['permission'] = 'undetermined') {
   const phone = new TestPhone(await createUser());
   phone.location.permission = permission;
   phone.launchApp();
   await openTab('Parcels');
+  return phone;
+}
+
+async function searchCrateAndBench() {
+  await publishCrateAndBench();
+  const phone = await openFindList();
+  await searchRoute('Bordeaux', 'Toulouse');
+  return phone;
+}
+
+async function searchNearLyon() {
+  await createParcelBetween(['Villeurbanne', 'Grenoble'], { title: 'Pair of skis' });
+  const phone = await openFindList('granted');
+  await screen.findByText('Within 50 km · 1 parcel');
   return phone;
 }
 
@@ -49,12 +57,12 @@ it('starts on all of France with no permission prompt', async () => {
 });
 
 it('starts near the user when the location permission is already granted', async () => {
-  await openFindList('granted');
-  await screen.findByText(/^Within 50 km · /);
+  await searchNearLyon();
   expect(await screen.findByText('Pair of skis')).toBeOnTheScreen();
 });
 
 it('searches around a typed town when the location permission is denied', async () => {
+  await publishCrateAndBench();
   await openFindList('denied');
   await pressControl('Near me');
   await screen.findByText(/Type a town instead/);
@@ -65,8 +73,7 @@ it('searches around a typed town when the location permission is denied', async 
 });
 
 it('sorts by detour until the user chooses price', async () => {
-  await openFindList();
-  await searchRoute('Bordeaux', 'Toulouse');
+  await searchCrateAndBench();
   expect(await listTitles()).toEqual(['Wine crate', 'Garden bench']);
   await pressControl('By detour');
   await pressControl(/By price/, 'radio');
@@ -74,8 +81,7 @@ it('sorts by detour until the user chooses price', async () => {
 });
 
 it('filters by size', async () => {
-  await openFindList();
-  await searchRoute('Bordeaux', 'Toulouse');
+  await searchCrateAndBench();
   await pressControl('Any size');
   await setSwitch('Size S', true);
   await pressControl('Apply');
@@ -83,8 +89,7 @@ it('filters by size', async () => {
 });
 
 it('offers to clear a date filter that leaves nothing', async () => {
-  await openFindList();
-  await searchRoute('Bordeaux', 'Toulouse');
+  await searchCrateAndBench();
   await pressControl('Any date');
   await pressControl('Today');
   await pressControl('Clear filters');
@@ -92,8 +97,7 @@ it('offers to clear a date filter that leaves nothing', async () => {
 });
 
 it('finds nothing once the route is swapped', async () => {
-  await openFindList();
-  await searchRoute('Bordeaux', 'Toulouse');
+  await searchCrateAndBench();
   await pressControl(/^Change the search/);
   await pressControl('Swap start and destination');
   await pressControl('Show parcels');
@@ -102,10 +106,9 @@ it('finds nothing once the route is swapped', async () => {
 });
 
 it('shows the last search on the map and in the list after an offline restart', async () => {
-  const phone = await openFindList();
-  await searchRoute('Bordeaux', 'Toulouse');
+  const phone = await searchCrateAndBench();
   phone.restartOffline();
-  expect(await screen.findByRole('button', { name: /^Wine crate, 20/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Wine crate, 60/ })).toBeOnTheScreen();
   await openTab('Parcels');
   expect(await listTitles()).toEqual(['Wine crate', 'Garden bench']);
 });
@@ -129,6 +132,7 @@ it('finds the parcels along a stop', async () => {
 });
 
 it('offers to change a route to an island', async () => {
+  await publishCrateAndBench();
   await openFindList();
   await pressControl(/^Change the search/);
   await pickPlace('From', 'Bordeaux');
@@ -154,18 +158,13 @@ it('filters by what fits the vehicle', async () => {
 });
 
 it('marks a parcel that is held for another driver', async () => {
-  const { sender, path, form } = await createParcelBetween(['Albi', 'Castres']);
-  const body = { priceCents: 6000, pickupDate: form.windowStart };
-  const { data: offer } = await createOffer({ client: (await createUser()).client, path, body });
-  await acceptOffer({ client: sender.client, path: { offerId: offer.id } });
+  await createReservedParcel();
   await openFindList();
-  await searchRoute('Albi', 'Castres');
   expect(await screen.findByText('Held for a driver')).toBeOnTheScreen();
 });
 
 it('says that cached results are old when the search answers 500', async () => {
-  await openFindList();
-  await searchRoute('Bordeaux', 'Toulouse');
+  await searchCrateAndBench();
   await listTitles();
   const interceptorId = client.instance.interceptors.response.use((response) => {
     const failure = { ...response, status: 500, data: { code: 'internal_error' } };
@@ -180,8 +179,7 @@ it('says that cached results are old when the search answers 500', async () => {
 
 describe('Near me, after the device has moved to Brest', () => {
   async function moveToBrest() {
-    const phone = await openFindList('granted');
-    await screen.findByText(/^Within 50 km · [1-9]/);
+    const phone = await searchNearLyon();
     phone.location.position = BREST;
     return phone;
   }

@@ -1,21 +1,24 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import axios from 'axios';
 import { Share } from 'react-native';
 
-import { getCancellationPreview, listReviews } from '@api/sdk.gen';
+import { cancelParcel, getCancellationPreview, listReviews } from '@api/sdk.gen';
+import { TRANSLATORS } from '@/i18n/translate';
 import {
   createBookedParcel,
   createCompletedParcel,
+  createDeliveredParcel,
   getShipment,
-  resetServerClock,
   setServerClock,
   submitHandover,
+  type TestBooking,
 } from '../support/api';
 import { chooseMenuAction, pressControl, typeText } from '../support/interactions';
+import { dropNextReply } from '../support/phone-network';
 import { openShipment } from '../support/shipment-interactions';
 import { createTrackingUrl } from '../support/tracking';
 
-afterEach(resetServerClock);
+const CHECKING_TEXT = 'Checking whether that went through…';
 
 async function openCancellation() {
   const parcel = await createBookedParcel();
@@ -57,8 +60,46 @@ it('closes the cancellation form when the driver picks up', async () => {
   expect(await screen.findByText('This can no longer be cancelled')).toBeOnTheScreen();
 });
 
+it('reports a cancellation whose reply is lost', async () => {
+  await openCancellation();
+  await pressControl('My plans changed', 'radio');
+  dropNextReply(/^POST .*cancel$/);
+
+  await pressControl('Cancel this shipment');
+
+  expect(await screen.findByText('Your shipment is cancelled')).toBeOnTheScreen();
+});
+
+it("shows a driver's preset reason in the sender's language", async () => {
+  const parcel = await createBookedParcel();
+  const body = { expectedRefundCents: 8600, reasonCode: 'trip_cancelled' } as const;
+  await cancelParcel({ client: parcel.driver.client, path: parcel.path, body });
+
+  await openShipment(parcel);
+
+  expect(await screen.findByText(/My trip is cancelled/)).toBeOnTheScreen();
+});
+
+it('shows no error for a confirmation whose reply is lost', async () => {
+  await openShipment(await createDeliveredParcel());
+  await pressControl('Confirm delivery');
+  dropNextReply(/^POST .*confirm$/);
+
+  await pressControl('Yes, pay the driver');
+  await screen.findByText(CHECKING_TEXT);
+  await waitForElementToBeRemoved(() => screen.queryByText(CHECKING_TEXT));
+
+  expect(screen.getByRole('heading', { name: 'Delivery complete' })).toBeOnTheScreen();
+  expect(screen.queryByText(TRANSLATORS.en('errors.action_not_allowed'))).not.toBeOnTheScreen();
+});
+
+it("calls a completed delivery's CO₂ saving an estimate", async () => {
+  await openShipment(await createCompletedParcel());
+  expect(await screen.findByText('Estimated CO₂ saved')).toBeOnTheScreen();
+});
+
 describe('tracking links', () => {
-  async function openTrackingSheet(parcel: Parameters<typeof openShipment>[0]) {
+  async function openTrackingSheet(parcel: TestBooking) {
     await openShipment(parcel);
     await chooseMenuAction('Share tracking');
   }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { endSession } from '@api/sdk.gen';
+import { endSession, getAccount } from '@api/sdk.gen';
+import { launchAccountRow } from '../support/account-interactions';
 import { createEmail, createUser, readSignInCode, signInUser } from '../support/api';
 import { createConversation } from '../support/chat';
 import { launchChat, submitMessage } from '../support/chat-interactions';
@@ -103,7 +104,17 @@ describe('signing out', () => {
     await pressControl('Sign out');
   }
 
-  it('signs out of Profile setup', async () => {
+  it('ends the session on the server', async () => {
+    const user = await createUser();
+
+    await launchAccountRow(user, 'Sign out');
+
+    await waitFor(() =>
+      expect(getAccount({ client: user.client })).rejects.toMatchObject({ status: 401 }),
+    );
+  });
+
+  it('is possible from Profile setup', async () => {
     launchApp(await signInUser(createEmail()));
 
     await pressControl('Sign out');
@@ -111,13 +122,13 @@ describe('signing out', () => {
     expect(await screen.findByText('Get my code')).toBeOnTheScreen();
   });
 
-  it('warns that signing out erases an unsent message', async () => {
+  it('warns that it erases an unsent message', async () => {
     await signOutWithUnsentMessage();
 
     expect(await screen.findByText(/^1 message hasn't been sent/)).toBeOnTheScreen();
   });
 
-  it('signs out offline once the warning is accepted', async () => {
+  it('completes offline once the warning is accepted', async () => {
     await signOutWithUnsentMessage();
 
     await pressControl('Sign out anyway');

@@ -8,6 +8,7 @@ import {
   createUser,
   type TestUser,
 } from '../support/api';
+import { launchRouteSheet } from '../support/handover-interactions';
 import { chooseMenuAction, openTab, pressControl, typeText } from '../support/interactions';
 import { answerTicket, createAgent, createTicket } from '../support/support-api';
 import { launchApp, launchAppAt } from '../support/test-phone';
@@ -71,14 +72,14 @@ it('reopens a closed ticket with a reply', async () => {
 });
 
 it('lets a driver ask for help from the route sheet', async () => {
-  const { driver, parcelId } = await createBookedParcel();
-  launchAppAt(driver, `hayon://route-sheets/${parcelId}`);
+  const booking = await createBookedParcel();
+  launchRouteSheet(booking);
   await chooseMenuAction('Get help');
   await pressControl(/Nobody is there/);
   await pressControl('Ask support');
   await screen.findByText('We have your request.');
-  expect(await listOwnTickets(driver)).toMatchObject([
-    { reason: 'nobody_there', parcel: { id: parcelId } },
+  expect(await listOwnTickets(booking.driver)).toMatchObject([
+    { reason: 'nobody_there', parcel: { id: booking.parcelId } },
   ]);
 });
 

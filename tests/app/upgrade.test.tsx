@@ -8,6 +8,7 @@ import manifest from '../../server/test/upgrade/release-1.0/manifest.json';
 import senderPhone from '../../server/test/upgrade/release-1.0/sender-phone.json';
 import { openDelivery } from '../support/handover-interactions';
 import { openParcelsView, pressControl } from '../support/interactions';
+import { setPhoneClock } from '../support/phone-clock';
 import { spawnServer, waitForServerUrl } from '../support/start-server';
 import { stopServer } from '../support/stop-server';
 import { TestPhone } from '../support/test-phone';
@@ -21,17 +22,15 @@ let apiUrl: string;
 beforeAll(async () => {
   serverProcess = spawnServer('--upgrade');
   apiUrl = await waitForServerUrl(serverProcess);
-  // The cache expires, so the phone's clock runs from the time of the recording.
-  const readSystemTime = Date.now;
-  const offsetMs = Date.parse(recordedAt) - readSystemTime();
-  jest.spyOn(Date, 'now').mockImplementation(() => readSystemTime() + offsetMs);
 });
 
 afterAll(() => stopServer(serverProcess));
 
 /** Starts this release, with no network, on a phone that holds what release 1.0 stored. */
 async function launchUpgradedApp(recording: typeof driverPhone | typeof senderPhone) {
-  // Cached queries are keyed by the API's URL, whose port differs in each run.
+  // Cached queries expire, so the phone's clock runs from the time of the recording.
+  setPhoneClock(recordedAt);
+  // They are keyed by the API's URL, whose port differs in each run.
   const values = JSON.stringify(recording.values).replaceAll(recording.apiUrl, apiUrl);
   await AsyncStorage.multiSet(Object.entries(JSON.parse(values)));
   const phone = new TestPhone();

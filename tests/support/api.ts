@@ -120,7 +120,7 @@ export async function createPublishedParcel(options: ParcelOptions = {}) {
   return { sender, form, parcelId, path: { parcelId } };
 }
 
-type TestParcel = Awaited<ReturnType<typeof createPublishedParcel>>;
+export type TestParcel = Awaited<ReturnType<typeof createPublishedParcel>>;
 
 export async function sendOffer(
   { client }: TestUser,

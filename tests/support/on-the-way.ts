@@ -1,8 +1,6 @@
 import { getDriverPosition, startPositionSharing } from '@api/sdk.gen';
 import type { SharingForm } from '@api/types.gen';
-import type { createBookedParcel } from './api';
-
-type Booking = Awaited<ReturnType<typeof createBookedParcel>>;
+import type { TestBooking } from './api';
 
 export const POSITIONS = {
   lyon: { latitude: 45.76, longitude: 4.84 },
@@ -11,12 +9,12 @@ export const POSITIONS = {
 };
 
 export async function startSharing(
-  { driver, path }: Booking,
+  { driver, path }: TestBooking,
   body: SharingForm = { stopName: 'pickup', position: POSITIONS.lyon },
 ) {
   await startPositionSharing({ client: driver.client, path, body });
 }
 
-export async function getArrival({ sender, path }: Booking) {
+export async function getArrival({ sender, path }: TestBooking) {
   return (await getDriverPosition({ client: sender.client, path })).data.arrival;
 }

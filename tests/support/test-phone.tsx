@@ -8,17 +8,23 @@ import { App } from '@/App';
 import type { DeviceServices, SharedFile } from '@/platform/device-services';
 import { registerPositionReporter } from '@/session/position-reporter';
 import { FakePushService } from '../../dev/stand-ins/fake-push-service';
-import { API_URL } from './api';
+import { API_URL, devApi } from './api';
 import { FakeCamera } from './fake-camera';
 import { FakeLocation } from './fake-location';
+import { setPhoneClock } from './phone-clock';
 import { phoneNetwork } from './phone-network';
 import { TestMapView } from './TestMapView';
+
+/** Monday 8 March 2027, 09:00 in Paris: the time at which each test starts. */
+const START_TIME = '2027-03-08T09:00:00+01:00';
 
 beforeEach(async () => {
   // The app renders when the real server answers, as on a phone, and not inside act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   phoneNetwork.isConnected = true;
   onlineManager.setOnline(true);
+  setPhoneClock(START_TIME);
+  await devApi.post('/reset', { now: START_TIME });
   await AsyncStorage.clear();
 });
 
