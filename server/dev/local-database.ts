@@ -25,6 +25,14 @@ export function createMissingDatabase(
   });
 }
 
+/** Creates a database whose commits do not wait for the disk. */
+export async function createTestDatabase(databaseUrl: string, templateName?: string): Promise<void> {
+  await createMissingDatabase(databaseUrl, templateName);
+  await runOnCluster(databaseUrl, (client, databaseName) =>
+    client.query(`alter database ${pg.escapeIdentifier(databaseName)} set synchronous_commit = off`),
+  );
+}
+
 export function dropDatabase(databaseUrl: string): Promise<void> {
   return runOnCluster(databaseUrl, async (client, databaseName) => {
     await client.query(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);

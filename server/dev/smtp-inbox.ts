@@ -13,6 +13,8 @@ export class SmtpInbox {
   private readonly server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // Does not wait for pooled connections to end.
+    closeTimeout: 1,
     onData: (stream, { envelope }, acknowledge) => {
       simpleParser(stream).then(({ subject = '', text = '', html, attachments: parts }) => {
         const to = envelope.rcptTo.map(({ address }) => address).join(', ');

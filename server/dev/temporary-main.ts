@@ -10,7 +10,7 @@ import { JobRunner } from '../src/modules/jobs/job-runner.js';
 import { prepareDatabase } from '../src/prepare-database.js';
 import { restoreRecordedRelease } from '../test/upgrade/recorded-release.js';
 import manifest from '../test/upgrade/release-1.0/manifest.json' with { type: 'json' };
-import { createMissingDatabase, dropDatabase, getLocalDatabaseUrl } from './local-database.js';
+import { createTestDatabase, dropDatabase, getLocalDatabaseUrl } from './local-database.js';
 import { seedEmptyDatabase } from './seed/seed-database.js';
 import { startLocalServer } from './start-local-server.js';
 
@@ -25,7 +25,7 @@ await runCommand(async () => {
   });
   const databaseUrl = getLocalDatabaseUrl(`hayon_test_app_${process.pid}`);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'hayon-photos-'));
-  await createMissingDatabase(databaseUrl);
+  await createTestDatabase(databaseUrl);
   if (values.upgrade) {
     await restoreRecordedRelease(databaseUrl, photoDirectory);
   }

@@ -122,6 +122,8 @@ export class Database {
 
   async close(): Promise<void> {
     await this.pool.end();
+    // Until then, Node copies this storage into each promise that the process creates.
+    this.currentTransaction.disable();
   }
 
   private attemptTransaction<Result>(operation: () => Promise<Result>): Promise<Result> {

@@ -10,7 +10,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, inject, onTestFailed, vi } 
 import { AdjustableClock } from '../../dev/adjustable-clock.js';
 import { DueWorkService } from '../../dev/due-work.service.js';
 import {
-  createMissingDatabase,
+  createTestDatabase,
   dropDatabase,
   getLocalDatabaseUrl,
 } from '../../dev/local-database.js';
@@ -38,7 +38,7 @@ interface TestServerOptions {
 export function useTestServer({
   startTime = START_TIME,
   createStorage = (databaseUrl) =>
-    createMissingDatabase(databaseUrl, inject('templateDatabaseName')),
+    createTestDatabase(databaseUrl, inject('templateDatabaseName')),
 }: TestServerOptions = {}) {
   beforeAll(async () => {
     const databaseUrl = getLocalDatabaseUrl(`hayon_test_${randomBytes(6).toString('hex')}`);
