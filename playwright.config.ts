@@ -1,12 +1,62 @@
 import { execSync } from 'node:child_process';
 
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
-const PORT = process.env.PORT ?? '3090';
-const WEB_PORT = process.env.WEB_PORT ?? '8090';
-const ADMIN_PORT = process.env.ADMIN_PORT ?? '5190';
-process.env.API_URL = `http://127.0.0.1:${PORT}`;
-process.env.BACK_OFFICE_URL = `http://localhost:${ADMIN_PORT}/admin/`;
+/** Some screenshots set the server's clock, so each of their workers has its own servers. */
+const WORKER_COUNT = Number(process.env.SCREENSHOT_WORKER_COUNT ?? 1);
+
+function getPorts(workerIndex: number) {
+  const offset = 100 * (workerIndex % WORKER_COUNT);
+  return {
+    apiPort: Number(process.env.PORT ?? 3090) + offset,
+    webPort: Number(process.env.WEB_PORT ?? 8090) + offset,
+    adminPort: Number(process.env.ADMIN_PORT ?? 5190) + offset,
+  };
+}
+
+function listWebServers(workerIndex: number) {
+  const { apiPort, webPort, adminPort } = getPorts(workerIndex);
+  const adminCommand = `npx vite preview admin --port ${adminPort} --strictPort`;
+  const webServers: Extract<PlaywrightTestConfig['webServer'], unknown[]> = [
+    {
+      command: `node dist-dev/dev/temporary-main.js --seed --port ${apiPort}`,
+      cwd: 'server',
+      wait: { stdout: /Listening on/ },
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
+    },
+    {
+      command: workerIndex === 0 ? `npm run build:admin && ${adminCommand}` : adminCommand,
+      url: `http://localhost:${adminPort}/admin/`,
+      env: { PORT: String(apiPort) },
+    },
+    {
+      command: `npx expo start dev --localhost --port ${webPort}`,
+      url: `http://localhost:${webPort}/status`,
+      env: {
+        EXPO_PUBLIC_API_PORT: String(apiPort),
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
+      reuseExistingServer: !process.env.CI,
+    },
+  ];
+  return webServers.map((webServer) => ({ ...webServer, timeout: 240_000 }));
+}
+
+// Each worker loads this file again.
+const ports = getPorts(Number(process.env.TEST_PARALLEL_INDEX ?? 0));
+process.env.API_URL = `http://127.0.0.1:${ports.apiPort}`;
+process.env.BACK_OFFICE_URL = `http://localhost:${ports.adminPort}/admin/`;
+
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each test opens a window, whose unseen toolbar and address bar would cost a second of CPU time.
+  'InitialWebUI,PreloadTopChromeWebUI,SpareRendererForSitePerProcess,WebUIReloadButton',
+  'WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,WebUIOmniboxPopup',
+  // From Playwright's own list, which this switch replaces.
+  'AimEnabled,AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades',
+  'LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PaintHolding,PreconnectToSearch',
+].join();
 
 const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -20,20 +70,19 @@ const SCREENSHOTS = { testMatch: 'screenshots/*.ts' };
 
 export default defineConfig({
   testDir: 'tests/e2e',
-  // Screenshots share one server, and some of them set its clock.
-  workers: 1,
+  workers: WORKER_COUNT,
   timeout: 300_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
-    baseURL: `http://localhost:${WEB_PORT}`,
+    baseURL: `http://localhost:${ports.webPort}`,
     timezoneId: 'Europe/Paris',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath:
         process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim(),
-      args: ['--use-fake-device-for-media-stream', '--disable-gpu'],
+      args: ['--use-fake-device-for-media-stream', '--disable-gpu', `--disable-features=${DISABLED_CHROMIUM_FEATURES}`],
     },
   },
   projects: [
@@ -57,31 +106,5 @@ export default defineConfig({
       },
     },
   ],
-  webServer: [
-    {
-      command: `node dist-dev/dev/temporary-main.js --seed --port ${PORT}`,
-      cwd: 'server',
-      wait: { stdout: /Listening on/ },
-      gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
-      timeout: 240_000,
-    },
-    {
-      command: `npm run build:admin && npx vite preview admin --port ${ADMIN_PORT} --strictPort`,
-      url: process.env.BACK_OFFICE_URL,
-      env: { PORT },
-      timeout: 240_000,
-    },
-    {
-      command: `npx expo start dev --localhost --port ${WEB_PORT}`,
-      url: `http://localhost:${WEB_PORT}/status`,
-      env: {
-        EXPO_PUBLIC_API_PORT: PORT,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-      },
-      reuseExistingServer: !process.env.CI,
-      timeout: 240_000,
-    },
-  ],
+  webServer: Array.from({ length: WORKER_COUNT }, (_, index) => listWebServers(index)).flat(),
 });
