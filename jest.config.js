@@ -36,7 +36,17 @@ function createProject(displayName, platform, settings) {
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     // Reading a global is slow inside Jest's sandbox, and React reads these for each element.
-    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
+    sandboxInjectedGlobals: [
+      'Array',
+      'Error',
+      'JSON',
+      'Map',
+      'Math',
+      'Number',
+      'Object',
+      'Set',
+      'String',
+    ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/mock-native-modules.tsx'],
     ...settings,
   };

@@ -82,7 +82,11 @@ export default defineConfig({
     launchOptions: {
       executablePath:
         process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim(),
-      args: ['--use-fake-device-for-media-stream', '--disable-gpu', `--disable-features=${DISABLED_CHROMIUM_FEATURES}`],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--disable-gpu',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES}`,
+      ],
     },
   },
   projects: [

@@ -35,7 +35,7 @@ export class FakeGatewayController {
       const links = renderLinks({ approve: 'Approve', reject: 'Reject' });
       return renderPage('Test bank', `<p>Confirm your payment to Hayon?</p>${links}`);
     }
-    this.gateway.answerChallenge(challengeId, answer === 'approve');
+    this.gateway.cards.answerChallenge(challengeId, answer === 'approve');
     return renderPage('Test bank', DONE_CONTENT);
   }
 

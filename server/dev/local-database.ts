@@ -26,10 +26,15 @@ export function createMissingDatabase(
 }
 
 /** Creates a database whose commits do not wait for the disk. */
-export async function createTestDatabase(databaseUrl: string, templateName?: string): Promise<void> {
+export async function createTestDatabase(
+  databaseUrl: string,
+  templateName?: string,
+): Promise<void> {
   await createMissingDatabase(databaseUrl, templateName);
   await runOnCluster(databaseUrl, (client, databaseName) =>
-    client.query(`alter database ${pg.escapeIdentifier(databaseName)} set synchronous_commit = off`),
+    client.query(
+      `alter database ${pg.escapeIdentifier(databaseName)} set synchronous_commit = off`,
+    ),
   );
 }
 

@@ -16,18 +16,21 @@ export class SmtpInbox {
     // Does not wait for pooled connections to end.
     closeTimeout: 1,
     onData: (stream, { envelope }, acknowledge) => {
-      simpleParser(stream).then(({ subject = '', text = '', html, attachments: parts }) => {
-        const to = envelope.rcptTo.map(({ address }) => address).join(', ');
-        const attachments = parts.map(({ filename = '', contentType, content }) => ({
-          filename,
-          contentType,
-          content,
-        }));
-        const mail = { to, subject, text, html: html || '', attachments };
-        this.mails.unshift(mail);
-        this.onMail?.(mail);
-        acknowledge();
-      }, acknowledge);
+      simpleParser(stream, { skipTextToHtml: true }).then(
+        ({ subject = '', text = '', html, attachments: parts }) => {
+          const to = envelope.rcptTo.map(({ address }) => address).join(', ');
+          const attachments = parts.map(({ filename = '', contentType, content }) => ({
+            filename,
+            contentType,
+            content,
+          }));
+          const mail = { to, subject, text, html: html || '', attachments };
+          this.mails.unshift(mail);
+          this.onMail?.(mail);
+          acknowledge();
+        },
+        acknowledge,
+      );
     },
   });
 

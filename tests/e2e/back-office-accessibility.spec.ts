@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { createUser } from '../support/api';
 import { createDisputedParcel, createTicket } from '../support/support-api';
+import { listAxeViolations } from './support/axe';
 import { type BackOffice, test } from './support/back-office';
 import { createLockedParcel, createRefusedPayout } from './support/back-office-data';
 
@@ -22,31 +22,30 @@ const PAGE_FACTORIES: Record<string, () => string | Promise<string>> = {
   'audit log': () => 'audit-log',
 };
 
-async function listAxeViolations(office: BackOffice) {
+async function listViolationsOnceLoaded(office: BackOffice) {
   await office.waitUntilLoaded();
-  const { violations } = await new AxeBuilder({ page: office.page }).analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  return listAxeViolations(office.page);
 }
 
 for (const [pageName, createPage] of Object.entries(PAGE_FACTORIES)) {
   test(`the ${pageName} page has no axe violation`, async ({ office }) => {
     await office.openPage(await createPage());
 
-    expect(await listAxeViolations(office)).toEqual([]);
+    expect(await listViolationsOnceLoaded(office)).toEqual([]);
   });
 }
 
 test('the sign-in page has no axe violation', async ({ office, page }) => {
   await page.goto('./');
 
-  expect(await listAxeViolations(office)).toEqual([]);
+  expect(await listViolationsOnceLoaded(office)).toEqual([]);
 });
 
 test('the dark theme has no axe violation', async ({ office, page }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await office.openPage(`disputes/${(await createDisputedParcel()).parcelId}`);
 
-  expect(await listAxeViolations(office)).toEqual([]);
+  expect(await listViolationsOnceLoaded(office)).toEqual([]);
 });
 
 test('opens the first row of a list by keyboard alone', async ({ office, page }) => {

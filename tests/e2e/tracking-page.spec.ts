@@ -1,13 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { API_URL, createBookedParcel, createPickedUpParcel, submitHandover } from '../support/api';
 import { startSharing } from '../support/on-the-way';
 import { createTrackingUrl } from '../support/tracking';
-
-async function listAxeViolations(page: Page) {
-  return (await new AxeBuilder({ page }).analyze()).violations;
-}
+import { listAxeViolations } from './support/axe';
 
 test('shows the delivery code to a contact with no account', async ({ page }) => {
   const parcel = await createBookedParcel();

@@ -27,11 +27,9 @@ export async function createAlert(
   return (await api.createAlert({ client: driver.client, body })).data;
 }
 
-export async function createCarDriver(displayName = 'Karim B.') {
-  const driver = await createUser({ displayName });
+export function createCarDriver(displayName = 'Karim B.') {
   const vehicle = { type: 'estate', maxLengthCm: 190, maxVolumeM3: 1.5, maxLoadKg: 350 } as const;
-  await api.updateVehicle({ client: driver.client, body: { vehicle } });
-  return driver;
+  return createUser({ displayName, vehicle });
 }
 
 /** A driver whom the senders of parcels between `towns` can find and invite. */

@@ -103,7 +103,7 @@ export async function createPublishedParcel(options: ParcelOptions = {}) {
     options.sender ?? (await createUser({ displayName: 'Camille R.', phone: '06 39 98 12 34' }));
   const form: ParcelForm = {
     title: 'Two-seat sofa',
-    photoIds: [await uploadPhoto(sender, 'parcel')],
+    photoIds: options.form?.photoIds ?? [await uploadPhoto(sender, 'parcel')],
     lengthCm: 120,
     widthCm: 80,
     heightCm: 75,
@@ -161,17 +161,15 @@ export async function createReservedParcel(options?: ParcelOptions) {
   return parcel;
 }
 
-export async function createBookedParcel(options?: ParcelOptions) {
+/** The fake gateway accepts any `expiryYear`. */
+export async function createBookedParcel(
+  options?: ParcelOptions,
+  { number = '4242424242424242', expiryYear = 2040, saveCard = false } = {},
+) {
   const parcel = await createReservedParcel(options);
-  const card = {
-    type: 'card',
-    number: '4242424242424242',
-    expiryMonth: 8,
-    expiryYear: 2040,
-    securityCode: '123',
-  };
-  const cardToken = (await devApi.post('/gateway/tokens', card)).data.token;
-  await api.payForParcel({ client: parcel.sender.client, path: parcel.path, body: { cardToken } });
+  const card = { type: 'card', number, expiryMonth: 8, expiryYear, securityCode: '123' };
+  const body = { cardToken: (await devApi.post('/gateway/tokens', card)).data.token, saveCard };
+  await api.payForParcel({ client: parcel.sender.client, path: parcel.path, body });
   const { pickupCode, deliveryCode } = (await getShipment(parcel)).booking!;
   return { ...parcel, codes: { pickup: pickupCode, delivery: deliveryCode } };
 }

@@ -1,12 +1,5 @@
 import * as api from '@api/sdk.gen';
-import {
-  createReservedParcel,
-  devApi,
-  getShipment,
-  type ParcelOptions,
-  resetServerClock,
-  submitHandover,
-} from './api';
+import { createBookedParcel, type ParcelOptions, resetServerClock, submitHandover } from './api';
 
 /** What the fake gateway does with each. */
 export const TEST_CARDS = {
@@ -18,31 +11,22 @@ export const TEST_CARDS = {
   mastercard: '5555 5555 5555 4444',
 };
 
-/** Books a parcel with a card that its sender saves. The fake gateway accepts any `expiryYear`. */
-export async function bookAndSaveCard(
+export function bookAndSaveCard(
   { number = TEST_CARDS.approved, expiryYear = 2040 } = {},
   options?: ParcelOptions,
 ) {
-  const parcel = await createReservedParcel(options);
-  const card = {
+  return createBookedParcel(options, {
     number: number.replaceAll(' ', ''),
-    expiryMonth: 8,
     expiryYear,
-    securityCode: '123',
-  };
-  const cardToken = (await devApi.post('/gateway/tokens', { type: 'card', ...card })).data.token;
-  const body = { cardToken, saveCard: true };
-  await api.payForParcel({ client: parcel.sender.client, path: parcel.path, body });
-  return parcel;
+    saveCard: true,
+  });
 }
 
 /** A completed parcel whose earning is held by a chargeback. */
 export async function createChargedBackParcel(options?: ParcelOptions) {
   const parcel = await bookAndSaveCard({ number: TEST_CARDS.chargedBack }, options);
-  const { pickupCode, deliveryCode } = (await getShipment(parcel)).booking!;
-  const booking = { ...parcel, codes: { pickup: pickupCode, delivery: deliveryCode } };
-  await submitHandover(booking, 'pickup');
-  await submitHandover(booking, 'delivery');
+  await submitHandover(parcel, 'pickup');
+  await submitHandover(parcel, 'delivery');
   await api.confirmDelivery({ client: parcel.sender.client, path: parcel.path });
   // Runs the capture and reads the gateway's events.
   await resetServerClock();

@@ -37,9 +37,13 @@ export async function pickDate(fieldLabel: string, date: string) {
   await typeText('Date picker', date);
 }
 
-/** Types `query` in a place field and chooses the first result that contains it. */
 export async function pickPlace(fieldLabel: string, query: string) {
   await pressControl(new RegExp(`^${fieldLabel}:`));
+  await choosePlaceResult(query);
+}
+
+/** Types `query` in the open place picker and chooses the first result that contains it. */
+export async function choosePlaceResult(query: string) {
   await typeText(/town or postcode$/i, query);
   fireEvent.press((await screen.findAllByRole('button', { name: new RegExp(query, 'i') }))[0]!);
 }

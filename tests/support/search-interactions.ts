@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { openTab, pickPlace, pressControl, typeText } from './interactions';
+import { choosePlaceResult, openTab, pickPlace, pressControl } from './interactions';
 
 export async function searchRoute(origin: string, destination: string) {
   await pressControl(/^Change the search/);
@@ -12,8 +12,7 @@ export async function searchRoute(origin: string, destination: string) {
 
 export async function addStop(townName: string) {
   await pressControl('Add a stop');
-  await typeText(/town or postcode$/i, townName);
-  fireEvent.press((await screen.findAllByRole('button', { name: new RegExp(townName) }))[0]!);
+  await choosePlaceResult(townName);
 }
 
 /** Saves an alert with the form's default corridor of 20 km. */

@@ -4,7 +4,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { PlacesService } from '../../src/modules/places/places.service.js';
 import { buildParcelForm, createBookedParcel } from '../support/parcels.js';
 import { server, useTestServer } from '../support/test-server.js';
-import { createClient, createUser } from '../support/users.js';
+import { createTrackingLink } from '../support/tracking.js';
+import { createClient, createUser, readEmailedCode } from '../support/users.js';
 import { findValues } from './private-values.js';
 
 useTestServer();
@@ -12,9 +13,7 @@ useTestServer();
 const findLoggedValues = (values: string[]) => findValues(server.logLines.join(''), values);
 
 it('logs the route pattern of a tracking link, not its token', async () => {
-  const { sender, parcelId } = await createBookedParcel();
-  const { body } = await sender.put(`/parcels/${parcelId}/tracking-links/drop`);
-  const { pathname } = new URL(body.url);
+  const pathname = await createTrackingLink(await createBookedParcel());
   await createClient().get(pathname).expect(200);
   expect(findLoggedValues(['/track/:token', pathname])).toEqual(['/track/:token']);
 });
@@ -28,7 +27,7 @@ it('logs the route of a place search, not the address', async () => {
 it('logs neither the e-mail, the code nor the token of a sign-in', async () => {
   const email = 'camille@example.com';
   await createClient().post('/auth/code', { email });
-  const code = server.inbox.listMails(email)[0]!.subject.slice(0, 6);
+  const code = readEmailedCode(email);
   const { body } = await createClient().post('/auth/verify', { email, code }).expect(200);
   expect(findLoggedValues([email, code, body.token])).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { RateLimiter } from '../../src/common/rate-limiter.js';
 import { createConversation } from '../support/chat.js';
+import { listLoggedErrors } from '../support/logs.js';
 import { connectUser, openSocket } from '../support/sockets.js';
 import { server, useTestServer } from '../support/test-server.js';
 import { createClient, createImage, createUser } from '../support/users.js';
@@ -27,11 +28,6 @@ beforeEach(() => {
   // A rate limit would stop the input before it reaches the handler.
   vi.spyOn(server.app.get(RateLimiter), 'consumePoint').mockResolvedValue();
 });
-
-/** The server logs at this level each time it answers `internal_error`. */
-function listLoggedErrors() {
-  return server.logLines.filter((line) => line.includes('"level":50'));
-}
 
 describe('a malformed field', () => {
   const operationsWithInput = OPERATIONS.filter(

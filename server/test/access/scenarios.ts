@@ -10,6 +10,7 @@ import { PARTIAL_CONTENT } from '../support/drafts.js';
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import {
   buildParcelForm,
+  completeHandover,
   createOfferedParcel,
   payForParcel,
   PLACE_IDS,
@@ -117,13 +118,13 @@ async function createInvoiced() {
 async function createPickedUp() {
   const scenario = await createBooked();
   const photoId = await uploadPhoto(scenario.driver, 'handover');
-  await submitHandover(scenario, 'pickup', { photoId });
+  await completeHandover(scenario, 'pickup', { photoId });
   return { ...scenario, photoId };
 }
 
 async function createDelivered() {
   const scenario = await createPickedUp();
-  await submitHandover(scenario, 'delivery');
+  await completeHandover(scenario, 'delivery');
   return scenario;
 }
 

@@ -5,7 +5,7 @@ import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import { buildParcelForm, PLACE_IDS } from '../support/parcels.js';
 import { buildAlertForm, toRouteQuery } from '../support/routes.js';
 import { server } from '../support/test-server.js';
-import { createImage, readEmailedCode } from '../support/users.js';
+import { createEmail, createImage, readEmailedCode } from '../support/users.js';
 import type { OperationInput } from './operations.js';
 import { PRIVATE_VALUES, type Scenario, VEHICLE } from './scenarios.js';
 
@@ -40,17 +40,17 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
       isFatal: true,
     },
   }),
-  requestSignInCode: () => ({ body: { email: `${randomUUID()}@example.com` } }),
+  requestSignInCode: () => ({ body: { email: createEmail() } }),
   verifySignInCode: async ({ anonymous }) => {
-    const email = `${randomUUID()}@example.com`;
+    const email = createEmail();
     await anonymous.post('/auth/code', { email }).expect(204);
     return { body: { email, code: readEmailedCode(email) } };
   },
   verifyFreshCode: () => ({ body: { code: '123456' } }),
   verifySecondFactor: () => ({ body: { code: '123456' } }),
-  requestEmailChange: () => ({ body: { email: `${randomUUID()}@example.com` } }),
+  requestEmailChange: () => ({ body: { email: createEmail() } }),
   changeEmail: async ({ sender }) => {
-    const email = `${randomUUID()}@example.com`;
+    const email = createEmail();
     await sender.post('/me/email/code', { email }).expect(204);
     return { body: { email, code: readEmailedCode(email) } };
   },

@@ -11,7 +11,7 @@ import {
 import { runJobs, server, startSecondServer, useTestServer } from '../support/test-server.js';
 import type { TestUser } from '../support/users.js';
 import { createPayableParcel } from '../support/wallets.js';
-import { listLoggedProblems } from './logs.js';
+import { listLoggedProblems } from '../support/logs.js';
 import { runOverlapping } from './overlap.js';
 
 /**

@@ -23,7 +23,7 @@ import { getWalletBalance, listGatewayAuthorizations } from '../support/payments
 import { runJobs, server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser, uploadPhoto } from '../support/users.js';
 import { createPayableParcel, listGatewayPayouts } from '../support/wallets.js';
-import { listLoggedProblems } from './logs.js';
+import { listLoggedProblems } from '../support/logs.js';
 import { runOverlapping } from './overlap.js';
 
 interface SentParcel {

@@ -132,7 +132,7 @@ export class SimulatedParcel {
   /** Includes the 3-D Secure pages of abandoned attempts. */
   async answerChallenges(isApproved: boolean) {
     for (const { authorization } of await server.app.get(PaymentsService).listAttempts(this.id)) {
-      server.paymentGateway.answerChallenge(authorization.id, isApproved);
+      server.paymentGateway.cards.answerChallenge(authorization.id, isApproved);
     }
   }
 

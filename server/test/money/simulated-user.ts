@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { ApiError } from '../../src/common/errors/api-error.js';
 import type { Verification } from '../../src/integrations/payment/payment-gateway.js';
 import { AccountDeletionService } from '../../src/modules/account-deletion/account-deletion.service.js';
@@ -12,18 +10,18 @@ import { PayoutsService } from '../../src/modules/wallet/payouts.service.js';
 import { WalletService } from '../../src/modules/wallet/wallet.service.js';
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import { server } from '../support/test-server.js';
+import { createEmail } from '../support/users.js';
 
 /** Acts on one user's wallet and account through the services. */
 export class SimulatedUser {
-  /** Each payout account that the user has had. */
-  readonly accountTokens: string[] = [];
+  hasPayoutAccount = false;
   isDeleted = false;
 
   private constructor(readonly id: string) {}
 
   static async createUser({ isAgent = false } = {}) {
     const { id } = await server.app.get(UsersRepository).upsertUser({
-      email: `${randomUUID()}@example.com`,
+      email: createEmail(),
       displayName: 'Alex P.',
       phone: '+33639980000',
       locale: 'en',
@@ -45,7 +43,7 @@ export class SimulatedUser {
   async setPayoutAccount() {
     const form = { accountToken: createGatewayToken(), last4: '0189' };
     await server.app.get(PayoutAccountsService).setAccount(this.getCallerId(), form);
-    this.accountTokens.push(form.accountToken);
+    this.hasPayoutAccount = true;
   }
 
   setVerification(status: Verification['status']) {

@@ -60,7 +60,7 @@ export class Simulation {
       await parcel.finishParcel();
     }
     for (const user of this.users) {
-      if (!user.isDeleted && user.accountTokens.length === 0) {
+      if (!user.isDeleted && !user.hasPayoutAccount) {
         await user.setPayoutAccount();
       }
       user.setVerification('verified');

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 
 import { ApiError } from '../../src/common/errors/api-error.js';
-import { listLoggedProblems } from '../money/logs.js';
+import { listLoggedProblems } from '../support/logs.js';
 import { createDisputedParcel, settleDispute } from '../support/disputes.js';
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
 import { createBookedParcel, createReservedParcel, payForParcel } from '../support/parcels.js';

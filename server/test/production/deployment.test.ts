@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -12,7 +12,7 @@ import {
 } from '../../dev/local-database.js';
 import { getShipment } from '../support/parcels.js';
 import { cancelParcel } from '../support/payments.js';
-import { createClient, type TestUser } from '../support/users.js';
+import { createClient, createEmail, type TestUser } from '../support/users.js';
 import { getWallet } from '../support/wallets.js';
 import { bookWithCard, deliverAndPayOut, enqueueFeedRead, saveIban } from './payment-steps.js';
 import {
@@ -105,7 +105,7 @@ describe('the deployed server', () => {
 
   /** The user's id doubles as their device token. */
   async function signUp(): Promise<TestUser> {
-    const email = `${randomUUID()}@example.com`;
+    const email = createEmail();
     await anonymous.post('/auth/code', { email }).expect(204);
     const code = services.inbox.listMails(email)[0]!.subject.slice(0, 6);
     const { token, user } = (await anonymous.post('/auth/verify', { email, code })).body;

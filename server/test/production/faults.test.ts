@@ -11,6 +11,7 @@ import {
   createReservedParcel,
   getShipment,
 } from '../support/parcels.js';
+import { acquireLock } from '../support/locks.js';
 import { getLatestOperation } from '../support/payments.js';
 import { createAlert, listItemIds } from '../support/routes.js';
 import { connectUser } from '../support/sockets.js';
@@ -18,7 +19,6 @@ import { server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/users.js';
 import { createPayableParcel, listPayouts } from '../support/wallets.js';
 import {
-  acquireLock,
   createProcessClient,
   restartProcess,
   serverProcess,
@@ -129,8 +129,8 @@ describe('a killed process', () => {
   });
 });
 
-describe('a cut of the database connections', () => {
-  it('charges once when the sender pays again after a cut during checkout', async () => {
+describe('terminated database connections', () => {
+  it('charges once when the sender pays again after a disconnection during checkout', async () => {
     const parcel = await createReservedParcel();
     await waitForJobs();
     void injectFaultAfter('authorize', terminateDatabaseConnections);
@@ -142,7 +142,7 @@ describe('a cut of the database connections', () => {
     await expectOneCharge(parcel);
   });
 
-  it("keeps running after a cut while it records a job's result", async () => {
+  it("keeps running after a disconnection while it records a job's result", async () => {
     const parcel = await createReservedParcel();
     const lock = injectFaultAfter('capture', () =>
       acquireLock('select from graphile_worker._private_jobs for update skip locked'),
@@ -162,17 +162,17 @@ describe('a cut of the database connections', () => {
   describe('under load', () => {
     const SENDER_COUNT = 8;
     const REQUESTS_PER_SENDER = 24;
-    const REQUESTS_PER_CUT = 8;
-    let results: Awaited<ReturnType<typeof publishDuringCuts>>[];
+    const REQUESTS_PER_DISCONNECTION = 8;
+    let results: Awaited<ReturnType<typeof publishDuringDisconnections>>[];
 
-    async function publishDuringCuts() {
+    async function publishDuringDisconnections() {
       const sender = await createUser();
       const responses = [];
       for (let requestCount = 1; requestCount <= REQUESTS_PER_SENDER; requestCount += 1) {
         responses.push(
           await createProcessClient(sender).post('/parcels', buildParcelForm({}, new Date())),
         );
-        if (requestCount % REQUESTS_PER_CUT === 0) {
+        if (requestCount % REQUESTS_PER_DISCONNECTION === 0) {
           await terminateDatabaseConnections();
         }
       }
@@ -181,7 +181,9 @@ describe('a cut of the database connections', () => {
 
     beforeAll(async () => {
       server.clock.setTime(new Date());
-      results = await Promise.all(Array.from({ length: SENDER_COUNT }, publishDuringCuts));
+      results = await Promise.all(
+        Array.from({ length: SENDER_COUNT }, publishDuringDisconnections),
+      );
     });
 
     it('answers each request with success or service_unavailable', () => {

@@ -1,5 +1,4 @@
-import pg from 'pg';
-import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
+import { afterAll, beforeAll, vi } from 'vitest';
 
 import { server } from '../support/test-server.js';
 import { createClient } from '../support/users.js';
@@ -62,15 +61,6 @@ export async function terminateDatabaseConnections() {
      where datname = current_database() and application_name = $1`,
     [APPLICATION_NAME],
   );
-}
-
-/** Runs `lockStatement` in a transaction, and returns the function that ends it. */
-export async function acquireLock(lockStatement: string) {
-  const client = new pg.Client(server.database.url);
-  onTestFinished(() => client.end());
-  await client.connect();
-  await client.query(`begin; ${lockStatement}`);
-  return () => client.query('rollback');
 }
 
 export function waitForBlockedQuery() {

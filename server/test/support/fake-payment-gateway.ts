@@ -74,11 +74,6 @@ export class FakePaymentGateway implements PaymentGateway {
       : undefined;
   }
 
-  /** Records the cardholder's answer on the 3-D Secure page. */
-  answerChallenge(challengeId: string, isApproved: boolean): void {
-    this.cards.answerChallenge(challengeId, isApproved);
-  }
-
   /** Has the cardholder's bank take back what is left of a capture, up to `maxCents`. */
   chargeBack(authorizationRef: string, maxCents = Infinity): void {
     const authorization = this.getAuthorization(authorizationRef, 'captured');

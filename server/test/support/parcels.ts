@@ -124,8 +124,12 @@ export async function submitHandover(
   });
 }
 
-async function completeHandover(booking: TestBooking, action: HandoverAction) {
-  const { ok, status, text } = await submitHandover(booking, action);
+export async function completeHandover(
+  booking: TestBooking,
+  action: HandoverAction,
+  changes?: object,
+) {
+  const { ok, status, text } = await submitHandover(booking, action, changes);
   if (!ok) {
     throw new Error(`The ${action} of parcel ${booking.parcelId} answered ${status}: ${text}`);
   }

@@ -50,7 +50,7 @@ export async function checkPayment({ sender, parcelId }: { sender: TestUser; par
 
 /** Answers the 3-D Secure page that `actionUrl` names. */
 export function answerChallenge(actionUrl: string, isApproved = true) {
-  server.paymentGateway.answerChallenge(actionUrl.split('/').at(-1)!, isApproved);
+  server.paymentGateway.cards.answerChallenge(actionUrl.split('/').at(-1)!, isApproved);
 }
 
 /** Has the server read and apply the gateway's events, as it does each minute. */

@@ -9,11 +9,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, inject, onTestFailed, vi } 
 
 import { AdjustableClock } from '../../dev/adjustable-clock.js';
 import { DueWorkService } from '../../dev/due-work.service.js';
-import {
-  createTestDatabase,
-  dropDatabase,
-  getLocalDatabaseUrl,
-} from '../../dev/local-database.js';
+import { createTestDatabase, dropDatabase, getLocalDatabaseUrl } from '../../dev/local-database.js';
 import { type LocalServer, startLocalServer } from '../../dev/start-local-server.js';
 import { JobRunner } from '../../src/modules/jobs/job-runner.js';
 
@@ -37,8 +33,7 @@ interface TestServerOptions {
 /** Gives the calling file a server on a database of its own. Jobs run only when a test asks. */
 export function useTestServer({
   startTime = START_TIME,
-  createStorage = (databaseUrl) =>
-    createTestDatabase(databaseUrl, inject('templateDatabaseName')),
+  createStorage = (databaseUrl) => createTestDatabase(databaseUrl, inject('templateDatabaseName')),
 }: TestServerOptions = {}) {
   beforeAll(async () => {
     const databaseUrl = getLocalDatabaseUrl(`hayon_test_${randomBytes(6).toString('hex')}`);

@@ -1,4 +1,4 @@
-import { createMissingDatabase } from '../../dev/local-database.js';
+import { createTestDatabase } from '../../dev/local-database.js';
 import { prepareDatabase } from '../../src/prepare-database.js';
 import { useTestServer } from '../support/test-server.js';
 import { createClient } from '../support/users.js';
@@ -17,7 +17,7 @@ export function useUpgradedServer(setupSql?: string) {
   useTestServer({
     startTime: new Date(manifest.recordedAt),
     createStorage: async (databaseUrl, photoDirectory) => {
-      await createMissingDatabase(databaseUrl);
+      await createTestDatabase(databaseUrl);
       await restoreRecordedRelease(databaseUrl, photoDirectory, setupSql);
       await prepareDatabase(databaseUrl);
     },

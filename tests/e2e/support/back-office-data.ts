@@ -1,15 +1,8 @@
 import { expect } from '@playwright/test';
 
 import * as api from '@api/sdk.gen';
-import {
-  createBookedParcel,
-  createCompletedParcel,
-  devApi,
-  submitHandover,
-} from '../../support/api';
-
-/** The fake gateway refuses every payout to this account. */
-const REFUSED_IBAN = 'FR1420041010050500013M02606';
+import { createBookedParcel, createCompletedParcel, submitHandover } from '../../support/api';
+import { setPayoutAccount, TEST_IBANS } from '../../support/wallets';
 
 /** A booked parcel whose pickup is locked after 5 wrong codes. */
 export async function createLockedParcel() {
@@ -24,9 +17,7 @@ export async function createLockedParcel() {
 export async function createRefusedPayout() {
   const parcel = await createCompletedParcel();
   const { client } = parcel.driver;
-  const account = { type: 'bank_account', iban: REFUSED_IBAN, holderName: 'Karim Benali' };
-  const { token, last4 } = (await devApi.post('/gateway/tokens', account)).data;
-  await api.setPayoutAccount({ client, body: { accountToken: token, last4 } });
+  await setPayoutAccount(parcel.driver, TEST_IBANS.refused);
   // The balance is withheld until a job has captured the payment.
   await expect(() => api.createPayout({ client })).toPass();
   await expect
