@@ -26,7 +26,7 @@ import { collectMatches, countDrivers } from './collect-matches.js';
 
 const MATCHING_TIMEOUT_SECONDS = 30;
 const MAX_ALERTED_DRIVER_COUNT = 200;
-const INITIAL_CANDIDATE_LIMIT = 700;
+const INITIAL_CANDIDATE_LIMIT = 500;
 
 /** Pushes a parcel to the drivers whose alerts match it, when it is published or edited. */
 @Injectable()

@@ -9,7 +9,7 @@ import {
 import { mapCorridorCells, NO_SEGMENTS } from './grid-cells.js';
 
 /** A corridor, prepared for matching thousands of parcels. */
-interface CorridorIndex {
+export interface CorridorIndex {
   /** The parcel cells that it touches, from the origin on. */
   cellIds: number[];
   isMatch: (parcel: ParcelEnds) => boolean;

@@ -8,7 +8,7 @@ import type { SearchEntry } from '../../database/search-entry.js';
 import type { Route } from '../routing/routing.schemas.js';
 import { RoutingService } from '../routing/routing.service.js';
 import { assertRouteLength, createCorridor, type RouteCorridor } from './corridor.js';
-import { createCorridorIndex } from './corridor-index.js';
+import { type CorridorIndex, createCorridorIndex } from './corridor-index.js';
 import type { Corridor } from './corridor-rule.js';
 import { MAX_RESULT_COUNT } from './ranking.js';
 import { SearchRepository } from './search.repository.js';
@@ -17,6 +17,12 @@ import type { SearchFilters } from './search-conditions.js';
 interface CountQuery {
   corridor: Corridor;
   filters: SearchFilters;
+}
+
+interface OpenQuery extends CorridorIndex {
+  filters: SearchFilters;
+  index: number;
+  limit: number | null;
 }
 
 @Injectable()
@@ -46,11 +52,11 @@ export class RouteSearchService {
    */
   async countMatches(queries: CountQuery[]): Promise<number[]> {
     const counts = queries.map(() => 0);
-    let openQueries = queries.map(({ corridor, filters }, index) => ({
+    let openQueries = queries.map(({ corridor, filters }, index): OpenQuery => ({
       ...createCorridorIndex(corridor),
       filters,
       index,
-      limit: getSampleSize(corridor) as number | null,
+      limit: getSampleSize(corridor),
     }));
     while (openQueries.length > 0) {
       const samples = await this.repository.listCandidates(openQueries);

@@ -1,5 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { Injectable } from '@nestjs/common';
 
+import { splitIntoBatches } from '../../common/arrays.js';
 import { toCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import type { Coordinates } from '../../common/coordinates.js';
@@ -32,6 +35,9 @@ interface TripQuery extends ParcelFilters {
   maxDetourMinutes: number;
 }
 
+/** About 2 ms of work. */
+const DETOUR_BATCH_SIZE = 2000;
+
 @Injectable()
 export class SearchService {
   constructor(
@@ -49,7 +55,7 @@ export class SearchService {
       this.createFilters(viewer, query),
     );
     const rankedEntries = query.sort === 'price' ? selectBestPaid(entries) : entries;
-    const matches = this.addDetours(corridor, rankedEntries);
+    const matches = await this.addDetours(corridor, rankedEntries);
     const bestMatches = rankMatches(matches, query.sort, 'durationMinutes');
     const results = await this.loadRows(bestMatches);
     const isTruncated = entries.length > bestMatches.length;
@@ -89,7 +95,8 @@ export class SearchService {
       viewerId,
       today: toCalendarDate(this.clock.now()),
     });
-    const reachableMatches = this.addDetours(corridor, entries).filter(
+    const matches = await this.addDetours(corridor, entries);
+    const reachableMatches = matches.filter(
       ({ extraLeg }) => extraLeg.durationMinutes <= maxDetourMinutes,
     );
     const bestMatches = [
@@ -99,9 +106,17 @@ export class SearchService {
     return this.repository.listParcels(bestMatches.map(({ entry }) => entry.sequence));
   }
 
-  private addDetours(corridor: RouteCorridor, entries: SearchEntry[]): Match[] {
+  private async addDetours(corridor: RouteCorridor, entries: SearchEntry[]): Promise<Match[]> {
     const computeDetour = this.detours.createRouteCalculator(corridor);
-    return entries.map((entry) => ({ entry, extraLeg: roundLeg(computeDetour(entry)) }));
+    const matches: Match[] = [];
+    for (const batch of splitIntoBatches(entries, DETOUR_BATCH_SIZE)) {
+      // Other requests run between the batches of a long route.
+      if (batch.length < entries.length) {
+        await setImmediate();
+      }
+      matches.push(...batch.map((entry) => ({ entry, extraLeg: roundLeg(computeDetour(entry)) })));
+    }
+    return matches;
   }
 
   private async loadRows(matches: Match[]): Promise<Match<ResultRow>[]> {

@@ -38,13 +38,15 @@ const SCORE_FUNCTIONS: ScoreFunction[] = [
 
 /**
  * Chooses and orders the parcels that earn the most within the trip's limits. It is a heuristic:
- * greedy insertion from several first parcels, then swaps that improve the plan.
+ * greedy insertion from several first parcels, then swaps that improve the plan. It is CPU-bound, so
+ * it yields to other requests between its steps.
  */
 export async function planTrip<Parcel extends TripParcel>(
   trip: Trip<Parcel>,
   candidates: Candidate<Parcel>[],
 ): Promise<Plan<Parcel>> {
   const emptyPlan = createPlan(trip, trip.itinerary, []);
+  await setImmediate();
   const singlePlans = listBestSinglePlans(trip, emptyPlan, candidates);
   const shortlist = singlePlans.flatMap((plan) => plan.selection);
   let bestPlan = emptyPlan;
@@ -122,7 +124,6 @@ async function fillPlan<Parcel extends TripParcel>(
 ): Promise<Plan<Parcel>> {
   let bestPlan = startPlan;
   for (const computeScore of SCORE_FUNCTIONS) {
-    // Planning is CPU-bound, so other requests run between two scores.
     await setImmediate();
     let plan = startPlan;
     while (plan.selection.length < MAX_TRIP_PARCEL_COUNT) {
