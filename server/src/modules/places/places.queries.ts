@@ -1,4 +1,4 @@
-import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import { selectJsonRows } from '../../database/json-rows.js';
 import {
@@ -20,7 +20,19 @@ export type CandidateQuery = PreparedQuery<{ rows: PlaceRow[] }[]>;
 const CANDIDATE_LIMIT = 25;
 const POSTCODE_CANDIDATE_LIMIT = 3;
 
-const { words: _words, isBundledEstimate: _isEstimate, ...PLACE_COLUMNS } = getTableColumns(places);
+const PLACE_COLUMNS = {
+  id: places.id,
+  communeCode: places.communeCode,
+  streetName: places.streetName,
+  localityName: places.localityName,
+  townName: places.townName,
+  isNameShared: places.isNameShared,
+  postcodes: places.postcodes,
+  population: places.population,
+  latitude: places.latitude,
+  longitude: places.longitude,
+  isApproximate: places.isApproximate,
+};
 const IS_TOWN = sql`${places.streetName} is null`;
 const LARGEST_FIRST = sql`${places.population} desc`;
 
