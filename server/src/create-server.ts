@@ -19,6 +19,8 @@ const COMPRESSION_OPTIONS: compression.CompressionOptions = {
   threshold: 4000,
   // Under half of the default level's CPU time, for a slightly larger output.
   level: 2,
+  // Each chunk is a call to the thread pool and a write to the socket.
+  chunkSize: 32 * 1024,
 };
 /** Longer than a proxy's idle timeout, or the proxy reuses connections that we have just closed. */
 const KEEP_ALIVE_TIMEOUT_MS = 120_000;

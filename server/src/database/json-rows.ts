@@ -1,11 +1,35 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 
 import type { Executor } from './database.js';
 
-/**
- * Selects `fields` from `source`, a table and its clauses, as one JSON array. Parsing that is
- * several times as fast as decoding each value of each row. A timestamp would arrive as a string.
- */
+// Parsing one JSON value is several times as fast as letting the driver decode each column.
+
+/** JSON holds the values of these SQL types as strings. */
+const DECODERS_BY_TYPE: Record<string, (text: string) => unknown> = {
+  'timestamp with time zone': (text) => new Date(text),
+  bytea: (text) => Buffer.from(text.replace('\\x', ''), 'hex'),
+};
+
+/** Selects a whole row of `table`, which must not be the nullable side of a join. */
+export function selectJsonRow<Table extends PgTable>(table: Table): SQL<Table['$inferSelect']> {
+  const columns = Object.entries(getTableColumns(table));
+  const pairs = columns.map(([name, column]) => sql`${name}, ${column}`.inlineParams());
+  const decoders = columns.flatMap(([name, column]) => {
+    const decodeValue = DECODERS_BY_TYPE[column.getSQLType()];
+    return decodeValue ? { name, decodeValue } : [];
+  });
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`.mapWith(
+    (row: Record<string, unknown>) => {
+      for (const { name, decodeValue } of decoders) {
+        row[name] &&= decodeValue(row[name] as string);
+      }
+      return row as Table['$inferSelect'];
+    },
+  );
+}
+
+/** Selects `fields` from `source`, a table and its clauses. A timestamp would arrive as a string. */
 export const selectJsonRows = <Row>(
   executor: Executor,
   fields: Record<keyof Row, SQLWrapper>,

@@ -1,4 +1,6 @@
+import { selectJsonRow } from './json-rows.js';
 import { type Column, type SQL, sql } from 'drizzle-orm';
+import type { PgSelect, PgTable } from 'drizzle-orm/pg-core';
 
 import type { Executor } from './database.js';
 
@@ -11,6 +13,12 @@ interface Statement<Result> {
 export type QueryBuilder<Result> = (executor: Executor) => {
   prepare(name: string): Statement<Result>;
 };
+
+type RowSelection<Table extends PgTable> = PgSelect<
+  string,
+  { row: SQL<Table['$inferSelect']> },
+  'partial'
+>;
 
 export interface PreparedQuery<Result> {
   execute(executor: Executor, values: PlaceholderValues): Promise<Result>;
@@ -34,6 +42,26 @@ export function prepareQuery<Result>(
       statementsByExecutor.set(executor, statement);
       return statement.execute(values);
     },
+  };
+}
+
+/** `prepareQuery` for whole rows of `table`. `addClauses` filters, sorts or locks them. */
+export function prepareRowQuery<Table extends PgTable>(
+  name: string,
+  table: Table,
+  addClauses: (rows: RowSelection<Table>) => RowSelection<Table>,
+): PreparedQuery<Table['$inferSelect'][]> {
+  const query = prepareQuery(name, (executor) =>
+    addClauses(
+      executor
+        .select({ row: selectJsonRow(table) })
+        .from<PgTable>(table)
+        .$dynamic(),
+    ),
+  );
+  return {
+    execute: async (executor, values) =>
+      (await query.execute(executor, values)).map(({ row }) => row),
   };
 }
 

@@ -1,73 +1,80 @@
-import { eq, getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { type Executor, getOnlyRow } from './database.js';
-import { type PreparedQuery, prepareQuery, type QueryBuilder } from './prepared-query.js';
+import { selectJsonRow } from './json-rows.js';
+import {
+  createPlaceholders,
+  type PreparedQuery,
+  prepareQuery,
+  type QueryBuilder,
+} from './prepared-query.js';
 
 // Drizzle takes longer to build one of these statements than PostgreSQL takes to run it, so each
 // combination of a table and its written columns is prepared once.
 
-const queriesBySignature = new Map<string, PreparedQuery<unknown[]>>();
+type Row = Record<string, unknown>;
+
+const queriesBySignature = new Map<string, PreparedQuery<{ row: Row }[]>>();
 
 /** Inserts one row and returns it. An undefined value leaves the column's default. */
-export function insertRow<Table extends PgTable>(
+export async function insertRow<Table extends PgTable>(
   executor: Executor,
   table: Table,
   values: Table['$inferInsert'],
 ): Promise<Table['$inferSelect']> {
-  const { placeholders, parameters } = encodeValues(table, values);
-  const query = getQuery('insert', table, placeholders, (executor) =>
-    executor.insert<PgTable>(table).values(placeholders).returning(),
+  const parameters = encodeValues(table, values);
+  const columnNames = Object.keys(parameters);
+  const query = getQuery(`insert_${getTableName(table)}`, columnNames, (executor) =>
+    executor
+      .insert<PgTable>(table)
+      .values(createPlaceholders(...columnNames))
+      .returning({ row: selectJsonRow<PgTable>(table) }),
   );
-  return query.execute(executor, parameters).then(getOnlyRow);
+  return getOnlyRow(await query.execute(executor, parameters)).row;
 }
 
 /** Updates the row of `rowId` and returns it. An undefined value leaves the column unchanged. */
-export function updateRow<Table extends PgTable & { id: PgColumn }>(
+export async function updateRow<Table extends PgTable & { id: PgColumn }>(
   executor: Executor,
   table: Table,
   rowId: string,
   changes: Partial<Table['$inferInsert']>,
 ): Promise<Table['$inferSelect']> {
-  const { placeholders, parameters } = encodeValues(table, changes);
-  const query = getQuery('update', table, placeholders, (executor) =>
+  const parameters = encodeValues(table, changes);
+  const columnNames = Object.keys(parameters);
+  const query = getQuery(`update_${getTableName(table)}`, columnNames, (executor) =>
     executor
       .update<PgTable>(table)
-      .set(placeholders)
+      .set(createPlaceholders(...columnNames))
       .where(eq(table.id, sql.placeholder('rowId')))
-      .returning(),
+      .returning({ row: selectJsonRow<PgTable>(table) }),
   );
-  return query.execute(executor, { ...parameters, rowId }).then(getOnlyRow);
+  return getOnlyRow(await query.execute(executor, { ...parameters, rowId })).row;
 }
 
-/** Encodes here, because Drizzle passes a placeholder's null to the column's encoder. */
-function encodeValues(
-  table: PgTable,
-  values: Record<string, unknown>,
-): { placeholders: Record<string, SQL>; parameters: Record<string, unknown> } {
-  const placeholders: Record<string, SQL> = {};
-  const parameters: Record<string, unknown> = {};
+/** Keeps the defined values that are columns of `table`, in the form that the driver takes. */
+function encodeValues(table: PgTable, values: Row): Row {
+  const parameters: Row = {};
   for (const [name, column] of Object.entries(getTableColumns(table))) {
     const value = values[name];
     if (value !== undefined) {
-      placeholders[name] = sql.placeholder(name).getSQL();
       parameters[name] = value === null ? null : column.mapToDriverValue(value);
     }
   }
-  return { placeholders, parameters };
+  return parameters;
 }
 
-function getQuery<Table extends PgTable>(
-  command: 'insert' | 'update',
-  table: Table,
-  placeholders: Record<string, SQL>,
-  buildQuery: QueryBuilder<unknown[]>,
-): PreparedQuery<Table['$inferSelect'][]> {
-  const namePrefix = `${command}_${getTableName(table)}`;
-  const signature = [namePrefix, ...Object.keys(placeholders)].join();
+function getQuery(
+  namePrefix: string,
+  columnNames: string[],
+  buildQuery: QueryBuilder<{ row: Row }[]>,
+): PreparedQuery<{ row: Row }[]> {
+  const signature = [namePrefix, ...columnNames].join();
+  // PostgreSQL truncates a statement's name at 63 bytes, so the signature cannot be the name.
   const query =
     queriesBySignature.get(signature) ??
     prepareQuery(`${namePrefix}_${queriesBySignature.size}`, buildQuery);
   queriesBySignature.set(signature, query);
-  return query as PreparedQuery<Table['$inferSelect'][]>;
+  return query;
 }

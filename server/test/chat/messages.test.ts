@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { ConversationsRepository } from '../../src/modules/chat/conversations.repository.js';
 import { MESSAGES_PER_USER, MessagesService } from '../../src/modules/chat/messages.service.js';
 import { CLOSE_CODES } from '../../src/modules/realtime/socket-protocol.js';
 import { connectDriver, connectToChat, createConversation, listMessages } from '../support/chat.js';
@@ -182,11 +181,9 @@ describe('reading', () => {
 
 it('publishes no message from a transaction that rolls back', async () => {
   const { chat, conversationId, driver } = await connectDriver();
-  const { conversation } = await server.app
-    .get(ConversationsRepository)
-    .getContext(conversationId, driver.id);
+  const form = { conversationId, clientId: randomUUID(), body: 'Rolled back' };
   const transaction = server.database.runInTransaction(async () => {
-    await server.app.get(MessagesService).appendMessage(conversation, { body: 'Rolled back' });
+    await server.app.get(MessagesService).sendMessage(driver.id, form);
     throw new Error('Rollback');
   });
   await expect(transaction).rejects.toThrow('Rollback');

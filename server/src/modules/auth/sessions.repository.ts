@@ -1,3 +1,4 @@
+import { selectJsonRow } from '../../database/json-rows.js';
 import { BatchLoader } from '../../common/batch-loader.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, ne, type SQL } from 'drizzle-orm';
@@ -20,7 +21,7 @@ type StoredSession = Session & Pick<SessionRow, 'tokenHash' | 'lastUsedAt'>;
 const LIST_SESSIONS = prepareQuery('list_sessions', (executor) => {
   const { id, tokenHash, lastUsedAt, freshUntil, hasSecondFactor } = sessions;
   return executor
-    .select({ id, tokenHash, lastUsedAt, freshUntil, hasSecondFactor, user: users })
+    .select({ id, tokenHash, lastUsedAt, freshUntil, hasSecondFactor, user: selectJsonRow(users) })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(isAnyOf(sessions.tokenHash, 'tokenHashes'));

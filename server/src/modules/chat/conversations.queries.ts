@@ -1,9 +1,11 @@
+import { selectJsonRow } from '../../database/json-rows.js';
 import { PAGE_LIMIT, isInPage } from '../../common/pagination.js';
 import { count, and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Executor } from '../../database/database.js';
 import {
+  prepareRowQuery,
   createPlaceholders,
   type PreparedQuery,
   prepareQuery,
@@ -53,15 +55,16 @@ const RESTRICTION_FLAGS = selectRelationship(VIEWER_ID, counterparts.id);
 
 const IS_ON_PARCEL = eq(conversations.parcelId, sql.placeholder('parcelId'));
 
-export const FIND_DRIVER_CONVERSATION = prepareQuery('find_driver_conversation', (executor) =>
-  executor
-    .select()
-    .from(conversations)
-    .where(and(IS_ON_PARCEL, eq(conversations.driverId, sql.placeholder('driverId')))),
+export const FIND_DRIVER_CONVERSATION = prepareRowQuery(
+  'find_driver_conversation',
+  conversations,
+  (rows) => rows.where(and(IS_ON_PARCEL, eq(conversations.driverId, sql.placeholder('driverId')))),
 );
 
-export const LIST_PARCEL_CONVERSATIONS = prepareQuery('list_parcel_conversations', (executor) =>
-  executor.select().from(conversations).where(IS_ON_PARCEL),
+export const LIST_PARCEL_CONVERSATIONS = prepareRowQuery(
+  'list_parcel_conversations',
+  conversations,
+  (rows) => rows.where(IS_ON_PARCEL),
 );
 
 /** The update changes nothing, but makes the statement return the existing row. */
@@ -114,8 +117,8 @@ function prepareViewQuery(
       .select({
         sequence: sql`coalesce(${conversations.lastMessageSequence}, 0)`.mapWith(Number),
         conversation: conversations,
-        parcel: parcels,
-        counterpart: counterparts,
+        parcel: selectJsonRow(parcels),
+        counterpart: selectJsonRow(counterparts),
         lastMessage: messages,
         unreadCount: executor.$count(messages, and(isInConversation, isUnreadBy(VIEWER_ID))),
         ...RESTRICTION_FLAGS,

@@ -5,7 +5,7 @@ import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { type RateLimit, RateLimiter } from '../../common/rate-limiter.js';
 import { Database } from '../../database/database.js';
-import type { ConversationRow, MessageRow } from '../../database/schema/chat.js';
+import type { MessageRow } from '../../database/schema/chat.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { RealtimeService, type SocketEvent } from '../realtime/realtime.service.js';
 import {
@@ -17,7 +17,7 @@ import {
 import { findChatRestriction } from './chat-restriction.js';
 import { ConversationsRepository } from './conversations.repository.js';
 import { MessagePushesService } from './message-pushes.service.js';
-import { type MessageColumns, MessagesRepository } from './messages.repository.js';
+import { MessagesRepository } from './messages.repository.js';
 
 export const MESSAGES_PER_USER: RateLimit = {
   name: 'messages_per_user',
@@ -66,19 +66,6 @@ export class MessagesService {
     }
   }
 
-  /** Stores a message and sends it to both parties. */
-  appendMessage(
-    { id: conversationId, senderId, driverId }: ConversationRow,
-    content: Omit<MessageColumns, 'conversationId' | 'sentAt'>,
-  ): Promise<MessageRow> {
-    return this.database.runInTransaction(async () => {
-      const sentAt = this.clock.now();
-      const message = await this.repository.insertMessage({ ...content, conversationId, sentAt });
-      await this.publishMessages([{ messageId: message.id, userIds: [senderId, driverId] }]);
-      return message;
-    });
-  }
-
   /** Sends each message to the sockets of its `userIds`, once the caller's transaction commits. */
   publishMessages(messages: { messageId: string; userIds: string[] }[]): Promise<void> {
     return this.newMessageEvent.publishTo(
@@ -118,14 +105,22 @@ export class MessagesService {
       readerId: recipientId,
     });
 
-    const content = { ...form, authorId, recipientId };
-    if (context.isCounterpartConnected) {
-      const pushDueAt = addSeconds(this.clock.now(), UNREAD_PUSH_DELAY_SECONDS);
-      return this.appendMessage(conversation, { ...content, pushDueAt });
-    }
+    const sentAt = this.clock.now();
+    const pushDueAt = context.isCounterpartConnected
+      ? addSeconds(sentAt, UNREAD_PUSH_DELAY_SECONDS)
+      : null;
     return this.database.runInTransaction(async () => {
-      const message = await this.appendMessage(conversation, content);
-      await this.pushes.pushMessages([message]);
+      const message = await this.repository.insertMessage({
+        ...form,
+        authorId,
+        recipientId,
+        sentAt,
+        pushDueAt,
+      });
+      await this.publishMessages([{ messageId: message.id, userIds: [authorId, recipientId] }]);
+      if (!context.isCounterpartConnected) {
+        await this.pushes.pushMessages([message]);
+      }
       return message;
     });
   }

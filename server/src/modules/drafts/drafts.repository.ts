@@ -1,4 +1,4 @@
-import { prepareQuery } from '../../database/prepared-query.js';
+import { prepareRowQuery, prepareQuery } from '../../database/prepared-query.js';
 import { Injectable } from '@nestjs/common';
 import { count, sql, and, desc, eq } from 'drizzle-orm';
 
@@ -12,9 +12,7 @@ const IS_OWN_DRAFT = and(
   eq(drafts.senderId, sql.placeholder('senderId')),
 );
 
-const FIND_DRAFT = prepareQuery('find_draft', (executor) =>
-  executor.select().from(drafts).where(IS_OWN_DRAFT),
-);
+const FIND_DRAFT = prepareRowQuery('find_draft', drafts, (rows) => rows.where(IS_OWN_DRAFT));
 
 const DELETE_DRAFT = prepareQuery('delete_draft', (executor) =>
   executor.delete(drafts).where(IS_OWN_DRAFT).returning(),

@@ -1,4 +1,4 @@
-import { prepareQuery } from '../../database/prepared-query.js';
+import { prepareRowQuery, prepareQuery } from '../../database/prepared-query.js';
 import { insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, sql } from 'drizzle-orm';
@@ -27,18 +27,12 @@ const INCREMENT_COUNTER = prepareQuery('increment_invoice_counter', (executor) =
     .returning(),
 );
 
-const FIND_INVOICE = prepareQuery('find_invoice', (executor) =>
-  executor
-    .select()
-    .from(invoices)
-    .where(eq(invoices.id, sql.placeholder('invoiceId'))),
+const FIND_INVOICE = prepareRowQuery('find_invoice', invoices, (rows) =>
+  rows.where(eq(invoices.id, sql.placeholder('invoiceId'))),
 );
 
-const FIND_BILLING_DETAILS = prepareQuery('find_billing_details', (executor) =>
-  executor
-    .select()
-    .from(billingDetails)
-    .where(eq(billingDetails.userId, sql.placeholder('userId'))),
+const FIND_BILLING_DETAILS = prepareRowQuery('find_billing_details', billingDetails, (rows) =>
+  rows.where(eq(billingDetails.userId, sql.placeholder('userId'))),
 );
 
 @Injectable()

@@ -1,3 +1,4 @@
+import { selectJsonRow } from '../../database/json-rows.js';
 import { PAGE_LIMIT, isInPage } from '../../common/pagination.js';
 import { disputeSettlements } from '../../database/schema/disputes.js';
 import { parcels } from '../../database/schema/parcels.js';
@@ -19,36 +20,40 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import type { Executor } from '../../database/database.js';
-import { createPlaceholders, isAnyOf, prepareQuery } from '../../database/prepared-query.js';
+import {
+  prepareRowQuery,
+  createPlaceholders,
+  isAnyOf,
+  prepareQuery,
+} from '../../database/prepared-query.js';
 import { offers } from '../../database/schema/offers.js';
 
 const VIEWER_ID = sql.placeholder('viewerId');
 const IS_ON_PARCEL = eq(offers.parcelId, sql.placeholder('parcelId'));
 
-/** Newest first. */
-export const selectOffers = (executor: Executor, ...conditions: SQL[]) =>
-  executor
-    .select()
-    .from(offers)
-    .where(and(...conditions))
-    .orderBy(desc(offers.sequence));
-
-export const FIND_OFFER = prepareQuery('find_offer', (executor) =>
-  selectOffers(executor, eq(offers.id, sql.placeholder('offerId'))),
+export const FIND_OFFER = prepareRowQuery('find_offer', offers, (rows) =>
+  rows.where(eq(offers.id, sql.placeholder('offerId'))),
 );
 
-export const LIST_OFFERS_BY_DRIVER = prepareQuery('list_offers_by_driver', (executor) =>
-  selectOffers(executor, IS_ON_PARCEL, eq(offers.driverId, sql.placeholder('driverId'))),
+export const LIST_OFFERS_BY_DRIVER = prepareRowQuery('list_offers_by_driver', offers, (rows) =>
+  rows
+    .where(and(IS_ON_PARCEL, eq(offers.driverId, sql.placeholder('driverId'))))
+    .orderBy(desc(offers.sequence)),
 );
 
-export const LIST_OFFERS_BY_STATUS = prepareQuery('list_offers_by_status', (executor) =>
-  selectOffers(executor, IS_ON_PARCEL, eq(offers.status, sql.placeholder('status'))),
+export const LIST_OFFERS_BY_STATUS = prepareRowQuery('list_offers_by_status', offers, (rows) =>
+  rows
+    .where(and(IS_ON_PARCEL, eq(offers.status, sql.placeholder('status'))))
+    .orderBy(desc(offers.sequence)),
 );
 
 export const LIST_RECEIVED_OFFERS = prepareQuery('list_received_offers', (executor) =>
   executor
-    .select({ sequence: offers.sequence, offer: offers, driver: users })
+    .select({
+      sequence: offers.sequence,
+      offer: selectJsonRow(offers),
+      driver: selectJsonRow(users),
+    })
     .from(offers)
     .innerJoin(users, eq(users.id, offers.driverId))
     .where(and(IS_ON_PARCEL, isVisibleToViewer(offers.driverId), isInPage(offers.sequence)))
@@ -64,8 +69,8 @@ export const LIST_DELIVERIES = prepareQuery('list_deliveries', (executor) => {
   return executor
     .select({
       sequence: offers.sequence,
-      offer: offers,
-      parcel: parcels,
+      offer: selectJsonRow(offers),
+      parcel: selectJsonRow(parcels),
       isReviewClosed: selectIsReviewClosed(VIEWER_ID),
       earningCents: sql<number>`coalesce(${disputeSettlements.driverCents}, ${offers.priceCents})`,
       hasProposalToAnswer: selectHasProposalToAnswer(VIEWER_ID),

@@ -19,7 +19,6 @@ import {
   UPDATE_STATUSES,
   LIST_OFFERS_BY_DRIVER,
   LIST_OFFERS_BY_STATUS,
-  selectOffers,
 } from './offers.queries.js';
 
 type OfferColumns = typeof offers.$inferInsert;
@@ -117,9 +116,11 @@ export class OffersRepository {
   }
 
   async findUnpaidOfferIds(now: Date): Promise<string[]> {
-    return (await selectOffers(this.database.executor, lte(offers.paymentDeadlineAt, now))).map(
-      (offer) => offer.id,
-    );
+    const rows = await this.database.executor
+      .select({ id: offers.id })
+      .from(offers)
+      .where(lte(offers.paymentDeadlineAt, now));
+    return rows.map((row) => row.id);
   }
 
   async findParcelIdsWithOutdatedOffer(today: CalendarDate): Promise<string[]> {
@@ -131,11 +132,10 @@ export class OffersRepository {
   }
 
   listOutdatedOffers(parcelIds: string[], today: CalendarDate): Promise<OfferRow[]> {
-    return selectOffers(
-      this.database.executor,
-      inArray(offers.parcelId, parcelIds),
-      isOutdated(today),
-    );
+    return this.database.executor
+      .select()
+      .from(offers)
+      .where(and(inArray(offers.parcelId, parcelIds), isOutdated(today)));
   }
 
   private async selectDriverIds(parcel: ParcelRow, condition: SQL | undefined): Promise<string[]> {

@@ -1,7 +1,8 @@
+import { selectJsonRow } from '../../database/json-rows.js';
 import { eq, type Placeholder, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.js';
-import { prepareQuery } from '../../database/prepared-query.js';
+import { prepareRowQuery, prepareQuery } from '../../database/prepared-query.js';
 import { offers } from '../../database/schema/offers.js';
 import { parcelEvents, parcels } from '../../database/schema/parcels.js';
 import { users } from '../../database/schema/users.js';
@@ -16,8 +17,8 @@ export const selectViewedParcels = (executor: Executor, viewerId: string | Place
   return executor
     .select({
       sequence: parcels.sequence,
-      parcel: parcels,
-      sender: users,
+      parcel: selectJsonRow(parcels),
+      sender: selectJsonRow(users),
       pendingOfferCount: sql`(select count(*) ${parcelOffers} and ${offers.status} = 'pending'
           and ${canInteractWith(parcels.senderId, offers.driverId)})`.mapWith(Number),
       hasAcceptedOffer: sql<boolean>`exists (select ${parcelOffers} and ${offers.status} = 'accepted')`,
@@ -36,18 +37,14 @@ export const FIND_VIEWED_PARCEL = prepareQuery('find_viewed_parcel', (executor) 
   selectViewedParcels(executor, sql.placeholder('viewerId')).where(IS_REQUESTED),
 );
 
-export const FIND_PARCEL = prepareQuery('find_parcel', (executor) =>
-  executor.select().from(parcels).where(IS_REQUESTED),
+export const FIND_PARCEL = prepareRowQuery('find_parcel', parcels, (rows) =>
+  rows.where(IS_REQUESTED),
 );
 
-export const LOCK_PARCEL = prepareQuery('lock_parcel', (executor) =>
-  executor.select().from(parcels).where(IS_REQUESTED).for('no key update'),
+export const LOCK_PARCEL = prepareRowQuery('lock_parcel', parcels, (rows) =>
+  rows.where(IS_REQUESTED).for('no key update'),
 );
 
-export const LIST_EVENTS = prepareQuery('list_parcel_events', (executor) =>
-  executor
-    .select()
-    .from(parcelEvents)
-    .where(eq(parcelEvents.parcelId, sql.placeholder('parcelId')))
-    .orderBy(parcelEvents.sequence),
+export const LIST_EVENTS = prepareRowQuery('list_parcel_events', parcelEvents, (rows) =>
+  rows.where(eq(parcelEvents.parcelId, sql.placeholder('parcelId'))).orderBy(parcelEvents.sequence),
 );

@@ -3,7 +3,11 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray, lte, not, type SQL, sql } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
-import { createPlaceholders, prepareQuery } from '../../database/prepared-query.js';
+import {
+  prepareRowQuery,
+  createPlaceholders,
+  prepareQuery,
+} from '../../database/prepared-query.js';
 import {
   type CardOperation,
   type PaymentOperationRow,
@@ -22,8 +26,8 @@ type FinalColumns = Pick<
 const IS_REQUESTED = eq(paymentOperations.id, sql.placeholder('operationId'));
 const IS_PENDING = eq(paymentOperations.status, 'pending');
 
-const GET_OPERATION = prepareQuery('get_payment_operation', (executor) =>
-  executor.select().from(paymentOperations).where(IS_REQUESTED),
+const GET_OPERATION = prepareRowQuery('get_payment_operation', paymentOperations, (rows) =>
+  rows.where(IS_REQUESTED),
 );
 
 const FINALIZE_OPERATION = prepareQuery('finalize_payment_operation', (executor) =>

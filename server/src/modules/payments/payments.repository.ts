@@ -1,9 +1,10 @@
+import { selectJsonRow } from '../../database/json-rows.js';
 import { updateRow, insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
-import { prepareQuery } from '../../database/prepared-query.js';
+import { prepareRowQuery, prepareQuery } from '../../database/prepared-query.js';
 import { offers } from '../../database/schema/offers.js';
 import { parcels } from '../../database/schema/parcels.js';
 import {
@@ -24,27 +25,21 @@ export interface PaymentAttempt {
 
 const IS_FOR_PARCEL = eq(payments.parcelId, sql.placeholder('parcelId'));
 
-const GET_PAYMENT = prepareQuery('get_payment', (executor) =>
-  executor
-    .select()
-    .from(payments)
-    .where(eq(payments.id, sql.placeholder('paymentId'))),
+const GET_PAYMENT = prepareRowQuery('get_payment', payments, (rows) =>
+  rows.where(eq(payments.id, sql.placeholder('paymentId'))),
 );
 
 const LIST_ATTEMPTS = prepareQuery('list_payment_attempts', (executor) =>
   executor
-    .select({ payment: payments, authorization: paymentOperations })
+    .select({ payment: selectJsonRow(payments), authorization: selectJsonRow(paymentOperations) })
     .from(payments)
     .innerJoin(paymentOperations, eq(paymentOperations.paymentId, payments.id))
     .where(and(IS_FOR_PARCEL, eq(paymentOperations.kind, 'authorize')))
     .orderBy(desc(paymentOperations.sequence)),
 );
 
-const GET_ACTIVE_PAYMENT = prepareQuery('get_active_payment', (executor) =>
-  executor
-    .select()
-    .from(payments)
-    .where(and(IS_FOR_PARCEL, ne(payments.status, 'failed'))),
+const GET_ACTIVE_PAYMENT = prepareRowQuery('get_active_payment', payments, (rows) =>
+  rows.where(and(IS_FOR_PARCEL, ne(payments.status, 'failed'))),
 );
 
 const GET_PARTIES = prepareQuery('get_payment_parties', (executor) =>

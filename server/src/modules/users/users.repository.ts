@@ -1,22 +1,20 @@
+import { prepareRowQuery } from '../../database/prepared-query.js';
 import { updateRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { count, eq, inArray, sql } from 'drizzle-orm';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
-import { prepareQuery } from '../../database/prepared-query.js';
 import { suspendedEmails, type UserRow, users } from '../../database/schema/users.js';
 
 export type UserColumns = typeof users.$inferInsert;
 
 const IS_REQUESTED = eq(users.id, sql.placeholder('userId'));
 
-const FIND_USER = prepareQuery('find_user', (executor) =>
-  executor.select().from(users).where(IS_REQUESTED),
-);
+const FIND_USER = prepareRowQuery('find_user', users, (rows) => rows.where(IS_REQUESTED));
 
-const LOCK_USER = prepareQuery('lock_user', (executor) =>
-  executor.select().from(users).where(IS_REQUESTED).for('no key update'),
+const LOCK_USER = prepareRowQuery('lock_user', users, (rows) =>
+  rows.where(IS_REQUESTED).for('no key update'),
 );
 
 @Injectable()
