@@ -16,7 +16,8 @@ export default defineConfig({
         codeSplitting: {
           groups: [
             { name: 'react', test: /node_modules[\\/]react(-dom|-router)?[\\/]/ },
-            { name: 'libraries', test: /node_modules/ },
+            // `$initial` excludes lazily imported libraries, such as Recharts.
+            { name: 'libraries', test: /node_modules/, tags: ['$initial'] },
           ],
         },
       },

@@ -10,7 +10,7 @@
   --color-card: light-dark(#ffffff, #1f2937);
   --color-subtle: light-dark(#f3f4f6, #374151);
   --color-foreground: light-dark(#111827, #f9fafb);
-  --color-muted: light-dark(#4b5563, #9ca3af);
+  --color-muted: light-dark(#4b5563, #b0b7c3);
   --color-border: light-dark(#e5e7eb, #374151);
   --color-input-border: light-dark(#d1d5db, #4b5563);
   --color-overlay: rgb(17 24 39 / 0.6);

@@ -29,7 +29,7 @@ export function isConflict(error: unknown): boolean {
   return getErrorBody(error)?.code === 'conflict';
 }
 
-/** Puts any failure into the agent's words. */
+/** Returns the message that an agent sees for `error`. */
 export function describeError(error: unknown): string {
   if (isOutcomeUnknown(error)) {
     return 'The server isn’t answering. Check your connection, then reload to see where things stand.';

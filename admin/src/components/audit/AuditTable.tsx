@@ -6,6 +6,7 @@ import { listAuditEntriesOptions } from '@api/@tanstack/react-query.gen';
 import type { AuditAction, AuditEntry, ListAuditEntriesData } from '@api/types.gen';
 import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatCents, formatDateTime, formatIdentifier } from '@/lib/format';
+import { ParcelTitleLink } from '../parcels/ParcelTitleLink';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { UserLink } from '../users/UserLink';
@@ -65,11 +66,7 @@ const COLUMNS: Column<AuditEntry>[] = [
             Ticket #{ticket.number}
           </Link>
         )}
-        {parcel && (
-          <Link to={`/parcels/${parcel.id}`} className="text-link wrap-anywhere">
-            {parcel.title}
-          </Link>
-        )}
+        {parcel && <ParcelTitleLink parcel={parcel} />}
         <UserLink user={user} />
       </div>
     ),

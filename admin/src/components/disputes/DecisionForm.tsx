@@ -45,7 +45,7 @@ export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode 
     expectedSenderMessageId: useLastReadMessageId(sender.ticketId),
     expectedDriverMessageId: useLastReadMessageId(driver.ticketId),
   };
-  const settlement = useAction({
+  const settleMutation = useAction({
     mutationFn: (body: SettlementForm) => settleDispute({ path: { parcelId }, body }),
     successMessage: 'Dispute settled',
     onSuccess: () => deleteDraft(parcelId),
@@ -53,7 +53,7 @@ export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode 
   });
   const requestConfirmation = form.handleSubmit((decision) => {
     if (!preview.isError && unreadRoles.length === 0) {
-      settlement.reset();
+      settleMutation.reset();
       setUnconfirmedDecision({ ...decision, ...preconditions });
     }
   });
@@ -109,7 +109,7 @@ export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode 
           Read the thread with the {role} before you settle.
         </Notice>
       ))}
-      {isConflict(settlement.error) && (
+      {isConflict(settleMutation.error) && (
         <Notice tone="warning">Not settled: a message or a claim arrived in the meantime.</Notice>
       )}
       {/* The trigger only submits the form: the dialog opens once the decision is valid. */}
@@ -128,13 +128,13 @@ export function DecisionForm({ dispute }: { dispute: AgentDispute }): ReactNode 
           <SettlementAmounts dispute={dispute} amounts={preview.amounts} />
         </div>
         <ClaimWarning dispute={dispute} grantedCents={unconfirmedDecision?.coverClaimCents ?? 0} />
-        <ErrorNotice error={settlement.error} />
+        <ErrorNotice error={settleMutation.error} />
         <DialogActions>
           <Button
             variant="primary"
             disabled={!preview.amounts}
-            isBusy={settlement.isPending}
-            onClick={() => unconfirmedDecision && settlement.mutate(unconfirmedDecision)}
+            isBusy={settleMutation.isPending}
+            onClick={() => unconfirmedDecision && settleMutation.mutate(unconfirmedDecision)}
           >
             Confirm and settle
           </Button>

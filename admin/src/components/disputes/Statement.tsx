@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-/** Someone's own words, with a caption that says whose. */
+/** A quoted `text`, whose author `caption` names. */
 export function Statement({ text, caption }: { text: string; caption: string }): ReactNode {
   return (
     <figure className="rounded-xl bg-page px-4 py-3">

@@ -22,7 +22,7 @@ import { Brand } from './Brand';
 
 export function Sidebar({ agent }: { agent: Account }): ReactNode {
   const { data: counts } = useQuery(getOverviewOptions());
-  const refusalCount =
+  const paymentIssueCount =
     counts &&
     counts.refusedCaptureCount +
       counts.refusedRefundCount +
@@ -45,7 +45,7 @@ export function Sidebar({ agent }: { agent: Account }): ReactNode {
           count={counts?.openDisputeCount}
         />
         <SidebarLink to="/parcels" icon={Package} label="Parcels" />
-        <SidebarLink to="/payments" icon={CreditCard} label="Payments" count={refusalCount} />
+        <SidebarLink to="/payments" icon={CreditCard} label="Payments" count={paymentIssueCount} />
         <SidebarLink to="/users" icon={Users} label="Users" />
         <SidebarLink to="/marketplace" icon={ChartColumn} label="Marketplace" />
         <SidebarLink to="/audit-log" icon={List} label="Audit log" />

@@ -1,10 +1,8 @@
-import { clsx } from 'clsx';
 import {
   CircleCheck,
   Clock,
   Coins,
   Lock,
-  type LucideIcon,
   Package,
   RouteOff,
   TriangleAlert,
@@ -13,8 +11,8 @@ import {
 import type { ReactNode } from 'react';
 
 import type { Marketplace } from '@api/types.gen';
-import { type Tone, TONE_CLASSES } from '@/constants/tones';
 import { formatCents, formatDate, formatNumber } from '@/lib/format';
+import { Stat, type StatProps } from '../ui/Stat';
 import { findMedianDelay } from './first-offers';
 
 export const TOTALS_GRID_CLASSES = 'grid gap-4 sm:grid-cols-2 xl:grid-cols-4';
@@ -76,25 +74,10 @@ export function MarketplaceTotals({ marketplace }: { marketplace: Marketplace })
   );
 }
 
-interface TotalProps {
-  icon: LucideIcon;
-  tone: Tone;
-  label: string;
-  value: string;
-}
-
-function Total({ icon: Icon, tone, label, value }: TotalProps): ReactNode {
+function Total(statProps: StatProps): ReactNode {
   return (
-    <li className="flex items-center gap-3 rounded-2xl border bg-card p-4">
-      <span
-        className={clsx('grid size-12 shrink-0 place-items-center rounded-xl', TONE_CLASSES[tone])}
-      >
-        <Icon size={22} />
-      </span>
-      <span className="min-w-0">
-        <span className="block text-xl font-bold wrap-anywhere tabular-nums">{value}</span>
-        <span className="block text-muted">{label}</span>
-      </span>
+    <li>
+      <Stat {...statProps} />
     </li>
   );
 }

@@ -13,7 +13,7 @@ import type { Period } from './usePeriod';
 const MAX_YEAR_COUNT = 5;
 
 const dateSchema = z.iso
-  .date('Enter a date.')
+  .date({ error: 'Enter a date.', abort: true })
   .refine((date) => date <= getToday(), 'Choose today or an earlier day.');
 
 const periodSchema = z
@@ -22,7 +22,7 @@ const periodSchema = z
     path: ['endDate'],
     error: 'This is before the first day.',
   })
-  .refine(({ startDate, endDate }) => !(differenceInYears(endDate, startDate) >= MAX_YEAR_COUNT), {
+  .refine(({ startDate, endDate }) => differenceInYears(endDate, startDate) < MAX_YEAR_COUNT, {
     path: ['startDate'],
     error: `Choose ${MAX_YEAR_COUNT} years at most.`,
   });

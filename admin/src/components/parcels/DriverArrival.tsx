@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { getAgentDriverPositionOptions } from '@api/@tanstack/react-query.gen';
 import { formatDateTime } from '@/lib/format';
+import { RouteFact } from './RouteFact';
 
 const STOP_LABELS = { pickup: 'pickup', drop: 'drop-off' };
 
@@ -18,17 +19,14 @@ export function DriverArrival({ parcelId }: { parcelId: string }): ReactNode {
     ? `${approach.distanceKm} km away, at ${approach.position.latitude}, ${approach.position.longitude}`
     : 'Time given by the driver';
   return (
-    <div className="flex gap-3 md:col-span-2">
-      <span className="grid size-11 shrink-0 place-items-center rounded-full bg-subtle">
-        <Truck size={18} />
-      </span>
-      <div className="text-muted">
-        <h3 className="text-xs font-semibold">On the way to the {STOP_LABELS[stopName]}</h3>
-        <p className="font-semibold text-foreground">Expected {formatDateTime(arrivalAt)}</p>
-        <p>
-          {source} · as of {formatDateTime(updatedAt)}
-        </p>
-      </div>
-    </div>
+    <RouteFact
+      icon={Truck}
+      label={`On the way to the ${STOP_LABELS[stopName]}`}
+      title={`Expected ${formatDateTime(arrivalAt)}`}
+    >
+      <p>
+        {source} · as of {formatDateTime(updatedAt)}
+      </p>
+    </RouteFact>
   );
 }

@@ -2,8 +2,10 @@ import { Flag, type LucideIcon, MapPin } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import type { AgentParcel, PrivateStop } from '@api/types.gen';
+import { formatPhone } from '@shared/format-phone';
 import { Card } from '../ui/Card';
 import { DriverArrival } from './DriverArrival';
+import { RouteFact } from './RouteFact';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -21,30 +23,24 @@ export function RouteCard({ parcel }: { parcel: AgentParcel }): ReactNode {
 
 function Stop({
   label,
-  icon: Icon,
+  icon,
   stop,
 }: {
   label: string;
   icon: LucideIcon;
   stop: PrivateStop;
 }): ReactNode {
-  const contact = [stop.contactName, stop.contactPhone].filter(Boolean).join(', ');
+  const town = [stop.postcode, stop.townName].filter(Boolean).join(' ');
+  const contact = [stop.contactName, formatPhone(stop.contactPhone ?? '')]
+    .filter(Boolean)
+    .join(', ');
   return (
-    <div className="flex gap-3">
-      <span className="grid size-11 shrink-0 place-items-center rounded-full bg-subtle">
-        <Icon size={18} />
-      </span>
-      <div className="user-text text-muted">
-        <h3 className="text-xs font-semibold">{label}</h3>
-        <p className="font-semibold text-foreground">
-          {stop.addressLine}, {[stop.postcode, stop.townName].filter(Boolean).join(' ')}
-        </p>
-        <p>{describeAccess(stop)}</p>
-        {stop.hours.length > 0 && <p>Hours: {describeHours(stop)}</p>}
-        {contact && <p>Contact: {contact}</p>}
-        {stop.instructions && <p>“{stop.instructions}”</p>}
-      </div>
-    </div>
+    <RouteFact icon={icon} label={label} title={`${stop.addressLine}, ${town}`}>
+      <p>{describeAccess(stop)}</p>
+      {stop.hours.length > 0 && <p>Hours: {describeHours(stop)}</p>}
+      {contact && <p>Contact: {contact}</p>}
+      {stop.instructions && <p>“{stop.instructions}”</p>}
+    </RouteFact>
   );
 }
 

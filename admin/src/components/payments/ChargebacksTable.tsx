@@ -1,11 +1,11 @@
 import { CircleCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 
 import { listChargebacksOptions } from '@api/@tanstack/react-query.gen';
 import type { Chargeback } from '@api/types.gen';
 import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatCents, formatDateTime, formatIdentifier } from '@/lib/format';
+import { ParcelTitleLink } from '../parcels/ParcelTitleLink';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { Amount } from '../ui/Amount';
@@ -28,9 +28,7 @@ const COLUMNS: Column<Chargeback>[] = [
     renderCell: ({ sender, parcel }) => (
       <>
         <UserLink user={sender} />
-        <Link to={`/parcels/${parcel.id}`} className="text-link wrap-anywhere">
-          {parcel.title}
-        </Link>
+        <ParcelTitleLink parcel={parcel} />
       </>
     ),
   },

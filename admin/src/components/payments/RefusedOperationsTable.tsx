@@ -1,30 +1,16 @@
-import { CircleCheck, CircleOff, RotateCw } from 'lucide-react';
+import { CircleCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 
 import { listRefusedOperationsOptions } from '@api/@tanstack/react-query.gen';
-import { retryOperation, writeOffPayout } from '@api/sdk.gen';
-import type {
-  ListRefusedOperationsData,
-  PayoutHold,
-  RefusedOperation,
-  RefusedOperationKind,
-} from '@api/types.gen';
-import { WITHHOLDING_LABELS } from '@/constants/payouts';
+import type { ListRefusedOperationsData, RefusedOperation } from '@api/types.gen';
 import { usePageQuery } from '@/hooks/usePageQuery';
-import { formatCents, formatDateTime, formatIdentifier, formatUserName } from '@/lib/format';
+import { formatDateTime, formatIdentifier } from '@/lib/format';
+import { ParcelTitleLink } from '../parcels/ParcelTitleLink';
 import type { Column } from '../table/DataTable';
 import { PagedTable } from '../table/PagedTable';
 import { Amount } from '../ui/Amount';
-import { Badge } from '../ui/Badge';
-import { ReasonDialog } from '../ui/ReasonDialog';
 import { UserLink } from '../users/UserLink';
-
-const KIND_TEXTS: Record<RefusedOperationKind, { label: string; effect: string }> = {
-  capture: { label: 'Capture', effect: 'is charged' },
-  refund: { label: 'Refund', effect: 'is refunded' },
-  payout: { label: 'Payout', effect: 'is paid' },
-};
+import { RefusedOperationActions } from './RefusedOperationActions';
 
 const COLUMNS: Column<RefusedOperation>[] = [
   {
@@ -32,7 +18,7 @@ const COLUMNS: Column<RefusedOperation>[] = [
     className: 'whitespace-nowrap',
     renderCell: ({ kind, createdAt }) => (
       <>
-        <p className="font-semibold">{KIND_TEXTS[kind].label}</p>
+        <p className="font-semibold">{formatIdentifier(kind)}</p>
         <p className="text-muted">{formatDateTime(createdAt)}</p>
       </>
     ),
@@ -42,11 +28,7 @@ const COLUMNS: Column<RefusedOperation>[] = [
     renderCell: ({ user, parcel }) => (
       <>
         <UserLink user={user} />
-        {parcel && (
-          <Link to={`/parcels/${parcel.id}`} className="text-link wrap-anywhere">
-            {parcel.title}
-          </Link>
-        )}
+        {parcel && <ParcelTitleLink parcel={parcel} />}
       </>
     ),
   },
@@ -63,16 +45,7 @@ const COLUMNS: Column<RefusedOperation>[] = [
   {
     header: 'Action',
     className: 'text-right',
-    renderCell: (operation) => (
-      <div className="flex flex-wrap items-center justify-end gap-2">
-        {operation.payoutHold ? (
-          <HoldText operation={operation} hold={operation.payoutHold} />
-        ) : (
-          <RetryAction operation={operation} />
-        )}
-        {operation.canWriteOff && <WriteOffAction operationId={operation.id} />}
-      </div>
-    ),
+    renderCell: (operation) => <RefusedOperationActions operation={operation} />,
   },
 ];
 
@@ -96,53 +69,6 @@ export function RefusedOperationsTable({
         title: 'Nothing to retry',
         message: 'Captures, refunds and payouts appear here when the provider refuses them.',
       }}
-    />
-  );
-}
-
-function RetryAction({ operation }: { operation: RefusedOperation }): ReactNode {
-  const { id: operationId, kind, amountCents, user } = operation;
-  const amount = kind === 'payout' ? 'their available balance' : formatCents(amountCents);
-  return (
-    <ReasonDialog
-      label="Retry"
-      icon={RotateCw}
-      title={`Retry this ${kind}?`}
-      consequence={`If the provider accepts, ${formatUserName(user)} ${KIND_TEXTS[kind].effect} ${amount}. If not, the ${kind} returns to this list.`}
-      successMessage="Sent to the provider again"
-      onConfirm={(body) => retryOperation({ path: { operationId }, body })}
-    />
-  );
-}
-
-function HoldText({
-  operation,
-  hold,
-}: {
-  operation: RefusedOperation;
-  hold: PayoutHold;
-}): ReactNode {
-  const { accountUsableFrom } = operation;
-  return (
-    <div>
-      <Badge tone="warning">{WITHHOLDING_LABELS[hold]}</Badge>
-      {hold === 'account_changed' && accountUsableFrom && (
-        <p className="mt-1 text-muted">On hold until {formatDateTime(accountUsableFrom)}</p>
-      )}
-    </div>
-  );
-}
-
-function WriteOffAction({ operationId }: { operationId: string }): ReactNode {
-  return (
-    <ReasonDialog
-      isDestructive
-      label="Write off"
-      icon={CircleOff}
-      title="Write off this payout?"
-      consequence="This user has deleted their account and cannot name another. Their whole balance goes to Hayon, and their payout account is erased. This cannot be undone."
-      successMessage="Payout written off"
-      onConfirm={(body) => writeOffPayout({ path: { operationId }, body })}
     />
   );
 }

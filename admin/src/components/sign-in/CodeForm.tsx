@@ -14,7 +14,7 @@ export function CodeForm({
   email: string;
   onChangeEmail: () => void;
 }): ReactNode {
-  const resend = useAction({
+  const resendMutation = useAction({
     mutationFn: (clientId: string) => requestSignInCode({ body: { email, clientId } }),
     successMessage: 'New code sent',
   });
@@ -26,10 +26,13 @@ export function CodeForm({
 
   return (
     <SixDigitForm label="Code" submitLabel="Sign in" onSubmit={verifyCode}>
-      <ErrorNotice error={resend.error} />
+      <ErrorNotice error={resendMutation.error} />
       <div className="grid gap-2 sm:grid-cols-2">
         <Button onClick={onChangeEmail}>Change e-mail</Button>
-        <Button isBusy={resend.isPending} onClick={() => resend.mutate(crypto.randomUUID())}>
+        <Button
+          isBusy={resendMutation.isPending}
+          onClick={() => resendMutation.mutate(crypto.randomUUID())}
+        >
           Send a new code
         </Button>
       </div>

@@ -24,7 +24,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
-  const request = useRepeatedMutation({
+  const requestCodeMutation = useRepeatedMutation({
     mutationFn: (body: CodeRequest) => requestSignInCode({ body }),
     onSuccess: (_, { email }) => onCodeSent(email),
   });
@@ -34,7 +34,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
       noValidate
       className="flex flex-col gap-4"
       onSubmit={form.handleSubmit(({ email }) =>
-        request.mutate({ email, clientId: crypto.randomUUID() }),
+        requestCodeMutation.mutate({ email, clientId: crypto.randomUUID() }),
       )}
     >
       <TextField
@@ -45,8 +45,8 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
         error={form.formState.errors.email?.message}
         {...form.register('email')}
       />
-      <ErrorNotice error={request.error} />
-      <Button type="submit" variant="primary" isBusy={request.isPending}>
+      <ErrorNotice error={requestCodeMutation.error} />
+      <Button type="submit" variant="primary" isBusy={requestCodeMutation.isPending}>
         Send me a code
       </Button>
     </form>

@@ -30,7 +30,7 @@ export function SixDigitForm({
   children,
 }: SixDigitFormProps): ReactNode {
   const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
-  const verification = useMutation({
+  const verifyMutation = useMutation({
     mutationFn: onSubmit,
     onError: (error) =>
       form.setError('code', { message: describeError(error) }, { shouldFocus: true }),
@@ -39,7 +39,7 @@ export function SixDigitForm({
   return (
     <form
       className="flex flex-col gap-4"
-      onSubmit={form.handleSubmit(({ code }) => verification.mutate(code))}
+      onSubmit={form.handleSubmit(({ code }) => verifyMutation.mutate(code))}
     >
       <TextField
         label={label}
@@ -50,7 +50,7 @@ export function SixDigitForm({
         error={form.formState.errors.code?.message}
         {...form.register('code')}
       />
-      <Button type="submit" variant="primary" isBusy={verification.isPending}>
+      <Button type="submit" variant="primary" isBusy={verifyMutation.isPending}>
         {submitLabel}
       </Button>
       {children}

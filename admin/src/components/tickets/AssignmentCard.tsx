@@ -15,10 +15,11 @@ import { ErrorNotice, Notice } from '../ui/Notice';
 
 export function AssignmentCard({ ticket }: { ticket: AgentTicket }): ReactNode {
   const agent = useCurrentAgent();
-  const assignment = useAction({
+  const assignMutation = useAction({
     mutationFn: (expectedAssignee: string) =>
       assignTicket({ path: { ticketId: ticket.id }, query: { expectedAssignee } }),
     successMessage: 'Assigned to you',
+    // The card shows the conflict itself.
     onConflict: () => undefined,
   });
   const canAssign = !ticket.isCallerParty && ticket.assignee?.id !== agent.id;
@@ -35,18 +36,18 @@ export function AssignmentCard({ ticket }: { ticket: AgentTicket }): ReactNode {
           <Detail label="Outcome">{REPORT_OUTCOME_LABELS[ticket.reportOutcome]}</Detail>
         )}
       </DetailList>
-      {isConflict(assignment.error) && ticket.assignee ? (
+      {isConflict(assignMutation.error) && ticket.assignee ? (
         <Notice tone="warning">
           {formatUserName(ticket.assignee)} has just taken this ticket.
         </Notice>
       ) : (
-        <ErrorNotice error={assignment.error} />
+        <ErrorNotice error={assignMutation.error} />
       )}
       {canAssign && (
         <Button
           icon={UserPlus}
-          isBusy={assignment.isPending}
-          onClick={() => assignment.mutate(ticket.assignee?.id ?? 'none')}
+          isBusy={assignMutation.isPending}
+          onClick={() => assignMutation.mutate(ticket.assignee?.id ?? 'none')}
         >
           {ticket.assignee ? 'Take over' : 'Assign to me'}
         </Button>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Send } from 'lucide-react';
-import { type ChangeEvent, type KeyboardEvent, type ReactNode } from 'react';
+import type { ChangeEvent, KeyboardEvent, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { answerTicket } from '@api/sdk.gen';
@@ -21,7 +21,7 @@ export function ReplyForm({ ticketId, user }: { ticketId: string; user: Account 
     resolver: zodResolver(messageFormSchema),
     defaultValues: { body: readDraft<TicketAnswerForm>(ticketId).body ?? '' },
   });
-  const reply = useAction({
+  const replyMutation = useAction({
     mutationFn: (body: TicketAnswerForm) => answerTicket({ path: { ticketId }, body }),
     successMessage: 'Reply sent',
     onSuccess: () => {
@@ -51,27 +51,27 @@ export function ReplyForm({ ticketId, user }: { ticketId: string; user: Account 
   return (
     <form
       className="flex flex-col gap-3 border-t p-4"
-      onSubmit={form.handleSubmit(({ body }) => reply.mutate(buildRequest(body)))}
+      onSubmit={form.handleSubmit(({ body }) => replyMutation.mutate(buildRequest(body)))}
     >
       <TextAreaField
         label={`Reply to ${formatUserName(user)}`}
         hint={user.locale === 'fr' ? 'They use Hayon in French.' : undefined}
         error={form.formState.errors.body?.message}
         lang={user.locale}
-        readOnly={reply.isPending}
+        readOnly={replyMutation.isPending}
         onKeyDown={submitOnShortcut}
         {...form.register('body', { onChange: handleChange })}
       />
-      {isConflict(reply.error) ? (
+      {isConflict(replyMutation.error) ? (
         <Notice tone="warning">
           Not sent: a new message arrived while you were writing. Read it, then send again.
         </Notice>
       ) : (
-        <ErrorNotice error={reply.error} />
+        <ErrorNotice error={replyMutation.error} />
       )}
       <div className="flex items-center justify-between gap-4">
         <p className="text-xs text-muted">Ctrl + Enter or Cmd + Enter sends.</p>
-        <Button type="submit" variant="primary" icon={Send} isBusy={reply.isPending}>
+        <Button type="submit" variant="primary" icon={Send} isBusy={replyMutation.isPending}>
           Send reply
         </Button>
       </div>

@@ -52,7 +52,7 @@ export function Dialog({
   );
 }
 
-/** A dialog's last row: the way back, then the confirming button. */
+/** A dialog's last row: a close button, then `children`. */
 export function DialogActions({ children }: { children: ReactNode }): ReactNode {
   return (
     <div className="flex flex-wrap justify-end gap-2">

@@ -45,7 +45,7 @@ export function ReasonDialog<Precondition>({
   const [seenPrecondition, setSeenPrecondition] = useState(precondition);
   const showToast = useToast();
   const form = useForm({ resolver: zodResolver(reasonFormSchema), defaultValues: { reason: '' } });
-  const action = useAction({
+  const confirmMutation = useAction({
     mutationFn: (values: ReasonForm) => onConfirm(values, seenPrecondition?.value),
     successMessage,
     onSuccess: () => {
@@ -62,9 +62,9 @@ export function ReasonDialog<Precondition>({
 
   function handleOpenChange(isOpening: boolean): void {
     setIsOpen(isOpening);
-    if (isOpening && !action.isPending) {
+    if (isOpening && !confirmMutation.isPending) {
       setSeenPrecondition(precondition);
-      action.reset();
+      confirmMutation.reset();
     }
   }
 
@@ -82,7 +82,7 @@ export function ReasonDialog<Precondition>({
     >
       <form
         className="flex flex-col gap-4"
-        onSubmit={form.handleSubmit((values) => action.mutate(values))}
+        onSubmit={form.handleSubmit((values) => confirmMutation.mutate(values))}
       >
         {children}
         <TextAreaField
@@ -91,12 +91,12 @@ export function ReasonDialog<Precondition>({
           error={form.formState.errors.reason?.message}
           {...form.register('reason')}
         />
-        <ErrorNotice error={action.error} />
+        <ErrorNotice error={confirmMutation.error} />
         <DialogActions>
           <Button
             type="submit"
             variant={isDestructive ? 'danger' : 'primary'}
-            isBusy={action.isPending}
+            isBusy={confirmMutation.isPending}
           >
             {label}
           </Button>

@@ -22,7 +22,7 @@ export function WriteToUserAction({ user }: { user: Account }): ReactNode {
   // One id for each version of the text, so that sending it again starts no second thread.
   const [clientId, setClientId] = useState(() => crypto.randomUUID());
   const form = useForm({ resolver: zodResolver(messageFormSchema), defaultValues: { body: '' } });
-  const message = useAction({
+  const startTicketMutation = useAction({
     mutationFn: async (body: AgentTicketForm) => {
       const { data: ticket } = await startTicket({ body });
       await navigate(`/tickets/${ticket.id}`);
@@ -30,7 +30,7 @@ export function WriteToUserAction({ user }: { user: Account }): ReactNode {
     successMessage: 'Message sent',
   });
   const submitForm = form.handleSubmit(({ body }) =>
-    message.mutate({ clientId, userId: user.id, topic, body }),
+    startTicketMutation.mutate({ clientId, userId: user.id, topic, body }),
   );
 
   return (
@@ -53,9 +53,14 @@ export function WriteToUserAction({ user }: { user: Account }): ReactNode {
           lang={user.locale}
           {...form.register('body', { onChange: () => setClientId(crypto.randomUUID()) })}
         />
-        <ErrorNotice error={message.error} />
+        <ErrorNotice error={startTicketMutation.error} />
         <DialogActions>
-          <Button type="submit" variant="primary" icon={Send} isBusy={message.isPending}>
+          <Button
+            type="submit"
+            variant="primary"
+            icon={Send}
+            isBusy={startTicketMutation.isPending}
+          >
             Send message
           </Button>
         </DialogActions>
