@@ -1,6 +1,7 @@
 export const account = {
   signedInAs: 'Signed in as %{email}',
   stats: { deliveries: { one: 'Delivery', other: 'Deliveries' }, co2Saved: 'Est. CO₂ saved' },
+  menuGroups: { money: 'Money', profile: 'About you', settings: 'Settings', help: 'Help' },
   menu: {
     wallet: 'Wallet',
     profile: 'Profile',
@@ -39,6 +40,7 @@ export const account = {
     accountTypes: { individual: 'Individual', professional: 'Professional' },
     companyId: 'Company ID',
     companyIdHint: 'Your SIREN, SIRET or VAT number.',
+    change: 'Change',
     changeEmail: 'Change e-mail',
     photo: 'Photo',
     photoChanged: 'Changed',
@@ -56,18 +58,19 @@ export const account = {
     maxVolumeM3: 'Volume',
     maxLoadKg: 'Load',
     identity: 'How to recognise it',
-    identityHint: 'Shown to the sender and their contacts, only during a booking.',
+    identityHint: 'Only the sender and their contacts see this, and only during a booking.',
     model: 'Model',
     color: 'Colour',
     plate: 'Number plate',
-    examples: { model: 'Renault Kangoo', color: 'White', plate: 'AB-123-CD' },
+    examples: { model: 'e.g. Renault Kangoo', color: 'e.g. White', plate: 'e.g. AB-123-CD' },
     conflict: 'Your vehicle was changed on another device. Check it, then save again.',
     saved: 'Vehicle saved',
   },
   email: {
-    heading: 'Your new e-mail',
-    introduction: "You sign in with %{email} for now. We'll send a code to the new address.",
+    heading: "What's your new address?",
+    introduction: 'For now, you sign in with %{email}.',
     newEmail: 'New e-mail',
+    newEmailHint: "We'll send a code there to confirm it.",
     requestCode: 'Send me a code',
     confirm: 'Change my e-mail',
     useAnother: 'Use another address',
@@ -98,13 +101,16 @@ export const account = {
     contents: {
       profile: {
         title: 'Your account',
-        detail: 'Profile, addresses, alerts, devices and ratings.',
+        detail: 'Your profile, saved addresses, alerts, devices and ratings.',
       },
       activity: {
         title: 'Your activity',
         detail: 'Parcels, offers, the messages you wrote and your requests to support.',
       },
-      money: { title: 'Your money', detail: 'Payments, earnings, payouts and invoices.' },
+      money: {
+        title: 'Your money',
+        detail: 'What you paid and earned, with your payouts and invoices.',
+      },
       photos: { title: 'Your photos', detail: 'Every photo you added, at full size.' },
     },
     warning: 'The file holds your addresses and phone number. Keep it somewhere private.',
@@ -141,7 +147,7 @@ export const account = {
     blocked: 'You have blocked %{name}',
     unblocked: '%{name} is no longer blocked',
     introduction: "These people can't message you or offer on your parcels.",
-    empty: "You haven't blocked anyone",
+    empty: 'No one is blocked',
     emptyHint: 'If someone bothers you, you can block them from their profile.',
   },
   credits: {
@@ -149,7 +155,7 @@ export const account = {
       'Place search is built on open data, which we combine and adapt. Thank you to those who publish it.',
     towns: {
       title: 'Towns and postcodes',
-      source: 'Etalab, from INSEE and La Poste data',
+      source: 'Etalab, from INSEE and La Poste',
       licence: 'Licence Ouverte',
     },
     positions: { title: 'Town positions', source: 'GeoNames', licence: 'CC BY 4.0' },
@@ -177,14 +183,14 @@ export const account = {
     },
     kept: 'Messages and payments stay',
     keptHint:
-      'They show “Deleted user” in place of your name. The law makes us keep your invoices as they are.',
+      'They show “Deleted user” in place of your name. By law, we keep your invoices as they are.',
     owed: 'We still owe you %{amount}.',
     claimed: 'Your claim for %{amount} is still open.',
     owedWithAccount:
       'What is due goes to your account ••••\u00A0%{last4} as usual, even after you leave.',
     owedWhileSuspended:
       "This money is held while you're suspended. Write to us first: once your account is deleted, you can't contest the suspension.",
-    owedWithoutAccount: 'Add a working payout account to receive it, or you give it up.',
+    owedWithoutAccount: 'Without a valid payout account, you give this money up.',
     addAccount: 'Add a payout account',
     action: 'Delete my account',
     forfeitAction: 'Give up %{amount} and delete',

@@ -24,7 +24,7 @@ export const help = {
     payout: {
       question: 'When are drivers paid?',
       answer:
-        'The price reaches your Wallet when the sender confirms the delivery, or by itself if they stay silent. It then goes to your bank, once your payout account is verified.',
+        'Your earnings reach your Wallet when the sender confirms the delivery, or automatically if they forget. They then go to your bank, once your payout account is verified.',
     },
   },
 };

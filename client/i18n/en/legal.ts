@@ -8,6 +8,7 @@ export const legal = {
     'delete-account': 'Deleting your account',
     notice: 'Legal notice',
   },
-  acceptance: 'By signing in, you accept our terms of use.',
+  acceptance: 'By signing in, you accept our terms.',
+  termsLink: 'Terms of use',
   noBrowser: 'This page could not be opened',
 };

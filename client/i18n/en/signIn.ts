@@ -1,10 +1,10 @@
 export const signIn = {
   headline: 'Someone is already driving there.',
-  pitch: 'Send a sofa, a bike or a box in their spare room. Or earn on the trips you make anyway.',
+  pitch: 'Send a sofa, a bike or a box with them. Or earn on the trips you make anyway.',
   email: 'E-mail',
   emailPlaceholder: 'you@example.com',
+  emailHint: "No password: we'll e-mail you a code.",
   requestCode: 'Get my code',
-  explanation: "We'll e-mail you a six-digit code.\nNo password to remember.",
   haveCode: 'I already have a code',
   codeTitle: 'Check your e-mail',
   codeSentTo: 'Enter the six-digit code that we sent to %{email}.',

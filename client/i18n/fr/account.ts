@@ -3,6 +3,12 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   signedInAs: 'Session ouverte avec %{email}',
   stats: { deliveries: { one: 'Livraison', other: 'Livraisons' }, co2Saved: 'CO₂ évité (est.)' },
+  menuGroups: {
+    money: 'Paiements',
+    profile: 'Vos informations',
+    settings: 'Réglages',
+    help: 'Aide',
+  },
   menu: {
     wallet: 'Porte-monnaie',
     profile: 'Profil',
@@ -42,6 +48,7 @@ export const account: typeof english = {
     accountTypes: { individual: 'Particulier', professional: 'Professionnel' },
     companyId: 'Numéro d’entreprise',
     companyIdHint: 'Votre SIREN, SIRET ou numéro de TVA.',
+    change: 'Changer',
     changeEmail: 'Changer d’e-mail',
     photo: 'Photo',
     photoChanged: 'Modifiée',
@@ -52,7 +59,7 @@ export const account: typeof english = {
   },
   vehicle: {
     introduction:
-      'Il sert à vous dire ce qui entre et à remplir vos trajets. Votre profil n’affiche que son type.',
+      'Pour repérer les colis qui y entrent et remplir vos trajets. Seul son type apparaît sur votre profil.',
     none: 'Pas de véhicule',
     limits: 'Votre capacité maximale',
     limitsHint: 'Ajustez-la à la place dont vous disposez.',
@@ -64,16 +71,16 @@ export const account: typeof english = {
     model: 'Modèle',
     color: 'Couleur',
     plate: 'Immatriculation',
-    examples: { model: 'Renault Kangoo', color: 'Blanc', plate: 'AB-123-CD' },
+    examples: { model: 'Ex. : Renault Kangoo', color: 'Ex. : blanc', plate: 'Ex. : AB-123-CD' },
     conflict:
       'Votre véhicule a été modifié sur un autre appareil. Vérifiez-le, puis enregistrez de nouveau.',
     saved: 'Véhicule enregistré',
   },
   email: {
-    heading: 'Votre nouvel e-mail',
-    introduction:
-      'Vous vous connectez pour l’instant avec %{email}. Nous enverrons un code à la nouvelle adresse.',
+    heading: 'Votre nouvelle adresse',
+    introduction: 'Pour l’instant, vous vous connectez avec %{email}.',
     newEmail: 'Nouvel e-mail',
+    newEmailHint: 'Vous y recevrez un code de confirmation.',
     requestCode: 'Recevoir un code',
     confirm: 'Changer mon e-mail',
     useAnother: 'Utiliser une autre adresse',
@@ -98,12 +105,12 @@ export const account: typeof english = {
       one: 'Déconnecter l’autre appareil ?',
       other: 'Déconnecter %{count} autres appareils ?',
     },
-    consequence: 'Il leur faudra un nouveau code, envoyé à votre e-mail, pour se reconnecter.',
+    consequence: 'Pour s’y reconnecter, il faudra un nouveau code, envoyé par e-mail.',
     confirm: 'Déconnecter',
     done: 'Autres appareils déconnectés',
   },
   data: {
-    heading: 'Emportez une copie de vos données',
+    heading: 'Récupérez vos données',
     introduction:
       'Un fichier ZIP réunit ce que Hayon conserve sur vous : des fichiers JSON et vos photos.',
     contents: {
@@ -134,7 +141,7 @@ export const account: typeof english = {
     },
     consequence: 'La déconnexion efface tout ce qui est en attente sur ce téléphone.',
     confirm: 'Me déconnecter quand même',
-    cancel: 'Garder ma session',
+    cancel: 'Ne pas me déconnecter',
   },
   preferences: {
     language: 'Langue',
@@ -148,7 +155,7 @@ export const account: typeof english = {
     unblock: 'Débloquer',
     question: 'Bloquer %{name} ?',
     consequence:
-      'Vous ne pourrez plus échanger de messages ni d’offres. Une livraison déjà réservée est maintenue, et sa discussion reste ouverte jusqu’à la fin.',
+      'Vous ne pourrez plus échanger de messages ni d’offres. Une livraison déjà réservée est maintenue, et la conversation reste ouverte jusqu’à la fin.',
     blocked: 'Vous avez bloqué %{name}',
     unblocked: 'Vous avez débloqué %{name}',
     introduction: 'Ces personnes ne peuvent ni vous écrire ni faire d’offre sur vos colis.',

@@ -18,7 +18,7 @@ export const chat: typeof english = {
     title: 'Dites bonjour à %{name}',
     message: 'Échangez sur l’objet, l’horaire ou les étages.',
   },
-  safetyNote: 'Le paiement se fait dans Hayon. Seules les livraisons réservées ici sont garanties.',
+  safetyNote: 'Tout paiement passe par Hayon. Seules les livraisons réservées ici sont garanties.',
   composer: { label: 'Votre message', placeholder: 'Message', send: 'Envoyer' },
   statuses: { pending: 'En attente', sent: 'Envoyé', read: 'Lu', failed: 'Non envoyé' },
   events: {
@@ -65,7 +65,7 @@ export const chat: typeof english = {
   },
   linkFailed: 'Aucune application de ce téléphone ne peut l’ouvrir.',
   blockedDuringBooking:
-    'Vous avez bloqué cette personne. La discussion reste ouverte jusqu’à la fin de la livraison.',
+    'Vous avez bloqué cette personne. La conversation reste ouverte jusqu’à la fin de la livraison.',
   viewProfile: 'Voir le profil',
   blocked: 'Vous avez bloqué cette personne.',
 };

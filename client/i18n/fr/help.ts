@@ -6,17 +6,17 @@ export const help: typeof english = {
     payment: {
       question: 'Quand dois-je payer ?',
       answer:
-        'En acceptant une offre. L’argent est conservé, et le conducteur ne le reçoit qu’après la livraison. Votre facture est dans Compte.',
+        'Au moment d’accepter une offre. Le conducteur n’est payé qu’après la livraison. Votre facture se trouve dans l’onglet Compte.',
     },
     cancellation: {
       question: 'Annuler ou changer de date ?',
       answer:
-        'C’est possible jusqu’à l’enlèvement. Ouvrez la réservation pour proposer une autre date ou annuler. Le remboursement exact s’affiche avant de confirmer.',
+        'C’est possible jusqu’à l’enlèvement. Ouvrez la réservation pour proposer une autre date ou annuler. Vous voyez le montant remboursé avant de confirmer.',
     },
     codes: {
       question: 'À quoi servent les deux codes ?',
       answer:
-        'Le code d’enlèvement montre que le conducteur est bien celui que vous avez réservé. Le code de livraison prouve la livraison : ne le donnez qu’une fois l’objet arrivé.',
+        'Le code d’enlèvement garantit que le conducteur est bien celui que vous avez choisi. Le code de livraison prouve la livraison : ne le donnez qu’une fois l’objet arrivé.',
     },
     damage: {
       question: 'Mon objet est abîmé ou perdu',
@@ -26,7 +26,7 @@ export const help: typeof english = {
     payout: {
       question: 'Quand le conducteur est-il payé ?',
       answer:
-        'Le prix arrive dans votre porte-monnaie quand l’expéditeur confirme la livraison, ou automatiquement s’il ne dit rien. Il est ensuite viré, une fois votre compte bancaire vérifié.',
+        'Vos gains arrivent dans votre porte-monnaie dès que l’expéditeur confirme la livraison, ou automatiquement sans réponse de sa part. Ils sont virés une fois votre compte bancaire vérifié.',
     },
   },
 };

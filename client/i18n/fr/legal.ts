@@ -10,6 +10,7 @@ export const legal: typeof english = {
     'delete-account': 'Supprimer votre compte',
     notice: 'Mentions légales',
   },
-  acceptance: 'En vous connectant, vous acceptez nos conditions.',
+  acceptance: 'En continuant, vous acceptez nos conditions.',
+  termsLink: 'Conditions',
   noBrowser: 'Impossible d’ouvrir cette page',
 };

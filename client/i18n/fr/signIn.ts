@@ -6,8 +6,8 @@ export const signIn: typeof english = {
     'Glissez un canapé, un vélo ou un carton dans son coffre. Ou rentabilisez vos propres trajets.',
   email: 'E-mail',
   emailPlaceholder: 'vous@example.com',
+  emailHint: 'Pas de mot de passe : un code suffit.',
   requestCode: 'Recevoir mon code',
-  explanation: 'Un code à six chiffres, par e-mail.\nAucun mot de passe à retenir.',
   haveCode: 'J’ai déjà un code',
   codeTitle: 'Consultez vos e-mails',
   codeSentTo: 'Saisissez le code à six chiffres envoyé à %{email}.',
@@ -17,5 +17,5 @@ export const signIn: typeof english = {
   resend: 'Renvoyer un code',
   resendIn: 'Nouveau code dans %{countdown}',
   resent: 'Un nouveau code arrive',
-  spamHint: 'Toujours rien ? Regardez dans vos courriers indésirables.',
+  spamHint: 'Toujours rien ? Pensez à vos spams.',
 };

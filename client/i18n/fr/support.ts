@@ -10,7 +10,7 @@ export const support: typeof english = {
   },
   yourRequests: 'Vos demandes',
   number: 'Nº %{number}',
-  statuses: { open: 'En cours', answered: 'Réponse reçue', closed: 'Fermée' },
+  statuses: { open: 'En cours', answered: 'Réponse reçue', closed: 'Clôturée' },
   newReplies: { one: '%{count} nouvelle réponse', other: '%{count} nouvelles réponses' },
   topics: { payment: 'Paiement', damage: 'Dommage', account: 'Compte', other: 'Autre' },
   questionTitles: {
@@ -31,7 +31,7 @@ export const support: typeof english = {
   reasons: {
     nobody_there: 'Il n’y a personne',
     item_not_as_described: 'L’objet n’est pas conforme',
-    no_code: 'Je n’obtiens pas le code',
+    no_code: 'Je n’ai pas le code',
     prohibited_item: 'Objet illégal ou dangereux',
     scam: 'Suspicion d’arnaque',
     outside_payment: 'Paiement hors de Hayon',
@@ -52,7 +52,7 @@ export const support: typeof english = {
     noParcel: 'Aucun colis concerné',
     noParcelsYet: 'Vos envois et vos livraisons apparaîtront ici.',
     body: 'Votre message',
-    bodyPlaceholder: 'Dites-nous ce qui s’est passé et ce qu’il vous faut.',
+    bodyPlaceholder: 'Expliquez-nous votre situation.',
     bodyHint: 'Ne donnez jamais de numéro de carte ni de code.',
     damageHint:
       'Pour suspendre le paiement du conducteur et faire jouer votre garantie, signalez-le sur l’envoi.',
@@ -61,15 +61,15 @@ export const support: typeof english = {
   thread: {
     agentName: '%{name} · Assistance Hayon',
     waitingTitle: 'Demande bien reçue.',
-    waiting: 'Une personne vous répondra ici et nous vous préviendrons.',
-    closedTitle: 'Cette demande est fermée.',
+    waiting: 'Notre équipe vous répondra ici, et vous recevrez une notification.',
+    closedTitle: 'Cette demande est clôturée.',
     closed: 'Répondez pour la rouvrir.',
     reportOutcomes: {
       action_taken: 'Cela enfreignait nos règles : nous avons pris des mesures.',
       no_breach: 'Nous n’avons rien trouvé de contraire à nos règles.',
     },
     contestTitle: 'Vous n’êtes pas d’accord ?',
-    contest: 'Répondez ici : une personne réexaminera la suspension.',
+    contest: 'Répondez ici : notre équipe réexaminera la suspension.',
     reopenReport: 'Répondez si vous avez autre chose à nous dire.',
     yourSideTitle: 'Donnez-nous votre version.',
     yourSide: 'Les photos nous aident. Seule notre équipe lit cet échange.',

@@ -24,7 +24,7 @@ export function AvatarField({
   return (
     <Row gap="lg">
       <Avatar user={{ displayName: displayName.trim(), photoId }} size={72} />
-      <Row grow wrap gap="xs">
+      <Row grow wrap gap="sm">
         <Button
           isCompact
           variant="subtle"

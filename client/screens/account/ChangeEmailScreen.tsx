@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { changeEmail, requestEmailChange } from '@api/sdk.gen';
 import { Button } from '@/components/Button';
 import { EmailCodeField } from '@/components/email-code/EmailCodeField';
+import { EmailField } from '@/components/email-code/EmailField';
 import { FreshCodePrompt } from '@/components/email-code/FreshCodePrompt';
 import { useCodeEntry } from '@/components/email-code/useCodeEntry';
-import { TextField } from '@/components/form/TextField';
 import { Headline } from '@/components/Headings';
 import { IconDisc } from '@/components/IconDisc';
 import { Screen } from '@/components/Screen';
@@ -50,17 +50,12 @@ export function ChangeEmailScreen(): ReactNode {
             title={t('account.email.heading')}
             message={t('account.email.introduction', { email: account.email ?? '' })}
           />
-          <TextField
+          <EmailField
             control={form.control}
-            name="email"
             label={t('account.email.newEmail')}
-            placeholder={t('signIn.emailPlaceholder')}
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="send"
-            onSubmitEditing={() => submitEmail()}
+            hint={t('account.email.newEmailHint')}
+            isBusy={requestCodeMutation.isPending}
+            onSubmit={submitEmail}
           />
         </ScreenBody>
       )}

@@ -10,6 +10,7 @@ import { Field } from '@/components/form/Field';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Row } from '@/components/Stack';
 import type { ScreenProps } from '@/constants/routes';
 import { useToast } from '@/contexts/ToastContext';
 import { useAccount } from '@/hooks/useAccount';
@@ -64,15 +65,17 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       >
         <ProfileFields form={form} uploadPhotoMutation={uploadPhotoMutation} />
         <Field label={t('signIn.email')} hint={t('account.profile.emailHint')}>
-          <AppText>{account.email}</AppText>
+          <Row gap="sm">
+            <AppText grow>{account.email}</AppText>
+            <Button
+              isCompact
+              variant="subtle"
+              label={t('account.profile.change')}
+              accessibilityLabel={t('account.profile.changeEmail')}
+              onPress={() => navigation.navigate('ChangeEmail')}
+            />
+          </Row>
         </Field>
-        <Button
-          isCompact
-          variant="subtle"
-          icon="mail"
-          label={t('account.profile.changeEmail')}
-          onPress={() => navigation.navigate('ChangeEmail')}
-        />
       </ScreenBody>
     </Screen>
   );

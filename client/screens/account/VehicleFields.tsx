@@ -3,10 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Vehicle } from '@api/types.gen';
-import { AppText } from '@/components/AppText';
 import { OptionCard } from '@/components/form/OptionCard';
 import { TextField } from '@/components/form/TextField';
+import { SectionHeading } from '@/components/Headings';
 import { Column, Row } from '@/components/Stack';
+import { WrappingCell } from '@/components/WrappingCell';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -64,24 +65,20 @@ export function VehicleFields({ form, defaultVehicles }: VehicleFieldsProps): Re
       </Row>
       {selectedType !== 'none' && (
         <Column gap="md">
-          <Column>
-            <AppText role="heading" variant="subheading">
-              {t('account.vehicle.limits')}
-            </AppText>
-            <AppText variant="small" color="muted">
-              {t('account.vehicle.limitsHint')}
-            </AppText>
-          </Column>
+          <SectionHeading
+            title={t('account.vehicle.limits')}
+            hint={t('account.vehicle.limitsHint')}
+          />
           <Row wrap gap="sm" align="flex-start">
             {LIMIT_FIELDS.map((field) => (
-              <Column key={field.name} style={{ flexGrow: 1, flexBasis: 88 * fontScale }}>
+              <WrappingCell key={field.name} minWidth={88}>
                 <TextField
                   {...field}
                   control={form.control}
                   label={t(`account.vehicle.${field.name}`)}
                   returnKeyType="done"
                 />
-              </Column>
+              </WrappingCell>
             ))}
           </Row>
         </Column>

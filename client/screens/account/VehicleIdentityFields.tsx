@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { AppText } from '@/components/AppText';
 import { TextField } from '@/components/form/TextField';
+import { SectionHeading } from '@/components/Headings';
 import { Column } from '@/components/Stack';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { VehicleFormState } from './useVehicleForm';
@@ -24,14 +24,10 @@ export function VehicleIdentityFields({
   }
   return (
     <Column gap="md">
-      <Column>
-        <AppText role="heading" variant="subheading">
-          {t('account.vehicle.identity')}
-        </AppText>
-        <AppText variant="small" color="muted">
-          {t('account.vehicle.identityHint')}
-        </AppText>
-      </Column>
+      <SectionHeading
+        title={t('account.vehicle.identity')}
+        hint={t('account.vehicle.identityHint')}
+      />
       {FIELDS.map((field) => (
         <TextField
           key={field.name}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Conversation } from '@api/types.gen';
-import { type MenuAction } from '@/components/ActionMenu';
+import type { MenuAction } from '@/components/ActionMenu';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UserMenu } from '@/components/user/UserMenu';
 import { getUserName } from '@/domain/user-name';

@@ -15,7 +15,7 @@ export function TermsNotice(): ReactNode {
         {t('legal.acceptance')}
       </AppText>
       <Row wrap justify="center" style={styles.links}>
-        <LegalLink page="terms" />
+        <LegalLink page="terms" label={t('legal.termsLink')} />
         <LegalLink page="privacy" />
       </Row>
     </Column>

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -10,9 +10,13 @@ import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LogoMark, WelcomeScene } from './brand-artwork';
 
+/** In a shorter window, the pitch would push the terms off the screen. */
+const MIN_HEIGHT_WITH_PITCH = 660;
+
 export function WelcomeHero(): ReactNode {
   const t = useTranslation();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   return (
     <LinearGradient
       colors={GRADIENTS.driver}
@@ -30,7 +34,7 @@ export function WelcomeHero(): ReactNode {
         <AppText role="heading" variant="hero" color="onSolid">
           {t('signIn.headline')}
         </AppText>
-        <AppText color="onSolid">{t('signIn.pitch')}</AppText>
+        {height >= MIN_HEIGHT_WITH_PITCH && <AppText color="onSolid">{t('signIn.pitch')}</AppText>}
       </Column>
       <View aria-hidden style={styles.scene}>
         <View style={StyleSheet.absoluteFill}>

@@ -9,9 +9,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { requestSignInCode } from '@api/sdk.gen';
 import type { CodeRequest } from '@api/types.gen';
 import { describeWriteError, getErrorBody } from '@/api/errors';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { TextField } from '@/components/form/TextField';
+import { EmailField } from '@/components/email-code/EmailField';
 import { Notice } from '@/components/Notice';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
@@ -49,12 +48,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       form.setError('email', { message });
     },
   });
-  const submitEmail = form.handleSubmit(({ email }) => {
-    // The return key stays active during the request, and a second request would be rate-limited.
-    if (!requestCodeMutation.isPending) {
-      requestCodeMutation.mutate({ email: email.trim(), locale, clientId: randomUUID() });
-    }
-  });
+  const submitEmail = form.handleSubmit(({ email }) =>
+    requestCodeMutation.mutate({ email: email.trim(), locale, clientId: randomUUID() }),
+  );
   const mayHaveCode =
     getErrorBody(requestCodeMutation.error)?.code === 'rate_limited' &&
     requestCodeMutation.variables?.email === typedEmail;
@@ -69,32 +65,26 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
     >
       {isFocused && <StatusBar style="light" />}
       <WelcomeHero />
-      <Column gap="lg" style={[styles.form, { paddingBottom: bottomInset + SPACING.lg }]}>
+      <Column gap="md" style={[styles.form, { paddingBottom: bottomInset + SPACING.xs }]}>
         {state.status === 'signedOut' && state.hasExpired && (
           <Notice tone="warning" icon="log-out" message={t('errors.unauthenticated')} />
         )}
         {state.status === 'signedOut' && state.isAccountDeleted && (
           <Notice tone="success" icon="check-circle" message={t('account.deletion.done')} />
         )}
-        <TextField
+        <EmailField
           control={form.control}
-          name="email"
           label={t('signIn.email')}
-          placeholder={t('signIn.emailPlaceholder')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="send"
-          onSubmitEditing={() => submitEmail()}
+          hint={t('signIn.emailHint')}
+          isBusy={requestCodeMutation.isPending}
+          onSubmit={submitEmail}
         />
         <Button
           label={t('signIn.requestCode')}
           isBusy={requestCodeMutation.isPending}
           onPress={submitEmail}
         />
-        <TermsNotice />
-        {mayHaveCode ? (
+        {mayHaveCode && (
           <Button
             variant="text"
             isCompact
@@ -103,11 +93,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
               navigation.navigate('SignInCode', { email: typedEmail, isJustSent: false })
             }
           />
-        ) : (
-          <AppText variant="small" color="muted" align="center">
-            {t('signIn.explanation')}
-          </AppText>
         )}
+        <TermsNotice />
       </Column>
     </KeyboardAwareScrollView>
   );

@@ -6,7 +6,7 @@ import { getParcelOptions } from '@api/@tanstack/react-query.gen';
 import { Notice } from '@/components/Notice';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** A ticket does not stop the confirmation deadline, so a sender is pointed to what does. */
+/** Links to the dispute form: unlike a ticket, a dispute stops the confirmation deadline. */
 export function DisputeShortcut({ parcelId }: { parcelId: string }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();

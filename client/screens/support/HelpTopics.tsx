@@ -19,7 +19,7 @@ interface HelpTopic {
   link?: { page: LegalPage; sectionId?: string };
 }
 
-/** The answers quote no figure: those are on the linked pages, which the server keeps current. */
+/** The answers contain no amounts or durations: the server renders those on the linked pages. */
 const HELP_TOPICS: HelpTopic[] = [
   { name: 'payment', icon: 'credit-card' },
   { name: 'cancellation', icon: 'x-circle', link: { page: 'terms', sectionId: 'cancellation' } },

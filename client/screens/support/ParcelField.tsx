@@ -52,15 +52,15 @@ function ParcelSheet({
   onClose,
 }: ParcelFieldProps & { onClose: () => void }): ReactNode {
   const t = useTranslation();
-  const { parcels, missingQuery } = useOwnParcels();
+  const { parcels, unloadedQuery } = useOwnParcels();
 
   function chooseParcel(chosenId: string | null): void {
     onChange(chosenId);
     onClose();
   }
 
-  const emptyState = missingQuery ? (
-    <QueryFallback query={missingQuery} />
+  const emptyState = unloadedQuery ? (
+    <QueryFallback query={unloadedQuery} />
   ) : (
     <AppText color="muted">{t('support.newTicket.noParcelsYet')}</AppText>
   );

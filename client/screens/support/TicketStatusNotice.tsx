@@ -4,7 +4,7 @@ import type { Ticket } from '@api/types.gen';
 import { Notice } from '@/components/Notice';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** Says what happens next. An ordinary answer says that itself. */
+/** States the next step for `ticket.status`. An answered ticket has none, unless it is a suspension. */
 export function TicketStatusNotice({ ticket }: { ticket: Ticket }): ReactNode {
   const t = useTranslation();
   if (ticket.status === 'answered') {

@@ -10,7 +10,7 @@ const RECENTLY_FINISHED = { query: { stage: 'finished', limit: 10 } } as const;
 interface OwnParcels {
   parcels: ParcelSummary[];
   /** A list that has not loaded, if there is one. */
-  missingQuery: QueryStatus | undefined;
+  unloadedQuery: QueryStatus | undefined;
 }
 
 /** The parcels that the user sends or carries: the active ones first, then the latest finished. */
@@ -27,6 +27,6 @@ export function useOwnParcels(): OwnParcels {
   return {
     // A driver who offered twice has the same parcel in two deliveries.
     parcels: [...new Map(parcels.map((parcel) => [parcel.id, parcel])).values()],
-    missingQuery: queries.find(({ data }) => data === undefined),
+    unloadedQuery: queries.find(({ data }) => data === undefined),
   };
 }
