@@ -17,5 +17,9 @@ export function formatSchedule({
   deliverySlot,
 }: Schedule): string {
   const pickup = formatAppointment(pickupDate, pickupSlot);
-  return deliveryDate ? `${pickup} → ${formatAppointment(deliveryDate, deliverySlot)}` : pickup;
+  const delivery = deliveryDate && formatAppointment(deliveryDate, deliverySlot);
+  if (delivery === pickup) {
+    return `Pickup and delivery on ${pickup}`;
+  }
+  return delivery ? `Pickup on ${pickup} · Delivery on ${delivery}` : `Pickup on ${pickup}`;
 }

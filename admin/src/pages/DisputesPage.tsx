@@ -19,7 +19,7 @@ export function DisputesPage(): ReactNode {
     <>
       <PageHeader
         title="Disputes"
-        description="Deliveries whose money waits for a decision."
+        description="Deliveries whose payment is held until an agent decides."
         actions={<SegmentedFilter filter={STATUS_FILTER} defaultLabel="Open" />}
       />
       <Card isFullBleed>

@@ -21,7 +21,7 @@ export function PaymentsPage(): ReactNode {
     <>
       <PageHeader
         title="Payments"
-        description="Money that the payment provider would not move, or that a bank sent back."
+        description="Payments that the provider refused, or that a bank took back."
       />
       <TabsCard
         tabs={[

@@ -14,7 +14,7 @@ test('back office proposals', async ({ office, page }) => {
     body: { status: 'accepted' },
   });
   await office.openPage(`parcels/${parcelId}?tab=agreement`);
-  await page.getByText('New date accepted').scrollIntoViewIfNeeded();
+  await page.getByRole('row', { name: 'New date accepted' }).scrollIntoViewIfNeeded();
   await office.captureScreen('parcel-agreement');
 
   const { data: ticket } = await api.reportUser({

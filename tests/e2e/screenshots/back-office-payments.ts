@@ -3,8 +3,6 @@ import { setPayoutAccount } from '../../support/wallets';
 import { test } from '../support/back-office';
 import { createRefusedPayout } from '../support/back-office-data';
 
-test.skip(({ locale }) => locale === 'fr-FR', 'The back office is in English only.');
-
 test('back office chargeback', async ({ office, page }) => {
   await createChargedBackParcel();
   await office.openPage('payments?tab=chargebacks');

@@ -36,10 +36,21 @@ test('back office second factor @main', async ({ office, page }) => {
   await page.getByRole('heading', { name: 'Check your inbox' }).waitFor();
   await office.typeText('Code', await readSignInCode(email));
   await office.pressButton('Sign in');
+  await page.getByRole('code').waitFor();
+  await office.captureScreen('second-factor-enrolment');
+
+  // A second sign-in would wait a minute for its code, so this answers as for an enrolled agent.
+  await page.route(
+    '**/second-factor',
+    (route) => route.fulfill({ json: { isVerified: false, enrolment: null } }),
+    { times: 1 },
+  );
+  await page.reload();
+  await page.getByRole('heading', { name: 'One more code' }).waitFor();
   await office.typeText('Authenticator code', '000000');
   await office.pressButton('Continue');
   await page.getByRole('alert').waitFor();
-  await office.captureScreen('second-factor-enrolment');
+  await office.captureScreen('second-factor-wrong-code');
 });
 
 test('back office dispute @main', async ({ office, page }) => {
@@ -129,7 +140,12 @@ test('back office moderation: report', async ({ office, page }) => {
   });
   await office.openPage(`tickets/${ticket.id}`);
   await office.typeText('Reply to', 'Thank you, we are looking into it.');
-  await answerTicket(await createAgent(), ticket.id, 'Please keep the booking: we will call him.');
+  const colleague = await createAgent();
+  await api.updateProfile({
+    client: colleague.client,
+    body: { displayName: 'Thomas V.', accountType: 'individual', phone: '06 39 98 00 01' },
+  });
+  await answerTicket(colleague, ticket.id, 'Please keep the booking: we will call him.');
   await office.pressButton('Send reply');
   await page.getByText('we will call him').waitFor();
   await office.captureScreen('ticket-conflict');
@@ -199,7 +215,7 @@ test('back office lists', async ({ office, page }) => {
   }
 });
 
-test('marketplace', async ({ office, page }) => {
+test('back office marketplace @main', async ({ office, page }) => {
   await page.setViewportSize({ width: 1440, height: 1480 });
   await office.openPage('marketplace');
   await office.captureScreen('marketplace');

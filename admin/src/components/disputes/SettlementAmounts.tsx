@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { AgentDispute, Settlement } from '@api/types.gen';
-import { formatUserName } from '@/lib/format';
+import { formatCents, formatUserName } from '@/lib/format';
 import { Amount } from '../ui/Amount';
 import { Detail, DetailList } from '../ui/DetailList';
 
@@ -11,18 +11,17 @@ interface SettlementAmountsProps {
 }
 
 export function SettlementAmounts({ dispute, amounts }: SettlementAmountsProps): ReactNode {
+  const { claimCents } = dispute;
   const senderName = formatUserName(dispute.sender);
   return (
     <DetailList>
       <Detail label={`Card refund to ${senderName}`}>
         <Amount cents={amounts?.refundCents} />
       </Detail>
-      {dispute.claimCents > 0 && (
-        <Detail label="Amount claimed">
-          <Amount cents={dispute.claimCents} />
-        </Detail>
-      )}
-      <Detail label={`Cover claim to ${senderName}`}>
+      <Detail
+        label={`Cover paid to ${senderName}`}
+        note={claimCents > 0 ? `${formatCents(claimCents)} claimed` : undefined}
+      >
         <Amount cents={amounts?.coverClaimCents} />
       </Detail>
       <Detail label={`Earnings to ${formatUserName(dispute.driver)}`}>

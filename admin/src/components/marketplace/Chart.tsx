@@ -55,15 +55,22 @@ export function Chart<Point extends { label: string }>({
           responsive
           accessibilityLayer={false}
           data={points}
+          margin={{ top: 8, right: 20 }}
           barGap={2}
           className="h-56 w-full"
         >
           <CartesianGrid vertical={false} stroke="var(--color-border)" />
-          <XAxis dataKey="label" minTickGap={12} {...AXIS_PROPS} />
+          <XAxis
+            dataKey="label"
+            interval="equidistantPreserveEnd"
+            minTickGap={12}
+            {...AXIS_PROPS}
+          />
           <YAxis
             width="auto"
+            niceTicks="snap125"
             allowDecimals={false}
-            tickFormatter={(value: number) => formatValue(value)}
+            tickFormatter={(value: number) => formatValue(value).replace('.00', '')}
             {...AXIS_PROPS}
           />
           <Tooltip

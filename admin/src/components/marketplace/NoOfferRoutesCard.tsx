@@ -26,8 +26,8 @@ export function NoOfferRoutesCard({ routes }: { routes: RouteCount[] }): ReactNo
         <EmptyState
           icon={Route}
           tone="success"
-          title="No such route"
-          message="No parcel reached 48 hours without an offer in this period."
+          title="None in this period"
+          message="No parcel reached 48 hours without an offer."
         />
       ) : (
         <DataTable

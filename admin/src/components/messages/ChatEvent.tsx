@@ -19,17 +19,21 @@ export function ChatEvent({
   const proposal = details.scheduleProposal;
   const schedule = proposal?.schedule ?? details.schedule;
   const hasPrice = event.startsWith('offer_') || details.priceProposal !== undefined;
-  const facts = [
-    proposal && `asked by the ${proposal.proposerId === senderId ? 'sender' : 'driver'}`,
+  const terms = [
+    proposal && `Asked by the ${proposal.proposerId === senderId ? 'sender' : 'driver'}`,
     hasPrice && priceCents !== null && formatCents(priceCents),
-    schedule && `for ${formatSchedule(schedule)}`,
-    proposal?.status === 'open' && proposal.note && `“${proposal.note}”`,
-    formatDateTime(sentAt),
+    schedule && formatSchedule(schedule),
   ];
   return (
-    <p className="user-text text-center text-xs text-muted">
-      <span className="font-semibold">{EVENT_LABELS[event]}</span>
-      {` · ${facts.filter(Boolean).join(' · ')}`}
-    </p>
+    <div className="flex flex-col items-center gap-1 text-center text-xs text-muted">
+      <p className="rounded-full bg-subtle px-3 py-1">
+        <span className="font-semibold text-foreground">{EVENT_LABELS[event]}</span> ·{' '}
+        {formatDateTime(sentAt)}
+      </p>
+      <p className="empty:hidden">{terms.filter(Boolean).join(' · ')}</p>
+      {proposal?.status === 'open' && proposal.note && (
+        <p className="user-text">“{proposal.note}”</p>
+      )}
+    </div>
   );
 }

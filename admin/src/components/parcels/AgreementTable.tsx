@@ -50,19 +50,16 @@ function buildColumns(senderId: string): Column<AgreementEvent>[] {
       ),
     },
     {
-      header: 'Pickup and delivery',
+      header: 'Pickup',
       className: 'whitespace-nowrap',
       renderCell: ({ schedule }) =>
-        schedule && (
-          <>
-            <p>{formatAppointment(schedule.pickupDate, schedule.pickupSlot)}</p>
-            {schedule.deliveryDate && (
-              <p className="text-muted">
-                {formatAppointment(schedule.deliveryDate, schedule.deliverySlot)}
-              </p>
-            )}
-          </>
-        ),
+        schedule && formatAppointment(schedule.pickupDate, schedule.pickupSlot),
+    },
+    {
+      header: 'Delivery',
+      className: 'whitespace-nowrap',
+      renderCell: ({ schedule }) =>
+        schedule?.deliveryDate && formatAppointment(schedule.deliveryDate, schedule.deliverySlot),
     },
     {
       header: 'Price',

@@ -75,15 +75,7 @@ function Movements({ movements }: Pick<ParcelMoney, 'movements'>): ReactNode {
       <hr />
       <DetailList>
         {movements.map(({ kind, amountCents, createdAt }, index) => (
-          <Detail
-            key={index}
-            label={
-              <>
-                {MOVEMENT_LABELS[kind]}
-                <span className="block text-xs">{formatDateTime(createdAt)}</span>
-              </>
-            }
-          >
+          <Detail key={index} label={MOVEMENT_LABELS[kind]} note={formatDateTime(createdAt)}>
             <Amount cents={amountCents} />
           </Detail>
         ))}

@@ -47,7 +47,7 @@ export function ParcelsTable({ filters }: { filters: ListAgentParcelsData['query
       emptyState={{
         icon: Package,
         title: 'No parcels here',
-        message: 'A parcel appears as soon as it fits this list.',
+        message: 'Published parcels appear here, but never drafts.',
       }}
     />
   );

@@ -19,7 +19,7 @@ const COLUMNS: Column<Chargeback>[] = [
       <>
         <p className="font-semibold">{formatIdentifier(reason)}</p>
         <p className="text-muted">{formatDateTime(createdAt)}</p>
-        <p className="max-w-44 text-xs/4 wrap-anywhere text-muted">{providerRef}</p>
+        <p className="max-w-80 text-xs/5 wrap-anywhere text-muted select-all">{providerRef}</p>
       </>
     ),
   },

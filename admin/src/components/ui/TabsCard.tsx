@@ -21,12 +21,12 @@ export function TabsCard({ tabs }: { tabs: [Tab, ...Tab[]] }): ReactNode {
   return (
     <Card isFullBleed>
       <Tabs.Root value={selectedTab.id} onValueChange={(tabId) => setFilter('tab', tabId)}>
-        <Tabs.List className="flex overflow-x-auto border-b px-2">
+        <Tabs.List className="flex gap-3 overflow-x-auto border-b px-2">
           {tabs.map(({ id, label, isUnread }) => (
             <Tabs.Trigger
               key={id}
               value={id}
-              className="min-h-11 grow border-b-2 border-transparent px-3 font-semibold whitespace-nowrap text-muted -outline-offset-4 hover:text-foreground aria-selected:border-primary aria-selected:text-primary"
+              className="min-h-12 border-b-2 border-transparent px-2 font-semibold whitespace-nowrap text-muted -outline-offset-4 hover:text-foreground aria-selected:border-primary aria-selected:text-primary"
             >
               {label}
               {isUnread && (
