@@ -1,8 +1,7 @@
 export const notifications = {
   title: 'Notifications',
   intro: 'Choose what Hayon tells you about.',
-  mailNote:
-    'Bookings, deliveries, cancellations and decisions on a problem are always e-mailed too.',
+  mailNote: 'We always e-mail you about bookings, deliveries, cancellations and our decisions.',
   permission: {
     request: 'Allow notifications',
     denied: 'Notifications are off.',

@@ -14,13 +14,19 @@ import type { QueuedMessage } from '@/offline/message-queue';
 import { useDeviceServices } from '@/platform/device-services';
 import type { BubbleItem } from './thread-items';
 
-export function ChatMessage({ item }: { item: BubbleItem }): ReactNode {
+interface ChatMessageProps {
+  item: BubbleItem;
+  /** The thread then states the reason for a refusal itself, and a retry would fail. */
+  isRestricted: boolean;
+}
+
+export function ChatMessage({ item, isRestricted }: ChatMessageProps): ReactNode {
   const { fileStorage } = useDeviceServices();
   const isOnline = useIsOnline();
   const { queueItem, isContinued } = item;
   const photoFileName = queueItem?.payload.photoFileName;
   // Online, a text is acknowledged too quickly for a button to be of use.
-  const isRemovable = item.status === 'pending' && (!isOnline || photoFileName !== undefined);
+  const isDelayed = item.status === 'pending' && (!isOnline || photoFileName !== undefined);
   return (
     <Column>
       <MessageBubble
@@ -31,13 +37,14 @@ export function ChatMessage({ item }: { item: BubbleItem }): ReactNode {
         sentAt={isContinued || queueItem ? undefined : item.sentAt}
         status={isContinued ? undefined : item.status}
       />
-      {isRemovable && (
-        <Row justify="flex-end">
-          <DeleteButton clientId={item.id} />
-        </Row>
-      )}
-      {queueItem?.refusal && (
+      {queueItem?.refusal && !isRestricted ? (
         <RefusalDetails message={queueItem.payload} refusal={queueItem.refusal} />
+      ) : (
+        (isDelayed || item.status === 'failed') && (
+          <Row justify="flex-end">
+            <DeleteButton clientId={item.id} />
+          </Row>
+        )
       )}
     </Column>
   );
@@ -84,7 +91,6 @@ function DeleteButton({ clientId }: { clientId: string }): ReactNode {
     <Button
       label={t('common.delete')}
       variant="text"
-      tone="error"
       isCompact
       onPress={() => messageQueue.removeItem(clientId)}
     />

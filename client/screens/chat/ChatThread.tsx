@@ -7,16 +7,13 @@ import type { Conversation } from '@api/types.gen';
 import { type ComposedMessage, MessageComposer } from '@/components/chat/MessageComposer';
 import { MessageList } from '@/components/chat/MessageList';
 import { ThreadBody } from '@/components/chat/ThreadBody';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryFallback } from '@/components/QueryView';
-import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
 import { BlockNotice } from '@/components/user/BlockNotice';
 import { SPACING } from '@/constants/layout';
-import { getUserName } from '@/domain/user-name';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ChatMessage } from './ChatMessage';
+import { EmptyThread } from './EmptyThread';
 import { NewMessageButton } from './NewMessageButton';
 import { QuickReplies } from './QuickReplies';
 import { RestrictionNotice } from './RestrictionNotice';
@@ -62,25 +59,21 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
   const footer = restriction ? (
     <RestrictionNotice conversation={conversation} restriction={restriction} />
   ) : (
-    <MessageComposer
-      threadId={conversationId}
-      maxLength={MessageFormSchema.properties.body.maxLength}
-      onSend={handleSend}
-    />
-  );
-  const emptyState = (
-    <EmptyState
-      illustration="messages"
-      title={t('chat.start.title', { name: getUserName(counterpart, t) })}
-      message={t('chat.start.message')}
-    />
+    <>
+      <QuickReplies conversation={conversation} agreement={agreement} onSend={handleSend} />
+      <MessageComposer
+        threadId={conversationId}
+        maxLength={MessageFormSchema.properties.body.maxLength}
+        onSend={handleSend}
+      />
+    </>
   );
 
   return (
     <ThreadBody footer={footer}>
       <Column grow>
         {items.length === 0 ? (
-          <ScreenBody>{query.data ? emptyState : <QueryFallback query={query} />}</ScreenBody>
+          <EmptyThread query={query} counterpart={counterpart} />
         ) : (
           <MessageList
             ref={listRef}
@@ -89,7 +82,7 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
               item.kind === 'event' ? (
                 <ThreadEvent item={item} conversation={conversation} agreement={agreement} />
               ) : (
-                <ChatMessage item={item} />
+                <ChatMessage item={item} isRestricted={restriction !== null} />
               )
             }
             onFollowChange={setIsEndVisible}
@@ -110,14 +103,11 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
           <BlockNotice user={counterpart} message={t('chat.blockedDuringBooking')} />
         </Column>
       )}
-      {!restriction && (
-        <QuickReplies conversation={conversation} agreement={agreement} onSend={handleSend} />
-      )}
     </ThreadBody>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingVertical: SPACING.sm },
-  notice: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  notice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

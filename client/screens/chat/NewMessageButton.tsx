@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { SPACING } from '@/constants/layout';
+import { FLOATING_SHADOW } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -19,11 +20,17 @@ export function NewMessageButton({
   useAnnouncement(label);
   return (
     <View style={styles.frame}>
-      <Button isCompact icon="arrow-down" label={label} onPress={onPress} />
+      <Button isCompact variant="surface" icon="arrow-down" label={label} onPress={onPress} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', bottom: SPACING.sm, alignSelf: 'center' },
+  frame: {
+    position: 'absolute',
+    bottom: SPACING.sm,
+    alignSelf: 'center',
+    borderRadius: RADII.pill,
+    boxShadow: FLOATING_SHADOW,
+  },
 });

@@ -30,6 +30,7 @@ export function QuickReplies({ conversation, agreement, onSend }: QuickRepliesPr
     role: conversation.viewerRole,
     status: conversation.parcel.status,
     isBookedDriver: conversation.agreedPriceCents !== null,
+    hasOffer: agreement.hasOffer,
   });
   const negotiationLabel = getNegotiationLabel(conversation, agreement);
   // The sheet belongs to one offer or booking, so it does not reopen for the next.
@@ -79,5 +80,5 @@ function ReplyChip({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  row: { marginTop: -SPACING.xs, paddingBottom: SPACING.xs },
 });

@@ -48,7 +48,7 @@ export function ThreadCard({
       <Row gap="md">
         {image}
         <Column grow>
-          <Row gap="sm">
+          <Row gap="sm" align="baseline">
             <AppText variant="subheading" numberOfLines={2} grow>
               {name}
             </AppText>

@@ -9,12 +9,14 @@ interface QuickReplyContext {
   status: ParcelStatus;
   /** Whether the conversation's driver is the one who was booked. */
   isBookedDriver: boolean;
+  hasOffer: boolean;
 }
 
 export function listQuickReplies({
   role,
   status,
   isBookedDriver,
+  hasOffer,
 }: QuickReplyContext): QuickReply[] {
   const isDriver = role === 'driver';
   if (status !== 'published' && !isBookedDriver) {
@@ -22,6 +24,9 @@ export function listQuickReplies({
   }
   switch (status) {
     case 'published':
+      if (hasOffer) {
+        return [isDriver ? 'loadingHelp' : 'willItFit', 'thanks'];
+      }
       return isDriver
         ? ['stillAvailable', 'flexibleDates', 'loadingHelp']
         : ['whichDay', 'willItFit'];

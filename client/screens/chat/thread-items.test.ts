@@ -66,18 +66,28 @@ it('keeps a refused message before the ones that were stored after it', () => {
   expect(items.map(({ id }) => id)).toEqual(['newer', 'refused', 'older']);
 });
 
-it("gives a proposal's card the status of its latest event", () => {
+describe('a declined proposal', () => {
   const proposal = { id: 'proposal', offerId: 'offer', priceCents: 5000, previousPriceCents: 6000 };
-  const messages = (['declined', 'open'] as const).map((status) =>
+  const buildEvent = (status: 'open' | 'declined') =>
     buildMessage(status, {
       event: `price_proposal_${status}`,
       details: { priceProposal: { ...proposal, status } },
-    }),
-  );
+    });
 
-  expect(buildThreadItems(messages, [], 'counterpart')[1]).toMatchObject({
-    event: 'price_proposal_open',
-    details: { priceProposal: { status: 'declined' } },
+  it('is one card when its answer follows it directly', () => {
+    const messages = [buildEvent('declined'), buildEvent('open')];
+
+    expect(buildThreadItems(messages, [], 'counterpart')).toMatchObject([
+      { event: 'price_proposal_open', details: { priceProposal: { status: 'declined' } } },
+    ]);
+  });
+
+  it('keeps its answer as an item when a message separates them', () => {
+    const messages = [buildEvent('declined'), buildMessage('text'), buildEvent('open')];
+
+    expect(buildThreadItems(messages, [], 'counterpart')[0]).toMatchObject({
+      event: 'price_proposal_declined',
+    });
   });
 });
 

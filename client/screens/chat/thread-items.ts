@@ -40,7 +40,10 @@ export function buildThreadItems(
   queueItems: QueueItem<QueuedMessage>[],
   counterpartId: string,
 ): ThreadItem[] {
-  const storedItems = messages.map((message) => toStoredItem(message, messages, counterpartId));
+  // A proposal's card shows its answer, so an answer directly below it would be a duplicate.
+  const storedItems = messages
+    .filter((message, index) => !isAnswerTo(message, messages[index + 1]))
+    .map((message) => toStoredItem(message, messages, counterpartId));
   // After a lost acknowledgement, a message is both stored and still queued.
   const unsentItems = queueItems
     .filter(({ id }) => !storedItems.some((item) => item.id === id))
@@ -66,6 +69,11 @@ function getCurrentDetails(details: EventDetails, messages: Message[]): EventDet
   }
   const newestEvent = messages.find((message) => findProposalId(message.details) === proposalId);
   return { ...newestEvent?.details, schedule: details.schedule };
+}
+
+function isAnswerTo(message: Message, olderMessage: Message | undefined): boolean {
+  const proposalId = findProposalId(message.details);
+  return proposalId !== undefined && proposalId === findProposalId(olderMessage?.details ?? {});
 }
 
 function findProposalId({ priceProposal, scheduleProposal }: EventDetails): string | undefined {

@@ -10,6 +10,8 @@ const OFFER_PAGE_SIZE = 100;
 /** What the two parties of a conversation can still negotiate. */
 export interface Agreement {
   pendingOffer: Offer | undefined;
+  /** The driver's offer is pending or accepted. */
+  hasOffer: boolean;
   booking: BookingSchedule | undefined;
 }
 
@@ -36,6 +38,7 @@ export function useAgreement({
       : receivedOffers?.items.find(({ driver }) => driver.id === counterpart.id);
   return {
     pendingOffer: isNegotiable && offer?.status === 'pending' ? offer : undefined,
+    hasOffer: offer?.status === 'pending' || offer?.status === 'accepted',
     booking: useBookingSchedule(parcel, agreedPriceCents !== null),
   };
 }

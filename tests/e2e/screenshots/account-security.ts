@@ -14,14 +14,21 @@ import { test } from '../support/preview';
 test('deletion on hold and devices @main', async ({ app }) => {
   const user = await createUser();
   await devApi.post('/sessions', { email: user.email, deviceName: 'Pixel 8' });
+  const { data: session } = await devApi.post('/sessions', {
+    email: user.email,
+    deviceName: 'iPhone 15',
+  });
   await setPayoutAccount(user);
   await setPayoutAccount(user, 'DE89370400440532013000');
-  await openAccountTab(app, user);
+  await openAccountTab(app, session);
   await app.pressControl('account.menu.deleteAccount');
   await captureWithText(app, 'account.deletion.blocked', 'deletion-on-hold');
 
   await pressRow(app, 'account.deletion.checkDevices');
   await captureWithText(app, 'account.devices.current', 'account-devices');
+
+  await app.pressControl('account.devices.signOutOthers');
+  await captureWithText(app, 'account.devices.consequence', 'account-devices-confirmation');
 });
 
 test('change of e-mail and profile conflict @main', async ({ app }) => {

@@ -4,6 +4,7 @@ import { expect } from '@playwright/test';
 
 import appConfig from '../../../app.config';
 import { createPublishedParcel, createUser } from '../../support/api';
+import { captureWithText } from '../support/account';
 import { type Preview, test } from '../support/preview';
 
 const SHIPMENTS_URL = /\/shipments\?/;
@@ -38,8 +39,7 @@ test('load failure', async ({ app, page }) => {
   );
   await app.openApp(await createUser());
   await openShipments(app);
-  await expect(app.getText(app.t('common.loadFailed'))).toBeVisible();
-  await app.captureScreen('app-load-failed');
+  await captureWithText(app, 'common.loadFailed', 'app-load-failed');
 });
 
 test('offline with nothing cached', async ({ app, context }) => {
@@ -47,8 +47,7 @@ test('offline with nothing cached', async ({ app, context }) => {
   await app.pressControl('common.tabs.Account');
   await context.setOffline(true);
   await app.getText(app.t('account.menu.blockedUsers')).click();
-  await expect(app.getText(app.t('common.offline.unavailable'))).toBeVisible();
-  await app.captureScreen('app-offline');
+  await captureWithText(app, 'common.offline.unavailable', 'app-offline');
 });
 
 test('checking a write that got no answer @main', async ({ app, page }) => {
@@ -79,6 +78,5 @@ test('update required @main', async ({ app, page }) => {
     route.fulfill({ status: 426, json: { code: 'update_required' } }),
   );
   await app.openApp(await createUser());
-  await expect(app.getText(app.t('common.update.title'))).toBeVisible();
-  await app.captureScreen('app-update-required');
+  await captureWithText(app, 'common.update.title', 'app-update-required');
 });

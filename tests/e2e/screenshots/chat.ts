@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import * as api from '@api/sdk.gen';
+import type { ItemPreset } from '@api/types.gen';
 import {
   createBookedParcel,
   createOfferedParcel,
@@ -15,6 +16,7 @@ import {
   sendMessage,
 } from '../../support/chat';
 import { answerTicket, createAgent, createTicket } from '../../support/support-api';
+import { captureWithText, openAccountTab, pressRow } from '../support/account';
 import { type Preview, test } from '../support/preview';
 
 async function createBookedConversation() {
@@ -23,7 +25,7 @@ async function createBookedConversation() {
   const question = await sendMessage(
     driver,
     conversationId,
-    'Hello! I drive through Mâcon on Friday morning. Do the legs come off?',
+    'Hello! I will bring blankets and straps. Do the legs come off?',
   );
   await markMessageRead(sender, question);
   await sendMessage(
@@ -36,8 +38,9 @@ async function createBookedConversation() {
   return { sender, driver, conversationId };
 }
 
-function openTab(app: Preview, name: 'Messages' | 'Account') {
-  return app.page.getByRole('tab', { name: app.t(`common.tabs.${name}`) }).click();
+function buildPresetForm(title: string, preset: ItemPreset) {
+  const item = { name: title, preset, lengthCm: 120, widthCm: 60, heightCm: 90, weightKg: 12 };
+  return { title, items: [item], photoIds: [], suggestedPriceCents: 4500 };
 }
 
 async function submitMessage(app: Preview, text: string) {
@@ -53,11 +56,11 @@ test('messages and chat @main', async ({ app, context }) => {
   await createOfferedParcel({
     driver,
     sender: otherSender,
-    form: { title: 'Road bike', photoIds: [], suggestedPriceCents: 4500 },
+    form: buildPresetForm('Road bike', 'bike'),
   });
   const { parcelId } = await createPublishedParcel({
     sender: driver,
-    form: { title: 'Velvet armchair', photoIds: [] },
+    form: buildPresetForm('Velvet armchair', 'armchair'),
   });
   const otherDriver = await createUser({ displayName: 'Nadia K.' });
   await sendMessage(
@@ -67,7 +70,7 @@ test('messages and chat @main', async ({ app, context }) => {
   );
 
   await app.openApp(driver);
-  await openTab(app, 'Messages');
+  await app.pressControl('common.tabs.Messages');
   await expect(app.getText('Nadia K.')).toBeVisible();
   await app.captureScreen('messages');
 
@@ -77,8 +80,14 @@ test('messages and chat @main', async ({ app, context }) => {
 
   await context.setOffline(true);
   await submitMessage(app, 'Perfect, see you at 10:00.');
-  await expect(app.getText(app.t('chat.statuses.pending'))).toBeVisible();
-  await app.captureScreen('chat-offline');
+  await captureWithText(app, 'chat.statuses.pending', 'chat-offline');
+
+  await app.pressControl('common.back');
+  await captureWithText(app, 'common.offline.cached', 'messages-offline');
+
+  await app.pressControl('common.tabs.Account');
+  await app.pressControl('account.signOut.action');
+  await captureWithText(app, 'account.signOut.title', 'account-sign-out-unsent');
 });
 
 test('chat as the sender', async ({ app }) => {
@@ -102,16 +111,14 @@ test('a new chat, a refused message and a block', async ({ app, context }) => {
   await submitMessage(app, 'Could I collect it on Sunday?');
   await api.blockUser({ client: sender.client, path: { userId: driver.id } });
   await context.setOffline(false);
-  await expect(app.getText(app.t('chat.statuses.failed'))).toBeVisible();
-  await app.captureScreen('chat-failed');
+  await captureWithText(app, 'chat.statuses.failed', 'chat-failed');
 
   await app.pressControl('common.moreActions');
   await app.captureScreen('chat-menu');
   await app.pressControl('account.blocks.block');
   await app.captureScreen('chat-block');
   await app.pressControl('account.blocks.block');
-  await expect(app.getText(app.t('chat.blocked'))).toBeVisible();
-  await app.captureScreen('chat-blocked');
+  await captureWithText(app, 'chat.blocked', 'chat-blocked');
 });
 
 test('chat with a deleted user', async ({ app }) => {
@@ -120,8 +127,22 @@ test('chat with a deleted user', async ({ app }) => {
   await sendMessage(sender, conversationId, 'Yes, until Monday.');
   await api.deleteAccount({ client: driver.client });
   await app.openApp(sender, `conversations/${conversationId}`);
-  await expect(app.getText(app.t('errors.user_deleted'))).toBeVisible();
-  await app.captureScreen('chat-deleted-user');
+  await captureWithText(app, 'errors.user_deleted', 'chat-deleted-user');
+});
+
+test('a chat that loads, then fails', async ({ app, page }) => {
+  const { driver, conversationId } = await createBookedConversation();
+  const messagesUrl = new RegExp(`${conversationId}/messages`);
+  await page.route(messagesUrl, () => undefined);
+  await app.openApp(driver, `conversations/${conversationId}`);
+  await expect(app.getText(app.t('chat.quickReplies.onMyWay'))).toBeVisible();
+  await app.captureScreen('chat-loading', { isLoading: true });
+
+  await page.route(messagesUrl, (route) =>
+    route.fulfill({ status: 503, json: { code: 'service_unavailable' } }),
+  );
+  await app.openApp(driver, `conversations/${conversationId}`);
+  await captureWithText(app, 'common.loadFailed', 'chat-load-failed');
 });
 
 test('older messages', async ({ app }) => {
@@ -141,10 +162,10 @@ test('older messages', async ({ app }) => {
 test('no messages, then a banner', async ({ app }) => {
   const { sender, driver, conversationId } = await createConversation();
   await app.openApp(sender);
-  await openTab(app, 'Messages');
+  await app.pressControl('common.tabs.Messages');
   await app.captureScreen('messages-empty');
 
-  await openTab(app, 'Account');
+  await app.pressControl('common.tabs.Account');
   await sendMessage(driver, conversationId, 'Hello! Do the legs come off?');
   await expect(app.page.getByRole('alert')).toBeVisible();
   await app.captureScreen('notification-banner');
@@ -154,9 +175,7 @@ test('notification settings @main', async ({ app }) => {
   const user = await createUser();
   await api.updateNotificationSettings({ client: user.client, body: { mutedGroups: ['payouts'] } });
   await app.page.addInitScript(() => localStorage.setItem('push-permission', 'denied'));
-  await app.openApp(user);
-  await openTab(app, 'Account');
-  await app.getText(/^Notification/).click();
-  await expect(app.getText(app.t('notifications.permission.denied'))).toBeVisible();
-  await app.captureScreen('notification-settings');
+  await openAccountTab(app, user);
+  await pressRow(app, 'account.menu.notifications');
+  await captureWithText(app, 'notifications.permission.denied', 'notification-settings');
 });

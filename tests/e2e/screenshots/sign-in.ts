@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { createEmail } from '../../support/api';
+import { captureWithText } from '../support/account';
 import { test } from '../support/preview';
 
 test('sign-in @main', async ({ app }) => {
   await app.openApp();
+  await expect(app.page.getByRole('link').last()).toBeInViewport({ ratio: 1 });
   await app.captureScreen('sign-in');
 
   await app.typeText('signIn.email', createEmail());
@@ -13,13 +15,11 @@ test('sign-in @main', async ({ app }) => {
   await app.captureScreen('sign-in-code');
 
   await app.typeText('signIn.code', '000000');
-  await expect(app.getText(app.t('errors.wrong_sign_in_code'))).toBeVisible();
-  await app.captureScreen('sign-in-wrong-code');
+  await captureWithText(app, 'errors.wrong_sign_in_code', 'sign-in-wrong-code');
 
   await app.pressControl('common.back');
   await app.pressControl('signIn.requestCode');
-  await expect(app.getText(app.t('signIn.haveCode'))).toBeVisible();
-  await app.captureScreen('sign-in-wait-time');
+  await captureWithText(app, 'signIn.haveCode', 'sign-in-wait-time');
 });
 
 test('sign-in offline', async ({ app, context }) => {
@@ -27,12 +27,10 @@ test('sign-in offline', async ({ app, context }) => {
   await context.setOffline(true);
   await app.typeText('signIn.email', 'camille@example.com');
   await app.pressControl('signIn.requestCode');
-  await expect(app.getText(app.t('common.offline.title'))).toBeVisible();
-  await app.captureScreen('sign-in-offline');
+  await captureWithText(app, 'common.offline.title', 'sign-in-offline');
 });
 
 test('session ended', async ({ app }) => {
   await app.openApp({ token: 'expired' });
-  await expect(app.getText(app.t('errors.unauthenticated'))).toBeVisible();
-  await app.captureScreen('session-ended');
+  await captureWithText(app, 'errors.unauthenticated', 'session-ended');
 });

@@ -16,6 +16,7 @@ import {
   DECISION_REASON,
   settleWithSplit,
 } from '../../support/support-api';
+import { captureWithText, openAccountTab, pressRow } from '../support/account';
 import { test } from '../support/preview';
 
 const QUESTION = 'Hello, I moved the sofa for my company. Can I get a receipt in its name?';
@@ -35,9 +36,8 @@ test('a ticket from question to answer @main', async ({ app }) => {
   const ticket = await createTicket(sender, { parcelId, body: QUESTION });
   await answerTicket(agent, ticket.id, ANSWER);
 
-  await app.openApp(sender);
-  await app.pressControl('common.tabs.Account');
-  await app.getText(app.t('support.title')).click();
+  await openAccountTab(app, sender);
+  await pressRow(app, 'account.menu.support');
   await expect(app.getText(ANSWER)).toBeVisible();
   await app.captureScreen('support-list');
 
@@ -50,17 +50,14 @@ test('a ticket from question to answer @main', async ({ app }) => {
     path: { ticketId: ticket.id },
     body: { reason: 'Receipt sent.' },
   });
-  await expect(app.getText(app.t('support.thread.closedTitle'))).toBeVisible();
-  await app.captureScreen('support-thread-closed');
+  await captureWithText(app, 'support.thread.closedTitle', 'support-thread-closed');
 });
 
 test('new ticket @main', async ({ app }) => {
   const { sender } = await createDeliveredParcel();
-  await app.openApp(sender);
-  await app.pressControl('common.tabs.Account');
-  await app.getText(app.t('support.title')).click();
-  await expect(app.getText(app.t('support.intro.title'))).toBeVisible();
-  await app.captureScreen('support-empty');
+  await openAccountTab(app, sender);
+  await pressRow(app, 'account.menu.support');
+  await captureWithText(app, 'support.intro.title', 'support-empty');
 
   await app.pressControl('support.contact');
   await app.pressControl('support.topics.damage');
@@ -73,8 +70,7 @@ test('new ticket @main', async ({ app }) => {
   await app.captureScreen('support-new-ticket');
 
   await app.pressControl('support.newTicket.send');
-  await expect(app.getText(app.t('support.thread.waitingTitle'))).toBeVisible();
-  await app.captureScreen('support-thread-waiting');
+  await captureWithText(app, 'support.thread.waitingTitle', 'support-thread-waiting');
 });
 
 test('report a problem @main', async ({ app }) => {
@@ -86,9 +82,7 @@ test('report a problem @main', async ({ app }) => {
 
   await app.typeText('support.problem.description', 'The left armrest has a 10 cm tear.');
   await app.page.getByRole('button', { name: app.t('common.photos.add') }).click();
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.getText(app.t('common.photos.choose')).click();
-  await (await fileChooser).setFiles('tests/support/sofa.jpg');
+  await app.chooseGalleryPhoto();
   await expect(app.page.getByLabel(app.t('common.photos.remove'))).toBeVisible();
   await expect(app.page.getByLabel(app.t('common.photos.uploading'))).toBeHidden();
   await app.typeText('support.problem.claim', '1500');
@@ -98,8 +92,7 @@ test('report a problem @main', async ({ app }) => {
 
   await app.typeText('support.problem.claim', '300');
   await app.pressControl('support.problem.send');
-  await expect(app.getText(app.t('support.problem.confirmTitle'))).toBeVisible();
-  await app.captureScreen('problem-confirmation');
+  await captureWithText(app, 'support.problem.confirmTitle', 'problem-confirmation');
 
   await app.pressControl('support.problem.confirm');
   await expect(app.getText(app.t('support.dispute.openTitle'))).toBeVisible();
@@ -140,23 +133,23 @@ test('the outcome of a report', async ({ app }) => {
     body: { reason: 'Taken down.', reportOutcome: 'action_taken' },
   });
   await app.openApp(user, `tickets/${ticket.id}`);
-  await expect(app.getText(app.t('support.thread.reportOutcomes.action_taken'))).toBeVisible();
-  await app.captureScreen('support-report-outcome');
+  await captureWithText(
+    app,
+    'support.thread.reportOutcomes.action_taken',
+    'support-report-outcome',
+  );
 });
 
 test("the driver's side of a dispute", async ({ app }) => {
   const { driver, parcelId } = await createDisputedParcel();
   await app.openApp(driver, `route-sheets/${parcelId}`);
-  await expect(app.getText(app.t('support.dispute.openTitle'))).toBeVisible();
-  await app.captureScreen('problem-open-driver');
+  await captureWithText(app, 'support.dispute.openTitle', 'problem-open-driver');
 
   await app.pressControl('support.dispute.openThread');
-  await expect(app.getText(app.t('support.thread.yourSideTitle'))).toBeVisible();
-  await app.captureScreen('problem-thread-driver');
+  await captureWithText(app, 'support.thread.yourSideTitle', 'problem-thread-driver');
 
   await settleWithSplit(parcelId);
-  await expect(app.getText(app.t('support.thread.closedTitle'))).toBeVisible();
-  await app.captureScreen('problem-thread-settled');
+  await captureWithText(app, 'support.thread.closedTitle', 'problem-thread-settled');
 });
 
 test("a driver's help request", async ({ app }) => {
@@ -164,15 +157,13 @@ test("a driver's help request", async ({ app }) => {
   await app.openApp(driver, `route-sheets/${parcelId}`);
   await app.pressControl('common.moreActions');
   await app.page.getByRole('dialog').getByText(/help/i).click();
-  await expect(app.getText(app.t('support.driverHelp.subtitle'))).toBeVisible();
-  await app.captureScreen('support-driver-help');
+  await captureWithText(app, 'support.driverHelp.subtitle', 'support-driver-help');
 
   await app.pressControl('support.reasons.nobody_there');
   await app.captureScreen('support-driver-help-details');
 
   await app.pressControl('support.driverHelp.send');
-  await expect(app.getText(app.t('support.thread.waitingTitle'))).toBeVisible();
-  await app.captureScreen('support-driver-help-sent');
+  await captureWithText(app, 'support.thread.waitingTitle', 'support-driver-help-sent');
 });
 
 test('report a listing', async ({ app }) => {
@@ -184,6 +175,5 @@ test('report a listing', async ({ app }) => {
     .getByText(/report/i)
     .first()
     .click();
-  await expect(app.getText(app.t('support.report.subtitle'))).toBeVisible();
-  await app.captureScreen('support-report-listing');
+  await captureWithText(app, 'support.report.subtitle', 'support-report-listing');
 });
