@@ -70,7 +70,7 @@ it('keeps the text of a refused message and says why', async () => {
 
   await screen.findByText('Not sent');
   expect(screen.getByText('Are you there?')).toBeOnTheScreen();
-  expect(screen.getAllByText("You and this person can't contact each other.")[0]).toBeOnTheScreen();
+  expect(screen.getByText("You and this person can't contact each other.")).toBeOnTheScreen();
 });
 
 it('shows that the other party has read a message', async () => {
