@@ -2,7 +2,7 @@ import { Package } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { listAgentParcelsOptions } from '@api/@tanstack/react-query.gen';
-import type { AgentParcelSummary, ListAgentParcelsData } from '@api/types.gen';
+import type { AgentParcelSummary, CalendarDate, ListAgentParcelsData } from '@api/types.gen';
 import { usePageQuery } from '@/hooks/usePageQuery';
 import { formatDate } from '@/lib/format';
 import type { Column } from '../table/DataTable';
@@ -23,7 +23,7 @@ const COLUMNS: Column<AgentParcelSummary>[] = [
   {
     header: 'Due by',
     className: 'whitespace-nowrap',
-    renderCell: ({ windowEnd }) => formatDate(windowEnd),
+    renderCell: (parcel) => formatDate(getDueDate(parcel)),
   },
   {
     header: 'Price',
@@ -51,4 +51,9 @@ export function ParcelsTable({ filters }: { filters: ListAgentParcelsData['query
       }}
     />
   );
+}
+
+/** The agreed day of the next handover, from which the server computes `isOverdue`. */
+function getDueDate(parcel: AgentParcelSummary): CalendarDate {
+  return (parcel.status === 'booked' ? parcel.pickupDate : parcel.deliveryDate) ?? parcel.windowEnd;
 }
