@@ -24,6 +24,8 @@ interface PagedListProps<Item> {
   /** Lets the list recycle rows of the same shape, when it mixes headings and cards. */
   getItemType?: (item: Item) => string;
   header?: ReactNode;
+  /** Follows the last row, and scrolls with the list. */
+  footer?: ReactNode;
   emptyState: ReactNode;
 }
 
@@ -35,6 +37,7 @@ export function PagedList<Item>({
   renderItem,
   getItemType,
   header,
+  footer,
   emptyState,
 }: PagedListProps<Item>): ReactNode {
   const bottomInset = useBottomInset();
@@ -44,6 +47,7 @@ export function PagedList<Item>({
       <ScreenBody onRefresh={query.refetch}>
         {header}
         {items ? emptyState : <QueryFallback query={query} />}
+        {footer}
       </ScreenBody>
     );
   }
@@ -65,7 +69,12 @@ export function PagedList<Item>({
           </Column>
         ) : null
       }
-      ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage && <Spinner />}
+          {footer}
+        </>
+      }
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,
         paddingTop: SPACING.sm,

@@ -19,7 +19,7 @@ export const help = {
     damage: {
       question: 'My item is damaged or missing',
       answer:
-        "Don't confirm the delivery. Open the shipment, choose “Report a problem” and add photos. The money stays held until one of us has looked into it.",
+        "Don't confirm the delivery. Open the shipment, choose “Report a problem” and add photos. We hold the money while we look into it.",
     },
     payout: {
       question: 'When are drivers paid?',

@@ -21,8 +21,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode
   const openNewTicket = (): void => navigation.navigate('NewTicket');
 
   const listHeader = (
-    <Column gap="xl">
-      <HelpTopics />
+    <>
       <GradientCard>
         <Column gap="xs">
           <AppText variant="title" color="onSolid">
@@ -40,7 +39,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode
         />
       </GradientCard>
       {tickets?.length !== 0 && <GroupHeading title={t('support.yourRequests')} />}
-    </Column>
+    </>
   );
 
   return (
@@ -51,6 +50,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode
         getItemKey={(ticket) => ticket.id}
         renderItem={(ticket) => <TicketCard ticket={ticket} />}
         header={listHeader}
+        footer={<HelpTopics />}
         emptyState={null}
       />
     </Screen>

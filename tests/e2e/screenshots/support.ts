@@ -115,6 +115,7 @@ test('a claim in a dispute that support opened @main', async ({ app }) => {
   await app.pressControl('support.dispute.sendClaim');
   await expect(app.getText(app.t('support.dispute.claimSent'))).toBeVisible();
   await settleWithSplit(parcelId);
+  await expect(app.getText(app.t('support.dispute.claimSent'))).toBeHidden();
   await expect(app.getText(DECISION_REASON)).toBeVisible();
   await app.captureScreen('problem-claim-reduced');
 });
