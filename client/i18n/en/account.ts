@@ -58,7 +58,7 @@ export const account = {
     maxVolumeM3: 'Volume',
     maxLoadKg: 'Load',
     identity: 'How to recognise it',
-    identityHint: 'Only the sender and their contacts see this, and only during a booking.',
+    identityHint: 'The sender and their contacts see this, only during a booking.',
     model: 'Model',
     color: 'Colour',
     plate: 'Number plate',

@@ -1,6 +1,6 @@
 export const signIn = {
   headline: 'Someone is already driving there.',
-  pitch: 'Send a sofa, a bike or a box with them. Or earn on the trips you make anyway.',
+  pitch: 'Send a sofa, a bike or a box with them. Or\u00A0earn on the trips you make anyway.',
   email: 'E-mail',
   emailPlaceholder: 'you@example.com',
   emailHint: "No password: we'll e-mail you a code.",

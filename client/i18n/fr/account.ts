@@ -213,7 +213,7 @@ export const account: typeof english = {
     confirm: 'Supprimer définitivement',
     cancel: 'Garder mon compte',
     done: 'Votre compte a été supprimé',
-    blocked: 'Suppression impossible pour le moment',
+    blocked: 'Vous ne pouvez pas encore le supprimer',
     blockedHint: {
       one: 'On compte sur vous pour une livraison en cours. Revenez lorsqu’elle sera effectuée ou annulée.',
       other:
@@ -221,7 +221,7 @@ export const account: typeof english = {
     },
     onHold:
       'Votre compte bancaire vient de changer. Pour protéger votre argent, la suppression sera possible à partir du %{date}.',
-    onHoldAdvice: 'Ce changement ne vient pas de vous ?',
+    onHoldAdvice: 'Ce n’était pas vous ?',
     checkDevices: 'Vérifier vos appareils',
     roles: { sender: 'Vous l’envoyez', driver: 'Vous le livrez' },
   },

@@ -1,4 +1,4 @@
-import { updateProfile, updateVehicle } from '@api/sdk.gen';
+import { endSession, updateProfile, updateVehicle } from '@api/sdk.gen';
 import {
   createEmail,
   createUser,
@@ -20,6 +20,7 @@ test('deletion on hold and devices @main', async ({ app }) => {
   });
   await setPayoutAccount(user);
   await setPayoutAccount(user, 'DE89370400440532013000');
+  await endSession({ client: user.client });
   await openAccountTab(app, session);
   await app.pressControl('account.menu.deleteAccount');
   await captureWithText(app, 'account.deletion.blocked', 'deletion-on-hold');

@@ -40,10 +40,8 @@ test('back office second factor @main', async ({ office, page }) => {
   await office.captureScreen('second-factor-enrolment');
 
   // A second sign-in would wait a minute for its code, so this answers as for an enrolled agent.
-  await page.route(
-    '**/second-factor',
-    (route) => route.fulfill({ json: { isVerified: false, enrolment: null } }),
-    { times: 1 },
+  await page.route('**/second-factor', (route) =>
+    route.fulfill({ json: { isVerified: false, enrolment: null } }),
   );
   await page.reload();
   await page.getByRole('heading', { name: 'One more code' }).waitFor();
