@@ -6,6 +6,7 @@ import { configure } from '@testing-library/react-native';
 configure({ asyncUtilTimeout: 45_000 });
 
 // React captures a stack for each element, which is slow with Jest's limit of 100 frames.
+// jest-expo needs more than 5 to find the mock of a native module.
 Error.stackTraceLimit = 10;
 // The preset's mock records each call, and React makes several for each component that it renders.
 performance.now = Date.now;
