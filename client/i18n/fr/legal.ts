@@ -1,7 +1,7 @@
 import type { legal as english } from '../en/legal';
 
 export const legal: typeof english = {
-  title: 'Conditions et confidentialité',
+  title: 'Informations légales',
   pages: {
     terms: 'Conditions d’utilisation',
     privacy: 'Confidentialité',

@@ -2,17 +2,17 @@ import type { notifications as english } from '../en/notifications';
 
 export const notifications: typeof english = {
   title: 'Notifications',
-  intro: 'Choisissez les notifications que vous souhaitez recevoir.',
+  intro: 'Choisissez ce qui vous intéresse.',
   mailNote:
     'Les réservations, livraisons, annulations et décisions sur un litige vous sont toujours confirmées par e-mail.',
   permission: {
     request: 'Autoriser les notifications',
-    denied: 'Les notifications sont désactivées.',
+    denied: 'Notifications désactivées.',
     reasons: {
-      alerts: 'Recevez une notification dès qu’un colis correspond à votre trajet.',
-      offers: 'Recevez une notification à chaque offre et à chaque réponse.',
-      messages: 'Recevez une notification à chaque nouveau message.',
-      settings: 'Recevez vos notifications même quand l’application est fermée.',
+      alerts: 'Ne manquez aucun colis sur vos trajets.',
+      offers: 'Ne manquez aucune offre ni aucune réponse.',
+      messages: 'Ne manquez aucun message.',
+      settings: 'Ne manquez rien, même quand l’application est fermée.',
     },
   },
   groups: {

@@ -61,7 +61,7 @@ export const support: typeof english = {
   thread: {
     agentName: '%{name} · Assistance Hayon',
     waitingTitle: 'Demande bien reçue.',
-    waiting: 'Notre équipe vous répondra ici, et vous recevrez une notification.',
+    waiting: 'Notre équipe vous répondra ici et vous préviendra.',
     closedTitle: 'Cette demande est clôturée.',
     closed: 'Répondez pour la rouvrir.',
     reportOutcomes: {
