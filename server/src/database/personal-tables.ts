@@ -14,7 +14,7 @@ import { driverPositions } from './schema/driver-positions.js';
 import { handoverEntries } from './schema/handovers.js';
 import { invitations } from './schema/invitations.js';
 import { billingDetails, invoices } from './schema/invoices.js';
-import { ledgerEntries, unpaidCredits } from './schema/ledger.js';
+import { earningTotals, ledgerEntries, unpaidCredits } from './schema/ledger.js';
 import { deviceTokens, mutedNotificationGroups, notifications } from './schema/notifications.js';
 import { offers } from './schema/offers.js';
 import { isParcelOfParty, parcelEvents, parcels } from './schema/parcels.js';
@@ -74,6 +74,7 @@ const ERASED_TABLES: PersonalTable[] = [
 /** These stay after a deletion, without their photos, for the accounts or for the other party. */
 const KEPT_TABLES: PersonalTable[] = [
   ...[
+    earningTotals.userId,
     invoices.userId,
     ledgerEntries.userId,
     messages.authorId,

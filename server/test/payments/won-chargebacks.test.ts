@@ -52,6 +52,11 @@ describe('an earning that an agent had taken back', () => {
     return parcel;
   }
 
+  it('is subtracted from the total earned', async () => {
+    const { driver } = await createReversedEarning();
+    expect((await getWallet(driver)).totalEarnedCents).toBe(0);
+  });
+
   it('returns to the wallet', async () => {
     const { parcelId, driver } = await createReversedEarning();
     await addWin(parcelId);

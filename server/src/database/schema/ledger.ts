@@ -60,9 +60,6 @@ export const ledgerEntries = pgTable(
     index().on(table.createdAt),
     index().on(table.parcelId),
     index().on(table.userId, table.sequence),
-    index()
-      .on(table.userId, table.kind, table.amountCents)
-      .where(sql`${table.userId} is not null`),
     check('ledger_entries_positive_amount', sql`${table.amountCents} > 0`),
   ],
 );
@@ -97,3 +94,9 @@ export const unpaidCredits = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** Each user's sum of `EARNING_KINDS`, updated with each entry, so that a wallet reads one row. */
+export const earningTotals = pgTable('earning_totals', {
+  userId: createUserIdColumn().primaryKey(),
+  totalCents: bigint({ mode: 'number' }).notNull(),
+});

@@ -7,6 +7,8 @@ import { sumCents } from '../../database/aggregates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import {
   CREDIT_KINDS,
+  EARNING_KINDS,
+  earningTotals,
   type LedgerAccount,
   ledgerEntries,
   type LedgerEntryKind,
@@ -57,11 +59,12 @@ export class LedgerService {
 
   /** Appends `movement`, unless its amount is zero. */
   async recordMovement(movement: Movement): Promise<void> {
-    if (movement.amountCents === 0) {
+    const { kind, userId, amountCents } = movement;
+    if (amountCents === 0) {
       return;
     }
-    const [sourceAccount, targetAccount] = ACCOUNTS_BY_KIND[movement.kind];
-    const { sequence, kind, userId } = await insertRow(this.database.transaction, ledgerEntries, {
+    const [sourceAccount, targetAccount] = ACCOUNTS_BY_KIND[kind];
+    const { sequence } = await insertRow(this.database.transaction, ledgerEntries, {
       ...movement,
       sourceAccount,
       targetAccount,
@@ -69,6 +72,9 @@ export class LedgerService {
     });
     if (userId && CREDIT_KINDS.some((creditKind) => creditKind === kind)) {
       await this.addUnpaidCredits(userId, [sequence]);
+    }
+    if (userId && EARNING_KINDS.some((earningKind) => earningKind === kind)) {
+      await this.addToEarningTotal(userId, targetAccount === 'wallet' ? amountCents : -amountCents);
     }
   }
 
@@ -93,6 +99,16 @@ export class LedgerService {
 
   getEscrowBalance(parcelId: string): Promise<number> {
     return this.sumAccount('escrow', eq(ledgerEntries.parcelId, parcelId));
+  }
+
+  private async addToEarningTotal(userId: string, changeCents: number): Promise<void> {
+    await this.database.transaction
+      .insert(earningTotals)
+      .values({ userId, totalCents: changeCents })
+      .onConflictDoUpdate({
+        target: earningTotals.userId,
+        set: { totalCents: sql`${earningTotals.totalCents} + ${changeCents}` },
+      });
   }
 
   private async sumAccount(account: LedgerAccount, ownerCondition: SQL): Promise<number> {

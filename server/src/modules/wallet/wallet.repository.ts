@@ -4,7 +4,7 @@ import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { sumCents } from '../../database/aggregates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
-import { EARNING_KINDS, ledgerEntries } from '../../database/schema/ledger.js';
+import { earningTotals, ledgerEntries } from '../../database/schema/ledger.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { payouts } from '../../database/schema/payouts.js';
 import { users } from '../../database/schema/users.js';
@@ -49,14 +49,12 @@ export class WalletRepository {
       .limit(query.limit + 1);
   }
 
-  async sumEarnings(userId: string): Promise<number> {
-    const { kind, amountCents } = ledgerEntries;
-    const signedAmount = sql`case ${kind} when 'credit_reversed' then -${amountCents} else ${amountCents} end`;
-    const rows = await this.database.executor
-      .select({ totalCents: sumCents(signedAmount) })
-      .from(ledgerEntries)
-      .where(and(eq(ledgerEntries.userId, userId), inArray(kind, EARNING_KINDS)));
-    return getOnlyRow(rows).totalCents;
+  async getEarningTotal(userId: string): Promise<number> {
+    const [total] = await this.database.executor
+      .select()
+      .from(earningTotals)
+      .where(eq(earningTotals.userId, userId));
+    return total?.totalCents ?? 0;
   }
 
   async sumPendingPayouts(userId: string): Promise<number> {

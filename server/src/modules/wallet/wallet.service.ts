@@ -37,7 +37,7 @@ export class WalletService {
       nextPayoutAt: plan.nextPayoutAt,
       pendingPayoutCents: await this.repository.sumPendingPayouts(user.id),
       ...(await this.repository.sumUpcomingEarnings(user.id)),
-      totalEarnedCents: await this.repository.sumEarnings(user.id),
+      totalEarnedCents: await this.repository.getEarningTotal(user.id),
       deliveryCount: user.deliveryCount,
       co2SavedKg: user.co2SavedKg,
       payoutAccount: account
