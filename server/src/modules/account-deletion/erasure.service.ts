@@ -31,16 +31,15 @@ export class ErasureService implements OnModuleInit {
     private readonly walletClosure: WalletClosureService,
     private readonly database: Database,
     private readonly parcelStatus: ParcelStatusService,
-    deadlines: DeadlinesService,
-  ) {
-    deadlines.registerDeadline({
-      name: 'finish_account_deletion',
-      findOverdueIds: () => repository.listPendingUserIds(),
-      processOverdue: (userId) => this.finishErasure(userId),
-    });
-  }
+    private readonly deadlines: DeadlinesService,
+  ) {}
 
   onModuleInit(): void {
+    this.deadlines.registerDeadline({
+      name: 'finish_account_deletion',
+      findOverdueIds: () => this.repository.listPendingUserIds(),
+      processOverdue: (userId) => this.finishErasure(userId),
+    });
     this.parcelStatus.transitionListeners.addListener(({ parcel }) => this.eraseEvidence(parcel));
   }
 

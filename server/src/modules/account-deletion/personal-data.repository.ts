@@ -42,7 +42,7 @@ export class PersonalDataRepository {
     await executor.delete(notifications).where(inArray(notifications.url, conversationUrls));
   }
 
-  /** A sender's booking notification starts with the driver's name. Their others may be unsent. */
+  /** Deletes only those that start with the driver's name: a sender's others may still be unsent. */
   async deleteBookingNotifications(driver: UserRow): Promise<void> {
     const { executor } = this.database;
     const shipmentUrls = executor

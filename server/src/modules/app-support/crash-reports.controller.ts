@@ -13,9 +13,9 @@ export class CrashReportsController {
   @Post()
   @ReturnsNothing()
   reportCrash(
-    @ClientNetwork() ipAddress: string,
+    @ClientNetwork() clientNetwork: string,
     @Body({ schema: crashReportSchema }) report: CrashReport,
   ): Promise<void> {
-    return this.crashReports.logCrash(report, ipAddress);
+    return this.crashReports.logCrash(report, clientNetwork);
   }
 }

@@ -63,7 +63,7 @@ const nextHandoverSchema = z
 
 export type NextHandover = z.input<typeof nextHandoverSchema>;
 
-/** Holds neither code, so that nobody can talk an agent into giving one out. */
+/** Holds neither handover code, so that an agent cannot be persuaded to disclose one. */
 export const agentParcelSchema = agentParcelSummarySchema
   .extend({
     ...parcelListingSchema.shape,

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 
-import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
 import { AuditService } from '../audit/audit.service.js';
 import { ImpartialityService } from '../audit/impartiality.service.js';
@@ -9,6 +8,7 @@ import { ParcelCommandsService } from '../parcels/parcel-commands.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { TicketThreadsService } from '../tickets/ticket-threads.service.js';
 import { TicketsRepository, type TicketSubject } from '../tickets/tickets.repository.js';
+import { assertNotDeleted } from '../users/deleted-user.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { UsersService } from '../users/users.service.js';
 import {
@@ -38,11 +38,9 @@ export class SuspensionsService {
   ): Promise<void> {
     await this.impartiality.assertImpartial(agentId, userId);
     await this.database.runInTransaction(async () => {
-      const { deletedAt, suspendedAt } = await this.userRows.lockUser(userId);
-      if (deletedAt) {
-        throw new ApiError('user_deleted', `User ${userId} is deleted.`);
-      }
-      const wasSuspended = suspendedAt !== null;
+      const user = await this.userRows.lockUser(userId);
+      assertNotDeleted(user);
+      const wasSuspended = user.suspendedAt !== null;
       if (wasSuspended === isSuspended) {
         return;
       }

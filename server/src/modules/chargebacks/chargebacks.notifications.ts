@@ -1,7 +1,7 @@
 import { formatEuros } from '../../common/locale.js';
 import type { Notification } from '../notifications/notification.js';
 import type { BookedParcel } from '../parcels/parcel-access.js';
-import { WALLET_DESTINATION } from '../wallet/wallet.notifications.js';
+import { createWalletNotification } from '../wallet/wallet.notifications.js';
 
 export function createHoldNotification({ driverId, title }: BookedParcel): Notification {
   return createWalletNotification(driverId, {
@@ -59,8 +59,4 @@ export function createRestorationNotification(
       body: `Le paiement de «\u00A0${title}\u00A0» est régularisé\u00A0: nous avons recrédité ${formatEuros(amountCents, 'fr')} dans votre porte-monnaie.`,
     },
   });
-}
-
-function createWalletNotification(userId: string, texts: Notification['texts']): Notification {
-  return { ...WALLET_DESTINATION, userId, isEmailed: true, texts };
 }

@@ -27,7 +27,7 @@ export class HeldEarningsService {
     return credits.length > 0 || IN_PROGRESS_STATUSES.includes(parcel.status);
   }
 
-  /** Returns the cents taken. A credit leaves a wallet whole, so any surplus is credited anew. */
+  /** Returns the cents reversed. A credit is debited in full, so any surplus becomes a new credit. */
   async reverseEarning(payment: PaymentRow, driverId: string): Promise<number> {
     const { id: paymentId, parcelId } = payment;
     const credits = await this.repository.listUnpaidCredits(payment);

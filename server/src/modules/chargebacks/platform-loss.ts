@@ -3,11 +3,16 @@ import { inArray, type SQL, sql } from 'drizzle-orm';
 import { sumCents } from '../../database/aggregates.js';
 import { ledgerEntries, type LedgerEntryKind } from '../../database/schema/ledger.js';
 
-const CARD_KINDS = ['chargeback', 'chargeback_won', 'refund_offset', 'refund_restored'] as const;
-const WALLET_KINDS = ['credit_reversed', 'credit_restored'] as const;
+const CARD_KINDS: LedgerEntryKind[] = [
+  'chargeback',
+  'chargeback_won',
+  'refund_offset',
+  'refund_restored',
+];
+const WALLET_KINDS: LedgerEntryKind[] = ['credit_reversed', 'credit_restored'];
 
 /** Over one payment's entries: what chargebacks have returned to the card and replaced no refund. */
-export const availableOffsetCents = sumPlatformOutflow([...CARD_KINDS]);
+export const availableOffsetCents = sumPlatformOutflow(CARD_KINDS);
 
 /** Over one payment's entries: the available offset, less what was taken from the driver. */
 export const platformLossCents = sumPlatformOutflow([...CARD_KINDS, ...WALLET_KINDS]);

@@ -2,6 +2,7 @@ import assert from 'node:assert';
 
 import { Injectable } from '@nestjs/common';
 
+import { sumBy } from '../../common/arrays.js';
 import type { PaymentRow } from '../../database/schema/payments.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { OperationsService } from '../payments/operations.service.js';
@@ -54,9 +55,8 @@ export class RefundOffsetsService {
   private async scheduleRefund(paymentId: string, amountCents: number): Promise<void> {
     const [firstRefund, ...laterRefunds] = await this.operations.listRefunds(paymentId);
     assert(firstRefund, `Payment ${paymentId} has no refund.`);
-    const refundedShareCents = laterRefunds
-      .filter(({ isResolved }) => !isResolved)
-      .reduce((totalCents, refund) => totalCents + refund.platformShareCents, 0);
+    const activeRefunds = laterRefunds.filter(({ isResolved }) => !isResolved);
+    const refundedShareCents = sumBy(activeRefunds, (refund) => refund.platformShareCents);
     const remainingShareCents = firstRefund.platformShareCents - refundedShareCents;
     await this.operations.scheduleOperation({
       kind: 'refund',

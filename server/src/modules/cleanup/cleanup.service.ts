@@ -11,7 +11,7 @@ import { PhotosService } from '../photos/photos.service.js';
 import { ExpiredRowsRepository } from './expired-rows.repository.js';
 import { PhotoReferencesRepository } from './photo-references.repository.js';
 
-/** Outlasts the retries of an e-mail, even across an outage of a weekend. */
+/** Longer than the retries of an e-mail, even with an outage of two days. */
 export const NOTIFICATION_RETENTION_DAYS = 3;
 /** Gives an operator time to read the error. */
 const FAILED_JOB_RETENTION_DAYS = 14;

@@ -16,7 +16,7 @@ export class ExpiredRowsRepository {
       .where(lt(signInCodes.createdAt, createdBefore));
   }
 
-  /** Their device tokens go with them. */
+  /** Cascades to their device tokens. */
   async deleteSessions(lastUsedBefore: Date): Promise<void> {
     await this.database.executor.delete(sessions).where(lt(sessions.lastUsedAt, lastUsedBefore));
   }

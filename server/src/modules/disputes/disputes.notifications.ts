@@ -31,15 +31,13 @@ export function createOpeningNotification(parcel: ParcelRow, ticket: TicketRow):
 export function createDecisionNotification(
   parcel: ParcelRow,
   ticket: TicketRow,
-  settlement: Decision,
+  decision: Decision,
 ): Notification {
   const { title, senderId } = parcel;
   const sentences =
-    ticket.userId === senderId
-      ? describeSenderAmounts(settlement)
-      : [describeDriverAmount(settlement)];
+    ticket.userId === senderId ? describeSenderAmounts(decision) : [describeDriverAmount(decision)];
   const formatBody = (locale: Locale): string =>
-    `${sentences.map((sentence) => sentence[locale]).join(' ')}\n\n${settlement.reason}`;
+    `${sentences.map((sentence) => sentence[locale]).join(' ')}\n\n${decision.reason}`;
   return {
     ...getTicketRecipient(ticket),
     parcelReference: formatReference(parcel),

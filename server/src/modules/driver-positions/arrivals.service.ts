@@ -3,6 +3,7 @@ import { addMinutes } from 'date-fns';
 
 import { Clock } from '../../common/clock.js';
 import type { Coordinates } from '../../common/coordinates.js';
+import type { StopName } from '../../database/schema/tracking.js';
 import { assertRole } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { RealtimeService, type SocketEvent } from '../realtime/realtime.service.js';
@@ -14,6 +15,12 @@ import {
   arrivalStateSchema,
 } from './driver-positions.schemas.js';
 import { getStaleTime } from './sharing-rules.js';
+
+export interface ArrivalTimes {
+  arrivalAt: Date;
+  updatedAt: Date;
+  isStale: boolean;
+}
 
 /** A driver's approach, as the sender sees it. */
 @Injectable()
@@ -49,6 +56,17 @@ export class ArrivalsService {
       parcelId,
       arrival: { stopName, approach, arrivalAt, updatedAt, staleAt: getStaleTime(sharing.row) },
     };
+  }
+
+  /** Unlike `getArrivalState`, this computes no route and returns no position. */
+  async findArrivalTimes(parcelId: string, stopName: StopName): Promise<ArrivalTimes | undefined> {
+    const now = this.clock.now();
+    const row = (await this.repository.findParcelSharing(parcelId, now))?.row;
+    if (row?.stopName !== stopName) {
+      return undefined;
+    }
+    const { arrivalAt, updatedAt } = row;
+    return { arrivalAt, updatedAt, isStale: getStaleTime(row) <= now };
   }
 
   estimateArrivalTime(position: Coordinates, door: Coordinates): Date {

@@ -24,7 +24,7 @@ export class PositionReportsService {
     private readonly clock: Clock,
   ) {}
 
-  /** Takes no lock on the parcel: it only updates a row, and so cannot revive a sharing that has ended. */
+  /** Takes no lock on the parcel: it only updates a row, so it cannot restart a sharing that has ended. */
   async recordPosition(session: Session, parcelId: string, position: Coordinates): Promise<void> {
     const now = this.clock.now();
     const sharing = await this.repository.findParcelSharing(parcelId, now);

@@ -131,7 +131,7 @@ export class HandoverService {
         await this.repository.saveCodeLock(addWrongEntry(lock, now));
         break;
       case 'after_cancellation':
-        // The driver knows the pickup code, and could otherwise report it without end.
+        // The driver knows the pickup code, and could otherwise open any number of tickets.
         if ((await this.repository.countLateEntries(parcel.id, action)) === 1) {
           await this.lateEntryListeners.emitEvent({ parcel, entry });
         }

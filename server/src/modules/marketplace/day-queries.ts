@@ -1,11 +1,11 @@
 import { type SQL, sql } from 'drizzle-orm';
 
 import {
-  addCalendarDays,
-  type CalendarDate,
-  getDayStart,
-  MARKET_TIME_ZONE,
-} from '../../common/calendar.js';
+  type DateRange,
+  getRangeBounds,
+  isInRange,
+  selectDate,
+} from '../../database/date-range.js';
 import type { LedgerAccount, LedgerEntryKind } from '../../database/schema/ledger.js';
 
 /*
@@ -15,12 +15,6 @@ import type { LedgerAccount, LedgerEntryKind } from '../../database/schema/ledge
  * They look up other tables in scalar subqueries, which always use an index. Given a join or
  * `not exists`, PostgreSQL can choose to hash a whole table for the rows of one busy day.
  */
-
-/** Both days are included. */
-export interface DateRange {
-  startDate: CalendarDate;
-  endDate: CalendarDate;
-}
 
 export const FIRST_OFFER_LIMITS_MINUTES = [15, 60, 3 * 60, 12 * 60, 24 * 60, 48 * 60];
 const NO_OFFER_DELAY = sql`interval '48 hours'`;
@@ -67,7 +61,7 @@ export function selectDays(range: DateRange): SQL {
 /** Selects the columns of `marketplace_routes`, in order, as they stand at `now`. */
 export function selectRoutes(range: DateRange, now: Date): SQL {
   const dueAt = sql`parcels.created_at + ${NO_OFFER_DELAY}`;
-  const [start, end] = getBounds(range);
+  const [start, end] = getRangeBounds(range);
   return sql`
     select ${selectDate(dueAt)}, ${selectDepartment('pickup')}, ${selectDepartment('drop')},
            count(*)::integer
@@ -80,23 +74,10 @@ export function selectRoutes(range: DateRange, now: Date): SQL {
     group by 1, 2, 3`;
 }
 
-export function isInRange(instant: SQL, range: DateRange): SQL {
-  const [start, end] = getBounds(range);
-  return sql`${instant} >= ${start} and ${instant} < ${end}`;
-}
-
-export function selectDate(instant: SQL): SQL {
-  return sql`((${instant}) at time zone ${MARKET_TIME_ZONE})::date`;
-}
-
 function selectDepartment(end: 'pickup' | 'drop'): SQL {
   return sql`coalesce((
     select left(commune_code, 2) from places
     where places.id = parcels.${sql.identifier(end)} ->> 'placeId'), 'Unknown')`;
-}
-
-function getBounds({ startDate, endDate }: DateRange): [start: Date, end: Date] {
-  return [getDayStart(startDate), getDayStart(addCalendarDays(endDate, 1))];
 }
 
 function sumChange(accounts: LedgerAccount[]): SQL {

@@ -1,7 +1,8 @@
-import { Injectable, type StreamableFile } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 
+import { sumBy } from '../../common/arrays.js';
 import { formatCsv } from '../../common/csv.js';
-import { toDownload } from '../../common/generated-file.js';
+import type { GeneratedFile } from '../../common/generated-file.js';
 import { AuditService } from '../audit/audit.service.js';
 import { EarningsRepository } from './earnings.repository.js';
 
@@ -16,7 +17,7 @@ export class EarningsService {
   ) {}
 
   /** The file holds every driver's e-mail and income, so each export is audited. */
-  async exportYearlyEarnings(agentId: string, year: number): Promise<StreamableFile> {
+  async exportYearlyEarnings(agentId: string, year: number): Promise<GeneratedFile> {
     const drivers = await this.repository.listYearlyEarnings(year);
     await this.audit.recordAction({
       agentId,
@@ -32,13 +33,13 @@ export class EarningsService {
         companyId,
         deliveryCount,
         ...quarterCents.map((cents) => ({ cents })),
-        { cents: quarterCents.reduce((total, cents) => total + cents, 0) },
+        { cents: sumBy(quarterCents, (cents) => cents) },
       ],
     );
-    return toDownload({
+    return {
       filename: `driver-earnings-${year}.csv`,
       contentType: 'text/csv; charset=utf-8',
       content: formatCsv([HEADERS, ...rows]),
-    });
+    };
   }
 }

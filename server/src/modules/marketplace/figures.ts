@@ -9,8 +9,9 @@ import {
 
 import { sumBy } from '../../common/arrays.js';
 import { addCalendarDays, countCalendarDays } from '../../common/calendar.js';
+import type { DateRange } from '../../database/date-range.js';
 import type { MarketplaceDayRow } from '../../database/schema/marketplace.js';
-import { type DateRange, FIRST_OFFER_LIMITS_MINUTES } from './day-queries.js';
+import { FIRST_OFFER_LIMITS_MINUTES } from './day-queries.js';
 import type { Marketplace, MarketplaceFigures } from './marketplace.schemas.js';
 
 type IntervalName = Marketplace['interval'];

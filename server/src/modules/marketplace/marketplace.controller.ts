@@ -1,8 +1,8 @@
-import { Controller, Get, Header, Query, type StreamableFile } from '@nestjs/common';
-import { ApiOkResponse, ApiProduces } from '@nestjs/swagger';
+import { Controller, Get, Query, type StreamableFile } from '@nestjs/common';
 
 import { LimitedAs } from '../../common/concurrency.interceptor.js';
-import { AgentOnly, CurrentUser, Returns } from '../../common/route.decorators.js';
+import { toDownload } from '../../common/generated-file.js';
+import { AgentOnly, CurrentUser, Returns, ReturnsFile } from '../../common/route.decorators.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { EarningsService } from './earnings.service.js';
 import {
@@ -34,13 +34,11 @@ export class MarketplaceController {
 
   @Get('driver-earnings')
   @LimitedAs('computation')
-  @Header('Cache-Control', 'no-store')
-  @ApiProduces('text/csv')
-  @ApiOkResponse({ schema: { type: 'string', format: 'binary' } })
-  exportDriverEarnings(
+  @ReturnsFile('text/csv')
+  async exportDriverEarnings(
     @CurrentUser() agent: UserRow,
     @Query({ schema: earningsQuerySchema }) query: EarningsQuery,
   ): Promise<StreamableFile> {
-    return this.earnings.exportYearlyEarnings(agent.id, query.year);
+    return toDownload(await this.earnings.exportYearlyEarnings(agent.id, query.year));
   }
 }

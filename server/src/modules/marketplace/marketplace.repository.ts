@@ -3,13 +3,14 @@ import { max, min, sql } from 'drizzle-orm';
 
 import { addCalendarDays, type CalendarDate, toCalendarDate } from '../../common/calendar.js';
 import { Database } from '../../database/database.js';
+import type { DateRange } from '../../database/date-range.js';
 import {
   type MarketplaceDayRow,
   marketplaceDays,
   marketplaceRoutes,
 } from '../../database/schema/marketplace.js';
 import { parcels } from '../../database/schema/parcels.js';
-import { type DateRange, selectDays, selectRoutes } from './day-queries.js';
+import { selectDays, selectRoutes } from './day-queries.js';
 
 type RouteCount = Omit<typeof marketplaceRoutes.$inferSelect, 'date'> & {
   totalCount: number;

@@ -10,6 +10,7 @@ import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelSummary } from '../parcels/parcels.views.js';
 import { COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
+import { assertNotDeleted } from '../users/deleted-user.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toPublicUser } from '../users/users.views.js';
 import { ReviewsRepository } from './reviews.repository.js';
@@ -52,10 +53,7 @@ export class ReviewsService {
           `User ${authorId} has already reviewed parcel ${parcelId}.`,
         );
       }
-      const target = await this.users.lockUser(targetId);
-      if (target.deletedAt) {
-        throw new ApiError('user_deleted', `User ${targetId} has been deleted.`);
-      }
+      assertNotDeleted(await this.users.lockUser(targetId));
 
       const createdAt = this.clock.now();
       await this.repository.insertReview({ parcelId, authorId, targetId, stars, text, createdAt });

@@ -18,7 +18,7 @@ export async function renderStatementPdf(
   const texts = STATEMENT_TEXTS[locale];
   const writer = new PdfWriter({
     title: texts.title,
-    subtitle: `${formatNumericDate(statement.firstDate)} – ${formatNumericDate(statement.lastDate)}`,
+    subtitle: `${formatNumericDate(statement.startDate)} – ${formatNumericDate(statement.endDate)}`,
     footer: [operator.name, operator.address, operator.registration].join(' · '),
     locale,
     createdAt: now,

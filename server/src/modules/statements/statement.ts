@@ -1,6 +1,8 @@
 import { formatISO, lastDayOfMonth, parseISO } from 'date-fns';
 
+import { sumBy } from '../../common/arrays.js';
 import type { CalendarDate } from '../../common/calendar.js';
+import type { DateRange } from '../../database/date-range.js';
 import { EARNING_KINDS, type LedgerEntryKind } from '../../database/schema/ledger.js';
 
 /** Every kind of ledger entry that credits or debits a wallet. */
@@ -22,11 +24,6 @@ export interface StatementLine {
   parcel: { reference: string; title: string; pickupTown: string; dropTown: string } | null;
 }
 
-export interface DateRange {
-  firstDate: CalendarDate;
-  lastDate: CalendarDate;
-}
-
 export interface Statement extends DateRange {
   period: string;
   openingBalanceCents: number;
@@ -38,8 +35,8 @@ export function getPeriodDates(period: string): DateRange {
   const [year, month] = period.split('-');
   const lastDay = lastDayOfMonth(parseISO(`${year}-${month ?? '12'}`));
   return {
-    firstDate: `${year}-${month ?? '01'}-01`,
-    lastDate: formatISO(lastDay, { representation: 'date' }),
+    startDate: `${year}-${month ?? '01'}-01`,
+    endDate: formatISO(lastDay, { representation: 'date' }),
   };
 }
 
@@ -49,7 +46,6 @@ export function isInCategory({ kind }: StatementLine, category: Category): boole
 
 /** Sums the lines of `category`, or else every line. */
 export function sumLines(lines: StatementLine[], category?: Category): number {
-  return lines
-    .filter((line) => category === undefined || isInCategory(line, category))
-    .reduce((totalCents, line) => totalCents + line.amountCents, 0);
+  const summedLines = category ? lines.filter((line) => isInCategory(line, category)) : lines;
+  return sumBy(summedLines, (line) => line.amountCents);
 }

@@ -1,24 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gte, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
 
-import {
-  addCalendarDays,
-  type CalendarDate,
-  getDayStart,
-  MARKET_TIME_ZONE,
-} from '../../common/calendar.js';
+import { type CalendarDate, getDayStart } from '../../common/calendar.js';
 import { sumCents } from '../../database/aggregates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
+import { type DateRange, isInRange, selectDate } from '../../database/date-range.js';
 import { ledgerEntries } from '../../database/schema/ledger.js';
 import { parcels } from '../../database/schema/parcels.js';
 import { statementMailings } from '../../database/schema/statements.js';
 import { formatReference } from '../parcels/rules/reference.js';
-import {
-  type DateRange,
-  KINDS_BY_CATEGORY,
-  type StatementLine,
-  type StatementLineKind,
-} from './statement.js';
+import { KINDS_BY_CATEGORY, type StatementLine, type StatementLineKind } from './statement.js';
 
 export interface MonthTotals {
   period: string;
@@ -29,7 +20,6 @@ export interface MonthTotals {
 
 const { kind, amountCents, sourceAccount, targetAccount, createdAt } = ledgerEntries;
 const signedCents = sql<number>`case when ${targetAccount} = 'wallet' then ${amountCents} else -${amountCents} end`;
-const marketTime = sql`${createdAt} at time zone ${sql.raw(`'${MARKET_TIME_ZONE}'`)}`;
 const isEarned = inArray(kind, KINDS_BY_CATEGORY.earnings);
 const isDelivery = eq(kind, 'earning');
 
@@ -41,7 +31,7 @@ export class StatementsRepository {
   async listLines(userId: string, dates: DateRange): Promise<StatementLine[]> {
     const rows = await this.database.executor
       .select({
-        date: sql<CalendarDate>`to_char(${marketTime}, 'YYYY-MM-DD')`,
+        date: sql<CalendarDate>`to_char(${selectDate(createdAt)}, 'YYYY-MM-DD')`,
         kind: sql<StatementLineKind>`${kind}`,
         amountCents: signedCents,
         parcel: {
@@ -53,7 +43,7 @@ export class StatementsRepository {
       })
       .from(ledgerEntries)
       .leftJoin(parcels, eq(parcels.id, ledgerEntries.parcelId))
-      .where(and(isWalletEntry(userId), isWithin(dates)))
+      .where(and(isWalletEntry(userId), isInRange(createdAt, dates)))
       .orderBy(ledgerEntries.sequence);
     return rows.map(({ parcel, ...line }) => ({
       ...line,
@@ -71,7 +61,7 @@ export class StatementsRepository {
 
   /** Sums each month in which the wallet changed, latest first. */
   listMonthTotals(userId: string): Promise<MonthTotals[]> {
-    const period = sql<string>`to_char(${marketTime}, 'YYYY-MM')`;
+    const period = sql<string>`to_char(${selectDate(createdAt)}, 'YYYY-MM')`.as('period');
     return this.database.executor
       .select({
         period,
@@ -89,7 +79,7 @@ export class StatementsRepository {
     const rows = await this.database.executor
       .selectDistinct({ userId: ledgerEntries.userId })
       .from(ledgerEntries)
-      .where(and(isEarned, isWithin(dates)));
+      .where(and(isEarned, isInRange(createdAt, dates)));
     return rows.flatMap(({ userId }) => userId ?? []);
   }
 
@@ -114,12 +104,5 @@ function isWalletEntry(userId: string): SQL | undefined {
   return and(
     eq(ledgerEntries.userId, userId),
     or(eq(sourceAccount, 'wallet'), eq(targetAccount, 'wallet')),
-  );
-}
-
-function isWithin({ firstDate, lastDate }: DateRange): SQL | undefined {
-  return and(
-    gte(createdAt, getDayStart(firstDate)),
-    lt(createdAt, getDayStart(addCalendarDays(lastDate, 1))),
   );
 }

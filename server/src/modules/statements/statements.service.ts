@@ -50,7 +50,7 @@ export class StatementsService {
     const statement: Statement = {
       ...dates,
       period,
-      openingBalanceCents: await this.repository.getBalanceBefore(user.id, dates.firstDate),
+      openingBalanceCents: await this.repository.getBalanceBefore(user.id, dates.startDate),
       lines: await this.repository.listLines(user.id, dates),
     };
     return format === 'csv'

@@ -1,14 +1,13 @@
 import { Injectable } from '@nestjs/common';
 
-import { ApiError } from '../../common/errors/api-error.js';
 import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
 import { assertExpected } from '../../common/preconditions.js';
 import { Database } from '../../database/database.js';
 import type { TicketRow } from '../../database/schema/tickets.js';
-import type { UserRow } from '../../database/schema/users.js';
 import { AuditService } from '../audit/audit.service.js';
 import { ImpartialityService } from '../audit/impartiality.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
+import { assertNotDeleted } from '../users/deleted-user.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { toAccount } from '../users/users.views.js';
 import type {
@@ -138,11 +137,5 @@ export class AgentTicketsService {
     reason: string | null,
   ): Promise<void> {
     return this.audit.recordAction({ agentId, action, reason, ticketId, userId, parcelId });
-  }
-}
-
-function assertNotDeleted(user: UserRow): void {
-  if (user.deletedAt) {
-    throw new ApiError('user_deleted', `User ${user.id} is deleted.`);
   }
 }

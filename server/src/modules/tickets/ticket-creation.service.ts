@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { secondsInHour } from 'date-fns/constants';
 
 import { ApiError } from '../../common/errors/api-error.js';
 import { type RateLimit, RateLimiter } from '../../common/rate-limiter.js';
@@ -15,7 +16,11 @@ import type { HelpRequestForm, ReportForm, Ticket, TicketForm } from './tickets.
 import { toTicket } from './tickets.views.js';
 
 /** People read every ticket, so one account must not be able to flood the queue. */
-const TICKETS_PER_USER: RateLimit = { name: 'tickets_per_user', maxCount: 20, periodSeconds: 3600 };
+const TICKETS_PER_USER: RateLimit = {
+  name: 'tickets_per_user',
+  maxCount: 20,
+  periodSeconds: secondsInHour,
+};
 
 interface ReportSubject extends Pick<TicketSubject, 'userId' | 'kind'> {
   reportedUserId: string;
@@ -49,7 +54,10 @@ export class TicketCreationService implements OnModuleInit {
     if (parcelId) {
       const { senderId } = await this.parcels.getParcel(parcelId);
       if (senderId !== userId && !(await this.tickets.hasOffered(userId, parcelId))) {
-        throw new ApiError('forbidden', `User ${userId} has no part in parcel ${parcelId}.`);
+        throw new ApiError(
+          'forbidden',
+          `User ${userId} neither sends nor has offered on parcel ${parcelId}.`,
+        );
       }
     }
     return this.createTicket({ userId, kind: 'question', topic, parcelId }, content);

@@ -38,9 +38,9 @@ export class TicketThreadsService {
 
   /**
    * An agent's message answers the ticket, and its user's message opens it again.
-   * Returns false for a resend, which changes nothing.
+   * A repeated `clientId` changes nothing.
    */
-  async addMessage(ticket: TicketRow, authorId: string, content: MessageContent): Promise<boolean> {
+  async addMessage(ticket: TicketRow, authorId: string, content: MessageContent): Promise<void> {
     const isFromAgent = authorId !== ticket.userId;
     const isNew = await this.messages.insertMessage({
       ...content,
@@ -50,14 +50,13 @@ export class TicketThreadsService {
       sentAt: this.clock.now(),
     });
     if (!isNew) {
-      return false;
+      return;
     }
     if (isFromAgent && ticket.assigneeId === null) {
       await this.tickets.updateTicket(ticket.id, { assigneeId: authorId });
     }
     await this.tickets.recordActivity(ticket.id);
     await this.setStatus(ticket.id, isFromAgent ? 'answered' : 'open');
-    return true;
   }
 
   async setStatus(ticketId: string, status: TicketRow['status']): Promise<void> {

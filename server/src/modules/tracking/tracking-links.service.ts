@@ -9,7 +9,7 @@ import { ServerConfig } from '../../config/server-config.js';
 import { Database } from '../../database/database.js';
 import type { StopName } from '../../database/schema/tracking.js';
 import type { Vehicle } from '../../database/schema/users.js';
-import { ArrivalsService } from '../driver-positions/arrivals.service.js';
+import { ArrivalsService, type ArrivalTimes } from '../driver-positions/arrivals.service.js';
 import {
   assertBooking,
   assertRole,
@@ -24,19 +24,12 @@ import { toPublicUser } from '../users/users.views.js';
 import type { TrackingLink } from './tracking.schemas.js';
 import { TrackingLinksRepository } from './tracking-links.repository.js';
 
-/** A link gets the time, and never the position. */
-export interface TrackedArrival {
-  arrivalAt: Date;
-  updatedAt: Date;
-  isStale: boolean;
-}
-
 export interface TrackedDelivery {
   stopName: StopName;
   parcel: BookedParcel;
   driver: PublicUser;
   vehicle: Vehicle | null;
-  arrival: TrackedArrival | undefined;
+  arrival: ArrivalTimes | undefined;
   pickedUpAt: Date | undefined;
   isPickupMissed: boolean;
 }
@@ -92,23 +85,11 @@ export class TrackingLinksService {
       parcel,
       driver: toPublicUser(driver),
       vehicle: driver.vehicle,
-      arrival: await this.findArrival(parcel.id, link.stopName),
+      arrival: await this.arrivals.findArrivalTimes(parcel.id, link.stopName),
       isPickupMissed:
         parcel.status === 'booked' && parcel.pickupDate < toCalendarDate(this.clock.now()),
       pickedUpAt: events.find((event) => event.status === 'picked_up')?.occurredAt,
     };
-  }
-
-  private async findArrival(
-    parcelId: string,
-    stopName: StopName,
-  ): Promise<TrackedArrival | undefined> {
-    const { arrival } = await this.arrivals.getArrivalState(parcelId);
-    if (arrival?.stopName !== stopName) {
-      return undefined;
-    }
-    const { arrivalAt, updatedAt, staleAt } = arrival;
-    return { arrivalAt, updatedAt, isStale: staleAt <= this.clock.now() };
   }
 
   private async insertLink(parcelId: string, stopName: StopName): Promise<string> {

@@ -29,8 +29,8 @@ export class PayoutAccountsService {
     private readonly repository: PayoutAccountsRepository,
     private readonly payouts: PayoutsService,
     private readonly verification: VerificationService,
-    private readonly users: UsersRepository,
-    private readonly accounts: UsersService,
+    private readonly userRows: UsersRepository,
+    private readonly users: UsersService,
     private readonly gateway: PaymentGateway,
     private readonly notifications: NotificationsService,
     private readonly realtime: RealtimeService,
@@ -42,7 +42,7 @@ export class PayoutAccountsService {
     if ((await this.repository.findAccount(userId))?.accountToken === accountToken) {
       return;
     }
-    const { email, displayName } = await this.users.getUser(userId);
+    const { email, displayName } = await this.userRows.getUser(userId);
     const outcome = await this.gateway.registerAccount({
       beneficiaryRef: userId,
       beneficiary: { email, displayName },
@@ -54,7 +54,7 @@ export class PayoutAccountsService {
 
     const { fingerprint, verification } = outcome;
     await this.database.runInTransaction(async () => {
-      const user = await this.accounts.lockExistingUser(userId);
+      const user = await this.users.lockExistingUser(userId);
       const account = await this.repository.findAccount(userId);
       if (account?.fingerprint === fingerprint) {
         // The same IBAN is not a change of account, but its new token can correct the holder's name.

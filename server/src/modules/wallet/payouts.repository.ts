@@ -94,7 +94,8 @@ export class PayoutsRepository {
       .select()
       .from(payouts)
       .where(condition)
-      .orderBy(desc(payouts.sequence));
+      .orderBy(desc(payouts.sequence))
+      .limit(1);
     return payout;
   }
 }

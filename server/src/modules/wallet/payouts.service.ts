@@ -75,7 +75,7 @@ export class PayoutsService {
     });
   }
 
-  /** Refused once another payout has started since the failure, as that one took over the credits. */
+  /** Refused once another payout has started since the failure, because it includes the same credits. */
   retryFailedPayout(payoutId: string): Promise<PayoutRow> {
     return this.database.runInTransaction(async () => {
       const { userId } = await this.repository.getPayout(payoutId);
@@ -91,7 +91,7 @@ export class PayoutsService {
     });
   }
 
-  /** Takes the failed payouts of an empty wallet off the agents' list: a retry has nothing to pay. */
+  /** Resolves the failed payouts of an empty wallet, because a retry would have nothing to pay. */
   async resolveObsoleteFailures(userId: string): Promise<void> {
     if ((await this.lockWallet(userId)).credits.length === 0) {
       await this.operations.resolvePayoutOperations(await this.repository.listFailedIds(userId));

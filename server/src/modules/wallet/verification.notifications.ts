@@ -1,6 +1,6 @@
 import type { Verification } from '../../integrations/payment/payment-gateway.js';
 import type { Notification } from '../notifications/notification.js';
-import { WALLET_DESTINATION } from './wallet.notifications.js';
+import { createWalletNotification } from './wallet.notifications.js';
 
 /** `pending` follows the user's own visit to the provider's page, so it needs no notification. */
 const TEXTS_BY_STATUS: Partial<Record<Verification['status'], Notification['texts']>> = {
@@ -41,5 +41,5 @@ export function createVerificationNotifications(
   status: Verification['status'],
 ): Notification[] {
   const texts = TEXTS_BY_STATUS[status];
-  return texts ? [{ ...WALLET_DESTINATION, userId, isEmailed: true, texts }] : [];
+  return texts ? [createWalletNotification(userId, texts)] : [];
 }

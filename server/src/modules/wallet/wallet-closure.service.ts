@@ -9,7 +9,7 @@ import { PayoutAccountsRepository } from './payout-accounts.repository.js';
 import { PayoutsRepository } from './payouts.repository.js';
 import { WalletRepository } from './wallet.repository.js';
 
-/** Ends a deleted user's wallet. */
+/** Closes a deleted user's wallet. */
 @Injectable()
 export class WalletClosureService {
   constructor(

@@ -5,15 +5,16 @@ import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { sumCents } from '../../database/aggregates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import { earningTotals, ledgerEntries } from '../../database/schema/ledger.js';
-import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
+import { parcels } from '../../database/schema/parcels.js';
 import { payouts } from '../../database/schema/payouts.js';
 import { users } from '../../database/schema/users.js';
 import { IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
+import { SUMMARY_COLUMNS, type SummaryRow } from '../parcels/summary-columns.js';
 import { type Wallet, WALLET_ENTRY_KINDS, type WalletEntry } from './wallet.schemas.js';
 
 interface EntryRow extends Omit<WalletEntry, 'id' | 'parcel'> {
   sequence: number;
-  parcel: ParcelRow | null;
+  parcel: SummaryRow | null;
 }
 
 @Injectable()
@@ -33,7 +34,7 @@ export class WalletRepository {
         createdAt: ledgerEntries.createdAt,
         payoutStatus: payouts.status,
         isReturned: sql<boolean>`coalesce(${payouts.isReturned}, false)`,
-        parcel: parcels,
+        parcel: SUMMARY_COLUMNS,
       })
       .from(ledgerEntries)
       .leftJoin(parcels, eq(parcels.id, ledgerEntries.parcelId))

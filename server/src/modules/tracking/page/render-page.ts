@@ -1,9 +1,10 @@
 import { MARKET_TIME_ZONE } from '../../../common/calendar.js';
 import type { Locale } from '../../../common/locale.js';
 import { formatMarketTime } from '../../driver-positions/arrival-time.js';
+import type { ArrivalTimes } from '../../driver-positions/arrivals.service.js';
 import { countItems } from '../../parcels/rules/item-size.js';
 import { formatAppointment } from '../../parcels/schedule-texts.js';
-import type { TrackedArrival, TrackedDelivery } from '../tracking-links.service.js';
+import type { TrackedDelivery } from '../tracking-links.service.js';
 import { renderDeliveryTemplate, renderEndedTemplate } from './templates.js';
 import { PAGE_TEXTS } from './texts.js';
 
@@ -57,7 +58,7 @@ export function renderEndedPage(locale: Locale): string {
 }
 
 function describeArrival(
-  { arrivalAt, updatedAt, isStale }: TrackedArrival,
+  { arrivalAt, updatedAt, isStale }: ArrivalTimes,
   locale: Locale,
 ): { heading: string; detail: string } {
   const texts = PAGE_TEXTS[locale].arrival[isStale ? 'stale' : 'current'];
