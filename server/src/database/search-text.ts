@@ -6,7 +6,10 @@ import { type Column, or, type SQL, sql } from 'drizzle-orm';
  */
 export function foldText(text: Column | SQL): SQL {
   const unaccented = sql`regexp_replace(normalize(${text}, NFD), '[\\u0300-\\u036f]', '', 'g')`;
-  return sql`replace(lower(translate(${unaccented}, 'Œ’-', 'œ'' ')), 'œ', 'oe')`;
+  const folded = sql`replace(lower(translate(${unaccented}, 'Œ’-', 'œ'' ')), 'œ', 'oe')`;
+  // Most values are ASCII, for which this branch gives the same result several times as fast.
+  const isAscii = sql`octet_length(${text}) = length(${text})`;
+  return sql`(case when ${isAscii} then lower(replace(${text}, '-', ' ')) else ${folded} end)`;
 }
 
 /** Whether one of `columns` contains `text`, once both are folded. `%` and `_` are plain characters. */

@@ -6,8 +6,9 @@ import { Database, getOnlyRow } from '../../database/database.js';
 import { type PendingDeletionRow, pendingDeletions } from '../../database/schema/deletions.js';
 import { disputes } from '../../database/schema/disputes.js';
 import { offers } from '../../database/schema/offers.js';
-import { hasParty, parcelEvents, type ParcelRow, parcels } from '../../database/schema/parcels.js';
+import { hasParty, parcelEvents, parcels } from '../../database/schema/parcels.js';
 import { FINISHED_STATUSES, IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
+import { SUMMARY_COLUMNS, type SummaryRow } from '../parcels/summary-columns.js';
 
 @Injectable()
 export class AccountDeletionRepository {
@@ -30,13 +31,13 @@ export class AccountDeletionRepository {
   }
 
   /** Booked, picked up, or disputed before delivery. */
-  async listUndeliveredBookings(userId: string): Promise<ParcelRow[]> {
+  listUndeliveredBookings(userId: string): Promise<(SummaryRow & { senderId: string })[]> {
     const isDeliveryEvent = and(
       eq(parcelEvents.parcelId, parcels.id),
       eq(parcelEvents.status, 'delivered'),
     );
-    const rows = await this.database.executor
-      .select({ parcel: parcels })
+    return this.database.executor
+      .select({ ...SUMMARY_COLUMNS, senderId: parcels.senderId })
       .from(parcels)
       .leftJoin(parcelEvents, isDeliveryEvent)
       .where(
@@ -47,7 +48,6 @@ export class AccountDeletionRepository {
         ),
       )
       .orderBy(parcels.sequence);
-    return rows.map((row) => row.parcel);
   }
 
   async listPublishedParcelIds(senderId: string): Promise<string[]> {

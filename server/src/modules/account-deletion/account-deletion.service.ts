@@ -3,7 +3,6 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { Database } from '../../database/database.js';
-import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { CancellationService } from '../cancellation/cancellation.service.js';
@@ -116,7 +115,7 @@ export class AccountDeletionService {
 }
 
 function assertDeletable(
-  blockingParcels: ParcelRow[],
+  blockingParcels: { id: string }[],
   amounts: DeletionAmounts,
   forfeitedCents: number,
 ): void {

@@ -20,6 +20,7 @@ import { ledgerEntries, unpaidCredits } from '../../database/schema/ledger.js';
 import { parcels } from '../../database/schema/parcels.js';
 import { payments } from '../../database/schema/payments.js';
 import { users } from '../../database/schema/users.js';
+import { selectUserReference } from '../audit/user-reference.js';
 import { platformLossCents } from '../chargebacks/platform-loss.js';
 import { IN_PROGRESS_STATUSES } from '../parcels/rules/transitions.js';
 import type { Chargeback, ChargebackQuery } from './agent-chargebacks.schemas.js';
@@ -73,8 +74,8 @@ export class AgentChargebacksRepository {
         ...getTableColumns(chargebacks),
         providerRef: payments.providerRef,
         parcel: { id: parcels.id, title: parcels.title },
-        sender: { id: senders.id, displayName: senders.displayName, email: senders.email },
-        driver: { id: drivers.id, displayName: drivers.displayName, email: drivers.email },
+        sender: selectUserReference(senders),
+        driver: selectUserReference(drivers),
         unpaidCents,
         lossCents,
         isParcelInProgress: sql<boolean>`${inArray(parcels.status, IN_PROGRESS_STATUSES)}`,

@@ -11,6 +11,7 @@ import { tickets } from '../../database/schema/tickets.js';
 import { users } from '../../database/schema/users.js';
 import type { AuditEntry, AuditQuery } from './audit.schemas.js';
 import { isTicketVisibleTo } from './ticket-visibility.js';
+import { selectUserReference } from './user-reference.js';
 
 export type NewAuditEntry = typeof auditEntries.$inferInsert;
 
@@ -50,8 +51,8 @@ export class AuditRepository {
         reason: auditEntries.reason,
         details: auditEntries.details,
         createdAt: auditEntries.createdAt,
-        agent: agents,
-        user: users,
+        agent: selectUserReference(agents),
+        user: selectUserReference(users),
         parcel: { id: parcels.id, title: parcels.title },
         ticket: { id: tickets.id, number: tickets.sequence },
       })

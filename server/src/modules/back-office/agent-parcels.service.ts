@@ -8,10 +8,12 @@ import { listDisputeReasons } from '../disputes/dispute-rules.js';
 import { ParcelRecordsService } from '../disputes/parcel-records.service.js';
 import { findLockError } from '../handover/code-lock.js';
 import { HandoverRepository } from '../handover/handover.repository.js';
+import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { toParcelListing, toParcelSummary } from '../parcels/parcels.views.js';
 import { getViewerRole } from '../parcels/rules/allowed-actions.js';
+import { UsersRepository } from '../users/users.repository.js';
 import { toAccount } from '../users/users.views.js';
-import { AgentParcelsRepository, type JoinedParcel } from './agent-parcels.repository.js';
+import { AgentParcelsRepository } from './agent-parcels.repository.js';
 import type {
   AgentParcel,
   AgentParcelQuery,
@@ -27,6 +29,8 @@ import { AgreementEventsRepository } from './agreement-events.repository.js';
 export class AgentParcelsService {
   constructor(
     private readonly repository: AgentParcelsRepository,
+    private readonly parcels: ParcelsRepository,
+    private readonly users: UsersRepository,
     private readonly agreements: AgreementEventsRepository,
     private readonly records: ParcelRecordsService,
     private readonly handovers: HandoverRepository,
@@ -35,24 +39,24 @@ export class AgentParcelsService {
 
   async listParcels(query: AgentParcelQuery): Promise<Page<AgentParcelSummary>> {
     const rows = await this.repository.listParcels(query, toCalendarDate(this.clock.now()));
-    return toPage(rows, query, toAgentParcelSummary);
+    return toPage(rows, query, (row) => ({ ...row, ...toParcelSummary(row) }));
   }
 
   async getParcel(agentId: string, parcelId: string): Promise<AgentParcel> {
-    const row = await this.repository.getParcel(parcelId, toCalendarDate(this.clock.now()));
-    const { parcel, sender, driver } = row;
+    const parcel = await this.parcels.getParcel(parcelId);
+    const sender = await this.users.getUser(parcel.senderId);
+    const driver = parcel.driverId ? await this.users.getUser(parcel.driverId) : null;
     const nextHandover = await this.findNextHandover(parcel);
     const events = driver ? await this.agreements.listEvents(parcelId, driver.id) : [];
     const isCodeLocked = nextHandover?.isLocked ?? false;
     const isCallerParty = getViewerRole(parcel, agentId) !== 'visitor';
     return {
-      ...toAgentParcelSummary(row),
+      ...parcel,
       ...toParcelListing(parcel),
       ...(await this.records.getRecord(agentId, parcel)),
       sender: toAccount(sender),
       driver: driver && toAccount(driver),
-      pickup: parcel.pickup,
-      drop: parcel.drop,
+      isOverdue: await this.repository.isOverdue(parcelId, toCalendarDate(this.clock.now())),
       agreementEvents: events.map(toAgreementEvent),
       nextHandover,
       allowedActions: isCallerParty ? [] : listAgentActions(parcel.status, isCodeLocked),
@@ -70,24 +74,4 @@ export class AgentParcelsService {
     const isLocked = findLockError(lock, this.clock.now()) !== undefined;
     return { action, wrongEntryCount: lock.wrongEntryCount, isLocked };
   }
-}
-
-function toAgentParcelSummary({
-  parcel,
-  sender,
-  driver,
-  isOverdue,
-}: JoinedParcel): AgentParcelSummary {
-  const { agreedPriceCents, pickupDate, pickupSlot, deliveryDate, deliverySlot } = parcel;
-  return {
-    ...toParcelSummary(parcel),
-    sender,
-    driver,
-    agreedPriceCents,
-    pickupDate,
-    pickupSlot,
-    deliveryDate,
-    deliverySlot,
-    isOverdue,
-  };
 }

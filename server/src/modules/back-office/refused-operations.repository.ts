@@ -24,7 +24,7 @@ import {
 export interface JoinedOperation extends PaymentOperationRow {
   kind: RefusedOperationKind;
   user: UserRow;
-  parcel: ParcelRow | null;
+  parcel: Pick<ParcelRow, 'id' | 'title'> | null;
   account: PayoutAccountRow | null;
   /** A later operation has superseded this one. */
   isRetried: boolean;
@@ -68,7 +68,7 @@ export class RefusedOperationsRepository {
         ...getTableColumns(paymentOperations),
         kind: sql<RefusedOperationKind>`${paymentOperations.kind}`,
         user: users,
-        parcel: parcels,
+        parcel: { id: parcels.id, title: parcels.title },
         account: payoutAccounts,
         isRetried,
       })

@@ -2,10 +2,10 @@ import { Injectable } from '@nestjs/common';
 
 import { type Page, type PageQuery, toPage } from '../../common/pagination.js';
 import type { DisputeRow } from '../../database/schema/disputes.js';
-import type { UserRow } from '../../database/schema/users.js';
 import { AuditService } from '../audit/audit.service.js';
 import type { Message } from '../chat/chat.schemas.js';
 import { ConversationsService } from '../chat/conversations.service.js';
+import { assertBooking } from '../parcels/parcel-access.js';
 import { toParcelListing, toParcelSummary } from '../parcels/parcels.views.js';
 import { getViewerRole } from '../parcels/rules/allowed-actions.js';
 import { TicketThreadsService } from '../tickets/ticket-threads.service.js';
@@ -34,25 +34,19 @@ export class AgentDisputesService {
 
   async listDisputes(query: AgentDisputeQuery): Promise<Page<AgentDisputeSummary>> {
     const rows = await this.repository.listDisputes(query);
-    return toPage(rows, query, ({ dispute, settlement, parcel, sender, driver }) => ({
-      ...dispute,
-      settlement,
-      parcel: toParcelSummary(parcel),
-      sender,
-      driver,
-    }));
+    return toPage(rows, query, (row) => ({ ...row, parcel: toParcelSummary(row.parcel) }));
   }
 
   async getDispute(agentId: string, parcelId: string): Promise<AgentDispute> {
-    const { dispute, settlement, parcel, sender, driver } =
-      await this.repository.getDispute(parcelId);
+    const { dispute, settlement, parcel } = await this.repository.getDispute(parcelId);
+    assertBooking(parcel);
     return {
       ...dispute,
       ...(await this.records.getRecord(agentId, parcel)),
       settlement,
       parcel: toParcelListing(parcel),
-      sender: await this.getParty(dispute, sender),
-      driver: await this.getParty(dispute, driver),
+      sender: await this.getParty(dispute, parcel.senderId),
+      driver: await this.getParty(dispute, parcel.driverId),
       settledBy: settlement && (await this.users.getUser(settlement.agentId)),
       isCallerParty: getViewerRole(parcel, agentId) !== 'visitor',
     };
@@ -63,16 +57,17 @@ export class AgentDisputesService {
     parcelId: string,
     query: PageQuery,
   ): Promise<Page<Message>> {
-    const { driver } = await this.repository.getDispute(parcelId);
+    const { parcel } = await this.repository.getDispute(parcelId);
+    assertBooking(parcel);
     await this.audit.recordAction({ agentId, action: 'read_chat', reason: null, parcelId });
-    return this.conversations.listMessagesForAgent(parcelId, driver.id, query);
+    return this.conversations.listMessagesForAgent(parcelId, parcel.driverId, query);
   }
 
-  private async getParty(dispute: DisputeRow, user: UserRow): Promise<DisputeParty> {
-    const ticketId = await this.repository.getTicketId(dispute.parcelId, user.id);
+  private async getParty(dispute: DisputeRow, userId: string): Promise<DisputeParty> {
+    const ticketId = await this.repository.getTicketId(dispute.parcelId, userId);
     return {
-      ...toAccount(user),
-      earlierDisputeCount: await this.repository.countEarlierDisputes(user.id, dispute),
+      ...toAccount(await this.users.getUser(userId)),
+      earlierDisputeCount: await this.repository.countEarlierDisputes(userId, dispute),
       ticketId,
       lastMessageId: await this.threads.findLastMessageId(ticketId),
     };

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, asc, count, eq, lt, or, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, lt, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
@@ -13,18 +13,24 @@ import {
 } from '../../database/schema/disputes.js';
 import { hasParty, type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import { tickets } from '../../database/schema/tickets.js';
-import { type UserRow, users } from '../../database/schema/users.js';
+import { users } from '../../database/schema/users.js';
 import { containsText } from '../../database/search-text.js';
+import { selectUserReference, type UserReference } from '../audit/user-reference.js';
+import { SUMMARY_COLUMNS, type SummaryRow } from '../parcels/summary-columns.js';
 import { matchesUserSearch } from '../users/user-search.js';
 import type { AgentDisputeQuery } from './agent-disputes.schemas.js';
 
 interface JoinedDispute {
-  sequence: number;
   dispute: DisputeRow;
   settlement: DisputeSettlementRow | null;
   parcel: ParcelRow;
-  sender: UserRow;
-  driver: UserRow;
+}
+
+interface ListedDispute extends DisputeRow {
+  settlement: DisputeSettlementRow | null;
+  parcel: SummaryRow;
+  sender: UserReference;
+  driver: UserReference;
 }
 
 const drivers = alias(users, 'drivers');
@@ -61,25 +67,42 @@ export class DisputesRepository {
   }
 
   async getDispute(parcelId: string): Promise<JoinedDispute> {
-    const condition = eq(disputes.parcelId, parcelId);
-    const [dispute] = await this.selectDisputes(condition, asc(disputes.sequence), 1);
+    const [dispute] = await this.database.executor
+      .select({ dispute: disputes, settlement: disputeSettlements, parcel: parcels })
+      .from(disputes)
+      .innerJoin(parcels, eq(parcels.id, disputes.parcelId))
+      .leftJoin(disputeSettlements, eq(disputeSettlements.parcelId, disputes.parcelId))
+      .where(eq(disputes.parcelId, parcelId));
     if (!dispute) {
       throw createNotFoundError('Dispute of parcel', parcelId);
     }
     return dispute;
   }
 
-  listDisputes(query: AgentDisputeQuery): Promise<JoinedDispute[]> {
-    return this.selectDisputes(
-      and(
-        matchesFilter(disputes.status, query.status),
-        query.userId ? hasParty(query.userId) : undefined,
-        query.q ? matchesSearch(query.q) : undefined,
-        isPastCursor(disputes.sequence, query),
-      ),
-      buildSortOrder(disputes.sequence, query),
-      query.limit + 1,
-    );
+  listDisputes(query: AgentDisputeQuery): Promise<ListedDispute[]> {
+    return this.database.executor
+      .select({
+        ...getTableColumns(disputes),
+        settlement: disputeSettlements,
+        parcel: SUMMARY_COLUMNS,
+        sender: selectUserReference(users),
+        driver: selectUserReference(drivers),
+      })
+      .from(disputes)
+      .innerJoin(parcels, eq(parcels.id, disputes.parcelId))
+      .innerJoin(users, eq(users.id, parcels.senderId))
+      .innerJoin(drivers, eq(drivers.id, parcels.driverId))
+      .leftJoin(disputeSettlements, eq(disputeSettlements.parcelId, disputes.parcelId))
+      .where(
+        and(
+          matchesFilter(disputes.status, query.status),
+          query.userId ? hasParty(query.userId) : undefined,
+          query.q ? matchesSearch(query.q) : undefined,
+          isPastCursor(disputes.sequence, query),
+        ),
+      )
+      .orderBy(buildSortOrder(disputes.sequence, query))
+      .limit(query.limit + 1);
   }
 
   async countEarlierDisputes(userId: string, dispute: DisputeRow): Promise<number> {
@@ -103,30 +126,6 @@ export class DisputesRepository {
         ),
       );
     return getOnlyRow(rows).id;
-  }
-
-  private selectDisputes(
-    condition: SQL | undefined,
-    order: SQL,
-    limit: number,
-  ): Promise<JoinedDispute[]> {
-    return this.database.executor
-      .select({
-        sequence: disputes.sequence,
-        dispute: disputes,
-        settlement: disputeSettlements,
-        parcel: parcels,
-        sender: users,
-        driver: drivers,
-      })
-      .from(disputes)
-      .innerJoin(parcels, eq(parcels.id, disputes.parcelId))
-      .innerJoin(users, eq(users.id, parcels.senderId))
-      .innerJoin(drivers, eq(drivers.id, parcels.driverId))
-      .leftJoin(disputeSettlements, eq(disputeSettlements.parcelId, disputes.parcelId))
-      .where(condition)
-      .orderBy(order)
-      .limit(limit);
   }
 }
 

@@ -3,7 +3,7 @@ import { roundCoordinates } from '../../common/coordinates.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
 import type { UserRow } from '../../database/schema/users.js';
 import { toPublicUser } from '../users/users.views.js';
-import { getReadableTitle, isReadable } from './parcel-access.js';
+import { getReadableTitle, isReadable, type TitledParcel } from './parcel-access.js';
 import type { ViewedParcel } from './parcels.repository.js';
 import type { ParcelDetail, ParcelListing, ParcelSummary } from './parcels.schemas.js';
 import { getViewerRole, listAllowedActions } from './rules/allowed-actions.js';
@@ -37,7 +37,10 @@ export function toParcelSummary(parcel: SummaryRow): ParcelSummary {
 }
 
 /** For a chat, an offer or a ticket, which its user keeps after the listing is taken down. */
-export function toReadableSummary(parcel: ParcelRow, userId: string): ParcelSummary {
+export function toReadableSummary(
+  parcel: SummaryRow & TitledParcel,
+  userId: string,
+): ParcelSummary {
   const summary = { ...toParcelSummary(parcel), title: getReadableTitle(parcel, userId) };
   return isReadable(parcel, userId) ? summary : { ...summary, photoId: null };
 }

@@ -50,7 +50,7 @@ export class AgentTicketsService {
     const row = await this.repository.getVisibleTicket(agentId, ticketId);
     return {
       ...toAgentTicketSummary(row),
-      user: toAccount(row.user),
+      user: toAccount(await this.users.getUser(row.user.id)),
       ...(await this.reports.getDetails(row)),
       isCallerParty: await this.impartiality.isInvolvedWith(agentId, row.user.id),
     };
@@ -99,11 +99,11 @@ export class AgentTicketsService {
   answerTicket(agentId: string, ticketId: string, form: TicketAnswerForm): Promise<void> {
     const { expectedLastMessageId, ...content } = form;
     return this.database.runInTransaction(async () => {
-      const { ticket, user } = await this.lockTicket(agentId, ticketId);
+      const { ticket } = await this.lockTicket(agentId, ticketId);
       if (await this.threads.findRepeatedTicketId(agentId, content.clientId)) {
         return;
       }
-      assertNotDeleted(user);
+      assertNotDeleted(await this.users.getUser(ticket.userId));
       await this.threads.assertThreadRead(ticketId, expectedLastMessageId);
       await this.threads.addMessage(ticket, agentId, content);
       await this.notifications.sendNotifications([createAnswerNotification(ticket, content.body)]);

@@ -7,10 +7,13 @@ import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import { buildSortOrder, isPastCursor, matchesFilter } from '../../database/list-conditions.js';
 import { offers } from '../../database/schema/offers.js';
-import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
+import { parcels } from '../../database/schema/parcels.js';
 import { ticketMessages, type TicketRow, tickets } from '../../database/schema/tickets.js';
-import { type UserRow, users } from '../../database/schema/users.js';
+import { users } from '../../database/schema/users.js';
 import { isTicketVisibleTo } from '../audit/ticket-visibility.js';
+import { selectUserReference, type UserReference } from '../audit/user-reference.js';
+import type { TitledParcel } from '../parcels/parcel-access.js';
+import { SUMMARY_COLUMNS, type SummaryRow } from '../parcels/summary-columns.js';
 import type { AgentTicketQuery } from './agent-tickets.schemas.js';
 import { matchesTicketQuery } from './ticket-search.js';
 
@@ -25,9 +28,9 @@ export type TicketSubject = Pick<
 /** A ticket with the rows that it refers to and a summary of its thread. */
 export interface JoinedTicket {
   ticket: TicketRow;
-  user: UserRow;
-  assignee: UserRow | null;
-  parcel: ParcelRow | null;
+  user: UserReference;
+  assignee: UserReference | null;
+  parcel: (SummaryRow & TitledParcel) | null;
   firstMessageBody: string | null;
   lastMessageBody: string | null;
   lastMessageAt: Date;
@@ -130,16 +133,16 @@ export class TicketsRepository {
     limit: number,
   ): Promise<JoinedTicket[]> {
     const { ticketId, sequence, body, sentAt, isFromAgent, readAt } = ticketMessages;
+    const { senderId, driverId, isTakenDown } = parcels;
     const thread = sql`from ${ticketMessages} where ${ticketId} = ${tickets.id}`;
     return this.database.executor
       .select({
         ticket: tickets,
-        user: users,
-        assignee: assignees,
-        parcel: parcels,
-        firstMessageBody: sql<
-          string | null
-        >`(select ${body} ${thread} order by ${sequence} limit 1)`,
+        user: selectUserReference(users),
+        assignee: selectUserReference(assignees),
+        parcel: { ...SUMMARY_COLUMNS, senderId, driverId, isTakenDown },
+        firstMessageBody: sql<string | null>`(
+          select ${body} ${thread} order by ${sequence} limit 1)`,
         lastMessageBody: sql<string | null>`(
           select ${body} ${thread} order by ${sequence} desc limit 1)`,
         lastMessageAt:
