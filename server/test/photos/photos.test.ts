@@ -60,6 +60,11 @@ describe('an upload', () => {
     });
   });
 
+  it('is refused over 20,000 pixels wide', async () => {
+    const upload = await createImage(20_001, 1).png().toBuffer();
+    expect((await uploadBytes(upload)).body.code).toBe('photo_too_large');
+  });
+
   it('is refused over 50 megapixels', async () => {
     const upload = await createImage(10_000, 5001).jpeg({ optimiseCoding: false }).toBuffer();
     expect((await uploadBytes(upload)).body).toEqual({

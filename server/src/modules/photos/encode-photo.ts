@@ -2,30 +2,25 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { ApiError } from '../../common/errors/api-error.js';
+import { assertWithinLimits } from './photo-limits.js';
 import type { PhotoSize } from './photos.schemas.js';
 
-const MAX_PIXEL_COUNT = 50_000_000;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_SIDE_PIXELS: Record<PhotoSize, number> = { full: 1600, thumbnail: 400 };
 
-// Decoding a progressive 50-megapixel JPEG takes 300 MB and a thread that file reads also need.
+// Each decoding can take `MAX_DECODER_BYTES`, and a thread that file reads also need.
 const limitDecoding = pLimit(1);
 sharp.cache(false);
 
 /** Re-encodes `upload` as upright JPEGs with no metadata, which could hold a GPS position. */
 export async function encodePhoto(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
-  const { format, width, height } = await sharp(upload, { limitInputPixels: false })
+  const metadata = await sharp(upload, { limitInputPixels: false })
     .metadata()
     .catch(throwUnreadable);
-  if (!ACCEPTED_FORMATS.includes(format)) {
+  if (!ACCEPTED_FORMATS.includes(metadata.format)) {
     throwUnreadable();
   }
-  if (width * height > MAX_PIXEL_COUNT) {
-    throw new ApiError(
-      'photo_too_large',
-      `${width} × ${height} exceeds ${MAX_PIXEL_COUNT} pixels.`,
-    );
-  }
+  assertWithinLimits(metadata);
   const full = await limitDecoding(() => resizeImage(upload, 'full')).catch(throwUnreadable);
   return { full, thumbnail: await resizeImage(full, 'thumbnail') };
 }
