@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, notInArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
-import { isBeforeCursor } from '../../common/pagination.js';
+import { toPageValues } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import { type ParcelEventRow, type ParcelRow, parcels } from '../../database/schema/parcels.js';
 import type { UserRow } from '../../database/schema/users.js';
@@ -11,8 +11,9 @@ import {
   FIND_PARCEL,
   FIND_VIEWED_PARCEL,
   LIST_EVENTS,
+  LIST_SENT_PARCELS,
   LOCK_PARCEL,
-  selectViewedParcels,
+  selectSentParcels,
 } from './parcels.queries.js';
 import type { ActionContext } from './rules/allowed-actions.js';
 import { addOccurrenceTimes } from './rules/event-times.js';
@@ -71,19 +72,11 @@ export class ParcelsRepository {
   }
 
   async listSentParcels(senderId: string, query: ShipmentQuery): Promise<ViewedParcel[]> {
-    const isInStage =
-      query.stage === 'finished'
-        ? inArray(parcels.status, FINISHED_STATUSES)
-        : notInArray(parcels.status, FINISHED_STATUSES);
-    const condition = and(
-      eq(parcels.senderId, senderId),
-      query.q ? matchesShipmentSearch(query.q) : isInStage,
-      isBeforeCursor(parcels.sequence, query),
-    );
-    const rows = await selectViewedParcels(this.database.executor, senderId)
-      .where(condition)
-      .orderBy(desc(parcels.sequence))
-      .limit(query.limit + 1);
+    const { executor } = this.database;
+    const values = { senderId, isActive: query.stage !== 'finished', ...toPageValues(query) };
+    const rows = query.q
+      ? await selectSentParcels(executor, matchesShipmentSearch(query.q)).execute(values)
+      : await LIST_SENT_PARCELS.execute(executor, values);
     return rows.map((row) => toViewedParcel(row, senderId));
   }
 }

@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
-import { Database, getOnlyRow } from '../../database/database.js';
+import { Database } from '../../database/database.js';
+import { insertRow, updateRow } from '../../database/row-writes.js';
 import { ledgerEntries } from '../../database/schema/ledger.js';
 import { parcels } from '../../database/schema/parcels.js';
 import { type PayoutRow, payouts } from '../../database/schema/payouts.js';
@@ -17,7 +18,7 @@ export class PayoutsRepository {
 
   async insertPayout(columns: PayoutColumns, credits: Credit[]): Promise<PayoutRow> {
     const { transaction } = this.database;
-    const payout = getOnlyRow(await transaction.insert(payouts).values(columns).returning());
+    const payout = await insertRow(transaction, payouts, columns);
     await transaction
       .insert(payoutCredits)
       .values(credits.map(({ ledgerSequence }) => ({ ledgerSequence, payoutId: payout.id })));
@@ -52,14 +53,8 @@ export class PayoutsRepository {
     return rows.map((row) => row.id);
   }
 
-  async updatePayout(payoutId: string, changes: Partial<PayoutColumns>): Promise<PayoutRow> {
-    return getOnlyRow(
-      await this.database.transaction
-        .update(payouts)
-        .set(changes)
-        .where(eq(payouts.id, payoutId))
-        .returning(),
-    );
+  updatePayout(payoutId: string, changes: Partial<PayoutColumns>): Promise<PayoutRow> {
+    return updateRow(this.database.transaction, payouts, payoutId, changes);
   }
 
   /** Lists the completed parcels whose earning `payoutId` includes, in their locking order. */
