@@ -1,10 +1,10 @@
-import { insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { Clock } from '../../common/clock.js';
 import { sumCents } from '../../database/aggregates.js';
 import { Database, getOnlyRow } from '../../database/database.js';
+import { insertRow } from '../../database/row-writes.js';
 import {
   CREDIT_KINDS,
   EARNING_KINDS,

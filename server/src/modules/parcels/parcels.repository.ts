@@ -17,7 +17,6 @@ import {
 } from './parcels.queries.js';
 import type { ActionContext } from './rules/allowed-actions.js';
 import { addOccurrenceTimes } from './rules/event-times.js';
-import { FINISHED_STATUSES } from './rules/transitions.js';
 import { matchesShipmentSearch } from './shipment-search.js';
 import type { ShipmentQuery } from './shipments.schemas.js';
 
