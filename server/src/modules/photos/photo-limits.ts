@@ -19,9 +19,13 @@ export function assertWithinLimits(metadata: Metadata): void {
   if (width > MAX_WIDTH_PIXELS) {
     throw createError(`a width of ${MAX_WIDTH_PIXELS} pixels`);
   }
-  if (width * height * getDecoderBytesPerPixel(metadata) > MAX_DECODER_BYTES) {
+  if (estimateDecoderBytes(metadata) > MAX_DECODER_BYTES) {
     throw createError(`${MAX_DECODER_BYTES} bytes once decoded`);
   }
+}
+
+export function estimateDecoderBytes(metadata: Metadata): number {
+  return metadata.width * metadata.height * getDecoderBytesPerPixel(metadata);
 }
 
 function getDecoderBytesPerPixel(metadata: Metadata): number {
