@@ -12,7 +12,7 @@ import {
 } from '../../dev/local-database.js';
 import { getShipment } from '../support/parcels.js';
 import { cancelParcel } from '../support/payments.js';
-import { createClient, createEmail, type TestUser } from '../support/users.js';
+import { createClient, createEmail, createImage, type TestUser } from '../support/users.js';
 import { getWallet } from '../support/wallets.js';
 import { bookWithCard, deliverAndPayOut, enqueueFeedRead, saveIban } from './payment-steps.js';
 import {
@@ -194,6 +194,13 @@ describe('the deployed server', () => {
     const { sender } = await bookParcel();
     const getLatestText = () => services.inbox.listMails(sender.email)[0]?.text;
     await expect.poll(getLatestText, POLLING).toContain('Two-seat sofa');
+  });
+
+  it('stores a photo that is resized in a child process', async () => {
+    const user = await signUp();
+    const image = await createImage(4000, 3000).jpeg({ progressive: true }).toBuffer();
+    const response = await user.post('/photos?purpose=parcel').type('image/jpeg').send(image);
+    expect(response.status).toBe(200);
   });
 
   it('is ready', async () => {
