@@ -1,4 +1,3 @@
-import { like } from 'drizzle-orm';
 import { beforeEach, expect, it, vi } from 'vitest';
 
 import { computeHmac } from '../../src/common/secrets.js';
@@ -6,6 +5,7 @@ import { ServerConfig } from '../../src/config/server-config.js';
 import { rateLimits } from '../../src/database/schema/rate-limits.js';
 import { Mailer } from '../../src/integrations/mail/mailer.js';
 import { SignInCodesRepository } from '../../src/modules/auth/sign-in-codes.repository.js';
+import { setUseCount } from '../support/rate-limits.js';
 import { advanceClock, server, useTestServer } from '../support/test-server.js';
 import { createClient, createEmail } from '../support/users.js';
 
@@ -20,14 +20,6 @@ beforeEach(async () => {
 /** Posts as the proxy in front of the server does for a client at `ipAddress`. */
 function postFrom(ipAddress: string, path: string, email = createEmail()) {
   return createClient().post(path, { email, code: '000000' }).set('X-Forwarded-For', ipAddress);
-}
-
-/** Sets each existing counter of `limitName`, in place of `useCount` requests. */
-function setUseCount(limitName: string, useCount: number) {
-  return server.database.executor
-    .update(rateLimits)
-    .set({ points: useCount })
-    .where(like(rateLimits.key, `${limitName}:%`));
 }
 
 /** Gives `email` an unexpired code that no guess matches, then sends a guess. */

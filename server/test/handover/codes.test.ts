@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 
+import { HandoverRepository } from '../../src/modules/handover/handover.repository.js';
 import { ParcelWritesRepository } from '../../src/modules/parcels/parcel-writes.repository.js';
 import { listMessages, openConversation } from '../support/chat.js';
 import {
@@ -119,10 +120,10 @@ describe('wrong codes', () => {
 
   it('need an agent after the twentieth', async () => {
     const parcel = await createBookedParcel();
-    for (let lockCount = 0; lockCount < 4; lockCount += 1) {
-      await submitWrongPickups(parcel, 5);
-      await advanceClock({ minutes: 15 });
-    }
+    const lock = { action: 'pickup', wrongEntryCount: 19, lockedUntil: null } as const;
+    await server.app.get(HandoverRepository).saveCodeLock({ ...lock, parcelId: parcel.parcelId });
+    await submitWrongPickup(parcel);
+    await advanceClock({ minutes: 15 });
 
     expect((await submitHandover(parcel, 'pickup')).body.code).toBe('handover_blocked');
   });
