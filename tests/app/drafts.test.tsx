@@ -1,23 +1,26 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import * as api from '@api/sdk.gen';
-import { createPublishedParcel, type TestUser } from '../support/api';
+import { createPublishedParcel, createUser, type TestUser } from '../support/api';
 import { pickPlace, pressControl } from '../support/interactions';
 import { dropNextReply } from '../support/phone-network';
 import {
   advanceToPriceStep,
   fillItemStep,
-  launchWizard,
   openWizard,
   pickAddresses,
 } from '../support/posting-interactions';
-import type { TestPhone } from '../support/test-phone';
+import { SessionProbe, waitUntilIdle } from '../support/SessionProbe';
+import { TestPhone } from '../support/test-phone';
 
 let sender: TestUser;
 let phone: TestPhone;
 
 beforeEach(async () => {
-  ({ sender, phone } = await launchWizard());
+  sender = await createUser();
+  phone = new TestPhone(sender);
+  phone.launchApp(<SessionProbe />);
+  await openWizard();
   await fillItemStep();
   await screen.findByText('Where is it going?');
 });
@@ -106,6 +109,7 @@ it('deletes offline a draft that is only on the phone', async () => {
 it('deletes on reconnection a draft that was deleted offline after its save got no answer', async () => {
   dropNextReply(/^PUT \/drafts\//);
   await saveDraft();
+  await waitUntilIdle();
   phone.setAirplaneMode(true);
   await deleteDraft();
   phone.restartApp();
