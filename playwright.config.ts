@@ -10,24 +10,19 @@ function getPorts(workerIndex: number) {
   return {
     apiPort: Number(process.env.PORT ?? 3090) + offset,
     webPort: Number(process.env.WEB_PORT ?? 8090) + offset,
-    adminPort: Number(process.env.ADMIN_PORT ?? 5190) + offset,
   };
 }
 
 function listWebServers(workerIndex: number) {
-  const { apiPort, webPort, adminPort } = getPorts(workerIndex);
-  const adminCommand = `npx vite preview admin --port ${adminPort} --strictPort`;
+  const { apiPort, webPort } = getPorts(workerIndex);
+  const serverCommand = `node dist-dev/dev/temporary-main.js --seed --port ${apiPort}`;
   const webServers: Extract<PlaywrightTestConfig['webServer'], unknown[]> = [
     {
-      command: `node dist-dev/dev/temporary-main.js --seed --port ${apiPort}`,
+      command:
+        workerIndex === 0 ? `npm run build:admin --prefix .. && ${serverCommand}` : serverCommand,
       cwd: 'server',
       wait: { stdout: /Listening on/ },
       gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
-    },
-    {
-      command: workerIndex === 0 ? `npm run build:admin && ${adminCommand}` : adminCommand,
-      url: `http://localhost:${adminPort}/admin/`,
-      env: { PORT: String(apiPort) },
     },
     {
       command: `npx expo start dev --localhost --port ${webPort}`,
@@ -47,7 +42,7 @@ function listWebServers(workerIndex: number) {
 // Each worker loads this file again.
 const ports = getPorts(Number(process.env.TEST_PARALLEL_INDEX ?? 0));
 process.env.API_URL = `http://127.0.0.1:${ports.apiPort}`;
-process.env.BACK_OFFICE_URL = `http://localhost:${ports.adminPort}/admin/`;
+process.env.BACK_OFFICE_URL = `${process.env.API_URL}/admin/`;
 
 const DISABLED_CHROMIUM_FEATURES = [
   // Each test opens a window, whose unseen toolbar and address bar would cost a second of CPU time.

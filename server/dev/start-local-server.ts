@@ -4,6 +4,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 
+import { createBackOfficeRouter } from '../src/back-office-router.js';
 import { createServer } from '../src/create-server.js';
 import { Database } from '../src/database/database.js';
 import { SmtpMailer } from '../src/integrations/mail/smtp-mailer.js';
@@ -25,6 +26,8 @@ export interface LocalServerOptions extends Partial<Omit<StandIns, 'inbox'>> {
   address?: { host: string; port: number };
   /** The origin of tracking links. Defaults to the loopback URL, which a phone cannot open. */
   publicUrl?: string;
+  /** A build of the back office, to serve at `/admin` as production does. */
+  backOfficeDirectory?: string;
 }
 
 export interface LocalServer extends StandIns {
@@ -64,6 +67,9 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     photoStorage: new DiskPhotoStorage(options.photoDirectory),
     extraModules: [DevModule.register(standIns)],
   });
+  if (options.backOfficeDirectory) {
+    app.use('/admin', createBackOfficeRouter(options.backOfficeDirectory));
+  }
   const httpServer = await app.listen(address.port, address.host);
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
   config.publicUrl = options.publicUrl ?? url;

@@ -33,6 +33,7 @@ await runCommand(async () => {
   const server = await startLocalServer({
     databaseUrl,
     photoDirectory,
+    backOfficeDirectory: path.resolve('../admin/dist'),
     logger: pino({ level: 'warn' }, process.stderr),
     address: { host: '127.0.0.1', port: Number(values.port) },
   });
