@@ -1,6 +1,7 @@
 import { TimeSlotSchema } from '@api/schemas.gen';
 import type { DoorHours, TimeSlot } from '@api/types.gen';
 import type { Translate } from '@/i18n/translate';
+import { capitalizeText } from '@/lib/formatters';
 import { type Weekday, WEEKDAYS } from './weekdays';
 
 export const TIME_SLOTS = TimeSlotSchema.enum;
@@ -28,7 +29,7 @@ export function formatDoorHours(hours: DoorHours, t: Translate): string {
       return formatDayGroup(weekdays, slots, t);
     })
     .join(', ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(text);
 }
 
 function formatDayGroup(weekdays: Weekday[], slots: TimeSlot[], t: Translate): string {

@@ -82,10 +82,12 @@ export function createFormatters(locale: Locale): Formatters {
         [addCalendarDays(today, 1)]: t('common.tomorrow'),
         [addCalendarDays(today, -1)]: t('common.yesterday'),
       };
-      return namesByDate[toCalendarDate(parseISO(date))] ?? applyPattern(date, DATE_PATTERNS.long);
+      return (
+        namesByDate[toCalendarDate(parseISO(date))] ??
+        capitalizeText(applyPattern(date, DATE_PATTERNS.long))
+      );
     },
-    formatMonthName: (month) =>
-      applyPattern(month, 'LLLL').replace(/^./, (letter) => letter.toUpperCase()),
+    formatMonthName: (month) => capitalizeText(applyPattern(month, 'LLLL')),
     formatTime: (instant) => applyPattern(instant, 'HH:mm'),
     formatDateTime: (instant) => applyPattern(instant, `${DATE_PATTERNS.long}, HH:mm`),
   };
@@ -123,6 +125,10 @@ export function formatDimensions(item: {
   heightCm: number;
 }): string {
   return `${item.lengthCm} × ${item.widthCm} × ${item.heightCm}${NO_BREAK_SPACE}cm`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function formatRoute(...townNames: string[]): string {

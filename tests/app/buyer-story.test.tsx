@@ -71,9 +71,8 @@ it('lets a driver offer the first evening in two taps', async () => {
   await pressControl('Offer to deliver');
   await pressControl('Send offer');
 
-  expect(
-    await screen.findByText(`You offered 60 € for ${formatDate(form.windowStart)}, evening.`),
-  ).toBeOnTheScreen();
+  await screen.findByText('You offered 60 €');
+  expect(await screen.findByText(`${formatDate(form.windowStart)}, evening`)).toBeOnTheScreen();
 });
 
 it('lets the buyer propose 20 € less from the offer card', async () => {

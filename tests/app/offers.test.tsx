@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { blockUser } from '@api/sdk.gen';
 import {
   createOfferedParcel,
   createPublishedParcel,
@@ -9,7 +10,7 @@ import {
 } from '../support/api';
 import { openDelivery } from '../support/handover-interactions';
 import { pressControl, typeText } from '../support/interactions';
-import { launchApp } from '../support/test-phone';
+import { launchApp, launchAppAt } from '../support/test-phone';
 
 async function openOfferSheet() {
   const parcel = await createPublishedParcel();
@@ -63,4 +64,16 @@ it('withdraws an offer after a confirmation', async () => {
 
   await screen.findByRole('button', { name: 'Offer to deliver' });
   expect((await getOwnOffer(parcel.driver, parcel))?.status).toBe('withdrawn');
+});
+
+it('does not offer to block a sender who is already blocked', async () => {
+  const { sender, parcelId } = await createPublishedParcel();
+  const driver = await createUser();
+  await blockUser({ client: driver.client, path: { userId: sender.id } });
+  launchAppAt(driver, `hayon://parcels/${parcelId}`);
+
+  await pressControl('More actions');
+
+  await screen.findByText('Report this parcel');
+  expect(screen.queryByText('Block Camille R.')).not.toBeOnTheScreen();
 });

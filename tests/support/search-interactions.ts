@@ -18,7 +18,7 @@ export async function addStop(townName: string) {
 /** Saves an alert with the form's default corridor of 20 km. */
 export async function saveAlert(origin: string, destination: string) {
   await openTab('Alerts');
-  await pressControl('New alert');
+  await pressControl('Create an alert');
   await pickPlace('From', origin);
   await pickPlace('To', destination);
   await pressControl('Save alert');

@@ -39,15 +39,17 @@ export function TripStopRow({
   const stopStyle = [styles.stop, { flexBasis: MIN_STOP_WIDTH * fontScale }];
   const content = (
     <>
-      <AppText
-        variant="label"
-        color={isLate ? 'warning' : 'text'}
-        isTabular
-        style={{ minWidth: TIME_WIDTH * fontScale }}
-      >
-        {time}
-      </AppText>
-      <StopMarker marker={marker} />
+      <Row gap="sm">
+        <AppText
+          variant="label"
+          color={isLate ? 'warning' : 'text'}
+          isTabular
+          style={{ minWidth: TIME_WIDTH * fontScale }}
+        >
+          {time}
+        </AppText>
+        <StopMarker marker={marker} />
+      </Row>
       <Column grow>
         <AppText variant="subheading">{title}</AppText>
         {details.filter(Boolean).map((detail) => (
@@ -65,7 +67,7 @@ export function TripStopRow({
           {content}
         </Touchable>
       ) : (
-        <Row accessible style={stopStyle}>
+        <Row accessible align="flex-start" style={stopStyle}>
           {content}
         </Row>
       )}
@@ -101,7 +103,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.sm,
   },
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: RADII.pill },

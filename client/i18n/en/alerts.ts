@@ -34,7 +34,7 @@ export const alerts = {
     vehicleMissing: 'This works once we know what you drive.',
     weekdays: 'Days you drive',
     everyDayHint: 'Leave them all off to be alerted for any day.',
-    weekdaysHint: 'The evening before, we sum up the parcels you can take.',
+    weekdaysHint: 'You also get a round-up the evening before.',
     previewPrompt: 'Choose two towns to see your corridor.',
   },
   visible: 'Visible to senders',

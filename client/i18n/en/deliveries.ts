@@ -14,7 +14,7 @@ export const deliveries = {
     history: 'History',
   },
   steps: {
-    pending: 'Awaiting an answer',
+    pending: 'Offer pending',
     accepted: 'Awaiting payment',
     declined: 'Offer declined',
     withdrawn: 'Offer withdrawn',

@@ -75,8 +75,12 @@ export const handover = {
   },
   closed: {
     title: 'This delivery has changed',
-    message:
-      'It was cancelled or a problem was reported, so it no longer takes a code. If you have the item or have delivered it, tell support.',
+    messages: {
+      cancelled:
+        'It was cancelled, so it no longer takes a code. If you have the item, tell support.',
+      disputed:
+        'A problem was reported, so it no longer takes a code. Tell support where the item is.',
+    },
     dismiss: 'Got it',
     sendProof: 'Send my proof to support',
     discard: 'Delete code and photo',

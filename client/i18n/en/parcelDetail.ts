@@ -36,7 +36,7 @@ export const parcelDetail = {
   },
   ownOffer: {
     pending: {
-      title: 'You offered %{price} for %{date}.',
+      title: 'You offered %{price}',
       message: "We'll tell you as soon as the sender answers.",
     },
     accepted: {

@@ -78,7 +78,7 @@ export const search = {
   },
   vehicle: {
     label: 'Fits my vehicle',
-    hint: 'Only parcels within its length, volume and load',
+    hint: 'By its length, volume and load',
     missing: 'Tell us what you drive to see only what fits.',
     add: 'Add my vehicle',
   },
@@ -96,7 +96,7 @@ export const search = {
     title: 'No parcels here yet — save an alert.',
     savedTitle: 'No parcels yet, but your alert is on',
     mutedTitle: 'No parcels yet, and your alerts are muted',
-    routeMessage: "We'll tell you as soon as one appears on this route.",
+    routeMessage: "We'll tell you as soon as one goes your way.",
     areaMessage: "Tell us a trip you often make and we'll watch it for you.",
     saveTrip: 'Save this trip',
   },

@@ -8,7 +8,7 @@ export const trips = {
   },
   noVehicle: {
     title: 'What do you drive?',
-    message: 'We need your vehicle to work out which parcels fit in it together.',
+    message: "Tell us, and we'll work out which parcels fit in it together.",
   },
   form: {
     title: 'Make the trip pay',
@@ -63,13 +63,12 @@ export const trips = {
   nothingFits: {
     title: 'Nothing fits this trip yet',
     titleWithBookings: 'Nothing else fits with your bookings',
-    message:
-      'Try another day, another time or a longer detour. New parcels can appear at any time.',
+    message: 'Try another day, another time or a longer detour.',
     action: 'Change my trip',
   },
   outcomes: {
     title: { one: '%{count} offer sent', other: '%{count} offers sent' },
-    message: "Each sender answers separately. We'll tell you as soon as they do.",
+    message: "We'll tell you as soon as you get an answer.",
     noneTitle: 'No offer was sent',
     noneMessage: 'Things changed while you were planning.',
     sent: 'Sent',

@@ -4,10 +4,10 @@ export const deliveries: typeof english = {
   empty: {
     title: 'Pas encore de livraison',
     message:
-      'Proposez d’emporter un colis sur un trajet que vous faites déjà. Vos offres et réservations s’afficheront ici.',
+      'Proposez de transporter un colis sur un trajet que vous faites déjà. Vos offres et réservations s’afficheront ici.',
   },
   groups: {
-    attention: 'À vérifier · %{total}',
+    attention: 'À traiter · %{total}',
     agenda: 'Prochains jours',
     inTransit: 'En route · %{total}',
     booked: 'Réservations · %{total}',
@@ -16,7 +16,7 @@ export const deliveries: typeof english = {
     history: 'Historique',
   },
   steps: {
-    pending: 'Réponse attendue',
+    pending: 'En attente',
     accepted: 'Paiement attendu',
     declined: 'Offre refusée',
     withdrawn: 'Offre retirée',

@@ -78,8 +78,12 @@ export const handover: typeof english = {
   },
   closed: {
     title: 'Cette livraison a changé',
-    message:
-      'Elle a été annulée ou un problème a été signalé : plus aucun code n’est accepté. Si vous avez l’objet ou l’avez livré, prévenez l’assistance.',
+    messages: {
+      cancelled:
+        'Elle a été annulée : plus aucun code n’est accepté. Si vous avez l’objet, prévenez l’assistance.',
+      disputed:
+        'Un problème a été signalé : plus aucun code n’est accepté. Indiquez à l’assistance où se trouve l’objet.',
+    },
     dismiss: 'J’ai compris',
     sendProof: 'Envoyer ma preuve',
     discard: 'Supprimer code et photo',

@@ -38,7 +38,7 @@ export const parcelDetail: typeof english = {
   },
   ownOffer: {
     pending: {
-      title: 'Vous avez proposé %{price} pour le %{date}.',
+      title: 'Vous avez proposé %{price}',
       message: 'Nous vous prévenons dès que l’expéditeur répond.',
     },
     accepted: {

@@ -10,10 +10,10 @@ export const trips: typeof english = {
   },
   noVehicle: {
     title: 'Que conduisez-vous ?',
-    message: 'Il nous faut votre véhicule pour savoir quels colis y tiennent ensemble.',
+    message: 'Indiquez votre véhicule pour savoir quels colis y tiennent ensemble.',
   },
   form: {
-    title: 'Rentabilisez le trajet',
+    title: 'Rentabilisez votre trajet',
     pitch:
       'Nous choisissons les colis qui rapportent le plus et tiennent ensemble dans votre véhicule.',
     reverse: 'Inverser le trajet',
@@ -26,17 +26,17 @@ export const trips: typeof english = {
   },
   plan: {
     summary: { one: '%{count} colis · +%{detour}', other: '%{count} colis · +%{detour}' },
-    peakLoad: '%{vehicle}, au plus chargé : %{load} sur %{limit}',
+    peakLoad: '%{vehicle} : jusqu’à %{load} sur %{limit}',
     peakLoadWithBookings: {
-      one: '%{vehicle}, au plus chargé : %{load} sur %{limit}, réservation comprise',
-      other: '%{vehicle}, au plus chargé : %{load} sur %{limit}, réservations comprises',
+      one: '%{vehicle} : jusqu’à %{load} sur %{limit}, réservation comprise',
+      other: '%{vehicle} : jusqu’à %{load} sur %{limit}, réservations comprises',
     },
     leave: 'Départ',
     arrive: 'Arrivée',
     booked: 'Réservé',
     remove: 'Retirer %{title}',
     restore: { one: 'Remettre le colis retiré', other: 'Remettre les %{count} colis retirés' },
-    note: 'Horaires estimés, remises comprises, hors trafic et pauses.',
+    note: 'Horaires estimés, arrêts compris, hors trafic et pauses.',
     send: { one: 'Envoyer %{count} offre', other: 'Envoyer %{count} offres' },
   },
   price: {
@@ -67,13 +67,12 @@ export const trips: typeof english = {
   nothingFits: {
     title: 'Aucun colis pour ce trajet',
     titleWithBookings: 'Aucun colis à ajouter à vos réservations',
-    message:
-      'Essayez un autre jour, une autre heure ou un plus grand détour. De nouveaux colis peuvent arriver à tout moment.',
+    message: 'Essayez un autre jour, une autre heure ou un plus grand détour.',
     action: 'Modifier le trajet',
   },
   outcomes: {
     title: { one: '%{count} offre envoyée', other: '%{count} offres envoyées' },
-    message: 'Chaque expéditeur répond de son côté. Nous vous prévenons aussitôt.',
+    message: 'Nous vous prévenons dès qu’une réponse arrive.',
     noneTitle: 'Aucune offre envoyée',
     noneMessage: 'La situation a changé entre-temps.',
     sent: 'Envoyée',

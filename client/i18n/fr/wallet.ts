@@ -11,16 +11,16 @@ export const wallet: typeof english = {
     other: 'à venir pour %{count} livraisons en cours',
   },
   captions: {
-    today: 'Viré aujourd’hui sur votre compte ••••\u00A0%{last4}',
-    tomorrow: 'Viré demain sur votre compte ••••\u00A0%{last4}',
+    today: 'Virement aujourd’hui sur votre compte ••••\u00A0%{last4}',
+    tomorrow: 'Virement demain sur votre compte ••••\u00A0%{last4}',
     empty: 'Vos gains sont virés sur votre compte ••••\u00A0%{last4}',
     noAccount: 'Dites-nous où virer vos gains',
     held: 'Mis de côté jusqu’à l’ajout d’un compte bancaire',
     accountChanged: 'Votre compte a changé : par sécurité, les virements reprendront le %{date}',
     paused: 'Les virements automatiques sont en pause',
-    notCaptured: '%{amount} en attente de l’encaissement du paiement d’un expéditeur',
+    notCaptured: '%{amount} en cours d’encaissement',
     chargeback: '%{amount} en attente',
-    unverified: 'Viré dès que votre identité sera vérifiée',
+    unverified: 'Virement une fois votre identité vérifiée',
     onHold: 'Les virements sont suspendus',
   },
   paid: {
@@ -32,13 +32,11 @@ export const wallet: typeof english = {
   notices: {
     payout_refused: {
       title: 'Votre dernier virement a été refusé.',
-      message:
-        'La somme est revenue dans votre solde. Relancez le virement ou utilisez un autre compte.',
+      message: 'La somme vous a été recréditée. Relancez le virement ou utilisez un autre compte.',
     },
     payout_returned: {
-      title: 'Votre banque a renvoyé un virement.',
-      message:
-        'La somme est revenue dans votre solde. Vérifiez que votre compte est toujours ouvert.',
+      title: 'Votre banque a rejeté un virement.',
+      message: 'La somme vous a été recréditée. Vérifiez que votre compte est toujours ouvert.',
     },
     verification_required: {
       title: 'Une vérification avant de vous payer.',
@@ -76,10 +74,10 @@ export const wallet: typeof english = {
       pending: 'En cours',
       paid: 'Effectué',
       failed: 'Refusé et recrédité',
-      returned: 'Renvoyé par votre banque',
+      returned: 'Rejeté par votre banque',
     },
     empty: 'Pas encore de gains',
-    emptyHint: 'Emportez un colis sur un trajet déjà prévu. Le prix vous revient en entier.',
+    emptyHint: 'Transportez un colis sur un trajet déjà prévu. Le prix vous revient en entier.',
   },
   account: {
     title: 'Mon IBAN',

@@ -145,7 +145,7 @@ function AlertCardFooter({ alert, canAddReturnTrip }: AlertCardProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 0 },
+  card: { padding: SPACING.lg, paddingBottom: 0 },
   footer: { marginRight: -SPACING.sm },
   matches: {
     flex: 1,

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { listAlertsOptions } from '@api/@tanstack/react-query.gen';
 import type { Alert } from '@api/types.gen';
@@ -57,6 +58,7 @@ interface AlertFormBodyProps {
 function AlertFormBody({ sourceAlert, isReturnTrip }: AlertFormBodyProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useRouteForm(
     sourceAlert && (isReturnTrip ? createReturnRoute(sourceAlert) : toRoute(sourceAlert)),
   );
@@ -82,14 +84,20 @@ function AlertFormBody({ sourceAlert, isReturnTrip }: AlertFormBodyProps): React
     );
   }
 
+  function submitForm(): void {
+    // Only the towns can be invalid, and they are at the top.
+    void form.handleSubmit(saveAlert, () => scrollViewRef.current?.scrollTo({ y: 0 }))();
+  }
+
   return (
     <ScreenBody
+      scrollViewRef={scrollViewRef}
       gap="lg"
       footer={
         <Button
           label={t('alerts.save')}
           isBusy={saveAlertMutation.isPending}
-          onPress={form.handleSubmit(saveAlert)}
+          onPress={submitForm}
         />
       }
     >

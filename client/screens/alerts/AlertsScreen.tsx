@@ -27,13 +27,14 @@ export function AlertsScreen(): ReactNode {
   // Match counts change with no socket event, so stale ones reload on each focus.
   const query = useQuery({ ...listAlertsOptions(), subscribed: useIsFocused() });
   const { isMuted, unmuteAlerts } = useAlertsMute();
-  const isLimitReached = (query.data?.items.length ?? 0) >= MAX_ALERT_COUNT;
+  const alertCount = query.data?.items.length ?? 0;
+  const isLimitReached = alertCount >= MAX_ALERT_COUNT;
 
   function openForm(): void {
     navigation.navigate('AlertForm');
   }
 
-  const newButton = (
+  const newButton = alertCount > 0 && (
     <Button
       isCompact
       icon="plus"

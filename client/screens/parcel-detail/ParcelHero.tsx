@@ -5,32 +5,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ParcelDetail } from '@api/types.gen';
 import { ItemArtwork } from '@/components/artwork/ItemArtwork';
-import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { OfflineStrip } from '@/components/OfflineStrip';
 import { PhotoButton } from '@/components/photo/PhotoButton';
 import { PhotoPager } from '@/components/photo/PhotoPager';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
-import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ParcelMenu } from './ParcelMenu';
 
-/** Fractions of the window's height. */
-const HEIGHT_RATIOS = { picture: 0.22, placeholder: 0.16 };
+/** The picture's height below the status bar, as a fraction of the window's width. */
+const HEIGHT_RATIO = 0.48;
 
 /** The parcel's photos, edge to edge, under the back button and the menu. */
 export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
   const t = useTranslation();
-  const { accent } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { photoIds, preset } = parcel;
-  const hasPhotos = photoIds.length > 0;
-  const height = Math.round(
-    insets.top +
-      useWindowDimensions().height * HEIGHT_RATIOS[hasPhotos || preset ? 'picture' : 'placeholder'],
-  );
+  const height = Math.round(insets.top + useWindowDimensions().width * HEIGHT_RATIO);
 
   return (
     <View style={styles.hero}>
@@ -43,7 +36,7 @@ export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
         />
         {parcel.viewerRole !== 'sender' && <ParcelMenu parcel={parcel} />}
       </Row>
-      {hasPhotos && (
+      {photoIds.length > 0 ? (
         <PhotoPager
           photoIds={photoIds}
           height={height}
@@ -51,18 +44,8 @@ export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
             <PhotoButton photoId={photoId} photoIds={photoIds} size="full" style={styles.photo} />
           )}
         />
-      )}
-      {!hasPhotos && preset && (
-        <ItemArtwork preset={preset} style={{ height, paddingTop: insets.top }} />
-      )}
-      {!hasPhotos && !preset && (
-        <Column
-          align="center"
-          justify="center"
-          style={{ height, paddingTop: insets.top, backgroundColor: accent.tint }}
-        >
-          <Icon name="package" size={64} color="accent" />
-        </Column>
+      ) : (
+        <ItemArtwork preset={preset ?? 'box'} style={{ height, paddingTop: insets.top }} />
       )}
       <OfflineStrip hint={t('common.offline.cached')} />
     </View>

@@ -49,7 +49,7 @@ export function ParcelRouteCard({ parcel, isFromRouteSearch }: ParcelRouteCardPr
 
 function StopSummary({ stop }: { stop: PublicStop }): ReactNode {
   const t = useTranslation();
-  const separator = stop.hours.length > 0 ? '\n' : ' · ';
+  const separator = stop.hours.length > 0 || stop.hasCarryingHelp ? '\n' : ' · ';
   return (
     <>
       <AppText variant="subheading">{stop.townName}</AppText>

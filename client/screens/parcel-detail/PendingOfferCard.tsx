@@ -1,7 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
 import type { Offer, ParcelDetail } from '@api/types.gen';
-import { Notice } from '@/components/Notice';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FactRow } from '@/components/FactRow';
 import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
 import { ChangeOfferSheet } from '@/components/offer/ChangeOfferSheet';
 import { PriceAnswerButtons } from '@/components/offer/PriceAnswerButtons';
@@ -36,16 +39,25 @@ export function PendingOfferCard({
           <PriceAnswerButtons parcel={parcel} offer={offer} proposal={proposal} />
         </PriceProposalCard>
       ) : (
-        <Notice
-          icon="clock"
-          tone="driver"
-          title={t('parcelDetail.ownOffer.pending.title', {
-            price: formatEuros(offer.priceCents),
-            date: formatAppointment(offer.pickupDate, offer.pickupSlot),
-          })}
-          message={t('parcelDetail.ownOffer.pending.message')}
-          action={{ label: t('offers.change.action'), onPress: () => setIsSheetOpen(true) }}
-        />
+        <Card isHighlighted padding="md" gap="sm">
+          <FactRow
+            icon="clock"
+            title={t('parcelDetail.ownOffer.pending.title', {
+              price: formatEuros(offer.priceCents),
+            })}
+            detail={formatAppointment(offer.pickupDate, offer.pickupSlot)}
+          />
+          <AppText variant="small" color="muted">
+            {t('parcelDetail.ownOffer.pending.message')}
+          </AppText>
+          <Button
+            isCompact
+            variant="subtle"
+            icon="edit-2"
+            label={t('offers.change.action')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </Card>
       )}
       <PushPermissionNotice reason="offers" />
       {isSheetOpen && (

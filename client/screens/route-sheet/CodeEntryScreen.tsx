@@ -55,7 +55,7 @@ function CodeEntry({ sheet, action }: { sheet: RouteSheet; action: HandoverActio
     return <QueuedResult parcelId={sheet.id} action={action} />;
   }
   if (!isAcceptingCodes(sheet)) {
-    return <ClosedResult entry={entry} />;
+    return <ClosedResult sheet={sheet} entry={entry} />;
   }
   if (sheet.isCodeBlocked) {
     return <BlockedResult parcelId={sheet.id} />;

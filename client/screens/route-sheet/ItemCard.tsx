@@ -5,6 +5,7 @@ import type { RouteSheet } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
 import { ItemList } from '@/components/parcel/ItemList';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { Price } from '@/components/Price';
@@ -24,7 +25,6 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   return (
     <Card
       padding="md"
-      gap="sm"
       onPress={
         photoId ? () => navigation.navigate('PhotoViewer', { photoId, photoIds }) : undefined
       }
@@ -39,6 +39,7 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
           </Column>
         )}
       </ParcelLine>
+      {isUndelivered && sheet.itemCount > 1 && <Divider />}
       {isUndelivered && <ItemList parcel={sheet} />}
       {isUndelivered && (fragile || urgent) && (
         <Row wrap gap="xs">

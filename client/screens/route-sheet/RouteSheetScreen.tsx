@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getRouteSheetOptions } from '@api/@tanstack/react-query.gen';
 import type { RouteSheet } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { ParcelRouteMap } from '@/components/parcel/ParcelRouteMap';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Row } from '@/components/Stack';
+import { RADII } from '@/constants/layout';
 import type { ScreenProps } from '@/constants/routes';
-import { getNextHandoverAction, HANDOVER_ACTIONS } from '@/domain/handover-progress';
+import { getNextHandoverAction } from '@/domain/handover-progress';
 import { useTranslation } from '@/hooks/useTranslation';
 import { EntryNotice } from './EntryNotice';
 import { ItemCard } from './ItemCard';
@@ -77,15 +80,29 @@ function RouteSheetBody({ sheet, onRefresh }: RouteSheetBodyProps): ReactNode {
       <ScheduleNotice sheet={sheet} />
       <OutcomeSummary sheet={sheet} />
       <ItemCard sheet={sheet} />
-      {HANDOVER_ACTIONS.map((action) => (
-        <StopCard
-          key={action}
-          sheet={sheet}
-          action={action}
-          entry={entries[action]}
-          isNext={action === nextAction}
-        />
-      ))}
+      <StopCard
+        sheet={sheet}
+        action="pickup"
+        entry={entries.pickup}
+        isNext={nextAction === 'pickup'}
+      />
+      {nextAction && sheet.access && (
+        <View style={styles.map}>
+          <ParcelRouteMap
+            parcel={{
+              ...sheet,
+              pickupPosition: sheet.access.pickup,
+              dropPosition: sheet.access.drop,
+            }}
+          />
+        </View>
+      )}
+      <StopCard
+        sheet={sheet}
+        action="delivery"
+        entry={entries.delivery}
+        isNext={nextAction === 'delivery'}
+      />
       <SenderCard sheet={sheet} />
       {nextAction && (
         <Row gap="sm" justify="center">
@@ -98,3 +115,5 @@ function RouteSheetBody({ sheet, onRefresh }: RouteSheetBodyProps): ReactNode {
     </ScreenBody>
   );
 }
+
+const styles = StyleSheet.create({ map: { borderRadius: RADII.card, overflow: 'hidden' } });

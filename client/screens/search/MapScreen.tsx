@@ -30,20 +30,23 @@ import { useSearchResults } from './useSearchResults';
 
 /** The search bar and the row of chips, with the spaces above each, at the default text size. */
 const CONTROLS_HEIGHT = SPACING.sm + SIZES.header + SPACING.xs + SIZES.touchTarget;
+/** A notice of two lines, with the space above it. */
+const NOTICE_HEIGHT = 68;
 
 export function MapScreen(): ReactNode {
-  const insets = useSafeAreaInsets();
-  const { width, height, fontScale } = useWindowDimensions();
-  const strip = use(ScreenStripContext);
-  const controlsHeight =
-    (CONTROLS_HEIGHT + (strip ? SIZES.touchTarget : 0)) * Math.max(1, fontScale);
-  const padding = { top: insets.top + controlsHeight, bottom: useBottomInset() };
-  const visibleSize = { width, height: height - padding.top - padding.bottom };
-
   const { area } = useSearch().search;
   const query = useSearchResults();
   const parcels = query.data?.items ?? [];
   const notices = useResultNotices(query);
+
+  const insets = useSafeAreaInsets();
+  const { width, height, fontScale } = useWindowDimensions();
+  const strip = use(ScreenStripContext);
+  const stripsHeight = (strip ? SIZES.touchTarget : 0) + notices.length * NOTICE_HEIGHT;
+  const controlsHeight = (CONTROLS_HEIGHT + stripsHeight) * Math.max(1, fontScale);
+  const padding = { top: insets.top + controlsHeight, bottom: useBottomInset() };
+  const visibleSize = { width, height: height - padding.top - padding.bottom };
+
   const corridorOutline = useCorridorOutline(area);
   const camera = useMapCamera(area, corridorOutline, visibleSize);
   // A selection ends with the area that it was made in.
@@ -52,6 +55,8 @@ export function MapScreen(): ReactNode {
     ({ id }) => selection?.area === area && id === selection.parcelId,
   );
   const parcelRoute = useParcelRoute(selectedParcel);
+  // Above the card of an empty result, the send button would cover the end of the road.
+  const isEmptyRoute = area.kind === 'route' && parcels.length === 0;
 
   function selectParcel(parcel: SearchResult): void {
     setSelection({ area, parcelId: parcel.id });
@@ -113,9 +118,11 @@ export function MapScreen(): ReactNode {
           ) : (
             <ResultsPanel query={query} />
           )}
-          <View style={styles.sendButton}>
-            <SendParcelButton />
-          </View>
+          {!isEmptyRoute && (
+            <View style={styles.sendButton}>
+              <SendParcelButton />
+            </View>
+          )}
         </Row>
       </MapCanvas>
     </Column>

@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { PickerField } from '@/components/form/PickerField';
-import { ChoiceCell } from '@/components/schedule/ChoiceCell';
+import { ChoiceGrid } from '@/components/schedule/ChoiceGrid';
 import { Sheet } from '@/components/Sheet';
-import { Row } from '@/components/Stack';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const FIRST_HOUR = 6;
@@ -40,22 +38,14 @@ export function DepartureField({ value, onChange }: DepartureFieldProps): ReactN
       />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <Row wrap gap="sm" role="radiogroup" aria-label={label}>
-            {DEPARTURE_TIMES.map((time) => (
-              <ChoiceCell
-                key={time}
-                label={time}
-                isSelected={time === value}
-                onPress={() => selectTime(time)}
-                style={styles.option}
-              />
-            ))}
-          </Row>
+          <ChoiceGrid
+            label={label}
+            options={DEPARTURE_TIMES.map((time) => ({ value: time, label: time }))}
+            value={value}
+            onChange={selectTime}
+          />
         </Sheet>
       )}
     </>
   );
 }
-
-// Four to a row.
-const styles = StyleSheet.create({ option: { flexGrow: 1, minWidth: '22%' } });

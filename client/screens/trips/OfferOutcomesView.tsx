@@ -27,7 +27,7 @@ export function OfferOutcomesView({ outcomes }: { outcomes: ParcelOutcome[] }): 
     >
       <ResultView
         tone={hasSent ? 'success' : 'warning'}
-        icon={hasSent ? 'check' : 'alert-triangle'}
+        illustration={hasSent ? 'deliveries' : 'error'}
         title={
           hasSent ? t('trips.outcomes.title', { count: sentCount }) : t('trips.outcomes.noneTitle')
         }

@@ -8,7 +8,6 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { GroupHeading } from '@/components/Headings';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { TripStopRow } from '@/components/parcel/TripStopRow';
 import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
@@ -53,19 +52,21 @@ export function PlanStops({
             aria-label={t('trips.price.edit', { title: parcel.title, price })}
             disabled={!isEditable}
             onPress={() => setEditedParcel(parcel)}
-            style={styles.price}
+            style={styles.control}
           >
             <AppText variant="subheading" color="accent" isTabular>
               {price}
             </AppText>
             <Icon name="edit-2" size={15} color="muted" />
           </Touchable>
-          <IconButton
-            icon="x"
-            label={t('trips.plan.remove', { title: parcel.title })}
+          <Touchable
+            aria-label={t('trips.plan.remove', { title: parcel.title })}
             disabled={!isEditable}
             onPress={() => onRemove(parcel.id)}
-          />
+            style={styles.control}
+          >
+            <Icon name="x" size={18} color="muted" />
+          </Touchable>
         </Row>
       )
     );
@@ -138,10 +139,12 @@ export function PlanStops({
 const styles = StyleSheet.create({
   // Aligns the cross with the card's edge, and keeps its whole touch target.
   controls: { marginRight: -SPACING.md },
-  price: {
+  control: {
+    minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.sm,
   },
 });

@@ -10,8 +10,13 @@ export function listPlanRows(plan: TripPlan, date: CalendarDate): PlanRow[] {
     const key = `${stop.parcel.id}/${stop.action}`;
     return { type: 'stop', key, date: stop.date, stop, number: index + 1 } as const;
   });
+  // A first stop at the time of departure replaces the departure row.
+  const departureRows: PlanRow[] =
+    plan.stops[0]?.time === plan.departureTime
+      ? []
+      : [{ type: 'departure', key: 'departure', date }];
   const rows: PlanRow[] = [
-    { type: 'departure', key: 'departure', date },
+    ...departureRows,
     ...stopRows.filter(({ stop }) => !stop.isAfterArrival),
     { type: 'arrival', key: 'arrival', date: plan.arrivalDate },
     ...stopRows.filter(({ stop }) => stop.isAfterArrival),

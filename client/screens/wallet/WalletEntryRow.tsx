@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { PayoutStatus, WalletEntry, WalletEntryKind } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { IconDisc } from '@/components/IconDisc';
+import { ParcelThumbnail } from '@/components/parcel/ParcelThumbnail';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import type { Tone } from '@/constants/colors';
@@ -15,8 +16,8 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { Translate } from '@/i18n/translate';
 import { formatRoute } from '@/lib/formatters';
 
-/** Below this width, in points of unscaled text, the icon is hidden so that the title fits. */
-const MIN_WIDTH_WITH_ICON = 340;
+/** Below this width, in points of unscaled text, the picture is hidden so that the title fits. */
+const MIN_WIDTH_WITH_PICTURE = 340;
 
 const APPEARANCES: Record<WalletEntryKind | PayoutStatus, { icon: IconName; tone: Tone }> = {
   earning: { icon: 'package', tone: 'success' },
@@ -39,12 +40,16 @@ export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
   const { kind, parcel, payoutStatus } = entry;
   const isCredit = parcel !== null && kind !== 'credit_reversed';
   const isFailed = payoutStatus === 'failed';
+  const picture =
+    kind === 'earning' && parcel ? (
+      <ParcelThumbnail photoId={parcel.photoId} preset={parcel.preset} size={40} />
+    ) : (
+      <IconDisc {...APPEARANCES[payoutStatus ?? kind]} size={40} />
+    );
 
   const content = (
     <Row gap="md" accessible={!parcel} style={styles.row}>
-      {width / fontScale >= MIN_WIDTH_WITH_ICON && (
-        <IconDisc {...APPEARANCES[payoutStatus ?? kind]} size={40} />
-      )}
+      {width / fontScale >= MIN_WIDTH_WITH_PICTURE && picture}
       <Column grow>
         <Row gap="sm" align="flex-start">
           <AppText grow variant="subheading" numberOfLines={2}>

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import * as api from '@api/sdk.gen';
 import { addCalendarDays, getToday } from '@/lib/calendar';
+import { formatRoute } from '@/lib/formatters';
 import {
   createBookedParcel,
   createOfferedParcel,
@@ -21,8 +22,16 @@ test('offer with slots @main', async ({ app }) => {
   await app.captureScreen('offer-slots');
 
   await app.typeText('parcelDetail.offer.price', '1 999,99');
+  await app.page.getByRole('dialog').getByRole('heading').click();
   await app.captureScreen('offer-long-price');
+
+  await app.typeText('parcelDetail.offer.price', '65');
   await app.pressControl('schedule.changeDelivery');
+  await app.page
+    .getByRole('radiogroup', { name: app.t('schedule.delivery'), exact: true })
+    .getByRole('radio')
+    .nth(1)
+    .click();
   await app.captureScreen('offer-later-delivery');
 
   await api.editParcel({ client: sender.client, path, body: { ...form, weightKg: 300 } });
@@ -89,7 +98,7 @@ test('date proposals @main', async ({ app }) => {
   await app.captureScreen('chat-date-proposal');
 });
 
-test('changed offer and closed proposals', async ({ app }) => {
+test('changed offer and closed price proposals', async ({ app }) => {
   const offered = await createOfferedParcel({ form: PURCHASE_FORM });
   await api.answerPriceProposal({
     client: offered.driver.client,
@@ -105,8 +114,11 @@ test('changed offer and closed proposals', async ({ app }) => {
   await proposePrice(offered, 5000);
   await api.acceptOffer({ client: offered.sender.client, path: { offerId: offered.offerId } });
   await expect(app.getText(/^Lapsed$/)).toBeVisible();
+  await expect(app.page.getByRole('alert')).toBeHidden();
   await app.captureScreen('chat-price-closed');
+});
 
+test('closed date proposals', async ({ app }) => {
   const booked = await createBookedParcel();
   const { id: proposalId } = await proposeSchedule(booked.driver, booked.parcelId);
   await api.answerScheduleProposal({
@@ -128,23 +140,38 @@ test('changed offer and closed proposals', async ({ app }) => {
 
 test('missed pickup and a driver who cancelled', async ({ app }) => {
   const sender = await signInUser('camille@hayon.test');
-  for (const [stage, title, screenName] of [
-    ['active', 'Bedside lamp', 'shipment-missed-pickup'],
-    ['finished', 'Folk guitar', 'shipment-driver-cancelled'],
+  for (const [stage, towns, screenName] of [
+    ['active', 'Tournus → Beaune', 'shipment-missed-pickup'],
+    ['finished', 'Lyon → Avallon', 'shipment-driver-cancelled'],
   ] as const) {
     const { data } = await api.listShipments({ client: sender.client, query: { stage } });
-    await app.openApp(sender, `shipments/${data.items.find((item) => item.title === title)!.id}`);
+    const { id } = data.items.find(
+      (item) => formatRoute(item.pickupTown, item.dropTown) === towns,
+    )!;
+    await app.openApp(sender, `shipments/${id}`);
     await app.captureScreen(screenName);
   }
 });
 
 test('chat with a new message below', async ({ app }) => {
-  const { sender, driver, conversationId } = await createConversation();
-  for (let index = 1; index <= 25; index += 1) {
-    await sendMessage(index % 2 === 0 ? sender : driver, conversationId, `Message ${index}`);
+  const parcel = await createOfferedParcel();
+  const { sender, driver } = parcel;
+  const conversationId = await openConversation(parcel);
+  for (const [question, answer] of [
+    ['Hello! Is the sofa still there?', 'Yes, it is.'],
+    ['Do the legs come off?', 'With four screws.'],
+    ['Which floor is it on?', 'The ground floor.'],
+    ['Can I park outside?', 'Right at the door.'],
+    ['Will someone help me carry it?', 'My brother will.'],
+    ['Is it wrapped?', 'In two blankets.'],
+    ['Any cushions?', 'Just one.'],
+    ['And in Auxerre?', 'Second floor, no lift.'],
+  ] as const) {
+    await sendMessage(driver, conversationId, question);
+    await sendMessage(sender, conversationId, answer);
   }
   await app.openApp(driver, `conversations/${conversationId}`);
-  await app.getText(/^Message 8$/).scrollIntoViewIfNeeded();
+  await app.getText('Do the legs come off?').scrollIntoViewIfNeeded();
   await app.captureScreen('chat-scrolled');
   await sendMessage(sender, conversationId, 'Are you still there?');
   await expect(app.getText(app.t('chat.newMessages', { count: 1 }))).toBeVisible();

@@ -28,19 +28,27 @@ test('alerts @main', async ({ app }) => {
   await app.captureScreen('alerts-actions');
 
   await app.pressControl('alerts.edit');
-  await app.page.getByRole('checkbox', { name: app.t('alerts.weekdays.saturday') }).click();
   await expect(app.getText(/^A6 · /)).toBeVisible();
-  await app.page
-    .getByRole('button', { name: `${app.t('search.form.origin')}:` })
-    .scrollIntoViewIfNeeded();
   await app.captureScreen('alerts-form');
 
+  await app.page.getByRole('checkbox', { name: app.t('alerts.weekdays.saturday') }).click();
   await app.page.getByRole('switch', { name: app.t('alerts.form.visible') }).click();
   await app.getText(app.t('alerts.form.vehicleMissing')).scrollIntoViewIfNeeded();
   await app.captureScreen('alerts-form-options');
 
   await app.pressControl('alerts.form.once');
   await app.captureScreen('alerts-form-one-date');
+});
+
+test('an alert with a stop and a ferry', async ({ app }) => {
+  const driver = await createUser();
+  const stops = [{ label: 'Avignon', latitude: 43.95, longitude: 4.81 }];
+  await createAlert(driver, ['Lyon', 'Bastia'], { stops });
+  await app.openApp(driver, 'alerts');
+  await app.pressControl('alerts.actions', { route: 'Lyon → Bastia' });
+  await app.pressControl('alerts.edit');
+  await expect(app.getText(app.t('search.ferry.message'))).toBeVisible();
+  await app.captureScreen('alerts-form-ferry');
 });
 
 test('muted alerts', async ({ app }) => {
@@ -58,8 +66,9 @@ test('no alerts', async ({ app }) => {
   await app.captureScreen('alerts-empty');
 
   await app.pressControl('alerts.create');
+  await app.getText(app.t('alerts.form.visibleHint')).scrollIntoViewIfNeeded();
   await app.pressControl('alerts.save');
-  await expect(app.getText(app.t('search.form.townRequired'))).toBeVisible();
+  await expect(app.getText(app.t('search.form.townRequired'))).toBeInViewport();
   await app.captureScreen('alerts-form-errors');
 });
 

@@ -1,6 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { createBookedParcel, createCompletedParcel, createOfferedParcel } from '../../support/api';
+import { addCalendarDays, getToday } from '@/lib/calendar';
+import {
+  createBookedParcel,
+  createCompletedParcel,
+  createOfferedParcel,
+  createPickedUpParcel,
+  resetServerClock,
+  setServerClock,
+} from '../../support/api';
 import { proposeSchedule } from '../../support/proposals';
 import { buildItemOptions, createVanDriver } from '../support/driver-data';
 import { type Preview, test } from '../support/preview';
@@ -12,7 +20,11 @@ async function openDeliveries(app: Preview) {
 
 test('my deliveries @main', async ({ app, page }) => {
   const driver = await createVanDriver();
-  await createCompletedParcel(await buildItemOptions(page, 'armchair', { driver }));
+  const windowStart = addCalendarDays(getToday(), -2);
+  await setServerClock(`${windowStart}T08:00:00Z`);
+  await createCompletedParcel(
+    await buildItemOptions(page, 'armchair', { driver, form: { windowStart } }),
+  ).finally(resetServerClock);
   await createOfferedParcel(await buildItemOptions(page, 'guitar', { driver }));
   await createBookedParcel(await buildItemOptions(page, 'sofa', { driver }));
   const bike = await createBookedParcel(await buildItemOptions(page, 'bike', { driver }));
@@ -27,6 +39,20 @@ test('my deliveries @main', async ({ app, page }) => {
     await expect(app.getText(app.t('deliveries.steps.toReview'))).toBeInViewport({ timeout: 500 });
   }).toPass();
   await app.captureScreen('deliveries-groups');
+});
+
+test("today's stops, then offline", async ({ app, page, context }) => {
+  const options = { driver: await createVanDriver(), form: { windowStart: getToday() } };
+  await createPickedUpParcel(await buildItemOptions(page, 'bike', options));
+  await createBookedParcel(await buildItemOptions(page, 'sofa', options));
+  await app.openApp(options.driver);
+  await openDeliveries(app);
+  await expect(app.getText(app.t('deliveries.day.done'))).toBeVisible();
+  await app.captureScreen('deliveries-today');
+
+  await context.setOffline(true);
+  await expect(app.getText(app.t('common.offline.cached'))).toBeVisible();
+  await app.captureScreen('deliveries-offline');
 });
 
 test('no deliveries', async ({ app }) => {

@@ -79,6 +79,8 @@ test('fill my trip with a night at the destination @main', async ({ app, page },
   await app.pressControl('trips.form.submit');
   await expect(app.getText(app.t('trips.plan.send', { count: 2 }))).toBeVisible();
   await app.captureScreen('fill-trip-overnight');
+  await app.getText(app.t('trips.plan.note')).scrollIntoViewIfNeeded();
+  await app.captureScreen('fill-trip-overnight-stops');
 });
 
 test('the next stop after a handover @main', async ({ app, page }) => {

@@ -3,11 +3,13 @@ import { expect } from '@playwright/test';
 import { addCalendarDays, getToday } from '@/lib/calendar';
 import {
   createBookedParcel,
+  createOfferedParcel,
   createPublishedParcel,
   createReservedParcel,
   createUser,
   uploadPhoto,
 } from '../../support/api';
+import { proposePrice, PURCHASE_FORM } from '../../support/proposals';
 import { createVanDriver } from '../support/driver-data';
 import { test } from '../support/preview';
 
@@ -18,6 +20,8 @@ test('parcel detail @main', async ({ app }) => {
   const { parcelId } = await createPublishedParcel({ sender, form: { photoIds, description } });
   await app.openApp(await createVanDriver(), `parcels/${parcelId}`);
   await app.captureScreen('parcel-detail');
+  await app.getText(app.t('parcelDetail.addressesHidden')).scrollIntoViewIfNeeded();
+  await app.captureScreen('parcel-detail-end');
 
   await app.page
     .getByRole('button', { name: app.t('common.photos.view') })
@@ -52,7 +56,7 @@ test('parcel detail of an item that is too long and has no photo', async ({ app 
   await app.openApp(await createVanDriver(), `parcels/${parcelId}`);
   await app.captureScreen('parcel-detail-too-long');
   await app.pressControl('parcelDetail.offer.open');
-  await app.pickDate('schedule.otherDay', form.windowEnd);
+  await app.pickDate('schedule.otherDay', addCalendarDays(form.windowEnd, -3));
   await app.typeText('parcelDetail.offer.price', '3');
   await app.pressControl('parcelDetail.offer.send');
   await app.captureScreen('parcel-detail-offer-error');
@@ -74,4 +78,26 @@ test('parcel detail when the map has failed', async ({ app, page }) => {
   await app.openApp(await createVanDriver(), `parcels/${parcelId}`);
   await expect(page.getByText(app.t('search.map.failedTitle')).last()).toBeVisible();
   await app.captureScreen('parcel-detail-map-failed');
+});
+
+test('parcel detail with hours and a proposed price, then offline', async ({ app, context }) => {
+  const parcel = await createOfferedParcel({ form: PURCHASE_FORM });
+  await proposePrice(parcel);
+  await app.openApp(parcel.driver, `parcels/${parcel.parcelId}`);
+  await expect(app.getText(app.t('offers.proposal.counter'))).toBeVisible();
+  await app.captureScreen('parcel-detail-price-proposed');
+
+  await app.openApp(await createVanDriver(), `parcels/${parcel.parcelId}`);
+  await app.captureScreen('parcel-detail-hours');
+  await context.setOffline(true);
+  await expect(app.getText(app.t('common.offline.cached'))).toBeVisible();
+  await app.captureScreen('parcel-detail-offline');
+});
+
+test('parcel detail while it loads', async ({ app, page }) => {
+  const { parcelId } = await createPublishedParcel();
+  await page.route(`**/parcels/${parcelId}/**`, () => undefined);
+  await app.openApp(await createUser(), `parcels/${parcelId}`);
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await app.captureScreen('parcel-detail-loading', { isLoading: true });
 });

@@ -1,13 +1,15 @@
 import { expect } from '@playwright/test';
 
-import { reportProblem } from '@api/sdk.gen';
+import { cancelParcel, listDeliveries, reportProblem } from '@api/sdk.gen';
 import type { HandoverAction } from '@api/types.gen';
 import {
   createBookedParcel,
   createCompletedParcel,
   createPickedUpParcel,
   PLACE_IDS,
+  signInUser,
 } from '../../support/api';
+import { proposeSchedule } from '../../support/proposals';
 import { type Preview, test } from '../support/preview';
 
 async function choosePhoto(app: Preview) {
@@ -115,4 +117,27 @@ test('route sheet of a completed delivery', async ({ app }) => {
   const { driver, parcelId } = await createCompletedParcel();
   await app.openApp(driver, `route-sheets/${parcelId}`);
   await app.captureScreen('route-sheet-completed');
+});
+
+test('route sheet with a proposed date, then cancelled', async ({ app }) => {
+  const { sender, driver, parcelId, path } = await createBookedParcel();
+  await proposeSchedule(sender, parcelId, { note: "I'm away until then, sorry." });
+  await app.openApp(driver, `route-sheets/${parcelId}`);
+  await expect(app.getText(app.t('schedule.proposal.proposed'))).toBeVisible();
+  await app.captureScreen('route-sheet-date-proposed');
+
+  const body = { expectedRefundCents: 8600, reasonCode: 'plans_changed' } as const;
+  await cancelParcel({ client: sender.client, path, body });
+  await app.openApp(driver, `route-sheets/${parcelId}`);
+  await expect(app.getText(app.t('handover.outcome.cancelled'))).toBeVisible();
+  await app.captureScreen('route-sheet-cancelled');
+});
+
+test('route sheet of a missed pickup', async ({ app }) => {
+  const driver = await signInUser('karim@hayon.test');
+  const { data } = await listDeliveries({ client: driver.client, query: { stage: 'active' } });
+  const { parcel } = data.items.find((delivery) => delivery.parcel.pickupTown === 'Tournus')!;
+  await app.openApp(driver, `route-sheets/${parcel.id}`);
+  await expect(app.getText(app.t('schedule.missed.driver'))).toBeVisible();
+  await app.captureScreen('route-sheet-missed-pickup');
 });

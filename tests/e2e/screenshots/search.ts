@@ -54,7 +54,7 @@ test('map and list along a route @main', async ({ app, page }) => {
 
 test('a ferry and a large detour @main', async ({ app }) => {
   await openMap(app);
-  await searchRoute(app, 'Grenoble', 'Bastia');
+  await searchRoute(app, 'Lyon', 'Bastia');
   await app.captureScreen('map-ferry');
 
   await app.pressControl('common.tabs.Parcels');
@@ -165,6 +165,22 @@ test('map offline', async ({ app, context }) => {
   await context.setOffline(true);
   await expect(app.getText(app.t('common.offline.title'))).toBeVisible();
   await app.captureScreen('map-offline');
+});
+
+test('a search that is loading, then fails', async ({ app, page }) => {
+  await page.route('**/search/nearby*', () => undefined);
+  await openMap(app);
+  await app.captureScreen('map-searching', { isLoading: true });
+  await app.pressControl('common.tabs.Parcels');
+  await expect(app.getText(app.t('common.parcelViews.find'))).toBeVisible();
+  await app.captureScreen('find-loading', { isLoading: true });
+
+  await page.route('**/search/nearby*', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await openMap(app);
+  await expect(app.getText(app.t('common.loadFailed'))).toBeVisible();
+  await app.captureScreen('map-search-failed');
 });
 
 test('map failed', async ({ app, page }) => {

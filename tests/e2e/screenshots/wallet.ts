@@ -8,13 +8,13 @@ import {
 import { createChargedBackParcel } from '../../support/cards';
 import { setClockOffset, setPayoutAccount, TEST_IBANS } from '../../support/wallets';
 import { captureWithText, pressRow } from '../support/account';
+import { buildItemOptions } from '../support/driver-data';
 import { test } from '../support/preview';
 
 /** A driver who has earned 75 € and asked for it to be paid to `iban`. */
 async function createDriverWithPayout(iban: string) {
   const { driver } = await createCompletedParcel({
     form: {
-      title: 'Oak dresser',
       suggestedPriceCents: 7500,
       pickup: { placeId: PLACE_IDS.paris, addressLine: '8 rue de Rivoli' },
       drop: { placeId: PLACE_IDS.lyon, addressLine: '3 rue Victor Hugo' },
@@ -27,15 +27,15 @@ async function createDriverWithPayout(iban: string) {
   return driver;
 }
 
-test('wallet @main', async ({ app }) => {
+test('wallet @main', async ({ app, page }) => {
   const driver = await createDriverWithPayout(TEST_IBANS.approved);
-  await createCompletedParcel({ driver, form: { title: 'Road bike', suggestedPriceCents: 4500 } });
-  await createCompletedParcel({ driver });
+  await createCompletedParcel(await buildItemOptions(page, 'bike', { driver }));
+  await createCompletedParcel(await buildItemOptions(page, 'armchair', { driver }));
   await createBookedParcel({ driver, form: { suggestedPriceCents: 2800 } });
   await app.openApp(driver, 'wallet');
   await captureWithText(app, 'wallet.transferNow', 'wallet');
 
-  await app.getText('Oak dresser').scrollIntoViewIfNeeded();
+  await app.getText('Two-seat sofa').scrollIntoViewIfNeeded();
   await app.captureScreen('wallet-history');
 });
 
@@ -115,4 +115,13 @@ test('earning held by a chargeback', async ({ app }) => {
   await setPayoutAccount(driver);
   await app.openApp(driver, 'wallet');
   await captureWithText(app, 'wallet.notices.chargeback_open.title', 'wallet-chargeback');
+});
+
+test('wallet whose history fails to load', async ({ app, page }) => {
+  await page.route('**/wallet/entries*', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await app.openApp((await createCompletedParcel()).driver, 'wallet');
+  await app.getText(app.t('common.retry')).scrollIntoViewIfNeeded();
+  await app.captureScreen('wallet-history-failed');
 });

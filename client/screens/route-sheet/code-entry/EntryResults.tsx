@@ -13,6 +13,7 @@ import { Column } from '@/components/Stack';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { HandoverEntry } from '@/domain/handover-progress';
+import { hasDispute } from '@/domain/parcel-history';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatCountdown } from '@/lib/formatters';
@@ -53,7 +54,7 @@ export function QueuedResult(handover: { parcelId: string; action: HandoverActio
     <ScreenBody footer={<DoneButton />}>
       <ResultView
         tone="warning"
-        icon="upload-cloud"
+        illustration="offline"
         title={t('handover.queued.title')}
         message={t('handover.queued.message')}
       >
@@ -107,12 +108,19 @@ export function BlockedResult({ parcelId }: { parcelId: string }): ReactNode {
 }
 
 /** The delivery was cancelled or disputed, so no code can complete this step. */
-export function ClosedResult({ entry }: { entry?: HandoverEntry }): ReactNode {
+export function ClosedResult({
+  sheet,
+  entry,
+}: {
+  sheet: RouteSheet;
+  entry?: HandoverEntry;
+}): ReactNode {
   const t = useTranslation();
   const askConfirmation = useConfirmation();
   const navigation = useNavigation();
   const { handoverQueue } = useSession();
   const isReported = entry?.refusal?.code === 'handover_after_cancellation';
+  const cause = hasDispute(sheet) ? 'disputed' : 'cancelled';
 
   async function dismissEntry(): Promise<void> {
     navigation.goBack();
@@ -154,7 +162,9 @@ export function ClosedResult({ entry }: { entry?: HandoverEntry }): ReactNode {
         tone="warning"
         icon="alert-triangle"
         title={t('handover.closed.title')}
-        message={t(isReported ? 'errors.handover_after_cancellation' : 'handover.closed.message')}
+        message={t(
+          isReported ? 'errors.handover_after_cancellation' : `handover.closed.messages.${cause}`,
+        )}
       />
     </ScreenBody>
   );

@@ -8,12 +8,16 @@ import { Chip } from '@/components/Chip';
 import { Divider } from '@/components/Divider';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { Notice } from '@/components/Notice';
+import { ParcelThumbnail } from '@/components/parcel/ParcelThumbnail';
 import { Sheet } from '@/components/Sheet';
 import { Column, Row } from '@/components/Stack';
+import { SIZES } from '@/constants/layout';
 import { useSearch } from '@/contexts/SearchContext';
 import type { Search } from '@/domain/search';
 import { useAccount } from '@/hooks/useAccount';
 import { useTranslation } from '@/hooks/useTranslation';
+
+const PRESETS_BY_SIZE = { S: 'box', M: 'guitar', L: 'bike', XL: 'wardrobe' } as const;
 
 export function SizeChip(): ReactNode {
   const t = useTranslation();
@@ -104,13 +108,21 @@ function SizeSheet({ onClose }: { onClose: () => void }): ReactNode {
           </>
         )}
         {SizeClassSchema.enum.map((sizeClass) => (
-          <SwitchRow
-            key={sizeClass}
-            label={t('common.parcel.size', { sizeClass })}
-            hint={t(`search.size.hints.${sizeClass}`)}
-            value={selectedSizes.includes(sizeClass)}
-            onChange={(isSelected) => setSizeSelected(sizeClass, isSelected)}
-          />
+          <Row key={sizeClass} gap="md">
+            <ParcelThumbnail
+              photoId={null}
+              preset={PRESETS_BY_SIZE[sizeClass]}
+              size={SIZES.touchTarget}
+            />
+            <Column grow>
+              <SwitchRow
+                label={t('common.parcel.size', { sizeClass })}
+                hint={t(`search.size.hints.${sizeClass}`)}
+                value={selectedSizes.includes(sizeClass)}
+                onChange={(isSelected) => setSizeSelected(sizeClass, isSelected)}
+              />
+            </Column>
+          </Row>
         ))}
       </Column>
     </Sheet>

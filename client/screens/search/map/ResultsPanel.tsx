@@ -69,7 +69,7 @@ function ResultActions(): ReactNode {
   const openResultList = useOpenParcelsView('find');
   const { area, date } = useSearch().search;
   return (
-    <Row wrap gap="sm" style={styles.actions}>
+    <Row wrap gap="sm" justify="space-between" style={styles.actions}>
       <FloatingSurface shape="pill">
         <Button
           grow
@@ -129,5 +129,5 @@ function MessageCard({ title, message, children }: MessageCardProps): ReactNode 
 
 const styles = StyleSheet.create({
   progress: { minHeight: SIZES.touchTarget, flexShrink: 1, paddingHorizontal: SPACING.lg },
-  actions: { maxWidth: '100%', pointerEvents: 'box-none' },
+  actions: { flexGrow: 1, maxWidth: '100%', pointerEvents: 'box-none' },
 });

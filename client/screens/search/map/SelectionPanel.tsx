@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { SearchResult } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
-import { Column } from '@/components/Stack';
 import { isSamePosition } from '@/domain/search';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -36,7 +34,10 @@ export function SelectionPanel({
   }
 
   return (
-    <Column gap="sm" style={styles.panel}>
+    <>
+      <FloatingSurface shape="card">
+        <ResultCard parcel={selectedParcel} />
+      </FloatingSurface>
       {parcelCount > 1 && (
         <FloatingSurface shape="pill">
           <IconButton
@@ -54,11 +55,6 @@ export function SelectionPanel({
           />
         </FloatingSurface>
       )}
-      <FloatingSurface shape="card">
-        <ResultCard parcel={selectedParcel} />
-      </FloatingSurface>
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ panel: { width: '100%', pointerEvents: 'box-none' } });
