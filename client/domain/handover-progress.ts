@@ -7,7 +7,7 @@ import type {
   RouteSheet,
 } from '@api/types.gen';
 
-const HANDOVER_ACTIONS = ['pickup', 'delivery'] as const;
+export const HANDOVER_ACTIONS = ['pickup', 'delivery'] as const;
 export const STOP_NAMES_BY_ACTION = { pickup: 'pickup', delivery: 'drop' } as const;
 
 const STATUSES_BY_ACTION = { pickup: 'picked_up', delivery: 'delivered' } as const;

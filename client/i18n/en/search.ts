@@ -107,7 +107,7 @@ export const search = {
   },
   map: {
     searchArea: 'Search this area',
-    searching: 'Looking for parcels…',
+    searching: 'Searching…',
     cluster: 'Group of %{count} parcels near %{town}',
     selectionPosition: '%{position} of %{total} here',
     previousParcel: 'Previous parcel',

@@ -33,7 +33,7 @@ export const trips = {
     booked: 'Booked',
     remove: 'Remove %{title}',
     restore: { one: 'Put back the removed parcel', other: 'Put back %{count} removed parcels' },
-    note: 'Times are estimates, with handovers but without traffic or breaks.',
+    note: 'Estimates include handovers, but no traffic or breaks.',
     send: { one: 'Send %{count} offer', other: 'Send %{count} offers' },
   },
   price: {

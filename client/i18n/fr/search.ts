@@ -109,7 +109,7 @@ export const search: typeof english = {
   },
   map: {
     searchArea: 'Chercher dans cette zone',
-    searching: 'Recherche des colis…',
+    searching: 'Recherche…',
     cluster: 'Groupe de %{count} colis vers %{town}',
     selectionPosition: '%{position} sur %{total} ici',
     previousParcel: 'Colis précédent',

@@ -4,13 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ParcelDetail } from '@api/types.gen';
+import { Illustration } from '@/components/artwork/Illustration';
 import { ItemArtwork } from '@/components/artwork/ItemArtwork';
 import { IconButton } from '@/components/IconButton';
 import { OfflineStrip } from '@/components/OfflineStrip';
 import { PhotoButton } from '@/components/photo/PhotoButton';
 import { PhotoPager } from '@/components/photo/PhotoPager';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ParcelMenu } from './ParcelMenu';
 
@@ -20,9 +22,11 @@ const HEIGHT_RATIO = 0.48;
 /** The parcel's photos, edge to edge, under the back button and the menu. */
 export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
   const t = useTranslation();
+  const { subtle } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { photoIds, preset } = parcel;
+  const hasPhotos = photoIds.length > 0;
   const height = Math.round(insets.top + useWindowDimensions().width * HEIGHT_RATIO);
 
   return (
@@ -36,7 +40,7 @@ export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
         />
         {parcel.viewerRole !== 'sender' && <ParcelMenu parcel={parcel} />}
       </Row>
-      {photoIds.length > 0 ? (
+      {hasPhotos && (
         <PhotoPager
           photoIds={photoIds}
           height={height}
@@ -44,8 +48,18 @@ export function ParcelHero({ parcel }: { parcel: ParcelDetail }): ReactNode {
             <PhotoButton photoId={photoId} photoIds={photoIds} size="full" style={styles.photo} />
           )}
         />
-      ) : (
-        <ItemArtwork preset={preset ?? 'box'} style={{ height, paddingTop: insets.top }} />
+      )}
+      {!hasPhotos && preset && (
+        <ItemArtwork preset={preset} style={{ height, paddingTop: insets.top }} />
+      )}
+      {!hasPhotos && !preset && (
+        <Column
+          align="center"
+          justify="center"
+          style={{ height, paddingTop: insets.top, backgroundColor: subtle }}
+        >
+          <Illustration name="parcels" />
+        </Column>
       )}
       <OfflineStrip hint={t('common.offline.cached')} />
     </View>

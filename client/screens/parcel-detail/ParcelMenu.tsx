@@ -19,12 +19,13 @@ export function ParcelMenu({ parcel }: { parcel: ParcelDetail }): ReactNode {
         variant="surface"
         actions={[
           { icon: 'flag', label: t('parcelDetail.report'), onPress: () => setIsReportOpen(true) },
-          name !== null && {
-            icon: 'slash',
-            label: t('parcelDetail.block', { name }),
-            isDestructive: true,
-            onPress: blockSender,
-          },
+          name !== null &&
+            !parcel.isSenderBlocked && {
+              icon: 'slash',
+              label: t('parcelDetail.block', { name }),
+              isDestructive: true,
+              onPress: blockSender,
+            },
         ]}
       />
       {isReportOpen && (

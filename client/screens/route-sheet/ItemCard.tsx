@@ -25,6 +25,7 @@ export function ItemCard({ sheet }: { sheet: RouteSheet }): ReactNode {
   return (
     <Card
       padding="md"
+      gap="sm"
       onPress={
         photoId ? () => navigation.navigate('PhotoViewer', { photoId, photoIds }) : undefined
       }

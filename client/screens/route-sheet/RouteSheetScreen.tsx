@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getRouteSheetOptions } from '@api/@tanstack/react-query.gen';
@@ -16,7 +16,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Row } from '@/components/Stack';
 import { RADII } from '@/constants/layout';
 import type { ScreenProps } from '@/constants/routes';
-import { getNextHandoverAction } from '@/domain/handover-progress';
+import { getNextHandoverAction, HANDOVER_ACTIONS } from '@/domain/handover-progress';
 import { useTranslation } from '@/hooks/useTranslation';
 import { EntryNotice } from './EntryNotice';
 import { ItemCard } from './ItemCard';
@@ -80,29 +80,18 @@ function RouteSheetBody({ sheet, onRefresh }: RouteSheetBodyProps): ReactNode {
       <ScheduleNotice sheet={sheet} />
       <OutcomeSummary sheet={sheet} />
       <ItemCard sheet={sheet} />
-      <StopCard
-        sheet={sheet}
-        action="pickup"
-        entry={entries.pickup}
-        isNext={nextAction === 'pickup'}
-      />
-      {nextAction && sheet.access && (
-        <View style={styles.map}>
-          <ParcelRouteMap
-            parcel={{
-              ...sheet,
-              pickupPosition: sheet.access.pickup,
-              dropPosition: sheet.access.drop,
-            }}
+      {HANDOVER_ACTIONS.map((action) => (
+        <Fragment key={action}>
+          <StopCard
+            sheet={sheet}
+            action={action}
+            entry={entries[action]}
+            isNext={action === nextAction}
           />
-        </View>
-      )}
-      <StopCard
-        sheet={sheet}
-        action="delivery"
-        entry={entries.delivery}
-        isNext={nextAction === 'delivery'}
-      />
+          {/* Below the next stop, so that its buttons stay on the first screen. */}
+          {action === nextAction && <RouteSheetMap sheet={sheet} />}
+        </Fragment>
+      ))}
       <SenderCard sheet={sheet} />
       {nextAction && (
         <Row gap="sm" justify="center">
@@ -113,6 +102,19 @@ function RouteSheetBody({ sheet, onRefresh }: RouteSheetBodyProps): ReactNode {
         </Row>
       )}
     </ScreenBody>
+  );
+}
+
+function RouteSheetMap({ sheet }: { sheet: RouteSheet }): ReactNode {
+  const { access } = sheet;
+  return (
+    access && (
+      <View style={styles.map}>
+        <ParcelRouteMap
+          parcel={{ ...sheet, pickupPosition: access.pickup, dropPosition: access.drop }}
+        />
+      </View>
+    )
   );
 }
 

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Wallet, WalletEntry } from '@api/types.gen';
-import { Badge } from '@/components/Badge';
+import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { ListCard, ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { StatRow } from '@/components/StatRow';
+import { SIZES } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { BalanceCard } from './BalanceCard';
@@ -66,12 +69,15 @@ export function WalletSummary({ wallet, latestEntry }: WalletSummaryProps): Reac
             onPress={() => navigation.navigate('PayoutAccount')}
           />
         )}
+        {wallet.verificationStatus === 'verified' && (
+          <Row gap="md" style={styles.verification}>
+            <Icon name="check-circle" color="success" />
+            <AppText color="success">{t('wallet.verification.badge')}</AppText>
+          </Row>
+        )}
       </ListCard>
-      {wallet.verificationStatus === 'verified' && (
-        <Row justify="center">
-          <Badge tone="success" icon="check-circle" label={t('wallet.verification.badge')} />
-        </Row>
-      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ verification: { minHeight: SIZES.button } });

@@ -24,7 +24,11 @@ export function PreviewMapView(props: MapViewProps): ReactNode {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const { camera, changeZoom, canvasHandlers } = usePreviewCamera(props);
   const projection = new ScreenProjection(camera, size, padding);
-  const { data: baseMap, isError } = useQuery({
+  const {
+    data: baseMap,
+    isLoading,
+    isError,
+  } = useQuery({
     queryKey: ['previewBaseMap'],
     queryFn: loadBaseMap,
     staleTime: 'static',
@@ -47,7 +51,7 @@ export function PreviewMapView(props: MapViewProps): ReactNode {
 
   return (
     <View
-      aria-busy={!baseMap}
+      aria-busy={isLoading}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={styles.map}
     >

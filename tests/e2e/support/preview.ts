@@ -89,6 +89,7 @@ export class Preview {
     await expect(
       this.page.getByRole('progressbar', { name: this.t('common.loading') }),
     ).toHaveCount(0);
+    await expect(this.page.locator('[aria-busy="true"] > canvas:visible')).toHaveCount(0);
     await this.page.waitForFunction(() => {
       // A lazy image outside the viewport would never complete.
       document.querySelectorAll('img').forEach((image) => (image.loading = 'eager'));
