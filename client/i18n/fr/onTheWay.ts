@@ -39,7 +39,7 @@ export const onTheWay: typeof english = {
       },
       stale: {
         title: 'Actualisé %{age}',
-        message: '%{name} était à %{distance} de l’arrivée, prévue vers %{time}.',
+        message: '%{name} était à %{distance} de l’arrivée (%{town}), prévue vers %{time}.',
       },
     },
     time: {
