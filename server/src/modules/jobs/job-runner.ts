@@ -15,11 +15,6 @@ import { Database } from '../../database/database.js';
 import { DeadlinesService } from './deadlines.service.js';
 import { CONCURRENCY_BY_RUNNER, JobsService, type RunnerName } from './jobs.service.js';
 
-/** Each new job notifies every runner, so one that has emptied its queue waits before it fetches again. */
-const REFETCH_DELAY_MS = 100;
-/** A runner ignores the notifications that arrive during a fetch, so this bounds their jobs' wait. */
-const POLL_INTERVAL_MS = 250;
-
 @Injectable()
 export class JobRunner implements OnModuleDestroy {
   private readonly logger = new Logger(JobRunner.name);
@@ -70,15 +65,11 @@ export class JobRunner implements OnModuleDestroy {
     this.logger.warn(`Cannot record the result of a job: ${describeError(reason)}`);
   };
 
+  /** No `localQueue`: it saves queries, but graphile-worker 0.17 leaves its jobs locked at shutdown. */
   private startRunner(name: RunnerName, crontabLines: string[] = []): Promise<Runner> {
-    const concurrency = CONCURRENCY_BY_RUNNER[name];
-    const refetchDelay = { durationMs: REFETCH_DELAY_MS, threshold: concurrency };
     return run({
       ...this.createRunnerOptions(this.jobs.taskLists[name]),
-      concurrency,
-      pollInterval: POLL_INTERVAL_MS,
-      // One query fetches jobs for all of the runner's slots.
-      preset: { worker: { localQueue: { size: concurrency, refetchDelay } } },
+      concurrency: CONCURRENCY_BY_RUNNER[name],
       parsedCronItems: parseCrontab(crontabLines.join('\n')),
     });
   }
