@@ -69,7 +69,7 @@ describe('an upload', () => {
     const upload = await createImage(10_000, 5001).jpeg({ optimiseCoding: false }).toBuffer();
     expect((await uploadBytes(upload)).body).toEqual({
       code: 'photo_too_large',
-      message: '10000 × 5001 exceeds 50000000 pixels.',
+      message: '10000 × 5001 exceeds 50000000 pixels, or a width of 20000.',
     });
   });
 });

@@ -3,21 +3,24 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 import { ApiError } from '../../common/errors/api-error.js';
-import { assertWithinLimits, estimateDecoderBytes } from './photo-limits.js';
 import type { PhotoSize } from './photos.schemas.js';
 import { resizeImage } from './resize-image.js';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
-/** More than any photo from the app needs, since it scales them down first. */
-const MAX_IN_PROCESS_DECODER_BYTES = 16_000_000;
+const MAX_PIXEL_COUNT = 50_000_000;
+/** Resizing buffers whole rows: a PNG of 1,000,000 × 50 pixels would take 1.8 GB. */
+const MAX_WIDTH_PIXELS = 20_000;
+/** More than any photo from the app has, since it scales them down first. */
+const MAX_IN_PROCESS_PIXEL_COUNT = 4_000_000;
 const RESIZE_PROCESS_PATH = path.join(import.meta.dirname, 'resize-process.js');
 const RESIZE_PROCESS_TIMEOUT_MS = 30_000;
 
-/** Bounds the decoders' memory, and leaves threads for file reads. */
-const limitDecoding = pLimit(1);
+// These bound the decoders' memory and leave threads for file reads. A large photo delays no small one.
+const limitSmallPhotos = pLimit(1);
+const limitLargePhotos = pLimit(1);
 
 export async function encodePhoto(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
   const metadata = await sharp(upload, { limitInputPixels: false })
@@ -27,11 +30,22 @@ export async function encodePhoto(upload: Buffer): Promise<Record<PhotoSize, Buf
     throwUnreadable();
   }
   assertWithinLimits(metadata);
-  const isLarge = estimateDecoderBytes(metadata) > MAX_IN_PROCESS_DECODER_BYTES;
-  const full = await limitDecoding(() =>
-    isLarge ? resizeInChildProcess(upload) : resizeImage(upload, 'full'),
-  ).catch(throwUnreadable);
+  const resizing =
+    metadata.width * metadata.height > MAX_IN_PROCESS_PIXEL_COUNT
+      ? limitLargePhotos(resizeInChildProcess, upload)
+      : limitSmallPhotos(resizeImage, upload, 'full');
+  const full = await resizing.catch(throwUnreadable);
   return { full, thumbnail: await resizeImage(full, 'thumbnail') };
+}
+
+/** Bounds the memory that decoding takes, which a file's own size does not. */
+function assertWithinLimits({ width, height }: Metadata): void {
+  if (width * height > MAX_PIXEL_COUNT || width > MAX_WIDTH_PIXELS) {
+    throw new ApiError(
+      'photo_too_large',
+      `${width} × ${height} exceeds ${MAX_PIXEL_COUNT} pixels, or a width of ${MAX_WIDTH_PIXELS}.`,
+    );
+  }
 }
 
 /** glibc keeps about 50 MB of a decoder's freed buffers for each thread, until the process exits. */
