@@ -10,9 +10,10 @@ export function listPlanRows(plan: TripPlan, date: CalendarDate): PlanRow[] {
     const key = `${stop.parcel.id}/${stop.action}`;
     return { type: 'stop', key, date: stop.date, stop, number: index + 1 } as const;
   });
+  const [firstStop] = plan.stops;
   // A first stop at the time of departure replaces the departure row.
   const departureRows: PlanRow[] =
-    plan.stops[0]?.time === plan.departureTime
+    firstStop?.date === date && firstStop.time === plan.departureTime
       ? []
       : [{ type: 'departure', key: 'departure', date }];
   const rows: PlanRow[] = [
