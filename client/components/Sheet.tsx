@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, type Ref, useEffect, useRef } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, type Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -31,6 +31,7 @@ interface SheetProps extends PropsWithChildren {
   subtitle?: string;
   /** Buttons that stay visible while the content scrolls. */
   footer?: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
   onClose: () => void;
 }
 
@@ -44,7 +45,14 @@ export function Sheet(props: SheetProps): ReactNode {
   );
 }
 
-function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps): ReactNode {
+function SheetPanel({
+  title,
+  subtitle,
+  footer,
+  scrollViewRef,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
   const t = useTranslation();
   const { card, inputBorder } = useTheme();
   const insets = useSafeAreaInsets();
@@ -121,6 +129,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps):
             </View>
           </GestureDetector>
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}

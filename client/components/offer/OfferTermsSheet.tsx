@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
 import type { OfferForm, ParcelSummary, Schedule } from '@api/types.gen';
+import { getErrorBody } from '@/api/errors';
 import { useToast } from '@/contexts/ToastContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormErrorHandler } from '@/hooks/useFormErrorHandler';
@@ -41,6 +43,7 @@ export function OfferTermsSheet<Subject extends { version: number }>({
   const t = useTranslation();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const scrollViewRef = useRef<ScrollView>(null);
   const form = usePriceForm(initialPriceCents);
   const handleFormError = useFormErrorHandler(form);
   const scheduleField = useScheduleField(parcel.id, initialSchedule);
@@ -53,7 +56,10 @@ export function OfferTermsSheet<Subject extends { version: number }>({
       onClose();
     },
     onError: (error) => {
-      if (!scheduleField.handleError(error)) {
+      if (getErrorBody(error)?.code === 'conflict') {
+        // The conflict's notice is at the top.
+        scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+      } else if (!scheduleField.handleError(error)) {
         handleFormError(error);
       }
     },
@@ -79,6 +85,7 @@ export function OfferTermsSheet<Subject extends { version: number }>({
     <Sheet
       title={texts.title}
       subtitle={`${parcel.title} · ${formatRoute(parcel.pickupTown, parcel.dropTown)}`}
+      scrollViewRef={scrollViewRef}
       onClose={onClose}
       footer={
         <>
