@@ -56,7 +56,7 @@ export function MapScreen(): ReactNode {
   );
   const parcelRoute = useParcelRoute(selectedParcel);
   // Above the card of an empty result, the send button would cover the end of the road.
-  const isEmptyRoute = area.kind === 'route' && parcels.length === 0;
+  const isEmptyRoute = area.kind === 'route' && !query.isLoading && parcels.length === 0;
 
   function selectParcel(parcel: SearchResult): void {
     setSelection({ area, parcelId: parcel.id });
