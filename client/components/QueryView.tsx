@@ -17,13 +17,18 @@ export interface QueryStatus extends Pick<
   refetch: () => Promise<unknown>;
 }
 
+interface QueryFallbackProps {
+  query: QueryStatus;
+  skeleton?: ReactNode;
+}
+
 /** What a query with no data shows: the skeleton, the offline state, or the error with a retry. */
-export function QueryFallback({ query }: { query: QueryStatus }): ReactNode {
+export function QueryFallback({ query, skeleton = <Skeleton /> }: QueryFallbackProps): ReactNode {
   const t = useTranslation();
   const { error, fetchStatus, refetch } = query;
   const isOffline = fetchStatus === 'paused' || isNetworkError(error);
   if (!error && !isOffline) {
-    return <Skeleton />;
+    return skeleton;
   }
   if (isNotFound(error)) {
     return <EmptyState illustration="error" title={t('errors.not_found')} />;

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -20,6 +20,7 @@ interface ScreenBodyProps extends PropsWithChildren {
   footer?: ReactNode;
   gap?: Spacing;
   onRefresh?: () => Promise<unknown>;
+  onScroll?: ScrollViewProps['onScroll'];
   scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
@@ -28,6 +29,7 @@ export function ScreenBody({
   footer,
   gap = 'md',
   onRefresh,
+  onScroll,
   scrollViewRef,
   children,
 }: ScreenBodyProps): ReactNode {
@@ -42,6 +44,7 @@ export function ScreenBody({
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={onScroll}
         style={styles.scrollView}
         contentContainerStyle={[
           styles.content,

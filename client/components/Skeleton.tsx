@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
@@ -13,8 +13,28 @@ const LINE_WIDTHS = ['70%', '55%', '45%', '35%'] as const;
 
 /** Pulsing cards that stand in for content while it loads. */
 export function Skeleton(): ReactNode {
-  const t = useTranslation();
   const fill = { backgroundColor: useTheme().subtle };
+  return (
+    <SkeletonPulse>
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
+        <Card key={index} padding="md">
+          <Row gap="md">
+            <View style={[styles.thumbnail, fill]} />
+            <Column grow gap="md">
+              {LINE_WIDTHS.map((width) => (
+                <View key={width} style={[styles.line, fill, { width }]} />
+              ))}
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </SkeletonPulse>
+  );
+}
+
+/** Animates the opacity of a skeleton's shapes, which screen readers read as one progress bar. */
+export function SkeletonPulse({ children }: PropsWithChildren): ReactNode {
+  const t = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(
     () => opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true)),
@@ -28,18 +48,7 @@ export function Skeleton(): ReactNode {
       aria-label={t('common.loading')}
       style={[styles.list, { opacity }]}
     >
-      {Array.from({ length: CARD_COUNT }, (_, index) => (
-        <Card key={index} padding="md">
-          <Row gap="md">
-            <View style={[styles.thumbnail, fill]} />
-            <Column grow gap="md">
-              {LINE_WIDTHS.map((width) => (
-                <View key={width} style={[styles.line, fill, { width }]} />
-              ))}
-            </Column>
-          </Row>
-        </Card>
-      ))}
+      {children}
     </Animated.View>
   );
 }
