@@ -6,10 +6,16 @@ import {
   createPickedUpParcel,
   getShipment,
 } from '../support/parcels.js';
-import { advanceClock, server, useTestServer } from '../support/test-server.js';
+import { advanceClock, advanceClockTo, server, useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 
 useTestServer();
+
+function listReminders(userId: string) {
+  return server.pushSender
+    .listPushes(userId)
+    .filter(({ title }) => title === 'Did it arrive safely?');
+}
 
 it.each(['sender', 'driver'] as const)('adds 25 kg of CO2 to the %s', async (role) => {
   const parcel = await createCompletedParcel();
@@ -36,14 +42,22 @@ it('completes an unconfirmed delivery after 48 hours', async () => {
   });
 });
 
-it('reminds the sender once before the deadline', async () => {
+it('reminds the sender once, a day after the delivery', async () => {
   const { sender } = await createDeliveredParcel();
-  await advanceClock({ hours: 36 });
+  await advanceClock({ hours: 24 });
   await advanceClock({ hours: 1 });
-  const reminders = server.pushSender
-    .listPushes(sender.id)
-    .filter(({ title }) => title === 'Did it arrive safely?');
-  expect(reminders).toHaveLength(1);
+  expect(listReminders(sender.id)).toHaveLength(1);
+});
+
+it('holds a reminder that is due at night until 08:00', async () => {
+  await advanceClockTo('2027-03-08T21:30:00+01:00');
+  const { sender } = await createDeliveredParcel();
+
+  await advanceClockTo('2027-03-10T07:59:00+01:00');
+  expect(listReminders(sender.id)).toEqual([]);
+
+  await advanceClockTo('2027-03-10T08:00:00+01:00');
+  expect(listReminders(sender.id)).toHaveLength(1);
 });
 
 it('tells the sender that the CO2 saving is an estimate', async () => {
@@ -55,8 +69,8 @@ it('tells the sender that the CO2 saving is an estimate', async () => {
 it('uses no-break spaces around French punctuation, from the offer to the completion', async () => {
   const [sender, driver] = [await createUser({ locale: 'fr' }), await createUser({ locale: 'fr' })];
   await createDeliveredParcel({ sender, driver });
-  await advanceClock({ hours: 36 });
-  await advanceClock({ hours: 12 });
+  await advanceClock({ hours: 24 });
+  await advanceClock({ hours: 24 });
 
   const text = [sender, driver]
     .flatMap(({ id }) => server.pushSender.listPushes(id))

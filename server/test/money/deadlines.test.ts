@@ -36,7 +36,7 @@ const DEADLINES = [
   {
     name: 'completion reminder',
     createParcel: createDeliveredParcel,
-    dueTime: '2027-03-09T21:00+01:00',
+    dueTime: '2027-03-09T09:00+01:00',
     // Any later, and the parcel completes instead.
     restartTime: '2027-03-10T08:59+01:00',
     push: { role: 'sender', title: 'Did it arrive safely?' },

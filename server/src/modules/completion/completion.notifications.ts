@@ -44,11 +44,11 @@ export function createReminderNotification(parcel: ParcelRow): Notification {
     texts: {
       en: {
         title: 'Did it arrive safely?',
-        body: `You have a few hours left to report a problem with “${parcel.title}”. Then the driver is paid.`,
+        body: `You have less than a day left to report a problem with “${parcel.title}”. Then the driver is paid.`,
       },
       fr: {
         title: 'Tout est bien arrivé\u00A0?',
-        body: `Il vous reste quelques heures pour signaler un problème avec «\u00A0${parcel.title}\u00A0». Le conducteur sera ensuite payé.`,
+        body: `Il vous reste moins d’un jour pour signaler un problème avec «\u00A0${parcel.title}\u00A0». Le conducteur sera ensuite payé.`,
       },
     },
   };

@@ -10,6 +10,7 @@ import { ParcelStatusService, type TransitionCause } from '../parcels/parcel-sta
 import { ParcelsRepository } from '../parcels/parcels.repository.js';
 import { CO2_SAVED_PER_DELIVERY_KG, COMPLETED_STATUSES } from '../parcels/rules/transitions.js';
 import { PaymentsService } from '../payments/payments.service.js';
+import { isQuietTime } from '../reminders/reminder-times.js';
 import { UsersRepository } from '../users/users.repository.js';
 import {
   createCompletionNotifications,
@@ -17,7 +18,8 @@ import {
 } from './completion.notifications.js';
 import { CompletionRepository } from './completion.repository.js';
 
-const REMINDER_LEAD_HOURS = 12;
+/** Leaves the sender time to act, even when the reminder waits for the morning. */
+const REMINDER_LEAD_HOURS = 24;
 
 @Injectable()
 export class CompletionService {
@@ -40,8 +42,10 @@ export class CompletionService {
     });
     deadlines.registerDeadline({
       name: 'remind_sender_to_confirm',
-      findOverdueIds: (now) =>
-        repository.findUnremindedIdsDueBy(addHours(now, REMINDER_LEAD_HOURS)),
+      findOverdueIds: async (now) =>
+        isQuietTime(now)
+          ? []
+          : repository.findUnremindedIdsDueBy(addHours(now, REMINDER_LEAD_HOURS)),
       processOverdue: (parcelId) => this.remindSender(parcelId),
     });
   }
