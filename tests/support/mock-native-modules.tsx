@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
 
 // With an empty cache, a first render also transforms the library modules that it imports.
 configure({ asyncUtilTimeout: 45_000 });
@@ -10,6 +11,8 @@ configure({ asyncUtilTimeout: 45_000 });
 Error.stackTraceLimit = 10;
 // The preset's mock records each call, and React makes several for each component that it renders.
 performance.now = Date.now;
+// As in a native build. With the preset's value, expo-linking expects the URL of Expo Go.
+Constants.executionEnvironment = ExecutionEnvironment.Bare;
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),

@@ -5,9 +5,10 @@ import {
   type PartialState,
   StackActions,
 } from '@react-navigation/native';
+import { parse } from 'expo-linking';
 import { use } from 'react';
 
-import { LINKING, URL_PREFIX } from '@/constants/linking';
+import { LINKING } from '@/constants/linking';
 import type { StackRoutes } from '@/constants/routes';
 
 interface DeepLinks {
@@ -17,7 +18,9 @@ interface DeepLinks {
 }
 
 function parseUrl(url: string): PartialState<NavigationState>['routes'][number] | undefined {
-  return getStateFromPath<StackRoutes>(url.replace(URL_PREFIX, ''), LINKING.config)?.routes.at(-1);
+  // With a custom scheme, the first segment of the path is parsed as the hostname.
+  const { hostname, path } = parse(url);
+  return getStateFromPath<StackRoutes>([hostname, path].join('/'), LINKING.config)?.routes.at(-1);
 }
 
 export function useDeepLinks(): DeepLinks {
