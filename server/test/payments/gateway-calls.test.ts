@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 
 import { ApiError } from '../../src/common/errors/api-error.js';
-import { listLoggedProblems } from '../support/logs.js';
 import { createDisputedParcel, settleDispute } from '../support/disputes.js';
 import { createGatewayToken } from '../support/fake-payment-gateway.js';
+import { listLoggedProblems } from '../support/logs.js';
 import { createBookedParcel, createReservedParcel, payForParcel } from '../support/parcels.js';
 import { getWalletBalance, processGatewayEvents } from '../support/payments.js';
 import {
