@@ -167,7 +167,7 @@ describe('a sender', () => {
 
     await pressControl('Share with Odile');
 
-    await waitFor(() => expect(screen.queryByText('Odile hands it over')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Odile hands it over')).not.toBeOnTheScreen());
     expect(Share.share).toHaveBeenCalledWith({ message: expect.stringContaining('is collecting') });
   });
 });
