@@ -64,8 +64,7 @@ export const checkout = {
   },
   checking: {
     title: 'Checking your payment',
-    message:
-      "This is taking longer than usual. There's no need to pay again: you'll only be charged once.",
+    message: "This is taking longer than usual. There's no need to pay again.",
   },
   expired: {
     title: 'This offer is no longer held',

@@ -7,7 +7,7 @@ export const invoices: typeof english = {
   emptyHint: 'À chaque livraison réservée, la facture des frais de service apparaît ici.',
   loadFailed: 'Impossible de charger votre facture.',
   billing: {
-    title: 'Coordonnées de facturation',
+    title: 'Infos de facturation',
     introduction:
       'Elles figureront sur vos prochaines factures. Celles déjà émises ne changent pas.',
     companyName: 'Raison sociale',
