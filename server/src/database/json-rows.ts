@@ -13,13 +13,12 @@ const DECODERS_BY_TYPE: Record<string, (text: string) => unknown> = {
 
 /** Selects a whole row of `table`, which must not be the nullable side of a join. */
 export function selectJsonRow<Table extends PgTable>(table: Table): SQL<Table['$inferSelect']> {
-  const columns = Object.entries(getTableColumns(table));
-  const pairs = columns.map(([name, column]) => sql`${name}, ${column}`.inlineParams());
-  const decoders = columns.flatMap(([name, column]) => {
+  const columns = getTableColumns(table);
+  const decoders = Object.entries(columns).flatMap(([name, column]) => {
     const decodeValue = DECODERS_BY_TYPE[column.getSQLType()];
     return decodeValue ? { name, decodeValue } : [];
   });
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`.mapWith(
+  return sql`(select to_json(result) from (select ${buildSelectList(columns)}) as result)`.mapWith(
     (row: Record<string, unknown>) => {
       for (const { name, decodeValue } of decoders) {
         row[name] &&= decodeValue(row[name] as string);
@@ -34,11 +33,14 @@ export const selectJsonRows = <Row>(
   executor: Executor,
   fields: Record<keyof Row, SQLWrapper>,
   source: SQL,
-) => {
-  const columns = Object.entries<SQLWrapper>(fields).map(
+) =>
+  executor
+    .select({ rows: sql<Row[]>`coalesce(json_agg(result), '[]')` })
+    .from(sql`(select ${buildSelectList(fields)} from ${source}) as result`);
+
+function buildSelectList(fields: Record<string, SQLWrapper>): SQL {
+  const items = Object.entries(fields).map(
     ([name, field]) => sql`${field} as ${sql.identifier(name)}`,
   );
-  return executor
-    .select({ rows: sql<Row[]>`coalesce(json_agg(result), '[]')` })
-    .from(sql`(select ${sql.join(columns, sql`, `)} from ${source}) as result`);
-};
+  return sql.join(items, sql`, `);
+}
