@@ -3,6 +3,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { DueWorkService } from '../../dev/due-work.service.js';
 import type { LocalServer } from '../../dev/start-local-server.js';
 import { DeadlinesService } from '../../src/modules/jobs/deadlines.service.js';
+import { listLoggedProblems } from '../support/logs.js';
 import {
   createDeliveredParcel,
   createOfferedParcel,
@@ -11,7 +12,6 @@ import {
 import { runJobs, server, startSecondServer, useTestServer } from '../support/test-server.js';
 import type { TestUser } from '../support/users.js';
 import { createPayableParcel } from '../support/wallets.js';
-import { listLoggedProblems } from '../support/logs.js';
 import { runOverlapping } from './overlap.js';
 
 /**

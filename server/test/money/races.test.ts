@@ -9,6 +9,7 @@ import { OperationRunner } from '../../src/modules/gateway/operation-runner.js';
 import { DeadlinesService } from '../../src/modules/jobs/deadlines.service.js';
 import { PaymentsService } from '../../src/modules/payments/payments.service.js';
 import { reportProblem } from '../support/disputes.js';
+import { listLoggedProblems } from '../support/logs.js';
 import {
   createBookedParcel,
   createDeliveredParcel,
@@ -23,7 +24,6 @@ import { getWalletBalance, listGatewayAuthorizations } from '../support/payments
 import { runJobs, server, useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser, uploadPhoto } from '../support/users.js';
 import { createPayableParcel, listGatewayPayouts } from '../support/wallets.js';
-import { listLoggedProblems } from '../support/logs.js';
 import { runOverlapping } from './overlap.js';
 
 interface SentParcel {

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 
 import { NotificationsService } from '../../src/modules/notifications/notifications.service.js';
+import { listLoggedProblems } from '../support/logs.js';
 import { server, useTestServer } from '../support/test-server.js';
 import { assertInvariants, assertNothingIsOwed, takeSnapshot } from './invariants.js';
-import { listLoggedProblems } from '../support/logs.js';
 import { commandSequence, parcelPlans } from './sequence-arbitraries.js';
 import { Simulation } from './simulation.js';
 

@@ -5,13 +5,13 @@ import { type AddressInfo, createServer } from 'node:net';
 import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createGatewayToken, type GatewayMethod } from '../support/fake-payment-gateway.js';
+import { acquireLock } from '../support/locks.js';
 import {
   buildParcelForm,
   createPublishedParcel,
   createReservedParcel,
   getShipment,
 } from '../support/parcels.js';
-import { acquireLock } from '../support/locks.js';
 import { getLatestOperation } from '../support/payments.js';
 import { createAlert, listItemIds } from '../support/routes.js';
 import { connectUser } from '../support/sockets.js';
