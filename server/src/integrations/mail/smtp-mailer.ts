@@ -13,8 +13,8 @@ export class SmtpMailer implements Mailer, OnApplicationShutdown {
       {
         url: smtpUrl,
         pool: true,
-        // The caller decides whether to send again.
-        maxRequeues: 0,
+        // The pool's queue has no timeout, and a sign-in code must not wait behind other e-mails.
+        maxConnections: Infinity,
         connectionTimeout: SMTP_TIMEOUT_MS,
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
