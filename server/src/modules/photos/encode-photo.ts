@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileException } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -7,7 +7,7 @@ import sharp, { type Metadata } from 'sharp';
 
 import { ApiError } from '../../common/errors/api-error.js';
 import type { PhotoSize } from './photos.schemas.js';
-import { resizeImage } from './resize-image.js';
+import { resizeImage, UNREADABLE_EXIT_CODE } from './resize-image.js';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXEL_COUNT = 50_000_000;
@@ -30,11 +30,10 @@ export async function encodePhoto(upload: Buffer): Promise<Record<PhotoSize, Buf
     throwUnreadable();
   }
   assertWithinLimits(metadata);
-  const resizing =
+  const full =
     metadata.width * metadata.height > MAX_IN_PROCESS_PIXEL_COUNT
-      ? limitLargePhotos(resizeInChildProcess, upload)
-      : limitSmallPhotos(resizeImage, upload, 'full');
-  const full = await resizing.catch(throwUnreadable);
+      ? await limitLargePhotos(resizeInChildProcess, upload)
+      : await limitSmallPhotos(resizeImage, upload, 'full').catch(throwUnreadable);
   return { full, thumbnail: await resizeImage(full, 'thumbnail') };
 }
 
@@ -57,7 +56,14 @@ async function resizeInChildProcess(upload: Buffer): Promise<Buffer> {
   });
   // The write fails only when the child has exited, which also rejects `execution`.
   execution.child.stdin?.on('error', () => undefined).end(upload);
-  return (await execution).stdout;
+  try {
+    return (await execution).stdout;
+  } catch (error) {
+    if ((error as ExecFileException).code === UNREADABLE_EXIT_CODE) {
+      throwUnreadable();
+    }
+    throw error;
+  }
 }
 
 export function throwUnreadable(): never {

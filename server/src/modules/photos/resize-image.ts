@@ -2,6 +2,9 @@ import sharp from 'sharp';
 
 import type { PhotoSize } from './photos.schemas.js';
 
+/** With it, `resize-process.ts` reports an image that `resizeImage` rejects. It is `EX_DATAERR`. */
+export const UNREADABLE_EXIT_CODE = 65;
+
 const MAX_SIDE_PIXELS: Record<PhotoSize, number> = { full: 1600, thumbnail: 400 };
 
 sharp.cache(false);

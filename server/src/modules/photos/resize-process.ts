@@ -1,7 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 
-import { resizeImage } from './resize-image.js';
+import { resizeImage, UNREADABLE_EXIT_CODE } from './resize-image.js';
 
 // The entry point of `resizeInChildProcess`.
 
-process.stdout.write(await resizeImage(await buffer(process.stdin), 'full'));
+const upload = await buffer(process.stdin);
+try {
+  process.stdout.write(await resizeImage(upload, 'full'));
+} catch {
+  process.exitCode = UNREADABLE_EXIT_CODE;
+}
