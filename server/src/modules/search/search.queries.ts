@@ -29,10 +29,10 @@ export const LIST_RESULT_ROWS = prepareResultQuery(
 
 /**
  * Reads `parcels_pickup_index` outwards from the centre. The planner expects few rows in any circle,
- * and would sort them all if a subquery did not hide the limit.
+ * and would sort them all in a generic plan, or if a subquery did not hide the limit.
  */
 export const LIST_NEAREST_ROWS = prepareResultQuery(
-  'list_nearest_results',
+  UNNAMED_STATEMENT,
   sql`array(
     select sequence from (
       select ${parcels.sequence}, ${PICKUP_DISTANCE_KM} as distance_km from ${parcels}
