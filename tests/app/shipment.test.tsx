@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import axios from 'axios';
 import { Share } from 'react-native';
 
-import { cancelParcel, getCancellationPreview, listReviews } from '@api/sdk.gen';
+import { client } from '@api/client.gen';
+import { cancelParcel, getCancellationPreview, getParcel, listReviews } from '@api/sdk.gen';
 import { TRANSLATORS } from '@/i18n/translate';
 import {
   createBookedParcel,
@@ -96,6 +97,25 @@ it('shows no error for a confirmation whose reply is lost', async () => {
 it("calls a completed delivery's CO₂ saving an estimate", async () => {
   await openShipment(await createCompletedParcel());
   expect(await screen.findByText('Estimated CO₂ saved')).toBeOnTheScreen();
+});
+
+it("requests a booking's road with the public positions, not those of its addresses", async () => {
+  const sendGet = jest.spyOn(client, 'get');
+  const parcel = await createBookedParcel();
+  const { data } = await getParcel({ client: parcel.sender.client, path: parcel.path });
+  const query = {
+    originLatitude: data.pickupPosition.latitude,
+    originLongitude: data.pickupPosition.longitude,
+    destinationLatitude: data.dropPosition.latitude,
+    destinationLongitude: data.dropPosition.longitude,
+  };
+
+  await openShipment(parcel);
+
+  await waitFor(() => {
+    const requests = sendGet.mock.calls.map(([request]) => request);
+    expect(requests.find(({ url }) => url === '/route')?.query).toEqual(query);
+  });
 });
 
 describe('tracking links', () => {

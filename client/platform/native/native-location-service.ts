@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
 import type { Coordinates } from '@api/types.gen';
+import { roundPosition } from '@/lib/round-position';
 import type { LocationService, PositionResult } from '../location-service';
 
 const MAX_POSITION_AGE_MS = 5 * 60 * 1000;
@@ -90,8 +91,4 @@ function readCurrentLocation(): Promise<Location.LocationObject> {
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
-}
-
-function roundPosition({ latitude, longitude }: Coordinates): Coordinates {
-  return { latitude: Number(latitude.toFixed(2)), longitude: Number(longitude.toFixed(2)) };
 }
