@@ -11,7 +11,13 @@ export function useParcelRoute(
 ): Route | undefined {
   // The positions go in a URL, which a proxy may log.
   const routes = parcel
-    ? [{ origin: roundPosition(parcel.pickupPosition), stops: [], destination: roundPosition(parcel.dropPosition) }]
+    ? [
+        {
+          origin: roundPosition(parcel.pickupPosition),
+          stops: [],
+          destination: roundPosition(parcel.dropPosition),
+        },
+      ]
     : [];
   const [query] = useQueries({
     queries: routes.map((route) => getRouteOptions({ query: toWaypointsQuery(route) })),

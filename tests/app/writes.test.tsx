@@ -2,7 +2,13 @@ import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { launchAccountRow } from '../support/account-interactions';
-import { createBookedParcel, createPublishedParcel, createUser, LARGE_VAN } from '../support/api';
+import {
+  cancelParcel,
+  createBookedParcel,
+  createPublishedParcel,
+  createUser,
+  LARGE_VAN,
+} from '../support/api';
 import { pressControl } from '../support/interactions';
 import { setPhoneClock } from '../support/phone-clock';
 import { dropNextReply, phoneNetwork } from '../support/phone-network';
@@ -89,5 +95,23 @@ describe('a write whose repeat waits in the background', () => {
 
     await waitUntilIdle();
     expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+  });
+
+  it('does not open the posting form from a shipment that the user has left', async () => {
+    const parcel = await createPublishedParcel();
+    await cancelParcel(parcel.sender, parcel);
+    const phone = new TestPhone(parcel.sender);
+    phone.push.tapPush(`hayon://shipments/${parcel.parcelId}`);
+    phone.launchApp(<SessionProbe />);
+    dropNextReply(/^POST .*copy$/);
+    await pressControl('Post again');
+    focusManager.setFocused(false);
+    await screen.findByText('Checking whether that went through…');
+    await pressControl('Back');
+
+    focusManager.setFocused(true);
+
+    await waitUntilIdle();
+    expect(screen.getByText('Where are you driving?')).toBeOnTheScreen();
   });
 });

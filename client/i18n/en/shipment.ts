@@ -77,7 +77,7 @@ export const shipment = {
     deliveryContactHint: '%{name} gives it to the driver, after checking the item.',
     contact: 'Your contact',
     deliveryLater: 'Keep it secret until drop-off',
-    deliveryDone: 'Already used',
+    deliveryDone: 'No longer needed',
   },
   freeCancellation: 'Free cancellation until %{deadline}',
   paid: '%{total} paid',

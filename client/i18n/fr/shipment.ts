@@ -81,7 +81,7 @@ export const shipment: typeof english = {
     deliveryContactHint: '%{name} le donne au conducteur, après avoir vérifié l’objet.',
     contact: 'Votre contact',
     deliveryLater: 'Secret jusqu’à l’arrivée',
-    deliveryDone: 'Déjà utilisé',
+    deliveryDone: 'N’est plus nécessaire',
   },
   freeCancellation: 'Annulation gratuite jusqu’au %{deadline}',
   paid: '%{total} payés',

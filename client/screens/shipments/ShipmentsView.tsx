@@ -40,8 +40,7 @@ export function ShipmentsView(): ReactNode {
       case 'shipment':
         return <ShipmentCard shipment={row.shipment} />;
       case 'draft':
-        // The list recycles rows; the key keeps one draft's pending deletion from reaching another.
-        return <DraftCard key={row.key} draft={row.draft} onDeleted={reloadLocalDrafts} />;
+        return <DraftCard draft={row.draft} onDeleted={reloadLocalDrafts} />;
     }
   }
 

@@ -105,7 +105,7 @@ function PostAgainButton({ parcelId, ...buttonProps }: PostAgainButtonProps): Re
   const copyMutation = useApiMutation({
     changes: ['draft'],
     mutationFn: () => copyParcelToDraft({ path: { parcelId } }),
-    onSuccess: ({ data: draft }) =>
+    navigateOnSuccess: ({ data: draft }) =>
       navigation.navigate('PostParcel', { source: 'draft', id: draft.id }),
   });
   return <Button {...buttonProps} isBusy={copyMutation.isPending} onPress={copyMutation.mutate} />;

@@ -36,7 +36,7 @@ function PromptCard({ shipment, stopName }: { shipment: Shipment; stopName: Stop
         isTopAligned
         icon="link"
         title={t(`tracking.prompt.titles.${stopName}`, {
-          name: name ?? t('shipment.codes.contact'),
+          name: name || t('shipment.codes.contact'),
         })}
         detail={t(`tracking.prompt.messages.${stopName}`)}
       />
