@@ -55,15 +55,13 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     corsOrigins: [/^http:\/\/(localhost|[\d.]+):\d+$/],
     trustedProxyCount: 0,
   };
-  // The inbox waits 100 ms before it greets a new connection.
-  const smtpUrl = `${await standIns.inbox.listen()}?pool=true`;
   const database = new Database(options.databaseUrl, options.databaseTimeouts);
   const app = await createServer({
     ...standIns,
     config,
     database,
     logger: options.logger,
-    mailer: new SmtpMailer(smtpUrl, 'Hayon <hello@hayon.test>'),
+    mailer: new SmtpMailer(await standIns.inbox.listen(), 'Hayon <hello@hayon.test>'),
     photoStorage: new DiskPhotoStorage(options.photoDirectory),
     extraModules: [DevModule.register(standIns)],
   });

@@ -1,4 +1,4 @@
-import { sql, type Column, lt, type SQL } from 'drizzle-orm';
+import { type Column, lt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 /** A cursor is the `sequence` of the last row of the previous page. */

@@ -1,4 +1,3 @@
-import { count } from 'drizzle-orm';
 import assert from 'node:assert';
 import { AsyncLocalStorage } from 'node:async_hooks';
 

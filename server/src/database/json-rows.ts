@@ -11,10 +11,7 @@ const DECODERS_BY_TYPE: Record<string, (text: string) => unknown> = {
   bytea: (text) => Buffer.from(text.replace('\\x', ''), 'hex'),
 };
 
-/**
- * Selects a whole row of `table`, which must not be the nullable side of a join. It can have at
- * most 50 columns, because a PostgreSQL function takes at most 100 arguments.
- */
+/** Selects a whole row of `table`, which must not be the nullable side of a join. */
 export function selectJsonRow<Table extends PgTable>(table: Table): SQL<Table['$inferSelect']> {
   const columns = getTableColumns(table);
   const decoders = Object.entries(columns).flatMap(([name, column]) => {

@@ -1,8 +1,8 @@
-import { selectJsonRow } from './json-rows.js';
 import { type Column, type SQL, sql } from 'drizzle-orm';
 import type { PgSelect, PgTable } from 'drizzle-orm/pg-core';
 
 import type { Executor } from './database.js';
+import { selectJsonRow } from './json-rows.js';
 
 type PlaceholderValues = Record<string, unknown>;
 

@@ -1,11 +1,11 @@
-import { selectJsonRow } from '../../database/json-rows.js';
-import { BatchLoader } from '../../common/batch-loader.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, ne, type SQL } from 'drizzle-orm';
 
+import { BatchLoader } from '../../common/batch-loader.js';
 import { Listeners } from '../../common/listeners.js';
 import type { Session } from '../../common/route.decorators.js';
 import { Database } from '../../database/database.js';
+import { selectJsonRow } from '../../database/json-rows.js';
 import { isAnyOf, prepareQuery } from '../../database/prepared-query.js';
 import { type SessionRow, sessions } from '../../database/schema/auth.js';
 import { users } from '../../database/schema/users.js';

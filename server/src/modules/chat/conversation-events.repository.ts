@@ -1,8 +1,8 @@
-import { prepareQuery } from '../../database/prepared-query.js';
 import { Injectable } from '@nestjs/common';
-import { count, sql, and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 import {
   type ConversationEvent,
   conversations,

@@ -1,14 +1,14 @@
-import { selectJsonRow } from '../../database/json-rows.js';
-import { PAGE_LIMIT, isInPage } from '../../common/pagination.js';
-import { count, and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { isInPage, PAGE_LIMIT } from '../../common/pagination.js';
 import type { Executor } from '../../database/database.js';
+import { selectJsonRow } from '../../database/json-rows.js';
 import {
-  prepareRowQuery,
   createPlaceholders,
   type PreparedQuery,
   prepareQuery,
+  prepareRowQuery,
 } from '../../database/prepared-query.js';
 import {
   type ConversationRow,

@@ -1,9 +1,9 @@
-import { toPageValues } from '../../common/pagination.js';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import type { PageQuery } from '../../common/pagination.js';
+import { toPageValues } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import { type ConversationRow, conversations } from '../../database/schema/chat.js';
 import type { ParcelRow } from '../../database/schema/parcels.js';
@@ -11,10 +11,10 @@ import {
   type ConversationContext,
   FIND_CONTEXT,
   FIND_DRIVER_CONVERSATION,
-  LIST_PARCEL_CONVERSATIONS,
-  UPSERT_CONVERSATION,
   FIND_VIEWED_CONVERSATION,
+  LIST_PARCEL_CONVERSATIONS,
   LIST_VIEWED_CONVERSATIONS,
+  UPSERT_CONVERSATION,
   type ViewedConversation,
 } from './conversations.queries.js';
 

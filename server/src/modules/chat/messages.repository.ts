@@ -1,14 +1,14 @@
-import { BatchLoader } from '../../common/batch-loader.js';
 import { Injectable } from '@nestjs/common';
-import { count, and, desc, eq, isNull, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
-import { toPageValues, PAGE_LIMIT, isInPage, type PageQuery } from '../../common/pagination.js';
+import { BatchLoader } from '../../common/batch-loader.js';
+import { isInPage, PAGE_LIMIT, type PageQuery, toPageValues } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import {
-  prepareRowQuery,
   createPlaceholders,
   isAnyOf,
   prepareQuery,
+  prepareRowQuery,
 } from '../../database/prepared-query.js';
 import {
   conversations,

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
-import type { PaymentOperationRow } from '../../database/schema/payments.js';
 import { sumBy } from '../../common/arrays.js';
+import type { PaymentOperationRow } from '../../database/schema/payments.js';
 import { ChargebacksRepository } from '../chargebacks/chargebacks.repository.js';
 import { assertBooking, assertRole } from '../parcels/parcel-access.js';
 import { ParcelsRepository } from '../parcels/parcels.repository.js';

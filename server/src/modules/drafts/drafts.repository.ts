@@ -1,9 +1,9 @@
-import { prepareRowQuery, prepareQuery } from '../../database/prepared-query.js';
 import { Injectable } from '@nestjs/common';
-import { count, sql, and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { isBeforeCursor, type PageQuery } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
+import { prepareQuery, prepareRowQuery } from '../../database/prepared-query.js';
 import { type DraftRow, drafts } from '../../database/schema/drafts.js';
 import { parcels } from '../../database/schema/parcels.js';
 

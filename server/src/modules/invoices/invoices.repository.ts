@@ -1,11 +1,11 @@
-import { prepareRowQuery, prepareQuery } from '../../database/prepared-query.js';
-import { insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { isBeforeCursor } from '../../common/pagination.js';
 import { Database, getOnlyRow } from '../../database/database.js';
 import { matchesFilter } from '../../database/list-conditions.js';
+import { prepareQuery, prepareRowQuery } from '../../database/prepared-query.js';
+import { insertRow } from '../../database/row-writes.js';
 import {
   billingDetails,
   type BillingDetailsRow,

@@ -1,7 +1,7 @@
-import { BatchLoader } from '../../common/batch-loader.js';
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
+import { BatchLoader } from '../../common/batch-loader.js';
 import type { Locale } from '../../common/locale.js';
 import { Database } from '../../database/database.js';
 import { isAnyOf, prepareQuery } from '../../database/prepared-query.js';

@@ -1,32 +1,32 @@
+import {
+  and,
+  type Column,
+  desc,
+  eq,
+  inArray,
+  ne,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+
+import { isInPage, PAGE_LIMIT } from '../../common/pagination.js';
 import { selectJsonRow } from '../../database/json-rows.js';
-import { PAGE_LIMIT, isInPage } from '../../common/pagination.js';
+import {
+  createPlaceholders,
+  isAnyOf,
+  prepareQuery,
+  prepareRowQuery,
+} from '../../database/prepared-query.js';
 import { disputeSettlements } from '../../database/schema/disputes.js';
+import { offers } from '../../database/schema/offers.js';
 import { parcels } from '../../database/schema/parcels.js';
 import { users } from '../../database/schema/users.js';
 import { selectHasProposalToAnswer } from '../parcels/proposal-state.js';
 import { selectIsReviewClosed } from '../parcels/review-state.js';
 import { FINISHED_STATUSES } from '../parcels/rules/transitions.js';
 import { canInteractWith } from '../users/interaction-conditions.js';
-import {
-  inArray,
-  ne,
-  or,
-  notInArray,
-  type Column,
-  and,
-  desc,
-  eq,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
-
-import {
-  prepareRowQuery,
-  createPlaceholders,
-  isAnyOf,
-  prepareQuery,
-} from '../../database/prepared-query.js';
-import { offers } from '../../database/schema/offers.js';
 
 const VIEWER_ID = sql.placeholder('viewerId');
 const IS_ON_PARCEL = eq(offers.parcelId, sql.placeholder('parcelId'));

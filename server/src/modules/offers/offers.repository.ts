@@ -1,11 +1,11 @@
-import { updateRow, insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNotNull, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '../../common/calendar.js';
 import { createNotFoundError } from '../../common/errors/api-error.js';
-import { toPageValues, type PageQuery } from '../../common/pagination.js';
+import { type PageQuery, toPageValues } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
+import { insertRow, updateRow } from '../../database/row-writes.js';
 import { type OfferRow, offers } from '../../database/schema/offers.js';
 import { type ParcelRow } from '../../database/schema/parcels.js';
 import { type UserRow } from '../../database/schema/users.js';
@@ -15,10 +15,10 @@ import type { OfferWithParcel } from './offer-event.js';
 import {
   FIND_OFFER,
   LIST_DELIVERIES,
-  LIST_RECEIVED_OFFERS,
-  UPDATE_STATUSES,
   LIST_OFFERS_BY_DRIVER,
   LIST_OFFERS_BY_STATUS,
+  LIST_RECEIVED_OFFERS,
+  UPDATE_STATUSES,
 } from './offers.queries.js';
 
 type OfferColumns = typeof offers.$inferInsert;

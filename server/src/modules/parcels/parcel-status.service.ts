@@ -1,10 +1,10 @@
-import { updateRow, insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../../common/clock.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { Listeners } from '../../common/listeners.js';
 import { Database } from '../../database/database.js';
+import { insertRow, updateRow } from '../../database/row-writes.js';
 import {
   type ActorRole,
   type ParcelEventRow,

@@ -1,8 +1,8 @@
-import { updateRow, insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
+import { insertRow, updateRow } from '../../database/row-writes.js';
 import { type ParcelRow, parcels } from '../../database/schema/parcels.js';
 
 /** Every column but `status`, which only `transitionParcel` writes. */

@@ -1,13 +1,13 @@
-import { insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray, lte, not, type SQL, sql } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
 import {
-  prepareRowQuery,
   createPlaceholders,
   prepareQuery,
+  prepareRowQuery,
 } from '../../database/prepared-query.js';
+import { insertRow } from '../../database/row-writes.js';
 import {
   type CardOperation,
   type PaymentOperationRow,

@@ -1,10 +1,10 @@
-import { selectJsonRow } from '../../database/json-rows.js';
-import { updateRow, insertRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import { Database, getOnlyRow } from '../../database/database.js';
-import { prepareRowQuery, prepareQuery } from '../../database/prepared-query.js';
+import { selectJsonRow } from '../../database/json-rows.js';
+import { prepareQuery, prepareRowQuery } from '../../database/prepared-query.js';
+import { insertRow, updateRow } from '../../database/row-writes.js';
 import { offers } from '../../database/schema/offers.js';
 import { parcels } from '../../database/schema/parcels.js';
 import {

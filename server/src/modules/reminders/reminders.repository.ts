@@ -1,8 +1,8 @@
-import { isAnyOf, prepareQuery } from '../../database/prepared-query.js';
 import { Injectable } from '@nestjs/common';
-import { sql, and, eq, inArray, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.js';
+import { isAnyOf, prepareQuery } from '../../database/prepared-query.js';
 import {
   type ReminderKind,
   reminderKindEnum,

@@ -1,10 +1,10 @@
-import { prepareRowQuery } from '../../database/prepared-query.js';
-import { updateRow } from '../../database/row-writes.js';
 import { Injectable } from '@nestjs/common';
-import { count, eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import { createNotFoundError } from '../../common/errors/api-error.js';
 import { Database, getOnlyRow } from '../../database/database.js';
+import { prepareRowQuery } from '../../database/prepared-query.js';
+import { updateRow } from '../../database/row-writes.js';
 import { suspendedEmails, type UserRow, users } from '../../database/schema/users.js';
 
 export type UserColumns = typeof users.$inferInsert;
