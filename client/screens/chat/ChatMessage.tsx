@@ -27,6 +27,7 @@ export function ChatMessage({ item, isRestricted }: ChatMessageProps): ReactNode
   const photoFileName = queueItem?.payload.photoFileName;
   // Online, a text is acknowledged too quickly for a button to be of use.
   const isDelayed = item.status === 'pending' && (!isOnline || photoFileName !== undefined);
+  const hasDeleteButtonOnly = isDelayed || (item.status === 'failed' && isRestricted);
   return (
     <Column>
       <MessageBubble
@@ -37,14 +38,13 @@ export function ChatMessage({ item, isRestricted }: ChatMessageProps): ReactNode
         sentAt={isContinued || queueItem ? undefined : item.sentAt}
         status={isContinued ? undefined : item.status}
       />
-      {queueItem?.refusal && !isRestricted ? (
+      {hasDeleteButtonOnly && (
+        <Row justify="flex-end">
+          <DeleteButton clientId={item.id} />
+        </Row>
+      )}
+      {queueItem?.refusal && !isRestricted && (
         <RefusalDetails message={queueItem.payload} refusal={queueItem.refusal} />
-      ) : (
-        (isDelayed || item.status === 'failed') && (
-          <Row justify="flex-end">
-            <DeleteButton clientId={item.id} />
-          </Row>
-        )
       )}
     </Column>
   );

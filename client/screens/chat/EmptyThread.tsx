@@ -6,6 +6,7 @@ import type { PublicUser } from '@api/types.gen';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
 import { ScreenBody } from '@/components/ScreenBody';
+import { SkeletonPulse } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { RADII, SPACING } from '@/constants/layout';
 import { getUserName } from '@/domain/user-name';
@@ -30,16 +31,12 @@ export function EmptyThread({ query, counterpart }: EmptyThreadProps): ReactNode
   const { border } = useTheme();
   if (query.isLoading) {
     return (
-      <Column
-        grow
-        accessible
-        role="progressbar"
-        aria-label={t('common.loading')}
-        style={styles.skeleton}
-      >
-        {SKELETON_BUBBLES.map((layout) => (
-          <View key={layout.width} style={[layout, styles.bubble, { backgroundColor: border }]} />
-        ))}
+      <Column grow justify="flex-end" style={styles.skeleton}>
+        <SkeletonPulse>
+          {SKELETON_BUBBLES.map((layout) => (
+            <View key={layout.width} style={[layout, styles.bubble, { backgroundColor: border }]} />
+          ))}
+        </SkeletonPulse>
       </Column>
     );
   }
@@ -59,6 +56,6 @@ export function EmptyThread({ query, counterpart }: EmptyThreadProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  skeleton: { justifyContent: 'flex-end', gap: SPACING.md, padding: SPACING.lg },
+  skeleton: { padding: SPACING.lg },
   bubble: { borderRadius: RADII.card },
 });
