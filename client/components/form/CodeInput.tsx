@@ -65,8 +65,10 @@ function DigitBox({
   isFocused: boolean;
   hasError: boolean;
 }): ReactNode {
+  // Offsets the wider border of the focused box, so that all boxes keep their width.
+  const paddingHorizontal = state.isFocused ? 0 : 1;
   return (
-    <View style={[useInputBoxStyle(state), styles.box]}>
+    <View style={[useInputBoxStyle(state), styles.box, { paddingHorizontal }]}>
       <AppText variant="pageTitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {digit}
       </AppText>
@@ -80,7 +82,6 @@ const styles = StyleSheet.create({
     maxWidth: 64,
     height: 68,
     justifyContent: 'center',
-    paddingHorizontal: 0,
     borderRadius: RADII.button,
   },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
