@@ -4,7 +4,7 @@ import { on, once } from 'node:events';
 import { WebSocket } from 'ws';
 
 import * as api from '@api/sdk.gen';
-import type { Message, MessageForm } from '@api/types.gen';
+import type { Message, MessageForm, ParcelForm } from '@api/types.gen';
 import { API_URL, createPublishedParcel, createUser, type TestUser } from './api';
 
 export async function openConversation({
@@ -18,8 +18,8 @@ export async function openConversation({
 }
 
 /** An empty conversation between Karim B., a driver, and Camille R., the sender of a sofa. */
-export async function createConversation() {
-  const { sender, parcelId } = await createPublishedParcel({ form: { photoIds: [] } });
+export async function createConversation(form: Partial<ParcelForm> = { photoIds: [] }) {
+  const { sender, parcelId } = await createPublishedParcel({ form });
   const driver = await createUser({ displayName: 'Karim B.' });
   const conversationId = await openConversation({ driver, parcelId });
   return {

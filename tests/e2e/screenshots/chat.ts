@@ -43,6 +43,8 @@ function buildPresetForm(title: string, preset: ItemPreset) {
   return { title, items: [item], photoIds: [], suggestedPriceCents: 4500 };
 }
 
+const SOFA_FORM = buildPresetForm('Two-seat sofa', 'sofa');
+
 async function submitMessage(app: Preview, text: string) {
   await app.typeText('chat.composer.label', text);
   await app.pressControl('chat.composer.send');
@@ -103,7 +105,7 @@ test('chat as the sender', async ({ app }) => {
 });
 
 test('a new chat, a refused message and a block', async ({ app, context }) => {
-  const { sender, driver, conversationId } = await createConversation();
+  const { sender, driver, conversationId } = await createConversation(SOFA_FORM);
   await app.openApp(driver, `conversations/${conversationId}`);
   await app.captureScreen('chat-empty');
 
@@ -122,7 +124,7 @@ test('a new chat, a refused message and a block', async ({ app, context }) => {
 });
 
 test('chat with a deleted user', async ({ app }) => {
-  const { sender, driver, conversationId } = await createConversation();
+  const { sender, driver, conversationId } = await createConversation(SOFA_FORM);
   await sendMessage(driver, conversationId, 'Is it still available?');
   await sendMessage(sender, conversationId, 'Yes, until Monday.');
   await api.deleteAccount({ client: driver.client });
@@ -146,7 +148,7 @@ test('a chat that loads, then fails', async ({ app, page }) => {
 });
 
 test('older messages', async ({ app }) => {
-  const { sender, driver, conversationId } = await createConversation();
+  const { sender, driver, conversationId } = await createConversation(SOFA_FORM);
   for (let number = 1; number <= 40; number += 1) {
     await sendMessage(number % 2 ? driver : sender, conversationId, `Message ${number}.`);
   }
@@ -160,7 +162,7 @@ test('older messages', async ({ app }) => {
 });
 
 test('no messages, then a banner', async ({ app }) => {
-  const { sender, driver, conversationId } = await createConversation();
+  const { sender, driver, conversationId } = await createConversation(SOFA_FORM);
   await app.openApp(sender);
   await app.pressControl('common.tabs.Messages');
   await app.captureScreen('messages-empty');
