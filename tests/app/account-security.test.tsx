@@ -52,7 +52,7 @@ it('signs out another device', async () => {
   await launchAccountRow(await signInUser(otherDevice.email), 'Devices');
 
   await pressControl('Sign out other devices');
-  await pressControl('Sign them out');
+  await pressControl('Yes, sign out');
   await screen.findByText("You aren't signed in anywhere else.");
 
   await expect(getAccount({ client: otherDevice.client })).rejects.toMatchObject({ status: 401 });

@@ -58,7 +58,7 @@ export const account = {
     maxVolumeM3: 'Volume',
     maxLoadKg: 'Load',
     identity: 'How to recognise it',
-    identityHint: 'The sender and their contacts see this, only during a booking.',
+    identityHint: 'The sender and their contacts see this only while a booking is under way.',
     model: 'Model',
     color: 'Colour',
     plate: 'Number plate',
@@ -67,7 +67,7 @@ export const account = {
     saved: 'Vehicle saved',
   },
   email: {
-    heading: "What's your new address?",
+    heading: "What's your new e-mail?",
     introduction: 'For now, you sign in with %{email}.',
     newEmail: 'New e-mail',
     newEmailHint: "We'll send a code there to confirm it.",
@@ -91,8 +91,8 @@ export const account = {
     noOthers: "You aren't signed in anywhere else.",
     signOutOthers: 'Sign out other devices',
     question: { one: 'Sign out the other device?', other: 'Sign out %{count} other devices?' },
-    consequence: 'They will need a new code from your e-mail to get back in.',
-    confirm: 'Sign them out',
+    consequence: 'Signing back in there will take a new code from your e-mail.',
+    confirm: 'Yes, sign out',
     done: 'Other devices signed out',
   },
   data: {

@@ -77,7 +77,7 @@ export const account: typeof english = {
     saved: 'Véhicule enregistré',
   },
   email: {
-    heading: 'Votre nouvelle adresse',
+    heading: 'Votre nouvel e-mail',
     introduction: 'Pour l’instant, vous vous connectez avec %{email}.',
     newEmail: 'Nouvel e-mail',
     newEmailHint: 'Vous y recevrez un code de confirmation.',
