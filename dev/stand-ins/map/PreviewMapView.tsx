@@ -135,7 +135,7 @@ function drawMap(
   const drawing = { context, projection, colors: MAP_COLORS[props.colorScheme] };
   drawTerrain(drawing, baseMap);
   drawOverlays(drawing, props);
-  drawTownLabels(drawing, baseMap.towns, [
+  drawTownLabels(drawing, baseMap.towns, props.routeLine ?? props.parcelLine ?? [], [
     ...(props.isInteractive ? listControlRectangles(projection.size, props) : []),
     ...props.markers.map((marker) => projection.getMarkerRectangle(marker)),
   ]);
