@@ -17,9 +17,11 @@ export function ScheduleComparison({ proposal }: { proposal: ScheduleProposal })
   const { schedule, previousSchedule } = proposal;
   const action = getMovedAction(proposal);
   const movedPart = getMovedPart(proposal);
-  const deliveryText =
-    action === 'pickup' ? formatDelivery(schedule) : t('schedule.proposal.deliveryOnly');
   const isReplacing = proposal.status === 'open' || proposal.status === 'accepted';
+  const deliveryText =
+    action === 'pickup'
+      ? isReplacing && formatDelivery(schedule)
+      : t('schedule.proposal.deliveryOnly');
   return (
     <>
       <Row gap="md">
