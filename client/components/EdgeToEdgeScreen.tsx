@@ -25,8 +25,7 @@ export function EdgeToEdgeScreen({
       {!strip && (
         <LinearGradient
           colors={[backgroundColor, `${backgroundColor}00`]}
-          locations={[0.35, 1]}
-          style={[styles.statusBarBackdrop, { height: insets.top + SPACING.sm }]}
+          style={[styles.statusBarBackdrop, { height: insets.top + SPACING.xxxl }]}
         />
       )}
     </Column>

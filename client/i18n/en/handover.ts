@@ -78,8 +78,7 @@ export const handover = {
     messages: {
       cancelled:
         'It was cancelled, so it no longer takes a code. If you have the item, tell support.',
-      disputed:
-        'A problem was reported, so it no longer takes a code. Tell support where the item is.',
+      disputed: 'A problem was reported, so codes no longer work. Tell support where the item is.',
     },
     dismiss: 'Got it',
     sendProof: 'Send my proof to support',

@@ -31,7 +31,7 @@ export const schedule = {
   noSlot: 'No time is left on these dates when someone is there. Ask the sender for others.',
   propose: {
     action: 'Propose a new date',
-    subtitle: 'The booking stands until it is accepted.',
+    subtitle: 'The booking stands until you both agree.',
     note: 'A word of explanation',
     send: 'Send proposal',
     sent: 'Proposal sent',

@@ -96,7 +96,7 @@ export const search = {
     title: 'No parcels here yet — save an alert.',
     savedTitle: 'No parcels yet, but your alert is on',
     mutedTitle: 'No parcels yet, and your alerts are muted',
-    routeMessage: "We'll tell you as soon as one goes your way.",
+    routeMessage: "We'll tell you when one goes your way.",
     areaMessage: "Tell us a trip you often make and we'll watch it for you.",
     saveTrip: 'Save this trip',
   },

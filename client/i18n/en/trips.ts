@@ -68,7 +68,7 @@ export const trips = {
   },
   outcomes: {
     title: { one: '%{count} offer sent', other: '%{count} offers sent' },
-    message: "We'll tell you as soon as you get an answer.",
+    message: "We'll tell you when a sender answers.",
     noneTitle: 'No offer was sent',
     noneMessage: 'Things changed while you were planning.',
     sent: 'Sent',

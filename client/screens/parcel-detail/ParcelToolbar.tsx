@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ParcelDetail } from '@api/types.gen';
+import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
-import { SIZES, SPACING } from '@/constants/layout';
+import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ParcelMenu } from './ParcelMenu';
@@ -28,6 +29,7 @@ export function ParcelToolbar({ parcel, backgroundColor }: ParcelToolbarProps): 
   const insets = useSafeAreaInsets();
   return (
     <Row
+      gap="sm"
       justify="space-between"
       style={[
         styles.toolbar,
@@ -43,6 +45,16 @@ export function ParcelToolbar({ parcel, backgroundColor }: ParcelToolbarProps): 
         label={t('common.back')}
         onPress={navigation.goBack}
       />
+      {backgroundColor !== undefined && (
+        <AppText
+          grow
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {parcel.title}
+        </AppText>
+      )}
       {parcel.viewerRole !== 'sender' && <ParcelMenu parcel={parcel} />}
     </Row>
   );
