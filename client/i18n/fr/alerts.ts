@@ -30,7 +30,7 @@ export const alerts: typeof english = {
   },
   form: {
     weekly: 'Chaque semaine',
-    once: 'Une seule date',
+    once: 'Une date',
     date: 'Jour du trajet',
     dateHint: 'L’alerte s’arrête d’elle-même après ce jour.',
     visible: 'Être visible des expéditeurs',

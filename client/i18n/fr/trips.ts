@@ -18,7 +18,7 @@ export const trips: typeof english = {
       'Nous choisissons les colis qui rapportent le plus et tiennent ensemble dans votre véhicule.',
     reverse: 'Inverser le trajet',
     date: 'Jour du trajet',
-    departure: 'Départ à',
+    departure: 'Heure de départ',
     detour: 'Détour maximal',
     detourHint: 'Pour l’ensemble des nouveaux colis.',
     vehicle: 'Véhicule',
