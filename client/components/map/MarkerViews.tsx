@@ -51,7 +51,7 @@ export function PriceMarker({
   const restingStyle = isDark
     ? { backgroundColor: subtle, borderColor: inputBorder }
     : { backgroundColor: card, borderColor: border };
-  const selectedStyle = { backgroundColor: accent.solid, borderColor: card };
+  const selectedStyle = { backgroundColor: accent.solid, borderColor: isDark ? accent.text : card };
   return (
     <View style={[styles.round, styles.pill, isSelected ? selectedStyle : restingStyle]}>
       <MarkerText text={price} color={isSelected ? 'onSolid' : 'text'} />

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getRouteSheetOptions } from '@api/@tanstack/react-query.gen';
 import type { RouteSheet } from '@api/types.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ParcelRouteMap } from '@/components/parcel/ParcelRouteMap';
 import { QueryView } from '@/components/QueryView';
@@ -14,7 +15,6 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Row } from '@/components/Stack';
-import { RADII } from '@/constants/layout';
 import type { ScreenProps } from '@/constants/routes';
 import { getNextHandoverAction, HANDOVER_ACTIONS } from '@/domain/handover-progress';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -109,13 +109,13 @@ function RouteSheetMap({ sheet }: { sheet: RouteSheet }): ReactNode {
   const { access } = sheet;
   return (
     access && (
-      <View style={styles.map}>
+      <Card style={styles.map}>
         <ParcelRouteMap
           parcel={{ ...sheet, pickupPosition: access.pickup, dropPosition: access.drop }}
         />
-      </View>
+      </Card>
     )
   );
 }
 
-const styles = StyleSheet.create({ map: { borderRadius: RADII.card, overflow: 'hidden' } });
+const styles = StyleSheet.create({ map: { padding: 0, overflow: 'hidden' } });
