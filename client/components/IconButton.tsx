@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FLOATING_SHADOW } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { RADII, SIZES } from '@/constants/layout';
 import { type ForegroundColor, useTheme } from '@/hooks/useTheme';
@@ -39,7 +40,7 @@ export function IconButton({
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.button, { backgroundColor }]}
+      style={[styles.button, variant === 'surface' && styles.floating, { backgroundColor }]}
     >
       <Icon name={icon} size={variant === 'plain' ? 24 : 20} color={color} />
     </Touchable>
@@ -54,4 +55,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  floating: { boxShadow: FLOATING_SHADOW },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { ParcelSummary } from '@api/types.gen';
 import type { BadgeProps } from '@/domain/status-badge';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
 import { AppText } from '../AppText';
@@ -11,8 +11,6 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Column, Row } from '../Stack';
 import { ParcelThumbnail } from './ParcelThumbnail';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 interface ParcelCardLayoutProps {
   photoId: string | null;
@@ -37,15 +35,11 @@ export function ParcelCardLayout({
   onPress,
 }: ParcelCardLayoutProps): ReactNode {
   const { formatEuros } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card padding="md" onPress={onPress}>
       <Row gap="md" align="flex-start">
-        <ParcelThumbnail
-          photoId={photoId}
-          preset={preset}
-          size={width / fontScale < NARROW_SCREEN_WIDTH ? 64 : 96}
-        />
+        <ParcelThumbnail photoId={photoId} preset={preset} size={isNarrowScreen ? 64 : 96} />
         <Column grow gap="sm">
           <Column>
             <Row gap="sm" align="flex-start">

@@ -13,7 +13,7 @@ export const schedule: typeof english = {
     afternoon: '%{day}, l’après-midi',
     evening: '%{day}, le soir',
   },
-  timedAppointment: '%{day}, de %{startHour} h à %{endHour} h',
+  timedAppointment: '%{day}, de %{startHour} h à %{endHour} h',
   deliveredOn: 'livré %{appointment}',
   deliveredThatDay: {
     morning: 'livré le matin même',

@@ -15,7 +15,7 @@ export const shipment: typeof english = {
   offers: {
     count: { one: '%{count} offre', other: '%{count} offres' },
     order: 'Par prix croissant',
-    total: '%{total} au total',
+    total: 'Total %{total}',
     accept: 'Choisir',
     acceptFrom: 'Choisir l’offre de %{name}',
     acceptHint: 'Si vous choisissez une offre, les autres sont refusées.',

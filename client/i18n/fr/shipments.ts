@@ -11,7 +11,7 @@ export const shipments: typeof english = {
     label: 'Titre, ville ou référence',
     clear: 'Effacer la recherche',
     noResult: 'Aucun envoi trouvé',
-    noResultHint: 'Essayez un mot du titre, une ville ou une référence comme HY-10042.',
+    noResultHint: 'Essayez un mot du titre, une ville ou une référence (HY-10042).',
   },
   empty: {
     title: 'Aucun envoi pour le moment',

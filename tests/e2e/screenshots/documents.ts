@@ -55,11 +55,13 @@ test('help topics @main', async ({ app }) => {
   await captureWithText(app, 'help.topics.damage.answer', 'support-help-topic');
 });
 
-test('legal pages @main', async ({ app, page, locale }) => {
+test('list of legal pages @main', async ({ app }) => {
   await openAccountTab(app, await createUser());
   await pressRow(app, 'legal.title');
   await captureWithText(app, 'legal.pages.notice', 'legal');
+});
 
+test('legal page @main', async ({ app, page, locale }) => {
   await page.goto(`${API_URL}/legal/cover?lang=${locale?.slice(0, 2)}`);
   await app.captureScreen('legal-page-cover');
 });

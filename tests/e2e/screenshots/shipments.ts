@@ -59,6 +59,7 @@ test('my shipments @main', async ({ app, page }) => {
   await app.getText('Velvet armchair').hover();
   await page.mouse.wheel(0, 3000);
   await expect(app.getText('Oak table')).toBeVisible();
+  await app.getText('Washing machine').scrollIntoViewIfNeeded();
   await app.captureScreen('shipments-drafts');
 
   await app.typeText('shipments.search.label', 'oak');

@@ -13,6 +13,7 @@ import { SIZES } from '@/constants/layout';
 import { describeUnit } from '@/domain/parcel-load';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTranslation } from '@/hooks/useTranslation';
 import { createItemSchema, ITEM_LIMITS } from './item-form';
 
@@ -27,14 +28,17 @@ interface ItemRowProps {
 export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowProps): ReactNode {
   const t = useTranslation();
   const formatters = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const unit = createItemSchema(useFieldSchemas()).safeParse(item).data;
   const name = item.name || t('posting.item.unnamed');
   const { quantity } = item;
   const isRemovable = quantity === 1 && (onToggle !== undefined || item.preset !== null);
 
   const summary = (
-    <Row gap="sm">
-      <ParcelThumbnail photoId={null} preset={item.preset} size={SIZES.touchTarget} />
+    <Row gap="sm" style={styles.summary}>
+      {!isNarrowScreen && (
+        <ParcelThumbnail photoId={null} preset={item.preset} size={SIZES.touchTarget} />
+      )}
       <Column grow>
         <Row gap="xs">
           <AppText variant="subheading" numberOfLines={1}>
@@ -86,4 +90,7 @@ export function ItemRow({ item, isOpen, onToggle, onChangeQuantity }: ItemRowPro
   );
 }
 
-const styles = StyleSheet.create({ quantity: { minWidth: 26 } });
+const styles = StyleSheet.create({
+  summary: { minHeight: SIZES.touchTarget },
+  quantity: { minWidth: 26 },
+});

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/PagedList';
 import { ParcelLine } from '@/components/parcel/ParcelLine';
 import { Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatRoute } from '@/lib/formatters';
@@ -92,6 +93,7 @@ export function OffersView({ shipment, onRefresh }: OffersViewProps): ReactNode 
 function ListingCard({ shipment }: { shipment: Shipment }): ReactNode {
   const navigation = useNavigation();
   const { formatDateRange, formatEuros } = useFormatters();
+  const separator = useIsNarrowScreen() ? '\n' : ' · ';
   const route = formatRoute(shipment.pickupTown, shipment.dropTown);
   const dates = formatDateRange(shipment.windowStart, shipment.windowEnd);
   return (
@@ -99,7 +101,7 @@ function ListingCard({ shipment }: { shipment: Shipment }): ReactNode {
       padding="md"
       onPress={() => navigation.navigate('ParcelDetail', { parcelId: shipment.id })}
     >
-      <ParcelLine parcel={shipment} detail={`${route} · ${dates}`}>
+      <ParcelLine parcel={shipment} detail={[route, dates].join(separator)}>
         <AppText variant="subheading" weight="bold" color="accent" isTabular>
           {formatEuros(shipment.suggestedPriceCents)}
         </AppText>

@@ -20,6 +20,7 @@ export function ShipmentDetailsCard({ shipment }: { shipment: Shipment }): React
   return (
     <Card>
       <ParcelLine parcel={shipment} detail={describeLoad(shipment, t, formatters)} />
+      {shipment.itemCount > 1 && <Divider />}
       <ItemList parcel={shipment} />
       <Divider />
       <Column>

@@ -53,17 +53,17 @@ export function TrackingLinkCard({
       <Row gap="md">
         <IconDisc icon={stopName === 'pickup' ? 'package' : 'flag'} />
         <Column grow>
+          <AppText role="heading" variant="subheading">
+            {t(`tracking.stops.${stopName}`, { town: townName })}
+          </AppText>
           <Row wrap gap="xs" justify="space-between">
-            <AppText role="heading" variant="subheading">
-              {t(`tracking.stops.${stopName}`, { town: townName })}
+            <AppText variant="small" color="muted">
+              {contactName
+                ? t('tracking.namedRecipient', { name: contactName })
+                : t(`tracking.recipients.${stopName}`)}
             </AppText>
             {isActive && <Badge tone="success" icon="link" label={t('tracking.active')} />}
           </Row>
-          <AppText variant="small" color="muted">
-            {contactName
-              ? t('tracking.namedRecipient', { name: contactName })
-              : t(`tracking.recipients.${stopName}`)}
-          </AppText>
         </Column>
       </Row>
       <Row wrap gap="sm">
