@@ -213,7 +213,7 @@ export const account: typeof english = {
     confirm: 'Supprimer définitivement',
     cancel: 'Garder mon compte',
     done: 'Votre compte a été supprimé',
-    blocked: 'Vous ne pouvez pas encore le supprimer',
+    blocked: 'La suppression doit encore attendre',
     blockedHint: {
       one: 'On compte sur vous pour une livraison en cours. Revenez lorsqu’elle sera effectuée ou annulée.',
       other:

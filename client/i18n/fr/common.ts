@@ -23,10 +23,10 @@ export const common: typeof english = {
   yesterday: 'Hier',
   noDateLeft: 'Ces dates sont passées.',
   chooseDate: 'Choisir une date',
-  seconds: { one: '%{count} seconde', other: '%{count} secondes' },
-  minutes: { one: '%{count} minute', other: '%{count} minutes' },
-  hours: { one: '%{count} heure', other: '%{count} heures' },
-  triesLeft: { one: 'Il reste %{count} essai.', other: 'Il reste %{count} essais.' },
+  seconds: { one: '%{count}\u00A0seconde', other: '%{count}\u00A0secondes' },
+  minutes: { one: '%{count}\u00A0minute', other: '%{count}\u00A0minutes' },
+  hours: { one: '%{count}\u00A0heure', other: '%{count}\u00A0heures' },
+  triesLeft: { one: 'Il reste %{count}\u00A0essai.', other: 'Il reste %{count}\u00A0essais.' },
   unreadCount: { one: '%{count} non lu', other: '%{count} non lus' },
   tabs: {
     Map: 'Carte',
@@ -53,7 +53,7 @@ export const common: typeof english = {
   loadFailed: 'Le chargement a échoué',
   receivedAt: '%{time} (reçu : %{receiptTime})',
   update: {
-    title: 'Une mise à jour vous attend',
+    title: 'Mise à jour nécessaire',
     message:
       'Cette version ne fonctionne plus. Vos colis, ainsi que vos codes et messages en attente, sont conservés.',
     action: 'Mettre à jour Hayon',

@@ -61,7 +61,7 @@ export const support: typeof english = {
   thread: {
     agentName: '%{name} · Assistance Hayon',
     waitingTitle: 'Demande bien reçue.',
-    waiting: 'Notre équipe vous répondra ici et vous préviendra.',
+    waiting: 'Vous recevrez une notification dès que notre équipe aura répondu.',
     closedTitle: 'Cette demande est clôturée.',
     closed: 'Répondez pour la rouvrir.',
     reportOutcomes: {
