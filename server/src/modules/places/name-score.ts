@@ -10,7 +10,7 @@ const PREFIX_COVERAGE_BONUS = 0.25;
 const INCOMPLETE_NAME_PENALTY = 0.25;
 
 /** Pairs each term with its best match in a name. A perfect match scores `sumTermWeights(terms)`. */
-export type NameScorer = (terms: QueryTerm[]) => number;
+type NameScorer = (terms: QueryTerm[]) => number;
 
 export function createNameScorer(nameWords: string[]): NameScorer {
   const nameWeight = sumBy(nameWords, getWordWeight);
