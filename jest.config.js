@@ -52,6 +52,15 @@ function createProject(displayName, platform, settings) {
   };
 }
 
+function createWholeAppProject(displayName, directory) {
+  return createProject(displayName, 'ios', {
+    testMatch: [`<rootDir>/tests/${directory}/*.test.{ts,tsx}`],
+    clearMocks: true,
+    globalSetup: '<rootDir>/tests/support/start-server.ts',
+    globalTeardown: '<rootDir>/tests/support/stop-server.ts',
+  });
+}
+
 module.exports = {
   testTimeout: 120_000,
   // A worker keeps each file's copy of the app in memory, and slows down as that grows.
@@ -61,10 +70,8 @@ module.exports = {
     createProject('android', 'android', {
       testMatch: ['<rootDir>/client/{components,platform}/**/*.test.{ts,tsx}'],
     }),
-    createProject('acceptance', 'ios', {
-      testMatch: ['<rootDir>/tests/{acceptance,app}/**/*.test.{ts,tsx}'],
-      globalSetup: '<rootDir>/tests/support/start-server.ts',
-      globalTeardown: '<rootDir>/tests/support/stop-server.ts',
-    }),
+    createWholeAppProject('acceptance', '{acceptance,app}'),
+    // The same tests in two files, for `npm test`.
+    createWholeAppProject('shards', 'shards'),
   ],
 };

@@ -10,8 +10,6 @@ import { pressControl, setSwitch } from '../support/interactions';
 import { dropNextReply } from '../support/phone-network';
 import { openCheckout, openShipment, payWithCard } from '../support/shipment-interactions';
 
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-
 const sendRequest = fetch;
 afterEach(() => {
   globalThis.fetch = sendRequest;

@@ -7,8 +7,6 @@ import { API_URL, createBookedParcel, createCompletedParcel, createUser } from '
 import { pressControl, typeText } from '../support/interactions';
 import { launchApp, launchAppAt, type TestPhone } from '../support/test-phone';
 
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
-
 const MAX_EXPORTS_PER_HOUR = 5;
 
 async function waitForSharedText(phone: TestPhone) {

@@ -17,8 +17,6 @@ import { readStoredText } from '../support/phone-storage';
 import { launchAppAt } from '../support/test-phone';
 import { setClockOffset, setPayoutAccount, TEST_IBANS } from '../support/wallets';
 
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-
 function launchWallet(user: TestUser) {
   launchAppAt(user, 'hayon://wallet');
 }
