@@ -9,6 +9,7 @@ export const phoneNetwork = {
   isConnected: true,
   sockets: new Set<WebSocket>(),
   hasSocketAnswered: false,
+  reachabilityListener: undefined as ((isReachable: boolean | null) => void) | undefined,
   /** Each request sent, as `POST /parcels`. */
   requests: [] as string[],
 };
@@ -54,6 +55,10 @@ client.instance.interceptors.response.use((response) => {
   if (droppedReplyPattern?.test(describeRequest(response.config))) {
     droppedReplyPattern = undefined;
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, response.config);
+  }
+  if (!phoneNetwork.isConnected) {
+    // A response that was already in flight makes the app consider itself online again.
+    process.nextTick(() => phoneNetwork.reachabilityListener?.(false));
   }
   return response;
 });

@@ -40,7 +40,6 @@ export class TestPhone {
   appVersion = '2.0.0';
   /** Receives what the phone would report as an uncaught error. */
   errorListener?: (error: unknown, isFatal: boolean) => Promise<void>;
-  private reachabilityListener?: (isReachable: boolean | null) => void;
   private backListeners: (() => void)[] = [];
 
   /** `user` is already signed in when given. */
@@ -79,7 +78,7 @@ export class TestPhone {
 
   /** Reports what NetInfo would, without changing the connection. */
   reportReachability(isReachable: boolean | null) {
-    this.reachabilityListener?.(isReachable);
+    phoneNetwork.reachabilityListener?.(isReachable);
   }
 
   pressBackButton() {
@@ -114,8 +113,8 @@ export class TestPhone {
       },
       shareFile: async (file) => void this.sharedFiles.push(file),
       addReachabilityListener: (listener) => {
-        this.reachabilityListener = listener;
-        return () => (this.reachabilityListener = undefined);
+        phoneNetwork.reachabilityListener = listener;
+        return () => (phoneNetwork.reachabilityListener = undefined);
       },
       addBackListener: (listener) => {
         this.backListeners.push(listener);
