@@ -118,6 +118,27 @@ test('changed offer and closed price proposals', async ({ app }) => {
   await app.captureScreen('chat-price-closed');
 });
 
+test('a declined price and an accepted date', async ({ app }) => {
+  const offered = await createOfferedParcel({ form: PURCHASE_FORM });
+  await api.answerPriceProposal({
+    client: offered.driver.client,
+    path: await proposePrice(offered),
+    body: { status: 'declined' },
+  });
+  await app.openApp(offered.sender, `conversations/${await openConversation(offered)}`);
+  await app.captureScreen('chat-price-declined');
+
+  const booked = await createBookedParcel();
+  const { id: proposalId } = await proposeSchedule(booked.driver, booked.parcelId);
+  await api.answerScheduleProposal({
+    client: booked.sender.client,
+    path: { proposalId },
+    body: { status: 'accepted' },
+  });
+  await app.openApp(booked.driver, `conversations/${await openConversation(booked)}`);
+  await app.captureScreen('chat-date-accepted');
+});
+
 test('closed date proposals', async ({ app }) => {
   const booked = await createBookedParcel();
   const { id: proposalId } = await proposeSchedule(booked.driver, booked.parcelId);
