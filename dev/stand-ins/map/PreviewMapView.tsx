@@ -86,18 +86,8 @@ export function PreviewMapView(props: MapViewProps): ReactNode {
       {isInteractive && (
         <>
           <Card style={[styles.zoomButtons, { bottom: padding.bottom + ZOOM_BUTTONS_OFFSET }]}>
-            <IconButton
-              icon="plus"
-              variant="surface"
-              label="Zoom in"
-              onPress={() => changeZoom(1)}
-            />
-            <IconButton
-              icon="minus"
-              variant="surface"
-              label="Zoom out"
-              onPress={() => changeZoom(-1)}
-            />
+            <IconButton icon="plus" label="Zoom in" onPress={() => changeZoom(1)} />
+            <IconButton icon="minus" label="Zoom out" onPress={() => changeZoom(-1)} />
           </Card>
           <AppText
             variant="caption"
