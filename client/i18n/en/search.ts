@@ -50,10 +50,10 @@ export const search = {
     subtitle: 'Sizes go by the longest side.',
     apply: 'Apply',
     hints: {
-      S: 'Up to 50 cm, like a box',
-      M: 'Up to 1 m, like a guitar',
+      S: 'Up to 50 cm, like a small box',
+      M: 'Up to 1 m, like a suitcase',
       L: 'Up to 2 m, like a bike',
-      XL: 'Over 2 m, like a wardrobe',
+      XL: 'Over 2 m, like a tall wardrobe',
     },
   },
   date: {

@@ -52,10 +52,10 @@ export const search: typeof english = {
     subtitle: 'La taille dépend du plus grand côté.',
     apply: 'Appliquer',
     hints: {
-      S: 'Jusqu’à 50 cm, comme un carton',
-      M: 'Jusqu’à 1 m, comme une guitare',
+      S: 'Jusqu’à 50 cm, comme un petit carton',
+      M: 'Jusqu’à 1 m, comme une valise',
       L: 'Jusqu’à 2 m, comme un vélo',
-      XL: 'Plus de 2 m, comme une armoire',
+      XL: 'Plus de 2 m, comme une grande armoire',
     },
   },
   date: {

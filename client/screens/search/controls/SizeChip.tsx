@@ -17,7 +17,7 @@ import type { Search } from '@/domain/search';
 import { useAccount } from '@/hooks/useAccount';
 import { useTranslation } from '@/hooks/useTranslation';
 
-const PRESETS_BY_SIZE = { S: 'box', M: 'guitar', L: 'bike', XL: 'wardrobe' } as const;
+const PRESETS_BY_SIZE = { S: 'box', M: 'suitcase', L: 'bike', XL: 'wardrobe' } as const;
 
 export function SizeChip(): ReactNode {
   const t = useTranslation();
