@@ -60,3 +60,8 @@ it('records the version and time of the terms at sign-in', async () => {
     termsAcceptedAt: server.clock.now(),
   });
 });
+
+it('adds no no-break space to the style sheet', () => {
+  const html = renderLegalPage('cover', SAMPLE_OPERATOR, 'fr');
+  expect(/<style>.*<\/style>/s.exec(html)![0]).not.toContain('\u00A0');
+});

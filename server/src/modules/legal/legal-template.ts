@@ -2,14 +2,13 @@ import Handlebars from 'handlebars';
 
 import { LOGO_SVG } from '../../common/logo.js';
 
-/** No space may precede a colon here: `renderLegalPage` would replace it with U+00A0. */
 const STYLES = `
-html {
+:root {
   color-scheme: light dark;
   --page: #F9FAFB; --card: #FFFFFF; --text: #111827; --muted: #4B5563; --border: #E5E7EB; --accent: #1E40AF;
 }
 @media (prefers-color-scheme: dark) {
-  html { --page: #111827; --card: #1F2937; --text: #F9FAFB; --muted: #B0B7C3; --border: #374151; --accent: #93C5FD; }
+  :root { --page: #111827; --card: #1F2937; --text: #F9FAFB; --muted: #B0B7C3; --border: #374151; --accent: #93C5FD; }
 }
 * { box-sizing: border-box; margin: 0; }
 body {

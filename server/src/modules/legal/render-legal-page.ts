@@ -51,5 +51,5 @@ export function renderLegalPage(pageName: PageName, operator: Operator, locale: 
       isCurrent: name === pageName,
     })),
   });
-  return html.replace(UNBREAKABLE_SPACE_PATTERN, '\u00A0');
+  return html.replace(/<body>.*/s, (body) => body.replace(UNBREAKABLE_SPACE_PATTERN, '\u00A0'));
 }
